@@ -1,0 +1,37 @@
+import { CUSTOMER_COMMANDS } from "../customers/commands.js";
+import { INVENTORY_COMMANDS } from "../inventory/commands.js";
+import { ORDER_COMMANDS } from "../orders/commands.js";
+import { PRODUCTION_COMMANDS } from "../production/commands.js";
+import { PRODUCT_COMMANDS } from "../products/commands.js";
+import { QUALITY_COMMANDS } from "../quality/commands.js";
+import { TEAM_COMMANDS } from "../team/commands.js";
+
+/**
+ * Every write. The device and the server run the same definition:
+ *
+ * - `name`: stored in device queues, so renaming one needs a migration
+ * - `method`, `path`: the HTTP route; path parameters are fields of the input
+ * - `entity`, `op`: the record kind, and "create", "update" or "action"
+ * - `input`: the zod schema; it must accept its own output
+ * - `read(source, input)`: loads every record that `apply` reads
+ * - `apply(context)`: pure; returns `{records, removed}` or throws a Refusal.
+ *   `context` is `{records, input, actor, roastery, at, clientId, takeNumber}`
+ * - `describe({input, records, format})`: the change in the user's words
+ */
+export const COMMANDS = [
+  ...CUSTOMER_COMMANDS,
+  ...INVENTORY_COMMANDS,
+  ...ORDER_COMMANDS,
+  ...PRODUCT_COMMANDS,
+  ...TEAM_COMMANDS,
+  ...PRODUCTION_COMMANDS,
+  ...QUALITY_COMMANDS,
+];
+
+const commandsByName = new Map(
+  COMMANDS.map((command) => [command.name, command]),
+);
+
+export function getCommand(name) {
+  return commandsByName.get(name);
+}

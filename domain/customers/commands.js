@@ -1,0 +1,8 @@
+import { createCustomer, updateCustomer } from "./customer.js";
+import { logInteraction } from "./logInteraction.js";
+
+export const CUSTOMER_COMMANDS = [
+  createCustomer,
+  updateCustomer,
+  logInteraction,
+];

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { MAX_CODE_LENGTH } from "../limits.js";
+import { defineRecordCommands } from "../records/recordCommands.js";
+import { Big } from "../values/decimal.js";
+import {
+  createDateSchema,
+  createKgSchema,
+  createNullableTextSchema,
+  createPriceSchema,
+  createTextSchema,
+} from "../values/schemas.js";
+import { createSearch } from "../values/search.js";
+
+export const { create: createLot, update: updateLot } = defineRecordCommands({
+  name: "Lot",
+  kind: "lots",
+  path: "/lots",
+  fields: {
+    code: createTextSchema("Code", MAX_CODE_LENGTH),
+    origin: createTextSchema("Origin"),
+    producer: createNullableTextSchema("Producer"),
+    process: createNullableTextSchema("Process"),
+    variety: createNullableTextSchema("Variety"),
+    icoMark: createNullableTextSchema("ICO mark"),
+    arrivedAt: createDateSchema("Arrival date"),
+    bagWeightKg: createKgSchema("Bag weight", { min: 0.001 }).nullable(),
+    costPerKg: createPriceSchema("Cost").nullable(),
+    isArchived: z.boolean(),
+  },
+  createOnlyFields: { onHandKg: createKgSchema("Stock") },
+  defaults: {
+    producer: null,
+    process: null,
+    variety: null,
+    icoMark: null,
+    bagWeightKg: null,
+    costPerKg: null,
+    isArchived: false,
+    onHandKg: "0.000",
+  },
+  codeField: "code",
+  finalize: (lot, context, previous) =>
+    previous
+      ? { ...lot, version: previous.version + 1 }
+      : { ...lot, version: 1, openingKg: lot.onHandKg },
+  getLabel: (lot) => lot.code,
+});
+
+export function isLowStock(lot, roastery) {
+  return Big(lot.onHandKg).lt(roastery.lowStockKg);
+}
+
+export const searchLots = createSearch((lot) => [
+  lot.code,
+  lot.origin,
+  lot.producer,
+]);

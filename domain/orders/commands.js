@@ -1,0 +1,12 @@
+import { createOrder, updateOrder } from "./draftCommands.js";
+import { advanceOrder, undoAdvance } from "./fulfillmentCommands.js";
+import { cancelOrder, confirmOrder } from "./statusCommands.js";
+
+export const ORDER_COMMANDS = [
+  createOrder,
+  updateOrder,
+  advanceOrder,
+  undoAdvance,
+  cancelOrder,
+  confirmOrder,
+];

@@ -1,0 +1,74 @@
+import { z } from "zod";
+import { Refusal } from "../changes/Refusal.js";
+import { requireRecord } from "../records/guards.js";
+import { idSchema } from "../values/schemas.js";
+import { describeOrder } from "./orderIdentity.js";
+import { assertNotCancelled, reviseOrder } from "./orderRevision.js";
+import {
+  FULFILLMENT_STEPS,
+  getNextStep,
+  getPreviousStep,
+  getStepIndex,
+} from "./orderState.js";
+
+export const advanceOrder = {
+  name: "advanceOrder",
+  method: "POST",
+  path: "/orders/:id/advance",
+  entity: "orders",
+  op: "action",
+  input: z.object({ id: idSchema, from: z.enum(FULFILLMENT_STEPS).optional() }),
+  read: (source, { id }) => source.load("orders", [id]),
+  apply(context) {
+    const { records, input } = context;
+    const order = requireRecord(records, "orders", input.id);
+    if (order.status !== "confirmed") {
+      throw new Refusal("order_not_confirmed", "Confirm the order first");
+    }
+    const currentIndex = getStepIndex(order.fulfillment);
+    const fromIndex = getStepIndex(input.from ?? order.fulfillment);
+    // A teammate already made this step; repeating it would skip one.
+    if (fromIndex < currentIndex) return { records: { orders: [order] } };
+    if (fromIndex > currentIndex) {
+      throw new Refusal(
+        "step_not_reached",
+        `This order is ${order.fulfillment}, not ${input.from}`,
+      );
+    }
+    const fulfillment = getNextStep(order.fulfillment);
+    if (!fulfillment) throw new Refusal("order_delivered", "Already delivered");
+    const advanced = reviseOrder(order, fulfillment, { fulfillment }, context);
+    return { records: { orders: [advanced] } };
+  },
+  describe: ({ input, records }) =>
+    `Mark ${describeOrder(records, input.id)} as ${getNextStep(input.from)}`,
+};
+
+export const undoAdvance = {
+  name: "undoAdvance",
+  method: "POST",
+  path: "/orders/:id/undo-advance",
+  entity: "orders",
+  op: "action",
+  input: z.object({ id: idSchema, undoOf: idSchema }),
+  read: (source, { id }) => source.load("orders", [id]),
+  apply(context) {
+    const { records, input } = context;
+    const order = requireRecord(records, "orders", input.id);
+    assertNotCancelled(order);
+    const latestStep = order.history.findLast(
+      (entry) => entry.event === order.fulfillment,
+    );
+    if (latestStep?.clientId !== input.undoOf) {
+      throw new Refusal(
+        "undo_superseded",
+        "Cannot undo: a teammate has also moved this order",
+      );
+    }
+    const fulfillment = getPreviousStep(order.fulfillment);
+    const reverted = reviseOrder(order, "reverted", { fulfillment }, context);
+    return { records: { orders: [reverted] } };
+  },
+  describe: ({ input, records }) =>
+    `Undo the last step of ${describeOrder(records, input.id)}`,
+};

@@ -1,0 +1,26 @@
+import { deriveId } from "../values/ids.js";
+
+const ORDER_NUMBER_OFFSET = 1000;
+
+/** `takeNumber` returns null on a device: only the server numbers orders. */
+export function takeOrderNumber(takeNumber) {
+  const count = takeNumber("orders");
+  return count === null ? null : `SO-${ORDER_NUMBER_OFFSET + count}`;
+}
+
+/** Derived from the id, so an order made offline has a label at once. */
+export function deriveOrderCode(orderId) {
+  return deriveId(orderId, "code").slice(-12).toUpperCase();
+}
+
+export function getOrderTitle(order) {
+  return order.number ?? "Number pending";
+}
+
+/** Names an order inside a sentence, also before it has a number. */
+export function describeOrder(records, orderId) {
+  const order = records.get("orders", orderId);
+  if (order?.number) return order.number;
+  const customer = records.get("customers", order?.customerId);
+  return customer ? `the new order for ${customer.name}` : "the order";
+}

@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { Refusal } from "../changes/Refusal.js";
+import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from "../limits.js";
+import { requireRecord } from "../records/guards.js";
+import { Big, sumDecimals, toMoney } from "../values/decimal.js";
+import { deriveId } from "../values/ids.js";
+import {
+  createIdSchema,
+  createIntegerSchema,
+  createListSchema,
+  createPriceSchema,
+  idSchema,
+} from "../values/schemas.js";
+
+export const lineSchema = z.object({
+  id: idSchema.optional(),
+  productId: createIdSchema("Choose a product"),
+  qty: createIntegerSchema("Quantity", { min: 1, max: MAX_LINE_QUANTITY }),
+  unitPrice: createPriceSchema("Unit price"),
+});
+
+export const linesSchema = createListSchema(
+  lineSchema,
+  MAX_ORDER_LINES,
+  `An order can have up to ${MAX_ORDER_LINES} lines`,
+);
+
+export function calculateLineTotal({ qty, unitPrice }) {
+  return toMoney(Big(unitPrice).times(qty));
+}
+
+export function calculateOrderTotal(lines) {
+  return toMoney(sumDecimals(lines.map(calculateLineTotal)));
+}
+
+/** Returns an order's `{lines, total}` for parsed input lines. */
+export function buildLines(records, orderId, inputLines) {
+  const lines = inputLines.map((line, index) => ({
+    ...line,
+    id: line.id ?? deriveId(orderId, `line:${index}`),
+    productId: requireRecord(records, "products", line.productId).id,
+    lineTotal: calculateLineTotal(line),
+  }));
+  if (new Set(lines.map((line) => line.id)).size < lines.length) {
+    throw new Refusal("invalid_input", "Two lines have the same id");
+  }
+  return { lines, total: calculateOrderTotal(lines) };
+}

@@ -1,0 +1,33 @@
+import { Refusal } from "../changes/Refusal.js";
+
+/** The next version of `order`, with `changes` and a history entry for `event`. */
+export function reviseOrder(order, event, changes, { actor, at, clientId }) {
+  const revised = { ...order, ...changes };
+  const { fulfillment } = revised;
+  return {
+    ...revised,
+    version: order.version + 1,
+    // A change that was made offline can arrive after a later one.
+    updatedAt: at > order.updatedAt ? at : order.updatedAt,
+    history: [
+      ...order.history,
+      { event, fulfillment, userId: actor.id, at, clientId },
+    ],
+  };
+}
+
+export function assertBaseVersion(order, baseVersion) {
+  if (baseVersion !== undefined && baseVersion !== order.version) {
+    throw new Refusal(
+      "version_conflict",
+      "A teammate changed this order first. Reload and reapply your change.",
+      { status: 409, records: { orders: [order] } },
+    );
+  }
+}
+
+export function assertNotCancelled(order) {
+  if (order.status === "cancelled") {
+    throw new Refusal("order_cancelled", "A cancelled order cannot be changed");
+  }
+}

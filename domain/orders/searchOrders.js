@@ -1,0 +1,20 @@
+import { searchCustomers } from "../customers/customer.js";
+import { createSearchTextGetter, splitSearchTerms } from "../values/search.js";
+
+const getNumberText = createSearchTextGetter((order) => [order.number]);
+
+/** The orders whose number or customer contains every term of `query`. */
+export function searchOrders(orders, customers, query) {
+  let matches = orders;
+  for (const term of splitSearchTerms(query)) {
+    const customerIds = new Set(
+      searchCustomers(customers, term).map(({ id }) => id),
+    );
+    matches = matches.filter(
+      (order) =>
+        customerIds.has(order.customerId) ||
+        getNumberText(order).includes(term),
+    );
+  }
+  return matches;
+}

@@ -1,0 +1,33 @@
+import { Refusal } from "../changes/Refusal.js";
+import { getIndexKey } from "./indexKeys.js";
+import { RECORD_NOUNS } from "./kinds.js";
+
+export function requireRecord(records, kind, id) {
+  const record = records.get(kind, id);
+  if (!record) {
+    const message = `This ${RECORD_NOUNS[kind]} could not be found`;
+    throw new Refusal("not_found", message, { status: 404 });
+  }
+  return record;
+}
+
+export function assertUnusedId(records, kind, id) {
+  if (records.get(kind, id)) {
+    const message = `This ${RECORD_NOUNS[kind]} is already saved`;
+    throw new Refusal("duplicate_id", message);
+  }
+}
+
+/** `field` must have a computed key named `<field>Key`. */
+export function assertUniqueCode(records, kind, field, record) {
+  const keyName = `${field}Key`;
+  const isTaken = records
+    .findBy(kind, keyName, getIndexKey(kind, keyName, record))
+    .some((other) => other.id !== record.id);
+  if (isTaken) {
+    const message = `Another ${RECORD_NOUNS[kind]} already uses ${record[field]}`;
+    throw new Refusal("duplicate_code", message, {
+      fields: { [field]: message },
+    });
+  }
+}

@@ -1,0 +1,29 @@
+import { normalizeCode } from "../codes/normalizeCode.js";
+import { RETENTION_KEYS } from "./retention.js";
+
+const getCodeKey = (record) => normalizeCode(record.code);
+
+/**
+ * Lookup keys computed from a record. The server stores each one in an indexed
+ * column of the same name, so a lookup rule is never repeated in SQL. A null
+ * key excludes the record from that index.
+ */
+export const COMPUTED_KEYS = {
+  customers: { codeKey: getCodeKey },
+  lots: { codeKey: getCodeKey },
+  products: { skuKey: (product) => normalizeCode(product.sku) },
+  orders: {
+    codeKey: getCodeKey,
+    numberKey: (order) => order.number && normalizeCode(order.number),
+    retentionKey: RETENTION_KEYS.orders,
+  },
+  adjustments: { retentionKey: RETENTION_KEYS.adjustments },
+  productionOrders: { retentionKey: RETENTION_KEYS.productionOrders },
+  roastedStock: { retentionKey: RETENTION_KEYS.roastedStock },
+};
+
+/** `keyName` is a computed key or a field of the record. */
+export function getIndexKey(kind, keyName, record) {
+  const computeKey = COMPUTED_KEYS[kind]?.[keyName];
+  return computeKey ? computeKey(record) : record[keyName];
+}

@@ -1,0 +1,99 @@
+import { z } from "zod";
+import { normalizeCode } from "../codes/normalizeCode.js";
+import { idSchema } from "../values/schemas.js";
+import { assertUniqueCode, assertUnusedId, requireRecord } from "./guards.js";
+import { RECORD_NOUNS } from "./kinds.js";
+
+/**
+ * Defines the POST and PATCH commands of a record that is edited field by field.
+ * PATCH carries only changed fields, so edits to different fields merge.
+ *
+ * - `fields`: schemas of the editable fields
+ * - `createOnlyFields`: schemas of fields that PATCH refuses
+ * - `defaults`: values of the fields that POST may omit
+ * - `codeField`: the field that is unique per roastery, if any
+ * - `readReferences(source, record)`: loads what `finalize` reads
+ * - `finalize(record, context, previous)`: checks rules, sets derived fields
+ * - `getLabel(record, records)`: names the record in Sync status
+ */
+export function defineRecordCommands({
+  name,
+  kind,
+  path,
+  fields,
+  createOnlyFields = {},
+  defaults,
+  codeField,
+  readReferences = async () => {},
+  finalize = (record) => record,
+  getLabel,
+}) {
+  async function read(source, input) {
+    const [previous] = await source.load(kind, [input.id]);
+    if (input[codeField]) {
+      const key = normalizeCode(input[codeField]);
+      await source.loadBy(kind, `${codeField}Key`, [key]);
+    }
+    await readReferences(source, { ...defaults, ...previous, ...input });
+  }
+
+  function saveRecord(context, previous) {
+    const { records, input } = context;
+    if (input[codeField]) assertUniqueCode(records, kind, codeField, input);
+    const merged = { ...defaults, ...previous, ...input };
+    return { records: { [kind]: [finalize(merged, context, previous)] } };
+  }
+
+  function describeChange(verb, { input, records }) {
+    const record = { ...records.get(kind, input.id), ...input };
+    return `${verb} ${RECORD_NOUNS[kind]} ${getLabel(record, records) ?? ""}`;
+  }
+
+  const createFields = Object.entries({ ...fields, ...createOnlyFields }).map(
+    ([field, schema]) => [
+      field,
+      field in defaults ? schema.optional() : schema,
+    ],
+  );
+  const readOnlyFields = Object.keys(createOnlyFields).map((field) => [
+    field,
+    z.never(`${field} cannot be edited directly`),
+  ]);
+
+  return {
+    create: {
+      name: `create${name}`,
+      method: "POST",
+      path,
+      entity: kind,
+      op: "create",
+      input: z.object({
+        id: idSchema.optional(),
+        ...Object.fromEntries(createFields),
+      }),
+      read,
+      apply(context) {
+        assertUnusedId(context.records, kind, context.input.id);
+        return saveRecord(context, undefined);
+      },
+      describe: (context) => describeChange("Add", context),
+    },
+    update: {
+      name: `update${name}`,
+      method: "PATCH",
+      path: `${path}/:id`,
+      entity: kind,
+      op: "update",
+      input: z
+        .object({ ...fields, ...Object.fromEntries(readOnlyFields) })
+        .partial()
+        .extend({ id: idSchema }),
+      read,
+      apply(context) {
+        const previous = requireRecord(context.records, kind, context.input.id);
+        return saveRecord(context, previous);
+      },
+      describe: (context) => describeChange("Edit", context),
+    },
+  };
+}

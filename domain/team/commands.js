@@ -1,0 +1,4 @@
+import { updateRoastery } from "./roastery.js";
+import { createUser, updateUser } from "./user.js";
+
+export const TEAM_COMMANDS = [updateRoastery, createUser, updateUser];

@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { emailSchema } from "../values/schemas.js";
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code`;
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const codeVerificationSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string(CODE_MESSAGE)
+    .trim()
+    .length(SIGN_IN_CODE_LENGTH, CODE_MESSAGE)
+    .regex(/^\d+$/, CODE_MESSAGE),
+});
+
+export const tokenRefreshSchema = z.object({ refreshToken: z.string() });

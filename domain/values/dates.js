@@ -1,0 +1,72 @@
+import { TZDate } from "@date-fns/tz";
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+
+// A "date" is a YYYY-MM-DD string and has no time zone.
+// A "timestamp" is an ISO 8601 string in UTC with milliseconds.
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+const formattersByTimeZone = new Map();
+
+function getFormatter(timeZone) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    const formatter = new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+      hourCycle: "h23",
+    });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formattersByTimeZone.get(timeZone);
+}
+
+/** The `{date, time}` that clocks in `timeZone` show at `timestamp`. */
+export function getZonedParts(timestamp, timeZone) {
+  const parts = getFormatter(timeZone).formatToParts(new Date(timestamp));
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value]),
+  );
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+export function getZonedDate(timestamp, timeZone) {
+  return getZonedParts(timestamp, timeZone).date;
+}
+
+/** The timestamp of noon on `date` in `timeZone`, for an event known only by day. */
+export function getZonedNoon(date, timeZone) {
+  const [year, month, day] = date.split("-").map(Number);
+  return new Date(
+    +new TZDate(year, month - 1, day, 12, timeZone),
+  ).toISOString();
+}
+
+/** Local midnight of `date`, for date pickers and date-fns. */
+export const toLocalDate = (date) => parseISO(date);
+
+export const fromLocalDate = (localDate) =>
+  lightFormat(localDate, "yyyy-MM-dd");
+
+export function shiftDate(date, dayCount) {
+  return fromLocalDate(addDays(toLocalDate(date), dayCount));
+}
+
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+}
+
+export function isTimeZone(name) {
+  try {
+    new Intl.DateTimeFormat("en-US", { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,24 @@
+import Big from "big.js";
+
+// Records hold decimals as strings. Big rounds half up by default.
+
+export { Big };
+
+export const toKg = (value) => Big(value).round(3).toFixed(3);
+
+export const toMoney = (value) => Big(value).round(2).toFixed(2);
+
+/** Unit prices have 2 to 4 decimals. */
+export const toUnitPrice = (value) =>
+  Big(value)
+    .toFixed(4)
+    .replace(/0{1,2}$/, "");
+
+export const isPositive = (value) => Big(value).gt(0);
+
+export function sumDecimals(values) {
+  return values.reduce((sum, value) => sum.plus(value), Big(0));
+}
+
+/** Whether `value` is a number or a string in plain decimal notation. */
+export const isDecimal = (value) => /^-?\d{1,30}(\.\d{1,30})?$/.test(value);

@@ -1,0 +1,35 @@
+import removeAccents from "remove-accents";
+
+export function normalizeSearchText(text) {
+  return removeAccents(text.normalize("NFC")).toLowerCase().replace(/ß/g, "ss");
+}
+
+export function splitSearchTerms(query) {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
+/** Returns `record => normalized text`, cached because records are immutable. */
+export function createSearchTextGetter(getFields) {
+  const textByRecord = new WeakMap();
+  return function getSearchText(record) {
+    let text = textByRecord.get(record);
+    if (text === undefined) {
+      text = normalizeSearchText(getFields(record).join(" "));
+      textByRecord.set(record, text);
+    }
+    return text;
+  };
+}
+
+/** Returns `(records, query) => records` whose fields contain every term. */
+export function createSearch(getFields) {
+  const getSearchText = createSearchTextGetter(getFields);
+  return function searchRecords(records, query) {
+    const terms = splitSearchTerms(query);
+    if (terms.length === 0) return records;
+    return records.filter((record) => {
+      const text = getSearchText(record);
+      return terms.every((term) => text.includes(term));
+    });
+  };
+}
