@@ -1,0 +1,4 @@
+/** A mistake in settings or environment; the message says how to correct it. */
+export class SetupError extends Error {
+  name = "SetupError";
+}

@@ -1,0 +1,10 @@
+import { Command } from "commander";
+import { runProgram } from "../runProgram.js";
+import { addAccountCommands } from "./accountCommands.js";
+
+const program = new Command("npm run admin --").description(
+  "Manage the roasteries in the database at DATABASE_URL.",
+);
+addAccountCommands(program);
+
+await runProgram(() => program.parseAsync());

@@ -1,0 +1,110 @@
+import { randomUUID } from "node:crypto";
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { sql } from "kysely";
+import { createToken, hashSecret } from "./secrets.js";
+
+const TOKEN_EXPIRY = sql`now() + interval '1 hour'`;
+const SESSION_EXPIRY = sql`now() + interval '60 days'`;
+
+export function createUnauthorizedRefusal() {
+  return new Refusal("unauthorized", "Your session has ended. Sign in again.", {
+    status: 401,
+  });
+}
+
+async function issueTokens(db, sessionId, generation) {
+  const tokens = { token: createToken(), refreshToken: createToken() };
+  await db
+    .insertInto("sessionTokens")
+    .values({
+      sessionId,
+      generation,
+      tokenHash: hashSecret(tokens.token),
+      refreshTokenHash: hashSecret(tokens.refreshToken),
+      expiresAt: TOKEN_EXPIRY,
+    })
+    .execute();
+  return tokens;
+}
+
+function selectActiveTokens(db) {
+  return db
+    .selectFrom("sessionTokens")
+    .innerJoin("sessions", "sessions.id", "sessionId")
+    .innerJoin("users", (join) =>
+      join
+        .onRef("users.roasteryId", "=", "sessions.roasteryId")
+        .onRef("users.id", "=", "userId"),
+    )
+    .where("sessions.expiresAt", ">", sql`now()`)
+    .where("users.isActive", "=", true);
+}
+
+export async function createSession(db, user) {
+  const id = randomUUID();
+  await db
+    .insertInto("sessions")
+    .values({
+      id,
+      roasteryId: user.roasteryId,
+      userId: user.id,
+      expiresAt: SESSION_EXPIRY,
+    })
+    .execute();
+  return issueTokens(db, id, 1);
+}
+
+export function findSessions(db, tokenHashes) {
+  return selectActiveTokens(db)
+    .select(["tokenHash", "sessionId", "sessions.roasteryId", "userId", "role"])
+    .where("tokenHash", "=", sql`any(${tokenHashes})`)
+    .where("sessionTokens.expiresAt", ">", sql`now()`)
+    .execute();
+}
+
+/** Returns the token's session, or throws a 401 Refusal. */
+export async function authenticateToken(db, token) {
+  const [session] = token ? await findSessions(db, [hashSecret(token)]) : [];
+  if (!session) throw createUnauthorizedRefusal();
+  return session;
+}
+
+/**
+ * Rotates the tokens. A refresh token stays valid until its successor is used,
+ * so a refresh whose response was lost can be repeated.
+ */
+export function refreshSession(database, refreshToken) {
+  return database.transaction().execute(async (db) => {
+    const current = await selectActiveTokens(db)
+      .select(["sessionId", "generation"])
+      .where("refreshTokenHash", "=", hashSecret(refreshToken))
+      .forUpdate("sessions")
+      .executeTakeFirst();
+    if (!current) throw createUnauthorizedRefusal();
+
+    const { sessionId, generation } = current;
+    await db
+      .deleteFrom("sessionTokens")
+      .where("sessionId", "=", sessionId)
+      .where("generation", "<", generation)
+      .execute();
+    await db
+      .updateTable("sessions")
+      .set({ expiresAt: SESSION_EXPIRY })
+      .where("id", "=", sessionId)
+      .execute();
+    return issueTokens(db, sessionId, generation + 1);
+  });
+}
+
+export async function deleteSession(db, sessionId) {
+  await db.deleteFrom("sessions").where("id", "=", sessionId).execute();
+}
+
+export async function deleteUserSessions(db, user) {
+  await db
+    .deleteFrom("sessions")
+    .where("roasteryId", "=", user.roasteryId)
+    .where("userId", "=", user.id)
+    .execute();
+}

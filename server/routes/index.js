@@ -1,0 +1,37 @@
+import { addAuthentication } from "../http/authentication.js";
+import { registerAnalyticsRoute } from "./analytics.js";
+import { registerAuthRoutes } from "./auth.js";
+import { registerChangeRoutes } from "./changes.js";
+import { registerEventsRoute } from "./events.js";
+import { registerHealthRoute } from "./health.js";
+import { registerHistoryRoutes } from "./history.js";
+import { registerInvitationRoute } from "./invitations.js";
+import { registerLabelRoute } from "./labels.js";
+import { registerLookupRoute } from "./lookup.js";
+import { registerRoastingRoutes } from "./roasting.js";
+import { registerSyncRoute } from "./sync.js";
+import { registerTransferRoutes } from "./transfer.js";
+
+const ROUTE_PLUGINS = [
+  registerAuthRoutes,
+  registerChangeRoutes,
+  registerEventsRoute,
+  registerHealthRoute,
+  registerSyncRoute,
+  registerLookupRoute,
+  registerHistoryRoutes,
+  registerAnalyticsRoute,
+  registerInvitationRoute,
+  registerTransferRoutes,
+  registerLabelRoute,
+  registerRoastingRoutes,
+];
+
+/** `dependencies` is `{database, writer, eventHub, mailer}`. */
+export async function registerApi(app, dependencies) {
+  addAuthentication(app, dependencies.database.db);
+  app.addHook("onRequest", async (request, reply) => {
+    reply.header("cache-control", "no-store");
+  });
+  for (const plugin of ROUTE_PLUGINS) await app.register(plugin, dependencies);
+}

@@ -1,0 +1,84 @@
+import { HEARTBEAT_INTERVAL_MS } from "@drumside/domain/changes/protocol.js";
+import { sql } from "kysely";
+import { COMMIT_CHANNEL, listenForCommits } from "./commitListener.js";
+import { revokeEndedSessions, RoasteryChannel } from "./RoasteryChannel.js";
+
+const COUNTER_POLL_INTERVAL_MS = 3000;
+const HEARTBEAT = JSON.stringify({ type: "heartbeat" });
+
+/** Routes commits, from this process and from others, to the open sockets. */
+export function createEventHub(database, log) {
+  const { db } = database;
+  const channels = new Map();
+
+  const listSubscribers = () =>
+    [...channels.values()].flatMap((channel) => [...channel.subscribers]);
+
+  function handleHead({ roasteryId, commitId }) {
+    channels.get(roasteryId)?.catchUpTo(commitId);
+  }
+
+  // Covers a LISTEN connection that died without an error.
+  async function pollCounters() {
+    const heads = await db
+      .selectFrom("changeCounters")
+      .select(["roasteryId", "commitId"])
+      .where("roasteryId", "in", [...channels.keys()])
+      .execute();
+    heads.forEach(handleHead);
+  }
+
+  async function sendHeartbeats() {
+    const subscribers = listSubscribers();
+    await revokeEndedSessions(db, subscribers);
+    for (const subscriber of subscribers) subscriber.send(HEARTBEAT);
+  }
+
+  function repeatTask(task, intervalMs) {
+    return setInterval(() => {
+      if (channels.size === 0) return;
+      task().catch((error) => log.warn({ err: error }, `${task.name} failed`));
+    }, intervalMs);
+  }
+
+  const stopListening = listenForCommits(database.url, handleHead, log);
+  const timers = [
+    repeatTask(pollCounters, COUNTER_POLL_INTERVAL_MS),
+    repeatTask(sendHeartbeats, HEARTBEAT_INTERVAL_MS),
+  ];
+
+  return {
+    /** Returns the function that unsubscribes. */
+    subscribe(subscriber) {
+      const { roasteryId } = subscriber.session;
+      if (!channels.has(roasteryId)) {
+        channels.set(
+          roasteryId,
+          new RoasteryChannel(database, roasteryId, log),
+        );
+      }
+      const channel = channels.get(roasteryId);
+      channel.subscribers.add(subscriber);
+      channel.catchUp();
+      return function unsubscribe() {
+        channel.subscribers.delete(subscriber);
+        if (channel.subscribers.size === 0) channels.delete(roasteryId);
+      };
+    },
+
+    publishCommit(summary) {
+      channels.get(summary.roasteryId)?.publishCommit(summary);
+    },
+
+    /** Makes every process check the sessions of the roastery's sockets now. */
+    async notifySessionEnded(roasteryId) {
+      const payload = JSON.stringify({ roasteryId, commitId: null });
+      await sql`select pg_notify(${COMMIT_CHANNEL}, ${payload})`.execute(db);
+    },
+
+    close() {
+      timers.forEach(clearInterval);
+      return stopListening();
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { sql } from "kysely";
+import { selectApplied } from "../changes/receipts.js";
+import { decodeCursor, encodeCursor } from "./cursor.js";
+import { selectChangedRows } from "./selectChangedRows.js";
+
+/** Also reports whether `cursor` names a commit, and the kinds changed since. */
+async function selectHead(db, roasteryId, cursor) {
+  const { rows } = await sql`
+    select seq, commit_id,
+      exists(
+        select from commits
+        where roastery_id = ${roasteryId}
+          and seq = ${cursor?.seq} and id = ${cursor?.commitId}
+      ) as is_cursor_known,
+      array(
+        select distinct unnest(kinds) from commits
+        where roastery_id = ${roasteryId} and seq > ${cursor?.seq}
+      ) as changed_kinds
+    from change_counters where roastery_id = ${roasteryId}
+  `.execute(db);
+  return rows[0];
+}
+
+async function selectRemoved(db, { roasteryId, fromSeq, toSeq }) {
+  const { rows } = await sql`
+    select kind, array_agg(id) as ids from tombstones
+    where roastery_id = ${roasteryId} and seq > ${fromSeq} and seq <= ${toSeq}
+    group by kind
+  `.execute(db);
+  return Object.fromEntries(rows.map(({ kind, ids }) => [kind, ids]));
+}
+
+/** The range of commits to read: a snapshot, a new range, or an unfinished one. */
+function chooseRange(cursor, head) {
+  if (!head.isCursorKnown) {
+    return { fromSeq: null, end: head, kinds: RECORD_KINDS };
+  }
+  if (!cursor.range) {
+    return { fromSeq: cursor.seq, end: head, kinds: head.changedKinds };
+  }
+  const { fromSeq, positions } = cursor.range;
+  const kinds = RECORD_KINDS.filter((kind) => kind in positions);
+  return { fromSeq, end: cursor, kinds, positions };
+}
+
+function joinRecordsJson(kindPages) {
+  const members = kindPages.map(
+    ({ kind, jsonTexts }) => `"${kind}":[${jsonTexts.join(",")}]`,
+  );
+  return `{${members.join(",")}}`;
+}
+
+/**
+ * Reads the page of changes after the cursor `since`, with up to `pageSize`
+ * records of each kind. The queries share no snapshot: a record that changes
+ * meanwhile leaves the range, and `more` stays true until it has been sent.
+ */
+export async function readPage(
+  { db, tables },
+  { roasteryId, userIds, since, pageSize },
+) {
+  const cursor = since ? decodeCursor(since) : null;
+  const head = await selectHead(db, roasteryId, cursor);
+  const { fromSeq, end, kinds, positions } = chooseRange(cursor, head);
+  const query = { roasteryId, userIds, fromSeq, toSeq: end.seq, pageSize };
+  const startsRange = !positions && fromSeq !== end.seq;
+
+  const [applied, removed, ...kindPages] = await Promise.all([
+    startsRange ? selectApplied(db, query) : [],
+    startsRange ? selectRemoved(db, query) : {},
+    ...kinds.map((kind) =>
+      selectChangedRows(db, tables[kind], {
+        ...query,
+        position: positions?.[kind],
+      }),
+    ),
+  ]);
+
+  const nextPositions = kindPages
+    .filter(({ nextPosition }) => nextPosition)
+    .map(({ kind, nextPosition }) => [kind, nextPosition]);
+  const range =
+    nextPositions.length > 0
+      ? { fromSeq, positions: Object.fromEntries(nextPositions) }
+      : undefined;
+  const latest =
+    kinds.length > 0 ? await selectHead(db, roasteryId, null) : head;
+
+  return {
+    since: since ?? null,
+    cursor: encodeCursor({ seq: end.seq, commitId: end.commitId, range }),
+    seq: end.seq,
+    more: range !== undefined || latest.commitId !== end.commitId,
+    reset: Boolean(since) && !head.isCursorKnown,
+    recordsJson: joinRecordsJson(kindPages),
+    removed,
+    applied,
+  };
+}
