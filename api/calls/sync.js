@@ -1,0 +1,36 @@
+import { BULK_TIMEOUT_MS } from "../httpClient.js";
+
+const isPage = ({ cursor, applied }) =>
+  typeof cursor === "string" && Array.isArray(applied);
+
+export function createSyncCalls({ sendRequest, get, post }) {
+  async function sendChange({ method, path, body }) {
+    const isEcho = (responseBody) => responseBody?.clientId === body.clientId;
+    try {
+      const request = { method, url: path, data: body, isExpectedBody: isEcho };
+      return { status: 200, body: await sendRequest(request) };
+    } catch (error) {
+      if (!isEcho(error.body)) throw error;
+      return { status: error.status, body: error.body };
+    }
+  }
+
+  return {
+    fetchChanges: (since) =>
+      get(
+        "/sync",
+        { since },
+        { timeout: BULK_TIMEOUT_MS, isExpectedBody: isPage },
+      ),
+
+    /** Resolves to one `{status, body}` for each `{method, path, body}`. */
+    async sendChanges(changes) {
+      if (changes.length === 1) return [await sendChange(changes[0])];
+      const isExpectedBody = ({ results }) =>
+        results?.length === changes.length;
+      const options = { timeout: BULK_TIMEOUT_MS, isExpectedBody };
+      const { results } = await post("/batch", { changes }, options);
+      return results;
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { RecordSet } from "@drumside/domain/records/RecordSet.js";
+import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { getChangeSubjectId, selectFailedChanges } from "./selectors.js";
+import { updateTables } from "./tables.js";
+
+const keepIfEqual = (previous, next) =>
+  shallow(previous, next) ? previous : next;
+
+function readEngineState(engine, previous, changedIds) {
+  const records = engine.getRecords();
+  const openChanges = engine.listOpenChanges();
+  const failedIds = selectFailedChanges({ openChanges }).map(
+    getChangeSubjectId,
+  );
+  const tables = keepIfEqual(
+    previous.tables,
+    updateTables(previous.tables, records, changedIds),
+  );
+  return {
+    tables,
+    // A new object whenever a record changed, so it can key memoized results.
+    records:
+      tables === previous.tables ? previous.records : new RecordSet(records),
+    openChanges: keepIfEqual(previous.openChanges, openChanges),
+    failedIds: keepIfEqual(previous.failedIds, new Set(failedIds)),
+    status: keepIfEqual(previous.status, engine.getStatus()),
+  };
+}
+
+/** The signed-in user's roastery as screens show it, mirrored from the engine. */
+export function createWorkspaceStore({ identity, engine, api }) {
+  const store = createStore(() => ({
+    identity,
+    engine,
+    api,
+    ...readEngineState(engine, {}, null),
+  }));
+  engine.subscribe((changedIds) => {
+    store.setState((state) => readEngineState(engine, state, changedIds));
+  });
+  return store;
+}

@@ -1,0 +1,124 @@
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { Mutex } from "async-mutex";
+import { applyPrediction, replayChanges } from "./replay.js";
+import { ChangeQueue } from "./storage/ChangeQueue.js";
+import { RecordCache } from "./storage/RecordCache.js";
+
+function collectIds(deltas) {
+  return Object.fromEntries(
+    RECORD_KINDS.map((kind) => {
+      const ids = deltas.flatMap(({ records, removed }) =>
+        (records?.[kind] ?? [])
+          .map(({ id }) => id)
+          .concat(removed?.[kind] ?? []),
+      );
+      return [kind, new Set(ids)];
+    }),
+  );
+}
+
+/**
+ * A device's state: the cache, the queue, and `view`, which is the queue
+ * replayed over the cache. `onChange(changedIds)` gets a Set of ids by kind, or
+ * null when any record may have changed.
+ */
+export class Replica {
+  storageError = null;
+  #storage;
+  #mutex = new Mutex();
+  #isClosed = false;
+
+  constructor({ storage, identity, getNow, onChange }) {
+    Object.assign(this, { identity, getNow, onChange });
+    this.#storage = storage;
+    this.queue = new ChangeQueue(storage);
+    this.cache = new RecordCache(storage);
+  }
+
+  async load() {
+    const storedKeys = await this.#storage.listKeys();
+    // In sequence: AsyncStorage merges concurrent reads, and with them failures.
+    await this.queue.load(storedKeys);
+    await this.cache.load(storedKeys);
+    this.#replay();
+  }
+
+  /** The device's clock, corrected by its known offset from the server's. */
+  getServerTime() {
+    const { clockOffsetMs } = this.cache.checkpoint;
+    return new Date(this.getNow() + clockOffsetMs).toISOString();
+  }
+
+  /** The changes whose effect the cache does not hold. */
+  listUnsettledChanges() {
+    const { seq } = this.cache.checkpoint;
+    return this.queue
+      .list()
+      .filter((change) => change.state !== "accepted" || change.seq > seq);
+  }
+
+  /** Shows a change that was appended to the queue, without a full replay. */
+  showPrediction(change, delta) {
+    applyPrediction(this.view, change, delta);
+    this.onChange(collectIds([delta]));
+  }
+
+  /** Replays the queue. `cacheDeltas` is null if the cache was replaced. */
+  refreshView(cacheDeltas = []) {
+    const previousView = this.view;
+    this.#replay();
+    this.onChange(
+      cacheDeltas &&
+        collectIds([
+          ...cacheDeltas,
+          previousView.toDelta(),
+          this.view.toDelta(),
+        ]),
+    );
+  }
+
+  /** Storage writes run one at a time, so their order survives a kill. */
+  runExclusive(task) {
+    return this.#mutex.runExclusive(() => {
+      if (this.#isClosed) throw new Error("The replica is closed");
+      return task();
+    });
+  }
+
+  /**
+   * Stores what changed in memory. Queue items go before the records that hold
+   * their effect, and the cursor last. After a failure the next flush retries.
+   */
+  async flush() {
+    const previousError = this.storageError;
+    try {
+      await this.runExclusive(async () => {
+        const writeChanges = this.queue.prepareFlush();
+        const cacheFlush = this.cache.prepareFlush();
+        await cacheFlush.removeStaleRecords();
+        await writeChanges();
+        await cacheFlush.writeRecords();
+        await cacheFlush.writeCheckpoint();
+      });
+      this.storageError = null;
+    } catch (error) {
+      this.storageError = error.message;
+    }
+    if (this.storageError !== previousError) this.onChange({});
+  }
+
+  /** Waits for writes in progress and allows no more. */
+  close({ eraseData }) {
+    return this.#mutex.runExclusive(async () => {
+      this.#isClosed = true;
+      if (eraseData) {
+        await this.#storage.removeKeys(await this.#storage.listKeys());
+      }
+    });
+  }
+
+  #replay() {
+    const changes = this.listUnsettledChanges();
+    this.view = replayChanges(changes, this.cache.records, this.identity);
+  }
+}

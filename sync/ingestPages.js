@@ -1,0 +1,50 @@
+/**
+ * Marks the changes that the pages list as applied. An accepted change that
+ * they should list and do not was lost in a database restore: queue it again.
+ */
+function reconcileQueue(queue, pages, isExpectedInPages) {
+  const seqByClientId = new Map(
+    pages.flatMap(({ applied }) =>
+      applied.map(({ clientId, seq }) => [clientId, seq]),
+    ),
+  );
+  for (const change of queue.list()) {
+    const seq = seqByClientId.get(change.clientId);
+    if (seq !== undefined) {
+      if (change.seq !== seq) {
+        queue.update(change, {
+          state: "accepted",
+          seq,
+          acceptedAt: pages[0].serverTime,
+        });
+      }
+    } else if (change.state === "accepted" && isExpectedInPages(change)) {
+      queue.update(change, { state: "queued", seq: undefined });
+    }
+  }
+}
+
+/**
+ * Applies consecutive pages, from the cache's cursor up to the server's head,
+ * in one step. The cache therefore always equals a state that the server had.
+ * `acceptedEarlier` holds the clientIds accepted before the pages were requested.
+ */
+export function ingestPages(replica, pages, acceptedEarlier = new Set()) {
+  const { cache, queue } = replica;
+  const { cursor, seq, serverTime } = pages.at(-1);
+  const previous = cache.checkpoint;
+  const isSnapshot = pages[0].reset || previous.cursor === null;
+
+  reconcileQueue(queue, pages, (change) => {
+    if (isSnapshot) return true;
+    if (change.seq <= previous.seq) return false;
+    return change.seq <= seq || acceptedEarlier.has(change.clientId);
+  });
+  if (isSnapshot) cache.clear();
+  for (const page of pages) cache.applyDelta(page);
+  const clockOffsetMs = Date.parse(serverTime) - replica.getNow();
+  cache.checkpoint = { cursor, seq, syncedAt: serverTime, clockOffsetMs };
+
+  replica.refreshView(isSnapshot ? null : pages);
+  replica.flush();
+}

@@ -1,0 +1,110 @@
+import { listDependants } from "./dependencies.js";
+import { pruneReplica } from "./pruneReplica.js";
+import { Replica } from "./Replica.js";
+import { createScopedStorage } from "./storage/scopedStorage.js";
+import { createSyncLoop } from "./syncLoop.js";
+import { createUserChanges } from "./userChanges.js";
+
+const SYSTEM_CLOCK = {
+  now: () => Date.now(),
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+/**
+ * Opens the cache and queue of `identity`, `{apiUrl, roasteryId, userId}`.
+ * Nothing is sent until the first `synchronize()` or `submitChange()`.
+ */
+export async function openSyncEngine({
+  identity,
+  api,
+  storage,
+  createId,
+  clock = SYSTEM_CLOCK,
+}) {
+  const listeners = new Set();
+
+  function notifyListeners(changedIds) {
+    for (const listener of listeners) listener(changedIds);
+  }
+
+  const replica = new Replica({
+    storage: createScopedStorage(storage, identity),
+    identity,
+    getNow: clock.now,
+    onChange: notifyListeners,
+  });
+  await replica.load();
+  await pruneReplica(replica);
+
+  const loopStatus = {
+    isLive: false,
+    isSyncing: false,
+    error: null,
+    lastSyncAt: replica.cache.checkpoint.syncedAt,
+    loadedRecordCount: 0,
+  };
+  const loop = createSyncLoop({
+    replica,
+    api,
+    clock,
+    onStatus(fields) {
+      Object.assign(loopStatus, fields);
+      notifyListeners({});
+    },
+  });
+
+  const isAheadOfCursor = (record) => record.seq > replica.cache.checkpoint.seq;
+
+  /** Adds records that were fetched on demand, such as orders past retention. */
+  async function cacheRecords(fetchedRecords) {
+    // A newer record could hold a pending change, so only a pull may bring it.
+    if (Object.values(fetchedRecords).flat().some(isAheadOfCursor)) {
+      await loop.synchronize();
+    }
+    const records = Object.fromEntries(
+      Object.entries(fetchedRecords).map(([kind, list]) => [
+        kind,
+        list.filter((record) => !isAheadOfCursor(record)),
+      ]),
+    );
+    replica.cache.applyDelta({ records });
+    replica.refreshView([{ records }]);
+    await replica.flush();
+  }
+
+  return {
+    ...createUserChanges({ replica, createId, onQueued: loop.requestRun }),
+    cacheRecords,
+    synchronize: loop.synchronize,
+    reconnect: loop.reconnect,
+    getServerTime: () => replica.getServerTime(),
+    getRecords: () => replica.view,
+
+    /** The changes that are queued, being sent or failed. */
+    listOpenChanges: () =>
+      replica.queue.list().filter(({ state }) => state !== "accepted"),
+
+    listDependants: (changes) =>
+      listDependants(replica.listUnsettledChanges(), changes),
+
+    getStatus: () => ({
+      ...loopStatus,
+      hasRecords: replica.cache.checkpoint.syncedAt !== null,
+      storageError: replica.storageError,
+      unreadableChangeCount: replica.queue.unreadableCount,
+    }),
+
+    /** `listener(changedIds)` runs after any change of records, queue or status. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close({ eraseData = false } = {}) {
+      listeners.clear();
+      loop.stop();
+      return replica.close({ eraseData });
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  getRetentionCutoff,
+  RETENTION_KEYS,
+} from "@drumside/domain/records/retention.js";
+import { DAY_MS } from "@drumside/domain/values/dates.js";
+import { listClientIds } from "./dependencies.js";
+
+const ACCEPTED_CHANGE_LIFETIME_MS = 14 * DAY_MS;
+
+// Both cutoffs count from the last sync, so a wrong device clock drops nothing.
+
+function pruneRecords(replica, syncedAtMs) {
+  const cutoff = getRetentionCutoff(syncedAtMs);
+  const pendingIds = new Set(
+    replica.listUnsettledChanges().map(({ payload }) => payload.id),
+  );
+  const removed = {};
+  for (const [kind, getRetentionKey] of Object.entries(RETENTION_KEYS)) {
+    removed[kind] = replica.cache.records
+      .list(kind)
+      .filter(
+        (record) =>
+          getRetentionKey(record) < cutoff && !pendingIds.has(record.id),
+      )
+      .map(({ id }) => id);
+  }
+  replica.cache.applyDelta({ removed });
+}
+
+function pruneAcceptedChanges(replica, syncedAtMs) {
+  const unsettled = replica.listUnsettledChanges();
+  const requiredIds = new Set(
+    unsettled.flatMap(({ clientId, after }) => [clientId, ...after]),
+  );
+  const expired = replica.queue
+    .list()
+    .filter(
+      (change) =>
+        syncedAtMs - Date.parse(change.acceptedAt) >
+        ACCEPTED_CHANGE_LIFETIME_MS,
+    )
+    .filter(
+      (change) => !listClientIds(change).some((id) => requiredIds.has(id)),
+    );
+  // If storage refuses the removal, the next start repeats it.
+  return replica.queue.remove(expired).catch(() => {});
+}
+
+/** Drops old records and old accepted changes. Runs once, at start. */
+export async function pruneReplica(replica) {
+  const { syncedAt } = replica.cache.checkpoint;
+  if (syncedAt === null) return;
+  pruneRecords(replica, Date.parse(syncedAt));
+  await pruneAcceptedChanges(replica, Date.parse(syncedAt));
+}

@@ -1,0 +1,126 @@
+import { getCommand } from "@drumside/domain/changes/commands.js";
+import { isFinalStatus } from "@drumside/domain/changes/protocol.js";
+import { buildRequest } from "@drumside/domain/changes/requests.js";
+import { MAX_BATCH_SIZE } from "@drumside/domain/limits.js";
+import { listClientIds, listDependants } from "./dependencies.js";
+
+/** Builds requests in which every named change has its current clientId. */
+function buildRequests(batch, allChanges) {
+  const currentIds = new Map(
+    allChanges.flatMap((change) =>
+      listClientIds(change).map((id) => [id, change.clientId]),
+    ),
+  );
+  return batch.map(({ command, payload, clientId, after, queuedAt }) => {
+    const fields = Object.entries(payload).map(([field, value]) => [
+      field,
+      currentIds.get(value) ?? value,
+    ]);
+    return buildRequest(getCommand(command), {
+      ...Object.fromEntries(fields),
+      clientId,
+      after: after.flatMap((id) => currentIds.get(id) ?? []),
+      at: queuedAt,
+    });
+  });
+}
+
+/**
+ * Sends queued changes in order. A response only settles the queue item: its
+ * records reach the cache through an event or a pull.
+ */
+export function createPusher({ replica, api }) {
+  const { queue, cache } = replica;
+  // Changes without a final response; they sit out until the next retry.
+  const deferredIds = new Set();
+
+  function listSendableChanges() {
+    const changes = replica.listUnsettledChanges();
+    const stalled = changes.filter(
+      ({ state, clientId }) => state === "failed" || deferredIds.has(clientId),
+    );
+    const blocked = new Set([...stalled, ...listDependants(changes, stalled)]);
+    return changes.filter(
+      (change) => change.state === "queued" && !blocked.has(change),
+    );
+  }
+
+  function claimBatch() {
+    return replica.runExclusive(async () => {
+      const batch = listSendableChanges().slice(0, MAX_BATCH_SIZE);
+      const firstAttempts = batch.filter((change) => !change.isAttempted);
+      await queue.save(
+        firstAttempts.map((change) => ({ ...change, isAttempted: true })),
+      );
+      moveChanges(batch, "queued", () => ({ state: "sending" }));
+      return batch;
+    });
+  }
+
+  /** Updates those of `batch` that are in `state`; an event may have settled others. */
+  function moveChanges(batch, state, getFields) {
+    const statesById = new Map(
+      queue.list().map((change) => [change.clientId, change.state]),
+    );
+    batch.forEach((change, index) => {
+      if (statesById.get(change.clientId) === state) {
+        queue.update(change, getFields(change, index));
+      }
+    });
+  }
+
+  function interpretResponse(change, { status, body }, seqAtSend) {
+    // The cursor passed this seq without listing the change: a restore lost it.
+    const isLost = body?.seq > seqAtSend && body.seq <= cache.checkpoint.seq;
+    if (
+      body?.clientId !== change.clientId ||
+      !isFinalStatus(status) ||
+      isLost
+    ) {
+      deferredIds.add(change.clientId);
+      return { state: "queued" };
+    }
+    return status === 200
+      ? {
+          state: "accepted",
+          seq: body.seq,
+          acceptedAt: replica.getServerTime(),
+        }
+      : { state: "failed", error: body.message, errorCode: body.code };
+  }
+
+  async function sendBatch(batch) {
+    const seqAtSend = cache.checkpoint.seq;
+    try {
+      const responses = await api.sendChanges(
+        buildRequests(batch, queue.list()),
+      );
+      moveChanges(batch, "sending", (change, index) =>
+        interpretResponse(change, responses[index], seqAtSend),
+      );
+    } catch (error) {
+      if (error.status !== 413 || batch.length === 1) throw error;
+      const middle = Math.ceil(batch.length / 2);
+      await sendBatch(batch.slice(0, middle));
+      await sendBatch(batch.slice(middle));
+    }
+  }
+
+  return {
+    hasSendableChanges: () => listSendableChanges().length > 0,
+    hasDeferredChanges: () => deferredIds.size > 0,
+    releaseDeferredChanges: () => deferredIds.clear(),
+
+    async pushBatch() {
+      const batch = await claimBatch();
+      if (batch.length === 0) return;
+      replica.onChange({});
+      try {
+        await sendBatch(batch);
+      } finally {
+        moveChanges(batch, "sending", () => ({ state: "queued" }));
+        replica.refreshView();
+      }
+    },
+  };
+}

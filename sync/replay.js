@@ -1,0 +1,59 @@
+import { getCommand } from "@drumside/domain/changes/commands.js";
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { mapRecords } from "@drumside/domain/records/mapRecords.js";
+import { RecordSet } from "@drumside/domain/records/RecordSet.js";
+import { DependencyTracker } from "./dependencies.js";
+
+/** Runs a change's command as the device predicts it. Throws its Refusal. */
+export function predictDelta(change, records, { roasteryId, userId }) {
+  return getCommand(change.command).apply({
+    records,
+    input: change.payload,
+    actor: records.get("users", userId),
+    roastery: records.get("roasteries", roasteryId),
+    at: change.queuedAt,
+    clientId: change.clientId,
+    takeNumber: () => null,
+  });
+}
+
+/** Adds a predicted delta to `view`, marking each record with the change. */
+export function applyPrediction(view, change, { records = {}, removed }) {
+  const markRecord = (record) => ({
+    ...record,
+    pendingChangeId: change.clientId,
+  });
+  view.applyDelta({ records: mapRecords(records, markRecord), removed });
+}
+
+/** True after a kill between the writes of the records and of the cursor. */
+function isAlreadyCached(change, { records = {} }, serverRecords) {
+  return Object.entries(records).some(([kind, list]) =>
+    list.some(({ id }) => serverRecords.get(kind, id)?.seq >= change.seq),
+  );
+}
+
+/**
+ * The records that screens show: `changes` replayed over `serverRecords`. A
+ * change that failed or refuses shows no effect, nor do those that build on it.
+ */
+export function replayChanges(changes, serverRecords, identity) {
+  const view = new RecordSet(serverRecords);
+  const skipped = new DependencyTracker();
+  for (const change of changes) {
+    if (change.state === "failed" || skipped.hasDependencyOf(change)) {
+      skipped.add(change);
+      continue;
+    }
+    try {
+      const delta = predictDelta(change, view, identity);
+      if (!isAlreadyCached(change, delta, serverRecords)) {
+        applyPrediction(view, change, delta);
+      }
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      if (change.state !== "accepted") skipped.add(change);
+    }
+  }
+  return view;
+}

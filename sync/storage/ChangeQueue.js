@@ -1,0 +1,90 @@
+import { encodeValue } from "./scopedStorage.js";
+
+const KEY_PREFIX = "queue:";
+
+const getKey = (change) => KEY_PREFIX + change.position;
+
+const toEntry = (change) => [getKey(change), encodeValue(change)];
+
+/**
+ * The user's changes in the order they were made, each under its own key.
+ * A change's `state` is "queued", "sending", "failed" or "accepted".
+ */
+export class ChangeQueue {
+  #storage;
+  #changesByPosition = new Map();
+  #dirtyPositions = new Set();
+  #nextPosition = 0;
+
+  constructor(storage) {
+    this.#storage = storage;
+  }
+
+  /** Unreadable entries are counted and left in storage, never overwritten. */
+  async load(storedKeys) {
+    const positions = storedKeys
+      .filter((key) => key.startsWith(KEY_PREFIX))
+      .map((key) => Number(key.slice(KEY_PREFIX.length)))
+      .sort((left, right) => left - right);
+    const values = await this.#storage.readValues(
+      positions.map((position) => getKey({ position })),
+    );
+    for (const change of values.filter(Boolean)) {
+      const state = change.state === "sending" ? "queued" : change.state;
+      this.#changesByPosition.set(change.position, { ...change, state });
+    }
+    this.unreadableCount = positions.length - this.#changesByPosition.size;
+    this.#nextPosition = (positions.at(-1) ?? -1) + 1;
+  }
+
+  list() {
+    return [...this.#changesByPosition.values()];
+  }
+
+  find(clientId) {
+    return this.list().findLast((change) => change.clientId === clientId);
+  }
+
+  takePosition() {
+    return this.#nextPosition++;
+  }
+
+  /** Adds or replaces changes, in storage first and then in memory. */
+  async save(changes) {
+    await this.#storage.writeEntries(changes.map(toEntry));
+    for (const change of changes) {
+      this.#changesByPosition.set(change.position, change);
+    }
+  }
+
+  /** Removes changes, from storage first and then from memory. */
+  async remove(changes) {
+    await this.#storage.removeKeys(changes.map(getKey));
+    for (const { position } of changes) {
+      this.#changesByPosition.delete(position);
+      this.#dirtyPositions.delete(position);
+    }
+  }
+
+  /** Updates a change in memory; storage follows with the next flush. */
+  update({ position }, fields) {
+    const current = this.#changesByPosition.get(position);
+    this.#changesByPosition.set(position, { ...current, ...fields });
+    this.#dirtyPositions.add(position);
+  }
+
+  /** Captures the updated changes and returns the function that stores them. */
+  prepareFlush() {
+    const changes = [...this.#dirtyPositions].map((position) =>
+      this.#changesByPosition.get(position),
+    );
+    return async () => {
+      await this.#storage.writeEntries(changes.map(toEntry));
+      for (const change of changes) {
+        const isCurrent =
+          this.#changesByPosition.get(change.position) === change;
+        if (isCurrent) this.#dirtyPositions.delete(change.position);
+      }
+    };
+  }
+}
