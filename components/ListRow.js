@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+import { colors, presets, sizes, spacing } from "../theme/index.js";
+import AppText from "./AppText.js";
+import Icon from "./Icon.js";
+import IconTile from "./IconTile.js";
+import Touchable from "./Touchable.js";
+
+/** A row of a menu or a log. `children` go under the subtitle. */
+export default function ListRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  value,
+  accessory,
+  onPress,
+  children,
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} style={styles.row}>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={presets.fill}>
+        <AppText variant="strong">{title}</AppText>
+        {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+        {children}
+      </View>
+      {value !== undefined && (
+        <AppText variant="strong" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {accessory}
+      {onPress && (
+        <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.gap,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: "45%" },
+});

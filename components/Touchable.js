@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** A Pressable that shows when it is pressed or disabled. */
+export default function Touchable({ style, disabled, ...pressableProps }) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.75 },
+  disabled: { opacity: 0.45 },
+});

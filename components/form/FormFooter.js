@@ -1,0 +1,14 @@
+import { useFormState } from "react-hook-form";
+import Button from "../Button.js";
+import Notice from "../Notice.js";
+
+/** The submit button, under any error that belongs to no field. */
+export default function FormFooter({ form, submitLabel }) {
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  return (
+    <>
+      {errors.root && <Notice tone="red" message={errors.root.message} />}
+      <Button label={submitLabel} isBusy={isSubmitting} onPress={form.submit} />
+    </>
+  );
+}

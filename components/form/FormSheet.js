@@ -1,0 +1,33 @@
+import { FormProvider } from "react-hook-form";
+import { DISCARD_PROMPT, useConfirm } from "../../hooks/useConfirm.js";
+import Sheet from "../sheet/Sheet.js";
+import FormFooter from "./FormFooter.js";
+
+/** A Sheet around a form from useAppForm. It asks before discarding input. */
+export default function FormSheet({
+  form,
+  title,
+  submitLabel,
+  onClose,
+  children,
+}) {
+  const askConfirmation = useConfirm();
+
+  async function dismissSheet() {
+    if (!form.hasUnsavedChanges() || (await askConfirmation(DISCARD_PROMPT))) {
+      onClose();
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Sheet
+        title={title}
+        onDismiss={dismissSheet}
+        footer={<FormFooter form={form} submitLabel={submitLabel} />}
+      >
+        {children}
+      </Sheet>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { toastStore } from "../../store/toastStore.js";
+import { colors, presets, radii, shadows, spacing } from "../../theme/index.js";
+import Icon from "../Icon.js";
+import Row from "../Row.js";
+import Touchable from "../Touchable.js";
+import Toast from "./Toast.js";
+
+/** The toast and the + button, side by side so that neither covers the other. */
+export default function BottomOverlay({ addAction, bottom }) {
+  const isFocused = useIsFocused();
+  const toast = useStore(toastStore, (state) => state.toast);
+  return (
+    <Row
+      gap={spacing.gap}
+      align="flex-end"
+      style={[presets.column, styles.overlay, { bottom }]}
+    >
+      {isFocused && toast && <Toast toast={toast} />}
+      {addAction && (
+        <Touchable
+          aria-label={addAction.label}
+          onPress={addAction.onPress}
+          style={styles.addButton}
+        >
+          <Icon name="add" size={28} color={colors.onPrimary} />
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
+  addButton: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 56,
+    height: 56,
+    borderRadius: radii.input,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.raised,
+  },
+});

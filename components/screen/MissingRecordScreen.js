@@ -1,0 +1,14 @@
+import EmptyState from "../EmptyState.js";
+import StackScreen from "./StackScreen.js";
+
+export default function MissingRecordScreen({ noun }) {
+  return (
+    <StackScreen title="Not found">
+      <EmptyState
+        icon="help-circle-outline"
+        title={`This ${noun} is not on this device`}
+        message="Check your connection, or find it by its code under Scan."
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useMemo, useState } from "react";
+import { FlatList, View } from "react-native";
+import { presets } from "../../theme/index.js";
+import Button from "../Button.js";
+import EmptyState from "../EmptyState.js";
+import ListRow from "../ListRow.js";
+import NoResults from "../NoResults.js";
+import SearchField from "../SearchField.js";
+import Sheet from "./Sheet.js";
+
+/**
+ * A searchable choice that closes with the chosen item.
+ *
+ * - `searchItems(items, query)`: the matching items
+ * - `describeItem(item)`: the props of its ListRow
+ * - `createAction`: `{label, create}`, where `create()` resolves to a new item
+ */
+export default function PickerSheet({
+  title,
+  noun,
+  placeholder,
+  items,
+  searchItems,
+  describeItem,
+  createAction,
+  onClose,
+}) {
+  const [query, setQuery] = useState("");
+  const matches = useMemo(
+    () => searchItems(items, query),
+    [searchItems, items, query],
+  );
+
+  async function createItem() {
+    const item = await createAction.create();
+    if (item) onClose(item);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      hasOwnScroll
+      onDismiss={onClose}
+      footer={
+        createAction && (
+          <Button
+            label={createAction.label}
+            icon="add"
+            variant="secondary"
+            onPress={createItem}
+          />
+        )
+      }
+    >
+      <View style={presets.column}>
+        <SearchField placeholder={placeholder} onSearch={setQuery} />
+      </View>
+      <FlatList
+        data={matches}
+        renderItem={({ item }) => (
+          <ListRow {...describeItem(item)} onPress={() => onClose(item)} />
+        )}
+        ListEmptyComponent={
+          items.length > 0 ? (
+            <NoResults noun={noun} />
+          ) : (
+            <EmptyState
+              icon="file-tray-outline"
+              title={`No ${noun} yet`}
+              message="Add them under More, in the back office."
+            />
+          )
+        }
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={presets.column}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+import { createContext, use, useImperativeHandle } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, presets, radii, sizes, spacing } from "../../theme/index.js";
+import AppText from "../AppText.js";
+import Column from "../Column.js";
+import IconButton from "../IconButton.js";
+import IconTile from "../IconTile.js";
+import Row from "../Row.js";
+
+/** Lets Android's back button and the Escape key reach the top sheet. */
+export const DismissRefContext = createContext(null);
+
+const SLIDE_IN = {
+  animationName: {
+    from: { transform: [{ translateY: 48 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 140,
+  animationTimingFunction: "ease-out",
+};
+
+/** The frame of a bottom sheet. Set `hasOwnScroll` when the content is a list. */
+export default function Sheet({
+  title,
+  icon,
+  tone,
+  footer,
+  hasOwnScroll,
+  onDismiss,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  function dismissSheet() {
+    onDismiss();
+  }
+  useImperativeHandle(use(DismissRefContext), () => dismissSheet);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={presets.fill}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={dismissSheet}
+        style={[styles.backdrop, { minHeight: insets.top + spacing.page }]}
+      />
+      <Animated.View
+        onAccessibilityEscape={dismissSheet}
+        style={[
+          styles.sheet,
+          hasOwnScroll && styles.tall,
+          { paddingBottom: insets.bottom + spacing.card },
+          SLIDE_IN,
+        ]}
+      >
+        <Row gap={spacing.gap} style={presets.column}>
+          {icon && <IconTile icon={icon} tone={tone} />}
+          <AppText variant="title" role="heading" style={presets.fill}>
+            {title}
+          </AppText>
+          <IconButton
+            isFlat
+            icon="close"
+            label="Close"
+            onPress={dismissSheet}
+          />
+        </Row>
+        {hasOwnScroll ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            <Column style={presets.column}>{children}</Column>
+          </ScrollView>
+        )}
+        {footer && (
+          <Column gap={10} style={presets.column}>
+            {footer}
+          </Column>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: "center",
+    gap: spacing.gap,
+    width: "100%",
+    maxWidth: sizes.sheetWidth,
+    paddingTop: spacing.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  tall: { height: "80%" },
+});

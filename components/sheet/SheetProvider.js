@@ -1,0 +1,60 @@
+import { useCallback, useRef, useState } from "react";
+import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { SheetContext } from "../../hooks/useSheet.js";
+import { colors } from "../../theme/index.js";
+import { DismissRefContext } from "./Sheet.js";
+
+/**
+ * Shows a stack of sheets in one Modal, because iOS cannot present two sibling
+ * Modals. Covered sheets stay mounted and keep their state.
+ */
+export default function SheetProvider({ children }) {
+  const [sheets, setSheets] = useState([]);
+  const nextKey = useRef(0);
+
+  const openSheet = useCallback((Component, props) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => {
+      const key = nextKey.current++;
+      function onClose(result) {
+        setSheets((current) => current.filter((sheet) => sheet.key !== key));
+        resolve(result);
+      }
+      const element = <Component {...props} onClose={onClose} />;
+      const dismissRef = { current: onClose };
+      setSheets((current) => [...current, { key, element, dismissRef }]);
+    });
+  }, []);
+
+  const topSheet = sheets.at(-1);
+  return (
+    <SheetContext value={openSheet}>
+      {children}
+      {topSheet && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label="Dialog"
+          onRequestClose={() => topSheet.dismissRef.current()}
+        >
+          {sheets.map(({ key, element, dismissRef }) => (
+            <View
+              key={key}
+              style={[styles.scrim, key !== topSheet.key && styles.covered]}
+            >
+              <DismissRefContext value={dismissRef}>
+                {element}
+              </DismissRefContext>
+            </View>
+          ))}
+        </Modal>
+      )}
+    </SheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  covered: { display: "none" },
+});

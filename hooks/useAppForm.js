@@ -1,0 +1,56 @@
+import { useRef } from "react";
+import { get, useForm } from "react-hook-form";
+import { useErrorMessage } from "./useErrorMessage.js";
+
+/**
+ * A react-hook-form whose rules live in the domain. `save(values)` may throw a
+ * Refusal: its field messages appear beside their fields, others in FormFooter.
+ */
+export function useAppForm({ defaultValues, save, onSaved }) {
+  const form = useForm({ defaultValues });
+  const getErrorMessage = useErrorMessage();
+  const activeSubmit = useRef(null);
+  const isSaved = useRef(false);
+  const { isDirty } = form.formState;
+
+  function showError(error, values) {
+    const fieldErrors = Object.entries(
+      error.details?.fields ?? error.body?.fields ?? {},
+    ).filter(
+      ([name]) =>
+        get(values, name) !== undefined && !Array.isArray(get(values, name)),
+    );
+    fieldErrors.forEach(([name, message], index) => {
+      form.setError(name, { message }, { shouldFocus: index === 0 });
+    });
+    if (fieldErrors.length === 0) {
+      form.setError("root", { message: getErrorMessage(error) });
+    }
+  }
+
+  async function saveValues(values) {
+    try {
+      const result = await save(values);
+      isSaved.current = true;
+      onSaved?.(result);
+    } catch (error) {
+      showError(error, values);
+    }
+  }
+
+  function submit() {
+    activeSubmit.current ??= form
+      .handleSubmit(saveValues)()
+      .finally(() => {
+        activeSubmit.current = null;
+      });
+    return activeSubmit.current;
+  }
+
+  return {
+    ...form,
+    isDirty,
+    submit,
+    hasUnsavedChanges: () => isDirty && !isSaved.current,
+  };
+}

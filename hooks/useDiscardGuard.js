@@ -1,0 +1,16 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { DISCARD_PROMPT, useConfirm } from "./useConfirm.js";
+
+/**
+ * Asks before a screen with input closes. `hasUnsavedChanges` is read at that
+ * moment, because a screen that closes right after saving has not rendered again.
+ */
+export function useDiscardGuard({ isDirty, hasUnsavedChanges }) {
+  const navigation = useNavigation();
+  const askConfirmation = useConfirm();
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (!hasUnsavedChanges() || (await askConfirmation(DISCARD_PROMPT))) {
+      navigation.dispatch(data.action);
+    }
+  });
+}

@@ -1,0 +1,5 @@
+export { colors, gradients, tones } from "./colors.js";
+export { radii, shadows, sizes, spacing } from "./metrics.js";
+export { presets } from "./presets.js";
+export { statuses } from "./statuses.js";
+export { fontFiles, fonts, textStyles } from "./typography.js";

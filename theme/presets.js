@@ -1,0 +1,42 @@
+import { StyleSheet } from "react-native";
+import { colors } from "./colors.js";
+import { radii, sizes, spacing } from "./metrics.js";
+import { fonts } from "./typography.js";
+
+export const presets = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  column: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: sizes.contentWidth,
+    paddingHorizontal: spacing.page,
+  },
+  wideColumn: { maxWidth: sizes.wideContentWidth },
+  inputBox: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.small,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.card,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.input,
+    backgroundColor: colors.input,
+  },
+  inputBoxFocused: { borderColor: colors.primary },
+  inputBoxInvalid: { borderColor: colors.danger },
+  // No lineHeight: iOS misaligns the text of a single-line input that has one.
+  inputText: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: spacing.gap,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.text,
+    // The surrounding box shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});

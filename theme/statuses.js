@@ -1,0 +1,57 @@
+const defineStatus = (label, tone, icon) => ({ label, tone, icon });
+
+/** The label, tone and icon of every enum value that users see. */
+export const statuses = {
+  order: {
+    draft: defineStatus("Draft", "slate", "create-outline"),
+    confirmed: defineStatus("Confirmed", "violet", "checkmark-circle-outline"),
+    cancelled: defineStatus("Cancelled", "red", "close-circle-outline"),
+  },
+  fulfillment: {
+    unfulfilled: defineStatus("Unfulfilled", "slate", "ellipse-outline"),
+    picking: defineStatus("Picking", "sky", "basket-outline"),
+    packed: defineStatus("Packed", "blue", "cube-outline"),
+    shipped: defineStatus("Shipped", "amber", "car-outline"),
+    delivered: defineStatus("Delivered", "green", "checkmark-done-outline"),
+  },
+  production: {
+    planned: defineStatus("Planned", "slate", "calendar-outline"),
+    roasting: defineStatus("Roasting", "amber", "flame-outline"),
+    done: defineStatus("Done", "green", "checkmark-done-outline"),
+  },
+  adjustment: {
+    receipt: defineStatus("Receipt", "green", "download-outline"),
+    loss: defineStatus("Loss", "red", "trending-down-outline"),
+    sample: defineStatus("Sample", "sky", "flask-outline"),
+    correction: defineStatus("Correction", "slate", "swap-vertical-outline"),
+    roast: defineStatus("Roast", "amber", "flame-outline"),
+  },
+  interaction: {
+    call: defineStatus("Call", "green", "call-outline"),
+    email: defineStatus("E-mail", "sky", "mail-outline"),
+    visit: defineStatus("Visit", "violet", "storefront-outline"),
+    note: defineStatus("Note", "slate", "document-text-outline"),
+  },
+  role: {
+    admin: defineStatus("Admin", "violet", "key-outline"),
+    sales: defineStatus("Sales", "sky", "receipt-outline"),
+    warehouse: defineStatus("Warehouse", "green", "leaf-outline"),
+    production: defineStatus("Production", "amber", "flame-outline"),
+  },
+  change: {
+    queued: defineStatus("Waiting to sync", "amber", "cloud-upload-outline"),
+    sending: defineStatus("Sending", "sky", "sync-outline"),
+    blocked: defineStatus("Held back", "slate", "pause-circle-outline"),
+    failed: defineStatus("Sync failed", "red", "alert-circle-outline"),
+  },
+  connection: {
+    live: defineStatus("Live", "green", "radio-button-on"),
+    polling: defineStatus("Synced", "green", "cloud-done-outline"),
+    syncing: defineStatus("Syncing", "sky", "sync-outline"),
+    offline: defineStatus("Offline", "amber", "cloud-offline-outline"),
+  },
+  record: {
+    lowStock: defineStatus("Low stock", "amber", "warning-outline"),
+    archived: defineStatus("Archived", "slate", "archive-outline"),
+  },
+};

@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+import leagueSpartanBold from "../assets/fonts/LeagueSpartan-Bold.ttf";
+import poppinsRegular from "../assets/fonts/Poppins-Regular.ttf";
+import poppinsSemiBold from "../assets/fonts/Poppins-SemiBold.ttf";
+import { colors } from "./colors.js";
+
+export const fonts = {
+  display: "LeagueSpartan-Bold",
+  regular: "Poppins-Regular",
+  strong: "Poppins-SemiBold",
+};
+
+export const fontFiles = {
+  [fonts.display]: leagueSpartanBold,
+  [fonts.regular]: poppinsRegular,
+  [fonts.strong]: poppinsSemiBold,
+};
+
+function defineTextStyle(
+  fontFamily,
+  fontSize,
+  lineHeight,
+  color = colors.text,
+) {
+  return { fontFamily, fontSize, lineHeight, color };
+}
+
+export const textStyles = StyleSheet.create({
+  hero: defineTextStyle(fonts.display, 34, 40),
+  tabTitle: defineTextStyle(fonts.display, 28, 34),
+  title: defineTextStyle(fonts.display, 22, 28),
+  cardTitle: defineTextStyle(fonts.display, 18, 24),
+  button: defineTextStyle(fonts.strong, 16, 24),
+  body: defineTextStyle(fonts.regular, 14, 21),
+  strong: defineTextStyle(fonts.strong, 14, 21),
+  label: defineTextStyle(fonts.strong, 13, 20),
+  secondary: defineTextStyle(fonts.regular, 13, 20, colors.textSecondary),
+  pill: defineTextStyle(fonts.strong, 12, 18),
+  caption: defineTextStyle(fonts.regular, 11, 16, colors.textSecondary),
+  captionStrong: defineTextStyle(fonts.strong, 11, 16),
+  overline: {
+    ...defineTextStyle(fonts.strong, 11, 16, colors.primaryPressed),
+    letterSpacing: 1.2,
+    textTransform: "uppercase",
+  },
+});
