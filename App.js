@@ -1,0 +1,27 @@
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ServicesContext } from "./hooks/useServices.js";
+import { SessionContext } from "./hooks/useSession.js";
+import RootNavigator from "./navigation/RootNavigator.js";
+import { createSessionStore } from "./store/sessionStore.js";
+
+export default function App({ services }) {
+  const [sessionStore] = useState(() => createSessionStore(services));
+  return (
+    <ServicesContext value={services}>
+      <SessionContext value={sessionStore}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar style="dark" />
+              <RootNavigator />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </SessionContext>
+    </ServicesContext>
+  );
+}

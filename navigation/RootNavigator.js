@@ -1,0 +1,28 @@
+import { useFonts } from "expo-font";
+import { useEffect } from "react";
+import { iconFontFiles } from "../components/Icon.js";
+import { useSession } from "../hooks/useSession.js";
+import { WorkspaceContext } from "../hooks/useWorkspace.js";
+import SignInScreen from "../screens/auth/SignInScreen.js";
+import LaunchScreen from "../screens/launch/LaunchScreen.js";
+import { fontFiles } from "../theme/index.js";
+import WorkspaceNavigator from "./WorkspaceNavigator.js";
+
+export default function RootNavigator() {
+  const [hasFonts, fontError] = useFonts({ ...fontFiles, ...iconFontFiles });
+  const { isRestored, workspace, restoreSession } = useSession(
+    (state) => state,
+  );
+
+  useEffect(() => {
+    restoreSession();
+  }, [restoreSession]);
+
+  if (!isRestored || !(hasFonts || fontError)) return <LaunchScreen />;
+  if (!workspace) return <SignInScreen />;
+  return (
+    <WorkspaceContext value={workspace}>
+      <WorkspaceNavigator />
+    </WorkspaceContext>
+  );
+}

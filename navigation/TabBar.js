@@ -1,0 +1,75 @@
+import { StyleSheet, View } from "react-native";
+import AppText from "../components/AppText.js";
+import Icon from "../components/Icon.js";
+import Touchable from "../components/Touchable.js";
+import { useIsWide } from "../hooks/useIsWide.js";
+import { colors, radii, shadows, spacing } from "../theme/index.js";
+import { TAB_ROUTES } from "./routes/tabs.js";
+
+export default function TabBar({ state, navigation, insets }) {
+  const isWide = useIsWide();
+  const safeArea = isWide
+    ? { paddingTop: insets.top + spacing.page }
+    : { paddingBottom: insets.bottom };
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, isWide ? styles.rail : styles.bottomBar, safeArea]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const { icon, isRaised } = TAB_ROUTES[name];
+        const isSelected = index === state.index;
+        const color = isSelected ? colors.primary : colors.textSecondary;
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, !isWide && styles.bottomTab]}
+          >
+            {isRaised ? (
+              <View style={[styles.raisedButton, !isWide && styles.overhang]}>
+                <Icon name={icon} size={28} color={colors.onPrimary} />
+              </View>
+            ) : (
+              <Icon name={icon} size={22} color={color} />
+            )}
+            <AppText
+              variant="captionStrong"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  bottomBar: { flexDirection: "row" },
+  rail: { gap: spacing.small, width: 104 },
+  tab: {
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.tiny,
+    paddingVertical: spacing.gap,
+  },
+  bottomTab: { flex: 1 },
+  raisedButton: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 56,
+    height: 56,
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.raised,
+  },
+  overhang: { marginTop: -28 },
+});

@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useState } from "react";
+import FormatProvider from "../components/FormatProvider.js";
+import SheetProvider from "../components/sheet/SheetProvider.js";
+import { useSyncTriggers } from "../hooks/useSyncTriggers.js";
+import { useWorkspace } from "../hooks/useWorkspace.js";
+import FirstSyncScreen from "../screens/launch/FirstSyncScreen.js";
+import FailureNotifier from "../screens/sync/FailureNotifier.js";
+import { colors } from "../theme/index.js";
+import { linking } from "./linking.js";
+import { STACK_ROUTES } from "./routes/stack.js";
+import TabNavigator from "./TabNavigator.js";
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+  },
+};
+
+const DOCUMENT_TITLE = { formatter: () => "Drumside" };
+
+export default function WorkspaceNavigator() {
+  const hasRecords = useWorkspace(({ status }) => status.hasRecords);
+  const [queryClient] = useState(() => new QueryClient());
+  useSyncTriggers();
+  if (!hasRecords) return <FirstSyncScreen />;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <FormatProvider>
+        <NavigationContainer
+          theme={NAVIGATION_THEME}
+          linking={linking}
+          documentTitle={DOCUMENT_TITLE}
+        >
+          <SheetProvider>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              {Object.entries(STACK_ROUTES).map(([name, { component }]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+            <FailureNotifier />
+          </SheetProvider>
+        </NavigationContainer>
+      </FormatProvider>
+    </QueryClientProvider>
+  );
+}

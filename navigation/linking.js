@@ -1,0 +1,21 @@
+import { createURL } from "expo-linking";
+import { STACK_ROUTES } from "./routes/stack.js";
+import { TAB_ROUTES } from "./routes/tabs.js";
+
+// The prefix keeps the browser's screen paths apart from the API's routes.
+function mapPaths(routes) {
+  return Object.fromEntries(
+    Object.entries(routes).map(([name, { path }]) => [name, `app/${path}`]),
+  );
+}
+
+export const linking = {
+  prefixes: [createURL("/")],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: mapPaths(TAB_ROUTES) },
+      ...mapPaths(STACK_ROUTES),
+    },
+  },
+};

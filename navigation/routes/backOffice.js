@@ -1,0 +1,1 @@
+export const BACK_OFFICE_ROUTES = {};

@@ -1,0 +1,12 @@
+import OrderConflictScreen from "../../screens/orders/OrderConflictScreen.js";
+import OrderDetailScreen from "../../screens/orders/OrderDetail/OrderDetailScreen.js";
+import OrderEditorScreen from "../../screens/orders/OrderEditor/OrderEditorScreen.js";
+
+export const ORDER_ROUTES = {
+  OrderDetail: { component: OrderDetailScreen, path: "orders/:orderId" },
+  OrderEditor: { component: OrderEditorScreen, path: "order-editor" },
+  OrderConflict: {
+    component: OrderConflictScreen,
+    path: "conflicts/:changeId",
+  },
+};

@@ -1,0 +1,52 @@
+import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import {
+  codeVerificationSchema,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from "@drumside/domain/team/signIn.js";
+import { FormProvider } from "react-hook-form";
+import AppText from "../../components/AppText.js";
+import Button from "../../components/Button.js";
+import Card from "../../components/Card.js";
+import FormFooter from "../../components/form/FormFooter.js";
+import { useAppForm } from "../../hooks/useAppForm.js";
+import { useSession } from "../../hooks/useSession.js";
+import CodeField from "./CodeField.js";
+import ResendCode from "./ResendCode.js";
+import SignInLayout from "./SignInLayout.js";
+
+export default function CodeStep({ email, onBack }) {
+  const signIn = useSession((state) => state.signIn);
+  const form = useAppForm({
+    defaultValues: { email, code: "" },
+    save: (values) =>
+      signIn(email, parseInput(codeVerificationSchema, values).code),
+  });
+
+  return (
+    <SignInLayout
+      title="Check your e-mail"
+      introduction={[
+        `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to `,
+        <AppText key="email" variant="strong">
+          {email}
+        </AppText>,
+        `, if it belongs to a roastery. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`,
+      ]}
+    >
+      <FormProvider {...form}>
+        <Card>
+          <CodeField name="code" onComplete={form.submit} />
+          <ResendCode email={email} onSent={form.reset} />
+        </Card>
+      </FormProvider>
+      <FormFooter form={form} submitLabel="Sign in" />
+      <Button
+        label="Use another address"
+        variant="text"
+        isCompact
+        onPress={onBack}
+      />
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,59 @@
+import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import { codeRequestSchema } from "@drumside/domain/team/signIn.js";
+import { FormProvider } from "react-hook-form";
+import Card from "../../components/Card.js";
+import FormFooter from "../../components/form/FormFooter.js";
+import TextField from "../../components/form/TextField.js";
+import Notice from "../../components/Notice.js";
+import { useAppForm } from "../../hooks/useAppForm.js";
+import { useServices } from "../../hooks/useServices.js";
+import { useSession } from "../../hooks/useSession.js";
+import SignInLayout from "./SignInLayout.js";
+
+export default function EmailStep({ initialEmail, onCodeSent }) {
+  const { SignInFooter } = useServices();
+  const hasExpired = useSession((state) => state.hasExpired);
+  const requestSignInCode = useSession((state) => state.requestSignInCode);
+  const form = useAppForm({
+    defaultValues: { email: initialEmail },
+    async save(values) {
+      const { email } = parseInput(codeRequestSchema, values);
+      await requestSignInCode(email);
+      return email;
+    },
+    onSaved: onCodeSent,
+  });
+
+  return (
+    <SignInLayout
+      title="Sign in"
+      introduction="Enter your work e-mail and we will send you a one-time code."
+    >
+      {hasExpired && (
+        <Notice
+          tone="amber"
+          message="Your session has ended. Changes you made are kept, and sync when you sign in again."
+        />
+      )}
+      <FormProvider {...form}>
+        <Card>
+          <TextField
+            name="email"
+            label="E-mail address"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={form.submit}
+          />
+        </Card>
+      </FormProvider>
+      <FormFooter
+        form={form}
+        submitLabel={form.formState.errors.root ? "Try again" : "Send code"}
+      />
+      {SignInFooter && <SignInFooter />}
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,117 @@
+import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import {
+  Big,
+  isDecimal,
+  isPositive,
+  toKg,
+} from "@drumside/domain/values/decimal.js";
+import { useWatch } from "react-hook-form";
+import FormSheet from "../../components/form/FormSheet.js";
+import SelectField from "../../components/form/SelectField.js";
+import TextField from "../../components/form/TextField.js";
+import WeightField from "../../components/form/WeightField.js";
+import Notice from "../../components/Notice.js";
+import Segments from "../../components/Segments.js";
+import { useCommandForm } from "../../hooks/useCommandForm.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { statuses } from "../../theme/index.js";
+import { listOptions } from "../../utils/listOptions.js";
+
+// The iOS number pad has no minus key, so the sign has its own switch.
+const DIRECTIONS = [
+  { value: "remove", label: "Remove", icon: "remove" },
+  { value: "add", label: "Add", icon: "add" },
+];
+
+const USUAL_REASONS = { remove: "sample", add: "receipt" };
+
+function getSignedKg({ direction, deltaKg }) {
+  if (!isDecimal(deltaKg)) return deltaKg;
+  const amountKg = Big(deltaKg).abs();
+  return toKg(direction === "remove" ? amountKg.neg() : amountKg);
+}
+
+function toFormValues({ deltaKg = null, reason = "sample", note = null }) {
+  const direction = deltaKg && isPositive(deltaKg) ? "add" : "remove";
+  return {
+    direction,
+    deltaKg: deltaKg && toKg(Big(deltaKg).abs()),
+    reason,
+    note,
+  };
+}
+
+function StockPreview({ lot, deltaKg }) {
+  const { formatWeight } = useFormat();
+  const onHand = `On hand ${formatWeight(lot.onHandKg)}`;
+  if (!isDecimal(deltaKg)) return <Notice message={onHand} />;
+  const resultKg = Big(lot.onHandKg).plus(deltaKg);
+  return (
+    <Notice
+      tone={resultKg.lt(0) ? "amber" : "violet"}
+      message={`${onHand} → ${formatWeight(resultKg)}`}
+    />
+  );
+}
+
+export default function AdjustSheet({ lotId, failedChange, onClose }) {
+  const lot = useRecord("lots", lotId);
+  const form = useCommandForm({
+    command: adjustStock,
+    defaultValues: toFormValues(failedChange?.payload ?? {}),
+    toFields: (values) => ({ ...values, lotId, deltaKg: getSignedKg(values) }),
+    failedChange,
+    onSaved: onClose,
+  });
+  const values = useWatch({ control: form.control });
+
+  function changeDirection(direction) {
+    form.setValue("direction", direction);
+    form.clearErrors("deltaKg");
+    if (values.reason === USUAL_REASONS[values.direction]) {
+      form.setValue("reason", USUAL_REASONS[direction]);
+    }
+  }
+
+  function followTypedSign(text) {
+    if (/^\s*[-−–]/.test(text)) changeDirection("remove");
+    if (/^\s*\+/.test(text)) changeDirection("add");
+  }
+
+  function selectDirection(direction) {
+    changeDirection(direction);
+    // Rewriting the amount drops a typed sign that now contradicts the switch.
+    if (isDecimal(values.deltaKg)) {
+      form.setValue("deltaKg", Big(values.deltaKg).abs().toFixed());
+    }
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title="Adjust stock"
+      submitLabel="Save adjustment"
+      onClose={onClose}
+    >
+      <Segments
+        label="Direction"
+        options={DIRECTIONS}
+        value={values.direction}
+        onChange={selectDirection}
+      />
+      <WeightField
+        name="deltaKg"
+        label="Amount"
+        onChangeText={followTypedSign}
+      />
+      <SelectField
+        name="reason"
+        label="Reason"
+        options={listOptions(statuses.adjustment)}
+      />
+      <TextField name="note" label="Note" placeholder="Optional" />
+      {lot && <StockPreview lot={lot} deltaKg={getSignedKg(values)} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import AppText from "../../components/AppText.js";
+import Card from "../../components/Card.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { colors, spacing } from "../../theme/index.js";
+import { joinDetails } from "../../utils/joinDetails.js";
+import LotPills from "./LotPills.js";
+
+function LotCard({ item: lot }) {
+  const navigation = useNavigation();
+  const { formatWeight } = useFormat();
+  return (
+    <Card
+      title={lot.code}
+      accessory={
+        <AppText variant="cardTitle" color={colors.primary}>
+          {formatWeight(lot.onHandKg)}
+        </AppText>
+      }
+      gap={spacing.tiny}
+      onPress={() => navigation.navigate("LotDetail", { lotId: lot.id })}
+    >
+      <AppText variant="secondary" numberOfLines={2}>
+        {joinDetails(lot.origin, lot.producer, lot.process)}
+      </AppText>
+      <LotPills lot={lot} />
+    </Card>
+  );
+}
+
+export default memo(LotCard);

@@ -1,0 +1,23 @@
+import Card from "../../../components/Card.js";
+import DetailList from "../../../components/DetailList.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+
+export default function LotFactsCard({ lot }) {
+  const { formatDate, formatWeight } = useFormat();
+  return (
+    <Card title="Details">
+      <DetailList
+        details={{
+          Origin: lot.origin,
+          Producer: lot.producer,
+          Process: lot.process,
+          Variety: lot.variety,
+          "ICO mark": lot.icoMark,
+          Arrived: formatDate(lot.arrivedAt),
+          "Opening stock": formatWeight(lot.openingKg),
+          "Bag weight": lot.bagWeightKg && formatWeight(lot.bagWeightKg),
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import Button from "../../components/Button.js";
+import { useConfirm } from "../../hooks/useConfirm.js";
+import { useSession } from "../../hooks/useSession.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+
+function buildPrompt(changeCount) {
+  if (changeCount === 0) {
+    return {
+      title: "Sign out?",
+      message:
+        "Everything is synced. Your roastery's data will be removed from this device.",
+      confirmLabel: "Sign out",
+    };
+  }
+  return {
+    title: `${formatCount(changeCount, "change")} not synced`,
+    message:
+      "Signing out clears this device. What has not synced will be lost for good.",
+    confirmLabel: "Discard and sign out",
+  };
+}
+
+export default function SignOutButton() {
+  const askConfirmation = useConfirm();
+  const signOut = useSession((state) => state.signOut);
+  const changeCount = useWorkspace((state) => state.openChanges.length);
+
+  async function requestSignOut() {
+    const prompt = {
+      icon: "log-out-outline",
+      cancelLabel: "Stay signed in",
+      ...buildPrompt(changeCount),
+    };
+    if (await askConfirmation(prompt)) await signOut();
+  }
+
+  return (
+    <Button
+      label="Sign out"
+      icon="log-out-outline"
+      variant="danger"
+      onPress={requestSignOut}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { calculateLineTotal } from "@drumside/domain/orders/orderLines.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import AppText from "../../components/AppText.js";
+import Card from "../../components/Card.js";
+import DividedList from "../../components/DividedList.js";
+import ListRow from "../../components/ListRow.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import OrderTotal from "./OrderTotal.js";
+
+function LineRow({ line }) {
+  const { formatMoney } = useFormat();
+  const product = useRecord("products", line.productId);
+  return (
+    <ListRow
+      title={product && getProductLabel(product)}
+      subtitle={`${line.qty} × ${formatMoney(line.unitPrice)}`}
+      value={formatMoney(calculateLineTotal(line))}
+    />
+  );
+}
+
+export default function LinesCard({ title, lines, children }) {
+  return (
+    <Card title={title}>
+      {children}
+      {lines.length === 0 && (
+        <AppText variant="secondary">No lines yet.</AppText>
+      )}
+      <DividedList>
+        {lines.map((line, index) => (
+          <LineRow key={index} line={line} />
+        ))}
+      </DividedList>
+      <OrderTotal lines={lines} />
+    </Card>
+  );
+}

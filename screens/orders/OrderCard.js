@@ -1,0 +1,41 @@
+import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
+import AppText from "../../components/AppText.js";
+import Card from "../../components/Card.js";
+import Icon from "../../components/Icon.js";
+import Pill from "../../components/Pill.js";
+import RecordPills from "../../components/RecordPills.js";
+import Row from "../../components/Row.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { colors, presets, spacing, statuses } from "../../theme/index.js";
+
+export default function OrderCard({ order, ...cardProps }) {
+  const { formatMoney, formatTimestampDate } = useFormat();
+  const customer = useRecord("customers", order.customerId);
+  return (
+    <Card
+      title={getOrderTitle(order)}
+      accessory={
+        <AppText variant="cardTitle" color={colors.primary}>
+          {formatMoney(order.total)}
+        </AppText>
+      }
+      gap={spacing.tiny}
+      {...cardProps}
+    >
+      <Row>
+        <Icon name="person-outline" size={15} color={colors.textSecondary} />
+        <AppText variant="secondary" numberOfLines={1} style={presets.fill}>
+          {customer?.name}
+        </AppText>
+        <AppText variant="secondary">
+          {formatTimestampDate(order.createdAt)}
+        </AppText>
+      </Row>
+      <RecordPills record={order}>
+        <Pill {...statuses.order[order.status]} />
+        <Pill {...statuses.fulfillment[order.fulfillment]} />
+      </RecordPills>
+    </Card>
+  );
+}

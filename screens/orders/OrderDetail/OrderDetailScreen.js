@@ -1,0 +1,33 @@
+import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
+import QrCodeButton from "../../../components/QrCodeButton.js";
+import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
+import StackScreen from "../../../components/screen/StackScreen.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import FailedChanges from "../../sync/FailedChanges.js";
+import LinesCard from "../LinesCard.js";
+import HistoryCard from "./HistoryCard.js";
+import OrderButtons from "./OrderButtons.js";
+import SummaryCard from "./SummaryCard.js";
+
+export default function OrderDetailScreen({ route }) {
+  const order = useRecord("orders", route.params.orderId);
+  if (!order) return <MissingRecordScreen noun="order" />;
+  return (
+    <StackScreen
+      title={getOrderTitle(order)}
+      headerAction={
+        <QrCodeButton
+          type="order"
+          record={order}
+          title={getOrderTitle(order)}
+        />
+      }
+      footer={order.status !== "cancelled" && <OrderButtons order={order} />}
+    >
+      <FailedChanges recordId={order.id} />
+      <SummaryCard order={order} />
+      <LinesCard title="Lines" lines={order.lines} />
+      <HistoryCard history={order.history} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  calculateLineTotal,
+  lineSchema,
+} from "@drumside/domain/orders/orderLines.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import AppText from "../../../components/AppText.js";
+import Card from "../../../components/Card.js";
+import NumberField from "../../../components/form/NumberField.js";
+import IconButton from "../../../components/IconButton.js";
+import Row from "../../../components/Row.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { colors, presets, spacing } from "../../../theme/index.js";
+
+export default function LineEditor({ name, productId, onRemove }) {
+  const { formatMoney } = useFormat();
+  const { currency } = useRoastery();
+  const product = useRecord("products", productId);
+  const { data: line } = lineSchema.safeParse(useWatch({ name }));
+  const productLabel = product ? getProductLabel(product) : "Unknown product";
+  return (
+    <Card role="group" aria-label={productLabel} gap={spacing.tiny}>
+      <Row>
+        <AppText variant="strong" style={presets.fill}>
+          {productLabel}
+        </AppText>
+        {line && (
+          <AppText variant="cardTitle">
+            {formatMoney(calculateLineTotal(line))}
+          </AppText>
+        )}
+        <IconButton
+          isFlat
+          icon="trash-outline"
+          label={`Remove ${productLabel}`}
+          color={colors.danger}
+          onPress={onRemove}
+          style={styles.remove}
+        />
+      </Row>
+      <Row gap={spacing.gap} align="flex-start">
+        <NumberField
+          name={`${name}.qty`}
+          label="Quantity"
+          inputMode="numeric"
+          suffix={product?.unit === "kg" ? "kg" : ""}
+          style={styles.quantity}
+        />
+        <NumberField
+          name={`${name}.unitPrice`}
+          label="Unit price"
+          suffix={currency}
+          style={styles.price}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { margin: -spacing.small, marginLeft: 0 },
+  quantity: { flex: 4 },
+  price: { flex: 5 },
+});

@@ -1,0 +1,46 @@
+import {
+  createOrder,
+  updateOrder,
+} from "@drumside/domain/orders/draftCommands.js";
+import { useState } from "react";
+import { useCommandForm } from "../../../hooks/useCommandForm.js";
+import { pickChangedFields } from "../../../utils/pickChangedFields.js";
+
+function toFormValues({ customerId = null, lines = [] }) {
+  return {
+    customerId,
+    lines: lines.map(({ id, productId, qty, unitPrice }) => ({
+      id,
+      productId,
+      qty,
+      unitPrice,
+    })),
+  };
+}
+
+/** The form of a new draft (no `order`), an edit, or a failed change of either. */
+export function useOrderForm({ order, failedChange, initialFields, onSaved }) {
+  // Conflicts are detected against the version that the editor opened with.
+  const [base] = useState(order);
+
+  function toFields(values) {
+    if (!base) return values;
+    const fields = failedChange
+      ? values
+      : pickChangedFields(toFormValues(base), values);
+    return { id: base.id, baseVersion: base.version, ...fields };
+  }
+
+  return useCommandForm({
+    command: base ? updateOrder : createOrder,
+    defaultValues: toFormValues({
+      ...initialFields,
+      ...base,
+      ...failedChange?.payload,
+    }),
+    toFields,
+    base,
+    failedChange,
+    onSaved,
+  });
+}

@@ -1,0 +1,31 @@
+import { searchOrders } from "@drumside/domain/orders/searchOrders.js";
+import { groupBy } from "@drumside/domain/values/collections.js";
+import { useMemo, useState } from "react";
+import { useRecords } from "../../../hooks/useRecords.js";
+import { statuses } from "../../../theme/index.js";
+import { listOptions } from "../../../utils/listOptions.js";
+
+export function useOrderFilters(orders) {
+  const customers = useRecords("customers");
+  const [query, setQuery] = useState("");
+  const [status, setStatus] = useState("all");
+
+  const ordersByStatus = useMemo(() => {
+    const matches = searchOrders(orders, customers, query);
+    return groupBy(matches, (order) => order.status).set("all", matches);
+  }, [orders, customers, query]);
+
+  const options = [
+    { value: "all", label: "All" },
+    ...listOptions(statuses.order),
+  ].map((option) => ({
+    ...option,
+    count: ordersByStatus.get(option.value)?.length ?? 0,
+  }));
+
+  return {
+    visibleOrders: ordersByStatus.get(status) ?? [],
+    statusFilter: { options, value: status, onChange: setStatus },
+    setQuery,
+  };
+}

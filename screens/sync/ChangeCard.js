@@ -1,0 +1,41 @@
+import AppText from "../../components/AppText.js";
+import Card from "../../components/Card.js";
+import Notice from "../../components/Notice.js";
+import Pill from "../../components/Pill.js";
+import Row from "../../components/Row.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { presets, spacing, statuses } from "../../theme/index.js";
+import FailedChangeActions from "./FailedChangeActions.js";
+import { useChangeDescription } from "./useChangeDescription.js";
+
+export default function ChangeCard({ item: change }) {
+  const { formatTimestamp } = useFormat();
+  const describeChange = useChangeDescription();
+  return (
+    <Card gap={spacing.small}>
+      <Row>
+        <Pill {...statuses.change[change.state]} />
+        <AppText variant="secondary" align="right" style={presets.fill}>
+          {formatTimestamp(change.queuedAt)}
+        </AppText>
+      </Row>
+      <AppText variant="strong">{describeChange(change)}</AppText>
+      {change.payload.note && (
+        <AppText variant="secondary" selectable>
+          {change.payload.note}
+        </AppText>
+      )}
+      {change.state === "blocked" && (
+        <AppText variant="secondary">
+          It builds on a change that failed.
+        </AppText>
+      )}
+      {change.state === "failed" && (
+        <>
+          <Notice tone="red" message={change.error} />
+          <FailedChangeActions change={change} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import Button from "../../components/Button.js";
+import Row from "../../components/Row.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { useEngine } from "../../hooks/useWorkspace.js";
+import { CHANGE_EDITORS } from "./changeEditors.js";
+import { useDiscardChange } from "./useDiscardChange.js";
+
+export default function FailedChangeActions({ change }) {
+  const navigation = useNavigation();
+  const engine = useEngine();
+  const openSheet = useSheet();
+  const discardChange = useDiscardChange();
+  const isConflict = change.errorCode === "version_conflict";
+
+  function openEditor() {
+    CHANGE_EDITORS[change.command]({ change, navigation, openSheet });
+  }
+
+  return (
+    <Row isWrapping>
+      {isConflict ? (
+        <Button
+          isCompact
+          label="Reload and reapply"
+          onPress={() =>
+            navigation.navigate("OrderConflict", { changeId: change.clientId })
+          }
+        />
+      ) : (
+        <Button
+          isCompact
+          label="Retry"
+          onPress={() => engine.resendChange(change.clientId)}
+        />
+      )}
+      {!isConflict && change.command in CHANGE_EDITORS && (
+        <Button
+          isCompact
+          label="Edit"
+          variant="secondary"
+          onPress={openEditor}
+        />
+      )}
+      <Button
+        isCompact
+        label="Discard"
+        variant="danger"
+        onPress={() => discardChange(change)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,11 @@
+import { getCommand } from "@drumside/domain/changes/commands.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecordSet } from "../../hooks/useRecords.js";
+
+/** Returns `change => text` in the user's words. */
+export function useChangeDescription() {
+  const format = useFormat();
+  const records = useRecordSet();
+  return ({ command, payload }) =>
+    getCommand(command).describe({ input: payload, records, format });
+}

@@ -1,0 +1,4 @@
+import { exportWebBuild } from "./runExpo.js";
+
+console.log("Building the browser app…");
+console.log(`Built ${await exportWebBuild("web")}`);

@@ -1,0 +1,31 @@
+import { execFile } from "node:child_process";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { promisify } from "node:util";
+
+export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, "..");
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
+
+/** Expo has no entry flag: the working directory selects the entry point. */
+export function runExpo(rootDirectory, cliArguments, environment) {
+  return promisify(execFile)(
+    process.execPath,
+    [EXPO_CLI_PATH, ...cliArguments],
+    {
+      cwd: path.resolve(PROJECT_DIRECTORY, rootDirectory),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        ...environment,
+      },
+    },
+  );
+}
+
+/** Exports the browser build of an Expo root, and returns its directory. */
+export async function exportWebBuild(rootDirectory) {
+  await runExpo(rootDirectory, ["export", "--platform", "web"]);
+  return path.resolve(PROJECT_DIRECTORY, rootDirectory, "dist");
+}

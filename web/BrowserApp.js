@@ -1,0 +1,45 @@
+import { useFonts } from "expo-font";
+import { useEffect, useState } from "react";
+import App from "../App.js";
+import Button from "../components/Button.js";
+import { ServicesContext } from "../hooks/useServices.js";
+import LaunchScreen from "../screens/launch/LaunchScreen.js";
+import { fontFiles } from "../theme/index.js";
+import { acquireTabLock } from "./tabLock.js";
+
+/** Runs App in one tab, and only where the browser allows locks and crypto. */
+export default function BrowserApp({ services }) {
+  const [hasLock, setHasLock] = useState(null);
+  useFonts(fontFiles);
+
+  useEffect(() => {
+    if (window.isSecureContext) {
+      acquireTabLock({ steal: false }).then(setHasLock);
+    }
+  }, []);
+
+  if (!window.isSecureContext) {
+    return (
+      <LaunchScreen
+        title="Drumside needs HTTPS"
+        message="Open it at an https:// address, or on localhost."
+      />
+    );
+  }
+  if (hasLock === null) return <LaunchScreen />;
+  if (hasLock) return <App services={services} />;
+  return (
+    <ServicesContext value={services}>
+      <LaunchScreen
+        title="Open in another tab"
+        message="Drumside runs in one tab at a time, so that no change is lost."
+      >
+        <Button
+          label="Use Drumside here"
+          variant="secondary"
+          onPress={() => acquireTabLock({ steal: true }).then(setHasLock)}
+        />
+      </LaunchScreen>
+    </ServicesContext>
+  );
+}
