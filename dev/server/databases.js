@@ -1,0 +1,50 @@
+import { connectClient } from "../../server/database/openDatabase.js";
+
+const LOCAL_POSTGRES_URL = "postgres://localhost:5432";
+
+const getServerUrl = () =>
+  new URL(process.env.DATABASE_URL || LOCAL_POSTGRES_URL);
+
+export function getDevDatabaseName() {
+  return getServerUrl().pathname.slice(1) || "drumside_dev";
+}
+
+/** The URL of database `name` on the server at DATABASE_URL, or on localhost. */
+export function getDatabaseUrl(name) {
+  const url = getServerUrl();
+  url.pathname = name;
+  return url.href;
+}
+
+async function withMaintenanceClient(task) {
+  const client = await connectClient(getDatabaseUrl("postgres"));
+  try {
+    await task(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database if it is missing, and returns its URL. */
+export async function ensureDatabase(name) {
+  await withMaintenanceClient(async (client) => {
+    const { rowCount } = await client.query(
+      "select from pg_database where datname = $1",
+      [name],
+    );
+    if (rowCount > 0) return;
+    const identifier = client.escapeIdentifier(name);
+    await client.query(
+      `create database ${identifier} template template0 encoding 'UTF8'`,
+    );
+  });
+  return getDatabaseUrl(name);
+}
+
+export function dropDatabase(name) {
+  return withMaintenanceClient((client) =>
+    client.query(
+      `drop database if exists ${client.escapeIdentifier(name)} with (force)`,
+    ),
+  );
+}
