@@ -1,0 +1,18 @@
+import { defineConfig } from "@playwright/test";
+import { getLaunchOptions } from "./test/support/chromium.js";
+
+export default defineConfig({
+  testDir: "test/browser",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: "100%",
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+  },
+});

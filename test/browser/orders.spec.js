@@ -1,0 +1,238 @@
+import {
+  getButton,
+  getInput,
+  getRow,
+  getSheet,
+  getVisibleText,
+  pressButton,
+  setOffline,
+  swipeRow,
+  waitUntilLive,
+} from "./support/actions.js";
+import { expect, test } from "./support/fixtures.js";
+import { addLine, chooseCustomer } from "./support/orderActions.js";
+
+const getOrderRow = (page) => getRow(page, "SO-1001");
+
+async function editQuantity(page, quantity) {
+  await getOrderRow(page).click();
+  await pressButton(page, "Edit");
+  await getInput(page, "Quantity").fill(quantity);
+}
+
+function expectStoredOrder(roastery, { id }, expectedFields) {
+  return expect
+    .poll(() => roastery.getRecord("orders", id))
+    .toMatchObject(expectedFields);
+}
+
+test("Check 1: Create an order", async ({ roastery, openDevice }) => {
+  await roastery.addCustomer({ name: "Café Ölmühle" });
+  await roastery.addProduct({ name: "Guji Natural", unitPrice: "12.50" });
+  await roastery.addProduct({ name: "House Espresso", unitPrice: "40.00" });
+  const page = await openDevice();
+  await expect(getVisibleText(page, "No orders yet")).toBeVisible();
+
+  await pressButton(page, "Create");
+  await chooseCustomer(page, "Café Ölmühle");
+  await addLine(page, "Guji Natural", 3);
+  await addLine(page, "House Espresso", 1);
+  await pressButton(page, "Save draft");
+
+  await expect(getOrderRow(page)).toContainText("€77.50");
+  await expect(getOrderRow(page)).toContainText("Draft");
+});
+
+test("Check 2: Confirm an empty draft", async ({ roastery, openDevice }) => {
+  const order = await roastery.addDraft({ lines: [] });
+  const page = await openDevice();
+  await getOrderRow(page).click();
+  await pressButton(page, "Confirm");
+  await expect(page.getByRole("alert")).toContainText(
+    "needs at least one line",
+  );
+  await expectStoredOrder(roastery, order, { status: "draft" });
+});
+
+test("Check 3: Advance fulfillment", async ({ roastery, openDevice }) => {
+  await roastery.addConfirmedOrder();
+  const page = await openDevice();
+  const secondPage = await openDevice(await roastery.addUser("sales"));
+  await swipeRow(getOrderRow(page), "right");
+  await expect(getOrderRow(page)).toContainText("Picking");
+  await expect(getOrderRow(secondPage)).toContainText("Picking", {
+    timeout: 5000,
+  });
+});
+
+test("Check 4: Swipe on a draft", async ({ roastery, openDevice }) => {
+  const order = await roastery.addDraft();
+  const page = await openDevice();
+  await swipeRow(getOrderRow(page), "right");
+  await expect(page.getByRole("alert")).toHaveText("Confirm the order first");
+  await expectStoredOrder(roastery, order, order);
+});
+
+test("Check 5: Cancel without permission", async ({ roastery, openDevice }) => {
+  await roastery.addConfirmedOrder();
+  const page = await openDevice(await roastery.addUser("warehouse"));
+  await swipeRow(getOrderRow(page), "left");
+  await expect(getButton(page, "Cancel")).toBeHidden();
+  await getOrderRow(page).click();
+  await expect(getButton(page, "Mark as picking")).toBeVisible();
+  await expect(getButton(page, "Cancel order")).toBeHidden();
+});
+
+test("Check 11: Edit conflict", async ({ roastery, openDevice }) => {
+  const order = await roastery.addDraft();
+  const page = await openDevice();
+  const secondPage = await openDevice(await roastery.addUser("sales"));
+  await editQuantity(page, "5");
+  await editQuantity(secondPage, "9");
+  await setOffline(secondPage, true);
+
+  await pressButton(page, "Save draft");
+  await expectStoredOrder(roastery, order, { total: "62.50" });
+  await pressButton(secondPage, "Save draft");
+  const conflictResponse = secondPage.waitForResponse(`**/orders/${order.id}`);
+  await setOffline(secondPage, false);
+
+  expect((await conflictResponse).status()).toBe(409);
+  await expect(getButton(secondPage, "Reload and reapply")).toBeVisible();
+});
+
+test("a conflicting edit is shown beside the teammate's and can be reapplied", async ({
+  roastery,
+  openDevice,
+}) => {
+  const order = await roastery.addDraft();
+  const page = await openDevice();
+  await editQuantity(page, "9");
+  const teammate = await roastery.createClient();
+  await teammate.patch(`/orders/${order.id}`, {
+    baseVersion: 1,
+    lines: [{ ...order.lines[0], qty: 5 }],
+  });
+  await expect(page.getByText("5 × €12.50")).toBeAttached();
+
+  await pressButton(page, "Save draft");
+  await expect(getVisibleText(page, "5 × €12.50")).toBeVisible();
+  await expect(getVisibleText(page, "9 × €12.50")).toBeVisible();
+  await pressButton(page, "Reapply my version");
+
+  await expectStoredOrder(roastery, order, { total: "112.50" });
+});
+
+test("Undo steps back a swipe that the server already has", async ({
+  roastery,
+  openDevice,
+}) => {
+  const order = await roastery.addConfirmedOrder();
+  const page = await openDevice();
+  const advanceResponse = page.waitForResponse("**/advance");
+  await swipeRow(getOrderRow(page), "right");
+  await advanceResponse;
+  await pressButton(page, "Undo");
+  await expectStoredOrder(roastery, order, {
+    fulfillment: "unfulfilled",
+    version: order.version + 2,
+  });
+});
+
+test("Undo drops a swipe that was never sent", async ({
+  roastery,
+  openDevice,
+}) => {
+  const order = await roastery.addConfirmedOrder();
+  const page = await openDevice();
+  await setOffline(page, true);
+  await expect(getVisibleText(page, "Offline. Last synced")).toBeVisible();
+  await swipeRow(getOrderRow(page), "right");
+  await pressButton(page, "Undo");
+  await expect(getOrderRow(page)).toContainText("Unfulfilled");
+  await setOffline(page, false);
+  await waitUntilLive(page);
+  await expectStoredOrder(roastery, order, order);
+});
+
+test("a swipe on a delivered order says that it is delivered", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addConfirmedOrder({ fulfillment: "delivered" });
+  const page = await openDevice();
+  await swipeRow(getOrderRow(page), "right");
+  await expect(page.getByRole("alert")).toHaveText("Already delivered");
+});
+
+test("a swipe to the left offers Cancel, behind a confirmation", async ({
+  roastery,
+  openDevice,
+}) => {
+  const order = await roastery.addConfirmedOrder();
+  const page = await openDevice();
+  await swipeRow(getOrderRow(page), "left");
+  await pressButton(page, "Cancel");
+  await pressButton(getSheet(page), "Yes, cancel it");
+  await expectStoredOrder(roastery, order, { status: "cancelled" });
+});
+
+test("a double tap on Confirm does not also advance the order", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addDraft();
+  const page = await openDevice();
+  await getOrderRow(page).click();
+  await getButton(page, "Confirm").dblclick();
+  await pressButton(page, "Back");
+  await expect(getOrderRow(page)).toContainText(/Confirmed.*Unfulfilled/);
+});
+
+test("the status filter shows counts and narrows the list", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addDraft();
+  await roastery.addConfirmedOrder();
+  const page = await openDevice();
+  await page.getByRole("radio", { name: "Draft 1" }).click();
+  await expect(getRow(page, "SO-")).toHaveText([/SO-1001/]);
+});
+
+test("search finds an order by its customer's name without accents", async ({
+  roastery,
+  openDevice,
+}) => {
+  const customer = await roastery.addCustomer({ name: "Café Ölmühle" });
+  await roastery.addDraft({ customerId: customer.id });
+  await roastery.addDraft();
+  const page = await openDevice();
+  await page.getByRole("searchbox").fill("cafe olmuhle");
+  await expect(getRow(page, "SO-")).toHaveText([/SO-1001/]);
+});
+
+test("a quantity out of range is explained beside its field", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addDraft();
+  const page = await openDevice();
+  await editQuantity(page, "10000");
+  await pressButton(page, "Save draft");
+  await expect(page.getByRole("group").getByRole("alert")).toHaveText(
+    "Quantity must be between 1 and 9,999",
+  );
+});
+
+test("leaving the editor asks before it discards typed work", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addDraft();
+  const page = await openDevice();
+  await editQuantity(page, "7");
+  await pressButton(page, "Back");
+  await pressButton(page, "Keep editing");
+  await expect(getInput(page, "Quantity")).toHaveValue("7");
+});

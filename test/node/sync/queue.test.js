@@ -1,0 +1,248 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import {
+  createOrder,
+  updateOrder,
+} from "@drumside/domain/orders/draftCommands.js";
+import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
+import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
+import { createForeignResponseError } from "../../../api/ApiError.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+import {
+  createNetworkError,
+  openTestDevice,
+} from "../../support/testDevice.js";
+import { createTestRoastery } from "../../support/testRoastery.js";
+
+const server = await startServerForFile();
+
+/** An offline device whose roastery has one draft and one lot of 60 kg. */
+async function setUpOfflineDevice(context) {
+  const roastery = await createTestRoastery(server);
+  const lot = await roastery.addLot({ onHandKg: "60" });
+  const draft = await roastery.addDraft();
+  const device = await openTestDevice(server, roastery.admin, {
+    hasSocket: false,
+  });
+  context.after(device.close);
+  await device.setOnline(false);
+  return {
+    roastery,
+    lot,
+    draft,
+    device,
+    adjustLot: (deltaKg, options) =>
+      device.engine.submitChange(
+        adjustStock,
+        { lotId: lot.id, deltaKg, reason: "sample" },
+        options,
+      ),
+    getServerStock: async () =>
+      (await roastery.getRecord("lots", lot.id)).onHandKg,
+    listStates: () => device.engine.listOpenChanges().map(({ state }) => state),
+  };
+}
+
+function submitOnOrder(device, command, id, fields) {
+  const base = device.getRecord("orders", id);
+  return device.engine.submitChange(command, { id, ...fields }, { base });
+}
+
+const withQuantity = (order, qty) => ({ lines: [{ ...order.lines[0], qty }] });
+
+/** Queues an edit and a confirm, and lets a teammate's edit win. */
+async function setUpConflict(context) {
+  const fixture = await setUpOfflineDevice(context);
+  const { roastery, draft, device } = fixture;
+  const edit = await submitOnOrder(
+    device,
+    updateOrder,
+    draft.id,
+    withQuantity(draft, 5),
+  );
+  await submitOnOrder(device, confirmOrder, draft.id);
+  await roastery.runCommand(updateOrder, {
+    id: draft.id,
+    baseVersion: 1,
+    ...withQuantity(draft, 9),
+  });
+  await device.setOnline(true);
+  return { ...fixture, edit };
+}
+
+test("an order created, edited twice, confirmed and advanced offline across restarts arrives once", async (context) => {
+  const { roastery, draft, device } = await setUpOfflineDevice(context);
+  const { customerId, lines } = draft;
+  const { payload } = await device.engine.submitChange(createOrder, {
+    customerId,
+    lines,
+  });
+  for (const [command, fields] of [
+    [updateOrder, withQuantity(draft, 3)],
+    [updateOrder, withQuantity(draft, 4)],
+    [confirmOrder, {}],
+    [advanceOrder, { from: "unfulfilled" }],
+  ]) {
+    await device.restart();
+    await submitOnOrder(device, command, payload.id, fields);
+  }
+
+  await device.setOnline(true);
+
+  const order = await roastery.getRecord("orders", payload.id);
+  assert.equal(order.total, "50.00");
+  assert.deepEqual(
+    order.history.map(({ event }) => event),
+    ["created", "edited", "edited", "confirmed", "picking"],
+  );
+  assert.deepEqual(device.getRecord("orders", payload.id), order);
+});
+
+test("an order made offline has no number until it syncs", async (context) => {
+  const { draft, device } = await setUpOfflineDevice(context);
+  const { payload } = await device.engine.submitChange(createOrder, {
+    customerId: draft.customerId,
+  });
+  assert.equal(device.getRecord("orders", payload.id).number, null);
+  await device.setOnline(true);
+  assert.equal(device.getRecord("orders", payload.id).number, "SO-1002");
+});
+
+test("a double tap is one change", async (context) => {
+  const { adjustLot, listStates } = await setUpOfflineDevice(context);
+  const options = { clientId: randomUUID() };
+  await Promise.all([adjustLot(-5, options), adjustLot(-5, options)]);
+  assert.deepEqual(listStates(), ["queued"]);
+});
+
+test("a change whose response was lost is applied once", async (context) => {
+  const { lot, device, adjustLot, getServerStock } =
+    await setUpOfflineDevice(context);
+  const { sendChanges } = device.api;
+  const loseResponse = async (changes) => {
+    await sendChanges(changes);
+    throw createNetworkError();
+  };
+  context.mock.method(device.api, "sendChanges", loseResponse, { times: 1 });
+  await adjustLot(-5);
+
+  await device.setOnline(true);
+  await device.engine.synchronize();
+
+  assert.equal(await getServerStock(), "55.000");
+  assert.equal(device.getRecord("lots", lot.id).onHandKg, "55.000");
+});
+
+test("a refused change at the head of the queue does not block unrelated ones", async (context) => {
+  const { roastery, lot, device, adjustLot, getServerStock } =
+    await setUpOfflineDevice(context);
+  await adjustLot(-40);
+  await adjustLot(-5);
+  await roastery.runCommand(adjustStock, {
+    lotId: lot.id,
+    deltaKg: -30,
+    reason: "roast",
+  });
+
+  await device.setOnline(true);
+
+  assert.equal(await getServerStock(), "25.000");
+  assert.deepEqual(
+    device.engine.listOpenChanges().map(({ error }) => error),
+    ["Adjustment would make stock negative"],
+  );
+});
+
+test("a conflict fails the edit and blocks what builds on it", async (context) => {
+  const { listStates } = await setUpConflict(context);
+  assert.deepEqual(listStates(), ["failed", "queued"]);
+});
+
+test("a reapplied edit carries its dependants along", async (context) => {
+  const { roastery, draft, device, edit } = await setUpConflict(context);
+  await device.engine.resendChange(edit.clientId, { baseVersion: 2 });
+  await device.engine.synchronize();
+  const { status, total } = await roastery.getRecord("orders", draft.id);
+  assert.deepEqual({ status, total }, { status: "confirmed", total: "62.50" });
+});
+
+test("discarding a failed change discards its dependants", async (context) => {
+  const { device, edit, listStates } = await setUpConflict(context);
+  await device.engine.discardChange(edit.clientId);
+  await device.restart();
+  assert.deepEqual(listStates(), []);
+});
+
+test("a change that was never sent can be withdrawn", async (context) => {
+  const { lot, device, adjustLot } = await setUpOfflineDevice(context);
+  const { clientId } = await adjustLot(-5);
+  assert.equal(await device.engine.withdrawChange(clientId), true);
+  assert.equal(device.getRecord("lots", lot.id).onHandKg, "60.000");
+});
+
+test("a change that was attempted cannot be withdrawn", async (context) => {
+  const { device, adjustLot } = await setUpOfflineDevice(context);
+  context.mock.method(device.api, "sendChanges", () =>
+    Promise.reject(createNetworkError()),
+  );
+  const { clientId } = await adjustLot(-5);
+  await device.setOnline(true);
+  await device.restart();
+  assert.equal(await device.engine.withdrawChange(clientId), false);
+});
+
+test("full storage refuses a change with a clear error and shows no effect", async (context) => {
+  const { lot, device, adjustLot } = await setUpOfflineDevice(context);
+  context.mock.method(device.storage, "multiSet", () =>
+    Promise.reject(new Error("SQLITE_FULL")),
+  );
+  await assert.rejects(adjustLot(-5), /Free some storage space/);
+  assert.equal(device.getRecord("lots", lot.id).onHandKg, "60.000");
+});
+
+test("a batch that a proxy finds too large is split", async (context) => {
+  const { device, adjustLot, getServerStock } =
+    await setUpOfflineDevice(context);
+  const { sendChanges } = device.api;
+  context.mock.method(device.api, "sendChanges", (changes) =>
+    changes.length > 2
+      ? Promise.reject(createForeignResponseError(413))
+      : sendChanges(changes),
+  );
+  for (const deltaKg of [-1, -2, -3, -4, -5]) await adjustLot(deltaKg);
+  await device.setOnline(true);
+  assert.equal(await getServerStock(), "45.000");
+});
+
+test("another user on the same device neither sees nor sends the queue", async (context) => {
+  const { roastery, device, adjustLot, getServerStock } =
+    await setUpOfflineDevice(context);
+  await adjustLot(-5);
+  await device.close();
+
+  const teammate = await roastery.addUser("sales");
+  const sameDevice = await openTestDevice(server, teammate, {
+    storage: device.storage,
+  });
+  context.after(sameDevice.close);
+
+  assert.deepEqual(sameDevice.engine.listOpenChanges(), []);
+  assert.equal(await getServerStock(), "60.000");
+});
+
+test("a damaged cache is replaced and the queue is kept", async (context) => {
+  const { lot, device, adjustLot } = await setUpOfflineDevice(context);
+  await adjustLot(-5);
+  const { entries } = device.storage;
+  entries.set(
+    [...entries.keys()].find((key) => key.includes("records:lots")),
+    "{",
+  );
+
+  await device.restart();
+  await device.setOnline(true);
+
+  assert.equal(device.getRecord("lots", lot.id).onHandKg, "55.000");
+});

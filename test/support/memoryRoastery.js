@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+import { Commit } from "@drumside/domain/changes/Commit.js";
+import { executeChanges } from "@drumside/domain/changes/executeChanges.js";
+import { RecordSet } from "@drumside/domain/records/RecordSet.js";
+import { DEFAULT_ROASTERY_SETTINGS } from "@drumside/domain/team/roastery.js";
+import { Mutex } from "async-mutex";
+import { RecordSource } from "../../server/records/RecordSource.js";
+import { createRecordFactories } from "./recordFactories.js";
+import { unwrapResponse } from "./unwrapResponse.js";
+
+/** A roastery without a database, on the same commands and runner as the server. */
+export function createMemoryRoastery(settings = {}) {
+  const id = randomUUID();
+  const admin = {
+    id: randomUUID(),
+    roasteryId: id,
+    seq: 0,
+    email: "ada@roastery.test",
+    name: "Ada Admin",
+    role: "admin",
+    isActive: true,
+  };
+  const records = new RecordSet();
+  records.put("users", admin);
+  records.put("roasteries", {
+    ...DEFAULT_ROASTERY_SETTINGS,
+    id,
+    seq: 0,
+    name: "Test Roasters",
+    currency: "EUR",
+    ...settings,
+  });
+  const counter = { seq: 0, numbers: {} };
+  const receipts = new Map();
+  const mutex = new Mutex();
+
+  const fetchRecords = async (kind, keyName, keys) =>
+    keys.flatMap((key) => records.findBy(kind, keyName, key));
+
+  function runChanges(changes, actor = admin) {
+    return mutex.runExclusive(async () => {
+      const commit = new Commit({
+        ...counter,
+        records: new RecordSource(fetchRecords),
+        roasteryId: id,
+        actor,
+        now: new Date().toISOString(),
+        createId: randomUUID,
+      });
+      commit.receipts = receipts;
+      await commit.records.load("roasteries", [id]);
+      const responses = await executeChanges(commit, changes);
+      records.applyDelta(commit.records.toDelta());
+      Object.assign(counter, { seq: commit.seq, numbers: commit.numbers });
+      return responses;
+    });
+  }
+
+  async function runCommand(command, fields, actor) {
+    const change = { command, fields: { clientId: randomUUID(), ...fields } };
+    const [response] = await runChanges([change], actor);
+    return unwrapResponse(response);
+  }
+
+  return {
+    id,
+    admin,
+    records,
+    counter,
+    runChanges,
+    ...createRecordFactories(runCommand),
+  };
+}

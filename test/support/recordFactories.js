@@ -1,0 +1,76 @@
+import { createCustomer } from "@drumside/domain/customers/customer.js";
+import { createLot } from "@drumside/domain/inventory/lot.js";
+import { createOrder } from "@drumside/domain/orders/draftCommands.js";
+import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
+import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
+import { createProduct } from "@drumside/domain/products/product.js";
+
+/**
+ * Builders of valid records. `runCommand(command, fields)` must resolve to the
+ * changed records by kind.
+ */
+export function createRecordFactories(runCommand) {
+  let codeCount = 0;
+  const createCode = (prefix) => `${prefix}-${++codeCount}`;
+
+  /** Runs a command and resolves to the record that it is about. */
+  async function saveRecord(command, fields) {
+    const records = await runCommand(command, fields);
+    return records[command.entity][0];
+  }
+
+  const addCustomer = (fields) =>
+    saveRecord(createCustomer, {
+      name: "Harbour Deli",
+      code: createCode("CUST"),
+      ...fields,
+    });
+
+  const addProduct = (fields) =>
+    saveRecord(createProduct, {
+      name: "Guji Natural",
+      sku: createCode("SKU"),
+      unit: "bag250g",
+      unitPrice: "12.50",
+      ...fields,
+    });
+
+  const addLot = (fields) =>
+    saveRecord(createLot, {
+      code: createCode("LOT"),
+      origin: "Ethiopia",
+      arrivedAt: "2026-11-02",
+      onHandKg: "60",
+      ...fields,
+    });
+
+  async function addDraft(fields = {}) {
+    const customerId = fields.customerId ?? (await addCustomer()).id;
+    const lines = fields.lines ?? [
+      { productId: (await addProduct()).id, qty: 2, unitPrice: "12.50" },
+    ];
+    return saveRecord(createOrder, { ...fields, customerId, lines });
+  }
+
+  async function addConfirmedOrder({
+    fulfillment = "unfulfilled",
+    ...fields
+  } = {}) {
+    const { id } = await addDraft(fields);
+    let order = await saveRecord(confirmOrder, { id, at: fields.at });
+    while (order.fulfillment !== fulfillment) {
+      order = await saveRecord(advanceOrder, { id, at: fields.at });
+    }
+    return order;
+  }
+
+  return {
+    runCommand,
+    saveRecord,
+    addCustomer,
+    addProduct,
+    addLot,
+    addDraft,
+    addConfirmedOrder,
+  };
+}

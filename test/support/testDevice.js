@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+import WebSocket from "ws";
+import { translateAxiosError } from "../../api/ApiError.js";
+import { createApi } from "../../api/createApi.js";
+import { createSession } from "../../server/auth/sessions.js";
+import { openSyncEngine } from "../../sync/openSyncEngine.js";
+import { createMemoryStorage } from "./memoryStorage.js";
+
+export const createNetworkError = () => translateAxiosError({});
+
+/** Wraps `api` so that `network.isOnline` and `network.hasSocket` gate it. */
+function addNetworkSwitch(api, network) {
+  const requireNetwork = (call) => async (argument) => {
+    if (!network.isOnline) throw createNetworkError();
+    return call(argument);
+  };
+  return {
+    ...api,
+    fetchChanges: requireNetwork(api.fetchChanges),
+    sendChanges: requireNetwork(api.sendChanges),
+    openEventSocket: (since, callbacks) =>
+      network.isOnline && network.hasSocket
+        ? api.openEventSocket(since, callbacks)
+        : { close() {} },
+  };
+}
+
+/** The app's real api and sync code in Node, signed in as `user` and synced once. */
+export async function openTestDevice(server, user, options = {}) {
+  const { storage = createMemoryStorage(), hasSocket = true, clock } = options;
+  const apiUrl = options.apiUrl ?? server.url;
+  const network = { isOnline: true, hasSocket };
+  const session = {
+    tokens: await createSession(server.database.db, user),
+    onTokensRefreshed() {},
+    onEnded() {
+      device.hasSessionEnded = true;
+    },
+  };
+  const api = addNetworkSwitch(
+    createApi({ apiUrl, WebSocket, session }),
+    network,
+  );
+  const identity = { apiUrl, roasteryId: user.roasteryId, userId: user.id };
+  const openEngine = () =>
+    openSyncEngine({ identity, api, storage, clock, createId: randomUUID });
+
+  const device = {
+    api,
+    storage,
+    engine: await openEngine(),
+    hasSessionEnded: false,
+    getRecord: (kind, id) => device.engine.getRecords().get(kind, id),
+    setOnline(isOnline) {
+      network.isOnline = isOnline;
+      return device.engine.reconnect();
+    },
+    /** Opens the app again from storage, without a sync. */
+    async restart() {
+      await device.engine.close();
+      device.engine = await openEngine();
+    },
+    close: () => device.engine.close(),
+  };
+  await device.engine.synchronize();
+  return device;
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import { addUser, createRoastery } from "../../server/admin/accounts.js";
+import { createSession } from "../../server/auth/sessions.js";
+import { createWriter } from "../../server/changes/createWriter.js";
+import { selectRecords } from "../../server/records/selectRecords.js";
+import { createTestClient } from "./httpClient.js";
+import { createRecordFactories } from "./recordFactories.js";
+import { unwrapResponse } from "./unwrapResponse.js";
+
+const createEmail = () => `${randomUUID()}@roastery.test`;
+
+/** A new roastery on a test server. Tests that share a server stay isolated. */
+export async function createTestRoastery({ database, url }, settings = {}) {
+  const { roastery, admin } = await createRoastery(
+    database,
+    { name: "Test Roasters", currency: "EUR", lowStockKg: "30", ...settings },
+    { email: createEmail(), name: "Ada Admin" },
+  );
+  const author = { roasteryId: roastery.id, userId: admin.id };
+  const writer = createWriter(database);
+
+  async function runCommand(command, fields) {
+    const change = { command, fields: { clientId: randomUUID(), ...fields } };
+    const [response] = await writer.runChanges(author, [change]);
+    return unwrapResponse(response);
+  }
+
+  const listRecords = (kind) =>
+    selectRecords(database.db, database.tables[kind], roastery.id);
+
+  return {
+    id: roastery.id,
+    admin,
+    ...createRecordFactories(runCommand),
+    listRecords,
+    getRecord: async (kind, id) =>
+      (await listRecords(kind)).find((record) => record.id === id),
+    addUser: (role, name = "Tom Teammate") =>
+      addUser(database, roastery.id, { email: createEmail(), name, role }),
+
+    /** An HTTP client with a new session of `user`. */
+    async createClient(user = admin) {
+      const tokens = await createSession(database.db, user);
+      return { ...createTestClient(url, tokens.token), tokens };
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+import { dropDatabase, ensureDatabase } from "../../dev/server/databases.js";
+import { startInbox } from "../../dev/server/inbox.js";
+import { createServer } from "../../server/createServer.js";
+import { openDatabase } from "../../server/database/openDatabase.js";
+import { createSmtpMailer } from "../../server/mail/smtpMailer.js";
+import { readSettings } from "../../server/settings.js";
+import { startListening } from "../../server/startListening.js";
+
+export async function createTestDatabase() {
+  const name = `drumside_test_${randomUUID().replaceAll("-", "")}`;
+  return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
+}
+
+/** The real server in this process, with its own database and SMTP inbox. */
+export async function startTestServer(environment = {}) {
+  const testDatabase = await createTestDatabase();
+  const inbox = await startInbox();
+  const settings = readSettings({
+    DATABASE_URL: testDatabase.url,
+    SMTP_URL: inbox.url,
+    MAIL_FROM: "drumside@roastery.test",
+    PORT: "0",
+    LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
+    ...environment,
+  });
+  const database = await openDatabase(settings.DATABASE_URL);
+  const app = createServer({
+    settings,
+    database,
+    mailer: createSmtpMailer(settings),
+  });
+  const url = await startListening(app, settings);
+
+  async function close() {
+    await app.close();
+    await database.close();
+    await inbox.close();
+    await testDatabase.drop();
+  }
+
+  return { url, app, settings, database, inbox, close };
+}
