@@ -1,0 +1,78 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createServer } from "node:net";
+import { fileURLToPath } from "node:url";
+import { waitUntil } from "./waitUntil.js";
+
+const MAIN_PATH = fileURLToPath(
+  new URL("../../server/main.js", import.meta.url),
+);
+const START_TIMEOUT_MS = 60_000;
+
+export async function findFreePort() {
+  const server = createServer().listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address();
+  await once(server.close(), "close");
+  return port;
+}
+
+const isHealthy = (url) =>
+  fetch(`${url}/health`).then(
+    (response) => response.ok,
+    () => false,
+  );
+
+/**
+ * Spawns the production server and waits until it answers. Without `smtpUrl`
+ * it has no mail server. `stop` (SIGTERM) and `kill` resolve to the exit code.
+ */
+export async function startServerProcess(options) {
+  const { databaseUrl, port = await findFreePort(), environment } = options;
+  const smtpUrl = options.smtpUrl ?? `smtp://127.0.0.1:${await findFreePort()}`;
+  const child = spawn(process.execPath, [MAIN_PATH], {
+    stdio: ["ignore", "pipe", "pipe"],
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: smtpUrl,
+      MAIL_FROM: "drumside@roastery.test",
+      HOST: "127.0.0.1",
+      PORT: String(port),
+      LOG_LEVEL: "warn",
+      ...environment,
+    },
+  });
+  let output = "";
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding("utf8").on("data", (text) => (output += text));
+  }
+
+  // A test that crashes must not leave its server running.
+  const killChild = () => child.kill("SIGKILL");
+  process.once("exit", killChild);
+  const exitCode = once(child, "close").then(([code]) => {
+    process.off("exit", killChild);
+    return code;
+  });
+
+  function sendSignal(signal) {
+    child.kill(signal);
+    return exitCode;
+  }
+
+  const url = `http://127.0.0.1:${port}`;
+  await waitUntil(async () => {
+    if (child.exitCode === null) return isHealthy(url);
+    throw new Error(`Server exited with code ${await exitCode}: ${output}`);
+  }, START_TIMEOUT_MS);
+
+  return {
+    url,
+    port,
+    pid: child.pid,
+    getOutput: () => output,
+    stop: () => sendSignal("SIGTERM"),
+    kill: () => sendSignal("SIGKILL"),
+  };
+}
