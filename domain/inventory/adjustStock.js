@@ -1,13 +1,12 @@
 import { z } from "zod";
-import { Refusal } from "../changes/Refusal.js";
 import { MAX_ADJUSTMENT_KG, MAX_NOTE_LENGTH } from "../limits.js";
-import { assertUnusedId, requireRecord } from "../records/guards.js";
-import { Big, toKg } from "../values/decimal.js";
+import { assertUnusedId } from "../records/guards.js";
 import {
   createKgSchema,
   createNullableTextSchema,
   idSchema,
 } from "../values/schemas.js";
+import { applyAdjustments } from "./applyAdjustment.js";
 
 export const ADJUSTMENT_REASONS = [
   "receipt",
@@ -16,33 +15,6 @@ export const ADJUSTMENT_REASONS = [
   "correction",
   "roast",
 ];
-
-/**
- * The only way a lot's stock changes. Returns the changed `lot` and the
- * `adjustment` that logs it.
- */
-export function applyAdjustment(lot, { id, deltaKg, reason, note }, context) {
-  const onHandKg = Big(lot.onHandKg).plus(deltaKg);
-  if (onHandKg.lt(0)) {
-    const message = "Adjustment would make stock negative";
-    throw new Refusal("negative_stock", message, {
-      fields: { deltaKg: message },
-    });
-  }
-  return {
-    lot: { ...lot, onHandKg: toKg(onHandKg), version: lot.version + 1 },
-    adjustment: {
-      id,
-      lotId: lot.id,
-      deltaKg,
-      reason,
-      note,
-      userId: context.actor.id,
-      createdAt: context.at,
-      clientId: context.clientId,
-    },
-  };
-}
 
 export const adjustStock = {
   name: "adjustStock",
@@ -68,10 +40,8 @@ export const adjustStock = {
     ]),
   apply(context) {
     const { records, input } = context;
-    const previousLot = requireRecord(records, "lots", input.lotId);
     assertUnusedId(records, "adjustments", input.id);
-    const { lot, adjustment } = applyAdjustment(previousLot, input, context);
-    return { records: { lots: [lot], adjustments: [adjustment] } };
+    return { records: applyAdjustments([input], context) };
   },
   describe({ input, records, format }) {
     const code = records.get("lots", input.lotId)?.code ?? "a new lot";

@@ -42,7 +42,7 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
   finalize: (lot, context, previous) =>
     previous
       ? { ...lot, version: previous.version + 1 }
-      : { ...lot, version: 1, openingKg: lot.onHandKg },
+      : { ...lot, version: 1, openingKg: lot.onHandKg, countTimes: [] },
   getLabel: (lot) => lot.code,
 });
 

@@ -13,6 +13,8 @@ create table lots (
   cost_per_kg numeric check (cost_per_kg >= 0),
   opening_kg numeric(15, 3) not null check (opening_kg >= 0),
   on_hand_kg numeric(15, 3) not null check (on_hand_kg >= 0),
+  -- The timestamp of every stock count, in ascending order.
+  count_times jsonb not null,
   is_archived boolean not null,
   version integer not null,
   code_key text not null,
@@ -30,6 +32,10 @@ create table adjustments (
   reason text not null
     check (reason in ('receipt', 'loss', 'sample', 'correction', 'roast')),
   note text,
+  -- Set on the correction that a stock count logs.
+  counted_kg numeric(15, 3) check (counted_kg >= 0),
+  -- Set on the correction that cancels an adjustment dated before a count.
+  offset_of_id uuid,
   user_id uuid,
   created_at timestamptz not null,
   client_id uuid not null,

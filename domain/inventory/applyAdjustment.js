@@ -1,0 +1,87 @@
+import { Refusal } from "../changes/Refusal.js";
+import { MAX_ADJUSTMENT_KG } from "../limits.js";
+import { requireRecord } from "../records/guards.js";
+import { Big, toKg } from "../values/decimal.js";
+import { deriveId } from "../values/ids.js";
+
+function createAmountRefusal(code, message) {
+  return new Refusal(code, message, { fields: { deltaKg: message } });
+}
+
+function createAdjustment(lot, entry, { actor, at, clientId }) {
+  return {
+    id: entry.id,
+    lotId: lot.id,
+    deltaKg: toKg(entry.deltaKg),
+    reason: entry.reason,
+    note: entry.note ?? null,
+    countedKg: entry.countedKg ?? null,
+    offsetOfId: null,
+    userId: actor.id,
+    createdAt: at,
+    clientId,
+  };
+}
+
+/** Cancels `adjustment` at the time of the count that already reflects it. */
+function createOffset(adjustment, countTime) {
+  return {
+    ...adjustment,
+    id: deriveId(adjustment.id, "offset"),
+    deltaKg: toKg(Big(adjustment.deltaKg).neg()),
+    reason: "correction",
+    note: null,
+    countedKg: null,
+    offsetOfId: adjustment.id,
+    createdAt: countTime,
+  };
+}
+
+/**
+ * The only way a lot's stock changes. `entry` is `{id, deltaKg, reason, note}`.
+ * Returns the changed `lot` and the `adjustments` that log the change: none for
+ * a `deltaKg` of 0, and two that sum to 0 if a count follows `context.at`.
+ */
+export function applyAdjustment(lot, entry, context) {
+  if (Big(entry.deltaKg).eq(0)) return { lot, adjustments: [] };
+  if (Big(entry.deltaKg).abs().gt(MAX_ADJUSTMENT_KG)) {
+    const limit = MAX_ADJUSTMENT_KG.toLocaleString("en-US");
+    const message = `Stock can change by up to ${limit} kg at a time`;
+    throw createAmountRefusal("adjustment_too_large", message);
+  }
+
+  const adjustment = createAdjustment(lot, entry, context);
+  const nextCountTime = lot.countTimes.find((time) => time > context.at);
+  if (nextCountTime) {
+    const offset = createOffset(adjustment, nextCountTime);
+    return { lot, adjustments: [adjustment, offset] };
+  }
+
+  const onHandKg = Big(lot.onHandKg).plus(adjustment.deltaKg);
+  if (onHandKg.lt(0)) {
+    const message = "Adjustment would make stock negative";
+    throw createAmountRefusal("negative_stock", message);
+  }
+  return {
+    lot: { ...lot, onHandKg: toKg(onHandKg), version: lot.version + 1 },
+    adjustments: [adjustment],
+  };
+}
+
+/**
+ * Applies `entries` in order. Each also has a `lotId`, which may repeat and must
+ * be loaded. Returns `{lots, adjustments}` for a command's `records`.
+ */
+export function applyAdjustments(entries, context) {
+  const lotsById = new Map();
+  const adjustments = [];
+  for (const entry of entries) {
+    const lot =
+      lotsById.get(entry.lotId) ??
+      requireRecord(context.records, "lots", entry.lotId);
+    const result = applyAdjustment(lot, entry, context);
+    lotsById.set(lot.id, result.lot);
+    adjustments.push(...result.adjustments);
+  }
+  return { lots: [...lotsById.values()], adjustments };
+}

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { Refusal } from "../changes/Refusal.js";
+import { assertUnusedId, requireRecord } from "../records/guards.js";
+import { Big } from "../values/decimal.js";
+import { createKgSchema, idSchema } from "../values/schemas.js";
+import { applyAdjustment } from "./applyAdjustment.js";
+import { getStockAt } from "./stockHistory.js";
+
+/** A later count fixes the stock, so only the latest one can make it negative. */
+function assertCountCoversLaterUse(lot, deltaKg, at) {
+  const isLatestCount = lot.countTimes.every((time) => time <= at);
+  if (isLatestCount && deltaKg.plus(lot.onHandKg).lt(0)) {
+    throw new Refusal(
+      "negative_stock",
+      `Adjustment would make stock negative: more was taken from ${lot.code} after this count than it found. Count it again.`,
+    );
+  }
+}
+
+/**
+ * States what a lot weighed at the write's `at`, and logs the difference from
+ * the books at that time. Writes with an equal `at` apply in order of arrival.
+ */
+export const countStock = {
+  name: "countStock",
+  method: "POST",
+  path: "/lots/:lotId/counts",
+  entity: "adjustments",
+  op: "create",
+  input: z.object({
+    id: idSchema.optional(),
+    lotId: idSchema,
+    countedKg: createKgSchema("Weight"),
+  }),
+  read: (source, { id, lotId }) =>
+    Promise.all([
+      source.load("lots", [lotId]),
+      source.load("adjustments", [id]),
+      source.loadBy("adjustments", "lotId", [lotId]),
+    ]),
+  apply(context) {
+    const { records, input, at } = context;
+    const previousLot = requireRecord(records, "lots", input.lotId);
+    assertUnusedId(records, "adjustments", input.id);
+
+    const expectedKg = getStockAt(records, previousLot, at);
+    const deltaKg = Big(input.countedKg).minus(expectedKg);
+    assertCountCoversLaterUse(previousLot, deltaKg, at);
+    const { lot, adjustments } = applyAdjustment(
+      previousLot,
+      { ...input, deltaKg, reason: "correction" },
+      context,
+    );
+    const countedLot = {
+      ...lot,
+      countTimes: [...new Set([...lot.countTimes, at])].sort(),
+      version: previousLot.version + 1,
+    };
+    return { records: { lots: [countedLot], adjustments } };
+  },
+  describe({ input, records, format }) {
+    const code = records.get("lots", input.lotId)?.code ?? "a new lot";
+    return `Count ${code} at ${format.formatWeight(input.countedKg)}`;
+  },
+};
