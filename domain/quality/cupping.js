@@ -1,0 +1,74 @@
+import { z } from "zod";
+import { MAX_NOTE_LENGTH } from "../limits.js";
+import { Big } from "../values/decimal.js";
+import {
+  createDecimalSchema,
+  createIntegerSchema,
+  createNullableTextSchema,
+  createTextSchema,
+} from "../values/schemas.js";
+import {
+  ATTRIBUTE_LABELS,
+  createInitialScores,
+  CUP_COUNT_SCALE,
+  CUPPING_FORMS,
+  SCORING_FIELDS,
+  SCORING_LABELS,
+} from "./cuppingForms.js";
+import { defineLotRecordCommands } from "./lotRecordCommands.js";
+import { scoreCupping } from "./scoreCupping.js";
+
+function createScoringSchema(field) {
+  const label = SCORING_LABELS[field];
+  return field in ATTRIBUTE_LABELS
+    ? createDecimalSchema(label, { min: 0, max: 10, decimalPlaces: 2 })
+    : createIntegerSchema(label, CUP_COUNT_SCALE);
+}
+
+function isScoreOutdated(cupping, input, previous) {
+  return (
+    previous !== undefined &&
+    !("score" in input) &&
+    SCORING_FIELDS.some((field) => cupping[field] !== previous[field])
+  );
+}
+
+export const { create: createCupping, update: updateCupping } =
+  defineLotRecordCommands({
+    name: "Cupping",
+    kind: "cuppings",
+    path: "/cuppings",
+    fields: {
+      cupper: createTextSchema("Cupper"),
+      form: z
+        .enum(Object.keys(CUPPING_FORMS), "Form must be sca, cva or plain")
+        .nullable(),
+      score: createDecimalSchema("Score", {
+        min: 0,
+        max: 100,
+        decimalPlaces: 2,
+      })
+        .transform((score) => Big(score).toFixed(2))
+        .nullable(),
+      ...Object.fromEntries(
+        SCORING_FIELDS.map((field) => [
+          field,
+          createScoringSchema(field).nullable(),
+        ]),
+      ),
+      notes: createNullableTextSchema("Notes", MAX_NOTE_LENGTH),
+    },
+    defaults: {
+      form: null,
+      score: null,
+      ...createInitialScores("plain"),
+      notes: null,
+    },
+    finalize(cupping, { input }, previous) {
+      const needsNewScore =
+        cupping.form !== "plain" && isScoreOutdated(cupping, input, previous);
+      return scoreCupping(
+        needsNewScore ? { ...cupping, score: null } : cupping,
+      );
+    },
+  });

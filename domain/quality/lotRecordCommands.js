@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { requireRecord } from "../records/guards.js";
+import { defineRecordCommands } from "../records/recordCommands.js";
+import { createDateSchema, createIdSchema } from "../values/schemas.js";
+
+/** `defineRecordCommands` for a dated, archivable record about one lot. */
+export function defineLotRecordCommands({
+  fields,
+  defaults,
+  finalize,
+  ...definition
+}) {
+  return defineRecordCommands({
+    ...definition,
+    fields: {
+      lotId: createIdSchema("Choose a lot"),
+      date: createDateSchema("Date"),
+      ...fields,
+      isArchived: z.boolean(),
+    },
+    defaults: { ...defaults, isArchived: false },
+    // A PATCH of an unknown record has no lotId.
+    readReferences: (source, { lotId }) =>
+      source.load("lots", lotId ? [lotId] : []),
+    finalize(record, context, previous) {
+      requireRecord(context.records, "lots", record.lotId);
+      return finalize(record, context, previous);
+    },
+    getLabel: ({ lotId }, records) =>
+      `of ${records.get("lots", lotId)?.code ?? "a new lot"}`,
+  });
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import AppText from "../../components/AppText.js";
+import Button from "../../components/Button.js";
+import Card from "../../components/Card.js";
+import DividedList from "../../components/DividedList.js";
+import ListRow from "../../components/ListRow.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import CuppingRow from "./CuppingRow.js";
+import Measurements from "./Measurements.js";
+import { useQualityRecords } from "./useQualityRecords.js";
+
+const PREVIEW_COUNT = 3;
+
+function LatestRecordsCard({ title, kind, lotId, renderRecord }) {
+  const navigation = useNavigation();
+  const records = useQualityRecords(kind, lotId);
+  return (
+    <Card title={title}>
+      {records.length === 0 ? (
+        <AppText variant="secondary">No {kind} yet.</AppText>
+      ) : (
+        <DividedList>
+          {records.slice(0, PREVIEW_COUNT).map(renderRecord)}
+        </DividedList>
+      )}
+      {records.length > PREVIEW_COUNT && (
+        <Button
+          label={`Show all ${records.length} ${kind}`}
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate("Quality", { lotId, kind })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The cupping and analysis cards of Lot detail. */
+export default function LotQuality({ lotId }) {
+  const { formatDate } = useFormat();
+  return (
+    <>
+      <LatestRecordsCard
+        title="Cuppings"
+        kind="cuppings"
+        lotId={lotId}
+        renderRecord={(cupping) => (
+          <CuppingRow
+            key={cupping.id}
+            cupping={cupping}
+            title={formatDate(cupping.date)}
+            subtitle={cupping.cupper}
+          />
+        )}
+      />
+      <LatestRecordsCard
+        title="Physical analyses"
+        kind="analyses"
+        lotId={lotId}
+        renderRecord={(analysis) => (
+          <ListRow key={analysis.id} title={formatDate(analysis.date)}>
+            <Measurements analysis={analysis} />
+          </ListRow>
+        )}
+      />
+    </>
+  );
+}
