@@ -32,6 +32,7 @@ export function createMemoryRoastery(settings = {}) {
   });
   const counter = { seq: 0, numbers: {} };
   const receipts = new Map();
+  const commitListeners = new Set();
   const mutex = new Mutex();
 
   const fetchRecords = async (kind, keyName, keys) =>
@@ -52,6 +53,7 @@ export function createMemoryRoastery(settings = {}) {
       const responses = await executeChanges(commit, changes);
       records.applyDelta(commit.records.toDelta());
       Object.assign(counter, { seq: commit.seq, numbers: commit.numbers });
+      for (const listener of commitListeners) listener(commit);
       return responses;
     });
   }
@@ -68,6 +70,7 @@ export function createMemoryRoastery(settings = {}) {
     records,
     counter,
     runChanges,
+    subscribe: (listener) => commitListeners.add(listener),
     ...createRecordFactories(runCommand),
   };
 }
