@@ -19,6 +19,17 @@ export const statuses = {
     roasting: defineStatus("Roasting", "amber", "flame-outline"),
     done: defineStatus("Done", "green", "checkmark-done-outline"),
   },
+  freshness: {
+    fresh: defineStatus("Fresh", "green", "leaf-outline"),
+    stale: defineStatus("Stale", "amber", "hourglass-outline"),
+  },
+  batchEvent: {
+    roasted: defineStatus("Roasted", "amber", "flame-outline"),
+    opened: defineStatus("Opening stock", "green", "download-outline"),
+    corrected: defineStatus("Corrected", "slate", "create-outline"),
+    counted: defineStatus("Weighed", "sky", "scale-outline"),
+    writtenOff: defineStatus("Written off", "red", "trash-outline"),
+  },
   adjustment: {
     receipt: defineStatus("Receipt", "green", "download-outline"),
     loss: defineStatus("Loss", "red", "trending-down-outline"),

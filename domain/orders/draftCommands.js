@@ -1,7 +1,14 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import { MAX_NOTE_LENGTH } from "../limits.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
-import { createIdSchema, idSchema, versionSchema } from "../values/schemas.js";
+import {
+  createDateSchema,
+  createIdSchema,
+  createNullableTextSchema,
+  idSchema,
+  versionSchema,
+} from "../values/schemas.js";
 import {
   deriveOrderCode,
   describeOrder,
@@ -15,6 +22,21 @@ import {
 } from "./orderRevision.js";
 
 const customerIdSchema = createIdSchema("Choose a customer");
+
+/** The fields that can still change after confirming. */
+const DELIVERY_FIELDS = {
+  dueDate: createDateSchema("Due date").nullable().optional(),
+  note: createNullableTextSchema("Note", MAX_NOTE_LENGTH).optional(),
+};
+
+/** With no `allocations`, an order holds no stock and has no untraced weight. */
+export const ORDER_DEFAULTS = {
+  dueDate: null,
+  note: null,
+  packedAt: null,
+  shippedAt: null,
+  allocations: [],
+};
 
 function readDraft(source, { id, customerId, lines = [] }) {
   const productIds = lines.map((line) => line.productId);
@@ -35,6 +57,7 @@ export const createOrder = {
     id: idSchema.optional(),
     customerId: customerIdSchema,
     lines: linesSchema.default([]),
+    ...DELIVERY_FIELDS,
   }),
   read: readDraft,
   apply(context) {
@@ -42,6 +65,7 @@ export const createOrder = {
     assertUnusedId(records, "orders", input.id);
     requireRecord(records, "customers", input.customerId);
     const draft = {
+      ...ORDER_DEFAULTS,
       ...input,
       ...buildLines(records, input.id, input.lines),
       number: takeOrderNumber(takeNumber),
@@ -75,6 +99,7 @@ export const updateOrder = {
     baseVersion: versionSchema.optional(),
     customerId: customerIdSchema.optional(),
     lines: linesSchema.optional(),
+    ...DELIVERY_FIELDS,
   }),
   read: readDraft,
   apply(context) {
@@ -86,7 +111,7 @@ export const updateOrder = {
     }
     assertBaseVersion(order, baseVersion);
     assertNotCancelled(order);
-    if (order.status !== "draft") {
+    if (order.status !== "draft" && (lines || fields.customerId)) {
       throw new Refusal(
         "order_confirmed",
         "The customer and lines of a confirmed order cannot be changed",

@@ -1,6 +1,10 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from "../limits.js";
+import {
+  MAX_CODE_LENGTH,
+  MAX_LINE_QUANTITY,
+  MAX_ORDER_LINES,
+} from "../limits.js";
 import { requireRecord } from "../records/guards.js";
 import { Big, sumDecimals, toMoney } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
@@ -8,6 +12,7 @@ import {
   createIdSchema,
   createIntegerSchema,
   createListSchema,
+  createNullableTextSchema,
   createPriceSchema,
   idSchema,
 } from "../values/schemas.js";
@@ -17,6 +22,8 @@ export const lineSchema = z.object({
   productId: createIdSchema("Choose a product"),
   qty: createIntegerSchema("Quantity", { min: 1, max: MAX_LINE_QUANTITY }),
   unitPrice: createPriceSchema("Unit price"),
+  // Null is whole bean.
+  grind: createNullableTextSchema("Grind", MAX_CODE_LENGTH).default(null),
 });
 
 export const linesSchema = createListSchema(

@@ -19,6 +19,32 @@ export function isOrderOpen(order) {
   return order.status !== "cancelled" && order.fulfillment !== "delivered";
 }
 
+export function hasReachedStep(order, step) {
+  return getStepIndex(order.fulfillment) >= getStepIndex(step);
+}
+
+export function isAwaitingPacking(order) {
+  return order.status === "confirmed" && !hasReachedStep(order, "packed");
+}
+
+export function isAwaitingShipment(order) {
+  return order.status !== "cancelled" && !hasReachedStep(order, "shipped");
+}
+
+/** An order without a due date is due on every date. */
+export function isDueBy(order, date) {
+  return order.dueDate === null || order.dueDate <= date;
+}
+
+export function isLate(order, today) {
+  return (
+    isAwaitingShipment(order) && order.dueDate !== null && order.dueDate < today
+  );
+}
+
+/** Whether an allocation is packed weight that no batch accounts for. */
+export const isUntraced = (allocation) => allocation.batchId === null;
+
 export function canCancelOrders(user) {
   return user.role === "admin" || user.role === "sales";
 }

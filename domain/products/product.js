@@ -3,6 +3,12 @@ import { MAX_CODE_LENGTH } from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
 import { createPriceSchema, createTextSchema } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
+import {
+  COFFEE_DEFAULTS,
+  COFFEE_FIELDS,
+  readCoffeeReferences,
+  validateCoffeeFields,
+} from "./coffee.js";
 import { getUnitLabel, unitSchema } from "./units.js";
 
 export const { create: createProduct, update: updateProduct } =
@@ -16,9 +22,12 @@ export const { create: createProduct, update: updateProduct } =
       unitPrice: createPriceSchema("Unit price"),
       unit: unitSchema,
       isArchived: z.boolean(),
+      ...COFFEE_FIELDS,
     },
-    defaults: { isArchived: false },
+    defaults: { isArchived: false, ...COFFEE_DEFAULTS },
     codeField: "sku",
+    readReferences: readCoffeeReferences,
+    finalize: validateCoffeeFields,
     getLabel: (product) => product.name,
   });
 

@@ -1,5 +1,9 @@
 import { normalizeCode } from "../codes/normalizeCode.js";
+import { isAwaitingPacking, isUntraced } from "../orders/orderState.js";
+import { isPositive } from "../values/decimal.js";
 import { RETENTION_KEYS } from "./retention.js";
+
+export const OPEN_DEMAND_KEY = "open";
 
 const getCodeKey = (record) => normalizeCode(record.code);
 
@@ -15,11 +19,22 @@ export const COMPUTED_KEYS = {
   orders: {
     codeKey: getCodeKey,
     numberKey: (order) => order.number && normalizeCode(order.number),
+    demandKey: (order) => (isAwaitingPacking(order) ? OPEN_DEMAND_KEY : null),
+    // The UTC packing date, so a roast loads no order that was packed before it.
+    untracedKey: ({ allocations, packedAt }) =>
+      allocations.some(isUntraced) ? packedAt.slice(0, 10) : null,
     retentionKey: RETENTION_KEYS.orders,
   },
   adjustments: { retentionKey: RETENTION_KEYS.adjustments },
-  productionOrders: { retentionKey: RETENTION_KEYS.productionOrders },
-  roastedStock: { retentionKey: RETENTION_KEYS.roastedStock },
+  productionOrders: {
+    activeKey: ({ state, productId }) => (state === "done" ? null : productId),
+    retentionKey: RETENTION_KEYS.productionOrders,
+  },
+  roastedStock: {
+    stockKey: ({ onHandKg, productId }) =>
+      isPositive(onHandKg) ? productId : null,
+    retentionKey: RETENTION_KEYS.roastedStock,
+  },
 };
 
 /** `keyName` is a computed key or a field of the record. */

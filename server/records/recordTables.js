@@ -7,6 +7,26 @@ const CHILD_TABLES = {
   orders: [
     { field: "lines", name: "order_lines", parentColumn: "order_id" },
     { field: "history", name: "order_events", parentColumn: "order_id" },
+    {
+      field: "allocations",
+      name: "order_allocations",
+      parentColumn: "order_id",
+    },
+  ],
+  products: [
+    { field: "recipe", name: "recipe_components", parentColumn: "product_id" },
+  ],
+  productionOrders: [
+    {
+      field: "inputs",
+      name: "production_inputs",
+      parentColumn: "production_order_id",
+    },
+  ],
+  roastedStock: [
+    { field: "inputs", name: "batch_inputs", parentColumn: "batch_id" },
+    { field: "draws", name: "batch_draws", parentColumn: "batch_id" },
+    { field: "history", name: "batch_events", parentColumn: "batch_id" },
   ],
 };
 

@@ -9,12 +9,18 @@ create table orders (
   fulfillment text not null
     check (fulfillment in ('unfulfilled', 'picking', 'packed', 'shipped', 'delivered')),
   total numeric(18, 2) not null check (total >= 0),
+  due_date date,
+  note text,
+  packed_at timestamptz,
+  shipped_at timestamptz,
   version integer not null,
   created_by uuid,
   created_at timestamptz not null,
   updated_at timestamptz not null,
   code_key text not null,
   number_key text not null,
+  demand_key text,
+  untraced_key text,
   retention_key text collate "C" not null,
   primary key (roastery_id, id),
   unique (roastery_id, code_key),
@@ -26,6 +32,8 @@ create table orders (
 create index on orders (roastery_id, seq, id);
 create index on orders (roastery_id, retention_key, id);
 create index on orders (roastery_id, customer_id, created_at, id);
+create index on orders (roastery_id, demand_key) where demand_key is not null;
+create index on orders (roastery_id, untraced_key) where untraced_key is not null;
 
 create table order_lines (
   roastery_id uuid not null,
@@ -35,6 +43,7 @@ create table order_lines (
   product_id uuid not null,
   qty integer not null check (qty between 1 and 9999),
   unit_price numeric not null check (unit_price >= 0 and scale(unit_price) <= 4),
+  grind text,
   line_total numeric(18, 2) not null check (line_total = round(qty * unit_price, 2)),
   primary key (roastery_id, order_id, position),
   foreign key (roastery_id, order_id) references orders on delete cascade,

@@ -1,0 +1,66 @@
+import { countDaysBetween } from "../values/dates.js";
+import { Big } from "../values/decimal.js";
+
+/** `takeNumber` returns null on a device: only the server numbers batches. */
+function takeBatchNumber(takeNumber) {
+  const count = takeNumber("batches");
+  return count === null ? null : `B-${String(count).padStart(4, "0")}`;
+}
+
+export const getBatchTitle = (batch) => batch.number ?? "New batch";
+
+export function describeBatch(records, batchId) {
+  return records.get("roastedStock", batchId)?.number ?? "a new batch";
+}
+
+export function isFresh(batch, date, { freshnessDays }) {
+  return countDaysBetween(batch.roastDate, date) <= freshnessDays;
+}
+
+/** The share of the green weight that roasting removed, to one decimal. */
+export function calculateLossPct({ greenKg, roastedKg }) {
+  return Big(greenKg)
+    .minus(roastedKg)
+    .times(100)
+    .div(greenKg)
+    .round(1)
+    .toFixed();
+}
+
+export function isCountedAfter(batch, timestamp) {
+  return batch.history.some(
+    ({ event, at }) => event === "counted" && at > timestamp,
+  );
+}
+
+/** `batch` with a history entry. `kg` is the weight that the user entered. */
+export function addBatchEvent(
+  batch,
+  { event, kg, greenKg = null, note = null },
+  { actor, at },
+) {
+  const entry = { event, greenKg, kg, note, userId: actor.id, at };
+  return { ...batch, history: [...batch.history, entry] };
+}
+
+/**
+ * A new batch; without `greenKg` it is an opening batch. Every command keeps
+ * roastedKg + countDeltaKg = onHandKg + writtenOffKg + the sum of `draws`.
+ */
+export function buildBatch(fields, context) {
+  const { roastedKg, greenKg } = fields;
+  const batch = {
+    number: takeBatchNumber(context.takeNumber),
+    greenKg: null,
+    expectedLossPct: null,
+    onHandKg: roastedKg,
+    countDeltaKg: "0.000",
+    writtenOffKg: "0.000",
+    inputs: [],
+    draws: [],
+    history: [],
+    ...fields,
+  };
+  const event = greenKg ? "roasted" : "opened";
+  return addBatchEvent(batch, { event, kg: roastedKg, greenKg }, context);
+}

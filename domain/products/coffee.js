@@ -1,0 +1,121 @@
+import { z } from "zod";
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { MAX_ADJUSTMENT_KG } from "../limits.js";
+import { requireRecord } from "../records/guards.js";
+import {
+  createDecimalSchema,
+  createIdSchema,
+  createKgSchema,
+  createListSchema,
+} from "../values/schemas.js";
+
+export const MAX_BLEND_LOTS = 20;
+
+const componentSchema = z.object({
+  lotId: createIdSchema("Choose a lot"),
+  parts: createDecimalSchema("Parts", {
+    min: 0.001,
+    max: 10_000,
+    decimalPlaces: 3,
+  }),
+});
+
+const hasDistinctLots = (recipe) =>
+  new Set(recipe.map(({ lotId }) => lotId)).size === recipe.length;
+
+export const COFFEE_FIELDS = {
+  isCoffee: z.boolean(),
+  coffeeId: createIdSchema("Choose a coffee").nullable(),
+  recipe: createListSchema(
+    componentSchema,
+    MAX_BLEND_LOTS,
+    `A recipe can have up to ${MAX_BLEND_LOTS} lots`,
+  ),
+  roastLossPct: createDecimalSchema("Roast loss", {
+    min: 0,
+    max: 50,
+    decimalPlaces: 2,
+    unit: "%",
+  }).nullable(),
+  drumLoadKg: createKgSchema("Drum load", {
+    min: 0.05,
+    max: MAX_ADJUSTMENT_KG,
+  }).nullable(),
+};
+
+export const COFFEE_DEFAULTS = {
+  isCoffee: true,
+  coffeeId: null,
+  recipe: [],
+  roastLossPct: null,
+  drumLoadKg: null,
+};
+
+/** "coffee", "pack" (of a coffee), "standalone" (own stock) or "notCoffee". */
+export function getProductRole({ isCoffee, coffeeId, unit }) {
+  if (!isCoffee) return "notCoffee";
+  if (coffeeId) return "pack";
+  return unit === "kg" ? "coffee" : "standalone";
+}
+
+export const hasOwnStock = (product) => product.isCoffee && !product.coffeeId;
+
+/** The id of the product whose roasted stock `product` uses. */
+export const getStockProductId = (product) => product.coffeeId ?? product.id;
+
+export function readCoffeeReferences(source, { id, coffeeId, recipe }) {
+  return Promise.all([
+    source.load("products", [coffeeId]),
+    source.loadBy("products", "coffeeId", [id]),
+    source.load(
+      "lots",
+      recipe.map(({ lotId }) => lotId),
+    ),
+  ]);
+}
+
+function assertValidLink(records, { id, coffeeId }) {
+  const isValid =
+    coffeeId !== id &&
+    getProductRole(requireRecord(records, "products", coffeeId)) === "coffee";
+  if (!isValid) {
+    throw createFieldRefusal(
+      "invalid_coffee",
+      "coffeeId",
+      "Choose another coffee that is sold per kg",
+    );
+  }
+}
+
+function assertNoRecipeOrPacks(records, { id, recipe }) {
+  if (recipe.length > 0) {
+    throw createFieldRefusal(
+      "invalid_coffee",
+      "unit",
+      "Only a coffee that is sold per kg can have a recipe",
+    );
+  }
+  if (records.findBy("products", "coffeeId", id).length > 0) {
+    throw createFieldRefusal(
+      "coffee_has_packs",
+      "unit",
+      "Pack sizes share this coffee's stock, so it must stay a coffee sold per kg",
+    );
+  }
+}
+
+export function validateCoffeeFields(product, { records }) {
+  if (product.coffeeId) assertValidLink(records, product);
+  if (getProductRole(product) !== "coffee") {
+    assertNoRecipeOrPacks(records, product);
+  }
+  if (!hasDistinctLots(product.recipe)) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "recipe",
+      "A lot can be in a recipe only once",
+    );
+  }
+  for (const { lotId } of product.recipe) requireRecord(records, "lots", lotId);
+  return product;
+}
