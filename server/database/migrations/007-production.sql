@@ -43,6 +43,7 @@ create table roasted_stock (
   count_delta_kg numeric(15, 3) not null,
   written_off_kg numeric(15, 3) not null check (written_off_kg >= 0),
   on_hand_kg numeric(15, 3) not null check (on_hand_kg >= 0),
+  stock_key uuid,
   retention_key text collate "C" not null,
   primary key (roastery_id, id),
   foreign key (roastery_id, product_id) references products initially deferred
