@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { createApi } from "../api/createApi.js";
+import { location } from "./location.js";
 import { createNetworkMonitor } from "./network.js";
 
 /** The services that are the same on a phone and in a browser. */
@@ -8,6 +9,7 @@ export function createCommonServices(apiUrl) {
     apiUrl,
     createApi: (session) => createApi({ apiUrl, WebSocket, session }),
     createId: randomUUID,
+    location,
     subscribeToNetwork: createNetworkMonitor(apiUrl),
   };
 }

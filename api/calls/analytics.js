@@ -1,1 +1,4 @@
-export const createAnalyticsCalls = () => ({});
+export const createAnalyticsCalls = ({ post }) => ({
+  sendAnalyticsEvent: (event, position) =>
+    post("/analytics", { event, position }),
+});
