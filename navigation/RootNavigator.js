@@ -1,24 +1,23 @@
 import { useFonts } from "expo-font";
-import { useEffect } from "react";
+import { useState } from "react";
 import { iconFontFiles } from "../components/Icon.js";
 import { useSession } from "../hooks/useSession.js";
 import { WorkspaceContext } from "../hooks/useWorkspace.js";
 import SignInScreen from "../screens/auth/SignInScreen.js";
 import LaunchScreen from "../screens/launch/LaunchScreen.js";
+import RestoreSessionScreen from "../screens/launch/RestoreSessionScreen.js";
 import { fontFiles } from "../theme/index.js";
 import WorkspaceNavigator from "./WorkspaceNavigator.js";
 
 export default function RootNavigator() {
   const [hasFonts, fontError] = useFonts({ ...fontFiles, ...iconFontFiles });
-  const { isRestored, workspace, restoreSession } = useSession(
-    (state) => state,
-  );
+  const { isRestored, workspace } = useSession((state) => state);
+  const [isRestoreSkipped, setIsRestoreSkipped] = useState(false);
 
-  useEffect(() => {
-    restoreSession();
-  }, [restoreSession]);
-
-  if (!isRestored || !(hasFonts || fontError)) return <LaunchScreen />;
+  if (!workspace && !isRestored && !isRestoreSkipped) {
+    return <RestoreSessionScreen onSkip={() => setIsRestoreSkipped(true)} />;
+  }
+  if (!hasFonts && !fontError) return <LaunchScreen />;
   if (!workspace) return <SignInScreen />;
   return (
     <WorkspaceContext value={workspace}>

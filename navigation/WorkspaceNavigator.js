@@ -1,9 +1,15 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useState } from "react";
+import { renderScreenBoundary } from "../components/errors/ScreenBoundary.js";
 import FormatProvider from "../components/FormatProvider.js";
 import SheetProvider from "../components/sheet/SheetProvider.js";
+import { useScreenTracker } from "../hooks/useScreenTracker.js";
 import { useSyncTriggers } from "../hooks/useSyncTriggers.js";
 import { useWorkspace } from "../hooks/useWorkspace.js";
 import FirstSyncScreen from "../screens/launch/FirstSyncScreen.js";
@@ -29,18 +35,36 @@ const DOCUMENT_TITLE = { formatter: () => "Drumside" };
 export default function WorkspaceNavigator() {
   const hasRecords = useWorkspace(({ status }) => status.hasRecords);
   const [queryClient] = useState(() => new QueryClient());
+  const navigationRef = useNavigationContainerRef();
+  const trackScreen = useScreenTracker();
   useSyncTriggers();
-  if (!hasRecords) return <FirstSyncScreen />;
+
+  const trackCurrentScreen = () =>
+    trackScreen(navigationRef.getCurrentRoute().name);
+
+  if (!hasRecords) {
+    return (
+      <SheetProvider>
+        <FirstSyncScreen />
+      </SheetProvider>
+    );
+  }
   return (
     <QueryClientProvider client={queryClient}>
       <FormatProvider>
         <NavigationContainer
+          ref={navigationRef}
           theme={NAVIGATION_THEME}
           linking={linking}
           documentTitle={DOCUMENT_TITLE}
+          onReady={trackCurrentScreen}
+          onStateChange={trackCurrentScreen}
         >
           <SheetProvider>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+              screenOptions={{ headerShown: false }}
+              screenLayout={renderScreenBoundary}
+            >
               <Stack.Screen name="Tabs" component={TabNavigator} />
               {Object.entries(STACK_ROUTES).map(([name, { component }]) => (
                 <Stack.Screen key={name} name={name} component={component} />

@@ -1,4 +1,4 @@
-import { createURL } from "expo-linking";
+import { createURL, getLinkingURL } from "expo-linking";
 import { STACK_ROUTES } from "./routes/stack.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
 
@@ -11,6 +11,8 @@ function mapPaths(routes) {
 
 export const linking = {
   prefixes: [createURL("/")],
+  // The latest link, so one that arrived at Sign-in opens after it.
+  getInitialURL: getLinkingURL,
   config: {
     initialRouteName: "Tabs",
     screens: {

@@ -9,6 +9,7 @@ import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import FormFooter from "../../components/form/FormFooter.js";
+import { useAndroidBack } from "../../hooks/useAndroidBack.js";
 import { useAppForm } from "../../hooks/useAppForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import CodeField from "./CodeField.js";
@@ -22,6 +23,7 @@ export default function CodeStep({ email, onBack }) {
     save: (values) =>
       signIn(email, parseInput(codeVerificationSchema, values).code),
   });
+  useAndroidBack(onBack);
 
   return (
     <SignInLayout

@@ -3,6 +3,7 @@ import { ActivityIndicator } from "react-native";
 import Button from "../../components/Button.js";
 import { useEngine, useWorkspace } from "../../hooks/useWorkspace.js";
 import { colors } from "../../theme/index.js";
+import SignOutButton from "../more/SignOutButton.js";
 import LaunchScreen from "./LaunchScreen.js";
 
 export default function FirstSyncScreen() {
@@ -19,6 +20,7 @@ export default function FirstSyncScreen() {
           variant="secondary"
           onPress={engine.synchronize}
         />
+        <SignOutButton />
       </LaunchScreen>
     );
   }

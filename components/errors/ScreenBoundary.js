@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../theme/index.js";
+import Button from "../Button.js";
+import EmptyState from "../EmptyState.js";
+import CornerGlow from "../screen/CornerGlow.js";
+import ReportingBoundary from "./ReportingBoundary.js";
+
+// It reads no records, because one of them may have caused the error.
+function ScreenError({ onRetry }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.screen}>
+      <CornerGlow />
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="red"
+        title="This screen could not be shown"
+        message="Everything you saved is safe, and keeps syncing."
+        action={{ label: "Try again", onPress: onRetry }}
+      />
+      {navigation.canGoBack() && (
+        <Button
+          label="Go back"
+          icon="arrow-back"
+          variant="text"
+          onPress={navigation.goBack}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A navigator's `screenLayout`: an error takes down only its own screen. */
+export function renderScreenBoundary({ children }) {
+  return (
+    <ReportingBoundary
+      renderFallback={(retry) => <ScreenError onRetry={retry} />}
+    >
+      {children}
+    </ReportingBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.page,
+  },
+});
