@@ -1,0 +1,7 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+module.exports = {
+  ...getDefaultConfig(__dirname),
+  watchFolders: [path.resolve(__dirname, "../..")],
+};

@@ -1,0 +1,13 @@
+import { hasFirebaseFiles } from "./plugins/firebaseFiles.cjs";
+
+const UNLINKED = { platforms: { android: null, ios: null } };
+
+// Firebase's native modules cannot build or start without its two config files.
+export default {
+  dependencies: hasFirebaseFiles
+    ? {}
+    : {
+        "@react-native-firebase/app": UNLINKED,
+        "@react-native-firebase/crashlytics": UNLINKED,
+      },
+};
