@@ -1,4 +1,6 @@
 import { createCommonServices } from "../services/commonServices.js";
+import { showToast } from "../store/toastStore.js";
+import { loadBarcodeDecoder } from "./barcodeDecoder.js";
 import DateInput from "./DateInput.js";
 import { files } from "./files.js";
 import { secureStorage, storage } from "./storage.js";
@@ -10,6 +12,10 @@ export function createBrowserServices() {
     secureStorage,
     DateInput,
     files,
+    loadBarcodeDecoder,
+    // A page cannot open the browser's settings, so it says where they are.
+    openSettings: () =>
+      showToast("Press the icon beside the web address, then allow Camera."),
     hasAdminScreens: true,
     // Crashlytics has no browser SDK.
     crashReporter: { reportError: (error) => console.error(error) },

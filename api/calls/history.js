@@ -1,1 +1,16 @@
-export const createHistoryCalls = () => ({});
+import { HISTORY_PARENTS } from "@drumside/domain/records/historyPages.js";
+
+const EXPECT_RECORDS = { isExpectedBody: ({ records }) => Boolean(records) };
+
+export function createHistoryCalls({ get }) {
+  return {
+    /** Resolves to `{type, id, records}`. */
+    lookUpCode: (code) => get("/lookup", { code }, EXPECT_RECORDS),
+
+    /** Resolves to `{records, nextBefore}`. `kind` is "orders" or "adjustments". */
+    fetchHistoryPage({ kind, parentId, before }) {
+      const path = `/${HISTORY_PARENTS[kind].parentKind}/${parentId}/${kind}`;
+      return get(path, { before }, EXPECT_RECORDS);
+    },
+  };
+}

@@ -1,2 +1,15 @@
+// ISO/IEC 15424: a reader may put "]C1" or the like before the data.
+const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z][0-9A-Za-z]/;
+const LABEL_CODE = /^rc:(lot|order|cust):([^]+)$/i;
+
 /** The text of a record's QR code. `type` is "lot", "order" or "cust". */
 export const formatLabelCode = (type, code) => `rc:${type}:${code}`;
+
+/** Returns `{type, code}` of scanned or typed text. A plain code has type null. */
+export function parseScannedText(text) {
+  const data = text.trim().replace(SYMBOLOGY_IDENTIFIER, "").trim();
+  const match = data.match(LABEL_CODE);
+  return match
+    ? { type: match[1].toLowerCase(), code: match[2].trim() }
+    : { type: null, code: data };
+}

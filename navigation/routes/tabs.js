@@ -1,5 +1,6 @@
 import InventoryScreen from "../../screens/inventory/InventoryScreen.js";
 import OrderListScreen from "../../screens/orders/OrderList/OrderListScreen.js";
+import ScanScreen from "../../screens/scan/ScanScreen.js";
 
 export const TAB_ROUTES = {
   Orders: {
@@ -8,4 +9,5 @@ export const TAB_ROUTES = {
     icon: "receipt-outline",
   },
   Inventory: { component: InventoryScreen, path: "lots", icon: "leaf-outline" },
+  Scan: { component: ScanScreen, path: "scan", icon: "scan", isRaised: true },
 };

@@ -1,0 +1,70 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
+import { presets } from "../../theme/index.js";
+import Button from "../Button.js";
+import Input from "../form/Input.js";
+import Row from "../Row.js";
+
+/**
+ * A handheld scanner is a keyboard that types a code and Enter, so the field
+ * takes the focus. The on-screen keyboard stays closed until it is touched.
+ */
+export default function CodeEntry({ isBusy, onSubmit }) {
+  const inputRef = useRef(null);
+  const [{ text, selection }, setEntry] = useState({ text: "" });
+  const [inputMode, setInputMode] = useState("none");
+
+  useFocusEffect(
+    useCallback(() => {
+      const input = inputRef.current;
+      input.focus();
+      return () => {
+        input.blur();
+        setInputMode("none");
+      };
+    }, []),
+  );
+
+  async function submitText(submittedText) {
+    if (submittedText.trim() === "") {
+      setInputMode("text");
+      inputRef.current.focus();
+      return;
+    }
+    // Selected text can be corrected, and the next handheld scan replaces it.
+    const selection = { start: 0, end: submittedText.length };
+    const submitted = { text: submittedText, selection };
+    setEntry(submitted);
+    if (await onSubmit(submittedText)) {
+      setEntry((entry) => (entry === submitted ? { text: "" } : entry));
+    }
+  }
+
+  function openKeyboard() {
+    setInputMode("text");
+    setEntry({ text });
+  }
+
+  return (
+    <Row>
+      <Input
+        ref={inputRef}
+        label="Code"
+        placeholder="Or type a code"
+        value={text}
+        selection={selection}
+        inputMode={inputMode}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        blurOnSubmit={false}
+        onTouchStart={openKeyboard}
+        onChangeText={(nextText) => setEntry({ text: nextText })}
+        onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
+        style={presets.fill}
+      />
+      <Button label="Open" isBusy={isBusy} onPress={() => submitText(text)} />
+    </Row>
+  );
+}

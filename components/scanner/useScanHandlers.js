@@ -1,0 +1,51 @@
+import { RepeatFilter } from "@drumside/domain/codes/RepeatFilter.js";
+import { useNavigation } from "@react-navigation/native";
+import { impactAsync } from "expo-haptics";
+import { useEffect, useRef, useState } from "react";
+import { useErrorMessage } from "../../hooks/useErrorMessage.js";
+import { showToast } from "../../store/toastStore.js";
+
+/** Turns camera frames and typed codes into one `onScan(text)` call at a time. */
+export function useScanHandlers(onScan) {
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const [repeatFilter] = useState(() => new RepeatFilter());
+  const [isBusy, setIsBusy] = useState(false);
+  // In a browser, expo-camera keeps its first callback, so handlers read refs.
+  const isBusyRef = useRef(false);
+  const onScanRef = useRef(onScan);
+  useEffect(() => {
+    onScanRef.current = onScan;
+  });
+
+  /** Resolves to whether `onScan` accepted `text`. */
+  async function submitCode(text) {
+    if (isBusyRef.current) return false;
+    isBusyRef.current = true;
+    setIsBusy(true);
+    try {
+      return (await onScanRef.current(text)) !== false;
+    } catch (error) {
+      showToast(getErrorMessage(error));
+      return false;
+    } finally {
+      isBusyRef.current = false;
+      setIsBusy(false);
+    }
+  }
+
+  function handleCameraRead({ data: text }) {
+    if (!navigation.isFocused() || !text?.trim()) return;
+    if (repeatFilter.checkRepeat(text, Date.now()) || isBusyRef.current) return;
+    repeatFilter.markScanned(text, Date.now());
+    impactAsync();
+    submitCode(text);
+  }
+
+  return {
+    isBusy,
+    submitCode,
+    handleCameraRead,
+    handleCameraStart: () => repeatFilter.restartWindow(Date.now()),
+  };
+}

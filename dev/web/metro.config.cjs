@@ -1,0 +1,3 @@
+const createMetroConfig = require("../../web/metro.base.config.cjs");
+
+module.exports = createMetroConfig(__dirname);

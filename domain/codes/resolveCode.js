@@ -1,0 +1,51 @@
+import { MAX_CODE_LENGTH } from "../limits.js";
+import { createTextSchema } from "../values/schemas.js";
+import { parseScannedText } from "./labelCode.js";
+import { normalizeCode } from "./normalizeCode.js";
+
+/** In priority order. An order's number ranks below every code field. */
+const CODE_INDEXES = [
+  { type: "lot", kind: "lots", keyName: "codeKey" },
+  { type: "order", kind: "orders", keyName: "codeKey" },
+  { type: "cust", kind: "customers", keyName: "codeKey" },
+  { type: "order", kind: "orders", keyName: "numberKey" },
+];
+
+const codeSchema = createTextSchema("Code", MAX_CODE_LENGTH);
+
+/** Whether a record could have `code`. */
+export const isValidCode = (code) => codeSchema.safeParse(code).success;
+
+function listLookups(text) {
+  const { type, code } = parseScannedText(text);
+  if (!isValidCode(code)) return [];
+  return CODE_INDEXES.filter((index) => !type || index.type === type).map(
+    (index) => ({ ...index, key: normalizeCode(code) }),
+  );
+}
+
+/** Loads into a RecordSource every record that `resolveCode` reads. */
+export function loadCodeCandidates(source, text) {
+  return Promise.all(
+    listLookups(text).map(({ kind, keyName, key }) =>
+      source.loadBy(kind, keyName, [key]),
+    ),
+  );
+}
+
+/** Returns the `{type, kind, record}` that `text` identifies, or null. */
+export function resolveCode(records, text) {
+  for (const { type, kind, keyName, key } of listLookups(text)) {
+    const [record] = records.findBy(kind, keyName, key);
+    if (record) return { type, kind, record };
+  }
+  return null;
+}
+
+/** Truncates the code, because a QR code can hold thousands of characters. */
+export function describeUnknownCode(text) {
+  const characters = [...parseScannedText(text).code];
+  const ellipsis = characters.length > MAX_CODE_LENGTH ? "…" : "";
+  const code = characters.slice(0, MAX_CODE_LENGTH).join("");
+  return `No record for code ${code}${ellipsis}`;
+}

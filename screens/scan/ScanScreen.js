@@ -1,0 +1,60 @@
+import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import CodeScanner from "../../components/scanner/CodeScanner.js";
+import TabScreen from "../../components/screen/TabScreen.js";
+import { presets, sizes } from "../../theme/index.js";
+import UnknownCode from "./UnknownCode.js";
+import { useCodeLookup } from "./useCodeLookup.js";
+
+const DETAIL_ROUTES = {
+  lot: { name: "LotDetail", idParameter: "lotId" },
+  order: { name: "OrderDetail", idParameter: "orderId" },
+  cust: { name: "CustomerDetail", idParameter: "customerId" },
+};
+
+export default function ScanScreen({ navigation }) {
+  const lookUpCode = useCodeLookup();
+  const [unknownCode, setUnknownCode] = useState(null);
+  useEffect(
+    () => navigation.addListener("blur", () => setUnknownCode(null)),
+    [navigation],
+  );
+
+  async function openRecord(text) {
+    const { match, isLocalOnly } = await lookUpCode(text);
+    // The user may have left during a slow lookup.
+    if (!navigation.isFocused()) return false;
+    if (!match) {
+      setUnknownCode({ text, isLocalOnly });
+      return false;
+    }
+    const { name, idParameter } = DETAIL_ROUTES[match.type];
+    navigation.navigate(name, { [idParameter]: match.id });
+    return true;
+  }
+
+  return (
+    <TabScreen title="Scan">
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.control}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <CodeScanner
+          hint="Lot, order or customer. Works offline."
+          onScan={openRecord}
+          style={[presets.column, styles.scanner]}
+        >
+          {unknownCode && <UnknownCode {...unknownCode} />}
+        </CodeScanner>
+      </KeyboardAwareScrollView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  // The padding clears the raised tab button.
+  scanner: { flexGrow: 1, paddingBottom: 28 },
+});
