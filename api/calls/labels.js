@@ -1,1 +1,6 @@
-export const createLabelCalls = () => ({});
+export function createLabelCalls({ fetchFile }) {
+  return {
+    fetchLabels: (labelRequest) =>
+      fetchFile({ method: "POST", url: "/labels", data: labelRequest }),
+  };
+}

@@ -1,0 +1,49 @@
+import bwipjs from "bwip-js";
+
+const CODE128_QUIET_ZONE_MODULES = 10;
+const PRINTABLE_ASCII = /^[ -~]+$/;
+
+// Whole dots of a 203 dpi thermal printer keep the bar widths exact.
+const PRINTER_DOT_POINTS = 72 / 203;
+const MODULE_WIDTHS = [4, 3, 2].map((dots) => dots * PRINTER_DOT_POINTS);
+
+/** Draws a QR code of `size` points. The caller leaves the quiet zone around it. */
+export function drawQrCode(document, text, { x, y, size }) {
+  const [{ pixs: modules, pixx: columnCount }] = bwipjs.raw({
+    bcid: "qrcode",
+    text,
+  });
+  document
+    .save()
+    .translate(x, y)
+    .scale(size / columnCount);
+  modules.forEach((isDark, index) => {
+    if (isDark) {
+      document.rect(index % columnCount, Math.floor(index / columnCount), 1, 1);
+    }
+  });
+  document.fill("black").restore();
+}
+
+/**
+ * Draws a Code128 with its quiet zones, centered in the box. Draws nothing if
+ * `text` is not printable ASCII, or too long for bars that a scanner can read.
+ */
+export function drawCode128(document, text, { x, y, width, height }) {
+  if (!PRINTABLE_ASCII.test(text)) return;
+  // The widths alternate between a bar and a space.
+  const [{ sbs: widths }] = bwipjs.raw({ bcid: "code128", text });
+  const moduleCount = widths.reduce((sum, barWidth) => sum + barWidth);
+  const maxModuleWidth = width / (moduleCount + 2 * CODE128_QUIET_ZONE_MODULES);
+  const moduleWidth = MODULE_WIDTHS.find((points) => points <= maxModuleWidth);
+  if (!moduleWidth) return;
+
+  const left = x + (width - moduleCount * moduleWidth) / 2;
+  document.save().translate(left, y).scale(moduleWidth, height);
+  let offset = 0;
+  widths.forEach((barWidth, index) => {
+    if (index % 2 === 0) document.rect(offset, 0, barWidth, 1);
+    offset += barWidth;
+  });
+  document.fill("black").restore();
+}

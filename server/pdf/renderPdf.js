@@ -1,0 +1,18 @@
+import { buffer } from "node:stream/consumers";
+import PDFDocument from "pdfkit";
+
+/**
+ * Resolves to the bytes of the PDF that `drawPages(document)` draws. The document
+ * starts with no page and has no margins. `size` is a paper name or points.
+ */
+export async function renderPdf({ title, size }, drawPages) {
+  const document = new PDFDocument({
+    size,
+    margin: 0,
+    autoFirstPage: false,
+    info: { Title: title, Creator: "Drumside" },
+  });
+  await drawPages(document);
+  document.end();
+  return buffer(document);
+}
