@@ -5,6 +5,7 @@ import { buildRequest } from "@drumside/domain/changes/requests.js";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
+import { HISTORY_PAGE_SIZE } from "@drumside/domain/records/historyPages.js";
 import { createUser } from "@drumside/domain/team/user.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
 import WebSocket from "ws";
@@ -225,6 +226,52 @@ for (const [name, createBackend] of Object.entries(BACKEND_FACTORIES)) {
       ]);
       const statuses = results.map(({ status }) => status);
       assert.deepEqual(statuses, [200, 422, 404, 200]);
+    });
+  });
+
+  describe(`${name}: lookup and history`, () => {
+    test("a lookup finds an order past retention by its number", async () => {
+      const { roastery, api } = await setUpAdmin();
+      const order = await addOldDeliveredOrder(roastery);
+      assert.deepEqual(await api.lookUpCode(order.number), {
+        type: "order",
+        id: order.id,
+        records: { orders: [order] },
+      });
+    });
+
+    test("an unknown code is named in the 404", async () => {
+      const { api } = await setUpAdmin();
+      await assert.rejects(api.lookUpCode("rc:lot:NONE"), {
+        status: 404,
+        message: "No record for code NONE",
+      });
+    });
+
+    test("a customer's history holds orders past retention", async () => {
+      const { roastery, api } = await setUpAdmin();
+      const order = await addOldDeliveredOrder(roastery);
+      const query = { kind: "orders", parentId: order.customerId };
+      assert.deepEqual(await api.fetchHistoryPage(query), {
+        records: { orders: [order] },
+        nextBefore: null,
+      });
+    });
+
+    test("a lot's history continues after a full page", async () => {
+      const { lot, api } = await setUpAdmin();
+      const results = await api.sendChanges(
+        Array.from({ length: HISTORY_PAGE_SIZE + 1 }, (_, ageDays) => {
+          const at = new Date(Date.now() - ageDays * DAY_MS).toISOString();
+          return createAdjustment(lot, 1, { at });
+        }),
+      );
+      const query = { kind: "adjustments", parentId: lot.id };
+      const { nextBefore: before } = await api.fetchHistoryPage(query);
+      assert.deepEqual(await api.fetchHistoryPage({ ...query, before }), {
+        records: { adjustments: results.at(-1).body.records.adjustments },
+        nextBefore: null,
+      });
     });
   });
 

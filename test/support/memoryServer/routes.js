@@ -5,6 +5,7 @@ import {
   codeVerificationSchema,
 } from "@drumside/domain/team/signIn.js";
 import { matchChange } from "../../../server/changes/matchChange.js";
+import { lookUpCode, readHistoryPage } from "./recordQueries.js";
 
 const UNAUTHORIZED = new Refusal(
   "unauthorized",
@@ -44,6 +45,11 @@ export function createRequestHandler({ roastery, sessions, readPage }) {
     },
     "POST /analytics": () => ({}),
     "GET /sync": ({ user, query }) => readPage(user, query.since),
+    "GET /lookup": ({ query }) => lookUpCode(roastery.records, query.code),
+    "GET /customers/:id/orders": (request) =>
+      readHistoryPage(roastery.records, "orders", request),
+    "GET /lots/:id/adjustments": (request) =>
+      readHistoryPage(roastery.records, "adjustments", request),
     "POST /batch": async ({ user, body }) => ({
       results: await Promise.all(
         body.changes.map((request) => runChange(request, user)),
