@@ -15,6 +15,7 @@ export const envelopeSchema = z.object({
   clientId: idSchema.optional(),
   after: createListSchema(idSchema, MAX_BATCH_SIZE).optional(),
   at: timestampSchema.optional(),
+  cursor: z.string().nullish(),
 });
 
 const parseId = (value) => idSchema.safeParse(value).data;

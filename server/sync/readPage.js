@@ -51,16 +51,10 @@ function joinRecordsJson(kindPages) {
   return `{${members.join(",")}}`;
 }
 
-/**
- * Reads the page of changes after the cursor `since`, with up to `pageSize`
- * records of each kind. The queries share no snapshot: a record that changes
- * meanwhile leaves the range, and `more` stays true until it has been sent.
- */
-export async function readPage(
-  { db, tables },
-  { roasteryId, userIds, since, pageSize },
-) {
-  const cursor = since ? decodeCursor(since) : null;
+// Outside a transaction, a record that changes between the queries leaves the
+// range, so `more` stays true until it has been sent.
+async function selectPage({ db, tables }, request, cursor) {
+  const { roasteryId, userIds, since, pageSize } = request;
   const head = await selectHead(db, roasteryId, cursor);
   const { fromSeq, end, kinds, positions } = chooseRange(cursor, head);
   const query = { roasteryId, userIds, fromSeq, toSeq: end.seq, pageSize };
@@ -97,4 +91,19 @@ export async function readPage(
     removed,
     applied,
   };
+}
+
+/**
+ * Reads the page of changes after the cursor `since`, with up to `pageSize`
+ * records of each kind. `request` is `{roasteryId, userIds, since, pageSize}`.
+ */
+export function readPage(database, request) {
+  const cursor = request.since ? decodeCursor(request.since) : null;
+  // The pages of a large download are read on parallel connections.
+  if (!cursor || cursor.range) return selectPage(database, request, cursor);
+  // One database snapshot lets a pull end while writes keep arriving.
+  return database.db
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute((db) => selectPage({ ...database, db }, request, cursor));
 }
