@@ -1,8 +1,11 @@
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { Mutex } from "async-mutex";
 import { applyPrediction, replayChanges } from "./replay.js";
 import { ChangeQueue } from "./storage/ChangeQueue.js";
 import { RecordCache } from "./storage/RecordCache.js";
+
+const MAX_TIME_SINCE_SYNC_MS = 365 * DAY_MS;
 
 function collectIds(deltas) {
   return Object.fromEntries(
@@ -27,6 +30,7 @@ export class Replica {
   #storage;
   #mutex = new Mutex();
   #isClosed = false;
+  #skippedChanges;
 
   constructor({ storage, identity, getNow, onChange }) {
     Object.assign(this, { identity, getNow, onChange });
@@ -43,10 +47,16 @@ export class Replica {
     this.#replay();
   }
 
-  /** The device's clock, corrected by its known offset from the server's. */
+  /**
+   * The device's clock, corrected by its known offset from the server's. The
+   * clock can be reset after a sync, so the result is kept in a plausible range.
+   */
   getServerTime() {
-    const { clockOffsetMs } = this.cache.checkpoint;
-    return new Date(this.getNow() + clockOffsetMs).toISOString();
+    const { clockOffsetMs, syncedAt } = this.cache.checkpoint;
+    const nowMs = this.getNow() + clockOffsetMs;
+    const minMs = syncedAt === null ? nowMs : Date.parse(syncedAt);
+    const maxMs = minMs + MAX_TIME_SINCE_SYNC_MS;
+    return new Date(Math.min(Math.max(nowMs, minMs), maxMs)).toISOString();
   }
 
   /** The changes whose effect the cache does not hold. */
@@ -57,8 +67,22 @@ export class Replica {
       .filter((change) => change.state !== "accepted" || change.seq > seq);
   }
 
+  /** The unsettled changes whose effect is in `view`. */
+  listShownChanges() {
+    return this.listUnsettledChanges().filter(
+      (change) => !this.#skippedChanges.has(change),
+    );
+  }
+
   /** Shows a change that was appended to the queue, without a full replay. */
   showPrediction(change, delta) {
+    if (
+      change.state === "failed" ||
+      this.#skippedChanges.hasDependencyOf(change)
+    ) {
+      this.refreshView();
+      return;
+    }
     applyPrediction(this.view, change, delta);
     this.onChange(collectIds([delta]));
   }
@@ -119,6 +143,12 @@ export class Replica {
 
   #replay() {
     const changes = this.listUnsettledChanges();
-    this.view = replayChanges(changes, this.cache.records, this.identity);
+    const { view, skipped } = replayChanges(
+      changes,
+      this.cache.records,
+      this.identity,
+    );
+    this.view = view;
+    this.#skippedChanges = skipped;
   }
 }

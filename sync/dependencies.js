@@ -12,6 +12,10 @@ export class DependencyTracker {
     for (const clientId of listClientIds(change)) this.#clientIds.add(clientId);
   }
 
+  has(change) {
+    return this.#clientIds.has(change.clientId);
+  }
+
   hasDependencyOf(change) {
     return change.after.some((clientId) => this.#clientIds.has(clientId));
   }
@@ -40,14 +44,13 @@ function listLeafValues(value) {
  * The clientIds that `change` builds on: the last pending change to the same
  * record, and the pending creation of every record that it names.
  */
-export function findDependencies(change, unsettledChanges) {
+export function findDependencies(change, shownChanges) {
   const { entity, payload } = change;
-  const pending = unsettledChanges.filter(({ state }) => state !== "failed");
   const namedIds = new Set(listLeafValues(payload));
-  const creations = pending.filter(({ createdIds }) =>
+  const creations = shownChanges.filter(({ createdIds }) =>
     createdIds.some((id) => namedIds.has(id)),
   );
-  const previous = pending.findLast(
+  const previous = shownChanges.findLast(
     (other) =>
       payload.id && other.entity === entity && other.payload.id === payload.id,
   );

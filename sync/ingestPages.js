@@ -1,3 +1,20 @@
+import { findDependencies } from "./dependencies.js";
+
+/** Queues `lostChanges` again, and makes what was built on them wait for them. */
+function requeueChanges(queue, lostChanges) {
+  const requeued = [];
+  for (const change of queue.list()) {
+    if (!lostChanges.has(change) && change.state !== "queued") continue;
+    const after = [...change.after, ...findDependencies(change, requeued)];
+    queue.update(change, {
+      state: "queued",
+      seq: undefined,
+      after: [...new Set(after)],
+    });
+    if (lostChanges.has(change)) requeued.push(change);
+  }
+}
+
 /**
  * Marks the changes that the pages list as applied. An accepted change that
  * they should list and do not was lost in a database restore: queue it again.
@@ -8,6 +25,7 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
       applied.map(({ clientId, seq }) => [clientId, seq]),
     ),
   );
+  const lostChanges = new Set();
   for (const change of queue.list()) {
     const seq = seqByClientId.get(change.clientId);
     if (seq !== undefined) {
@@ -19,9 +37,10 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
         });
       }
     } else if (change.state === "accepted" && isExpectedInPages(change)) {
-      queue.update(change, { state: "queued", seq: undefined });
+      lostChanges.add(change);
     }
   }
+  if (lostChanges.size > 0) requeueChanges(queue, lostChanges);
 }
 
 /**

@@ -7,10 +7,11 @@ function countRecords(pages) {
 }
 
 /** Brings the server's changes into the replica, by request or from events. */
-export function createPuller({ replica, api, onProgress }) {
+export function createPuller({ replica, api, onProgress, onReset }) {
   // Kept after a failure, so that an interrupted first sync resumes.
   let pages = [];
-  let isPulling = false;
+  // Events that arrive during a pull; null between pulls.
+  let bufferedEvents = null;
 
   async function fetchRemainingPages() {
     let page;
@@ -18,29 +19,38 @@ export function createPuller({ replica, api, onProgress }) {
       const since = (pages.at(-1) ?? replica.cache.checkpoint).cursor;
       page = await api.fetchChanges(since);
       pages = page.reset ? [page] : [...pages, page];
+      if (page.reset) onReset();
       if (page.more) onProgress(countRecords(pages));
     } while (page.more);
   }
 
+  /** Resolves to false if an event showed meanwhile that another pull is needed. */
   async function pullChanges() {
     const acceptedEarlier = replica
       .listUnsettledChanges()
       .filter(({ state }) => state === "accepted")
       .map(({ clientId }) => clientId);
-    isPulling = true;
+    const events = [];
+    bufferedEvents = events;
     try {
       await fetchRemainingPages();
     } finally {
-      isPulling = false;
+      bufferedEvents = null;
     }
     ingestPages(replica, pages.splice(0), new Set(acceptedEarlier));
+    return events.every(applyEvent);
   }
 
   /** Returns false if the event does not follow on, so that a pull is needed. */
   function applyEvent(page) {
-    if (isPulling || pages.length > 0 || page.more || page.reset) return false;
-    const { cursor } = replica.cache.checkpoint;
-    if (page.cursor === cursor) return true;
+    if (bufferedEvents) {
+      bufferedEvents.push(page);
+      return true;
+    }
+    if (pages.length > 0 || page.more || page.reset) return false;
+    const { cursor, seq } = replica.cache.checkpoint;
+    const isAlreadyPulled = page.cursor === cursor || page.seq < seq;
+    if (isAlreadyPulled) return true;
     if (page.since !== cursor) return false;
     ingestPages(replica, [page]);
     return true;

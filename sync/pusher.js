@@ -5,7 +5,7 @@ import { MAX_BATCH_SIZE } from "@drumside/domain/limits.js";
 import { listClientIds, listDependants } from "./dependencies.js";
 
 /** Builds requests in which every named change has its current clientId. */
-function buildRequests(batch, allChanges) {
+function buildRequests(batch, allChanges, cursor) {
   const currentIds = new Map(
     allChanges.flatMap((change) =>
       listClientIds(change).map((id) => [id, change.clientId]),
@@ -21,6 +21,7 @@ function buildRequests(batch, allChanges) {
       clientId,
       after: after.flatMap((id) => currentIds.get(id) ?? []),
       at: queuedAt,
+      cursor,
     });
   });
 }
@@ -90,16 +91,20 @@ export function createPusher({ replica, api }) {
   }
 
   async function sendBatch(batch) {
-    const seqAtSend = cache.checkpoint.seq;
+    const { cursor, seq: seqAtSend } = cache.checkpoint;
     try {
       const responses = await api.sendChanges(
-        buildRequests(batch, queue.list()),
+        buildRequests(batch, queue.list(), cursor),
       );
       moveChanges(batch, "sending", (change, index) =>
         interpretResponse(change, responses[index], seqAtSend),
       );
     } catch (error) {
-      if (error.status !== 413 || batch.length === 1) throw error;
+      if (error.status !== 413) throw error;
+      if (batch.length === 1) {
+        deferredIds.add(batch[0].clientId);
+        return;
+      }
       const middle = Math.ceil(batch.length / 2);
       await sendBatch(batch.slice(0, middle));
       await sendBatch(batch.slice(middle));
@@ -111,16 +116,22 @@ export function createPusher({ replica, api }) {
     hasDeferredChanges: () => deferredIds.size > 0,
     releaseDeferredChanges: () => deferredIds.clear(),
 
+    /** Resolves to whether the cache already holds the whole batch. */
     async pushBatch() {
       const batch = await claimBatch();
-      if (batch.length === 0) return;
+      if (batch.length === 0) return true;
       replica.onChange({});
       try {
         await sendBatch(batch);
       } finally {
         moveChanges(batch, "sending", () => ({ state: "queued" }));
         replica.refreshView();
+        replica.flush();
       }
+      const sentIds = new Set(batch.map(({ clientId }) => clientId));
+      return !replica
+        .listUnsettledChanges()
+        .some(({ clientId }) => sentIds.has(clientId));
     },
   };
 }

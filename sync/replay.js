@@ -1,5 +1,4 @@
 import { getCommand } from "@drumside/domain/changes/commands.js";
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { mapRecords } from "@drumside/domain/records/mapRecords.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { DependencyTracker } from "./dependencies.js";
@@ -34,8 +33,9 @@ function isAlreadyCached(change, { records = {} }, serverRecords) {
 }
 
 /**
- * The records that screens show: `changes` replayed over `serverRecords`. A
- * change that failed or refuses shows no effect, nor do those that build on it.
+ * Returns `view`, the records that screens show: `changes` replayed over
+ * `serverRecords`. `skipped` tracks the changes that show no effect: those that
+ * failed or refuse, and those that build on them.
  */
 export function replayChanges(changes, serverRecords, identity) {
   const view = new RecordSet(serverRecords);
@@ -50,10 +50,11 @@ export function replayChanges(changes, serverRecords, identity) {
       if (!isAlreadyCached(change, delta, serverRecords)) {
         applyPrediction(view, change, delta);
       }
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+    } catch {
+      // Not only a Refusal: a stored change is replayed at every launch, so a
+      // rethrown defect would keep the app from starting. The server decides.
       if (change.state !== "accepted") skipped.add(change);
     }
   }
-  return view;
+  return { view, skipped };
 }

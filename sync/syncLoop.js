@@ -7,16 +7,16 @@ const POLL_INTERVAL_MS = 60_000;
 
 /**
  * Decides when to pull, push and reconnect. One request runs at a time, and
- * after any failure a pull comes first, so that a restored database is noticed
- * before anything is sent. `onStatus` gets the status fields that changed.
+ * after any failure a pull comes first. `onStatus` gets the changed status fields.
  */
 export function createSyncLoop({ replica, api, clock, onStatus }) {
+  const pusher = createPusher({ replica, api });
   const puller = createPuller({
     replica,
     api,
     onProgress: (loadedRecordCount) => onStatus({ loadedRecordCount }),
+    onReset: pusher.releaseDeferredChanges,
   });
-  const pusher = createPusher({ replica, api });
   const live = createLiveConnection({
     api,
     clock,
@@ -55,18 +55,20 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
     onStatus({ isLive });
   }
 
-  async function runNextRequest() {
+  function reportSuccess(isCacheCurrent) {
+    if (!isCacheCurrent) isPullNeeded = true;
+    onStatus({ error: null, lastSyncAt: replica.getServerTime() });
+  }
+
+  // A push follows every pull, so teammates' writes cannot starve the queue.
+  async function runRound() {
     if (isPullNeeded) {
       isPullNeeded = false;
-      await puller.pullChanges();
-      if (!isStopped) live.connect();
-    } else {
-      await pusher.pushBatch();
-      isPullNeeded ||= replica
-        .listUnsettledChanges()
-        .some(({ state }) => state === "accepted");
+      reportSuccess(await puller.pullChanges());
+      if (isStopped) return;
+      live.connect();
     }
-    onStatus({ error: null, lastSyncAt: replica.getServerTime() });
+    if (pusher.hasSendableChanges()) reportSuccess(await pusher.pushBatch());
   }
 
   async function runUntilIdle() {
@@ -76,7 +78,7 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
     while (hasWork() && (error === null || isRetryRequested)) {
       isRetryRequested = false;
       try {
-        await runNextRequest();
+        await runRound();
         error = null;
       } catch (caught) {
         error = caught;

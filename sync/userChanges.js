@@ -8,18 +8,29 @@ import {
 } from "./dependencies.js";
 import { predictDelta } from "./replay.js";
 
+const createConflictOutcome = (error) => ({
+  state: "failed",
+  delta: {},
+  error,
+  errorCode: "version_conflict",
+});
+
 /** A version conflict is kept as a failed change, so that it can be reapplied. */
-function predictOutcome(change, view, identity) {
+function predictOutcome(change, { view, identity, queue }, base) {
   try {
-    return { state: "queued", delta: predictDelta(change, view, identity) };
+    const delta = predictDelta(change, view, identity);
+    // The predicted version of a discarded change can equal a teammate's.
+    const isBaseDiscarded =
+      base?.pendingChangeId &&
+      !queue.list().flatMap(listClientIds).includes(base.pendingChangeId);
+    return isBaseDiscarded
+      ? createConflictOutcome(
+          "This builds on a change that was discarded. Reload and reapply it.",
+        )
+      : { state: "queued", delta };
   } catch (error) {
     if (error.code !== "version_conflict") throw error;
-    return {
-      state: "failed",
-      delta: {},
-      error: error.message,
-      errorCode: error.code,
-    };
+    return createConflictOutcome(error.message);
   }
 }
 
@@ -33,8 +44,10 @@ export function createUserChanges({ replica, createId, onQueued }) {
    *
    * - `clientId`: a repeated call with the same one is the same change
    * - `base`: the versioned record as the user saw it, for conflict detection
+   * - `at`: when the user did it, if not now; from `getServerTime`
    */
-  function submitChange(command, fields, { clientId = createId(), base } = {}) {
+  function submitChange(command, fields, options = {}) {
+    const { clientId = createId(), base, at } = options;
     return replica.runExclusive(async () => {
       const duplicate = queue.find(clientId);
       if (duplicate) return duplicate;
@@ -45,12 +58,12 @@ export function createUserChanges({ replica, createId, onQueued }) {
       });
       if (command.op === "create") payload.id ??= createId();
       const { name, entity, op } = command;
-      const queuedAt = replica.getServerTime();
+      const queuedAt = at ?? replica.getServerTime();
       const draft = { clientId, command: name, entity, op, payload, queuedAt };
 
       const { view } = replica;
-      const { delta, ...outcome } = predictOutcome(draft, view, identity);
-      const after = findDependencies(draft, replica.listUnsettledChanges());
+      const { delta, ...outcome } = predictOutcome(draft, replica, base);
+      const after = findDependencies(draft, replica.listShownChanges());
       const change = {
         ...draft,
         ...outcome,
@@ -58,6 +71,8 @@ export function createUserChanges({ replica, createId, onQueued }) {
         after: [...new Set(after.concat(base?.pendingChangeId ?? []))],
         createdIds: listCreatedIds(delta, view),
         formerClientIds: [],
+        // Reserves the space, so that full storage does not prevent sending.
+        isAttempted: false,
       };
       await queue.save([change]);
 
@@ -70,7 +85,7 @@ export function createUserChanges({ replica, createId, onQueued }) {
   }
 
   /**
-   * Queues a failed change again under a new clientId, with its dependants.
+   * Moves a failed change, under a new clientId, and its dependants to the end.
    * `editedFields`, if given, are merged into it and checked like a new change.
    */
   function resendChange(clientId, editedFields) {
@@ -84,15 +99,19 @@ export function createUserChanges({ replica, createId, onQueued }) {
         clientId: createId(),
         formerClientIds: listClientIds(failed),
         payload: parseInput(input, { ...failed.payload, ...editedFields }),
-        // The receipts in `after` would override a reloaded baseVersion.
-        after: editedFields?.baseVersion ? [] : failed.after,
         state: "queued",
         isAttempted: false,
         error: undefined,
         errorCode: undefined,
       };
-      if (editedFields) predictDelta(change, replica.view, identity);
-      await queue.save([change]);
+      if (editedFields) {
+        predictDelta(change, replica.view, identity);
+        change.after = findDependencies(change, replica.listShownChanges());
+      }
+      await queue.moveToEnd([
+        change,
+        ...listDependants(queue.list(), [failed]),
+      ]);
       replica.refreshView();
       onQueued();
       return change;

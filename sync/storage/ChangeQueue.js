@@ -1,3 +1,4 @@
+import { getCommand } from "@drumside/domain/changes/commands.js";
 import { encodeValue } from "./scopedStorage.js";
 
 const KEY_PREFIX = "queue:";
@@ -5,6 +6,12 @@ const KEY_PREFIX = "queue:";
 const getKey = (change) => KEY_PREFIX + change.position;
 
 const toEntry = (change) => [getKey(change), encodeValue(change)];
+
+const resetSendingState = (change) =>
+  change.state === "sending" ? { ...change, state: "queued" } : change;
+
+// A change that is sent again keeps its key, so that moving it is one write.
+const getSendPosition = (change) => change.resendPosition ?? change.position;
 
 /**
  * The user's changes in the order they were made, each under its own key.
@@ -29,12 +36,14 @@ export class ChangeQueue {
     const values = await this.#storage.readValues(
       positions.map((position) => getKey({ position })),
     );
-    for (const change of values.filter(Boolean)) {
-      const state = change.state === "sending" ? "queued" : change.state;
-      this.#changesByPosition.set(change.position, { ...change, state });
+    // A newer release may have stored a command that this one does not have.
+    for (const change of values.filter((value) => getCommand(value?.command))) {
+      this.#changesByPosition.set(change.position, resetSendingState(change));
     }
     this.unreadableCount = positions.length - this.#changesByPosition.size;
-    this.#nextPosition = (positions.at(-1) ?? -1) + 1;
+    this.#sortChanges();
+    const lastSendPosition = this.list().map(getSendPosition).at(-1) ?? -1;
+    this.#nextPosition = Math.max(positions.at(-1) ?? -1, lastSendPosition) + 1;
   }
 
   list() {
@@ -54,6 +63,20 @@ export class ChangeQueue {
     await this.#storage.writeEntries(changes.map(toEntry));
     for (const change of changes) {
       this.#changesByPosition.set(change.position, change);
+    }
+  }
+
+  /** Saves `changes` at the end of the queue, in their order. */
+  async moveToEnd(changes) {
+    const movedChanges = changes.map((change) => ({
+      ...resetSendingState(change),
+      resendPosition: this.takePosition(),
+    }));
+    try {
+      // Last first, so a kill leaves no change ahead of its dependency.
+      for (const change of movedChanges.reverse()) await this.save([change]);
+    } finally {
+      this.#sortChanges();
     }
   }
 
@@ -86,5 +109,14 @@ export class ChangeQueue {
         if (isCurrent) this.#dirtyPositions.delete(change.position);
       }
     };
+  }
+
+  #sortChanges() {
+    const changes = this.list().sort(
+      (left, right) => getSendPosition(left) - getSendPosition(right),
+    );
+    this.#changesByPosition = new Map(
+      changes.map((change) => [change.position, change]),
+    );
   }
 }

@@ -23,6 +23,7 @@ export class RecordCache {
   // Storage holds another generation's buckets until the next flush.
   #generation = 0;
   #storedGeneration = null;
+  #storedCheckpointText = null;
 
   constructor(storage) {
     this.#storage = storage;
@@ -90,6 +91,7 @@ export class RecordCache {
     return {
       removeStaleRecords: async () => {
         if (this.#storedGeneration === generation) return;
+        this.#storedCheckpointText = null;
         await storage.removeKeys([CHECKPOINT_KEY]);
         await storage.removeKeys(
           (await storage.listKeys()).filter(isBucketKey),
@@ -100,10 +102,12 @@ export class RecordCache {
         await writeBuckets(writes.filter((write) => write.isSplitTarget));
         await writeBuckets(writes.filter((write) => !write.isSplitTarget));
       },
-      writeCheckpoint: () =>
-        storage.writeEntries([
-          [CHECKPOINT_KEY, encodeValue({ checkpoint, bucketKeys })],
-        ]),
+      writeCheckpoint: async () => {
+        const text = encodeValue({ checkpoint, bucketKeys });
+        if (text === this.#storedCheckpointText) return;
+        await storage.writeEntries([[CHECKPOINT_KEY, text]]);
+        this.#storedCheckpointText = text;
+      },
     };
   }
 
