@@ -8,7 +8,10 @@ import { startListening } from "./startListening.js";
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
-  const database = await openDatabase(settings.DATABASE_URL);
+  const database = await openDatabase(
+    settings.DATABASE_URL,
+    settings.DATABASE_TIMEOUT_SECONDS,
+  );
   const app = createServer({
     settings,
     database,

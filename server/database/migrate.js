@@ -1,5 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import { Migrator, sql } from "kysely";
+import { SetupError } from "../SetupError.js";
 
 const MIGRATIONS_URL = new URL("migrations/", import.meta.url);
 
@@ -28,5 +29,13 @@ async function getMigrations() {
 export async function migrateDatabase(db) {
   const migrator = new Migrator({ db, provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  const isFromNewerRelease = /previously executed migration .* is missing/.test(
+    error.message,
+  );
+  throw new SetupError(
+    isFromNewerRelease
+      ? "The database belongs to a newer Drumside. Run that release, or restore a backup."
+      : `The database could not be migrated: ${error.message}`,
+  );
 }

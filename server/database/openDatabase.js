@@ -1,3 +1,4 @@
+import { Socket } from "node:net";
 import { userInfo } from "node:os";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
@@ -6,6 +7,7 @@ import { SetupError } from "../SetupError.js";
 import { migrateDatabase } from "./migrate.js";
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // pg falls back on $USER, which a service manager may leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -13,7 +15,13 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 export function createClient(databaseUrl) {
-  return new pg.Client(getConnectionOptions(databaseUrl));
+  try {
+    return new pg.Client(getConnectionOptions(databaseUrl));
+  } catch (error) {
+    throw new SetupError(
+      `DATABASE_URL cannot be used (${error.message}). Percent-encode any symbols in its password.`,
+    );
+  }
 }
 
 function getConnectionOptions(databaseUrl) {
@@ -21,8 +29,23 @@ function getConnectionOptions(databaseUrl) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation costs more than it saves on the sync queries.
     options: "-c jit=off",
+  };
+}
+
+/** Makes both ends give up on a connection that is silent for `timeoutMs`. */
+function getTimeoutOptions(timeoutMs) {
+  return {
+    // pg's own query_timeout would return the hung connection to the pool.
+    stream() {
+      const socket = new Socket();
+      return socket.setTimeout(timeoutMs, () => socket.destroy());
+    },
+    statement_timeout: timeoutMs,
+    // Frees a roastery's lock if the process that holds it is cut off.
+    idle_in_transaction_session_timeout: timeoutMs,
   };
 }
 
@@ -42,12 +65,23 @@ export async function connectClient(databaseUrl) {
   }
 }
 
-/** Connects and migrates. `tables` describes the table of each record kind. */
-export async function openDatabase(url) {
-  const probe = await connectClient(url);
-  await probe.end();
+async function assertUtf8Database(databaseUrl) {
+  const client = await connectClient(databaseUrl);
+  const { rows } = await client.query("show server_encoding");
+  await client.end();
+  const encoding = rows[0].server_encoding;
+  if (encoding !== "UTF8") {
+    throw new SetupError(
+      `The database's encoding is ${encoding}. Create it with: createdb --encoding UTF8 --template template0`,
+    );
+  }
+}
 
-  const pool = new pg.Pool(getConnectionOptions(url));
+function openPool(databaseUrl, options) {
+  const pool = new pg.Pool({
+    ...getConnectionOptions(databaseUrl),
+    ...options,
+  });
   // A dropped connection rejects its query; the duplicate event needs no action.
   const ignoreError = () => {};
   pool.on("error", ignoreError);
@@ -57,7 +91,19 @@ export async function openDatabase(url) {
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  await migrateDatabase(db);
-  const tables = await describeRecordTables(db);
-  return { url, pool, db, tables, close: () => db.destroy() };
+  return { pool, db, close: () => pool.end() };
+}
+
+/**
+ * Connects and migrates. `tables` describes the table of each record kind.
+ * Migrations are exempt from `timeoutSeconds`.
+ */
+export async function openDatabase(url, timeoutSeconds) {
+  await assertUtf8Database(url);
+  const setup = openPool(url);
+  const tables = await migrateDatabase(setup.db)
+    .then(() => describeRecordTables(setup.db))
+    .finally(setup.close);
+  const options = timeoutSeconds && getTimeoutOptions(timeoutSeconds * 1000);
+  return { url, tables, ...openPool(url, options) };
 }

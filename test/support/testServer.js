@@ -12,19 +12,27 @@ export async function createTestDatabase() {
   return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
 }
 
-/** The real server in this process, with its own database and SMTP inbox. */
+/**
+ * The real server in this process, with an SMTP inbox and, unless `environment`
+ * has a DATABASE_URL, a database of its own.
+ */
 export async function startTestServer(environment = {}) {
-  const testDatabase = await createTestDatabase();
+  const testDatabase = environment.DATABASE_URL
+    ? null
+    : await createTestDatabase();
   const inbox = await startInbox();
   const settings = readSettings({
-    DATABASE_URL: testDatabase.url,
+    DATABASE_URL: testDatabase?.url,
     SMTP_URL: inbox.url,
     MAIL_FROM: "drumside@roastery.test",
     PORT: "0",
     LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
     ...environment,
   });
-  const database = await openDatabase(settings.DATABASE_URL);
+  const database = await openDatabase(
+    settings.DATABASE_URL,
+    settings.DATABASE_TIMEOUT_SECONDS,
+  );
   const app = createServer({
     settings,
     database,
@@ -36,7 +44,7 @@ export async function startTestServer(environment = {}) {
     await app.close();
     await database.close();
     await inbox.close();
-    await testDatabase.drop();
+    await testDatabase?.drop();
   }
 
   return { url, app, settings, database, inbox, close };

@@ -50,7 +50,8 @@ create table session_tokens (
   refresh_token_hash text not null unique,
   session_id uuid not null references sessions on delete cascade,
   generation integer not null,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  refresh_expires_at timestamptz not null
 );
 create index on session_tokens (session_id);
 
