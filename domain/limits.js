@@ -1,6 +1,7 @@
 export const MAX_BATCH_SIZE = 500;
 export const MAX_BODY_BYTES = 4 * 1024 * 1024;
 export const MAX_SOCKET_MESSAGE_BYTES = 8 * 1024;
+export const MAX_SOCKET_MESSAGES_PER_PING = 100;
 export const MAX_ORDER_LINES = 200;
 export const MAX_LINE_QUANTITY = 9999;
 export const MAX_ADJUSTMENT_KG = 10_000;

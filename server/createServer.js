@@ -1,41 +1,49 @@
-import {
-  MAX_BODY_BYTES,
-  MAX_SOCKET_MESSAGE_BYTES,
-} from "@drumside/domain/limits.js";
+import { MAX_BODY_BYTES } from "@drumside/domain/limits.js";
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import websocket from "@fastify/websocket";
 import Fastify from "fastify";
+import { addExpiredRowCleanup } from "./auth/expiredRows.js";
 import { createWriter } from "./changes/createWriter.js";
+import {
+  addConnectionDrain,
+  createTimeoutOptions,
+} from "./http/connections.js";
 import { createNotFoundRefusal, sendError } from "./http/errors.js";
 import { createLoggerOptions } from "./http/logging.js";
+import { SOCKET_OPTIONS } from "./http/socketLimits.js";
 import { CONTENT_SECURITY_POLICY, registerWebApp } from "./http/webApp.js";
 import { registerApi } from "./routes/index.js";
 import { createEventHub } from "./sync/createEventHub.js";
 
-/** Builds the Fastify app. The entry point supplies `database` and `mailer`. */
+/**
+ * Builds the Fastify app. The entry point supplies `database` and `mailer`.
+ * Once it is ready, `app.apiRoutes` lists each API route with its config.
+ */
 export function createServer({ settings, database, mailer }) {
   const app = Fastify({
     logger: createLoggerOptions(settings.LOG_LEVEL),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
+    ...createTimeoutOptions(settings.REQUEST_TIMEOUT_SECONDS),
   });
   const eventHub = createEventHub(database, app.log);
   const writer = createWriter(database, eventHub.publishCommit);
 
+  app.decorate("apiRoutes", []);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) =>
     sendError(createNotFoundRefusal(), request, reply),
   );
   app.addHook("onClose", () => eventHub.close());
+  addConnectionDrain(app);
+  addExpiredRowCleanup(app, database.db);
 
   app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   app.register(compress, { globalDecompression: false });
-  app.register(websocket, {
-    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
-  });
-  app.register(registerApi, { database, writer, eventHub, mailer });
+  app.register(websocket, { options: SOCKET_OPTIONS });
+  app.register(registerApi, { settings, database, writer, eventHub, mailer });
   app.register(registerWebApp, { root: settings.WEB_ROOT });
   return app;
 }

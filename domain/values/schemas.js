@@ -81,6 +81,7 @@ export function createDecimalSchema(label, { min, max, decimalPlaces, unit }) {
           ? `${label} is required`
           : numberMessage,
     })
+    .describe(`Between ${range.trim()}, with up to ${decimalPlaces} decimals`)
     .transform((value) => String(value).trim().replace(/^\+/, ""))
     .pipe(z.string().refine(isDecimal, numberMessage))
     .pipe(

@@ -1,5 +1,7 @@
 import { DEFAULT_ROASTERY_SETTINGS } from "@drumside/domain/team/roastery.js";
 import { ROLES } from "@drumside/domain/team/user.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { deleteAllSessions } from "../auth/sessions.js";
 import { addUser, createRoastery, deactivateUser } from "./accounts.js";
 import { withDatabase } from "./withDatabase.js";
 
@@ -48,6 +50,16 @@ export function addAccountCommands(program) {
       withDatabase(async (database, { email }) => {
         await deactivateUser(database, email);
         console.log(`${email} no longer has access.`);
+      }),
+    );
+
+  program
+    .command("sign-out-all")
+    .description("end every sign-in; devices keep their unsent changes")
+    .action(
+      withDatabase(async ({ db }) => {
+        const sessionCount = await deleteAllSessions(db);
+        console.log(`Ended ${formatCount(sessionCount, "sign-in")}.`);
       }),
     );
 }

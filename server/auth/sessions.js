@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { sql } from "kysely";
+import { withDeadline } from "../database/withDeadline.js";
 import { createToken, hashSecret } from "./secrets.js";
 
 const TOKEN_EXPIRY = sql`now() + interval '1 hour'`;
@@ -22,6 +23,7 @@ async function issueTokens(db, sessionId, generation) {
       tokenHash: hashSecret(tokens.token),
       refreshTokenHash: hashSecret(tokens.refreshToken),
       expiresAt: TOKEN_EXPIRY,
+      refreshExpiresAt: SESSION_EXPIRY,
     })
     .execute();
   return tokens;
@@ -62,11 +64,10 @@ export function findSessions(db, tokenHashes) {
     .execute();
 }
 
-/** Returns the token's session, or throws a 401 Refusal. */
-export async function authenticateToken(db, token) {
-  const [session] = token ? await findSessions(db, [hashSecret(token)]) : [];
-  if (!session) throw createUnauthorizedRefusal();
-  return session;
+/** Returns the token's session, or null if it is unknown, expired or revoked. */
+export async function findSession(db, token) {
+  const [session] = await withDeadline(findSessions(db, [hashSecret(token)]));
+  return session ?? null;
 }
 
 /**
@@ -78,6 +79,7 @@ export function refreshSession(database, refreshToken) {
     const current = await selectActiveTokens(db)
       .select(["sessionId", "generation"])
       .where("refreshTokenHash", "=", hashSecret(refreshToken))
+      .where("refreshExpiresAt", ">", sql`now()`)
       .forUpdate("sessions")
       .executeTakeFirst();
     if (!current) throw createUnauthorizedRefusal();
@@ -108,3 +110,13 @@ export async function deleteUserSessions(db, user) {
     .where("userId", "=", user.id)
     .execute();
 }
+
+/** Ends every sign-in in the database, and returns their count. */
+export async function deleteAllSessions(db) {
+  await db.deleteFrom("signInCodes").execute();
+  const { numDeletedRows } = await db.deleteFrom("sessions").executeTakeFirst();
+  return Number(numDeletedRows);
+}
+
+/** A user id is unique only within its roastery. */
+export const getUserKey = ({ roasteryId, userId }) => `${roasteryId}/${userId}`;

@@ -1,13 +1,32 @@
-import { authenticateToken } from "../auth/sessions.js";
+import { assertAdmin } from "@drumside/domain/team/user.js";
+import { createProcessLimit } from "../auth/rateLimits.js";
+import {
+  createUnauthorizedRefusal,
+  findSession,
+  getUserKey,
+} from "../auth/sessions.js";
 
 export const PUBLIC_ROUTE = { config: { isPublic: true } };
 
-/** Every route needs a token and gets `request.session`, unless it is public. */
-export function addAuthentication(app, db) {
+const getBearerToken = ({ headers }) =>
+  headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+
+/**
+ * Every route needs a token and gets `request.session`, unless its config has
+ * `isPublic`. Requests are counted per user, or per IP address without one.
+ */
+export function addAuthentication(app, { database, settings }) {
+  const requestLimit = createProcessLimit(settings.MAX_REQUESTS_PER_MINUTE);
+
   app.decorateRequest("session", null);
   app.addHook("onRequest", async (request) => {
-    if (request.routeOptions.config.isPublic) return;
-    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    request.session = await authenticateToken(db, token);
+    const { isPublic, isAdminOnly } = request.routeOptions.config;
+    const token = !isPublic && getBearerToken(request);
+    const session = token ? await findSession(database.db, token) : null;
+    await requestLimit.consume(session ? getUserKey(session) : request.ip);
+    if (isPublic) return;
+    if (!session) throw createUnauthorizedRefusal();
+    if (isAdminOnly) assertAdmin(session);
+    request.session = session;
   });
 }

@@ -7,6 +7,12 @@ export function createNotFoundRefusal() {
   });
 }
 
+export function createUnreadableRefusal() {
+  return new Refusal("unreadable", "The request could not be read", {
+    status: 400,
+  });
+}
+
 /** Turns any error into a Refusal, and logs those that are the server's fault. */
 export function translateError(error, log) {
   if (error instanceof Refusal) return error;
@@ -16,9 +22,7 @@ export function translateError(error, log) {
     });
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
-    return new Refusal("unreadable", "The request could not be read", {
-      status: 400,
-    });
+    return createUnreadableRefusal();
   }
   const refusal =
     translateDatabaseError(error) ??

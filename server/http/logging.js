@@ -2,6 +2,8 @@
 export function createLoggerOptions(level) {
   return {
     level,
+    // @fastify/websocket logs the URL of a misdirected upgrade as `path`.
+    redact: { paths: ["path"], remove: true },
     serializers: {
       // The route pattern stands in for the URL, which can hold a scanned code.
       req: (request) => ({

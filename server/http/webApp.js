@@ -1,3 +1,4 @@
+import path from "node:path";
 import fastifyStatic from "@fastify/static";
 
 const CONTENT_HASH = /[0-9a-f]{32}/;
@@ -5,33 +6,37 @@ const CONTENT_HASH = /[0-9a-f]{32}/;
 export const CONTENT_SECURITY_POLICY = {
   useDefaults: false,
   directives: {
-    defaultSrc: ["'self'"],
+    defaultSrc: ["'none'"],
     // The barcode decoder is WebAssembly.
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-    // react-native-web and expo-font create style elements at run time.
+    // expo-font and React Navigation fill style elements at run time.
     styleSrc: ["'self'", "'unsafe-inline'"],
+    styleSrcAttr: ["'none'"],
     imgSrc: ["'self'", "data:"],
-    objectSrc: ["'none'"],
+    fontSrc: ["'self'"],
+    connectSrc: ["'self'"],
+    workerSrc: ["'self'"],
+    manifestSrc: ["'self'"],
     baseUri: ["'none'"],
     formAction: ["'none'"],
     frameAncestors: ["'none'"],
   },
 };
 
+function setCacheControl(response, filePath) {
+  const isImmutable = CONTENT_HASH.test(path.basename(filePath));
+  response.setHeader(
+    "cache-control",
+    isImmutable ? "max-age=31536000, immutable" : "no-cache",
+  );
+}
+
 /** Serves the browser build. Its screens are under /app, clear of the API. */
 export async function registerWebApp(app, { root }) {
   await app.register(fastifyStatic, {
     root,
     cacheControl: false,
-    suppressWarning: true,
-  });
-  app.addHook("onSend", async (request, reply) => {
-    const isImmutable =
-      reply.statusCode === 200 && CONTENT_HASH.test(request.url);
-    reply.header(
-      "cache-control",
-      isImmutable ? "max-age=31536000, immutable" : "no-cache",
-    );
+    setHeaders: setCacheControl,
   });
   for (const url of ["/app", "/app/*"]) {
     app.get(url, (request, reply) => reply.sendFile("index.html"));

@@ -5,16 +5,40 @@ import {
   codeVerificationSchema,
   tokenRefreshSchema,
 } from "@drumside/domain/team/signIn.js";
-import { createSharedLimit } from "../auth/rateLimits.js";
+import { createCodeDelivery } from "../auth/codeDelivery.js";
 import {
   createSession,
   deleteSession,
   refreshSession,
 } from "../auth/sessions.js";
 import { consumeSignInCode, issueSignInCode } from "../auth/signInCodes.js";
-import { PUBLIC_ROUTE } from "../http/authentication.js";
-import { buildSignInMessage } from "../mail/messages.js";
+import { createSignInLimits } from "../auth/signInLimits.js";
+import {
+  emptySchema,
+  signInSchema,
+  tokensSchema,
+} from "../openApi/responseSchemas.js";
 import { createRecordSource } from "../records/createRecordSource.js";
+
+const OTP_CONFIG = {
+  summary: "Send a sign-in code by e-mail",
+  isPublic: true,
+  body: codeRequestSchema,
+  status: 202,
+};
+const VERIFY_CONFIG = {
+  summary: "Exchange a sign-in code for tokens",
+  isPublic: true,
+  body: codeVerificationSchema,
+  response: signInSchema,
+};
+const REFRESH_CONFIG = {
+  summary: "Exchange a refresh token for new tokens",
+  isPublic: true,
+  body: tokenRefreshSchema,
+  response: tokensSchema,
+};
+const LOGOUT_CONFIG = { summary: "End this sign-in", response: emptySchema };
 
 /** Prefers the active account, as an address can have left other roasteries. */
 function findAccount(db, email) {
@@ -28,41 +52,25 @@ function findAccount(db, email) {
 
 export async function registerAuthRoutes(app, { database, mailer, eventHub }) {
   const { db, pool } = database;
-  const codesPerEmail = createSharedLimit(pool, "codes-email", 5);
-  // A whole team can share one IP address.
-  const codesPerIp = createSharedLimit(pool, "codes-ip", 300);
-  const guessesPerIp = createSharedLimit(pool, "guesses-ip", 600);
-
-  async function assertMailAvailable(log) {
-    try {
-      await mailer.verifyConnection();
-    } catch (error) {
-      log.error({ err: error }, "SMTP server is unavailable");
-      const message =
-        "We cannot send e-mail right now. Try again in a few minutes.";
-      throw new Refusal("mail_unavailable", message, { status: 503 });
-    }
-  }
+  const { codesPerEmail, codesPerIp, guessesPerIp } = createSignInLimits(pool);
+  const codeDelivery = createCodeDelivery(mailer, app.log);
+  app.addHook("onClose", codeDelivery.waitForDeliveries);
 
   // Known and unknown addresses take the same steps before the response, so
   // neither its content nor its timing reveals an account.
-  app.post("/auth/otp", PUBLIC_ROUTE, async (request, reply) => {
+  app.post("/auth/otp", { config: OTP_CONFIG }, async (request, reply) => {
     const { email } = parseInput(codeRequestSchema, request.body);
     await codesPerIp.consume(request.ip);
-    await assertMailAvailable(request.log);
+    await codeDelivery.assertAvailable();
     await codesPerEmail.consume(email);
     const code = await issueSignInCode(db, email);
     const account = await findAccount(db, email);
     await reply.code(202).send({});
-    if (!account) return;
-    await mailer
-      .sendMessage(buildSignInMessage(email, code))
-      .catch((error) =>
-        request.log.error({ err: error }, "Sign-in code delivery failed"),
-      );
+    if (account) codeDelivery.startDelivery(email, code);
+    return reply;
   });
 
-  app.post("/auth/verify", PUBLIC_ROUTE, async (request) => {
+  app.post("/auth/verify", { config: VERIFY_CONFIG }, async (request) => {
     const { email, code } = parseInput(codeVerificationSchema, request.body);
     await guessesPerIp.consume(request.ip);
     if (!(await consumeSignInCode(db, email, code))) {
@@ -70,7 +78,12 @@ export async function registerAuthRoutes(app, { database, mailer, eventHub }) {
         "That code is wrong or has expired. Check it, or ask for a new one.";
       throw new Refusal("invalid_code", message);
     }
-    await codesPerEmail.reset(email);
+    // A completed sign-in counts toward no limit, whatever the size of the team.
+    await Promise.all([
+      codesPerEmail.reset(email),
+      codesPerIp.refund(request.ip),
+      guessesPerIp.refund(request.ip),
+    ]);
     const account = await findAccount(db, email);
     if (!account?.isActive) return { user: null, roastery: null };
 
@@ -80,12 +93,12 @@ export async function registerAuthRoutes(app, { database, mailer, eventHub }) {
     return { ...(await createSession(db, user)), user, roastery };
   });
 
-  app.post("/auth/refresh", PUBLIC_ROUTE, (request) => {
+  app.post("/auth/refresh", { config: REFRESH_CONFIG }, (request) => {
     const { refreshToken } = parseInput(tokenRefreshSchema, request.body);
     return refreshSession(db, refreshToken);
   });
 
-  app.post("/auth/logout", async ({ session }) => {
+  app.post("/auth/logout", { config: LOGOUT_CONFIG }, async ({ session }) => {
     await deleteSession(db, session.sessionId);
     await eventHub.notifySessionEnded(session.roasteryId);
     return {};

@@ -1,39 +1,82 @@
 import { SOCKET_CLOSE_UNAUTHORIZED } from "@drumside/domain/changes/protocol.js";
 import { z } from "zod";
-import { authenticateToken } from "../auth/sessions.js";
-import { PUBLIC_ROUTE } from "../http/authentication.js";
+import { findSession, getUserKey } from "../auth/sessions.js";
+import { createSocketQuota, superviseSocket } from "../http/socketLimits.js";
+import { pageSchema } from "../openApi/responseSchemas.js";
 import { Subscriber } from "../sync/Subscriber.js";
 
-const HANDSHAKE_TIMEOUT_MS = 10_000;
+export const HANDSHAKE_TIMEOUT_MS = 10_000;
 const SOCKET_CLOSE_POLICY_VIOLATION = 1008;
+const SOCKET_CLOSE_TRY_AGAIN = 1013;
 
 const handshakeSchema = z.object({
   token: z.string(),
   since: z.string().nullish(),
 });
 
-export async function registerEventsRoute(app, { database, eventHub }) {
+// The token arrives in the first message: a browser cannot set the header.
+const config = {
+  summary:
+    "WebSocket: send {token, since}, then receive pages like those of /sync, and heartbeats",
+  isPublic: true,
+  status: 101,
+  response: pageSchema,
+};
+
+function parseHandshake(message) {
+  try {
+    return handshakeSchema.parse(JSON.parse(message));
+  } catch {
+    return null;
+  }
+}
+
+export async function registerEventsRoute(
+  app,
+  { settings, database, eventHub },
+) {
+  // A socket counts toward its IP address until it has named its user.
+  const quota = createSocketQuota(settings.MAX_SOCKETS_PER_USER);
+  const refuseOverQuota = (socket) =>
+    socket.close(SOCKET_CLOSE_TRY_AGAIN, "Too many connections");
+
   async function subscribeSocket(socket, message) {
-    const { token, since } = handshakeSchema.parse(JSON.parse(message));
-    const session = await authenticateToken(database.db, token);
+    const handshake = parseHandshake(message);
+    if (!handshake) {
+      socket.close(SOCKET_CLOSE_POLICY_VIOLATION, "Expected {token, since}");
+      return;
+    }
+    const session = await findSession(database.db, handshake.token);
     if (socket.readyState !== socket.OPEN) return;
-    const subscriber = new Subscriber(socket, session, since ?? null);
-    socket.once("close", eventHub.subscribe(subscriber));
+    if (!session) {
+      socket.close(SOCKET_CLOSE_UNAUTHORIZED, "Session is not valid");
+    } else if (!quota.acquire(getUserKey(session), socket)) {
+      refuseOverQuota(socket);
+    } else {
+      const subscriber = new Subscriber(
+        socket,
+        session,
+        handshake.since ?? null,
+      );
+      socket.once("close", eventHub.subscribe(subscriber));
+    }
   }
 
-  // The token arrives in the first message: a browser cannot set the header.
-  app.get("/events", { ...PUBLIC_ROUTE, websocket: true }, (socket) => {
+  app.get("/events", { config, websocket: true }, (socket, { ip, log }) => {
+    superviseSocket(socket);
+    if (!quota.acquire(ip, socket)) {
+      refuseOverQuota(socket);
+      return;
+    }
     const timer = setTimeout(() => socket.terminate(), HANDSHAKE_TIMEOUT_MS);
     socket.once("close", () => clearTimeout(timer));
-    socket.once("message", (message) => {
+    socket.once("message", async (message) => {
       clearTimeout(timer);
-      subscribeSocket(socket, message).catch(({ status }) => {
-        socket.close(
-          status === 401
-            ? SOCKET_CLOSE_UNAUTHORIZED
-            : SOCKET_CLOSE_POLICY_VIOLATION,
-        );
+      await subscribeSocket(socket, message).catch((error) => {
+        log.warn({ err: error }, "Socket subscription failed");
+        socket.close(SOCKET_CLOSE_TRY_AGAIN);
       });
+      quota.release(ip, socket);
     });
   });
 }

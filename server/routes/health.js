@@ -1,9 +1,16 @@
 import { sql } from "kysely";
-import { PUBLIC_ROUTE } from "../http/authentication.js";
+import { z } from "zod";
+import { withDeadline } from "../database/withDeadline.js";
+
+const config = {
+  summary: "Check that the server reaches its database",
+  isPublic: true,
+  response: z.object({ status: z.literal("ok") }),
+};
 
 export async function registerHealthRoute(app, { database }) {
-  app.get("/health", { ...PUBLIC_ROUTE, logLevel: "warn" }, async () => {
-    await sql`select 1`.execute(database.db);
+  app.get("/health", { config, logLevel: "warn" }, async () => {
+    await withDeadline(sql`select 1`.execute(database.db));
     return { status: "ok" };
   });
 }

@@ -1,4 +1,5 @@
 import { addAuthentication } from "../http/authentication.js";
+import { addBodyParsing } from "../http/bodyParsing.js";
 import { registerAnalyticsRoute } from "./analytics.js";
 import { registerAuthRoutes } from "./auth.js";
 import { registerChangeRoutes } from "./changes.js";
@@ -8,6 +9,7 @@ import { registerHistoryRoutes } from "./history.js";
 import { registerInvitationRoute } from "./invitations.js";
 import { registerLabelRoute } from "./labels.js";
 import { registerLookupRoute } from "./lookup.js";
+import { registerOpenApiRoute } from "./openApi.js";
 import { registerRoastingRoutes } from "./roasting.js";
 import { registerSyncRoute } from "./sync.js";
 import { registerTransferRoutes } from "./transfer.js";
@@ -25,13 +27,18 @@ const ROUTE_PLUGINS = [
   registerTransferRoutes,
   registerLabelRoute,
   registerRoastingRoutes,
+  registerOpenApiRoute,
 ];
 
-/** `dependencies` is `{database, writer, eventHub, mailer}`. */
+/** `dependencies` is `{settings, database, writer, eventHub, mailer}`. */
 export async function registerApi(app, dependencies) {
-  addAuthentication(app, dependencies.database.db);
+  app.addHook("onRoute", ({ method, url, config = {} }) => {
+    if (method !== "HEAD") app.apiRoutes.push({ ...config, method, url });
+  });
   app.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
   });
+  addAuthentication(app, dependencies);
+  addBodyParsing(app);
   for (const plugin of ROUTE_PLUGINS) await app.register(plugin, dependencies);
 }

@@ -1,14 +1,23 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { z } from "zod";
+import { pageSchema } from "../openApi/responseSchemas.js";
 import { readPage } from "../sync/readPage.js";
 import { serializePage } from "../sync/serializePage.js";
 
 const PAGE_SIZE = 5000;
 
-const querySchema = z.object({ since: z.string().optional() });
+const querySchema = z.object({
+  since: z.string().optional().describe("The `cursor` of the previous page"),
+});
+
+const config = {
+  summary: "Get the records changed since a cursor, or all without one",
+  query: querySchema,
+  response: pageSchema,
+};
 
 export async function registerSyncRoute(app, { database }) {
-  app.get("/sync", async ({ session, query }, reply) => {
+  app.get("/sync", { config }, async ({ session, query }, reply) => {
     const page = await readPage(database, {
       roasteryId: session.roasteryId,
       userIds: [session.userId],

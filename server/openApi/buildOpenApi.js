@@ -1,0 +1,104 @@
+import { createRequire } from "node:module";
+import { camelCase } from "change-case";
+import { convertSchema } from "./convertSchema.js";
+import { replacePathParameters } from "./pathParameters.js";
+import {
+  emptySchema,
+  errorSchema,
+  readResultSchema,
+} from "./responseSchemas.js";
+
+const { version } = createRequire(import.meta.url)("../package.json");
+
+const DESCRIPTION = `Decimals are strings in responses; requests may also send numbers.
+
+Every write accepts \`clientId\` (a replay returns the first response), \`after\` (the clientIds that it builds on) and \`at\` (when the user made it).`;
+
+const REFUSAL_DESCRIPTION =
+  "400 unreadable, 401 no session, 403 role, 404 unknown, 409 version, 413 too large, 422 rule or field, 424 waits for a change in `after`, 429 rate limit, 503 try again";
+
+const describeJson = (schema) => ({
+  "application/json": { schema: convertSchema(schema) },
+});
+
+const describeFiles = (mediaTypes) =>
+  Object.fromEntries([mediaTypes].flat().map((mediaType) => [mediaType, {}]));
+
+function describeParameters(location, objectSchema = emptySchema) {
+  const { properties, required = [] } = convertSchema(objectSchema);
+  return Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: location,
+    required: location === "path" || required.includes(name),
+    schema,
+  }));
+}
+
+function describeRequestBody({ body, consumes }) {
+  if (consumes) return { required: true, content: describeFiles(consumes) };
+  return (
+    body && {
+      required: !body.safeParse({}).success,
+      content: describeJson(body),
+    }
+  );
+}
+
+function describeResponses({ status = 200, produces, response }) {
+  const schema = response ?? (status === 202 ? emptySchema : readResultSchema);
+  return {
+    [status]: {
+      description: "Success",
+      content: produces ? describeFiles(produces) : describeJson(schema),
+    },
+    default: { $ref: "#/components/responses/Refusal" },
+  };
+}
+
+function describeOperation(route) {
+  return {
+    operationId: route.operationId ?? camelCase(`${route.method} ${route.url}`),
+    summary: route.summary,
+    description: route.isAdminOnly ? "For admins only." : undefined,
+    tags: [route.url.split("/")[1]],
+    security: route.isPublic ? [] : undefined,
+    parameters: [
+      ...describeParameters("path", route.params),
+      ...describeParameters("query", route.query),
+    ],
+    requestBody: describeRequestBody(route),
+    responses: describeResponses(route),
+  };
+}
+
+/**
+ * Builds the OpenAPI document. Each route has `method`, `url` and its config:
+ *
+ * - `summary`, and `status` unless it is 200
+ * - `params`, `query`, `body`, `response`: zod schemas
+ * - `consumes`, `produces`: media types of bodies that are not JSON
+ * - `isPublic`, `isAdminOnly`: enforced by `addAuthentication`
+ */
+export function buildOpenApi(routes) {
+  const paths = {};
+  for (const route of routes) {
+    const path = replacePathParameters(route.url, (name) => `{${name}}`);
+    paths[path] ??= {};
+    paths[path][route.method.toLowerCase()] = describeOperation(route);
+  }
+  return {
+    openapi: "3.1.0",
+    info: { title: "Drumside", version, description: DESCRIPTION },
+    security: [{ bearerToken: [] }],
+    paths,
+    components: {
+      securitySchemes: { bearerToken: { type: "http", scheme: "bearer" } },
+      responses: {
+        Refusal: {
+          description: REFUSAL_DESCRIPTION,
+          content: describeJson(errorSchema),
+        },
+      },
+    },
+  };
+}

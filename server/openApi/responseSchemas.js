@@ -1,0 +1,70 @@
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { idSchema } from "@drumside/domain/values/schemas.js";
+import { z } from "zod";
+
+const seqSchema = z.int().nonnegative();
+
+const recordSchema = z.looseObject({ id: idSchema, seq: seqSchema });
+
+const createListsByKindSchema = (itemSchema) =>
+  z.partialRecord(z.enum(RECORD_KINDS), z.array(itemSchema));
+
+const recordsSchema = createListsByKindSchema(recordSchema);
+const removedSchema = createListsByKindSchema(idSchema);
+
+export const emptySchema = z.object({});
+
+export const errorSchema = z.object({
+  code: z.string(),
+  message: z.string().describe("Fit to show to the user"),
+  clientId: z.string().optional(),
+  fields: z
+    .record(z.string(), z.string())
+    .optional()
+    .describe("Messages by input path"),
+  records: recordsSchema.optional().describe("With 409, the current record"),
+  retryAfterSeconds: z.int().positive().optional(),
+});
+
+export const readResultSchema = z.looseObject({ records: recordsSchema });
+
+export const changeResultSchema = z.object({
+  clientId: idSchema,
+  seq: seqSchema,
+  records: recordsSchema,
+  removed: removedSchema.optional(),
+});
+
+export const batchResultSchema = z.object({
+  results: z.array(
+    z.object({
+      status: z.int().min(200).max(599),
+      body: z.union([changeResultSchema, errorSchema]),
+    }),
+  ),
+});
+
+export const pageSchema = z.object({
+  cursor: z.string(),
+  more: z.boolean().describe("Call /sync again with this cursor"),
+  reset: z.boolean().describe("The cursor was unknown: replace all records"),
+  seq: seqSchema.optional(),
+  serverTime: z.iso.datetime(),
+  records: recordsSchema,
+  removed: removedSchema,
+  applied: z
+    .array(z.object({ clientId: idSchema, seq: seqSchema }))
+    .describe("The caller's own accepted changes"),
+});
+
+export const tokensSchema = z.object({
+  token: z.string(),
+  refreshToken: z.string(),
+});
+
+export const signInSchema = tokensSchema.partial().extend({
+  user: recordSchema.nullable(),
+  roastery: recordSchema
+    .nullable()
+    .describe("Null, with no tokens, without an active workspace"),
+});
