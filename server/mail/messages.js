@@ -11,3 +11,21 @@ export function buildSignInMessage(email, code) {
     ].join("\n\n"),
   };
 }
+
+const collapseWhitespace = (text) => text.replace(/\s+/g, " ");
+
+/** Names are users' text, so their line breaks must not start new paragraphs. */
+export function buildInvitationMessage({ user, inviter, roastery, appUrl }) {
+  return {
+    to: user.email,
+    subject: collapseWhitespace(`Join ${roastery.name} on Drumside`),
+    text: [
+      `Hello ${user.name},`,
+      `${inviter.name} has added you to ${roastery.name} on Drumside.`,
+      `Open the Drumside app, or go to ${appUrl}`,
+      `Sign in as ${user.email}. There is no password: we e-mail you a code.`,
+    ]
+      .map(collapseWhitespace)
+      .join("\n\n"),
+  };
+}
