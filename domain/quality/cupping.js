@@ -12,6 +12,7 @@ import {
   createInitialScores,
   CUP_COUNT_SCALE,
   CUPPING_FORMS,
+  hasChangedScores,
   SCORING_FIELDS,
   SCORING_LABELS,
 } from "./cuppingForms.js";
@@ -26,11 +27,8 @@ function createScoringSchema(field) {
 }
 
 function isScoreOutdated(cupping, input, previous) {
-  return (
-    previous !== undefined &&
-    !("score" in input) &&
-    SCORING_FIELDS.some((field) => cupping[field] !== previous[field])
-  );
+  if (!previous || "score" in input || cupping.form === "plain") return false;
+  return hasChangedScores(previous, cupping);
 }
 
 export const { create: createCupping, update: updateCupping } =
@@ -64,11 +62,10 @@ export const { create: createCupping, update: updateCupping } =
       ...createInitialScores("plain"),
       notes: null,
     },
-    finalize(cupping, { input }, previous) {
-      const needsNewScore =
-        cupping.form !== "plain" && isScoreOutdated(cupping, input, previous);
-      return scoreCupping(
-        needsNewScore ? { ...cupping, score: null } : cupping,
-      );
-    },
+    finalize: (cupping, { input }, previous) =>
+      scoreCupping(
+        isScoreOutdated(cupping, input, previous)
+          ? { ...cupping, score: null }
+          : cupping,
+      ),
   });

@@ -87,8 +87,18 @@ export function listFormFields(form) {
   return Object.keys({ ...scales, ...penalties });
 }
 
-/** The total of a cupping on the "sca" or "cva" form that has every attribute. */
+export function hasChangedScores(previous, cupping) {
+  return SCORING_FIELDS.some((field) => cupping[field] !== previous[field]);
+}
+
+export function findMissingAttribute(cupping) {
+  const { scales } = CUPPING_FORMS[cupping.form];
+  return Object.keys(scales).find((field) => cupping[field] === null);
+}
+
+/** The total on the "sca" or "cva" form, or null if an attribute is missing. */
 export function computeScore(cupping) {
+  if (findMissingAttribute(cupping)) return null;
   const { scales, penalties, computeTotal } = CUPPING_FORMS[cupping.form];
   const sum = sumDecimals(Object.keys(scales).map((field) => cupping[field]));
   const penalty = sumDecimals(

@@ -27,7 +27,9 @@ function applySample(context, input, index) {
   } catch (error) {
     if (error.code !== "invalid_scores") throw error;
     throw new Refusal(error.code, `Sample ${index + 1}: ${error.message}`, {
-      fields: { [`samples.${index}.score`]: error.message },
+      fields: error.details.fields?.score && {
+        [`samples.${index}.score`]: error.message,
+      },
     });
   }
 }

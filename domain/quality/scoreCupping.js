@@ -4,12 +4,14 @@ import {
   computeScore,
   CUPPING_FORMS,
   CUPS_PER_SAMPLE,
+  findMissingAttribute,
   listFormFields,
   SCORING_FIELDS,
   SCORING_LABELS,
 } from "./cuppingForms.js";
 
-const createScoreRefusal = (message) => new Refusal("invalid_scores", message);
+const createScoreRefusal = (message, details) =>
+  new Refusal("invalid_scores", message, details);
 
 function inferForm(cupping) {
   if (cupping.mouthfeel !== null) return "cva";
@@ -44,10 +46,11 @@ function assertScoresFitForm(cupping) {
 }
 
 function requireComputedScore(cupping) {
-  if (cupping.form === "plain") throw createScoreRefusal("Score is required");
-  const missingField = Object.keys(CUPPING_FORMS[cupping.form].scales).find(
-    (field) => cupping[field] === null,
-  );
+  if (cupping.form === "plain") {
+    const message = "Score is required";
+    throw createScoreRefusal(message, { fields: { score: message } });
+  }
+  const missingField = findMissingAttribute(cupping);
   if (missingField) {
     throw createScoreRefusal(`${SCORING_LABELS[missingField]} is required`);
   }

@@ -1,0 +1,70 @@
+import { groupSessions } from "@drumside/domain/quality/groupSessions.js";
+import { useMemo } from "react";
+import EmptyState from "../../components/EmptyState.js";
+import RecordList from "../../components/RecordList.js";
+import RefreshButton from "../../components/RefreshButton.js";
+import StackScreen from "../../components/screen/StackScreen.js";
+import Segments from "../../components/Segments.js";
+import { listOptions } from "../../utils/listOptions.js";
+import AnalysisCard from "./AnalysisCard.js";
+import LotFilter from "./LotFilter.js";
+import SessionCard from "./SessionCard.js";
+import { useQualityRecords } from "./useQualityRecords.js";
+
+const SEGMENTS = {
+  cuppings: {
+    label: "Cuppings",
+    icon: "cafe-outline",
+    ItemComponent: SessionCard,
+  },
+  analyses: {
+    label: "Analyses",
+    icon: "flask-outline",
+    ItemComponent: AnalysisCard,
+  },
+};
+
+export default function QualityScreen({ navigation, route }) {
+  const lotId = route.params?.lotId;
+  const kind = route.params?.kind === "analyses" ? "analyses" : "cuppings";
+  const records = useQualityRecords(kind, lotId);
+  const items = useMemo(
+    () => (kind === "cuppings" ? groupSessions(records) : records),
+    [kind, records],
+  );
+
+  return (
+    <StackScreen
+      title="Quality"
+      hasOwnScroll
+      headerAction={<RefreshButton />}
+      toolbar={
+        <>
+          <Segments
+            label="Kind of record"
+            options={listOptions(SEGMENTS)}
+            value={kind}
+            onChange={(value) => navigation.setParams({ kind: value })}
+          />
+          <LotFilter
+            lotId={lotId}
+            onChange={(value) => navigation.setParams({ lotId: value })}
+          />
+        </>
+      }
+    >
+      <RecordList
+        key={`${kind} ${lotId}`}
+        items={items}
+        ItemComponent={SEGMENTS[kind].ItemComponent}
+        empty={
+          <EmptyState
+            icon={SEGMENTS[kind].icon}
+            title={lotId ? `No ${kind} of this lot` : `No ${kind} yet`}
+            message="Add or import them under More, in the back office."
+          />
+        }
+      />
+    </StackScreen>
+  );
+}
