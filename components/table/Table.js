@@ -1,0 +1,60 @@
+import { useMemo, useRef, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { colors, presets, radii, spacing } from "../../theme/index.js";
+import { sortRows } from "./sortRows.js";
+import TableHeader from "./TableHeader.js";
+import TableRow from "./TableRow.js";
+
+/**
+ * A virtualized table that sorts by any of its `columns` (see columns.js).
+ * `Pills` gets a row as `record` and fills the last cell.
+ */
+export default function Table({ rows, columns, Pills, empty, onRowPress }) {
+  const listRef = useRef(null);
+  const [sort, setSort] = useState(null);
+  const sortedRows = useMemo(() => {
+    const column = columns.find(({ title }) => title === sort?.title);
+    return column ? sortRows(rows, column, sort.isDescending) : rows;
+  }, [rows, columns, sort]);
+
+  function changeSort(nextSort) {
+    setSort(nextSort);
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <View style={[presets.column, presets.wideColumn, styles.frame]}>
+      <FlatList
+        ref={listRef}
+        data={sortedRows}
+        renderItem={({ item }) => (
+          <TableRow
+            row={item}
+            columns={columns}
+            Pills={Pills}
+            onPress={onRowPress}
+          />
+        )}
+        ListHeaderComponent={
+          <TableHeader columns={columns} sort={sort} onSort={changeSort} />
+        }
+        stickyHeaderIndices={[0]}
+        ListEmptyComponent={empty}
+        initialNumToRender={20}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        style={styles.table}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, paddingBottom: spacing.page },
+  table: {
+    borderWidth: 1,
+    borderColor: colors.surfaceBorder,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

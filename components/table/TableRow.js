@@ -1,0 +1,36 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "../../theme/index.js";
+import AppText from "../AppText.js";
+import Touchable from "../Touchable.js";
+import { tableStyles } from "./tableStyles.js";
+
+function TableRow({ row, columns, Pills, onPress }) {
+  return (
+    <Touchable
+      onPress={() => onPress(row)}
+      style={[tableStyles.row, styles.row]}
+    >
+      {columns.map(({ title, flex, isNumeric, getText }, index) => (
+        <AppText
+          key={title}
+          variant={index === 0 ? "strong" : "body"}
+          align={isNumeric ? "right" : undefined}
+          numberOfLines={2}
+          style={{ flex }}
+        >
+          {getText(row)}
+        </AppText>
+      ))}
+      <View style={tableStyles.statusCell}>
+        <Pills record={row} />
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(TableRow);
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.control, paddingVertical: spacing.tiny },
+});
