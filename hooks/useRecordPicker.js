@@ -5,20 +5,26 @@ import {
   searchProducts,
 } from "@drumside/domain/products/product.js";
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
+import { use } from "react";
+import { CUSTOMER_FORM } from "../components/records/customerForm.js";
+import NewRecordSheet from "../components/records/NewRecordSheet.js";
+import { PRODUCT_FORM } from "../components/records/productForm.js";
 import PickerSheet from "../components/sheet/PickerSheet.js";
 import { useFormat } from "./useFormat.js";
 import { useSheet } from "./useSheet.js";
-import { useWorkspace } from "./useWorkspace.js";
+import { useWorkspace, WorkspaceContext } from "./useWorkspace.js";
 
 const PICKERS = {
   customers: {
     placeholder: "Name or code",
     searchItems: searchCustomers,
+    formDefinition: CUSTOMER_FORM,
     describeRecord: ({ name, code }) => ({ title: name, subtitle: code }),
   },
   products: {
     placeholder: "Name or SKU",
     searchItems: searchProducts,
+    formDefinition: PRODUCT_FORM,
     describeRecord: (product, { formatMoney }) => ({
       title: getProductLabel(product),
       subtitle: product.sku,
@@ -38,29 +44,41 @@ const PICKERS = {
 
 /**
  * A picker of unarchived customers, products or lots. `isEligible` narrows the
- * choice, and other options override the props of the PickerSheet.
+ * choice, and other options override the props of the PickerSheet. Without
+ * `isEligible`, a customer or a product can also be created in the picker.
  */
-export function useRecordPicker(
-  kind,
-  { isEligible = () => true, ...sheetProps } = {},
-) {
+export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
   const openSheet = useSheet();
   const format = useFormat();
   const { list, byId } = useWorkspace(({ tables }) => tables[kind]);
-  const { describeRecord, ...pickerProps } = PICKERS[kind];
+  const workspaceStore = use(WorkspaceContext);
+  const { describeRecord, formDefinition, ...pickerProps } = PICKERS[kind];
+  const noun = RECORD_NOUNS[kind];
   const describeItem = (record) => describeRecord(record, format);
+
+  async function createRecord() {
+    const id = await openSheet(NewRecordSheet, {
+      definition: formDefinition,
+      noun,
+    });
+    return workspaceStore.getState().records.get(kind, id);
+  }
 
   return {
     getLabel: (id) =>
       byId.has(id) ? describeItem(byId.get(id)).title : undefined,
     pickItem: () =>
       openSheet(PickerSheet, {
-        title: `Choose a ${RECORD_NOUNS[kind]}`,
+        title: `Choose a ${noun}`,
         noun: kind,
         items: list.filter(
-          (record) => !record.isArchived && isEligible(record),
+          (record) => !record.isArchived && (!isEligible || isEligible(record)),
         ),
         describeItem,
+        createAction:
+          formDefinition && !isEligible
+            ? { label: `New ${noun}`, create: createRecord }
+            : undefined,
         ...pickerProps,
         ...sheetProps,
       }),

@@ -1,0 +1,17 @@
+import { useRecordForm } from "../../hooks/useRecordForm.js";
+import FormSheet from "../form/FormSheet.js";
+
+/** Closes with the new record's id. useRecordForm describes `definition`. */
+export default function NewRecordSheet({ definition, noun, onClose }) {
+  const form = useRecordForm(definition, { onSaved: onClose });
+  return (
+    <FormSheet
+      form={form}
+      title={`New ${noun}`}
+      submitLabel={`Save ${noun}`}
+      onClose={onClose}
+    >
+      <definition.Fields />
+    </FormSheet>
+  );
+}

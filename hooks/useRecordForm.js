@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { pickChangedFields } from "../utils/pickChangedFields.js";
+import { useCommandForm } from "./useCommandForm.js";
+
+const keepValues = (values) => values;
+
+/**
+ * The form of a new record (no `record`), an edit, or a failed change of either.
+ * `definition` holds:
+ *
+ * - `create`, `update`: the commands
+ * - `emptyFields`: every field of the form, with its value on a new record
+ * - `toValues(fields)`, `toFields(values)`: if the form's values differ in shape
+ * - `Fields`: the component with the inputs; it gets `record`
+ */
+export function useRecordForm(
+  definition,
+  { record, failedChange, initialFields, onSaved },
+) {
+  const { toValues = keepValues, toFields = keepValues } = definition;
+  // Kept from the first render, so a teammate's later edit is not sent back as ours.
+  const [openedFields] = useState(() => {
+    const source = { ...(record ?? initialFields), ...failedChange?.payload };
+    return Object.fromEntries(
+      Object.entries(definition.emptyFields).map(([field, emptyValue]) => [
+        field,
+        source[field] ?? emptyValue,
+      ]),
+    );
+  });
+
+  const form = useCommandForm({
+    command: record ? definition.update : definition.create,
+    defaultValues: toValues(openedFields),
+    toFields: (values) =>
+      record
+        ? {
+            id: record.id,
+            ...pickChangedFields(openedFields, toFields(values)),
+          }
+        : toFields(values),
+    failedChange,
+    onSaved: (change) => onSaved(change?.payload.id),
+  });
+
+  const isUnchanged = record && !failedChange && !form.isDirty;
+  return isUnchanged ? { ...form, submit: () => onSaved(record.id) } : form;
+}
