@@ -1,5 +1,14 @@
 import AdjustSheet from "../inventory/AdjustSheet.js";
 
+/** `idParam` is the route param for the id of a record that already exists. */
+function createScreenOpener(routeName, idParam) {
+  return ({ change, navigation }) =>
+    navigation.navigate(routeName, {
+      changeId: change.clientId,
+      ...(idParam && { [idParam]: change.payload.id }),
+    });
+}
+
 /** Opens the form that corrects a failed change, by command name. */
 export const CHANGE_EDITORS = {
   adjustStock: ({ change, openSheet }) =>
@@ -8,12 +17,16 @@ export const CHANGE_EDITORS = {
       failedChange: change,
     }),
 
-  createOrder: ({ change, navigation }) =>
-    navigation.navigate("OrderEditor", { changeId: change.clientId }),
-
-  updateOrder: ({ change, navigation }) =>
-    navigation.navigate("OrderEditor", {
-      orderId: change.payload.id,
-      changeId: change.clientId,
-    }),
+  createOrder: createScreenOpener("OrderEditor"),
+  updateOrder: createScreenOpener("OrderEditor", "orderId"),
+  createCustomer: createScreenOpener("CustomerEditor"),
+  updateCustomer: createScreenOpener("CustomerEditor", "customerId"),
+  createProduct: createScreenOpener("ProductEditor"),
+  updateProduct: createScreenOpener("ProductEditor", "productId"),
+  createLot: createScreenOpener("LotEditor"),
+  updateLot: createScreenOpener("LotEditor", "lotId"),
+  createAnalysis: createScreenOpener("AnalysisEditor"),
+  updateAnalysis: createScreenOpener("AnalysisEditor", "analysisId"),
+  createCuppingSession: createScreenOpener("CuppingSessionEditor"),
+  updateCupping: createScreenOpener("CuppingEditor", "cuppingId"),
 };

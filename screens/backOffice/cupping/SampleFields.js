@@ -1,0 +1,48 @@
+import {
+  CUP_COUNT_SCALE,
+  CUPPING_FORMS,
+  SCORING_LABELS,
+} from "@drumside/domain/quality/cuppingForms.js";
+import Column from "../../../components/Column.js";
+import NumberField from "../../../components/form/NumberField.js";
+import TextField from "../../../components/form/TextField.js";
+import { spacing } from "../../../theme/index.js";
+import LotField from "../editors/LotField.js";
+import StepperField from "./StepperField.js";
+
+/** The lot, scores and notes of one sample. `prefix` starts each field's name. */
+export default function SampleFields({ cuppingForm, prefix = "" }) {
+  const { scales, penalties } = CUPPING_FORMS[cuppingForm];
+  const renderStepper = (field, scale, toStored) => (
+    <StepperField
+      key={field}
+      name={prefix + field}
+      label={SCORING_LABELS[field]}
+      scale={scale}
+      toStored={toStored}
+    />
+  );
+  return (
+    <>
+      <LotField name={`${prefix}lotId`} />
+      {cuppingForm === "plain" ? (
+        <NumberField name={`${prefix}score`} label="Score" suffix="of 100" />
+      ) : (
+        <Column gap={spacing.small}>
+          {Object.entries(scales).map(([field, scale]) =>
+            renderStepper(field, scale, String),
+          )}
+          {Object.keys(penalties).map((field) =>
+            renderStepper(field, CUP_COUNT_SCALE, Number),
+          )}
+        </Column>
+      )}
+      <TextField
+        name={`${prefix}notes`}
+        label="Notes"
+        placeholder="What you taste"
+        multiline
+      />
+    </>
+  );
+}

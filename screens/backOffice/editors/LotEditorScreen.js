@@ -1,0 +1,20 @@
+import { useFormat } from "../../../hooks/useFormat.js";
+import LotLinkCard from "../../quality/LotLinkCard.js";
+import EditorScreen from "./EditorScreen.js";
+import { LOT_FORM } from "./lotForm.js";
+
+/** With `code`, which comes from the scanner, the new lot opens once it is saved. */
+export default function LotEditorScreen({ navigation, route }) {
+  const { lotId, code } = route.params ?? {};
+  const { today } = useFormat();
+  const openLot = (id) => navigation.replace("LotDetail", { lotId: id });
+  return (
+    <EditorScreen
+      definition={LOT_FORM}
+      recordId={lotId}
+      initialFields={{ code, arrivedAt: today }}
+      renderExtras={({ id }) => <LotLinkCard lotId={id} />}
+      onCreated={code ? openLot : undefined}
+    />
+  );
+}

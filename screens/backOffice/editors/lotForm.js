@@ -1,0 +1,68 @@
+import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
+import {
+  convertPriceFromKg,
+  convertPriceToKg,
+} from "@drumside/domain/values/pricePerWeight.js";
+import CodeTextField from "../../../components/form/CodeTextField.js";
+import DateField from "../../../components/form/DateField.js";
+import NumberField from "../../../components/form/NumberField.js";
+import TextField from "../../../components/form/TextField.js";
+import WeightField from "../../../components/form/WeightField.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
+
+function LotFields({ record }) {
+  const { currency, weightUnit } = useRoastery();
+  return (
+    <>
+      <CodeTextField
+        name="code"
+        label="Code"
+        hint={record && "Printed labels stop working if you change this."}
+      />
+      <TextField name="origin" label="Origin" autoCapitalize="words" />
+      <DateField name="arrivedAt" label="Arrival date" />
+      {!record && (
+        <WeightField
+          name="onHandKg"
+          label="Opening stock"
+          hint="Later changes are logged as adjustments."
+        />
+      )}
+      <WeightField
+        name="bagWeightKg"
+        label="Bag weight"
+        placeholder="Optional"
+      />
+      <NumberField
+        name="costPerKg"
+        label={`Cost per ${weightUnit}`}
+        placeholder="Optional"
+        suffix={currency}
+        toStored={(cost) => convertPriceToKg(cost, weightUnit)}
+        fromStored={(cost) => convertPriceFromKg(cost, weightUnit)}
+      />
+      <TextField name="producer" label="Producer" placeholder="Optional" />
+      <TextField name="process" label="Process" placeholder="Optional" />
+      <TextField name="variety" label="Variety" placeholder="Optional" />
+      <CodeTextField name="icoMark" label="ICO mark" placeholder="Optional" />
+    </>
+  );
+}
+
+export const LOT_FORM = {
+  create: createLot,
+  update: updateLot,
+  emptyFields: {
+    code: "",
+    origin: "",
+    arrivedAt: null,
+    onHandKg: "0.000",
+    bagWeightKg: null,
+    costPerKg: null,
+    producer: "",
+    process: "",
+    variety: "",
+    icoMark: "",
+  },
+  Fields: LotFields,
+};

@@ -1,0 +1,49 @@
+import { convertPriceFromKg } from "@drumside/domain/values/pricePerWeight.js";
+import {
+  defineColumn,
+  defineNumberColumn,
+} from "../../../components/table/columns.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
+import LotPills from "../../inventory/LotPills.js";
+import ListScreen from "./ListScreen.js";
+
+const createLayout = ({ format, roastery: { weightUnit } }) => ({
+  columns: [
+    defineColumn("Code", (lot) => lot.code),
+    defineColumn("Origin", (lot) => lot.origin),
+    defineColumn("Producer", (lot) => lot.producer, { flex: 1.6 }),
+    defineColumn("Process", (lot) => lot.process),
+    defineColumn("Arrived", (lot) => lot.arrivedAt, {
+      formatValue: format.formatCalendarDate,
+    }),
+    defineNumberColumn(
+      `Cost/${weightUnit}`,
+      (lot) => lot.costPerKg && convertPriceFromKg(lot.costPerKg, weightUnit),
+      format.formatMoney,
+    ),
+    defineNumberColumn("On hand", (lot) => lot.onHandKg, format.formatWeight),
+  ],
+  describeCard: (lot) => ({
+    title: lot.code,
+    value: format.formatWeight(lot.onHandKg),
+    subtitle: joinDetails(lot.origin, lot.producer, lot.process),
+  }),
+});
+
+const Pills = ({ record }) => <LotPills lot={record} />;
+
+export default function LotTableScreen() {
+  return (
+    <ListScreen
+      kind="lots"
+      title="Green lots"
+      icon="leaf-outline"
+      searchPlaceholder="Code, origin or producer"
+      createLayout={createLayout}
+      Pills={Pills}
+      addLabel="New lot"
+      recordRouteName="LotEditor"
+      idParam="lotId"
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { defineColumn } from "../../../components/table/columns.js";
+
+/** The columns that the cupping and analysis tables both start with. */
+export function defineQualityColumns({ format, lots }) {
+  return {
+    lotColumn: defineColumn(
+      "Lot",
+      ({ lotId }) => lots.byId.get(lotId)?.code ?? null,
+    ),
+    dateColumn: defineColumn("Date", ({ date }) => date, {
+      formatValue: format.formatCalendarDate,
+    }),
+  };
+}
