@@ -1,5 +1,11 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import {
+  packOrder,
+  readForPacking,
+  readForUnpacking,
+  unpackOrder,
+} from "../production/packing.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";
@@ -18,7 +24,10 @@ export const advanceOrder = {
   entity: "orders",
   op: "action",
   input: z.object({ id: idSchema, from: z.enum(FULFILLMENT_STEPS).optional() }),
-  read: (source, { id }) => source.load("orders", [id]),
+  async read(source, { id }) {
+    const [order] = await source.load("orders", [id]);
+    if (order?.fulfillment === "picking") await readForPacking(source, order);
+  },
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -37,7 +46,14 @@ export const advanceOrder = {
     }
     const fulfillment = getNextStep(order.fulfillment);
     if (!fulfillment) throw new Refusal("order_delivered", "Already delivered");
-    const advanced = reviseOrder(order, fulfillment, { fulfillment }, context);
+    const shippedAt = fulfillment === "shipped" ? context.at : order.shippedAt;
+    const advanced = reviseOrder(
+      order,
+      fulfillment,
+      { fulfillment, shippedAt },
+      context,
+    );
+    if (fulfillment === "packed") return packOrder(advanced, context);
     return { records: { orders: [advanced] } };
   },
   describe: ({ input, records }) =>
@@ -51,7 +67,7 @@ export const undoAdvance = {
   entity: "orders",
   op: "action",
   input: z.object({ id: idSchema, undoOf: idSchema }),
-  read: (source, { id }) => source.load("orders", [id]),
+  read: readForUnpacking,
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -66,7 +82,14 @@ export const undoAdvance = {
       );
     }
     const fulfillment = getPreviousStep(order.fulfillment);
-    const reverted = reviseOrder(order, "reverted", { fulfillment }, context);
+    const shippedAt = order.fulfillment === "shipped" ? null : order.shippedAt;
+    const reverted = reviseOrder(
+      order,
+      "reverted",
+      { fulfillment, shippedAt },
+      context,
+    );
+    if (order.fulfillment === "packed") return unpackOrder(reverted, context);
     return { records: { orders: [reverted] } };
   },
   describe: ({ input, records }) =>

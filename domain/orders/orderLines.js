@@ -32,6 +32,10 @@ export const linesSchema = createListSchema(
   `An order can have up to ${MAX_ORDER_LINES} lines`,
 );
 
+export const WHOLE_BEAN = "Whole bean";
+
+export const getGrindLabel = (line) => line.grind ?? WHOLE_BEAN;
+
 export function calculateLineTotal({ qty, unitPrice }) {
   return toMoney(Big(unitPrice).times(qty));
 }

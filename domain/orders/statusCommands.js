@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import { readForUnpacking, unpackOrder } from "../production/packing.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema, versionSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";
@@ -46,7 +47,7 @@ export const cancelOrder = {
   entity: "orders",
   op: "action",
   input: z.object({ id: idSchema }),
-  read: (source, { id }) => source.load("orders", [id]),
+  read: readForUnpacking,
   apply(context) {
     const { records, input, actor } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -56,7 +57,9 @@ export const cancelOrder = {
       });
     }
     assertNotCancelled(order);
-    return { records: { orders: [changeStatus(order, "cancelled", context)] } };
+    const cancelled = changeStatus(order, "cancelled", context);
+    if (order.fulfillment === "packed") return unpackOrder(cancelled, context);
+    return { records: { orders: [cancelled] } };
   },
   describe: ({ input, records }) =>
     `Cancel ${describeOrder(records, input.id)}`,

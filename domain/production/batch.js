@@ -1,5 +1,6 @@
 import { countDaysBetween } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
+import { addKg, getExcessKg, getMinKg } from "./weights.js";
 
 /** `takeNumber` returns null on a device: only the server numbers batches. */
 function takeBatchNumber(takeNumber) {
@@ -33,13 +34,24 @@ export function isCountedAfter(batch, timestamp) {
   );
 }
 
+/** Credits up to `kg`, removed at `removedAt`, that a later count found missing. */
+export function reconcileWithCount(batch, kg, removedAt) {
+  if (!isCountedAfter(batch, removedAt)) return batch;
+  const creditKg = getMinKg(kg, getExcessKg(0, batch.countDeltaKg));
+  return {
+    ...batch,
+    onHandKg: addKg(batch.onHandKg, creditKg),
+    countDeltaKg: addKg(batch.countDeltaKg, creditKg),
+  };
+}
+
 /** `batch` with a history entry. `kg` is the weight that the user entered. */
 export function addBatchEvent(
   batch,
-  { event, kg, greenKg = null, note = null },
-  { actor, at },
+  { event, kg, greenKg = null },
+  { input, actor, at },
 ) {
-  const entry = { event, greenKg, kg, note, userId: actor.id, at };
+  const entry = { event, greenKg, kg, note: input.note, userId: actor.id, at };
   return { ...batch, history: [...batch.history, entry] };
 }
 
@@ -51,6 +63,7 @@ export function buildBatch(fields, context) {
   const { roastedKg, greenKg } = fields;
   const batch = {
     number: takeBatchNumber(context.takeNumber),
+    roastedAt: null,
     greenKg: null,
     expectedLossPct: null,
     onHandKg: roastedKg,

@@ -32,8 +32,8 @@ export const { create: createProduct, update: updateProduct } =
   });
 
 /** The name with its pack size, such as "Guji Natural, 250 g". */
-export function getProductLabel({ name, unit }) {
-  return unit === "kg" ? name : `${name}, ${getUnitLabel(unit)}`;
+export function getProductLabel({ name, unit, isCoffee = true }) {
+  return unit === "kg" || !isCoffee ? name : `${name}, ${getUnitLabel(unit)}`;
 }
 
 export const searchProducts = createSearch((product) => [

@@ -3,6 +3,8 @@ import { createLot } from "@drumside/domain/inventory/lot.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
+import { completeRoast } from "@drumside/domain/production/completeRoast.js";
+import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
 import { createProduct } from "@drumside/domain/products/product.js";
 
 /**
@@ -44,6 +46,27 @@ export function createRecordFactories(runCommand) {
       ...fields,
     });
 
+  /** A coffee that loses 15% on a 15 kg drum, in equal parts of `lots`. */
+  const addCoffee = (lots, fields) =>
+    addProduct({
+      unit: "kg",
+      recipe: lots.map(({ id }) => ({ lotId: id, parts: 1 })),
+      roastLossPct: "15",
+      drumLoadKg: "15",
+      ...fields,
+    });
+
+  /** Plans and records a roast, and resolves to its batch. */
+  async function addRoast({ productId, ...fields }) {
+    const { id } = await saveRecord(createProductionOrder, {
+      productId,
+      targetKg: fields.roastedKg,
+      roastDate: "2999-01-01",
+    });
+    const { roastedStock } = await runCommand(completeRoast, { id, ...fields });
+    return roastedStock[0];
+  }
+
   async function addDraft(fields = {}) {
     const customerId = fields.customerId ?? (await addCustomer()).id;
     const lines = fields.lines ?? [
@@ -70,6 +93,8 @@ export function createRecordFactories(runCommand) {
     addCustomer,
     addProduct,
     addLot,
+    addCoffee,
+    addRoast,
     addDraft,
     addConfirmedOrder,
   };

@@ -36,7 +36,8 @@ create table roasted_stock (
   number text not null,
   product_id uuid not null,
   roast_date date not null,
-  -- Null for an opening batch.
+  -- roasted_at and green_kg are null for an opening batch.
+  roasted_at timestamptz,
   green_kg numeric(15, 3) check (green_kg >= roasted_kg),
   roasted_kg numeric(15, 3) not null check (roasted_kg > 0),
   expected_loss_pct numeric,

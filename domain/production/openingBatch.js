@@ -1,0 +1,82 @@
+import { z } from "zod";
+import { Refusal } from "../changes/Refusal.js";
+import { assertUnusedId, requireRecord } from "../records/guards.js";
+import { RecordSet } from "../records/RecordSet.js";
+import { idSchema } from "../values/schemas.js";
+import { buildBatch, describeBatch } from "./batch.js";
+import {
+  assertCoffee,
+  coffeeIdSchema,
+  roastDateSchema,
+} from "./productionOrder.js";
+import { readForRevision, reviseBatch } from "./reviseBatch.js";
+import {
+  assertNotInFuture,
+  batchNoteSchema,
+  roastedKgSchema,
+} from "./roastWeights.js";
+import { getStockProduct, readSharedStock } from "./sharedStock.js";
+
+const OPENING_FIELDS = {
+  roastedKg: roastedKgSchema,
+  roastDate: roastDateSchema,
+  note: batchNoteSchema,
+};
+
+/** The weight is on the shelf now, so it uses no green and settles no order. */
+export const createOpeningBatch = {
+  name: "createOpeningBatch",
+  method: "POST",
+  path: "/batches",
+  entity: "roastedStock",
+  op: "create",
+  input: z.object({
+    id: idSchema.optional(),
+    productId: coffeeIdSchema,
+    ...OPENING_FIELDS,
+  }),
+  read: (source, { id, productId }) =>
+    Promise.all([
+      source.load("roastedStock", [id]),
+      readSharedStock(source, [productId]),
+    ]),
+  apply(context) {
+    const { records, input } = context;
+    const { id, roastDate, roastedKg } = input;
+    assertUnusedId(records, "roastedStock", id);
+    assertCoffee(records, input.productId);
+    assertNotInFuture(roastDate, context);
+    const productId = getStockProduct(records, input.productId).id;
+    const batch = buildBatch({ id, productId, roastDate, roastedKg }, context);
+    return { records: { roastedStock: [batch] } };
+  },
+  describe({ input, records, format }) {
+    const name = records.get("products", input.productId)?.name ?? "coffee";
+    return `Add ${format.formatWeight(input.roastedKg)} of ${name} to the shelf`;
+  },
+};
+
+export const correctOpeningBatch = {
+  name: "correctOpeningBatch",
+  method: "POST",
+  path: "/batches/:id/correct-opening",
+  entity: "roastedStock",
+  op: "action",
+  input: z.object({ id: idSchema, ...OPENING_FIELDS }),
+  read: readForRevision,
+  apply(context) {
+    const { records, input } = context;
+    const batch = requireRecord(records, "roastedStock", input.id);
+    if (batch.greenKg !== null) {
+      throw new Refusal(
+        "roasted_batch",
+        "This batch came from a roast. Correct the roast instead.",
+      );
+    }
+    const overlay = new RecordSet(records);
+    reviseBatch(overlay, batch, { roastedKg: input.roastedKg }, context);
+    return overlay.toDelta();
+  },
+  describe: ({ input, records }) =>
+    `Correct ${describeBatch(records, input.id)}`,
+};

@@ -1,0 +1,85 @@
+import { getStockProductId } from "../products/coffee.js";
+import { getUnitKg } from "../products/units.js";
+import { requireRecord } from "../records/guards.js";
+import { RecordSet } from "../records/RecordSet.js";
+import { toKg } from "../values/decimal.js";
+import {
+  allocateBatch,
+  deallocateBatch,
+  getPackingDate,
+  listBatchIds,
+} from "./allocations.js";
+import { isFresh, reconcileWithCount } from "./batch.js";
+import { listBatchesInStock, readSharedStock } from "./sharedStock.js";
+
+/** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
+export function listRequirements(records, order) {
+  return order.lines.flatMap(({ id, productId, qty }) => {
+    const product = requireRecord(records, "products", productId);
+    const kg = toKg(getUnitKg(product.unit).times(qty));
+    if (!product.isCoffee || kg === "0.000") return [];
+    return { lineId: id, productId: getStockProductId(product), kg };
+  });
+}
+
+/** Covers an order's untraced weight: fresh batches first, then stale ones. */
+export function drawStock(overlay, orderId, roastery) {
+  const order = overlay.get("orders", orderId);
+  const packingDate = getPackingDate(order, roastery);
+  const productIds = new Set(
+    order.allocations.map(({ productId }) => productId),
+  );
+  const batches = [...productIds]
+    .flatMap((productId) => listBatchesInStock(overlay, productId))
+    // A packing step that syncs late cannot have used a later roast.
+    .filter(({ roastDate }) => roastDate <= packingDate);
+  const freshBatches = batches.filter((batch) =>
+    isFresh(batch, packingDate, roastery),
+  );
+  const staleBatches = batches.filter(
+    (batch) => !isFresh(batch, packingDate, roastery),
+  );
+  for (const { id } of [...freshBatches, ...staleBatches]) {
+    allocateBatch(overlay, orderId, id);
+  }
+}
+
+export function readForPacking(source, order) {
+  return readSharedStock(
+    source,
+    order.lines.map(({ productId }) => productId),
+  );
+}
+
+/** The delta that packs `order`. Weight that stock cannot cover stays untraced. */
+export function packOrder(order, { records, roastery, at }) {
+  const overlay = new RecordSet(records);
+  const allocations = listRequirements(records, order).map((requirement) => ({
+    ...requirement,
+    batchId: null,
+  }));
+  overlay.put("orders", { ...order, packedAt: at, allocations });
+  drawStock(overlay, order.id, roastery);
+  const packedOrder = overlay.get("orders", order.id);
+  for (const batchId of listBatchIds(packedOrder.allocations)) {
+    const batch = overlay.get("roastedStock", batchId);
+    const { kg } = batch.draws.find(({ orderId }) => orderId === order.id);
+    overlay.put("roastedStock", reconcileWithCount(batch, kg, at));
+  }
+  return { records: overlay.toDelta().records };
+}
+
+export async function readForUnpacking(source, { id }) {
+  const [order] = await source.load("orders", [id]);
+  await source.load("roastedStock", listBatchIds(order?.allocations ?? []));
+}
+
+/** The delta that returns exactly what `packOrder` recorded on `order`. */
+export function unpackOrder(order, { records }) {
+  const overlay = new RecordSet(records);
+  for (const batchId of listBatchIds(order.allocations)) {
+    deallocateBatch(overlay, order.id, batchId);
+  }
+  overlay.put("orders", { ...order, packedAt: null, allocations: [] });
+  return { records: overlay.toDelta().records };
+}

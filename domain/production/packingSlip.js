@@ -1,0 +1,51 @@
+import { format } from "date-fns/format";
+import { z } from "zod";
+import { formatLabelCode } from "../codes/labelCode.js";
+import { getGrindLabel } from "../orders/orderLines.js";
+import { getProductLabel } from "../products/product.js";
+import { toLocalDate } from "../values/dates.js";
+import { createListSchema, idSchema } from "../values/schemas.js";
+
+const MAX_PACKING_SLIPS = 500;
+
+export const packingSlipRequestSchema = z.object({
+  orderIds: createListSchema(
+    idSchema,
+    MAX_PACKING_SLIPS,
+    `One file can have up to ${MAX_PACKING_SLIPS} packing slips`,
+  ).refine((orderIds) => orderIds.length > 0, "Choose at least one order"),
+});
+
+const formatFullDate = (date) => format(toLocalDate(date), "d MMM yyyy");
+
+function listRoastDates(records, order, line) {
+  const dates = order.allocations
+    .filter(({ lineId }) => lineId === line.id)
+    .flatMap(
+      ({ batchId }) => records.get("roastedStock", batchId)?.roastDate ?? [],
+    );
+  return [...new Set(dates)].sort().map(formatFullDate);
+}
+
+/** The texts of an order's packing slip. Roast dates are known once it is packed. */
+export function getPackingSlipContent(records, order) {
+  const { name, address, phone } = records.get("customers", order.customerId);
+  return {
+    number: order.number,
+    barcodeText: formatLabelCode("order", order.code),
+    dueDate: order.dueDate && formatFullDate(order.dueDate),
+    customerName: name,
+    address: [address, phone].filter(Boolean).join("\n"),
+    note: order.note,
+    lines: order.lines.map((line) => {
+      const product = records.get("products", line.productId);
+      const isByWeight = product.isCoffee && product.unit === "kg";
+      return {
+        quantity: isByWeight ? `${line.qty} kg` : String(line.qty),
+        product: getProductLabel(product),
+        grind: product.isCoffee ? getGrindLabel(line) : "",
+        roastDates: listRoastDates(records, order, line).join("\n"),
+      };
+    }),
+  };
+}

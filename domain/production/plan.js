@@ -1,0 +1,128 @@
+import { isDueBy } from "../orders/orderState.js";
+import { OPEN_DEMAND_KEY } from "../records/indexKeys.js";
+import { compareStrings, groupBy } from "../values/collections.js";
+import { Big, isPositive } from "../values/decimal.js";
+import { isFresh } from "./batch.js";
+import { listRequirements } from "./packing.js";
+import {
+  listActiveProductionOrders,
+  listBatchesInStock,
+  readSharedStock,
+} from "./sharedStock.js";
+import {
+  addKg,
+  calculateGreenKg,
+  getExcessKg,
+  splitByRecipe,
+  splitKg,
+  subtractKg,
+  sumKg,
+  sumKgBy,
+} from "./weights.js";
+
+/** Confirmed, unpacked orders that are due by `dueBy`, late or undated. */
+export function listDueOrders(records, dueBy) {
+  return records
+    .findBy("orders", "demandKey", OPEN_DEMAND_KEY)
+    .filter((order) => isDueBy(order, dueBy));
+}
+
+/** Loads what `buildPlan` reads, and resolves to the ids of the ordered coffees. */
+export async function readPlan(source) {
+  const orders = await source.loadBy("orders", "demandKey", [OPEN_DEMAND_KEY]);
+  const lines = orders.flatMap((order) => order.lines);
+  return readSharedStock(
+    source,
+    lines.map(({ productId }) => productId),
+  );
+}
+
+function countLoads(greenKg, { drumLoadKg }) {
+  if (!isPositive(greenKg)) return 0;
+  return Big(greenKg)
+    .div(drumLoadKg ?? greenKg)
+    .round(0, Big.roundUp)
+    .toNumber();
+}
+
+function planCoffee(records, product, demand, { roastDate, roastery }) {
+  const batches = listBatchesInStock(records, product.id);
+  const productionOrders = listActiveProductionOrders(records, product.id);
+  const orderedKg = sumKg(demand);
+  const freshKg = sumKg(
+    batches.filter((batch) => isFresh(batch, roastDate, roastery)),
+    "onHandKg",
+  );
+  const plannedKg = sumKg(productionOrders, "targetKg");
+  const shortKg = getExcessKg(orderedKg, addKg(freshKg, plannedKg));
+  const greenKg = calculateGreenKg(shortKg, product);
+  return {
+    product,
+    demand,
+    productionOrders,
+    orderedKg,
+    freshKg,
+    staleKg: subtractKg(sumKg(batches, "onHandKg"), freshKg),
+    plannedKg,
+    shortKg,
+    greenKg,
+    inputs: splitByRecipe(greenKg, product.recipe),
+    loadCount: countLoads(greenKg, product),
+  };
+}
+
+/**
+ * One row for each ordered coffee, by name. `options` is `{dueBy, roastDate,
+ * roastery}`; stock counts if it is fresh on `roastDate`.
+ */
+export function buildPlan(records, options) {
+  const demand = listDueOrders(records, options.dueBy).flatMap((order) =>
+    listRequirements(records, order).map(({ productId, kg }) => ({
+      orderId: order.id,
+      productId,
+      kg,
+    })),
+  );
+  return [...groupBy(demand, ({ productId }) => productId)]
+    .map(([productId, items]) =>
+      planCoffee(records, records.get("products", productId), items, options),
+    )
+    .sort((left, right) =>
+      compareStrings(left.product.name, right.product.name),
+    );
+}
+
+export const countPlanLoads = (plan) =>
+  plan.reduce((sum, { loadCount }) => sum + loadCount, 0);
+
+/** Even `{targetKg, inputs}` loads that sum to a plan row's weights, lot by lot. */
+export function splitIntoLoads({ shortKg, greenKg, inputs, loadCount }) {
+  const evenRatios = Array(loadCount).fill(1);
+  const targetWeights = splitKg(shortKg, evenRatios);
+  const remainingKgByLotId = new Map(
+    inputs.map(({ lotId, kg }) => [lotId, kg]),
+  );
+  return splitKg(greenKg, evenRatios).map((loadKg, index) => {
+    const recipe = [...remainingKgByLotId].map(([lotId, parts]) => ({
+      lotId,
+      parts,
+    }));
+    const loadInputs = splitByRecipe(loadKg, recipe);
+    for (const { lotId, kg } of loadInputs) {
+      remainingKgByLotId.set(
+        lotId,
+        subtractKg(remainingKgByLotId.get(lotId), kg),
+      );
+    }
+    return { targetKg: targetWeights[index], inputs: loadInputs };
+  });
+}
+
+/** The `{lot, kg, shortKg}` that plan rows and production orders need together. */
+export function listGreenNeeds(records, roasts) {
+  const inputs = roasts.flatMap((roast) => roast.inputs);
+  return sumKgBy(inputs, "lotId").map(({ lotId, kg }) => {
+    const lot = records.get("lots", lotId);
+    return { lot, kg, shortKg: getExcessKg(kg, lot.onHandKg) };
+  });
+}

@@ -1,0 +1,89 @@
+import { z } from "zod";
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { Refusal } from "../changes/Refusal.js";
+import { requireRecord } from "../records/guards.js";
+import { defineRecordCommands } from "../records/recordCommands.js";
+import {
+  createDateSchema,
+  createIdSchema,
+  createKgSchema,
+} from "../values/schemas.js";
+import { getStockProduct, readSharedStock } from "./sharedStock.js";
+import { calculateGreenKg, splitByRecipe } from "./weights.js";
+
+export const coffeeIdSchema = createIdSchema("Choose a coffee");
+
+export const targetKgSchema = createKgSchema("Roasted weight", { min: 0.001 });
+
+export const roastDateSchema = createDateSchema("Roast date");
+
+/** A production order's `lotId`, which is null for a blend. */
+export const getSoleLotId = (inputs) =>
+  inputs.length === 1 ? inputs[0].lotId : null;
+
+export function assertCoffee(records, productId) {
+  if (!requireRecord(records, "products", productId).isCoffee) {
+    throw createFieldRefusal(
+      "not_coffee",
+      "productId",
+      "This product is not coffee",
+    );
+  }
+}
+
+export function assertNotDone(productionOrder) {
+  if (productionOrder.state === "done") {
+    throw new Refusal("roast_recorded", "This roast is already recorded");
+  }
+}
+
+/** The `{inputs, lotId}` that yield `targetKg`, from `lotId` or else the recipe. */
+export function planInputs(records, { productId, targetKg, lotId }) {
+  const product = getStockProduct(records, productId);
+  if (lotId) requireRecord(records, "lots", lotId);
+  const recipe = lotId ? [{ lotId, parts: 1 }] : product.recipe;
+  const inputs = splitByRecipe(calculateGreenKg(targetKg, product), recipe);
+  return { inputs, lotId: getSoleLotId(inputs) };
+}
+
+function finalizeProductionOrder(
+  productionOrder,
+  { records, input },
+  previous,
+) {
+  if (previous) assertNotDone(previous);
+  const isChanged = (field) => productionOrder[field] !== previous?.[field];
+  if (!["productId", "lotId", "targetKg"].some(isChanged)) {
+    return productionOrder;
+  }
+  assertCoffee(records, productionOrder.productId);
+  const lotId = isChanged("productId") ? input.lotId : productionOrder.lotId;
+  return {
+    ...productionOrder,
+    ...planInputs(records, { ...productionOrder, lotId }),
+  };
+}
+
+/** `targetKg` is roasted weight; `inputs` hold the green weight by lot. */
+export const { create: createProductionOrder, update: updateProductionOrder } =
+  defineRecordCommands({
+    name: "ProductionOrder",
+    kind: "productionOrders",
+    path: "/production-orders",
+    fields: {
+      productId: coffeeIdSchema,
+      lotId: createIdSchema("Choose a lot").nullable(),
+      targetKg: targetKgSchema,
+      roastDate: roastDateSchema,
+    },
+    createOnlyFields: { state: z.enum(["planned", "roasting", "done"]) },
+    defaults: { lotId: null, state: "planned", batchId: null },
+    readReferences: (source, { productId, lotId }) =>
+      Promise.all([
+        readSharedStock(source, [productId]),
+        source.load("lots", [lotId]),
+      ]),
+    finalize: finalizeProductionOrder,
+    getLabel: ({ productId }, records) =>
+      records.get("products", productId)?.name,
+  });

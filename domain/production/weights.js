@@ -1,0 +1,72 @@
+import { groupBy } from "../values/collections.js";
+import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
+
+export const addKg = (left, right) => toKg(Big(left).plus(right));
+
+export const subtractKg = (left, right) => toKg(Big(left).minus(right));
+
+export const getMinKg = (left, right) =>
+  toKg(Big(left).lt(right) ? left : right);
+
+/** The amount by which `kg` exceeds `limitKg`, or 0. */
+export const getExcessKg = (kg, limitKg) =>
+  subtractKg(kg, getMinKg(kg, limitKg));
+
+export function sumKg(items, field = "kg") {
+  return toKg(sumDecimals(items.map((item) => item[field])));
+}
+
+/** Merges `{[keyField], kg}` items that have the same key. */
+export function sumKgBy(items, keyField) {
+  return [...groupBy(items, (item) => item[keyField])].map(([key, group]) => ({
+    [keyField]: key,
+    kg: sumKg(group),
+  }));
+}
+
+/** Splits `totalKg` in proportion to `ratios` by the largest remainder method. */
+export function splitKg(totalKg, ratios) {
+  const totalGrams = Big(totalKg).times(1000);
+  const ratioSum = sumDecimals(ratios);
+  const shares = ratios.map((ratio, index) => {
+    const numerator = totalGrams.times(ratio);
+    const remainder = numerator.mod(ratioSum);
+    return {
+      index,
+      remainder,
+      grams: numerator.minus(remainder).div(ratioSum),
+    };
+  });
+  const spareGrams = totalGrams.minus(
+    sumDecimals(shares.map(({ grams }) => grams)),
+  );
+  const ranked = [...shares].sort(
+    (left, right) =>
+      right.remainder.cmp(left.remainder) || left.index - right.index,
+  );
+  for (const share of ranked.slice(0, spareGrams.toNumber())) {
+    share.grams = share.grams.plus(1);
+  }
+  return shares.map(({ grams }) => toKg(grams.div(1000)));
+}
+
+/** The `{lotId, kg}` inputs of `greenKg` of a recipe. They sum to `greenKg`. */
+export function splitByRecipe(greenKg, recipe) {
+  const weights = splitKg(
+    greenKg,
+    recipe.map(({ parts }) => parts),
+  );
+  return recipe
+    .map(({ lotId }, index) => ({ lotId, kg: weights[index] }))
+    .filter(({ kg }) => isPositive(kg));
+}
+
+const getYieldPct = (product) => Big(100).minus(product.roastLossPct ?? 0);
+
+export function calculateGreenKg(roastedKg, product) {
+  return toKg(Big(roastedKg).times(100).div(getYieldPct(product)));
+}
+
+export function calculateRoastedKg(greenKg, product) {
+  return toKg(Big(greenKg).times(getYieldPct(product)).div(100));
+}
