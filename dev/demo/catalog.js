@@ -33,6 +33,13 @@ function addLot(script, { ageDays, ...row }, lotIndex) {
 }
 
 export function addCatalog(script) {
+  script.addStep(SETUP, createProduct, {
+    sku: "DELIVERY",
+    name: "Delivery fee",
+    unit: "kg",
+    unitPrice: "6.50",
+    isCoffee: false,
+  });
   return {
     customers: readRows("customers.csv").map((row) =>
       script.addStep(SETUP, createCustomer, row),

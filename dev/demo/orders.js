@@ -4,11 +4,23 @@ import {
   cancelOrder,
   confirmOrder,
 } from "@drumside/domain/orders/statusCommands.js";
+import { getUnitKg } from "@drumside/domain/products/units.js";
 
 const ORDER_COUNT = 60;
 const DRAFT_COUNT = 3;
 // Days from an order's creation to picking, packed, shipped and delivered.
 const STEP_DELAYS = [1, 2.2, 3.2, 5];
+const PACKING_DELAY = STEP_DELAYS[1];
+const GRINDS = [null, null, "Filter", null, "Espresso", null, null];
+const NOTES = [
+  "Deliver to the back door before 10.",
+  null,
+  null,
+  "Call on arrival.",
+  null,
+  null,
+  null,
+];
 
 function buildLines(packs, orderIndex) {
   return Array.from({ length: 1 + (orderIndex % 3) }, (_, lineIndex) => {
@@ -17,22 +29,34 @@ function buildLines(packs, orderIndex) {
     return {
       productId: id,
       unitPrice,
+      grind: GRINDS[(orderIndex + lineIndex) % GRINDS.length],
       qty: 4 + 2 * ((orderIndex * 3 + lineIndex) % 7),
     };
   });
 }
 
-/** Recent orders are closer together, so that every state has a few. */
+/**
+ * Recent orders are closer together, so that every state has a few. Returns the
+ * `{productId, kg, daysAgo}` of every line that gets packed.
+ */
 export function addOrders(script, { customers, products }) {
   const packs = products.filter(({ unit }) => unit !== "kg");
+  const packedLines = [];
   for (let index = 0; index < ORDER_COUNT; index += 1) {
     const daysAgo = 0.05 + 0.1 * index + 0.015 * index ** 2;
     const customer =
       customers[index % 4 === 3 ? index % customers.length : index % 9];
-    const { id } = script.addStep({ role: "sales", daysAgo }, createOrder, {
-      customerId: customer.id,
-      lines: buildLines(packs, index),
-    });
+    const { id, lines } = script.addStep(
+      { role: "sales", daysAgo },
+      createOrder,
+      {
+        customerId: customer.id,
+        lines: buildLines(packs, index),
+        dueDate:
+          index % 6 === 5 ? null : script.getDate(daysAgo - 1 - (index % 3)),
+        note: NOTES[index % NOTES.length],
+      },
+    );
     if (index % 2 === 0 && index < 2 * DRAFT_COUNT) continue;
     script.addStep({ role: "sales", daysAgo: daysAgo - 0.01 }, confirmOrder, {
       id,
@@ -43,6 +67,14 @@ export function addOrders(script, { customers, products }) {
       });
       continue;
     }
+    for (const { productId, qty } of daysAgo > PACKING_DELAY ? lines : []) {
+      const { unit } = packs.find((pack) => pack.id === productId);
+      packedLines.push({
+        productId,
+        kg: getUnitKg(unit).times(qty),
+        daysAgo: daysAgo - PACKING_DELAY,
+      });
+    }
     for (const delay of STEP_DELAYS.filter((days) => days < daysAgo)) {
       script.addStep(
         { role: "warehouse", daysAgo: daysAgo - delay },
@@ -51,4 +83,5 @@ export function addOrders(script, { customers, products }) {
       );
     }
   }
+  return packedLines;
 }

@@ -10,6 +10,7 @@ import { addInteractions } from "./interactions.js";
 import { addOrders } from "./orders.js";
 import { DEMO_TEAM, EMPTY_ROASTERY_ADMIN, FORMER_EMPLOYEE } from "./people.js";
 import { addQualityRecords } from "./quality.js";
+import { addRoasts } from "./roasts.js";
 
 async function createDemoRoastery(database) {
   const [owner, ...staff] = DEMO_TEAM;
@@ -28,7 +29,8 @@ async function createDemoRoastery(database) {
 
   const script = new DemoScript(roastery, usersByRole);
   const catalog = addCatalog(script);
-  addOrders(script, catalog);
+  const packedLines = addOrders(script, catalog);
+  addRoasts(script, catalog, packedLines);
   addInteractions(script, catalog);
   addQualityRecords(script, catalog);
   await script.runSteps(createWriter(database));
