@@ -1,0 +1,60 @@
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import AppText from "../../components/AppText.js";
+import ListRow from "../../components/ListRow.js";
+import Pill from "../../components/Pill.js";
+import RecordPills from "../../components/RecordPills.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { colors, spacing, statuses } from "../../theme/index.js";
+import WeightCard from "./WeightCard.js";
+
+function GreenInputRow({ lotId, kg }) {
+  const navigation = useNavigation();
+  const { formatWeight } = useFormat();
+  const lot = useRecord("lots", lotId);
+  return (
+    <ListRow
+      title={lot?.code}
+      accessory={
+        <AppText variant="secondary">{formatWeight(kg)} green</AppText>
+      }
+      onPress={() => navigation.navigate("LotDetail", { lotId })}
+    />
+  );
+}
+
+function ActiveOrderCard({ item: order }) {
+  const { today } = useFormat();
+  const product = useRecord("products", order.productId);
+  return (
+    <WeightCard title={product && getProductLabel(product)} kg={order.targetKg}>
+      <RecordPills record={order}>
+        <Pill {...statuses.production[order.state]} />
+        {order.roastDate < today && (
+          <Pill label="Late" tone="red" icon="time-outline" />
+        )}
+      </RecordPills>
+      {order.inputs.length > 0 && (
+        <View style={styles.inputs}>
+          {order.inputs.map((input) => (
+            <GreenInputRow key={input.lotId} {...input} />
+          ))}
+        </View>
+      )}
+    </WeightCard>
+  );
+}
+
+export default memo(ActiveOrderCard);
+
+const styles = StyleSheet.create({
+  inputs: {
+    marginTop: spacing.small,
+    marginBottom: -spacing.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.surfaceBorder,
+  },
+});

@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { View } from "react-native";
+import RefreshButton from "../../components/RefreshButton.js";
+import Row from "../../components/Row.js";
+import TabScreen from "../../components/screen/TabScreen.js";
+import Segments from "../../components/Segments.js";
+import { presets } from "../../theme/index.js";
+import ActiveOrderList from "./ActiveOrderList.js";
+import RoastedStockList from "./RoastedStockList.js";
+
+const SEGMENTS = [
+  { value: "orders", label: "Active orders" },
+  { value: "stock", label: "Roasted stock" },
+];
+
+export default function ProductionScreen() {
+  const [segment, setSegment] = useState("orders");
+  return (
+    <TabScreen
+      title="Production"
+      toolbar={
+        <Row>
+          <View style={presets.fill}>
+            <Segments
+              label="View"
+              options={SEGMENTS}
+              value={segment}
+              onChange={setSegment}
+            />
+          </View>
+          <RefreshButton />
+        </Row>
+      }
+    >
+      {segment === "orders" ? <ActiveOrderList /> : <RoastedStockList />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { summarizeRoastedStock } from "@drumside/domain/production/overview.js";
+import { useMemo } from "react";
+import EmptyState from "../../components/EmptyState.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecords } from "../../hooks/useRecords.js";
+import { useRoastery } from "../../hooks/useWorkspace.js";
+import GroupedList from "./GroupedList.js";
+import RoastedBatchCard from "./RoastedBatchCard.js";
+
+export default function RoastedStockList() {
+  const { today, formatNumber, formatWeight } = useFormat();
+  const roastery = useRoastery();
+  const batches = useRecords("roastedStock");
+  const products = useRecords("products");
+  const { groups, totalKg, staleKg, batchCount } = useMemo(
+    () => summarizeRoastedStock({ batches, products, roastery, today }),
+    [batches, products, roastery, today],
+  );
+  return (
+    <GroupedList
+      groups={groups}
+      figures={{
+        "On hand": formatWeight(totalKg),
+        Stale: formatWeight(staleKg),
+        Batches: formatNumber(batchCount),
+      }}
+      ItemComponent={RoastedBatchCard}
+      empty={
+        <EmptyState
+          icon="cube-outline"
+          title="No roasted stock"
+          message="Record a roast under More, in Roast day, and its batch appears here."
+        />
+      }
+    />
+  );
+}
