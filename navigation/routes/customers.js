@@ -1,1 +1,8 @@
-export const CUSTOMER_ROUTES = {};
+import CustomerDetailScreen from "../../screens/customers/CustomerDetail/CustomerDetailScreen.js";
+
+export const CUSTOMER_ROUTES = {
+  CustomerDetail: {
+    component: CustomerDetailScreen,
+    path: "customers/:customerId",
+  },
+};

@@ -6,6 +6,7 @@ import {
   HISTORY_PARENTS,
   historyCursorSchema,
 } from "@drumside/domain/records/historyPages.js";
+import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -55,7 +56,12 @@ async function readHistoryPage(database, kind, { session, params, query }) {
 
 export async function registerHistoryRoutes(app, { database }) {
   for (const [kind, { parentKind }] of Object.entries(HISTORY_PARENTS)) {
-    app.get(`/${parentKind}/:id/${kind}`, (request) =>
+    const config = {
+      summary: `Page through a ${RECORD_NOUNS[parentKind]}'s ${kind}, newest first`,
+      params: z.object({ id: idSchema }),
+      query: querySchema,
+    };
+    app.get(`/${parentKind}/:id/${kind}`, { config }, (request) =>
       readHistoryPage(database, kind, request),
     );
   }

@@ -12,8 +12,13 @@ const querySchema = z.object({
   code: z.string().trim().min(1, "code is missing"),
 });
 
+const config = {
+  summary: "Find the lot, order or customer with a scanned or typed code",
+  query: querySchema,
+};
+
 export async function registerLookupRoute(app, { database }) {
-  app.get("/lookup", async ({ session, query }) => {
+  app.get("/lookup", { config }, async ({ session, query }) => {
     const { code } = parseInput(querySchema, query);
     const source = createRecordSource(database, session.roasteryId);
     await loadCodeCandidates(source, code);

@@ -1,0 +1,80 @@
+import {
+  buildEmailUrl,
+  buildPhoneUrl,
+} from "@drumside/domain/customers/contactLinks.js";
+import { useNavigation } from "@react-navigation/native";
+import { openURL } from "expo-linking";
+import { View } from "react-native";
+import AppText from "../../../components/AppText.js";
+import Button from "../../../components/Button.js";
+import Card from "../../../components/Card.js";
+import DividedList from "../../../components/DividedList.js";
+import ListRow from "../../../components/ListRow.js";
+import RecordPills from "../../../components/RecordPills.js";
+import Row from "../../../components/Row.js";
+import { showToast } from "../../../store/toastStore.js";
+import { presets } from "../../../theme/index.js";
+
+function ContactRow({ icon, text, actionLabel, url }) {
+  function openContact() {
+    openURL(url).catch(() => showToast("No app on this device can open this."));
+  }
+  return (
+    <ListRow
+      icon={icon}
+      title={text}
+      subtitle={url && actionLabel}
+      onPress={url ? openContact : undefined}
+    />
+  );
+}
+
+export default function ContactCard({ customer }) {
+  const navigation = useNavigation();
+  const { id: customerId, code, phone, email, address } = customer;
+  return (
+    <Card>
+      <Row align="flex-start">
+        <View style={presets.fill}>
+          <AppText variant="overline">{code}</AppText>
+          <AppText variant="cardTitle" role="heading">
+            Contacts
+          </AppText>
+          <RecordPills record={customer} />
+        </View>
+        <Button
+          label="Edit"
+          icon="create-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate("CustomerEditor", { customerId })}
+        />
+      </Row>
+      {phone || email || address ? (
+        <DividedList>
+          {phone && (
+            <ContactRow
+              icon="call-outline"
+              text={phone}
+              actionLabel="Call"
+              url={buildPhoneUrl(phone)}
+            />
+          )}
+          {email && (
+            <ContactRow
+              icon="mail-outline"
+              text={email}
+              actionLabel="Send an e-mail"
+              url={buildEmailUrl(email)}
+            />
+          )}
+          {address && <ListRow icon="location-outline" title={address} />}
+        </DividedList>
+      ) : (
+        <AppText variant="secondary">
+          No phone, e-mail or address yet. Add them with Edit.
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+import AppText from "../../../components/AppText.js";
+import IconTile from "../../../components/IconTile.js";
+import RecordPills from "../../../components/RecordPills.js";
+import Row from "../../../components/Row.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useUserName } from "../../../hooks/useRecords.js";
+import { colors, presets, spacing, statuses } from "../../../theme/index.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
+
+export default function TimelineEntry({ interaction, isLast }) {
+  const { formatTimestampDate } = useFormat();
+  const userName = useUserName(interaction.userId);
+  const { label, tone, icon } = statuses.interaction[interaction.type];
+  return (
+    <Row role="listitem" gap={spacing.gap} align="stretch">
+      <View>
+        <IconTile icon={icon} tone={tone} />
+        {!isLast && <View style={styles.connector} />}
+      </View>
+      <View style={[presets.fill, !isLast && styles.spaced]}>
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="secondary">
+          {joinDetails(formatTimestampDate(interaction.occurredAt), userName)}
+        </AppText>
+        <AppText selectable>{interaction.note}</AppText>
+        <RecordPills record={interaction} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  connector: {
+    flex: 1,
+    alignSelf: "center",
+    width: 2,
+    backgroundColor: colors.surfaceBorder,
+  },
+  spaced: { paddingBottom: spacing.card },
+});

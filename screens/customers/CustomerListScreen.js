@@ -1,0 +1,41 @@
+import { searchCustomers } from "@drumside/domain/customers/customer.js";
+import { useMemo, useState } from "react";
+import EmptyState from "../../components/EmptyState.js";
+import NoResults from "../../components/NoResults.js";
+import RecordList from "../../components/RecordList.js";
+import TabScreen from "../../components/screen/TabScreen.js";
+import SearchBar from "../../components/SearchBar.js";
+import { useRecordsWhere } from "../../hooks/useRecords.js";
+import CustomerCard from "./CustomerCard.js";
+
+export default function CustomerListScreen({ navigation }) {
+  const customers = useRecordsWhere("customers", "isArchived", false);
+  const [query, setQuery] = useState("");
+  const matches = useMemo(
+    () => searchCustomers(customers, query),
+    [customers, query],
+  );
+  const openEditor = () => navigation.navigate("CustomerEditor");
+
+  const empty =
+    customers.length > 0 ? (
+      <NoResults noun="customers" />
+    ) : (
+      <EmptyState
+        icon="people-outline"
+        title="No customers yet"
+        message="Add one here, or import your list under More, in the back office."
+        action={{ label: "Add a customer", icon: "add", onPress: openEditor }}
+      />
+    );
+
+  return (
+    <TabScreen
+      title="Customers"
+      addAction={{ label: "New customer", onPress: openEditor }}
+      toolbar={<SearchBar placeholder="Name or code" onSearch={setQuery} />}
+    >
+      <RecordList items={matches} ItemComponent={CustomerCard} empty={empty} />
+    </TabScreen>
+  );
+}
