@@ -1,15 +1,39 @@
 import { formatLabelCode } from "@drumside/domain/codes/labelCode.js";
+import { getLabelKind } from "@drumside/domain/labels/labelContent.js";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { useSheet } from "../hooks/useSheet.js";
 import { spacing } from "../theme/index.js";
 import AppText from "./AppText.js";
+import Button from "./Button.js";
 import IconButton from "./IconButton.js";
+import PrintLabelsSheet from "./sheet/PrintLabelsSheet.js";
 import Sheet from "./sheet/Sheet.js";
 
 function QrCodeSheet({ type, record, title, onClose }) {
+  const openSheet = useSheet();
+
+  function openPrintSheet() {
+    openSheet(PrintLabelsSheet, {
+      kind: getLabelKind(type),
+      ids: [record.id],
+      title: "Print label",
+    });
+  }
+
   return (
-    <Sheet title={title} onDismiss={onClose}>
+    <Sheet
+      title={title}
+      onDismiss={onClose}
+      footer={
+        <Button
+          label="Print label"
+          icon="print-outline"
+          variant="secondary"
+          onPress={openPrintSheet}
+        />
+      }
+    >
       <View
         accessible
         role="img"

@@ -19,7 +19,12 @@ async function loadLabelContents(source, { kind, ids }) {
 }
 
 export async function registerLabelRoute(app, { database }) {
-  app.post("/labels", async ({ session, body }, reply) => {
+  const config = {
+    summary: "Print labels of lots, orders or customers",
+    body: labelRequestSchema,
+    produces: "application/pdf",
+  };
+  app.post("/labels", { config }, async ({ session, body }, reply) => {
     const input = parseInput(labelRequestSchema, body);
     const source = createRecordSource(database, session.roasteryId);
     const contents = await loadLabelContents(source, input);

@@ -1,0 +1,138 @@
+import { LABEL_KINDS } from "@drumside/domain/labels/labelContent.js";
+import {
+  LABEL_LIMIT_MESSAGE,
+  MAX_LABELS_PER_FILE,
+} from "@drumside/domain/labels/labelRequest.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { useState } from "react";
+import AppText from "../../components/AppText.js";
+import Button from "../../components/Button.js";
+import EmptyState from "../../components/EmptyState.js";
+import NoResults from "../../components/NoResults.js";
+import Notice from "../../components/Notice.js";
+import RecordList from "../../components/RecordList.js";
+import Row from "../../components/Row.js";
+import StackScreen from "../../components/screen/StackScreen.js";
+import SearchBar from "../../components/SearchBar.js";
+import Segments from "../../components/Segments.js";
+import PrintLabelsSheet from "../../components/sheet/PrintLabelsSheet.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { presets } from "../../theme/index.js";
+import LabelOption from "./LabelOption.js";
+import { searchLabelOptions, useLabelOptions } from "./useLabelOptions.js";
+import { useSelection } from "./useSelection.js";
+
+const KIND_OPTIONS = [
+  { value: "lots", label: "Lots" },
+  { value: "orders", label: "Orders" },
+  { value: "customers", label: "Customers" },
+];
+
+const SEARCH_PLACEHOLDERS = {
+  lots: "Code or origin",
+  orders: "Number or customer",
+  customers: "Name or code",
+};
+
+function PrintFooter({ kind, ids }) {
+  const openSheet = useSheet();
+  const isOverLimit = ids.length > MAX_LABELS_PER_FILE;
+  const title =
+    ids.length > 0
+      ? `Print ${formatCount(ids.length, "label")}`
+      : "Print labels";
+
+  function openPrintSheet() {
+    openSheet(PrintLabelsSheet, { kind, ids, title });
+  }
+
+  return (
+    <>
+      {isOverLimit && <Notice tone="red" message={LABEL_LIMIT_MESSAGE} />}
+      <Button
+        label={title}
+        icon="print-outline"
+        disabled={ids.length === 0 || isOverLimit}
+        onPress={openPrintSheet}
+      />
+    </>
+  );
+}
+
+export default function LabelsScreen({ route }) {
+  const { kind: initialKind, recordId } = route.params ?? {};
+  const [kind, setKind] = useState(
+    Object.hasOwn(LABEL_KINDS, initialKind) ? initialKind : "lots",
+  );
+  const [query, setQuery] = useState("");
+  const { selectedIds, setSelected } = useSelection(
+    kind,
+    recordId ? [recordId] : [],
+  );
+  const options = useLabelOptions(kind, recordId);
+  const ids = options.map(({ id }) => id).filter((id) => selectedIds.has(id));
+  const items = searchLabelOptions(options, query).map((option) => ({
+    ...option,
+    isSelected: selectedIds.has(option.id),
+    onToggle: () => setSelected([option.id], !selectedIds.has(option.id)),
+  }));
+  const areAllSelected = items.every(({ isSelected }) => isSelected);
+
+  const header = (
+    <Row>
+      <AppText variant="secondary" style={presets.fill}>
+        {ids.length.toLocaleString()} selected
+      </AppText>
+      <Button
+        isCompact
+        variant="text"
+        label={areAllSelected ? "Select none" : "Select all"}
+        onPress={() =>
+          setSelected(
+            items.map(({ id }) => id),
+            !areAllSelected,
+          )
+        }
+      />
+    </Row>
+  );
+  const empty =
+    options.length > 0 ? (
+      <NoResults noun={kind} />
+    ) : (
+      <EmptyState
+        icon="pricetags-outline"
+        title={`No ${kind} yet`}
+        message={`Add ${kind} first, then print their labels here.`}
+      />
+    );
+
+  return (
+    <StackScreen
+      title="Labels"
+      hasOwnScroll
+      toolbar={
+        <>
+          <Segments
+            label="Labels for"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={setKind}
+          />
+          <SearchBar
+            placeholder={SEARCH_PLACEHOLDERS[kind]}
+            onSearch={setQuery}
+          />
+        </>
+      }
+      footer={<PrintFooter kind={kind} ids={ids} />}
+    >
+      <RecordList
+        items={items}
+        ItemComponent={LabelOption}
+        header={items.length > 0 ? header : null}
+        empty={empty}
+      />
+    </StackScreen>
+  );
+}
