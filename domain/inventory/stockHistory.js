@@ -1,10 +1,47 @@
+import { RETENTION_DAYS } from "../records/retention.js";
+import { compareStrings, groupBy } from "../values/collections.js";
+import { DAY_MS, getZonedNoon } from "../values/dates.js";
 import { Big, sumDecimals, toKg } from "../values/decimal.js";
+
+export function sumDeltas(adjustments) {
+  return sumDecimals(adjustments.map(({ deltaKg }) => deltaKg));
+}
+
+export function listAdjustmentsAfter(records, lot, timestamp) {
+  return records
+    .findBy("adjustments", "lotId", lot.id)
+    .filter(({ createdAt }) => createdAt > timestamp);
+}
 
 /** The lot's stock on the books at `timestamp`, adjustments at that instant included. */
 export function getStockAt(records, lot, timestamp) {
-  const laterDeltas = records
-    .findBy("adjustments", "lotId", lot.id)
-    .filter(({ createdAt }) => createdAt > timestamp)
-    .map(({ deltaKg }) => deltaKg);
-  return toKg(Big(lot.onHandKg).minus(sumDecimals(laterDeltas)));
+  const laterKg = sumDeltas(listAdjustmentsAfter(records, lot, timestamp));
+  return toKg(Big(lot.onHandKg).minus(laterKg));
+}
+
+/** The `{start, end}` timestamps, up to the end of `today`, that every device caches. */
+export function getCachedPeriod(today, timeZone) {
+  const endMs = Date.parse(getZonedNoon(today, timeZone)) + DAY_MS / 2;
+  return {
+    start: new Date(endMs - RETENTION_DAYS * DAY_MS).toISOString(),
+    end: new Date(endMs).toISOString(),
+  };
+}
+
+/** Each `{at, beforeKg, afterKg}` change of the lot's stock after `start`, oldest first. */
+export function listStockSteps(records, lot, start) {
+  const adjustments = listAdjustmentsAfter(records, lot, start).sort(
+    (left, right) => compareStrings(left.createdAt, right.createdAt),
+  );
+  const steps = [];
+  let beforeKg = getStockAt(records, lot, start);
+  for (const [at, group] of groupBy(
+    adjustments,
+    ({ createdAt }) => createdAt,
+  )) {
+    const afterKg = toKg(sumDeltas(group).plus(beforeKg));
+    steps.push({ at, beforeKg, afterKg });
+    beforeKg = afterKg;
+  }
+  return steps;
 }

@@ -1,0 +1,62 @@
+import { DAY_MS } from "../values/dates.js";
+import { Big } from "../values/decimal.js";
+import { formatCount } from "../values/formatCount.js";
+import { listAdjustmentsAfter, sumDeltas } from "./stockHistory.js";
+
+const MAX_WINDOW_WEEKS = 4;
+
+// Losses and corrections are one-off events, and would distort the rate.
+const USAGE_REASONS = ["roast", "sample"];
+
+/**
+ * The days that a lot's stock lasts at its mean use of the last four weeks, or
+ * null without recent use. If its use began later, the mean is over fewer whole
+ * weeks, because roasting follows a weekly cycle. `period` is `getCachedPeriod`'s.
+ */
+export function estimateDaysOfSupply(records, lot, period) {
+  const endMs = Date.parse(period.end);
+  const getAgeInWeeks = ({ createdAt }) =>
+    Math.ceil((endMs - Date.parse(createdAt)) / (7 * DAY_MS));
+
+  const usage = listAdjustmentsAfter(records, lot, period.start).filter(
+    ({ reason }) => USAGE_REASONS.includes(reason),
+  );
+  const oldestAge = usage.reduce(
+    (age, adjustment) => Math.max(age, getAgeInWeeks(adjustment)),
+    1,
+  );
+  const weekCount = Math.min(oldestAge, MAX_WINDOW_WEEKS);
+  const usedKg = sumDeltas(
+    usage.filter((adjustment) => getAgeInWeeks(adjustment) <= weekCount),
+  ).neg();
+  if (usedKg.lte(0)) return null;
+  return Big(lot.onHandKg)
+    .times(7 * weekCount)
+    .div(usedKg)
+    .toNumber();
+}
+
+/** Shortest supply first. Lots without recent use go last, in their given order. */
+export function sortByDaysOfSupply(records, lots, period) {
+  return lots
+    .map((lot) => ({
+      lot,
+      dayCount: estimateDaysOfSupply(records, lot, period) ?? Number.MAX_VALUE,
+    }))
+    .sort((left, right) => left.dayCount - right.dayCount)
+    .map(({ lot }) => lot);
+}
+
+// The unit grows with the error of the estimate.
+function formatDuration(dayCount) {
+  if (dayCount < 21) return formatCount(Math.round(dayCount) || 1, "day");
+  if (dayCount < 91) return formatCount(Math.round(dayCount / 7), "week");
+  return formatCount(Math.round(dayCount / 30.4), "month");
+}
+
+/** Returns `{label, duration}`, such as "Lasts about" and "9 days". */
+export function describeDaysOfSupply(dayCount) {
+  return dayCount > 365
+    ? { label: "Lasts over", duration: "a year" }
+    : { label: "Lasts about", duration: formatDuration(dayCount) };
+}
