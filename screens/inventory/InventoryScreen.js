@@ -1,18 +1,34 @@
+import { sortByDaysOfSupply } from "@drumside/domain/inventory/daysOfSupply.js";
 import { isLowStock, searchLots } from "@drumside/domain/inventory/lot.js";
 import { useMemo, useState } from "react";
 import ChipRow from "../../components/ChipRow.js";
 import EmptyState from "../../components/EmptyState.js";
+import IconButton from "../../components/IconButton.js";
 import NoResults from "../../components/NoResults.js";
 import RecordList from "../../components/RecordList.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
 import { useRecordsWhere } from "../../hooks/useRecords.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
+import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
+import InventoryHeader from "./InventoryHeader.js";
 import LotCard from "./LotCard.js";
+import { useCachedPeriod } from "./useStockHistory.js";
 
-export default function InventoryScreen() {
-  const roastery = useRoastery();
+function useSortedLots(isSortedBySupply) {
   const lots = useRecordsWhere("lots", "isArchived", false);
+  const period = useCachedPeriod();
+  // Sorted by code, the list need not render when another kind changes.
+  const records = useWorkspace((state) => isSortedBySupply && state.records);
+  return useMemo(
+    () => (records ? sortByDaysOfSupply(records, lots, period) : lots),
+    [records, lots, period],
+  );
+}
+
+export default function InventoryScreen({ navigation }) {
+  const roastery = useRoastery();
+  const [isSortedBySupply, setIsSortedBySupply] = useState(false);
+  const lots = useSortedLots(isSortedBySupply);
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState("all");
 
@@ -25,6 +41,14 @@ export default function InventoryScreen() {
     { value: "all", label: "All", count: lotsByFilter.all.length },
     { value: "low", label: "Low stock", count: lotsByFilter.low.length },
   ];
+  const shownLots = lotsByFilter[filter];
+  const header = (
+    <InventoryHeader
+      lots={shownLots}
+      isSortedBySupply={isSortedBySupply}
+      onToggleSort={() => setIsSortedBySupply(!isSortedBySupply)}
+    />
+  );
   const empty =
     lots.length > 0 ? (
       <NoResults noun="lots" />
@@ -41,7 +65,13 @@ export default function InventoryScreen() {
       title="Inventory"
       toolbar={
         <>
-          <SearchBar placeholder="Code or origin" onSearch={setQuery} />
+          <SearchBar placeholder="Code or origin" onSearch={setQuery}>
+            <IconButton
+              icon="clipboard-outline"
+              label="Count stock"
+              onPress={() => navigation.navigate("StockCount")}
+            />
+          </SearchBar>
           <ChipRow
             label="Stock level"
             options={filterOptions}
@@ -52,8 +82,9 @@ export default function InventoryScreen() {
       }
     >
       <RecordList
-        items={lotsByFilter[filter]}
+        items={shownLots}
         ItemComponent={LotCard}
+        header={shownLots.length > 0 ? header : null}
         empty={empty}
       />
     </TabScreen>

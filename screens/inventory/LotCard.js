@@ -2,14 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
+import Pill from "../../components/Pill.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { colors, spacing } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import LotPills from "./LotPills.js";
+import { useSupplyEstimate } from "./useStockHistory.js";
 
 function LotCard({ item: lot }) {
   const navigation = useNavigation();
   const { formatWeight } = useFormat();
+  const supply = useSupplyEstimate(lot);
   return (
     <Card
       title={lot.code}
@@ -24,7 +27,15 @@ function LotCard({ item: lot }) {
       <AppText variant="secondary" numberOfLines={2}>
         {joinDetails(lot.origin, lot.producer, lot.process)}
       </AppText>
-      <LotPills lot={lot} />
+      <LotPills lot={lot}>
+        {supply && (
+          <Pill
+            label={`${supply.label} ${supply.duration}`}
+            tone="slate"
+            icon="hourglass-outline"
+          />
+        )}
+      </LotPills>
     </Card>
   );
 }

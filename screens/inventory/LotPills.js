@@ -4,11 +4,12 @@ import RecordPills from "../../components/RecordPills.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { statuses } from "../../theme/index.js";
 
-export default function LotPills({ lot }) {
+export default function LotPills({ lot, children }) {
   const roastery = useRoastery();
   return (
     <RecordPills record={lot}>
       {isLowStock(lot, roastery) && <Pill {...statuses.record.lowStock} />}
+      {children}
     </RecordPills>
   );
 }

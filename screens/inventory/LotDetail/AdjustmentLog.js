@@ -1,55 +1,54 @@
-import { useState } from "react";
 import AppText from "../../../components/AppText.js";
-import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
 import ListRow from "../../../components/ListRow.js";
+import OlderRecordsFooter from "../../../components/OlderRecordsFooter.js";
 import RecordPills from "../../../components/RecordPills.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecordsWhere, useUserName } from "../../../hooks/useRecords.js";
+import { useOlderRecords } from "../../../hooks/useOlderRecords.js";
+import { useUserName } from "../../../hooks/useRecords.js";
 import { statuses } from "../../../theme/index.js";
 
-const PAGE_SIZE = 20;
+function getRemark({ countedKg, offsetOfId, note }, { formatWeight }) {
+  if (countedKg) return `Counted ${formatWeight(countedKg)}`;
+  if (offsetOfId) {
+    return "The count already included a change that synced later";
+  }
+  return note;
+}
 
 function AdjustmentRow({ adjustment }) {
-  const { formatTimestamp, formatWeightDelta } = useFormat();
+  const format = useFormat();
   const userName = useUserName(adjustment.userId);
   const { label, tone, icon } = statuses.adjustment[adjustment.reason];
+  const remark = getRemark(adjustment, format);
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={label}
-      subtitle={`${userName}, ${formatTimestamp(adjustment.createdAt)}`}
-      value={formatWeightDelta(adjustment.deltaKg)}
+      subtitle={`${userName}, ${format.formatTimestamp(adjustment.createdAt)}`}
+      value={format.formatWeightDelta(adjustment.deltaKg)}
     >
-      {adjustment.note && <AppText>{adjustment.note}</AppText>}
+      {remark && <AppText>{remark}</AppText>}
       <RecordPills record={adjustment} />
     </ListRow>
   );
 }
 
-export default function AdjustmentLog({ lot }) {
-  const adjustments = useRecordsWhere("adjustments", "lotId", lot.id);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+export default function AdjustmentLog({ lotId }) {
+  const history = useOlderRecords("adjustments", lotId);
   return (
     <Card title="Adjustments">
-      {adjustments.length === 0 && (
+      {history.isEmpty && (
         <AppText variant="secondary">No adjustments yet.</AppText>
       )}
       <DividedList>
-        {adjustments.slice(0, visibleCount).map((adjustment) => (
+        {history.records.map((adjustment) => (
           <AdjustmentRow key={adjustment.id} adjustment={adjustment} />
         ))}
       </DividedList>
-      {adjustments.length > visibleCount && (
-        <Button
-          label="Show older"
-          variant="text"
-          isCompact
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <OlderRecordsFooter history={history} noun="adjustments" />
     </Card>
   );
 }

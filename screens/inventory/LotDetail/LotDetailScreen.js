@@ -4,10 +4,12 @@ import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
+import LotQuality from "../../quality/LotQuality.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import AdjustSheet from "../AdjustSheet.js";
 import AdjustmentLog from "./AdjustmentLog.js";
 import LotFactsCard from "./LotFactsCard.js";
+import LotLinksCard from "./LotLinksCard.js";
 import StockCard from "./StockCard.js";
 
 export default function LotDetailScreen({ route }) {
@@ -31,7 +33,9 @@ export default function LotDetailScreen({ route }) {
       <FailedChanges recordId={lotId} />
       <StockCard lot={lot} />
       <LotFactsCard lot={lot} />
-      <AdjustmentLog lot={lot} />
+      <LotQuality lotId={lotId} />
+      <LotLinksCard lotId={lotId} />
+      <AdjustmentLog lotId={lotId} />
     </StackScreen>
   );
 }

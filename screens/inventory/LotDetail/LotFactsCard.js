@@ -3,7 +3,8 @@ import DetailList from "../../../components/DetailList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 
 export default function LotFactsCard({ lot }) {
-  const { formatDate, formatWeight } = useFormat();
+  const { formatDate, formatTimestampDate, formatWeight } = useFormat();
+  const lastCountTime = lot.countTimes.at(-1);
   return (
     <Card title="Details">
       <DetailList
@@ -16,6 +17,7 @@ export default function LotFactsCard({ lot }) {
           Arrived: formatDate(lot.arrivedAt),
           "Opening stock": formatWeight(lot.openingKg),
           "Bag weight": lot.bagWeightKg && formatWeight(lot.bagWeightKg),
+          "Last counted": lastCountTime && formatTimestampDate(lastCountTime),
         }}
       />
     </Card>
