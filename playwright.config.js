@@ -13,6 +13,7 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
+    serviceWorkers: "block",
     locale: "en-GB",
   },
 });

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { renderScreenBoundary } from "../components/errors/ScreenBoundary.js";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
 import TabBar from "./TabBar.js";
@@ -12,6 +13,7 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenBoundary}
       backBehavior="history"
       screenOptions={{ headerShown: false, tabBarPosition }}
     >

@@ -2,6 +2,7 @@ import { useCallback, useRef, useState } from "react";
 import { Keyboard, Modal, StyleSheet, View } from "react-native";
 import { SheetContext } from "../../hooks/useSheet.js";
 import { colors } from "../../theme/index.js";
+import SheetBoundary from "../errors/SheetBoundary.js";
 import { DismissRefContext } from "./Sheet.js";
 
 /**
@@ -20,7 +21,11 @@ export default function SheetProvider({ children }) {
         setSheets((current) => current.filter((sheet) => sheet.key !== key));
         resolve(result);
       }
-      const element = <Component {...props} onClose={onClose} />;
+      const element = (
+        <SheetBoundary onClose={onClose}>
+          <Component {...props} onClose={onClose} />
+        </SheetBoundary>
+      );
       const dismissRef = { current: onClose };
       setSheets((current) => [...current, { key, element, dismissRef }]);
     });

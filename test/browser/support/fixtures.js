@@ -4,7 +4,8 @@ import { startTestServer } from "../../support/testServer.js";
 import { signIn, waitUntilLive } from "./actions.js";
 
 // Chromium logs these itself while a test is offline or expects a refusal.
-const NETWORK_LOG = /Failed to load resource|WebSocket connection to/;
+const NETWORK_LOG =
+  /Failed to load resource|WebSocket connection to|Service Worker registration blocked/;
 
 function collectConsoleProblems(page, problems) {
   page.on("pageerror", (error) => problems.push(error.message));
