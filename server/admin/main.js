@@ -1,10 +1,12 @@
 import { Command } from "commander";
 import { runProgram } from "../runProgram.js";
 import { addAccountCommands } from "./accountCommands.js";
+import { addTransferCommands } from "./transferCommands.js";
 
 const program = new Command("npm run admin --").description(
   "Manage the roasteries in the database at DATABASE_URL.",
 );
 addAccountCommands(program);
+addTransferCommands(program);
 
 await runProgram(() => program.parseAsync());

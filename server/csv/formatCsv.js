@@ -13,3 +13,10 @@ export function formatCsvRows(rows) {
 }
 
 export const formatCsvFile = (rows) => BYTE_ORDER_MARK + formatCsvRows(rows);
+
+/** Reverses the formula escaping of `formatCsvRows` for one cell. */
+export function unescapeFormula(text) {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text)
+    ? text.slice(1)
+    : text;
+}

@@ -1,1 +1,127 @@
-export async function registerTransferRoutes() {}
+import { Readable } from "node:stream";
+import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import {
+  assertImportSize,
+  MAX_IMPORT_BYTES,
+} from "@drumside/domain/transfer/importLimits.js";
+import { kebabCase } from "change-case";
+import { z } from "zod";
+import { generateCsv } from "../export/generateCsv.js";
+import { sendDownload } from "../http/sendDownload.js";
+import { createImportQueue } from "../import/createImportQueue.js";
+import { formatTemplate } from "../import/formatTemplate.js";
+import { importOptionsSchema } from "../import/importOptions.js";
+import { IMPORT_KINDS } from "../import/kinds/index.js";
+import { selectProgress } from "../import/progress.js";
+import { createRecordSource } from "../records/createRecordSource.js";
+
+const FILE_CONTENT_TYPE = "application/octet-stream";
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+const importParamsSchema = z.object({ kind: z.enum(IMPORT_KINDS) });
+const exportParamsSchema = z.object({ kind: z.enum(RECORD_KINDS) });
+
+// The body is the file, so the options travel as JSON in the query.
+const importQuerySchema = z.object({
+  options: z
+    .string()
+    .default("{}")
+    .transform(parseJson)
+    .pipe(importOptionsSchema),
+});
+
+const IMPORT_CONFIG = {
+  summary: "Check or import a CSV or .xlsx file",
+  params: importParamsSchema,
+  query: importQuerySchema,
+  consumes: FILE_CONTENT_TYPE,
+  response: z.looseObject({
+    status: z.enum(["incomplete", "refused", "ready", "imported"]),
+  }),
+};
+
+const PROGRESS_CONFIG = {
+  summary: "Get the progress of the caller's import",
+  response: z.object({
+    stage: z.enum(["waiting", "reading", "checking", "saving"]),
+    fraction: z.number(),
+  }),
+};
+
+const TEMPLATE_CONFIG = {
+  summary: "Download an import template",
+  params: importParamsSchema,
+  produces: "text/csv",
+};
+
+const EXPORT_CONFIG = {
+  summary: "Download every record of one kind",
+  params: exportParamsSchema,
+  produces: "text/csv",
+};
+
+export async function registerTransferRoutes(app, { database }) {
+  const enqueueImport = createImportQueue(database);
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser(
+    FILE_CONTENT_TYPE,
+    { parseAs: "buffer" },
+    async (request, bytes) => bytes,
+  );
+
+  app.post(
+    "/imports/:kind",
+    {
+      config: IMPORT_CONFIG,
+      bodyLimit: MAX_IMPORT_BYTES,
+      onRequest: async ({ headers }) =>
+        assertImportSize(Number(headers["content-length"])),
+    },
+    async ({ session: { roasteryId, userId }, params, query, body }) =>
+      enqueueImport({
+        ...parseInput(importQuerySchema, query).options,
+        ...parseInput(importParamsSchema, params),
+        author: { roasteryId, userId },
+        bytes: body ?? Buffer.alloc(0),
+      }),
+  );
+
+  app.get("/imports/progress", { config: PROGRESS_CONFIG }, ({ session }) =>
+    selectProgress(database.db, session),
+  );
+
+  app.get(
+    "/imports/:kind/template",
+    { config: TEMPLATE_CONFIG },
+    async ({ session: { roasteryId }, params }, reply) => {
+      const { kind } = parseInput(importParamsSchema, params);
+      const source = createRecordSource(database, roasteryId);
+      const [roastery] = await source.load("roasteries", [roasteryId]);
+      return sendDownload(
+        reply,
+        `${kebabCase(kind)}-template.csv`,
+        formatTemplate(kind, roastery),
+      );
+    },
+  );
+
+  app.get(
+    "/exports/:kind",
+    { config: EXPORT_CONFIG },
+    async ({ session, params }, reply) => {
+      const { kind } = parseInput(exportParamsSchema, params);
+      const pages = generateCsv(database, session.roasteryId, kind);
+      const stream = Readable.from(pages, { objectMode: false });
+      return sendDownload(reply, `${kebabCase(kind)}.csv`, stream);
+    },
+  );
+}

@@ -1,0 +1,90 @@
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getZonedDate } from "@drumside/domain/values/dates.js";
+import { IMPORT_DEFINITIONS } from "../import/kinds/index.js";
+
+/** Id fields, which are exported as the `field` of the record that they name. */
+export const REFERENCES = {
+  customerId: { kind: "customers", field: "code" },
+  productId: { kind: "products", field: "sku" },
+  coffeeId: { kind: "products", field: "sku" },
+  lotId: { kind: "lots", field: "code" },
+  orderId: { kind: "orders", field: "number" },
+  batchId: { kind: "roastedStock", field: "number" },
+  userId: { kind: "users", field: "name" },
+  createdBy: { kind: "users", field: "name" },
+};
+
+const SORT_FIELDS = [
+  "occurredAt",
+  "roastDate",
+  "date",
+  "createdAt",
+  "number",
+  "code",
+  "sku",
+  "name",
+];
+
+const ORDER_FIELDS = [
+  "number",
+  "date",
+  "customerId",
+  "customerName",
+  "productId",
+  "productName",
+  "grind",
+  "qty",
+  "unitPrice",
+  "lineTotal",
+  "currency",
+  "status",
+  "fulfillment",
+  "dueDate",
+  "note",
+  "code",
+];
+
+/** An order without lines still has one row. */
+function listOrderRows(order, { source, roastery }) {
+  const lines = order.lines.map((line) => ({
+    ...line,
+    productName: getProductLabel(source.get("products", line.productId)),
+  }));
+  return (lines.length > 0 ? lines : [{}]).map((line) => ({
+    ...order,
+    ...line,
+    date: getZonedDate(order.createdAt, roastery.timeZone),
+    customerName: source.get("customers", order.customerId).name,
+    currency: roastery.currency,
+  }));
+}
+
+const isReadable = ({ field, dataType }) =>
+  field in REFERENCES ||
+  (field !== "seq" && !["uuid", "jsonb"].includes(dataType));
+
+export const listReadableFields = ({ columns }) =>
+  columns.filter(isReadable).map(({ field }) => field);
+
+/**
+ * The `{fields, sortFields, listRows(record, context)}` of a kind's file. Fields
+ * that can be imported come first, and the table's others follow.
+ */
+export function getExportLayout(table) {
+  const storedFields = listReadableFields(table);
+  const sortFields = SORT_FIELDS.filter((field) =>
+    storedFields.includes(field),
+  );
+  if (table.kind === "orders") {
+    return { fields: ORDER_FIELDS, sortFields, listRows: listOrderRows };
+  }
+  const importedFields = Object.keys(
+    IMPORT_DEFINITIONS[table.kind]?.fields ?? {},
+  );
+  const fields = new Set([
+    ...importedFields.filter((field) => storedFields.includes(field)),
+    ...storedFields,
+    ...table.children.map(({ field }) => field),
+  ]);
+  return { fields: [...fields], sortFields, listRows: (record) => [record] };
+}

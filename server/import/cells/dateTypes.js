@@ -1,0 +1,61 @@
+import { getZonedDate, toLocalDate } from "@drumside/domain/values/dates.js";
+import { timestampSchema } from "@drumside/domain/values/schemas.js";
+import { format } from "date-fns/format";
+import {
+  createCellRefusal,
+  getCellText,
+  isPlaceholder,
+  quoteCell,
+} from "./cellText.js";
+import { chooseReading, findProvenConventions } from "./conventions.js";
+import { getDateReadings } from "./dateReadings.js";
+
+const getReadings = (cell) => getDateReadings(getCellText(cell));
+
+export function dateType(column, { columns, questions }) {
+  const dateColumns = columns.filter(
+    ({ type }) => type === dateType || type === zonedDateType,
+  );
+  let provenOrders;
+
+  return function parseDate(cell) {
+    if (isPlaceholder(cell)) return undefined;
+    const readings = getReadings(cell);
+    const date = chooseReading(readings, {
+      listProven: () =>
+        (provenOrders ??= findProvenConventions(
+          column,
+          dateColumns,
+          getReadings,
+        )),
+      askConvention: () =>
+        questions.getAnswer({
+          id: `${column.field}.order`,
+          message: `Which date is ${quoteCell(cell)} under “${column.header}”?`,
+          options: Object.entries(readings).map(([value, reading]) => ({
+            value,
+            label: format(toLocalDate(reading), "d MMMM yyyy"),
+          })),
+        }),
+    });
+    if (!date) throw createCellRefusal(column, cell, "is not a date");
+    return date;
+  };
+}
+
+/** Like `dateType`, but a timestamp with a UTC offset gives the roastery's day. */
+export function zonedDateType(column, context) {
+  const parseDate = dateType(column, context);
+  return (cell) => {
+    const match = getCellText(cell).match(
+      /^([\d-]{10})[T ]([\d:.]{8,18}) ?(?:Z|UTC|([+-]\d\d):?(\d\d))$/,
+    );
+    if (!match) return parseDate(cell);
+    const [, date, time, hours = "+00", minutes = "00"] = match;
+    const { data } = timestampSchema.safeParse(
+      `${date}T${time}${hours}:${minutes}`,
+    );
+    if (!data) throw createCellRefusal(column, cell, "is not a date");
+    return getZonedDate(data, context.roastery.timeZone);
+  };
+}

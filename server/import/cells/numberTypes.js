@@ -1,0 +1,80 @@
+import { Big } from "@drumside/domain/values/decimal.js";
+import { createAmountParser, defineAmountType } from "./amounts.js";
+import { createCellRefusal } from "./cellText.js";
+
+// Neither moisture nor roast loss is ever 0.4% or less, or more than 40%.
+const MAX_FRACTION = 0.4;
+const MAX_DENSITY_G_ML = 2;
+
+const roundMeasurement = (amount) => Big(amount).round(2).toFixed();
+
+/** `convert(amount, unit)` gives the value of a cell whose unit matches. */
+function defineNumberType({ unitPattern, isPlausible, convert }) {
+  return defineAmountType((column, context) => {
+    const parseAmount = createAmountParser(column, context, isPlausible);
+    return (cell) => {
+      const { amount, unit } = parseAmount(cell);
+      if (unit && !unitPattern.test(unit)) {
+        throw createCellRefusal(column, cell, "has a unit that does not fit");
+      }
+      return convert(amount, unit);
+    };
+  });
+}
+
+export const countType = defineNumberType({
+  unitPattern: /^(x|×|ea|each|(bag|pc|piece|unit|cup|defect)s?)$/,
+  isPlausible: (amount) => Number.isInteger(Number(amount)),
+  convert: (amount) => amount,
+});
+
+/** A warehouse can hold part of a bag. */
+export const bagCountType = defineNumberType({
+  unitPattern: /^(bag|sack)s?$/,
+  convert: (amount) => amount,
+});
+
+export const scoreType = defineNumberType({
+  unitPattern: /^(pt|point)s?$/,
+  isPlausible: (amount) => Big(amount).lte(100),
+  convert: roundMeasurement,
+});
+
+function convertPercentage(amount, unit) {
+  const isFraction = !unit && Big(amount).lte(MAX_FRACTION);
+  return roundMeasurement(Big(amount).times(isFraction ? 100 : 1));
+}
+
+const PERCENTAGE = {
+  unitPattern: /^%$/,
+  isPlausible: (amount) => Big(amount).lte(100),
+};
+
+export const percentageType = defineNumberType({
+  ...PERCENTAGE,
+  convert: convertPercentage,
+});
+
+/** Laboratories write 0 for a value that they did not measure. */
+const omitZero = (convert) => (amount, unit) =>
+  Big(amount).eq(0) ? undefined : convert(amount, unit);
+
+export const moistureType = defineNumberType({
+  ...PERCENTAGE,
+  convert: omitZero(convertPercentage),
+});
+
+export const waterActivityType = defineNumberType({
+  unitPattern: /^aw$/,
+  convert: omitZero((amount) => Big(amount).round(4).toFixed()),
+});
+
+export const densityType = defineNumberType({
+  unitPattern: /^(g\/m?l|kg\/l)$/,
+  convert: omitZero((amount) => {
+    const isPerMillilitre = Big(amount).lte(MAX_DENSITY_G_ML);
+    return roundMeasurement(Big(amount).times(isPerMillilitre ? 1000 : 1));
+  }),
+  // 1.150 g/mL and 1,150 g/L are the same density.
+  isPlausible: (amount) => Big(amount).gte(100) && Big(amount).lte(2000),
+});

@@ -1,0 +1,31 @@
+import { unitSchema } from "@drumside/domain/products/units.js";
+import { createAmountParser } from "./amounts.js";
+import { createCellRefusal, getCellText } from "./cellText.js";
+import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
+
+const PACKAGING_WORDS =
+  /bags?|pack(et)?s?|pouch(es)?|tins?|box(es)?|bulk|per|[()]|[-/.](?!\d)/g;
+
+const LOOSE_UNITS = { kg: "kg", lb: "bag1lb" };
+
+/** Reads "250 g", "12oz bag" or "per kg" as a product's `unit`. */
+export function packSizeType(column, context) {
+  const parseAmount = createAmountParser(column, context);
+  const headerUnit = findHeaderUnit(column.words);
+
+  function findUnit(text) {
+    if (unitSchema.safeParse(text).success) return text;
+    const size = text.replace(PACKAGING_WORDS, "").trim();
+    if (!/\d/.test(size)) return LOOSE_UNITS[findWeightUnit(size)];
+    const { amount, unit } = parseAmount(size);
+    const measure = unit ? findWeightUnit(unit) : headerUnit;
+    return measure && `bag${amount}${measure}`;
+  }
+
+  return (cell) => {
+    const unit = findUnit(getCellText(cell).normalize("NFKC").toLowerCase());
+    if (unit) return unit;
+    const problem = "is not a size such as 250 g, 12 oz or kg";
+    throw createCellRefusal(column, cell, problem);
+  };
+}

@@ -1,0 +1,67 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { Big } from "@drumside/domain/values/decimal.js";
+import {
+  createAmountParser,
+  defineAmountType,
+  splitAmount,
+} from "./amounts.js";
+import { createCellRefusal } from "./cellText.js";
+import { isCurrency, listCurrencySpellings } from "./currencies.js";
+import { createBareUnitResolver } from "./weightTypes.js";
+import { findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
+
+/** Splits the unit of "$4.50/lb" into `{sign: "$", weightUnit: "lb"}`. */
+function splitPriceUnit(unit) {
+  const [, sign, denominator = ""] = unit.match(/^(.*)(?:\/|per)(.+)$/) ?? [];
+  const weightUnit = findWeightUnit(denominator);
+  return weightUnit ? { sign, weightUnit } : { sign: unit };
+}
+
+/** Returns `cell => {amount, weightUnit}`, which refuses another currency. */
+function createPriceParser(column, context) {
+  const { currency } = context.roastery;
+  const spellings = listCurrencySpellings(currency);
+  const parseAmount = createAmountParser(column, context);
+  const hasForeignHeader = column.words.some(
+    (word) =>
+      isCurrency(word) && !spellings.some((sign) => sign.endsWith(word)),
+  );
+  return function parsePrice(cell) {
+    if (hasForeignHeader) {
+      const message = `The column “${column.header}” is not in ${currency}`;
+      throw new Refusal("invalid_cell", message);
+    }
+    const { amount, unit } = parseAmount(cell);
+    const { sign, weightUnit } = splitPriceUnit(unit);
+    if (sign && !spellings.includes(sign)) {
+      throw createCellRefusal(column, cell, `is not an amount in ${currency}`);
+    }
+    return { amount, weightUnit };
+  };
+}
+
+export const priceType = defineAmountType((column, context) => {
+  const parsePrice = createPriceParser(column, context);
+  return (cell, row) => {
+    const { amount, weightUnit } = parsePrice(cell);
+    const matchingUnits = [weightUnit, `bag1${weightUnit}`];
+    if (weightUnit && !matchingUnits.includes(row.unit)) {
+      throw createCellRefusal(column, cell, "is not the price of one pack");
+    }
+    return amount;
+  };
+});
+
+export const pricePerKgType = defineAmountType((column, context) => {
+  const parsePrice = createPriceParser(column, context);
+  const resolveBareUnit = createBareUnitResolver(
+    column,
+    context,
+    (cell) => splitPriceUnit(splitAmount(cell).unit).weightUnit,
+  );
+  return (cell, row) => {
+    const { amount, weightUnit = resolveBareUnit(cell, row) } =
+      parsePrice(cell);
+    return Big(amount).div(KG_PER_UNIT[weightUnit]).round(4).toFixed();
+  };
+});

@@ -1,0 +1,57 @@
+import { createCellRefusal, getCellText, isPlaceholder } from "./cellText.js";
+
+const SPREADSHEET_ERROR =
+  /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!)$/;
+
+const SHORTENED_NUMBER = /^\d[.,]\d+E\+\d\d$/;
+
+function parseText(column, cell) {
+  const text = getCellText(cell);
+  if (SPREADSHEET_ERROR.test(text)) {
+    throw createCellRefusal(column, cell, "is a spreadsheet error");
+  }
+  return text;
+}
+
+export const textType = (column) => (cell) => parseText(column, cell);
+
+export const emailType = (column) => (cell) =>
+  isPlaceholder(cell) ? undefined : parseText(column, cell);
+
+/** Text whose digits all matter: a code, an order number or a phone number. */
+export const codeType = (column) => (cell) => {
+  const text = parseText(column, cell);
+  if (SHORTENED_NUMBER.test(text)) {
+    const problem = "lost digits in the spreadsheet. Format its column as text";
+    throw createCellRefusal(column, cell, problem);
+  }
+  // Exports write ="0042" to keep leading zeros in a spreadsheet.
+  return text.replace(/^="(\d+)"$/, "$1");
+};
+
+const normalizeKeyword = (text) =>
+  text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[\s._-]/g, "");
+
+/** `choices` is a list of `[value, ...other spellings]`. */
+export function defineChoiceType(choices) {
+  const valuesByKeyword = new Map(
+    choices.flatMap((spellings) =>
+      spellings.map((text) => [normalizeKeyword(String(text)), spellings[0]]),
+    ),
+  );
+  const problem = `must be one of: ${choices.map(([value]) => value).join(", ")}`;
+  return (column) => (cell) => {
+    if (isPlaceholder(cell)) return undefined;
+    const value = valuesByKeyword.get(normalizeKeyword(getCellText(cell)));
+    if (value === undefined) throw createCellRefusal(column, cell, problem);
+    return value;
+  };
+}
+
+export const booleanType = defineChoiceType([
+  [true, "yes", "y", "1", "x"],
+  [false, "no", "n", "0"],
+]);

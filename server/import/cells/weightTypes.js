@@ -1,0 +1,84 @@
+import { Big } from "@drumside/domain/values/decimal.js";
+import {
+  createAmountParser,
+  defineAmountType,
+  splitAmount,
+} from "./amounts.js";
+import { createCellRefusal, getCellText, quoteCell } from "./cellText.js";
+import { findHeaderUnit, findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
+
+const BAGS_TIMES_WEIGHT =
+  /^(\d{1,7}) ?(?:(?:bag|sack)s? ?)?(?:[x×*@]|of) ?(\d.*)$/i;
+
+/**
+ * Returns `(cell, row) => unit` for cells of `column` that name none.
+ * `getCellUnit(cell)` is the unit that a cell names, if any.
+ */
+export function createBareUnitResolver(column, context, getCellUnit) {
+  const headerUnit = findHeaderUnit(column.words);
+  let namedUnits;
+  return function resolveBareUnit(cell, row) {
+    const statedUnit = headerUnit ?? row.weightUnit;
+    if (statedUnit) return statedUnit;
+    namedUnits ??= [...new Set(column.listCells().map(getCellUnit))].filter(
+      Boolean,
+    );
+    if (namedUnits.length > 1) {
+      const problem = `has no unit, and other rows use ${namedUnits.join(" and ")}`;
+      throw createCellRefusal(column, cell, problem);
+    }
+    const unitsInUse = [context.roastery.weightUnit, ...namedUnits];
+    if (unitsInUse.every((unit) => unit === "kg")) return "kg";
+    const answer = context.questions.getAnswer({
+      id: `${column.field}.unit`,
+      message: `Which unit goes with ${quoteCell(cell)} under “${column.header}”?`,
+      options: [
+        { value: "kg", label: "Kilograms" },
+        { value: "lb", label: "Pounds" },
+      ],
+    });
+    return answer ?? "kg";
+  };
+}
+
+function requireWeightUnit(column, cell, text) {
+  const unit = findWeightUnit(text);
+  if (unit) return unit;
+  const unitCount = text.split(/\P{L}+/u).filter(findWeightUnit).length;
+  const problem = unitCount > 1 ? "has two units" : "is not in kg or lb";
+  throw createCellRefusal(column, cell, problem);
+}
+
+/** A column that holds the unit of the row's weights. */
+export const weightUnitType = (column) => (cell) =>
+  requireWeightUnit(
+    column,
+    cell,
+    getCellText(cell).toLowerCase().replace(".", ""),
+  );
+
+function splitBags(cell) {
+  const match = typeof cell === "string" && cell.match(BAGS_TIMES_WEIGHT);
+  return match
+    ? { bagCount: match[1], weightCell: match[2] }
+    : { bagCount: 1, weightCell: cell };
+}
+
+const removePackaging = (unit) => unit.replace(/(?<=.)(bag|sack)s?$/, "");
+
+const getNamedUnit = (cell) =>
+  findWeightUnit(removePackaging(splitAmount(splitBags(cell).weightCell).unit));
+
+/** Gives unrounded kilograms, so that bags × bag weight is rounded only once. */
+export const weightType = defineAmountType((column, context) => {
+  const parseAmount = createAmountParser(column, context);
+  const resolveBareUnit = createBareUnitResolver(column, context, getNamedUnit);
+  return (cell, row) => {
+    const { bagCount, weightCell } = splitBags(cell);
+    const { amount, unit: unitText } = parseAmount(weightCell);
+    const unit = unitText
+      ? requireWeightUnit(column, cell, removePackaging(unitText))
+      : resolveBareUnit(cell, row);
+    return Big(amount).times(bagCount).times(KG_PER_UNIT[unit]).toFixed();
+  };
+});

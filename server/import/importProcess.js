@@ -1,0 +1,35 @@
+import { once } from "node:events";
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { translateDatabaseError } from "../database/databaseErrors.js";
+import { openDatabase } from "../database/openDatabase.js";
+import { importFile } from "./importFile.js";
+
+// The entry point of the child process that `runImport` starts for one file.
+
+async function runRequest({ databaseUrl, request }) {
+  const database = await openDatabase(databaseUrl);
+  try {
+    return await importFile(database, request, (progress) =>
+      process.send({ progress }),
+    );
+  } finally {
+    await database.close();
+  }
+}
+
+function serializeError(error) {
+  const refusal =
+    error instanceof Refusal ? error : translateDatabaseError(error);
+  const { name, code, message, status, stack } = refusal ?? error;
+  return { name, code, message, status, stack };
+}
+
+// If the parent dies, exiting rolls back an open transaction.
+process.on("disconnect", () => process.exit());
+
+const [message] = await once(process, "message");
+const result = await runRequest(message).then(
+  (report) => ({ report }),
+  (error) => ({ error: serializeError(error) }),
+);
+process.send({ result }, () => process.disconnect());

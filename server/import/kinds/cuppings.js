@@ -1,0 +1,62 @@
+import { createCupping } from "@drumside/domain/quality/cupping.js";
+import {
+  ATTRIBUTE_LABELS,
+  CUPPING_FORMS,
+  listFormFields,
+  SCORING_LABELS,
+} from "@drumside/domain/quality/cuppingForms.js";
+import { countType, scoreType } from "../cells/numberTypes.js";
+import { defineChoiceType, textType } from "../cells/textTypes.js";
+import { definePlanByContent } from "../plan/planByContent.js";
+import { ARCHIVED_FIELD, DATE_FIELD, LOT_FIELD } from "./commonFields.js";
+
+const SCORING_HEADERS = { aroma: "fragrance aroma", overall: "cupper points" };
+
+const scoringFields = Object.entries(SCORING_LABELS).map(([field, label]) => [
+  field,
+  {
+    label,
+    headers: SCORING_HEADERS[field],
+    type: field in ATTRIBUTE_LABELS ? scoreType : countType,
+    isRare: !listFormFields("sca").includes(field),
+  },
+]);
+
+export const cuppingImport = {
+  fields: {
+    lotId: LOT_FIELD,
+    date: { ...DATE_FIELD, headers: "cupping date, cupped on, grading date" },
+    cupper: {
+      label: "Cupper",
+      headers: "cupper name, cupped by, grader, q grader, evaluator",
+      type: textType,
+      isRequired: true,
+    },
+    score: {
+      label: "Score",
+      headers:
+        "total score, final score, cupping score, cup score, sca score, total cup points, total, points",
+      type: scoreType,
+    },
+    form: {
+      label: "Form",
+      type: defineChoiceType(
+        Object.entries(CUPPING_FORMS).map(([form, { label }]) => [form, label]),
+      ),
+      isRare: true,
+    },
+    ...Object.fromEntries(scoringFields),
+    notes: {
+      label: "Notes",
+      headers: "tasting notes, cupping notes, note, comments",
+      type: textType,
+    },
+    isArchived: ARCHIVED_FIELD,
+  },
+  planRows: definePlanByContent({
+    create: createCupping,
+    similarityFields: ["lotId", "date", "cupper"],
+    similarNotice:
+      "Added beside another cupping of the same lot, day and cupper",
+  }),
+};

@@ -1,0 +1,46 @@
+import {
+  createCustomer,
+  updateCustomer,
+} from "@drumside/domain/customers/customer.js";
+import { codeType, emailType, textType } from "../cells/textTypes.js";
+import { definePlanByKey } from "../plan/planByKey.js";
+import { ARCHIVED_FIELD, CODE_FIELD } from "./commonFields.js";
+
+export const customerImport = {
+  fields: {
+    code: {
+      ...CODE_FIELD,
+      headers:
+        "customer code, customer number, account code, account number, customer id, number, reference, ref, id",
+    },
+    name: {
+      label: "Name",
+      headers:
+        "customer name, customer, company name, company, business name, account name, client, partner, contact name",
+      type: textType,
+      isRequired: true,
+    },
+    email: {
+      label: "E-mail",
+      headers: "e-mail address, mail, contact e-mail",
+      type: emailType,
+    },
+    phone: {
+      label: "Phone",
+      headers: "phone number, telephone, tel, mobile",
+      type: codeType,
+    },
+    address: {
+      label: "Address",
+      headers:
+        "delivery address, shipping address, billing address, street address",
+      type: textType,
+    },
+    isArchived: ARCHIVED_FIELD,
+  },
+  planRows: definePlanByKey({
+    keyName: "codeKey",
+    create: createCustomer,
+    update: updateCustomer,
+  }),
+};

@@ -1,0 +1,28 @@
+import { getCellText, truncateText } from "./cells/cellText.js";
+import { parseRows } from "./parseRows.js";
+import { readTable } from "./table/readTable.js";
+
+function describeColumns({ columns, rows }) {
+  return columns.map(({ header, field, index }) => {
+    const cell = rows.find(({ cells }) => cells[index])?.cells[index] ?? "";
+    return { header, field, sample: truncateText(getCellText(cell)) };
+  });
+}
+
+/** Reads `context.bytes` into typed rows. The result holds none of the raw cells. */
+export async function parseFile(context) {
+  const { bytes, fields } = context;
+  const table = readTable(bytes, context);
+  if (!table) return { columns: [], missingFields: [] };
+  const { columns, totalsRows } = table;
+  const mappedFields = columns.flatMap(({ field }) => field ?? []);
+  return {
+    columns: describeColumns(table),
+    mappedFields,
+    missingFields: Object.keys(fields).filter(
+      (field) => fields[field].isRequired && !mappedFields.includes(field),
+    ),
+    totalsRows,
+    rows: await parseRows(table, context),
+  };
+}

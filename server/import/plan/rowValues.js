@@ -1,0 +1,51 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { normalizeText, truncateText } from "../cells/cellText.js";
+
+const MAX_DESCRIBED_FIELDS = 8;
+
+/** Throws unless `values` has every required one of `fields`. */
+export function assertRequiredValues(fields, values) {
+  for (const [field, { label, isRequired }] of Object.entries(fields)) {
+    if (isRequired && values[field] === undefined) {
+      throw new Refusal("invalid_input", `${label} is required`);
+    }
+  }
+}
+
+/** The form in which a stored value is compared with an imported one. */
+export function toComparable(value = null) {
+  return typeof value === "string" ? normalizeText(value) : value;
+}
+
+function formatValue({ fields, format }, field, value) {
+  if (value === null) return "empty";
+  if (typeof value === "boolean") return value ? "yes" : "no";
+  const { formatter } = fields[field];
+  return formatter ? format[formatter](value) : truncateText(String(value));
+}
+
+/** Shows how a new record's cells were read: "Origin: Kenya · Stock: 60 kg". */
+export function describeValues(context, input) {
+  const { fields } = context;
+  return Object.keys(fields)
+    .filter(
+      (field) =>
+        field in input && !fields[field].isTitle && !field.endsWith("Id"),
+    )
+    .slice(0, MAX_DESCRIBED_FIELDS)
+    .map(
+      (field) =>
+        `${fields[field].label}: ${formatValue(context, field, input[field])}`,
+    )
+    .join(" · ");
+}
+
+export function describeChanges(context, record, changes) {
+  return Object.entries(changes)
+    .map(([field, value]) => {
+      const before = formatValue(context, field, record[field]);
+      const after = formatValue(context, field, value);
+      return `${context.fields[field].label}: ${before} → ${after}`;
+    })
+    .join(" · ");
+}

@@ -1,0 +1,75 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { groupBy } from "@drumside/domain/values/collections.js";
+import { createHeaderMatcher, normalizeHeader } from "./headerNames.js";
+
+const MANUAL_RANK = -1;
+
+/**
+ * A header matcher that prefers `mapping`, a list of `{header, field}`. A null
+ * `field` leaves the column out.
+ */
+export function createColumnMatcher(fields, mapping) {
+  const matchHeader = createHeaderMatcher(fields);
+
+  function resolveField(name) {
+    const match = matchHeader(name);
+    if (match) return match.field;
+    throw new Refusal(
+      "invalid_mapping",
+      `There is no field “${name}”. Choose one of: ${Object.keys(fields).join(", ")}.`,
+    );
+  }
+
+  const manualMatches = new Map(
+    mapping.map(({ header, field }) => [
+      normalizeHeader(header),
+      { field: field && resolveField(field), rank: MANUAL_RANK },
+    ]),
+  );
+  return (header) =>
+    manualMatches.get(normalizeHeader(header)) ?? matchHeader(header);
+}
+
+export function assertMappedHeadersExist(headers, mapping) {
+  const names = new Set(headers.map(normalizeHeader));
+  const unknown = mapping.find(
+    ({ header }) => !names.has(normalizeHeader(header)),
+  );
+  if (unknown) {
+    throw new Refusal(
+      "invalid_mapping",
+      `The file has no column “${unknown.header}”. Its columns are: ${headers.join(", ")}.`,
+    );
+  }
+}
+
+function chooseColumn(candidates, { fields, questions }) {
+  const bestRank = Math.min(...candidates.map(({ rank }) => rank));
+  const tied = candidates.filter(({ rank }) => rank === bestRank);
+  if (tied.length === 1) return tied[0];
+  const [{ field }] = tied;
+  const columnNumber = questions.getAnswer({
+    id: `${field}.column`,
+    message: `More than one column could be “${fields[field].label}”. Which is it?`,
+    options: tied.map(({ header, index }) => ({
+      value: String(index + 1),
+      label: `Column ${index + 1}, ${header}`,
+    })),
+  });
+  return tied.find(({ index }) => index === columnNumber - 1) ?? tied[0];
+}
+
+/** Returns `{header, index, field}` for each header. No field is used twice. */
+export function mapColumns(headers, matchColumn, context) {
+  const matches = headers
+    .map((header, index) => ({ header, index, ...matchColumn(header) }))
+    .filter(({ field }) => field);
+  const chosen = [...groupBy(matches, ({ field }) => field).values()].map(
+    (candidates) => chooseColumn(candidates, context),
+  );
+  return headers.map((header, index) => ({
+    header,
+    index,
+    field: chosen.find((column) => column.index === index)?.field ?? null,
+  }));
+}

@@ -1,0 +1,55 @@
+import { getCellText } from "../cells/cellText.js";
+import { locateTable } from "./locateTable.js";
+import {
+  assertMappedHeadersExist,
+  createColumnMatcher,
+  mapColumns,
+} from "./mapColumns.js";
+import { readCsv } from "./readCsv.js";
+import { readWorkbook } from "./readWorkbook.js";
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum):?$/i;
+
+const isWorkbook = (bytes) =>
+  ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+
+/** A row with every required cell is data, even for a customer named "Total". */
+function isTotalsRow({ cells }, requiredColumns) {
+  return (
+    TOTAL_LABEL.test(getCellText(cells.find(Boolean))) &&
+    requiredColumns.some(({ index }) => !cells[index])
+  );
+}
+
+/**
+ * Reads a CSV or .xlsx file into `{columns, rows, totalsRows, delimiter,
+ * headerCellCount}`, or null while the choice of sheet is open.
+ * `context` is `{kind, fields, mapping, questions}`.
+ */
+export function readTable(bytes, context) {
+  const { fields, mapping, questions } = context;
+  const file = isWorkbook(bytes)
+    ? readWorkbook(bytes, context)
+    : readCsv(bytes);
+  if (questions.hasUnanswered()) return null;
+
+  const matchColumn = createColumnMatcher(fields, mapping);
+  const { headers, rows, headerCellCount } = locateTable(
+    file.rows,
+    matchColumn,
+  );
+  assertMappedHeadersExist(headers, mapping);
+  const columns = mapColumns(headers, matchColumn, context);
+  const requiredColumns = columns.filter(
+    ({ field }) => fields[field]?.isRequired,
+  );
+  return {
+    columns,
+    rows: rows.filter((row) => !isTotalsRow(row, requiredColumns)),
+    totalsRows: rows.filter((row) => isTotalsRow(row, requiredColumns)),
+    delimiter: file.delimiter,
+    headerCellCount,
+  };
+}
