@@ -19,6 +19,24 @@ export const statuses = {
     roasting: defineStatus("Roasting", "amber", "flame-outline"),
     done: defineStatus("Done", "green", "checkmark-done-outline"),
   },
+  due: {
+    due: defineStatus("Due", "amber", "time-outline"),
+    late: defineStatus("Late", "red", "alarm-outline"),
+  },
+  productRole: {
+    coffee: defineStatus("Coffee", "violet", "cafe-outline"),
+    pack: defineStatus("Pack", "blue", "bag-outline"),
+    standalone: defineStatus("Own stock", "sky", "cube-outline"),
+    notCoffee: defineStatus("Not coffee", "slate", "pricetag-outline"),
+  },
+  plan: {
+    short: defineStatus("To roast", "violet", "flame-outline"),
+    covered: defineStatus("Covered", "green", "checkmark-done-outline"),
+  },
+  loss: {
+    usual: defineStatus("Usual loss", "slate", "trending-down-outline"),
+    unusual: defineStatus("Unusual loss", "amber", "warning-outline"),
+  },
   freshness: {
     fresh: defineStatus("Fresh", "green", "leaf-outline"),
     stale: defineStatus("Stale", "amber", "hourglass-outline"),

@@ -20,6 +20,7 @@ import {
   assertNotCancelled,
   reviseOrder,
 } from "./orderRevision.js";
+import { canUpdateOrder } from "./orderState.js";
 
 const customerIdSchema = createIdSchema("Choose a customer");
 
@@ -111,7 +112,7 @@ export const updateOrder = {
     }
     assertBaseVersion(order, baseVersion);
     assertNotCancelled(order);
-    if (order.status !== "draft" && (lines || fields.customerId)) {
+    if (!canUpdateOrder(order, input)) {
       throw new Refusal(
         "order_confirmed",
         "The customer and lines of a confirmed order cannot be changed",

@@ -36,14 +36,24 @@ export function isDueBy(order, date) {
   return order.dueDate === null || order.dueDate <= date;
 }
 
-export function isLate(order, today) {
-  return (
-    isAwaitingShipment(order) && order.dueDate !== null && order.dueDate < today
-  );
+/** "late" or "due" (today) until the order ships, and otherwise null. */
+export function getDueState(order, today) {
+  const { dueDate } = order;
+  if (!isAwaitingShipment(order) || dueDate === null || dueDate > today) {
+    return null;
+  }
+  return dueDate < today ? "late" : "due";
 }
 
 /** Whether an allocation is packed weight that no batch accounts for. */
 export const isUntraced = (allocation) => allocation.batchId === null;
+
+/** Confirming fixes an order's customer and lines. */
+export function canUpdateOrder({ status }, { customerId, lines }) {
+  return (
+    status === "draft" || (status === "confirmed" && !customerId && !lines)
+  );
+}
 
 export function canCancelOrders(user) {
   return user.role === "admin" || user.role === "sales";

@@ -9,10 +9,6 @@ import { addKg, getMinKg, subtractKg, sumKg } from "./weights.js";
 // RecordSet on the command's records. The order's `version` is left alone: a
 // late roast must not make a teammate's edit conflict.
 
-export function getUntracedKg(order) {
-  return sumKg(order.allocations.filter(isUntraced));
-}
-
 export function listBatchIds(allocations) {
   return [...new Set(allocations.map(({ batchId }) => batchId))].filter(
     Boolean,

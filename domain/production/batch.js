@@ -2,6 +2,8 @@ import { countDaysBetween } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
 import { addKg, getExcessKg, getMinKg } from "./weights.js";
 
+const LOSS_TOLERANCE_PCT = 2;
+
 /** `takeNumber` returns null on a device: only the server numbers batches. */
 function takeBatchNumber(takeNumber) {
   const count = takeNumber("batches");
@@ -26,6 +28,14 @@ export function calculateLossPct({ greenKg, roastedKg }) {
     .div(greenKg)
     .round(1)
     .toFixed();
+}
+
+export function isLossUnusual(roast) {
+  if (!roast.expectedLossPct) return false;
+  const deviationPct = Big(calculateLossPct(roast)).minus(
+    roast.expectedLossPct,
+  );
+  return deviationPct.abs().gt(LOSS_TOLERANCE_PCT);
 }
 
 export function isCountedAfter(batch, timestamp) {

@@ -90,6 +90,7 @@ export function buildLotTrace(response) {
   const deliveries = batches.flatMap((row) => row.deliveries);
   const customers = [...groupBy(deliveries, ({ customer }) => customer)]
     .map(([customer, rows]) => ({
+      id: customer.id,
       customer,
       deliveries: rows,
       kg: sumKg(rows),
@@ -98,6 +99,7 @@ export function buildLotTrace(response) {
   return {
     lot,
     batches,
+    orderCount: response.records.orders.length,
     customers,
     balance: buildBalance(lot, batches, response.adjustedKgByReason),
   };

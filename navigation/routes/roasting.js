@@ -1,1 +1,17 @@
-export const ROASTING_ROUTES = {};
+import BatchDetailScreen from "../../screens/roasting/BatchDetail/BatchDetailScreen.js";
+import CoffeeEditorScreen from "../../screens/roasting/Coffees/CoffeeEditorScreen.js";
+import CoffeesScreen from "../../screens/roasting/Coffees/CoffeesScreen.js";
+import RoastDayScreen from "../../screens/roasting/RoastDay/RoastDayScreen.js";
+import RoastEditorScreen from "../../screens/roasting/RoastEditor/RoastEditorScreen.js";
+import LotTraceScreen from "../../screens/roasting/trace/LotTraceScreen.js";
+import OrderTraceScreen from "../../screens/roasting/trace/OrderTraceScreen.js";
+
+export const ROASTING_ROUTES = {
+  RoastDay: { component: RoastDayScreen, path: "roast-day" },
+  RoastEditor: { component: RoastEditorScreen, path: "roast-editor" },
+  Coffees: { component: CoffeesScreen, path: "coffees" },
+  CoffeeEditor: { component: CoffeeEditorScreen, path: "coffee-editor" },
+  BatchDetail: { component: BatchDetailScreen, path: "batches/:batchId" },
+  LotTrace: { component: LotTraceScreen, path: "lots/:lotId/trace" },
+  OrderTrace: { component: OrderTraceScreen, path: "orders/:orderId/trace" },
+};

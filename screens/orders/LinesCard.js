@@ -6,6 +6,7 @@ import DividedList from "../../components/DividedList.js";
 import ListRow from "../../components/ListRow.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { joinDetails } from "../../utils/joinDetails.js";
 import OrderTotal from "./OrderTotal.js";
 
 function LineRow({ line }) {
@@ -14,7 +15,10 @@ function LineRow({ line }) {
   return (
     <ListRow
       title={product && getProductLabel(product)}
-      subtitle={`${line.qty} × ${formatMoney(line.unitPrice)}`}
+      subtitle={joinDetails(
+        `${line.qty} × ${formatMoney(line.unitPrice)}`,
+        line.grind,
+      )}
       value={formatMoney(calculateLineTotal(line))}
     />
   );

@@ -8,6 +8,7 @@ import Row from "../../components/Row.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { colors, presets, spacing, statuses } from "../../theme/index.js";
+import DuePill from "./DuePill.js";
 
 export default function OrderCard({ order, ...cardProps }) {
   const { formatMoney, formatTimestampDate } = useFormat();
@@ -35,6 +36,7 @@ export default function OrderCard({ order, ...cardProps }) {
       <RecordPills record={order}>
         <Pill {...statuses.order[order.status]} />
         <Pill {...statuses.fulfillment[order.fulfillment]} />
+        <DuePill order={order} />
       </RecordPills>
     </Card>
   );

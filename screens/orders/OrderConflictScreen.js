@@ -1,10 +1,12 @@
+import { canUpdateOrder } from "@drumside/domain/orders/orderState.js";
 import { StyleSheet, View } from "react-native";
-import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
+import DetailList from "../../components/DetailList.js";
 import EmptyState from "../../components/EmptyState.js";
 import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import StackScreen from "../../components/screen/StackScreen.js";
+import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useEngine, useOpenChange } from "../../hooks/useWorkspace.js";
 import { presets, spacing } from "../../theme/index.js";
@@ -14,11 +16,18 @@ import LinesCard from "./LinesCard.js";
 const TITLE = "Reload and reapply";
 
 function OrderVersion({ title, order }) {
+  const { formatDate } = useFormat();
   const customer = useRecord("customers", order.customerId);
   return (
     <View style={styles.version}>
       <LinesCard title={title} lines={order.lines}>
-        <AppText variant="secondary">{customer?.name}</AppText>
+        <DetailList
+          details={{
+            Customer: customer?.name,
+            "Due date": order.dueDate ? formatDate(order.dueDate) : "None",
+            Note: order.note,
+          }}
+        />
       </LinesCard>
     </View>
   );
@@ -56,21 +65,23 @@ export default function OrderConflictScreen({ navigation, route }) {
       changeId: change.clientId,
     });
 
-  const isDraft = order.status === "draft";
   const isEdit = change.op === "update";
+  const canReapply = isEdit
+    ? canUpdateOrder(order, change.payload)
+    : order.status === "draft";
   return (
     <StackScreen
       title={TITLE}
       footer={
         <>
-          {isDraft && (
+          {canReapply && (
             <Button
               label={isEdit ? "Reapply my version" : "Confirm this version"}
               onPress={reapplyChange}
             />
           )}
           <Row gap={10}>
-            {isDraft && isEdit && (
+            {canReapply && isEdit && (
               <Button
                 label="Edit mine"
                 variant="secondary"
@@ -91,7 +102,7 @@ export default function OrderConflictScreen({ navigation, route }) {
       <Notice
         tone="amber"
         message={
-          isDraft
+          canReapply
             ? `A teammate changed ${order.number} first, so your change is in conflict with theirs.`
             : `${order.number} is now ${order.status}, so your change can no longer be applied.`
         }

@@ -5,6 +5,8 @@ import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import LinesCard from "../LinesCard.js";
+import BatchesCard from "./BatchesCard.js";
+import DeliveryCard from "./DeliveryCard.js";
 import HistoryCard from "./HistoryCard.js";
 import OrderButtons from "./OrderButtons.js";
 import SummaryCard from "./SummaryCard.js";
@@ -27,6 +29,8 @@ export default function OrderDetailScreen({ route }) {
       <FailedChanges recordId={order.id} />
       <SummaryCard order={order} />
       <LinesCard title="Lines" lines={order.lines} />
+      <DeliveryCard order={order} />
+      <BatchesCard order={order} />
       <HistoryCard history={order.history} />
     </StackScreen>
   );

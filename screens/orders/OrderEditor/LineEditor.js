@@ -14,6 +14,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { colors, presets, spacing } from "../../../theme/index.js";
+import GrindField from "./GrindField.js";
 
 export default function LineEditor({ name, productId, onRemove }) {
   const { formatMoney } = useFormat();
@@ -22,7 +23,7 @@ export default function LineEditor({ name, productId, onRemove }) {
   const { data: line } = lineSchema.safeParse(useWatch({ name }));
   const productLabel = product ? getProductLabel(product) : "Unknown product";
   return (
-    <Card role="group" aria-label={productLabel} gap={spacing.tiny}>
+    <Card role="group" aria-label={productLabel} gap={spacing.small}>
       <Row>
         <AppText variant="strong" style={presets.fill}>
           {productLabel}
@@ -46,7 +47,7 @@ export default function LineEditor({ name, productId, onRemove }) {
           name={`${name}.qty`}
           label="Quantity"
           inputMode="numeric"
-          suffix={product?.unit === "kg" ? "kg" : ""}
+          suffix={product?.isCoffee && product.unit === "kg" ? "kg" : ""}
           style={styles.quantity}
         />
         <NumberField
@@ -56,6 +57,7 @@ export default function LineEditor({ name, productId, onRemove }) {
           style={styles.price}
         />
       </Row>
+      {product?.isCoffee && <GrindField name={`${name}.grind`} />}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ export default function LineList() {
       id: createId(),
       productId: product.id,
       qty: 1,
+      grind: null,
       unitPrice: product.unitPrice,
     });
   }

@@ -1,5 +1,6 @@
 import { lineSchema } from "@drumside/domain/orders/orderLines.js";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
 import FormScreen from "../../../components/form/FormScreen.js";
@@ -10,6 +11,7 @@ import { useRecord } from "../../../hooks/useRecords.js";
 import { useOpenChange } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import OrderTotal from "../OrderTotal.js";
+import DeliveryFields from "./DeliveryFields.js";
 import LineList from "./LineList.js";
 import { useOrderForm } from "./useOrderForm.js";
 
@@ -25,6 +27,8 @@ function RunningTotal() {
 function OrderEditor({ order, failedChange, initialFields }) {
   const navigation = useNavigation();
   const customerPicker = useRecordPicker("customers");
+  // Typed lines must stay in view if a teammate confirms the order meanwhile.
+  const [isDraft] = useState(!order || order.status === "draft");
 
   function handleSaved({ state, clientId, payload }) {
     if (state === "failed") {
@@ -35,7 +39,7 @@ function OrderEditor({ order, failedChange, initialFields }) {
     const openOrder = () =>
       navigation.navigate("OrderDetail", { orderId: payload.id });
     showToast(
-      "Draft saved",
+      isDraft ? "Draft saved" : "Order saved",
       order ? undefined : { label: "Open", onPress: openOrder },
     );
   }
@@ -49,19 +53,26 @@ function OrderEditor({ order, failedChange, initialFields }) {
   return (
     <FormScreen
       form={form}
-      title={order ? `Edit ${order.number ?? "draft"}` : "New order"}
-      summary={<RunningTotal />}
-      submitLabel="Save draft"
+      title={order ? `Edit ${order.number ?? "order"}` : "New order"}
+      summary={isDraft && <RunningTotal />}
+      submitLabel={isDraft ? "Save draft" : "Save"}
     >
+      {isDraft && (
+        <>
+          <Card>
+            <PickerField
+              name="customerId"
+              label="Customer"
+              placeholder="Choose a customer"
+              picker={customerPicker}
+            />
+          </Card>
+          <LineList />
+        </>
+      )}
       <Card>
-        <PickerField
-          name="customerId"
-          label="Customer"
-          placeholder="Choose a customer"
-          picker={customerPicker}
-        />
+        <DeliveryFields />
       </Card>
-      <LineList />
     </FormScreen>
   );
 }

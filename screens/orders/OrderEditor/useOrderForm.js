@@ -6,14 +6,22 @@ import { useState } from "react";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
 
-function toFormValues({ customerId = null, lines = [] }) {
+function toFormValues({
+  customerId = null,
+  dueDate = null,
+  note = null,
+  lines = [],
+}) {
   return {
     customerId,
-    lines: lines.map(({ id, productId, qty, unitPrice }) => ({
+    dueDate,
+    note,
+    lines: lines.map(({ id, productId, qty, unitPrice, grind }) => ({
       id,
       productId,
       qty,
       unitPrice,
+      grind,
     })),
   };
 }
@@ -22,22 +30,21 @@ function toFormValues({ customerId = null, lines = [] }) {
 export function useOrderForm({ order, failedChange, initialFields, onSaved }) {
   // Conflicts are detected against the version that the editor opened with.
   const [base] = useState(order);
+  const defaultValues = toFormValues({
+    ...initialFields,
+    ...base,
+    ...failedChange?.payload,
+  });
 
   function toFields(values) {
     if (!base) return values;
-    const fields = failedChange
-      ? values
-      : pickChangedFields(toFormValues(base), values);
+    const fields = pickChangedFields(defaultValues, values);
     return { id: base.id, baseVersion: base.version, ...fields };
   }
 
   return useCommandForm({
     command: base ? updateOrder : createOrder,
-    defaultValues: toFormValues({
-      ...initialFields,
-      ...base,
-      ...failedChange?.payload,
-    }),
+    defaultValues,
     toFields,
     base,
     failedChange,

@@ -1,28 +1,42 @@
+import Button from "../../../components/Button.js";
 import ChipRow from "../../../components/ChipRow.js";
 import EmptyState from "../../../components/EmptyState.js";
+import IconButton from "../../../components/IconButton.js";
 import NoResults from "../../../components/NoResults.js";
 import RecordList from "../../../components/RecordList.js";
 import TabScreen from "../../../components/screen/TabScreen.js";
 import SearchBar from "../../../components/SearchBar.js";
 import { useRecords } from "../../../hooks/useRecords.js";
+import { useSheet } from "../../../hooks/useSheet.js";
+import FirstRunList from "../../backOffice/FirstRunList.js";
+import OrderFilterSheet from "./OrderFilterSheet.js";
 import OrderRow from "./OrderRow.js";
 import { useOrderFilters } from "./useOrderFilters.js";
 
 export default function OrderListScreen({ navigation }) {
+  const openSheet = useSheet();
   const orders = useRecords("orders");
-  const { visibleOrders, statusFilter, setQuery } = useOrderFilters(orders);
+  const { visibleOrders, statusFilter, setQuery, filter, setFilter } =
+    useOrderFilters(orders);
   const openEditor = () => navigation.navigate("OrderEditor");
+
+  async function chooseFilter() {
+    setFilter((await openSheet(OrderFilterSheet, { orders })) ?? filter);
+  }
 
   const empty =
     orders.length > 0 ? (
       <NoResults noun="orders" />
     ) : (
-      <EmptyState
-        icon="receipt-outline"
-        title="No orders yet"
-        message="Orders that you or your team take appear here."
-        action={{ label: "Create", icon: "add", onPress: openEditor }}
-      />
+      <>
+        <EmptyState
+          icon="receipt-outline"
+          title="No orders yet"
+          message="Orders that you or your team take appear here."
+          action={{ label: "Create", icon: "add", onPress: openEditor }}
+        />
+        <FirstRunList />
+      </>
     );
 
   return (
@@ -31,8 +45,24 @@ export default function OrderListScreen({ navigation }) {
       addAction={{ label: "New order", onPress: openEditor }}
       toolbar={
         <>
-          <SearchBar placeholder="Number or customer" onSearch={setQuery} />
+          <SearchBar placeholder="Number or customer" onSearch={setQuery}>
+            <IconButton
+              icon="funnel-outline"
+              label="Filter"
+              onPress={chooseFilter}
+            />
+          </SearchBar>
           <ChipRow label="Status" {...statusFilter} />
+          {filter && (
+            <Button
+              label={`Only ${filter.label.toLowerCase()}`}
+              aria-label={`Remove the filter: ${filter.label}`}
+              icon="close"
+              variant="secondary"
+              isCompact
+              onPress={() => setFilter(null)}
+            />
+          )}
         </>
       }
     >

@@ -1,6 +1,7 @@
 import { searchOrders } from "@drumside/domain/orders/searchOrders.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import { useMemo, useState } from "react";
+import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
@@ -9,11 +10,16 @@ export function useOrderFilters(orders) {
   const customers = useRecords("customers");
   const [query, setQuery] = useState("");
   const [status, setStatus] = useState("all");
+  const [filter, setFilter] = useState(null);
+  const { today } = useFormat();
 
   const ordersByStatus = useMemo(() => {
-    const matches = searchOrders(orders, customers, query);
+    const candidates = filter
+      ? orders.filter((order) => filter.isMatch(order, today))
+      : orders;
+    const matches = searchOrders(candidates, customers, query);
     return groupBy(matches, (order) => order.status).set("all", matches);
-  }, [orders, customers, query]);
+  }, [orders, customers, query, filter, today]);
 
   const options = [
     { value: "all", label: "All" },
@@ -27,5 +33,7 @@ export function useOrderFilters(orders) {
     visibleOrders: ordersByStatus.get(status) ?? [],
     statusFilter: { options, value: status, onChange: setStatus },
     setQuery,
+    filter,
+    setFilter,
   };
 }

@@ -1,0 +1,22 @@
+import {
+  FULFILLMENT_STEPS,
+  getDueState,
+} from "@drumside/domain/orders/orderState.js";
+import { statuses } from "../../../theme/index.js";
+
+/** Each filter is a status with `isMatch(order, today)`. */
+export const ORDER_FILTERS = [
+  {
+    ...statuses.due.due,
+    label: "Due or late",
+    isMatch: (order, today) => getDueState(order, today) !== null,
+  },
+  {
+    ...statuses.due.late,
+    isMatch: (order, today) => getDueState(order, today) === "late",
+  },
+  ...FULFILLMENT_STEPS.map((step) => ({
+    ...statuses.fulfillment[step],
+    isMatch: (order) => order.fulfillment === step,
+  })),
+];

@@ -1,0 +1,45 @@
+import { isPositive } from "@drumside/domain/values/decimal.js";
+import { useNavigation } from "@react-navigation/native";
+import Button from "../../../components/Button.js";
+import Row from "../../../components/Row.js";
+import { useSheet } from "../../../hooks/useSheet.js";
+import { presets } from "../../../theme/index.js";
+import OpeningBatchSheet from "../OpeningBatchSheet.js";
+import ShelfChangeSheet from "./ShelfChangeSheet.js";
+
+export default function BatchButtons({ batch }) {
+  const navigation = useNavigation();
+  const openSheet = useSheet();
+  const batchId = batch.id;
+  const buttonProps = {
+    variant: "secondary",
+    isCompact: true,
+    style: presets.grow,
+  };
+
+  const openCorrection = () =>
+    batch.greenKg
+      ? navigation.navigate("RoastEditor", { batchId })
+      : openSheet(OpeningBatchSheet, { batchId });
+  const openShelfChange = (commandName) =>
+    openSheet(ShelfChangeSheet, { commandName, batchId });
+
+  return (
+    <Row isWrapping>
+      <Button {...buttonProps} label="Correct" onPress={openCorrection} />
+      <Button
+        {...buttonProps}
+        label="Weigh"
+        onPress={() => openShelfChange("countBatch")}
+      />
+      {isPositive(batch.onHandKg) && (
+        <Button
+          {...buttonProps}
+          label="Write off"
+          variant="danger"
+          onPress={() => openShelfChange("writeOffBatch")}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,88 @@
+import { getBatchTitle } from "@drumside/domain/production/batch.js";
+import AppText from "../../../components/AppText.js";
+import Card from "../../../components/Card.js";
+import FigureStrip from "../../../components/FigureStrip.js";
+import ListRow from "../../../components/ListRow.js";
+import RecordPills from "../../../components/RecordPills.js";
+import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
+import StackScreen from "../../../components/screen/StackScreen.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import FailedChanges from "../../sync/FailedChanges.js";
+import FreshnessPill from "../FreshnessPill.js";
+import LossPill from "../LossPill.js";
+import LotLinkRow from "../LotLinkRow.js";
+import OrderLinkRow from "../OrderLinkRow.js";
+import RowsCard from "../RowsCard.js";
+import { useProductLabel } from "../useProductLabel.js";
+import BatchButtons from "./BatchButtons.js";
+import BatchEventRow from "./BatchEventRow.js";
+
+function BatchSummary({ batch }) {
+  const { formatDate, formatWeight } = useFormat();
+  const title = useProductLabel(batch.productId);
+  return (
+    <Card
+      title={title}
+      accessory={
+        <AppText variant="secondary">{formatDate(batch.roastDate)}</AppText>
+      }
+    >
+      <FigureStrip
+        figures={{
+          "On the shelf": formatWeight(batch.onHandKg),
+          Roasted: formatWeight(batch.roastedKg),
+        }}
+      />
+      <RecordPills record={batch}>
+        <FreshnessPill batch={batch} />
+        {batch.greenKg !== null && <LossPill roast={batch} />}
+      </RecordPills>
+    </Card>
+  );
+}
+
+function DrawRow({ draw }) {
+  const { formatTimestampDate, formatWeight } = useFormat();
+  const order = useRecord("orders", draw.orderId);
+  const weight = formatWeight(draw.kg);
+  if (order) return <OrderLinkRow order={order} value={weight} />;
+  return (
+    <ListRow
+      title="An older order"
+      subtitle={`Packed ${formatTimestampDate(draw.packedAt)}`}
+      value={weight}
+    />
+  );
+}
+
+export default function BatchDetailScreen({ route }) {
+  const batch = useRecord("roastedStock", route.params.batchId);
+  if (!batch) return <MissingRecordScreen noun="batch" />;
+  return (
+    <StackScreen
+      title={getBatchTitle(batch)}
+      footer={<BatchButtons batch={batch} />}
+    >
+      <FailedChanges recordId={batch.id} />
+      <BatchSummary batch={batch} />
+      <RowsCard
+        title="Green in"
+        items={batch.inputs}
+        renderRow={(input) => <LotLinkRow key={input.lotId} {...input} />}
+      />
+      <RowsCard
+        title="Packed into"
+        items={batch.draws}
+        renderRow={(draw) => <DrawRow key={draw.orderId} draw={draw} />}
+      />
+      <RowsCard
+        title="History"
+        items={[...batch.history].reverse()}
+        renderRow={(entry, index) => (
+          <BatchEventRow key={index} entry={entry} />
+        )}
+      />
+    </StackScreen>
+  );
+}

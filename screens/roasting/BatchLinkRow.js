@@ -1,0 +1,20 @@
+import { getBatchTitle } from "@drumside/domain/production/batch.js";
+import ListRow from "../../components/ListRow.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { joinDetails } from "../../utils/joinDetails.js";
+import { useOpenRecord } from "./useOpenRecord.js";
+import { useProductLabel } from "./useProductLabel.js";
+
+export default function BatchLinkRow({ batch, kg }) {
+  const { formatDate, formatWeight } = useFormat();
+  const productLabel = useProductLabel(batch.productId);
+  const openBatch = useOpenRecord("roastedStock", batch);
+  return (
+    <ListRow
+      title={getBatchTitle(batch)}
+      subtitle={joinDetails(productLabel, formatDate(batch.roastDate))}
+      value={formatWeight(kg)}
+      onPress={openBatch}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { getProductRole } from "@drumside/domain/products/coffee.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getUnitLabel } from "@drumside/domain/products/units.js";
+import { Big, sumDecimals } from "@drumside/domain/values/decimal.js";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import Card from "../../../components/Card.js";
+import DetailList from "../../../components/DetailList.js";
+import RecordPills from "../../../components/RecordPills.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
+import { spacing } from "../../../theme/index.js";
+
+function getDetails(product, records, { formatNumber, formatWeight }) {
+  const { id, sku, coffeeId, recipe, roastLossPct, drumLoadKg } = product;
+  if (getProductRole(product) !== "coffee") {
+    return { SKU: sku, Coffee: records.get("products", coffeeId)?.name };
+  }
+  const totalParts = sumDecimals(recipe.map(({ parts }) => parts));
+  const components = recipe.map(({ lotId, parts }) => {
+    const sharePct = Big(parts).times(100).div(totalParts).round(1);
+    return `${formatNumber(sharePct)}% ${records.get("lots", lotId).code}`;
+  });
+  const packs = records.findBy("products", "coffeeId", id);
+  return {
+    Recipe: components.join("\n") || "None yet",
+    "Roast loss": roastLossPct && `${formatNumber(roastLossPct)}%`,
+    "Drum load": drumLoadKg && formatWeight(drumLoadKg),
+    Packs: packs
+      .map(({ unit }) => getUnitLabel(unit))
+      .sort()
+      .join(", "),
+  };
+}
+
+function CoffeeCard({ item: product }) {
+  const navigation = useNavigation();
+  const details = getDetails(product, useRecordSet(), useFormat());
+  return (
+    <Card
+      title={getProductLabel(product)}
+      gap={spacing.small}
+      onPress={() =>
+        navigation.navigate("CoffeeEditor", { productId: product.id })
+      }
+    >
+      <DetailList details={details} />
+      <RecordPills record={product} />
+    </Card>
+  );
+}
+
+export default memo(CoffeeCard);

@@ -1,0 +1,55 @@
+import {
+  COFFEE_DEFAULTS,
+  getProductRole,
+} from "@drumside/domain/products/coffee.js";
+import {
+  createProduct,
+  updateProduct,
+} from "@drumside/domain/products/product.js";
+import { useState } from "react";
+import { useCommandForm } from "../../../hooks/useCommandForm.js";
+import { pickChangedFields } from "../../../utils/pickChangedFields.js";
+
+const NEW_COFFEE = {
+  ...COFFEE_DEFAULTS,
+  name: null,
+  sku: null,
+  unitPrice: null,
+  unit: "kg",
+  roastLossPct: "15",
+};
+
+/** Resets the fields that the chosen role does not use. */
+function getCoffeeFields({ role, coffeeId, recipe, roastLossPct, drumLoadKg }) {
+  const fieldsByRole = {
+    coffee: { recipe, roastLossPct, drumLoadKg },
+    // The schema accepts null, but refuses an empty id with the field's message.
+    pack: { coffeeId: coffeeId ?? "" },
+    standalone: { roastLossPct, drumLoadKg },
+    notCoffee: { isCoffee: false },
+  };
+  return { ...COFFEE_DEFAULTS, ...fieldsByRole[role] };
+}
+
+export function useCoffeeForm({ product, onSaved }) {
+  const [base] = useState(product);
+  // The form has no unit input, so errors about `unit` must reach its footer.
+  const { unit, ...initialValues } = base ?? NEW_COFFEE;
+
+  function toFields(values) {
+    const fields = getCoffeeFields(values);
+    return base
+      ? { id: base.id, ...pickChangedFields(base, fields) }
+      : { ...values, ...fields, unit };
+  }
+
+  return useCommandForm({
+    command: base ? updateProduct : createProduct,
+    defaultValues: {
+      ...initialValues,
+      role: getProductRole(base ?? NEW_COFFEE),
+    },
+    toFields,
+    onSaved,
+  });
+}

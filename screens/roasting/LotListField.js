@@ -1,0 +1,69 @@
+import { useFieldArray } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import Button from "../../components/Button.js";
+import PickerField from "../../components/form/PickerField.js";
+import IconButton from "../../components/IconButton.js";
+import Row from "../../components/Row.js";
+import { useRecordPicker } from "../../hooks/useRecordPicker.js";
+import { colors, presets, spacing } from "../../theme/index.js";
+
+/**
+ * An editable list of `{lotId, ...}` items. `renderAmount(itemName, style)`
+ * renders an item's other field, and `defaultItem` is its initial value.
+ */
+export default function LotListField({ name, defaultItem, renderAmount }) {
+  const lotPicker = useRecordPicker("lots");
+  const { fields, append, remove } = useFieldArray({ name });
+
+  async function addLot() {
+    const lot = await lotPicker.pickItem();
+    if (lot) append({ lotId: lot.id, ...defaultItem });
+  }
+
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <Row
+          key={id}
+          role="group"
+          aria-label={`Lot ${index + 1}`}
+          align="flex-start"
+          isWrapping
+        >
+          <PickerField
+            name={`${name}.${index}.lotId`}
+            label="Lot"
+            placeholder="Choose"
+            picker={lotPicker}
+            style={styles.lot}
+          />
+          <Row gap={0} align="flex-start" style={styles.amount}>
+            {renderAmount(`${name}.${index}`, presets.fill)}
+            <IconButton
+              isFlat
+              icon="trash-outline"
+              label={`Remove lot ${index + 1}`}
+              color={colors.danger}
+              onPress={() => remove(index)}
+              style={styles.remove}
+            />
+          </Row>
+        </Row>
+      ))}
+      <Button
+        label="Add a lot"
+        icon="add"
+        variant="secondary"
+        isCompact
+        onPress={addLot}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lot: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  amount: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
+  // Centers the button on the input, below the field's label.
+  remove: { marginTop: 28, marginRight: -spacing.gap },
+});

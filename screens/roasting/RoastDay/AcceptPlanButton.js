@@ -1,0 +1,35 @@
+import { acceptPlan } from "@drumside/domain/production/acceptPlan.js";
+import { countPlanLoads } from "@drumside/domain/production/plan.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import Button from "../../../components/Button.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useEngine } from "../../../hooks/useWorkspace.js";
+import { usePlan } from "./usePlan.js";
+
+export default function AcceptPlanButton({ dueBy, onShowRoasts }) {
+  const engine = useEngine();
+  const { today } = useFormat();
+  const loadCount = countPlanLoads(usePlan(dueBy));
+
+  async function submitPlan() {
+    await engine.submitChange(acceptPlan, { dueBy, roastDate: today });
+    onShowRoasts();
+  }
+
+  if (loadCount === 0) {
+    return (
+      <Button
+        label="See the roasts"
+        variant="secondary"
+        onPress={onShowRoasts}
+      />
+    );
+  }
+  return (
+    <Button
+      label={`Plan ${formatCount(loadCount, "roast")}`}
+      icon="flame-outline"
+      onPress={submitPlan}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { buildPickList } from "@drumside/domain/production/pickList.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import Card from "../../../components/Card.js";
+import DividedList from "../../../components/DividedList.js";
+import EmptyState from "../../../components/EmptyState.js";
+import ListRow from "../../../components/ListRow.js";
+import RecordList from "../../../components/RecordList.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
+import OrderRow from "../../orders/OrderList/OrderRow.js";
+import { usePackingOrders } from "./usePackingOrders.js";
+
+function PickListCard({ pickList }) {
+  return (
+    <Card role="group" aria-label="Pick list" title="Pick list">
+      <DividedList>
+        {pickList.flatMap(({ product, grinds }) =>
+          grinds.map(({ grind, qty, orderCount }) => (
+            <ListRow
+              key={product.id + grind}
+              title={getProductLabel(product)}
+              subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
+              value={
+                product.unit === "kg" ? `${qty} kg` : formatCount(qty, "bag")
+              }
+            />
+          )),
+        )}
+      </DividedList>
+    </Card>
+  );
+}
+
+export default function PackSection({ dueBy }) {
+  const { unpackedOrders, packedOrders } = usePackingOrders(dueBy);
+  const pickList = buildPickList(useRecordSet(), unpackedOrders);
+  return (
+    <RecordList
+      items={[...unpackedOrders, ...packedOrders]}
+      ItemComponent={OrderRow}
+      header={pickList.length > 0 ? <PickListCard pickList={pickList} /> : null}
+      empty={
+        <EmptyState
+          icon="cube-outline"
+          title="Nothing to pack"
+          message="Confirmed orders that are due by this day appear here."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { sumKg, sumKgBy } from "@drumside/domain/production/weights.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { Big, isPositive, toKg } from "@drumside/domain/values/decimal.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { useNavigation } from "@react-navigation/native";
+import AppText from "../../../components/AppText.js";
+import Button from "../../../components/Button.js";
+import Card from "../../../components/Card.js";
+import Notice from "../../../components/Notice.js";
+import Pill from "../../../components/Pill.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
+import { spacing, statuses } from "../../../theme/index.js";
+import WeightTable from "../WeightTable.js";
+
+function LoadsPill({ row: { greenKg, loadCount } }) {
+  const { formatWeight } = useFormat();
+  if (loadCount === 0) return <Pill {...statuses.plan.covered} />;
+  const loadKg = toKg(Big(greenKg).div(loadCount));
+  return (
+    <Pill
+      {...statuses.plan.short}
+      label={`${loadCount} × ${formatWeight(loadKg)}`}
+    />
+  );
+}
+
+function listArithmetic(row, records, { formatNumber }) {
+  const orderCount = sumKgBy(row.demand, "orderId").length;
+  const supplyRows = [
+    { label: formatCount(orderCount, "order"), kg: row.orderedKg },
+    { label: "Less fresh stock", kg: row.freshKg },
+    { label: "Less already planned", kg: row.plannedKg },
+  ];
+  if (row.loadCount === 0) return supplyRows;
+  const lossPct = formatNumber(row.product.roastLossPct ?? 0);
+  return [
+    ...supplyRows,
+    { label: "To roast", kg: row.shortKg, isTotal: true },
+    { label: `Green at ${lossPct}% loss`, kg: row.greenKg, isTotal: true },
+    ...row.inputs.map(({ lotId, kg }) => ({
+      label: records.get("lots", lotId).code,
+      kg,
+    })),
+  ];
+}
+
+export default function PlanCard({ row, dueBy }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const records = useRecordSet();
+  const { product, staleKg, productionOrders } = row;
+  const title = getProductLabel(product);
+  const laterKg = sumKg(
+    productionOrders.filter(({ roastDate }) => roastDate > dueBy),
+    "targetKg",
+  );
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      title={title}
+      accessory={<LoadsPill row={row} />}
+      gap={spacing.small}
+    >
+      <WeightTable rows={listArithmetic(row, records, format)} />
+      {isPositive(staleKg) && (
+        <AppText variant="secondary">
+          {format.formatWeight(staleKg)} of stale stock is not counted.
+        </AppText>
+      )}
+      {isPositive(laterKg) && (
+        <Notice
+          tone="amber"
+          message={`${format.formatWeight(laterKg)} is planned for a later day.`}
+        />
+      )}
+      {row.loadCount > 0 && product.recipe.length === 0 && (
+        <Button
+          label="No recipe yet: set it up"
+          variant="secondary"
+          isCompact
+          onPress={() =>
+            navigation.navigate("CoffeeEditor", { productId: product.id })
+          }
+        />
+      )}
+    </Card>
+  );
+}

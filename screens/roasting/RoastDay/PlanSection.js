@@ -1,0 +1,98 @@
+import { isDueBy } from "@drumside/domain/orders/orderState.js";
+import {
+  countPlanLoads,
+  listGreenNeeds,
+} from "@drumside/domain/production/plan.js";
+import { sumKg } from "@drumside/domain/production/weights.js";
+import { isPositive } from "@drumside/domain/values/decimal.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import Card from "../../../components/Card.js";
+import EmptyState from "../../../components/EmptyState.js";
+import FigureStrip from "../../../components/FigureStrip.js";
+import Notice from "../../../components/Notice.js";
+import ScrollColumn from "../../../components/screen/ScrollColumn.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import {
+  useRecords,
+  useRecordSet,
+  useRecordsWhere,
+} from "../../../hooks/useRecords.js";
+import LotLinkRow from "../LotLinkRow.js";
+import OrderLinkRow from "../OrderLinkRow.js";
+import RowsCard from "../RowsCard.js";
+import PlanCard from "./PlanCard.js";
+import { usePlan } from "./usePlan.js";
+
+function PlanSummary({ plan, greenNeeds }) {
+  const { formatWeight } = useFormat();
+  return (
+    <Card>
+      <FigureStrip
+        figures={{
+          "To roast": formatWeight(sumKg(plan, "shortKg")),
+          Green: formatWeight(sumKg(plan, "greenKg")),
+          Loads: String(countPlanLoads(plan)),
+        }}
+      />
+      {greenNeeds
+        .filter(({ shortKg }) => isPositive(shortKg))
+        .map(({ lot, shortKg }) => (
+          <Notice
+            key={lot.id}
+            tone="amber"
+            message={`${lot.code} runs ${formatWeight(shortKg)} short.`}
+          />
+        ))}
+    </Card>
+  );
+}
+
+export default function PlanSection({ dueBy }) {
+  const { formatWeight } = useFormat();
+  const plan = usePlan(dueBy);
+  const activeOrders = useRecords("productionOrders").filter(
+    ({ state }) => state !== "done",
+  );
+  const greenNeeds = listGreenNeeds(useRecordSet(), [...plan, ...activeOrders]);
+  const drafts = useRecordsWhere("orders", "status", "draft").filter((order) =>
+    isDueBy(order, dueBy),
+  );
+  const shortRowsFirst = [...plan].sort(
+    (left, right) => Math.sign(right.loadCount) - Math.sign(left.loadCount),
+  );
+  return (
+    <ScrollColumn>
+      {plan.length === 0 ? (
+        <EmptyState
+          icon="flame-outline"
+          title="Nothing to roast"
+          message="No confirmed order is waiting by this day. Choose a later day, or confirm an order."
+        />
+      ) : (
+        <PlanSummary plan={plan} greenNeeds={greenNeeds} />
+      )}
+      {shortRowsFirst.map((row) => (
+        <PlanCard key={row.product.id} row={row} dueBy={dueBy} />
+      ))}
+      <RowsCard
+        title="Green to pull"
+        hint="For this plan and the roasts already planned."
+        items={greenNeeds}
+        renderRow={({ lot, kg }) => (
+          <LotLinkRow
+            key={lot.id}
+            lotId={lot.id}
+            kg={kg}
+            detail={`${formatWeight(lot.onHandKg)} on hand`}
+          />
+        )}
+      />
+      <RowsCard
+        title={`${formatCount(drafts.length, "draft")} left out`}
+        hint="A draft joins the plan once it is confirmed."
+        items={drafts}
+        renderRow={(order) => <OrderLinkRow key={order.id} order={order} />}
+      />
+    </ScrollColumn>
+  );
+}

@@ -1,0 +1,98 @@
+import { splitByRecipe } from "@drumside/domain/production/weights.js";
+import { useNavigation } from "@react-navigation/native";
+import Card from "../../../components/Card.js";
+import DateField from "../../../components/form/DateField.js";
+import FormScreen from "../../../components/form/FormScreen.js";
+import TextField from "../../../components/form/TextField.js";
+import WeightField from "../../../components/form/WeightField.js";
+import Notice from "../../../components/Notice.js";
+import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import { useOpenChange } from "../../../hooks/useWorkspace.js";
+import { showToast } from "../../../store/toastStore.js";
+import CoffeeField from "../CoffeeField.js";
+import LotListField from "../LotListField.js";
+import { useProductLabel } from "../useProductLabel.js";
+import RoastSummary from "./RoastSummary.js";
+import ShortfallNotices from "./ShortfallNotices.js";
+import { useRoastForm } from "./useRoastForm.js";
+
+const renderGreenWeight = (itemName, style) => (
+  <WeightField name={`${itemName}.kg`} label="Green in" style={style} />
+);
+
+function RoastEditor({ productionOrder, batch, failedChange }) {
+  const navigation = useNavigation();
+  const { today } = useFormat();
+  const record = batch ?? productionOrder;
+  const productLabel = useProductLabel(record?.productId);
+
+  function handleSaved() {
+    navigation.goBack();
+    showToast(batch ? "Roast corrected" : "Roast recorded");
+  }
+
+  const form = useRoastForm({
+    productionOrder,
+    batch,
+    failedChange,
+    onSaved: handleSaved,
+  });
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+  const isAlreadyRecorded =
+    productionOrder?.state === "done" && !isSubmitting && !isSubmitSuccessful;
+
+  function fillFromRecipe({ recipe, drumLoadKg }) {
+    if (recipe.length === 0) return;
+    const inputs = drumLoadKg
+      ? splitByRecipe(drumLoadKg, recipe)
+      : recipe.map(({ lotId }) => ({ lotId, kg: null }));
+    form.setValue("inputs", inputs);
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={batch ? "Correct the roast" : "Record a roast"}
+      summary={<RoastSummary batch={batch} />}
+      submitLabel={isAlreadyRecorded ? "Save as another roast" : "Save roast"}
+    >
+      {isAlreadyRecorded && (
+        <Notice
+          tone="amber"
+          message="This load is already recorded. Save only if yours was a separate roast."
+        />
+      )}
+      <Card title={record && productLabel}>
+        {!record && <CoffeeField onPicked={fillFromRecipe} />}
+        <LotListField
+          name="inputs"
+          defaultItem={{ kg: null }}
+          renderAmount={renderGreenWeight}
+        />
+        <ShortfallNotices batch={batch} />
+      </Card>
+      <Card>
+        <WeightField name="roastedKg" label="Roasted out" />
+        <DateField name="roastDate" label="Roast date" maxDate={today} />
+        <TextField name="note" label="Note" placeholder="Optional" />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export default function RoastEditorScreen({ route }) {
+  const { productionOrderId, batchId, changeId } = route.params ?? {};
+  const productionOrder = useRecord("productionOrders", productionOrderId);
+  const batch = useRecord("roastedStock", batchId);
+  const failedChange = useOpenChange(changeId);
+  if (batchId && !batch) return <MissingRecordScreen noun="batch" />;
+  return (
+    <RoastEditor
+      productionOrder={productionOrder}
+      batch={batch}
+      failedChange={failedChange}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { buildLotTrace } from "@drumside/domain/production/trace.js";
+import Card from "../../../components/Card.js";
+import Column from "../../../components/Column.js";
+import EmptyState from "../../../components/EmptyState.js";
+import FigureStrip from "../../../components/FigureStrip.js";
+import RecordList from "../../../components/RecordList.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import BatchLinkRow from "../BatchLinkRow.js";
+import RowsCard from "../RowsCard.js";
+import BalanceCard from "./BalanceCard.js";
+import TracedCustomerCard from "./TracedCustomerCard.js";
+import TraceScreen from "./TraceScreen.js";
+
+function TraceOverview({
+  trace: { lot, batches, orderCount, customers, balance },
+}) {
+  return (
+    <Column gap={10}>
+      <Card>
+        <FigureStrip
+          figures={{
+            Batches: batches.length.toLocaleString(),
+            Orders: orderCount.toLocaleString(),
+            Customers: customers.length.toLocaleString(),
+          }}
+        />
+      </Card>
+      <BalanceCard lot={lot} balance={balance} />
+      <RowsCard
+        title="Green used in batches"
+        items={batches}
+        renderRow={({ batch, greenKg }) => (
+          <BatchLinkRow key={batch.id} batch={batch} kg={greenKg} />
+        )}
+      />
+    </Column>
+  );
+}
+
+export default function LotTraceScreen({ route }) {
+  const { lotId } = route.params;
+  const code = useRecord("lots", lotId)?.code ?? "a lot";
+  return (
+    <TraceScreen
+      title={`Trace ${code}`}
+      kind="lots"
+      id={lotId}
+      buildTrace={buildLotTrace}
+    >
+      {(trace) => (
+        <RecordList
+          items={trace.customers}
+          ItemComponent={TracedCustomerCard}
+          header={<TraceOverview trace={trace} />}
+          empty={
+            <EmptyState
+              icon="people-outline"
+              title="No customers yet"
+              message="They appear once an order is packed from a batch of this lot."
+            />
+          }
+        />
+      )}
+    </TraceScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import { buildOrderTrace } from "@drumside/domain/production/trace.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import AppText from "../../../components/AppText.js";
+import Card from "../../../components/Card.js";
+import DividedList from "../../../components/DividedList.js";
+import EmptyState from "../../../components/EmptyState.js";
+import Notice from "../../../components/Notice.js";
+import ScrollColumn from "../../../components/screen/ScrollColumn.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import { spacing } from "../../../theme/index.js";
+import BatchLinkRow from "../BatchLinkRow.js";
+import LotLinkRow from "../LotLinkRow.js";
+import UntracedNotice from "../UntracedNotice.js";
+import TraceScreen from "./TraceScreen.js";
+
+function LotShares({ lots }) {
+  if (lots.length === 0) {
+    return <Notice message="An opening batch has no green lots on record." />;
+  }
+  return (
+    <>
+      <AppText variant="overline">Roasted from</AppText>
+      <DividedList>
+        {lots.map(({ lot, kg }) => (
+          <LotLinkRow key={lot.id} lotId={lot.id} kg={kg} />
+        ))}
+      </DividedList>
+    </>
+  );
+}
+
+function AllocationCard({ row: { product, batch, kg, lots } }) {
+  return (
+    <Card title={getProductLabel(product)} gap={spacing.small}>
+      {batch ? (
+        <BatchLinkRow batch={batch} kg={kg} />
+      ) : (
+        <UntracedNotice productId={product.id} kg={kg} />
+      )}
+      {batch && <LotShares lots={lots} />}
+    </Card>
+  );
+}
+
+export default function OrderTraceScreen({ route }) {
+  const { orderId } = route.params;
+  const number = useRecord("orders", orderId)?.number ?? "an order";
+  return (
+    <TraceScreen
+      title={`Trace ${number}`}
+      kind="orders"
+      id={orderId}
+      buildTrace={buildOrderTrace}
+    >
+      {({ rows }) => (
+        <ScrollColumn>
+          {rows.length === 0 && (
+            <EmptyState
+              icon="git-branch-outline"
+              title="Nothing to trace"
+              message="An order gets its batches when it is packed."
+            />
+          )}
+          {rows.map((row, index) => (
+            <AllocationCard key={index} row={row} />
+          ))}
+        </ScrollColumn>
+      )}
+    </TraceScreen>
+  );
+}

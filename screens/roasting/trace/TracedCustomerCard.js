@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import AppText from "../../../components/AppText.js";
+import Button from "../../../components/Button.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { colors, statuses } from "../../../theme/index.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
+import OrderLinkRow from "../OrderLinkRow.js";
+import RowsCard from "../RowsCard.js";
+
+function describeDelivery({ batch, order }) {
+  return joinDetails(
+    batch.number,
+    statuses.fulfillment[order.fulfillment].label,
+    order.status === "cancelled" && statuses.order.cancelled.label,
+  );
+}
+
+export default function TracedCustomerCard({
+  item: { customer, deliveries, kg },
+}) {
+  const navigation = useNavigation();
+  const { formatWeight } = useFormat();
+  const contacts = [customer.phone, customer.email, customer.address].filter(
+    Boolean,
+  );
+  return (
+    <RowsCard
+      title={customer.name}
+      accessory={
+        <AppText variant="cardTitle" color={colors.primary}>
+          {formatWeight(kg)}
+        </AppText>
+      }
+      hint={contacts.join("\n") || "No contact details"}
+      items={deliveries}
+      renderRow={(delivery, index) => (
+        <OrderLinkRow
+          key={index}
+          order={delivery.order}
+          subtitle={describeDelivery(delivery)}
+          value={formatWeight(delivery.kg)}
+        />
+      )}
+    >
+      <Button
+        label="Open the customer"
+        variant="secondary"
+        isCompact
+        onPress={() =>
+          navigation.navigate("CustomerDetail", { customerId: customer.id })
+        }
+      />
+    </RowsCard>
+  );
+}
