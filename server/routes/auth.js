@@ -13,6 +13,7 @@ import {
 } from "../auth/sessions.js";
 import { consumeSignInCode, issueSignInCode } from "../auth/signInCodes.js";
 import { createSignInLimits } from "../auth/signInLimits.js";
+import { withDeadline } from "../database/withDeadline.js";
 import {
   emptySchema,
   signInSchema,
@@ -95,7 +96,7 @@ export async function registerAuthRoutes(app, { database, mailer, eventHub }) {
 
   app.post("/auth/refresh", { config: REFRESH_CONFIG }, (request) => {
     const { refreshToken } = parseInput(tokenRefreshSchema, request.body);
-    return refreshSession(db, refreshToken);
+    return withDeadline(refreshSession(db, refreshToken));
   });
 
   app.post("/auth/logout", { config: LOGOUT_CONFIG }, async ({ session }) => {

@@ -1,0 +1,123 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+import { sql } from "kysely";
+import { getDatabaseUrl } from "../../../dev/server/databases.js";
+import { openDatabase } from "../../../server/database/openDatabase.js";
+import { readSettings } from "../../../server/settings.js";
+import { runScript } from "../../support/runScript.js";
+import { findFreePort } from "../../support/serverProcess.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+import { createTestDatabase } from "../../support/testServer.js";
+
+const server = await startServerForFile();
+const closedPort = await findFreePort();
+
+const REQUIRED_SETTINGS = {
+  DATABASE_URL: server.settings.DATABASE_URL,
+  SMTP_URL: server.inbox.url,
+  MAIL_FROM: "Drumside <mail@roastery.test>",
+};
+
+describe(
+  "npm run server exits with 1 and one line",
+  { concurrency: true },
+  () => {
+    const mistakes = [
+      [
+        "missing settings",
+        { DATABASE_URL: "", SMTP_URL: "", MAIL_FROM: "" },
+        /^DATABASE_URL is not set; SMTP_URL is not set; MAIL_FROM is not set\.\n$/,
+      ],
+      [
+        "no PostgreSQL",
+        { DATABASE_URL: `postgres://127.0.0.1:${closedPort}/drumside` },
+        /^No PostgreSQL answers at 127\.0\.0\.1:\d+\..*\n$/,
+      ],
+      [
+        "a port in use",
+        { HOST: "127.0.0.1", PORT: new URL(server.url).port },
+        /^Port \d+ is in use.*\n$/,
+      ],
+    ];
+    for (const [description, environment, expectedOutput] of mistakes) {
+      test(`for ${description}`, async () => {
+        const { exitCode, stderr } = await runScript("server", [], {
+          ...REQUIRED_SETTINGS,
+          ...environment,
+        });
+
+        assert.match(stderr, expectedOutput);
+        assert.equal(exitCode, 1);
+      });
+    }
+  },
+);
+
+test("by default the server listens on loopback and trusts no proxy", () => {
+  const { HOST, TRUST_PROXY } = readSettings(REQUIRED_SETTINGS);
+
+  assert.deepEqual([HOST, TRUST_PROXY], ["127.0.0.1", false]);
+});
+
+for (const [name, value] of Object.entries({
+  DATABASE_URL: "mysql://localhost/drumside",
+  SMTP_URL: "smtp://user:pass#word@localhost",
+  MAIL_FROM: "Drumside",
+  PORT: "http",
+  TRUST_PROXY: "my proxy",
+  LOG_LEVEL: "loud",
+  MAX_REQUESTS_PER_MINUTE: "0",
+  DATABASE_TIMEOUT_SECONDS: "9999999",
+})) {
+  test(`a bad ${name} is named, and its value is not printed`, () => {
+    assert.throws(
+      () => readSettings({ ...REQUIRED_SETTINGS, [name]: value }),
+      ({ message }) =>
+        message.startsWith(`${name} `) && !message.includes(value),
+    );
+  });
+}
+
+test("a missing database is named", async () => {
+  await assert.rejects(openDatabase(getDatabaseUrl("drumside_test_missing")), {
+    name: "SetupError",
+    message: /drumside_test_missing.*Check DATABASE_URL/,
+  });
+});
+
+test("an unescaped password in DATABASE_URL gets advice", async () => {
+  await assert.rejects(
+    openDatabase("postgres://ada:pass#word@127.0.0.1/drumside"),
+    {
+      name: "SetupError",
+      message: /Percent-encode/,
+    },
+  );
+});
+
+test("servers that start together migrate a new database once", async (context) => {
+  const { url, drop } = await createTestDatabase();
+  context.after(drop);
+
+  const databases = await Promise.all([
+    openDatabase(url),
+    openDatabase(url),
+    openDatabase(url),
+  ]);
+
+  for (const { tables, close } of databases) {
+    await close();
+    assert.deepEqual(tables, server.database.tables);
+  }
+});
+
+test("a database from a newer release is refused", async () => {
+  await sql`insert into kysely_migration values ('999-future.sql', '2999-01-01')`.execute(
+    server.database.db,
+  );
+
+  await assert.rejects(openDatabase(server.settings.DATABASE_URL), {
+    name: "SetupError",
+    message: /newer Drumside/,
+  });
+});
