@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "../components/AppText.js";
 import Icon from "../components/Icon.js";
 import Touchable from "../components/Touchable.js";
@@ -6,8 +6,12 @@ import { useIsWide } from "../hooks/useIsWide.js";
 import { colors, radii, shadows, spacing } from "../theme/index.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
 
+// Below this width, the two longest labels touch at the normal font size.
+const NARROW_BREAKPOINT = 360;
+
 export default function TabBar({ state, navigation, insets }) {
   const isWide = useIsWide();
+  const isNarrow = useWindowDimensions().width < NARROW_BREAKPOINT;
   const safeArea = isWide
     ? { paddingTop: insets.top + spacing.page }
     : { paddingBottom: insets.bottom };
@@ -41,6 +45,7 @@ export default function TabBar({ state, navigation, insets }) {
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
+              style={isNarrow && styles.narrowLabel}
             >
               {name}
             </AppText>
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   bottomTab: { flex: 1 },
+  narrowLabel: { fontSize: 10 },
   raisedButton: {
     alignItems: "center",
     justifyContent: "center",

@@ -2,23 +2,21 @@ import { useState } from "react";
 import { useServices } from "../../hooks/useServices.js";
 import CameraNotice from "./CameraNotice.js";
 import { useBarcodeDecoder } from "./useBarcodeDecoder.js";
-import { useCameraAccess } from "./useCameraAccess.js";
 import Viewfinder from "./Viewfinder.js";
 
 /** The viewfinder, or the reason why the camera cannot scan. */
-export default function CameraPanel({ isActive, onStart, onRead }) {
+export default function CameraPanel({ access, isActive, onStart, onRead }) {
   const { openSettings } = useServices();
-  const { permission, requestPermission } = useCameraAccess();
   const decoder = useBarcodeDecoder();
   const [hasMountError, setHasMountError] = useState(false);
 
-  if (permission?.granted === false) {
+  if (access.isDenied) {
     return (
       <CameraNotice
         title="Camera access is off"
         message="Drumside needs the camera to read labels, and saves no pictures. Allow it in settings, or type the code below."
         onOpenSettings={openSettings}
-        onRetry={permission.canAskAgain ? requestPermission : undefined}
+        onRetry={access.canAskAgain ? access.requestPermission : undefined}
       />
     );
   }
@@ -42,7 +40,8 @@ export default function CameraPanel({ isActive, onStart, onRead }) {
   }
   return (
     <Viewfinder
-      isLive={isActive && permission !== null && decoder.isReady}
+      isActive={isActive}
+      isReady={access.isGranted && decoder.isReady}
       onCameraReady={onStart}
       onBarcodeScanned={onRead}
       onMountError={() => setHasMountError(true)}

@@ -9,7 +9,7 @@ import Row from "../Row.js";
  * A handheld scanner is a keyboard that types a code and Enter, so the field
  * takes the focus. The on-screen keyboard stays closed until it is touched.
  */
-export default function CodeEntry({ isBusy, onSubmit }) {
+export default function CodeEntry({ placeholder, isBusy, onSubmit }) {
   const inputRef = useRef(null);
   const [{ text, selection }, setEntry] = useState({ text: "" });
   const [inputMode, setInputMode] = useState("none");
@@ -50,7 +50,7 @@ export default function CodeEntry({ isBusy, onSubmit }) {
       <Input
         ref={inputRef}
         label="Code"
-        placeholder="Or type a code"
+        placeholder={placeholder}
         value={text}
         selection={selection}
         inputMode={inputMode}

@@ -5,6 +5,7 @@ import Card from "../Card.js";
 import Column from "../Column.js";
 import CameraPanel from "./CameraPanel.js";
 import CodeEntry from "./CodeEntry.js";
+import { useCameraAccess } from "./useCameraAccess.js";
 import { useScanHandlers } from "./useScanHandlers.js";
 
 /**
@@ -20,11 +21,13 @@ export default function CodeScanner({
   children,
 }) {
   const isFocused = useIsFocused();
+  const access = useCameraAccess();
   const { isBusy, submitCode, handleCameraRead, handleCameraStart } =
     useScanHandlers(onScan);
   return (
     <Column style={style}>
       <CameraPanel
+        access={access}
         isActive={isFocused}
         onStart={handleCameraStart}
         onRead={handleCameraRead}
@@ -33,12 +36,16 @@ export default function CodeScanner({
         {children || (
           <Column gap={spacing.tiny}>
             <AppText variant="cardTitle" role="heading">
-              {title}
+              {access.isDenied ? "Type a code" : title}
             </AppText>
             {hint && <AppText variant="secondary">{hint}</AppText>}
           </Column>
         )}
-        <CodeEntry isBusy={isBusy} onSubmit={submitCode} />
+        <CodeEntry
+          placeholder={access.isDenied ? "Code" : "Or type a code"}
+          isBusy={isBusy}
+          onSubmit={submitCode}
+        />
       </Card>
     </Column>
   );

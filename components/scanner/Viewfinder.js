@@ -56,13 +56,12 @@ function CameraPreview(cameraProps) {
   );
 }
 
-/** Only one preview can run at a time, so it is unmounted unless `isLive`. */
-export default function Viewfinder({ isLive, ...cameraProps }) {
+/** Only one preview can run at a time, so it is unmounted unless `isActive`. */
+export default function Viewfinder({ isActive, isReady, ...cameraProps }) {
   return (
     <View style={styles.frame}>
-      {isLive ? (
-        <CameraPreview {...cameraProps} />
-      ) : (
+      {isActive && isReady && <CameraPreview {...cameraProps} />}
+      {!isReady && (
         <ActivityIndicator
           color={colors.onPrimary}
           aria-label="Starting the camera"

@@ -1,19 +1,30 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useCameraPermissions } from "expo-camera";
-import { useEffect } from "react";
+import { useCallback } from "react";
 import { AppState } from "react-native";
 
-/** Asks for the camera. `permission` is null until the user has answered. */
+/** Requests the camera. It is neither granted nor denied until the user answers. */
 export function useCameraAccess() {
   const [permission, requestPermission, refreshPermission] =
     useCameraPermissions({ request: true });
+  const isDenied = permission?.granted === false;
 
-  // The user may return from Settings with the permission changed.
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") refreshPermission();
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  // The user may have granted it since, in Settings or on another screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isDenied) return undefined;
+      refreshPermission();
+      const subscription = AppState.addEventListener("change", (appState) => {
+        if (appState === "active") refreshPermission();
+      });
+      return () => subscription.remove();
+    }, [isDenied, refreshPermission]),
+  );
 
-  return { permission, requestPermission };
+  return {
+    isGranted: permission?.granted === true,
+    isDenied,
+    canAskAgain: permission?.canAskAgain,
+    requestPermission,
+  };
 }
