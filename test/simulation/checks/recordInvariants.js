@@ -1,0 +1,27 @@
+import { sumDecimals } from "@drumside/domain/values/decimal.js";
+
+/** By kind: `(record, records) =>` a description of what is wrong, or false. */
+const INVARIANTS = {
+  lots({ id, openingKg, onHandKg }, records) {
+    const adjustments = records.findBy("adjustments", "lotId", id);
+    const expectedKg = sumDecimals([
+      openingKg,
+      ...adjustments.map(({ deltaKg }) => deltaKg),
+    ]);
+    return (
+      !expectedKg.eq(onHandKg) &&
+      `onHandKg is ${onHandKg}, expected ${expectedKg}`
+    );
+  },
+
+  orders({ history }) {
+    const clientIds = new Set(history.map(({ clientId }) => clientId));
+    return clientIds.size < history.length && "history repeats a clientId";
+  },
+};
+
+/** Holds for the server's records and for those that a screen shows. */
+export function findRecordInconsistency(kind, record, records) {
+  const problem = INVARIANTS[kind]?.(record, records);
+  return problem ? `${kind} ${record.id}: ${problem}` : undefined;
+}

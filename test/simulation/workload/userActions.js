@@ -1,0 +1,94 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { getCommand } from "@drumside/domain/changes/commands.js";
+import { isExpectedError } from "../../../utils/isExpectedError.js";
+import { generateChange, pickCommand } from "./generateChange.js";
+
+const MAX_EDITING_TIME_MS = 20;
+
+async function saveChange(device, command = pickCommand(device.random)) {
+  const { app, random, simulation } = device;
+  const { base, ...fields } = generateChange(command, device);
+  // A teammate's change can arrive while the editor is open.
+  if (base) await sleep(random.drawInteger(0, MAX_EDITING_TIME_MS));
+  const change = await app.engine.submitChange(command, fields, { base });
+  simulation.ledger.recordSave(change);
+  device.savedCount += 1;
+  return change;
+}
+
+async function swipeAndWithdraw(device) {
+  const { clientId } = await saveChange(device, getCommand("advanceOrder"));
+  if (await device.app.engine.withdrawChange(clientId)) {
+    device.simulation.ledger.recordRemoval(clientId);
+  }
+}
+
+async function resendChange({ app, simulation }, failed, editedFields) {
+  const change = await app.engine.resendChange(failed.clientId, editedFields);
+  if (change) simulation.ledger.recordResend(failed.clientId, change.clientId);
+}
+
+function retryOrReapplyChange(device, failed) {
+  const order = device.app.engine.getRecords().get("orders", failed.payload.id);
+  const isConflict = order && failed.errorCode === "version_conflict";
+  const editedFields = isConflict ? { baseVersion: order.version } : undefined;
+  return resendChange(device, failed, editedFields);
+}
+
+function editChange(device, failed) {
+  const fields = generateChange(getCommand(failed.command), device);
+  return resendChange(device, failed, { ...fields, id: failed.payload.id });
+}
+
+async function discardChange({ app: { engine }, simulation }, failed) {
+  const namedChanges = [failed, ...engine.listDependants([failed])];
+  try {
+    await engine.discardChange(failed.clientId);
+  } finally {
+    // A kill can interrupt the removal.
+    const openIds = engine.listOpenChanges().map(({ clientId }) => clientId);
+    for (const { clientId } of namedChanges) {
+      if (!openIds.includes(clientId)) {
+        simulation.ledger.recordRemoval(clientId);
+      }
+    }
+  }
+}
+
+async function resolveFailedChange(device) {
+  const { app, random } = device;
+  const failed = random.pickItem(
+    app.engine.listOpenChanges().filter(({ state }) => state === "failed"),
+  );
+  const resolve = random.pickItem([
+    retryOrReapplyChange,
+    editChange,
+    discardChange,
+  ]);
+  if (failed) await resolve(device, failed);
+}
+
+async function loadHistory({ app: { api, engine }, random }) {
+  const customer = random.pickItem(engine.getRecords().list("customers"));
+  const page = await api.fetchHistoryPage({
+    kind: "orders",
+    parentId: customer.id,
+  });
+  await engine.cacheRecords(page.records);
+}
+
+const WEIGHTED_ACTIONS = [
+  ...Array(86).fill(saveChange),
+  ...Array(10).fill(resolveFailedChange),
+  ...Array(3).fill(swipeAndWithdraw),
+  loadHistory,
+];
+
+/** Does one thing that a user can do. Errors that the app would show are ignored. */
+export async function runUserAction(device) {
+  try {
+    await device.random.pickItem(WEIGHTED_ACTIONS)(device);
+  } catch (error) {
+    if (!isExpectedError(error)) throw error;
+  }
+}
