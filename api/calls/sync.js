@@ -1,7 +1,9 @@
 import { BULK_TIMEOUT_MS } from "../httpClient.js";
 
-const isPage = ({ cursor, applied }) =>
-  typeof cursor === "string" && Array.isArray(applied);
+const isPageAfter = (since) => (body) =>
+  body.since === (since ?? null) &&
+  typeof body.cursor === "string" &&
+  Array.isArray(body.applied);
 
 export function createSyncCalls({ sendRequest, get, post }) {
   async function sendChange({ method, path, body }) {
@@ -20,7 +22,7 @@ export function createSyncCalls({ sendRequest, get, post }) {
       get(
         "/sync",
         { since },
-        { timeout: BULK_TIMEOUT_MS, isExpectedBody: isPage },
+        { timeout: BULK_TIMEOUT_MS, isExpectedBody: isPageAfter(since) },
       ),
 
     /** Resolves to one `{status, body}` for each `{method, path, body}`. */

@@ -53,11 +53,11 @@ export class BucketLayout {
    * Serializes the dirty buckets as `{entry, isSplitTarget, markWritten}`.
    * Split targets must be written first, or their records are stored nowhere.
    */
-  prepareWrites(records) {
+  prepareWrites(records, seq) {
     const writes = [];
     // A Set also iterates over the buckets that a split adds to it.
     for (const bucket of this.#dirtyBuckets) {
-      const text = this.#encodeWithinLimit(bucket, records);
+      const text = this.#encodeWithinLimit(bucket, records, seq);
       const { revision } = bucket;
       writes.push({
         entry: [bucket.key, text],
@@ -71,9 +71,12 @@ export class BucketLayout {
     return writes;
   }
 
-  #encodeWithinLimit(bucket, records) {
+  #encodeWithinLimit(bucket, records, seq) {
     const ids = [...bucket.ids];
-    const text = encodeValue(ids.map((id) => records.get(this.kind, id)));
+    const text = encodeValue({
+      seq,
+      records: ids.map((id) => records.get(this.kind, id)),
+    });
     if (text.length <= MAX_BUCKET_LENGTH || ids.length === 1) return text;
 
     const target = this.#addBucket(this.#nextIndex);
@@ -83,7 +86,7 @@ export class BucketLayout {
       this.#assign(id, target);
     }
     this.#markDirty(target);
-    return this.#encodeWithinLimit(bucket, records);
+    return this.#encodeWithinLimit(bucket, records, seq);
   }
 
   #markDirty(bucket) {

@@ -40,7 +40,7 @@ export class RecordCache {
     const isComplete = stored?.bucketKeys.every((key) =>
       availableKeys.has(key),
     );
-    if (!isComplete || !buckets.every(Array.isArray)) return;
+    if (!isComplete || !buckets.every((bucket) => bucket?.records)) return;
 
     this.checkpoint = stored.checkpoint;
     this.#storedGeneration = this.#generation;
@@ -79,7 +79,7 @@ export class RecordCache {
     const { checkpoint } = this;
     const layouts = Object.values(this.#layouts);
     const writes = layouts.flatMap((layout) =>
-      layout.prepareWrites(this.records),
+      layout.prepareWrites(this.records, checkpoint.seq),
     );
     const bucketKeys = layouts.flatMap((layout) => layout.listKeys());
 
@@ -111,19 +111,17 @@ export class RecordCache {
     };
   }
 
-  #restoreBucket(key, records) {
+  #restoreBucket(key, { seq, records }) {
     const { kind, index } = parseBucketKey(key);
     this.#layouts[kind].restoreBucket(
       index,
       records.map(({ id }) => id),
     );
-    for (const record of records) {
-      this.records.put(kind, record);
-      // The app was killed before it wrote the cursor. No cursor vouches for
-      // this record, so a restored database could not be detected: resync.
-      if (record.seq > this.checkpoint.seq) {
-        this.checkpoint = { ...this.checkpoint, cursor: null };
-      }
+    for (const record of records) this.records.put(kind, record);
+    // The app was killed before it wrote the cursor. No cursor covers this
+    // bucket, so a restored database could not be detected: resync.
+    if (seq > this.checkpoint.seq) {
+      this.checkpoint = { ...this.checkpoint, cursor: null };
     }
   }
 }
