@@ -7,8 +7,7 @@ import { runUserAction } from "./workload/userActions.js";
 // Backoff, polling and the socket's silence timeout all run this much faster.
 const TIMER_SPEEDUP = 40;
 const FAULT_PROBABILITY = 0.25;
-const MAX_BURST_SIZE = 12;
-const MAX_BURSTS_PER_CHANGE = 20;
+const MAX_BURST_COUNT = 200;
 
 /** A phone that two users share. `app` belongs to the one who is signed in. */
 export class SimulatedDevice {
@@ -36,11 +35,13 @@ export class SimulatedDevice {
 
   /** Runs bursts of actions until `savedCount` reaches `targetCount`. */
   async runUntilSaved(targetCount) {
-    let burstsLeft = MAX_BURSTS_PER_CHANGE * (targetCount - this.savedCount);
+    // A longer run has longer bursts, and so larger batches and backlogs.
+    const maxBurstSize = targetCount - this.savedCount;
+    let burstsLeft = MAX_BURST_COUNT;
     while (this.savedCount < targetCount) {
       if (burstsLeft-- === 0) throw new Error("The device saves no changes");
       await this.app.waitForRecords();
-      const runActions = () => this.#runActions();
+      const runActions = () => this.#runActions(maxBurstSize);
       if (this.random.drawBoolean(FAULT_PROBABILITY)) {
         await DEVICE_FAULTS[this.#takeFaultName()](this, runActions);
       } else {
@@ -66,8 +67,8 @@ export class SimulatedDevice {
     return name;
   }
 
-  async #runActions() {
-    const actionCount = this.random.drawInteger(1, MAX_BURST_SIZE);
+  async #runActions(maxBurstSize) {
+    const actionCount = this.random.drawInteger(1, maxBurstSize);
     for (
       let index = 0;
       index < actionCount && !this.storage.isKilled;

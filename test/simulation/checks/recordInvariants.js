@@ -14,6 +14,19 @@ const INVARIANTS = {
     );
   },
 
+  roastedStock({ roastedKg, countDeltaKg, onHandKg, writtenOffKg, draws }) {
+    const inflowKg = sumDecimals([roastedKg, countDeltaKg]);
+    const accountedKg = sumDecimals([
+      onHandKg,
+      writtenOffKg,
+      ...draws.map(({ kg }) => kg),
+    ]);
+    return (
+      !accountedKg.eq(inflowKg) &&
+      `accounts for ${accountedKg} kg, expected ${inflowKg}`
+    );
+  },
+
   orders({ history }) {
     const clientIds = new Set(history.map(({ clientId }) => clientId));
     return clientIds.size < history.length && "history repeats a clientId";

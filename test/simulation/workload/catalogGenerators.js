@@ -1,7 +1,22 @@
 import { INTERACTION_TYPES } from "@drumside/domain/customers/logInteraction.js";
 import { MAX_NOTE_LENGTH } from "@drumside/domain/limits.js";
+import { getProductRole } from "@drumside/domain/products/coffee.js";
 
 const STAFF_ROLES = ["sales", "warehouse", "production"];
+
+const isCoffee = (product) => getProductRole(product) === "coffee";
+
+const PRODUCT_VARIANTS = [
+  () => ({ unit: "bag1kg" }),
+  ({ pickRecord }) => ({
+    unit: "kg",
+    recipe: [{ lotId: pickRecord("lots").id, parts: 1 }],
+  }),
+  ({ pickRecord }) => ({
+    unit: "bag250g",
+    coffeeId: pickRecord("products", isCoffee).id,
+  }),
+];
 
 export const CATALOG_GENERATORS = {
   createCustomer: ({ drawText }) => ({
@@ -21,16 +36,16 @@ export const CATALOG_GENERATORS = {
     occurredAt: new Date().toISOString(),
   }),
 
-  createProduct: ({ drawText, drawInteger, pickItem }) => ({
-    name: drawText("Product"),
-    sku: drawText("SKU"),
-    unitPrice: drawInteger(5, 40),
-    unit: pickItem(["bag250g", "bag1kg", "kg"]),
+  createProduct: (context) => ({
+    name: context.drawText("Product"),
+    sku: context.drawText("SKU"),
+    unitPrice: context.drawInteger(5, 40),
+    ...context.pickItem(PRODUCT_VARIANTS)(context),
   }),
 
-  updateProduct: ({ pickRecord, drawInteger }) => ({
-    id: pickRecord("products").id,
-    unitPrice: drawInteger(5, 40),
+  updateProduct: (context) => ({
+    id: context.pickRecord("products").id,
+    ...context.pickItem(PRODUCT_VARIANTS)(context),
   }),
 
   updateRoastery: ({ pickRecord, drawKg }) => ({

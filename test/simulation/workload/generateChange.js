@@ -4,12 +4,14 @@ import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { CATALOG_GENERATORS } from "./catalogGenerators.js";
 import { LOT_GENERATORS } from "./lotGenerators.js";
 import { ORDER_GENERATORS } from "./orderGenerators.js";
+import { ROASTING_GENERATORS } from "./roastingGenerators.js";
 
 /** By command name: `(context) => fields`, plus `base` for a versioned edit. */
 const GENERATORS = {
   ...CATALOG_GENERATORS,
   ...LOT_GENERATORS,
   ...ORDER_GENERATORS,
+  ...ROASTING_GENERATORS,
 };
 
 // Every other command has a weight of 1.
