@@ -1,0 +1,73 @@
+import {
+  getButton,
+  getRow,
+  openTab,
+  pressButton,
+  signIn,
+  waitUntilLive,
+} from "./support/actions.js";
+import { expect, test } from "./support/fixtures.js";
+
+const getHeading = (page, name) =>
+  page.getByRole("heading", { name, exact: true });
+
+test("a pasted link opens its record after sign-in", async ({
+  server,
+  roastery,
+  openApp,
+}) => {
+  const lot = await roastery.addLot();
+  const page = await openApp({ path: `/app/lots/${lot.id}` });
+  await signIn(page, server.inbox, roastery.admin.email);
+  await expect(getHeading(page, lot.code)).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(getHeading(page, "Orders")).toBeVisible();
+});
+
+test("reload, Back and Forward keep their place", async ({
+  roastery,
+  openDevice,
+}) => {
+  const lot = await roastery.addLot();
+  const page = await openDevice();
+  await openTab(page, "Inventory");
+  await getRow(page, lot.code).click();
+  await expect(page).toHaveURL(`/app/lots/${lot.id}`);
+  await page.reload();
+  await expect(getHeading(page, lot.code)).toBeVisible();
+  await page.goBack();
+  await expect(getHeading(page, "Inventory")).toBeVisible();
+  await page.goForward();
+  await expect(getHeading(page, lot.code)).toBeVisible();
+});
+
+test("a second tab runs the app only after taking over from the first", async ({
+  openDevice,
+}) => {
+  const firstTab = await openDevice();
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto("/");
+  await pressButton(secondTab, "Use Drumside here");
+  await waitUntilLive(secondTab);
+  await expect(getButton(firstTab, "Use Drumside here")).toBeVisible();
+});
+
+test("a usage event has a rounded position and no token", async ({
+  roastery,
+  openDevice,
+}) => {
+  const page = await openDevice(roastery.admin, {
+    permissions: ["geolocation"],
+    geolocation: { latitude: 53.551086, longitude: 9.993682 },
+  });
+  const sentRequest = page.waitForRequest((request) =>
+    request.postData()?.includes("screen:More"),
+  );
+  await pressButton(page, "More");
+  const request = await sentRequest;
+  expect(request.postDataJSON()).toEqual({
+    event: "screen:More",
+    position: { latitude: 53.6, longitude: 10 },
+  });
+  expect(await request.allHeaders()).not.toHaveProperty("authorization");
+});

@@ -1,0 +1,108 @@
+import { deactivateUser } from "../../server/admin/accounts.js";
+import {
+  getButton,
+  getInput,
+  getSheet,
+  openFromMore,
+  pressButton,
+  requestCode,
+  signIn,
+  waitUntilLive,
+} from "./support/actions.js";
+import { expect, test } from "./support/fixtures.js";
+
+/** The keys in every IndexedDB database of the page. */
+function listStoredKeys(page) {
+  return page.evaluate(async () => {
+    const getResult = (request) =>
+      new Promise((resolve) => {
+        request.onsuccess = () => resolve(request.result);
+      });
+    const keys = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await getResult(indexedDB.open(name));
+      const store = database.transaction("entries").objectStore("entries");
+      keys.push(...(await getResult(store.getAllKeys())));
+    }
+    return keys;
+  });
+}
+
+test("a wrong code is refused, and the right one still works", async ({
+  server,
+  roastery,
+  openApp,
+}) => {
+  const page = await openApp();
+  const code = await requestCode(page, server.inbox, roastery.admin.email);
+  await getInput(page, "One-time code").fill(
+    code === "000000" ? "111111" : "000000",
+  );
+  await expect(page.getByRole("alert")).toContainText("That code is wrong");
+  await getInput(page, "One-time code").fill(code);
+  await waitUntilLive(page);
+});
+
+test("a code pasted with spaces replaces the digits typed so far", async ({
+  server,
+  roastery,
+  openApp,
+}) => {
+  const page = await openApp({ permissions: ["clipboard-write"] });
+  const code = await requestCode(page, server.inbox, roastery.admin.email);
+  await getInput(page, "One-time code").pressSequentially("12");
+  await page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    ` ${code.slice(0, 3)} ${code.slice(3)} `,
+  );
+  await page.keyboard.press("ControlOrMeta+V");
+  await waitUntilLive(page);
+});
+
+test("a slow server shows progress, times out and offers a retry", async ({
+  roastery,
+  openApp,
+}) => {
+  const page = await openApp();
+  let isResponding = false;
+  await page.route("**/auth/otp", (route) => isResponding && route.continue());
+  await getInput(page, "E-mail address").fill(roastery.admin.email);
+  await pressButton(page, "Send code");
+  await expect(getButton(page, "Send code")).toHaveAttribute(
+    "aria-busy",
+    "true",
+  );
+  await expect(page.getByRole("alert")).toContainText("took too long", {
+    timeout: 30_000,
+  });
+
+  isResponding = true;
+  await pressButton(page, "Try again");
+  await expect(getInput(page, "One-time code")).toBeVisible();
+});
+
+test("an account without a workspace sees No active roastery account", async ({
+  server,
+  roastery,
+  openApp,
+}) => {
+  const { email } = await roastery.addUser("sales");
+  await deactivateUser(server.database, email);
+  const page = await openApp();
+  await signIn(page, server.inbox, email);
+  await expect(page.getByRole("alert")).toContainText(
+    "No active roastery account",
+  );
+});
+
+test("signing out removes the records and the tokens from the device", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addLot();
+  const page = await openDevice();
+  expect(await listStoredKeys(page)).toContain("drumside.session");
+  await openFromMore(page, "Sign out");
+  await pressButton(getSheet(page), "Sign out");
+  await expect.poll(() => listStoredKeys(page)).toEqual(["drumside:installed"]);
+});
