@@ -23,9 +23,3 @@ export function runExpo(rootDirectory, cliArguments, environment) {
     },
   );
 }
-
-/** Exports the browser build of an Expo root, and returns its directory. */
-export async function exportWebBuild(rootDirectory) {
-  await runExpo(rootDirectory, ["export", "--platform", "web"]);
-  return path.resolve(PROJECT_DIRECTORY, rootDirectory, "dist");
-}

@@ -5,6 +5,8 @@ import Button from "../components/Button.js";
 import { ServicesContext } from "../hooks/useServices.js";
 import LaunchScreen from "../screens/launch/LaunchScreen.js";
 import { fontFiles } from "../theme/index.js";
+import HomeScreenLinks from "./HomeScreenLinks.js";
+import { enableOfflineUse } from "./offlineSupport.js";
 import { acquireTabLock } from "./tabLock.js";
 
 /** Runs App in one tab, and only where the browser allows locks and crypto. */
@@ -15,6 +17,7 @@ export default function BrowserApp({ services }) {
   useEffect(() => {
     if (window.isSecureContext) {
       acquireTabLock({ steal: false }).then(setHasLock);
+      enableOfflineUse();
     }
   }, []);
 
@@ -27,7 +30,14 @@ export default function BrowserApp({ services }) {
     );
   }
   if (hasLock === null) return <LaunchScreen />;
-  if (hasLock) return <App services={services} />;
+  if (hasLock) {
+    return (
+      <>
+        <HomeScreenLinks />
+        <App services={services} />
+      </>
+    );
+  }
   return (
     <ServicesContext value={services}>
       <LaunchScreen

@@ -1,6 +1,7 @@
 import path from "node:path";
 import closeWithGrace from "close-with-grace";
-import { exportWebBuild, PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
+import { exportWebBuild } from "../../scripts/exportWebBuild.js";
+import { PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
 import { createServer } from "../../server/createServer.js";
 import { openDatabase } from "../../server/database/openDatabase.js";
 import { createSmtpMailer } from "../../server/mail/smtpMailer.js";

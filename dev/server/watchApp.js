@@ -1,7 +1,8 @@
 import { Mutex } from "async-mutex";
 import { watch } from "chokidar";
 import debounce from "lodash.debounce";
-import { exportWebBuild, PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
+import { exportWebBuild } from "../../scripts/exportWebBuild.js";
+import { PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
 
 const DEBOUNCE_MS = 200;
 
