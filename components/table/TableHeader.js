@@ -5,7 +5,7 @@ import Icon from "../Icon.js";
 import Touchable from "../Touchable.js";
 import { tableStyles } from "./tableStyles.js";
 
-function HeaderCell({ column: { title, flex, isNumeric }, sort, onSort }) {
+function HeaderCell({ column: { title, flex, isRightAligned }, sort, onSort }) {
   const isSorted = sort?.title === title;
   const isAscending = isSorted && !sort.isDescending;
   const color = isSorted ? colors.primaryPressed : colors.text;
@@ -13,7 +13,7 @@ function HeaderCell({ column: { title, flex, isNumeric }, sort, onSort }) {
     <Touchable
       aria-label={`Sort by ${title}, ${isAscending ? "descending" : "ascending"}`}
       onPress={() => onSort({ title, isDescending: isAscending })}
-      style={[styles.cell, isNumeric && styles.numericCell, { flex }]}
+      style={[styles.cell, isRightAligned && styles.rightAligned, { flex }]}
     >
       <AppText variant="label" color={color} style={presets.shrink}>
         {title}
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     gap: spacing.tiny,
     minHeight: sizes.touchTarget,
   },
-  numericCell: { flexDirection: "row-reverse" },
+  rightAligned: { flexDirection: "row-reverse" },
 });

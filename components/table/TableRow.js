@@ -11,13 +11,13 @@ function TableRow({ row, columns, Pills, onPress }) {
       onPress={() => onPress(row)}
       style={[tableStyles.row, styles.row]}
     >
-      {columns.map(({ title, flex, isNumeric, getText }, index) => (
+      {columns.map(({ title, flex, isRightAligned, getText }, index) => (
         <AppText
           key={title}
           variant={index === 0 ? "strong" : "body"}
-          align={isNumeric ? "right" : undefined}
+          align={isRightAligned ? "right" : undefined}
           numberOfLines={2}
-          style={{ flex }}
+          style={[styles.cell, { flex }]}
         >
           {getText(row)}
         </AppText>
@@ -33,4 +33,6 @@ export default memo(TableRow);
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.tiny },
+  // A browser would otherwise widen the cell to its longest word.
+  cell: { minWidth: 0 },
 });

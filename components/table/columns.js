@@ -5,13 +5,18 @@
 export function defineColumn(
   title,
   getValue,
-  { flex = 1, isNumeric = false, formatValue = String } = {},
+  {
+    flex = 1,
+    isNumeric = false,
+    isRightAligned = isNumeric,
+    formatValue = String,
+  } = {},
 ) {
   function getText(row) {
     const value = getValue(row);
     return value === null ? "" : formatValue(value, row);
   }
-  return { title, flex, isNumeric, getValue, getText };
+  return { title, flex, isNumeric, isRightAligned, getValue, getText };
 }
 
 export function defineNumberColumn(title, getValue, formatValue) {

@@ -6,7 +6,7 @@ export const tableStyles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.page,
+    gap: spacing.gap,
     paddingHorizontal: spacing.page,
     borderBottomWidth: 1,
     borderBottomColor: colors.surfaceBorder,

@@ -1,3 +1,4 @@
+import InteractionSheet from "../customers/InteractionSheet.js";
 import AdjustSheet from "../inventory/AdjustSheet.js";
 
 /** `idParam` is the route param for the id of a record that already exists. */
@@ -14,6 +15,12 @@ export const CHANGE_EDITORS = {
   adjustStock: ({ change, openSheet }) =>
     openSheet(AdjustSheet, {
       lotId: change.payload.lotId,
+      failedChange: change,
+    }),
+
+  logInteraction: ({ change, openSheet }) =>
+    openSheet(InteractionSheet, {
+      customerId: change.payload.customerId,
       failedChange: change,
     }),
 

@@ -14,6 +14,7 @@ function createLayout({ format, lots }) {
     ([field, label]) =>
       defineColumn(label, (analysis) => analysis[field], {
         isNumeric: field !== "screenSize",
+        isRightAligned: true,
         formatValue: (_, analysis) =>
           formatMeasurement(analysis, field, format),
       }),

@@ -14,6 +14,7 @@ const createLayout = ({ format, roastery: { weightUnit } }) => ({
     defineColumn("Producer", (lot) => lot.producer, { flex: 1.6 }),
     defineColumn("Process", (lot) => lot.process),
     defineColumn("Arrived", (lot) => lot.arrivedAt, {
+      flex: 1.15,
       formatValue: format.formatCalendarDate,
     }),
     defineNumberColumn(

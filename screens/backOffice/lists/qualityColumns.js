@@ -6,8 +6,10 @@ export function defineQualityColumns({ format, lots }) {
     lotColumn: defineColumn(
       "Lot",
       ({ lotId }) => lots.byId.get(lotId)?.code ?? null,
+      { flex: 1.2 },
     ),
     dateColumn: defineColumn("Date", ({ date }) => date, {
+      flex: 1.2,
       formatValue: format.formatCalendarDate,
     }),
   };
