@@ -1,4 +1,5 @@
 import { updateRoastery } from "./roastery.js";
-import { createUser, updateUser } from "./user.js";
+import { updateUser } from "./user.js";
 
-export const TEAM_COMMANDS = [updateRoastery, createUser, updateUser];
+// createUser gets no route, which would bypass the rate limit of /invitations.
+export const TEAM_COMMANDS = [updateRoastery, updateUser];

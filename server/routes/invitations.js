@@ -1,6 +1,5 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { inviteUser } from "@drumside/domain/team/inviteUser.js";
-import { assertAdmin } from "@drumside/domain/team/user.js";
 import { z } from "zod";
 import { createSharedLimit } from "../auth/rateLimits.js";
 import { buildInvitationMessage } from "../mail/messages.js";
@@ -30,8 +29,6 @@ export async function registerInvitationRoute(
     const source = createRecordSource(database, session.roasteryId);
     const [inviter] = await source.load("users", [session.userId]);
     const [roastery] = await source.load("roasteries", [session.roasteryId]);
-    // Checked before the limit, so that other roles cannot use it up.
-    assertAdmin(inviter);
     const fields = parseInput(inviteUser.input, request.body);
     await invitationsPerRoastery.consume(roastery.id);
 
