@@ -1,0 +1,130 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import { compareCounts } from "@drumside/domain/inventory/compareCounts.js";
+import { COUNT_SCHEMAS } from "@drumside/domain/inventory/countedWeight.js";
+import { createTestLot } from "../../support/testLot.js";
+
+const atTime = (time) => ({ at: `2026-03-02T${time}:00.000Z` });
+
+const listLog = (lot) =>
+  lot
+    .listAdjustments()
+    .map(
+      ({ createdAt, reason, deltaKg }) =>
+        `${createdAt.slice(11, 16)} ${reason} ${deltaKg}`,
+    )
+    .sort();
+
+test("a count logs its difference as a correction at its own time", async () => {
+  const lot = await createTestLot("60");
+  await lot.countAs("52.5", atTime("09:00"));
+  assert.deepEqual(listLog(lot), ["09:00 correction -7.500"]);
+  assert.equal(lot.getOnHandKg(), "52.500");
+});
+
+test("a count that agrees with the books logs no adjustment", async () => {
+  const lot = await createTestLot("60");
+  await lot.countAs("60");
+  assert.deepEqual(listLog(lot), []);
+});
+
+test("a count that syncs late keeps an adjustment made after it", async () => {
+  const lot = await createTestLot("60");
+  await lot.adjustBy("-5", atTime("09:30"));
+  await lot.countAs("50", atTime("09:00"));
+  assert.equal(lot.getOnHandKg(), "45.000");
+});
+
+test("an adjustment made before a count and synced after it is logged and moves no stock", async () => {
+  const lot = await createTestLot("60");
+  await lot.countAs("50", atTime("09:00"));
+  await lot.adjustBy("-5", atTime("08:30"));
+  assert.equal(lot.getOnHandKg(), "50.000");
+  assert.deepEqual(listLog(lot), [
+    "08:30 sample -5.000",
+    "09:00 correction -10.000",
+    "09:00 correction 5.000",
+  ]);
+});
+
+test("a count that logged nothing still includes an earlier adjustment", async () => {
+  const lot = await createTestLot("60");
+  await lot.countAs("60", atTime("09:00"));
+  await lot.adjustBy("-5", atTime("08:30"));
+  assert.equal(lot.getOnHandKg(), "60.000");
+});
+
+test("a lot counted as empty accepts the late adjustment that emptied it", async () => {
+  const lot = await createTestLot("5");
+  await lot.countAs("0", atTime("09:00"));
+  await lot.adjustBy("-5", atTime("08:30"));
+  assert.equal(lot.getOnHandKg(), "0.000");
+});
+
+test("two people who count the same weight correct the lot once", async () => {
+  const lot = await createTestLot("60");
+  await lot.countAs("50", atTime("09:00"));
+  await lot.countAs("50", atTime("09:05"));
+  assert.deepEqual(listLog(lot), ["09:00 correction -10.000"]);
+});
+
+test("an older count that arrives after a newer one moves no stock", async () => {
+  const lot = await createTestLot("60");
+  await lot.countAs("2", atTime("10:00"));
+  await lot.countAs("50", atTime("09:00"));
+  assert.equal(lot.getOnHandKg(), "2.000");
+});
+
+test("writes with the same time apply in order of arrival", async () => {
+  const lot = await createTestLot("60");
+  await lot.adjustBy("-1", atTime("09:00"));
+  await lot.countAs("50", atTime("09:00"));
+  await lot.adjustBy("-5", atTime("09:00"));
+  assert.equal(lot.getOnHandKg(), "45.000");
+});
+
+test("a count of less than was taken after it is refused and changes nothing", async () => {
+  const lot = await createTestLot("60");
+  await lot.adjustBy("-5", atTime("09:30"));
+  const expectedLot = lot.getRecord();
+  await assert.rejects(lot.countAs("3", atTime("09:00")), {
+    code: "negative_stock",
+    message: /Count it again/,
+  });
+  assert.deepEqual(lot.getRecord(), expectedLot);
+});
+
+test("a count more than 10,000 kg from the books is refused", async () => {
+  const lot = await createTestLot("60");
+  await assert.rejects(lot.countAs("10060.001"), {
+    code: "adjustment_too_large",
+  });
+});
+
+test("a negative count is refused", async () => {
+  const lot = await createTestLot("60");
+  await assert.rejects(lot.countAs("-1"), { code: "invalid_input" });
+});
+
+test("the review compares a count with the books at the time of the count", async () => {
+  const lot = await createTestLot("60");
+  await lot.adjustBy("-5", atTime("09:30"));
+  const entry = { lotId: lot.id, countedKg: "58", ...atTime("09:00") };
+  const [{ differenceKg }] = compareCounts(lot.roastery.records, [entry]);
+  assert.equal(differenceKg.toFixed(), "-2");
+});
+
+test("a count by bags adds the open bag to the full ones", () => {
+  const values = { bagCount: "3", bagWeightKg: "69", looseKg: "12.5" };
+  assert.deepEqual(parseInput(COUNT_SCHEMAS.bags, values), {
+    countedKg: "219.500",
+  });
+});
+
+test("a count by bags needs the bag weight", () => {
+  const values = { bagCount: "3", bagWeightKg: null, looseKg: null };
+  assert.throws(() => parseInput(COUNT_SCHEMAS.bags, values), {
+    message: "Bag weight is required",
+  });
+});
