@@ -1,0 +1,122 @@
+import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import {
+  getButton,
+  getInput,
+  getRow,
+  getSheet,
+  openTab,
+  pressButton,
+  setOffline,
+} from "./support/actions.js";
+import {
+  CAMERA_ALLOWED,
+  expect,
+  renderBarcode,
+  test,
+} from "./support/camera.js";
+
+async function openStockCount(page) {
+  await openTab(page, "Inventory");
+  await pressButton(page, "Count stock");
+}
+
+async function countByCode(page, code, weight) {
+  await getInput(page, "Code").fill(code);
+  await pressButton(page, "Open");
+  await getInput(page, "Weight").fill(weight);
+  await pressButton(page, "Next");
+  await expect(getSheet(page)).toBeHidden();
+}
+
+function expectStoredStock(roastery, expectedKgByCode) {
+  async function getKgByCode() {
+    const lots = await roastery.listRecords("lots");
+    return Object.fromEntries(lots.map((lot) => [lot.code, lot.onHandKg]));
+  }
+  return expect.poll(getKgByCode).toEqual(expectedKgByCode);
+}
+
+const takeSample = (roastery, lot, kg) =>
+  roastery.runCommand(adjustStock, {
+    lotId: lot.id,
+    deltaKg: -kg,
+    reason: "sample",
+  });
+
+test("lots counted offline, by camera and by bags, are corrected after a reconnect", async ({
+  roastery,
+  openDevice,
+  showToCamera,
+}) => {
+  await roastery.addLot({ code: "ETH-1", onHandKg: "60" });
+  await roastery.addLot({ code: "GUA-1", onHandKg: "140", bagWeightKg: "69" });
+  await showToCamera(await renderBarcode("qrcode", "rc:lot:ETH-1"));
+  const page = await openDevice(roastery.admin, CAMERA_ALLOWED);
+  await openStockCount(page);
+  await getInput(page, "Weight").fill("52,5");
+  await setOffline(page, true);
+  await pressButton(page, "Next");
+
+  await pressButton(page, "Choose a lot");
+  await getRow(getSheet(page), "GUA-1").click();
+  await page.getByRole("radio", { name: "Bags" }).click();
+  await getInput(page, "Bags").fill("2");
+  await getInput(page, "Open bag").fill("4");
+  await pressButton(page, "Next");
+
+  await pressButton(page, "Review 2 lots");
+  await expect(getRow(page, "ETH-1")).toContainText("7.5 kg short");
+  await expect(getRow(page, "GUA-1")).toContainText("2 kg over");
+  await pressButton(page, "Save count");
+  await expect(getRow(page, "ETH-1")).toContainText("Waiting to sync");
+  await setOffline(page, false);
+  await expectStoredStock(roastery, { "ETH-1": "52.500", "GUA-1": "142.000" });
+});
+
+test("a teammate's adjustment between the weighing and the save is kept", async ({
+  roastery,
+  openDevice,
+}) => {
+  const lot = await roastery.addLot({ code: "ETH-1", onHandKg: "60" });
+  const page = await openDevice();
+  await openStockCount(page);
+  await countByCode(page, "ETH-1", "50");
+  await pressButton(page, "Review 1 lot");
+  await takeSample(roastery, lot, 5);
+  await pressButton(page, "Save count");
+  await expectStoredStock(roastery, { "ETH-1": "45.000" });
+});
+
+test("a count in progress survives leaving the screen and a restart", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addLot({ code: "ETH-1", onHandKg: "60" });
+  const page = await openDevice();
+  await openStockCount(page);
+  await countByCode(page, "ETH-1", "50");
+  await pressButton(page, "Back");
+  await expect(page).not.toHaveURL(/stock-count/);
+  await page.reload();
+  await openStockCount(page);
+  await expect(getRow(page, "ETH-1")).toContainText("10 kg short");
+});
+
+test("a refused lot stays in the review with its reason while the others save", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addLot({ code: "ETH-1", onHandKg: "60" });
+  await roastery.addLot({ code: "GUA-1", onHandKg: "60" });
+  const page = await openDevice();
+  await openStockCount(page);
+  await countByCode(page, "ETH-1", "50");
+  await countByCode(page, "GUA-1", "50000");
+  await pressButton(page, "Review 2 lots");
+  await pressButton(page, "Save count");
+  await expect(
+    page.getByRole("alert").filter({ hasText: "10,000 kg" }),
+  ).toBeVisible();
+  await expect(getButton(page, "Save count")).toBeVisible();
+  await expectStoredStock(roastery, { "ETH-1": "50.000", "GUA-1": "60.000" });
+});
