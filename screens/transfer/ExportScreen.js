@@ -1,0 +1,52 @@
+import AppText from "../../components/AppText.js";
+import Card from "../../components/Card.js";
+import DividedList from "../../components/DividedList.js";
+import IconButton from "../../components/IconButton.js";
+import ListRow from "../../components/ListRow.js";
+import StackScreen from "../../components/screen/StackScreen.js";
+import { useDownload } from "../../hooks/useDownload.js";
+import { colors } from "../../theme/index.js";
+import ConnectionNotice from "./ConnectionNotice.js";
+import { TRANSFER_KINDS } from "./transferKinds.js";
+
+function ExportCard({ items }) {
+  const downloadFile = useDownload();
+  if (items.length === 0) return null;
+  return (
+    <Card>
+      <DividedList>
+        {items.map(({ kind, title, icon, exportHint }) => (
+          <ListRow
+            key={kind}
+            icon={icon}
+            title={title}
+            subtitle={exportHint}
+            accessory={
+              <IconButton
+                icon="download-outline"
+                label={`Export ${title.toLowerCase()}`}
+                color={colors.primary}
+                onPress={() => downloadFile((api) => api.fetchExport(kind))}
+              />
+            }
+          />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}
+
+export default function ExportScreen({ route }) {
+  const isFeatured = ({ kind }) => kind === (route.params?.kind ?? "orders");
+  return (
+    <StackScreen title="Export">
+      <ConnectionNotice activity="Exporting" />
+      <AppText>
+        Each CSV file holds every record, however old, and opens in any
+        spreadsheet.
+      </AppText>
+      <ExportCard items={TRANSFER_KINDS.filter(isFeatured)} />
+      <ExportCard items={TRANSFER_KINDS.filter((item) => !isFeatured(item))} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,63 @@
+/** Every kind that can be exported. One with `importHint` can also be imported. */
+export const TRANSFER_KINDS = [
+  {
+    kind: "customers",
+    title: "Customers",
+    icon: "storefront-outline",
+    importHint:
+      "One row for each customer, with a code and a name. E-mail, phone and address are optional.",
+  },
+  {
+    kind: "products",
+    title: "Products",
+    icon: "pricetag-outline",
+    importHint:
+      "One row for each product, with a SKU, a name, a price and a pack size such as 250 g or 12 oz.",
+  },
+  {
+    kind: "lots",
+    title: "Green lots",
+    icon: "leaf-outline",
+    importHint:
+      "One row for each lot, with a code, an origin and an arrival date. Give its stock as a weight, or as bags and a bag weight. A lot that you already have keeps its stock.",
+  },
+  {
+    kind: "cuppings",
+    title: "Cuppings",
+    icon: "cafe-outline",
+    prerequisite: "After green lots",
+    importHint:
+      "One row for each cupped sample, with its lot code, the date, the cupper, and a total or every score of the form.",
+  },
+  {
+    kind: "analyses",
+    title: "Analyses",
+    icon: "flask-outline",
+    prerequisite: "After green lots",
+    importHint:
+      "One row for each analysis, with its lot code, the date and whatever you measured.",
+  },
+  {
+    kind: "orders",
+    title: "Orders",
+    icon: "receipt-outline",
+    prerequisite: "After customers and products",
+    importHint:
+      "One row for each order line, with the order number, date, customer, product, quantity and unit price. Orders arrive as delivered unless the file says otherwise, and move no stock.",
+    exportHint: "One row for each line",
+  },
+  { kind: "interactions", title: "Interactions", icon: "chatbubbles-outline" },
+  {
+    kind: "adjustments",
+    title: "Stock adjustments",
+    icon: "swap-vertical-outline",
+  },
+  {
+    kind: "productionOrders",
+    title: "Production orders",
+    icon: "flame-outline",
+  },
+  { kind: "roastedStock", title: "Roasted batches", icon: "cube-outline" },
+  { kind: "users", title: "Team", icon: "people-outline" },
+  { kind: "roasteries", title: "Settings", icon: "settings-outline" },
+];
