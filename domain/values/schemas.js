@@ -18,8 +18,8 @@ export const versionSchema = z.int32().positive();
 
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine(isSupportedYear)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .refine(isSupportedYear);
 
 export function createDateSchema(label) {
   const message = `${label} must be a real date`;
