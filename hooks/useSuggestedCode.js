@@ -1,5 +1,5 @@
 import { suggestCode } from "@drumside/domain/customers/suggestCode.js";
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useRecordSet } from "./useRecords.js";
 
@@ -7,16 +7,17 @@ import { useRecordSet } from "./useRecords.js";
 export function useSuggestedCode(kind, codeField) {
   const { getValues, setValue, clearErrors } = useFormContext();
   const records = useRecordSet();
-  const suggestion = suggestCode(
-    useWatch({ name: "name" }),
-    (code) => records.findBy(kind, `${codeField}Key`, code).length > 0,
-  );
-  const appliedSuggestion = useRef("");
+  const name = useWatch({ name: "name" });
+  const lastSuggestion = useRef("");
 
-  useEffect(() => {
-    if (getValues(codeField) !== appliedSuggestion.current) return;
-    appliedSuggestion.current = suggestion;
-    setValue(codeField, suggestion);
+  const updateSuggestion = useEffectEvent(() => {
+    if (getValues(codeField) !== lastSuggestion.current) return;
+    lastSuggestion.current = suggestCode(
+      name,
+      (code) => records.findBy(kind, `${codeField}Key`, code).length > 0,
+    );
+    setValue(codeField, lastSuggestion.current);
     clearErrors(codeField);
-  }, [suggestion, codeField, getValues, setValue, clearErrors]);
+  });
+  useEffect(() => updateSuggestion(), [name]);
 }
