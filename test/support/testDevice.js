@@ -5,6 +5,7 @@ import { createApi } from "../../api/createApi.js";
 import { createSession } from "../../server/auth/sessions.js";
 import { openSyncEngine } from "../../sync/openSyncEngine.js";
 import { createMemoryStorage } from "./memoryStorage.js";
+import { waitUntil } from "./waitUntil.js";
 
 export const createNetworkError = () => translateAxiosError({});
 
@@ -55,6 +56,7 @@ export async function openTestDevice(server, user, options = {}) {
       network.isOnline = isOnline;
       return device.engine.reconnect();
     },
+    waitUntilIdle: () => waitUntil(() => !device.engine.getStatus().isSyncing),
     /** Opens the app again from storage, without a sync. */
     async restart() {
       await device.engine.close();

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import {
   createOrder,
@@ -14,66 +15,16 @@ import {
   createNetworkError,
   openTestDevice,
 } from "../../support/testDevice.js";
-import { createTestRoastery } from "../../support/testRoastery.js";
+import {
+  setUpOfflineDevice,
+  submitOnOrder,
+  withQuantity,
+} from "./support/offlineDevice.js";
 
 const server = await startServerForFile();
 
-/** An offline device whose roastery has one draft and one lot of 60 kg. */
-async function setUpOfflineDevice(context) {
-  const roastery = await createTestRoastery(server);
-  const lot = await roastery.addLot({ onHandKg: "60" });
-  const draft = await roastery.addDraft();
-  const device = await openTestDevice(server, roastery.admin, {
-    hasSocket: false,
-  });
-  context.after(device.close);
-  await device.setOnline(false);
-  return {
-    roastery,
-    lot,
-    draft,
-    device,
-    adjustLot: (deltaKg, options) =>
-      device.engine.submitChange(
-        adjustStock,
-        { lotId: lot.id, deltaKg, reason: "sample" },
-        options,
-      ),
-    getServerStock: async () =>
-      (await roastery.getRecord("lots", lot.id)).onHandKg,
-    listStates: () => device.engine.listOpenChanges().map(({ state }) => state),
-  };
-}
-
-function submitOnOrder(device, command, id, fields) {
-  const base = device.getRecord("orders", id);
-  return device.engine.submitChange(command, { id, ...fields }, { base });
-}
-
-const withQuantity = (order, qty) => ({ lines: [{ ...order.lines[0], qty }] });
-
-/** Queues an edit and a confirm, and lets a teammate's edit win. */
-async function setUpConflict(context) {
-  const fixture = await setUpOfflineDevice(context);
-  const { roastery, draft, device } = fixture;
-  const edit = await submitOnOrder(
-    device,
-    updateOrder,
-    draft.id,
-    withQuantity(draft, 5),
-  );
-  await submitOnOrder(device, confirmOrder, draft.id);
-  await roastery.runCommand(updateOrder, {
-    id: draft.id,
-    baseVersion: 1,
-    ...withQuantity(draft, 9),
-  });
-  await device.setOnline(true);
-  return { ...fixture, edit };
-}
-
 test("an order created, edited twice, confirmed and advanced offline across restarts arrives once", async (context) => {
-  const { roastery, draft, device } = await setUpOfflineDevice(context);
+  const { roastery, draft, device } = await setUpOfflineDevice(server, context);
   const { customerId, lines } = draft;
   const { payload } = await device.engine.submitChange(createOrder, {
     customerId,
@@ -101,7 +52,7 @@ test("an order created, edited twice, confirmed and advanced offline across rest
 });
 
 test("an order made offline has no number until it syncs", async (context) => {
-  const { draft, device } = await setUpOfflineDevice(context);
+  const { draft, device } = await setUpOfflineDevice(server, context);
   const { payload } = await device.engine.submitChange(createOrder, {
     customerId: draft.customerId,
   });
@@ -111,15 +62,17 @@ test("an order made offline has no number until it syncs", async (context) => {
 });
 
 test("a double tap is one change", async (context) => {
-  const { adjustLot, listStates } = await setUpOfflineDevice(context);
+  const { adjustLot, listStates } = await setUpOfflineDevice(server, context);
   const options = { clientId: randomUUID() };
   await Promise.all([adjustLot(-5, options), adjustLot(-5, options)]);
   assert.deepEqual(listStates(), ["queued"]);
 });
 
 test("a change whose response was lost is applied once", async (context) => {
-  const { lot, device, adjustLot, getServerStock } =
-    await setUpOfflineDevice(context);
+  const { lot, device, adjustLot, getServerStock } = await setUpOfflineDevice(
+    server,
+    context,
+  );
   const { sendChanges } = device.api;
   const loseResponse = async (changes) => {
     await sendChanges(changes);
@@ -137,7 +90,7 @@ test("a change whose response was lost is applied once", async (context) => {
 
 test("a refused change at the head of the queue does not block unrelated ones", async (context) => {
   const { roastery, lot, device, adjustLot, getServerStock } =
-    await setUpOfflineDevice(context);
+    await setUpOfflineDevice(server, context);
   await adjustLot(-40);
   await adjustLot(-5);
   await roastery.runCommand(adjustStock, {
@@ -155,35 +108,15 @@ test("a refused change at the head of the queue does not block unrelated ones", 
   );
 });
 
-test("a conflict fails the edit and blocks what builds on it", async (context) => {
-  const { listStates } = await setUpConflict(context);
-  assert.deepEqual(listStates(), ["failed", "queued"]);
-});
-
-test("a reapplied edit carries its dependants along", async (context) => {
-  const { roastery, draft, device, edit } = await setUpConflict(context);
-  await device.engine.resendChange(edit.clientId, { baseVersion: 2 });
-  await device.engine.synchronize();
-  const { status, total } = await roastery.getRecord("orders", draft.id);
-  assert.deepEqual({ status, total }, { status: "confirmed", total: "62.50" });
-});
-
-test("discarding a failed change discards its dependants", async (context) => {
-  const { device, edit, listStates } = await setUpConflict(context);
-  await device.engine.discardChange(edit.clientId);
-  await device.restart();
-  assert.deepEqual(listStates(), []);
-});
-
 test("a change that was never sent can be withdrawn", async (context) => {
-  const { lot, device, adjustLot } = await setUpOfflineDevice(context);
+  const { lot, device, adjustLot } = await setUpOfflineDevice(server, context);
   const { clientId } = await adjustLot(-5);
   assert.equal(await device.engine.withdrawChange(clientId), true);
   assert.equal(device.getRecord("lots", lot.id).onHandKg, "60.000");
 });
 
 test("a change that was attempted cannot be withdrawn", async (context) => {
-  const { device, adjustLot } = await setUpOfflineDevice(context);
+  const { device, adjustLot } = await setUpOfflineDevice(server, context);
   context.mock.method(device.api, "sendChanges", () =>
     Promise.reject(createNetworkError()),
   );
@@ -194,7 +127,7 @@ test("a change that was attempted cannot be withdrawn", async (context) => {
 });
 
 test("full storage refuses a change with a clear error and shows no effect", async (context) => {
-  const { lot, device, adjustLot } = await setUpOfflineDevice(context);
+  const { lot, device, adjustLot } = await setUpOfflineDevice(server, context);
   context.mock.method(device.storage, "multiSet", () =>
     Promise.reject(new Error("SQLITE_FULL")),
   );
@@ -203,8 +136,10 @@ test("full storage refuses a change with a clear error and shows no effect", asy
 });
 
 test("a batch that a proxy finds too large is split", async (context) => {
-  const { device, adjustLot, getServerStock } =
-    await setUpOfflineDevice(context);
+  const { device, adjustLot, getServerStock } = await setUpOfflineDevice(
+    server,
+    context,
+  );
   const { sendChanges } = device.api;
   context.mock.method(device.api, "sendChanges", (changes) =>
     changes.length > 2
@@ -218,7 +153,7 @@ test("a batch that a proxy finds too large is split", async (context) => {
 
 test("another user on the same device neither sees nor sends the queue", async (context) => {
   const { roastery, device, adjustLot, getServerStock } =
-    await setUpOfflineDevice(context);
+    await setUpOfflineDevice(server, context);
   await adjustLot(-5);
   await device.close();
 
@@ -233,7 +168,7 @@ test("another user on the same device neither sees nor sends the queue", async (
 });
 
 test("a damaged cache is replaced and the queue is kept", async (context) => {
-  const { lot, device, adjustLot } = await setUpOfflineDevice(context);
+  const { lot, device, adjustLot } = await setUpOfflineDevice(server, context);
   await adjustLot(-5);
   const { entries } = device.storage;
   entries.set(
@@ -246,3 +181,91 @@ test("a damaged cache is replaced and the queue is kept", async (context) => {
 
   assert.equal(device.getRecord("lots", lot.id).onHandKg, "55.000");
 });
+
+test("the app starts with a damaged cache and a change that needs the roastery", async (context) => {
+  const { device } = await setUpOfflineDevice(server, context);
+  const { payload } = await device.engine.submitChange(createCustomer, {
+    name: "Dock Café",
+    code: "DOCK",
+  });
+  const { entries } = device.storage;
+  entries.delete(
+    [...entries.keys()].find((key) => key.includes("records:roasteries")),
+  );
+
+  await device.restart();
+  await device.setOnline(true);
+
+  assert.equal(
+    device.getRecord("customers", payload.id).pendingChangeId,
+    undefined,
+  );
+});
+
+test("a command with a defect holds back neither the launch nor other changes", async (context) => {
+  const { device, adjustLot, editDraft, getServerStock, listStates } =
+    await setUpOfflineDevice(server, context);
+  await editDraft(5);
+  await adjustLot(-5);
+  context.mock.method(updateOrder, "apply", () => {
+    throw new TypeError("Defect");
+  });
+
+  await device.restart();
+  await device.setOnline(true);
+
+  assert.equal(await getServerStock(), "55.000");
+  assert.equal(listStates().length, 1);
+});
+
+test("a stored change with an unknown command is reported and blocks nothing", async (context) => {
+  const { device, adjustLot, editDraft, getServerStock } =
+    await setUpOfflineDevice(server, context);
+  await editDraft(5);
+  await adjustLot(-5);
+  const { entries } = device.storage;
+  for (const [key, text] of entries) {
+    entries.set(key, text.replace('"updateOrder"', '"commandOfNewerRelease"'));
+  }
+
+  await device.restart();
+  await device.setOnline(true);
+
+  assert.equal(await getServerStock(), "55.000");
+  assert.equal(device.engine.getStatus().unreadableChangeCount, 1);
+});
+
+test("a change that a proxy finds too large does not block unrelated ones", async (context) => {
+  const { device, adjustLot, editDraft, getServerStock } =
+    await setUpOfflineDevice(server, context);
+  const { sendChanges } = device.api;
+  context.mock.method(device.api, "sendChanges", (changes) =>
+    changes.some(({ body }) => body.lines)
+      ? Promise.reject(createForeignResponseError(413))
+      : sendChanges(changes),
+  );
+  await editDraft(5);
+  await adjustLot(-5);
+  await device.setOnline(true);
+  assert.equal(await getServerStock(), "55.000");
+});
+
+for (const year of ["1970", "9000"]) {
+  test(`a change made after the clock jumped to ${year} gets a time near the server's`, async (context) => {
+    let getNow = Date.now;
+    const clock = { now: () => getNow(), setTimeout, clearTimeout };
+    const startedAt = new Date().toISOString();
+    const { roastery, device, adjustLot } = await setUpOfflineDevice(
+      server,
+      context,
+      { clock },
+    );
+    getNow = () => Date.parse(year);
+    await adjustLot(-5);
+
+    await device.setOnline(true);
+
+    const [{ createdAt }] = await roastery.listRecords("adjustments");
+    assert.ok(createdAt >= startedAt && createdAt <= new Date().toISOString());
+  });
+}
