@@ -30,7 +30,8 @@ export function listReceiptIds(changes) {
 
 /**
  * Runs `changes` (`{command, fields}`) in order against an open Commit and
- * returns one `{status, body}` response for each.
+ * returns one `{status, body}` response for each. A change that also has a
+ * `refusal` gets that as its response, unless it has a receipt.
  */
 export async function executeChanges(commit, changes) {
   const parsedChanges = changes.map((change) => parseChange(commit, change));
@@ -48,9 +49,10 @@ export async function executeChanges(commit, changes) {
   return responses;
 }
 
-function parseChange(commit, { command, fields }) {
+function parseChange(commit, { command, fields, refusal }) {
   const clientId = parseId(fields.clientId) ?? commit.createId();
   try {
+    if (refusal) throw refusal;
     const { after = [], at = commit.now } = parseInput(envelopeSchema, fields);
     if (command.requiresClientId && !fields.clientId) {
       throw new Refusal("invalid_input", "clientId is missing");

@@ -4,27 +4,29 @@ import {
   executeChanges,
   listReceiptIds,
 } from "@drumside/domain/changes/executeChanges.js";
+import { isFinalStatus } from "@drumside/domain/changes/protocol.js";
 import { Mutex, withTimeout } from "async-mutex";
 import { sql } from "kysely";
 import { createUnauthorizedRefusal } from "../auth/sessions.js";
-import { createBusyRefusal } from "../database/databaseErrors.js";
+import {
+  createBusyRefusal,
+  translateDatabaseError,
+} from "../database/databaseErrors.js";
 import { createRecordSource } from "../records/createRecordSource.js";
-import { hasUnknownCursor, UNKNOWN_CURSOR } from "./cursorCheck.js";
+import {
+  createUnknownCursorResponse,
+  hasUnknownCursor,
+} from "./cursorCheck.js";
 import { persistCommit } from "./persistCommit.js";
 import { selectReceipts } from "./receipts.js";
 
 const LOCK_TIMEOUT_MS = 3000;
-// Releases the lock if this process freezes or loses its network while holding it.
-const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // Writes without a userId come from the admin command.
 const SYSTEM_ACTOR = { id: null, role: "admin", isActive: true };
 
 async function lockCounter(db, roasteryId) {
-  await sql`
-    set local lock_timeout = ${sql.lit(LOCK_TIMEOUT_MS)};
-    set local idle_in_transaction_session_timeout = ${sql.lit(IDLE_TRANSACTION_TIMEOUT_MS)}
-  `.execute(db);
+  await sql`set local lock_timeout = ${sql.lit(LOCK_TIMEOUT_MS)}`.execute(db);
   return db
     .selectFrom("changeCounters")
     .select(["seq", "commitId", "numbers"])
@@ -91,18 +93,27 @@ export function createWriter(database, onCommit = () => {}) {
     });
   }
 
-  /** Runs `{command, fields}` changes in one transaction; returns their responses. */
-  function runChanges(author, changes) {
+  function commitChanges(author, changes) {
     return runCommit(author, async (commit, db) => {
       if (await hasUnknownCursor(db, author.roasteryId, changes)) {
-        return changes.map(({ fields }) =>
-          UNKNOWN_CURSOR.toResponse(fields.clientId),
-        );
+        return changes.map(createUnknownCursorResponse);
       }
       const clientIds = listReceiptIds(changes);
       commit.receipts = await selectReceipts(db, author.roasteryId, clientIds);
       return executeChanges(commit, changes);
     });
+  }
+
+  /** Runs `{command, fields}` changes in one transaction; returns their responses. */
+  async function runChanges(author, changes) {
+    try {
+      return await commitChanges(author, changes);
+    } catch (error) {
+      const refusal = changes.length === 1 && translateDatabaseError(error);
+      if (!refusal || !isFinalStatus(refusal.status)) throw error;
+      // The database's refusal rolled the receipt back, so store it on its own.
+      return commitChanges(author, [{ ...changes[0], refusal }]);
+    }
   }
 
   return { runCommit, runChanges };

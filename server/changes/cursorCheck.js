@@ -2,11 +2,17 @@ import { FAILED_DEPENDENCY_STATUS } from "@drumside/domain/changes/protocol.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { decodeCursor } from "../sync/cursor.js";
 
-export const UNKNOWN_CURSOR = new Refusal(
+const UNKNOWN_CURSOR = new Refusal(
   "unknown_cursor",
   "The server's records were restored from a backup. Sync first.",
   { status: FAILED_DEPENDENCY_STATUS },
 );
+
+export function createUnknownCursorResponse({ fields: { clientId } }) {
+  return UNKNOWN_CURSOR.toResponse(
+    typeof clientId === "string" ? clientId : undefined,
+  );
+}
 
 /**
  * Whether a change's `cursor` names a commit that a restore has removed. Such a
