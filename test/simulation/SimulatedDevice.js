@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { FaultyStorage } from "../support/FaultyStorage.js";
 import { DEVICE_FAULTS } from "./faults/deviceFaults.js";
 import { FaultyNetwork } from "./faults/FaultyNetwork.js";
@@ -7,6 +8,8 @@ import { runUserAction } from "./workload/userActions.js";
 // Backoff, polling and the socket's silence timeout all run this much faster.
 const TIMER_SPEEDUP = 40;
 const FAULT_PROBABILITY = 0.25;
+// Events and responses can arrive in the middle of a slow write.
+const SLOW_WRITE_PROBABILITY = 0.2;
 const MAX_BURST_COUNT = 200;
 
 /** A phone that two users share. `app` belongs to the one who is signed in. */
@@ -28,7 +31,12 @@ export class SimulatedDevice {
       simulation,
       this.random.forkStream("network"),
     );
-    this.storage = new FaultyStorage(index % 2 === 0 ? "android" : "ios");
+    const diskRandom = this.random.forkStream("disk");
+    this.storage = new FaultyStorage(
+      index % 2 === 0 ? "android" : "ios",
+      () =>
+        diskRandom.drawBoolean(SLOW_WRITE_PROBABILITY) && yieldToEventLoop(),
+    );
     this.apps = users.map((user) => new SimulatedApp(this, user));
     [this.app] = this.apps;
   }

@@ -1,9 +1,14 @@
+import { once } from "node:events";
+import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
+import { Worker } from "node:worker_threads";
+import { Semaphore } from "async-mutex";
 import { z } from "zod";
-import { runSimulation } from "./runSimulation.js";
 import { Tally } from "./Tally.js";
 
 const MAX_CHANGES_PER_SEED = 5000;
+// The devices of one seed occupy one core, and its servers about another.
+const DEFAULT_JOB_COUNT = Math.ceil(availableParallelism() / 2);
 const MAX_PRINTED_VIOLATIONS = 3;
 
 function readOptions() {
@@ -11,12 +16,19 @@ function readOptions() {
     options: {
       seed: { type: "string", default: "1" },
       changes: { type: "string", default: "100000" },
+      jobs: { type: "string", default: String(DEFAULT_JOB_COUNT) },
     },
   });
   const integerSchema = z.coerce.number().int().positive();
   const { data } = z.record(z.string(), integerSchema).safeParse({ ...values });
-  if (!data) throw new Error("--seed and --changes must be positive integers");
-  return { firstSeed: data.seed, totalChangeCount: data.changes };
+  if (!data) {
+    throw new Error("--seed, --changes and --jobs must be positive integers");
+  }
+  return {
+    firstSeed: data.seed,
+    totalChangeCount: data.changes,
+    jobCount: data.jobs,
+  };
 }
 
 const formatTally = (tally) =>
@@ -30,7 +42,7 @@ function printViolations(seed, violations) {
   }
 }
 
-const { firstSeed, totalChangeCount } = readOptions();
+const { firstSeed, totalChangeCount, jobCount } = readOptions();
 const seedCount = Math.ceil(totalChangeCount / MAX_CHANGES_PER_SEED);
 const changeCount = Math.ceil(totalChangeCount / seedCount);
 const totals = {
@@ -40,8 +52,11 @@ const totals = {
   Result: new Tally(),
 };
 
-for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
-  const result = await runSimulation({ seed, changeCount });
+async function runSeed(seed) {
+  const worker = new Worker(new URL("./seedWorker.js", import.meta.url), {
+    workerData: { seed, changeCount },
+  });
+  const [result] = await once(worker, "message");
   console.log(`Seed ${seed}: ${result.savedCount} changes`);
   printViolations(seed, result.violations);
   totals.Faults.merge(result.faultCounts);
@@ -52,6 +67,20 @@ for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
     if (messages.length > 0) process.exitCode = 1;
   }
 }
+
+const semaphore = new Semaphore(jobCount);
+await Promise.all(
+  Array.from({ length: seedCount }, (_, index) =>
+    // The other seeds run on, so that each stops its servers and drops its database.
+    semaphore
+      .runExclusive(() => runSeed(firstSeed + index))
+      .catch((error) => {
+        console.error(error);
+        totals.Result.increment("seeds aborted");
+        process.exitCode = 1;
+      }),
+  ),
+);
 
 console.log(`Duration: ${Math.round(process.uptime())} s`);
 for (const [title, tally] of Object.entries(totals)) {

@@ -15,8 +15,8 @@ export class FaultyStorage {
   #writesUntilKill = Infinity;
   #onKill;
 
-  constructor(platform) {
-    this.platform = platform;
+  constructor(platform, waitForDisk = yieldToEventLoop) {
+    Object.assign(this, { platform, waitForDisk });
   }
 
   /** Lets `writeCount` more writes through, then none until `cancelKill`. */
@@ -48,7 +48,7 @@ export class FaultyStorage {
     const writes =
       this.platform === "android" ? [pairs] : pairs.map((pair) => [pair]);
     for (const write of writes) {
-      await yieldToEventLoop();
+      await this.waitForDisk();
       this.#writeAtomically(write);
     }
   }

@@ -38,10 +38,9 @@ export async function openTestDevice(server, user, options = {}) {
       device.hasSessionEnded = true;
     },
   };
-  const api = addNetworkSwitch(
-    createApi({ apiUrl, WebSocket, session }),
-    network,
-  );
+  const connectApi = (url) =>
+    addNetworkSwitch(createApi({ apiUrl: url, WebSocket, session }), network);
+  const api = connectApi(apiUrl);
   const identity = { apiUrl, roasteryId: user.roasteryId, userId: user.id };
   const openEngine = () =>
     openSyncEngine({ identity, api, storage, clock, createId: randomUUID });
@@ -56,6 +55,8 @@ export async function openTestDevice(server, user, options = {}) {
       network.isOnline = isOnline;
       return device.engine.reconnect();
     },
+    /** Later requests reach `url`, and the app is not told. */
+    redirectRequests: (url) => Object.assign(api, connectApi(url)),
     waitUntilIdle: () => waitUntil(() => !device.engine.getStatus().isSyncing),
     /** Opens the app again from storage, without a sync. */
     async restart() {

@@ -49,9 +49,8 @@ function pickRecord(random, candidates) {
   return random.pickItem(pool);
 }
 
-/** Fields for `command`, chosen from the records that the device shows. */
-export function generateChange(command, { app, random }) {
-  const { tables } = app.store.getState();
+/** Fields for `command`, chosen from the records in a store's `tables`. */
+export function generateChange(command, tables, random) {
   return GENERATORS[command.name]({
     ...random,
     pickRecord: (kind, isSuitable = () => true) =>

@@ -9,7 +9,7 @@ const findLatestStep = ({ history, fulfillment }) =>
   history.findLast(({ event }) => event === fulfillment);
 
 function drawLines({ drawList, drawBoolean, drawInteger, pickRecord }) {
-  const maxLineCount = drawBoolean(0.01) ? MAX_ORDER_LINES : 3;
+  const maxLineCount = drawBoolean(0.003) ? MAX_ORDER_LINES : 3;
   return drawList(1, maxLineCount, () => ({
     productId: pickRecord("products").id,
     qty: drawInteger(1, 6),

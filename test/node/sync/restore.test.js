@@ -1,0 +1,67 @@
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { test } from "node:test";
+import { updateLot } from "@drumside/domain/inventory/lot.js";
+import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
+import { createWriter } from "../../../server/changes/createWriter.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+import {
+  createTestDatabase,
+  startTestServer,
+} from "../../support/testServer.js";
+import { setUpOfflineDevice, withQuantity } from "./support/offlineDevice.js";
+
+const server = await startServerForFile();
+
+/** A second server on a copy of the database as it is now. */
+async function startServerOnBackup(context) {
+  const { url, drop } = await createTestDatabase();
+  const input = execFileSync("pg_dump", [
+    "--format=custom",
+    server.database.url,
+  ]);
+  execFileSync("pg_restore", ["--single-transaction", `--dbname=${url}`], {
+    input,
+  });
+  const restoredServer = await startTestServer({ DATABASE_URL: url });
+  context.after(() => restoredServer.close().then(drop));
+  return restoredServer;
+}
+
+test("a change made before a restore is noticed does not overtake the lost one", async (context) => {
+  const { lot, device } = await setUpOfflineDevice(server, context);
+  const restoredServer = await startServerOnBackup(context);
+  const setOrigin = (origin) =>
+    device.engine.submitChange(updateLot, { id: lot.id, origin });
+  await setOrigin("Peru");
+  await device.setOnline(true);
+
+  device.redirectRequests(restoredServer.url);
+  await setOrigin("Kenya");
+  await device.waitUntilIdle();
+  await device.engine.synchronize();
+
+  const { origin, version, pendingChangeId } = device.getRecord("lots", lot.id);
+  assert.deepEqual([origin, version, pendingChangeId], ["Kenya", 3, undefined]);
+});
+
+test("an edit built on a lost one waits when that conflicts after the restore", async (context) => {
+  const { roastery, draft, device, editDraft, listStates } =
+    await setUpOfflineDevice(server, context);
+  const restoredServer = await startServerOnBackup(context);
+  await editDraft(5);
+  await device.setOnline(true);
+  await device.setOnline(false);
+  await editDraft(6);
+  const fields = { id: draft.id, baseVersion: 1, ...withQuantity(draft, 9) };
+  await createWriter(restoredServer.database).runChanges(
+    { roasteryId: roastery.id, userId: roastery.admin.id },
+    [{ command: updateOrder, fields }],
+  );
+
+  device.redirectRequests(restoredServer.url);
+  await device.setOnline(true);
+
+  assert.deepEqual(listStates(), ["failed", "queued"]);
+  assert.equal(device.getRecord("orders", draft.id).lines[0].qty, 9);
+});

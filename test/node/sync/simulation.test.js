@@ -1,0 +1,54 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { COMMANDS } from "@drumside/domain/changes/commands.js";
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { updateTables } from "../../../store/tables.js";
+import { createRandom } from "../../simulation/createRandom.js";
+import { runSimulation } from "../../simulation/runSimulation.js";
+import {
+  assertEveryCommandHasGenerator,
+  generateChange,
+} from "../../simulation/workload/generateChange.js";
+import { createMemoryRoastery } from "../../support/memoryRoastery.js";
+
+const SEEDS = [1, 2, 3];
+const CHANGE_COUNT = 400;
+const GENERATOR_ROUND_COUNT = 30;
+
+test("the simulation generates a valid change for every command", async () => {
+  assertEveryCommandHasGenerator();
+  const roastery = createMemoryRoastery();
+  const random = createRandom(1);
+  const neverAccepted = new Set(COMMANDS.map(({ name }) => name));
+
+  for (const command of Array(GENERATOR_ROUND_COUNT)
+    .fill(COMMANDS)
+    .flatMap(random.shuffleItems)) {
+    try {
+      const tables = updateTables({}, roastery.records, null);
+      const { base, ...fields } = generateChange(command, tables, random);
+      await roastery.runCommand(command, {
+        baseVersion: base?.version,
+        ...fields,
+      });
+      neverAccepted.delete(command.name);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+
+  assert.deepEqual([...neverAccepted], []);
+});
+
+for (const seed of SEEDS) {
+  test(`nothing is lost, doubled or diverged under faults with seed ${seed}`, async () => {
+    const { violations } = await runSimulation({
+      seed,
+      changeCount: CHANGE_COUNT,
+    });
+    const messages = Object.entries(violations).flatMap(([name, list]) =>
+      list.slice(0, 3).map((message) => `Seed ${seed}, ${name}: ${message}`),
+    );
+    assert.deepEqual(messages, []);
+  });
+}
