@@ -30,13 +30,29 @@ function measureLine(document, line, size, isBold) {
   return { runs, width };
 }
 
+// Wrapping measures the same words and graphemes many times, at several sizes.
+const unitWidthsByDocument = new WeakMap();
+
+/** The width of `text` at a font size of 1. */
+function getUnitWidth(document, text, isBold) {
+  if (!unitWidthsByDocument.has(document)) {
+    unitWidthsByDocument.set(document, new Map());
+  }
+  const unitWidths = unitWidthsByDocument.get(document);
+  const key = `${Boolean(isBold)}:${text}`;
+  if (!unitWidths.has(key)) {
+    unitWidths.set(key, measureLine(document, text, 1, isBold).width);
+  }
+  return unitWidths.get(key);
+}
+
 /** Returns the `lines`, `size` and `height` that `drawText` would use. */
 export function layOutText(document, text, options) {
   const { width, size, minSize = size, maxLines, isBold } = options;
   const { lines, isTruncated } = wrapText(normalizeText(text), {
     width,
     maxLines,
-    measureWidth: (line) => measureLine(document, line, size, isBold).width,
+    measureWidth: (part) => size * getUnitWidth(document, part, isBold),
   });
   if (isTruncated && size > minSize) {
     const smallerSize = Math.max(minSize, size * SHRINK_FACTOR);
