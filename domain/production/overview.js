@@ -1,10 +1,8 @@
 import { getProductLabel } from "../products/product.js";
 import { compareStrings, groupBy } from "../values/collections.js";
-import { isPositive, sumDecimals, toKg } from "../values/decimal.js";
+import { isPositive } from "../values/decimal.js";
 import { getBatchTitle, isFresh } from "./batch.js";
-
-const sumKg = (records, field) =>
-  toKg(sumDecimals(records.map((record) => record[field])));
+import { sumKg } from "./weights.js";
 
 const compareRoastDates = (left, right) =>
   compareStrings(left.roastDate, right.roastDate);

@@ -33,9 +33,7 @@ function ActiveOrderCard({ item: order }) {
     <WeightCard title={product && getProductLabel(product)} kg={order.targetKg}>
       <RecordPills record={order}>
         <Pill {...statuses.production[order.state]} />
-        {order.roastDate < today && (
-          <Pill label="Late" tone="red" icon="time-outline" />
-        )}
+        {order.roastDate < today && <Pill {...statuses.due.late} />}
       </RecordPills>
       {order.inputs.length > 0 && (
         <View style={styles.inputs}>

@@ -1,37 +1,32 @@
-import { getBatchTitle, isFresh } from "@drumside/domain/production/batch.js";
-import { countDaysBetween } from "@drumside/domain/values/dates.js";
-import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { getBatchTitle } from "@drumside/domain/production/batch.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { View } from "react-native";
 import AppText from "../../components/AppText.js";
-import Pill from "../../components/Pill.js";
 import RecordPills from "../../components/RecordPills.js";
+import Row from "../../components/Row.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
-import { statuses } from "../../theme/index.js";
-import { joinDetails } from "../../utils/joinDetails.js";
+import { presets } from "../../theme/index.js";
+import FreshnessPill from "../roasting/FreshnessPill.js";
 import WeightCard from "./WeightCard.js";
 
 function RoastedBatchCard({ item: batch }) {
   const navigation = useNavigation();
-  const roastery = useRoastery();
-  const { today, formatCalendarDate } = useFormat();
-  const ageDays = countDaysBetween(batch.roastDate, today);
-  const age = ageDays > 0 ? `${formatCount(ageDays, "day")} old` : "Today";
+  const { formatCalendarDate } = useFormat();
   return (
     <WeightCard
       title={`Roasted ${formatCalendarDate(batch.roastDate)}`}
       kg={batch.onHandKg}
       onPress={() => navigation.navigate("BatchDetail", { batchId: batch.id })}
     >
-      <AppText variant="secondary">
-        {joinDetails(getBatchTitle(batch), age)}
-      </AppText>
-      <RecordPills record={batch}>
-        {!isFresh(batch, today, roastery) && (
-          <Pill {...statuses.freshness.stale} />
-        )}
-      </RecordPills>
+      <Row>
+        <View style={presets.fill}>
+          <RecordPills record={batch}>
+            <FreshnessPill batch={batch} />
+          </RecordPills>
+        </View>
+        <AppText variant="secondary">{getBatchTitle(batch)}</AppText>
+      </Row>
     </WeightCard>
   );
 }
