@@ -150,3 +150,41 @@ test("Offline, an unknown code says that only this device was searched", async (
     "Only this device was searched",
   );
 });
+
+test("The camera scans offline, also on its first use", async ({
+  roastery,
+  openDevice,
+  showToCamera,
+}) => {
+  await roastery.addLot({ code: "0036000291452" });
+  await showToCamera(await renderBarcode("upca", "036000291452"));
+  const page = await openDevice(roastery.admin, {
+    ...CAMERA_ALLOWED,
+    serviceWorkers: "allow",
+  });
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe("activated");
+  await setOffline(page, true);
+
+  await openTab(page, "Scan");
+
+  await expectHeading(page, "0036000291452");
+});
+
+test("A decoder that failed to load is loaded after a reconnect", async ({
+  roastery,
+  openDevice,
+  showToCamera,
+}) => {
+  await roastery.addLot({ code: "ETH-0142" });
+  await showToCamera(await renderBarcode("qrcode", "rc:lot:ETH-0142"));
+  const page = await openDevice(roastery.admin, CAMERA_ALLOWED);
+  await setOffline(page, true);
+  await openTab(page, "Scan");
+  await expectHeading(page, "The scanner did not load");
+
+  await setOffline(page, false);
+
+  await expectHeading(page, "ETH-0142");
+});
