@@ -1,5 +1,5 @@
 // Covers a 20 MB upload on a weak connection, the queue and the import itself.
-const TRANSFER_TIMEOUT_MS = 10 * 60 * 1000;
+const TRANSFER_TIMEOUT_MS = 15 * 60 * 1000;
 
 export function createTransferCalls({ get, post, fetchFile }) {
   return {

@@ -14,6 +14,8 @@ export const REFERENCES = {
   createdBy: { kind: "users", field: "name" },
 };
 
+const BOOKKEEPING_FIELDS = ["seq", "version", "updatedAt", "openingKg"];
+
 const SORT_FIELDS = [
   "occurredAt",
   "roastDate",
@@ -61,7 +63,8 @@ function listOrderRows(order, { source, roastery }) {
 
 const isReadable = ({ field, dataType }) =>
   field in REFERENCES ||
-  (field !== "seq" && !["uuid", "jsonb"].includes(dataType));
+  (!BOOKKEEPING_FIELDS.includes(field) &&
+    !["uuid", "jsonb"].includes(dataType));
 
 export const listReadableFields = ({ columns }) =>
   columns.filter(isReadable).map(({ field }) => field);

@@ -80,9 +80,10 @@ export async function importFile(database, request, onProgress = () => {}) {
 
   const isRefused = () => plan.counts.refused > 0 && !request.skipsInvalid;
 
+  // Drops each reference as soon as it can, which lowers peak memory.
   async function savePlan(commit, db) {
     if (commit.seq !== plan.seq) {
-      // A teammate wrote meanwhile. Releasing the plan first halves peak memory.
+      // A teammate wrote since the check, so the plan may be stale.
       plan = null;
       plan = await planFile(
         { ...context, database: { ...database, db } },
@@ -91,6 +92,7 @@ export async function importFile(database, request, onProgress = () => {}) {
     }
     if (isRefused() || plan.records.length === 0) return;
     onProgress({ stage: "saving", fraction: 0 });
+    file.rows = null;
     commit.numbers = plan.numbers;
     commit.applyDelta({ records: { [request.kind]: plan.records.splice(0) } });
   }

@@ -4,8 +4,9 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { assertImportSize } from "@drumside/domain/transfer/importLimits.js";
 
 const PROCESS_URL = new URL("importProcess.js", import.meta.url);
-const MAX_HEAP_MB = 256;
-const TIMEOUT_MS = 5 * 60 * 1000;
+// Keeps the server and this process under 500 MB together.
+const HEAP_FLAGS = ["--max-old-space-size=208", "--max-semi-space-size=8"];
+const TIMEOUT_MS = 10 * 60 * 1000;
 
 function deserializeError({ name, code, message, status, stack }) {
   if (name === "Refusal") return new Refusal(code, message, { status });
@@ -19,7 +20,7 @@ function deserializeError({ name, code, message, status, stack }) {
 export async function runImport(databaseUrl, request, onProgress = () => {}) {
   assertImportSize(request.bytes.length);
   const child = fork(PROCESS_URL, {
-    execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`, "--optimize-for-size"],
+    execArgv: HEAP_FLAGS,
     serialization: "advanced",
     timeout: TIMEOUT_MS,
   });

@@ -5,7 +5,7 @@ import {
   defineAmountType,
   splitAmount,
 } from "./amounts.js";
-import { createCellRefusal } from "./cellText.js";
+import { createCellRefusal, getCellText } from "./cellText.js";
 import { isCurrency, listCurrencySpellings } from "./currencies.js";
 import { createBareUnitResolver } from "./weightTypes.js";
 import { findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
@@ -37,6 +37,16 @@ function createPriceParser(column, context) {
       throw createCellRefusal(column, cell, `is not an amount in ${currency}`);
     }
     return { amount, weightUnit };
+  };
+}
+
+/** A column that only confirms the currency of its row's prices. */
+export function currencyType(column, { roastery: { currency } }) {
+  const spellings = listCurrencySpellings(currency);
+  return (cell) => {
+    if (!spellings.includes(getCellText(cell).toLowerCase())) {
+      throw createCellRefusal(column, cell, `is not ${currency}`);
+    }
   };
 }
 

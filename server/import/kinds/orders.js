@@ -1,6 +1,6 @@
 import { dateType, zonedDateType } from "../cells/dateTypes.js";
 import { countType } from "../cells/numberTypes.js";
-import { priceType } from "../cells/priceTypes.js";
+import { currencyType, priceType } from "../cells/priceTypes.js";
 import { customerType, productType } from "../cells/referenceTypes.js";
 import { codeType, defineChoiceType, textType } from "../cells/textTypes.js";
 import { planOrders } from "../orders/planOrders.js";
@@ -61,6 +61,7 @@ export const orderImport = {
       isRequired: true,
     },
     lineTotal: { label: "Line total", type: priceType, isRare: true },
+    currency: { label: "Currency", type: currencyType, isRare: true },
     grind: { label: "Grind", type: textType },
     status: {
       label: "Status",

@@ -3,6 +3,7 @@ import { deriveOrderCode } from "@drumside/domain/orders/orderIdentity.js";
 import { buildLines } from "@drumside/domain/orders/orderLines.js";
 import { getStepIndex } from "@drumside/domain/orders/orderState.js";
 import { getZonedNoon } from "@drumside/domain/values/dates.js";
+import { compactRecord } from "../plan/compactRecord.js";
 
 function listEvents({ status, fulfillment }) {
   const hasStarted = fulfillment !== "unfulfilled";
@@ -38,7 +39,6 @@ function buildTimeline(input, { roastery, now }) {
 
 /** Returns `(records, input) => order`. The order has no allocations, so it moves no stock. */
 export function createOrderBuilder(context) {
-  // Orders of one day and state share a timeline, which halves their memory.
   const timelines = new Map();
   return function buildOrder(records, input) {
     const { date, ...fields } = input;
@@ -46,14 +46,18 @@ export function createOrderBuilder(context) {
     if (!timelines.has(timelineKey)) {
       timelines.set(timelineKey, buildTimeline(input, context));
     }
-    return {
+    const timeline = timelines.get(timelineKey);
+    const order = compactRecord({
       ...ORDER_DEFAULTS,
       ...fields,
       ...buildLines(records, input.id, input.lines),
-      ...timelines.get(timelineKey),
+      ...timeline,
       code: input.code ?? deriveOrderCode(input.id),
       createdBy: context.actor.id,
       version: 1,
-    };
+      seq: 0,
+    });
+    // Orders of one day and state share their timeline, to save memory.
+    return Object.assign(order, timeline);
   };
 }

@@ -2,6 +2,7 @@ import { Commit } from "@drumside/domain/changes/Commit.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createRecordSource } from "../../records/createRecordSource.js";
 import { truncateText } from "../cells/cellText.js";
+import { compactRecord } from "./compactRecord.js";
 
 const MAX_LISTED_ROWS = 1000;
 
@@ -86,7 +87,7 @@ export class ImportPlan {
         const { records } = commit.applyCommand(command, { input, at: now });
         const [record] = records[kind];
         if (matchStored(record)) return this.addOutcome("unchanged", row);
-        this.records.push(record);
+        this.records.push(compactRecord(record));
         this.addOutcome(
           command.op === "create" ? "added" : "changed",
           row,

@@ -15,20 +15,26 @@ function listTexts({ cells }) {
   );
 }
 
-/** The first row with the most known headers, among those wider than a title. */
+/** 0 for a single match, which can be data, such as a customer type "Company". */
+export function countKnownHeaders(row, isKnownHeader) {
+  const count = new Set(listTexts(row).filter(isKnownHeader)).size;
+  return count > 1 ? count : 0;
+}
+
+/** The first row with the most known headers, or else the first wider than a title. */
 function findHeaderIndex(rows, isKnownHeader) {
-  const candidates = rows
-    .slice(0, HEADER_SEARCH_ROWS)
-    .map((row) => listTexts(row).filter(Boolean));
-  const maxWidth = Math.max(...candidates.map((texts) => texts.length));
-  const scores = candidates.map((texts) => {
-    const knownCount = new Set(texts.filter(isKnownHeader)).size;
-    // A single match can be a data cell, such as a customer type "Company".
-    if (knownCount > 1) return knownCount;
-    return texts.length > maxWidth / 2 ? 1 : 0;
+  const candidates = rows.slice(0, HEADER_SEARCH_ROWS);
+  const widths = candidates.map(({ cells }) => cells.filter(Boolean).length);
+  const scores = candidates.map((row, index) => {
+    const isWide = widths[index] > Math.max(...widths) / 2;
+    return countKnownHeaders(row, isKnownHeader) || Number(isWide);
   });
   return scores.indexOf(Math.max(...scores));
 }
+
+/** False for a ruled line, such as "-----". */
+const hasContent = ({ cells }) =>
+  cells.some((cell) => /[\p{L}\p{N}]/u.test(getCellText(cell)));
 
 const isUnitsRow = (row) =>
   listTexts(row).every((text) => splitWords(text).every(isUnitWord));
@@ -39,8 +45,9 @@ export function locateTable(fileRows, isKnownHeader) {
     throw new Refusal("empty_file", "This file is empty.");
   }
   const headerIndex = findHeaderIndex(fileRows, isKnownHeader);
-  const rows = fileRows.slice(headerIndex + 1);
-  const units = rows[0] && isUnitsRow(rows[0]) ? listTexts(rows.shift()) : [];
+  const body = fileRows.slice(headerIndex + 1);
+  const units = body[0] && isUnitsRow(body[0]) ? listTexts(body.shift()) : [];
+  const rows = body.filter(hasContent);
   if (rows.length === 0) {
     throw new Refusal("empty_file", "This file has no rows under its header.");
   }

@@ -30,12 +30,12 @@ function isTotalsRow({ cells }, requiredColumns) {
  */
 export function readTable(bytes, context) {
   const { fields, mapping, questions } = context;
+  const matchColumn = createColumnMatcher(fields, mapping);
   const file = isWorkbook(bytes)
-    ? readWorkbook(bytes, context)
+    ? readWorkbook(bytes, { ...context, matchColumn })
     : readCsv(bytes);
   if (questions.hasUnanswered()) return null;
 
-  const matchColumn = createColumnMatcher(fields, mapping);
   const { headers, rows, headerCellCount } = locateTable(
     file.rows,
     matchColumn,

@@ -1,9 +1,10 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { isDateFormat } from "numfmt";
 import { formatSerialDate } from "../cells/dateReadings.js";
+import { countKnownHeaders } from "./locateTable.js";
 import { openWorkbook } from "./openWorkbook.js";
 import { decodeWorkbookText, RichText } from "./RichText.js";
-import { RowCollector } from "./RowCollector.js";
+import { HEADER_SEARCH_ROWS, RowCollector } from "./RowCollector.js";
 import { scanXml } from "./scanXml.js";
 
 // Cells are read from the XML because a number's format holds its leading zeros,
@@ -32,12 +33,13 @@ function convertCell(workbook, { t: type = "n", s: styleIndex = 0 }, text) {
   return formatSerialDate(value + offset);
 }
 
-function readRows(workbook, sheet) {
+function readRows(workbook, sheet, maxRowCount = Infinity) {
   const collector = new RowCollector();
   const richText = new RichText();
   let rowNumber = 0;
   let cells, columnIndex, cellAttributes;
   scanXml(sheet.bytes, {
+    isDone: () => collector.rows.length >= maxRowCount,
     onOpen: {
       ...richText.onOpen,
       row({ r: address = rowNumber + 1 }) {
@@ -62,7 +64,7 @@ function readRows(workbook, sheet) {
       row: () => collector.addRow(rowNumber, cells),
     },
   });
-  return collector.rows;
+  return collector.rows.slice(0, maxRowCount);
 }
 
 function hasValues({ bytes }) {
@@ -70,14 +72,29 @@ function hasValues({ bytes }) {
   return ["</v>", "</is>", ":v>", ":is>"].some((tag) => xml.includes(tag));
 }
 
-function chooseSheet(sheets, { kind, questions }) {
+/** The sheet named after `kind`, or else the only one with known headers. */
+function findEvidentSheet(workbook, sheets, { kind, matchColumn }) {
+  const namesake = sheets.find(
+    ({ name }) => name.trim().toLowerCase() === kind,
+  );
+  if (namesake) return namesake;
+  const candidates = sheets.filter((sheet) =>
+    readRows(workbook, sheet, HEADER_SEARCH_ROWS).some(
+      (row) => countKnownHeaders(row, matchColumn) > 0,
+    ),
+  );
+  return candidates.length === 1 ? candidates[0] : undefined;
+}
+
+function chooseSheet(workbook, context) {
+  const { kind, questions } = context;
+  const sheets = workbook.sheets.filter(hasValues);
   if (sheets.length <= 1) return sheets[0];
-  const names = sheets.map(({ name }) => name);
   const chosenName = questions.getAnswer({
     id: "sheet",
     message: `Which sheet holds the ${kind}?`,
-    options: names.map((name) => ({ value: name, label: name })),
-    answer: names.find((name) => name.trim().toLowerCase() === kind),
+    options: sheets.map(({ name }) => ({ value: name, label: name })),
+    answer: findEvidentSheet(workbook, sheets, context)?.name,
   });
   return sheets.find(({ name }) => name === chosenName);
 }
@@ -86,7 +103,7 @@ function chooseSheet(sheets, { kind, questions }) {
 export function readWorkbook(bytes, context) {
   try {
     const workbook = openWorkbook(bytes);
-    const sheet = chooseSheet(workbook.sheets.filter(hasValues), context);
+    const sheet = chooseSheet(workbook, context);
     return { rows: sheet ? readRows(workbook, sheet) : [] };
   } catch (error) {
     if (error instanceof Refusal) throw error;

@@ -16,8 +16,9 @@ function decodeAstralReferences(text) {
  * Streams XML through handlers, by element name without its prefix.
  * `onOpen[name](attributes, decodeEntities)` runs at the start tag, and
  * `onClose[name](text)` at the end tag with the text since the last start tag.
+ * Scanning stops after a chunk if `isDone()` is true.
  */
-export function scanXml(bytes, { onOpen = {}, onClose = {} }) {
+export function scanXml(bytes, { onOpen = {}, onClose = {}, isDone }) {
   const parser = new Parser();
   let text = "";
   parser.on("openTag", (name, getAttributes, decodeEntities) => {
@@ -36,6 +37,7 @@ export function scanXml(bytes, { onOpen = {}, onClose = {} }) {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     const chunk = bytes.subarray(start, start + CHUNK_BYTES);
     parser.write(decoder.decode(chunk, { stream: true }));
+    if (isDone?.()) return;
   }
   parser.end();
 }

@@ -1,0 +1,104 @@
+import assert from "node:assert/strict";
+import { execFile } from "node:child_process";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { after, test } from "node:test";
+import { promisify } from "node:util";
+import { MAX_IMPORT_BYTES } from "@drumside/domain/transfer/importLimits.js";
+import { createProgressWriter } from "../../../server/import/progress.js";
+import { postImport } from "../../support/imports.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+import { createTestRoastery } from "../../support/testRoastery.js";
+
+const ADMIN_PATH = path.join(
+  import.meta.dirname,
+  "../../../server/admin/main.js",
+);
+const LOTS = "Partie,origin,arrivedAt\nL,Kenya,03/04/2026";
+
+const server = await startServerForFile();
+const directory = await mkdtemp(path.join(tmpdir(), "drumside-"));
+after(() => rm(directory, { recursive: true }));
+
+function runAdmin(roastery, commandArguments) {
+  return promisify(execFile)(
+    process.execPath,
+    [ADMIN_PATH, ...commandArguments, "--roastery", roastery.id],
+    {
+      env: { ...process.env, DATABASE_URL: server.database.url },
+    },
+  );
+}
+
+async function runLotImport(roastery, content, flags = []) {
+  const filePath = path.join(directory, roastery.id);
+  await writeFile(filePath, content);
+  return runAdmin(roastery, ["import", "lots", filePath, ...flags]);
+}
+
+test("the admin command imports with a mapping and an answer, and exports", async () => {
+  const roastery = await createTestRoastery(server);
+  await runLotImport(roastery, LOTS, [
+    "--map",
+    "Partie=code",
+    "--answer",
+    "arrivedAt.order=dmy",
+  ]);
+  const { stdout } = await runAdmin(roastery, ["export", "lots"]);
+  assert.match(stdout, /^L,Kenya,2026-04-03,/m);
+});
+
+test("the admin command fails with the flags that would settle a file", async () => {
+  await assert.rejects(runLotImport(await createTestRoastery(server), LOTS), {
+    code: 1,
+    stderr: /--map HEADER=code.*3 April 2026: --answer arrivedAt.order=dmy/s,
+  });
+});
+
+test("the admin command refuses a file over 20 MB", async () => {
+  const content = Buffer.alloc(MAX_IMPORT_BYTES + 1);
+  await assert.rejects(
+    runLotImport(await createTestRoastery(server), content),
+    { code: 1, stderr: /larger than 20 MB/ },
+  );
+});
+
+test("the route answers an unreadable file with its cause", async () => {
+  const { tokens } = await (await createTestRoastery(server)).createClient();
+  const { status, body } = await postImport(
+    server.url,
+    tokens.token,
+    "lots",
+    Buffer.from([0xff]),
+  );
+  assert.deepEqual([status, body.code], [422, "unreadable_file"]);
+});
+
+test("an export holds only the caller's roastery", async () => {
+  const [own, other] = [
+    await createTestRoastery(server),
+    await createTestRoastery(server),
+  ];
+  await own.addCustomer({ name: "Own Café" });
+  await other.addCustomer({ name: "Other Café" });
+  const { body } = await (await own.createClient()).get("/exports/customers");
+  assert.deepEqual(body.match(/\w+ Café/g), ["Own Café"]);
+});
+
+test("a user sees the progress of their own import only", async () => {
+  const [own, other] = [
+    await createTestRoastery(server),
+    await createTestRoastery(server),
+  ];
+  const writer = createProgressWriter(server.database.db, {
+    userId: own.admin.id,
+  });
+  await writer.saveProgress({ stage: "checking", fraction: 0.5 });
+  const fetchStage = async (roastery) =>
+    (await (await roastery.createClient()).get("/imports/progress")).body.stage;
+  assert.deepEqual(
+    [await fetchStage(own), await fetchStage(other)],
+    ["checking", "waiting"],
+  );
+});

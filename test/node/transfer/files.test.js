@@ -1,0 +1,179 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  MAX_IMPORT_ROWS,
+  MAX_UNPACKED_BYTES,
+} from "@drumside/domain/transfer/importLimits.js";
+import { zipSync } from "fflate";
+import writeWorkbook from "write-excel-file/node";
+import { formatTemplate } from "../../../server/import/formatTemplate.js";
+import {
+  IMPORT_DEFINITIONS,
+  IMPORT_KINDS,
+} from "../../../server/import/kinds/index.js";
+import { createHeaderMatcher } from "../../../server/import/table/headerNames.js";
+import { scanXml } from "../../../server/import/table/scanXml.js";
+import { parseTestFile } from "../../support/imports.js";
+
+const HEADERS = ["code", "origin", "arrivedAt", "onHandKg"];
+const HEADER = HEADERS.join();
+const ROW = '007,"Huila, Colombia",2026-01-25,93.5';
+const LOT = {
+  code: "007",
+  origin: "Huila, Colombia",
+  arrivedAt: "2026-01-25",
+  onHandKg: "93.5",
+};
+
+async function parseLots(content, options) {
+  const { rows } = await parseTestFile("lots", content, options);
+  return rows.map(({ values, error }) => error ?? values);
+}
+
+const createWorkbook = (content) => writeWorkbook(content).toBuffer();
+
+const LAYOUTS = {
+  "a byte order mark and Windows line ends": `\ufeff${HEADER}\r\n${ROW}\r\n`,
+  "title rows": ["Green stock", "Date:,2026-02-01", "", HEADER, ROW],
+  "empty rows": [HEADER, ",,,", "  ", ROW, ",,,"],
+  "a ruled line": [HEADER, ROW, "-----"],
+  "a totals row": [HEADER, ROW, "Total,,,93.5"],
+  "a row of units": [
+    "Lot,Country,Arrived,Stock",
+    ",,,(g)",
+    ROW.replace("93.5", "93500"),
+  ],
+  "semicolons and a decimal comma": [
+    "sep=;",
+    HEADERS.join(";"),
+    "007;Huila, Colombia;25.01.2026;93,5",
+  ],
+  "spaces after commas": [
+    HEADERS.join(", "),
+    '007, "Huila, Colombia", 2026-01-25, 93.5',
+  ],
+};
+
+for (const [name, content] of Object.entries(LAYOUTS)) {
+  test(`a file with ${name} gives the clean file's result`, async () => {
+    assert.deepEqual(await parseLots(content), [LOT]);
+  });
+}
+
+test("unknown headers can be mapped by hand", async () => {
+  const headers = ["Partie", "Land", "Eingang", "Menge"];
+  const mapping = headers.map((header, index) => ({
+    header,
+    field: HEADERS[index],
+  }));
+  assert.deepEqual(await parseLots([headers.join(), ROW], { mapping }), [LOT]);
+});
+
+test("an unquoted decimal comma is refused, not cut off", async () => {
+  const [error] = await parseLots([HEADER, ROW.replace("93.5", "93,5")]);
+  assert.match(error, /more cells than the header/);
+});
+
+test("a workbook's formats keep leading zeros, dates and units", async () => {
+  const workbook = await createWorkbook([
+    HEADERS,
+    [
+      { value: 7, format: "000" },
+      LOT.origin,
+      { value: new Date("2026-01-25"), format: "mm/dd/yy" },
+      { value: 93_500, format: '#,##0" g"' },
+    ],
+  ]);
+  assert.deepEqual(await parseLots(workbook), [LOT]);
+});
+
+test("a workbook's numbers are exact and never ambiguous", async () => {
+  const workbook = await createWorkbook([
+    ["Code", "Stock"],
+    [4006381333931, 1.125],
+  ]);
+  const { rows, questions } = await parseTestFile("lots", workbook);
+  assert.deepEqual(
+    [rows[0].values, questions],
+    [{ code: "4006381333931", onHandKg: "1.125" }, []],
+  );
+});
+
+test("a workbook with several sheets asks which to read", async () => {
+  const workbook = await createWorkbook(
+    ["2025", "2026"].map((sheet) => ({ sheet, data: [HEADERS, [sheet]] })),
+  );
+  const { questions } = await parseTestFile("lots", workbook);
+  const answers = { [questions[0].id]: "2026" };
+  assert.deepEqual(await parseLots(workbook, { answers }), [{ code: "2026" }]);
+});
+
+test("a sheet of notes before the data is passed over", async () => {
+  const workbook = await createWorkbook([
+    { sheet: "Read me", data: [["Counted in January"]] },
+    { sheet: "Stock", data: [HEADERS, ["A"]] },
+  ]);
+  assert.deepEqual(await parseLots(workbook), [{ code: "A" }]);
+});
+
+test("an emoji written as an XML character reference survives", () => {
+  const texts = [];
+  scanXml(Buffer.from("<t>&#127793; &amp;#x1F331;</t>"), {
+    onClose: { t: (text) => texts.push(text) },
+  });
+  assert.deepEqual(texts, ["🌱 &#x1F331;"]);
+});
+
+function createOversizedWorkbook() {
+  const archive = Buffer.from(
+    zipSync({ "xl/workbook.xml": Buffer.from("<a/>") }, { level: 0 }),
+  );
+  const unpackedSizeOffset = archive.indexOf("PK\x01\x02") + 24;
+  archive.writeUInt32LE(MAX_UNPACKED_BYTES + 1, unpackedSizeOffset);
+  return archive;
+}
+
+const UNREADABLE_FILES = [
+  [
+    "Latin-1 text",
+    Buffer.from("code,origin\nA,Perú", "latin1"),
+    /Save As.*CSV UTF-8/,
+  ],
+  ["no content", "", /is empty/],
+  ["only a header", HEADER, /no rows under its header/],
+  [
+    "an unclosed quote",
+    `${HEADER}\nA,"Kenya`,
+    /Row 2 has a stray quotation mark/,
+  ],
+  ["a damaged archive", Buffer.from("PK\x03\x04damaged"), /could not be read/],
+  [
+    "too many rows",
+    HEADER + "\nA,B".repeat(MAX_IMPORT_ROWS + 1),
+    /more than 100,000 rows/,
+  ],
+  ["too many columns", "a,".repeat(201), /more than 200 columns/],
+  [
+    "an oversized workbook part",
+    createOversizedWorkbook(),
+    /unpacks to more than 80 MB/,
+  ],
+];
+
+for (const [name, content, message] of UNREADABLE_FILES) {
+  test(`a file with ${name} is refused with its cause`, async () => {
+    await assert.rejects(parseLots(content), { name: "Refusal", message });
+  });
+}
+
+for (const kind of IMPORT_KINDS) {
+  test(`every header of the ${kind} template is recognised`, async () => {
+    const template = formatTemplate(kind, { weightUnit: "lb" });
+    const matchHeader = createHeaderMatcher(IMPORT_DEFINITIONS[kind].fields);
+    const headers = template.trim().split(",");
+    assert.deepEqual(
+      headers.filter((header) => !matchHeader(header)),
+      [],
+    );
+  });
+}

@@ -1,0 +1,145 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { executeChanges } from "@drumside/domain/changes/executeChanges.js";
+import { createCustomer } from "@drumside/domain/customers/customer.js";
+import { updateCupping } from "@drumside/domain/quality/cupping.js";
+import { createWriter } from "../../../server/changes/createWriter.js";
+import { createTransferRoastery, listRefusals } from "../../support/imports.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+const server = await startServerForFile();
+
+const FILE_WITH_BAD_ROW = [
+  "code,name,email",
+  "A,Alba,",
+  "",
+  "B,Bar,no-address",
+];
+const CUPPINGS = ["lot,date,cupper,score", "L,2026-01-05,Ana,86.5"];
+
+async function createRoasteryWithLot() {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addLot({ code: "L", onHandKg: "60" });
+  return roastery;
+}
+
+async function isWaitingForLock() {
+  const { rowCount } = await server.database.pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount > 0;
+}
+
+test("one bad row refuses the whole file, by row and cause", async () => {
+  const roastery = await createTransferRoastery(server);
+  const report = await roastery.importFile("customers", FILE_WITH_BAD_ROW);
+  assert.equal(report.status, "refused");
+  assert.deepEqual(listRefusals(report), ["4: Enter a valid e-mail address"]);
+  assert.deepEqual(await roastery.listRecords("customers"), []);
+});
+
+test("skipping bad rows imports the others", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.importFile("customers", FILE_WITH_BAD_ROW, {
+    skipsInvalid: true,
+  });
+  const customers = await roastery.listRecords("customers");
+  assert.deepEqual(
+    customers.map(({ code }) => code),
+    ["A"],
+  );
+});
+
+test("a dry run describes a change and does not save it", async () => {
+  const roastery = await createTransferRoastery(server);
+  const customer = await roastery.addCustomer({ code: "A", name: "Alba" });
+  const report = await roastery.importFile(
+    "customers",
+    "code,name\na,Alba Bar",
+    { isDryRun: true },
+  );
+  assert.deepEqual(report.rows.changed, [
+    { rowNumber: 2, title: "a", detail: "Name: Alba → Alba Bar" },
+  ]);
+  assert.deepEqual(await roastery.listRecords("customers"), [customer]);
+});
+
+test("an empty cell keeps the stored value", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addCustomer({ code: "A", phone: "030 123" });
+  await roastery.importFile("customers", "code,name,phone\nA,Alba,");
+  const [{ name, phone }] = await roastery.listRecords("customers");
+  assert.deepEqual([name, phone], ["Alba", "030 123"]);
+});
+
+test("a price list needs no column but SKU and price", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addProduct({ sku: "P" });
+  await roastery.importFile("products", "SKU,Price\nP,14");
+  const [product] = await roastery.listRecords("products");
+  assert.equal(product.unitPrice, "14.00");
+});
+
+test("a code that repeats in the file is refused", async () => {
+  const roastery = await createTransferRoastery(server);
+  const report = await roastery.importFile(
+    "customers",
+    "code,name\nA,Alba\na,Bar",
+  );
+  assert.deepEqual(listRefusals(report), [
+    "3: This customer is already in row 2",
+  ]);
+});
+
+test("an existing lot takes new details and keeps its stock", async () => {
+  const roastery = await createRoasteryWithLot();
+  await roastery.importFile("lots", "code,origin,onHandKg\nL,Kenya,900");
+  const [{ origin, onHandKg }] = await roastery.listRecords("lots");
+  assert.deepEqual([origin, onHandKg], ["Kenya", "60.000"]);
+});
+
+test("a record that a teammate adds during the check is updated, not doubled", async () => {
+  const roastery = await createTransferRoastery(server);
+  let importing;
+  await createWriter(server.database).runCommit(
+    { roasteryId: roastery.id },
+    async (commit) => {
+      const fields = { code: "A", name: "Old name", phone: "030 123" };
+      await executeChanges(commit, [{ command: createCustomer, fields }]);
+      importing = roastery.importFile("customers", "code,name\nA,Alba");
+      await waitUntil(isWaitingForLock);
+    },
+  );
+  await importing;
+  const customers = await roastery.listRecords("customers");
+  assert.deepEqual(
+    customers.map(({ name, phone }) => [name, phone]),
+    [["Alba", "030 123"]],
+  );
+});
+
+test("a published total is kept although its parts add up differently", async () => {
+  const roastery = await createRoasteryWithLot();
+  await roastery.importFile("cuppings", [
+    "Lot,Date,Cupper,Aroma,Flavor,Aftertaste,Acidity,Body,Balance,Overall,Uniformity,Clean.Cup,Sweetness,Total",
+    "L,2026-01-05,Ana,5.08,8,8,8,8,8,8,10,10,10,83.17",
+  ]);
+  const [cupping] = await roastery.listRecords("cuppings");
+  assert.equal(cupping.score, "83.17");
+});
+
+test("two equal rows are two cuppings", async () => {
+  const roastery = await createRoasteryWithLot();
+  await roastery.importFile("cuppings", [...CUPPINGS, CUPPINGS[1]]);
+  assert.equal((await roastery.listRecords("cuppings")).length, 2);
+});
+
+test("an archived cupping is not imported again", async () => {
+  const roastery = await createRoasteryWithLot();
+  await roastery.importFile("cuppings", CUPPINGS);
+  const [{ id }] = await roastery.listRecords("cuppings");
+  await roastery.runCommand(updateCupping, { id, isArchived: true });
+  const { counts } = await roastery.importFile("cuppings", CUPPINGS);
+  assert.equal(counts.unchanged, 1);
+});

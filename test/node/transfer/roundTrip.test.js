@@ -1,0 +1,153 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createAnalysis } from "@drumside/domain/quality/analysis.js";
+import { createCupping } from "@drumside/domain/quality/cupping.js";
+import { createInitialScores } from "@drumside/domain/quality/cuppingForms.js";
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import fc from "fast-check";
+import Papa from "papaparse";
+import { TRANSFER_KINDS } from "../../../screens/transfer/transferKinds.js";
+import { IMPORT_KINDS } from "../../../server/import/kinds/index.js";
+import { createTransferRoastery } from "../../support/imports.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+
+const server = await startServerForFile();
+
+async function createFilledRoastery() {
+  const roastery = await createTransferRoastery(server);
+  const customer = await roastery.addCustomer({
+    code: "007",
+    name: '=SUM(A1;"x")',
+    phone: "+49 30 123",
+    address: "Quay 1,\nŁódź",
+  });
+  const product = await roastery.addProduct({
+    unit: "bag12oz",
+    unitPrice: "3.885",
+  });
+  const { id: lotId } = await roastery.addLot({
+    onHandKg: "12.125",
+    bagWeightKg: "69",
+    costPerKg: "7.125",
+  });
+  const date = "2026-03-04";
+  for (const form of ["sca", "cva"]) {
+    await roastery.runCommand(createCupping, {
+      lotId,
+      date,
+      cupper: "Ana",
+      ...createInitialScores(form),
+    });
+  }
+  await roastery.runCommand(createAnalysis, {
+    lotId,
+    date,
+    moisturePct: "10.5",
+    screenSize: "17/18",
+  });
+  const lines = [5, 2].map((qty) => ({
+    productId: product.id,
+    qty,
+    unitPrice: "3.885",
+  }));
+  await roastery.addConfirmedOrder({
+    customerId: customer.id,
+    lines,
+    fulfillment: "shipped",
+  });
+  await roastery.addDraft({ customerId: customer.id, lines: [] });
+  return roastery;
+}
+
+const parseCsv = (text) =>
+  Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+
+const original = await createFilledRoastery();
+
+test("every kind round-trips into another roastery, also one that uses pounds", async () => {
+  const copy = await createTransferRoastery(server, { weightUnit: "lb" });
+  for (const kind of IMPORT_KINDS) {
+    const exported = await original.exportFile(kind);
+    await copy.importFile(kind, exported);
+    assert.equal(await copy.exportFile(kind), exported);
+  }
+});
+
+test("importing a file twice changes nothing", async () => {
+  const copy = await createTransferRoastery(server);
+  for (const kind of IMPORT_KINDS) {
+    const exported = await original.exportFile(kind);
+    await copy.importFile(kind, exported);
+    const seq = await copy.getSeq();
+    const { status } = await copy.importFile(kind, exported);
+    assert.deepEqual([status, await copy.getSeq()], ["imported", seq], kind);
+  }
+});
+
+test("importing a roastery's own export changes nothing", async () => {
+  const seq = await original.getSeq();
+  for (const kind of IMPORT_KINDS) {
+    const { status } = await original.importFile(
+      kind,
+      await original.exportFile(kind),
+    );
+    assert.deepEqual(
+      [status, await original.getSeq()],
+      ["imported", seq],
+      kind,
+    );
+  }
+});
+
+test("orders are exported by line", async () => {
+  const rows = parseCsv(await original.exportFile("orders"));
+  assert.deepEqual(
+    rows.map(({ number, lineTotal }) => [number, lineTotal]),
+    [
+      ["SO-1001", "19.43"],
+      ["SO-1001", "7.77"],
+      ["SO-1002", ""],
+    ],
+  );
+});
+
+test("any name is exported as text and imported as it was", async () => {
+  const unit = fc.constantFrom(..."=+-@'\",;| aé\n");
+  const names = fc
+    .sample(fc.string({ unit, maxLength: 6 }), { seed: 4, numRuns: 40 })
+    .map((text) => `${text}x`.trim())
+    .sort();
+  const [source, copy] = [
+    await createTransferRoastery(server),
+    await createTransferRoastery(server),
+  ];
+  for (const name of names) await source.addCustomer({ name });
+
+  const exported = await source.exportFile("customers");
+  await copy.importFile("customers", exported);
+
+  for (const { name } of parseCsv(exported)) {
+    assert.doesNotMatch(name, /^[=+\-@]/);
+  }
+  const customers = await copy.listRecords("customers");
+  assert.deepEqual(customers.map(({ name }) => name).sort(), names);
+});
+
+test("every kind exports without internal ids", async () => {
+  for (const kind of RECORD_KINDS) {
+    assert.doesNotMatch(
+      await original.exportFile(kind),
+      /[\da-f-]{36}(?!@)/,
+      kind,
+    );
+  }
+});
+
+test("the screens offer every kind that the server imports and exports", () => {
+  const listKinds = (items) => new Set(items.map(({ kind }) => kind));
+  assert.deepEqual(listKinds(TRANSFER_KINDS), new Set(RECORD_KINDS));
+  assert.deepEqual(
+    listKinds(TRANSFER_KINDS.filter(({ importHint }) => importHint)),
+    new Set(IMPORT_KINDS),
+  );
+});
