@@ -25,6 +25,7 @@ const SORT_FIELDS = [
   "code",
   "sku",
   "name",
+  "score",
 ];
 
 const ORDER_FIELDS = [

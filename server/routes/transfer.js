@@ -86,13 +86,22 @@ export async function registerTransferRoutes(app, { database }) {
       onRequest: async ({ headers }) =>
         assertImportSize(Number(headers["content-length"])),
     },
-    async ({ session: { roasteryId, userId }, params, query, body }) =>
-      enqueueImport({
+    async ({
+      session: { roasteryId, userId },
+      params,
+      query,
+      body,
+      socket,
+    }) => {
+      // The socket is idle while the import runs, which has its own timeout.
+      socket.setTimeout(0);
+      return enqueueImport({
         ...parseInput(importQuerySchema, query).options,
         ...parseInput(importParamsSchema, params),
         author: { roasteryId, userId },
         bytes: body ?? Buffer.alloc(0),
-      }),
+      });
+    },
   );
 
   app.get("/imports/progress", { config: PROGRESS_CONFIG }, ({ session }) =>
