@@ -3,6 +3,7 @@ import Button from "../../components/Button.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { useCountDraft } from "../inventory/StockCount/useCountDraft.js";
 
 function buildPrompt(changeCount) {
   if (changeCount === 0) {
@@ -24,13 +25,17 @@ function buildPrompt(changeCount) {
 export default function SignOutButton() {
   const askConfirmation = useConfirm();
   const signOut = useSession((state) => state.signOut);
-  const changeCount = useWorkspace((state) => state.openChanges.length);
+  const changeCount = useWorkspace(
+    ({ openChanges, status }) =>
+      openChanges.length + status.unreadableChangeCount,
+  );
+  const { entries: countEntries } = useCountDraft();
 
   async function requestSignOut() {
     const prompt = {
       icon: "log-out-outline",
       cancelLabel: "Stay signed in",
-      ...buildPrompt(changeCount),
+      ...buildPrompt(changeCount + countEntries.length),
     };
     if (await askConfirmation(prompt)) await signOut();
   }
