@@ -20,5 +20,9 @@ export function defineColumn(
 }
 
 export function defineNumberColumn(title, getValue, formatValue) {
-  return defineColumn(title, getValue, { isNumeric: true, formatValue });
+  return defineColumn(title, getValue, {
+    flex: 1.2,
+    isNumeric: true,
+    formatValue,
+  });
 }

@@ -6,7 +6,7 @@ const LAYOUT = {
   columns: [
     defineColumn("Name", ({ name }) => name, { flex: 1.4 }),
     defineColumn("Code", ({ code }) => code),
-    defineColumn("E-mail", ({ email }) => email, { flex: 2 }),
+    defineColumn("E-mail", ({ email }) => email, { flex: 2.8 }),
     defineColumn("Phone", ({ phone }) => phone),
     defineColumn("Address", ({ address }) => address, { flex: 1.6 }),
   ],
