@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { lightFormat } from "date-fns/lightFormat";
@@ -40,12 +39,18 @@ export function getZonedDate(timestamp, timeZone) {
   return getZonedParts(timestamp, timeZone).date;
 }
 
+// @date-fns/tz needs timeZoneName "longOffset", which Hermes lacks.
+function getOffsetMs(timeMs, timeZone) {
+  const { date, time } = getZonedParts(timeMs, timeZone);
+  return Date.parse(`${date}T${time}:00Z`) - timeMs;
+}
+
 /** The timestamp of noon on `date` in `timeZone`, for an event known only by day. */
 export function getZonedNoon(date, timeZone) {
-  const [year, month, day] = date.split("-").map(Number);
-  return new Date(
-    +new TZDate(year, month - 1, day, 12, timeZone),
-  ).toISOString();
+  const utcNoonMs = Date.parse(`${date}T12:00:00Z`);
+  // The offset can change between UTC noon and local noon.
+  const estimateMs = utcNoonMs - getOffsetMs(utcNoonMs, timeZone);
+  return new Date(utcNoonMs - getOffsetMs(estimateMs, timeZone)).toISOString();
 }
 
 /** Local midnight of `date`, for date pickers and date-fns. */
