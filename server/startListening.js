@@ -5,9 +5,11 @@ export async function startListening(app, { HOST, PORT }) {
   try {
     return await app.listen({ host: HOST, port: PORT });
   } catch (error) {
-    if (error.code !== "EADDRINUSE") throw error;
+    if (!["listen", "getaddrinfo"].includes(error.syscall)) throw error;
     throw new SetupError(
-      `Port ${PORT} is in use, perhaps by another Drumside. Stop that program, or set PORT.`,
+      error.code === "EADDRINUSE"
+        ? `Port ${PORT} is in use, perhaps by another Drumside. Stop that program, or set PORT.`
+        : `Cannot listen on ${HOST}:${PORT} (${error.code}). Check HOST and PORT.`,
     );
   }
 }

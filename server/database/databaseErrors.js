@@ -7,7 +7,7 @@ const BUSY_STATE = /^(55P03|40P01)$/;
 // intervention, I/O, read-only standby, idle timeout, connections disabled.
 const UNAVAILABLE_STATE = /^(08|28|3D|53|57|58|25006|25P03|55000)/;
 // Text too long, numeric or date overflow, unstorable character, index row size.
-const UNSTORABLE_STATE = /^(22001|22003|22008|22021|22P05|54000)$/;
+const UNSTORABLE_STATE = /^(22001|22003|22008|22021|22P02|22P05|54000)$/;
 
 const NETWORK_CODE =
   /^E(CONN[A-Z]+|TIMEDOUT|PIPE|NOTFOUND|AI_AGAIN|ADDRNOTAVAIL|(HOST|NET)(UNREACH|DOWN))$/;

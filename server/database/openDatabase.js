@@ -8,6 +8,8 @@ import { migrateDatabase } from "./migrate.js";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+// For imports and the admin command, which no phone is waiting on.
+const BULK_TIMEOUT_SECONDS = 300;
 
 // pg falls back on $USER, which a service manager may leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -98,12 +100,12 @@ function openPool(databaseUrl, options) {
  * Connects and migrates. `tables` describes the table of each record kind.
  * Migrations are exempt from `timeoutSeconds`.
  */
-export async function openDatabase(url, timeoutSeconds) {
+export async function openDatabase(url, timeoutSeconds = BULK_TIMEOUT_SECONDS) {
   await assertUtf8Database(url);
   const setup = openPool(url);
   const tables = await migrateDatabase(setup.db)
     .then(() => describeRecordTables(setup.db))
     .finally(setup.close);
-  const options = timeoutSeconds && getTimeoutOptions(timeoutSeconds * 1000);
+  const options = getTimeoutOptions(timeoutSeconds * 1000);
   return { url, tables, ...openPool(url, options) };
 }

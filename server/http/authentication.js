@@ -6,8 +6,6 @@ import {
   getUserKey,
 } from "../auth/sessions.js";
 
-export const PUBLIC_ROUTE = { config: { isPublic: true } };
-
 const getBearerToken = ({ headers }) =>
   headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
 

@@ -24,10 +24,13 @@ const describeJson = (schema) => ({
 const describeFiles = (mediaTypes) =>
   Object.fromEntries([mediaTypes].flat().map((mediaType) => [mediaType, {}]));
 
+// OpenAPI forbids paths that differ only in a parameter's name, as lotId and id.
+const normalizePathParameter = (name) => name.replace(/^.+Id$/, "id");
+
 function describeParameters(location, objectSchema = emptySchema) {
   const { properties, required = [] } = convertSchema(objectSchema);
   return Object.entries(properties).map(([name, schema]) => ({
-    name,
+    name: location === "path" ? normalizePathParameter(name) : name,
     in: location,
     required: location === "path" || required.includes(name),
     schema,
@@ -44,12 +47,17 @@ function describeRequestBody({ body, consumes }) {
   );
 }
 
-function describeResponses({ status = 200, produces, response }) {
-  const schema = response ?? (status === 202 ? emptySchema : readResultSchema);
+export const getResponseSchema = ({ status, response }) =>
+  response ?? (status === 202 ? emptySchema : readResultSchema);
+
+function describeResponses(route) {
+  const { status = 200, produces } = route;
   return {
     [status]: {
       description: "Success",
-      content: produces ? describeFiles(produces) : describeJson(schema),
+      content: produces
+        ? describeFiles(produces)
+        : describeJson(getResponseSchema(route)),
     },
     default: { $ref: "#/components/responses/Refusal" },
   };
@@ -82,7 +90,10 @@ function describeOperation(route) {
 export function buildOpenApi(routes) {
   const paths = {};
   for (const route of routes) {
-    const path = replacePathParameters(route.url, (name) => `{${name}}`);
+    const path = replacePathParameters(
+      route.url,
+      (name) => `{${normalizePathParameter(name)}}`,
+    );
     paths[path] ??= {};
     paths[path][route.method.toLowerCase()] = describeOperation(route);
   }
