@@ -1,0 +1,69 @@
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { deriveId } from "@drumside/domain/values/ids.js";
+import { sql } from "kysely";
+import { createWriter } from "../../../server/changes/createWriter.js";
+import { createTestRoastery } from "../testRoastery.js";
+import { template, TEMPLATE_MARKER } from "./templateRoastery.js";
+
+export const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+/** A copy of the template in the database, with its own ids and marker. */
+export async function copyTemplate(server, marker = "CALLER") {
+  const roastery = await createTestRoastery(server);
+  const knownIds = {
+    [template.id]: roastery.id,
+    [template.admin.id]: roastery.admin.id,
+  };
+
+  /** Rewrites a JSON value from the template's ids and marker to this copy's. */
+  const translate = (value) =>
+    JSON.parse(
+      JSON.stringify(value)
+        .replace(
+          UUID_PATTERN,
+          (id) => knownIds[id] ?? deriveId(id, roastery.id),
+        )
+        .replaceAll(template.admin.email, roastery.admin.email)
+        .replaceAll(TEMPLATE_MARKER, marker),
+    );
+
+  const records = translate(
+    Object.fromEntries(
+      RECORD_KINDS.map((kind) => [kind, template.records.list(kind)]),
+    ),
+  );
+  await createWriter(server.database).runCommit(
+    { roasteryId: roastery.id },
+    (commit) => {
+      commit.numbers = template.counter.numbers;
+      commit.applyDelta({ records });
+    },
+  );
+  return {
+    ...roastery,
+    marker,
+    records,
+    translate,
+    client: await roastery.createClient(),
+  };
+}
+
+/** Returns `roasteryId => rows`, from every table that has a roastery_id. */
+export async function createRowReader({ db }, excludedTables = []) {
+  const tables = (await db.introspection.getTables()).filter(
+    ({ name, columns }) =>
+      !excludedTables.includes(name) &&
+      columns.some((column) => column.name === "roastery_id"),
+  );
+  return async function readRows(roasteryId) {
+    const selections = tables.map(
+      ({ name }) =>
+        sql`select entry::text from ${sql.raw(name)} entry where roastery_id = ${roasteryId}`,
+    );
+    const { rows } =
+      await sql`${sql.join(selections, sql` union all `)} order by 1`.execute(
+        db,
+      );
+    return rows.map(({ entry }) => entry);
+  };
+}

@@ -1,0 +1,111 @@
+import { randomUUID } from "node:crypto";
+import { Commit } from "@drumside/domain/changes/Commit.js";
+import { executeChanges } from "@drumside/domain/changes/executeChanges.js";
+import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
+import { createOpeningBatch } from "@drumside/domain/production/openingBatch.js";
+import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
+import { createAnalysis } from "@drumside/domain/quality/analysis.js";
+import { createCupping } from "@drumside/domain/quality/cupping.js";
+import { createUser, ROLES } from "@drumside/domain/team/user.js";
+import { RecordSource } from "../../../server/records/RecordSource.js";
+import { createMemoryRoastery } from "../memoryRoastery.js";
+
+/** Appears in every name, code and note. Each copy replaces it with its own. */
+export const TEMPLATE_MARKER = "TEMPLATE";
+
+const PAST_DATE = "2026-01-15";
+
+async function buildTemplate() {
+  const text = TEMPLATE_MARKER;
+  const roastery = createMemoryRoastery({ name: text });
+  const { saveRecord } = roastery;
+  for (const role of ROLES) {
+    await saveRecord(createUser, {
+      email: `${randomUUID()}@roastery.test`,
+      name: text,
+      role,
+    });
+  }
+  const lot = await roastery.addLot({
+    code: `${text}-LOT`,
+    origin: text,
+    onHandKg: "1000",
+  });
+  const { id: customerId } = await roastery.addCustomer({
+    code: `${text}-CUST`,
+    name: text,
+  });
+  const { id: productId } = await roastery.addCoffee([lot], {
+    sku: `${text}-SKU`,
+    name: text,
+  });
+  const lotId = lot.id;
+  const order = {
+    customerId,
+    lines: [{ productId, qty: 1, unitPrice: "30" }],
+    note: text,
+  };
+
+  await roastery.addProduct({ sku: `${text}-BAG`, name: text });
+  await roastery.addRoast({
+    productId,
+    inputs: [{ lotId, kg: "12" }],
+    roastedKg: "10",
+    note: text,
+  });
+  await roastery.addDraft(order);
+  await roastery.addConfirmedOrder({ ...order, fulfillment: "packed" });
+  await roastery.addConfirmedOrder({
+    ...order,
+    lines: [{ productId, qty: 50, unitPrice: "30" }],
+  });
+  await saveRecord(createOpeningBatch, {
+    productId,
+    roastedKg: "5",
+    roastDate: PAST_DATE,
+  });
+  await saveRecord(createProductionOrder, {
+    productId,
+    targetKg: "10",
+    roastDate: PAST_DATE,
+  });
+  await saveRecord(createCupping, {
+    lotId,
+    date: PAST_DATE,
+    cupper: text,
+    score: "86.5",
+  });
+  await saveRecord(createAnalysis, {
+    lotId,
+    date: PAST_DATE,
+    screenSize: text,
+  });
+  await saveRecord(logInteraction, {
+    customerId,
+    type: "call",
+    note: text,
+    occurredAt: `${PAST_DATE}T09:00:00Z`,
+  });
+  return roastery;
+}
+
+/** An in-memory roastery with records of every kind, and a user of each role. */
+export const template = await buildTemplate();
+
+/** The status that a command would get on the template, which stays unchanged. */
+export async function predictStatus(command, fields, role = "admin") {
+  const records = new RecordSource(async (kind, keyName, keys) =>
+    keys.flatMap((key) => template.records.findBy(kind, keyName, key)),
+  );
+  await records.load("roasteries", [template.id]);
+  const commit = new Commit({
+    ...template.counter,
+    records,
+    roasteryId: template.id,
+    actor: { ...template.admin, role },
+    now: new Date().toISOString(),
+    createId: randomUUID,
+  });
+  const [{ status }] = await executeChanges(commit, [{ command, fields }]);
+  return status;
+}
