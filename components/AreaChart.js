@@ -17,7 +17,8 @@ function buildLinePath(points, width, height) {
     ((x - startX) / rangeX) * width,
     STROKE_WIDTH + (1 - y / maxY) * plotHeight,
   ]);
-  return `M${coordinates.join("L")}`;
+  // The last segment draws a single point as a level line.
+  return `M${coordinates.join("L")}H${width}`;
 }
 
 /**
