@@ -1,0 +1,97 @@
+import { formatCsvFile } from "../csv/formatCsv.js";
+import { createTimeline } from "./createTimeline.js";
+import { readRoasting } from "./roastingReport.js";
+import {
+  readSalesByCustomer,
+  readSalesByCustomerAndProduct,
+  readSalesByProduct,
+} from "./salesReport.js";
+import { readGreenStock } from "./stockReport.js";
+
+const CUSTOMER_COLUMNS = {
+  customerName: "Customer",
+  customerCode: "Customer code",
+};
+const PRODUCT_COLUMNS = {
+  productName: "Product",
+  sku: "SKU",
+  qty: "Quantity",
+  kg: "Coffee kg",
+};
+const SALES_COLUMNS = { total: "Sales", currency: "Currency" };
+
+/** `columns` maps a row's fields to their CSV headers. */
+const REPORTS = {
+  "sales-by-customer": {
+    readFigures: readSalesByCustomer,
+    columns: { ...CUSTOMER_COLUMNS, orderCount: "Orders", ...SALES_COLUMNS },
+  },
+  "sales-by-product": {
+    readFigures: readSalesByProduct,
+    columns: { ...PRODUCT_COLUMNS, ...SALES_COLUMNS },
+  },
+  "sales-by-customer-and-product": {
+    readFigures: readSalesByCustomerAndProduct,
+    columns: { ...CUSTOMER_COLUMNS, ...PRODUCT_COLUMNS, ...SALES_COLUMNS },
+  },
+  roasting: {
+    readFigures: readRoasting,
+    columns: {
+      productName: "Coffee",
+      sku: "SKU",
+      batchCount: "Batches",
+      greenKg: "Green kg",
+      roastedKg: "Roasted kg",
+      lossKg: "Loss kg",
+      lossPct: "Loss %",
+    },
+  },
+  "green-stock": {
+    readFigures: readGreenStock,
+    columns: {
+      code: "Lot",
+      origin: "Origin",
+      openingKg: "Opening kg",
+      receivedKg: "Received kg",
+      roastedKg: "Roasted kg",
+      otherKg: "Other kg",
+      closingKg: "Closing kg",
+      costPerKg: "Cost per kg",
+      openingValue: "Opening value",
+      closingValue: "Closing value",
+      currency: "Currency",
+    },
+  },
+};
+
+export const REPORT_NAMES = Object.keys(REPORTS);
+
+/** Reads from one snapshot, so the totals, the series and the rows agree. */
+export function readReport({ db }, roasteryId, name, period) {
+  return db
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute(async (transaction) => {
+      const { timeZone, currency } = await transaction
+        .selectFrom("roasteries")
+        .select(["timeZone", "currency"])
+        .where("id", "=", roasteryId)
+        .executeTakeFirstOrThrow();
+      const figures = await REPORTS[name].readFigures({
+        roasteryId,
+        period,
+        timeline: createTimeline(period, timeZone),
+        selectRows: async (query) => (await query.execute(transaction)).rows,
+      });
+      return { name, period, timeZone, currency, ...figures };
+    });
+}
+
+export function formatReportCsv({ name, currency, rows }) {
+  const { columns } = REPORTS[name];
+  const getCells = (row) => Object.keys(columns).map((field) => row[field]);
+  return formatCsvFile([
+    Object.values(columns),
+    ...rows.map((row) => getCells({ ...row, currency })),
+  ]);
+}

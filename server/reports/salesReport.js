@@ -1,0 +1,93 @@
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getUnitKg } from "@drumside/domain/products/units.js";
+import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import { sql } from "kysely";
+import { fillBuckets } from "./createTimeline.js";
+
+function buildSalesQuery({ roasteryId, timeline }) {
+  return sql`
+    select id, customer_id, total, shipped_at from orders
+    where roastery_id = ${roasteryId} and status = 'confirmed'
+      and shipped_at >= ${timeline.startsAt} and shipped_at < ${timeline.endsBefore}`;
+}
+
+/** The weight of one unit of each coffee product, as a table expression. */
+function buildUnitWeights(products) {
+  const coffees = products.filter(({ isCoffee }) => isCoffee);
+  const ids = coffees.map(({ id }) => id);
+  const weights = coffees.map(({ unit }) => getUnitKg(unit).toFixed());
+  return sql`unnest(${ids}::uuid[], ${weights}::numeric[]) as weight (product_id, unit_kg)`;
+}
+
+/** Sums order lines by `groupColumns`, which must include product_id. */
+async function sumLines(scope, groupColumns) {
+  const { roasteryId, selectRows } = scope;
+  const products = await selectRows(sql`
+    select id, name, sku, unit, is_coffee from products
+    where roastery_id = ${roasteryId}`);
+  const rows = await selectRows(sql`
+    select ${groupColumns}, sum(qty) as qty,
+      sum(round(qty * unit_kg, 3)) as kg, sum(line_total) as total
+    from (${buildSalesQuery(scope)}) sale
+    join order_lines line on line.roastery_id = ${roasteryId} and line.order_id = sale.id
+    left join ${buildUnitWeights(products)} using (product_id)
+    group by ${groupColumns}
+    order by sum(line_total) desc, ${groupColumns}`);
+  const labelsById = new Map(
+    products.map((product) => [
+      product.id,
+      { productName: getProductLabel(product), sku: product.sku },
+    ]),
+  );
+  return rows.map((row) => ({ ...row, ...labelsById.get(row.productId) }));
+}
+
+async function addCustomerLabels({ roasteryId, selectRows }, rows) {
+  const customers = await selectRows(sql`
+    select id, name as customer_name, code as customer_code from customers
+    where roastery_id = ${roasteryId}`);
+  const labelsById = new Map(
+    customers.map(({ id, ...labels }) => [id, labels]),
+  );
+  return rows.map((row) => ({ ...row, ...labelsById.get(row.customerId) }));
+}
+
+async function summarizeSales(scope) {
+  const { timeline, selectRows } = scope;
+  const sums = await selectRows(sql`
+    select ${timeline.getTimestampIndex("shipped_at")} as bucket_index,
+      count(*) as order_count, sum(total) as total
+    from (${buildSalesQuery(scope)}) sale
+    group by bucket_index`);
+  const total = sumDecimals(sums.map((sum) => sum.total));
+  const orderCount = sums.reduce((count, sum) => count + sum.orderCount, 0);
+  return {
+    totals: {
+      orderCount,
+      total: toMoney(total),
+      averageTotal: orderCount > 0 ? toMoney(total.div(orderCount)) : null,
+    },
+    series: fillBuckets(timeline, sums, { orderCount: 0, total: toMoney(0) }),
+  };
+}
+
+export async function readSalesByCustomer(scope) {
+  const sums = await scope.selectRows(sql`
+    select customer_id, count(*) as order_count, sum(total) as total
+    from (${buildSalesQuery(scope)}) sale
+    group by customer_id
+    order by sum(total) desc, customer_id`);
+  const rows = await addCustomerLabels(scope, sums);
+  return { ...(await summarizeSales(scope)), rows };
+}
+
+export async function readSalesByProduct(scope) {
+  const rows = await sumLines(scope, sql`product_id`);
+  return { ...(await summarizeSales(scope)), rows };
+}
+
+export async function readSalesByCustomerAndProduct(scope) {
+  const sums = await sumLines(scope, sql`customer_id, product_id`);
+  const rows = await addCustomerLabels(scope, sums);
+  return { ...(await summarizeSales(scope)), rows };
+}

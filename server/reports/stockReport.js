@@ -1,0 +1,80 @@
+import { addKg, sumKg } from "@drumside/domain/production/weights.js";
+import { Big, sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import { sql } from "kysely";
+import { fillBuckets } from "./createTimeline.js";
+import { buildMovementsQuery } from "./stockMovements.js";
+
+const sumDeltasWhere = (condition) =>
+  sql`coalesce(sum(delta_kg) filter (where ${condition}), 0.000)`;
+
+/** Balances are derived from on_hand_kg, so earlier history is never read. */
+function selectLotBalances(scope) {
+  const isInPeriod = sql`bucket_index < ${scope.timeline.buckets.length}`;
+  return scope.selectRows(sql`
+    with sums as (
+      select lot_id, reason, ${isInPeriod} as is_in_period, sum(delta_kg) as delta_kg
+      from (${buildMovementsQuery(scope)}) movement
+      group by lot_id, reason, is_in_period
+    )
+    select lot.id as lot_id, code, origin, cost_per_kg,
+      on_hand_kg - coalesce(sum(delta_kg), 0) as opening_kg,
+      ${sumDeltasWhere(sql`is_in_period and reason = 'receipt'`)} as received_kg,
+      ${sumDeltasWhere(sql`is_in_period and reason = 'roast'`)} as roasted_kg,
+      ${sumDeltasWhere(sql`is_in_period and reason not in ('receipt', 'roast')`)} as other_kg,
+      on_hand_kg - ${sumDeltasWhere(sql`not is_in_period`)} as closing_kg
+    from lots lot left join sums on sums.lot_id = lot.id
+    where lot.roastery_id = ${scope.roasteryId}
+    group by lot.roastery_id, lot.id
+    having bool_or(is_in_period) or on_hand_kg <> coalesce(sum(delta_kg), 0)
+    order by code_key`);
+}
+
+function addValues(balance) {
+  const getValue = (kg) =>
+    balance.costPerKg === null
+      ? null
+      : toMoney(Big(kg).times(balance.costPerKg));
+  return {
+    ...balance,
+    openingValue: getValue(balance.openingKg),
+    closingValue: getValue(balance.closingKg),
+  };
+}
+
+/** Null if no lot has a cost. */
+function sumValues(rows, field) {
+  const values = rows
+    .map((row) => row[field])
+    .filter((value) => value !== null);
+  return values.length > 0 ? toMoney(sumDecimals(values)) : null;
+}
+
+async function readClosingSeries(scope, openingKg) {
+  const sums = await scope.selectRows(sql`
+    select bucket_index, sum(delta_kg) as delta_kg
+    from (${buildMovementsQuery(scope)}) movement
+    group by bucket_index`);
+  const changes = fillBuckets(scope.timeline, sums, { deltaKg: 0 });
+  const series = [];
+  for (const { deltaKg, ...bucket } of changes) {
+    const previousKg = series.at(-1)?.closingKg ?? openingKg;
+    series.push({ ...bucket, closingKg: addKg(previousKg, deltaKg) });
+  }
+  return series;
+}
+
+export async function readGreenStock(scope) {
+  const rows = (await selectLotBalances(scope)).map(addValues);
+  const totals = {
+    openingKg: sumKg(rows, "openingKg"),
+    receivedKg: sumKg(rows, "receivedKg"),
+    roastedKg: sumKg(rows, "roastedKg"),
+    otherKg: sumKg(rows, "otherKg"),
+    closingKg: sumKg(rows, "closingKg"),
+    openingValue: sumValues(rows, "openingValue"),
+    closingValue: sumValues(rows, "closingValue"),
+    unvaluedLotCount: rows.filter(({ costPerKg }) => costPerKg === null).length,
+  };
+  const series = await readClosingSeries(scope, totals.openingKg);
+  return { totals, series, rows };
+}
