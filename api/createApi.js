@@ -2,6 +2,7 @@ import { createAnalyticsCalls } from "./calls/analytics.js";
 import { createAuthCalls } from "./calls/auth.js";
 import { createHistoryCalls } from "./calls/history.js";
 import { createLabelCalls } from "./calls/labels.js";
+import { createReportCalls } from "./calls/reports.js";
 import { createRoastingCalls } from "./calls/roasting.js";
 import { createSyncCalls } from "./calls/sync.js";
 import { createTeamCalls } from "./calls/team.js";
@@ -21,6 +22,7 @@ export function createApi({ apiUrl, WebSocket, session }) {
     ...createTransferCalls(http),
     ...createLabelCalls(http),
     ...createRoastingCalls(http),
+    ...createReportCalls(http),
     openEventSocket: (since, callbacks) =>
       openEventSocket({
         WebSocket,

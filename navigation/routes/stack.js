@@ -5,6 +5,7 @@ import { LABEL_ROUTES } from "./labels.js";
 import { MORE_ROUTES } from "./more.js";
 import { ORDER_ROUTES } from "./orders.js";
 import { QUALITY_ROUTES } from "./quality.js";
+import { REPORT_ROUTES } from "./reports.js";
 import { ROASTING_ROUTES } from "./roasting.js";
 import { TRANSFER_ROUTES } from "./transfer.js";
 
@@ -19,4 +20,5 @@ export const STACK_ROUTES = {
   ...BACK_OFFICE_ROUTES,
   ...TRANSFER_ROUTES,
   ...LABEL_ROUTES,
+  ...REPORT_ROUTES,
 };

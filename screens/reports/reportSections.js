@@ -1,0 +1,61 @@
+import CoffeeRoastingCard from "./CoffeeRoastingCard.js";
+import LotBalanceCard from "./LotBalanceCard.js";
+import RoastingSummary from "./RoastingSummary.js";
+import {
+  CustomerProductSalesCard,
+  CustomerSalesCard,
+  ProductSalesCard,
+} from "./salesCards.js";
+import SalesSummary from "./SalesSummary.js";
+import StockSummary from "./StockSummary.js";
+
+export const SALES_GROUPINGS = {
+  customer: {
+    label: "Customers",
+    reportName: "sales-by-customer",
+    RowCard: CustomerSalesCard,
+  },
+  product: {
+    label: "Products",
+    reportName: "sales-by-product",
+    RowCard: ProductSalesCard,
+  },
+  both: {
+    label: "Both",
+    reportName: "sales-by-customer-and-product",
+    RowCard: CustomerProductSalesCard,
+  },
+};
+
+/** Sales has no `table` of its own: it takes one from SALES_GROUPINGS. */
+export const REPORT_SECTIONS = {
+  sales: {
+    label: "Sales",
+    Summary: SalesSummary,
+    emptyState: {
+      icon: "receipt-outline",
+      title: "No sales in this period",
+      message: "An order counts on the day it ships. Try another period.",
+    },
+  },
+  roasting: {
+    label: "Roasting",
+    Summary: RoastingSummary,
+    table: { reportName: "roasting", RowCard: CoffeeRoastingCard },
+    emptyState: {
+      icon: "flame-outline",
+      title: "No roasts in this period",
+      message: "Record a roast in Roast day, or try another period.",
+    },
+  },
+  stock: {
+    label: "Stock",
+    Summary: StockSummary,
+    table: { reportName: "green-stock", RowCard: LotBalanceCard },
+    emptyState: {
+      icon: "leaf-outline",
+      title: "No green stock in this period",
+      message: "A lot counts from the day it arrives. Try another period.",
+    },
+  },
+};

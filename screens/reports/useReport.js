@@ -1,0 +1,68 @@
+import { useIsFocused } from "@react-navigation/native";
+import debounce from "lodash.debounce";
+import { use, useEffect } from "react";
+import { useServerQuery } from "../../hooks/useServerQuery.js";
+import { WorkspaceContext } from "../../hooks/useWorkspace.js";
+
+const REFETCH_DELAY_MS = 1000;
+
+function prepareListRows(report) {
+  const rows = report.rows.map((row) => ({
+    ...row,
+    id: [row.customerId, row.productId, row.lotId].join(),
+    totals: report.totals,
+  }));
+  return { ...report, rows };
+}
+
+function useRefetchOnChange(refetch, isEnabled) {
+  const store = use(WorkspaceContext);
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const scheduleRefetch = debounce(refetch, REFETCH_DELAY_MS);
+    const unsubscribe = store.subscribe((state, previous) => {
+      if (state.records !== previous.records) scheduleRefetch();
+    });
+    return () => {
+      unsubscribe();
+      scheduleRefetch.cancel();
+    };
+  }, [store, refetch, isEnabled]);
+}
+
+/**
+ * Fetches a report, and again when records change while the screen is focused.
+ * `summary` is `{totals, series}`, and stays while another report of the same
+ * `sectionKey` and `period` loads. Each row also has the report's `totals`.
+ */
+export function useReport(sectionKey, reportName, period) {
+  const isFocused = useIsFocused();
+  const summaryKey = [sectionKey, period.from, period.to].join();
+  const query = useServerQuery(
+    ["report", summaryKey, reportName],
+    (api) => api.fetchReport(reportName, period),
+    {
+      enabled: isFocused,
+      select: prepareListRows,
+      gcTime: 0,
+      placeholderData: (previousReport, previousQuery) =>
+        previousQuery?.queryKey.includes(summaryKey)
+          ? previousReport
+          : undefined,
+    },
+  );
+  const { data, error, isError, isPending, isPlaceholderData, refetch } = query;
+  useRefetchOnChange(refetch, isFocused);
+
+  const hasRows = !isError && data?.rows.length > 0;
+  return {
+    query: {
+      error,
+      isError,
+      isPending: isPending || isPlaceholderData,
+      refetch,
+    },
+    summary: hasRows ? { totals: data.totals, series: data.series } : null,
+    rows: hasRows && !isPlaceholderData ? data.rows : [],
+  };
+}
