@@ -22,6 +22,34 @@ const NOTES = [
   null,
 ];
 
+/** Due today and larger than the shelf, so the plan has something to roast. */
+const STANDING_ORDERS = [
+  { "ESP-1000": 24, "GUJI-1000": 8, "HUILA-1000": 6 },
+  { "ESP-1000": 12, "GUJI-250": 24 },
+];
+
+function addStandingOrders(script, { customers, products }) {
+  STANDING_ORDERS.forEach((quantitiesBySku, index) => {
+    const lines = products
+      .filter(({ sku }) => sku in quantitiesBySku)
+      .map(({ id, sku, unitPrice }) => ({
+        productId: id,
+        unitPrice,
+        qty: quantitiesBySku[sku],
+      }));
+    const { id } = script.addStep(
+      { role: "sales", daysAgo: 0.04 },
+      createOrder,
+      {
+        customerId: customers[3 - index].id,
+        dueDate: script.today,
+        lines,
+      },
+    );
+    script.addStep({ role: "sales", daysAgo: 0.03 }, confirmOrder, { id });
+  });
+}
+
 function buildLines(packs, orderIndex) {
   return Array.from({ length: 1 + (orderIndex % 3) }, (_, lineIndex) => {
     const { id, unitPrice } =
@@ -83,5 +111,6 @@ export function addOrders(script, { customers, products }) {
       );
     }
   }
+  addStandingOrders(script, { customers, products });
   return packedLines;
 }

@@ -20,8 +20,10 @@ export default function OrderListScreen({ navigation }) {
     useOrderFilters(orders);
   const openEditor = () => navigation.navigate("OrderEditor");
 
-  async function chooseFilter() {
-    setFilter((await openSheet(OrderFilterSheet, { orders })) ?? filter);
+  function chooseFilter() {
+    openSheet(OrderFilterSheet, { orders }).then((chosenFilter = filter) =>
+      setFilter(chosenFilter),
+    );
   }
 
   const empty =

@@ -12,6 +12,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing, statuses } from "../../../theme/index.js";
 import WeightTable from "../WeightTable.js";
+import DemandList from "./DemandList.js";
 
 function LoadsPill({ row: { greenKg, loadCount } }) {
   const { formatWeight } = useFormat();
@@ -85,6 +86,7 @@ export default function PlanCard({ row, dueBy }) {
           }
         />
       )}
+      <DemandList demand={row.demand} />
     </Card>
   );
 }
