@@ -10,7 +10,6 @@ import {
   getSheet,
   getVisibleText,
   openFromMore,
-  openTab,
   pressButton,
   setOffline,
 } from "./support/actions.js";

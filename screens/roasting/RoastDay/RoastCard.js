@@ -87,10 +87,7 @@ function RoastCard({ item: productionOrder }) {
       gap={spacing.small}
     >
       <AppText variant="secondary">
-        {joinDetails(
-          formatDate(roastDate),
-          `${formatWeight(targetKg)} roasted`,
-        )}
+        {joinDetails(formatDate(roastDate), `Target ${formatWeight(targetKg)}`)}
       </AppText>
       {rows.length > 0 && (
         <WeightTable
