@@ -340,6 +340,26 @@ test("a new blend fills in a roast that was not planned", async ({
     .toEqual(["52.000", "56.000"]);
 });
 
+test("a product is linked to its coffee as a pack", async ({
+  roastery,
+  openDevice,
+}) => {
+  const coffee = await roastery.addCoffee([], { name: "House" });
+  const { id } = await roastery.addProduct();
+  const page = await openDevice();
+  await openFromMore(page, "Roast day");
+  await pressButton(page, "Coffees");
+  await chooseOption(page, "Own stock");
+  await getRow(page, "Guji Natural, 250 g").click();
+  await chooseOption(page, "Pack");
+  await getRow(page, "Coffee:").click();
+  await getRow(getSheet(page), "House").click();
+  await pressButton(page, "Save");
+  await expect
+    .poll(() => roastery.getRecord("products", id))
+    .toMatchObject({ coffeeId: coffee.id });
+});
+
 test("moving a late order's due date takes it out of the Late filter", async ({
   roastery,
   openDevice,

@@ -12,7 +12,7 @@ import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { useOpenChange, useRoastery } from "../../../hooks/useWorkspace.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import CoffeeField from "../CoffeeField.js";
@@ -56,9 +56,13 @@ function RoleField({ product, role }) {
   );
 }
 
-function CoffeeEditor({ product }) {
+function CoffeeEditor({ product, failedChange }) {
   const navigation = useNavigation();
-  const form = useCoffeeForm({ product, onSaved: () => navigation.goBack() });
+  const form = useCoffeeForm({
+    product,
+    failedChange,
+    onSaved: () => navigation.goBack(),
+  });
   const role = useWatch({ control: form.control, name: "role" });
   const isOtherCoffee = (other) =>
     other.id !== product.id && getProductRole(other) === "coffee";
@@ -110,8 +114,9 @@ function CoffeeEditor({ product }) {
 }
 
 export default function CoffeeEditorScreen({ route }) {
-  const productId = route.params?.productId;
+  const { productId, changeId } = route.params ?? {};
+  const failedChange = useOpenChange(changeId);
   const product = useRecord("products", productId);
   if (productId && !product) return <MissingRecordScreen noun="product" />;
-  return <CoffeeEditor product={product} />;
+  return <CoffeeEditor product={product} failedChange={failedChange} />;
 }

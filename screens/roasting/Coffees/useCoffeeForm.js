@@ -31,25 +31,26 @@ function getCoffeeFields({ role, coffeeId, recipe, roastLossPct, drumLoadKg }) {
   return { ...COFFEE_DEFAULTS, ...fieldsByRole[role] };
 }
 
-export function useCoffeeForm({ product, onSaved }) {
+export function useCoffeeForm({ product, failedChange, onSaved }) {
   const [base] = useState(product);
+  const initialProduct = { ...(base ?? NEW_COFFEE), ...failedChange?.payload };
   // The form has no unit input, so errors about `unit` must reach its footer.
-  const { unit, ...initialValues } = base ?? NEW_COFFEE;
+  const { unit, ...initialValues } = initialProduct;
 
   function toFields(values) {
     const fields = getCoffeeFields(values);
-    return base
-      ? { id: base.id, ...pickChangedFields(base, fields) }
-      : { ...values, ...fields, unit };
+    if (!base) return { ...values, ...fields, unit };
+    return { id: base.id, ...pickChangedFields(initialProduct, fields) };
   }
 
   return useCommandForm({
     command: base ? updateProduct : createProduct,
     defaultValues: {
       ...initialValues,
-      role: getProductRole(base ?? NEW_COFFEE),
+      role: getProductRole(initialProduct),
     },
     toFields,
+    failedChange,
     onSaved,
   });
 }

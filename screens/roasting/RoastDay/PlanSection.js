@@ -1,8 +1,5 @@
 import { isDueBy } from "@drumside/domain/orders/orderState.js";
-import {
-  countPlanLoads,
-  listGreenNeeds,
-} from "@drumside/domain/production/plan.js";
+import { listGreenNeeds } from "@drumside/domain/production/plan.js";
 import { sumKg } from "@drumside/domain/production/weights.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
@@ -31,7 +28,6 @@ function PlanSummary({ plan, greenNeeds }) {
         figures={{
           "To roast": formatWeight(sumKg(plan, "shortKg")),
           Green: formatWeight(sumKg(plan, "greenKg")),
-          Loads: String(countPlanLoads(plan)),
         }}
       />
       {greenNeeds
