@@ -23,6 +23,8 @@ export default function ReviewStep({
   const isSaving = review.importing.isPending;
   return (
     <StackScreen
+      // Remounting scrolls to the top when the preview replaces the column list.
+      key={report?.counts ? "preview" : "setup"}
       title={title}
       footer={<ReviewFooter subject={subject} review={review} />}
     >

@@ -10,6 +10,14 @@ function parseText(column, cell) {
   if (SPREADSHEET_ERROR.test(text)) {
     throw createCellRefusal(column, cell, "is a spreadsheet error");
   }
+  // A key is sent to PostgreSQL before its schema runs.
+  if (text.includes("\0")) {
+    throw createCellRefusal(
+      column,
+      cell,
+      "has a character that cannot be saved",
+    );
+  }
   return text;
 }
 

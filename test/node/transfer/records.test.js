@@ -92,6 +92,12 @@ test("a code that repeats in the file is refused", async () => {
   ]);
 });
 
+test("a code with a NUL character refuses its row", async () => {
+  const roastery = await createTransferRoastery(server);
+  const report = await roastery.importFile("customers", "code,name\nA\0,Alba");
+  assert.match(listRefusals(report)[0], /^2: Code .* cannot be saved/);
+});
+
 test("an existing lot takes new details and keeps its stock", async () => {
   const roastery = await createRoasteryWithLot();
   await roastery.importFile("lots", "code,origin,onHandKg\nL,Kenya,900");
