@@ -75,6 +75,8 @@ export class ServerCluster extends EventEmitter {
       await drop();
       await ensureDatabase(new URL(url).pathname.slice(1));
       await runProgram("pg_restore", [
+        "--no-owner",
+        "--no-privileges",
         "--single-transaction",
         `--dbname=${url}`,
         this.#getBackupPath(),

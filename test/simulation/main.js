@@ -7,8 +7,8 @@ import { z } from "zod";
 import { Tally } from "./Tally.js";
 
 const MAX_CHANGES_PER_SEED = 5000;
-// The devices of one seed occupy one core, and its servers about another.
-const DEFAULT_JOB_COUNT = Math.ceil(availableParallelism() / 2);
+// A seed opens up to about 30 connections, and PostgreSQL allows 100 by default.
+const DEFAULT_JOB_COUNT = Math.min(3, availableParallelism());
 const MAX_PRINTED_VIOLATIONS = 3;
 
 function readOptions() {
