@@ -7,14 +7,20 @@ function chooseBucketUnit(dayCount) {
   return dayCount <= 3660 ? "month" : "year";
 }
 
-/** Splits `period` into the consecutive periods that a chart has a point for. */
-export function listBuckets(period) {
-  const unit = chooseBucketUnit(countPeriodDays(period));
+const getEarlierDate = (left, right) => (left < right ? left : right);
+
+/**
+ * Splits `period` into the consecutive periods that a chart has a point for.
+ * Their length suits the part up to `today`; the future is a single bucket.
+ */
+export function listBuckets(period, today) {
+  const elapsedPeriod = { ...period, to: getEarlierDate(period.to, today) };
+  const unit = chooseBucketUnit(countPeriodDays(elapsedPeriod));
   const buckets = [];
   let { from } = period;
   while (from <= period.to) {
-    const { to } = getCalendarPeriod(unit, from);
-    buckets.push({ from, to: to < period.to ? to : period.to });
+    const { to } = from > today ? period : getCalendarPeriod(unit, from);
+    buckets.push({ from, to: getEarlierDate(to, period.to) });
     from = shiftDate(to, 1);
   }
   return buckets;

@@ -1,6 +1,6 @@
 import { listBuckets } from "@drumside/domain/reports/buckets.js";
 import { getDayStart } from "@drumside/domain/reports/getDayStart.js";
-import { shiftDate } from "@drumside/domain/values/dates.js";
+import { getZonedDate, shiftDate } from "@drumside/domain/values/dates.js";
 import { sql } from "kysely";
 
 /**
@@ -11,7 +11,7 @@ import { sql } from "kysely";
  * some zone names differently from Intl: its "CET" has no daylight saving time.
  */
 export function createTimeline(period, timeZone) {
-  const buckets = listBuckets(period);
+  const buckets = listBuckets(period, getZonedDate(Date.now(), timeZone));
   const dates = [...buckets.map(({ from }) => from), shiftDate(period.to, 1)];
   const timestamps = dates.map((date) => getDayStart(date, timeZone));
   return {

@@ -80,6 +80,7 @@ export function readReport({ db }, roasteryId, name, period) {
       const figures = await REPORTS[name].readFigures({
         roasteryId,
         period,
+        timeZone,
         timeline: createTimeline(period, timeZone),
         selectRows: async (query) => (await query.execute(transaction)).rows,
       });

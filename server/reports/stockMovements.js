@@ -1,3 +1,4 @@
+import { getZonedNoon } from "@drumside/domain/values/dates.js";
 import { sql } from "kysely";
 
 function buildAdjustmentsQuery({ roasteryId, timeline }) {
@@ -23,36 +24,55 @@ function buildArrivalsQuery({ roasteryId, period, timeline }) {
       and lot.arrived_at >= ${period.from} and lot.opening_kg > 0`;
 }
 
+function isCountedBetweenDates({ roastDate, roastedAt, countTimes }, timeZone) {
+  const [start, end] = [
+    getZonedNoon(roastDate, timeZone),
+    roastedAt.toISOString(),
+  ].sort();
+  return countTimes.some((time) => time > start && time <= end);
+}
+
 /**
- * A batch's adjustments are all logged at roasted_at, also after its roast_date
- * is corrected. Each pair of rows moves one input to the roast_date.
+ * A batch's adjustments are logged at roasted_at, also after its roast_date is
+ * corrected. Returns pairs of movements that move its inputs to the roast_date,
+ * except across a count, whose weight must stay the lot's balance at that time.
  */
-function buildRedatedRoastsQuery({ roasteryId, period, timeline }) {
-  return sql`
-    select input.lot_id, 'roast', entry.delta_kg, entry.bucket_index
+async function listRedatedMovements(scope) {
+  const { roasteryId, period, timeline, timeZone, selectRows } = scope;
+  const inputs = await selectRows(sql`
+    select batch.*, input.lot_id, input.kg, lot.count_times
     from (
-      select id, ${timeline.getTimestampIndex("roasted_at")} as logged_index,
+      select id, roast_date, roasted_at,
+        ${timeline.getTimestampIndex("roasted_at")} as logged_index,
         ${timeline.getDateIndex("roast_date")} as roast_index
       from roasted_stock
       where roastery_id = ${roasteryId} and green_kg is not null
         and (roast_date >= ${period.from} or roasted_at >= ${timeline.startsAt})
     ) batch
     join batch_inputs input on input.roastery_id = ${roasteryId} and input.batch_id = batch.id
-    cross join lateral (values (input.kg, logged_index), (-input.kg, roast_index))
-      as entry (delta_kg, bucket_index)
-    where logged_index <> roast_index`;
+    join lots lot on lot.roastery_id = ${roasteryId} and lot.id = input.lot_id
+    where logged_index <> roast_index`);
+  return inputs
+    .filter((input) => !isCountedBetweenDates(input, timeZone))
+    .flatMap(({ lotId, kg, loggedIndex, roastIndex }) => [
+      { lotId, deltaKg: kg, bucketIndex: loggedIndex },
+      { lotId, deltaKg: `-${kg}`, bucketIndex: roastIndex },
+    ]);
 }
 
 /**
- * Selects `(lot_id, reason, delta_kg, bucket_index)` for every change of green
- * stock from the start of the period on, including those after its end.
+ * Resolves to SQL that selects `(lot_id, reason, delta_kg, bucket_index)` for
+ * every change of green stock from the start of the period until now.
  */
-export function buildMovementsQuery(scope) {
+export async function prepareMovementsQuery(scope) {
+  const redatedMovements = await listRedatedMovements(scope);
   return sql`
     select * from (
       ${buildAdjustmentsQuery(scope)}
       union all ${buildArrivalsQuery(scope)}
-      union all ${buildRedatedRoastsQuery(scope)}
+      union all select "lotId", 'roast', "deltaKg", "bucketIndex"
+        from jsonb_to_recordset(${JSON.stringify(redatedMovements)}::jsonb)
+          as ("lotId" uuid, "deltaKg" numeric, "bucketIndex" integer)
     ) movement
     where bucket_index >= 0`;
 }

@@ -2,18 +2,18 @@ import { addKg, sumKg } from "@drumside/domain/production/weights.js";
 import { Big, sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
-import { buildMovementsQuery } from "./stockMovements.js";
+import { prepareMovementsQuery } from "./stockMovements.js";
 
 const sumDeltasWhere = (condition) =>
   sql`coalesce(sum(delta_kg) filter (where ${condition}), 0.000)`;
 
 /** Balances are derived from on_hand_kg, so earlier history is never read. */
-function selectLotBalances(scope) {
+function selectLotBalances(scope, movementsQuery) {
   const isInPeriod = sql`bucket_index < ${scope.timeline.buckets.length}`;
   return scope.selectRows(sql`
     with sums as (
       select lot_id, reason, ${isInPeriod} as is_in_period, sum(delta_kg) as delta_kg
-      from (${buildMovementsQuery(scope)}) movement
+      from (${movementsQuery}) movement
       group by lot_id, reason, is_in_period
     )
     select lot.id as lot_id, code, origin, cost_per_kg,
@@ -49,10 +49,10 @@ function sumValues(rows, field) {
   return values.length > 0 ? toMoney(sumDecimals(values)) : null;
 }
 
-async function readClosingSeries(scope, openingKg) {
+async function readClosingSeries(scope, movementsQuery, openingKg) {
   const sums = await scope.selectRows(sql`
     select bucket_index, sum(delta_kg) as delta_kg
-    from (${buildMovementsQuery(scope)}) movement
+    from (${movementsQuery}) movement
     group by bucket_index`);
   const changes = fillBuckets(scope.timeline, sums, { deltaKg: 0 });
   const series = [];
@@ -64,7 +64,8 @@ async function readClosingSeries(scope, openingKg) {
 }
 
 export async function readGreenStock(scope) {
-  const rows = (await selectLotBalances(scope)).map(addValues);
+  const movementsQuery = await prepareMovementsQuery(scope);
+  const rows = (await selectLotBalances(scope, movementsQuery)).map(addValues);
   const totals = {
     openingKg: sumKg(rows, "openingKg"),
     receivedKg: sumKg(rows, "receivedKg"),
@@ -75,6 +76,10 @@ export async function readGreenStock(scope) {
     closingValue: sumValues(rows, "closingValue"),
     unvaluedLotCount: rows.filter(({ costPerKg }) => costPerKg === null).length,
   };
-  const series = await readClosingSeries(scope, totals.openingKg);
+  const series = await readClosingSeries(
+    scope,
+    movementsQuery,
+    totals.openingKg,
+  );
   return { totals, series, rows };
 }
