@@ -5,6 +5,7 @@ import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { WorkspaceContext } from "../../hooks/useWorkspace.js";
 
 const REFETCH_DELAY_MS = 1000;
+const MAX_REFETCH_DELAY_MS = 5000;
 
 function prepareListRows(report) {
   const rows = report.rows.map((row) => ({
@@ -19,7 +20,9 @@ function useRefetchOnChange(refetch, isEnabled) {
   const store = use(WorkspaceContext);
   useEffect(() => {
     if (!isEnabled) return undefined;
-    const scheduleRefetch = debounce(refetch, REFETCH_DELAY_MS);
+    const scheduleRefetch = debounce(refetch, REFETCH_DELAY_MS, {
+      maxWait: MAX_REFETCH_DELAY_MS,
+    });
     const unsubscribe = store.subscribe((state, previous) => {
       if (state.records !== previous.records) scheduleRefetch();
     });
