@@ -1,16 +1,20 @@
 import { useIsFocused } from "@react-navigation/native";
+import { use } from "react";
 import { StyleSheet } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { toastStore } from "../../store/toastStore.js";
 import { colors, presets, radii, shadows, spacing } from "../../theme/index.js";
 import Icon from "../Icon.js";
 import Row from "../Row.js";
+import { IsSheetOpenContext } from "../sheet/SheetToast.js";
 import Touchable from "../Touchable.js";
 import Toast from "./Toast.js";
 
 /** The toast and the + button, side by side so that neither covers the other. */
 export default function BottomOverlay({ addAction, bottom }) {
   const isFocused = useIsFocused();
+  const isSheetOpen = use(IsSheetOpenContext);
   const toast = useStore(toastStore, (state) => state.toast);
   return (
     <Row
@@ -18,7 +22,11 @@ export default function BottomOverlay({ addAction, bottom }) {
       align="flex-end"
       style={[presets.column, styles.overlay, { bottom }]}
     >
-      {isFocused && toast && <Toast toast={toast} />}
+      {isFocused && !isSheetOpen && toast && (
+        <KeyboardStickyView style={styles.toastSlot}>
+          <Toast toast={toast} />
+        </KeyboardStickyView>
+      )}
       {addAction && (
         <Touchable
           aria-label={addAction.label}
@@ -38,6 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     pointerEvents: "box-none",
   },
+  toastSlot: { flex: 1, flexDirection: "row" },
   addButton: {
     alignItems: "center",
     justifyContent: "center",

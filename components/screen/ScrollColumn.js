@@ -4,10 +4,10 @@ import { presets, sizes, spacing } from "../../theme/index.js";
 import Column from "../Column.js";
 
 /** Scrolling content of readable width that keeps the focused field in view. */
-export default function ScrollColumn({ style, children }) {
+export default function ScrollColumn({ footerHeight = 0, style, children }) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={sizes.control}
+      bottomOffset={footerHeight + sizes.control}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     >

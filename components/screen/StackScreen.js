@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, presets, sizes, spacing } from "../../theme/index.js";
@@ -10,6 +11,7 @@ import BottomOverlay from "./BottomOverlay.js";
 import CornerGlow from "./CornerGlow.js";
 import OfflineBanner from "./OfflineBanner.js";
 import ScrollColumn from "./ScrollColumn.js";
+import StickyFooter from "./StickyFooter.js";
 
 /**
  * The frame of a pushed screen. `footer` stays under the content. Set
@@ -27,6 +29,7 @@ export default function StackScreen({
 }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const columnStyle = [presets.column, isWide && presets.wideColumn];
   return (
     <View
@@ -63,14 +66,16 @@ export default function StackScreen({
         {hasOwnScroll ? (
           children
         ) : (
-          <ScrollColumn style={columnStyle}>{children}</ScrollColumn>
+          <ScrollColumn footerHeight={footerHeight} style={columnStyle}>
+            {children}
+          </ScrollColumn>
         )}
         <BottomOverlay addAction={addAction} bottom={spacing.gap} />
       </Column>
       {footer && (
-        <Column gap={10} style={[columnStyle, styles.footer]}>
+        <StickyFooter style={columnStyle} onHeightChange={setFooterHeight}>
           {footer}
-        </Column>
+        </StickyFooter>
       )}
     </View>
   );
@@ -81,5 +86,4 @@ const styles = StyleSheet.create({
   header: { paddingVertical: spacing.gap },
   headerAction: { minWidth: sizes.touchTarget },
   banner: { marginBottom: spacing.gap },
-  footer: { paddingTop: spacing.small, paddingBottom: spacing.card },
 });

@@ -1,9 +1,11 @@
 import { useCallback, useRef, useState } from "react";
 import { Keyboard, Modal, StyleSheet, View } from "react-native";
 import { SheetContext } from "../../hooks/useSheet.js";
+import { dismissToast } from "../../store/toastStore.js";
 import { colors } from "../../theme/index.js";
 import SheetBoundary from "../errors/SheetBoundary.js";
 import { DismissRefContext } from "./Sheet.js";
+import SheetToast, { IsSheetOpenContext } from "./SheetToast.js";
 
 /**
  * Shows a stack of sheets in one Modal, because iOS cannot present two sibling
@@ -15,6 +17,7 @@ export default function SheetProvider({ children }) {
 
   const openSheet = useCallback((Component, props) => {
     Keyboard.dismiss();
+    dismissToast();
     return new Promise((resolve) => {
       const key = nextKey.current++;
       function onClose(result) {
@@ -34,7 +37,9 @@ export default function SheetProvider({ children }) {
   const topSheet = sheets.at(-1);
   return (
     <SheetContext value={openSheet}>
-      {children}
+      <IsSheetOpenContext value={sheets.length > 0}>
+        {children}
+      </IsSheetOpenContext>
       {topSheet && (
         <Modal
           transparent
@@ -53,6 +58,7 @@ export default function SheetProvider({ children }) {
               </DismissRefContext>
             </View>
           ))}
+          <SheetToast />
         </Modal>
       )}
     </SheetContext>
