@@ -57,6 +57,15 @@ const MISSING_IN_HERMES = [
   ].map((property) => ({ property })),
 ].map((entry) => ({ ...entry, message: "It does not exist on a phone." }));
 
+const GLOBALS_MISSING_ON_PHONES = [
+  "BroadcastChannel",
+  "crypto",
+  "localStorage",
+  "navigator",
+  "sessionStorage",
+  "WebAssembly",
+];
+
 const UNSUPPORTED_SYNTAX = [
   {
     selector:
@@ -121,6 +130,12 @@ export default [
     },
   },
   {
+    files: [
+      "{api,components,domain,hooks,navigation,screens,services,store,sync,utils}/**",
+    ],
+    rules: { "no-restricted-globals": ["error", ...GLOBALS_MISSING_ON_PHONES] },
+  },
+  {
     files: ["{screens,components,hooks,navigation}/**"],
     rules: {
       "no-restricted-imports": [
@@ -148,6 +163,7 @@ export default [
     },
   },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
+  { files: ["test/phone/**"], languageOptions: { globals: globals.jest } },
   {
     files: ["web/**", "dev/web/**", "test/browser/**"],
     languageOptions: { globals: globals.browser },

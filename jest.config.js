@@ -1,0 +1,36 @@
+// React Native's and Expo's packages, and those that ship only ES modules.
+const TRANSFORMED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "uuid",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/test/phone"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/test/phone/support/setUp.js"],
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          presets: ["babel-preset-expo"],
+          caller: { name: "metro", bundler: "jest", platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+    ],
+  };
+}
+
+export default {
+  projects: ["ios", "android"].map(createProject),
+  // The first render transforms most of React Native.
+  testTimeout: 120_000,
+};

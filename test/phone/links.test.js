@@ -1,0 +1,29 @@
+import { act } from "@testing-library/react-native";
+import { getLinkingURL } from "expo-linking";
+import { Linking } from "react-native";
+import { findHeading } from "./support/actions.js";
+import { createTestPhone } from "./support/phone.js";
+
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: jest.fn(),
+}));
+
+test("a link opens its record while the app is running", async () => {
+  const phone = createTestPhone();
+  const lot = await phone.roastery.addLot();
+  await phone.openWorkspace();
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+  act(() => handleLink({ url: `drumside://app/lots/${lot.id}` }));
+  expect(await findHeading(lot.code)).toBeVisible();
+});
+
+test("a link that arrives at Sign-in opens its record afterwards", async () => {
+  const phone = createTestPhone();
+  const order = await phone.roastery.addDraft();
+  phone.launchApp();
+  await findHeading("Sign in");
+  getLinkingURL.mockReturnValueOnce(`drumside://app/orders/${order.id}`);
+  await phone.signIn();
+  expect(await findHeading(order.number)).toBeVisible();
+});

@@ -1,0 +1,89 @@
+import { screen } from "@testing-library/react-native";
+import FormatProvider from "../../components/FormatProvider.js";
+import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
+import InventoryScreen from "../../screens/inventory/InventoryScreen.js";
+import MoreScreen from "../../screens/more/MoreScreen.js";
+import {
+  findButton,
+  findHeading,
+  openTab,
+  pressButton,
+} from "./support/actions.js";
+import { queueAdjustment } from "./support/inventoryActions.js";
+import { createTestPhone } from "./support/phone.js";
+
+function mockComponent(modulePath) {
+  const Component = jest.requireActual(modulePath).default;
+  const MockComponent = jest.fn(Component);
+  // React Navigation warns about a component whose name is in lower case.
+  Object.defineProperty(MockComponent, "name", { value: Component.name });
+  return { __esModule: true, default: MockComponent };
+}
+
+jest.mock("../../components/FormatProvider.js", () =>
+  mockComponent("../../components/FormatProvider.js"),
+);
+jest.mock("../../screens/inventory/AdjustSheet.js", () =>
+  mockComponent("../../screens/inventory/AdjustSheet.js"),
+);
+jest.mock("../../screens/inventory/InventoryScreen.js", () =>
+  mockComponent("../../screens/inventory/InventoryScreen.js"),
+);
+jest.mock("../../screens/more/MoreScreen.js", () =>
+  mockComponent("../../screens/more/MoreScreen.js"),
+);
+
+const RENDER_ERROR = new Error("Render failed");
+
+/** Makes `Component` throw for the duration of `action`. */
+async function withRenderError(Component, action) {
+  const implementation = Component.getMockImplementation();
+  Component.mockImplementation(() => {
+    throw RENDER_ERROR;
+  });
+  await action().finally(() => Component.mockImplementation(implementation));
+  // React logs each error that a boundary catches.
+  console.error.mockClear();
+}
+
+test("a screen that throws is reported, and Go back keeps the queue", async () => {
+  const phone = createTestPhone();
+  await queueAdjustment(phone);
+  await withRenderError(MoreScreen, () => pressButton("More"));
+  expect(phone.services.crashReporter.reportError).toHaveBeenCalledWith(
+    RENDER_ERROR,
+  );
+  await pressButton("Go back");
+  expect(await findButton("Sync status: 1 waiting")).toBeVisible();
+});
+
+test("a tab that throws leaves the other tabs usable", async () => {
+  await createTestPhone().openWorkspace();
+  await withRenderError(InventoryScreen, () => openTab(/Inventory/));
+  expect(screen.getByText("This screen could not be shown")).toBeVisible();
+  await openTab(/Orders/);
+  expect(await findHeading("No orders yet")).toBeVisible();
+});
+
+test("a sheet that throws closes onto the screen under it", async () => {
+  const phone = createTestPhone();
+  const lot = await phone.roastery.addLot();
+  await phone.openWorkspace();
+  await openTab(/Inventory/);
+  await pressButton(new RegExp(lot.code));
+  await withRenderError(AdjustSheet, () => pressButton("Adjust"));
+  expect(screen.getByText("This could not be shown")).toBeVisible();
+  await pressButton("Close");
+  expect(await findHeading(lot.code)).toBeVisible();
+});
+
+test("an error outside every screen offers Try again and keeps the queue", async () => {
+  const phone = createTestPhone();
+  await queueAdjustment(phone);
+  await withRenderError(FormatProvider, () => {
+    phone.relaunchApp();
+    return findHeading("Something went wrong");
+  });
+  await pressButton("Try again");
+  expect(await findButton("Sync status: 1 waiting")).toBeVisible();
+});

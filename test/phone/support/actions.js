@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { GestureDetector, State } from "react-native-gesture-handler";
+import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
+
+export const findButton = (name) => screen.findByRole("button", { name });
+
+export const findHeading = (name) => screen.findByRole("heading", { name });
+
+async function fireAndSettle(element, eventName, value) {
+  await act(async () => {
+    fireEvent(element, eventName, value);
+  });
+}
+
+/** Presses the last match, which is the topmost when a sheet is open. */
+export async function pressButton(name) {
+  const buttons = await screen.findAllByRole("button", {
+    name,
+    disabled: false,
+  });
+  await fireAndSettle(buttons.at(-1), "press");
+}
+
+export async function openTab(name) {
+  await fireAndSettle(await screen.findByRole("tab", { name }), "press");
+}
+
+export async function fillField(label, text) {
+  await fireAndSettle(await screen.findByLabelText(label), "changeText", text);
+}
+
+/** Drags the only swipeable row by `distance` points; positive is to the right. */
+export async function swipeRow(distance) {
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+  await act(async () =>
+    fireGestureHandler(gesture, [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX: distance },
+      { state: State.END, translationX: distance },
+    ]),
+  );
+}
+
+export async function pressAndroidBack() {
+  await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+}

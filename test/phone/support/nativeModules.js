@@ -1,0 +1,47 @@
+import { NativeModules } from "react-native";
+
+// Each library's own mock where it ships one; jest-expo supplies the rest.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: {
+    executionEnvironment: "bare",
+    expoConfig: require("../../../app.config.js").default,
+  },
+}));
+
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+}));
+
+jest.mock("expo-secure-store", () => {
+  const entries = new Map();
+  return {
+    getItemAsync: jest.fn(async (key) => entries.get(key) ?? null),
+    setItemAsync: async (key, value) => entries.set(key, value),
+    deleteItemAsync: async (key) => entries.delete(key),
+  };
+});
+
+// datetimepicker looks these up when it is imported on Android.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});

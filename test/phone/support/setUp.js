@@ -1,0 +1,24 @@
+import "react-native-gesture-handler/jestSetup.js";
+import "./nativeModules.js";
+import { format } from "node:util";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+});
+
+// Sync updates the stores in the background, outside any test action.
+const ACT_WARNING = /not wrapped in act|not configured to support act/;
+
+afterEach(() => {
+  const problems = [...console.error.mock.calls, ...console.warn.mock.calls]
+    .map((logArguments) => format(...logArguments))
+    .filter((message) => !ACT_WARNING.test(message));
+  expect(problems).toEqual([]);
+});
