@@ -1,0 +1,92 @@
+import assert from "node:assert/strict";
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import { test } from "node:test";
+import { TEST_LOGINS } from "../../dev/demo/people.js";
+import { runExpo } from "../../scripts/runExpo.js";
+import {
+  createReleaseEnvironment,
+  createTemporaryDirectory,
+} from "./support/buildSettings.js";
+
+const DEVELOPMENT_SOURCE = /^\/(dev|test|bench|server)\//;
+const HERMES_MAGIC = "c61fbc03c103191f";
+// Hermes ships no compiler for Linux on Arm.
+const HAS_HERMES_COMPILER =
+  process.platform !== "linux" || process.arch === "x64";
+
+const releaseEnvironment = await createReleaseEnvironment();
+const outputDirectory = await createTemporaryDirectory();
+
+/** Resolves to the bundle's bytes, and the paths of the modules in it. */
+async function exportBundle(rootDirectory, platform, environment) {
+  await runExpo(
+    rootDirectory,
+    [
+      "export",
+      `--platform=${platform}`,
+      `--output-dir=${outputDirectory}`,
+      "--source-maps",
+      ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
+    ],
+    { ...releaseEnvironment, ...environment },
+  );
+  const bundleDirectory = path.join(
+    outputDirectory,
+    "_expo/static/js",
+    platform,
+  );
+  const chunks = [];
+  const sources = [];
+  for (const fileName of await readdir(bundleDirectory)) {
+    const content = await readFile(path.join(bundleDirectory, fileName));
+    if (fileName.endsWith(".map")) sources.push(...JSON.parse(content).sources);
+    else chunks.push(content);
+  }
+  return { bundle: Buffer.concat(chunks), sources };
+}
+
+const listDevelopmentSources = (sources) =>
+  sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+
+for (const platform of ["ios", "android", "web"]) {
+  test(`the ${platform} release bundle`, async (context) => {
+    const isPhone = platform !== "web";
+    const { bundle, sources } = await exportBundle(
+      isPhone ? "." : "web",
+      platform,
+    );
+
+    await context.test("holds no development code and no test login", () => {
+      assert.ok(sources.includes("/App.js"));
+      assert.deepEqual(listDevelopmentSources(sources), []);
+      assert.ok(!bundle.includes(TEST_LOGINS[0].email));
+    });
+
+    if (!isPhone) return;
+    await context.test(
+      "is Hermes bytecode",
+      { skip: !HAS_HERMES_COMPILER },
+      () => assert.equal(bundle.toString("hex", 0, 8), HERMES_MAGIC),
+    );
+  });
+}
+
+test("the phone's dev entry has the test logins and no Firebase", async () => {
+  const { bundle, sources } = await exportBundle("dev/phone", "android");
+  assert.ok(listDevelopmentSources(sources).includes("/dev/DemoLogins.js"));
+  assert.ok(bundle.includes(TEST_LOGINS[0].email));
+  assert.ok(!sources.some((source) => source.includes("firebase")));
+});
+
+test("a release build without Firebase's files stops and names them", () =>
+  assert.rejects(
+    exportBundle(".", "android", { FIREBASE_DIRECTORY: outputDirectory }),
+    /A release build needs .*google-services\.json/,
+  ));
+
+test("a release build stops on a plain HTTP address", () =>
+  assert.rejects(
+    exportBundle(".", "android", { API_URL: "http://127.0.0.1" }),
+    /A release build needs API_URL/,
+  ));
