@@ -76,6 +76,10 @@ const UNSUPPORTED_SYNTAX = [
     selector: "Property[key.name=/^(signDisplay|notation)$/]",
     message: "Intl.NumberFormat lacks this option on iOS.",
   },
+  {
+    selector: "ImportSpecifier[imported.name=/^(TZDate|TZDateMini|tzOffset)$/]",
+    message: "Hermes lacks the Intl option that it needs. Use getZonedParts.",
+  },
 ];
 
 const NODE_FILES = [
