@@ -43,7 +43,12 @@ async function exportBundle(rootDirectory, platform, environment) {
     if (fileName.endsWith(".map")) sources.push(...JSON.parse(content).sources);
     else chunks.push(content);
   }
-  return { bundle: Buffer.concat(chunks), sources };
+  return {
+    bundle: Buffer.concat(chunks),
+    sources: sources.map((source) =>
+      path.posix.join("/", rootDirectory, source),
+    ),
+  };
 }
 
 const listDevelopmentSources = (sources) =>
