@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../theme/index.js";
 import Button from "../Button.js";
+import Column from "../Column.js";
 import EmptyState from "../EmptyState.js";
 import CornerGlow from "../screen/CornerGlow.js";
 import ReportingBoundary from "./ReportingBoundary.js";
@@ -17,16 +18,17 @@ function ScreenError({ onRetry }) {
         tone="red"
         title="This screen could not be shown"
         message="Everything you saved is safe, and keeps syncing."
-        action={{ label: "Try again", onPress: onRetry }}
       />
-      {navigation.canGoBack() && (
-        <Button
-          label="Go back"
-          icon="arrow-back"
-          variant="text"
-          onPress={navigation.goBack}
-        />
-      )}
+      <Column style={styles.actions}>
+        <Button label="Try again" onPress={onRetry} />
+        {navigation.canGoBack() && (
+          <Button
+            label="Go back"
+            variant="secondary"
+            onPress={navigation.goBack}
+          />
+        )}
+      </Column>
     </View>
   );
 }
@@ -49,4 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: colors.page,
   },
+  actions: { width: "80%", maxWidth: 280 },
 });

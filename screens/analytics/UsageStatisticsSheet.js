@@ -38,7 +38,10 @@ export default function UsageStatisticsSheet({ initialPermission, onClose }) {
     <Button
       label="Open settings"
       variant="secondary"
-      onPress={() => openSettings().then(onClose)}
+      onPress={async () => {
+        await openSettings();
+        onClose();
+      }}
     />
   );
 
@@ -55,8 +58,8 @@ export default function UsageStatisticsSheet({ initialPermission, onClose }) {
       </AppText>
       <AppText color={colors.textSecondary}>
         If you allow location, they include your area, rounded on this device to
-        about 10 km. It shows us where Drumside is used. Everything works the
-        same without it.
+        about 10&nbsp;km. It shows us where Drumside is used. Everything works
+        the same without it.
       </AppText>
       {notice && <Notice {...notice} />}
     </Sheet>

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { StyleSheet } from "react-native";
 import AppText from "../../components/AppText.js";
 import BrandMark from "../../components/BrandMark.js";
+import Column from "../../components/Column.js";
 import { colors, gradients, spacing } from "../../theme/index.js";
 
 export default function LaunchScreen({ title, message, children }) {
@@ -25,7 +26,7 @@ export default function LaunchScreen({ title, message, children }) {
           {message}
         </AppText>
       )}
-      {children}
+      {children && <Column style={styles.actions}>{children}</Column>}
     </LinearGradient>
   );
 }
@@ -38,4 +39,5 @@ const styles = StyleSheet.create({
     gap: spacing.card,
     padding: 32,
   },
+  actions: { width: "100%", maxWidth: 280 },
 });
