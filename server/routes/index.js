@@ -10,6 +10,7 @@ import { registerInvitationRoute } from "./invitations.js";
 import { registerLabelRoute } from "./labels.js";
 import { registerLookupRoute } from "./lookup.js";
 import { registerOpenApiRoute } from "./openApi.js";
+import { registerReportRoutes } from "./reports.js";
 import { registerRoastingRoutes } from "./roasting.js";
 import { registerSyncRoute } from "./sync.js";
 import { registerTransferRoutes } from "./transfer.js";
@@ -27,6 +28,7 @@ const ROUTE_PLUGINS = [
   registerTransferRoutes,
   registerLabelRoute,
   registerRoastingRoutes,
+  registerReportRoutes,
   registerOpenApiRoute,
 ];
 
