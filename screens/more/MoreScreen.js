@@ -12,6 +12,7 @@ const WORK_LINKS = [
   { routeName: "RoastDay", title: "Roast day", icon: "flame-outline" },
   { routeName: "StockCount", title: "Stock count", icon: "clipboard-outline" },
   { routeName: "Quality", title: "Quality", icon: "cafe-outline" },
+  { routeName: "Reports", title: "Reports", icon: "stats-chart-outline" },
 ];
 
 export default function MoreScreen({ navigation }) {
