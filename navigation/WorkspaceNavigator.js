@@ -44,9 +44,11 @@ export default function WorkspaceNavigator() {
 
   if (!hasRecords) {
     return (
-      <SheetProvider>
-        <FirstSyncScreen />
-      </SheetProvider>
+      <QueryClientProvider client={queryClient}>
+        <SheetProvider>
+          <FirstSyncScreen />
+        </SheetProvider>
+      </QueryClientProvider>
     );
   }
   return (
