@@ -21,7 +21,7 @@ jest.mock("expo-constants", () => ({
   __esModule: true,
   default: {
     executionEnvironment: "bare",
-    expoConfig: require("../../../app.config.js").default,
+    expoConfig: require("../../../app.config.js").default(),
   },
 }));
 
