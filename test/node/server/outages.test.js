@@ -168,7 +168,13 @@ describe("outages", { concurrency: true }, () => {
 
     databaseProxy.setMode("hung");
 
-    await waitUntil(() => roastery.addLot().catch(() => null));
-    await assert.rejects(lock.release());
+    try {
+      await waitUntil(() => roastery.addLot().catch(() => null));
+    } finally {
+      // The server cannot close while this connection is checked out.
+      databaseProxy.setMode("down");
+      await assert.rejects(lock.release());
+    }
+    assert.equal((await roastery.listRecords("lots")).length, 1);
   });
 });

@@ -46,16 +46,21 @@ export function createRouteCaller(server) {
   };
 }
 
-/** Predicates by description: each id field is used, and each `kind` is tried. */
+/** Predicates by description: each id field is used, and each kind or name is tried. */
 function listGoals(route, idPaths) {
-  const kinds = getRouteFields(route).kind?.options ?? [];
+  const variantGoals = ["kind", "name"].flatMap((field) =>
+    (getRouteFields(route)[field]?.options ?? []).map((option) => [
+      option,
+      (input) => input[field] === option,
+    ]),
+  );
   return new Map([
     ["any input", () => true],
     ...idPaths.map((path) => [
       path.join("."),
       (input) => getAtPath(input, path),
     ]),
-    ...kinds.map((kind) => [kind, (input) => input.kind === kind]),
+    ...variantGoals,
   ]);
 }
 
