@@ -48,7 +48,9 @@ export function createRouteCaller(server) {
 
 /** Predicates by description: each id field is used, and each kind or name is tried. */
 function listGoals(route, idPaths) {
-  const variantGoals = ["kind", "name"].flatMap((field) =>
+  // Each upload starts a process, and would send the same file for every kind.
+  const variantFields = route.consumes ? [] : ["kind", "name"];
+  const variantGoals = variantFields.flatMap((field) =>
     (getRouteFields(route)[field]?.options ?? []).map((option) => [
       option,
       (input) => input[field] === option,
