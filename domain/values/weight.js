@@ -14,3 +14,14 @@ export function convertFromKg(kg, unit) {
   const { kgPerUnit, decimalPlaces } = WEIGHT_UNITS[unit];
   return Big(kg).div(kgPerUnit).round(decimalPlaces).toFixed();
 }
+
+/**
+ * Like `convertToKg`, but the amount that `stockKg` is shown as gives exactly
+ * `stockKg`. 60 kg is shown as 132.28 lb, which would convert to 60.001 kg.
+ */
+export function convertTypedWeight(amount, unit, stockKg = 0) {
+  const isWholeStock = Big(amount).abs().eq(convertFromKg(stockKg, unit));
+  return isWholeStock
+    ? toKg(Big(stockKg).times(Big(amount).cmp(0)))
+    : convertToKg(amount, unit);
+}

@@ -11,7 +11,11 @@ import {
   isAmbiguousNumber,
   parseTypedNumber,
 } from "@drumside/domain/values/typedNumber.js";
-import { convertFromKg, convertToKg } from "@drumside/domain/values/weight.js";
+import {
+  convertFromKg,
+  convertToKg,
+  convertTypedWeight,
+} from "@drumside/domain/values/weight.js";
 import fc from "fast-check";
 
 fc.configureGlobal({ seed: 1, numRuns: 300 });
@@ -136,6 +140,16 @@ test("a sum of weights equals the sum of their grams", () => {
 test("a pound is 0.45359237 kg", () => {
   assert.equal(convertToKg("1", "lb"), "0.454");
   assert.equal(convertToKg("100000", "lb"), "45359.237");
+});
+
+test("the pounds shown for a stock convert to exactly that stock", () => {
+  assert.equal(convertTypedWeight("132.28", "lb", "60.000"), "60.000");
+  assert.equal(convertTypedWeight("-1", "lb", "0.453"), "-0.453");
+});
+
+test("any other weight in pounds converts regardless of the stock", () => {
+  assert.equal(convertTypedWeight("132.29", "lb", "60.000"), "60.006");
+  assert.equal(convertTypedWeight("0", "lb", "0.002"), "0.000");
 });
 
 for (const [unit, decimalPlaces] of [
