@@ -29,7 +29,7 @@ export function createServer({ settings, database, mailer }) {
     ...createTimeoutOptions(settings.REQUEST_TIMEOUT_SECONDS),
   });
   const eventHub = createEventHub(database, app.log);
-  const writer = createWriter(database, eventHub.publishCommit);
+  const writer = createWriter(database, eventHub);
 
   app.decorate("apiRoutes", []);
   app.setErrorHandler(sendError);

@@ -8,7 +8,8 @@ import {
 import { createUser, updateUser } from "@drumside/domain/team/user.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { createWriter } from "../changes/createWriter.js";
-import { upsertRecords } from "../records/writeRecords.js";
+import { executeTogether } from "../database/batchedStatements.js";
+import { buildRecordWrites } from "../records/writeRecords.js";
 
 function findActiveUser(db, email) {
   return db
@@ -75,8 +76,10 @@ export async function createRoastery(database, settings, { email, name }) {
 
   const commitId = randomUUID();
   await database.db.transaction().execute(async (db) => {
-    await upsertRecords(db, database.tables.roasteries, roasteryId, [roastery]);
-    await upsertRecords(db, database.tables.users, roasteryId, [admin]);
+    await executeTogether(db, [
+      ...buildRecordWrites(database.tables.roasteries, roasteryId, [roastery]),
+      ...buildRecordWrites(database.tables.users, roasteryId, [admin]),
+    ]);
     await db
       .insertInto("changeCounters")
       .values({ roasteryId, seq: 0, commitId })

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { sql } from "kysely";
+import { executePrepared } from "../database/preparedStatements.js";
 import { withDeadline } from "../database/withDeadline.js";
 import { createToken, hashSecret } from "./secrets.js";
 
@@ -57,11 +58,11 @@ export async function createSession(db, user) {
 }
 
 export function findSessions(db, tokenHashes) {
-  return selectActiveTokens(db)
+  const query = selectActiveTokens(db)
     .select(["tokenHash", "sessionId", "sessions.roasteryId", "userId", "role"])
     .where("tokenHash", "=", sql`any(${tokenHashes})`)
-    .where("sessionTokens.expiresAt", ">", sql`now()`)
-    .execute();
+    .where("sessionTokens.expiresAt", ">", sql`now()`);
+  return executePrepared(db, query);
 }
 
 /** Returns the token's session, or null if it is unknown, expired or revoked. */

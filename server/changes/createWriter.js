@@ -8,10 +8,13 @@ import { isFinalStatus } from "@drumside/domain/changes/protocol.js";
 import { Mutex, withTimeout } from "async-mutex";
 import { sql } from "kysely";
 import { createUnauthorizedRefusal } from "../auth/sessions.js";
+import { createBatchedSelect } from "../database/batchedStatements.js";
 import {
   createBusyRefusal,
   translateDatabaseError,
 } from "../database/databaseErrors.js";
+import { LOCK_TIMEOUT_MS } from "../database/openDatabase.js";
+import { executePrepared } from "../database/preparedStatements.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import {
   createUnknownCursorResponse,
@@ -20,27 +23,26 @@ import {
 import { persistCommit } from "./persistCommit.js";
 import { selectReceipts } from "./receipts.js";
 
-const LOCK_TIMEOUT_MS = 3000;
-
 // Writes without a userId come from the admin command.
 const SYSTEM_ACTOR = { id: null, role: "admin", isActive: true };
 
 async function lockCounter(db, roasteryId) {
-  await sql`set local lock_timeout = ${sql.lit(LOCK_TIMEOUT_MS)}`.execute(db);
-  return db
-    .selectFrom("changeCounters")
-    .select(["seq", "commitId", "numbers"])
-    .where("roasteryId", "=", roasteryId)
-    .forUpdate()
-    .executeTakeFirstOrThrow();
+  const [counter] = await executePrepared(
+    db,
+    sql`
+      select seq, commit_id, numbers from change_counters
+      where roastery_id = ${roasteryId} for update
+    `,
+  );
+  return counter;
 }
 
 async function beginCommit(transaction, { roasteryId, userId }, counter) {
   const records = createRecordSource(transaction, roasteryId);
-  await records.load("roasteries", [roasteryId]);
-  const [actor] = userId
-    ? await records.load("users", [userId])
-    : [SYSTEM_ACTOR];
+  const [[actor]] = await Promise.all([
+    userId ? records.load("users", [userId]) : [SYSTEM_ACTOR],
+    records.load("roasteries", [roasteryId]),
+  ]);
   // The user may have been deactivated while this request waited for the lock.
   if (!actor.isActive) throw createUnauthorizedRefusal();
   return new Commit({
@@ -54,8 +56,11 @@ async function beginCommit(transaction, { roasteryId, userId }, counter) {
   });
 }
 
-/** The only path by which records are written. */
-export function createWriter(database, onCommit = () => {}) {
+/**
+ * The only path by which records are written. A server passes its `eventHub`,
+ * which gets each commit directly; other hubs are notified by the database.
+ */
+export function createWriter(database, eventHub) {
   // Waiting in process keeps one busy roastery from occupying the whole pool.
   const mutexesByRoasteryId = new Map();
 
@@ -72,36 +77,47 @@ export function createWriter(database, onCommit = () => {}) {
   }
 
   /**
-   * Runs `work(commit, db)` in a transaction under the roastery's lock.
-   * `author` is `{roasteryId, userId}`.
+   * Runs `work(commit, db, preloaded)` in a transaction under the roastery's
+   * lock. `author` is `{roasteryId, userId}`. `preloaded` is the result of
+   * `preload(selectRows)`, whose queries join the transaction's first read.
    */
-  function runCommit(author, work) {
+  function runCommit(author, work, preload) {
     return getMutex(author.roasteryId).runExclusive(async () => {
       const { result, summary } = await database.db
         .transaction()
         .execute(async (db) => {
-          const transaction = { db, tables: database.tables };
+          const selectRows = createBatchedSelect(db);
+          const transaction = { db, tables: database.tables, selectRows };
           const counter = await lockCounter(db, author.roasteryId);
-          const commit = await beginCommit(transaction, author, counter);
+          const [commit, preloaded] = await Promise.all([
+            beginCommit(transaction, author, counter),
+            preload?.(selectRows),
+          ]);
           return {
-            result: await work(commit, db),
-            summary: await persistCommit(transaction, commit, counter),
+            result: await work(commit, db, preloaded),
+            summary: await persistCommit(transaction, commit, {
+              previous: counter,
+              hubId: eventHub?.id,
+            }),
           };
         });
-      if (summary) onCommit(summary);
+      if (summary) eventHub?.publishCommit(summary);
       return result;
     });
   }
 
   function commitChanges(author, changes) {
-    return runCommit(author, async (commit, db) => {
-      if (await hasUnknownCursor(db, author.roasteryId, changes)) {
-        return changes.map(createUnknownCursorResponse);
-      }
-      const clientIds = listReceiptIds(changes);
-      commit.receipts = await selectReceipts(db, author.roasteryId, clientIds);
+    const preload = (selectRows) =>
+      Promise.all([
+        hasUnknownCursor(selectRows, author.roasteryId, changes),
+        selectReceipts(selectRows, author.roasteryId, listReceiptIds(changes)),
+      ]);
+    function applyChanges(commit, db, [isCursorUnknown, receipts]) {
+      if (isCursorUnknown) return changes.map(createUnknownCursorResponse);
+      commit.receipts = receipts;
       return executeChanges(commit, changes);
-    });
+    }
+    return runCommit(author, applyChanges, preload);
   }
 
   /** Runs `{command, fields}` changes in one transaction; returns their responses. */

@@ -1,43 +1,42 @@
 import { sql } from "kysely";
+import { buildKeyLookup } from "../database/buildKeyLookup.js";
 
 // One day longer than a device keeps its accepted changes.
 const SNAPSHOT_APPLIED_WINDOW = sql`interval '15 days'`;
 
 /** Returns a Map of `{status, body}` by clientId. */
-export async function selectReceipts(db, roasteryId, clientIds) {
-  const { rows } = await sql`
-    select client_id, status, body from receipts
-    where roastery_id = ${roasteryId} and client_id = any(${clientIds})
-  `.execute(db);
+export async function selectReceipts(selectRows, roasteryId, clientIds) {
+  const column = { name: "client_id", dataType: "uuid" };
+  const rows = await selectRows(sql`
+    select client_id as "clientId", status, body
+    from ${buildKeyLookup("receipts", roasteryId, column, clientIds)}
+  `);
   return new Map(rows.map(({ clientId, ...response }) => [clientId, response]));
 }
 
-export async function insertReceipts(db, { roasteryId, actor, newReceipts }) {
-  if (newReceipts.length === 0) return;
+export function buildReceiptInsert({ roasteryId, actor, newReceipts }) {
   const rows = newReceipts.map((receipt) => ({
     ...receipt,
     seq: receipt.body.seq,
   }));
-  await sql`
+  return sql`
     insert into receipts (roastery_id, user_id, client_id, seq, status, body)
     select ${roasteryId}, ${actor.id}, *
     from json_to_recordset(${JSON.stringify(rows)})
       as input("clientId" uuid, seq bigint, status smallint, body json)
-  `.execute(db);
+  `;
 }
 
 /** The users' accepted changes in (fromSeq, toSeq]; fromSeq is null for a snapshot. */
-export function selectApplied(db, { roasteryId, userIds, fromSeq, toSeq }) {
-  return db
-    .selectFrom("receipts")
-    .select(["userId", "clientId", "seq"])
-    .where("roasteryId", "=", roasteryId)
-    .where("userId", "in", userIds)
-    .where("seq", "<=", toSeq)
-    .where(
-      fromSeq === null
-        ? sql`created_at > now() - ${SNAPSHOT_APPLIED_WINDOW}`
-        : sql`seq > ${fromSeq}`,
-    )
-    .execute();
+export function selectApplied(selectRows, query) {
+  const { roasteryId, userIds, fromSeq, toSeq } = query;
+  const isAfterStart =
+    fromSeq === null
+      ? sql`created_at > now() - ${SNAPSHOT_APPLIED_WINDOW}`
+      : sql`seq > ${fromSeq}`;
+  return selectRows(sql`
+    select user_id as "userId", client_id as "clientId", seq from receipts
+    where roastery_id = ${roasteryId} and user_id = any(${userIds})
+      and ${isAfterStart} and seq <= ${toSeq}
+  `);
 }

@@ -5,7 +5,9 @@ import pg from "pg";
 import { describeRecordTables } from "../records/recordTables.js";
 import { SetupError } from "../SetupError.js";
 import { migrateDatabase } from "./migrate.js";
+import { PreparingClient } from "./preparedStatements.js";
 
+export const LOCK_TIMEOUT_MS = 3000;
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 // For imports and the admin command, which no phone is waiting on.
@@ -46,6 +48,7 @@ function getTimeoutOptions(timeoutMs) {
       return socket.setTimeout(timeoutMs, () => socket.destroy());
     },
     statement_timeout: timeoutMs,
+    lock_timeout: LOCK_TIMEOUT_MS,
     // Frees a roastery's lock if the process that holds it is cut off.
     idle_in_transaction_session_timeout: timeoutMs,
   };
@@ -81,6 +84,7 @@ async function assertUtf8Database(databaseUrl) {
 
 function openPool(databaseUrl, options) {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     ...getConnectionOptions(databaseUrl),
     ...options,
   });

@@ -1,9 +1,14 @@
+import { createBatchedSelect } from "../database/batchedStatements.js";
 import { RecordSource } from "./RecordSource.js";
-import { selectRecordsByKey } from "./selectRecords.js";
+import { buildSelectByKey } from "./selectRecords.js";
 
-/** A RecordSource on one roastery's rows. `db` may be a transaction. */
-export function createRecordSource({ db, tables }, roasteryId) {
+/**
+ * A RecordSource on one roastery's rows. `db` may be a transaction, and
+ * `selectRows` a batch to share with other queries.
+ */
+export function createRecordSource(database, roasteryId) {
+  const { db, tables, selectRows = createBatchedSelect(db) } = database;
   return new RecordSource((kind, keyName, keys) =>
-    selectRecordsByKey(db, tables[kind], roasteryId, keyName, keys),
+    selectRows(buildSelectByKey(tables[kind], roasteryId, keyName, keys)),
   );
 }

@@ -1,4 +1,6 @@
 import { sql } from "kysely";
+import { createBatchedSelect } from "../database/batchedStatements.js";
+import { buildKeyLookup } from "../database/buildKeyLookup.js";
 
 const ISO_TIMESTAMP = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
@@ -23,8 +25,7 @@ function renderChild({ field, name, parentColumn, columns }) {
   ) as "${field}"`;
 }
 
-/** An SQL expression for the API's JSON text of the row aliased `record`. */
-export function renderRecordJson(table) {
+function renderRecordFields(table) {
   const fields = [
     ...table.columns.map((column) => renderColumn("record", column)),
     ...table.children.map(renderChild),
@@ -32,9 +33,12 @@ export function renderRecordJson(table) {
   if (table.exposesRoasteryId) {
     fields.push(`record.roastery_id as "roasteryId"`);
   }
-  return sql.raw(
-    `(select row_to_json(fields)::text from (select ${fields.join(", ")}) fields)`,
-  );
+  return sql.raw(fields.join(", "));
+}
+
+/** An SQL expression for the API's JSON text of the row aliased `record`. */
+export function renderRecordJson(table) {
+  return sql`(select row_to_json(fields)::text from (select ${renderRecordFields(table)}) fields)`;
 }
 
 /**
@@ -55,8 +59,18 @@ export async function selectRecords(
   return rows.map((row) => JSON.parse(row.json));
 }
 
-/** Selects the records whose field or computed key `keyName` is in `keys`. */
+/** A query for the records whose field or computed key `keyName` is in `keys`. */
+export function buildSelectByKey(table, roasteryId, keyName, keys) {
+  const column = [...table.columns, ...table.keyColumns].find(
+    ({ field }) => field === keyName,
+  );
+  return sql`
+    select ${renderRecordFields(table)}
+    from ${buildKeyLookup(table.name, roasteryId, column, keys)}
+  `;
+}
+
 export function selectRecordsByKey(db, table, roasteryId, keyName, keys) {
-  const condition = sql`${sql.ref(`record.${keyName}`)} = any(${keys})`;
-  return selectRecords(db, table, roasteryId, condition);
+  const selectRows = createBatchedSelect(db);
+  return selectRows(buildSelectByKey(table, roasteryId, keyName, keys));
 }

@@ -1,24 +1,23 @@
 import { getIndexKey } from "@drumside/domain/records/indexKeys.js";
 import { sql } from "kysely";
 
-// Bounds the JSON parameter of one statement during a large import.
-const RECORDS_PER_STATEMENT = 2000;
+const joinSql = (columns, render) => columns.map(render).join(", ");
 
-const joinSql = (columns, render) => sql.raw(columns.map(render).join(", "));
-
-function buildInsert(tableName, columns, roasteryId, rows) {
-  const names = joinSql(columns, ({ name }) => `"${name}"`);
+function buildUpsert({ name, columns, primaryKey }, roasteryId, rows) {
+  const names = joinSql(columns, (column) => `"${column.name}"`);
   const types = joinSql(
     columns,
     ({ field, dataType }) => `"${field}" ${dataType}`,
   );
+  const newValues = joinSql(columns, (column) => `excluded."${column.name}"`);
   return sql`
-    insert into ${sql.raw(tableName)} (roastery_id, ${names})
-    select ${roasteryId}, * from json_to_recordset(${JSON.stringify(rows)}) as input(${types})
+    insert into ${sql.raw(`${name} (roastery_id, ${names})`)}
+    select ${roasteryId}, * from json_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(types)})
+    on conflict ${sql.raw(`(roastery_id, ${primaryKey}) do update set (${names}) = (${newValues})`)}
   `;
 }
 
-async function upsertParents(db, table, roasteryId, records) {
+function buildParentUpsert(table, roasteryId, records) {
   const columns = [...table.columns, ...table.keyColumns];
   const rows = records.map((record) =>
     Object.fromEntries(
@@ -28,55 +27,77 @@ async function upsertParents(db, table, roasteryId, records) {
       ]),
     ),
   );
-  await sql`
-    ${buildInsert(table.name, columns, roasteryId, rows)}
-    on conflict (roastery_id, id) do update
-    set ${joinSql(columns, ({ name }) => `"${name}" = excluded."${name}"`)}
-  `.execute(db);
+  const target = { name: table.name, columns, primaryKey: "id" };
+  return buildUpsert(target, roasteryId, rows);
 }
 
-async function replaceChildren(db, child, roasteryId, records) {
-  await sql`
-    delete from ${sql.raw(child.name)}
-    where roastery_id = ${roasteryId}
-      and ${sql.raw(child.parentColumn)} = any(${records.map(({ id }) => id)})
-  `.execute(db);
-
-  const rows = records.flatMap((record) =>
-    record[child.field].map((item, position) => ({
-      ...item,
-      parentId: record.id,
-      position,
-    })),
+// Records are immutable, so an item that is the stored object is unchanged.
+function buildChildUpserts(child, roasteryId, lists) {
+  const rows = lists.flatMap(({ parentId, items, storedItems }) =>
+    items.flatMap((item, position) =>
+      item === storedItems?.[position] ? [] : { ...item, parentId, position },
+    ),
   );
-  if (rows.length === 0) return;
+  if (rows.length === 0) return [];
   const columns = [
     { name: child.parentColumn, field: "parentId", dataType: "uuid" },
     { name: "position", field: "position", dataType: "integer" },
     ...child.columns,
   ];
-  await buildInsert(child.name, columns, roasteryId, rows).execute(db);
+  const primaryKey = `${child.parentColumn}, position`;
+  return [buildUpsert({ ...child, columns, primaryKey }, roasteryId, rows)];
 }
 
-export async function upsertRecords(db, table, roasteryId, records) {
-  for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
-    const chunk = records.slice(start, start + RECORDS_PER_STATEMENT);
-    await upsertParents(db, table, roasteryId, chunk);
-    for (const child of table.children) {
-      await replaceChildren(db, child, roasteryId, chunk);
-    }
-  }
+/** Deletes the rows past the end of each list that may have become shorter. */
+function buildChildDeletes(child, roasteryId, lists) {
+  const lengths = lists
+    .filter(
+      ({ items, storedItems }) =>
+        !storedItems || storedItems.length > items.length,
+    )
+    .map(({ parentId, items }) => [parentId, items.length]);
+  if (lengths.length === 0) return [];
+  const lengthsById = sql`${JSON.stringify(Object.fromEntries(lengths))}::jsonb`;
+  const parentId = sql.raw(child.parentColumn);
+  return [
+    sql`
+      delete from ${sql.raw(child.name)}
+      where roastery_id = ${roasteryId}
+        and ${parentId} = any(array(select jsonb_object_keys(${lengthsById})::uuid))
+        and position >= (${lengthsById} -> ${parentId}::text)::integer
+    `,
+  ];
 }
 
-/** Deletes records and leaves the tombstones that tell devices about it. */
-export async function deleteRecords(db, table, roasteryId, ids, seq) {
-  await sql`
-    with deleted as (
+/**
+ * The statements that store `records`. `storedRecords` is a RecordSet with the
+ * previous versions that are known; it spares their unchanged child rows.
+ */
+export function buildRecordWrites(table, roasteryId, records, storedRecords) {
+  const childWrites = table.children.flatMap((child) => {
+    const lists = records.map((record) => ({
+      parentId: record.id,
+      items: record[child.field],
+      storedItems: storedRecords?.get(table.kind, record.id)?.[child.field],
+    }));
+    return [
+      ...buildChildUpserts(child, roasteryId, lists),
+      ...buildChildDeletes(child, roasteryId, lists),
+    ];
+  });
+  return [buildParentUpsert(table, roasteryId, records), ...childWrites];
+}
+
+/** The statements that delete records and leave tombstones for the devices. */
+export function buildRecordDeletes(table, roasteryId, ids, seq) {
+  return [
+    sql`
       delete from ${sql.raw(table.name)}
       where roastery_id = ${roasteryId} and id = any(${ids})
-      returning roastery_id, id
-    )
-    insert into tombstones (roastery_id, seq, kind, id)
-    select roastery_id, ${seq}, ${table.kind}, id from deleted
-  `.execute(db);
+    `,
+    sql`
+      insert into tombstones (roastery_id, seq, kind, id)
+      select ${roasteryId}, ${seq}, ${table.kind}, unnest(${ids}::uuid[])
+    `,
+  ];
 }

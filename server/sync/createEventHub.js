@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { HEARTBEAT_INTERVAL_MS } from "@drumside/domain/changes/protocol.js";
 import { sql } from "kysely";
 import { COMMIT_CHANNEL, listenForCommits } from "./commitListener.js";
@@ -9,6 +10,7 @@ const HEARTBEAT = JSON.stringify({ type: "heartbeat" });
 /** Routes commits, from this process and from others, to the open sockets. */
 export function createEventHub(database, log) {
   const { db } = database;
+  const id = randomUUID();
   const channels = new Map();
 
   const listSubscribers = () =>
@@ -16,6 +18,11 @@ export function createEventHub(database, log) {
 
   function handleHead({ roasteryId, commitId }) {
     channels.get(roasteryId)?.catchUpTo(commitId);
+  }
+
+  // The notification can overtake publishCommit, and would cause a needless read.
+  function handleNotification({ hubId, ...head }) {
+    if (hubId !== id) handleHead(head);
   }
 
   // Covers a LISTEN connection that died without an error.
@@ -41,13 +48,15 @@ export function createEventHub(database, log) {
     }, intervalMs);
   }
 
-  const stopListening = listenForCommits(database.url, handleHead, log);
+  const stopListening = listenForCommits(database.url, handleNotification, log);
   const timers = [
     repeatTask(pollCounters, COUNTER_POLL_INTERVAL_MS),
     repeatTask(sendHeartbeats, HEARTBEAT_INTERVAL_MS),
   ];
 
   return {
+    id,
+
     /** Returns the function that unsubscribes. */
     subscribe(subscriber) {
       const { roasteryId } = subscriber.session;

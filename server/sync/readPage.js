@@ -1,12 +1,14 @@
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
 import { sql } from "kysely";
 import { selectApplied } from "../changes/receipts.js";
+import { createBatchedSelect } from "../database/batchedStatements.js";
+import { executePrepared } from "../database/preparedStatements.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { selectChangedRows } from "./selectChangedRows.js";
 
 /** Also reports whether `cursor` names a commit, and the kinds changed since. */
 async function selectHead(db, roasteryId, cursor) {
-  const { rows } = await sql`
+  const query = sql`
     select seq, commit_id,
       exists(
         select from commits
@@ -18,16 +20,17 @@ async function selectHead(db, roasteryId, cursor) {
         where roastery_id = ${roasteryId} and seq > ${cursor?.seq}
       ) as changed_kinds
     from change_counters where roastery_id = ${roasteryId}
-  `.execute(db);
-  return rows[0];
+  `;
+  const [head] = await executePrepared(db, query);
+  return head;
 }
 
-async function selectRemoved(db, { roasteryId, fromSeq, toSeq }) {
-  const { rows } = await sql`
+async function selectRemoved(selectRows, { roasteryId, fromSeq, toSeq }) {
+  const rows = await selectRows(sql`
     select kind, array_agg(id) as ids from tombstones
     where roastery_id = ${roasteryId} and seq > ${fromSeq} and seq <= ${toSeq}
     group by kind
-  `.execute(db);
+  `);
   return Object.fromEntries(rows.map(({ kind, ids }) => [kind, ids]));
 }
 
@@ -60,9 +63,10 @@ async function selectPage({ db, tables }, request, cursor) {
   const query = { roasteryId, userIds, fromSeq, toSeq: end.seq, pageSize };
   const startsRange = !positions && fromSeq !== end.seq;
 
+  const selectRows = createBatchedSelect(db);
   const [applied, removed, ...kindPages] = await Promise.all([
-    startsRange ? selectApplied(db, query) : [],
-    startsRange ? selectRemoved(db, query) : {},
+    startsRange ? selectApplied(selectRows, query) : [],
+    startsRange ? selectRemoved(selectRows, query) : {},
     ...kinds.map((kind) =>
       selectChangedRows(db, tables[kind], {
         ...query,
@@ -78,8 +82,8 @@ async function selectPage({ db, tables }, request, cursor) {
     nextPositions.length > 0
       ? { fromSeq, positions: Object.fromEntries(nextPositions) }
       : undefined;
-  const latest =
-    kinds.length > 0 ? await selectHead(db, roasteryId, null) : head;
+  const canHeadMove = kinds.length > 0 && !db.isTransaction;
+  const latest = canHeadMove ? await selectHead(db, roasteryId, null) : head;
 
   return {
     since: since ?? null,

@@ -3,6 +3,7 @@ import {
   RETENTION_KEYS,
 } from "@drumside/domain/records/retention.js";
 import { sql } from "kysely";
+import { executePrepared } from "../database/preparedStatements.js";
 import { renderRecordJson } from "../records/selectRecords.js";
 
 function buildScope(kind, fromSeq) {
@@ -33,14 +34,15 @@ export async function selectChangedRows(db, table, query) {
   const isAfterPosition = position
     ? sql`(${sortColumn}, id) > (${position[sortField]}, ${position.id})`
     : sql`true`;
-  const { rows } = await sql`
+  const selectPage = sql`
     select seq, ${sortColumn}, id, ${renderRecordJson(table)} as json
     from ${sql.raw(table.name)} record
     where roastery_id = ${roasteryId} and seq <= ${toSeq}
       and ${condition} and ${isAfterPosition}
     order by record.${sortColumn}, id
     limit ${pageSize}
-  `.execute(db);
+  `;
+  const rows = await executePrepared(db, selectPage);
 
   const { seq, retentionKey, id } = rows.at(-1) ?? {};
   return {

@@ -86,9 +86,9 @@ test("a commit during a socket's catch-up read is sent after it", async () => {
     reason: "loss",
     clientId: randomUUID(),
   };
-  const writer = createWriter(server.database, (summary) =>
-    channel.publishCommit(summary),
-  );
+  const writer = createWriter(server.database, {
+    publishCommit: (summary) => channel.publishCommit(summary),
+  });
   // Only the first call commits; the others replay its clientId.
   const database = interceptQueries(() =>
     writer.runChanges(session, [{ command: adjustStock, fields }]),
