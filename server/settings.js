@@ -34,6 +34,9 @@ export const settingsSchema = z.object({
     error: ({ input }) => input && "must be an smtp:// or smtps:// URL",
   }),
   MAIL_FROM: z.string().includes("@", "must contain an e-mail address"),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must be an https:// URL" })
+    .optional(),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce
     .number("must be a port number")

@@ -1,13 +1,19 @@
 import { once } from "node:events";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { translateDatabaseError } from "../database/databaseErrors.js";
+import {
+  createUnavailableRefusal,
+  translateDatabaseError,
+} from "../database/databaseErrors.js";
 import { openDatabase } from "../database/openDatabase.js";
+import { SetupError } from "../SetupError.js";
 import { importFile } from "./importFile.js";
 
 // The entry point of the child process that `runImport` starts for one file.
 
 async function runRequest({ databaseUrl, request }) {
-  const database = await openDatabase(databaseUrl);
+  const database = await openDatabase(databaseUrl).catch((error) => {
+    throw error instanceof SetupError ? createUnavailableRefusal() : error;
+  });
   try {
     return await importFile(database, request, (progress) =>
       process.send({ progress }),

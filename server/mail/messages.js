@@ -22,7 +22,9 @@ export function buildInvitationMessage({ user, inviter, roastery, appUrl }) {
     text: [
       `Hello ${user.name},`,
       `${inviter.name} has added you to ${roastery.name} on Drumside.`,
-      `Open the Drumside app, or go to ${appUrl}`,
+      appUrl
+        ? `Open the Drumside app, or go to ${appUrl}`
+        : `Open the Drumside app, or ask ${inviter.name} for its web address.`,
       `Sign in as ${user.email}. There is no password: we e-mail you a code.`,
     ]
       .map(collapseWhitespace)

@@ -16,7 +16,7 @@ const ROUTE_CONFIG = {
 
 export async function registerInvitationRoute(
   app,
-  { database, writer, mailer },
+  { settings, database, writer, mailer },
 ) {
   const invitationsPerRoastery = createSharedLimit(
     database.pool,
@@ -38,7 +38,8 @@ export async function registerInvitationRoute(
     if (status !== 200) return reply.code(status).send(body);
 
     const [user] = body.records.users;
-    const appUrl = `${request.protocol}://${request.host}`;
+    // Not the Host header: the caller could point the link at another site.
+    const appUrl = settings.PUBLIC_URL;
     try {
       await mailer.sendMessage(
         buildInvitationMessage({ user, inviter, roastery, appUrl }),

@@ -7,7 +7,8 @@ import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { startTestServer } from "../../support/testServer.js";
 
-const server = await startServerForFile();
+const PUBLIC_URL = "https://drumside.roastery.test";
+const server = await startServerForFile({ PUBLIC_URL });
 
 async function sendInvitation(roastery, fields, inviter) {
   const client = await roastery.createClient(inviter);
@@ -23,7 +24,7 @@ test("an invitation names the inviter, the roastery and the app's address", asyn
   const { body } = await sendInvitation(await createTestRoastery(server));
   const { text } = await server.inbox.takeMessage(body.user.email);
   assert.match(text, /Ada Admin has added you to Test Roasters/);
-  assert.ok(text.includes(server.url));
+  assert.ok(text.includes(PUBLIC_URL));
 });
 
 test("line breaks in a name add no header or paragraph to the invitation", async () => {
