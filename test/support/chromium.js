@@ -1,20 +1,13 @@
 import { existsSync } from "node:fs";
-import path from "node:path";
 import { SetupError } from "../../server/SetupError.js";
+import { findOnPath } from "./findOnPath.js";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
-  const { CHROMIUM_PATH, PATH } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) =>
-          path.join(directory, name),
-        ),
-      );
-  const executablePath = candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath) {
+  const executablePath =
+    process.env.CHROMIUM_PATH || EXECUTABLE_NAMES.map(findOnPath).find(Boolean);
+  if (!executablePath || !existsSync(executablePath)) {
     throw new SetupError(
       "No Chromium was found. Put it on PATH, or set CHROMIUM_PATH.",
     );
