@@ -1,14 +1,20 @@
-import { convertFromKg, convertToKg } from "@drumside/domain/values/weight.js";
+import {
+  convertFromKg,
+  convertTypedWeight,
+} from "@drumside/domain/values/weight.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import NumberField from "./NumberField.js";
 
-/** Typed in the roastery's unit; the form's value is always in kg. */
-export default function WeightField(numberFieldProps) {
+/**
+ * Typed in the roastery's unit; the form's value is always in kg. Typing the
+ * amount that `stockKg` is shown as gives exactly `stockKg`.
+ */
+export default function WeightField({ stockKg, ...numberFieldProps }) {
   const { weightUnit } = useRoastery();
   return (
     <NumberField
       suffix={weightUnit}
-      toStored={(amount) => convertToKg(amount, weightUnit)}
+      toStored={(amount) => convertTypedWeight(amount, weightUnit, stockKg)}
       fromStored={(kg) => convertFromKg(kg, weightUnit)}
       {...numberFieldProps}
     />

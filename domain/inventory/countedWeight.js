@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { Big, toKg } from "../values/decimal.js";
 import { createDecimalSchema, createKgSchema } from "../values/schemas.js";
+import { restoreExactKg, WEIGHT_UNITS } from "../values/weight.js";
 import { countStock } from "./countStock.js";
 
 const MAX_BAG_COUNT = 99_999;
@@ -16,11 +17,12 @@ const bagsSchema = z
     }),
     bagWeightKg: createKgSchema("Bag weight", { min: 0.001 }),
     looseKg: createKgSchema("Open bag").nullable(),
+    weightUnit: z.enum(Object.keys(WEIGHT_UNITS)).default("kg"),
   })
-  .transform(({ bagCount, bagWeightKg, looseKg }) => ({
+  .transform(({ bagCount, bagWeightKg, looseKg, weightUnit }) => ({
     countedKg: toKg(
       Big(bagCount)
-        .times(bagWeightKg)
+        .times(restoreExactKg(bagWeightKg, weightUnit))
         .plus(looseKg ?? 0),
     ),
   }))

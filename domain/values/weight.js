@@ -25,3 +25,10 @@ export function convertTypedWeight(amount, unit, stockKg = 0) {
     ? toKg(Big(stockKg).times(Big(amount).cmp(0)))
     : convertToKg(amount, unit);
 }
+
+/** Undoes the rounding to grams of a whole number of `unit`, before multiplying. */
+export function restoreExactKg(kg, unit) {
+  const { kgPerUnit } = WEIGHT_UNITS[unit];
+  const exactKg = Big(kg).div(kgPerUnit).round().times(kgPerUnit);
+  return Big(kg).eq(toKg(exactKg)) ? exactKg : Big(kg);
+}

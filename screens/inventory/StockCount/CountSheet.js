@@ -14,7 +14,7 @@ import { useAppForm } from "../../../hooks/useAppForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useServices } from "../../../hooks/useServices.js";
-import { useEngine } from "../../../hooks/useWorkspace.js";
+import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { presets, spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import { useCountDraft } from "./useCountDraft.js";
@@ -24,13 +24,14 @@ const METHODS = [
   { value: "bags", label: "Bags", icon: "layers-outline" },
 ];
 
-function getEmptyValues({ bagWeightKg }) {
+function getEmptyValues({ bagWeightKg }, { weightUnit }) {
   return {
     method: "weight",
     countedKg: null,
     bagCount: null,
     bagWeightKg,
     looseKg: null,
+    weightUnit,
   };
 }
 
@@ -71,13 +72,15 @@ function CountPreview({ expectedKg, values }) {
 /** Counts `lot` now, or corrects `entry`, which keeps the time of its count. */
 export default function CountSheet({ lot: openedLot, entry, onClose }) {
   const engine = useEngine();
+  const roastery = useRoastery();
   const { createId } = useServices();
   const { formatTimestamp } = useFormat();
   const records = useRecordSet();
   const lot = records.get("lots", openedLot.id) ?? openedLot;
+  const expectedKg = entry ? getStockAt(records, lot, entry.at) : lot.onHandKg;
   const { saveEntry, removeEntries } = useCountDraft();
   const form = useAppForm({
-    defaultValues: entry?.formValues ?? getEmptyValues(lot),
+    defaultValues: entry?.formValues ?? getEmptyValues(lot, roastery),
     save: (formValues) =>
       saveEntry({
         ...parseInput(COUNT_SCHEMAS[formValues.method], formValues),
@@ -116,14 +119,12 @@ export default function CountSheet({ lot: openedLot, entry, onClose }) {
         <WeightField
           name="countedKg"
           label="Weight"
+          stockKg={expectedKg}
           autoFocus
           onSubmitEditing={form.submit}
         />
       )}
-      <CountPreview
-        expectedKg={entry ? getStockAt(records, lot, entry.at) : lot.onHandKg}
-        values={values}
-      />
+      <CountPreview expectedKg={expectedKg} values={values} />
       {entry && (
         <Button
           isCompact

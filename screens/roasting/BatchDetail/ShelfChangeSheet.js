@@ -44,6 +44,7 @@ export default function ShelfChangeSheet({
       <WeightField
         name="kg"
         label={weightLabel}
+        stockKg={onHandKg}
         hint={`The books show ${formatWeight(onHandKg)}.`}
       />
       <TextField name="note" label="Note" placeholder="Optional" />

@@ -1,5 +1,6 @@
 import { splitByRecipe } from "@drumside/domain/production/weights.js";
 import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
 import DateField from "../../../components/form/DateField.js";
 import FormScreen from "../../../components/form/FormScreen.js";
@@ -18,8 +19,20 @@ import RoastSummary from "./RoastSummary.js";
 import ShortfallNotices from "./ShortfallNotices.js";
 import { useRoastForm } from "./useRoastForm.js";
 
+function GreenWeightField({ itemName, style }) {
+  const lot = useRecord("lots", useWatch({ name: `${itemName}.lotId` }));
+  return (
+    <WeightField
+      name={`${itemName}.kg`}
+      label="Green in"
+      stockKg={lot?.onHandKg}
+      style={style}
+    />
+  );
+}
+
 const renderGreenWeight = (itemName, style) => (
-  <WeightField name={`${itemName}.kg`} label="Green in" style={style} />
+  <GreenWeightField itemName={itemName} style={style} />
 );
 
 function RoastEditor({ productionOrder, batch, failedChange }) {

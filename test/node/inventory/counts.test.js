@@ -128,3 +128,13 @@ test("a count by bags needs the bag weight", () => {
     message: "Bag weight is required",
   });
 });
+
+test("40 bags of 50 lb are counted as exactly 2,000 lb", () => {
+  const { countedKg } = COUNT_SCHEMAS.bags.parse({
+    bagCount: "40",
+    bagWeightKg: "22.680",
+    looseKg: null,
+    weightUnit: "lb",
+  });
+  assert.equal(countedKg, "907.185");
+});
