@@ -9,10 +9,30 @@ import {
   buildRoastWeights,
   calculateUsage,
   consumeGreen,
+  getCorrectedRoastTime,
+  returnGreen,
   ROAST_FIELDS,
 } from "./roastWeights.js";
 
-/** Logs the difference on each lot, so the original adjustments stay in the log. */
+/**
+ * Logs the difference on each lot, so the original adjustments stay in the log.
+ * A new date moves the whole usage, because a count may lie between the dates.
+ */
+function logCorrection(overlay, previous, batch, context) {
+  const note = `Correction of ${describeBatch(overlay, batch.id)}`;
+  const overlayContext = { ...context, records: overlay };
+  const isRedated = batch.roastedAt !== previous.roastedAt;
+  if (isRedated) {
+    overlay.applyDelta({
+      records: returnGreen(previous, note, overlayContext),
+    });
+  }
+  const usage = calculateUsage(batch.inputs, isRedated ? [] : previous.inputs);
+  overlay.applyDelta({
+    records: consumeGreen(batch, usage, note, overlayContext),
+  });
+}
+
 export const correctRoast = {
   name: "correctRoast",
   method: "POST",
@@ -38,15 +58,14 @@ export const correctRoast = {
       );
     }
     const overlay = new RecordSet(records);
+    const roastedAt = getCorrectedRoastTime(previous, input.roastDate, context);
     const batch = reviseBatch(
       overlay,
       previous,
-      buildRoastWeights(input),
+      { ...buildRoastWeights(input), roastedAt },
       context,
     );
-    const usage = calculateUsage(batch.inputs, previous.inputs);
-    const note = `Correction of ${describeBatch(records, batch.id)}`;
-    overlay.applyDelta({ records: consumeGreen(batch, usage, note, context) });
+    logCorrection(overlay, previous, batch, context);
     return overlay.toDelta();
   },
   describe: ({ input, records }) =>

@@ -75,6 +75,12 @@ export function getRoastTime(roastDate, { at, roastery: { timeZone } }) {
   return isBackdated ? getZonedNoon(roastDate, timeZone) : at;
 }
 
+/** The `roastedAt` of `batch` after a correction that may change its date. */
+export function getCorrectedRoastTime(batch, roastDate, context) {
+  const isRedated = roastDate && roastDate !== batch.roastDate;
+  return isRedated ? getRoastTime(roastDate, context) : batch.roastedAt;
+}
+
 /** The signed `{lotId, kg}` that `inputs` use beyond `previousInputs`. */
 export function calculateUsage(inputs, previousInputs = []) {
   const reversals = previousInputs.map(({ lotId, kg }) => ({
@@ -121,4 +127,16 @@ export function consumeGreen(batch, usage, note, context) {
     ...context,
     at: batch.roastedAt,
   });
+}
+
+/** The `{lots, adjustments}` that reverse all of the usage of `batch`. */
+export function returnGreen(batch, note, context) {
+  const entries = batch.inputs.map(({ lotId, kg }) => ({
+    id: deriveId(batch.id, `${batch.history.length}:return:${lotId}`),
+    lotId,
+    reason: "roast",
+    deltaKg: kg,
+    note,
+  }));
+  return applyAdjustments(entries, { ...context, at: batch.roastedAt });
 }

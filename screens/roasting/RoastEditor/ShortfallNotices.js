@@ -1,5 +1,6 @@
 import {
   calculateUsage,
+  getCorrectedRoastTime,
   getRoastTime,
   listShortfalls,
 } from "@drumside/domain/production/roastWeights.js";
@@ -19,7 +20,9 @@ function useShortfalls(batch) {
   return listShortfalls(
     useRecordSet(),
     usage,
-    batch?.roastedAt ?? getRoastTime(roastDate, context),
+    batch
+      ? getCorrectedRoastTime(batch, roastDate, context)
+      : getRoastTime(roastDate, context),
   );
 }
 

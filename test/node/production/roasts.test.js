@@ -186,3 +186,20 @@ test("packing that syncs after a later batch count is not deducted again", async
   await scenario.addPackedOrder(2, 21);
   assert.equal(scenario.getShelfKg(batch), "8.000");
 });
+
+test("moving a roast to before a count leaves the counted stock", async () => {
+  const scenario = await createRoastingScenario();
+  await scenario.runCommand(countStock, {
+    lotId: scenario.lot.id,
+    countedKg: "88",
+    at: getMarchTime(29, "19:00"),
+  });
+  const { id, inputs, roastedKg } = await scenario.recordRoast("12", "10");
+  await scenario.runCommand(correctRoast, {
+    id,
+    inputs,
+    roastedKg,
+    roastDate: getMarchDate(29),
+  });
+  assert.equal(scenario.getGreenKg(), "88.000");
+});
