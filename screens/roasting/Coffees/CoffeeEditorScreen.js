@@ -1,5 +1,9 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
+import {
+  convertPriceFromKg,
+  convertPriceToKg,
+} from "@drumside/domain/values/pricePerWeight.js";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import AppText from "../../../components/AppText.js";
@@ -31,12 +35,18 @@ const renderParts = (itemName, style) => (
 );
 
 function NewCoffeeFields() {
-  const { currency } = useRoastery();
+  const { currency, weightUnit } = useRoastery();
   return (
     <>
       <TextField name="name" label="Name" />
       <CodeTextField name="sku" label="SKU" />
-      <NumberField name="unitPrice" label="Price per kg" suffix={currency} />
+      <NumberField
+        name="unitPrice"
+        label={`Price per ${weightUnit}`}
+        toStored={(price) => convertPriceToKg(price, weightUnit)}
+        fromStored={(price) => convertPriceFromKg(price, weightUnit)}
+        suffix={currency}
+      />
     </>
   );
 }

@@ -37,7 +37,7 @@ export default function CoffeesScreen({ navigation }) {
       <EmptyState
         icon="cafe-outline"
         title="No coffees yet"
-        message="A coffee is sold per kg and has a recipe. Its pack sizes share its roasted stock."
+        message="A coffee is sold by weight and has a recipe. Its pack sizes share its roasted stock."
         action={{ ...addAction, label: "Add a coffee", icon: "add" }}
       />
     );

@@ -6,12 +6,14 @@ import DividedList from "../../../components/DividedList.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ListRow from "../../../components/ListRow.js";
 import RecordList from "../../../components/RecordList.js";
+import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import OrderRow from "../../orders/OrderList/OrderRow.js";
 import { usePackingOrders } from "./usePackingOrders.js";
 
 function PickListCard({ pickList }) {
+  const { formatWeight } = useFormat();
   return (
     <Card role="group" aria-label="Pick list" title="Pick list">
       <DividedList>
@@ -22,7 +24,9 @@ function PickListCard({ pickList }) {
               title={getProductLabel(product)}
               subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
               value={
-                product.unit === "kg" ? `${qty} kg` : formatCount(qty, "bag")
+                product.unit === "kg"
+                  ? formatWeight(qty)
+                  : formatCount(qty, "bag")
               }
             />
           )),
