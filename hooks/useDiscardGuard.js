@@ -5,12 +5,14 @@ import { DISCARD_PROMPT, useConfirm } from "./useConfirm.js";
  * Asks before a screen with input closes. `hasUnsavedChanges` is read at that
  * moment, because a screen that closes right after saving has not rendered again.
  */
-export function useDiscardGuard({ isDirty, hasUnsavedChanges }) {
+export function useDiscardGuard({ isDirty, hasUnsavedChanges, onDiscard }) {
   const navigation = useNavigation();
   const askConfirmation = useConfirm();
   usePreventRemove(isDirty, async ({ data }) => {
-    if (!hasUnsavedChanges() || (await askConfirmation(DISCARD_PROMPT))) {
-      navigation.dispatch(data.action);
+    if (hasUnsavedChanges()) {
+      if (!(await askConfirmation(DISCARD_PROMPT))) return;
+      onDiscard?.();
     }
+    navigation.dispatch(data.action);
   });
 }

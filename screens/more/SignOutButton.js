@@ -3,10 +3,11 @@ import Button from "../../components/Button.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { useCuppingDraft } from "../backOffice/cupping/useCuppingDraft.js";
 import { useCountDraft } from "../inventory/StockCount/useCountDraft.js";
 
-function buildPrompt(changeCount) {
-  if (changeCount === 0) {
+function buildPrompt(changeCount, draftNames) {
+  if (changeCount + draftNames.length === 0) {
     return {
       title: "Sign out?",
       message:
@@ -15,9 +16,14 @@ function buildPrompt(changeCount) {
     };
   }
   return {
-    title: `${formatCount(changeCount, "change")} not synced`,
-    message:
+    title:
+      changeCount > 0
+        ? `${formatCount(changeCount, "change")} not synced`
+        : "You have unsaved work",
+    message: [
+      ...draftNames.map((name) => `Your ${name} is not saved.`),
       "Signing out clears this device. What has not synced will be lost for good.",
+    ].join(" "),
     confirmLabel: "Discard and sign out",
   };
 }
@@ -30,12 +36,17 @@ export default function SignOutButton() {
       openChanges.length + status.unreadableChangeCount,
   );
   const { entries: countEntries } = useCountDraft();
+  const { draft: cuppingDraft } = useCuppingDraft();
+  const draftNames = [
+    countEntries.length > 0 && "stock count",
+    cuppingDraft && "cupping",
+  ].filter(Boolean);
 
   async function requestSignOut() {
     const prompt = {
       icon: "log-out-outline",
       cancelLabel: "Stay signed in",
-      ...buildPrompt(changeCount + countEntries.length),
+      ...buildPrompt(changeCount, draftNames),
     };
     if (await askConfirmation(prompt)) await signOut();
   }

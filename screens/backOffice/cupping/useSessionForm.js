@@ -9,6 +9,8 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useCurrentUser } from "../../../hooks/useWorkspace.js";
+import { useCuppingDraft } from "./useCuppingDraft.js";
+import { useDraftPersistence } from "./useDraftPersistence.js";
 
 const CHANGE_FORM_PROMPT = {
   icon: "refresh-outline",
@@ -30,6 +32,14 @@ export function useSessionForm({ failedChange, onSaved }) {
   const user = useCurrentUser();
   const [latestCupping] = useRecords("cuppings");
   const [activeIndex, setActiveIndex] = useState(0);
+  const { storeDraft } = useCuppingDraft();
+  // A failed change is stored in the queue, and must not displace a draft.
+  const [usesDraft] = useState(!failedChange);
+
+  function clearDraft() {
+    if (usesDraft) storeDraft(null);
+  }
+
   const form = useCommandForm({
     command: createCuppingSession,
     defaultValues: failedChange?.payload ?? {
@@ -39,12 +49,16 @@ export function useSessionForm({ failedChange, onSaved }) {
       samples: [],
     },
     failedChange,
-    onSaved,
+    onSaved(change) {
+      clearDraft();
+      onSaved(change);
+    },
   });
   const { fields, append, remove, replace } = useFieldArray({
     control: form.control,
     name: "samples",
   });
+  useDraftPersistence(form, { isEnabled: usesDraft });
 
   async function addSample() {
     const lot = await lotPicker.pickItem();
@@ -91,7 +105,7 @@ export function useSessionForm({ failedChange, onSaved }) {
   }
 
   return {
-    form: { ...form, submit },
+    form: { ...form, submit, onDiscard: clearDraft },
     activeIndex,
     activeKey: fields[activeIndex]?.id,
     setActiveIndex,
