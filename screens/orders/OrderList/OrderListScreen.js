@@ -47,7 +47,7 @@ export default function OrderListScreen({ navigation }) {
       addAction={{ label: "New order", onPress: openEditor }}
       toolbar={
         <>
-          <SearchBar placeholder="Number or customer" onSearch={setQuery}>
+          <SearchBar placeholder="No. or customer" onSearch={setQuery}>
             <IconButton
               icon="funnel-outline"
               label="Filter"
