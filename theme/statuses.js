@@ -81,6 +81,8 @@ export const statuses = {
   },
   record: {
     lowStock: defineStatus("Low stock", "amber", "warning-outline"),
+    replaced: defineStatus("Replaced", "amber", "swap-horizontal"),
+    customerPrice: defineStatus("Customer price", "green", "pricetag-outline"),
     archived: defineStatus("Archived", "slate", "archive-outline"),
   },
 };

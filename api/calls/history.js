@@ -7,6 +7,17 @@ export function createHistoryCalls({ get }) {
     /** Resolves to `{type, id, records}`. */
     lookUpCode: (code) => get("/lookup", { code }, EXPECT_RECORDS),
 
+    /** Resolves to `{records}`. */
+    fetchOrder: (id) => get(`/orders/${id}`, {}, EXPECT_RECORDS),
+
+    /** Resolves to `{orderTimes}`: arrays of timestamps by customer id. */
+    fetchOrderTimes: (before) =>
+      get(
+        "/order-times",
+        { before },
+        { isExpectedBody: ({ orderTimes }) => Boolean(orderTimes) },
+      ),
+
     /** Resolves to `{records, nextBefore}`. `kind` is "orders" or "adjustments". */
     fetchHistoryPage({ kind, parentId, before }) {
       const path = `/${HISTORY_PARENTS[kind].parentKind}/${parentId}/${kind}`;

@@ -63,6 +63,20 @@ function buildLines(packs, orderIndex) {
   });
 }
 
+/** Advances an order as far as its age allows, and returns its packed lines. */
+export function addFulfillment(script, products, { id, lines, daysAgo }) {
+  for (const delay of STEP_DELAYS.filter((days) => days < daysAgo)) {
+    const timing = { role: "warehouse", daysAgo: daysAgo - delay };
+    script.addStep(timing, advanceOrder, { id });
+  }
+  if (daysAgo <= PACKING_DELAY) return [];
+  return lines.map(({ productId, qty }) => {
+    const { unit } = products.find((product) => product.id === productId);
+    const kg = getUnitKg(unit).times(qty);
+    return { productId, kg, daysAgo: daysAgo - PACKING_DELAY };
+  });
+}
+
 /**
  * Recent orders are closer together, so that every state has a few. Returns the
  * `{productId, kg, daysAgo}` of every line that gets packed.
@@ -95,21 +109,7 @@ export function addOrders(script, { customers, products }) {
       });
       continue;
     }
-    for (const { productId, qty } of daysAgo > PACKING_DELAY ? lines : []) {
-      const { unit } = packs.find((pack) => pack.id === productId);
-      packedLines.push({
-        productId,
-        kg: getUnitKg(unit).times(qty),
-        daysAgo: daysAgo - PACKING_DELAY,
-      });
-    }
-    for (const delay of STEP_DELAYS.filter((days) => days < daysAgo)) {
-      script.addStep(
-        { role: "warehouse", daysAgo: daysAgo - delay },
-        advanceOrder,
-        { id },
-      );
-    }
+    packedLines.push(...addFulfillment(script, packs, { id, lines, daysAgo }));
   }
   addStandingOrders(script, { customers, products });
   return packedLines;

@@ -11,6 +11,7 @@ import { addOrders } from "./orders.js";
 import { DEMO_TEAM, EMPTY_ROASTERY_ADMIN, FORMER_EMPLOYEE } from "./people.js";
 import { addQualityRecords } from "./quality.js";
 import { addRoasts } from "./roasts.js";
+import { addSalesHistory } from "./sales.js";
 
 async function createDemoRoastery(database) {
   const [owner, ...staff] = DEMO_TEAM;
@@ -29,7 +30,10 @@ async function createDemoRoastery(database) {
 
   const script = new DemoScript(roastery, usersByRole);
   const catalog = addCatalog(script);
-  const packedLines = addOrders(script, catalog);
+  const packedLines = [
+    ...addOrders(script, catalog),
+    ...addSalesHistory(script, catalog),
+  ];
   addRoasts(script, catalog, packedLines);
   addInteractions(script, catalog);
   addQualityRecords(script, catalog);

@@ -36,16 +36,28 @@ export const ORDER_DEFAULTS = {
   note: null,
   packedAt: null,
   shippedAt: null,
+  replacesOrderId: null,
+  replacedByOrderId: null,
   allocations: [],
 };
 
-function readDraft(source, { id, customerId, lines = [] }) {
+function readDraft(source, { id, customerId, replacesOrderId, lines = [] }) {
   const productIds = lines.map((line) => line.productId);
   return Promise.all([
-    source.load("orders", [id]),
+    source.load("orders", [id, replacesOrderId]),
     source.load("customers", [customerId]),
     source.load("products", productIds),
   ]);
+}
+
+// A conflict with the original is checked on confirming, so the draft is kept.
+function assertNotDraft(original) {
+  if (original.status === "draft") {
+    throw new Refusal(
+      "order_not_confirmed",
+      "A draft needs no replacement. Edit it instead",
+    );
+  }
 }
 
 export const createOrder = {
@@ -58,6 +70,7 @@ export const createOrder = {
     id: idSchema.optional(),
     customerId: customerIdSchema,
     lines: linesSchema.default([]),
+    replacesOrderId: idSchema.optional(),
     ...DELIVERY_FIELDS,
   }),
   read: readDraft,
@@ -65,6 +78,9 @@ export const createOrder = {
     const { records, input, actor, at, takeNumber } = context;
     assertUnusedId(records, "orders", input.id);
     requireRecord(records, "customers", input.customerId);
+    if (input.replacesOrderId) {
+      assertNotDraft(requireRecord(records, "orders", input.replacesOrderId));
+    }
     const draft = {
       ...ORDER_DEFAULTS,
       ...input,

@@ -10,9 +10,38 @@ import {
   reviseOrder,
 } from "./orderRevision.js";
 import { canCancelOrders } from "./orderState.js";
+import { findReplacementConflict } from "./replacement.js";
 
 function changeStatus(order, status, context) {
   return reviseOrder(order, status, { status }, context);
+}
+
+function assertCanCancel(actor) {
+  if (!canCancelOrders(actor)) {
+    throw new Refusal("forbidden", "Only admin or sales can cancel orders", {
+      status: 403,
+    });
+  }
+}
+
+/** The delta of a newly cancelled order, with the stock that it had packed. */
+function releaseStock(cancelled, context) {
+  return cancelled.fulfillment === "packed"
+    ? unpackOrder(cancelled, context)
+    : { records: { orders: [cancelled] } };
+}
+
+/** The delta that links `original` to its replacement, and cancels it if needed. */
+function supersedeOrder(original, replacedByOrderId, context) {
+  const conflict = findReplacementConflict(context.records, original);
+  if (conflict) throw new Refusal("order_not_replaceable", conflict);
+  const changes = { status: "cancelled", replacedByOrderId };
+  const replaced = reviseOrder(original, "replaced", changes, context);
+  if (original.status === "cancelled") {
+    return { records: { orders: [replaced] } };
+  }
+  assertCanCancel(context.actor);
+  return releaseStock(replaced, context);
 }
 
 export const confirmOrder = {
@@ -22,7 +51,10 @@ export const confirmOrder = {
   entity: "orders",
   op: "action",
   input: z.object({ id: idSchema, baseVersion: versionSchema.optional() }),
-  read: (source, { id }) => source.load("orders", [id]),
+  async read(source, { id }) {
+    const [order] = await source.load("orders", [id]);
+    await readForUnpacking(source, { id: order?.replacesOrderId });
+  },
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -34,7 +66,12 @@ export const confirmOrder = {
     if (order.lines.length === 0) {
       throw new Refusal("order_empty", "An order needs at least one line");
     }
-    return { records: { orders: [changeStatus(order, "confirmed", context)] } };
+    const confirmed = changeStatus(order, "confirmed", context);
+    // A device may have dropped an old original. The server always finds it.
+    const original = records.get("orders", order.replacesOrderId);
+    if (!original) return { records: { orders: [confirmed] } };
+    const changed = supersedeOrder(original, order.id, context).records;
+    return { records: { ...changed, orders: [confirmed, ...changed.orders] } };
   },
   describe: ({ input, records }) =>
     `Confirm ${describeOrder(records, input.id)}`,
@@ -51,15 +88,9 @@ export const cancelOrder = {
   apply(context) {
     const { records, input, actor } = context;
     const order = requireRecord(records, "orders", input.id);
-    if (!canCancelOrders(actor)) {
-      throw new Refusal("forbidden", "Only admin or sales can cancel orders", {
-        status: 403,
-      });
-    }
+    assertCanCancel(actor);
     assertNotCancelled(order);
-    const cancelled = changeStatus(order, "cancelled", context);
-    if (order.fulfillment === "packed") return unpackOrder(cancelled, context);
-    return { records: { orders: [cancelled] } };
+    return releaseStock(changeStatus(order, "cancelled", context), context);
   },
   describe: ({ input, records }) =>
     `Cancel ${describeOrder(records, input.id)}`,

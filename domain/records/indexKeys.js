@@ -1,4 +1,5 @@
 import { normalizeCode } from "../codes/normalizeCode.js";
+import { getPairKey } from "../customers/customerPrices.js";
 import { isAwaitingPacking, isUntraced } from "../orders/orderState.js";
 import { isPositive } from "../values/decimal.js";
 import { RETENTION_KEYS } from "./retention.js";
@@ -16,6 +17,7 @@ export const COMPUTED_KEYS = {
   customers: { codeKey: getCodeKey },
   lots: { codeKey: getCodeKey },
   products: { skuKey: (product) => normalizeCode(product.sku) },
+  customerPrices: { pairKey: getPairKey },
   orders: {
     codeKey: getCodeKey,
     numberKey: (order) => order.number && normalizeCode(order.number),

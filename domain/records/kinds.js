@@ -5,6 +5,7 @@ export const RECORD_NOUNS = {
   customers: "customer",
   interactions: "interaction",
   products: "product",
+  customerPrices: "customer price",
   orders: "order",
   lots: "lot",
   adjustments: "adjustment",

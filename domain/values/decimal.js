@@ -22,3 +22,7 @@ export function sumDecimals(values) {
 
 /** Whether `value` is a number or a string in plain decimal notation. */
 export const isDecimal = (value) => /^-?\d{1,30}(\.\d{1,30})?$/.test(value);
+
+/** False if either value is not a decimal, such as unfinished form input. */
+export const isEqualDecimal = (left, right) =>
+  isDecimal(left) && isDecimal(right) && Big(left).eq(right);

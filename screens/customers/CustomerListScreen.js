@@ -1,5 +1,6 @@
 import { searchCustomers } from "@drumside/domain/customers/customer.js";
 import { useMemo, useState } from "react";
+import ChipRow from "../../components/ChipRow.js";
 import EmptyState from "../../components/EmptyState.js";
 import NoResults from "../../components/NoResults.js";
 import RecordList from "../../components/RecordList.js";
@@ -7,10 +8,17 @@ import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
 import { useRecordsWhere } from "../../hooks/useRecords.js";
 import CustomerCard from "./CustomerCard.js";
+import LateCustomerList from "./LateCustomerList.js";
+
+const FILTER_OPTIONS = [
+  { value: "all", label: "All" },
+  { value: "late", label: "Late to order" },
+];
 
 export default function CustomerListScreen({ navigation }) {
   const customers = useRecordsWhere("customers", "isArchived", false);
   const [query, setQuery] = useState("");
+  const [filter, setFilter] = useState("all");
   const matches = useMemo(
     () => searchCustomers(customers, query),
     [customers, query],
@@ -33,9 +41,27 @@ export default function CustomerListScreen({ navigation }) {
     <TabScreen
       title="Customers"
       addAction={{ label: "New customer", onPress: openEditor }}
-      toolbar={<SearchBar placeholder="Name or code" onSearch={setQuery} />}
+      toolbar={
+        <>
+          <SearchBar placeholder="Name or code" onSearch={setQuery} />
+          <ChipRow
+            label="Show"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      }
     >
-      <RecordList items={matches} ItemComponent={CustomerCard} empty={empty} />
+      {filter === "late" ? (
+        <LateCustomerList customers={customers} query={query} />
+      ) : (
+        <RecordList
+          items={matches}
+          ItemComponent={CustomerCard}
+          empty={empty}
+        />
+      )}
     </TabScreen>
   );
 }

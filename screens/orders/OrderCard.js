@@ -36,6 +36,7 @@ export default function OrderCard({ order, ...cardProps }) {
       <RecordPills record={order}>
         <Pill {...statuses.order[order.status]} />
         <Pill {...statuses.fulfillment[order.fulfillment]} />
+        {order.replacedByOrderId && <Pill {...statuses.record.replaced} />}
         <DuePill order={order} />
       </RecordPills>
     </Card>

@@ -46,6 +46,14 @@ export const TRANSFER_KINDS = [
       "One row for each order line, with the order number, date, customer, product, quantity and unit price. Orders arrive as delivered unless the file says otherwise, and move no stock.",
     exportHint: "One row for each line",
   },
+  {
+    kind: "customerPrices",
+    title: "Customer prices",
+    icon: "pricetags-outline",
+    prerequisite: "After customers and products",
+    importHint:
+      "One row for each price, with the customer's code or name, the product's SKU or name, and the price. Prices that are not in the file stay.",
+  },
   { kind: "interactions", title: "Interactions", icon: "chatbubbles-outline" },
   {
     kind: "adjustments",

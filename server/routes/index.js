@@ -12,6 +12,7 @@ import { registerLookupRoute } from "./lookup.js";
 import { registerOpenApiRoute } from "./openApi.js";
 import { registerReportRoutes } from "./reports.js";
 import { registerRoastingRoutes } from "./roasting.js";
+import { registerSalesRoutes } from "./sales.js";
 import { registerSyncRoute } from "./sync.js";
 import { registerTransferRoutes } from "./transfer.js";
 
@@ -23,6 +24,7 @@ const ROUTE_PLUGINS = [
   registerSyncRoute,
   registerLookupRoute,
   registerHistoryRoutes,
+  registerSalesRoutes,
   registerAnalyticsRoute,
   registerInvitationRoute,
   registerTransferRoutes,

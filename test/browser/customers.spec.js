@@ -1,6 +1,5 @@
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { HISTORY_PAGE_SIZE } from "@drumside/domain/records/historyPages.js";
-import { DAY_MS } from "@drumside/domain/values/dates.js";
 import {
   getButton,
   getInput,
@@ -11,11 +10,7 @@ import {
   setOffline,
 } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
-
-async function openCustomer(page, { name }) {
-  await openTab(page, "Customers");
-  await getRow(page, name).click();
-}
+import { getPastTime, openCustomer } from "./support/orderActions.js";
 
 const getTimelineEntries = (page) =>
   page.getByRole("list", { name: "Interactions" }).getByRole("listitem");
@@ -73,7 +68,7 @@ test("Old orders are marked as missing offline, and page in after a reconnect", 
   openDevice,
 }) => {
   const customer = await roastery.addCustomer();
-  const at = new Date(Date.now() - 200 * DAY_MS).toISOString();
+  const at = getPastTime(200);
   for (let index = 0; index <= HISTORY_PAGE_SIZE; index += 1) {
     const { id } = await roastery.addDraft({
       customerId: customer.id,
@@ -109,4 +104,34 @@ test("A customer's code leads to a new order for that customer", async ({
   await pressButton(page, "New order");
 
   await expect(getButton(page, `Customer: ${customer.name}`)).toBeVisible();
+});
+
+test("Customers are filtered to those late against their own rhythm", async ({
+  roastery,
+  openDevice,
+}) => {
+  const orderAgesByName = {
+    "Weekly Café": [30, 23, 16],
+    "Monthly Hotel": [76, 46, 16],
+    "Seasonal Kiosk": [160, 130, 100],
+  };
+  for (const [name, ages] of Object.entries(orderAgesByName)) {
+    const { id: customerId } = await roastery.addCustomer({ name });
+    for (const age of ages) {
+      await roastery.addConfirmedOrder({
+        customerId,
+        at: getPastTime(age),
+        fulfillment: "delivered",
+      });
+    }
+  }
+  const page = await openDevice();
+  await openTab(page, "Customers");
+
+  await page.getByRole("radio", { name: "Late to order" }).click();
+
+  await expect(getRow(page, "CUST-")).toHaveText([
+    /Weekly Café.*Usually every 7 days, last 16 days ago/,
+    /Seasonal Kiosk.*Usually every 30 days, last 100 days ago/,
+  ]);
 });

@@ -7,17 +7,25 @@ import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { spacing } from "../../../theme/index.js";
+import { useLastOrderLoader } from "../../orders/useLastOrderLoader.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import InteractionSheet from "../InteractionSheet.js";
 import ContactCard from "./ContactCard.js";
 import InteractionTimeline from "./InteractionTimeline.js";
 import OrderHistory from "./OrderHistory.js";
+import PricesCard from "./PricesCard.js";
 
 export default function CustomerDetailScreen({ navigation, route }) {
   const { customerId } = route.params;
   const openSheet = useSheet();
+  const loadLastOrder = useLastOrderLoader();
   const customer = useRecord("customers", customerId);
   if (!customer) return <MissingRecordScreen noun="customer" />;
+
+  async function repeatLastOrder() {
+    const { id } = await loadLastOrder(customer);
+    navigation.navigate("OrderEditor", { customerId, repeatsOrderId: id });
+  }
 
   function openInteractionSheet() {
     openSheet(InteractionSheet, { customerId });
@@ -49,6 +57,15 @@ export default function CustomerDetailScreen({ navigation, route }) {
     >
       <FailedChanges recordId={customerId} />
       <ContactCard customer={customer} />
+      {!customer.isArchived && (
+        <Button
+          label="Repeat last order"
+          icon="repeat"
+          variant="secondary"
+          onPress={repeatLastOrder}
+        />
+      )}
+      <PricesCard customerId={customerId} />
       <InteractionTimeline customerId={customerId} />
       <OrderHistory customerId={customerId} />
     </StackScreen>

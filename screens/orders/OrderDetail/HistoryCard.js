@@ -12,13 +12,17 @@ import {
   statuses,
 } from "../../../theme/index.js";
 
-const DRAFT_EVENT_LABELS = { created: "Created", edited: "Edited" };
+const EVENT_LABELS = {
+  created: "Created",
+  edited: "Edited",
+  replaced: "Replaced",
+};
 
 function getEventLabel({ event, fulfillment }) {
   const stepLabel = statuses.fulfillment[fulfillment].label;
   if (event === fulfillment) return stepLabel;
   if (event === "reverted") return `Back to ${stepLabel.toLowerCase()}`;
-  return DRAFT_EVENT_LABELS[event] ?? statuses.order[event].label;
+  return EVENT_LABELS[event] ?? statuses.order[event].label;
 }
 
 function HistoryEntry({ entry }) {

@@ -9,6 +9,7 @@ import BatchesCard from "./BatchesCard.js";
 import DeliveryCard from "./DeliveryCard.js";
 import HistoryCard from "./HistoryCard.js";
 import OrderButtons from "./OrderButtons.js";
+import ReplacementCard from "./ReplacementCard.js";
 import SummaryCard from "./SummaryCard.js";
 
 export default function OrderDetailScreen({ route }) {
@@ -27,6 +28,7 @@ export default function OrderDetailScreen({ route }) {
       footer={order.status !== "cancelled" && <OrderButtons order={order} />}
     >
       <FailedChanges recordId={order.id} />
+      <ReplacementCard order={order} />
       <SummaryCard order={order} />
       <LinesCard title="Lines" lines={order.lines} />
       <DeliveryCard order={order} />

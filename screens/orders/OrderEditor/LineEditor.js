@@ -14,6 +14,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { colors, presets, spacing } from "../../../theme/index.js";
+import CustomerPriceHint from "./CustomerPriceHint.js";
 import GrindField from "./GrindField.js";
 
 export default function LineEditor({ name, productId, onRemove }) {
@@ -57,6 +58,9 @@ export default function LineEditor({ name, productId, onRemove }) {
           style={styles.price}
         />
       </Row>
+      {product && (
+        <CustomerPriceHint name={`${name}.unitPrice`} product={product} />
+      )}
       {product?.isCoffee && <GrindField name={`${name}.grind`} />}
     </Card>
   );

@@ -1,12 +1,36 @@
-import { useFieldArray } from "react-hook-form";
+import { findCustomerPrice } from "@drumside/domain/customers/customerPrices.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import { useFieldArray, useWatch } from "react-hook-form";
 import Button from "../../../components/Button.js";
+import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
 import { useServices } from "../../../hooks/useServices.js";
+import { useEngine } from "../../../hooks/useWorkspace.js";
+import { statuses } from "../../../theme/index.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
 import LineEditor from "./LineEditor.js";
 
 export default function LineList() {
   const { createId } = useServices();
-  const productPicker = useRecordPicker("products");
+  const engine = useEngine();
+  const { formatMoney } = useFormat();
+  const customerId = useWatch({ name: "customerId" });
+  const findPrice = ({ id: productId }) =>
+    findCustomerPrice(engine.getRecords(), { customerId, productId });
+
+  function describeItem(product) {
+    const price = findPrice(product);
+    return {
+      title: getProductLabel(product),
+      subtitle: joinDetails(
+        product.sku,
+        price && statuses.record.customerPrice.label,
+      ),
+      value: formatMoney((price ?? product).unitPrice),
+    };
+  }
+
+  const productPicker = useRecordPicker("products", { describeItem });
   const { fields, append, remove } = useFieldArray({
     name: "lines",
     keyName: "key",
@@ -20,7 +44,7 @@ export default function LineList() {
       productId: product.id,
       qty: 1,
       grind: null,
-      unitPrice: product.unitPrice,
+      unitPrice: (findPrice(product) ?? product).unitPrice,
     });
   }
 

@@ -1,18 +1,27 @@
 import { lineSchema } from "@drumside/domain/orders/orderLines.js";
+import { buildRepeatFields } from "@drumside/domain/orders/repeatOrder.js";
+import { buildReplacementFields } from "@drumside/domain/orders/replacement.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
 import FormScreen from "../../../components/form/FormScreen.js";
-import PickerField from "../../../components/form/PickerField.js";
+import Notice from "../../../components/Notice.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
-import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
+import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { useOpenChange } from "../../../hooks/useWorkspace.js";
+import {
+  useEngine,
+  useOpenChange,
+  useRoastery,
+} from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import OrderTotal from "../OrderTotal.js";
+import CustomerField from "./CustomerField.js";
 import DeliveryFields from "./DeliveryFields.js";
 import LineList from "./LineList.js";
+import RepeatButton from "./RepeatButton.js";
+import RepeatNotice from "./RepeatNotice.js";
 import { useOrderForm } from "./useOrderForm.js";
 
 function RunningTotal() {
@@ -24,15 +33,42 @@ function RunningTotal() {
   );
 }
 
-function OrderEditor({ order, failedChange, initialFields }) {
+function getTitle(order, original) {
+  if (order) return `Edit ${order.number ?? "order"}`;
+  return original ? `Replace ${original.number ?? "order"}` : "New order";
+}
+
+function OrderEditor({
+  order,
+  failedChange,
+  customerId,
+  replacesOrderId,
+  repeatsOrderId,
+}) {
   const navigation = useNavigation();
-  const customerPicker = useRecordPicker("customers");
+  const engine = useEngine();
+  const { today } = useFormat();
+  const { timeZone } = useRoastery();
+  const original = useRecord("orders", replacesOrderId);
+  const [repeatedId, setRepeatedId] = useState(repeatsOrderId);
+  const repeatedOrder = useRecord("orders", repeatedId);
+  const getRepeatFields = (lastOrder) =>
+    buildRepeatFields(engine.getRecords(), lastOrder, { today, timeZone });
+  const [initialFields] = useState(() => {
+    if (original) return buildReplacementFields(original);
+    return repeatedOrder ? getRepeatFields(repeatedOrder) : { customerId };
+  });
   // Typed lines must stay in view if a teammate confirms the order meanwhile.
   const [isDraft] = useState(!order || order.status === "draft");
 
   function handleSaved({ state, clientId, payload }) {
     if (state === "failed") {
       navigation.replace("OrderConflict", { changeId: clientId });
+      return;
+    }
+    // The original stays in force until its replacement is confirmed.
+    if (payload.replacesOrderId) {
+      navigation.replace("OrderDetail", { orderId: payload.id });
       return;
     }
     navigation.goBack();
@@ -50,24 +86,43 @@ function OrderEditor({ order, failedChange, initialFields }) {
     initialFields,
     onSaved: handleSaved,
   });
+
+  function repeatOrder(lastOrder) {
+    const fields = getRepeatFields(lastOrder);
+    const { lines, dueDate, note } = form.getValues();
+    form.reset(
+      {
+        ...fields,
+        lines: [...fields.lines, ...lines],
+        dueDate: dueDate ?? fields.dueDate,
+        note: note || fields.note,
+      },
+      { keepDefaultValues: true },
+    );
+    setRepeatedId(lastOrder.id);
+  }
+
   return (
     <FormScreen
       form={form}
-      title={order ? `Edit ${order.number ?? "order"}` : "New order"}
+      title={getTitle(order, original)}
       summary={isDraft && <RunningTotal />}
       submitLabel={isDraft ? "Save draft" : "Save"}
     >
       {isDraft && (
         <>
-          <Card>
-            <PickerField
-              name="customerId"
-              label="Customer"
-              placeholder="Choose a customer"
-              picker={customerPicker}
+          {original && (
+            <Notice
+              icon="swap-horizontal"
+              message="The original is cancelled only when this draft is confirmed."
             />
+          )}
+          {repeatedOrder && <RepeatNotice order={repeatedOrder} />}
+          <Card>
+            <CustomerField />
           </Card>
           <LineList />
+          {!order && !original && <RepeatButton onRepeat={repeatOrder} />}
         </>
       )}
       <Card>
@@ -78,7 +133,8 @@ function OrderEditor({ order, failedChange, initialFields }) {
 }
 
 export default function OrderEditorScreen({ route }) {
-  const { orderId, changeId, customerId } = route.params ?? {};
+  const { orderId, changeId, customerId, replacesOrderId, repeatsOrderId } =
+    route.params ?? {};
   const order = useRecord("orders", orderId);
   const failedChange = useOpenChange(changeId);
   if (orderId && !order) return <MissingRecordScreen noun="order" />;
@@ -86,7 +142,9 @@ export default function OrderEditorScreen({ route }) {
     <OrderEditor
       order={order}
       failedChange={failedChange}
-      initialFields={{ customerId }}
+      customerId={customerId}
+      replacesOrderId={replacesOrderId}
+      repeatsOrderId={repeatsOrderId}
     />
   );
 }

@@ -35,9 +35,10 @@ export function useOrderForm({ order, failedChange, initialFields, onSaved }) {
     ...base,
     ...failedChange?.payload,
   });
+  const { replacesOrderId } = failedChange?.payload ?? initialFields;
 
   function toFields(values) {
-    if (!base) return values;
+    if (!base) return { ...values, replacesOrderId };
     const fields = pickChangedFields(defaultValues, values);
     return { id: base.id, baseVersion: base.version, ...fields };
   }

@@ -29,3 +29,18 @@ create table recipe_components (
   foreign key (roastery_id, product_id) references products on delete cascade,
   foreign key (roastery_id, lot_id) references lots initially deferred
 );
+
+create table customer_prices (
+  roastery_id uuid not null,
+  id uuid not null,
+  seq bigint not null,
+  customer_id uuid not null,
+  product_id uuid not null,
+  unit_price numeric not null check (unit_price >= 0 and scale(unit_price) <= 4),
+  pair_key text not null,
+  primary key (roastery_id, id),
+  unique (roastery_id, pair_key),
+  foreign key (roastery_id, customer_id) references customers initially deferred,
+  foreign key (roastery_id, product_id) references products initially deferred
+);
+create index on customer_prices (roastery_id, seq, id);

@@ -13,6 +13,8 @@ create table orders (
   note text,
   packed_at timestamptz,
   shipped_at timestamptz,
+  replaces_order_id uuid,
+  replaced_by_order_id uuid,
   version integer not null,
   created_by uuid,
   created_at timestamptz not null,
@@ -26,6 +28,9 @@ create table orders (
   unique (roastery_id, code_key),
   unique (roastery_id, number_key),
   check (status <> 'draft' or fulfillment = 'unfulfilled'),
+  check (replaced_by_order_id is null or status = 'cancelled'),
+  foreign key (roastery_id, replaces_order_id) references orders initially deferred,
+  foreign key (roastery_id, replaced_by_order_id) references orders initially deferred,
   foreign key (roastery_id, customer_id) references customers initially deferred,
   foreign key (roastery_id, created_by) references users initially deferred
 );

@@ -1,5 +1,6 @@
 import { analysisImport } from "./analyses.js";
 import { cuppingImport } from "./cuppings.js";
+import { customerPriceImport } from "./customerPrices.js";
 import { customerImport } from "./customers.js";
 import { lotImport } from "./lots.js";
 import { orderImport } from "./orders.js";
@@ -21,6 +22,7 @@ import { productImport } from "./products.js";
 export const IMPORT_DEFINITIONS = {
   customers: customerImport,
   products: productImport,
+  customerPrices: customerPriceImport,
   lots: lotImport,
   cuppings: cuppingImport,
   analyses: analysisImport,

@@ -34,13 +34,13 @@ export function isUnitWord(word) {
 export const normalizeHeader = (header) =>
   splitWords(header).join("") || header;
 
-/** The label ranks second, unless `headers` gives it a later position. */
+/** The field's name and label rank first, unless `headers` gives them a position. */
 function listNames(field, { label, headers }) {
   const names = (headers?.split(", ") ?? []).map(normalizeHeader);
-  if (!names.includes(normalizeHeader(label))) {
-    names.unshift(normalizeHeader(label));
-  }
-  return [normalizeHeader(field), ...names];
+  const ownNames = [field, label]
+    .map(normalizeHeader)
+    .filter((name) => !names.includes(name));
+  return [...ownNames, ...names];
 }
 
 /**

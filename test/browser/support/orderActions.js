@@ -1,4 +1,5 @@
-import { getInput, getRow, getSheet, pressButton } from "./actions.js";
+import { DAY_MS } from "@drumside/domain/values/dates.js";
+import { getInput, getRow, getSheet, openTab, pressButton } from "./actions.js";
 
 export async function chooseCustomer(page, name) {
   await getRow(page, "Customer:").click();
@@ -12,3 +13,11 @@ export async function addLine(page, productName, quantity) {
   await getInput(line, "Quantity").fill(String(quantity));
   return line;
 }
+
+export async function openCustomer(page, { name }) {
+  await openTab(page, "Customers");
+  await getRow(page, name).click();
+}
+
+export const getPastTime = (daysAgo) =>
+  new Date(Date.now() - daysAgo * DAY_MS).toISOString();

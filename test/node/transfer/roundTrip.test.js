@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
 import { createInitialScores } from "@drumside/domain/quality/cuppingForms.js";
@@ -24,6 +25,11 @@ async function createFilledRoastery() {
   const product = await roastery.addProduct({
     unit: "bag12oz",
     unitPrice: "3.885",
+  });
+  await roastery.runCommand(setCustomerPrice, {
+    customerId: customer.id,
+    productId: product.id,
+    unitPrice: "3.125",
   });
   const { id: lotId } = await roastery.addLot({
     onHandKg: "12.125",

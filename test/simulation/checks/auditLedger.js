@@ -1,10 +1,15 @@
 import { Tally } from "../Tally.js";
 
+// Confirming a replacement also logs "replaced" on the original.
+const isOwnEvent = ({ event }) => event !== "replaced";
+
 /** The clientId of each effect that names its change, read without the receipts. */
 function listEffectClientIds(records) {
   return records
     .list("orders")
-    .flatMap(({ history }) => history.map(({ clientId }) => clientId));
+    .flatMap(({ history }) => history)
+    .filter(isOwnEvent)
+    .map(({ clientId }) => clientId);
 }
 
 function countByEntry(ledger, clientIds) {

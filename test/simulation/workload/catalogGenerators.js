@@ -36,6 +36,17 @@ export const CATALOG_GENERATORS = {
     occurredAt: new Date().toISOString(),
   }),
 
+  setCustomerPrice: ({ pickRecord, drawInteger }) => ({
+    customerId: pickRecord("customers").id,
+    productId: pickRecord("products").id,
+    unitPrice: drawInteger(5, 40),
+  }),
+
+  removeCustomerPrice({ pickRecord }) {
+    const { customerId, productId } = pickRecord("customerPrices");
+    return { customerId, productId };
+  },
+
   createProduct: (context) => ({
     name: context.drawText("Product"),
     sku: context.drawText("SKU"),

@@ -22,6 +22,9 @@ export const ORDER_GENERATORS = {
     customerId: context.pickRecord("customers").id,
     lines: drawLines(context),
     dueDate: context.pickItem([null, context.drawDate()]),
+    replacesOrderId: context.drawBoolean(0.25)
+      ? context.pickRecord("orders", isInProgress).id
+      : undefined,
   }),
 
   updateOrder(context) {

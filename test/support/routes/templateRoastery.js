@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { executeChanges } from "@drumside/domain/changes/executeChanges.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
+import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { createOpeningBatch } from "@drumside/domain/production/openingBatch.js";
 import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
@@ -85,6 +86,11 @@ async function buildTemplate() {
     type: "call",
     note: text,
     occurredAt: `${PAST_DATE}T09:00:00Z`,
+  });
+  await saveRecord(setCustomerPrice, {
+    customerId,
+    productId,
+    unitPrice: "28",
   });
   return roastery;
 }

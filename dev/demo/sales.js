@@ -1,0 +1,68 @@
+import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
+import { createOrder } from "@drumside/domain/orders/draftCommands.js";
+import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
+import { addFulfillment } from "./orders.js";
+
+const PRICES_BY_CUSTOMER = {
+  HARBOUR: { "ESP-1000": "24.50", "ESP-250": "7.90", "GUJI-250": "11.80" },
+  MERIDIAN: { "ESP-1000": "23.00", "HUILA-1000": "29.50" },
+  SALT: { "ESP-1000": "25.00" },
+};
+
+/** The ages in days of the orders of regulars who have fallen silent. */
+const LATE_CUSTOMER_ORDER_AGES = {
+  SALT: [37, 30, 23, 16],
+  GREENHOUSE: [53, 39, 25],
+};
+
+/** Customer prices, late regulars and a replaced order. Returns the packed lines. */
+export function addSalesHistory(script, { customers, products }) {
+  const getCustomerId = (code) =>
+    customers.find((customer) => customer.code === code).id;
+  const getProduct = (sku) => products.find((product) => product.sku === sku);
+
+  function addConfirmedOrder({ code, qty, daysAgo, replacesOrderId }) {
+    const { id: productId, sku, unitPrice } = getProduct("ESP-1000");
+    const order = script.addStep({ role: "sales", daysAgo }, createOrder, {
+      customerId: getCustomerId(code),
+      lines: [
+        {
+          productId,
+          qty,
+          unitPrice: PRICES_BY_CUSTOMER[code]?.[sku] ?? unitPrice,
+        },
+      ],
+      dueDate: script.getDate(daysAgo - 4),
+      replacesOrderId,
+    });
+    script.addStep({ role: "sales", daysAgo: daysAgo - 0.01 }, confirmOrder, {
+      id: order.id,
+    });
+    return order;
+  }
+
+  for (const [code, prices] of Object.entries(PRICES_BY_CUSTOMER)) {
+    for (const [sku, unitPrice] of Object.entries(prices)) {
+      script.addStep({ role: "sales", daysAgo: 0.02 }, setCustomerPrice, {
+        customerId: getCustomerId(code),
+        productId: getProduct(sku).id,
+        unitPrice,
+      });
+    }
+  }
+
+  const original = addConfirmedOrder({ code: "PETIT", qty: 4, daysAgo: 0.9 });
+  addConfirmedOrder({
+    code: "PETIT",
+    qty: 6,
+    daysAgo: 0.3,
+    replacesOrderId: original.id,
+  });
+
+  return Object.entries(LATE_CUSTOMER_ORDER_AGES).flatMap(([code, ages]) =>
+    ages.flatMap((daysAgo) => {
+      const order = addConfirmedOrder({ code, qty: 3, daysAgo });
+      return addFulfillment(script, products, { ...order, daysAgo });
+    }),
+  );
+}

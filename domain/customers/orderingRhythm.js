@@ -1,0 +1,80 @@
+import { groupBy } from "../values/collections.js";
+import { countDaysBetween, getZonedDate } from "../values/dates.js";
+
+/** How many of a customer's latest orders the rhythm is computed from. */
+export const RHYTHM_ORDER_COUNT = 12;
+
+const MIN_ORDER_DATE_COUNT = 3;
+const MIN_TOLERANCE_DAYS = 2;
+const TOLERANCE_RATIO = 0.25;
+
+function calculateMedian(values) {
+  const sorted = [...values].sort((left, right) => left - right);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
+/** A draft counts: its customer has been heard from. */
+export function listOrderTimes(orders) {
+  return orders
+    .filter(({ status }) => status !== "cancelled")
+    .map(({ createdAt }) => createdAt);
+}
+
+/**
+ * Returns `{intervalDays, daysSinceOrder, isLate}` for one customer's order
+ * timestamps, or null if they fall on too few dates to show a rhythm.
+ */
+export function calculateRhythm(orderTimes, { today, timeZone }) {
+  const latestTimes = [...new Set(orderTimes)]
+    .sort()
+    .slice(-RHYTHM_ORDER_COUNT);
+  const dates = [
+    ...new Set(latestTimes.map((time) => getZonedDate(time, timeZone))),
+  ];
+  if (dates.length < MIN_ORDER_DATE_COUNT) return null;
+  const intervals = dates
+    .slice(1)
+    .map((date, index) => countDaysBetween(dates[index], date));
+  // The median ignores one holiday or one top-up order.
+  const intervalDays = Math.round(calculateMedian(intervals));
+  const daysSinceOrder = countDaysBetween(dates.at(-1), today);
+  const toleranceDays = Math.max(
+    MIN_TOLERANCE_DAYS,
+    intervalDays * TOLERANCE_RATIO,
+  );
+  const isLate = daysSinceOrder > intervalDays + toleranceDays;
+  return { intervalDays, daysSinceOrder, isLate };
+}
+
+const countDaysLate = ({ rhythm }) =>
+  rhythm.daysSinceOrder - rhythm.intervalDays;
+
+/**
+ * The late `customers`, each with its `rhythm`. The least late come first, so
+ * that those who left long ago do not bury them. `olderOrderTimes` holds, by
+ * customer id, the timestamps of orders that `orders` may lack.
+ */
+export function listLateCustomers(
+  { customers, orders, olderOrderTimes },
+  calendar,
+) {
+  const ordersByCustomer = groupBy(orders, ({ customerId }) => customerId);
+  return customers
+    .flatMap((customer) => {
+      const orderTimes = [
+        ...listOrderTimes(ordersByCustomer.get(customer.id) ?? []),
+        ...(olderOrderTimes?.[customer.id] ?? []),
+      ];
+      const rhythm = calculateRhythm(orderTimes, calendar);
+      return rhythm?.isLate ? { ...customer, rhythm } : [];
+    })
+    .sort((left, right) => countDaysLate(left) - countDaysLate(right));
+}
+
+export function describeRhythm({ intervalDays, daysSinceOrder }) {
+  const interval = intervalDays === 1 ? "day" : `${intervalDays} days`;
+  const lastOrder =
+    ["today", "yesterday"][daysSinceOrder] ?? `${daysSinceOrder} days ago`;
+  return `Usually every ${interval}, last ${lastOrder}`;
+}

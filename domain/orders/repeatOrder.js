@@ -1,0 +1,45 @@
+import { getCurrentPrice } from "../customers/customerPrices.js";
+import { compareStrings } from "../values/collections.js";
+import { countDaysBetween, getZonedDate, shiftDate } from "../values/dates.js";
+
+const MIN_LEAD_DAYS = 1;
+
+export function findLastConfirmedOrder(records, customerId) {
+  return records
+    .findBy("orders", "customerId", customerId)
+    .filter(({ status }) => status === "confirmed")
+    .sort((left, right) => compareStrings(left.createdAt, right.createdAt))
+    .at(-1);
+}
+
+/** The products of `order` that a repeat leaves out. */
+export function listArchivedProducts(records, { lines }) {
+  const products = lines.map(({ productId }) =>
+    records.get("products", productId),
+  );
+  return [...new Set(products)].filter(({ isArchived }) => isArchived);
+}
+
+/** Days from taking `order` to its due date or, without one, to its shipment. */
+function countLeadDays({ createdAt, dueDate, shippedAt }, timeZone) {
+  const leadDays = countDaysBetween(
+    getZonedDate(createdAt, timeZone),
+    dueDate ?? getZonedDate(shippedAt ?? createdAt, timeZone),
+  );
+  return Math.max(MIN_LEAD_DAYS, leadDays);
+}
+
+/** The `createOrder` fields that repeat `order` at current prices. */
+export function buildRepeatFields(records, order, { today, timeZone }) {
+  const { customerId, note } = order;
+  const lines = order.lines
+    .filter(({ productId }) => !records.get("products", productId).isArchived)
+    .map(({ productId, qty, grind }) => ({
+      productId,
+      qty,
+      grind,
+      unitPrice: getCurrentPrice(records, { customerId, productId }),
+    }));
+  const dueDate = shiftDate(today, countLeadDays(order, timeZone));
+  return { customerId, lines, dueDate, note };
+}

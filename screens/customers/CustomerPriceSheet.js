@@ -1,0 +1,64 @@
+import { findCustomerPrice } from "@drumside/domain/customers/customerPrices.js";
+import {
+  removeCustomerPrice,
+  setCustomerPrice,
+} from "@drumside/domain/customers/priceCommands.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
+import Button from "../../components/Button.js";
+import FormSheet from "../../components/form/FormSheet.js";
+import NumberField from "../../components/form/NumberField.js";
+import { useCommandForm } from "../../hooks/useCommandForm.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord, useRecordSet } from "../../hooks/useRecords.js";
+import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
+import { showToast } from "../../store/toastStore.js";
+
+export default function CustomerPriceSheet({ customerId, productId, onClose }) {
+  const engine = useEngine();
+  const { currency } = useRoastery();
+  const { formatMoney } = useFormat();
+  const pair = { customerId, productId };
+  const product = useRecord("products", productId);
+  const price = findCustomerPrice(useRecordSet(), pair);
+  const form = useCommandForm({
+    command: setCustomerPrice,
+    defaultValues: { unitPrice: price?.unitPrice ?? null },
+    toFields: (values) => ({ ...pair, ...values }),
+    onSaved: onClose,
+  });
+
+  async function removePrice() {
+    await engine.submitChange(removeCustomerPrice, pair);
+    onClose();
+    showToast("Back to the list price", {
+      label: "Undo",
+      onPress: () => engine.submitChange(setCustomerPrice, price),
+    });
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={getProductLabel(product)}
+      submitLabel="Save price"
+      onClose={onClose}
+    >
+      <NumberField
+        name="unitPrice"
+        label="Customer price"
+        suffix={currency}
+        hint={`The list price is ${formatMoney(product.unitPrice)}. Saved orders keep their prices.`}
+        autoFocus
+      />
+      {price && (
+        <Button
+          label="Remove price"
+          icon="trash-outline"
+          variant="danger"
+          isCompact
+          onPress={removePrice}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
+import { definePlanByKey } from "../plan/planByKey.js";
+import { orderImport } from "./orders.js";
+
+const { customerId, productId, unitPrice, currency } = orderImport.fields;
+
+// A changed row arrives as `{id, unitPrice}`, without its customer and product.
+const updatePriceById = {
+  op: "update",
+  input: setCustomerPrice.input,
+  read: (source, { id }) => source.load("customerPrices", [id]),
+  apply({ records, input }) {
+    const price = { ...records.get("customerPrices", input.id), ...input };
+    return { records: { customerPrices: [price] } };
+  },
+};
+
+export const customerPriceImport = {
+  fields: {
+    customerId: { ...customerId, isKey: true, isTitle: true },
+    productId: { ...productId, isKey: true, isTitle: true },
+    unitPrice: {
+      ...unitPrice,
+      label: "Customer price",
+      // Beside a more specific column, "Unit price" holds the list price.
+      headers: `special price, agreed price, contract price, net price, unit price, ${unitPrice.headers}`,
+      formatter: "formatMoney",
+    },
+    currency,
+  },
+  planRows: definePlanByKey({
+    keyName: "pairKey",
+    create: { ...setCustomerPrice, op: "create" },
+    update: updatePriceById,
+  }),
+};
