@@ -14,6 +14,9 @@ const orderConfig = {
 const orderTimesConfig = {
   summary: "List when each customer last ordered before a time",
   query: z.object({ before: timestampSchema }),
+  response: z.object({
+    orderTimes: z.record(z.string(), z.array(z.iso.datetime())),
+  }),
 };
 
 async function readOrder(database, { session, params }) {
