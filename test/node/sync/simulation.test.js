@@ -14,7 +14,7 @@ import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 
 const SEEDS = [1, 2, 3];
 const CHANGE_COUNT = 400;
-const GENERATOR_ROUND_COUNT = 30;
+const GENERATOR_ROUND_COUNT = 100;
 
 test("the simulation generates a valid change for every command", async () => {
   assertEveryCommandHasGenerator();

@@ -8,6 +8,9 @@ const isInProgress = (order) => isOrderOpen(order) && !isDraft(order);
 const findLatestStep = ({ history, fulfillment }) =>
   history.findLast(({ event }) => event === fulfillment);
 
+const canUndoStep = (order) =>
+  order.status === "confirmed" && Boolean(findLatestStep(order));
+
 function drawLines({ drawList, drawBoolean, drawInteger, pickRecord }) {
   const maxLineCount = drawBoolean(0.003) ? MAX_ORDER_LINES : 3;
   return drawList(1, maxLineCount, () => ({
@@ -48,7 +51,7 @@ export const ORDER_GENERATORS = {
   },
 
   undoAdvance({ pickRecord }) {
-    const order = pickRecord("orders", findLatestStep);
+    const order = pickRecord("orders", canUndoStep);
     return { id: order.id, undoOf: findLatestStep(order).clientId };
   },
 };
