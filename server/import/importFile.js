@@ -2,7 +2,7 @@ import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { createWriter } from "../changes/createWriter.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
-import { parseFile } from "./parseFile.js";
+import { needsColumn, parseFile } from "./parseFile.js";
 import { createPreviewFormat } from "./plan/createPreviewFormat.js";
 import { ImportPlan } from "./plan/ImportPlan.js";
 import { Questions } from "./Questions.js";
@@ -59,13 +59,11 @@ export async function importFile(database, request, onProgress = () => {}) {
   const context = await createContext(database, request, onProgress);
   const file = await parseFile(context);
   const report = {
-    fields: Object.entries(context.fields).map(
-      ([field, { label, isRequired = false }]) => ({
-        field,
-        label,
-        isRequired,
-      }),
-    ),
+    fields: Object.entries(context.fields).map(([field, definition]) => ({
+      field,
+      label: definition.label,
+      isRequired: needsColumn(definition),
+    })),
     columns: file.columns,
     missingFields: file.missingFields,
     questions: context.questions.listQuestions(),

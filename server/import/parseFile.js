@@ -9,6 +9,9 @@ function describeColumns({ columns, rows }) {
   });
 }
 
+export const needsColumn = ({ isRequired = false, isGenerated }) =>
+  isRequired && !isGenerated;
+
 /** Reads `context.bytes` into typed rows. The result holds none of the raw cells. */
 export async function parseFile(context) {
   const { bytes, fields } = context;
@@ -20,7 +23,7 @@ export async function parseFile(context) {
     columns: describeColumns(table),
     mappedFields,
     missingFields: Object.keys(fields).filter(
-      (field) => fields[field].isRequired && !mappedFields.includes(field),
+      (field) => needsColumn(fields[field]) && !mappedFields.includes(field),
     ),
     totalsRows,
     rows: await parseRows(table, context),

@@ -4,9 +4,9 @@ import { normalizeSearchText } from "@drumside/domain/values/search.js";
 import { readRecords } from "../../records/readRecordPages.js";
 import { createCellRefusal, getCellText, normalizeText } from "./cellText.js";
 
-const AMBIGUOUS = Symbol("ambiguous");
+export const AMBIGUOUS = Symbol("ambiguous");
 
-const normalizeName = (name) =>
+export const normalizeName = (name) =>
   normalizeSearchText(normalizeText(name)).replace(/[\s,]/g, "");
 
 /** A cell that names a stored record by its code, its id or a unique name. */

@@ -10,6 +10,7 @@ export const customerImport = {
   fields: {
     code: {
       ...CODE_FIELD,
+      isGenerated: true,
       headers:
         "customer code, customer number, account code, account number, customer id, number, reference, ref, id",
     },

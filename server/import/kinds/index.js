@@ -15,6 +15,7 @@ import { productImport } from "./products.js";
  * - `type(column, context)`: returns the parser of the column's filled cells
  * - `isRequired`: a new record needs it
  * - `isKey`: it identifies a record, so that a file of updates needs no other
+ * - `isGenerated`: a file may lack this key, and its rows then match by name
  * - `isTitle`: it names a row in the preview
  * - `formatter`: the `createPreviewFormat` function that shows it
  * - `isRare`: the template leaves it out

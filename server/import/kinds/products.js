@@ -15,6 +15,7 @@ export const productImport = {
   fields: {
     sku: {
       ...CODE_FIELD,
+      isGenerated: true,
       label: "SKU",
       headers:
         "product code, item code, code, variant sku, item number, article number, product id, id",

@@ -2,6 +2,7 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { getIndexKey } from "@drumside/domain/records/indexKeys.js";
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
+import { assignCodes } from "./assignCodes.js";
 import { planCreate } from "./planCreate.js";
 import {
   assertRequiredValues,
@@ -59,7 +60,8 @@ export function definePlanByKey({
       return { row, key };
     }
 
-    for (const chunk of iterateChunks(rows, "checking")) {
+    const codedRows = await assignCodes(plan.context, rows);
+    for (const chunk of iterateChunks(codedRows, "checking")) {
       const source = plan.createSource();
       const keyedRows = chunk.flatMap(
         (row) => plan.checkRow(row, () => claimKey(row)) ?? [],

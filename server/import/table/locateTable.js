@@ -36,24 +36,33 @@ function findHeaderIndex(rows, isKnownHeader) {
 const hasContent = ({ cells }) =>
   cells.some((cell) => /[\p{L}\p{N}]/u.test(getCellText(cell)));
 
-const isUnitsRow = (row) =>
-  listTexts(row).every((text) => splitWords(text).every(isUnitWord));
+/** A name has no unit, although "Bob" and "Ron" are also currency codes. */
+function isUnitsRow(row, headerMatches) {
+  return listTexts(row).every((text, index) =>
+    splitWords(text).every(
+      (word) => headerMatches[index]?.field !== "name" && isUnitWord(word),
+    ),
+  );
+}
 
 /** Returns `{headers, rows}`, without the title rows above the header. */
-export function locateTable(fileRows, isKnownHeader) {
+export function locateTable(fileRows, matchColumn) {
   if (fileRows.length === 0) {
     throw new Refusal("empty_file", "This file is empty.");
   }
-  const headerIndex = findHeaderIndex(fileRows, isKnownHeader);
+  const headerIndex = findHeaderIndex(fileRows, matchColumn);
+  const headerTexts = listTexts(fileRows[headerIndex]);
   const body = fileRows.slice(headerIndex + 1);
-  const units = body[0] && isUnitsRow(body[0]) ? listTexts(body.shift()) : [];
+  const hasUnitsRow =
+    body[0] && isUnitsRow(body[0], headerTexts.map(matchColumn));
+  const units = hasUnitsRow ? listTexts(body.shift()) : [];
   const rows = body.filter(hasContent);
   if (rows.length === 0) {
     throw new Refusal("empty_file", "This file has no rows under its header.");
   }
   if (rows.length > MAX_IMPORT_ROWS) throw createLimitRefusal("rows");
 
-  const headers = listTexts(fileRows[headerIndex]).map((text, index) => {
+  const headers = headerTexts.map((text, index) => {
     const header = text || `Column ${index + 1}`;
     const unit = units[index] ?? "";
     return splitWords(unit).length > 0 ? `${header} ${unit}` : header;

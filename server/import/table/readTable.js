@@ -15,11 +15,16 @@ const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum):?$/i;
 const isWorkbook = (bytes) =>
   ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 
-/** A row with every required cell is data, even for a customer named "Total". */
-function isTotalsRow({ cells }, requiredColumns) {
+/** A customer named "Total" has every required cell, and more than that label. */
+function isTotalsRow({ cells }, columns, fields) {
+  if (!TOTAL_LABEL.test(getCellText(cells.find(Boolean)))) return false;
+  const isFilled = ({ index }) => Boolean(cells[index]);
+  const mappedColumns = columns.filter(({ field }) => field);
   return (
-    TOTAL_LABEL.test(getCellText(cells.find(Boolean))) &&
-    requiredColumns.some(({ index }) => !cells[index])
+    mappedColumns.filter(isFilled).length <= 1 ||
+    !mappedColumns
+      .filter(({ field }) => fields[field].isRequired)
+      .every(isFilled)
   );
 }
 
@@ -42,13 +47,10 @@ export function readTable(bytes, context) {
   );
   assertMappedHeadersExist(headers, mapping);
   const columns = mapColumns(headers, matchColumn, context);
-  const requiredColumns = columns.filter(
-    ({ field }) => fields[field]?.isRequired,
-  );
   return {
     columns,
-    rows: rows.filter((row) => !isTotalsRow(row, requiredColumns)),
-    totalsRows: rows.filter((row) => isTotalsRow(row, requiredColumns)),
+    rows: rows.filter((row) => !isTotalsRow(row, columns, fields)),
+    totalsRows: rows.filter((row) => isTotalsRow(row, columns, fields)),
     delimiter: file.delimiter,
     headerCellCount,
   };

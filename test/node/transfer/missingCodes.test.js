@@ -1,0 +1,74 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  createTransferRoastery,
+  listRefusals,
+  parseTestFile,
+} from "../../support/imports.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+
+const server = await startServerForFile();
+
+const listTitles = (rows) => rows.map(({ title }) => title);
+
+test("customers without a code column get unused codes from their names", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addCustomer({ code: "cafe-nord" });
+  const { rows } = await roastery.importFile("customers", [
+    "Name,Phone",
+    "Café Nord Quay,1",
+    "Café Nord Park,2",
+    "珈琲,3",
+  ]);
+  assert.deepEqual(listTitles(rows.added), [
+    "CAFE-NORD-2",
+    "CAFE-NORD-3",
+    "0001",
+  ]);
+});
+
+test("a row without a code updates the customer of that name", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addCustomer({ code: "007", name: "Alba" });
+  await roastery.importFile("customers", "Name,Phone\nAlba,030 123");
+  const customers = await roastery.listRecords("customers");
+  assert.deepEqual(
+    customers.map(({ code, phone }) => [code, phone]),
+    [["007", "030 123"]],
+  );
+});
+
+test("a row without a code is refused if several customers have its name", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addCustomer({ name: "Alba" });
+  await roastery.addCustomer({ name: "Alba" });
+  const report = await roastery.importFile("customers", "Name,Phone\nAlba,1");
+  assert.match(listRefusals(report)[0], /is the name of several customers/);
+});
+
+test("products without a SKU column match by name and pack size", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addProduct({ sku: "G250", name: "Guji", unit: "bag250g" });
+  const { rows } = await roastery.importFile("products", [
+    "Name,Size,Price",
+    "Guji,250 g,9",
+    "Guji,1 kg,30",
+  ]);
+  assert.deepEqual(
+    [listTitles(rows.changed), listTitles(rows.added)],
+    [["G250"], ["GUJI"]],
+  );
+});
+
+for (const [title, lines] of [
+  ["a name that spells a currency is not a row of units", ["Bob,"]],
+  ["a totals row is left out of a file without codes", ["Bob,", "Total,"]],
+]) {
+  test(title, async () => {
+    const { rows } = await parseTestFile("customers", ["Name,Phone", ...lines]);
+    assert.deepEqual(
+      rows.map(({ values }) => values),
+      [{ name: "Bob" }],
+    );
+  });
+}
