@@ -4,7 +4,14 @@ import {
 } from "@drumside/domain/customers/customer.js";
 import { codeType, emailType, textType } from "../cells/textTypes.js";
 import { definePlanByKey } from "../plan/planByKey.js";
+import { ADDRESS_FIELDS, joinAddress } from "./addressFields.js";
 import { ARCHIVED_FIELD, CODE_FIELD } from "./commonFields.js";
+
+/** A row without a street, such as "Code,City", does not replace a stored address. */
+function prepareValues(values, existingCustomer, { context }) {
+  if (existingCustomer?.address && !values.address) return values;
+  return { ...values, address: joinAddress(values, context.mappedFields) };
+}
 
 export const customerImport = {
   fields: {
@@ -31,17 +38,13 @@ export const customerImport = {
       headers: "phone number, telephone, tel, mobile",
       type: codeType,
     },
-    address: {
-      label: "Address",
-      headers:
-        "delivery address, shipping address, billing address, street address",
-      type: textType,
-    },
+    ...ADDRESS_FIELDS,
     isArchived: ARCHIVED_FIELD,
   },
   planRows: definePlanByKey({
     keyName: "codeKey",
     create: createCustomer,
     update: updateCustomer,
+    prepareValues,
   }),
 };

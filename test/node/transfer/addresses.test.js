@@ -1,0 +1,41 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createTransferRoastery } from "../../support/imports.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+
+const server = await startServerForFile();
+
+async function importAddress(headers, cells) {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addCustomer({ code: "A", address: "Old Quay 1" });
+  await roastery.importFile("customers", [`Code;${headers}`, `A;${cells}`]);
+  const [{ address }] = await roastery.listRecords("customers");
+  return address;
+}
+
+for (const [headers, cells, expected] of [
+  [
+    "Street;House no.;Postcode;City",
+    "Hauptstraße;5;01067;Dresden",
+    "Hauptstraße 5\n01067 Dresden",
+  ],
+  [
+    "Address1;Address2;City;State;ZIP;Country",
+    "5 Boston Rd;Unit 2;Boston;MA;02134;USA",
+    "5 Boston Rd\nUnit 2\nBoston MA 02134\nUSA",
+  ],
+  [
+    "Billing street;Billing city;Shipping street;Shipping city",
+    "Box 1;Leeds;2 Quay;Hull",
+    "2 Quay\nHull",
+  ],
+  ["Address;City", "2 Quay, Hull;Hull", "2 Quay, Hull"],
+]) {
+  test(`the columns ${headers} give one address`, async () => {
+    assert.equal(await importAddress(headers, cells), expected);
+  });
+}
+
+test("a city alone does not replace a stored address", async () => {
+  assert.equal(await importAddress("City", "Hull"), "Old Quay 1");
+});
