@@ -43,6 +43,7 @@ const ORDER_FIELDS = [
   "status",
   "fulfillment",
   "dueDate",
+  "shipDate",
   "note",
   "code",
 ];
@@ -57,6 +58,8 @@ function listOrderRows(order, { source, roastery }) {
     ...order,
     ...line,
     date: getZonedDate(order.createdAt, roastery.timeZone),
+    shipDate:
+      order.shippedAt && getZonedDate(order.shippedAt, roastery.timeZone),
     customerName: source.get("customers", order.customerId).name,
     currency: roastery.currency,
   }));

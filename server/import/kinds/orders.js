@@ -1,4 +1,6 @@
+import { checkHeaderUnit } from "../cells/checkHeaderUnit.js";
 import { dateType, zonedDateType } from "../cells/dateTypes.js";
+import { discountType } from "../cells/discountType.js";
 import { countType } from "../cells/numberTypes.js";
 import { currencyType, priceType } from "../cells/priceTypes.js";
 import { customerType, productType } from "../cells/referenceTypes.js";
@@ -51,14 +53,20 @@ export const orderImport = {
     qty: {
       label: "Quantity",
       headers: "line item quantity, units",
-      type: countType,
+      type: checkHeaderUnit(countType),
       isRequired: true,
     },
     unitPrice: {
       label: "Unit price",
       headers: "price, price each, line item price, unit amount, rate",
-      type: priceType,
+      type: checkHeaderUnit(priceType),
       isRequired: true,
+    },
+    discount: {
+      label: "Discount",
+      headers: "line discount, line item discount, discount rate",
+      type: discountType,
+      isRare: true,
     },
     lineTotal: { label: "Line total", type: priceType, isRare: true },
     currency: { label: "Currency", type: currencyType, isRare: true },
@@ -76,6 +84,13 @@ export const orderImport = {
       isRare: true,
     },
     dueDate: { label: "Due date", headers: "delivery date", type: dateType },
+    shipDate: {
+      label: "Ship date",
+      headers:
+        "shipped at, shipped on, date shipped, shipped date, shipping date, dispatch date, fulfilled at",
+      type: zonedDateType,
+      isRare: true,
+    },
     note: { label: "Note", headers: "notes, comments", type: textType },
     code: { label: "Label code", type: codeType, isRare: true },
   },

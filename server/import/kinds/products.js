@@ -3,6 +3,7 @@ import {
   updateProduct,
 } from "@drumside/domain/products/product.js";
 import { toKg } from "@drumside/domain/values/decimal.js";
+import { checkHeaderUnit } from "../cells/checkHeaderUnit.js";
 import { percentageType } from "../cells/numberTypes.js";
 import { packSizeType } from "../cells/packSizeType.js";
 import { priceType } from "../cells/priceTypes.js";
@@ -38,7 +39,7 @@ export const productImport = {
       label: "Unit price",
       headers:
         "price, wholesale price, sales price, selling price, list price, variant price",
-      type: priceType,
+      type: checkHeaderUnit(priceType),
       isRequired: true,
       formatter: "formatMoney",
     },

@@ -1,7 +1,7 @@
 import { ORDER_DEFAULTS } from "@drumside/domain/orders/draftCommands.js";
 import { deriveOrderCode } from "@drumside/domain/orders/orderIdentity.js";
 import { buildLines } from "@drumside/domain/orders/orderLines.js";
-import { getStepIndex } from "@drumside/domain/orders/orderState.js";
+import { hasReachedStep } from "@drumside/domain/orders/orderState.js";
 import { getZonedNoon } from "@drumside/domain/values/dates.js";
 import { compactRecord } from "../plan/compactRecord.js";
 
@@ -16,22 +16,22 @@ function listEvents({ status, fulfillment }) {
   ].filter(Boolean);
 }
 
-/** A file knows only the order's day, so every event gets that day. */
+/** A file knows only days. Shipping and delivery get `shipDate`, and other events `date`. */
 function buildTimeline(input, { roastery, now }) {
-  const noon = getZonedNoon(input.date, roastery.timeZone);
-  const at = noon < now ? noon : now;
-  const getStepTime = (step) =>
-    getStepIndex(input.fulfillment) >= getStepIndex(step) ? at : null;
+  const [createdAt, shippedAt] = [input.date, input.shipDate ?? input.date]
+    .map((date) => getZonedNoon(date, roastery.timeZone))
+    .map((noon) => (noon < now ? noon : now));
+  const isShipped = hasReachedStep(input, "shipped");
   return {
-    createdAt: at,
-    updatedAt: at,
-    packedAt: getStepTime("packed"),
-    shippedAt: getStepTime("shipped"),
+    createdAt,
+    updatedAt: isShipped && shippedAt > createdAt ? shippedAt : createdAt,
+    packedAt: hasReachedStep(input, "packed") ? createdAt : null,
+    shippedAt: isShipped ? shippedAt : null,
     history: listEvents(input).map(([event, fulfillment]) => ({
       event,
       fulfillment,
       userId: null,
-      at,
+      at: hasReachedStep({ fulfillment }, "shipped") ? shippedAt : createdAt,
       clientId: null,
     })),
   };
@@ -41,8 +41,13 @@ function buildTimeline(input, { roastery, now }) {
 export function createOrderBuilder(context) {
   const timelines = new Map();
   return function buildOrder(records, input) {
-    const { date, ...fields } = input;
-    const timelineKey = [date, input.status, input.fulfillment].join();
+    const { date, shipDate, ...fields } = input;
+    const timelineKey = [
+      date,
+      shipDate,
+      input.status,
+      input.fulfillment,
+    ].join();
     if (!timelines.has(timelineKey)) {
       timelines.set(timelineKey, buildTimeline(input, context));
     }

@@ -6,15 +6,25 @@ import {
   calculateLineTotal,
   lineSchema,
 } from "@drumside/domain/orders/orderLines.js";
-import { ORDER_STATUSES } from "@drumside/domain/orders/orderState.js";
-import { Big } from "@drumside/domain/values/decimal.js";
+import {
+  hasReachedStep,
+  ORDER_STATUSES,
+} from "@drumside/domain/orders/orderState.js";
+import { Big, toUnitPrice } from "@drumside/domain/values/decimal.js";
 import {
   createDateSchema,
   createTextSchema,
 } from "@drumside/domain/values/schemas.js";
 import { assertRequiredValues } from "../plan/rowValues.js";
 
-const LINE_FIELDS = ["productId", "qty", "unitPrice", "lineTotal", "grind"];
+const LINE_FIELDS = [
+  "productId",
+  "qty",
+  "unitPrice",
+  "discount",
+  "lineTotal",
+  "grind",
+];
 
 // Another program may round a half cent the other way.
 const LINE_TOTAL_TOLERANCE = "0.01";
@@ -23,6 +33,7 @@ const orderSchema = createOrder.input.extend({
   number: createTextSchema("Order number", MAX_CODE_LENGTH),
   code: createTextSchema("Label code", MAX_CODE_LENGTH).optional(),
   date: createDateSchema("Date"),
+  shipDate: createDateSchema("Ship date").optional(),
 });
 
 const createRefusal = (message) => new Refusal("invalid_input", message);
@@ -37,7 +48,10 @@ function splitFields(object) {
 
 function parseLine(fields, values) {
   assertRequiredValues(fields, values);
-  const line = parseInput(lineSchema, values);
+  const unitPrice = values.discount
+    ? toUnitPrice(Big(values.unitPrice).minus(values.discount))
+    : values.unitPrice;
+  const line = parseInput(lineSchema, { ...values, unitPrice });
   const expectedTotal = calculateLineTotal(line);
   const difference = Big(values.lineTotal ?? expectedTotal).minus(
     expectedTotal,
@@ -65,6 +79,14 @@ function finishOrder(fields, values, lines, today) {
     ...resolveState(values),
   };
   if (order.date > today) throw createRefusal("Date is in the future");
+  if (!hasReachedStep(order, "shipped")) {
+    // The ship date of an order that has not shipped is a planned one.
+    order.dueDate ??= order.shipDate ?? null;
+  } else if (order.shipDate > today) {
+    throw createRefusal(
+      "Ship date is in the future. Give an order that has not shipped the status “open”",
+    );
+  }
   if (order.status === "draft" && order.fulfillment !== "unfulfilled") {
     throw createRefusal(`A draft cannot be ${order.fulfillment}`);
   }

@@ -1,0 +1,46 @@
+import { Big } from "@drumside/domain/values/decimal.js";
+import { createAmountParser, defineAmountType } from "./amounts.js";
+import { quoteCell } from "./cellText.js";
+import { isCurrency } from "./currencies.js";
+import { priceType } from "./priceTypes.js";
+
+const PERCENT_WORDS = ["%", "pct", "percent", "rate"];
+
+function findHeaderBasis({ words }) {
+  if (words.some((word) => PERCENT_WORDS.includes(word))) return "percent";
+  return words.some(isCurrency) ? "line" : undefined;
+}
+
+/** Reads a percentage, or an amount off the whole line, as the amount off one unit. */
+export const discountType = defineAmountType((column, context) => {
+  const parseAmount = createAmountParser(column, context);
+  const parsePrice = priceType(column, context);
+  const headerBasis = findHeaderBasis(column);
+
+  function getBasis(cell, unit) {
+    if (unit) return unit === "%" ? "percent" : "line";
+    return (
+      headerBasis ??
+      context.questions.getAnswer({
+        id: `${column.field}.basis`,
+        message: `What is ${quoteCell(cell)} under “${column.header}”?`,
+        options: [
+          { value: "percent", label: "A percentage" },
+          { value: "line", label: "An amount off the whole line" },
+        ],
+      })
+    );
+  }
+
+  return (cell, row) => {
+    const { amount, unit } = parseAmount(cell);
+    if (Big(amount).eq(0) || !Number(row.qty) || !row.unitPrice) {
+      return undefined;
+    }
+    const discount =
+      getBasis(cell, unit) === "percent"
+        ? Big(row.unitPrice).times(amount).div(100)
+        : Big(parsePrice(cell, row)).div(row.qty);
+    return discount.abs().toFixed();
+  };
+});

@@ -1,0 +1,67 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { listRefusals } from "../../support/imports.js";
+import { APRIL, createReportRoastery } from "../../support/reportRoastery.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+
+const server = await startServerForFile();
+
+/** Imports one order of 30 March, for a coffee that is sold by the kg. */
+async function importOrder(headers, cells) {
+  const roastery = await createReportRoastery(server);
+  const report = await roastery.importFile("orders", [
+    `Order,Date,Customer,SKU,${headers}`,
+    `1,2025-03-30,DELI,GUJI,${cells}`,
+  ]);
+  const [order] = await roastery.listRecords("orders");
+  return { roastery, report, order };
+}
+
+test("a sale stays in its month of shipping through import and export", async () => {
+  const { roastery } = await importOrder(
+    "Qty,Price,Shipped on",
+    "10,5,2025-04-02",
+  );
+  const copy = await createReportRoastery(server);
+  await copy.importFile("orders", await roastery.exportFile("orders"));
+  const { totals } = await copy.fetchReport("sales-by-customer", APRIL);
+  assert.equal(totals.total, "50.00");
+});
+
+test("the ship date of an open order is its due date", async () => {
+  const { order } = await importOrder(
+    "Qty,Price,Status,Ship date",
+    "10,5,open,2999-01-01",
+  );
+  assert.deepEqual([order.dueDate, order.shippedAt], ["2999-01-01", null]);
+});
+
+for (const [header, cell] of [
+  ["Discount", "20%"],
+  ["Discount %", "20"],
+  ["Discount", "€10"],
+  ["Discount (EUR)", "-10"],
+]) {
+  test(`${cell} under ${header} takes 10.00 off 10 × 5.00`, async () => {
+    const { order } = await importOrder(`Qty,Price,${header}`, `10,5,${cell}`);
+    assert.equal(order.total, "40.00");
+  });
+}
+
+test("a discount without a unit is asked about", async () => {
+  const { report } = await importOrder("Qty,Price,Discount", "10,5,20");
+  assert.deepEqual(
+    [report.status, report.questions[0].id],
+    ["incomplete", "discount.basis"],
+  );
+});
+
+test("a quantity in pounds is refused for a coffee that is sold by the kg", async () => {
+  const { report } = await importOrder("Qty (lb),Price", "10,5");
+  assert.match(listRefusals(report)[0], /not sold by the lb/);
+});
+
+test("headers in kg are accepted for a coffee that is sold by the kg", async () => {
+  const { order } = await importOrder("Qty (kg),Price per kg", "10,5");
+  assert.equal(order.total, "50.00");
+});
