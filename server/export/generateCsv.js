@@ -7,6 +7,10 @@ import {
   REFERENCES,
 } from "./exportLayouts.js";
 
+// An import reads a column named "coffee" as the product's name.
+const getHeader = (field) =>
+  field === "coffeeId" ? "packOf" : field.replace(/Id$/, "");
+
 function loadReferences(source, table, records) {
   const items = records.flatMap((record) => [
     record,
@@ -45,7 +49,7 @@ export async function* generateCsv(database, roasteryId, kind) {
   const { fields, sortFields, listRows } = getExportLayout(table);
   const createSource = () => createRecordSource(database, roasteryId);
   const [roastery] = await createSource().load("roasteries", [roasteryId]);
-  yield formatCsvFile([fields.map((field) => field.replace(/Id$/, ""))]);
+  yield formatCsvFile([fields.map(getHeader)]);
 
   const pages = readRecordPages(database, { roasteryId, kind, sortFields });
   for await (const records of pages) {

@@ -7,8 +7,13 @@ import { checkHeaderUnit } from "../cells/checkHeaderUnit.js";
 import { percentageType } from "../cells/numberTypes.js";
 import { packSizeType } from "../cells/packSizeType.js";
 import { priceType } from "../cells/priceTypes.js";
-import { booleanType, textType } from "../cells/textTypes.js";
+import { booleanType, codeType, textType } from "../cells/textTypes.js";
 import { weightType } from "../cells/weightTypes.js";
+import {
+  loadCoffeeLinks,
+  resolveCoffeeLinks,
+  splitCoffeesFromPacks,
+} from "../plan/coffeeLinks.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import { ARCHIVED_FIELD, CODE_FIELD } from "./commonFields.js";
 
@@ -44,6 +49,19 @@ export const productImport = {
       formatter: "formatMoney",
     },
     isCoffee: { label: "Is coffee", type: booleanType, isRare: true },
+    coffeeId: {
+      label: "Pack of",
+      headers: "coffee sku",
+      type: codeType,
+      isRare: true,
+      formatter: "formatCoffeeLink",
+    },
+    recipe: {
+      label: "Recipe",
+      type: textType,
+      isRare: true,
+      formatter: "formatRecipe",
+    },
     roastLossPct: {
       label: "Roast loss",
       type: percentageType,
@@ -62,8 +80,11 @@ export const productImport = {
     keyName: "skuKey",
     create: createProduct,
     update: updateProduct,
-    prepareValues: (values) => ({
+    splitStages: splitCoffeesFromPacks,
+    loadReferences: loadCoffeeLinks,
+    prepareValues: (values, existingProduct, plan, source) => ({
       ...values,
+      ...resolveCoffeeLinks(source, values, plan),
       drumLoadKg: values.drumLoadKg && toKg(values.drumLoadKg),
     }),
   }),

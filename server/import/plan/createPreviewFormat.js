@@ -1,6 +1,7 @@
 import { getUnitLabel } from "@drumside/domain/products/units.js";
 import { createFormat } from "@drumside/domain/values/createFormat.js";
 import { Big } from "@drumside/domain/values/decimal.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { WEIGHT_UNITS } from "@drumside/domain/values/weight.js";
 
 /** `createFormat` with the further formatters that a field can name. */
@@ -10,6 +11,8 @@ export function createPreviewFormat(options) {
   return {
     ...format,
     formatPackSize: getUnitLabel,
+    formatCoffeeLink: () => "a coffee",
+    formatRecipe: (recipe) => formatCount(recipe.length, "lot"),
     formatPercent: (value) => `${format.formatNumber(value)}%`,
     formatDensity: (value) => `${format.formatNumber(value)}\u00a0g/L`,
     formatPricePerKg(price) {

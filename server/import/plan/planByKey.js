@@ -15,16 +15,20 @@ import {
  * `create`; any other runs `update` with the filled cells that differ.
  *
  * - `keyName`: the computed key, which is made of the fields marked `isKey`
- * - `prepareValues(values, existing, plan)`: a row's values as command input
+ * - `splitStages(rows)`: groups of rows, each planned before the next is read
+ * - `loadReferences(source, rows, plan)`: loads what `prepareValues` reads
+ * - `prepareValues(values, existing, plan, source)`: a row's values as command input
  */
 export function definePlanByKey({
   keyName,
   create,
   update,
+  splitStages = (rows) => [rows],
+  loadReferences = async () => {},
   prepareValues = (values) => values,
 }) {
-  function planRow(plan, row, existing) {
-    const values = prepareValues(row.values, existing, plan);
+  function planRow(plan, source, row, existing) {
+    const values = prepareValues(row.values, existing, plan, source);
     if (!existing) return planCreate(plan.context, create, row, values);
 
     const { id } = existing;
@@ -60,8 +64,7 @@ export function definePlanByKey({
       return { row, key };
     }
 
-    const codedRows = await assignCodes(plan.context, rows);
-    for (const chunk of iterateChunks(codedRows, "checking")) {
+    async function planChunk(chunk) {
       const source = plan.createSource();
       const keyedRows = chunk.flatMap(
         (row) => plan.checkRow(row, () => claimKey(row)) ?? [],
@@ -71,11 +74,18 @@ export function definePlanByKey({
         keyName,
         keyedRows.map(({ key }) => key),
       );
+      await loadReferences(source, chunk, plan);
       const changes = keyedRows.map(({ row, key }) => {
         const [existing] = source.findBy(kind, keyName, key);
-        return plan.checkRow(row, () => planRow(plan, row, existing));
+        return plan.checkRow(row, () => planRow(plan, source, row, existing));
       });
       await plan.runChanges(source, changes.filter(Boolean));
+    }
+
+    for (const stage of splitStages(await assignCodes(plan.context, rows))) {
+      for (const chunk of iterateChunks(stage, "checking")) {
+        await planChunk(chunk);
+      }
     }
   };
 }

@@ -14,6 +14,7 @@ export function assertRequiredValues(fields, values) {
 
 /** The form in which a stored value is compared with an imported one. */
 export function toComparable(value = null) {
+  if (Array.isArray(value)) return JSON.stringify(value);
   return typeof value === "string" ? normalizeText(value) : value;
 }
 

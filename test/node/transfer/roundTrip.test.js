@@ -105,6 +105,34 @@ test("importing a roastery's own export changes nothing", async () => {
   }
 });
 
+async function exportBlendWithPack() {
+  const roastery = await createTransferRoastery(server);
+  const lots = [
+    await roastery.addLot({ code: "Lot 5" }),
+    await roastery.addLot(),
+  ];
+  const coffee = await roastery.addCoffee(lots, { sku: "HOUSE" });
+  await roastery.addProduct({ sku: "250-HOUSE", coffeeId: coffee.id });
+  return {
+    lots: await roastery.exportFile("lots"),
+    products: await roastery.exportFile("products"),
+  };
+}
+
+for (const kinds of [
+  ["lots", "products"],
+  ["products", "lots", "products"],
+]) {
+  test(`a blend and its pack round-trip in the order ${kinds.join(", ")}`, async () => {
+    const files = await exportBlendWithPack();
+    const copy = await createTransferRoastery(server);
+    for (const kind of kinds) await copy.importFile(kind, files[kind]);
+    assert.equal(await copy.exportFile("products"), files.products);
+    const { counts } = await copy.importFile("products", files.products);
+    assert.equal(counts.unchanged, 2);
+  });
+}
+
 test("orders are exported by line", async () => {
   const rows = parseCsv(await original.exportFile("orders"));
   assert.deepEqual(
