@@ -62,7 +62,7 @@ test("a new line starts from an imported price, and says so", async ({
   const page = await openDevice();
   await openFromMore(page, "Back office");
   await pressButton(page, "Import");
-  await pressButton(page, "Customer prices");
+  await getRow(page, "Customer prices").click();
   await chooseFile(
     page,
     `Customer,SKU,Price\n${customer.name},${product.sku},11.80`,
