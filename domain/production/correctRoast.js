@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import { applyAdjustments } from "../inventory/applyAdjustment.js";
 import { requireRecord } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { idSchema } from "../values/schemas.js";
@@ -13,6 +14,10 @@ import {
   returnGreen,
   ROAST_FIELDS,
 } from "./roastWeights.js";
+import {
+  listCorrectionIds,
+  reviseCorrections,
+} from "./shortfallCorrections.js";
 
 /**
  * Logs the difference on each lot, so the original adjustments stay in the log.
@@ -21,16 +26,25 @@ import {
 function logCorrection(overlay, previous, batch, context) {
   const note = `Correction of ${describeBatch(overlay, batch.id)}`;
   const overlayContext = { ...context, records: overlay };
-  const isRedated = batch.roastedAt !== previous.roastedAt;
-  if (isRedated) {
-    overlay.applyDelta({
-      records: returnGreen(previous, note, overlayContext),
-    });
+  const saveRecords = (records) => overlay.applyDelta({ records });
+  const logEntries = (entries, at) =>
+    saveRecords(applyAdjustments(entries, { ...overlayContext, at }));
+  const { withdrawals, renewals } = reviseCorrections(
+    overlay,
+    previous,
+    batch,
+    note,
+  );
+  if (batch.roastedAt === previous.roastedAt) {
+    const usage = calculateUsage(batch.inputs, previous.inputs);
+    saveRecords(consumeGreen(batch, usage, note, overlayContext));
+    logEntries(withdrawals, previous.roastedAt);
+    return;
   }
-  const usage = calculateUsage(batch.inputs, isRedated ? [] : previous.inputs);
-  overlay.applyDelta({
-    records: consumeGreen(batch, usage, note, overlayContext),
-  });
+  saveRecords(returnGreen(previous, note, overlayContext));
+  logEntries(withdrawals, previous.roastedAt);
+  logEntries(renewals, batch.roastedAt);
+  saveRecords(consumeGreen(batch, batch.inputs, note, overlayContext));
 }
 
 export const correctRoast = {
@@ -42,11 +56,17 @@ export const correctRoast = {
   input: z.object({ id: idSchema, ...ROAST_FIELDS }),
   async read(source, input) {
     const batch = await readForRevision(source, input);
-    const inputs = [...input.inputs, ...(batch?.inputs ?? [])];
-    await source.load(
-      "lots",
-      inputs.map(({ lotId }) => lotId),
-    );
+    if (!batch) return;
+    await Promise.all([
+      source.load(
+        "lots",
+        [...input.inputs, ...batch.inputs].map(({ lotId }) => lotId),
+      ),
+      source.load(
+        "adjustments",
+        batch.inputs.flatMap(({ lotId }) => listCorrectionIds(batch, lotId)),
+      ),
+    ]);
   },
   apply(context) {
     const { records, input } = context;

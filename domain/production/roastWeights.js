@@ -100,6 +100,16 @@ export function listShortfalls(records, usage, roastedAt) {
   });
 }
 
+/** `eventNumber` is the 1-based position in the batch's history. */
+export function deriveAdjustmentId(
+  batch,
+  label,
+  lotId,
+  eventNumber = batch.history.length,
+) {
+  return deriveId(batch.id, `${eventNumber}:${label}:${lotId}`);
+}
+
 /**
  * The `{lots, adjustments}` that log `usage` for the latest event of `batch`,
  * after the corrections that the input's `correctedLotIds` allow.
@@ -107,7 +117,7 @@ export function listShortfalls(records, usage, roastedAt) {
 export function consumeGreen(batch, usage, note, context) {
   const { records, input } = context;
   const createEntry = (lotId, reason, fields) => ({
-    id: deriveId(batch.id, `${batch.history.length}:${reason}:${lotId}`),
+    id: deriveAdjustmentId(batch, reason, lotId),
     lotId,
     reason,
     ...fields,
@@ -132,7 +142,7 @@ export function consumeGreen(batch, usage, note, context) {
 /** The `{lots, adjustments}` that reverse all of the usage of `batch`. */
 export function returnGreen(batch, note, context) {
   const entries = batch.inputs.map(({ lotId, kg }) => ({
-    id: deriveId(batch.id, `${batch.history.length}:return:${lotId}`),
+    id: deriveAdjustmentId(batch, "return", lotId),
     lotId,
     reason: "roast",
     deltaKg: kg,

@@ -33,8 +33,8 @@ function isCountedBetweenDates({ roastDate, roastedAt, countTimes }, timeZone) {
 }
 
 /**
- * A batch's adjustments are logged at roasted_at, also after its roast_date is
- * corrected. Returns pairs of movements that move its inputs to the roast_date,
+ * A roast completed without a roastDate has its planned date, but is logged at
+ * roasted_at. Returns pairs of movements that move its inputs to the roast_date,
  * except across a count, whose weight must stay the lot's balance at that time.
  */
 async function listRedatedMovements(scope) {
