@@ -28,9 +28,11 @@ export const countType = defineNumberType({
   convert: (amount) => amount,
 });
 
+export const BAG_WORD = /^(bag|sack)s?$/i;
+
 /** A warehouse can hold part of a bag. */
 export const bagCountType = defineNumberType({
-  unitPattern: /^(bag|sack)s?$/,
+  unitPattern: BAG_WORD,
   convert: (amount) => amount,
 });
 

@@ -6,6 +6,7 @@ import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
 const PACKAGING_WORDS =
   /bags?|pack(et)?s?|pouch(es)?|tins?|box(es)?|bulk|per|[()]|[-/.](?!\d)/g;
 
+const STANDARD_PACKS = { bag1000g: "bag1kg", "bag0.25kg": "bag250g" };
 const LOOSE_UNITS = { kg: "kg", lb: "bag1lb" };
 
 /** Reads "250 g", "12oz bag" or "per kg" as a product's `unit`. */
@@ -19,7 +20,8 @@ export function packSizeType(column, context) {
     if (!/\d/.test(size)) return LOOSE_UNITS[findWeightUnit(size)];
     const { amount, unit } = parseAmount(size);
     const measure = unit ? findWeightUnit(unit) : headerUnit;
-    return measure && `bag${amount}${measure}`;
+    const pack = measure && `bag${amount}${measure}`;
+    return STANDARD_PACKS[pack] ?? pack;
   }
 
   return (cell) => {

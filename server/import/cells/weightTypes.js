@@ -7,7 +7,7 @@ import {
 import { createCellRefusal, getCellText, quoteCell } from "./cellText.js";
 import { findHeaderUnit, findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
 
-const BAGS_TIMES_WEIGHT =
+export const BAGS_TIMES_WEIGHT =
   /^(\d{1,7}) ?(?:(?:bag|sack)s? ?)?(?:[x×*@]|of) ?(\d.*)$/i;
 
 /**
@@ -16,10 +16,13 @@ const BAGS_TIMES_WEIGHT =
  */
 export function createBareUnitResolver(column, context, getCellUnit) {
   const headerUnit = findHeaderUnit(column.words);
+  const hasPoundHeader = context.columns.some(
+    ({ words }) => findHeaderUnit(words) === "lb",
+  );
   let namedUnits;
   return function resolveBareUnit(cell, row) {
     const statedUnit = headerUnit ?? row.weightUnit;
-    if (statedUnit) return statedUnit;
+    if (statedUnit in KG_PER_UNIT) return statedUnit;
     namedUnits ??= [...new Set(column.listCells().map(getCellUnit))].filter(
       Boolean,
     );
@@ -28,7 +31,9 @@ export function createBareUnitResolver(column, context, getCellUnit) {
       throw createCellRefusal(column, cell, problem);
     }
     const unitsInUse = [context.roastery.weightUnit, ...namedUnits];
-    if (unitsInUse.every((unit) => unit === "kg")) return "kg";
+    if (!hasPoundHeader && unitsInUse.every((unit) => unit === "kg")) {
+      return "kg";
+    }
     const answer = context.questions.getAnswer({
       id: `${column.field}.unit`,
       message: `Which unit goes with ${quoteCell(cell)} under “${column.header}”?`,

@@ -3,13 +3,15 @@ import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
 import { Big, toKg } from "@drumside/domain/values/decimal.js";
 import { bagCountType } from "../cells/numberTypes.js";
 import { pricePerKgType } from "../cells/priceTypes.js";
+import { stockType, stockUnitType } from "../cells/stockTypes.js";
 import { textType } from "../cells/textTypes.js";
-import { weightType, weightUnitType } from "../cells/weightTypes.js";
+import { weightType } from "../cells/weightTypes.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import { ARCHIVED_FIELD, CODE_FIELD, DATE_FIELD } from "./commonFields.js";
 
-function calculateStockKg({ onHandKg, bags, bagWeightKg }) {
-  if (onHandKg !== undefined) return toKg(onHandKg);
+function calculateStockKg({ onHandKg: stock, bagWeightKg, ...values }) {
+  if (typeof stock === "string") return toKg(stock);
+  const { bags } = stock ?? values;
   if (bags === undefined) return undefined;
   if (bagWeightKg === undefined) {
     throw new Refusal("invalid_input", "Bags need a bag weight");
@@ -54,14 +56,14 @@ export const lotImport = {
     weightUnit: {
       label: "Unit",
       headers: "uom",
-      type: weightUnitType,
+      type: stockUnitType,
       isRare: true,
     },
     onHandKg: {
       label: "Stock",
       headers:
         "on hand, stock on hand, current stock, remaining, inventory, total weight, net weight, weight, quantity, qty, kg, lb, lbs",
-      type: weightType,
+      type: stockType,
       formatter: "formatWeight",
     },
     bags: {

@@ -1,0 +1,47 @@
+import { defineAmountType, splitAmount } from "./amounts.js";
+import { getCellText, quoteCell } from "./cellText.js";
+import { BAG_WORD, bagCountType } from "./numberTypes.js";
+import {
+  BAGS_TIMES_WEIGHT,
+  weightType,
+  weightUnitType,
+} from "./weightTypes.js";
+
+const QUANTITY_HEADER = /^(quantity|qty)$/i;
+
+/** The unit of a row's stock: "bags", or the unit of its weights. */
+export function stockUnitType(column) {
+  const parseWeightUnit = weightUnitType(column);
+  return (cell) =>
+    BAG_WORD.test(getCellText(cell)) ? "bags" : parseWeightUnit(cell);
+}
+
+/** Gives kilograms, or `{bags}` if the cell is a number of bags. */
+export const stockType = defineAmountType((column, context) => {
+  const parseWeight = weightType(column, context);
+  const parseBagCount = bagCountType(column, context);
+  const fields = context.columns.map(({ field }) => field);
+  const isAmbiguous =
+    QUANTITY_HEADER.test(column.header) &&
+    fields.includes("bagWeightKg") &&
+    !fields.includes("bags");
+
+  function isBagCount(cell, row) {
+    const unit = splitAmount(cell).unit || row.weightUnit;
+    if (unit || !isAmbiguous) return BAG_WORD.test(unit);
+    const answer = context.questions.getAnswer({
+      id: `${column.field}.basis`,
+      message: `What is ${quoteCell(cell)} under “${column.header}”?`,
+      options: [
+        { value: "bags", label: "A number of bags" },
+        { value: "weight", label: "A weight" },
+      ],
+    });
+    return answer !== "weight";
+  }
+
+  return (cell, row) =>
+    !BAGS_TIMES_WEIGHT.test(getCellText(cell)) && isBagCount(cell, row)
+      ? { bags: parseBagCount(cell) }
+      : parseWeight(cell, row);
+});

@@ -1,0 +1,55 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  createTransferRoastery,
+  parseTestFile,
+} from "../../support/imports.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+
+const server = await startServerForFile();
+
+const buildFile = (headers, cells) => [
+  `Lot,Origin,Date,${headers}`,
+  `A,Peru,2026-01-15,${cells}`,
+];
+
+for (const [headers, cells, answers = {}] of [
+  ["Stock,Bag size", "10 bags,69"],
+  ["Quantity,Unit,Bag size", "10,Bags,69"],
+  ["Quantity,Bag size", "10,69", { "onHandKg.basis": "bags" }],
+  ["Quantity,Bag size", "690,69", { "onHandKg.basis": "weight" }],
+]) {
+  test(`${cells} under ${headers} is 690 kg`, async () => {
+    const roastery = await createTransferRoastery(server);
+    await roastery.importFile("lots", buildFile(headers, cells), { answers });
+    const [lot] = await roastery.listRecords("lots");
+    assert.equal(lot.onHandKg, "690.000");
+  });
+}
+
+for (const [headers, expectedId] of [
+  ["Quantity,Bag size", "onHandKg.basis"],
+  ["Weight (lb),Cost", "costPerKg.unit"],
+]) {
+  test(`bare numbers under ${headers} are asked about`, async () => {
+    const { questions } = await parseTestFile(
+      "lots",
+      buildFile(headers, "10,69"),
+    );
+    assert.deepEqual(
+      questions.map(({ id }) => id),
+      [expectedId],
+    );
+  });
+}
+
+test("1000 g and 0.25 kg are the standard pack sizes", async () => {
+  const { rows } = await parseTestFile(
+    "products",
+    "SKU,Size\nA,1000 g\nB,0.25 kg",
+  );
+  assert.deepEqual(
+    rows.map(({ values }) => values.unit),
+    ["bag1kg", "bag250g"],
+  );
+});
