@@ -1,6 +1,6 @@
 import { countDaysBetween } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
-import { addKg, getExcessKg, getMinKg } from "./weights.js";
+import { addKg, getExcessKg, getMinKg, subtractKg } from "./weights.js";
 
 const LOSS_TOLERANCE_PCT = 2;
 
@@ -44,15 +44,21 @@ export function isCountedAfter(batch, timestamp) {
   );
 }
 
+/** Sets `onHandKg`, and attributes the difference to counting. */
+export function setCountedKg(batch, onHandKg) {
+  const deltaKg = subtractKg(onHandKg, batch.onHandKg);
+  return {
+    ...batch,
+    onHandKg,
+    countDeltaKg: addKg(batch.countDeltaKg, deltaKg),
+  };
+}
+
 /** Credits up to `kg`, removed at `removedAt`, that a later count found missing. */
 export function reconcileWithCount(batch, kg, removedAt) {
   if (!isCountedAfter(batch, removedAt)) return batch;
   const creditKg = getMinKg(kg, getExcessKg(0, batch.countDeltaKg));
-  return {
-    ...batch,
-    onHandKg: addKg(batch.onHandKg, creditKg),
-    countDeltaKg: addKg(batch.countDeltaKg, creditKg),
-  };
+  return setCountedKg(batch, addKg(batch.onHandKg, creditKg));
 }
 
 /** `batch` with a history entry. `kg` is the weight that the user entered. */

@@ -9,7 +9,12 @@ import {
   getPackingDate,
   listBatchIds,
 } from "./allocations.js";
-import { isFresh, reconcileWithCount } from "./batch.js";
+import {
+  isCountedAfter,
+  isFresh,
+  reconcileWithCount,
+  setCountedKg,
+} from "./batch.js";
 import { listBatchesInStock, readSharedStock } from "./sharedStock.js";
 
 /** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
@@ -75,10 +80,18 @@ export async function readForUnpacking(source, { id }) {
 }
 
 /** The delta that returns exactly what `packOrder` recorded on `order`. */
-export function unpackOrder(order, { records }) {
+export function unpackOrder(order, { records, at }) {
   const overlay = new RecordSet(records);
   for (const batchId of listBatchIds(order.allocations)) {
     deallocateBatch(overlay, order.id, batchId);
+    const batch = records.get("roastedStock", batchId);
+    // An undone step never took coffee off the shelf, so a later count includes it.
+    if (batch && order.status !== "cancelled" && isCountedAfter(batch, at)) {
+      overlay.put(
+        "roastedStock",
+        setCountedKg(overlay.get("roastedStock", batchId), batch.onHandKg),
+      );
+    }
   }
   overlay.put("orders", { ...order, packedAt: null, allocations: [] });
   return { records: overlay.toDelta().records };

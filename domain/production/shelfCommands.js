@@ -9,6 +9,7 @@ import {
   describeBatch,
   isCountedAfter,
   reconcileWithCount,
+  setCountedKg,
 } from "./batch.js";
 import { batchNoteSchema } from "./roastWeights.js";
 import { addKg, getExcessKg, subtractKg, sumKg } from "./weights.js";
@@ -52,13 +53,7 @@ export const countBatch = defineShelfCommand({
         ({ event, at }) => event === "writtenOff" && at > countedAt,
       ),
     ]);
-    const onHandKg = getExcessKg(kg, removedSinceKg);
-    const deltaKg = subtractKg(onHandKg, batch.onHandKg);
-    return {
-      ...batch,
-      onHandKg,
-      countDeltaKg: addKg(batch.countDeltaKg, deltaKg),
-    };
+    return setCountedKg(batch, getExcessKg(kg, removedSinceKg));
   },
   describe: ({ input, records, format }) =>
     `Set ${describeBatch(records, input.id)} to ${format.formatWeight(input.kg)}`,

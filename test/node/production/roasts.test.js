@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
+import { undoAdvance } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { acceptPlan } from "@drumside/domain/production/acceptPlan.js";
 import { completeRoast } from "@drumside/domain/production/completeRoast.js";
 import { correctRoast } from "@drumside/domain/production/correctRoast.js";
@@ -202,4 +203,14 @@ test("moving a roast to before a count leaves the counted stock", async () => {
     roastDate: getMarchDate(29),
   });
   assert.equal(scenario.getGreenKg(), "88.000");
+});
+
+test("an undo that syncs after a later batch count is not added again", async () => {
+  const scenario = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("10", 20);
+  const order = await scenario.addPackedOrder(2, 21);
+  const { clientId: undoOf, at } = order.history.at(-1);
+  await scenario.runCommand(countBatch, { id, kg: "10", at: getMarchTime(22) });
+  await scenario.runCommand(undoAdvance, { id: order.id, undoOf, at });
+  assert.equal(scenario.getShelfKg({ id }), "10.000");
 });
