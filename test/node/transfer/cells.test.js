@@ -61,7 +61,7 @@ for (const [kind, header, cell, expected] of READINGS) {
 
 const REFUSALS = [
   ["lots", "Stock", "2 kg,lbs", /has two units/],
-  ["lots", "Stock", "12 bags", /is not in kg or lb/],
+  ["lots", "Stock", "12 crates", /is not in kg or lb/],
   ["lots", "Stock", "#REF!", /is not a number/],
   ["lots", "Origin", "#N/A", /is a spreadsheet error/],
   ["lots", "Arrived", "31/02/2026", /is not a date/],
