@@ -137,7 +137,10 @@ export const updateOrder = {
     if (fields.customerId) {
       requireRecord(records, "customers", fields.customerId);
     }
-    const changes = { ...fields, ...(lines && buildLines(records, id, lines)) };
+    const changes = {
+      ...fields,
+      ...(lines && buildLines(records, context.clientId, lines)),
+    };
     const edited = reviseOrder(order, "edited", changes, context);
     return { records: { orders: [edited] } };
   },

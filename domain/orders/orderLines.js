@@ -44,11 +44,14 @@ export function calculateOrderTotal(lines) {
   return toMoney(sumDecimals(lines.map(calculateLineTotal)));
 }
 
-/** Returns an order's `{lines, total}` for parsed input lines. */
-export function buildLines(records, orderId, inputLines) {
+/**
+ * Returns an order's `{lines, total}` for parsed input lines. A missing line id
+ * derives from `idSeed`, which must differ for each version of the order.
+ */
+export function buildLines(records, idSeed, inputLines) {
   const lines = inputLines.map((line, index) => ({
     ...line,
-    id: line.id ?? deriveId(orderId, `line:${index}`),
+    id: line.id ?? deriveId(idSeed, `line:${index}`),
     productId: requireRecord(records, "products", line.productId).id,
     lineTotal: calculateLineTotal(line),
   }));

@@ -162,3 +162,15 @@ test("undo is refused after a teammate's later step", async () => {
     /Cannot undo/,
   );
 });
+
+test("a line without an id can take the position of a line that moved up", async () => {
+  const [line] = (await addDraft()).lines;
+  const newLine = { ...line, id: undefined };
+  const { id, version, lines } = await addDraft({ lines: [newLine, newLine] });
+  const edited = await saveRecord(updateOrder, {
+    id,
+    baseVersion: version,
+    lines: [lines[1], newLine],
+  });
+  assert.equal(edited.total, "50.00");
+});
