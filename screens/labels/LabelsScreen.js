@@ -1,4 +1,3 @@
-import { LABEL_KINDS } from "@drumside/domain/labels/labelContent.js";
 import {
   LABEL_LIMIT_MESSAGE,
   MAX_LABELS_PER_FILE,
@@ -16,22 +15,18 @@ import StackScreen from "../../components/screen/StackScreen.js";
 import SearchBar from "../../components/SearchBar.js";
 import Segments from "../../components/Segments.js";
 import PrintLabelsSheet from "../../components/sheet/PrintLabelsSheet.js";
+import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { presets } from "../../theme/index.js";
+import { listOptions } from "../../utils/listOptions.js";
 import LabelOption from "./LabelOption.js";
 import { searchLabelOptions, useLabelOptions } from "./useLabelOptions.js";
 import { useSelection } from "./useSelection.js";
 
-const KIND_OPTIONS = [
-  { value: "lots", label: "Lots" },
-  { value: "orders", label: "Orders" },
-  { value: "customers", label: "Customers" },
-];
-
-const SEARCH_PLACEHOLDERS = {
-  lots: "Code or origin",
-  orders: "Number or customer",
-  customers: "Name or code",
+const SEGMENTS = {
+  lots: { label: "Lots", searchPlaceholder: "Code or origin" },
+  orders: { label: "Orders", searchPlaceholder: "Number or customer" },
+  customers: { label: "Customers", searchPlaceholder: "Name or code" },
 };
 
 function PrintFooter({ kind, ids }) {
@@ -60,10 +55,8 @@ function PrintFooter({ kind, ids }) {
 }
 
 export default function LabelsScreen({ route }) {
-  const { kind: initialKind, recordId } = route.params ?? {};
-  const [kind, setKind] = useState(
-    Object.hasOwn(LABEL_KINDS, initialKind) ? initialKind : "lots",
-  );
+  const recordId = route.params?.recordId;
+  const [kind, setKind] = useRouteChoice("kind", Object.keys(SEGMENTS));
   const [query, setQuery] = useState("");
   const { selectedIds, setSelected } = useSelection(
     kind,
@@ -115,12 +108,12 @@ export default function LabelsScreen({ route }) {
         <>
           <Segments
             label="Labels for"
-            options={KIND_OPTIONS}
+            options={listOptions(SEGMENTS)}
             value={kind}
             onChange={setKind}
           />
           <SearchBar
-            placeholder={SEARCH_PLACEHOLDERS[kind]}
+            placeholder={SEGMENTS[kind].searchPlaceholder}
             onSearch={setQuery}
           />
         </>

@@ -5,6 +5,7 @@ import RecordList from "../../components/RecordList.js";
 import RefreshButton from "../../components/RefreshButton.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import Segments from "../../components/Segments.js";
+import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { listOptions } from "../../utils/listOptions.js";
 import AnalysisCard from "./AnalysisCard.js";
 import LotFilter from "./LotFilter.js";
@@ -26,7 +27,7 @@ const SEGMENTS = {
 
 export default function QualityScreen({ navigation, route }) {
   const lotId = route.params?.lotId;
-  const kind = route.params?.kind === "analyses" ? "analyses" : "cuppings";
+  const [kind, setKind] = useRouteChoice("kind", Object.keys(SEGMENTS));
   const records = useQualityRecords(kind, lotId);
   const items = useMemo(
     () => (kind === "cuppings" ? groupSessions(records) : records),
@@ -44,7 +45,7 @@ export default function QualityScreen({ navigation, route }) {
             label="Kind of record"
             options={listOptions(SEGMENTS)}
             value={kind}
-            onChange={(value) => navigation.setParams({ kind: value })}
+            onChange={setKind}
           />
           <LotFilter
             lotId={lotId}

@@ -1,15 +1,13 @@
 import { formatCount } from "@drumside/domain/values/formatCount.js";
-import { memo, useState } from "react";
+import { memo } from "react";
 import AppText from "../../components/AppText.js";
-import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
-import DividedList from "../../components/DividedList.js";
+import PagedList from "../../components/PagedList.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { spacing } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import CuppingRow from "./CuppingRow.js";
-
-const PAGE_SIZE = 12;
 
 function SampleRow({ cupping }) {
   const lot = useRecord("lots", cupping.lotId);
@@ -24,29 +22,24 @@ function SampleRow({ cupping }) {
 
 function SessionCard({ item: { date, cupper, samples } }) {
   const { formatDate } = useFormat();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <Card
-      title={joinDetails(formatDate(date), cupper)}
+      title={formatDate(date)}
       accessory={
         <AppText variant="secondary">
           {formatCount(samples.length, "sample")}
         </AppText>
       }
+      gap={spacing.small}
     >
-      <DividedList>
-        {samples.slice(0, visibleCount).map((cupping) => (
+      <AppText variant="secondary">Cupped by {cupper}</AppText>
+      <PagedList
+        items={samples}
+        initialRowCount={12}
+        renderRow={(cupping) => (
           <SampleRow key={cupping.id} cupping={cupping} />
-        ))}
-      </DividedList>
-      {samples.length > visibleCount && (
-        <Button
-          label="Show more samples"
-          variant="text"
-          isCompact
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+        )}
+      />
     </Card>
   );
 }

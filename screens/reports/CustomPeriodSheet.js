@@ -1,5 +1,6 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { periodSchema } from "@drumside/domain/reports/period.js";
+import { formatTimeZone } from "@drumside/domain/team/timeZones.js";
 import DateField from "../../components/form/DateField.js";
 import FormSheet from "../../components/form/FormSheet.js";
 import { useAppForm } from "../../hooks/useAppForm.js";
@@ -24,7 +25,7 @@ export default function CustomPeriodSheet({ period, onClose }) {
       <DateField
         name="to"
         label="Last day"
-        hint={`Both days count, in ${timeZone.replaceAll("_", " ")} time.`}
+        hint={`Both days count, in ${formatTimeZone(timeZone)} time.`}
       />
     </FormSheet>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import AppText from "../../components/AppText.js";
-import Card from "../../components/Card.js";
-import { colors } from "../../theme/index.js";
+import ValueCard from "../../components/ValueCard.js";
 
 /** One row of a report, which opens its record. */
 export default function ReportRowCard({
@@ -14,18 +13,14 @@ export default function ReportRowCard({
 }) {
   const navigation = useNavigation();
   return (
-    <Card
+    <ValueCard
       title={title}
       gap={6}
-      accessory={
-        <AppText variant="cardTitle" color={colors.primary}>
-          {value}
-        </AppText>
-      }
+      value={value}
       onPress={() => navigation.navigate(routeName, routeParams)}
     >
       <AppText variant="secondary">{details}</AppText>
       {children}
-    </Card>
+    </ValueCard>
   );
 }

@@ -1,29 +1,31 @@
-import { getCalendarPeriod } from "@drumside/domain/reports/period.js";
-import { useState } from "react";
 import Column from "../../components/Column.js";
+import DownloadButton from "../../components/DownloadButton.js";
 import EmptyState from "../../components/EmptyState.js";
-import IconButton from "../../components/IconButton.js";
-import Notice from "../../components/Notice.js";
+import PendingChangesNotice from "../../components/PendingChangesNotice.js";
 import QueryResult from "../../components/QueryResult.js";
 import RecordList from "../../components/RecordList.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import Segments from "../../components/Segments.js";
-import { useDownload } from "../../hooks/useDownload.js";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { selectPendingCount } from "../../store/selectors.js";
 import { listOptions } from "../../utils/listOptions.js";
 import PeriodPicker from "./PeriodPicker.js";
 import { REPORT_SECTIONS, SALES_GROUPINGS } from "./reportSections.js";
+import { usePeriod } from "./usePeriod.js";
 import { useReport } from "./useReport.js";
 
 export default function ReportsScreen() {
-  const { today } = useFormat();
-  const downloadFile = useDownload();
   const hasPendingChanges = useWorkspace(selectPendingCount) > 0;
-  const [sectionKey, setSectionKey] = useState("sales");
-  const [groupingKey, setGroupingKey] = useState("customer");
-  const [period, setPeriod] = useState(() => getCalendarPeriod("month", today));
+  const [sectionKey, setSectionKey] = useRouteChoice(
+    "section",
+    Object.keys(REPORT_SECTIONS),
+  );
+  const [groupingKey, setGroupingKey] = useRouteChoice(
+    "groupBy",
+    Object.keys(SALES_GROUPINGS),
+  );
+  const [period, setPeriod] = usePeriod();
 
   const { Summary, emptyState, table } = REPORT_SECTIONS[sectionKey];
   const isSales = sectionKey === "sales";
@@ -35,12 +37,7 @@ export default function ReportsScreen() {
   const header = (
     <Column gap={10}>
       <PeriodPicker period={period} onChange={setPeriod} />
-      {hasPendingChanges && (
-        <Notice
-          tone="amber"
-          message="Changes that are waiting to sync are not in this report."
-        />
-      )}
+      {hasPendingChanges && <PendingChangesNotice noun="report" />}
       {summary && <Summary {...summary} />}
       {summary && isSales && (
         <Segments
@@ -58,12 +55,8 @@ export default function ReportsScreen() {
       title="Reports"
       hasOwnScroll
       headerAction={
-        <IconButton
-          icon="download-outline"
-          label="Export as CSV"
-          onPress={() =>
-            downloadFile((api) => api.fetchReportFile(reportName, period))
-          }
+        <DownloadButton
+          fetchFile={(api) => api.fetchReportFile(reportName, period)}
         />
       }
       toolbar={

@@ -8,7 +8,7 @@ const DETAIL_ROUTES = {
 };
 
 /** Returns a press handler. A traced record can be older than the cache. */
-export function useOpenRecord(kind, record) {
+export function useOpenRecord(kind, record, params) {
   const navigation = useNavigation();
   const engine = useEngine();
   const { routeName, idParam } = DETAIL_ROUTES[kind];
@@ -16,7 +16,7 @@ export function useOpenRecord(kind, record) {
     if (!engine.getRecords().get(kind, record.id)) {
       await engine.cacheRecords({ [kind]: [record] });
     }
-    navigation.navigate(routeName, { [idParam]: record.id });
+    navigation.navigate(routeName, { [idParam]: record.id, ...params });
   });
   return runAction;
 }

@@ -1,16 +1,13 @@
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
-import IconButton from "../../components/IconButton.js";
+import DownloadButton from "../../components/DownloadButton.js";
 import ListRow from "../../components/ListRow.js";
 import StackScreen from "../../components/screen/StackScreen.js";
-import { useDownload } from "../../hooks/useDownload.js";
-import { colors } from "../../theme/index.js";
 import ConnectionNotice from "./ConnectionNotice.js";
 import { TRANSFER_KINDS } from "./transferKinds.js";
 
 function ExportCard({ items }) {
-  const downloadFile = useDownload();
   if (items.length === 0) return null;
   return (
     <Card>
@@ -22,11 +19,9 @@ function ExportCard({ items }) {
             title={title}
             subtitle={exportHint}
             accessory={
-              <IconButton
-                icon="download-outline"
+              <DownloadButton
                 label={`Export ${title.toLowerCase()}`}
-                color={colors.primary}
-                onPress={() => downloadFile((api) => api.fetchExport(kind))}
+                fetchFile={(api) => api.fetchExport(kind)}
               />
             }
           />

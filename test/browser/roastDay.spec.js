@@ -10,6 +10,7 @@ import {
   getSheet,
   getVisibleText,
   openFromMore,
+  openTab,
   pressButton,
   setOffline,
 } from "./support/actions.js";
@@ -255,6 +256,25 @@ test("a mistyped roast is corrected from its batch", async ({
   await expect
     .poll(() => listValues(roastery, "lots", "onHandKg"))
     .toEqual(["50.000"]);
+});
+
+test("a batch opened from the Production tab is read only", async ({
+  roastery,
+  openDevice,
+}) => {
+  await addOrderedCoffee(roastery);
+  const page = await openDevice();
+  await openFirstLoad(page);
+  await pressButton(page, "Save roast");
+  await expect(getRow(page, "B-0001")).toBeVisible();
+  await goBack(page, 2);
+
+  await openTab(page, "Production");
+  await chooseOption(page, "Roasted stock");
+  await getRow(page, "B-0001").click();
+
+  await expectText(page, "On the shelf");
+  await expect(getRow(page, /Correct|Weigh|Write off/)).toHaveCount(0);
 });
 
 test("a load is added, moved and dropped by hand", async ({

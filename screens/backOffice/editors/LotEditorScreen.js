@@ -1,7 +1,7 @@
+import { LOT_FORM } from "../../../components/records/lotForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import LotLinkCard from "../../quality/LotLinkCard.js";
 import EditorScreen from "./EditorScreen.js";
-import { LOT_FORM } from "./lotForm.js";
 
 /** With `code`, which comes from the scanner, the new lot opens once it is saved. */
 export default function LotEditorScreen({ navigation, route }) {

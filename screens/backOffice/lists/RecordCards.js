@@ -1,8 +1,7 @@
 import { createContext, memo, use, useMemo } from "react";
 import AppText from "../../../components/AppText.js";
-import Card from "../../../components/Card.js";
 import RecordList from "../../../components/RecordList.js";
-import { colors, spacing } from "../../../theme/index.js";
+import ValueCard from "../../../components/ValueCard.js";
 
 // RecordList hands its items no other props.
 const CardContext = createContext(null);
@@ -11,19 +10,15 @@ const RecordCard = memo(function RecordCard({ item: record }) {
   const { describeCard, Pills, onPress } = use(CardContext);
   const { title, value, subtitle } = describeCard(record);
   return (
-    <Card
+    <ValueCard
       title={title}
-      accessory={
-        <AppText variant="cardTitle" color={colors.primary}>
-          {value}
-        </AppText>
-      }
-      gap={spacing.tiny}
+      value={value}
+
       onPress={() => onPress(record)}
     >
       <AppText variant="secondary">{subtitle}</AppText>
       <Pills record={record} />
-    </Card>
+    </ValueCard>
   );
 });
 

@@ -1,10 +1,14 @@
 import { createSearch } from "@drumside/domain/values/search.js";
 import { useMemo, useState } from "react";
+import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 
 /** Searches the text columns. `filters` maps each chip's label to its predicate. */
 export function useFilteredRows(records, columns, filters) {
   const [query, setQuery] = useState("");
-  const [filterLabel, setFilterLabel] = useState(Object.keys(filters)[0]);
+  const [filterLabel, setFilterLabel] = useRouteChoice(
+    "filter",
+    Object.keys(filters),
+  );
 
   const searchRecords = useMemo(() => {
     const textColumns = columns.filter((column) => !column.isNumeric);

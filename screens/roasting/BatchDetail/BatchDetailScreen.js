@@ -56,13 +56,15 @@ function DrawRow({ draw }) {
   );
 }
 
+/** Read only, unless Roast day opens it with `mode: "edit"`. */
 export default function BatchDetailScreen({ route }) {
-  const batch = useRecord("roastedStock", route.params.batchId);
+  const { batchId, mode } = route.params;
+  const batch = useRecord("roastedStock", batchId);
   if (!batch) return <MissingRecordScreen noun="batch" />;
   return (
     <StackScreen
       title={getBatchTitle(batch)}
-      footer={<BatchButtons batch={batch} />}
+      footer={mode === "edit" && <BatchButtons batch={batch} />}
     >
       <FailedChanges recordId={batch.id} />
       <BatchSummary batch={batch} />

@@ -8,13 +8,17 @@ import RecordList from "../../../components/RecordList.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import SearchField from "../../../components/SearchField.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
+import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import CoffeeCard from "./CoffeeCard.js";
 
 export default function CoffeesScreen({ navigation }) {
   const [query, setQuery] = useState("");
-  const [role, setRole] = useState("coffee");
+  const [role, setRole] = useRouteChoice(
+    "role",
+    Object.keys(statuses.productRole),
+  );
   const matches = searchProducts(
     useRecordsWhere("products", "isArchived", false),
     query,

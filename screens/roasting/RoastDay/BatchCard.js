@@ -1,23 +1,23 @@
 import { getBatchTitle } from "@drumside/domain/production/batch.js";
 import AppText from "../../../components/AppText.js";
 import RecordPills from "../../../components/RecordPills.js";
+import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
-import WeightCard from "../../production/WeightCard.js";
 import { useOpenRecord } from "../useOpenRecord.js";
 import { useProductLabel } from "../useProductLabel.js";
 
 /** `children` are the batch's pills. */
 export default function BatchCard({ batch, kg, children }) {
-  const { formatDate } = useFormat();
+  const { formatDate, formatWeight } = useFormat();
   const title = useProductLabel(batch.productId);
-  const openBatch = useOpenRecord("roastedStock", batch);
+  const openBatch = useOpenRecord("roastedStock", batch, { mode: "edit" });
   return (
-    <WeightCard title={title} kg={kg} onPress={openBatch}>
+    <ValueCard title={title} value={formatWeight(kg)} onPress={openBatch}>
       <AppText variant="secondary">
         {joinDetails(getBatchTitle(batch), formatDate(batch.roastDate))}
       </AppText>
       <RecordPills record={batch}>{children}</RecordPills>
-    </WeightCard>
+    </ValueCard>
   );
 }

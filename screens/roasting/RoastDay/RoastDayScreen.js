@@ -1,17 +1,16 @@
-import { shiftDate } from "@drumside/domain/values/dates.js";
-import { useState } from "react";
 import IconButton from "../../../components/IconButton.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import Segments from "../../../components/Segments.js";
-import { useFormat } from "../../../hooks/useFormat.js";
+import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import AcceptPlanButton from "./AcceptPlanButton.js";
-import DueDayChips from "./DueDayChips.js";
+import DueDayPicker from "./DueDayPicker.js";
 import PackingSlipButtons from "./PackingSlipButtons.js";
 import PackSection from "./PackSection.js";
 import PlanSection from "./PlanSection.js";
 import RoastsSection, { RoastButtons } from "./RoastsSection.js";
 import ShelfSection, { OpeningBatchButton } from "./ShelfSection.js";
+import { useDueBy } from "./useDueBy.js";
 
 const SECTIONS = {
   plan: {
@@ -31,9 +30,11 @@ const SECTIONS = {
 };
 
 export default function RoastDayScreen({ navigation }) {
-  const [sectionName, setSectionName] = useState("plan");
-  const [dayOffset, setDayOffset] = useState(0);
-  const dueBy = shiftDate(useFormat().today, dayOffset);
+  const [sectionName, setSectionName] = useRouteChoice(
+    "section",
+    Object.keys(SECTIONS),
+  );
+  const [dueBy, setDueBy] = useDueBy();
   const { Content, Footer, hasDueDay } = SECTIONS[sectionName];
   return (
     <StackScreen
@@ -54,9 +55,7 @@ export default function RoastDayScreen({ navigation }) {
             value={sectionName}
             onChange={setSectionName}
           />
-          {hasDueDay && (
-            <DueDayChips value={dayOffset} onChange={setDayOffset} />
-          )}
+          {hasDueDay && <DueDayPicker dueBy={dueBy} onChange={setDueBy} />}
         </>
       }
       footer={

@@ -1,15 +1,13 @@
-import IconButton from "../../../components/IconButton.js";
-import Notice from "../../../components/Notice.js";
+import DownloadButton from "../../../components/DownloadButton.js";
+import PendingChangesNotice from "../../../components/PendingChangesNotice.js";
 import QueryResult from "../../../components/QueryResult.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
-import { useDownload } from "../../../hooks/useDownload.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
 import { useWorkspace } from "../../../hooks/useWorkspace.js";
 import { selectPendingCount } from "../../../store/selectors.js";
 
 /** Fetches the trace of a lot or an order, and renders `children(trace)`. */
 export default function TraceScreen({ title, kind, id, buildTrace, children }) {
-  const downloadFile = useDownload();
   const hasPendingChanges = useWorkspace(selectPendingCount) > 0;
   const query = useServerQuery(
     // The key changes once the queue has synced, which fetches the trace again.
@@ -22,20 +20,9 @@ export default function TraceScreen({ title, kind, id, buildTrace, children }) {
       title={title}
       hasOwnScroll
       headerAction={
-        <IconButton
-          icon="download-outline"
-          label="Export as CSV"
-          onPress={() => downloadFile((api) => api.fetchTraceFile(kind, id))}
-        />
+        <DownloadButton fetchFile={(api) => api.fetchTraceFile(kind, id)} />
       }
-      toolbar={
-        hasPendingChanges && (
-          <Notice
-            tone="amber"
-            message="Changes that are waiting to sync are not in this trace."
-          />
-        )
-      }
+      toolbar={hasPendingChanges && <PendingChangesNotice noun="trace" />}
     >
       <QueryResult query={query}>{children}</QueryResult>
     </StackScreen>

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
+import PagedList from "../../../components/PagedList.js";
+import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { colors, statuses } from "../../../theme/index.js";
+import { spacing, statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import OrderLinkRow from "../OrderLinkRow.js";
-import RowsCard from "../RowsCard.js";
 
 function describeDelivery({ batch, order }) {
   return joinDetails(
@@ -24,24 +25,21 @@ export default function TracedCustomerCard({
     Boolean,
   );
   return (
-    <RowsCard
-      title={customer.name}
-      accessory={
-        <AppText variant="cardTitle" color={colors.primary}>
-          {formatWeight(kg)}
-        </AppText>
-      }
-      hint={contacts.join("\n") || "No contact details"}
-      items={deliveries}
-      renderRow={(delivery, index) => (
-        <OrderLinkRow
-          key={index}
-          order={delivery.order}
-          subtitle={describeDelivery(delivery)}
-          value={formatWeight(delivery.kg)}
-        />
-      )}
-    >
+    <ValueCard title={customer.name} value={formatWeight(kg)} gap={spacing.gap}>
+      <AppText variant="secondary" selectable>
+        {contacts.join("\n") || "No contact details"}
+      </AppText>
+      <PagedList
+        items={deliveries}
+        renderRow={(delivery, index) => (
+          <OrderLinkRow
+            key={index}
+            order={delivery.order}
+            subtitle={describeDelivery(delivery)}
+            value={formatWeight(delivery.kg)}
+          />
+        )}
+      />
       <Button
         label="Open the customer"
         variant="secondary"
@@ -50,6 +48,6 @@ export default function TracedCustomerCard({
           navigation.navigate("CustomerDetail", { customerId: customer.id })
         }
       />
-    </RowsCard>
+    </ValueCard>
   );
 }

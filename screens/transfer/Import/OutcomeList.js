@@ -2,7 +2,7 @@ import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useState } from "react";
 import ChipRow from "../../../components/ChipRow.js";
 import Notice from "../../../components/Notice.js";
-import RowsCard from "./RowsCard.js";
+import OutcomeCard from "./OutcomeCard.js";
 
 const PREVIEW_LABELS = {
   refused: "Refused",
@@ -44,7 +44,7 @@ export default function OutcomeList({ report }) {
         onChange={setChosenOutcome}
       />
       {outcome && (
-        <RowsCard
+        <OutcomeCard
           key={outcome}
           rows={rows[outcome]}
           totalCount={counts[outcome]}

@@ -3,12 +3,12 @@ import {
   convertPriceFromKg,
   convertPriceToKg,
 } from "@drumside/domain/values/pricePerWeight.js";
-import CodeTextField from "../../../components/form/CodeTextField.js";
-import DateField from "../../../components/form/DateField.js";
-import NumberField from "../../../components/form/NumberField.js";
-import TextField from "../../../components/form/TextField.js";
-import WeightField from "../../../components/form/WeightField.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { useRoastery } from "../../hooks/useWorkspace.js";
+import CodeTextField from "../form/CodeTextField.js";
+import DateField from "../form/DateField.js";
+import NumberField from "../form/NumberField.js";
+import TextField from "../form/TextField.js";
+import WeightField from "../form/WeightField.js";
 
 function LotFields({ record }) {
   const { currency, weightUnit } = useRoastery();
