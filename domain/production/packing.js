@@ -16,6 +16,7 @@ import {
   setCountedKg,
 } from "./batch.js";
 import { listBatchesInStock, readSharedStock } from "./sharedStock.js";
+import { getMinKg } from "./weights.js";
 
 /** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
 export function listRequirements(records, order) {
@@ -25,6 +26,23 @@ export function listRequirements(records, order) {
     if (!product.isCoffee || kg === "0.000") return [];
     return { lineId: id, productId: getStockProductId(product), kg };
   });
+}
+
+/** Weight that a count after the packing found missing is drawn first. */
+function drawBatch(overlay, { id: orderId, packedAt }, batchId) {
+  const batch = overlay.get("roastedStock", batchId);
+  if (!isCountedAfter(batch, packedAt)) {
+    allocateBatch(overlay, orderId, batchId);
+    return;
+  }
+  overlay.put(
+    "roastedStock",
+    reconcileWithCount(batch, batch.roastedKg, packedAt),
+  );
+  allocateBatch(overlay, orderId, batchId);
+  const drawn = overlay.get("roastedStock", batchId);
+  const onHandKg = getMinKg(drawn.onHandKg, batch.onHandKg);
+  overlay.put("roastedStock", setCountedKg(drawn, onHandKg));
 }
 
 /** Covers an order's untraced weight: fresh batches first, then stale ones. */
@@ -45,7 +63,7 @@ export function drawStock(overlay, orderId, roastery) {
     (batch) => !isFresh(batch, packingDate, roastery),
   );
   for (const { id } of [...freshBatches, ...staleBatches]) {
-    allocateBatch(overlay, orderId, id);
+    drawBatch(overlay, order, id);
   }
 }
 
@@ -65,12 +83,6 @@ export function packOrder(order, { records, roastery, at }) {
   }));
   overlay.put("orders", { ...order, packedAt: at, allocations });
   drawStock(overlay, order.id, roastery);
-  const packedOrder = overlay.get("orders", order.id);
-  for (const batchId of listBatchIds(packedOrder.allocations)) {
-    const batch = overlay.get("roastedStock", batchId);
-    const { kg } = batch.draws.find(({ orderId }) => orderId === order.id);
-    overlay.put("roastedStock", reconcileWithCount(batch, kg, at));
-  }
   return { records: overlay.toDelta().records };
 }
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { undoAdvance } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
+import { countBatch } from "@drumside/domain/production/shelfCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
 import {
   createRoastingScenario,
@@ -116,4 +117,14 @@ test("a pack's own batches join its coffee's stock when it is linked", async () 
   });
   await scenario.addPackedOrder(2, 30);
   assert.equal(scenario.getShelfKg(batch), "3.000");
+});
+
+test("packing that syncs late draws the weight that a later count found missing", async () => {
+  const scenario = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("10", 19);
+  await scenario.addOpeningBatch("10", 20);
+  await scenario.runCommand(countBatch, { id, kg: "2", at: getMarchTime(22) });
+  const order = await scenario.addPackedOrder(8, 21);
+  assert.deepEqual(scenario.listAllocations(order), [[id, "8.000"]]);
+  assert.equal(scenario.getShelfKg({ id }), "2.000");
 });
