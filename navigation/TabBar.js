@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "../components/AppText.js";
 import Icon from "../components/Icon.js";
 import Touchable from "../components/Touchable.js";
@@ -9,7 +10,9 @@ import { TAB_ROUTES } from "./routes/tabs.js";
 // Below this width, the two longest labels touch at the normal font size.
 const NARROW_BREAKPOINT = 360;
 
-export default function TabBar({ state, navigation, insets }) {
+/** The tabs as a bottom bar, or as a side rail in a wide window. */
+export default function TabBar({ selectedName, onSelect }) {
+  const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isNarrow = useWindowDimensions().width < NARROW_BREAKPOINT;
   const safeArea = isWide
@@ -20,16 +23,15 @@ export default function TabBar({ state, navigation, insets }) {
       role="tablist"
       style={[styles.bar, isWide ? styles.rail : styles.bottomBar, safeArea]}
     >
-      {state.routes.map(({ key, name }, index) => {
-        const { icon, isRaised } = TAB_ROUTES[name];
-        const isSelected = index === state.index;
+      {Object.entries(TAB_ROUTES).map(([name, { icon, isRaised }]) => {
+        const isSelected = name === selectedName;
         const color = isSelected ? colors.primary : colors.textSecondary;
         return (
           <Touchable
-            key={key}
+            key={name}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => onSelect(name)}
             style={[styles.tab, !isWide && styles.bottomTab]}
           >
             {isRaised ? (
@@ -59,7 +61,7 @@ export default function TabBar({ state, navigation, insets }) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, boxShadow: shadows.raised },
   bottomBar: { flexDirection: "row" },
-  rail: { gap: spacing.small, width: 104 },
+  rail: { zIndex: 1, gap: spacing.small, width: 104 },
   tab: {
     alignItems: "center",
     justifyContent: "flex-end",

@@ -6,16 +6,26 @@ import TabBar from "./TabBar.js";
 
 const Tabs = createBottomTabNavigator();
 
-const renderTabBar = (props) => <TabBar {...props} />;
+function BottomTabBar({ state, navigation }) {
+  // SideRailLayout shows the tabs in a wide window.
+  if (useIsWide()) return null;
+  return (
+    <TabBar
+      selectedName={state.routes[state.index].name}
+      onSelect={navigation.navigate}
+    />
+  );
+}
+
+const renderTabBar = (props) => <BottomTabBar {...props} />;
 
 export default function TabNavigator() {
-  const tabBarPosition = useIsWide() ? "left" : "bottom";
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenLayout={renderScreenBoundary}
       backBehavior="history"
-      screenOptions={{ headerShown: false, tabBarPosition }}
+      screenOptions={{ headerShown: false }}
     >
       {Object.entries(TAB_ROUTES).map(([name, { component }]) => (
         <Tabs.Screen key={name} name={name} component={component} />

@@ -17,6 +17,7 @@ import FailureNotifier from "../screens/sync/FailureNotifier.js";
 import { colors } from "../theme/index.js";
 import { linking } from "./linking.js";
 import { STACK_ROUTES } from "./routes/stack.js";
+import SideRailLayout from "./SideRailLayout.js";
 import TabNavigator from "./TabNavigator.js";
 
 const Stack = createNativeStackNavigator();
@@ -31,6 +32,8 @@ const NAVIGATION_THEME = {
 };
 
 const DOCUMENT_TITLE = { formatter: () => "Drumside" };
+
+const renderLayout = (props) => <SideRailLayout {...props} />;
 
 export default function WorkspaceNavigator() {
   const hasRecords = useWorkspace(({ status }) => status.hasRecords);
@@ -64,6 +67,7 @@ export default function WorkspaceNavigator() {
         >
           <SheetProvider>
             <Stack.Navigator
+              layout={renderLayout}
               screenOptions={{ headerShown: false }}
               screenLayout={renderScreenBoundary}
             >
