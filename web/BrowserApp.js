@@ -7,6 +7,7 @@ import LaunchScreen from "../screens/launch/LaunchScreen.js";
 import { fontFiles } from "../theme/index.js";
 import HomeScreenLinks from "./HomeScreenLinks.js";
 import { enableOfflineUse } from "./offlineSupport.js";
+import { handleSpaceKey } from "./spaceKey.js";
 import { acquireTabLock } from "./tabLock.js";
 
 /** Runs App in one tab, and only where the browser allows locks and crypto. */
@@ -19,6 +20,11 @@ export default function BrowserApp({ services }) {
       acquireTabLock({ steal: false }).then(setHasLock);
       enableOfflineUse();
     }
+  }, []);
+
+  useEffect(() => {
+    document.addEventListener("keydown", handleSpaceKey);
+    return () => document.removeEventListener("keydown", handleSpaceKey);
   }, []);
 
   if (!window.isSecureContext) {

@@ -3,6 +3,7 @@ import { showToast } from "../store/toastStore.js";
 import { loadBarcodeDecoder } from "./barcodeDecoder.js";
 import DateInput from "./DateInput.js";
 import { files } from "./files.js";
+import { createSheetFocusRef } from "./sheetFocus.js";
 import { secureStorage, storage } from "./storage.js";
 
 export function createBrowserServices() {
@@ -13,9 +14,12 @@ export function createBrowserServices() {
     DateInput,
     files,
     loadBarcodeDecoder,
+    createSheetFocusRef,
     // A page cannot open the browser's settings, so it says where they are.
     openSettings: () =>
-      showToast("Press the icon beside the web address, then allow Camera."),
+      showToast(
+        "Press the icon beside the web address to change what Drumside may use.",
+      ),
     hasAdminScreens: true,
     // Crashlytics has no browser SDK.
     crashReporter: { reportError: (error) => console.error(error) },

@@ -10,8 +10,11 @@ import IconButton from "../IconButton.js";
 import IconTile from "../IconTile.js";
 import Row from "../Row.js";
 
-/** Lets Android's back button and the Escape key reach the top sheet. */
-export const DismissRefContext = createContext(null);
+/**
+ * `{dismissRef, titleId}`: the Modal calls `dismissRef` on Android's back button
+ * or Escape, and takes its accessible name from `titleId`.
+ */
+export const SheetSlotContext = createContext(null);
 
 const SLIDE_IN = {
   animationName: {
@@ -33,10 +36,11 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const { dismissRef, titleId } = use(SheetSlotContext);
   function dismissSheet() {
     onDismiss();
   }
-  useImperativeHandle(use(DismissRefContext), () => dismissSheet);
+  useImperativeHandle(dismissRef, () => dismissSheet);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={presets.fill}>
@@ -56,7 +60,12 @@ export default function Sheet({
       >
         <Row gap={spacing.gap} style={presets.column}>
           {icon && <IconTile icon={icon} tone={tone} />}
-          <AppText variant="title" role="heading" style={presets.fill}>
+          <AppText
+            id={titleId}
+            variant="title"
+            role="heading"
+            style={presets.fill}
+          >
             {title}
           </AppText>
           <IconButton

@@ -1,10 +1,11 @@
 import { useCallback, useRef, useState } from "react";
 import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { useServices } from "../../hooks/useServices.js";
 import { SheetContext } from "../../hooks/useSheet.js";
 import { dismissToast } from "../../store/toastStore.js";
 import { colors } from "../../theme/index.js";
 import SheetBoundary from "../errors/SheetBoundary.js";
-import { DismissRefContext } from "./Sheet.js";
+import { SheetSlotContext } from "./Sheet.js";
 import SheetToast, { IsSheetOpenContext } from "./SheetToast.js";
 
 /**
@@ -12,27 +13,35 @@ import SheetToast, { IsSheetOpenContext } from "./SheetToast.js";
  * Modals. Covered sheets stay mounted and keep their state.
  */
 export default function SheetProvider({ children }) {
+  const { createSheetFocusRef } = useServices();
   const [sheets, setSheets] = useState([]);
   const nextKey = useRef(0);
 
-  const openSheet = useCallback((Component, props) => {
-    Keyboard.dismiss();
-    dismissToast();
-    return new Promise((resolve) => {
-      const key = nextKey.current++;
-      function onClose(result) {
-        setSheets((current) => current.filter((sheet) => sheet.key !== key));
-        resolve(result);
-      }
-      const element = (
-        <SheetBoundary onClose={onClose}>
-          <Component {...props} onClose={onClose} />
-        </SheetBoundary>
-      );
-      const dismissRef = { current: onClose };
-      setSheets((current) => [...current, { key, element, dismissRef }]);
-    });
-  }, []);
+  const openSheet = useCallback(
+    (Component, props) => {
+      Keyboard.dismiss();
+      dismissToast();
+      return new Promise((resolve) => {
+        const key = nextKey.current++;
+        function onClose(result) {
+          setSheets((current) => current.filter((sheet) => sheet.key !== key));
+          resolve(result);
+        }
+        const element = (
+          <SheetBoundary onClose={onClose}>
+            <Component {...props} onClose={onClose} />
+          </SheetBoundary>
+        );
+        const slot = {
+          dismissRef: { current: onClose },
+          titleId: `sheet-title-${key}`,
+        };
+        const focusRef = createSheetFocusRef?.();
+        setSheets((current) => [...current, { key, element, slot, focusRef }]);
+      });
+    },
+    [createSheetFocusRef],
+  );
 
   const topSheet = sheets.at(-1);
   return (
@@ -45,17 +54,16 @@ export default function SheetProvider({ children }) {
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          aria-label="Dialog"
-          onRequestClose={() => topSheet.dismissRef.current()}
+          aria-labelledby={topSheet.slot.titleId}
+          onRequestClose={() => topSheet.slot.dismissRef.current()}
         >
-          {sheets.map(({ key, element, dismissRef }) => (
+          {sheets.map(({ key, element, slot, focusRef }) => (
             <View
               key={key}
+              ref={focusRef}
               style={[styles.scrim, key !== topSheet.key && styles.covered]}
             >
-              <DismissRefContext value={dismissRef}>
-                {element}
-              </DismissRefContext>
+              <SheetSlotContext value={slot}>{element}</SheetSlotContext>
             </View>
           ))}
           <SheetToast />

@@ -37,6 +37,6 @@ test("Back asks before it discards a sheet's input", async () => {
   await phone.openWorkspace();
   await enterAdjustment(lot, "5");
   // An open Modal receives the button in place of BackHandler.
-  fireEvent(screen.getByLabelText("Dialog"), "requestClose");
+  fireEvent(screen.getByLabelText("Adjust stock"), "requestClose");
   expect(await findHeading("Discard your changes?")).toBeVisible();
 });

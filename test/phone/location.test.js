@@ -63,7 +63,7 @@ test("a failed action in a sheet shows its toast above the sheet", async () => {
   await openWithPermission("undetermined");
   await openUsageStatistics();
   await pressButton("Include my area");
-  expect(screen.getByLabelText("Dialog")).toContainElement(
+  expect(screen.getByLabelText("Usage statistics")).toContainElement(
     await screen.findByText(/Something went wrong/),
   );
 });
