@@ -1,8 +1,6 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
-import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
-import { useRecord } from "../../../hooks/useRecords.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import LinesCard from "../LinesCard.js";
 import BatchesCard from "./BatchesCard.js";
@@ -11,10 +9,12 @@ import HistoryCard from "./HistoryCard.js";
 import OrderButtons from "./OrderButtons.js";
 import ReplacementCard from "./ReplacementCard.js";
 import SummaryCard from "./SummaryCard.js";
+import UncachedOrderScreen from "./UncachedOrderScreen.js";
+import { useLinkedOrder } from "./useLinkedOrder.js";
 
 export default function OrderDetailScreen({ route }) {
-  const order = useRecord("orders", route.params.orderId);
-  if (!order) return <MissingRecordScreen noun="order" />;
+  const { order, query } = useLinkedOrder(route.params.orderId);
+  if (!order) return <UncachedOrderScreen query={query} />;
   return (
     <StackScreen
       title={getOrderTitle(order)}

@@ -8,7 +8,8 @@ import { useLinkedOrder } from "./useLinkedOrder.js";
 
 function LinkedOrderRow({ orderId, relation, subtitle, tone }) {
   const navigation = useNavigation();
-  const { order, isUnavailable } = useLinkedOrder(orderId);
+  const { order, query } = useLinkedOrder(orderId);
+  const isUnavailable = !order && query.isError;
   const orderName = order ? (order.number ?? "a new order") : "another order";
   return (
     <ListRow

@@ -13,9 +13,9 @@ export function useLinkedOrder(orderId) {
     return records;
   }
 
-  const { isError } = useServerQuery(["order", orderId], cacheOrder, {
+  const query = useServerQuery(["order", orderId], cacheOrder, {
     enabled: !order,
     gcTime: 0,
   });
-  return { order, isUnavailable: !order && isError };
+  return { order, query };
 }
