@@ -6,6 +6,7 @@ import AppText from "../AppText.js";
 export default function Input({
   label,
   suffix,
+  accessory,
   isInvalid,
   style,
   ...inputProps
@@ -22,6 +23,7 @@ export default function Input({
     >
       <TextInput
         aria-label={label}
+        aria-invalid={isInvalid}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -29,6 +31,7 @@ export default function Input({
         {...inputProps}
       />
       {Boolean(suffix) && <AppText variant="secondary">{suffix}</AppText>}
+      {accessory}
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { colors, presets, spacing } from "../../../theme/index.js";
 import CustomerPriceHint from "./CustomerPriceHint.js";
 import GrindField from "./GrindField.js";
+import QuantityStepper from "./QuantityStepper.js";
 
 export default function LineEditor({ name, productId, onRemove }) {
   const { formatMoney } = useFormat();
@@ -43,12 +44,13 @@ export default function LineEditor({ name, productId, onRemove }) {
           style={styles.remove}
         />
       </Row>
-      <Row gap={spacing.gap} align="flex-start">
+      <Row align="flex-start" isWrapping>
         <NumberField
           name={`${name}.qty`}
           label="Quantity"
           inputMode="numeric"
           suffix={product?.isCoffee && product.unit === "kg" ? "kg" : ""}
+          accessory={<QuantityStepper name={`${name}.qty`} />}
           style={styles.quantity}
         />
         <NumberField
@@ -68,6 +70,6 @@ export default function LineEditor({ name, productId, onRemove }) {
 
 const styles = StyleSheet.create({
   remove: { margin: -spacing.small, marginLeft: 0 },
-  quantity: { flex: 4 },
-  price: { flex: 5 },
+  quantity: { flexGrow: 1, flexBasis: 168 },
+  price: { flexGrow: 1, flexBasis: 128 },
 });

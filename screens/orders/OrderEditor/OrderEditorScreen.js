@@ -1,6 +1,7 @@
 import { lineSchema } from "@drumside/domain/orders/orderLines.js";
 import { buildRepeatFields } from "@drumside/domain/orders/repeatOrder.js";
 import { buildReplacementFields } from "@drumside/domain/orders/replacement.js";
+import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -61,6 +62,19 @@ function OrderEditor({
   // Typed lines must stay in view if a teammate confirms the order meanwhile.
   const [isDraft] = useState(!order || order.status === "draft");
 
+  function createConfirmAction(id) {
+    // Read now, so that a teammate's edit before the press is a conflict.
+    const base = engine.getRecords().get("orders", id);
+    return async () => {
+      const { state } = await engine.submitChange(
+        confirmOrder,
+        { id },
+        { base },
+      );
+      if (state !== "failed") showToast("Order confirmed");
+    };
+  }
+
   function handleSaved({ state, clientId, payload }) {
     if (state === "failed") {
       navigation.replace("OrderConflict", { changeId: clientId });
@@ -72,11 +86,12 @@ function OrderEditor({
       return;
     }
     navigation.goBack();
-    const openOrder = () =>
-      navigation.navigate("OrderDetail", { orderId: payload.id });
+    const canConfirm = !order && payload.lines.length > 0;
     showToast(
       isDraft ? "Draft saved" : "Order saved",
-      order ? undefined : { label: "Open", onPress: openOrder },
+      canConfirm
+        ? { label: "Confirm", onPress: createConfirmAction(payload.id) }
+        : undefined,
     );
   }
 
