@@ -5,8 +5,15 @@ import Button from "./Button.js";
 import Column from "./Column.js";
 import IconTile from "./IconTile.js";
 
-/** `action` holds the props of a Button that leads on. */
-export default function EmptyState({ icon, tone, title, message, action }) {
+/** `action` and `secondaryAction` hold the props of Buttons. */
+export default function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  secondaryAction,
+}) {
   return (
     <Column style={styles.container}>
       <IconTile icon={icon} tone={tone} size={64} />
@@ -21,6 +28,7 @@ export default function EmptyState({ icon, tone, title, message, action }) {
         {message}
       </AppText>
       {action && <Button {...action} />}
+      {secondaryAction && <Button variant="text" {...secondaryAction} />}
     </Column>
   );
 }

@@ -67,7 +67,11 @@ export default function PickerSheet({
             <EmptyState
               icon="file-tray-outline"
               title={`No ${noun} yet`}
-              message="Add them under More, in the back office."
+              message={
+                createAction
+                  ? "Add the first one with the button below."
+                  : "Add them under More, in the back office."
+              }
             />
           )
         }

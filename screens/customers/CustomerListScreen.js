@@ -32,8 +32,12 @@ export default function CustomerListScreen({ navigation }) {
       <EmptyState
         icon="people-outline"
         title="No customers yet"
-        message="Add one here, or import your list under More, in the back office."
+        message="The cafés and shops that you sell to appear here."
         action={{ label: "Add a customer", icon: "add", onPress: openEditor }}
+        secondaryAction={{
+          label: "Import a list",
+          onPress: () => navigation.navigate("Import", { kind: "customers" }),
+        }}
       />
     );
 

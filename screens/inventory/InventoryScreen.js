@@ -2,9 +2,7 @@ import { sortByDaysOfSupply } from "@drumside/domain/inventory/daysOfSupply.js";
 import { isLowStock, searchLots } from "@drumside/domain/inventory/lot.js";
 import { useMemo, useState } from "react";
 import ChipRow from "../../components/ChipRow.js";
-import EmptyState from "../../components/EmptyState.js";
 import IconButton from "../../components/IconButton.js";
-import NoResults from "../../components/NoResults.js";
 import RecordList from "../../components/RecordList.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
@@ -12,6 +10,7 @@ import { useRecordsWhere } from "../../hooks/useRecords.js";
 import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
 import InventoryHeader from "./InventoryHeader.js";
 import LotCard from "./LotCard.js";
+import NoLots from "./NoLots.js";
 import { useCachedPeriod } from "./useStockHistory.js";
 
 function useSortedLots(isSortedBySupply) {
@@ -49,20 +48,14 @@ export default function InventoryScreen({ navigation }) {
       onToggleSort={() => setIsSortedBySupply(!isSortedBySupply)}
     />
   );
-  const empty =
-    lots.length > 0 ? (
-      <NoResults noun="lots" />
-    ) : (
-      <EmptyState
-        icon="leaf-outline"
-        title="No green lots yet"
-        message="Add or import them under More, in the back office."
-      />
-    );
 
   return (
     <TabScreen
       title="Inventory"
+      addAction={{
+        label: "New lot",
+        onPress: () => navigation.navigate("LotEditor"),
+      }}
       toolbar={
         <>
           <SearchBar placeholder="Code or origin" onSearch={setQuery}>
@@ -85,7 +78,7 @@ export default function InventoryScreen({ navigation }) {
         items={shownLots}
         ItemComponent={LotCard}
         header={shownLots.length > 0 ? header : null}
-        empty={empty}
+        empty={<NoLots hasLots={lots.length > 0} isSearching={query !== ""} />}
       />
     </TabScreen>
   );

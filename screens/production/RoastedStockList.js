@@ -1,4 +1,5 @@
 import { summarizeRoastedStock } from "@drumside/domain/production/overview.js";
+import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import EmptyState from "../../components/EmptyState.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -8,6 +9,7 @@ import GroupedList from "./GroupedList.js";
 import RoastedBatchCard from "./RoastedBatchCard.js";
 
 export default function RoastedStockList() {
+  const navigation = useNavigation();
   const { today, formatNumber, formatWeight } = useFormat();
   const roastery = useRoastery();
   const batches = useRecords("roastedStock");
@@ -29,7 +31,12 @@ export default function RoastedStockList() {
         <EmptyState
           icon="cube-outline"
           title="No roasted stock"
-          message="Record a roast under More, in Roast day, and its batch appears here."
+          message="Batches appear here once a roast is recorded."
+          action={{
+            label: "Open Roast day",
+            variant: "secondary",
+            onPress: () => navigation.navigate("RoastDay"),
+          }}
         />
       }
     />
