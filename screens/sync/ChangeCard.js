@@ -5,12 +5,11 @@ import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { presets, spacing, statuses } from "../../theme/index.js";
+import ChangeTitle from "./ChangeTitle.js";
 import FailedChangeActions from "./FailedChangeActions.js";
-import { useChangeDescription } from "./useChangeDescription.js";
 
 export default function ChangeCard({ item: change }) {
   const { formatTimestamp } = useFormat();
-  const describeChange = useChangeDescription();
   return (
     <Card gap={spacing.small}>
       <Row>
@@ -19,7 +18,7 @@ export default function ChangeCard({ item: change }) {
           {formatTimestamp(change.queuedAt)}
         </AppText>
       </Row>
-      <AppText variant="strong">{describeChange(change)}</AppText>
+      <ChangeTitle change={change} />
       {change.payload.note && (
         <AppText variant="secondary" selectable>
           {change.payload.note}
