@@ -6,6 +6,9 @@ import Row from "./Row.js";
 
 const DEFAULT_ICONS = { red: "alert-circle-outline", amber: "warning-outline" };
 
+// TalkBack speaks a live region, but not the role alone.
+const ALERT_PROPS = { role: "alert", "aria-live": "assertive" };
+
 export default function Notice({
   message,
   tone = "violet",
@@ -14,7 +17,7 @@ export default function Notice({
   const { text, fill } = tones[tone];
   return (
     <Row
-      role={tone === "red" ? "alert" : undefined}
+      {...(tone === "red" && ALERT_PROPS)}
       style={[styles.notice, { backgroundColor: fill }]}
     >
       {icon && <Icon name={icon} size={18} color={text} />}

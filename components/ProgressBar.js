@@ -6,6 +6,7 @@ export default function ProgressBar({ label, fraction }) {
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

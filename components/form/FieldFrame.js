@@ -9,7 +9,12 @@ export default function FieldFrame({ label, hint, error, style, children }) {
       <AppText variant="label">{label}</AppText>
       {children}
       {error && (
-        <AppText variant="secondary" role="alert" color={tones.red.text}>
+        <AppText
+          variant="secondary"
+          role="alert"
+          aria-live="assertive"
+          color={tones.red.text}
+        >
           {error.message}
         </AppText>
       )}

@@ -1,28 +1,31 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { use, useCallback, useRef, useState } from "react";
 import { presets } from "../../theme/index.js";
 import Button from "../Button.js";
 import Input from "../form/Input.js";
 import Row from "../Row.js";
+import { IsSheetOpenContext } from "../sheet/SheetToast.js";
 
 /**
  * A handheld scanner is a keyboard that types a code and Enter, so the field
  * takes the focus. The on-screen keyboard stays closed until it is touched.
  */
 export default function CodeEntry({ placeholder, isBusy, onSubmit }) {
+  const isSheetOpen = use(IsSheetOpenContext);
   const inputRef = useRef(null);
   const [{ text, selection }, setEntry] = useState({ text: "" });
   const [inputMode, setInputMode] = useState("none");
 
   useFocusEffect(
     useCallback(() => {
+      if (isSheetOpen) return undefined;
       const input = inputRef.current;
       input.focus();
       return () => {
         input.blur();
         setInputMode("none");
       };
-    }, []),
+    }, [isSheetOpen]),
   );
 
   async function submitText(submittedText) {

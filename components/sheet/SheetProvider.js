@@ -1,5 +1,5 @@
-import { useCallback, useRef, useState } from "react";
-import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { useCallback, useDeferredValue, useRef, useState } from "react";
+import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { useServices } from "../../hooks/useServices.js";
 import { SheetContext } from "../../hooks/useSheet.js";
 import { dismissToast } from "../../store/toastStore.js";
@@ -44,18 +44,22 @@ export default function SheetProvider({ children }) {
   );
 
   const topSheet = sheets.at(-1);
+  // iOS drops a Modal that is presented while another is being dismissed, so it
+  // stays mounted for a sheet that opens as the previous one closes.
+  const hadSheet = useDeferredValue(sheets.length > 0);
+  const showsModal = sheets.length > 0 || (Platform.OS === "ios" && hadSheet);
   return (
     <SheetContext value={openSheet}>
       <IsSheetOpenContext value={sheets.length > 0}>
         {children}
       </IsSheetOpenContext>
-      {topSheet && (
+      {showsModal && (
         <Modal
           transparent
           statusBarTranslucent
           navigationBarTranslucent
-          aria-labelledby={topSheet.slot.titleId}
-          onRequestClose={() => topSheet.slot.dismissRef.current()}
+          aria-labelledby={topSheet?.slot.titleId}
+          onRequestClose={() => topSheet?.slot.dismissRef.current()}
         >
           {sheets.map(({ key, element, slot, focusRef }) => (
             <View
