@@ -1,19 +1,21 @@
 import { Text } from "react-native";
-import { textStyles } from "../theme/index.js";
+import { MAX_FONT_SCALE, textStyles } from "../theme/index.js";
 
 export default function AppText({
   variant = "body",
   color,
-  align,
+  // Explicit, so that a name in a right-to-left script stays in its column.
+  align = "left",
   style,
   ...textProps
 }) {
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         textStyles[variant],
         color && { color },
-        align && { textAlign: align },
+        { textAlign: align },
         style,
       ]}
       {...textProps}

@@ -3,6 +3,7 @@ import { colors, presets, sizes, spacing } from "../theme/index.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import IconTile from "./IconTile.js";
+import Row from "./Row.js";
 import Touchable from "./Touchable.js";
 
 /** A row of a menu or a log. `children` go under the subtitle. */
@@ -20,16 +21,20 @@ export default function ListRow({
   return (
     <Container onPress={onPress} style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={presets.fill}>
-        <AppText variant="strong">{title}</AppText>
-        {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
-        {children}
-      </View>
-      {value !== undefined && (
-        <AppText variant="strong" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      <Row isWrapping style={[presets.fill, styles.content]}>
+        <View style={styles.text}>
+          <AppText variant="strong">{title}</AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary">{subtitle}</AppText>
+          )}
+          {children}
+        </View>
+        {value !== undefined && (
+          <AppText variant="strong" align="right" style={styles.value}>
+            {value}
+          </AppText>
+        )}
+      </Row>
       {accessory}
       {onPress && (
         <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
@@ -46,5 +51,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: 10,
   },
-  value: { maxWidth: "45%" },
+  content: { rowGap: 0 },
+  // A value too long for the rest of the line wraps under the text, unbroken.
+  text: { flexGrow: 1, flexBasis: "50%" },
+  value: { maxWidth: "100%", marginLeft: "auto" },
 });

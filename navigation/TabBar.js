@@ -1,20 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "../components/AppText.js";
 import Icon from "../components/Icon.js";
 import Touchable from "../components/Touchable.js";
+import { useIsNarrow } from "../hooks/useIsNarrow.js";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { colors, radii, shadows, spacing } from "../theme/index.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
-
-// Below this width, the two longest labels touch at the normal font size.
-const NARROW_BREAKPOINT = 360;
 
 /** The tabs as a bottom bar, or as a side rail in a wide window. */
 export default function TabBar({ selectedName, onSelect }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const isNarrow = useWindowDimensions().width < NARROW_BREAKPOINT;
+  const isNarrow = useIsNarrow();
   const safeArea = isWide
     ? { paddingTop: insets.top + spacing.page }
     : { paddingBottom: insets.bottom };

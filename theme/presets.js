@@ -4,9 +4,10 @@ import { radii, sizes, spacing } from "./metrics.js";
 import { fonts } from "./typography.js";
 
 export const presets = StyleSheet.create({
-  fill: { flex: 1 },
-  grow: { flexGrow: 1, flexShrink: 1 },
-  shrink: { flexShrink: 1 },
+  // Without minWidth, a browser does not shrink text below its longest word.
+  fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   column: {
     alignSelf: "center",
     width: "100%",

@@ -1,20 +1,27 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import leagueSpartanBold from "../assets/fonts/LeagueSpartan-Bold.ttf";
 import poppinsRegular from "../assets/fonts/Poppins-Regular.ttf";
 import poppinsSemiBold from "../assets/fonts/Poppins-SemiBold.ttf";
 import { colors } from "./colors.js";
 
-export const fonts = {
-  display: "LeagueSpartan-Bold",
-  regular: "Poppins-Regular",
-  strong: "Poppins-SemiBold",
+export const fontFiles = {
+  "LeagueSpartan-Bold": leagueSpartanBold,
+  "Poppins-Regular": poppinsRegular,
+  "Poppins-SemiBold": poppinsSemiBold,
 };
 
-export const fontFiles = {
-  [fonts.display]: leagueSpartanBold,
-  [fonts.regular]: poppinsRegular,
-  [fonts.strong]: poppinsSemiBold,
+// For scripts that these fonts lack, a browser would fall back to a serif.
+const FALLBACK_FAMILIES =
+  Platform.OS === "web" ? ", system-ui, sans-serif" : "";
+
+export const fonts = {
+  display: `LeagueSpartan-Bold${FALLBACK_FAMILIES}`,
+  regular: `Poppins-Regular${FALLBACK_FAMILIES}`,
+  strong: `Poppins-SemiBold${FALLBACK_FAMILIES}`,
 };
+
+// Above this, a fixed header and footer leave no room for the content.
+export const MAX_FONT_SCALE = 2;
 
 function defineTextStyle(
   fontFamily,

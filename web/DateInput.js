@@ -21,5 +21,5 @@ const INPUT_STYLE = {
   border: 0,
   background: "none",
   color: colors.text,
-  font: `16px "${fonts.regular}"`,
+  font: `16px ${fonts.regular}`,
 };

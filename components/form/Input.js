@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { colors, presets } from "../../theme/index.js";
+import { colors, MAX_FONT_SCALE, presets } from "../../theme/index.js";
 import AppText from "../AppText.js";
 
 export default function Input({
@@ -24,6 +24,7 @@ export default function Input({
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -43,6 +43,8 @@ export default function BottomOverlay({ addAction, bottom }) {
 const styles = StyleSheet.create({
   overlay: {
     position: "absolute",
+    // It is rendered before the content, so that the focus need not cross a list.
+    zIndex: 1,
     justifyContent: "flex-end",
     pointerEvents: "box-none",
   },

@@ -63,6 +63,7 @@ export default function StackScreen({
             {toolbar}
           </Column>
         )}
+        <BottomOverlay addAction={addAction} bottom={spacing.gap} />
         {hasOwnScroll ? (
           children
         ) : (
@@ -70,7 +71,6 @@ export default function StackScreen({
             {children}
           </ScrollColumn>
         )}
-        <BottomOverlay addAction={addAction} bottom={spacing.gap} />
       </Column>
       {footer && (
         <StickyFooter style={columnStyle} onHeightChange={setFooterHeight}>

@@ -3,6 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsNarrow } from "../../hooks/useIsNarrow.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { colors, gradients, presets, spacing } from "../../theme/index.js";
 import AppText from "../AppText.js";
@@ -24,6 +25,7 @@ function LightStatusBar() {
 export default function TabScreen({ title, toolbar, addAction, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const roastery = useRoastery();
   return (
     <View style={styles.screen}>
@@ -44,7 +46,7 @@ export default function TabScreen({ title, toolbar, addAction, children }) {
               {roastery.name}
             </AppText>
             <AppText
-              variant="tabTitle"
+              variant={isNarrow ? "title" : "tabTitle"}
               role="heading"
               color={colors.onPrimary}
               numberOfLines={1}
@@ -69,8 +71,8 @@ export default function TabScreen({ title, toolbar, addAction, children }) {
             {toolbar}
           </Column>
         )}
-        {children}
         <BottomOverlay addAction={addAction} bottom={24} />
+        {children}
       </View>
     </View>
   );

@@ -27,14 +27,16 @@ export default function LineEditor({ name, productId, onRemove }) {
   return (
     <Card role="group" aria-label={productLabel} gap={spacing.small}>
       <Row>
-        <AppText variant="strong" style={presets.fill}>
-          {productLabel}
-        </AppText>
-        {line && (
-          <AppText variant="cardTitle">
-            {formatMoney(calculateLineTotal(line))}
+        <Row isWrapping style={presets.fill}>
+          <AppText variant="strong" style={styles.product}>
+            {productLabel}
           </AppText>
-        )}
+          {line && (
+            <AppText variant="cardTitle">
+              {formatMoney(calculateLineTotal(line))}
+            </AppText>
+          )}
+        </Row>
         <IconButton
           isFlat
           icon="trash-outline"
@@ -69,6 +71,7 @@ export default function LineEditor({ name, productId, onRemove }) {
 }
 
 const styles = StyleSheet.create({
+  product: { flexGrow: 1, flexBasis: "50%", minWidth: 0 },
   remove: { margin: -spacing.small, marginLeft: 0 },
   quantity: { flexGrow: 1, flexBasis: 168 },
   price: { flexGrow: 1, flexBasis: 128 },

@@ -15,7 +15,10 @@ export default function QuantityStepper({ name }) {
       MAX_LINE_QUANTITY,
       Math.max(1, quantity + step),
     );
-    setValue(name, nextQuantity, { shouldDirty: true, shouldValidate: true });
+    setValue(name, String(nextQuantity), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return (
