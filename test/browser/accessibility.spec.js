@@ -1,0 +1,107 @@
+import { DEMO_TEAM } from "../../dev/demo/people.js";
+import { seedDemo } from "../../dev/demo/seedDemo.js";
+import { selectRecords } from "../../server/records/selectRecords.js";
+import {
+  getInput,
+  getSheet,
+  pressButton,
+  requestCode,
+} from "./support/actions.js";
+import { findViolations, injectAxe } from "./support/axe.js";
+import { expect, test } from "./support/fixtures.js";
+import { listRoutePaths, openPath } from "./support/routes.js";
+import { SCREEN_TITLES } from "./support/screenTitles.js";
+
+const [DEMO_ADMIN] = DEMO_TEAM;
+
+/** By route path: the button that opens each sheet, and the sheet's title. */
+const SHEET_TITLES = {
+  orders: { Filter: "Show only" },
+  "orders/:orderId": { "Cancel order": /^Cancel SO-/, "Show QR code": /^SO-/ },
+  "order-editor": { "Add a line": "Choose a product" },
+  "lots/:lotId": { Adjust: "Adjust stock" },
+  "customers/:customerId": { "Log interaction": "Log interaction" },
+  more: { "Sign out": /^Sign out/ },
+};
+
+async function loadRouteParams({ db, tables }) {
+  const admin = await db
+    .selectFrom("users")
+    .select(["id", "roasteryId"])
+    .where("email", "=", DEMO_ADMIN.email)
+    .executeTakeFirstOrThrow();
+  const findId = async (kind, isMatch = () => true) =>
+    (await selectRecords(db, tables[kind], admin.roasteryId)).find(isMatch).id;
+  return {
+    batchId: await findId("roastedStock", ({ onHandKg }) => onHandKg > 0),
+    changeId: "settled",
+    cuppingId: await findId("cuppings"),
+    customerId: await findId(
+      "customers",
+      ({ name }) => name === "Harbour Deli",
+    ),
+    lotId: await findId("lots", ({ code }) => code === "ETH-0142"),
+    orderId: await findId(
+      "orders",
+      ({ status, fulfillment }) =>
+        status === "confirmed" && fulfillment === "packed",
+    ),
+    userId: admin.id,
+  };
+}
+
+async function expectNoViolations(page, description) {
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(
+    0,
+  );
+  expect.soft(await findViolations(page), description).toEqual([]);
+}
+
+async function auditSheets(page, titlesByButton = {}) {
+  for (const [buttonName, title] of Object.entries(titlesByButton)) {
+    await pressButton(page, buttonName);
+    await expect(getSheet(page)).toHaveAccessibleName(title);
+    await expectNoViolations(page, `the sheet of ${buttonName}`);
+    await pressButton(getSheet(page), "Close");
+  }
+}
+
+test("the audit covers every route", () => {
+  expect(Object.keys(SCREEN_TITLES).sort()).toEqual(listRoutePaths().sort());
+});
+
+test("axe finds nothing serious on any screen or main sheet", async ({
+  server,
+  openDevice,
+}) => {
+  test.slow();
+  await seedDemo(server.database);
+  const params = await loadRouteParams(server.database);
+  const page = await openDevice(DEMO_ADMIN);
+  await injectAxe(page);
+
+  for (const [path, title] of Object.entries(SCREEN_TITLES)) {
+    await openPath(
+      page,
+      path.replace(/:(\w+)/, (_, name) => params[name]),
+    );
+    await expect(page.getByRole("heading").first()).toHaveText(title);
+    await expectNoViolations(page, path);
+    await auditSheets(page, SHEET_TITLES[path]);
+  }
+});
+
+test("axe finds nothing serious in either step of sign-in", async ({
+  server,
+  roastery,
+  openApp,
+}) => {
+  const page = await openApp();
+  await injectAxe(page);
+  await expect(getInput(page, "E-mail address")).toBeVisible();
+  await expectNoViolations(page, "the e-mail step");
+
+  await requestCode(page, server.inbox, roastery.admin.email);
+  await expect(getInput(page, "One-time code")).toBeAttached();
+  await expectNoViolations(page, "the code step");
+});

@@ -1,0 +1,115 @@
+import {
+  getButton,
+  getInput,
+  getRow,
+  getSheet,
+  openFromMore,
+  openTab,
+  pressButton,
+} from "./support/actions.js";
+import { expect, test } from "./support/fixtures.js";
+import { openPath } from "./support/routes.js";
+
+const TOUCH_SCREEN = { hasTouch: true, isMobile: true };
+const DESK_WINDOW = { viewport: { width: 1280, height: 800 } };
+const TOUCH_MOVE_COUNT = 10;
+
+async function dragByTouch(row, { deltaX = 0, deltaY = 0 }) {
+  const page = row.page();
+  const session = await page.context().newCDPSession(page);
+  const box = await row.boundingBox();
+  const getPoint = (fraction) => ({
+    x: box.x + box.width / 2 + deltaX * fraction,
+    y: box.y + box.height / 2 + deltaY * fraction,
+  });
+  const dispatchTouch = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+
+  await dispatchTouch("touchStart", [getPoint(0)]);
+  for (let step = 1; step <= TOUCH_MOVE_COUNT; step += 1) {
+    await dispatchTouch("touchMove", [getPoint(step / TOUCH_MOVE_COUNT)]);
+  }
+  await dispatchTouch("touchEnd", []);
+}
+
+async function openAdjustSheet({ roastery, openDevice }) {
+  const lot = await roastery.addLot();
+  const page = await openDevice();
+  await openPath(page, `lots/${lot.id}`);
+  await getButton(page, "Adjust").press("Enter");
+  await expect(getInput(page, "Amount")).toBeFocused();
+  return page;
+}
+
+test("a touch swipe advances an order", async ({ roastery, openDevice }) => {
+  await roastery.addConfirmedOrder();
+  const page = await openDevice(roastery.admin, TOUCH_SCREEN);
+  await dragByTouch(getRow(page, "SO-1001"), { deltaX: 150 });
+  await expect(page.getByRole("alert")).toContainText("SO-1001 is picking");
+});
+
+test("a vertical touch drag on an order scrolls the list", async ({
+  roastery,
+  openDevice,
+}) => {
+  for (let count = 0; count < 8; count += 1) await roastery.addDraft();
+  const page = await openDevice(roastery.admin, TOUCH_SCREEN);
+  await expect(getRow(page, "SO-1008")).toBeInViewport();
+  await dragByTouch(getRow(page, "SO-1005"), { deltaY: -300 });
+  await expect(getRow(page, "SO-1008")).not.toBeInViewport();
+});
+
+test("Tab stays inside an open sheet", async ({ roastery, openDevice }) => {
+  const page = await openAdjustSheet({ roastery, openDevice });
+  await getButton(page, "Save adjustment").press("Tab");
+  await expect(getButton(page, "Close")).toBeFocused();
+});
+
+test("a stacked sheet takes the focus", async ({ roastery, openDevice }) => {
+  const page = await openAdjustSheet({ roastery, openDevice });
+  await page.keyboard.type("5");
+  await page.keyboard.press("Escape");
+  await expect(getSheet(page)).toHaveAccessibleName("Discard your changes?");
+  await expect(getButton(page, "Close")).toBeFocused();
+});
+
+test("a closed sheet returns the focus to its button", async ({
+  roastery,
+  openDevice,
+}) => {
+  const page = await openAdjustSheet({ roastery, openDevice });
+  await page.keyboard.press("Escape");
+  await expect(getButton(page, "Adjust")).toBeFocused();
+});
+
+test("Space selects a chip", async ({ openDevice }) => {
+  const page = await openDevice();
+  const chip = page.getByRole("radio", { name: "Draft" });
+  await chip.press("Space");
+  await expect(chip).toBeChecked();
+});
+
+test("the side rail leads from a pushed screen to a tab", async ({
+  roastery,
+  openDevice,
+}) => {
+  const page = await openDevice(roastery.admin, DESK_WINDOW);
+  await openFromMore(page, "Back office");
+  await openTab(page, "Inventory");
+  await expect(page).toHaveURL("/app/lots");
+  await expect(page.getByRole("tab", { selected: true })).toContainText(
+    "Inventory",
+  );
+});
+
+test("the side rail asks before it discards typed work", async ({
+  roastery,
+  openDevice,
+}) => {
+  const page = await openDevice(roastery.admin, DESK_WINDOW);
+  await pressButton(page, "New order");
+  await getInput(page, "Note").fill("Back door");
+  await openTab(page, "Inventory");
+  await pressButton(page, "Keep editing");
+  await expect(getInput(page, "Note")).toHaveValue("Back door");
+});
