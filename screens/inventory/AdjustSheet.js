@@ -103,6 +103,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
       <WeightField
         name="deltaKg"
         label="Amount"
+        autoFocus
         stockKg={lot?.onHandKg}
         onChangeText={followTypedSign}
       />
