@@ -7,21 +7,31 @@ const PREPARED_MARKER = "/* prepared */";
 // Bounds a connection's memory: batches combine queries in many ways.
 export const MAX_PREPARED_STATEMENTS = 200;
 
+// A plan that was cached while a table was small scans it once for each key,
+// until the next ANALYZE. Longer lists get a plan for the current size.
+export const MAX_PREPARED_LIST_LENGTH = 50;
+
+const isLongList = (value) =>
+  Array.isArray(value) && value.length > MAX_PREPARED_LIST_LENGTH;
+
 /** Names each marked statement, so that its connection parses and plans it once. */
 export class PreparingClient extends pg.Client {
   #namesByText = new Map();
 
-  query(text, ...rest) {
+  query(text, values, callback) {
+    const isMarked =
+      typeof text === "string" && text.startsWith(PREPARED_MARKER);
+    const name = isMarked && !values.some(isLongList) && this.#assignName(text);
+    return super.query(name ? { name, text } : text, values, callback);
+  }
+
+  /** Returns undefined for a new statement once the connection is full. */
+  #assignName(text) {
     const names = this.#namesByText;
-    const isNew =
-      typeof text === "string" &&
-      text.startsWith(PREPARED_MARKER) &&
-      !names.has(text);
-    if (isNew && names.size < MAX_PREPARED_STATEMENTS) {
+    if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) {
       names.set(text, `statement_${names.size}`);
     }
-    const name = names.get(text);
-    return super.query(name ? { name, text } : text, ...rest);
+    return names.get(text);
   }
 }
 

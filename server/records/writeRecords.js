@@ -50,21 +50,21 @@ function buildChildUpserts(child, roasteryId, lists) {
 
 /** Deletes the rows past the end of each list that may have become shorter. */
 function buildChildDeletes(child, roasteryId, lists) {
-  const lengths = lists
-    .filter(
-      ({ items, storedItems }) =>
-        !storedItems || storedItems.length > items.length,
-    )
-    .map(({ parentId, items }) => [parentId, items.length]);
-  if (lengths.length === 0) return [];
-  const lengthsById = sql`${JSON.stringify(Object.fromEntries(lengths))}::jsonb`;
+  const trimmedLists = lists.filter(
+    ({ items, storedItems }) =>
+      !storedItems || storedItems.length > items.length,
+  );
+  if (trimmedLists.length === 0) return [];
+  const lengthsById = Object.fromEntries(
+    trimmedLists.map(({ parentId, items }) => [parentId, items.length]),
+  );
   const parentId = sql.raw(child.parentColumn);
   return [
     sql`
       delete from ${sql.raw(child.name)}
       where roastery_id = ${roasteryId}
-        and ${parentId} = any(array(select jsonb_object_keys(${lengthsById})::uuid))
-        and position >= (${lengthsById} -> ${parentId}::text)::integer
+        and ${parentId} = any(array(select unnest(${Object.keys(lengthsById)}::uuid[])))
+        and position >= (${JSON.stringify(lengthsById)}::jsonb -> ${parentId}::text)::integer
     `,
   ];
 }
