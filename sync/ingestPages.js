@@ -18,6 +18,7 @@ function requeueChanges(queue, lostChanges) {
 /**
  * Marks the changes that the pages list as applied. An accepted change that
  * they should list and do not was lost in a database restore: queue it again.
+ * Returns whether there was such a change.
  */
 function reconcileQueue(queue, pages, isExpectedInPages) {
   const seqByClientId = new Map(
@@ -41,6 +42,7 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
     }
   }
   if (lostChanges.size > 0) requeueChanges(queue, lostChanges);
+  return lostChanges.size > 0;
 }
 
 /**
@@ -54,7 +56,7 @@ export function ingestPages(replica, pages, acceptedEarlier = new Set()) {
   const previous = cache.checkpoint;
   const isSnapshot = pages[0].reset || previous.cursor === null;
 
-  reconcileQueue(queue, pages, (change) => {
+  const hasLostChanges = reconcileQueue(queue, pages, (change) => {
     if (isSnapshot) return true;
     if (change.seq <= previous.seq) return false;
     return change.seq <= seq || acceptedEarlier.has(change.clientId);
@@ -64,6 +66,8 @@ export function ingestPages(replica, pages, acceptedEarlier = new Set()) {
   const clockOffsetMs = Date.parse(serverTime) - replica.getNow();
   cache.checkpoint = { cursor, seq, syncedAt: serverTime, clockOffsetMs };
 
-  replica.refreshView(isSnapshot ? null : pages);
+  if (isSnapshot || hasLostChanges || cursor !== previous.cursor) {
+    replica.refreshView(isSnapshot ? null : pages);
+  }
   replica.flush();
 }

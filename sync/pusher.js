@@ -120,18 +120,22 @@ export function createPusher({ replica, api }) {
     async pushBatch() {
       const batch = await claimBatch();
       if (batch.length === 0) return true;
+      const sentIds = new Set(batch.map(({ clientId }) => clientId));
+      const isSent = ({ clientId }) => sentIds.has(clientId);
       replica.onChange({});
       try {
         await sendBatch(batch);
       } finally {
         moveChanges(batch, "sending", () => ({ state: "queued" }));
-        replica.refreshView();
+        // Only a change that failed or settled alters what a replay shows.
+        const stillShown = replica
+          .listShownChanges()
+          .filter((change) => isSent(change) && change.state !== "failed");
+        if (stillShown.length < batch.length) replica.refreshView();
+        else replica.onChange({});
         replica.flush();
       }
-      const sentIds = new Set(batch.map(({ clientId }) => clientId));
-      return !replica
-        .listUnsettledChanges()
-        .some(({ clientId }) => sentIds.has(clientId));
+      return !replica.listUnsettledChanges().some(isSent);
     },
   };
 }

@@ -1,6 +1,8 @@
 import { encodeValue } from "./scopedStorage.js";
 
 const BUCKET_CAPACITY = 200;
+// 200 packed orders exceed the length, and a split serializes them again.
+const ORDER_BUCKET_CAPACITY = 100;
 // Android cannot read back a value over 2 MB; a character takes up to 3 bytes.
 const MAX_BUCKET_LENGTH = 400_000;
 
@@ -95,7 +97,9 @@ export class BucketLayout {
   }
 
   #findOpenBucket() {
-    const hasCapacity = (bucket) => bucket?.ids.size < BUCKET_CAPACITY;
+    const capacity =
+      this.kind === "orders" ? ORDER_BUCKET_CAPACITY : BUCKET_CAPACITY;
+    const hasCapacity = (bucket) => bucket?.ids.size < capacity;
     if (!hasCapacity(this.#openBucket)) {
       this.#openBucket =
         this.#buckets.find(hasCapacity) ?? this.#addBucket(this.#nextIndex);
