@@ -47,6 +47,7 @@ export const statuses = {
     corrected: defineStatus("Corrected", "slate", "create-outline"),
     counted: defineStatus("Weighed", "sky", "scale-outline"),
     writtenOff: defineStatus("Written off", "red", "trash-outline"),
+    returned: defineStatus("Back on the shelf", "green", "arrow-undo-outline"),
   },
   adjustment: {
     receipt: defineStatus("Receipt", "green", "download-outline"),

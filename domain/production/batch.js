@@ -61,13 +61,21 @@ export function reconcileWithCount(batch, kg, removedAt) {
   return setCountedKg(batch, addKg(batch.onHandKg, creditKg));
 }
 
-/** `batch` with a history entry. `kg` is the weight that the user entered. */
+/** `batch` with a history entry. `kg` is the weight that was entered or returned. */
 export function addBatchEvent(
   batch,
-  { event, kg, greenKg = null },
+  { event, kg, greenKg = null, packedAt = null },
   { input, actor, at },
 ) {
-  const entry = { event, greenKg, kg, note: input.note, userId: actor.id, at };
+  const entry = {
+    event,
+    packedAt,
+    greenKg,
+    kg,
+    note: input.note,
+    userId: actor.id,
+    at,
+  };
   return { ...batch, history: [...batch.history, entry] };
 }
 

@@ -1,3 +1,4 @@
+import { describeOrder } from "../orders/orderIdentity.js";
 import { getStockProductId } from "../products/coffee.js";
 import { getUnitKg } from "../products/units.js";
 import { requireRecord } from "../records/guards.js";
@@ -10,13 +11,14 @@ import {
   listBatchIds,
 } from "./allocations.js";
 import {
+  addBatchEvent,
   isCountedAfter,
   isFresh,
   reconcileWithCount,
   setCountedKg,
 } from "./batch.js";
 import { listBatchesInStock, readSharedStock } from "./sharedStock.js";
-import { getMinKg } from "./weights.js";
+import { getMinKg, sumKg } from "./weights.js";
 
 /** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
 export function listRequirements(records, order) {
@@ -91,19 +93,31 @@ export async function readForUnpacking(source, { id }) {
   await source.load("roastedStock", listBatchIds(order?.allocations ?? []));
 }
 
+function returnToBatch(overlay, order, batch, context) {
+  const { id: orderId, packedAt, allocations } = order;
+  deallocateBatch(overlay, orderId, batch.id);
+  const refilled = overlay.get("roastedStock", batch.id);
+  if (order.status === "cancelled") {
+    const kg = sumKg(allocations.filter(({ batchId }) => batchId === batch.id));
+    const input = { note: `Cancelled ${describeOrder(overlay, orderId)}` };
+    const entry = { event: "returned", kg, packedAt };
+    overlay.put(
+      "roastedStock",
+      addBatchEvent(refilled, entry, { ...context, input }),
+    );
+  } else if (isCountedAfter(batch, context.at)) {
+    // An undone step never took coffee off the shelf, so the count includes it.
+    overlay.put("roastedStock", setCountedKg(refilled, batch.onHandKg));
+  }
+}
+
 /** The delta that returns exactly what `packOrder` recorded on `order`. */
-export function unpackOrder(order, { records, at }) {
-  const overlay = new RecordSet(records);
+export function unpackOrder(order, context) {
+  const overlay = new RecordSet(context.records);
   for (const batchId of listBatchIds(order.allocations)) {
-    deallocateBatch(overlay, order.id, batchId);
-    const batch = records.get("roastedStock", batchId);
-    // An undone step never took coffee off the shelf, so a later count includes it.
-    if (batch && order.status !== "cancelled" && isCountedAfter(batch, at)) {
-      overlay.put(
-        "roastedStock",
-        setCountedKg(overlay.get("roastedStock", batchId), batch.onHandKg),
-      );
-    }
+    // A device may have pruned the batch.
+    const batch = overlay.get("roastedStock", batchId);
+    if (batch) returnToBatch(overlay, order, batch, context);
   }
   overlay.put("orders", { ...order, packedAt: null, allocations: [] });
   return { records: overlay.toDelta().records };

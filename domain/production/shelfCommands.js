@@ -39,7 +39,7 @@ function defineShelfCommand({ minKg, event, updateBatch, ...command }) {
   };
 }
 
-/** A count that syncs late keeps what was packed or written off after it. */
+/** A count that syncs late keeps what was packed, written off or returned after it. */
 export const countBatch = defineShelfCommand({
   name: "countBatch",
   path: "/batches/:id/counts",
@@ -53,7 +53,16 @@ export const countBatch = defineShelfCommand({
         ({ event, at }) => event === "writtenOff" && at > countedAt,
       ),
     ]);
-    return setCountedKg(batch, getExcessKg(kg, removedSinceKg));
+    const returnedSinceKg = sumKg(
+      batch.history.filter(
+        ({ event, packedAt, at }) =>
+          event === "returned" && packedAt <= countedAt && at > countedAt,
+      ),
+    );
+    return setCountedKg(
+      batch,
+      getExcessKg(addKg(kg, returnedSinceKg), removedSinceKg),
+    );
   },
   describe: ({ input, records, format }) =>
     `Set ${describeBatch(records, input.id)} to ${format.formatWeight(input.kg)}`,

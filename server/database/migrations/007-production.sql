@@ -86,7 +86,9 @@ create table batch_events (
   batch_id uuid not null,
   position integer not null,
   event text not null
-    check (event in ('roasted', 'opened', 'corrected', 'counted', 'writtenOff')),
+    check (event in ('roasted', 'opened', 'corrected', 'counted', 'writtenOff', 'returned')),
+  -- When the weight that a cancelled order returned had left the shelf.
+  packed_at timestamptz,
   green_kg numeric(15, 3),
   kg numeric(15, 3) not null,
   note text,

@@ -128,3 +128,15 @@ test("packing that syncs late draws the weight that a later count found missing"
   assert.deepEqual(scenario.listAllocations(order), [[id, "8.000"]]);
   assert.equal(scenario.getShelfKg({ id }), "2.000");
 });
+
+test("a batch count that syncs late keeps what a cancellation returned after it", async () => {
+  const scenario = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("10", 20);
+  const order = await scenario.addPackedOrder(2, 21);
+  await scenario.runCommand(cancelOrder, {
+    id: order.id,
+    at: getMarchTime(23),
+  });
+  await scenario.runCommand(countBatch, { id, kg: "8", at: getMarchTime(22) });
+  assert.equal(scenario.getShelfKg({ id }), "10.000");
+});
