@@ -7,7 +7,7 @@ import {
   unpackOrder,
 } from "../production/packing.js";
 import { requireRecord } from "../records/guards.js";
-import { idSchema } from "../values/schemas.js";
+import { idSchema, timestampSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";
 import { assertNotCancelled, reviseOrder } from "./orderRevision.js";
 import {
@@ -23,10 +23,16 @@ export const advanceOrder = {
   path: "/orders/:id/advance",
   entity: "orders",
   op: "action",
-  input: z.object({ id: idSchema, from: z.enum(FULFILLMENT_STEPS).optional() }),
-  async read(source, { id }) {
+  input: z.object({
+    id: idSchema,
+    from: z.enum(FULFILLMENT_STEPS).optional(),
+    at: timestampSchema.optional(),
+  }),
+  async read(source, { id, at }) {
     const [order] = await source.load("orders", [id]);
-    if (order?.fulfillment === "picking") await readForPacking(source, order);
+    if (order?.fulfillment === "picking") {
+      await readForPacking(source, order, at);
+    }
   },
   apply(context) {
     const { records, input } = context;

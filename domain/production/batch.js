@@ -93,6 +93,7 @@ export function buildBatch(fields, context) {
     onHandKg: roastedKg,
     countDeltaKg: "0.000",
     writtenOffKg: "0.000",
+    emptiedOn: null,
     inputs: [],
     draws: [],
     history: [],

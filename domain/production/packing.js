@@ -17,7 +17,13 @@ import {
   reconcileWithCount,
   setCountedKg,
 } from "./batch.js";
-import { listBatchesInStock, readSharedStock } from "./sharedStock.js";
+import { listEmptiedBatches, readEmptiedBatches } from "./emptiedBatches.js";
+import {
+  compareBatches,
+  listBatchesInStock,
+  listSharingProductIds,
+  readSharedStock,
+} from "./sharedStock.js";
 import { getMinKg, sumKg } from "./weights.js";
 
 /** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
@@ -47,15 +53,25 @@ function drawBatch(overlay, { id: orderId, packedAt }, batchId) {
   overlay.put("roastedStock", setCountedKg(drawn, onHandKg));
 }
 
-/** Covers an order's untraced weight: fresh batches first, then stale ones. */
-export function drawStock(overlay, orderId, roastery) {
+/**
+ * Covers an order's untraced weight: fresh batches first, then stale ones.
+ * `emptiedBatches` have no stock now, but may have had some when it was packed.
+ */
+export function drawStock(overlay, orderId, roastery, emptiedBatches = []) {
   const order = overlay.get("orders", orderId);
   const packingDate = getPackingDate(order, roastery);
   const productIds = new Set(
     order.allocations.map(({ productId }) => productId),
   );
+  const sharingIds = [...productIds].flatMap((productId) =>
+    listSharingProductIds(overlay, productId),
+  );
   const batches = [...productIds]
     .flatMap((productId) => listBatchesInStock(overlay, productId))
+    .concat(
+      emptiedBatches.filter(({ productId }) => sharingIds.includes(productId)),
+    )
+    .sort(compareBatches)
     // A packing step that syncs late cannot have used a later roast.
     .filter(({ roastDate }) => roastDate <= packingDate);
   const freshBatches = batches.filter((batch) =>
@@ -69,11 +85,12 @@ export function drawStock(overlay, orderId, roastery) {
   }
 }
 
-export function readForPacking(source, order) {
-  return readSharedStock(
-    source,
-    order.lines.map(({ productId }) => productId),
-  );
+export function readForPacking(source, order, packedAt) {
+  const productIds = order.lines.map(({ productId }) => productId);
+  return Promise.all([
+    readSharedStock(source, productIds),
+    readEmptiedBatches(source, packedAt),
+  ]);
 }
 
 /** The delta that packs `order`. Weight that stock cannot cover stays untraced. */
@@ -84,7 +101,7 @@ export function packOrder(order, { records, roastery, at }) {
     batchId: null,
   }));
   overlay.put("orders", { ...order, packedAt: at, allocations });
-  drawStock(overlay, order.id, roastery);
+  drawStock(overlay, order.id, roastery, listEmptiedBatches(records, at));
   return { records: overlay.toDelta().records };
 }
 

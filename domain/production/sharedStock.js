@@ -23,12 +23,16 @@ function findShared(records, kind, keyName, productId) {
   );
 }
 
+const getSortKey = ({ roastDate, history, id }) =>
+  roastDate + history[0].at + id;
+
 /** Oldest first, in the same order on a device and on the server. */
+export const compareBatches = (left, right) =>
+  compareStrings(getSortKey(left), getSortKey(right));
+
 export function listBatchesInStock(records, productId) {
-  const getSortKey = ({ roastDate, history, id }) =>
-    roastDate + history[0].at + id;
   return findShared(records, "roastedStock", "stockKey", productId).sort(
-    (left, right) => compareStrings(getSortKey(left), getSortKey(right)),
+    compareBatches,
   );
 }
 

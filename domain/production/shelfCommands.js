@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
-import { Big } from "../values/decimal.js";
+import { Big, isPositive } from "../values/decimal.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
 import {
   addBatchEvent,
@@ -59,10 +59,9 @@ export const countBatch = defineShelfCommand({
           event === "returned" && packedAt <= countedAt && at > countedAt,
       ),
     );
-    return setCountedKg(
-      batch,
-      getExcessKg(addKg(kg, returnedSinceKg), removedSinceKg),
-    );
+    const onHandKg = getExcessKg(addKg(kg, returnedSinceKg), removedSinceKg);
+    const emptiedOn = isPositive(onHandKg) ? null : countedAt.slice(0, 10);
+    return { ...setCountedKg(batch, onHandKg), emptiedOn };
   },
   describe: ({ input, records, format }) =>
     `Set ${describeBatch(records, input.id)} to ${format.formatWeight(input.kg)}`,

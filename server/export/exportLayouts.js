@@ -14,7 +14,13 @@ export const REFERENCES = {
   createdBy: { kind: "users", field: "name" },
 };
 
-const BOOKKEEPING_FIELDS = ["seq", "version", "updatedAt", "openingKg"];
+const BOOKKEEPING_FIELDS = [
+  "seq",
+  "version",
+  "updatedAt",
+  "openingKg",
+  "emptiedOn",
+];
 
 const SORT_FIELDS = [
   "occurredAt",

@@ -44,6 +44,8 @@ create table roasted_stock (
   count_delta_kg numeric(15, 3) not null,
   written_off_kg numeric(15, 3) not null check (written_off_kg >= 0),
   on_hand_kg numeric(15, 3) not null check (on_hand_kg >= 0),
+  -- The UTC date of the count that left the batch empty.
+  emptied_on date,
   stock_key uuid,
   retention_key text collate "C" not null,
   primary key (roastery_id, id),
@@ -52,6 +54,7 @@ create table roasted_stock (
 create index on roasted_stock (roastery_id, seq, id);
 create index on roasted_stock (roastery_id, retention_key, id);
 create index on roasted_stock (roastery_id, stock_key) where stock_key is not null;
+create index on roasted_stock (roastery_id, emptied_on) where emptied_on is not null;
 
 alter table production_orders
   add foreign key (roastery_id, batch_id) references roasted_stock initially deferred;

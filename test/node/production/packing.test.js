@@ -119,15 +119,24 @@ test("a pack's own batches join its coffee's stock when it is linked", async () 
   assert.equal(scenario.getShelfKg(batch), "3.000");
 });
 
-test("packing that syncs late draws the weight that a later count found missing", async () => {
-  const scenario = await createRoastingScenario();
-  const { id } = await scenario.addOpeningBatch("10", 19);
-  await scenario.addOpeningBatch("10", 20);
-  await scenario.runCommand(countBatch, { id, kg: "2", at: getMarchTime(22) });
-  const order = await scenario.addPackedOrder(8, 21);
-  assert.deepEqual(scenario.listAllocations(order), [[id, "8.000"]]);
-  assert.equal(scenario.getShelfKg({ id }), "2.000");
-});
+for (const [packedKg, countedKg] of [
+  ["8.000", "2.000"],
+  ["10.000", "0.000"],
+]) {
+  test(`packing that syncs late draws the weight that a later count of ${countedKg} kg found missing`, async () => {
+    const scenario = await createRoastingScenario();
+    const { id } = await scenario.addOpeningBatch("10", 19);
+    await scenario.addOpeningBatch("10", 20);
+    await scenario.runCommand(countBatch, {
+      id,
+      kg: countedKg,
+      at: getMarchTime(22),
+    });
+    const order = await scenario.addPackedOrder(packedKg, 21);
+    assert.deepEqual(scenario.listAllocations(order), [[id, packedKg]]);
+    assert.equal(scenario.getShelfKg({ id }), countedKg);
+  });
+}
 
 test("a batch count that syncs late keeps what a cancellation returned after it", async () => {
   const scenario = await createRoastingScenario();
