@@ -9,11 +9,18 @@ import ProgressBar from "../../components/ProgressBar.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { useHasAdminAccess } from "./useHasAdminAccess.js";
 
+// A lot comes first, because a coffee's recipe needs one.
 const RECORD_STEPS = [
   {
-    title: "Add a product",
+    title: "Add a green lot",
+    icon: "leaf-outline",
+    routeName: "LotEditor",
+    isDone: ({ lots }) => lots.list.length > 0,
+  },
+  {
+    title: "Add a coffee to sell",
     icon: "pricetag-outline",
-    routeName: "ProductEditor",
+    routeName: "CoffeeEditor",
     isDone: ({ products }) => products.list.length > 0,
   },
   {
@@ -22,18 +29,12 @@ const RECORD_STEPS = [
     routeName: "CustomerEditor",
     isDone: ({ customers }) => customers.list.length > 0,
   },
-  {
-    title: "Add a green lot",
-    icon: "leaf-outline",
-    routeName: "LotEditor",
-    isDone: ({ lots }) => lots.list.length > 0,
-  },
 ];
 
 const TEAM_STEP = {
   title: "Invite a colleague",
   icon: "person-add-outline",
-  routeName: "Team",
+  routeName: "Invitation",
   isDone: ({ users }) => users.list.length > 1,
 };
 

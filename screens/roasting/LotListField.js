@@ -5,7 +5,7 @@ import PickerField from "../../components/form/PickerField.js";
 import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
-import { colors, presets, spacing } from "../../theme/index.js";
+import { colors, presets, spacing, tones } from "../../theme/index.js";
 
 /**
  * An editable list of `{lotId, ...}` items. `renderAmount(itemName, style)`
@@ -29,6 +29,7 @@ export default function LotListField({ name, defaultItem, renderAmount }) {
           aria-label={`Lot ${index + 1}`}
           align="flex-start"
           isWrapping
+          style={index > 0 && styles.divided}
         >
           <PickerField
             name={`${name}.${index}.lotId`}
@@ -62,6 +63,11 @@ export default function LotListField({ name, defaultItem, renderAmount }) {
 }
 
 const styles = StyleSheet.create({
+  divided: {
+    paddingTop: spacing.gap,
+    borderTopWidth: 1,
+    borderTopColor: tones.violet.border,
+  },
   lot: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
   amount: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
   // Centers the button on the input, below the field's label.

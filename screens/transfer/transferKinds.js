@@ -5,14 +5,14 @@ export const TRANSFER_KINDS = [
     title: "Customers",
     icon: "storefront-outline",
     importHint:
-      "One row for each customer, with a code and a name. E-mail, phone and address are optional.",
+      "One row for each customer, with a name. Code, e-mail, phone and address are optional.",
   },
   {
     kind: "products",
     title: "Products",
     icon: "pricetag-outline",
     importHint:
-      "One row for each product, with a SKU, a name, a price and a pack size such as 250 g or 12 oz.",
+      "One row for each product, with a name, a price and a pack size such as 250 g or 12 oz. SKU and recipe are optional.",
   },
   {
     kind: "lots",

@@ -1,24 +1,30 @@
+import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { PRODUCT_FORM } from "../../../components/records/productForm.js";
+import { useRecord } from "../../../hooks/useRecords.js";
 import { showToast } from "../../../store/toastStore.js";
+import { statuses } from "../../../theme/index.js";
 import MenuCard from "../MenuCard.js";
 import EditorScreen from "./EditorScreen.js";
 
-function renderCoffeeLink({ id }) {
+function CoffeeLinkCard({ product }) {
+  const coffee = useRecord("products", product.coffeeId);
   const link = {
     icon: "flame-outline",
     title: "Coffee and recipe",
-    subtitle: "Its own recipe, a pack of another coffee, or not coffee",
+    subtitle: coffee
+      ? `Pack of ${coffee.name}`
+      : statuses.productRole[getProductRole(product)].label,
     routeName: "CoffeeEditor",
-    params: { productId: id },
+    params: { productId: product.id },
   };
   return <MenuCard links={[link]} />;
 }
 
 export default function ProductEditorScreen({ navigation, route }) {
-  function offerRecipe(productId) {
+  function offerCoffeeSetup(productId) {
     navigation.goBack();
     showToast("Product saved", {
-      label: "Add recipe",
+      label: "Set up its coffee",
       onPress: () => navigation.navigate("CoffeeEditor", { productId }),
     });
   }
@@ -27,8 +33,8 @@ export default function ProductEditorScreen({ navigation, route }) {
     <EditorScreen
       definition={PRODUCT_FORM}
       recordId={route.params?.productId}
-      renderExtras={renderCoffeeLink}
-      onCreated={offerRecipe}
+      renderExtras={(product) => <CoffeeLinkCard product={product} />}
+      onCreated={offerCoffeeSetup}
     />
   );
 }

@@ -1,26 +1,36 @@
+import { getProductRole } from "@drumside/domain/products/coffee.js";
+import { getProductLabel } from "@drumside/domain/products/product.js";
 import { getUnitKg, getUnitLabel } from "@drumside/domain/products/units.js";
 import {
   defineColumn,
   defineNumberColumn,
 } from "../../../components/table/columns.js";
+import { statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import ListScreen from "./ListScreen.js";
+
+const getRoleLabel = (product) =>
+  statuses.productRole[getProductRole(product)].label;
+
+const getPackLabel = ({ unit, isCoffee }) =>
+  isCoffee ? getUnitLabel(unit) : "";
 
 const createLayout = ({ format: { formatMoney } }) => ({
   columns: [
     defineColumn("Name", ({ name }) => name, { flex: 2 }),
     defineColumn("SKU", ({ sku }) => sku),
+    defineColumn("Kind", getRoleLabel),
     defineNumberColumn(
       "Pack size",
       ({ unit }) => getUnitKg(unit).toNumber(),
-      (_, { unit }) => getUnitLabel(unit),
+      (_, product) => getPackLabel(product),
     ),
     defineNumberColumn("Unit price", ({ unitPrice }) => unitPrice, formatMoney),
   ],
-  describeCard: ({ name, sku, unit, unitPrice }) => ({
-    title: name,
-    value: formatMoney(unitPrice),
-    subtitle: joinDetails(getUnitLabel(unit), sku),
+  describeCard: (product) => ({
+    title: getProductLabel(product),
+    value: formatMoney(product.unitPrice),
+    subtitle: joinDetails(product.sku, getPackLabel(product)),
   }),
 });
 

@@ -21,15 +21,18 @@ function getDetails(product, records, { formatNumber, formatWeight }) {
     const sharePct = Big(parts).times(100).div(totalParts).round(1);
     return `${formatNumber(sharePct)}% ${records.get("lots", lotId).code}`;
   });
-  const packs = records.findBy("products", "coffeeId", id);
+  const packs = records
+    .findBy("products", "coffeeId", id)
+    .filter(({ isArchived }) => !isArchived);
   return {
     Recipe: components.join("\n") || "None yet",
     "Roast loss": roastLossPct && `${formatNumber(roastLossPct)}%`,
     "Drum load": drumLoadKg && formatWeight(drumLoadKg),
-    Packs: packs
-      .map(({ unit }) => getUnitLabel(unit))
-      .sort()
-      .join(", "),
+    Packs:
+      packs
+        .map(({ unit }) => getUnitLabel(unit))
+        .sort()
+        .join(", ") || "None yet",
   };
 }
 

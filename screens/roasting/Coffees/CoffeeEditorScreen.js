@@ -1,55 +1,33 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import {
-  convertPriceFromKg,
-  convertPriceToKg,
-} from "@drumside/domain/values/pricePerWeight.js";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
-import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
-import CodeTextField from "../../../components/form/CodeTextField.js";
 import FormScreen from "../../../components/form/FormScreen.js";
-import NumberField from "../../../components/form/NumberField.js";
 import SegmentField from "../../../components/form/SegmentField.js";
-import TextField from "../../../components/form/TextField.js";
-import WeightField from "../../../components/form/WeightField.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { useOpenChange, useRoastery } from "../../../hooks/useWorkspace.js";
+import { useOpenChange } from "../../../hooks/useWorkspace.js";
+import { showToast } from "../../../store/toastStore.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import CoffeeField from "../CoffeeField.js";
-import LotListField from "../LotListField.js";
+import {
+  NewCoffeeFields,
+  RecipeFields,
+  RoastingFields,
+} from "./coffeeFields.js";
+import ProductLinks from "./ProductLinks.js";
+import { useAddPack } from "./useAddPack.js";
 import { useCoffeeForm } from "./useCoffeeForm.js";
 
 const ROLE_HINTS = {
   coffee: "It is roasted to a recipe, and its packs share its stock.",
   pack: "It is filled from a coffee's roasted stock.",
-  standalone: "It is roasted and counted on its own.",
+  standalone:
+    "It is roasted and counted on its own. For a recipe, make it a pack of a coffee.",
   notCoffee: "It stays out of the plan, the shelf and the trace.",
 };
-
-const renderParts = (itemName, style) => (
-  <NumberField name={`${itemName}.parts`} label="Parts" style={style} />
-);
-
-function NewCoffeeFields() {
-  const { currency, weightUnit } = useRoastery();
-  return (
-    <>
-      <TextField name="name" label="Name" />
-      <CodeTextField name="sku" label="SKU" />
-      <NumberField
-        name="unitPrice"
-        label={`Price per ${weightUnit}`}
-        toStored={(price) => convertPriceToKg(price, weightUnit)}
-        fromStored={(price) => convertPriceFromKg(price, weightUnit)}
-        suffix={currency}
-      />
-    </>
-  );
-}
 
 function RoleField({ product, role }) {
   const excludedRole = product.unit === "kg" ? "standalone" : "coffee";
@@ -68,10 +46,23 @@ function RoleField({ product, role }) {
 
 function CoffeeEditor({ product, failedChange }) {
   const navigation = useNavigation();
+  const addPack = useAddPack();
+
+  function closeEditor(change) {
+    navigation.goBack();
+    if (product) showToast(`${product.name} saved`);
+    else {
+      showToast("Coffee saved", {
+        label: "Add a pack size",
+        onPress: () => addPack(change.payload),
+      });
+    }
+  }
+
   const form = useCoffeeForm({
     product,
     failedChange,
-    onSaved: () => navigation.goBack(),
+    onSaved: closeEditor,
   });
   const role = useWatch({ control: form.control, name: "role" });
   const isOtherCoffee = (other) =>
@@ -94,31 +85,15 @@ function CoffeeEditor({ product, failedChange }) {
       </Card>
       {role === "coffee" && (
         <Card title="Recipe">
-          <AppText variant="secondary">
-            One lot, or a blend in parts of green weight, such as 3 and 1.
-          </AppText>
-          <LotListField
-            name="recipe"
-            defaultItem={{ parts: "1" }}
-            renderAmount={renderParts}
-          />
+          <RecipeFields />
         </Card>
       )}
       {(role === "coffee" || role === "standalone") && (
         <Card title="Roasting">
-          <NumberField
-            name="roastLossPct"
-            label="Expected roast loss"
-            suffix="%"
-            hint="Light 11–13%, medium 13–16%, dark 17–20%."
-          />
-          <WeightField
-            name="drumLoadKg"
-            label="Drum load"
-            hint="The most green that goes into one roast."
-          />
+          <RoastingFields />
         </Card>
       )}
+      {product && <ProductLinks product={product} />}
     </FormScreen>
   );
 }
@@ -128,5 +103,11 @@ export default function CoffeeEditorScreen({ route }) {
   const failedChange = useOpenChange(changeId);
   const product = useRecord("products", productId);
   if (productId && !product) return <MissingRecordScreen noun="product" />;
-  return <CoffeeEditor product={product} failedChange={failedChange} />;
+  return (
+    <CoffeeEditor
+      key={productId}
+      product={product}
+      failedChange={failedChange}
+    />
+  );
 }

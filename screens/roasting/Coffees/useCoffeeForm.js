@@ -12,8 +12,8 @@ import { pickChangedFields } from "../../../utils/pickChangedFields.js";
 
 const NEW_COFFEE = {
   ...COFFEE_DEFAULTS,
-  name: null,
-  sku: null,
+  name: "",
+  sku: "",
   unitPrice: null,
   unit: "kg",
   roastLossPct: "15",

@@ -1,6 +1,8 @@
 import { buildPickList } from "@drumside/domain/production/pickList.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { useState } from "react";
+import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
 import EmptyState from "../../../components/EmptyState.js";
@@ -8,30 +10,49 @@ import ListRow from "../../../components/ListRow.js";
 import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
+import { spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import OrderRow from "../../orders/OrderList/OrderRow.js";
 import { usePackingOrders } from "./usePackingOrders.js";
 
 function PickListCard({ pickList }) {
   const { formatWeight } = useFormat();
+  const [isExpanded, setIsExpanded] = useState(true);
+  const toggle = (
+    <Button
+      label={isExpanded ? "Hide" : "Show"}
+      variant="text"
+      isCompact
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
   return (
-    <Card role="group" aria-label="Pick list" title="Pick list">
-      <DividedList>
-        {pickList.flatMap(({ product, grinds }) =>
-          grinds.map(({ grind, qty, orderCount }) => (
-            <ListRow
-              key={product.id + grind}
-              title={getProductLabel(product)}
-              subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
-              value={
-                product.unit === "kg"
-                  ? formatWeight(qty)
-                  : formatCount(qty, "bag")
-              }
-            />
-          )),
-        )}
-      </DividedList>
+    <Card
+      role="group"
+      aria-label="Pick list"
+      title="Pick list"
+      accessory={toggle}
+      gap={spacing.tiny}
+    >
+      {isExpanded && (
+        <DividedList>
+          {pickList.flatMap(({ product, grinds }) =>
+            grinds.map(({ grind, qty, orderCount }) => (
+              <ListRow
+                key={product.id + grind}
+                title={getProductLabel(product)}
+                subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
+                value={
+                  product.unit === "kg"
+                    ? formatWeight(qty)
+                    : formatCount(qty, "bag")
+                }
+              />
+            )),
+          )}
+        </DividedList>
+      )}
     </Card>
   );
 }

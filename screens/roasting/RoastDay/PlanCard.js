@@ -2,9 +2,7 @@ import { sumKg, sumKgBy } from "@drumside/domain/production/weights.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
 import { Big, isPositive, toKg } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
-import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
-import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import Notice from "../../../components/Notice.js";
 import Pill from "../../../components/Pill.js";
@@ -12,7 +10,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing, statuses } from "../../../theme/index.js";
 import WeightTable from "../WeightTable.js";
-import DemandList from "./DemandList.js";
+import PlanLinks from "./PlanLinks.js";
 
 function LoadsPill({ row: { greenKg, loadCount } }) {
   const { formatWeight } = useFormat();
@@ -32,7 +30,7 @@ function listArithmetic(row, records, { formatNumber }) {
     { label: formatCount(orderCount, "order"), kg: row.orderedKg },
     { label: "Less fresh stock", kg: row.freshKg },
     { label: "Less already planned", kg: row.plannedKg },
-  ];
+  ].filter(({ kg }) => isPositive(kg));
   if (row.loadCount === 0) return supplyRows;
   const lossPct = formatNumber(row.product.roastLossPct ?? 0);
   return [
@@ -47,7 +45,6 @@ function listArithmetic(row, records, { formatNumber }) {
 }
 
 export default function PlanCard({ row, dueBy }) {
-  const navigation = useNavigation();
   const format = useFormat();
   const records = useRecordSet();
   const { product, staleKg, productionOrders } = row;
@@ -77,16 +74,9 @@ export default function PlanCard({ row, dueBy }) {
         />
       )}
       {row.loadCount > 0 && product.recipe.length === 0 && (
-        <Button
-          label="No recipe yet: set it up"
-          variant="secondary"
-          isCompact
-          onPress={() =>
-            navigation.navigate("CoffeeEditor", { productId: product.id })
-          }
-        />
+        <Notice tone="amber" message="No recipe yet, so no green is planned." />
       )}
-      <DemandList demand={row.demand} />
+      <PlanLinks product={product} demand={row.demand} />
     </Card>
   );
 }

@@ -5,20 +5,21 @@ import { memo } from "react";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
+import DividedList from "../../../components/DividedList.js";
+import FigureStrip from "../../../components/FigureStrip.js";
 import IconButton from "../../../components/IconButton.js";
 import Pill from "../../../components/Pill.js";
 import RecordPills from "../../../components/RecordPills.js";
 import Row from "../../../components/Row.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
+import { useRecord } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 import { presets, spacing, statuses } from "../../../theme/index.js";
-import { joinDetails } from "../../../utils/joinDetails.js";
 import LossPill from "../LossPill.js";
+import LotLinkRow from "../LotLinkRow.js";
 import ProductionOrderSheet from "../ProductionOrderSheet.js";
 import { useProductLabel } from "../useProductLabel.js";
-import WeightTable from "../WeightTable.js";
 import BatchCard from "./BatchCard.js";
 
 function RoastActions({ productionOrder }) {
@@ -61,8 +62,7 @@ function RoastActions({ productionOrder }) {
 function RoastCard({ item: productionOrder }) {
   const { productId, batchId, state, roastDate, targetKg, inputs } =
     productionOrder;
-  const { formatDate, formatWeight } = useFormat();
-  const records = useRecordSet();
+  const { today, formatDate, formatWeight } = useFormat();
   const title = useProductLabel(productId);
   const batch = useRecord("roastedStock", batchId);
   if (batch) {
@@ -74,31 +74,31 @@ function RoastCard({ item: productionOrder }) {
     );
   }
 
-  const rows = inputs.map(({ lotId, kg }) => ({
-    label: records.get("lots", lotId).code,
-    kg,
-  }));
+  const isActive = state !== "done";
   return (
     <Card
       role="group"
       aria-label={title}
       title={title}
-      accessory={<Pill {...statuses.production[state]} />}
+      accessory={<AppText variant="secondary">{formatDate(roastDate)}</AppText>}
       gap={spacing.small}
     >
-      <AppText variant="secondary">
-        {joinDetails(formatDate(roastDate), `Target ${formatWeight(targetKg)}`)}
-      </AppText>
-      {rows.length > 0 && (
-        <WeightTable
-          rows={[
-            ...rows,
-            { label: "Green in", kg: sumKg(inputs), isTotal: true },
-          ]}
-        />
-      )}
-      <RecordPills record={productionOrder} />
-      {state !== "done" && <RoastActions productionOrder={productionOrder} />}
+      <FigureStrip
+        figures={{
+          "Green in": inputs.length > 0 && formatWeight(sumKg(inputs)),
+          Target: formatWeight(targetKg),
+        }}
+      />
+      <DividedList>
+        {inputs.map((input) => (
+          <LotLinkRow key={input.lotId} {...input} detail="" />
+        ))}
+      </DividedList>
+      <RecordPills record={productionOrder}>
+        {state !== "planned" && <Pill {...statuses.production[state]} />}
+        {isActive && roastDate < today && <Pill {...statuses.due.late} />}
+      </RecordPills>
+      {isActive && <RoastActions productionOrder={productionOrder} />}
     </Card>
   );
 }

@@ -2,12 +2,14 @@ import { compareStrings } from "@drumside/domain/values/collections.js";
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
 import EmptyState from "../../../components/EmptyState.js";
+import ProgressBar from "../../../components/ProgressBar.js";
 import RecordList from "../../../components/RecordList.js";
 import Row from "../../../components/Row.js";
+import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
-import { presets } from "../../../theme/index.js";
+import { presets, spacing } from "../../../theme/index.js";
 import ProductionOrderSheet from "../ProductionOrderSheet.js";
 import RoastCard from "./RoastCard.js";
 
@@ -39,15 +41,41 @@ export function RoastButtons() {
   );
 }
 
+function DayProgress({ productionOrders }) {
+  const doneCount = productionOrders.filter(
+    ({ state }) => state === "done",
+  ).length;
+  return (
+    <ValueCard
+      title="Roasted today"
+      value={`${doneCount} of ${productionOrders.length}`}
+      gap={spacing.small}
+    >
+      <ProgressBar
+        label="Roasted today"
+        fraction={doneCount / productionOrders.length}
+      />
+    </ValueCard>
+  );
+}
+
 export default function RoastsSection() {
   const { today } = useFormat();
   const productionOrders = useRecords("productionOrders")
     .filter(({ state, roastDate }) => state !== "done" || roastDate === today)
     .sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)));
+  const dueOrders = productionOrders.filter(
+    ({ roastDate }) => roastDate <= today,
+  );
   return (
     <RecordList
       items={productionOrders}
       ItemComponent={RoastCard}
+      header={
+        dueOrders.length > 0 ? (
+          <DayProgress productionOrders={dueOrders} />
+        ) : null
+      }
       empty={
         <EmptyState
           icon="flame-outline"

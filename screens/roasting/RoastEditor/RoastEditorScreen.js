@@ -79,6 +79,9 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
       )}
       <Card title={record && productLabel}>
         {!record && <CoffeeField onPicked={fillFromRecipe} />}
+        <WeightField name="roastedKg" label="Roasted out" />
+      </Card>
+      <Card>
         <LotListField
           name="inputs"
           defaultItem={{ kg: null }}
@@ -87,7 +90,6 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
         <ShortfallNotices batch={batch} />
       </Card>
       <Card>
-        <WeightField name="roastedKg" label="Roasted out" />
         <DateField name="roastDate" label="Roast date" maxDate={today} />
         <TextField name="note" label="Note" placeholder="Optional" />
       </Card>

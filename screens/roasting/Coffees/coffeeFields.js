@@ -1,0 +1,67 @@
+import {
+  convertPriceFromKg,
+  convertPriceToKg,
+} from "@drumside/domain/values/pricePerWeight.js";
+import AppText from "../../../components/AppText.js";
+import CodeTextField from "../../../components/form/CodeTextField.js";
+import NumberField from "../../../components/form/NumberField.js";
+import TextField from "../../../components/form/TextField.js";
+import WeightField from "../../../components/form/WeightField.js";
+import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
+import LotListField from "../LotListField.js";
+
+const renderParts = (itemName, style) => (
+  <NumberField name={`${itemName}.parts`} label="Parts" style={style} />
+);
+
+export function NewCoffeeFields() {
+  const { currency, weightUnit } = useRoastery();
+  useSuggestedCode("products", "sku");
+  return (
+    <>
+      <TextField name="name" label="Name" />
+      <CodeTextField name="sku" label="SKU" />
+      <NumberField
+        name="unitPrice"
+        label={`Price per ${weightUnit}`}
+        toStored={(price) => convertPriceToKg(price, weightUnit)}
+        fromStored={(price) => convertPriceFromKg(price, weightUnit)}
+        suffix={currency}
+      />
+    </>
+  );
+}
+
+export function RecipeFields() {
+  return (
+    <>
+      <AppText variant="secondary">
+        One lot, or a blend in parts of green weight, such as 3 and 1.
+      </AppText>
+      <LotListField
+        name="recipe"
+        defaultItem={{ parts: "1" }}
+        renderAmount={renderParts}
+      />
+    </>
+  );
+}
+
+export function RoastingFields() {
+  return (
+    <>
+      <NumberField
+        name="roastLossPct"
+        label="Expected roast loss"
+        suffix="%"
+        hint="Light 11–13%, medium 13–16%, dark 17–20%."
+      />
+      <WeightField
+        name="drumLoadKg"
+        label="Drum load"
+        hint="The most green that goes into one roast."
+      />
+    </>
+  );
+}
