@@ -1,17 +1,11 @@
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
-import {
-  convertPriceFromKg,
-  convertPriceToKg,
-} from "@drumside/domain/values/pricePerWeight.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
 import CodeTextField from "../form/CodeTextField.js";
 import DateField from "../form/DateField.js";
-import NumberField from "../form/NumberField.js";
+import PricePerWeightField from "../form/PricePerWeightField.js";
 import TextField from "../form/TextField.js";
 import WeightField from "../form/WeightField.js";
 
 function LotFields({ record }) {
-  const { currency, weightUnit } = useRoastery();
   return (
     <>
       <CodeTextField
@@ -33,13 +27,10 @@ function LotFields({ record }) {
         label="Bag weight"
         placeholder="Optional"
       />
-      <NumberField
+      <PricePerWeightField
         name="costPerKg"
-        label={`Cost per ${weightUnit}`}
+        label="Cost"
         placeholder="Optional"
-        suffix={currency}
-        toStored={(cost) => convertPriceToKg(cost, weightUnit)}
-        fromStored={(cost) => convertPriceFromKg(cost, weightUnit)}
       />
       <TextField name="producer" label="Producer" placeholder="Optional" />
       <TextField name="process" label="Process" placeholder="Optional" />

@@ -54,7 +54,7 @@ function PrintFooter({ kind, ids }) {
   );
 }
 
-export default function LabelsScreen({ route }) {
+export default function LabelsScreen({ navigation, route }) {
   const recordId = route.params?.recordId;
   const [kind, setKind] = useRouteChoice("kind", Object.keys(SEGMENTS));
   const [query, setQuery] = useState("");
@@ -97,6 +97,11 @@ export default function LabelsScreen({ route }) {
         icon="pricetags-outline"
         title={`No ${kind} yet`}
         message={`Add ${kind} first, then print their labels here.`}
+        action={{
+          label: `Import ${kind}`,
+          variant: "secondary",
+          onPress: () => navigation.navigate("Import", { kind }),
+        }}
       />
     );
 

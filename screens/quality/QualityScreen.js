@@ -62,7 +62,12 @@ export default function QualityScreen({ navigation, route }) {
           <EmptyState
             icon={SEGMENTS[kind].icon}
             title={lotId ? `No ${kind} of this lot` : `No ${kind} yet`}
-            message="Add or import them under More, in the back office."
+            message="They are entered or imported in the back office."
+            action={{
+              label: "Open the back office",
+              variant: "secondary",
+              onPress: () => navigation.navigate("BackOffice"),
+            }}
           />
         }
       />

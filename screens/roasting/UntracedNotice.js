@@ -8,7 +8,7 @@ export default function UntracedNotice({ productId, kg }) {
   return (
     <Notice
       tone="amber"
-      message={`${formatWeight(kg)} of ${product?.name} is untraced: the shelf was short at packing. Recording its roast settles it.`}
+      message={`${formatWeight(kg)} of ${product?.name} is untraced: the shelf was short at packing. Recording a roast of that day or earlier settles it.`}
     />
   );
 }

@@ -160,7 +160,7 @@ test("a day runs from orders through the plan, two roasts and shipping to the tr
   await test.step("print the slip and ship", async () => {
     await chooseOption(roaster, "Pack");
     const [slip] = await readPdfPages(
-      await downloadFile(roaster, "1 packing slip"),
+      await downloadFile(roaster, "Print 1 slip"),
     );
     expect(slip.text).toMatch(/SO-1001.*7 kg.*Guji Natural/s);
     await pressButton(packer, "Mark as shipped");

@@ -4,11 +4,11 @@ import ListScreen from "./ListScreen.js";
 
 const LAYOUT = {
   columns: [
-    defineColumn("Name", ({ name }) => name, { flex: 1.4 }),
+    defineColumn("Name", ({ name }) => name, { flex: 1.7 }),
     defineColumn("Code", ({ code }) => code),
-    defineColumn("E-mail", ({ email }) => email, { flex: 2.8 }),
-    defineColumn("Phone", ({ phone }) => phone),
-    defineColumn("Address", ({ address }) => address, { flex: 1.6 }),
+    defineColumn("E-mail", ({ email }) => email, { flex: 2.4 }),
+    defineColumn("Phone", ({ phone }) => phone, { flex: 1.4 }),
+    defineColumn("Address", ({ address }) => address, { flex: 1.8 }),
   ],
   describeCard: ({ name, code, email, phone }) => ({
     title: name,

@@ -8,6 +8,7 @@ import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import MenuCard from "../../backOffice/MenuCard.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import FreshnessPill from "../FreshnessPill.js";
 import LossPill from "../LossPill.js";
@@ -61,10 +62,17 @@ export default function BatchDetailScreen({ route }) {
   const { batchId, mode } = route.params;
   const batch = useRecord("roastedStock", batchId);
   if (!batch) return <MissingRecordScreen noun="batch" />;
+  const isEditable = mode === "edit";
+  const coffeeLink = {
+    icon: "flame-outline",
+    title: "Coffee and recipe",
+    routeName: "CoffeeEditor",
+    params: { productId: batch.productId },
+  };
   return (
     <StackScreen
       title={getBatchTitle(batch)}
-      footer={mode === "edit" && <BatchButtons batch={batch} />}
+      footer={isEditable && <BatchButtons batch={batch} />}
     >
       <FailedChanges recordId={batch.id} />
       <BatchSummary batch={batch} />
@@ -85,6 +93,7 @@ export default function BatchDetailScreen({ route }) {
           <BatchEventRow key={index} entry={entry} />
         )}
       />
+      {isEditable && <MenuCard links={[coffeeLink]} />}
     </StackScreen>
   );
 }

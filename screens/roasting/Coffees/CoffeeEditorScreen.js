@@ -11,6 +11,7 @@ import { useOpenChange } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
+import FailureNotice from "../../backOffice/FailureNotice.js";
 import CoffeeField from "../CoffeeField.js";
 import {
   NewCoffeeFields,
@@ -73,6 +74,7 @@ function CoffeeEditor({ product, failedChange }) {
       title={product ? getProductLabel(product) : "New coffee"}
       submitLabel="Save"
     >
+      <FailureNotice change={failedChange} />
       <Card>
         {product ? (
           <RoleField product={product} role={role} />

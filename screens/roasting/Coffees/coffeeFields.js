@@ -1,14 +1,10 @@
-import {
-  convertPriceFromKg,
-  convertPriceToKg,
-} from "@drumside/domain/values/pricePerWeight.js";
 import AppText from "../../../components/AppText.js";
 import CodeTextField from "../../../components/form/CodeTextField.js";
 import NumberField from "../../../components/form/NumberField.js";
+import PricePerWeightField from "../../../components/form/PricePerWeightField.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
 import LotListField from "../LotListField.js";
 
 const renderParts = (itemName, style) => (
@@ -16,19 +12,12 @@ const renderParts = (itemName, style) => (
 );
 
 export function NewCoffeeFields() {
-  const { currency, weightUnit } = useRoastery();
   useSuggestedCode("products", "sku");
   return (
     <>
       <TextField name="name" label="Name" />
       <CodeTextField name="sku" label="SKU" />
-      <NumberField
-        name="unitPrice"
-        label={`Price per ${weightUnit}`}
-        toStored={(price) => convertPriceToKg(price, weightUnit)}
-        fromStored={(price) => convertPriceFromKg(price, weightUnit)}
-        suffix={currency}
-      />
+      <PricePerWeightField name="unitPrice" label="Price" />
     </>
   );
 }

@@ -24,8 +24,7 @@ export default function PackingSlipButtons({ dueBy }) {
   return (
     <Row gap={10} isWrapping>
       <Button
-        label={formatCount(allOrders.length, "packing slip")}
-        icon="print-outline"
+        label={`Print ${formatCount(allOrders.length, "slip")}`}
         isCompact
         onPress={() => downloadSlips(allOrders)}
         style={presets.grow}

@@ -80,7 +80,13 @@ function RoastCard({ item: productionOrder }) {
       role="group"
       aria-label={title}
       title={title}
-      accessory={<AppText variant="secondary">{formatDate(roastDate)}</AppText>}
+      accessory={
+        state === "planned" ? (
+          <AppText variant="secondary">{formatDate(roastDate)}</AppText>
+        ) : (
+          <Pill {...statuses.production[state]} />
+        )
+      }
       gap={spacing.small}
     >
       <FigureStrip
@@ -95,7 +101,6 @@ function RoastCard({ item: productionOrder }) {
         ))}
       </DividedList>
       <RecordPills record={productionOrder}>
-        {state !== "planned" && <Pill {...statuses.production[state]} />}
         {isActive && roastDate < today && <Pill {...statuses.due.late} />}
       </RecordPills>
       {isActive && <RoastActions productionOrder={productionOrder} />}

@@ -80,7 +80,7 @@ export default function RoastsSection() {
         <EmptyState
           icon="flame-outline"
           title="No roasts planned"
-          message="Accept the plan, or add a load by hand."
+          message="Start from your orders under Plan, or add a load by hand."
         />
       }
     />

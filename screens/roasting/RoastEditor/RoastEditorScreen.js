@@ -12,6 +12,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useOpenChange } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
+import FailureNotice from "../../backOffice/FailureNotice.js";
 import CoffeeField from "../CoffeeField.js";
 import LotListField from "../LotListField.js";
 import { useProductLabel } from "../useProductLabel.js";
@@ -71,6 +72,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
       summary={<RoastSummary batch={batch} />}
       submitLabel={isAlreadyRecorded ? "Save as another roast" : "Save roast"}
     >
+      <FailureNotice change={failedChange} />
       {isAlreadyRecorded && (
         <Notice
           tone="amber"

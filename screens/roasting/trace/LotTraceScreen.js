@@ -5,6 +5,7 @@ import EmptyState from "../../../components/EmptyState.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import RecordList from "../../../components/RecordList.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import LotLinkCard from "../../quality/LotLinkCard.js";
 import BatchLinkRow from "../BatchLinkRow.js";
 import RowsCard from "../RowsCard.js";
 import BalanceCard from "./BalanceCard.js";
@@ -16,6 +17,7 @@ function TraceOverview({
 }) {
   return (
     <Column gap={10}>
+      <LotLinkCard lotId={lot.id} />
       <Card>
         <FigureStrip
           figures={{

@@ -10,6 +10,7 @@ import { useRecord } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
 import BatchLinkRow from "../BatchLinkRow.js";
 import LotLinkRow from "../LotLinkRow.js";
+import OrderLinkRow from "../OrderLinkRow.js";
 import UntracedNotice from "../UntracedNotice.js";
 import TraceScreen from "./TraceScreen.js";
 
@@ -44,16 +45,23 @@ function AllocationCard({ row: { product, batch, kg, lots } }) {
 
 export default function OrderTraceScreen({ route }) {
   const { orderId } = route.params;
-  const number = useRecord("orders", orderId)?.number ?? "an order";
+  const order = useRecord("orders", orderId);
   return (
     <TraceScreen
-      title={`Trace ${number}`}
+      title={`Trace ${order?.number ?? "an order"}`}
       kind="orders"
       id={orderId}
       buildTrace={buildOrderTrace}
     >
       {({ rows }) => (
         <ScrollColumn>
+          {order && (
+            <Card>
+              <DividedList>
+                <OrderLinkRow icon="receipt-outline" order={order} />
+              </DividedList>
+            </Card>
+          )}
           {rows.length === 0 && (
             <EmptyState
               icon="git-branch-outline"

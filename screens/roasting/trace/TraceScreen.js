@@ -1,6 +1,8 @@
+import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
 import DownloadButton from "../../../components/DownloadButton.js";
 import PendingChangesNotice from "../../../components/PendingChangesNotice.js";
 import QueryResult from "../../../components/QueryResult.js";
+import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
 import { useWorkspace } from "../../../hooks/useWorkspace.js";
@@ -15,6 +17,10 @@ export default function TraceScreen({ title, kind, id, buildTrace, children }) {
     (api) => api.fetchTrace(kind, id),
     { select: buildTrace, structuralSharing: false, gcTime: 0 },
   );
+  // The server refuses a malformed `id`, as from a mistyped link, with 422.
+  if (query.error?.status === 422) {
+    return <MissingRecordScreen noun={RECORD_NOUNS[kind]} />;
+  }
   return (
     <StackScreen
       title={title}
