@@ -103,7 +103,7 @@ test("a day runs from orders through the plan, two roasts and shipping to the tr
     await openFromMore(roaster, "Roast day");
     await expectText(roaster, "1 draft left out");
     await getRow(packer, "SO-1002").click();
-    await pressButton(packer, "Confirm");
+    await packer.getByLabel("Confirm", { exact: true }).click();
   });
 
   await test.step("plan 8 ÷ 0.8 and 7 ÷ 0.875 kg of green", async () => {

@@ -1,4 +1,5 @@
 import { getBatchTitle } from "@drumside/domain/production/batch.js";
+import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import FigureStrip from "../../../components/FigureStrip.js";
@@ -44,6 +45,7 @@ function BatchSummary({ batch }) {
 }
 
 function DrawRow({ draw }) {
+  const navigation = useNavigation();
   const { formatTimestampDate, formatWeight } = useFormat();
   const order = useRecord("orders", draw.orderId);
   const weight = formatWeight(draw.kg);
@@ -53,6 +55,9 @@ function DrawRow({ draw }) {
       title="An older order"
       subtitle={`Packed ${formatTimestampDate(draw.packedAt)}`}
       value={weight}
+      onPress={() =>
+        navigation.navigate("OrderDetail", { orderId: draw.orderId })
+      }
     />
   );
 }

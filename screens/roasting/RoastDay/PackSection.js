@@ -4,9 +4,9 @@ import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useState } from "react";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
-import DividedList from "../../../components/DividedList.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ListRow from "../../../components/ListRow.js";
+import PagedList from "../../../components/PagedList.js";
 import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
@@ -15,9 +15,24 @@ import { joinDetails } from "../../../utils/joinDetails.js";
 import OrderRow from "../../orders/OrderList/OrderRow.js";
 import { usePackingOrders } from "./usePackingOrders.js";
 
-function PickListCard({ pickList }) {
+function PickRow({ product, grind, qty, orderCount }) {
   const { formatWeight } = useFormat();
+  return (
+    <ListRow
+      title={getProductLabel(product)}
+      subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
+      value={
+        product.unit === "kg" ? formatWeight(qty) : formatCount(qty, "bag")
+      }
+    />
+  );
+}
+
+function PickListCard({ pickList }) {
   const [isExpanded, setIsExpanded] = useState(true);
+  const rows = pickList.flatMap(({ product, grinds }) =>
+    grinds.map((row) => ({ ...row, product })),
+  );
   const toggle = (
     <Button
       label={isExpanded ? "Hide" : "Show"}
@@ -36,22 +51,13 @@ function PickListCard({ pickList }) {
       gap={spacing.tiny}
     >
       {isExpanded && (
-        <DividedList>
-          {pickList.flatMap(({ product, grinds }) =>
-            grinds.map(({ grind, qty, orderCount }) => (
-              <ListRow
-                key={product.id + grind}
-                title={getProductLabel(product)}
-                subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
-                value={
-                  product.unit === "kg"
-                    ? formatWeight(qty)
-                    : formatCount(qty, "bag")
-                }
-              />
-            )),
+        <PagedList
+          items={rows}
+          initialRowCount={20}
+          renderRow={(row) => (
+            <PickRow key={row.product.id + row.grind} {...row} />
           )}
-        </DividedList>
+        />
       )}
     </Card>
   );

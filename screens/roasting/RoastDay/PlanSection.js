@@ -4,10 +4,11 @@ import { sumKg } from "@drumside/domain/production/weights.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Card from "../../../components/Card.js";
+import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import Notice from "../../../components/Notice.js";
-import ScrollColumn from "../../../components/screen/ScrollColumn.js";
+import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import {
   useRecords,
@@ -43,33 +44,13 @@ function PlanSummary({ plan, greenNeeds }) {
   );
 }
 
-export default function PlanSection({ dueBy }) {
+function PlanFooter({ greenNeeds, dueBy }) {
   const { formatWeight } = useFormat();
-  const plan = usePlan(dueBy);
-  const activeOrders = useRecords("productionOrders").filter(
-    ({ state }) => state !== "done",
-  );
-  const greenNeeds = listGreenNeeds(useRecordSet(), [...plan, ...activeOrders]);
   const drafts = useRecordsWhere("orders", "status", "draft").filter((order) =>
     isDueBy(order, dueBy),
   );
-  const shortRowsFirst = [...plan].sort(
-    (left, right) => Math.sign(right.loadCount) - Math.sign(left.loadCount),
-  );
   return (
-    <ScrollColumn>
-      {plan.length === 0 ? (
-        <EmptyState
-          icon="flame-outline"
-          title="Nothing to roast"
-          message="No confirmed order is waiting by this day. Choose a later day, or confirm an order."
-        />
-      ) : (
-        <PlanSummary plan={plan} greenNeeds={greenNeeds} />
-      )}
-      {shortRowsFirst.map((row) => (
-        <PlanCard key={row.product.id} row={row} dueBy={dueBy} />
-      ))}
+    <Column>
       <RowsCard
         title="Green to pull"
         hint="For this plan and the roasts already planned."
@@ -89,6 +70,38 @@ export default function PlanSection({ dueBy }) {
         items={drafts}
         renderRow={(order) => <OrderLinkRow key={order.id} order={order} />}
       />
-    </ScrollColumn>
+    </Column>
+  );
+}
+
+const PlanItem = ({ item }) => <PlanCard row={item.row} dueBy={item.dueBy} />;
+
+export default function PlanSection({ dueBy }) {
+  const plan = usePlan(dueBy);
+  const activeOrders = useRecords("productionOrders").filter(
+    ({ state }) => state !== "done",
+  );
+  const greenNeeds = listGreenNeeds(useRecordSet(), [...plan, ...activeOrders]);
+  const shortRowsFirst = [...plan].sort(
+    (left, right) => Math.sign(right.loadCount) - Math.sign(left.loadCount),
+  );
+  return (
+    <RecordList
+      items={shortRowsFirst.map((row) => ({ id: row.product.id, row, dueBy }))}
+      ItemComponent={PlanItem}
+      header={
+        plan.length > 0 ? (
+          <PlanSummary plan={plan} greenNeeds={greenNeeds} />
+        ) : null
+      }
+      footer={<PlanFooter greenNeeds={greenNeeds} dueBy={dueBy} />}
+      empty={
+        <EmptyState
+          icon="flame-outline"
+          title="Nothing to roast"
+          message="No confirmed order is waiting by this day. Choose a later day, or confirm an order."
+        />
+      }
+    />
   );
 }

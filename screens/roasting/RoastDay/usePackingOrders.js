@@ -1,22 +1,21 @@
-import {
-  isAwaitingPacking,
-  isDueBy,
-} from "@drumside/domain/orders/orderState.js";
+import { listDueOrders } from "@drumside/domain/production/plan.js";
 import { useMemo } from "react";
-import { useRecordsWhere } from "../../../hooks/useRecords.js";
+import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
+import { getComparator } from "../../../store/sortOrders.js";
 
 /** The orders to pack by `dueBy`, and those packed but not shipped, oldest first. */
 export function usePackingOrders(dueBy) {
-  const orders = useRecordsWhere("orders", "status", "confirmed");
+  const records = useRecordSet();
+  const packedOrders = useRecordsWhere("orders", "fulfillment", "packed");
   return useMemo(
     () => ({
-      unpackedOrders: orders
-        .filter((order) => isAwaitingPacking(order) && isDueBy(order, dueBy))
+      unpackedOrders: listDueOrders(records, dueBy)
+        .sort(getComparator("orders"))
         .reverse(),
-      packedOrders: orders
-        .filter(({ fulfillment }) => fulfillment === "packed")
+      packedOrders: packedOrders
+        .filter(({ status }) => status === "confirmed")
         .reverse(),
     }),
-    [orders, dueBy],
+    [records, packedOrders, dueBy],
   );
 }
