@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { listRecordsWhere } from "../store/tables.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 export function useRecord(kind, id) {
@@ -11,10 +11,8 @@ export function useRecords(kind) {
 }
 
 export function useRecordsWhere(kind, field, value) {
-  const records = useRecords(kind);
-  return useMemo(
-    () => records.filter((record) => record[field] === value),
-    [records, field, value],
+  return useWorkspace(({ tables }) =>
+    listRecordsWhere(tables[kind], field, value),
   );
 }
 

@@ -1,9 +1,13 @@
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { groupBy } from "@drumside/domain/values/collections.js";
 import isDeepEqual from "fast-deep-equal";
 import { getComparator } from "./sortOrders.js";
 
-// A table is one kind as shown: `list`, sorted and immutable, and `byId`, a Map
-// that is updated in place because copying it costs more than a render.
+// A table is one kind as shown: `list`, `byId` and `groupsByField`. Every array
+// in it is sorted and immutable. The Maps are updated in place, because copying
+// them costs more than a render.
+
+const NO_RECORDS = [];
 
 // Past this many changed records, sorting again beats splicing each one.
 const MAX_INCREMENTAL_CHANGE_COUNT = 1000;
@@ -12,7 +16,7 @@ function buildTable(kind, records) {
   const list = records.list(kind).sort(getComparator(kind));
   const byId = new Map();
   for (const record of list) byId.set(record.id, record);
-  return { list, byId };
+  return { list, byId, groupsByField: new Map() };
 }
 
 function findSortedIndex(list, record, compare) {
@@ -26,29 +30,56 @@ function findSortedIndex(list, record, compare) {
   return low;
 }
 
+function replaceRecords(list, { removed, added, compare }) {
+  const nextList = list.slice();
+  for (const record of removed) {
+    nextList.splice(findSortedIndex(nextList, record, compare), 1);
+  }
+  for (const record of added) {
+    nextList.splice(findSortedIndex(nextList, record, compare), 0, record);
+  }
+  return nextList;
+}
+
+function updateGroups(groups, field, { removed, added, compare }) {
+  const values = [...removed, ...added].map((record) => record[field]);
+  for (const value of new Set(values)) {
+    const isInGroup = (record) => record[field] === value;
+    const group = replaceRecords(groups.get(value) ?? NO_RECORDS, {
+      removed: removed.filter(isInGroup),
+      added: added.filter(isInGroup),
+      compare,
+    });
+    groups.set(value, group);
+  }
+}
+
 function updateTable(kind, table, records, ids) {
-  const { byId } = table;
+  const { byId, groupsByField } = table;
   // A replay recreates pending records; keeping equal ones spares their rows.
   const changedIds = [...ids].filter(
     (id) => !isDeepEqual(byId.get(id), records.get(kind, id)),
   );
   if (changedIds.length === 0) return table;
 
-  const compare = getComparator(kind);
-  const list = table.list.slice();
-  for (const id of changedIds) {
-    const previous = byId.get(id);
-    const next = records.get(kind, id);
-    if (previous) {
-      list.splice(findSortedIndex(list, previous, compare), 1);
-      byId.delete(id);
-    }
-    if (next) {
-      list.splice(findSortedIndex(list, next, compare), 0, next);
-      byId.set(id, next);
-    }
+  const removed = changedIds.flatMap((id) => byId.get(id) ?? []);
+  const added = changedIds.flatMap((id) => records.get(kind, id) ?? []);
+  const replacement = { removed, added, compare: getComparator(kind) };
+  for (const { id } of removed) byId.delete(id);
+  for (const record of added) byId.set(record.id, record);
+  for (const [field, groups] of groupsByField) {
+    updateGroups(groups, field, replacement);
   }
-  return { list, byId };
+  return { ...table, list: replaceRecords(table.list, replacement) };
+}
+
+/** The same array until one of its records changes. `field` is indexed on first use. */
+export function listRecordsWhere({ list, groupsByField }, field, value) {
+  if (!groupsByField.has(field)) {
+    const groups = groupBy(list, (record) => record[field]);
+    groupsByField.set(field, groups);
+  }
+  return groupsByField.get(field).get(value) ?? NO_RECORDS;
 }
 
 /** `changedIds` is a Set of ids by kind, or null to rebuild every table. */

@@ -3,17 +3,22 @@ import { groupBy } from "@drumside/domain/values/collections.js";
 import { useMemo, useState } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
+import { useWorkspace } from "../../../hooks/useWorkspace.js";
+import { listRecordsWhere } from "../../../store/tables.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 
 export function useOrderFilters(orders) {
+  const table = useWorkspace(({ tables }) => tables.orders);
   const customers = useRecords("customers");
   const [query, setQuery] = useState("");
   const [status, setStatus] = useState("all");
   const [filter, setFilter] = useState(null);
   const { today } = useFormat();
 
-  const ordersByStatus = useMemo(() => {
+  const matchesByStatus = useMemo(() => {
+    // The table keeps its own groups, so an unfiltered list needs no scan.
+    if (!query && !filter) return null;
     const candidates = filter
       ? orders.filter((order) => filter.isMatch(order, today))
       : orders;
@@ -21,16 +26,18 @@ export function useOrderFilters(orders) {
     return groupBy(matches, (order) => order.status).set("all", matches);
   }, [orders, customers, query, filter, today]);
 
+  function listOrders(value) {
+    if (matchesByStatus) return matchesByStatus.get(value) ?? [];
+    return value === "all" ? orders : listRecordsWhere(table, "status", value);
+  }
+
   const options = [
     { value: "all", label: "All" },
     ...listOptions(statuses.order),
-  ].map((option) => ({
-    ...option,
-    count: ordersByStatus.get(option.value)?.length ?? 0,
-  }));
+  ].map((option) => ({ ...option, count: listOrders(option.value).length }));
 
   return {
-    visibleOrders: ordersByStatus.get(status) ?? [],
+    visibleOrders: listOrders(status),
     statusFilter: { options, value: status, onChange: setStatus },
     setQuery,
     filter,

@@ -1,0 +1,153 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { isDeepStrictEqual } from "node:util";
+import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
+import fc from "fast-check";
+import { listRecordsWhere, updateTables } from "../../../store/tables.js";
+
+fc.configureGlobal({ seed: 1, numRuns: 200 });
+
+const STATUSES = ["draft", "confirmed", "cancelled"];
+
+// Few values, so that replacements, ties and unchanged records are common.
+const idArbitrary = fc.constantFrom(..."abcdefgh");
+const ordersArbitrary = fc.array(
+  fc.record(
+    {
+      id: idArbitrary,
+      status: fc.constantFrom(...STATUSES),
+      createdAt: fc.constantFrom("2026-03-01", "2026-03-02", "2026-03-03"),
+    },
+    { noNullPrototype: true },
+  ),
+);
+const changeArbitrary = fc.record({
+  orders: ordersArbitrary,
+  removedIds: fc.array(idArbitrary, { maxLength: 3 }),
+});
+
+const listGroups = (table) =>
+  STATUSES.map((status) => listRecordsWhere(table, "status", status));
+
+function createTableState(initialOrders) {
+  const records = createRecordSet({ orders: initialOrders });
+  const state = {
+    records,
+    tables: updateTables(undefined, records, null),
+    applyChange({ orders, removedIds = [] }) {
+      records.applyDelta({
+        records: { orders },
+        removed: { orders: removedIds },
+      });
+      const ids = new Set([...orders.map(({ id }) => id), ...removedIds]);
+      state.tables = updateTables(state.tables, records, { orders: ids });
+    },
+  };
+  return state;
+}
+
+/** Calls `checkTable(table, expectedOrders, previous)` after each random change. */
+function assertAfterEachChange(checkTable) {
+  fc.assert(
+    fc.property(
+      ordersArbitrary,
+      fc.array(changeArbitrary),
+      (orders, changes) => {
+        const state = createTableState(orders);
+        for (const change of changes) {
+          const { list, byId } = state.tables.orders;
+          const groups = listGroups(state.tables.orders);
+          const previous = {
+            byId: new Map(byId),
+            arrays: [list, ...groups],
+            arrayCopies: structuredClone([list, ...groups]),
+          };
+          state.applyChange(change);
+          const expectedOrders = state.records
+            .list("orders")
+            .sort((left, right) => left.id.localeCompare(right.id))
+            .sort((left, right) =>
+              right.createdAt.localeCompare(left.createdAt),
+            );
+          checkTable(state.tables.orders, expectedOrders, previous);
+        }
+      },
+    ),
+  );
+}
+
+test("the list holds the current orders, newest first", () => {
+  assertAfterEachChange((table, expectedOrders) =>
+    assert.deepEqual(table.list, expectedOrders),
+  );
+});
+
+test("byId holds the current orders and no others", () => {
+  assertAfterEachChange((table, expectedOrders) =>
+    assert.deepEqual(
+      table.byId,
+      new Map(expectedOrders.map((order) => [order.id, order])),
+    ),
+  );
+});
+
+test("a group equals the list filtered by its field", () => {
+  assertAfterEachChange((table, expectedOrders) =>
+    assert.deepEqual(
+      listGroups(table),
+      STATUSES.map((status) =>
+        expectedOrders.filter((order) => order.status === status),
+      ),
+    ),
+  );
+});
+
+test("a record keeps its identity while its content is equal", () => {
+  assertAfterEachChange((table, _, previous) => {
+    for (const order of table.list) {
+      const previousOrder = previous.byId.get(order.id);
+      assert.equal(
+        order === previousOrder,
+        isDeepStrictEqual(order, previousOrder),
+      );
+    }
+  });
+});
+
+test("a list or group keeps its identity while its content is equal", () => {
+  assertAfterEachChange((table, _, previous) => {
+    [table.list, ...listGroups(table)].forEach((array, index) =>
+      assert.equal(
+        array === previous.arrays[index],
+        isDeepStrictEqual(array, previous.arrayCopies[index]),
+      ),
+    );
+  });
+});
+
+test("a change never mutates an array that a screen holds", () => {
+  assertAfterEachChange((table, _, previous) =>
+    assert.deepEqual(previous.arrays, previous.arrayCopies),
+  );
+});
+
+test("a change to orders keeps the tables of other kinds", () => {
+  const state = createTableState([]);
+  const { customers } = state.tables;
+  state.applyChange({ orders: [{ id: "a", createdAt: "2026-03-01" }] });
+  assert.equal(state.tables.customers, customers);
+});
+
+test("a change of thousands of orders replaces the groups", () => {
+  const createOrders = (status) =>
+    Array.from({ length: 2000 }, (_, index) => ({
+      id: String(index).padStart(4, "0"),
+      status,
+      createdAt: "2026-03-01",
+    }));
+  const state = createTableState(createOrders("draft"));
+  listGroups(state.tables.orders);
+  const orders = createOrders("confirmed");
+  state.applyChange({ orders });
+  assert.deepEqual(listGroups(state.tables.orders), [[], orders, []]);
+});
