@@ -1,4 +1,11 @@
-import { FlatList, RefreshControl, StyleSheet, View } from "react-native";
+import { createElement, useCallback } from "react";
+import {
+  FlatList,
+  Platform,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useAction } from "../hooks/useAction.js";
 import { useEngine } from "../hooks/useWorkspace.js";
 import { colors, presets } from "../theme/index.js";
@@ -16,11 +23,17 @@ export default function RecordList({
   empty,
 }) {
   const { runAction, isRunning } = useAction(useEngine().synchronize);
+  const renderItem = useCallback(
+    ({ item }) => createElement(ItemComponent, { item }),
+    [ItemComponent],
+  );
   return (
     <FlatList
       data={items}
       keyExtractor={getId}
-      renderItem={({ item }) => <ItemComponent item={item} />}
+      renderItem={renderItem}
+      // Without it, FlatList renders every cell whenever it renders.
+      strictMode
       ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
@@ -38,6 +51,8 @@ export default function RecordList({
       initialNumToRender={7}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      // A browser would blur the search field on any scroll.
+      keyboardDismissMode={Platform.select({ native: "on-drag" })}
       contentContainerStyle={[presets.column, styles.content]}
     />
   );

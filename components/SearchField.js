@@ -1,7 +1,7 @@
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
-import { colors, presets, sizes } from "../theme/index.js";
+import { colors, MAX_FONT_SCALE, presets, sizes } from "../theme/index.js";
 import Icon from "./Icon.js";
 import IconButton from "./IconButton.js";
 
@@ -45,6 +45,7 @@ export default function SearchField({ placeholder, onSearch, style }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[presets.inputText, styles.input]}
       />
       {text !== "" && (
