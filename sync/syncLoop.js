@@ -6,8 +6,8 @@ import { createPusher } from "./pusher.js";
 const POLL_INTERVAL_MS = 60_000;
 
 /**
- * Decides when to pull, push and reconnect. One request runs at a time, and
- * after any failure a pull comes first. `onStatus` gets the changed status fields.
+ * Decides when to pull, push and reconnect. One request runs at a time, and a
+ * retry starts with a pull. `onStatus` gets the changed status fields.
  */
 export function createSyncLoop({ replica, api, clock, onStatus }) {
   const pusher = createPusher({ replica, api });
@@ -27,6 +27,7 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
 
   let isPullNeeded = true;
   let isRetryRequested = false;
+  let isReconnecting = false;
   let isLive = false;
   let isStopped = false;
   let failureCount = 0;
@@ -60,15 +61,29 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
     onStatus({ error: null, lastSyncAt: replica.getServerTime() });
   }
 
+  // The server detects a restore by a write's cursor. That protects the order of
+  // changes only if the cursor covers every change that was accepted.
+  const canPushBeforePull = () =>
+    replica.cache.checkpoint.cursor !== null &&
+    replica.listUnsettledChanges().every(({ state }) => state !== "accepted");
+
+  async function pushIfNeeded() {
+    if (pusher.hasSendableChanges()) reportSuccess(await pusher.pushBatch());
+  }
+
   // A push follows every pull, so teammates' writes cannot starve the queue.
   async function runRound() {
+    const isPushFirst = isReconnecting && canPushBeforePull();
+    isReconnecting = false;
+    if (isPushFirst) await pushIfNeeded();
+    if (isStopped) return;
     if (isPullNeeded) {
       isPullNeeded = false;
       reportSuccess(await puller.pullChanges());
       if (isStopped) return;
       live.connect();
     }
-    if (pusher.hasSendableChanges()) reportSuccess(await pusher.pushBatch());
+    await pushIfNeeded();
   }
 
   async function runUntilIdle() {
@@ -127,6 +142,7 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
     /** For a network change or a return to the foreground: the socket may be dead. */
     reconnect() {
       live.disconnect();
+      isReconnecting = true;
       isLive = false;
       onStatus({ isLive });
       return synchronize();

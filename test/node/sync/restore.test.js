@@ -5,6 +5,7 @@ import { updateLot } from "@drumside/domain/inventory/lot.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { createWriter } from "../../../server/changes/createWriter.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
+import { createNetworkError } from "../../support/testDevice.js";
 import {
   createTestDatabase,
   startTestServer,
@@ -28,16 +29,17 @@ async function startServerOnBackup(context) {
   return restoredServer;
 }
 
+const setOrigin = (device, lot, origin) =>
+  device.engine.submitChange(updateLot, { id: lot.id, origin });
+
 test("a change made before a restore is noticed does not overtake the lost one", async (context) => {
   const { lot, device } = await setUpOfflineDevice(server, context);
   const restoredServer = await startServerOnBackup(context);
-  const setOrigin = (origin) =>
-    device.engine.submitChange(updateLot, { id: lot.id, origin });
-  await setOrigin("Peru");
+  await setOrigin(device, lot, "Peru");
   await device.setOnline(true);
 
   device.redirectRequests(restoredServer.url);
-  await setOrigin("Kenya");
+  await setOrigin(device, lot, "Kenya");
   await device.waitUntilIdle();
   await device.engine.synchronize();
 
@@ -64,4 +66,23 @@ test("an edit built on a lost one waits when that conflicts after the restore", 
 
   assert.deepEqual(listStates(), ["failed", "queued"]);
   assert.equal(device.getRecord("orders", draft.id).lines[0].qty, 9);
+});
+
+test("a change sent on reconnecting does not overtake a lost one that was never pulled", async (context) => {
+  const { lot, device } = await setUpOfflineDevice(server, context);
+  const restoredServer = await startServerOnBackup(context);
+  await setOrigin(device, lot, "Peru");
+  context.mock.method(device.api, "fetchChanges", () =>
+    Promise.reject(createNetworkError()),
+  );
+  await device.setOnline(true);
+  assert.deepEqual(device.engine.listOpenChanges(), []);
+  await setOrigin(device, lot, "Kenya");
+  await device.waitUntilIdle();
+
+  device.redirectRequests(restoredServer.url);
+  await device.engine.reconnect();
+
+  const { origin, version } = device.getRecord("lots", lot.id);
+  assert.deepEqual([origin, version], ["Kenya", 3]);
 });
