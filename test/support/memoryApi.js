@@ -2,6 +2,7 @@ import { translateAxiosError } from "../../api/ApiError.js";
 import { createAnalyticsCalls } from "../../api/calls/analytics.js";
 import { createAuthCalls } from "../../api/calls/auth.js";
 import { createHistoryCalls } from "../../api/calls/history.js";
+import { createRoastingCalls } from "../../api/calls/roasting.js";
 import { createSyncCalls } from "../../api/calls/sync.js";
 import { createMemoryRoastery } from "./memoryRoastery.js";
 import { createChangeFeed } from "./memoryServer/changeFeed.js";
@@ -13,7 +14,7 @@ const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
 
 /**
  * An in-memory stand-in for the server behind the api module. Hand its
- * `createApi` to App as `services.createApi`. Calls that make or read files are
+ * `createApi` to App as `services.createApi`. Files, reports and invitations are
  * not part of it; a test adds those that it needs.
  */
 export function createMemoryApi(roastery = createMemoryRoastery()) {
@@ -74,6 +75,7 @@ export function createMemoryApi(roastery = createMemoryRoastery()) {
       ...createSyncCalls(http),
       ...createHistoryCalls(http),
       ...createAnalyticsCalls(http),
+      ...createRoastingCalls(http),
       openEventSocket(cursor, callbacks) {
         const socket = { ...callbacks, cursor, token: session.tokens.token };
         sockets.add(socket);

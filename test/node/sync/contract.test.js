@@ -275,6 +275,39 @@ for (const [name, createBackend] of Object.entries(BACKEND_FACTORIES)) {
     });
   });
 
+  describe(`${name}: sales and traces`, () => {
+    test("an order past retention is fetched by its id", async () => {
+      const { roastery, api } = await setUpAdmin();
+      const order = await addOldDeliveredOrder(roastery);
+      const { records } = await api.fetchOrder(order.id);
+      assert.deepEqual(records, { orders: [order] });
+    });
+
+    test("order times hold only orders before the given time", async () => {
+      const { roastery, api } = await setUpAdmin();
+      const { customerId, createdAt } = await addOldDeliveredOrder(roastery);
+      const draft = await roastery.addDraft({ customerId });
+      assert.deepEqual(await api.fetchOrderTimes(draft.createdAt), {
+        orderTimes: { [customerId]: [createdAt] },
+      });
+    });
+
+    test("a lot and the order packed from it trace to the same records", async () => {
+      const { roastery, lot, api } = await setUpAdmin();
+      const { id: productId } = await roastery.addCoffee([lot]);
+      const inputs = [{ lotId: lot.id, kg: "10" }];
+      await roastery.addRoast({ productId, inputs, roastedKg: "8.5" });
+      const order = await roastery.addConfirmedOrder({
+        lines: [{ productId, qty: 5, unitPrice: "30" }],
+        fulfillment: "packed",
+      });
+      assert.deepEqual(await api.fetchTrace("lots", lot.id), {
+        ...(await api.fetchTrace("orders", order.id)),
+        adjustedKgByReason: { roast: "-10.000" },
+      });
+    });
+  });
+
   describe(`${name}: events`, () => {
     test("an event follows on from the cursor and holds the records", async (context) => {
       const { lot, api, cursor, sendChange } = await setUpAdmin();

@@ -3,12 +3,14 @@ import {
   describeUnknownCode,
   resolveCode,
 } from "@drumside/domain/codes/resolveCode.js";
+import { RHYTHM_ORDER_COUNT } from "@drumside/domain/customers/orderingRhythm.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
 import {
   formatHistoryCursor,
   HISTORY_PAGE_SIZE,
   HISTORY_PARENTS,
 } from "@drumside/domain/records/historyPages.js";
+import { groupBy } from "@drumside/domain/values/collections.js";
 import { getComparator } from "../../../store/sortOrders.js";
 
 export function lookUpCode(records, code) {
@@ -33,4 +35,26 @@ export function readHistoryPage(records, kind, { id, query }) {
     records: { [kind]: page },
     nextBefore: hasNextPage ? formatHistoryCursor(page.at(-1)) : null,
   };
+}
+
+export function readOrder(records, id) {
+  return { records: { orders: [requireRecord(records, "orders", id)] } };
+}
+
+export function readOrderTimes(records, before) {
+  const orders = records
+    .list("orders")
+    .filter(
+      ({ status, createdAt }) => status !== "cancelled" && createdAt < before,
+    )
+    .sort(getComparator("orders"));
+  const entries = [...groupBy(orders, ({ customerId }) => customerId)].map(
+    ([customerId, customerOrders]) => [
+      customerId,
+      customerOrders
+        .slice(0, RHYTHM_ORDER_COUNT)
+        .map(({ createdAt }) => createdAt),
+    ],
+  );
+  return { orderTimes: Object.fromEntries(entries) };
 }

@@ -5,7 +5,13 @@ import {
   codeVerificationSchema,
 } from "@drumside/domain/team/signIn.js";
 import { matchChange } from "../../../server/changes/matchChange.js";
-import { lookUpCode, readHistoryPage } from "./recordQueries.js";
+import {
+  lookUpCode,
+  readHistoryPage,
+  readOrder,
+  readOrderTimes,
+} from "./recordQueries.js";
+import { readLotTrace, readOrderTrace } from "./traces.js";
 
 const UNAUTHORIZED = new Refusal(
   "unauthorized",
@@ -50,6 +56,11 @@ export function createRequestHandler({ roastery, sessions, readPage }) {
       readHistoryPage(roastery.records, "orders", request),
     "GET /lots/:id/adjustments": (request) =>
       readHistoryPage(roastery.records, "adjustments", request),
+    "GET /orders/:id": ({ id }) => readOrder(roastery.records, id),
+    "GET /order-times": ({ query }) =>
+      readOrderTimes(roastery.records, query.before),
+    "GET /lots/:id/trace": ({ id }) => readLotTrace(roastery.records, id),
+    "GET /orders/:id/trace": ({ id }) => readOrderTrace(roastery.records, id),
     "POST /batch": async ({ user, body }) => ({
       results: await Promise.all(
         body.changes.map((request) => runChange(request, user)),
