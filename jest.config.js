@@ -12,7 +12,6 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/test/phone"],
-    testPathIgnorePatterns: platform === "ios" ? ["androidBack"] : [],
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/phone/support/setUp.js"],
     transform: {

@@ -35,8 +35,6 @@ beforeAll(() => {
   crashReporter = startCrashReporter();
 });
 
-afterEach(() => jest.useRealTimers());
-
 function createLeakingError() {
   return new TypeError(`Invalid note:\n    at ${RECORD_TEXT} (dock:10:30)`);
 }
@@ -74,7 +72,6 @@ test("a thrown string is reported as a crash without its text", async () => {
 });
 
 test("Crashlytics's own rejection tracker is off", async () => {
-  jest.useFakeTimers();
   PolyfillPromise.reject(createLeakingError());
   await jest.runAllTimersAsync();
   expect(mockNativeModule.recordErrorPromise).not.toHaveBeenCalled();

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
@@ -7,7 +7,7 @@ export const findButton = (name) => screen.findByRole("button", { name });
 
 export const findHeading = (name) => screen.findByRole("heading", { name });
 
-async function fireAndSettle(element, eventName, value) {
+export async function fireAndSettle(element, eventName, value) {
   await act(async () => {
     fireEvent(element, eventName, value);
   });
@@ -24,6 +24,22 @@ export async function pressButton(name) {
 
 export async function openTab(name) {
   await fireAndSettle(await screen.findByRole("tab", { name }), "press");
+}
+
+export async function pressRadio(name) {
+  await fireAndSettle(await screen.findByRole("radio", { name }), "press");
+}
+
+/** Emits the event of the platform's native picker. */
+export async function selectOption(label, optionLabel) {
+  const picker = await screen.findByLabelText(label);
+  const { items } = picker.props;
+  const index = items.findIndex((item) => item.label === optionLabel);
+  const [eventName, nativeEvent] = Platform.select({
+    ios: ["change", { newIndex: index, newValue: items[index].value }],
+    android: ["select", { position: index }],
+  });
+  await fireAndSettle(picker, eventName, { nativeEvent });
 }
 
 export async function fillField(label, text) {

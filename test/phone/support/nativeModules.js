@@ -16,6 +16,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("expo-camera", () => ({
+  ...jest.requireActual("expo-camera"),
+  useCameraPermissions: jest.fn(),
+}));
+
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,
@@ -27,6 +32,15 @@ jest.mock("expo-constants", () => ({
 
 jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
+}));
+
+jest.mock("expo-document-picker");
+jest.mock("expo-location");
+jest.mock("expo-sharing");
+
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: jest.fn(),
 }));
 
 jest.mock("expo-secure-store", () => {

@@ -1,30 +1,22 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import App from "../../../App.js";
 import { createPhoneServices } from "../../../services/phoneServices.js";
-import { dismissToast } from "../../../store/toastStore.js";
+import { createSavedSession } from "../../../store/savedSession.js";
 import { createMemoryApi } from "../../support/memoryApi.js";
-import { fillField, findButton, pressButton } from "./actions.js";
-
-afterEach(() => {
-  dismissToast();
-  jest.clearAllTimers();
-});
+import { fillField, pressButton } from "./actions.js";
 
 /** The whole App on the phone's own services, with the in-memory api as its server. */
-export function createTestPhone(extraApiCalls = {}) {
-  // These run in real time. Unlike real timers, they can be cleared after a test.
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
-  });
+export function createTestPhone() {
+  const apiMocks = {};
   const backend = createMemoryApi();
   const { roastery } = backend;
   const services = {
     ...createPhoneServices("http://127.0.0.1"),
     createApi: (session) => ({
       ...backend.createApi(session),
-      ...extraApiCalls,
+      ...apiMocks,
     }),
     crashReporter: { reportError: jest.fn() },
   };
@@ -39,7 +31,8 @@ export function createTestPhone(extraApiCalls = {}) {
     render(<App services={services} />);
   }
 
-  async function signIn({ email } = roastery.admin) {
+  async function signIn() {
+    const { email } = roastery.admin;
     await fillField("E-mail address", email);
     await pressButton("Send code");
     await screen.findByText("Check your e-mail");
@@ -50,14 +43,28 @@ export function createTestPhone(extraApiCalls = {}) {
     backend,
     roastery,
     services,
+    /** Calls assigned before the launch extend or replace the in-memory api. */
+    apiMocks,
     launchApp,
     signIn,
 
-    /** Launches, signs in, and waits on the Orders tab until live. */
-    async openWorkspace(user) {
+    /** Launches with the admin's saved session, and waits until live. */
+    async openWorkspace() {
+      await createSavedSession(services).create({
+        apiUrl: services.apiUrl,
+        roasteryId: roastery.id,
+        userId: roastery.admin.id,
+        tokens: backend.createTokens(roastery.admin),
+      });
       launchApp();
-      await signIn(user);
-      await findButton("Sync status: Live");
+      await screen.findByLabelText("Sync status: Live", {
+        includeHiddenElements: true,
+      });
+    },
+
+    async openLink(url) {
+      const [, handleLink] = Linking.addEventListener.mock.lastCall;
+      await act(async () => handleLink({ url }));
     },
 
     /** Storage survives; timers do not. */
@@ -70,6 +77,11 @@ export function createTestPhone(extraApiCalls = {}) {
     expectStoredRecord: (kind, id, expectedFields) =>
       waitFor(() =>
         expect(roastery.records.get(kind, id)).toMatchObject(expectedFields),
+      ),
+
+    expectStoredRecords: (kind, expectedRecords) =>
+      waitFor(() =>
+        expect(roastery.records.list(kind)).toMatchObject(expectedRecords),
       ),
 
     setOnline: (isOnline) =>

@@ -3,10 +3,15 @@ import "./nativeModules.js";
 import { format } from "node:util";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import { dismissToast } from "../../../store/toastStore.js";
 
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
+  // Fake timers advance only while a test waits, and none outlives its test.
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
+  });
   jest.clearAllMocks();
   await AsyncStorage.clear();
   jest.spyOn(console, "error").mockImplementation(() => {});
@@ -17,6 +22,8 @@ beforeEach(async () => {
 const ACT_WARNING = /not wrapped in act|not configured to support act/;
 
 afterEach(() => {
+  dismissToast();
+  jest.clearAllTimers();
   const problems = [...console.error.mock.calls, ...console.warn.mock.calls]
     .map((logArguments) => format(...logArguments))
     .filter((message) => !ACT_WARNING.test(message));

@@ -1,10 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { files } from "../../services/files.js";
-
-jest.mock("expo-document-picker");
-jest.mock("expo-sharing");
+import { files } from "../../../services/files.js";
+import { mockPickedFile } from "../support/files.js";
 
 const saveLabels = (byteValues) =>
   files.saveFile({
@@ -22,12 +20,7 @@ test("a saved file replaces its predecessor and reaches the share sheet", async 
 });
 
 test("a picked file has its original name, its size and its bytes", async () => {
-  const cachedCopy = new File(Paths.cache, "copy");
-  cachedCopy.write(Uint8Array.of(7, 8, 9));
-  getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{ name: "lots.csv", uri: cachedCopy.uri }],
-  });
+  mockPickedFile("lots.csv", Uint8Array.of(7, 8, 9));
   const file = await files.pickFile(["text/csv"]);
   expect(file).toMatchObject({ name: "lots.csv", size: 3 });
   expect([...new Uint8Array(await file.readBytes())]).toEqual([7, 8, 9]);

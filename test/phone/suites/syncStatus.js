@@ -1,8 +1,9 @@
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { act, screen } from "@testing-library/react-native";
-import { findButton, pressButton } from "./support/actions.js";
-import { queueAdjustment } from "./support/inventoryActions.js";
-import { createTestPhone } from "./support/phone.js";
+import { findButton, pressButton } from "../support/actions.js";
+import { queueAdjustment } from "../support/inventoryActions.js";
+import { createTestPhone } from "../support/phone.js";
+import { testScreen } from "../support/screenTests.js";
 
 test("a pending change is counted, and sent when the network returns", async () => {
   const phone = createTestPhone();
@@ -20,8 +21,7 @@ test("the queue survives a relaunch", async () => {
   expect(await findButton("Sync status: 1 waiting")).toBeVisible();
 });
 
-test("a failed change shows its reason, and Retry sends it again", async () => {
-  const phone = createTestPhone();
+testScreen("SyncStatus", "explains and retries a failure", async (phone) => {
   const lot = await queueAdjustment(phone);
   const adjustAsTeammate = (deltaKg) =>
     act(() =>

@@ -1,20 +1,12 @@
-import { act } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
-import { Linking } from "react-native";
-import { findHeading } from "./support/actions.js";
-import { createTestPhone } from "./support/phone.js";
-
-jest.mock("expo-linking", () => ({
-  ...jest.requireActual("expo-linking"),
-  getLinkingURL: jest.fn(),
-}));
+import { findHeading } from "../support/actions.js";
+import { createTestPhone } from "../support/phone.js";
 
 test("a link opens its record while the app is running", async () => {
   const phone = createTestPhone();
   const lot = await phone.roastery.addLot();
   await phone.openWorkspace();
-  const [, handleLink] = Linking.addEventListener.mock.lastCall;
-  act(() => handleLink({ url: `drumside://app/lots/${lot.id}` }));
+  await phone.openLink(`drumside://app/lots/${lot.id}`);
   expect(await findHeading(lot.code)).toBeVisible();
 });
 

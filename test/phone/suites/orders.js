@@ -1,16 +1,17 @@
+import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
   fillField,
   findButton,
   pressButton,
   swipeRow,
-} from "./support/actions.js";
-import { createTestPhone } from "./support/phone.js";
+} from "../support/actions.js";
+import { createTestPhone } from "../support/phone.js";
+import { testScreen } from "../support/screenTests.js";
 
 const ORDER_ROW = /SO-1001/;
 
-test("a new order shows in the list as a draft with its total", async () => {
-  const phone = createTestPhone();
+testScreen("OrderEditor", "saves a draft with its total", async (phone) => {
   await phone.roastery.addCustomer({ name: "Harbour Deli" });
   await phone.roastery.addProduct({ name: "Guji Natural", unitPrice: "12.50" });
   await phone.openWorkspace();
@@ -24,8 +25,7 @@ test("a new order shows in the list as a draft with its total", async () => {
   expect(await findButton(ORDER_ROW)).toHaveTextContent(/€37\.50.*Draft/);
 });
 
-test("a draft is confirmed from its detail screen", async () => {
-  const phone = createTestPhone();
+testScreen("OrderDetail", "confirms a draft", async (phone) => {
   const { id } = await phone.roastery.addDraft();
   await phone.openWorkspace();
   await pressButton(ORDER_ROW);
@@ -33,8 +33,7 @@ test("a draft is confirmed from its detail screen", async () => {
   await phone.expectStoredRecord("orders", id, { status: "confirmed" });
 });
 
-test("a swipe to the right advances fulfillment, and Undo reverts it", async () => {
-  const phone = createTestPhone();
+testScreen("Orders", "advances on a right swipe, with Undo", async (phone) => {
   const { id } = await phone.roastery.addConfirmedOrder();
   await phone.openWorkspace();
   await swipeRow(120);
@@ -69,4 +68,37 @@ test("a screen reader's action advances fulfillment", async () => {
     nativeEvent: { actionName: "advance" },
   });
   await phone.expectStoredRecord("orders", id, { fulfillment: "picking" });
+});
+
+testScreen("OrderDetail", "replaces a confirmed order", async (phone) => {
+  const { id } = await phone.roastery.addConfirmedOrder();
+  await phone.openScreen({ orderId: id });
+  await pressButton("Replace order");
+  await fillField("Quantity", "4");
+  await pressButton("Save draft");
+  await pressButton("Confirm");
+  await pressButton("Yes, cancel it");
+  await phone.expectStoredRecords("orders", [
+    { id, status: "cancelled" },
+    { replacesOrderId: id, status: "confirmed", total: "50.00" },
+  ]);
+});
+
+testScreen("OrderConflict", "reapplies the refused edit", async (phone) => {
+  const { id, version: baseVersion } = await phone.roastery.addDraft();
+  await phone.openWorkspace();
+  await phone.setOnline(false);
+  await phone.roastery.runCommand(updateOrder, {
+    id,
+    baseVersion,
+    note: "Theirs",
+  });
+  await pressButton(ORDER_ROW);
+  await pressButton("Edit");
+  await fillField("Note", "Mine");
+  await pressButton("Save draft");
+  await phone.setOnline(true);
+  await pressButton("Reload and reapply");
+  await pressButton("Reapply my version");
+  await phone.expectStoredRecord("orders", id, { note: "Mine" });
 });

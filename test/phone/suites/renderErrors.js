@@ -1,50 +1,20 @@
 import { screen } from "@testing-library/react-native";
-import FormatProvider from "../../components/FormatProvider.js";
-import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
-import InventoryScreen from "../../screens/inventory/InventoryScreen.js";
-import MoreScreen from "../../screens/more/MoreScreen.js";
+import FormatProvider from "../../../components/FormatProvider.js";
+import AdjustSheet from "../../../screens/inventory/AdjustSheet.js";
+import InventoryScreen from "../../../screens/inventory/InventoryScreen.js";
+import MoreScreen from "../../../screens/more/MoreScreen.js";
 import {
   findButton,
   findHeading,
   openTab,
   pressButton,
-} from "./support/actions.js";
-import { queueAdjustment } from "./support/inventoryActions.js";
-import { createTestPhone } from "./support/phone.js";
-
-function mockComponent(modulePath) {
-  const Component = jest.requireActual(modulePath).default;
-  const MockComponent = jest.fn(Component);
-  // React Navigation warns about a component whose name is in lower case.
-  Object.defineProperty(MockComponent, "name", { value: Component.name });
-  return { __esModule: true, default: MockComponent };
-}
-
-jest.mock("../../components/FormatProvider.js", () =>
-  mockComponent("../../components/FormatProvider.js"),
-);
-jest.mock("../../screens/inventory/AdjustSheet.js", () =>
-  mockComponent("../../screens/inventory/AdjustSheet.js"),
-);
-jest.mock("../../screens/inventory/InventoryScreen.js", () =>
-  mockComponent("../../screens/inventory/InventoryScreen.js"),
-);
-jest.mock("../../screens/more/MoreScreen.js", () =>
-  mockComponent("../../screens/more/MoreScreen.js"),
-);
-
-const RENDER_ERROR = new Error("Render failed");
-
-/** Makes `Component` throw for the duration of `action`. */
-async function withRenderError(Component, action) {
-  const implementation = Component.getMockImplementation();
-  Component.mockImplementation(() => {
-    throw RENDER_ERROR;
-  });
-  await action().finally(() => Component.mockImplementation(implementation));
-  // React logs each error that a boundary catches.
-  console.error.mockClear();
-}
+} from "../support/actions.js";
+import { queueAdjustment } from "../support/inventoryActions.js";
+import { createTestPhone } from "../support/phone.js";
+import {
+  RENDER_ERROR,
+  withRenderError,
+} from "../support/throwingComponents.js";
 
 test("a screen that throws is reported, and Go back keeps the queue", async () => {
   const phone = createTestPhone();

@@ -1,9 +1,9 @@
 import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { FormatContext } from "../../hooks/useFormat.js";
-import DateInput from "../../services/DateInput.js";
-import { pressButton } from "./support/actions.js";
+import { FormatContext } from "../../../hooks/useFormat.js";
+import DateInput from "../../../services/DateInput.js";
+import { pressButton } from "../support/actions.js";
 
 function renderDateInput(value) {
   const onChange = jest.fn();

@@ -1,21 +1,28 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
-import { translateAxiosError } from "../../api/ApiError.js";
-import { findHeading, pressButton } from "./support/actions.js";
-import { createTestPhone } from "./support/phone.js";
+import { translateAxiosError } from "../../../api/ApiError.js";
+import { findHeading, pressButton } from "../support/actions.js";
+import { queueAdjustment } from "../support/inventoryActions.js";
+import { createTestPhone } from "../support/phone.js";
+import { testScreen } from "../support/screenTests.js";
 
 test("a session survives a relaunch with no connection", async () => {
   const phone = createTestPhone();
   await phone.roastery.addDraft();
-  await phone.openWorkspace();
+  phone.launchApp();
+  await phone.signIn();
+  await screen.findByText("SO-1001");
   await phone.setOnline(false);
   phone.relaunchApp();
   expect(await screen.findByText("SO-1001")).toBeVisible();
 });
 
 test("tokens are in the keychain and not in AsyncStorage", async () => {
-  await createTestPhone().openWorkspace();
+  const phone = createTestPhone();
+  phone.launchApp();
+  await phone.signIn();
+  await findHeading("Orders");
   const { tokens } = JSON.parse(await getItemAsync("drumside.session"));
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(tokens.token).toEqual(expect.any(String));
@@ -50,13 +57,21 @@ test.each([
 });
 
 test("a roastery that never loads can be signed out of", async () => {
-  const phone = createTestPhone({
-    fetchChanges: () => Promise.reject(translateAxiosError({})),
-  });
+  const phone = createTestPhone();
+  phone.apiMocks.fetchChanges = () => Promise.reject(translateAxiosError({}));
   phone.launchApp();
   await phone.signIn();
   await pressButton("Sign out");
   await findHeading("Sign out?");
   await pressButton("Sign out");
+  expect(await findHeading("Sign in")).toBeVisible();
+});
+
+testScreen("More", "warns of pending changes at sign-out", async (phone) => {
+  await queueAdjustment(phone);
+  await pressButton("More");
+  await pressButton("Sign out");
+  await findHeading("1 change not synced");
+  await pressButton("Discard and sign out");
   expect(await findHeading("Sign in")).toBeVisible();
 });

@@ -1,0 +1,16 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { CameraView, useCameraPermissions } from "expo-camera";
+import { fireAndSettle } from "./actions.js";
+
+export function setCameraPermission(status) {
+  const permission = { status, granted: status === "granted" };
+  useCameraPermissions.mockReturnValue([permission, jest.fn(), jest.fn()]);
+}
+
+/** Emits a QR code's text from the native view inside CameraView. */
+export async function scanCode(data) {
+  const camera = await waitFor(() => screen.UNSAFE_getByType(CameraView));
+  await fireAndSettle(camera.children[0], "barcodeScanned", {
+    nativeEvent: { type: "qr", data },
+  });
+}
