@@ -29,17 +29,16 @@ async function startServerOnBackup(context) {
   return restoredServer;
 }
 
-const setOrigin = (device, lot, origin) =>
-  device.engine.submitChange(updateLot, { id: lot.id, origin });
-
 test("a change made before a restore is noticed does not overtake the lost one", async (context) => {
   const { lot, device } = await setUpOfflineDevice(server, context);
   const restoredServer = await startServerOnBackup(context);
-  await setOrigin(device, lot, "Peru");
+  const setOrigin = (origin) =>
+    device.engine.submitChange(updateLot, { id: lot.id, origin });
+  await setOrigin("Peru");
   await device.setOnline(true);
 
   device.redirectRequests(restoredServer.url);
-  await setOrigin(device, lot, "Kenya");
+  await setOrigin("Kenya");
   await device.waitUntilIdle();
   await device.engine.synchronize();
 
@@ -69,20 +68,23 @@ test("an edit built on a lost one waits when that conflicts after the restore", 
 });
 
 test("a change sent on reconnecting does not overtake a lost one that was never pulled", async (context) => {
-  const { lot, device } = await setUpOfflineDevice(server, context);
+  const { lot, device, adjustLot, listStates } = await setUpOfflineDevice(
+    server,
+    context,
+  );
   const restoredServer = await startServerOnBackup(context);
-  await setOrigin(device, lot, "Peru");
+  await adjustLot(10);
   context.mock.method(device.api, "fetchChanges", () =>
     Promise.reject(createNetworkError()),
   );
   await device.setOnline(true);
-  assert.deepEqual(device.engine.listOpenChanges(), []);
-  await setOrigin(device, lot, "Kenya");
+  await adjustLot(-65);
   await device.waitUntilIdle();
+  assert.deepEqual(listStates(), ["queued"]);
 
   device.redirectRequests(restoredServer.url);
   await device.engine.reconnect();
 
-  const { origin, version } = device.getRecord("lots", lot.id);
-  assert.deepEqual([origin, version], ["Kenya", 3]);
+  assert.equal(device.getRecord("lots", lot.id).onHandKg, "5.000");
+  assert.deepEqual(listStates(), []);
 });
