@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { renderScreenBoundary } from "../components/errors/ScreenBoundary.js";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
+import { renderScreenLayout } from "./screenLayout.js";
 import TabBar from "./TabBar.js";
 
 const Tabs = createBottomTabNavigator();
@@ -23,7 +23,7 @@ export default function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
-      screenLayout={renderScreenBoundary}
+      screenLayout={renderScreenLayout}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
     >

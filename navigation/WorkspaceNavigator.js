@@ -6,7 +6,6 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useState } from "react";
-import { renderScreenBoundary } from "../components/errors/ScreenBoundary.js";
 import FormatProvider from "../components/FormatProvider.js";
 import SheetProvider from "../components/sheet/SheetProvider.js";
 import { useScreenTracker } from "../hooks/useScreenTracker.js";
@@ -17,6 +16,7 @@ import FailureNotifier from "../screens/sync/FailureNotifier.js";
 import { colors } from "../theme/index.js";
 import { linking } from "./linking.js";
 import { STACK_ROUTES } from "./routes/stack.js";
+import { renderScreenLayout } from "./screenLayout.js";
 import SideRailLayout from "./SideRailLayout.js";
 import TabNavigator from "./TabNavigator.js";
 
@@ -69,7 +69,7 @@ export default function WorkspaceNavigator() {
             <Stack.Navigator
               layout={renderLayout}
               screenOptions={{ headerShown: false }}
-              screenLayout={renderScreenBoundary}
+              screenLayout={renderScreenLayout}
             >
               <Stack.Screen name="Tabs" component={TabNavigator} />
               {Object.entries(STACK_ROUTES).map(([name, { component }]) => (

@@ -33,8 +33,8 @@ function ScreenError({ onRetry }) {
   );
 }
 
-/** A navigator's `screenLayout`: an error takes down only its own screen. */
-export function renderScreenBoundary({ children }) {
+/** An error takes down only its own screen. */
+export default function ScreenBoundary({ children }) {
   return (
     <ReportingBoundary
       renderFallback={(retry) => <ScreenError onRetry={retry} />}
