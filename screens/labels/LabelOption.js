@@ -1,14 +1,21 @@
+import { use } from "react";
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
 import Icon from "../../components/Icon.js";
 import Row from "../../components/Row.js";
 import { colors, presets, spacing } from "../../theme/index.js";
+import { SelectionContext } from "./useSelection.js";
 
-export default function LabelOption({ item }) {
-  const { title, subtitle, isSelected, onToggle } = item;
+export default function LabelOption({ item: { id, title, subtitle } }) {
+  const { selectedIds, setSelected } = use(SelectionContext);
+  const isSelected = selectedIds.has(id);
   return (
-    <Card role="checkbox" aria-checked={isSelected} onPress={onToggle}>
+    <Card
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => setSelected([id], !isSelected)}
+    >
       <Row gap={spacing.gap}>
         <Icon
           name={isSelected ? "checkbox" : "square-outline"}

@@ -3,7 +3,7 @@ import {
   MAX_LABELS_PER_FILE,
 } from "@drumside/domain/labels/labelRequest.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
@@ -21,7 +21,7 @@ import { presets } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
 import LabelOption from "./LabelOption.js";
 import { searchLabelOptions, useLabelOptions } from "./useLabelOptions.js";
-import { useSelection } from "./useSelection.js";
+import { SelectionContext, useSelection } from "./useSelection.js";
 
 const SEGMENTS = {
   lots: { label: "Lots", searchPlaceholder: "Code or origin" },
@@ -58,18 +58,16 @@ export default function LabelsScreen({ navigation, route }) {
   const recordId = route.params?.recordId;
   const [kind, setKind] = useRouteChoice("kind", Object.keys(SEGMENTS));
   const [query, setQuery] = useState("");
-  const { selectedIds, setSelected } = useSelection(
-    kind,
-    recordId ? [recordId] : [],
-  );
+  const selection = useSelection(kind, recordId ? [recordId] : []);
+  const { selectedIds, setSelected } = selection;
   const options = useLabelOptions(kind, recordId);
-  const ids = options.map(({ id }) => id).filter((id) => selectedIds.has(id));
-  const items = searchLabelOptions(options, query).map((option) => ({
-    ...option,
-    isSelected: selectedIds.has(option.id),
-    onToggle: () => setSelected([option.id], !selectedIds.has(option.id)),
-  }));
-  const areAllSelected = items.every(({ isSelected }) => isSelected);
+  const items = useMemo(
+    () => searchLabelOptions(options, query),
+    [options, query],
+  );
+  const isSelected = ({ id }) => selectedIds.has(id);
+  const ids = options.filter(isSelected).map(({ id }) => id);
+  const areAllSelected = items.every(isSelected);
 
   const header = (
     <Row>
@@ -125,12 +123,14 @@ export default function LabelsScreen({ navigation, route }) {
       }
       footer={<PrintFooter kind={kind} ids={ids} />}
     >
-      <RecordList
-        items={items}
-        ItemComponent={LabelOption}
-        header={items.length > 0 ? header : null}
-        empty={empty}
-      />
+      <SelectionContext value={selection}>
+        <RecordList
+          items={items}
+          ItemComponent={LabelOption}
+          header={items.length > 0 ? header : null}
+          empty={empty}
+        />
+      </SelectionContext>
     </StackScreen>
   );
 }

@@ -1,6 +1,9 @@
-import { useState } from "react";
+import { createContext, useState } from "react";
 
 const NO_IDS = new Set();
+
+/** Holds the result of `useSelection`. */
+export const SelectionContext = createContext(null);
 
 /** The selected ids of `kind`. Each kind keeps its own selection. */
 export function useSelection(kind, initialIds) {
