@@ -5,17 +5,18 @@ import { test } from "node:test";
 import { TEST_LOGINS } from "../../dev/demo/people.js";
 import { runExpo } from "../../scripts/runExpo.js";
 import {
+  BYTECODE_ARGUMENTS,
   createReleaseEnvironment,
   createTemporaryDirectory,
+  HAS_HERMES_COMPILER,
 } from "./support/buildSettings.js";
 
 const DEVELOPMENT_SOURCE = /^\/(dev|test|bench|server)\//;
 const HERMES_MAGIC = "c61fbc03c103191f";
-// Hermes ships no compiler for Linux on Arm.
-const HAS_HERMES_COMPILER =
-  process.platform !== "linux" || process.arch === "x64";
 
-const releaseEnvironment = await createReleaseEnvironment();
+const releaseEnvironment = await createReleaseEnvironment(
+  await createTemporaryDirectory(),
+);
 const outputDirectory = await createTemporaryDirectory();
 
 /** Resolves to the bundle's bytes, and the paths of the modules in it. */
@@ -27,7 +28,7 @@ async function exportBundle(rootDirectory, platform, environment) {
       `--platform=${platform}`,
       `--output-dir=${outputDirectory}`,
       "--source-maps",
-      ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
+      ...BYTECODE_ARGUMENTS,
     ],
     { ...releaseEnvironment, ...environment },
   );

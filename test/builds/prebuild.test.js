@@ -60,7 +60,9 @@ async function listLinkedFirebaseModules(platform, environment) {
 const listMatches = (text, pattern) =>
   [...text.matchAll(pattern)].map(([, group]) => group).sort();
 
-const releaseEnvironment = await createReleaseEnvironment();
+const releaseEnvironment = await createReleaseEnvironment(
+  await createTemporaryDirectory(),
+);
 const developmentEnvironment = {
   FIREBASE_DIRECTORY: await createTemporaryDirectory(),
 };

@@ -3,6 +3,12 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after } from "node:test";
 
+// Hermes ships no compiler for Linux on Arm.
+export const HAS_HERMES_COMPILER =
+  process.platform !== "linux" || process.arch === "x64";
+
+export const BYTECODE_ARGUMENTS = HAS_HERMES_COMPILER ? [] : ["--no-bytecode"];
+
 /** A directory that is removed after the tests of the calling file. */
 export async function createTemporaryDirectory() {
   const directory = await mkdtemp(path.join(tmpdir(), "drumside-build-"));
@@ -10,9 +16,8 @@ export async function createTemporaryDirectory() {
   return directory;
 }
 
-/** The environment of a release build, with placeholder Firebase files. */
-export async function createReleaseEnvironment() {
-  const directory = await createTemporaryDirectory();
+/** A release build's environment, with placeholder Firebase files in `directory`. */
+export async function createReleaseEnvironment(directory) {
   await writeFile(path.join(directory, "google-services.json"), "{}");
   await writeFile(
     path.join(directory, "GoogleService-Info.plist"),
