@@ -7,6 +7,7 @@ import {
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
 import { use } from "react";
 import { CUSTOMER_FORM } from "../components/records/customerForm.js";
+import { LOT_FORM } from "../components/records/lotForm.js";
 import NewRecordSheet from "../components/records/NewRecordSheet.js";
 import { PRODUCT_FORM } from "../components/records/productForm.js";
 import PickerSheet from "../components/sheet/PickerSheet.js";
@@ -34,6 +35,7 @@ const PICKERS = {
   lots: {
     placeholder: "Code or origin",
     searchItems: searchLots,
+    formDefinition: LOT_FORM,
     describeRecord: (lot, { formatWeight }) => ({
       title: lot.code,
       subtitle: lot.origin,
@@ -45,7 +47,7 @@ const PICKERS = {
 /**
  * A picker of unarchived customers, products or lots. `isEligible` narrows the
  * choice, and other options override the props of the PickerSheet. Without
- * `isEligible`, a customer or a product can also be created in the picker.
+ * `isEligible` or `items`, a record can also be created in the picker.
  */
 export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
   const openSheet = useSheet();
@@ -54,12 +56,14 @@ export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
   const workspaceStore = use(WorkspaceContext);
   const { describeRecord, formDefinition, ...pickerProps } = PICKERS[kind];
   const noun = RECORD_NOUNS[kind];
+  const canCreate = !isEligible && !sheetProps.items;
   const describeItem = (record) => describeRecord(record, format);
 
   async function createRecord() {
     const id = await openSheet(NewRecordSheet, {
       definition: formDefinition,
       noun,
+      initialFields: kind === "lots" ? { arrivedAt: format.today } : {},
     });
     return workspaceStore.getState().records.get(kind, id);
   }
@@ -75,10 +79,9 @@ export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
           (record) => !record.isArchived && (!isEligible || isEligible(record)),
         ),
         describeItem,
-        createAction:
-          formDefinition && !isEligible
-            ? { label: `New ${noun}`, create: createRecord }
-            : undefined,
+        createAction: canCreate
+          ? { label: `New ${noun}`, create: createRecord }
+          : undefined,
         ...pickerProps,
         ...sheetProps,
       }),
