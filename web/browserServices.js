@@ -15,6 +15,7 @@ export function createBrowserServices() {
     files,
     loadBarcodeDecoder,
     createSheetFocusRef,
+    clearLink: () => window.history.replaceState(null, "", "/"),
     // A page cannot open the browser's settings, so it says where they are.
     openSettings: () =>
       showToast(

@@ -1,6 +1,7 @@
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Button from "../../components/Button.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
+import { useServices } from "../../hooks/useServices.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { useCuppingDraft } from "../backOffice/cupping/useCuppingDraft.js";
@@ -30,6 +31,7 @@ function buildPrompt(changeCount, draftNames) {
 
 export default function SignOutButton() {
   const askConfirmation = useConfirm();
+  const { clearLink } = useServices();
   const signOut = useSession((state) => state.signOut);
   const changeCount = useWorkspace(
     ({ openChanges, status }) =>
@@ -48,7 +50,10 @@ export default function SignOutButton() {
       cancelLabel: "Stay signed in",
       ...buildPrompt(changeCount, draftNames),
     };
-    if (await askConfirmation(prompt)) await signOut();
+    if (!(await askConfirmation(prompt))) return;
+    await signOut();
+    // Otherwise the next sign-in would open the current link instead of Orders.
+    clearLink?.();
   }
 
   return (
