@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
@@ -8,6 +9,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useOlderRecords } from "../../../hooks/useOlderRecords.js";
 import { useUserName } from "../../../hooks/useRecords.js";
 import { statuses } from "../../../theme/index.js";
+import { useBatchIds } from "./useBatchIds.js";
 
 function getRemark({ countedKg, offsetOfId, note }, { formatWeight }) {
   if (countedKg) return `Counted ${formatWeight(countedKg)}`;
@@ -17,7 +19,8 @@ function getRemark({ countedKg, offsetOfId, note }, { formatWeight }) {
   return note;
 }
 
-function AdjustmentRow({ adjustment }) {
+function AdjustmentRow({ adjustment, batchId }) {
+  const navigation = useNavigation();
   const format = useFormat();
   const userName = useUserName(adjustment.userId);
   const { label, tone, icon } = statuses.adjustment[adjustment.reason];
@@ -29,6 +32,9 @@ function AdjustmentRow({ adjustment }) {
       title={label}
       subtitle={`${userName}, ${format.formatTimestamp(adjustment.createdAt)}`}
       value={format.formatWeightDelta(adjustment.deltaKg)}
+      onPress={
+        batchId && (() => navigation.navigate("BatchDetail", { batchId }))
+      }
     >
       {remark && <AppText>{remark}</AppText>}
       <RecordPills record={adjustment} />
@@ -37,6 +43,7 @@ function AdjustmentRow({ adjustment }) {
 }
 
 export default function AdjustmentLog({ lotId }) {
+  const batchIds = useBatchIds(lotId);
   const history = useOlderRecords("adjustments", lotId);
   return (
     <Card title="Adjustments">
@@ -45,7 +52,11 @@ export default function AdjustmentLog({ lotId }) {
       )}
       <DividedList>
         {history.records.map((adjustment) => (
-          <AdjustmentRow key={adjustment.id} adjustment={adjustment} />
+          <AdjustmentRow
+            key={adjustment.id}
+            adjustment={adjustment}
+            batchId={batchIds.get(adjustment.id)}
+          />
         ))}
       </DividedList>
       <OlderRecordsFooter history={history} noun="adjustments" />
