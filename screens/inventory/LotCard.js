@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import AppText from "../../components/AppText.js";
-import Card from "../../components/Card.js";
 import Pill from "../../components/Pill.js";
+import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { colors, spacing } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import LotPills from "./LotPills.js";
 import { useSupplyEstimate } from "./useStockHistory.js";
@@ -14,14 +13,9 @@ function LotCard({ item: lot }) {
   const { formatWeight } = useFormat();
   const supply = useSupplyEstimate(lot);
   return (
-    <Card
+    <ValueCard
       title={lot.code}
-      accessory={
-        <AppText variant="cardTitle" color={colors.primary}>
-          {formatWeight(lot.onHandKg)}
-        </AppText>
-      }
-      gap={spacing.tiny}
+      value={formatWeight(lot.onHandKg)}
       onPress={() => navigation.navigate("LotDetail", { lotId: lot.id })}
     >
       <AppText variant="secondary" numberOfLines={2}>
@@ -36,7 +30,7 @@ function LotCard({ item: lot }) {
           />
         )}
       </LotPills>
-    </Card>
+    </ValueCard>
   );
 }
 

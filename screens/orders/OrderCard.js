@@ -1,27 +1,22 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import AppText from "../../components/AppText.js";
-import Card from "../../components/Card.js";
 import Icon from "../../components/Icon.js";
 import Pill from "../../components/Pill.js";
 import RecordPills from "../../components/RecordPills.js";
 import Row from "../../components/Row.js";
+import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
-import { colors, presets, spacing, statuses } from "../../theme/index.js";
+import { colors, presets, statuses } from "../../theme/index.js";
 import DuePill from "./DuePill.js";
 
 export default function OrderCard({ order, ...cardProps }) {
   const { formatMoney, formatTimestampDate } = useFormat();
   const customer = useRecord("customers", order.customerId);
   return (
-    <Card
+    <ValueCard
       title={getOrderTitle(order)}
-      accessory={
-        <AppText variant="cardTitle" color={colors.primary}>
-          {formatMoney(order.total)}
-        </AppText>
-      }
-      gap={spacing.tiny}
+      value={formatMoney(order.total)}
       {...cardProps}
     >
       <Row>
@@ -39,6 +34,6 @@ export default function OrderCard({ order, ...cardProps }) {
         {order.replacedByOrderId && <Pill {...statuses.record.replaced} />}
         <DuePill order={order} />
       </RecordPills>
-    </Card>
+    </ValueCard>
   );
 }

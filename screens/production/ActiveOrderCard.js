@@ -6,10 +6,10 @@ import AppText from "../../components/AppText.js";
 import ListRow from "../../components/ListRow.js";
 import Pill from "../../components/Pill.js";
 import RecordPills from "../../components/RecordPills.js";
+import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { colors, spacing, statuses } from "../../theme/index.js";
-import WeightCard from "./WeightCard.js";
 
 function GreenInputRow({ lotId, kg }) {
   const navigation = useNavigation();
@@ -27,10 +27,13 @@ function GreenInputRow({ lotId, kg }) {
 }
 
 function ActiveOrderCard({ item: order }) {
-  const { today } = useFormat();
+  const { today, formatWeight } = useFormat();
   const product = useRecord("products", order.productId);
   return (
-    <WeightCard title={product && getProductLabel(product)} kg={order.targetKg}>
+    <ValueCard
+      title={product && getProductLabel(product)}
+      value={formatWeight(order.targetKg)}
+    >
       <RecordPills record={order}>
         <Pill {...statuses.production[order.state]} />
         {order.roastDate < today && <Pill {...statuses.due.late} />}
@@ -42,7 +45,7 @@ function ActiveOrderCard({ item: order }) {
           ))}
         </View>
       )}
-    </WeightCard>
+    </ValueCard>
   );
 }
 

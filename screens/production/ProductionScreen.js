@@ -1,9 +1,9 @@
-import { useState } from "react";
 import { View } from "react-native";
 import RefreshButton from "../../components/RefreshButton.js";
 import Row from "../../components/Row.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import Segments from "../../components/Segments.js";
+import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { presets } from "../../theme/index.js";
 import ActiveOrderList from "./ActiveOrderList.js";
 import RoastedStockList from "./RoastedStockList.js";
@@ -14,7 +14,10 @@ const SEGMENTS = [
 ];
 
 export default function ProductionScreen() {
-  const [segment, setSegment] = useState("orders");
+  const [segment, setSegment] = useRouteChoice(
+    "view",
+    SEGMENTS.map(({ value }) => value),
+  );
   return (
     <TabScreen
       title="Production"

@@ -5,18 +5,18 @@ import { View } from "react-native";
 import AppText from "../../components/AppText.js";
 import RecordPills from "../../components/RecordPills.js";
 import Row from "../../components/Row.js";
+import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { presets } from "../../theme/index.js";
 import FreshnessPill from "../roasting/FreshnessPill.js";
-import WeightCard from "./WeightCard.js";
 
 function RoastedBatchCard({ item: batch }) {
   const navigation = useNavigation();
-  const { formatCalendarDate } = useFormat();
+  const { formatCalendarDate, formatWeight } = useFormat();
   return (
-    <WeightCard
+    <ValueCard
       title={`Roasted ${formatCalendarDate(batch.roastDate)}`}
-      kg={batch.onHandKg}
+      value={formatWeight(batch.onHandKg)}
       onPress={() => navigation.navigate("BatchDetail", { batchId: batch.id })}
     >
       <Row>
@@ -27,7 +27,7 @@ function RoastedBatchCard({ item: batch }) {
         </View>
         <AppText variant="secondary">{getBatchTitle(batch)}</AppText>
       </Row>
-    </WeightCard>
+    </ValueCard>
   );
 }
 
