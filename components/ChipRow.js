@@ -3,8 +3,17 @@ import { colors, radii, sizes, spacing } from "../theme/index.js";
 import AppText from "./AppText.js";
 import Touchable from "./Touchable.js";
 
-/** A scrolling single choice. `options` are `{value, label, count}`. */
-export default function ChipRow({ label, options, value, onChange }) {
+/**
+ * A scrolling single choice. `options` are `{value, label, count}`. The chips
+ * scroll across `inset`, the parent's padding.
+ */
+export default function ChipRow({
+  label,
+  options,
+  value,
+  inset = spacing.page,
+  onChange,
+}) {
   return (
     <ScrollView
       horizontal
@@ -12,8 +21,8 @@ export default function ChipRow({ label, options, value, onChange }) {
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
+      style={[styles.scroller, { marginHorizontal: -inset }]}
+      contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -46,8 +55,8 @@ export default function ChipRow({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
-  chips: { gap: spacing.small, paddingHorizontal: spacing.page },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.small },
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -5,7 +5,7 @@ import Icon from "../components/Icon.js";
 import Touchable from "../components/Touchable.js";
 import { useIsNarrow } from "../hooks/useIsNarrow.js";
 import { useIsWide } from "../hooks/useIsWide.js";
-import { colors, radii, shadows, spacing } from "../theme/index.js";
+import { colors, radii, shadows, sizes, spacing } from "../theme/index.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
 
 /** The tabs as a bottom bar, or as a side rail in a wide window. */
@@ -59,7 +59,7 @@ export default function TabBar({ selectedName, onSelect }) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, boxShadow: shadows.raised },
   bottomBar: { flexDirection: "row" },
-  rail: { zIndex: 1, gap: spacing.small, width: 104 },
+  rail: { zIndex: 1, gap: spacing.small, width: sizes.railWidth },
   tab: {
     alignItems: "center",
     justifyContent: "flex-end",

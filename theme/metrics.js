@@ -8,6 +8,7 @@ export const sizes = {
   contentWidth: 720,
   wideContentWidth: 1180,
   sheetWidth: 560,
+  railWidth: 104,
   narrowBreakpoint: 360,
   wideBreakpoint: 900,
 };

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, presets, radii, sizes, spacing } from "../../theme/index.js";
 import AppText from "../AppText.js";
 import Column from "../Column.js";
@@ -36,6 +37,7 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const { dismissRef, titleId } = use(SheetSlotContext);
   function dismissSheet() {
     onDismiss();
@@ -54,6 +56,7 @@ export default function Sheet({
         style={[
           styles.sheet,
           hasOwnScroll && styles.tall,
+          isWide && styles.besideRail,
           { paddingBottom: insets.bottom + spacing.card },
           SLIDE_IN,
         ]}
@@ -108,5 +111,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  besideRail: { left: sizes.railWidth / 2 },
   tall: { height: "80%" },
 });

@@ -41,7 +41,7 @@ test("a new draft can be confirmed from its toast", async ({
   const page = await enterOrder({ roastery, openDevice }, 1);
   await pressButton(page, "Save draft");
   await expect(getRow(page, "SO-1001")).toBeVisible();
-  await pressButton(page, "Confirm");
+  await pressButton(page, "Confirm order");
   await expectStoredRecord(roastery, "orders", { status: "confirmed" });
 });
 

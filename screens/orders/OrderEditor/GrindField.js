@@ -2,6 +2,7 @@ import { WHOLE_BEAN } from "@drumside/domain/orders/orderLines.js";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import ChipRow from "../../../components/ChipRow.js";
+import { spacing } from "../../../theme/index.js";
 
 const USUAL_GRINDS = [
   WHOLE_BEAN,
@@ -22,6 +23,7 @@ export default function GrindField({ name }) {
       label="Grind"
       options={grinds.map((value) => ({ value, label: value }))}
       value={grind}
+      inset={spacing.card}
       onChange={(value) => field.onChange(value === WHOLE_BEAN ? null : value)}
     />
   );

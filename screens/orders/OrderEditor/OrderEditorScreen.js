@@ -90,7 +90,7 @@ function OrderEditor({
     showToast(
       isDraft ? "Draft saved" : "Order saved",
       canConfirm
-        ? { label: "Confirm", onPress: createConfirmAction(payload.id) }
+        ? { label: "Confirm order", onPress: createConfirmAction(payload.id) }
         : undefined,
     );
   }
