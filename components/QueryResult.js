@@ -13,7 +13,9 @@ export default function QueryResult({ query, children }) {
         title={
           isOffline ? "This needs a connection" : "This could not be loaded"
         }
-        message={query.error.message}
+        message={
+          isOffline ? "It loads once you are back online." : query.error.message
+        }
         action={{
           label: "Try again",
           variant: "secondary",
