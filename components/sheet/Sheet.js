@@ -64,7 +64,7 @@ export default function Sheet({
         <Row gap={spacing.gap} style={presets.column}>
           {icon && <IconTile icon={icon} tone={tone} />}
           <AppText
-            id={titleId}
+            nativeID={titleId}
             variant="title"
             role="heading"
             style={presets.fill}
