@@ -31,13 +31,13 @@ export default function OrderListScreen({ navigation }) {
       <NoResults noun="orders" />
     ) : (
       <>
+        <FirstRunList />
         <EmptyState
           icon="receipt-outline"
           title="No orders yet"
           message="Orders that you or your team take appear here."
           action={{ label: "Create", icon: "add", onPress: openEditor }}
         />
-        <FirstRunList />
       </>
     );
 
