@@ -22,7 +22,7 @@ for (const [routeName, factoryName, noun] of [
   testScreen(routeName, `opens a ${noun} for editing`, async (phone) => {
     const record = await phone.roastery[factoryName]();
     await phone.openScreen();
-    await pressButton(record.name ?? record.code);
+    await pressButton(new RegExp(record.name ?? record.code));
     expect(await findHeading(`Edit ${noun}`)).toBeVisible();
   });
 }

@@ -68,7 +68,7 @@ testScreen("RoastDay", "shares the packing slips", async (phone) => {
   phone.apiMocks.fetchPackingSlips = fetchPackingSlips;
   await phone.openScreen();
   await pressRadio("Pack");
-  await pressButton("1 packing slip");
+  await pressButton("Print 1 slip");
   await expectSharedFile("slips.pdf");
   expect(fetchPackingSlips).toHaveBeenCalledWith([order.id]);
 });
