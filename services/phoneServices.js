@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { openSettings } from "expo-linking";
+import { clearInitialURL, openSettings } from "expo-linking";
 import { createCommonServices } from "./commonServices.js";
 import DateInput from "./DateInput.js";
 import { files } from "./files.js";
@@ -14,6 +14,7 @@ export function createPhoneServices(apiUrl) {
     DateInput,
     files,
     openSettings,
+    clearLink: clearInitialURL,
     hasAdminScreens: false,
   };
 }

@@ -1,5 +1,5 @@
-import { getLinkingURL } from "expo-linking";
-import { findHeading } from "../support/actions.js";
+import { clearInitialURL, getLinkingURL } from "expo-linking";
+import { findHeading, pressButton } from "../support/actions.js";
 import { createTestPhone } from "../support/phone.js";
 
 test("a link opens its record while the app is running", async () => {
@@ -18,4 +18,14 @@ test("a link that arrives at Sign-in opens its record afterwards", async () => {
   getLinkingURL.mockReturnValueOnce(`drumside://app/orders/${order.id}`);
   await phone.signIn();
   expect(await findHeading(order.number)).toBeVisible();
+});
+
+test("signing out clears the latest link", async () => {
+  await createTestPhone().openWorkspace();
+  await pressButton("More");
+  await pressButton("Sign out");
+  await findHeading("Sign out?");
+  await pressButton("Sign out");
+  await findHeading("Sign in");
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
 });

@@ -41,6 +41,7 @@ jest.mock("expo-sharing");
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
 }));
 
 jest.mock("expo-secure-store", () => {
