@@ -47,6 +47,8 @@ function getTimeoutOptions(timeoutMs) {
       const socket = new Socket();
       return socket.setTimeout(timeoutMs, () => socket.destroy());
     },
+    // As long as the socket allows: a new connection has no prepared statements.
+    idleTimeoutMillis: 0.8 * timeoutMs,
     statement_timeout: timeoutMs,
     lock_timeout: LOCK_TIMEOUT_MS,
     // Frees a roastery's lock if the process that holds it is cut off.

@@ -4,6 +4,7 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { MAX_BATCH_SIZE } from "@drumside/domain/limits.js";
 import { z } from "zod";
 import { createChange, matchChange } from "../changes/matchChange.js";
+import { WRITE_COMPRESSION } from "../http/compression.js";
 import {
   createNotFoundRefusal,
   createUnreadableRefusal,
@@ -40,6 +41,7 @@ export async function registerChangeRoutes(app, { writer }) {
       method: command.method,
       url: command.path,
       config: describeCommand(command),
+      compress: WRITE_COMPRESSION,
       async handler(request, reply) {
         if (!isReadableBody(request.body)) throw createUnreadableRefusal();
         const change = createChange(command, request.params, request.body);

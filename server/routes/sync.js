@@ -1,5 +1,6 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { z } from "zod";
+import { SYNC_COMPRESSION } from "../http/compression.js";
 import { pageSchema } from "../openApi/responseSchemas.js";
 import { readPage } from "../sync/readPage.js";
 import { serializePage } from "../sync/serializePage.js";
@@ -17,7 +18,8 @@ const config = {
 };
 
 export async function registerSyncRoute(app, { database }) {
-  app.get("/sync", { config }, async ({ session, query }, reply) => {
+  const options = { config, compress: SYNC_COMPRESSION };
+  app.get("/sync", options, async ({ session, query }, reply) => {
     const page = await readPage(database, {
       roasteryId: session.roasteryId,
       userIds: [session.userId],
