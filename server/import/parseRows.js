@@ -3,7 +3,7 @@ import { getCellText } from "./cells/cellText.js";
 import { splitWords } from "./table/headerNames.js";
 
 async function createCellParsers(table, context) {
-  // In the order of the definition, so that a type can read earlier fields.
+  // In the order of the definition, so that a parser can read earlier fields.
   const columns = Object.entries(context.fields).flatMap(
     ([field, definition]) =>
       table.columns
@@ -20,7 +20,7 @@ async function createCellParsers(table, context) {
   return Promise.all(
     columns.map(async (column) => ({
       ...column,
-      parseCell: await column.type(column, typeContext),
+      parseCell: await column.createParser(column, typeContext),
     })),
   );
 }

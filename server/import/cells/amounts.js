@@ -50,7 +50,7 @@ export function splitAmount(cell) {
 const getReadings = (cell) => splitAmount(cell).readings;
 
 /** Returns `cell => {amount, unit}`, where `amount` is a decimal string. */
-export function createAmountParser(column, context, isPlausible = () => true) {
+export function buildAmountParser(column, context, isPlausible = () => true) {
   // Exports have this form, and write decimals as the API does.
   const hasApiHeader =
     context.delimiter === "," &&
@@ -60,7 +60,7 @@ export function createAmountParser(column, context, isPlausible = () => true) {
   function listProven(cell) {
     provenSeparators ??= findProvenConventions(
       column,
-      context.columns.filter(({ type }) => type.isAmount),
+      context.columns.filter((other) => other.createParser.isAmount),
       getReadings,
     );
     const isApiDecimal = hasApiHeader && /^\d+\.\d+$/.test(cell);
@@ -103,10 +103,10 @@ function describeReading(amount) {
  * parser, which never sees a placeholder such as "n/a".
  */
 export function defineAmountType(createParser) {
-  function amountType(column, context) {
+  function createAmountParser(column, context) {
     const parseCell = createParser(column, context);
     return (cell, row) =>
       isPlaceholder(cell) ? undefined : parseCell(cell, row);
   }
-  return Object.assign(amountType, { isAmount: true });
+  return Object.assign(createAmountParser, { isAmount: true });
 }

@@ -15,12 +15,12 @@ async function createUnitFinder({ database, roastery }) {
 }
 
 /**
- * Wraps the type of a quantity or a price, which are per pack. Under a header such
+ * Wraps the parser of a quantity or a price, which are per pack. Under a header such
  * as "Qty (lb)" or "Price per kg", it refuses a product of any other pack size.
  */
-export function checkHeaderUnit(type) {
-  async function checkedType(column, context) {
-    const parseCell = type(column, context);
+export function checkHeaderUnit(createParser) {
+  async function createCheckedParser(column, context) {
+    const parseCell = createParser(column, context);
     const headerUnit = findHeaderUnit(column.words);
     if (!headerUnit) return parseCell;
 
@@ -35,5 +35,5 @@ export function checkHeaderUnit(type) {
       return value;
     };
   }
-  return Object.assign(checkedType, { isAmount: true });
+  return Object.assign(createCheckedParser, { isAmount: true });
 }

@@ -12,9 +12,11 @@ import { getDateReadings } from "./dateReadings.js";
 
 const getReadings = (cell) => getDateReadings(getCellText(cell));
 
-export function dateType(column, { columns, questions }) {
+export function createDateParser(column, { columns, questions }) {
   const dateColumns = columns.filter(
-    ({ type }) => type === dateType || type === zonedDateType,
+    ({ createParser }) =>
+      createParser === createDateParser ||
+      createParser === createZonedDateParser,
   );
   let provenOrders;
 
@@ -43,9 +45,9 @@ export function dateType(column, { columns, questions }) {
   };
 }
 
-/** Like `dateType`, but a timestamp with a UTC offset gives the roastery's day. */
-export function zonedDateType(column, context) {
-  const parseDate = dateType(column, context);
+/** Like `createDateParser`, but a timestamp with a UTC offset gives the roastery's day. */
+export function createZonedDateParser(column, context) {
+  const parseDate = createDateParser(column, context);
   return (cell) => {
     const match = getCellText(cell).match(
       /^([\d-]{10})[T ]([\d:.]{8,18}) ?(?:Z|UTC|([+-]\d\d):?(\d\d))$/,

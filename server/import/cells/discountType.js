@@ -1,8 +1,8 @@
 import { Big } from "@drumside/domain/values/decimal.js";
-import { createAmountParser, defineAmountType } from "./amounts.js";
+import { buildAmountParser, defineAmountType } from "./amounts.js";
 import { quoteCell } from "./cellText.js";
 import { isCurrency } from "./currencies.js";
-import { priceType } from "./priceTypes.js";
+import { createPriceParser } from "./priceTypes.js";
 
 const PERCENT_WORDS = ["%", "pct", "percent", "rate"];
 
@@ -12,9 +12,9 @@ function findHeaderBasis({ words }) {
 }
 
 /** Reads a percentage, or an amount off the whole line, as the amount off one unit. */
-export const discountType = defineAmountType((column, context) => {
-  const parseAmount = createAmountParser(column, context);
-  const parsePrice = priceType(column, context);
+export const createDiscountParser = defineAmountType((column, context) => {
+  const parseAmount = buildAmountParser(column, context);
+  const parsePrice = createPriceParser(column, context);
   const headerBasis = findHeaderBasis(column);
 
   function getBasis(cell, unit) {

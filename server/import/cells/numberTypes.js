@@ -1,5 +1,5 @@
 import { Big } from "@drumside/domain/values/decimal.js";
-import { createAmountParser, defineAmountType } from "./amounts.js";
+import { buildAmountParser, defineAmountType } from "./amounts.js";
 import { createCellRefusal } from "./cellText.js";
 
 // Neither moisture nor roast loss is ever 0.4% or less, or more than 40%.
@@ -11,7 +11,7 @@ const roundMeasurement = (amount) => Big(amount).round(2).toFixed();
 /** `convert(amount, unit)` gives the value of a cell whose unit matches. */
 function defineNumberType({ unitPattern, isPlausible, convert }) {
   return defineAmountType((column, context) => {
-    const parseAmount = createAmountParser(column, context, isPlausible);
+    const parseAmount = buildAmountParser(column, context, isPlausible);
     return (cell) => {
       const { amount, unit } = parseAmount(cell);
       if (unit && !unitPattern.test(unit)) {
@@ -22,7 +22,7 @@ function defineNumberType({ unitPattern, isPlausible, convert }) {
   });
 }
 
-export const countType = defineNumberType({
+export const createCountParser = defineNumberType({
   unitPattern: /^(x|×|ea|each|(bag|pc|piece|unit|cup|defect)s?)$/,
   isPlausible: (amount) => Number.isInteger(Number(amount)),
   convert: (amount) => amount,
@@ -31,12 +31,12 @@ export const countType = defineNumberType({
 export const BAG_WORD = /^(bag|sack)s?$/i;
 
 /** A warehouse can hold part of a bag. */
-export const bagCountType = defineNumberType({
+export const createBagCountParser = defineNumberType({
   unitPattern: BAG_WORD,
   convert: (amount) => amount,
 });
 
-export const scoreType = defineNumberType({
+export const createScoreParser = defineNumberType({
   unitPattern: /^(pt|point)s?$/,
   isPlausible: (amount) => Big(amount).lte(100),
   convert: roundMeasurement,
@@ -52,7 +52,7 @@ const PERCENTAGE = {
   isPlausible: (amount) => Big(amount).lte(100),
 };
 
-export const percentageType = defineNumberType({
+export const createPercentageParser = defineNumberType({
   ...PERCENTAGE,
   convert: convertPercentage,
 });
@@ -61,17 +61,17 @@ export const percentageType = defineNumberType({
 const omitZero = (convert) => (amount, unit) =>
   Big(amount).eq(0) ? undefined : convert(amount, unit);
 
-export const moistureType = defineNumberType({
+export const createMoistureParser = defineNumberType({
   ...PERCENTAGE,
   convert: omitZero(convertPercentage),
 });
 
-export const waterActivityType = defineNumberType({
+export const createWaterActivityParser = defineNumberType({
   unitPattern: /^aw$/,
   convert: omitZero((amount) => Big(amount).round(4).toFixed()),
 });
 
-export const densityType = defineNumberType({
+export const createDensityParser = defineNumberType({
   unitPattern: /^(g\/m?l|kg\/l)$/,
   convert: omitZero((amount) => {
     const isPerMillilitre = Big(amount).lte(MAX_DENSITY_G_ML);

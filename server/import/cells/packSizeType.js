@@ -1,5 +1,5 @@
 import { unitSchema } from "@drumside/domain/products/units.js";
-import { createAmountParser } from "./amounts.js";
+import { buildAmountParser } from "./amounts.js";
 import { createCellRefusal, getCellText } from "./cellText.js";
 import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
 
@@ -10,8 +10,8 @@ const STANDARD_PACKS = { bag1000g: "bag1kg", "bag0.25kg": "bag250g" };
 const LOOSE_UNITS = { kg: "kg", lb: "bag1lb" };
 
 /** Reads "250 g", "12oz bag" or "per kg" as a product's `unit`. */
-export function packSizeType(column, context) {
-  const parseAmount = createAmountParser(column, context);
+export function createPackSizeParser(column, context) {
+  const parseAmount = buildAmountParser(column, context);
   const headerUnit = findHeaderUnit(column.words);
 
   function findUnit(text) {

@@ -1,10 +1,6 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { Big } from "@drumside/domain/values/decimal.js";
-import {
-  createAmountParser,
-  defineAmountType,
-  splitAmount,
-} from "./amounts.js";
+import { buildAmountParser, defineAmountType, splitAmount } from "./amounts.js";
 import { createCellRefusal, getCellText } from "./cellText.js";
 import { isCurrency, listCurrencySpellings } from "./currencies.js";
 import { createBareUnitResolver } from "./weightTypes.js";
@@ -18,10 +14,10 @@ function splitPriceUnit(unit) {
 }
 
 /** Returns `cell => {amount, weightUnit}`, which refuses another currency. */
-function createPriceParser(column, context) {
+function buildPriceParser(column, context) {
   const { currency } = context.roastery;
   const spellings = listCurrencySpellings(currency);
-  const parseAmount = createAmountParser(column, context);
+  const parseAmount = buildAmountParser(column, context);
   const hasForeignHeader = column.words.some(
     (word) =>
       isCurrency(word) && !spellings.some((sign) => sign.endsWith(word)),
@@ -41,7 +37,7 @@ function createPriceParser(column, context) {
 }
 
 /** A column that only confirms the currency of its row's prices. */
-export function currencyType(column, { roastery: { currency } }) {
+export function createCurrencyParser(column, { roastery: { currency } }) {
   const spellings = listCurrencySpellings(currency);
   return (cell) => {
     if (!spellings.includes(getCellText(cell).toLowerCase())) {
@@ -50,8 +46,8 @@ export function currencyType(column, { roastery: { currency } }) {
   };
 }
 
-export const priceType = defineAmountType((column, context) => {
-  const parsePrice = createPriceParser(column, context);
+export const createPriceParser = defineAmountType((column, context) => {
+  const parsePrice = buildPriceParser(column, context);
   return (cell, row) => {
     const { amount, weightUnit } = parsePrice(cell);
     const matchingUnits = [weightUnit, `bag1${weightUnit}`];
@@ -62,8 +58,8 @@ export const priceType = defineAmountType((column, context) => {
   };
 });
 
-export const pricePerKgType = defineAmountType((column, context) => {
-  const parsePrice = createPriceParser(column, context);
+export const createPricePerKgParser = defineAmountType((column, context) => {
+  const parsePrice = buildPriceParser(column, context);
   const resolveBareUnit = createBareUnitResolver(
     column,
     context,

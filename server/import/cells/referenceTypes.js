@@ -11,7 +11,7 @@ export const normalizeName = (name) =>
 
 /** A cell that names a stored record by its code, its id or a unique name. */
 function defineReferenceType(kind, codeField, listNames) {
-  return async function referenceType(column, { database, roastery }) {
+  return async function createReferenceParser(column, { database, roastery }) {
     const idsByCode = new Map();
     const idsByName = new Map();
     const texts = new Set(column.listCells().map(getCellText));
@@ -43,15 +43,16 @@ function defineReferenceType(kind, codeField, listNames) {
   };
 }
 
-export const customerType = defineReferenceType(
+export const createCustomerParser = defineReferenceType(
   "customers",
   "code",
   ({ name }) => [name],
 );
 
-export const productType = defineReferenceType("products", "sku", (product) => [
-  product.name,
-  getProductLabel(product),
-]);
+export const createProductParser = defineReferenceType(
+  "products",
+  "sku",
+  (product) => [product.name, getProductLabel(product)],
+);
 
-export const lotType = defineReferenceType("lots", "code", () => []);
+export const createLotParser = defineReferenceType("lots", "code", () => []);

@@ -1,25 +1,25 @@
 import { defineAmountType, splitAmount } from "./amounts.js";
 import { getCellText, quoteCell } from "./cellText.js";
-import { BAG_WORD, bagCountType } from "./numberTypes.js";
+import { BAG_WORD, createBagCountParser } from "./numberTypes.js";
 import {
   BAGS_TIMES_WEIGHT,
-  weightType,
-  weightUnitType,
+  createWeightParser,
+  createWeightUnitParser,
 } from "./weightTypes.js";
 
 const QUANTITY_HEADER = /^(quantity|qty)$/i;
 
 /** The unit of a row's stock: "bags", or the unit of its weights. */
-export function stockUnitType(column) {
-  const parseWeightUnit = weightUnitType(column);
+export function createStockUnitParser(column) {
+  const parseWeightUnit = createWeightUnitParser(column);
   return (cell) =>
     BAG_WORD.test(getCellText(cell)) ? "bags" : parseWeightUnit(cell);
 }
 
 /** Gives kilograms, or `{bags}` if the cell is a number of bags. */
-export const stockType = defineAmountType((column, context) => {
-  const parseWeight = weightType(column, context);
-  const parseBagCount = bagCountType(column, context);
+export const createStockParser = defineAmountType((column, context) => {
+  const parseWeight = createWeightParser(column, context);
+  const parseBagCount = createBagCountParser(column, context);
   const fields = context.columns.map(({ field }) => field);
   const isAmbiguous =
     QUANTITY_HEADER.test(column.header) &&

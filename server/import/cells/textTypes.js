@@ -21,13 +21,13 @@ function parseText(column, cell) {
   return text;
 }
 
-export const textType = (column) => (cell) => parseText(column, cell);
+export const createTextParser = (column) => (cell) => parseText(column, cell);
 
-export const emailType = (column) => (cell) =>
+export const createEmailParser = (column) => (cell) =>
   isPlaceholder(cell) ? undefined : parseText(column, cell);
 
 /** Text whose digits all matter: a code, an order number or a phone number. */
-export const codeType = (column) => (cell) => {
+export const createCodeParser = (column) => (cell) => {
   const text = parseText(column, cell);
   if (SHORTENED_NUMBER.test(text)) {
     const problem = "lost digits in the spreadsheet. Format its column as text";
@@ -59,7 +59,7 @@ export function defineChoiceType(choices) {
   };
 }
 
-export const booleanType = defineChoiceType([
+export const createBooleanParser = defineChoiceType([
   [true, "yes", "y", "1", "x"],
   [false, "no", "n", "0"],
 ]);

@@ -1,9 +1,5 @@
 import { Big } from "@drumside/domain/values/decimal.js";
-import {
-  createAmountParser,
-  defineAmountType,
-  splitAmount,
-} from "./amounts.js";
+import { buildAmountParser, defineAmountType, splitAmount } from "./amounts.js";
 import { createCellRefusal, getCellText, quoteCell } from "./cellText.js";
 import { findHeaderUnit, findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
 
@@ -55,7 +51,7 @@ function requireWeightUnit(column, cell, text) {
 }
 
 /** A column that holds the unit of the row's weights. */
-export const weightUnitType = (column) => (cell) =>
+export const createWeightUnitParser = (column) => (cell) =>
   requireWeightUnit(
     column,
     cell,
@@ -75,8 +71,8 @@ const getNamedUnit = (cell) =>
   findWeightUnit(removePackaging(splitAmount(splitBags(cell).weightCell).unit));
 
 /** Gives unrounded kilograms, so that bags × bag weight is rounded only once. */
-export const weightType = defineAmountType((column, context) => {
-  const parseAmount = createAmountParser(column, context);
+export const createWeightParser = defineAmountType((column, context) => {
+  const parseAmount = buildAmountParser(column, context);
   const resolveBareUnit = createBareUnitResolver(column, context, getNamedUnit);
   return (cell, row) => {
     const { bagCount, weightCell } = splitBags(cell);

@@ -1,5 +1,5 @@
 import { isPlaceholder } from "../cells/cellText.js";
-import { codeType, textType } from "../cells/textTypes.js";
+import { createCodeParser, createTextParser } from "../cells/textTypes.js";
 
 // Every part ranks its prefixes alike, so all parts come from the same address.
 // "po" and "sa" are the postal and street addresses of accounting exports.
@@ -22,11 +22,11 @@ const FURTHER_LINES = [
   ["country"],
 ];
 
-function definePart(label, names, type = textType) {
+function definePart(label, names, createParser = createTextParser) {
   const headers = PREFIXES.flatMap((prefix) =>
     names.map((name) => `${prefix} ${name}`),
   ).join(", ");
-  return { label, headers, type, isRare: true };
+  return { label, headers, createParser, isRare: true };
 }
 
 export const ADDRESS_FIELDS = {
@@ -50,7 +50,7 @@ export const ADDRESS_FIELDS = {
   postcode: definePart(
     "Postcode",
     ["postcode", "postal code", "zip", "zip code"],
-    codeType,
+    createCodeParser,
   ),
   city: definePart("City", ["city", "town", "town/city"]),
   region: definePart("State or region", [

@@ -1,11 +1,11 @@
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import {
-  countType,
-  densityType,
-  moistureType,
-  waterActivityType,
+  createCountParser,
+  createDensityParser,
+  createMoistureParser,
+  createWaterActivityParser,
 } from "../cells/numberTypes.js";
-import { textType } from "../cells/textTypes.js";
+import { createTextParser } from "../cells/textTypes.js";
 import { definePlanByContent } from "../plan/planByContent.js";
 import { ARCHIVED_FIELD, DATE_FIELD, LOT_FIELD } from "./commonFields.js";
 
@@ -19,25 +19,29 @@ export const analysisImport = {
     moisturePct: {
       label: "Moisture",
       headers: "moisture content, humidity",
-      type: moistureType,
+      createParser: createMoistureParser,
       formatter: "formatPercent",
     },
     waterActivity: {
       label: "Water activity",
       headers: "aw, water activity aw",
-      type: waterActivityType,
+      createParser: createWaterActivityParser,
     },
     densityGL: {
       label: "Density",
       headers: "bulk density",
-      type: densityType,
+      createParser: createDensityParser,
       formatter: "formatDensity",
     },
-    screenSize: { label: "Screen size", headers: "screen", type: textType },
+    screenSize: {
+      label: "Screen size",
+      headers: "screen",
+      createParser: createTextParser,
+    },
     defects: {
       label: "Defects",
       headers: "total defects, defect count",
-      type: countType,
+      createParser: createCountParser,
     },
     isArchived: ARCHIVED_FIELD,
   },

@@ -1,10 +1,10 @@
-import { dateType } from "../cells/dateTypes.js";
-import { lotType } from "../cells/referenceTypes.js";
-import { booleanType, codeType } from "../cells/textTypes.js";
+import { createDateParser } from "../cells/dateTypes.js";
+import { createLotParser } from "../cells/referenceTypes.js";
+import { createBooleanParser, createCodeParser } from "../cells/textTypes.js";
 
 export const CODE_FIELD = {
   label: "Code",
-  type: codeType,
+  createParser: createCodeParser,
   isRequired: true,
   isKey: true,
   isTitle: true,
@@ -12,7 +12,7 @@ export const CODE_FIELD = {
 
 export const DATE_FIELD = {
   label: "Date",
-  type: dateType,
+  createParser: createDateParser,
   isRequired: true,
   formatter: "formatCalendarDate",
 };
@@ -20,13 +20,13 @@ export const DATE_FIELD = {
 export const LOT_FIELD = {
   label: "Lot",
   headers: "lot code, lot number, lot, green lot, code",
-  type: lotType,
+  createParser: createLotParser,
   isRequired: true,
   isTitle: true,
 };
 
 export const ARCHIVED_FIELD = {
   label: "Archived",
-  type: booleanType,
+  createParser: createBooleanParser,
   isRare: true,
 };

@@ -5,8 +5,8 @@ import {
   listFormFields,
   SCORING_LABELS,
 } from "@drumside/domain/quality/cuppingForms.js";
-import { countType, scoreType } from "../cells/numberTypes.js";
-import { defineChoiceType, textType } from "../cells/textTypes.js";
+import { createCountParser, createScoreParser } from "../cells/numberTypes.js";
+import { defineChoiceType, createTextParser } from "../cells/textTypes.js";
 import { definePlanByContent } from "../plan/planByContent.js";
 import { ARCHIVED_FIELD, DATE_FIELD, LOT_FIELD } from "./commonFields.js";
 
@@ -17,7 +17,8 @@ const scoringFields = Object.entries(SCORING_LABELS).map(([field, label]) => [
   {
     label,
     headers: SCORING_HEADERS[field],
-    type: field in ATTRIBUTE_LABELS ? scoreType : countType,
+    createParser:
+      field in ATTRIBUTE_LABELS ? createScoreParser : createCountParser,
     isRare: !listFormFields("sca").includes(field),
   },
 ]);
@@ -29,18 +30,18 @@ export const cuppingImport = {
     cupper: {
       label: "Cupper",
       headers: "cupper name, cupped by, grader, q grader, evaluator",
-      type: textType,
+      createParser: createTextParser,
       isRequired: true,
     },
     score: {
       label: "Score",
       headers:
         "total score, final score, cupping score, cup score, sca score, total cup points, total, points",
-      type: scoreType,
+      createParser: createScoreParser,
     },
     form: {
       label: "Form",
-      type: defineChoiceType(
+      createParser: defineChoiceType(
         Object.entries(CUPPING_FORMS).map(([form, { label }]) => [form, label]),
       ),
       isRare: true,
@@ -49,7 +50,7 @@ export const cuppingImport = {
     notes: {
       label: "Notes",
       headers: "tasting notes, cupping notes, note, comments",
-      type: textType,
+      createParser: createTextParser,
     },
     isArchived: ARCHIVED_FIELD,
   },

@@ -2,7 +2,11 @@ import {
   createCustomer,
   updateCustomer,
 } from "@drumside/domain/customers/customer.js";
-import { codeType, emailType, textType } from "../cells/textTypes.js";
+import {
+  createCodeParser,
+  createEmailParser,
+  createTextParser,
+} from "../cells/textTypes.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import { ADDRESS_FIELDS, joinAddress } from "./addressFields.js";
 import { ARCHIVED_FIELD, CODE_FIELD } from "./commonFields.js";
@@ -25,18 +29,18 @@ export const customerImport = {
       label: "Name",
       headers:
         "customer name, customer, company name, company, business name, account name, client, partner, contact name",
-      type: textType,
+      createParser: createTextParser,
       isRequired: true,
     },
     email: {
       label: "E-mail",
       headers: "e-mail address, mail, contact e-mail",
-      type: emailType,
+      createParser: createEmailParser,
     },
     phone: {
       label: "Phone",
       headers: "phone number, telephone, tel, mobile",
-      type: codeType,
+      createParser: createCodeParser,
     },
     ...ADDRESS_FIELDS,
     isArchived: ARCHIVED_FIELD,

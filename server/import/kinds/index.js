@@ -12,7 +12,7 @@ import { productImport } from "./products.js";
  *
  * - `label`: its name for users, which is also a header
  * - `headers`: further headers, comma-separated, the best match first
- * - `type(column, context)`: returns the parser of the column's filled cells
+ * - `createParser(column, context)`: returns the parser of the column's filled cells
  * - `isRequired`: a new record needs it
  * - `isKey`: it identifies a record, so that a file of updates needs no other
  * - `isGenerated`: a file may lack this key, and its rows then match by name

@@ -1,11 +1,14 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
 import { Big, toKg } from "@drumside/domain/values/decimal.js";
-import { bagCountType } from "../cells/numberTypes.js";
-import { pricePerKgType } from "../cells/priceTypes.js";
-import { stockType, stockUnitType } from "../cells/stockTypes.js";
-import { textType } from "../cells/textTypes.js";
-import { weightType } from "../cells/weightTypes.js";
+import { createBagCountParser } from "../cells/numberTypes.js";
+import { createPricePerKgParser } from "../cells/priceTypes.js";
+import {
+  createStockParser,
+  createStockUnitParser,
+} from "../cells/stockTypes.js";
+import { createTextParser } from "../cells/textTypes.js";
+import { createWeightParser } from "../cells/weightTypes.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import { ARCHIVED_FIELD, CODE_FIELD, DATE_FIELD } from "./commonFields.js";
 
@@ -44,7 +47,7 @@ export const lotImport = {
     origin: {
       label: "Origin",
       headers: "country of origin, origin country, country",
-      type: textType,
+      createParser: createTextParser,
       isRequired: true,
     },
     arrivedAt: {
@@ -56,54 +59,54 @@ export const lotImport = {
     weightUnit: {
       label: "Unit",
       headers: "uom",
-      type: stockUnitType,
+      createParser: createStockUnitParser,
       isRare: true,
     },
     onHandKg: {
       label: "Stock",
       headers:
         "on hand, stock on hand, current stock, remaining, inventory, total weight, net weight, weight, quantity, qty, kg, lb, lbs",
-      type: stockType,
+      createParser: createStockParser,
       formatter: "formatWeight",
     },
     bags: {
       label: "Bags",
       headers:
         "number of bags, number bags, bag count, bags on hand, stock bags, quantity bags, sacks",
-      type: bagCountType,
+      createParser: createBagCountParser,
     },
     bagWeightKg: {
       label: "Bag weight",
       headers:
         "bag size, weight bag, sack weight, kg per bag, kg bag, lb per bag, lbs per bag",
-      type: weightType,
+      createParser: createWeightParser,
       formatter: "formatWeight",
     },
     costPerKg: {
       label: "Cost",
       headers: "landed cost, unit cost, price",
-      type: pricePerKgType,
+      createParser: createPricePerKgParser,
       formatter: "formatPricePerKg",
     },
     producer: {
       label: "Producer",
       headers: "farm, farm name, cooperative, grower",
-      type: textType,
+      createParser: createTextParser,
     },
     process: {
       label: "Process",
       headers: "processing method, processing",
-      type: textType,
+      createParser: createTextParser,
     },
     variety: {
       label: "Variety",
       headers: "varietal, varieties, cultivar",
-      type: textType,
+      createParser: createTextParser,
     },
     icoMark: {
       label: "ICO mark",
       headers: "ico number, ico, ico marks",
-      type: textType,
+      createParser: createTextParser,
     },
     isArchived: ARCHIVED_FIELD,
   },

@@ -1,10 +1,20 @@
 import { checkHeaderUnit } from "../cells/checkHeaderUnit.js";
-import { dateType, zonedDateType } from "../cells/dateTypes.js";
-import { discountType } from "../cells/discountType.js";
-import { countType } from "../cells/numberTypes.js";
-import { currencyType, priceType } from "../cells/priceTypes.js";
-import { customerType, productType } from "../cells/referenceTypes.js";
-import { codeType, defineChoiceType, textType } from "../cells/textTypes.js";
+import { createDateParser, createZonedDateParser } from "../cells/dateTypes.js";
+import { createDiscountParser } from "../cells/discountType.js";
+import { createCountParser } from "../cells/numberTypes.js";
+import {
+  createCurrencyParser,
+  createPriceParser,
+} from "../cells/priceTypes.js";
+import {
+  createCustomerParser,
+  createProductParser,
+} from "../cells/referenceTypes.js";
+import {
+  createCodeParser,
+  defineChoiceType,
+  createTextParser,
+} from "../cells/textTypes.js";
 import { planOrders } from "../orders/planOrders.js";
 import { DATE_FIELD } from "./commonFields.js";
 
@@ -27,72 +37,91 @@ export const orderImport = {
     number: {
       label: "Order number",
       headers: "order, invoice number, invoice, order id, reference",
-      type: codeType,
+      createParser: createCodeParser,
       isRequired: true,
       isTitle: true,
     },
     date: {
       ...DATE_FIELD,
       headers: "order date, invoice date, created at, created, updated at",
-      type: zonedDateType,
+      createParser: createZonedDateParser,
     },
     customerId: {
       label: "Customer",
       headers:
         "customer code, customer number, customer, customer name, client, company, contact name",
-      type: customerType,
+      createParser: createCustomerParser,
       isRequired: true,
     },
     productId: {
       label: "Product",
       headers:
         "sku, product sku, product code, item code, line item sku, product, product name, item",
-      type: productType,
+      createParser: createProductParser,
       isRequired: true,
     },
     qty: {
       label: "Quantity",
       headers: "line item quantity, units",
-      type: checkHeaderUnit(countType),
+      createParser: checkHeaderUnit(createCountParser),
       isRequired: true,
     },
     unitPrice: {
       label: "Unit price",
       headers: "price, price each, line item price, unit amount, rate",
-      type: checkHeaderUnit(priceType),
+      createParser: checkHeaderUnit(createPriceParser),
       isRequired: true,
     },
     discount: {
       label: "Discount",
       headers: "line discount, line item discount, discount rate",
-      type: discountType,
+      createParser: createDiscountParser,
       isRare: true,
     },
-    lineTotal: { label: "Line total", type: priceType, isRare: true },
-    currency: { label: "Currency", type: currencyType, isRare: true },
-    grind: { label: "Grind", type: textType },
+    lineTotal: {
+      label: "Line total",
+      createParser: createPriceParser,
+      isRare: true,
+    },
+    currency: {
+      label: "Currency",
+      createParser: createCurrencyParser,
+      isRare: true,
+    },
+    grind: { label: "Grind", createParser: createTextParser },
     status: {
       label: "Status",
       headers: "order status",
       // Most spreadsheets keep both in one column.
-      type: defineChoiceType([...STATUS_CHOICES, ...FULFILLMENT_CHOICES]),
+      createParser: defineChoiceType([
+        ...STATUS_CHOICES,
+        ...FULFILLMENT_CHOICES,
+      ]),
     },
     fulfillment: {
       label: "Fulfillment",
       headers: "fulfilment, fulfillment status, fulfilment status",
-      type: defineChoiceType(FULFILLMENT_CHOICES),
+      createParser: defineChoiceType(FULFILLMENT_CHOICES),
       isRare: true,
     },
-    dueDate: { label: "Due date", headers: "delivery date", type: dateType },
+    dueDate: {
+      label: "Due date",
+      headers: "delivery date",
+      createParser: createDateParser,
+    },
     shipDate: {
       label: "Ship date",
       headers:
         "shipped at, shipped on, date shipped, shipped date, shipping date, dispatch date, fulfilled at",
-      type: zonedDateType,
+      createParser: createZonedDateParser,
       isRare: true,
     },
-    note: { label: "Note", headers: "notes, comments", type: textType },
-    code: { label: "Label code", type: codeType, isRare: true },
+    note: {
+      label: "Note",
+      headers: "notes, comments",
+      createParser: createTextParser,
+    },
+    code: { label: "Label code", createParser: createCodeParser, isRare: true },
   },
   planRows: planOrders,
 };

@@ -4,11 +4,15 @@ import {
 } from "@drumside/domain/products/product.js";
 import { toKg } from "@drumside/domain/values/decimal.js";
 import { checkHeaderUnit } from "../cells/checkHeaderUnit.js";
-import { percentageType } from "../cells/numberTypes.js";
-import { packSizeType } from "../cells/packSizeType.js";
-import { priceType } from "../cells/priceTypes.js";
-import { booleanType, codeType, textType } from "../cells/textTypes.js";
-import { weightType } from "../cells/weightTypes.js";
+import { createPercentageParser } from "../cells/numberTypes.js";
+import { createPackSizeParser } from "../cells/packSizeType.js";
+import { createPriceParser } from "../cells/priceTypes.js";
+import {
+  createBooleanParser,
+  createCodeParser,
+  createTextParser,
+} from "../cells/textTypes.js";
+import { createWeightParser } from "../cells/weightTypes.js";
 import {
   loadCoffeeLinks,
   resolveCoffeeLinks,
@@ -30,13 +34,13 @@ export const productImport = {
       label: "Name",
       headers:
         "product name, product, item name, item, title, coffee, description",
-      type: textType,
+      createParser: createTextParser,
       isRequired: true,
     },
     unit: {
       label: "Pack size",
       headers: "size, bag size, pack, package, unit of measure, uom, weight",
-      type: packSizeType,
+      createParser: createPackSizeParser,
       isRequired: true,
       formatter: "formatPackSize",
     },
@@ -44,33 +48,37 @@ export const productImport = {
       label: "Unit price",
       headers:
         "price, wholesale price, sales price, selling price, list price, variant price",
-      type: checkHeaderUnit(priceType),
+      createParser: checkHeaderUnit(createPriceParser),
       isRequired: true,
       formatter: "formatMoney",
     },
-    isCoffee: { label: "Is coffee", type: booleanType, isRare: true },
+    isCoffee: {
+      label: "Is coffee",
+      createParser: createBooleanParser,
+      isRare: true,
+    },
     coffeeId: {
       label: "Pack of",
       headers: "coffee sku",
-      type: codeType,
+      createParser: createCodeParser,
       isRare: true,
       formatter: "formatCoffeeLink",
     },
     recipe: {
       label: "Recipe",
-      type: textType,
+      createParser: createTextParser,
       isRare: true,
       formatter: "formatRecipe",
     },
     roastLossPct: {
       label: "Roast loss",
-      type: percentageType,
+      createParser: createPercentageParser,
       isRare: true,
       formatter: "formatPercent",
     },
     drumLoadKg: {
       label: "Drum load",
-      type: weightType,
+      createParser: createWeightParser,
       isRare: true,
       formatter: "formatWeight",
     },

@@ -5,7 +5,7 @@ import { compareCounts } from "@drumside/domain/inventory/compareCounts.js";
 import { COUNT_SCHEMAS } from "@drumside/domain/inventory/countedWeight.js";
 import { createTestLot } from "../../support/testLot.js";
 
-const atTime = (time) => ({ at: `2026-03-02T${time}:00.000Z` });
+const createTimeField = (time) => ({ at: `2026-03-02T${time}:00.000Z` });
 
 const listLog = (lot) =>
   lot
@@ -18,7 +18,7 @@ const listLog = (lot) =>
 
 test("a count logs its difference as a correction at its own time", async () => {
   const lot = await createTestLot("60");
-  await lot.countAs("52.5", atTime("09:00"));
+  await lot.countAs("52.5", createTimeField("09:00"));
   assert.deepEqual(listLog(lot), ["09:00 correction -7.500"]);
   assert.equal(lot.getOnHandKg(), "52.500");
 });
@@ -31,15 +31,15 @@ test("a count that agrees with the books logs no adjustment", async () => {
 
 test("a count that syncs late keeps an adjustment made after it", async () => {
   const lot = await createTestLot("60");
-  await lot.adjustBy("-5", atTime("09:30"));
-  await lot.countAs("50", atTime("09:00"));
+  await lot.adjustBy("-5", createTimeField("09:30"));
+  await lot.countAs("50", createTimeField("09:00"));
   assert.equal(lot.getOnHandKg(), "45.000");
 });
 
 test("an adjustment made before a count and synced after it is logged and moves no stock", async () => {
   const lot = await createTestLot("60");
-  await lot.countAs("50", atTime("09:00"));
-  await lot.adjustBy("-5", atTime("08:30"));
+  await lot.countAs("50", createTimeField("09:00"));
+  await lot.adjustBy("-5", createTimeField("08:30"));
   assert.equal(lot.getOnHandKg(), "50.000");
   assert.deepEqual(listLog(lot), [
     "08:30 sample -5.000",
@@ -50,45 +50,45 @@ test("an adjustment made before a count and synced after it is logged and moves 
 
 test("a count that logged nothing still includes an earlier adjustment", async () => {
   const lot = await createTestLot("60");
-  await lot.countAs("60", atTime("09:00"));
-  await lot.adjustBy("-5", atTime("08:30"));
+  await lot.countAs("60", createTimeField("09:00"));
+  await lot.adjustBy("-5", createTimeField("08:30"));
   assert.equal(lot.getOnHandKg(), "60.000");
 });
 
 test("a lot counted as empty accepts the late adjustment that emptied it", async () => {
   const lot = await createTestLot("5");
-  await lot.countAs("0", atTime("09:00"));
-  await lot.adjustBy("-5", atTime("08:30"));
+  await lot.countAs("0", createTimeField("09:00"));
+  await lot.adjustBy("-5", createTimeField("08:30"));
   assert.equal(lot.getOnHandKg(), "0.000");
 });
 
 test("two people who count the same weight correct the lot once", async () => {
   const lot = await createTestLot("60");
-  await lot.countAs("50", atTime("09:00"));
-  await lot.countAs("50", atTime("09:05"));
+  await lot.countAs("50", createTimeField("09:00"));
+  await lot.countAs("50", createTimeField("09:05"));
   assert.deepEqual(listLog(lot), ["09:00 correction -10.000"]);
 });
 
 test("an older count that arrives after a newer one moves no stock", async () => {
   const lot = await createTestLot("60");
-  await lot.countAs("2", atTime("10:00"));
-  await lot.countAs("50", atTime("09:00"));
+  await lot.countAs("2", createTimeField("10:00"));
+  await lot.countAs("50", createTimeField("09:00"));
   assert.equal(lot.getOnHandKg(), "2.000");
 });
 
 test("writes with the same time apply in order of arrival", async () => {
   const lot = await createTestLot("60");
-  await lot.adjustBy("-1", atTime("09:00"));
-  await lot.countAs("50", atTime("09:00"));
-  await lot.adjustBy("-5", atTime("09:00"));
+  await lot.adjustBy("-1", createTimeField("09:00"));
+  await lot.countAs("50", createTimeField("09:00"));
+  await lot.adjustBy("-5", createTimeField("09:00"));
   assert.equal(lot.getOnHandKg(), "45.000");
 });
 
 test("a count of less than was taken after it is refused and changes nothing", async () => {
   const lot = await createTestLot("60");
-  await lot.adjustBy("-5", atTime("09:30"));
+  await lot.adjustBy("-5", createTimeField("09:30"));
   const expectedLot = lot.getRecord();
-  await assert.rejects(lot.countAs("3", atTime("09:00")), {
+  await assert.rejects(lot.countAs("3", createTimeField("09:00")), {
     code: "negative_stock",
     message: /Count it again/,
   });
@@ -109,8 +109,8 @@ test("a negative count is refused", async () => {
 
 test("the review compares a count with the books at the time of the count", async () => {
   const lot = await createTestLot("60");
-  await lot.adjustBy("-5", atTime("09:30"));
-  const entry = { lotId: lot.id, countedKg: "58", ...atTime("09:00") };
+  await lot.adjustBy("-5", createTimeField("09:30"));
+  const entry = { lotId: lot.id, countedKg: "58", ...createTimeField("09:00") };
   const [{ differenceKg }] = compareCounts(lot.roastery.records, [entry]);
   assert.equal(differenceKg.toFixed(), "-2");
 });
