@@ -1,5 +1,5 @@
 import { groupBy } from "../values/collections.js";
-import { countDaysBetween, getZonedDate } from "../values/dates.js";
+import { countDaysBetween, createZonedDateGetter } from "../values/dates.js";
 
 /** How many of a customer's latest orders the rhythm is computed from. */
 export const RHYTHM_ORDER_COUNT = 12;
@@ -25,13 +25,14 @@ export function listOrderTimes(orders) {
  * Returns `{intervalDays, daysSinceOrder, isLate}` for one customer's order
  * timestamps, or null if they fall on too few dates to show a rhythm.
  */
-export function calculateRhythm(orderTimes, { today, timeZone }) {
+export function calculateRhythm(
+  orderTimes,
+  { today, timeZone, getDate = createZonedDateGetter(timeZone) },
+) {
   const latestTimes = [...new Set(orderTimes)]
     .sort()
     .slice(-RHYTHM_ORDER_COUNT);
-  const dates = [
-    ...new Set(latestTimes.map((time) => getZonedDate(time, timeZone))),
-  ];
+  const dates = [...new Set(latestTimes.map(getDate))];
   if (dates.length < MIN_ORDER_DATE_COUNT) return null;
   const intervals = dates
     .slice(1)
@@ -60,13 +61,14 @@ export function listLateCustomers(
   calendar,
 ) {
   const ordersByCustomer = groupBy(orders, ({ customerId }) => customerId);
+  const getDate = createZonedDateGetter(calendar.timeZone);
   return customers
     .flatMap((customer) => {
       const orderTimes = [
         ...listOrderTimes(ordersByCustomer.get(customer.id) ?? []),
         ...(olderOrderTimes?.[customer.id] ?? []),
       ];
-      const rhythm = calculateRhythm(orderTimes, calendar);
+      const rhythm = calculateRhythm(orderTimes, { ...calendar, getDate });
       return rhythm?.isLate ? { ...customer, rhythm } : [];
     })
     .sort((left, right) => countDaysLate(left) - countDaysLate(right));

@@ -1,5 +1,4 @@
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
@@ -45,6 +44,28 @@ function getOffsetMs(timeMs, timeZone) {
   return Date.parse(`${date}T${time}:00Z`) - timeMs;
 }
 
+/** A `getZonedDate` for many timestamps, which calls Intl about once for each day. */
+export function createZonedDateGetter(timeZone) {
+  const offsetsByMidnight = new Map();
+
+  function getCachedOffsetMs(midnightMs) {
+    if (!offsetsByMidnight.has(midnightMs)) {
+      offsetsByMidnight.set(midnightMs, getOffsetMs(midnightMs, timeZone));
+    }
+    return offsetsByMidnight.get(midnightMs);
+  }
+
+  return function getDate(timestamp) {
+    const midnightMs = Date.parse(timestamp.slice(0, 10));
+    const offsetMs = getCachedOffsetMs(midnightMs);
+    const isOffsetConstant =
+      offsetMs === getCachedOffsetMs(midnightMs + DAY_MS);
+    return isOffsetConstant
+      ? new Date(Date.parse(timestamp) + offsetMs).toISOString().slice(0, 10)
+      : getZonedDate(timestamp, timeZone);
+  };
+}
+
 /** The timestamp of noon on `date` in `timeZone`, for an event known only by day. */
 export function getZonedNoon(date, timeZone) {
   const utcNoonMs = Date.parse(`${date}T12:00:00Z`);
@@ -64,7 +85,8 @@ export function shiftDate(date, dayCount) {
 }
 
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  // A date parses as UTC midnight, so every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 export function isTimeZone(name) {

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { createFormat } from "@drumside/domain/values/createFormat.js";
 import {
   countDaysBetween,
+  createZonedDateGetter,
   DAY_MS,
   fromLocalDate,
   getZonedDate,
@@ -104,3 +105,15 @@ for (const timeZone of TIME_ZONES) {
     );
   });
 }
+
+test("a zoned date getter agrees with getZonedDate around a clock change", () => {
+  const hourMs = DAY_MS / 24;
+  for (const timeZone of TIME_ZONES) {
+    const getDate = createZonedDateGetter(timeZone);
+    for (let hour = -48; hour <= 48; hour += 0.5) {
+      const timeMs = SANTIAGO_CLOCK_CHANGE_DAY * DAY_MS + hour * hourMs;
+      const timestamp = new Date(timeMs).toISOString();
+      assert.equal(getDate(timestamp), getZonedDate(timestamp, timeZone));
+    }
+  }
+});
