@@ -15,7 +15,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
-import { presets, spacing, statuses } from "../../../theme/index.js";
+import { presets, statuses } from "../../../theme/index.js";
 import LossPill from "../LossPill.js";
 import LotLinkRow from "../LotLinkRow.js";
 import ProductionOrderSheet from "../ProductionOrderSheet.js";
@@ -87,7 +87,6 @@ function RoastCard({ item: productionOrder }) {
           <Pill {...statuses.production[state]} />
         )
       }
-      gap={spacing.small}
     >
       <FigureStrip
         figures={{
@@ -95,11 +94,13 @@ function RoastCard({ item: productionOrder }) {
           Target: formatWeight(targetKg),
         }}
       />
-      <DividedList>
-        {inputs.map((input) => (
-          <LotLinkRow key={input.lotId} {...input} detail="" />
-        ))}
-      </DividedList>
+      {inputs.length > 0 && (
+        <DividedList>
+          {inputs.map((input) => (
+            <LotLinkRow key={input.lotId} {...input} detail="" />
+          ))}
+        </DividedList>
+      )}
       <RecordPills record={productionOrder}>
         {isActive && roastDate < today && <Pill {...statuses.due.late} />}
       </RecordPills>
