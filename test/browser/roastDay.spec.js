@@ -239,6 +239,24 @@ test("a roast that fails for lack of green is resent with a correction", async (
     .toEqual(["-10.000", "-52.000", "2.000"]);
 });
 
+test("saving a roast that the books are short of offers the correction", async ({
+  roastery,
+  openDevice,
+}) => {
+  await addOrderedCoffee(roastery);
+  const page = await openDevice();
+  await openFirstLoad(page);
+  await getInput(page, "Green in").fill("61");
+
+  await pressButton(page, "Save roast");
+  await expect(getSheet(page)).toContainText("ETH-1 is 1 kg short");
+  await pressButton(page, "Correct and save");
+
+  await expect
+    .poll(() => listValues(roastery, "adjustments", "deltaKg"))
+    .toEqual(["-61.000", "1.000"]);
+});
+
 test("a mistyped roast is corrected from its batch", async ({
   roastery,
   openDevice,

@@ -19,6 +19,8 @@ import { useProductLabel } from "../useProductLabel.js";
 import RoastSummary from "./RoastSummary.js";
 import ShortfallNotices from "./ShortfallNotices.js";
 import { useRoastForm } from "./useRoastForm.js";
+import { useShortfallPrompt } from "./useShortfallPrompt.js";
+import { useShortfalls } from "./useShortfalls.js";
 
 function GreenWeightField({ itemName, style }) {
   const lot = useRecord("lots", useWatch({ name: `${itemName}.lotId` }));
@@ -53,6 +55,8 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
     failedChange,
     onSaved: handleSaved,
   });
+  const shortfalls = useShortfalls(form.control, batch);
+  const promptingForm = useShortfallPrompt(form, shortfalls);
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const isAlreadyRecorded =
     productionOrder?.state === "done" && !isSubmitting && !isSubmitSuccessful;
@@ -67,7 +71,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
 
   return (
     <FormScreen
-      form={form}
+      form={promptingForm}
       title={batch ? "Correct the roast" : "Record a roast"}
       summary={<RoastSummary batch={batch} />}
       submitLabel={isAlreadyRecorded ? "Save as another roast" : "Save roast"}
@@ -89,7 +93,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
           defaultItem={{ kg: null }}
           renderAmount={renderGreenWeight}
         />
-        <ShortfallNotices batch={batch} />
+        <ShortfallNotices shortfalls={shortfalls} />
       </Card>
       <Card>
         <DateField name="roastDate" label="Roast date" maxDate={today} />

@@ -2,8 +2,8 @@ import { greenInputSchema } from "@drumside/domain/production/roastWeights.js";
 import { useWatch } from "react-hook-form";
 
 /** The form's `inputs` that have both a lot and a valid weight. */
-export function useValidInputs() {
-  return useWatch({ name: "inputs" }).flatMap(
+export function useValidInputs(control) {
+  return useWatch({ control, name: "inputs" }).flatMap(
     (input) => greenInputSchema.safeParse(input).data ?? [],
   );
 }
