@@ -24,7 +24,7 @@ export default function CustomerTableScreen() {
       kind="customers"
       title="Customers"
       icon="storefront-outline"
-      searchPlaceholder="Name, code or contact"
+      searchPlaceholder="Name or contact"
       createLayout={getLayout}
       addLabel="New customer"
       recordRouteName="CustomerEditor"

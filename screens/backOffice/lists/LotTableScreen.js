@@ -39,7 +39,7 @@ export default function LotTableScreen() {
       kind="lots"
       title="Green lots"
       icon="leaf-outline"
-      searchPlaceholder="Code, origin or producer"
+      searchPlaceholder="Code or origin"
       createLayout={createLayout}
       Pills={Pills}
       addLabel="New lot"
