@@ -23,8 +23,11 @@ function useRefetchOnChange(refetch, isEnabled) {
     const scheduleRefetch = debounce(refetch, REFETCH_DELAY_MS, {
       maxWait: MAX_REFETCH_DELAY_MS,
     });
-    const unsubscribe = store.subscribe((state, previous) => {
-      if (state.records !== previous.records) scheduleRefetch();
+    let previousRecords = store.getState().records;
+    const unsubscribe = store.subscribe(() => {
+      const { records } = store.getState();
+      if (records !== previousRecords) scheduleRefetch();
+      previousRecords = records;
     });
     return () => {
       unsubscribe();
