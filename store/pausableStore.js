@@ -1,23 +1,18 @@
+import { createStore } from "zustand/vanilla";
+
 /**
  * A view of `store` whose listeners run only while it is resumed. Its state is
  * always the current one. `resume()` returns the function that pauses it again.
  */
 export function createPausableStore(store) {
-  const listeners = new Set();
-
-  function notifyListeners() {
-    for (const listener of listeners) listener();
-  }
-
+  const mirror = createStore(() => store.getState());
+  const updateMirror = () => mirror.setState(store.getState(), true);
   return {
     ...store,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: mirror.subscribe,
     resume() {
-      notifyListeners();
-      return store.subscribe(notifyListeners);
+      updateMirror();
+      return store.subscribe(updateMirror);
     },
   };
 }
