@@ -22,6 +22,9 @@ import TabNavigator from "./TabNavigator.js";
 
 const Stack = createNativeStackNavigator();
 
+// iOS 26's full-screen swipe back would compete with an order row's swipe.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: {
@@ -68,7 +71,7 @@ export default function WorkspaceNavigator() {
           <SheetProvider>
             <Stack.Navigator
               layout={renderLayout}
-              screenOptions={{ headerShown: false }}
+              screenOptions={SCREEN_OPTIONS}
               screenLayout={renderScreenLayout}
             >
               <Stack.Screen name="Tabs" component={TabNavigator} />

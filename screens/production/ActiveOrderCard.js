@@ -1,30 +1,13 @@
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import AppText from "../../components/AppText.js";
-import ListRow from "../../components/ListRow.js";
 import Pill from "../../components/Pill.js";
 import RecordPills from "../../components/RecordPills.js";
 import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { colors, spacing, statuses } from "../../theme/index.js";
-
-function GreenInputRow({ lotId, kg }) {
-  const navigation = useNavigation();
-  const { formatWeight } = useFormat();
-  const lot = useRecord("lots", lotId);
-  return (
-    <ListRow
-      title={lot?.code}
-      accessory={
-        <AppText variant="secondary">{formatWeight(kg)} green</AppText>
-      }
-      onPress={() => navigation.navigate("LotDetail", { lotId })}
-    />
-  );
-}
+import LotLinkRow from "../roasting/LotLinkRow.js";
 
 function ActiveOrderCard({ item: order }) {
   const { today, formatWeight } = useFormat();
@@ -41,7 +24,7 @@ function ActiveOrderCard({ item: order }) {
       {order.inputs.length > 0 && (
         <View style={styles.inputs}>
           {order.inputs.map((input) => (
-            <GreenInputRow key={input.lotId} {...input} />
+            <LotLinkRow key={input.lotId} {...input} detail="Green coffee" />
           ))}
         </View>
       )}

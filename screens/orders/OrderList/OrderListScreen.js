@@ -31,13 +31,13 @@ export default function OrderListScreen({ navigation }) {
       <NoResults noun="orders" />
     ) : (
       <>
-        <FirstRunList />
         <EmptyState
           icon="receipt-outline"
           title="No orders yet"
           message="Orders that you or your team take appear here."
           action={{ label: "Create", icon: "add", onPress: openEditor }}
         />
+        <FirstRunList />
       </>
     );
 
@@ -54,7 +54,7 @@ export default function OrderListScreen({ navigation }) {
               onPress={chooseFilter}
             />
           </SearchBar>
-          <ChipRow label="Status" {...statusFilter} />
+          {orders.length > 0 && <ChipRow label="Status" {...statusFilter} />}
           {filter && (
             <Button
               label={`Only ${filter.label.toLowerCase()}`}
