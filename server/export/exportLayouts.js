@@ -56,18 +56,21 @@ const ORDER_FIELDS = [
 
 /** An order without lines still has one row. */
 function listOrderRows(order, { source, roastery }) {
+  const { timeZone, currency } = roastery;
+  const date = getZonedDate(order.createdAt, timeZone);
+  const shipDate = order.shippedAt && getZonedDate(order.shippedAt, timeZone);
+  const customerName = source.get("customers", order.customerId).name;
   const lines = order.lines.map((line) => ({
-    ...line,
     productName: getProductLabel(source.get("products", line.productId)),
+    ...line,
   }));
   return (lines.length > 0 ? lines : [{}]).map((line) => ({
+    date,
+    shipDate,
+    customerName,
+    currency,
     ...order,
     ...line,
-    date: getZonedDate(order.createdAt, roastery.timeZone),
-    shipDate:
-      order.shippedAt && getZonedDate(order.shippedAt, roastery.timeZone),
-    customerName: source.get("customers", order.customerId).name,
-    currency: roastery.currency,
   }));
 }
 
