@@ -1,7 +1,5 @@
 import { searchCustomers } from "../customers/customer.js";
-import { createSearchTextGetter, splitSearchTerms } from "../values/search.js";
-
-const getNumberText = createSearchTextGetter((order) => [order.number]);
+import { normalizeSearchText, splitSearchTerms } from "../values/search.js";
 
 /** The orders whose number or customer contains every term of `query`. */
 export function searchOrders(orders, customers, query) {
@@ -13,7 +11,7 @@ export function searchOrders(orders, customers, query) {
     matches = matches.filter(
       (order) =>
         customerIds.has(order.customerId) ||
-        getNumberText(order).includes(term),
+        normalizeSearchText(order.number ?? "").includes(term),
     );
   }
   return matches;

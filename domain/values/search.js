@@ -17,7 +17,7 @@ export function splitSearchTerms(query) {
 }
 
 /** Returns `record => normalized text`, cached because records are immutable. */
-export function createSearchTextGetter(getFields) {
+function createSearchTextGetter(getFields) {
   const textByRecord = new WeakMap();
   return function getSearchText(record) {
     let text = textByRecord.get(record);
