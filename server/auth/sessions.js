@@ -30,18 +30,12 @@ async function issueTokens(db, sessionId, generation) {
   return tokens;
 }
 
-function selectActiveTokens(db) {
-  return db
-    .selectFrom("sessionTokens")
-    .innerJoin("sessions", "sessions.id", "sessionId")
-    .innerJoin("users", (join) =>
-      join
-        .onRef("users.roasteryId", "=", "sessions.roasteryId")
-        .onRef("users.id", "=", "userId"),
-    )
-    .where("sessions.expiresAt", ">", sql`now()`)
-    .where("users.isActive", "=", true);
-}
+const FROM_ACTIVE_TOKENS = sql`
+  from session_tokens
+  join sessions on sessions.id = session_id
+  join users on users.roastery_id = sessions.roastery_id and users.id = user_id
+  where sessions.expires_at > now() and users.is_active
+`;
 
 export async function createSession(db, user) {
   const id = randomUUID();
@@ -57,11 +51,13 @@ export async function createSession(db, user) {
   return issueTokens(db, id, 1);
 }
 
+// The subselect hides the list's length, so that PostgreSQL keeps one plan.
 export function findSessions(db, tokenHashes) {
-  const query = selectActiveTokens(db)
-    .select(["tokenHash", "sessionId", "sessions.roasteryId", "userId", "role"])
-    .where("tokenHash", "=", sql`any(${tokenHashes})`)
-    .where("sessionTokens.expiresAt", ">", sql`now()`);
+  const query = sql`
+    select token_hash, session_id, sessions.roastery_id, user_id, role
+    ${FROM_ACTIVE_TOKENS}
+      and token_hash = any(array(select unnest(${tokenHashes}::text[]))) and session_tokens.expires_at > now()
+  `;
   return executePrepared(db, query);
 }
 
@@ -77,12 +73,13 @@ export async function findSession(db, token) {
  */
 export function refreshSession(database, refreshToken) {
   return database.transaction().execute(async (db) => {
-    const current = await selectActiveTokens(db)
-      .select(["sessionId", "generation"])
-      .where("refreshTokenHash", "=", hashSecret(refreshToken))
-      .where("refreshExpiresAt", ">", sql`now()`)
-      .forUpdate("sessions")
-      .executeTakeFirst();
+    const { rows } = await sql`
+      select session_id, generation
+      ${FROM_ACTIVE_TOKENS}
+        and refresh_token_hash = ${hashSecret(refreshToken)} and refresh_expires_at > now()
+      for update of sessions
+    `.execute(db);
+    const [current] = rows;
     if (!current) throw createUnauthorizedRefusal();
 
     const { sessionId, generation } = current;

@@ -35,8 +35,12 @@ export class PreparingClient extends pg.Client {
   }
 }
 
-/** Resolves to the rows of a frequent query whose best plan suits any values. */
+/**
+ * Resolves to the rows of a frequent query whose best plan suits any values.
+ * Its identifiers are snake_case: CamelCasePlugin would copy the whole query.
+ */
 export async function executePrepared(db, query) {
-  const { rows } = await sql`${sql.raw(PREPARED_MARKER)} ${query}`.execute(db);
+  const marked = sql`${sql.raw(PREPARED_MARKER)} ${query}`;
+  const { rows } = await db.executeQuery(marked.compile(db.withoutPlugins()));
   return rows;
 }

@@ -4,7 +4,6 @@ import { LABEL_FORMATS } from "@drumside/domain/labels/labelFormats.js";
 import { labelRequestSchema } from "@drumside/domain/labels/labelRequest.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
 import { sendDownload } from "../http/sendDownload.js";
-import { renderLabels } from "../pdf/renderLabels.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 
 async function loadLabelContents(source, { kind, ids }) {
@@ -28,6 +27,8 @@ export async function registerLabelRoute(app, { database }) {
     const input = parseInput(labelRequestSchema, body);
     const source = createRecordSource(database, session.roasteryId);
     const contents = await loadLabelContents(source, input);
+    // The PDF libraries load on first use, which saves memory and start time.
+    const { renderLabels } = await import("../pdf/renderLabels.js");
     const pdf = await renderLabels(
       contents.flatMap((content) => Array(input.copyCount).fill(content)),
       {

@@ -15,7 +15,6 @@ import {
   loadLotRecords,
   loadOrderRecords,
 } from "../roasting/loadTraceRecords.js";
-import { renderPackingSlips } from "../roasting/renderPackingSlips.js";
 import {
   formatLotTraceCsv,
   formatOrderTraceCsv,
@@ -85,6 +84,8 @@ export async function registerRoastingRoutes(app, { database }) {
     const slips = records.orders.map((order) =>
       getPackingSlipContent(recordSet, order),
     );
+    const { renderPackingSlips } =
+      await import("../roasting/renderPackingSlips.js");
     const pdf = await renderPackingSlips(slips, records.roasteries[0]);
     return sendDownload(reply, "packing-slips.pdf", pdf);
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { HEARTBEAT_INTERVAL_MS } from "@drumside/domain/changes/protocol.js";
 import { sql } from "kysely";
 import { COMMIT_CHANNEL, listenForCommits } from "./commitListener.js";
@@ -38,7 +39,11 @@ export function createEventHub(database, log) {
   async function sendHeartbeats() {
     const subscribers = listSubscribers();
     await revokeEndedSessions(db, subscribers);
-    for (const subscriber of subscribers) subscriber.send(HEARTBEAT);
+    for (const subscriber of subscribers) {
+      subscriber.send(HEARTBEAT);
+      // A thousand sends in a row would hold up every request.
+      await yieldToEventLoop();
+    }
   }
 
   function repeatTask(task, intervalMs) {

@@ -2,6 +2,7 @@ import {
   getRetentionCutoff,
   RETENTION_KEYS,
 } from "@drumside/domain/records/retention.js";
+import { snakeCase } from "change-case";
 import { sql } from "kysely";
 import { executePrepared } from "../database/preparedStatements.js";
 import { renderRecordJson } from "../records/selectRecords.js";
@@ -30,7 +31,7 @@ function buildScope(kind, fromSeq) {
 export async function selectChangedRows(db, table, query) {
   const { roasteryId, fromSeq, toSeq, position, pageSize } = query;
   const { sortField, condition } = buildScope(table.kind, fromSeq);
-  const sortColumn = sql.ref(sortField);
+  const sortColumn = sql.ref(snakeCase(sortField));
   const isAfterPosition = position
     ? sql`(${sortColumn}, id) > (${position[sortField]}, ${position.id})`
     : sql`true`;
