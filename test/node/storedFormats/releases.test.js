@@ -1,0 +1,117 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { readdir, readFile } from "node:fs/promises";
+import { test } from "node:test";
+import WebSocket from "ws";
+import { createApi } from "../../../api/createApi.js";
+import { createSession } from "../../../server/auth/sessions.js";
+import { connectClient } from "../../../server/database/openDatabase.js";
+import { selectRecords } from "../../../server/records/selectRecords.js";
+import { openSyncEngine } from "../../../sync/openSyncEngine.js";
+import { createMemoryStorage } from "../../support/memoryStorage.js";
+import {
+  createTestDatabase,
+  startTestServer,
+} from "../../support/testServer.js";
+
+const RELEASES_URL = new URL("../../fixtures/releases/", import.meta.url);
+
+// psql's own commands, which the server does not accept.
+const META_COMMAND = /^\\.*$/gm;
+
+const readFixture = (version, fileName) =>
+  readFile(new URL(`${version}/${fileName}`, RELEASES_URL), "utf8");
+
+async function startServerOnDump(context, version) {
+  const database = await createTestDatabase();
+  const client = await connectClient(database.url);
+  const dump = await readFixture(version, "database.dump");
+  await client.query(dump.replace(META_COMMAND, ""));
+  await client.end();
+  const server = await startTestServer({ DATABASE_URL: database.url });
+  context.after(() => server.close().then(database.drop));
+  return server;
+}
+
+async function openStoredDevice(context, version, user, api) {
+  const { apiUrl, entries } = JSON.parse(
+    await readFixture(version, "device.json"),
+  );
+  const engine = await openSyncEngine({
+    identity: { apiUrl, roasteryId: user.roasteryId, userId: user.id },
+    api,
+    storage: createMemoryStorage(new Map(entries)),
+    createId: randomUUID,
+  });
+  context.after(() => engine.close());
+  return engine;
+}
+
+/** A later release may add fields, so only the stored ones are compared. */
+function pickStoredFields(actual, stored) {
+  if (Array.isArray(actual)) {
+    return actual.map((item, index) => pickStoredFields(item, stored[index]));
+  }
+  if (!actual || !stored || typeof stored !== "object") return actual;
+  return Object.fromEntries(
+    Object.entries(stored).map(([field, value]) => [
+      field,
+      pickStoredFields(actual[field], value),
+    ]),
+  );
+}
+
+async function assertRecordsWhole(listRecords, expectedByKind) {
+  for (const [kind, expected] of Object.entries(expectedByKind)) {
+    const records = await listRecords(kind);
+    const actual = expected.map(({ id }) =>
+      records.find((record) => record.id === id),
+    );
+    assert.deepEqual(pickStoredFields(actual, expected), expected);
+  }
+}
+
+for (const version of await readdir(RELEASES_URL)) {
+  const { user, records, changes } = JSON.parse(
+    await readFixture(version, "expected.json"),
+  );
+
+  test(`a database of release ${version} opens with every record`, async (context) => {
+    const { db, tables } = (await startServerOnDump(context, version)).database;
+    await assertRecordsWhole(
+      (kind) => selectRecords(db, tables[kind], user.roasteryId),
+      records,
+    );
+  });
+
+  test(`a cache of release ${version} opens offline with every record`, async (context) => {
+    const engine = await openStoredDevice(context, version, user);
+    await assertRecordsWhole(
+      (kind) => engine.getRecords().base.list(kind),
+      records,
+    );
+  });
+
+  test(`a queue of release ${version} opens offline in its order`, async (context) => {
+    const engine = await openStoredDevice(context, version, user);
+    assert.deepEqual(
+      pickStoredFields(engine.listOpenChanges(), changes),
+      changes,
+    );
+  });
+
+  test(`the server accepts every queued change of release ${version}`, async (context) => {
+    const server = await startServerOnDump(context, version);
+    const session = { tokens: await createSession(server.database.db, user) };
+    const api = createApi({ apiUrl: server.url, WebSocket, session });
+    const engine = await openStoredDevice(context, version, user, api);
+
+    await engine.synchronize();
+
+    const failedChanges = changes.filter(({ state }) => state === "failed");
+    assert.deepEqual(
+      pickStoredFields(engine.listOpenChanges(), failedChanges),
+      failedChanges,
+    );
+  });
+}
