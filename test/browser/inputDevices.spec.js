@@ -82,7 +82,8 @@ test("a closed sheet returns the focus to its button", async ({
   await expect(getButton(page, "Adjust")).toBeFocused();
 });
 
-test("Space selects a chip", async ({ openDevice }) => {
+test("Space selects a chip", async ({ roastery, openDevice }) => {
+  await roastery.addDraft();
   const page = await openDevice();
   const chip = page.getByRole("radio", { name: "Draft" });
   await chip.press("Space");
