@@ -102,7 +102,7 @@ test("an empty roastery is typed in, and its first roast fills its first order",
   await chooseCustomer(page, "Harbour Deli");
   await addLine(page, "Nyeri AA, 250 g", 34);
   await pressButton(page, "Save draft");
-  await pressButton(page, "Confirm");
+  await pressButton(page, "Confirm order");
   await openFromMore(page, "Roast day");
   await pressButton(page, "Plan 1 roast");
   await pressButton(page, "Record");
