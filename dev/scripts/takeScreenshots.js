@@ -2,7 +2,8 @@ import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { chromium } from "@playwright/test";
-import { exportWebBuild, PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
+import { exportWebBuild } from "../../scripts/exportWebBuild.js";
+import { PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
 import { runProgram } from "../../server/runProgram.js";
 import {
   getRow,
