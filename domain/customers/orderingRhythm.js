@@ -15,7 +15,7 @@ function calculateMedian(values) {
 }
 
 /** A draft counts: its customer has been heard from. */
-export function listOrderTimes(orders) {
+function listOrderTimes(orders) {
   return orders
     .filter(({ status }) => status !== "cancelled")
     .map(({ createdAt }) => createdAt);

@@ -17,7 +17,7 @@ export const ATTRIBUTE_LABELS = {
   overall: "Overall",
 };
 
-export const CUP_COUNT_LABELS = {
+const CUP_COUNT_LABELS = {
   taintedCups: "Tainted cups",
   faultyCups: "Faulty cups",
   nonUniformCups: "Non-uniform cups",

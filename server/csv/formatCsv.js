@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 
 // Excel needs this mark to read a CSV file as UTF-8.
-export const BYTE_ORDER_MARK = "\ufeff";
+const BYTE_ORDER_MARK = "\ufeff";
 
 // Text that a spreadsheet would run as a formula. A negative number is not one.
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;

@@ -1,4 +1,4 @@
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export class StorageError extends Error {
   name = "StorageError";

@@ -43,7 +43,7 @@ async function drawFrame(imageBytes) {
 }
 
 /** Writes a one-frame greyscale Y4M video. Without `imageBytes` it is blank. */
-export async function writeCameraVideo(videoPath, imageBytes) {
+async function writeCameraVideo(videoPath, imageBytes) {
   const rgba = await drawFrame(imageBytes);
   const luma = Buffer.alloc(FRAME_WIDTH * FRAME_HEIGHT).map(
     (_, index) =>

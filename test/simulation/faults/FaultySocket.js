@@ -1,7 +1,7 @@
 import WebSocket from "ws";
 
 /** Each decides how one message reaches the app. */
-export const SOCKET_FAULTS = {
+const SOCKET_FAULTS = {
   eventLost() {},
 
   eventDuplicated({ deliver, delayMs }) {
