@@ -99,6 +99,7 @@ export async function runUserAction(device) {
   try {
     await device.random.pickItem(WEIGHTED_ACTIONS)(device);
   } catch (error) {
-    if (!isExpectedError(error)) throw error;
+    // A kill can close the app in the middle of an action.
+    if (!isExpectedError(error) && !device.storage.isKilled) throw error;
   }
 }
