@@ -85,7 +85,10 @@ async function checkInvariants(simulation, { roasteryId, initialSeq }) {
   if (violations.diverged.length === 0) {
     // A relaunch shows whether storage is as complete as memory was.
     await Promise.all(apps.map((app) => app.close()));
-    violations.diverged = await waitForConvergence(apps, cluster, roasteryId);
+    const divergences = await waitForConvergence(apps, cluster, roasteryId);
+    violations.diverged = divergences.map(
+      (text) => `after a relaunch, ${text}`,
+    );
   }
 
   const server = await cluster.useDatabase((database) =>

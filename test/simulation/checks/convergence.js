@@ -10,9 +10,17 @@ function findDivergence(app, serverRecords) {
   const unsentCount = openChanges.length - app.listStalledChanges().length;
   if (unsentCount > 0) return `${unsentCount} changes are still queued`;
   if (status.error) return `sync fails with "${status.error.message}"`;
-  return RECORD_KINDS.map((kind) =>
-    findDifference(kind, tables[kind].list, serverRecords),
-  ).find(Boolean);
+  const cachedRecords = app.engine.getRecords().base;
+  return RECORD_KINDS.flatMap((kind) => {
+    const difference = findDifference(kind, tables[kind].list, serverRecords);
+    if (!difference) return [];
+    const isInCache = findDifference(
+      kind,
+      cachedRecords.list(kind),
+      serverRecords,
+    );
+    return `${difference} (${isInCache ? "in the cache" : "only in the store"})`;
+  }).join("; ");
 }
 
 /**
