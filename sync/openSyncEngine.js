@@ -1,4 +1,5 @@
 import { listDependants } from "./dependencies.js";
+import { pickHistoryRecords } from "./pickHistoryRecords.js";
 import { pruneReplica } from "./pruneReplica.js";
 import { Replica } from "./Replica.js";
 import { createScopedStorage } from "./storage/scopedStorage.js";
@@ -62,11 +63,9 @@ export async function openSyncEngine({
     if (Object.values(fetchedRecords).flat().some(isAheadOfCursor)) {
       await loop.synchronize();
     }
-    const records = Object.fromEntries(
-      Object.entries(fetchedRecords).map(([kind, list]) => [
-        kind,
-        list.filter((record) => !isAheadOfCursor(record)),
-      ]),
+    const records = pickHistoryRecords(
+      fetchedRecords,
+      replica.cache.checkpoint,
     );
     replica.cache.applyDelta({ records });
     replica.refreshView([{ records }]);
