@@ -65,6 +65,16 @@ async function openFirstLoad(page) {
   await getButton(page, "Record").first().click();
 }
 
+async function openRoastDaySection(page, sectionName) {
+  await openFromMore(page, "Roast day");
+  await chooseOption(page, sectionName);
+}
+
+async function chooseCoffee(page, coffeeName) {
+  await getRow(page, "Coffee:").click();
+  await getRow(getSheet(page), coffeeName).click();
+}
+
 test("a day runs from orders through the plan, two roasts and shipping to the trace", async ({
   roastery,
   openDevice,
@@ -303,11 +313,9 @@ test("a load is added, moved and dropped by hand", async ({
   const page = await openDevice();
   const listRoastDates = () =>
     listValues(roastery, "productionOrders", "roastDate");
-  await openFromMore(page, "Roast day");
-  await chooseOption(page, "Roasts");
+  await openRoastDaySection(page, "Roasts");
   await pressButton(page, "Add a load");
-  await getRow(page, "Coffee:").click();
-  await getRow(getSheet(page), "Guji Natural").click();
+  await chooseCoffee(page, "Guji Natural");
   await getInput(page, "Roasted weight").fill("8.5");
   await pressButton(page, "Save load");
   await pressButton(page, "Move, change or drop");
@@ -325,11 +333,9 @@ test("an opening batch is added and partly written off", async ({
 }) => {
   await addOrderedCoffee(roastery);
   const page = await openDevice();
-  await openFromMore(page, "Roast day");
-  await chooseOption(page, "Shelf");
+  await openRoastDaySection(page, "Shelf");
   await pressButton(page, "Add roasted coffee");
-  await getRow(page, "Coffee:").click();
-  await getRow(getSheet(page), "Guji Natural").click();
+  await chooseCoffee(page, "Guji Natural");
   await getInput(page, "Roasted weight").fill("5");
   await pressButton(page, "Save batch");
   await getRow(page, "B-0001").click();
@@ -369,8 +375,7 @@ test("a new blend fills in a roast that was not planned", async ({
   await goBack(page, 1);
   await chooseOption(page, "Roasts");
   await pressButton(page, "Record a roast");
-  await getRow(page, "Coffee:").click();
-  await getRow(getSheet(page), "House").click();
+  await chooseCoffee(page, "House");
   await getInput(page, "Roasted out").fill("10");
   await pressButton(page, "Save roast");
   await expect
@@ -390,8 +395,7 @@ test("a product is linked to its coffee as a pack", async ({
   await chooseOption(page, "Own stock");
   await getRow(page, "Guji Natural, 250 g").click();
   await chooseOption(page, "Pack");
-  await getRow(page, "Coffee:").click();
-  await getRow(getSheet(page), "House").click();
+  await chooseCoffee(page, "House");
   await pressButton(page, "Save");
   await expect
     .poll(() => roastery.getRecord("products", id))
