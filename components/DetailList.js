@@ -5,18 +5,18 @@ import Row from "./Row.js";
 
 /** `details` maps labels to texts. Empty ones are left out. */
 export default function DetailList({ details }) {
+  const entries = Object.entries(details).filter(([, text]) => text);
+  if (entries.length === 0) return null;
   return (
     <Column gap={spacing.small}>
-      {Object.entries(details)
-        .filter(([, text]) => text)
-        .map(([label, text]) => (
-          <Row key={label} gap={spacing.card} align="flex-start">
-            <AppText variant="secondary">{label}</AppText>
-            <AppText align="right" selectable style={presets.fill}>
-              {text}
-            </AppText>
-          </Row>
-        ))}
+      {entries.map(([label, text]) => (
+        <Row key={label} gap={spacing.card} align="flex-start">
+          <AppText variant="secondary">{label}</AppText>
+          <AppText align="right" selectable style={presets.fill}>
+            {text}
+          </AppText>
+        </Row>
+      ))}
     </Column>
   );
 }

@@ -1,71 +1,55 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
 import debounce from "lodash.debounce";
-import { useEffect, useMemo, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
-import { colors, MAX_FONT_SCALE, presets, sizes } from "../theme/index.js";
-import Icon from "./Icon.js";
-import IconButton from "./IconButton.js";
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from "react";
+import { useSearchText } from "../hooks/useSearchText.js";
+import SearchInput from "./SearchInput.js";
 
-const DEBOUNCE_MS = 80;
+// Longer than the gap between keystrokes, since a param renders the navigators.
+const SAVE_DELAY_MS = 800;
 
-/** `onSearch` must keep its identity between renders, as a state setter does. */
-export default function SearchField({ placeholder, onSearch, style }) {
-  const [text, setText] = useState("");
-  const [isFocused, setIsFocused] = useState(false);
-  // The leading call answers a single keystroke at once; only bursts are merged.
-  const searchDebounced = useMemo(
-    () => debounce(onSearch, DEBOUNCE_MS, { leading: true }),
-    [onSearch],
+/** A screen's search. The route param `search` keeps its text for a reload or a link. */
+export default function SearchField({ onSearch, ...inputProps }) {
+  const navigation = useNavigation();
+  const param = String(useRoute().params?.search ?? "");
+  const [text, changeText] = useSearchText(onSearch);
+  const savedText = useRef("");
+
+  const saveDebounced = useMemo(
+    () =>
+      debounce((nextText) => {
+        savedText.current = nextText;
+        navigation.setParams({ search: nextText || undefined });
+      }, SAVE_DELAY_MS),
+    [navigation],
   );
-  useEffect(() => searchDebounced.cancel, [searchDebounced]);
+  useEffect(() => saveDebounced.cancel, [saveDebounced]);
 
-  function changeText(nextText) {
-    setText(nextText);
-    searchDebounced(nextText);
+  // A param that this field saved is skipped, because typing may have gone on.
+  const applyLinkedText = useEffectEvent(() => {
+    if (param === savedText.current) return;
+    saveDebounced.cancel();
+    savedText.current = param;
+    changeText(param);
+  });
+  useLayoutEffect(() => applyLinkedText(), [param]);
+
+  function handleChangeText(nextText) {
+    changeText(nextText);
+    saveDebounced(nextText);
   }
 
   return (
-    <View
-      style={[
-        presets.inputBox,
-        styles.box,
-        isFocused && presets.inputBoxFocused,
-        style,
-      ]}
-    >
-      <Icon name="search" size={18} color={colors.textSecondary} />
-      <TextInput
-        role="searchbox"
-        aria-label={`Search: ${placeholder}`}
-        placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        value={text}
-        onChangeText={changeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[presets.inputText, styles.input]}
-      />
-      {text !== "" && (
-        <IconButton
-          isFlat
-          icon="close"
-          label="Clear search"
-          onPress={() => changeText("")}
-        />
-      )}
-    </View>
+    <SearchInput
+      {...inputProps}
+      value={text}
+      onChangeText={handleChangeText}
+      onBlur={saveDebounced.flush}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  box: {
-    minHeight: sizes.touchTarget + 4,
-    paddingRight: 2,
-    borderColor: colors.surfaceBorder,
-    backgroundColor: colors.surface,
-  },
-  input: { paddingVertical: 10 },
-});

@@ -1,13 +1,19 @@
 import { Pressable, StyleSheet } from "react-native";
 
 /** A Pressable that shows when it is pressed or disabled. */
-export default function Touchable({ style, disabled, ...pressableProps }) {
+export default function Touchable({
+  style,
+  hoverStyle,
+  disabled,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }) => [
         style,
+        hovered && hoverStyle,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}

@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../hooks/useIsWide.js";
+import { colors, shadows } from "../theme/index.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
 import { renderScreenLayout } from "./screenLayout.js";
 import TabBar from "./TabBar.js";
@@ -7,12 +10,15 @@ import TabBar from "./TabBar.js";
 const Tabs = createBottomTabNavigator();
 
 function BottomTabBar({ state, navigation }) {
+  const insets = useSafeAreaInsets();
   // SideRailLayout shows the tabs in a wide window.
   if (useIsWide()) return null;
   return (
     <TabBar
       selectedName={state.routes[state.index].name}
-      onSelect={navigation.navigate}
+      // `merge` keeps the tab's params, which hold its search and filter.
+      onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
     />
   );
 }
@@ -33,3 +39,11 @@ export default function TabNavigator() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+});

@@ -34,7 +34,8 @@ const NAVIGATION_THEME = {
   },
 };
 
-const DOCUMENT_TITLE = { formatter: () => "Drumside" };
+// web/ScreenView.js sets it from the heading, which no route option holds.
+const DOCUMENT_TITLE = { enabled: false };
 
 const renderLayout = (props) => <SideRailLayout {...props} />;
 

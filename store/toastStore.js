@@ -11,9 +11,19 @@ export function dismissToast() {
   toastStore.setState({ toast: null });
 }
 
-/** `action` is an optional `{label, onPress}`. */
-export function showToast(message, action) {
+function restartDismissTimer() {
   clearTimeout(dismissTimer);
   dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
+}
+
+/** `action` is an optional `{label, onPress}`. */
+export function showToast(message, action) {
+  restartDismissTimer();
   toastStore.setState({ toast: { message, action } });
+}
+
+/** Keeps the toast open. Returns the function that restarts its timer. */
+export function pauseDismissTimer() {
+  clearTimeout(dismissTimer);
+  return restartDismissTimer;
 }

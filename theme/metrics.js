@@ -16,4 +16,5 @@ export const sizes = {
 export const shadows = {
   soft: "0 2px 8px rgba(157, 0, 255, 0.10)",
   raised: "0 4px 12px rgba(157, 0, 255, 0.24)",
+  focus: "0 0 0 3px rgba(157, 0, 255, 0.24)",
 };

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors } from "./colors.js";
-import { radii, sizes, spacing } from "./metrics.js";
+import { sizes, spacing } from "./metrics.js";
 import { fonts } from "./typography.js";
 
 export const presets = StyleSheet.create({
@@ -15,19 +15,6 @@ export const presets = StyleSheet.create({
     paddingHorizontal: spacing.page,
   },
   wideColumn: { maxWidth: sizes.wideContentWidth },
-  inputBox: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.small,
-    minHeight: sizes.control,
-    paddingHorizontal: spacing.card,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    borderRadius: radii.input,
-    backgroundColor: colors.input,
-  },
-  inputBoxFocused: { borderColor: colors.primary },
-  inputBoxInvalid: { borderColor: colors.danger },
   // No lineHeight: iOS misaligns the text of a single-line input that has one.
   inputText: {
     flex: 1,
@@ -36,8 +23,7 @@ export const presets = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.text,
-    // The surrounding box shows the focus.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
+  // For the input inside an InputBox, which shows the focus instead.
+  noOutline: { outlineStyle: "solid", outlineWidth: 0 },
 });

@@ -83,6 +83,7 @@ export const statuses = {
   record: {
     lowStock: defineStatus("Low stock", "amber", "warning-outline"),
     replaced: defineStatus("Replaced", "amber", "swap-horizontal"),
+    differs: defineStatus("Differs", "amber", "git-compare-outline"),
     customerPrice: defineStatus("Customer price", "green", "pricetag-outline"),
     archived: defineStatus("Archived", "slate", "archive-outline"),
   },

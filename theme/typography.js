@@ -23,13 +23,25 @@ export const fonts = {
 // Above this, a fixed header and footer leave no room for the content.
 export const MAX_FONT_SCALE = 2;
 
+// Makes the fallback families bold too, without thickening the bold font files.
+const BOLD_FALLBACK = Platform.select({
+  web: { fontWeight: "600", fontSynthesis: "none" },
+});
+
 function defineTextStyle(
   fontFamily,
   fontSize,
   lineHeight,
   color = colors.text,
 ) {
-  return { fontFamily, fontSize, lineHeight, color };
+  const isBold = fontFamily !== fonts.regular;
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    color,
+    ...(isBold && BOLD_FALLBACK),
+  };
 }
 
 export const textStyles = StyleSheet.create({

@@ -5,9 +5,10 @@ import Button from "../components/Button.js";
 import { ServicesContext } from "../hooks/useServices.js";
 import LaunchScreen from "../screens/launch/LaunchScreen.js";
 import { fontFiles } from "../theme/index.js";
+import FocusStyles from "./FocusStyles.js";
 import HomeScreenLinks from "./HomeScreenLinks.js";
+import { handleKeyDown } from "./keyboard.js";
 import { enableOfflineUse } from "./offlineSupport.js";
-import { handleSpaceKey } from "./spaceKey.js";
 import { acquireTabLock } from "./tabLock.js";
 
 /** Runs App in one tab, and only where the browser allows locks and crypto. */
@@ -23,8 +24,8 @@ export default function BrowserApp({ services }) {
   }, []);
 
   useEffect(() => {
-    document.addEventListener("keydown", handleSpaceKey);
-    return () => document.removeEventListener("keydown", handleSpaceKey);
+    document.addEventListener("keydown", handleKeyDown);
+    return () => document.removeEventListener("keydown", handleKeyDown);
   }, []);
 
   if (!window.isSecureContext) {
@@ -40,6 +41,7 @@ export default function BrowserApp({ services }) {
     return (
       <>
         <HomeScreenLinks />
+        <FocusStyles />
         <App services={services} />
       </>
     );

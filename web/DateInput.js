@@ -19,6 +19,8 @@ const INPUT_STYLE = {
   height: sizes.touchTarget,
   padding: 0,
   border: 0,
+  // InputBox shows the focus.
+  outline: 0,
   background: "none",
   color: colors.text,
   font: `16px ${fonts.regular}`,

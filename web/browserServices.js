@@ -3,6 +3,8 @@ import { showToast } from "../store/toastStore.js";
 import { loadBarcodeDecoder } from "./barcodeDecoder.js";
 import DateInput from "./DateInput.js";
 import { files } from "./files.js";
+import { UNDO_SHORTCUT } from "./keyboard.js";
+import ScreenView from "./ScreenView.js";
 import { createSheetFocusRef } from "./sheetFocus.js";
 import { secureStorage, storage } from "./storage.js";
 
@@ -12,6 +14,8 @@ export function createBrowserServices() {
     storage,
     secureStorage,
     DateInput,
+    ScreenView,
+    undoShortcut: UNDO_SHORTCUT,
     files,
     loadBarcodeDecoder,
     createSheetFocusRef,

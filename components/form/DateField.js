@@ -1,52 +1,34 @@
-import { useController } from "react-hook-form";
-import { View } from "react-native";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useServices } from "../../hooks/useServices.js";
-import { presets } from "../../theme/index.js";
 import IconButton from "../IconButton.js";
-import FieldFrame from "./FieldFrame.js";
+import Field from "./Field.js";
+import InputBox from "./InputBox.js";
 
 /** The form's value is a YYYY-MM-DD string, or null. */
-export default function DateField({
-  name,
-  label,
-  hint,
-  maxDate,
-  isClearable,
-  style,
-}) {
-  const { field, fieldState } = useController({ name });
+export default function DateField({ maxDate, isClearable, ...fieldProps }) {
   const { DateInput } = useServices();
   const { today } = useFormat();
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      error={fieldState.error}
-      style={style}
-    >
-      <View
-        style={[
-          presets.inputBox,
-          fieldState.invalid && presets.inputBoxInvalid,
-        ]}
-      >
-        <DateInput
-          label={label}
-          value={field.value}
-          today={today}
-          maxDate={maxDate}
-          onChange={field.onChange}
-        />
-        {isClearable && field.value !== null && (
-          <IconButton
-            isFlat
-            icon="close"
-            label="Remove the date"
-            onPress={() => field.onChange(null)}
+    <Field {...fieldProps}>
+      {({ value, onChange }, isInvalid) => (
+        <InputBox isInvalid={isInvalid}>
+          <DateInput
+            label={fieldProps.label}
+            value={value}
+            today={today}
+            maxDate={maxDate}
+            onChange={onChange}
           />
-        )}
-      </View>
-    </FieldFrame>
+          {isClearable && value !== null && (
+            <IconButton
+              isFlat
+              icon="close"
+              label="Remove the date"
+              onPress={() => onChange(null)}
+            />
+          )}
+        </InputBox>
+      )}
+    </Field>
   );
 }

@@ -2,12 +2,18 @@ import { FormProvider } from "react-hook-form";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard.js";
 import StackScreen from "../screen/StackScreen.js";
 import FormFooter from "./FormFooter.js";
+import { EnterKeyContext } from "./Input.js";
 
-/** A StackScreen around a form from useAppForm. `summary` sits above the button. */
+/**
+ * A StackScreen around a form from useAppForm. `summary` sits above the button.
+ * Leave `submitsOnEnter` off where a half-finished form is valid, as an order is.
+ */
 export default function FormScreen({
   form,
   submitLabel,
   summary,
+  submitsOnEnter,
+  children,
   ...screenProps
 }) {
   useDiscardGuard(form);
@@ -21,7 +27,11 @@ export default function FormScreen({
             <FormFooter form={form} submitLabel={submitLabel} />
           </>
         }
-      />
+      >
+        <EnterKeyContext value={submitsOnEnter ? form.submit : undefined}>
+          {children}
+        </EnterKeyContext>
+      </StackScreen>
     </FormProvider>
   );
 }

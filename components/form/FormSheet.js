@@ -2,6 +2,7 @@ import { FormProvider } from "react-hook-form";
 import { DISCARD_PROMPT, useConfirm } from "../../hooks/useConfirm.js";
 import Sheet from "../sheet/Sheet.js";
 import FormFooter from "./FormFooter.js";
+import { EnterKeyContext } from "./Input.js";
 
 /** A Sheet around a form from useAppForm. It asks before discarding input. */
 export default function FormSheet({
@@ -26,7 +27,7 @@ export default function FormSheet({
         onDismiss={dismissSheet}
         footer={<FormFooter form={form} submitLabel={submitLabel} />}
       >
-        {children}
+        <EnterKeyContext value={form.submit}>{children}</EnterKeyContext>
       </Sheet>
     </FormProvider>
   );

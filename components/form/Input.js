@@ -1,39 +1,46 @@
-import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { createContext, use } from "react";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { colors, MAX_FONT_SCALE, presets } from "../../theme/index.js";
 import AppText from "../AppText.js";
+import Icon from "../Icon.js";
+import InputBox from "./InputBox.js";
+
+/** What Enter runs in a browser. A phone's return key only closes its keyboard. */
+export const EnterKeyContext = createContext(undefined);
 
 export default function Input({
   label,
+  icon,
   suffix,
   accessory,
   isInvalid,
   style,
+  textStyle,
   ...inputProps
 }) {
-  const [isFocused, setIsFocused] = useState(false);
+  const enterKeyProps = Platform.select({
+    web: { blurOnSubmit: false, onSubmitEditing: use(EnterKeyContext) },
+  });
   return (
-    <View
-      style={[
-        presets.inputBox,
-        isFocused && presets.inputBoxFocused,
-        isInvalid && presets.inputBoxInvalid,
-        style,
-      ]}
-    >
+    <InputBox isInvalid={isInvalid} style={style}>
+      {icon && <Icon name={icon} size={18} color={colors.textSecondary} />}
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[presets.inputText, inputProps.multiline && styles.multiline]}
+        style={[
+          presets.inputText,
+          presets.noOutline,
+          inputProps.multiline && styles.multiline,
+          textStyle,
+        ]}
+        {...enterKeyProps}
         {...inputProps}
       />
       {Boolean(suffix) && <AppText variant="secondary">{suffix}</AppText>}
       {accessory}
-    </View>
+    </InputBox>
   );
 }
 

@@ -1,44 +1,31 @@
-import { useController } from "react-hook-form";
 import { colors, presets } from "../../theme/index.js";
 import AppText from "../AppText.js";
 import Icon from "../Icon.js";
-import Touchable from "../Touchable.js";
-import FieldFrame from "./FieldFrame.js";
+import Field from "./Field.js";
+import InputBox from "./InputBox.js";
 
 /** The form's value is an id. `picker` is `{pickItem(), getLabel(id)}`. */
 export default function PickerField({
-  name,
-  label,
-  hint,
   placeholder,
   picker,
   onPicked,
-  style,
+  ...fieldProps
 }) {
-  const { field, fieldState } = useController({ name });
-  const text = picker.getLabel(field.value);
-
-  async function pickItem() {
+  async function pickItem(field) {
     const item = await picker.pickItem();
     if (!item) return;
     field.onChange(item.id);
     onPicked?.(item);
   }
 
-  return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      error={fieldState.error}
-      style={style}
-    >
-      <Touchable
-        aria-label={`${label}: ${text ?? placeholder}`}
-        onPress={pickItem}
-        style={[
-          presets.inputBox,
-          fieldState.invalid && presets.inputBoxInvalid,
-        ]}
+  function renderButton(field, isInvalid) {
+    const text = picker.getLabel(field.value);
+    return (
+      <InputBox
+        ref={field.ref}
+        aria-label={`${fieldProps.label}: ${text ?? placeholder}`}
+        isInvalid={isInvalid}
+        onPress={() => pickItem(field)}
       >
         <AppText
           style={[presets.inputText, !text && { color: colors.textSecondary }]}
@@ -46,7 +33,9 @@ export default function PickerField({
           {text ?? placeholder}
         </AppText>
         <Icon name="chevron-down" size={18} />
-      </Touchable>
-    </FieldFrame>
-  );
+      </InputBox>
+    );
+  }
+
+  return <Field {...fieldProps}>{renderButton}</Field>;
 }

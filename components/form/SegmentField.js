@@ -1,17 +1,17 @@
-import { useController } from "react-hook-form";
 import Segments from "../Segments.js";
-import FieldFrame from "./FieldFrame.js";
+import Field from "./Field.js";
 
-export default function SegmentField({ name, label, hint, options }) {
-  const { field, fieldState } = useController({ name });
+export default function SegmentField({ options, ...fieldProps }) {
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
-      <Segments
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </FieldFrame>
+    <Field {...fieldProps}>
+      {({ value, onChange }) => (
+        <Segments
+          label={fieldProps.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </Field>
   );
 }

@@ -1,44 +1,34 @@
 import { Picker } from "@react-native-picker/picker";
-import { useController } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors, fonts, presets, sizes, spacing } from "../../theme/index.js";
-import FieldFrame from "./FieldFrame.js";
+import Field from "./Field.js";
+import InputBox from "./InputBox.js";
 
 /** The platform's picker. `options` are `{value, label}`. */
-export default function SelectField({ name, label, hint, options, style }) {
-  const { field, fieldState } = useController({ name });
+export default function SelectField({ options, ...fieldProps }) {
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      error={fieldState.error}
-      style={style}
-    >
-      <View
-        style={[
-          presets.inputBox,
-          styles.box,
-          fieldState.invalid && presets.inputBoxInvalid,
-        ]}
-      >
-        <Picker
-          accessibilityLabel={label}
-          mode="dropdown"
-          selectedValue={String(field.value)}
-          onValueChange={(_, index) => field.onChange(options[index].value)}
-          style={styles.picker}
-          itemStyle={styles.wheel}
-        >
-          {options.map((option) => (
-            <Picker.Item
-              key={option.value}
-              label={option.label}
-              value={String(option.value)}
-            />
-          ))}
-        </Picker>
-      </View>
-    </FieldFrame>
+    <Field {...fieldProps}>
+      {({ value, onChange }, isInvalid) => (
+        <InputBox isInvalid={isInvalid} style={styles.box}>
+          <Picker
+            accessibilityLabel={fieldProps.label}
+            mode="dropdown"
+            selectedValue={String(value)}
+            onValueChange={(_, index) => onChange(options[index].value)}
+            style={[styles.picker, presets.noOutline]}
+            itemStyle={styles.wheel}
+          >
+            {options.map((option) => (
+              <Picker.Item
+                key={option.value}
+                label={option.label}
+                value={String(option.value)}
+              />
+            ))}
+          </Picker>
+        </InputBox>
+      )}
+    </Field>
   );
 }
 

@@ -1,24 +1,19 @@
-import { useController } from "react-hook-form";
-import FieldFrame from "./FieldFrame.js";
+import Field from "./Field.js";
 import Input from "./Input.js";
 
 export default function TextField({ name, label, hint, style, ...inputProps }) {
-  const { field, fieldState } = useController({ name });
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      error={fieldState.error}
-      style={style}
-    >
-      <Input
-        ref={field.ref}
-        label={label}
-        value={field.value ?? ""}
-        onChangeText={field.onChange}
-        isInvalid={fieldState.invalid}
-        {...inputProps}
-      />
-    </FieldFrame>
+    <Field name={name} label={label} hint={hint} style={style}>
+      {(field, isInvalid) => (
+        <Input
+          ref={field.ref}
+          label={label}
+          value={field.value ?? ""}
+          onChangeText={field.onChange}
+          isInvalid={isInvalid}
+          {...inputProps}
+        />
+      )}
+    </Field>
   );
 }

@@ -43,7 +43,7 @@ export default function BottomOverlay({ addAction, bottom }) {
 const styles = StyleSheet.create({
   overlay: {
     position: "absolute",
-    // It is rendered before the content, so that the focus need not cross a list.
+    // It is rendered before a list, so that the focus need not cross the rows.
     zIndex: 1,
     justifyContent: "flex-end",
     pointerEvents: "box-none",

@@ -2,14 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useServices } from "../../hooks/useServices.js";
 import { colors, presets, sizes, spacing } from "../../theme/index.js";
-import AppText from "../AppText.js";
 import Column from "../Column.js";
 import IconButton from "../IconButton.js";
 import Row from "../Row.js";
 import BottomOverlay from "./BottomOverlay.js";
 import CornerGlow from "./CornerGlow.js";
 import OfflineBanner from "./OfflineBanner.js";
+import ScreenTitle from "./ScreenTitle.js";
 import ScrollColumn from "./ScrollColumn.js";
 import StickyFooter from "./StickyFooter.js";
 
@@ -28,11 +29,13 @@ export default function StackScreen({
   children,
 }) {
   const navigation = useNavigation();
+  const { ScreenView = View } = useServices();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const columnStyle = [presets.column, isWide && presets.wideColumn];
   return (
-    <View
+    <ScreenView
+      title={title}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingBottom: insets.bottom },
@@ -45,15 +48,7 @@ export default function StackScreen({
           label="Back"
           onPress={navigation.goBack}
         />
-        <AppText
-          variant="title"
-          role="heading"
-          align="center"
-          numberOfLines={2}
-          style={presets.fill}
-        >
-          {title}
-        </AppText>
+        <ScreenTitle title={title} align="center" />
         <Row style={styles.headerAction}>{headerAction}</Row>
       </Row>
       <OfflineBanner style={styles.banner} />
@@ -63,21 +58,21 @@ export default function StackScreen({
             {toolbar}
           </Column>
         )}
-        <BottomOverlay addAction={addAction} bottom={spacing.gap} />
-        {hasOwnScroll ? (
-          children
-        ) : (
+        {/* In Tab order the toast precedes a list, or else the footer. */}
+        {!hasOwnScroll && (
           <ScrollColumn footerHeight={footerHeight} style={columnStyle}>
             {children}
           </ScrollColumn>
         )}
+        <BottomOverlay addAction={addAction} bottom={spacing.gap} />
+        {hasOwnScroll && children}
       </Column>
       {footer && (
         <StickyFooter style={columnStyle} onHeightChange={setFooterHeight}>
           {footer}
         </StickyFooter>
       )}
-    </View>
+    </ScreenView>
   );
 }
 

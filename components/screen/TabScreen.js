@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsNarrow } from "../../hooks/useIsNarrow.js";
+import { useServices } from "../../hooks/useServices.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { colors, gradients, presets, spacing } from "../../theme/index.js";
 import AppText from "../AppText.js";
@@ -24,11 +25,12 @@ function LightStatusBar() {
 /** The frame of a tab. `toolbar` stays above the content; `addAction` is the + button. */
 export default function TabScreen({ title, toolbar, addAction, children }) {
   const navigation = useNavigation();
+  const { ScreenView = View } = useServices();
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const roastery = useRoastery();
   return (
-    <View style={styles.screen}>
+    <ScreenView title={title} style={styles.screen}>
       <LightStatusBar />
       <LinearGradient
         colors={gradients.header}
@@ -74,7 +76,7 @@ export default function TabScreen({ title, toolbar, addAction, children }) {
         <BottomOverlay addAction={addAction} bottom={24} />
         {children}
       </View>
-    </View>
+    </ScreenView>
   );
 }
 

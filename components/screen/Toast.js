@@ -1,39 +1,27 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
-import { useAction } from "../../hooks/useAction.js";
-import { dismissToast } from "../../store/toastStore.js";
-import { colors, radii, sizes, spacing } from "../../theme/index.js";
+import { colors, presets, radii, sizes, spacing } from "../../theme/index.js";
 import AppText from "../AppText.js";
 import Row from "../Row.js";
-import Touchable from "../Touchable.js";
+import ToastAction from "./ToastAction.js";
 
 export default function Toast({ toast }) {
   const { message, action } = toast;
-  const { runAction } = useAction(() => {
-    dismissToast();
-    return action.onPress();
-  });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
   }, [toast]);
 
   return (
-    <Row role="alert" gap={0} style={styles.toast}>
+    <Row role="alert" gap={0} isWrapping style={styles.toast}>
       <AppText
         variant="secondary"
         color={colors.onPrimary}
-        style={styles.message}
+        style={[presets.grow, styles.message]}
       >
         {message}
       </AppText>
-      {action && (
-        <Touchable onPress={runAction} style={styles.action}>
-          <AppText variant="label" color={colors.accent}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {action && <ToastAction action={action} />}
     </Row>
   );
 }
@@ -41,18 +29,15 @@ export default function Toast({ toast }) {
 const styles = StyleSheet.create({
   toast: {
     flex: 1,
+    justifyContent: "flex-end",
     minHeight: sizes.control,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceInverse,
   },
   message: {
-    flex: 1,
+    // With less room than this, the action wraps under the message.
+    flexBasis: 140,
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.small,
-  },
-  action: {
-    alignSelf: "stretch",
-    justifyContent: "center",
-    paddingHorizontal: spacing.card,
   },
 });

@@ -1,11 +1,13 @@
 import { useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
+import { useIsWide } from "../../hooks/useIsWide.js";
+import { useSearchText } from "../../hooks/useSearchText.js";
 import { presets } from "../../theme/index.js";
 import Button from "../Button.js";
 import EmptyState from "../EmptyState.js";
 import ListRow from "../ListRow.js";
 import NoResults from "../NoResults.js";
-import SearchField from "../SearchField.js";
+import SearchInput from "../SearchInput.js";
 import Sheet from "./Sheet.js";
 
 /**
@@ -25,11 +27,19 @@ export default function PickerSheet({
   createAction,
   onClose,
 }) {
+  const isWide = useIsWide();
   const [query, setQuery] = useState("");
+  const [text, changeText] = useSearchText(setQuery);
   const matches = useMemo(
     () => searchItems(items, query),
     [searchItems, items, query],
   );
+
+  function pickOnlyMatch() {
+    // `matches` lags behind `text` by the debounce.
+    const currentMatches = searchItems(items, text);
+    if (currentMatches.length === 1) onClose(currentMatches[0]);
+  }
 
   async function createItem() {
     const item = await createAction.create();
@@ -53,7 +63,14 @@ export default function PickerSheet({
       }
     >
       <View style={presets.column}>
-        <SearchField placeholder={placeholder} onSearch={setQuery} />
+        <SearchInput
+          placeholder={placeholder}
+          value={text}
+          // On a phone the keyboard would cover the list.
+          autoFocus={isWide}
+          onChangeText={changeText}
+          onSubmitEditing={pickOnlyMatch}
+        />
       </View>
       <FlatList
         data={matches}

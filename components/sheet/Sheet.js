@@ -5,11 +5,11 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, presets, radii, sizes, spacing } from "../../theme/index.js";
-import AppText from "../AppText.js";
 import Column from "../Column.js";
 import IconButton from "../IconButton.js";
 import IconTile from "../IconTile.js";
 import Row from "../Row.js";
+import ScreenTitle from "../screen/ScreenTitle.js";
 
 /**
  * `{dismissRef, titleId}`: the Modal calls `dismissRef` on Android's back button
@@ -26,7 +26,10 @@ const SLIDE_IN = {
   animationTimingFunction: "ease-out",
 };
 
-/** The frame of a bottom sheet. Set `hasOwnScroll` when the content is a list. */
+/**
+ * The frame of a bottom sheet, which a wide window centres as a dialog. Set
+ * `hasOwnScroll` when the content is a list.
+ */
 export default function Sheet({
   title,
   icon,
@@ -45,32 +48,31 @@ export default function Sheet({
   useImperativeHandle(dismissRef, () => dismissSheet);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={presets.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, isWide && styles.wideFrame]}
+    >
       <View
         onStartShouldSetResponder={() => true}
         onResponderRelease={dismissSheet}
-        style={[styles.backdrop, { minHeight: insets.top + spacing.page }]}
+        style={StyleSheet.absoluteFill}
       />
       <Animated.View
         onAccessibilityEscape={dismissSheet}
         style={[
           styles.sheet,
           hasOwnScroll && styles.tall,
-          isWide && styles.besideRail,
-          { paddingBottom: insets.bottom + spacing.card },
+          isWide && styles.dialog,
+          {
+            marginTop: insets.top + spacing.page,
+            paddingBottom: insets.bottom + spacing.card,
+          },
           SLIDE_IN,
         ]}
       >
         <Row gap={spacing.gap} style={presets.column}>
           {icon && <IconTile icon={icon} tone={tone} />}
-          <AppText
-            nativeID={titleId}
-            variant="title"
-            role="heading"
-            style={presets.fill}
-          >
-            {title}
-          </AppText>
+          <ScreenTitle nativeID={titleId} title={title} />
           <IconButton
             isFlat
             icon="close"
@@ -99,7 +101,8 @@ export default function Sheet({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flexGrow: 1 },
+  frame: { flex: 1, justifyContent: "flex-end" },
+  wideFrame: { justifyContent: "center", paddingLeft: sizes.railWidth },
   sheet: {
     flexShrink: 1,
     alignSelf: "center",
@@ -111,6 +114,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  besideRail: { left: sizes.railWidth / 2 },
+  dialog: { marginBottom: spacing.page, borderRadius: radii.sheet },
   tall: { height: "80%" },
 });

@@ -1,9 +1,10 @@
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { colors, presets, radii, spacing } from "../../theme/index.js";
 import { sortRows } from "./sortRows.js";
 import TableHeader from "./TableHeader.js";
 import TableRow from "./TableRow.js";
+import { useTableSort } from "./useTableSort.js";
 
 /**
  * A virtualized table that sorts by any of its `columns` (see columns.js).
@@ -11,11 +12,12 @@ import TableRow from "./TableRow.js";
  */
 export default function Table({ rows, columns, Pills, empty, onRowPress }) {
   const listRef = useRef(null);
-  const [sort, setSort] = useState(null);
-  const sortedRows = useMemo(() => {
-    const column = columns.find(({ title }) => title === sort?.title);
-    return column ? sortRows(rows, column, sort.isDescending) : rows;
-  }, [rows, columns, sort]);
+  const [sort, setSort] = useTableSort(columns);
+  const { column, isDescending } = sort;
+  const sortedRows = useMemo(
+    () => (column ? sortRows(rows, column, isDescending) : rows),
+    [rows, column, isDescending],
+  );
 
   function changeSort(nextSort) {
     setSort(nextSort);

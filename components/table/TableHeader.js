@@ -5,14 +5,15 @@ import Icon from "../Icon.js";
 import Touchable from "../Touchable.js";
 import { tableStyles } from "./tableStyles.js";
 
-function HeaderCell({ column: { title, flex, isRightAligned }, sort, onSort }) {
-  const isSorted = sort?.title === title;
+function HeaderCell({ column, sort, onSort }) {
+  const { title, flex, isRightAligned } = column;
+  const isSorted = sort.column === column;
   const isAscending = isSorted && !sort.isDescending;
   const color = isSorted ? colors.primaryPressed : colors.text;
   return (
     <Touchable
       aria-label={`Sort by ${title}, ${isAscending ? "descending" : "ascending"}`}
-      onPress={() => onSort({ title, isDescending: isAscending })}
+      onPress={() => onSort({ column, isDescending: isAscending })}
       style={[styles.cell, isRightAligned && styles.rightAligned, { flex }]}
     >
       <AppText variant="label" color={color} style={presets.shrink}>

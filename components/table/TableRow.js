@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "../../theme/index.js";
+import { colors, sizes, spacing } from "../../theme/index.js";
 import AppText from "../AppText.js";
 import Touchable from "../Touchable.js";
 import { tableStyles } from "./tableStyles.js";
@@ -10,6 +10,7 @@ function TableRow({ row, columns, Pills, onPress }) {
     <Touchable
       onPress={() => onPress(row)}
       style={[tableStyles.row, styles.row]}
+      hoverStyle={styles.hovered}
     >
       {columns.map(({ title, flex, isRightAligned, getText }, index) => (
         <AppText
@@ -33,6 +34,7 @@ export default memo(TableRow);
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.tiny },
+  hovered: { backgroundColor: colors.page },
   // A browser would otherwise widen the cell to its longest word.
   cell: { minWidth: 0 },
 });

@@ -14,7 +14,7 @@ export default function UsageStatisticsRow() {
   );
   return (
     <ListRow
-      icon="stats-chart-outline"
+      icon="shield-checkmark-outline"
       title="Usage statistics"
       onPress={runAction}
     />

@@ -48,7 +48,7 @@ export default function UsageStatisticsSheet({ initialPermission, onClose }) {
   return (
     <Sheet
       title="Usage statistics"
-      icon="stats-chart-outline"
+      icon="shield-checkmark-outline"
       onDismiss={onClose}
       footer={notice ? settingsButton : shareButton}
     >

@@ -2,16 +2,18 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { codeRequestSchema } from "@drumside/domain/team/signIn.js";
 import { FormProvider } from "react-hook-form";
 import Card from "../../components/Card.js";
+import EmailField from "../../components/form/EmailField.js";
 import FormFooter from "../../components/form/FormFooter.js";
-import TextField from "../../components/form/TextField.js";
 import Notice from "../../components/Notice.js";
 import { useAppForm } from "../../hooks/useAppForm.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
 import { useServices } from "../../hooks/useServices.js";
 import { useSession } from "../../hooks/useSession.js";
 import SignInLayout from "./SignInLayout.js";
 
 export default function EmailStep({ initialEmail, onCodeSent }) {
   const { SignInFooter } = useServices();
+  const isWide = useIsWide();
   const hasExpired = useSession((state) => state.hasExpired);
   const requestSignInCode = useSession((state) => state.requestSignInCode);
   const form = useAppForm({
@@ -37,13 +39,10 @@ export default function EmailStep({ initialEmail, onCodeSent }) {
       )}
       <FormProvider {...form}>
         <Card>
-          <TextField
-            name="email"
+          <EmailField
             label="E-mail address"
-            inputMode="email"
             autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
+            autoFocus={isWide}
             enterKeyHint="send"
             onSubmitEditing={form.submit}
           />

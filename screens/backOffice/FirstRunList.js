@@ -4,7 +4,7 @@ import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
-import ListRow from "../../components/ListRow.js";
+import MenuRow from "../../components/MenuRow.js";
 import ProgressBar from "../../components/ProgressBar.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { useHasAdminAccess } from "./useHasAdminAccess.js";
@@ -62,11 +62,11 @@ export default function FirstRunList() {
       <ProgressBar label="Setup" fraction={doneSteps.length / steps.length} />
       <DividedList>
         {steps.map((step) => (
-          <ListRow
+          <MenuRow
             key={step.routeName}
             title={step.title}
             icon={step.icon}
-            onPress={() => navigation.navigate(step.routeName)}
+            routeName={step.routeName}
             {...(doneSteps.includes(step) && {
               icon: "checkmark",
               tone: "green",

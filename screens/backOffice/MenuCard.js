@@ -1,21 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
-import ListRow from "../../components/ListRow.js";
+import MenuRow from "../../components/MenuRow.js";
 
-/** `links` are ListRow props with the `routeName` and `params` to open. */
-export default function MenuCard({ links }) {
-  const navigation = useNavigation();
+/** A MenuRow for each of `links`, then the rows in `children`. */
+export default function MenuCard({ links, children }) {
   return (
     <Card>
       <DividedList>
-        {links.map(({ routeName, params, ...rowProps }) => (
-          <ListRow
-            key={routeName}
-            {...rowProps}
-            onPress={() => navigation.navigate(routeName, params)}
-          />
+        {links.map((link) => (
+          <MenuRow key={link.routeName} {...link} />
         ))}
+        {children}
       </DividedList>
     </Card>
   );

@@ -7,6 +7,7 @@ import RecordList from "../../components/RecordList.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
 import { useRecordsWhere } from "../../hooks/useRecords.js";
+import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import CustomerCard from "./CustomerCard.js";
 import LateCustomerList from "./LateCustomerList.js";
 
@@ -18,7 +19,10 @@ const FILTER_OPTIONS = [
 export default function CustomerListScreen({ navigation }) {
   const customers = useRecordsWhere("customers", "isArchived", false);
   const [query, setQuery] = useState("");
-  const [filter, setFilter] = useState("all");
+  const [filter, setFilter] = useRouteChoice(
+    "filter",
+    FILTER_OPTIONS.map(({ value }) => value),
+  );
   const matches = useMemo(
     () => searchCustomers(customers, query),
     [customers, query],
@@ -48,12 +52,14 @@ export default function CustomerListScreen({ navigation }) {
       toolbar={
         <>
           <SearchBar placeholder="Name or code" onSearch={setQuery} />
-          <ChipRow
-            label="Show"
-            options={FILTER_OPTIONS}
-            value={filter}
-            onChange={setFilter}
-          />
+          {customers.length > 0 && (
+            <ChipRow
+              label="Show"
+              options={FILTER_OPTIONS}
+              value={filter}
+              onChange={setFilter}
+            />
+          )}
         </>
       }
     >

@@ -31,8 +31,9 @@ export default function PeriodPicker({ period, onChange }) {
   }
 
   return (
-    <Card gap={spacing.small} style={styles.card}>
+    <Card style={styles.card}>
       <Segments
+        isQuiet
         label="Period"
         options={UNIT_OPTIONS}
         value={findCalendarUnit(period)}
@@ -53,5 +54,5 @@ export default function PeriodPicker({ period, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.tiny },
+  card: { padding: spacing.gap },
 });

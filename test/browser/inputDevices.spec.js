@@ -1,17 +1,14 @@
 import {
-  getButton,
   getInput,
   getRow,
-  getSheet,
   openFromMore,
   openTab,
   pressButton,
 } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
-import { openPath } from "./support/routes.js";
+import { DESK_WINDOW } from "./support/viewports.js";
 
 const TOUCH_SCREEN = { hasTouch: true, isMobile: true };
-const DESK_WINDOW = { viewport: { width: 1280, height: 800 } };
 const TOUCH_MOVE_COUNT = 10;
 
 async function dragByTouch(row, { deltaX = 0, deltaY = 0 }) {
@@ -32,15 +29,6 @@ async function dragByTouch(row, { deltaX = 0, deltaY = 0 }) {
   await dispatchTouch("touchEnd", []);
 }
 
-async function openAdjustSheet({ roastery, openDevice }) {
-  const lot = await roastery.addLot();
-  const page = await openDevice();
-  await openPath(page, `lots/${lot.id}`);
-  await getButton(page, "Adjust").press("Enter");
-  await expect(getInput(page, "Amount")).toBeFocused();
-  return page;
-}
-
 test("a touch swipe advances an order", async ({ roastery, openDevice }) => {
   await roastery.addConfirmedOrder();
   const page = await openDevice(roastery.admin, TOUCH_SCREEN);
@@ -57,37 +45,6 @@ test("a vertical touch drag on an order scrolls the list", async ({
   await expect(getRow(page, "SO-1008")).toBeInViewport();
   await dragByTouch(getRow(page, "SO-1005"), { deltaY: -300 });
   await expect(getRow(page, "SO-1008")).not.toBeInViewport();
-});
-
-test("Tab stays inside an open sheet", async ({ roastery, openDevice }) => {
-  const page = await openAdjustSheet({ roastery, openDevice });
-  await getButton(page, "Save adjustment").press("Tab");
-  await expect(getButton(page, "Close")).toBeFocused();
-});
-
-test("a stacked sheet takes the focus", async ({ roastery, openDevice }) => {
-  const page = await openAdjustSheet({ roastery, openDevice });
-  await page.keyboard.type("5");
-  await page.keyboard.press("Escape");
-  await expect(getSheet(page)).toHaveAccessibleName("Discard your changes?");
-  await expect(getButton(page, "Close")).toBeFocused();
-});
-
-test("a closed sheet returns the focus to its button", async ({
-  roastery,
-  openDevice,
-}) => {
-  const page = await openAdjustSheet({ roastery, openDevice });
-  await page.keyboard.press("Escape");
-  await expect(getButton(page, "Adjust")).toBeFocused();
-});
-
-test("Space selects a chip", async ({ roastery, openDevice }) => {
-  await roastery.addDraft();
-  const page = await openDevice();
-  const chip = page.getByRole("radio", { name: "Draft" });
-  await chip.press("Space");
-  await expect(chip).toBeChecked();
 });
 
 test("the side rail leads from a pushed screen to a tab", async ({

@@ -1,5 +1,12 @@
-import { getRow, openFromMore, pressButton } from "./support/actions.js";
+import {
+  getRow,
+  openFromMore,
+  openTab,
+  pressButton,
+} from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
+import { openPath } from "./support/routes.js";
+import { DESK_WINDOW } from "./support/viewports.js";
 
 const getOption = (page, name) => page.getByRole("radio", { name });
 
@@ -39,3 +46,40 @@ test("a link to Roast day with invalid params opens today's plan", async ({
   await expect(getOption(page, "Plan")).toBeChecked();
   await expect(getRow(page, "Due today")).toBeVisible();
 });
+
+test("a table keeps its search and sort after a reload", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addLot({ code: "LOT-A", origin: "Kenya", onHandKg: "100" });
+  await roastery.addLot({ code: "LOT-B", origin: "Peru", onHandKg: "50" });
+  await roastery.addLot({ code: "LOT-C", origin: "Kenya", onHandKg: "9" });
+  const page = await openDevice(roastery.admin, DESK_WINDOW);
+  await openPath(page, "back-office/lots");
+  await page.getByRole("searchbox").fill("kenya");
+  await pressButton(page, "Sort by On hand, ascending");
+  await expect(page).toHaveURL(/search=kenya.*sort=/);
+
+  await page.reload();
+
+  await expect(getRow(page, "LOT-")).toHaveText([/LOT-C/, /LOT-A/]);
+});
+
+for (const [barName, contextOptions] of [
+  ["bottom bar", {}],
+  ["side rail", DESK_WINDOW],
+]) {
+  test(`the ${barName} keeps a tab's search`, async ({
+    roastery,
+    openDevice,
+  }) => {
+    const page = await openDevice(roastery.admin, contextOptions);
+    await page.getByRole("searchbox").fill("deli");
+
+    await openTab(page, "Customers");
+    await openTab(page, "Orders");
+
+    await expect(page).toHaveURL("/app/orders?search=deli");
+    await expect(page.getByRole("searchbox")).toHaveValue("deli");
+  });
+}

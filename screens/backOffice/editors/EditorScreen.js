@@ -38,6 +38,7 @@ function Editor({
       form={form}
       title={title ?? `${record ? "Edit" : "New"} ${noun}`}
       summary={summary}
+      submitsOnEnter
       submitLabel={`Save ${noun}`}
     >
       <FailureNotice change={failedChange} />

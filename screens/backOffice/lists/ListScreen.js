@@ -3,6 +3,7 @@ import { useCallback, useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import Button from "../../../components/Button.js";
 import ChipRow from "../../../components/ChipRow.js";
+import DownloadButton from "../../../components/DownloadButton.js";
 import EmptyState from "../../../components/EmptyState.js";
 import IconButton from "../../../components/IconButton.js";
 import NoResults from "../../../components/NoResults.js";
@@ -101,7 +102,15 @@ export default function ListScreen({
       toolbar={
         <>
           <SearchBar placeholder={searchPlaceholder} onSearch={setQuery}>
-            {isWide && <Button icon="add" isCompact {...addAction} />}
+            {isWide && (
+              <>
+                <Button icon="add" isCompact {...addAction} />
+                <DownloadButton
+                  label={`Export all ${noun}`}
+                  fetchFile={(api) => api.fetchExport(kind)}
+                />
+              </>
+            )}
           </SearchBar>
           <ChipRow label="Filter" {...chipProps} />
         </>

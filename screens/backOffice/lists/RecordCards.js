@@ -10,12 +10,7 @@ const RecordCard = memo(function RecordCard({ item: record }) {
   const { describeCard, Pills, onPress } = use(CardContext);
   const { title, value, subtitle } = describeCard(record);
   return (
-    <ValueCard
-      title={title}
-      value={value}
-
-      onPress={() => onPress(record)}
-    >
+    <ValueCard title={title} value={value} onPress={() => onPress(record)}>
       <AppText variant="secondary">{subtitle}</AppText>
       <Pills record={record} />
     </ValueCard>

@@ -40,6 +40,7 @@ function InvitationForm({ userId }) {
           <Notice tone="amber" message="An invitation needs a connection." />
         )
       }
+      submitsOnEnter
       submitLabel="Send invitation"
     >
       <Card>

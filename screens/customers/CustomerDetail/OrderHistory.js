@@ -1,9 +1,8 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
-import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
-import ListRow from "../../../components/ListRow.js";
+import MenuRow from "../../../components/MenuRow.js";
 import OlderRecordsFooter from "../../../components/OlderRecordsFooter.js";
 import Pill from "../../../components/Pill.js";
 import RecordPills from "../../../components/RecordPills.js";
@@ -12,23 +11,23 @@ import { useOlderRecords } from "../../../hooks/useOlderRecords.js";
 import { statuses } from "../../../theme/index.js";
 
 function OrderHistoryRow({ order }) {
-  const navigation = useNavigation();
   const { formatMoney, formatTimestampDate } = useFormat();
   const status =
     order.status === "confirmed"
       ? statuses.fulfillment[order.fulfillment]
       : statuses.order[order.status];
   return (
-    <ListRow
+    <MenuRow
       title={getOrderTitle(order)}
       subtitle={formatTimestampDate(order.createdAt)}
       value={formatMoney(order.total)}
-      onPress={() => navigation.navigate("OrderDetail", { orderId: order.id })}
+      routeName="OrderDetail"
+      params={{ orderId: order.id }}
     >
       <RecordPills record={order}>
         <Pill {...status} />
       </RecordPills>
-    </ListRow>
+    </MenuRow>
   );
 }
 
