@@ -6,7 +6,12 @@ import {
   MAX_ORDER_LINES,
 } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
-import { Big, sumDecimals, toMoney } from "../values/decimal.js";
+import {
+  Big,
+  isEqualDecimal,
+  sumDecimals,
+  toMoney,
+} from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
 import {
   createIdSchema,
@@ -35,6 +40,16 @@ export const linesSchema = createListSchema(
 export const WHOLE_BEAN = "Whole bean";
 
 export const getGrindLabel = (line) => line.grind ?? WHOLE_BEAN;
+
+/** Whether two lines order the same thing at the same price, whatever their ids. */
+export function isEqualLine(left, right) {
+  return (
+    left.productId === right.productId &&
+    left.qty === right.qty &&
+    left.grind === right.grind &&
+    isEqualDecimal(left.unitPrice, right.unitPrice)
+  );
+}
 
 export function calculateLineTotal({ qty, unitPrice }) {
   return toMoney(Big(unitPrice).times(qty));

@@ -3,28 +3,33 @@ import { getProductLabel } from "@drumside/domain/products/product.js";
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
-import ListRow from "../../components/ListRow.js";
+import MenuRow from "../../components/MenuRow.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import OrderTotal from "./OrderTotal.js";
 
-function LineRow({ line }) {
+function LineRow({ line, children }) {
   const { formatMoney } = useFormat();
   const product = useRecord("products", line.productId);
   return (
-    <ListRow
+    <MenuRow
+      routeName="ProductEditor"
+      params={{ productId: line.productId }}
       title={product && getProductLabel(product)}
       subtitle={joinDetails(
         `${line.qty} × ${formatMoney(line.unitPrice)}`,
         line.grind,
       )}
       value={formatMoney(calculateLineTotal(line))}
-    />
+    >
+      {children}
+    </MenuRow>
   );
 }
 
-export default function LinesCard({ title, lines, children }) {
+/** `renderMark(line)` goes under a line's quantity. */
+export default function LinesCard({ title, lines, renderMark, children }) {
   return (
     <Card title={title}>
       {children}
@@ -33,7 +38,9 @@ export default function LinesCard({ title, lines, children }) {
       )}
       <DividedList>
         {lines.map((line, index) => (
-          <LineRow key={index} line={line} />
+          <LineRow key={index} line={line}>
+            {renderMark?.(line)}
+          </LineRow>
         ))}
       </DividedList>
       <OrderTotal lines={lines} />

@@ -1,35 +1,35 @@
 import { canUpdateOrder } from "@drumside/domain/orders/orderState.js";
-import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button.js";
-import DetailList from "../../components/DetailList.js";
 import EmptyState from "../../components/EmptyState.js";
 import Notice from "../../components/Notice.js";
 import Row from "../../components/Row.js";
 import StackScreen from "../../components/screen/StackScreen.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
-import { useEngine, useOpenChange } from "../../hooks/useWorkspace.js";
+import { useRecord, useUserName } from "../../hooks/useRecords.js";
+import {
+  useCurrentUser,
+  useEngine,
+  useOpenChange,
+} from "../../hooks/useWorkspace.js";
 import { presets, spacing } from "../../theme/index.js";
 import { useDiscardChange } from "../sync/useDiscardChange.js";
-import LinesCard from "./LinesCard.js";
+import OrderVersionCard from "./OrderVersionCard.js";
 
 const TITLE = "Reload and reapply";
 
-function OrderVersion({ title, order }) {
-  const { formatDate } = useFormat();
-  const customer = useRecord("customers", order.customerId);
+function ConflictNotice({ order, canReapply }) {
+  const currentUser = useCurrentUser();
+  const { userId } = order.history.at(-1);
+  const userName = useUserName(userId);
+  const authorName = userId === currentUser.id ? "You" : userName;
   return (
-    <View style={styles.version}>
-      <LinesCard title={title} lines={order.lines}>
-        <DetailList
-          details={{
-            Customer: customer?.name,
-            "Due date": order.dueDate ? formatDate(order.dueDate) : "None",
-            Note: order.note,
-          }}
-        />
-      </LinesCard>
-    </View>
+    <Notice
+      tone="amber"
+      message={
+        canReapply
+          ? `${authorName} changed ${order.number} meanwhile, so the two changes are in conflict.`
+          : `${order.number} is now ${order.status}, so your change can no longer be applied.`
+      }
+    />
   );
 }
 
@@ -66,6 +66,7 @@ export default function OrderConflictScreen({ navigation, route }) {
     });
 
   const isEdit = change.op === "update";
+  const editedOrder = isEdit ? { ...order, ...change.payload } : undefined;
   const canReapply = isEdit
     ? canUpdateOrder(order, change.payload)
     : order.status === "draft";
@@ -99,27 +100,21 @@ export default function OrderConflictScreen({ navigation, route }) {
         </>
       }
     >
-      <Notice
-        tone="amber"
-        message={
-          canReapply
-            ? `A teammate changed ${order.number} first, so your change is in conflict with theirs.`
-            : `${order.number} is now ${order.status}, so your change can no longer be applied.`
-        }
-      />
+      <ConflictNotice order={order} canReapply={canReapply} />
       <Row gap={spacing.gap} align="flex-start" isWrapping>
-        <OrderVersion title="Their version" order={order} />
+        <OrderVersionCard
+          title="Their version"
+          order={order}
+          otherOrder={editedOrder}
+        />
         {isEdit && (
-          <OrderVersion
+          <OrderVersionCard
             title="Your version"
-            order={{ ...order, ...change.payload }}
+            order={editedOrder}
+            otherOrder={order}
           />
         )}
       </Row>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  version: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-});

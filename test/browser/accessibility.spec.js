@@ -1,11 +1,15 @@
+import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { DEMO_TEAM } from "../../dev/demo/people.js";
 import { seedDemo } from "../../dev/demo/seedDemo.js";
 import { selectRecords } from "../../server/records/selectRecords.js";
 import {
+  getButton,
   getInput,
+  getRow,
   getSheet,
   pressButton,
   requestCode,
+  setOffline,
 } from "./support/actions.js";
 import { findViolations, injectAxe } from "./support/axe.js";
 import { expect, test } from "./support/fixtures.js";
@@ -104,4 +108,30 @@ test("axe finds nothing serious in either step of sign-in", async ({
   await requestCode(page, server.inbox, roastery.admin.email);
   await expect(getInput(page, "One-time code")).toBeAttached();
   await expectNoViolations(page, "the code step");
+});
+
+test("axe finds nothing serious in a failed change or its conflict", async ({
+  roastery,
+  openDevice,
+}) => {
+  const { id, version: baseVersion, number } = await roastery.addDraft();
+  const page = await openDevice();
+  await injectAxe(page);
+  await setOffline(page, true);
+  await getRow(page, number).click();
+  await pressButton(page, "Edit");
+  await getInput(page, "Quantity").fill("9");
+  await pressButton(page, "Save draft");
+  await expect(getButton(page, "Edit")).toBeVisible();
+  await pressButton(page, "Back");
+  await roastery.runCommand(updateOrder, { id, baseVersion, note: "Theirs" });
+  await setOffline(page, false);
+
+  await pressButton(page, "Sync status: 1 failed");
+  await expect(getButton(page, "Discard")).toBeVisible();
+  await expectNoViolations(page, "Sync status");
+
+  await pressButton(page, "Reload and reapply");
+  await expect(getButton(page, "Reapply my version")).toBeVisible();
+  await expectNoViolations(page, "the conflict");
 });

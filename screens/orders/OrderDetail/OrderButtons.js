@@ -1,86 +1,52 @@
 import {
   canCancelOrders,
-  getNextStep,
+  isOrderOpen,
 } from "@drumside/domain/orders/orderState.js";
-import {
-  canReplaceOrder,
-  findReplacementConflict,
-} from "@drumside/domain/orders/replacement.js";
+import { canReplaceOrder } from "@drumside/domain/orders/replacement.js";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import Button from "../../../components/Button.js";
-import Notice from "../../../components/Notice.js";
 import Row from "../../../components/Row.js";
-import { useCurrentUser, useWorkspace } from "../../../hooks/useWorkspace.js";
-import { presets, statuses } from "../../../theme/index.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import { useCurrentUser } from "../../../hooks/useWorkspace.js";
+import { presets } from "../../../theme/index.js";
 import { useOrderActions } from "../useOrderActions.js";
+import NextStepButton from "./NextStepButton.js";
 
-const DOUBLE_TAP_WINDOW_MS = 350;
-
-/** Why a replacement draft cannot be confirmed by this user, or null. */
-function findConfirmBlocker(records, { status, replacesOrderId }, canCancel) {
-  const original = records.get("orders", replacesOrderId);
-  if (status !== "draft" || !original) return null;
-  if (original.status === "confirmed" && !canCancel) {
-    return "Only admin or sales can confirm this, because it cancels the original.";
+/** The button that opens the editor on `order`, with its route `params`, or null. */
+function getEditorLink(order, customer) {
+  const { id, status } = order;
+  if (status === "draft") return { label: "Edit", params: { orderId: id } };
+  if (canReplaceOrder(order)) {
+    return {
+      label: "Replace",
+      ariaLabel: "Replace order",
+      params: { replacesOrderId: id },
+    };
   }
-  return findReplacementConflict(records, original);
+  if (customer?.isArchived) return null;
+  return {
+    label: "Repeat",
+    ariaLabel: "Repeat order",
+    params: { repeatsOrderId: id },
+  };
 }
 
 export default function OrderButtons({ order }) {
   const navigation = useNavigation();
-  const canCancel = canCancelOrders(useCurrentUser());
-  const { advanceFulfillment, confirmDraft, requestCancellation } =
-    useOrderActions(order);
-  const [isDebouncing, setIsDebouncing] = useState(false);
-  const isDraft = order.status === "draft";
-  const nextStep = getNextStep(order.fulfillment);
-  const blocker = useWorkspace(({ records }) =>
-    findConfirmBlocker(records, order, canCancel),
-  );
-
-  // The button offers the next step at once, which a double tap would also take.
-  function runMainAction() {
-    setIsDebouncing(true);
-    setTimeout(() => setIsDebouncing(false), DOUBLE_TAP_WINDOW_MS);
-    return isDraft ? confirmDraft() : advanceFulfillment();
-  }
-
+  const canCancel =
+    canCancelOrders(useCurrentUser()) && order.status !== "cancelled";
+  const { requestCancellation } = useOrderActions(order);
+  const link = getEditorLink(order, useRecord("customers", order.customerId));
   return (
     <>
-      {blocker && <Notice tone="amber" message={blocker} />}
-      {nextStep && !blocker && (
-        <Button
-          label={isDraft ? "Confirm" : `Mark as ${nextStep}`}
-          icon={
-            (isDraft
-              ? statuses.order.confirmed
-              : statuses.fulfillment[nextStep]
-            ).icon
-          }
-          disabled={isDebouncing}
-          onPress={runMainAction}
-        />
-      )}
+      {isOrderOpen(order) && <NextStepButton order={order} />}
       <Row gap={10}>
-        {isDraft && (
+        {link && (
           <Button
-            label="Edit"
+            label={link.label}
+            aria-label={link.ariaLabel}
             variant="secondary"
-            onPress={() =>
-              navigation.navigate("OrderEditor", { orderId: order.id })
-            }
-            style={presets.grow}
-          />
-        )}
-        {canReplaceOrder(order) && (
-          <Button
-            label="Replace"
-            aria-label="Replace order"
-            variant="secondary"
-            onPress={() =>
-              navigation.navigate("OrderEditor", { replacesOrderId: order.id })
-            }
+            onPress={() => navigation.navigate("OrderEditor", link.params)}
             style={presets.grow}
           />
         )}

@@ -25,7 +25,7 @@ export default function OrderDetailScreen({ route }) {
           title={getOrderTitle(order)}
         />
       }
-      footer={order.status !== "cancelled" && <OrderButtons order={order} />}
+      footer={!order.replacedByOrderId && <OrderButtons order={order} />}
     >
       <FailedChanges recordId={order.id} />
       <ReplacementCard order={order} />

@@ -1,8 +1,6 @@
 import { lineSchema } from "@drumside/domain/orders/orderLines.js";
 import { buildRepeatFields } from "@drumside/domain/orders/repeatOrder.js";
 import { buildReplacementFields } from "@drumside/domain/orders/replacement.js";
-import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
@@ -16,13 +14,13 @@ import {
   useOpenChange,
   useRoastery,
 } from "../../../hooks/useWorkspace.js";
-import { showToast } from "../../../store/toastStore.js";
 import OrderTotal from "../OrderTotal.js";
 import CustomerField from "./CustomerField.js";
 import DeliveryFields from "./DeliveryFields.js";
 import LineList from "./LineList.js";
 import RepeatButton from "./RepeatButton.js";
 import RepeatNotice from "./RepeatNotice.js";
+import { useCloseEditor } from "./useCloseEditor.js";
 import { useOrderForm } from "./useOrderForm.js";
 
 function RunningTotal() {
@@ -46,7 +44,6 @@ function OrderEditor({
   replacesOrderId,
   repeatsOrderId,
 }) {
-  const navigation = useNavigation();
   const engine = useEngine();
   const { today } = useFormat();
   const { timeZone } = useRoastery();
@@ -62,44 +59,12 @@ function OrderEditor({
   // Typed lines must stay in view if a teammate confirms the order meanwhile.
   const [isDraft] = useState(!order || order.status === "draft");
 
-  function createConfirmAction(id) {
-    // Read now, so that a teammate's edit before the press is a conflict.
-    const base = engine.getRecords().get("orders", id);
-    return async () => {
-      const { state } = await engine.submitChange(
-        confirmOrder,
-        { id },
-        { base },
-      );
-      if (state !== "failed") showToast("Order confirmed");
-    };
-  }
-
-  function handleSaved({ state, clientId, payload }) {
-    if (state === "failed") {
-      navigation.replace("OrderConflict", { changeId: clientId });
-      return;
-    }
-    // The original stays in force until its replacement is confirmed.
-    if (payload.replacesOrderId) {
-      navigation.replace("OrderDetail", { orderId: payload.id });
-      return;
-    }
-    navigation.goBack();
-    const canConfirm = !order && payload.lines.length > 0;
-    showToast(
-      isDraft ? "Draft saved" : "Order saved",
-      canConfirm
-        ? { label: "Confirm order", onPress: createConfirmAction(payload.id) }
-        : undefined,
-    );
-  }
-
+  const closeEditor = useCloseEditor(isDraft);
   const form = useOrderForm({
     order,
     failedChange,
     initialFields,
-    onSaved: handleSaved,
+    onSaved: closeEditor,
   });
 
   function repeatOrder(lastOrder) {

@@ -102,3 +102,53 @@ testScreen("OrderConflict", "reapplies the refused edit", async (phone) => {
   await pressButton("Reapply my version");
   await phone.expectStoredRecord("orders", id, { note: "Mine" });
 });
+
+testScreen(
+  "OrderConflict",
+  "marks only the lines that differ",
+  async (phone) => {
+    const { id, version: baseVersion, lines } = await phone.roastery.addDraft();
+    const { id: productId } = await phone.roastery.addProduct({
+      name: "Decaf",
+    });
+    await phone.openWorkspace();
+    await phone.setOnline(false);
+    await phone.roastery.runCommand(updateOrder, {
+      id,
+      baseVersion,
+      lines: [
+        { ...lines[0], qty: 9 },
+        { productId, qty: 1, unitPrice: "10" },
+      ],
+    });
+    await pressButton(ORDER_ROW);
+    await pressButton("Edit");
+    await fillField("Quantity", "9");
+    await pressButton("Save draft");
+    await phone.setOnline(true);
+    await pressButton("Reload and reapply");
+    expect(await findButton(/Differs/)).toHaveTextContent(/Decaf/);
+  },
+);
+
+testScreen("OrderDetail", "opens the product of a line", async (phone) => {
+  const { id } = await phone.roastery.addDraft();
+  await phone.openScreen({ orderId: id });
+  await pressButton(/Guji Natural/);
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue(
+    "Guji Natural",
+  );
+});
+
+testScreen("OrderDetail", "repeats a shipped order", async (phone) => {
+  const { id, customerId } = await phone.roastery.addConfirmedOrder({
+    fulfillment: "shipped",
+  });
+  await phone.openScreen({ orderId: id });
+  await pressButton("Repeat order");
+  await pressButton("Save draft");
+  await phone.expectStoredRecords("orders", [
+    { id, status: "confirmed" },
+    { customerId, status: "draft", total: "25.00" },
+  ]);
+});

@@ -1,0 +1,49 @@
+import { isEqualLine } from "@drumside/domain/orders/orderLines.js";
+import { StyleSheet, View } from "react-native";
+import DetailList from "../../components/DetailList.js";
+import Pill from "../../components/Pill.js";
+import Row from "../../components/Row.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
+import { spacing, statuses } from "../../theme/index.js";
+import LinesCard from "./LinesCard.js";
+
+/** One side of a conflict. Beside `otherOrder` it marks differing lines and omits equal details. */
+export default function OrderVersionCard({ title, order, otherOrder }) {
+  const { formatDate } = useFormat();
+  const customer = useRecord("customers", order.customerId);
+  const isShown = (field) => order[field] !== otherOrder?.[field];
+  const dueText = order.dueDate ? formatDate(order.dueDate) : "None";
+
+  function renderMark(line) {
+    if (otherOrder.lines.some((other) => isEqualLine(line, other))) return null;
+    return (
+      <Row style={styles.mark}>
+        <Pill {...statuses.record.differs} />
+      </Row>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={title} style={styles.version}>
+      <LinesCard
+        title={title}
+        lines={order.lines}
+        renderMark={otherOrder && renderMark}
+      >
+        <DetailList
+          details={{
+            Customer: isShown("customerId") && customer?.name,
+            "Due date": isShown("dueDate") && dueText,
+            Note: isShown("note") && (order.note ?? "None"),
+          }}
+        />
+      </LinesCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  mark: { marginTop: spacing.tiny },
+});
