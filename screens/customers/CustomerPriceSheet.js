@@ -13,7 +13,12 @@ import { useRecord, useRecordSet } from "../../hooks/useRecords.js";
 import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
 import { showToast } from "../../store/toastStore.js";
 
-export default function CustomerPriceSheet({ customerId, productId, onClose }) {
+export default function CustomerPriceSheet({
+  customerId,
+  productId,
+  failedChange,
+  onClose,
+}) {
   const engine = useEngine();
   const { currency } = useRoastery();
   const { formatMoney } = useFormat();
@@ -22,8 +27,11 @@ export default function CustomerPriceSheet({ customerId, productId, onClose }) {
   const price = findCustomerPrice(useRecordSet(), pair);
   const form = useCommandForm({
     command: setCustomerPrice,
-    defaultValues: { unitPrice: price?.unitPrice ?? null },
+    defaultValues: {
+      unitPrice: (failedChange?.payload ?? price)?.unitPrice ?? null,
+    },
     toFields: (values) => ({ ...pair, ...values }),
+    failedChange,
     onSaved: onClose,
   });
 
@@ -50,7 +58,7 @@ export default function CustomerPriceSheet({ customerId, productId, onClose }) {
         hint={`The list price is ${formatMoney(product.unitPrice)}. Saved orders keep their prices.`}
         autoFocus
       />
-      {price && (
+      {price && !failedChange && (
         <Button
           label="Remove price"
           icon="trash-outline"

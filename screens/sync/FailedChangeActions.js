@@ -3,7 +3,8 @@ import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { useEngine } from "../../hooks/useWorkspace.js";
-import { CHANGE_EDITORS } from "./changeEditors.js";
+import { useHasAdminAccess } from "../backOffice/useHasAdminAccess.js";
+import { findChangeEditor } from "./changeEditors.js";
 import { useDiscardChange } from "./useDiscardChange.js";
 
 export default function FailedChangeActions({ change }) {
@@ -12,9 +13,10 @@ export default function FailedChangeActions({ change }) {
   const openSheet = useSheet();
   const discardChange = useDiscardChange();
   const isConflict = change.errorCode === "version_conflict";
+  const openEditor = findChangeEditor(change, useHasAdminAccess());
 
-  function openEditor() {
-    CHANGE_EDITORS[change.command]({ change, navigation, openSheet });
+  function editChange() {
+    openEditor({ change, navigation, openSheet });
   }
 
   return (
@@ -34,12 +36,12 @@ export default function FailedChangeActions({ change }) {
           onPress={() => engine.resendChange(change.clientId)}
         />
       )}
-      {!isConflict && change.command in CHANGE_EDITORS && (
+      {!isConflict && openEditor && (
         <Button
           isCompact
           label="Edit"
           variant="secondary"
-          onPress={openEditor}
+          onPress={editChange}
         />
       )}
       <Button

@@ -5,7 +5,7 @@ import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { selectFailedChanges } from "../../store/selectors.js";
 import { showToast } from "../../store/toastStore.js";
 
-/** Shows a toast, on whatever screen is open, when the server refuses a change. */
+/** Shows a toast when the server refuses a change, unless Sync status is open. */
 export default function FailureNotifier() {
   const navigation = useNavigation();
   const failedChanges = useWorkspace(useShallow(selectFailedChanges));
@@ -16,7 +16,7 @@ export default function FailureNotifier() {
       (change) => change.isAttempted && !knownChanges.current.includes(change),
     );
     knownChanges.current = failedChanges;
-    if (!refused) return;
+    if (!refused || navigation.getCurrentRoute()?.name === "SyncStatus") return;
     showToast(`Not saved. ${refused.error}`, {
       label: "Review",
       onPress: () => navigation.navigate("SyncStatus"),

@@ -1,7 +1,9 @@
 import { COFFEE_DEFAULTS } from "@drumside/domain/products/coffee.js";
+import CustomerPriceSheet from "../customers/CustomerPriceSheet.js";
 import InteractionSheet from "../customers/InteractionSheet.js";
 import AdjustSheet from "../inventory/AdjustSheet.js";
 import { ROASTING_SHEET_EDITORS } from "../roasting/roastingChangeEditors.js";
+import CountCorrectionSheet from "./CountCorrectionSheet.js";
 
 /** `idParam` is the route param for the id of a record that already exists. */
 function createScreenOpener(routeName, idParam) {
@@ -20,20 +22,30 @@ function openProductEditor(context) {
   createScreenOpener(routeName, "productId")(context);
 }
 
-/** Opens the form that corrects a failed change, by command name. */
-export const CHANGE_EDITORS = {
-  adjustStock: ({ change, openSheet }) =>
-    openSheet(AdjustSheet, {
-      lotId: change.payload.lotId,
+/** `idProps` are the payload's fields that the sheet takes as props. */
+function createSheetOpener(Sheet, idProps) {
+  return ({ change, openSheet }) =>
+    openSheet(Sheet, {
+      ...Object.fromEntries(
+        idProps.map((name) => [name, change.payload[name]]),
+      ),
       failedChange: change,
-    }),
+    });
+}
 
-  logInteraction: ({ change, openSheet }) =>
-    openSheet(InteractionSheet, {
-      customerId: change.payload.customerId,
-      failedChange: change,
-    }),
+const ADMIN_EDITORS = {
+  updateUser: createScreenOpener("MemberEditor", "userId"),
+  updateRoastery: createScreenOpener("Settings"),
+};
 
+const CHANGE_EDITORS = {
+  adjustStock: createSheetOpener(AdjustSheet, ["lotId"]),
+  countStock: createSheetOpener(CountCorrectionSheet, ["lotId"]),
+  logInteraction: createSheetOpener(InteractionSheet, ["customerId"]),
+  setCustomerPrice: createSheetOpener(CustomerPriceSheet, [
+    "customerId",
+    "productId",
+  ]),
   createOrder: createScreenOpener("OrderEditor"),
   updateOrder: createScreenOpener("OrderEditor", "orderId"),
   createCustomer: createScreenOpener("CustomerEditor"),
@@ -50,3 +62,14 @@ export const CHANGE_EDITORS = {
   correctRoast: createScreenOpener("RoastEditor", "batchId"),
   ...ROASTING_SHEET_EDITORS,
 };
+
+// A form would send an archive or a deactivation again without showing it.
+const isToggleChange = ({ op, payload }) =>
+  op === "update" && ("isArchived" in payload || "isActive" in payload);
+
+/** The `openEditor({change, navigation, openSheet})` of a failed change, if it has one. */
+export function findChangeEditor(change, hasAdminAccess) {
+  if (isToggleChange(change)) return undefined;
+  const editors = { ...CHANGE_EDITORS, ...(hasAdminAccess && ADMIN_EDITORS) };
+  return editors[change.command];
+}

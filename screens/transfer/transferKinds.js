@@ -1,3 +1,5 @@
+import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
+
 /** Every kind that can be exported. One with `importHint` can also be imported. */
 export const TRANSFER_KINDS = [
   {
@@ -44,6 +46,7 @@ export const TRANSFER_KINDS = [
     prerequisite: "After customers and products",
     importHint:
       "One row for each order line, with the order number, date, customer, product, quantity and unit price. Orders arrive as delivered unless the file says otherwise, and move no stock.",
+    resultHint: `Finished orders older than ${RETENTION_DAYS} days are under their customer and in Reports, not in Orders.`,
     exportHint: "One row for each line",
   },
   {

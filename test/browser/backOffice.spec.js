@@ -1,3 +1,4 @@
+import { updateUser } from "@drumside/domain/team/user.js";
 import {
   getButton,
   getInput,
@@ -15,8 +16,8 @@ import {
   openFromBackOffice,
 } from "./support/backOfficeActions.js";
 import { expect, test } from "./support/fixtures.js";
-
-const DESK = { viewport: { width: 1280, height: 800 } };
+import { openPath } from "./support/routes.js";
+import { DESK_WINDOW } from "./support/viewports.js";
 
 async function openCustomerEditor(page, name) {
   await openFromBackOffice(page, "Customers");
@@ -130,7 +131,7 @@ test("at desk width the lots are a table that sorts and filters", async ({
   await roastery.addLot({ code: "LOT-A", origin: "Kenya", onHandKg: "100" });
   await roastery.addLot({ code: "LOT-B", origin: "Peru", onHandKg: "50" });
   await roastery.addLot({ code: "LOT-C", origin: "Kenya", onHandKg: "9" });
-  const page = await openDevice(roastery.admin, DESK);
+  const page = await openDevice(roastery.admin, DESK_WINDOW);
   await openFromBackOffice(page, "Green lots");
 
   await pressButton(page, "Sort by On hand, ascending");
@@ -168,7 +169,7 @@ test("an invited colleague has access until an admin deactivates them", async ({
   openDevice,
 }) => {
   const email = `ines-${roastery.id}@roastery.test`;
-  const adminPage = await openDevice(roastery.admin, DESK);
+  const adminPage = await openDevice(roastery.admin, DESK_WINDOW);
   await openFromBackOffice(adminPage, "Team");
   await pressButton(adminPage, "Invite someone");
   await fillInputs(adminPage, { "E-mail": email, Name: "Ines Invitee" });
@@ -194,4 +195,53 @@ test("Team and Settings are closed to other roles", async ({
   await page.goto("/app/settings");
 
   await expect(getVisibleText(page, "For admins")).toBeVisible();
+});
+
+test("a refused change to a team member can be corrected", async ({
+  roastery,
+  openDevice,
+}) => {
+  const otherAdmin = await roastery.addUser("admin");
+  const page = await openDevice();
+  await setOffline(page, true);
+  await openPath(page, `team/${roastery.admin.id}`);
+  await fillInputs(page, { Name: "Ada Lovelace" });
+  await page.getByRole("combobox").selectOption("Sales");
+  await pressButton(page, "Save team member");
+  await expect(getButton(page, "Sync status: 1 waiting")).toBeVisible();
+  await roastery.runCommand(updateUser, { id: otherAdmin.id, role: "sales" });
+  await setOffline(page, false);
+
+  await pressButton(page, "Sync status: 1 failed");
+  await pressButton(page, "Edit");
+  await page.getByRole("combobox").selectOption("Admin");
+  await pressButton(page, "Save team member");
+
+  await expectStoredRecord(roastery, "users", {
+    name: "Ada Lovelace",
+    role: "admin",
+  });
+});
+
+test("refused settings open again with what was typed", async ({
+  roastery,
+  openDevice,
+}) => {
+  const user = await roastery.addUser("admin");
+  const setRole = (role) =>
+    roastery.runCommand(updateUser, { id: user.id, role });
+  const page = await openDevice(user);
+  await setOffline(page, true);
+  await openPath(page, "settings");
+  await fillInputs(page, { Currency: "CHF" });
+  await pressButton(page, "Save settings");
+  await expect(getButton(page, "Sync status: 1 waiting")).toBeVisible();
+  await setRole("sales");
+  await setOffline(page, false);
+  await pressButton(page, "Sync status: 1 failed");
+  await setRole("admin");
+
+  await pressButton(page, "Edit");
+
+  await expect(getInput(page, "Currency")).toHaveValue("CHF");
 });

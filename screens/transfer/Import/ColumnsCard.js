@@ -62,7 +62,7 @@ export default function ColumnsCard({ report, onMap }) {
       {isIncomplete && (
         <Notice
           tone="amber"
-          message={`Still needed: ${missingFields.map(getLabel).join(", ")}. Tap a column to say what it holds.`}
+          message={`Still needed: ${missingFields.map(getLabel).join(", ")}. Choose a column to say what it holds.`}
         />
       )}
       {isIncomplete || isExpanded ? (

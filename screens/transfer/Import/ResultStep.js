@@ -1,5 +1,6 @@
 import Button from "../../../components/Button.js";
 import EmptyState from "../../../components/EmptyState.js";
+import Notice from "../../../components/Notice.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import OutcomeList from "./OutcomeList.js";
 
@@ -19,6 +20,7 @@ export default function ResultStep({ title, subject, report, onDone }) {
             : "They are on their way to every device in your team."
         }
       />
+      {subject.resultHint && <Notice message={subject.resultHint} />}
       <OutcomeList report={report} />
     </StackScreen>
   );

@@ -1,6 +1,12 @@
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { act, screen } from "@testing-library/react-native";
-import { findButton, pressButton } from "../support/actions.js";
+import {
+  fillField,
+  findButton,
+  openTab,
+  pressButton,
+} from "../support/actions.js";
+import { scanCode, setCameraPermission } from "../support/camera.js";
 import { queueAdjustment } from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
@@ -41,4 +47,32 @@ testScreen("SyncStatus", "explains and retries a failure", async (phone) => {
   await adjustAsTeammate(10);
   await pressButton("Retry");
   await phone.expectStoredRecord("lots", lot.id, { onHandKg: "7.000" });
+});
+
+testScreen("SyncStatus", "corrects a refused count", async (phone) => {
+  setCameraPermission("granted");
+  const lot = await phone.roastery.addLot({ onHandKg: "60" });
+  await phone.openWorkspace();
+  await phone.setOnline(false);
+  await openTab(/Inventory/);
+  await pressButton("Count stock");
+  await scanCode(`rc:lot:${lot.code}`);
+  await fillField("Weight", "5.8");
+  await pressButton("Next");
+  await pressButton("Review 1 lot");
+  await pressButton("Save count");
+  await act(async () => jest.advanceTimersByTime(1000));
+  await phone.roastery.runCommand(adjustStock, {
+    lotId: lot.id,
+    deltaKg: -10,
+    reason: "loss",
+  });
+  await phone.setOnline(true);
+
+  await pressButton("Sync status: 1 failed");
+  await pressButton("Edit");
+  await fillField("Weight", "58");
+  await pressButton("Save count");
+
+  await phone.expectStoredRecord("lots", lot.id, { onHandKg: "48.000" });
 });
