@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, presets, sizes, spacing } from "../theme/index.js";
+import { colors, presets, radii, sizes, spacing } from "../theme/index.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import IconTile from "./IconTile.js";
@@ -50,6 +50,10 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     minHeight: sizes.touchTarget,
     paddingVertical: 10,
+    // Keeps the focus ring clear of the content.
+    marginHorizontal: -spacing.small,
+    paddingHorizontal: spacing.small,
+    borderRadius: radii.tile,
   },
   content: { rowGap: 0 },
   // A value too long for the rest of the line wraps under the text, unbroken.

@@ -24,8 +24,9 @@ export default function BrowserApp({ services }) {
   }, []);
 
   useEffect(() => {
-    document.addEventListener("keydown", handleKeyDown);
-    return () => document.removeEventListener("keydown", handleKeyDown);
+    // Captured, because a Pressable stops the propagation of Enter.
+    document.addEventListener("keydown", handleKeyDown, true);
+    return () => document.removeEventListener("keydown", handleKeyDown, true);
   }, []);
 
   if (!window.isSecureContext) {

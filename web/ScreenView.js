@@ -1,8 +1,6 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
-
-const APP_NAME = "Drumside";
 
 // The navigators hide a covered screen, and leave the focus in it.
 function isFocusLost() {
@@ -22,29 +20,26 @@ function focusHeading(screenElement) {
  * The root of a screen, which names the browser's tab. It takes the keyboard
  * focus at its heading when it opens, and where that last was after Back.
  */
-export default function ScreenView({ title, ...viewProps }) {
+export default function ScreenView({ title, style, children }) {
+  const isFocused = useIsFocused();
   const screenRef = useRef(null);
   const lastFocusedRef = useRef(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      document.title = `${title} · ${APP_NAME}`;
-      return () => {
-        document.title = APP_NAME;
-      };
-    }, [title]),
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isFocusLost()) lastFocusedRef.current?.focus({ preventScroll: true });
-      if (isFocusLost()) focusHeading(screenRef.current);
-    }, []),
-  );
+  useEffect(() => {
+    if (!isFocused) return;
+    if (isFocusLost()) lastFocusedRef.current?.focus({ preventScroll: true });
+    if (isFocusLost()) focusHeading(screenRef.current);
+  }, [isFocused]);
 
   function rememberFocus({ target }) {
     lastFocusedRef.current = target;
   }
 
-  return <View ref={screenRef} onFocus={rememberFocus} {...viewProps} />;
+  const documentTitle = `${title} · Drumside`;
+  return (
+    <View ref={screenRef} onFocus={rememberFocus} style={style}>
+      {isFocused && <title>{documentTitle}</title>}
+      {children}
+    </View>
+  );
 }

@@ -7,7 +7,6 @@ import Column from "../Column.js";
 export default function ScrollColumn({ footerHeight = 0, style, children }) {
   return (
     <KeyboardAwareScrollView
-      tabIndex={0}
       bottomOffset={footerHeight + sizes.control}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

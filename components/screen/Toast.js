@@ -29,6 +29,7 @@ export default function Toast({ toast }) {
 const styles = StyleSheet.create({
   toast: {
     flex: 1,
+    alignContent: "center",
     justifyContent: "flex-end",
     minHeight: sizes.control,
     borderRadius: radii.input,

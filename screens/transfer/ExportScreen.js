@@ -7,8 +7,9 @@ import StackScreen from "../../components/screen/StackScreen.js";
 import ConnectionNotice from "./ConnectionNotice.js";
 import { TRANSFER_KINDS } from "./transferKinds.js";
 
+const isFeatured = ({ kind }) => kind === "orders";
+
 function ExportCard({ items }) {
-  if (items.length === 0) return null;
   return (
     <Card>
       <DividedList>
@@ -31,8 +32,7 @@ function ExportCard({ items }) {
   );
 }
 
-export default function ExportScreen({ route }) {
-  const isFeatured = ({ kind }) => kind === (route.params?.kind ?? "orders");
+export default function ExportScreen() {
   return (
     <StackScreen title="Export">
       <ConnectionNotice activity="Exporting" />

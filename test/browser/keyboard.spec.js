@@ -86,6 +86,19 @@ test("Ctrl+Z undoes a fulfillment step", async ({ roastery, openDevice }) => {
   await expect(getButton(page, "Mark as picking")).toBeFocused();
 });
 
+test("a held Enter makes one fulfillment step", async ({
+  roastery,
+  openDevice,
+}) => {
+  const page = await advanceFromDetail({ roastery, openDevice });
+  await page.keyboard.down("Enter");
+  await expect(page.getByRole("alert")).toContainText("is packed");
+  await page.keyboard.down("Enter");
+  await page.keyboard.up("Enter");
+  await getButton(page, "Back").press("Enter");
+  await expect(getRow(page, "SO-1001")).toContainText("Packed");
+});
+
 test("a toast stays open while its action has the focus", async ({
   roastery,
   openDevice,
