@@ -12,7 +12,8 @@ import Input from "./Input.js";
 /**
  * The form's value is a decimal string, null when empty, or the typed text when
  * that is no number, so that the schema refuses it. `toStored` and `fromStored`
- * convert between the unit that is typed and the one that is stored.
+ * convert between the unit that is typed and the one that is stored, and
+ * `convertMessage` restates an error in the typed unit.
  */
 export default function NumberField({
   name,
@@ -21,6 +22,7 @@ export default function NumberField({
   suffix = "",
   toStored = String,
   fromStored = String,
+  convertMessage = String,
   onChangeText,
   style,
   ...inputProps
@@ -56,7 +58,11 @@ export default function NumberField({
     <FieldFrame
       label={label}
       hint={reading || hint}
-      error={fieldState.error}
+      error={
+        fieldState.error && {
+          message: convertMessage(fieldState.error.message),
+        }
+      }
       style={style}
     >
       <Input

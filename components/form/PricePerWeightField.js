@@ -1,6 +1,6 @@
 import {
-  convertPriceFromKg,
   convertPriceToKg,
+  restoreTypedPrice,
 } from "@drumside/domain/values/pricePerWeight.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import NumberField from "./NumberField.js";
@@ -13,7 +13,7 @@ export default function PricePerWeightField({ label, ...numberFieldProps }) {
       label={`${label} per ${weightUnit}`}
       suffix={currency}
       toStored={(price) => convertPriceToKg(price, weightUnit)}
-      fromStored={(price) => convertPriceFromKg(price, weightUnit)}
+      fromStored={(price) => restoreTypedPrice(price, weightUnit)}
       {...numberFieldProps}
     />
   );

@@ -1,5 +1,6 @@
 import {
   convertFromKg,
+  convertRangeMessage,
   convertTypedWeight,
 } from "@drumside/domain/values/weight.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
@@ -16,6 +17,7 @@ export default function WeightField({ stockKg, ...numberFieldProps }) {
       suffix={weightUnit}
       toStored={(amount) => convertTypedWeight(amount, weightUnit, stockKg)}
       fromStored={(kg) => convertFromKg(kg, weightUnit)}
+      convertMessage={(message) => convertRangeMessage(message, weightUnit)}
       {...numberFieldProps}
     />
   );

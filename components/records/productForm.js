@@ -12,6 +12,7 @@ import { useSuggestedCode } from "../../hooks/useSuggestedCode.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import CodeTextField from "../form/CodeTextField.js";
 import NumberField from "../form/NumberField.js";
+import PricePerWeightField from "../form/PricePerWeightField.js";
 import SegmentField from "../form/SegmentField.js";
 import SelectField from "../form/SelectField.js";
 import TextField from "../form/TextField.js";
@@ -19,7 +20,7 @@ import TextField from "../form/TextField.js";
 const CUSTOM_UNIT = "custom";
 
 const UNIT_OPTIONS = [
-  ...["bag250g", "bag1kg", "bag12oz", "bag5lb"].map((unit) => ({
+  ...["bag250g", "bag1kg", "bag12oz", "bag1lb", "bag5lb"].map((unit) => ({
     value: unit,
     label: `${getUnitLabel(unit)} bag`,
   })),
@@ -32,7 +33,22 @@ const MEASURE_OPTIONS = Object.keys(KG_PER_PACK_MEASURE).map((measure) => ({
   label: measure,
 }));
 
-function ProductFields() {
+/** An order's quantity of loose coffee is whole kg, whatever the roastery weighs in. */
+export function LoosePriceField() {
+  const { weightUnit } = useRoastery();
+  return (
+    <PricePerWeightField
+      name="unitPrice"
+      label="Price"
+      hint={
+        weightUnit === "lb" &&
+        "Loose coffee is ordered in whole kg. To sell by the pound, add a 1 lb pack size."
+      }
+    />
+  );
+}
+
+function ProductFields({ record }) {
   const { currency } = useRoastery();
   const [unit, measure] = useWatch({ name: ["unit", "pack.measure"] });
   useSuggestedCode("products", "sku");
@@ -55,7 +71,11 @@ function ProductFields() {
           />
         </>
       )}
-      <NumberField name="unitPrice" label="Unit price" suffix={currency} />
+      {unit === "kg" && record?.isCoffee !== false ? (
+        <LoosePriceField />
+      ) : (
+        <NumberField name="unitPrice" label="Unit price" suffix={currency} />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
 import { Big, toKg } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
+import { formatWeightLimit } from "../values/weight.js";
 
 function createAmountRefusal(code, message) {
   return new Refusal(code, message, { fields: { deltaKg: message } });
@@ -45,8 +46,9 @@ function createOffset(adjustment, countTime) {
 export function applyAdjustment(lot, entry, context) {
   if (Big(entry.deltaKg).eq(0)) return { lot, adjustments: [] };
   if (Big(entry.deltaKg).abs().gt(MAX_ADJUSTMENT_KG)) {
-    const limit = MAX_ADJUSTMENT_KG.toLocaleString("en-US");
-    const message = `Stock can change by up to ${limit} kg at a time`;
+    const { weightUnit } = context.roastery;
+    const limit = formatWeightLimit(MAX_ADJUSTMENT_KG, weightUnit);
+    const message = `Stock can change by up to ${limit} ${weightUnit} at a time`;
     throw createAmountRefusal("adjustment_too_large", message);
   }
 

@@ -1,9 +1,5 @@
-import { format } from "date-fns/format";
 import { formatLabelCode } from "../codes/labelCode.js";
-import { toLocalDate } from "../values/dates.js";
-
-// A label outlives "Today" and the current year.
-const formatFullDate = (date) => format(toLocalDate(date), "d MMM yyyy");
+import { formatFullDate } from "../values/createFormat.js";
 
 /** The record kinds that have labels, with the type in their `rc:` code. */
 export const LABEL_KINDS = {

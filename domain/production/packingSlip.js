@@ -1,9 +1,8 @@
-import { format } from "date-fns/format";
 import { z } from "zod";
 import { formatLabelCode } from "../codes/labelCode.js";
 import { getGrindLabel } from "../orders/orderLines.js";
 import { getProductLabel } from "../products/product.js";
-import { toLocalDate } from "../values/dates.js";
+import { formatFullDate } from "../values/createFormat.js";
 import { createListSchema, idSchema } from "../values/schemas.js";
 
 const MAX_PACKING_SLIPS = 500;
@@ -15,8 +14,6 @@ export const packingSlipRequestSchema = z.object({
     `One file can have up to ${MAX_PACKING_SLIPS} packing slips`,
   ).refine((orderIds) => orderIds.length > 0, "Choose at least one order"),
 });
-
-const formatFullDate = (date) => format(toLocalDate(date), "d MMM yyyy");
 
 function listRoastDates(records, order, line) {
   const dates = order.allocations

@@ -6,7 +6,30 @@ import {
   toLocalDate,
 } from "./dates.js";
 import { Big } from "./decimal.js";
+import { convertPriceFromKg } from "./pricePerWeight.js";
 import { convertFromKg } from "./weight.js";
+
+/** For print, which outlives "Today" and the current year. */
+export const formatFullDate = (date) =>
+  formatWithPattern(toLocalDate(date), "d MMM yyyy");
+
+/** A currency without minor units, such as IDR, shows no decimals or at least 2. */
+function createMoneyFormatter(languageTag, currency) {
+  const options = { style: "currency", currency, maximumFractionDigits: 4 };
+  const wholeFormat = new Intl.NumberFormat(languageTag, options);
+  const { minimumFractionDigits } = wholeFormat.resolvedOptions();
+  const fractionFormat =
+    minimumFractionDigits >= 2
+      ? wholeFormat
+      : new Intl.NumberFormat(languageTag, {
+          ...options,
+          minimumFractionDigits: 2,
+        });
+  return function formatMoney(amount) {
+    const isWhole = Number.isInteger(Number(amount));
+    return (isWhole ? wholeFormat : fractionFormat).format(String(amount));
+  };
+}
 
 /** Formatters for a reader in `languageTag`, in the roastery's units and zone. */
 export function createFormat({ roastery, languageTag, today }) {
@@ -14,11 +37,7 @@ export function createFormat({ roastery, languageTag, today }) {
   const numberFormat = new Intl.NumberFormat(languageTag, {
     maximumFractionDigits: 4,
   });
-  const moneyFormat = new Intl.NumberFormat(languageTag, {
-    style: "currency",
-    currency,
-    maximumFractionDigits: 4,
-  });
+  const formatMoney = createMoneyFormatter(languageTag, currency);
   const relativeDayNames = {
     [shiftDate(today, -1)]: "Yesterday",
     [today]: "Today",
@@ -33,10 +52,9 @@ export function createFormat({ roastery, languageTag, today }) {
   /** Omits the year if it is the current one. */
   function formatCalendarDate(date) {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatWithPattern(
-      toLocalDate(date),
-      isCurrentYear ? "d MMM" : "d MMM yyyy",
-    );
+    return isCurrentYear
+      ? formatWithPattern(toLocalDate(date), "d MMM")
+      : formatFullDate(date);
   }
 
   const formatDate = (date) =>
@@ -45,7 +63,9 @@ export function createFormat({ roastery, languageTag, today }) {
   return {
     today,
     formatNumber,
-    formatMoney: (amount) => moneyFormat.format(String(amount)),
+    formatMoney,
+    formatPricePerWeight: (pricePerKg) =>
+      `${formatMoney(convertPriceFromKg(pricePerKg, weightUnit))} per\u00a0${weightUnit}`,
     formatWeight,
     formatWeightDelta: (kg) =>
       (Big(kg).lt(0) ? "−" : "+") + formatWeight(Big(kg).abs()),

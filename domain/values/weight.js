@@ -1,4 +1,4 @@
-import { Big, toKg } from "./decimal.js";
+import { Big, isPositive, toKg } from "./decimal.js";
 
 export const WEIGHT_UNITS = {
   kg: { kgPerUnit: "1", decimalPlaces: 3 },
@@ -31,4 +31,33 @@ export function restoreExactKg(kg, unit) {
   const { kgPerUnit } = WEIGHT_UNITS[unit];
   const exactKg = Big(kg).div(kgPerUnit).round().times(kgPerUnit);
   return Big(kg).eq(toKg(exactKg)) ? exactKg : Big(kg);
+}
+
+/** A limit in `unit`. `roundingMode` rounds it towards the accepted side. */
+export function formatWeightLimit(kg, unit, roundingMode = Big.roundDown) {
+  const { kgPerUnit, decimalPlaces } = WEIGHT_UNITS[unit];
+  const amount = Big(kg).div(kgPerUnit);
+  const rounded = amount.round(
+    amount.abs().lt(1) ? decimalPlaces : 0,
+    roundingMode,
+  );
+  return rounded.toNumber().toLocaleString("en-US");
+}
+
+/** Restates the range in a message of `createKgSchema`, which knows only kg. */
+export function convertRangeMessage(message, unit) {
+  return message.replace(
+    /between (\S+) and (\S+) kg$/,
+    (_, minText, maxText) => {
+      const [minKg, maxKg] = [minText, maxText].map((text) =>
+        text.replaceAll(",", ""),
+      );
+      const min = formatWeightLimit(
+        minKg,
+        unit,
+        isPositive(minKg) ? Big.roundUp : Big.roundDown,
+      );
+      return `between ${min} and ${formatWeightLimit(maxKg, unit)} ${unit}`;
+    },
+  );
 }

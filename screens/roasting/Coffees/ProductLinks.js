@@ -1,19 +1,17 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { getUnitLabel } from "@drumside/domain/products/units.js";
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
 import ListRow from "../../../components/ListRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
-import { joinDetails } from "../../../utils/joinDetails.js";
 import RowsCard from "../RowsCard.js";
 import { useAddPack } from "./useAddPack.js";
 
 /** Links to the name and price of `product` and of each of its packs. */
 export default function ProductLinks({ product }) {
   const navigation = useNavigation();
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatPricePerWeight } = useFormat();
   const addPack = useAddPack();
   const packs = useRecordsWhere("products", "coffeeId", product.id);
   return (
@@ -24,11 +22,12 @@ export default function ProductLinks({ product }) {
         <ListRow
           key={item.id}
           title={getProductLabel(item)}
-          subtitle={joinDetails(
-            item.sku,
-            getProductRole(item) === "coffee" && getUnitLabel(item.unit),
-          )}
-          value={formatMoney(item.unitPrice)}
+          subtitle={item.sku}
+          value={
+            getProductRole(item) === "coffee"
+              ? formatPricePerWeight(item.unitPrice)
+              : formatMoney(item.unitPrice)
+          }
           onPress={() =>
             navigation.navigate("ProductEditor", { productId: item.id })
           }

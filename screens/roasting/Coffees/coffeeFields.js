@@ -1,9 +1,9 @@
 import AppText from "../../../components/AppText.js";
 import CodeTextField from "../../../components/form/CodeTextField.js";
 import NumberField from "../../../components/form/NumberField.js";
-import PricePerWeightField from "../../../components/form/PricePerWeightField.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
+import { LoosePriceField } from "../../../components/records/productForm.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
 import LotListField from "../LotListField.js";
 
@@ -17,7 +17,7 @@ export function NewCoffeeFields() {
     <>
       <TextField name="name" label="Name" />
       <CodeTextField name="sku" label="SKU" />
-      <PricePerWeightField name="unitPrice" label="Price" />
+      <LoosePriceField />
     </>
   );
 }

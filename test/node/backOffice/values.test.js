@@ -3,8 +3,8 @@ import { test } from "node:test";
 import { suggestCode } from "@drumside/domain/customers/suggestCode.js";
 import { Big, toUnitPrice } from "@drumside/domain/values/decimal.js";
 import {
-  convertPriceFromKg,
   convertPriceToKg,
+  restoreTypedPrice,
 } from "@drumside/domain/values/pricePerWeight.js";
 import fc from "fast-check";
 import { sortRows } from "../../../components/table/sortRows.js";
@@ -46,10 +46,7 @@ test("any cost typed per lb reads back unchanged", () => {
   fc.assert(
     fc.property(fc.nat(), (tenThousandths) => {
       const cost = toUnitPrice(Big(tenThousandths).div(10_000));
-      assert.equal(
-        convertPriceFromKg(convertPriceToKg(cost, "lb"), "lb"),
-        cost,
-      );
+      assert.equal(restoreTypedPrice(convertPriceToKg(cost, "lb"), "lb"), cost);
     }),
     { seed: 1 },
   );
