@@ -74,7 +74,7 @@ export const completeRoast = {
       records.get("productionOrders", input.id),
       context,
     );
-    const productionOrder = resolveProductionOrder(overlay, input, roastDate);
+    const productionOrder = resolveProductionOrder(overlay, context, roastDate);
     assertNotDone(productionOrder);
     assertNotInFuture(roastDate, context);
 

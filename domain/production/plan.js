@@ -1,8 +1,9 @@
 import { isDueBy } from "../orders/orderState.js";
 import { OPEN_DEMAND_KEY } from "../records/indexKeys.js";
 import { compareStrings, groupBy } from "../values/collections.js";
-import { Big, isPositive } from "../values/decimal.js";
+import { Big } from "../values/decimal.js";
 import { isFresh } from "./batch.js";
+import { calculateChargedKg, countLoads } from "./charges.js";
 import { listRequirements } from "./packing.js";
 import {
   listActiveProductionOrders,
@@ -11,7 +12,7 @@ import {
 } from "./sharedStock.js";
 import {
   addKg,
-  calculateGreenKg,
+  calculateRoastedKg,
   getExcessKg,
   splitByRecipe,
   splitKg,
@@ -37,14 +38,6 @@ export async function readPlan(source) {
   );
 }
 
-function countLoads(greenKg, { drumLoadKg }) {
-  if (!isPositive(greenKg)) return 0;
-  return Big(greenKg)
-    .div(drumLoadKg ?? greenKg)
-    .round(0, Big.roundUp)
-    .toNumber();
-}
-
 function planCoffee(records, product, demand, { roastDate, roastery }) {
   const batches = listBatchesInStock(records, product.id);
   const productionOrders = listActiveProductionOrders(records, product.id);
@@ -55,7 +48,8 @@ function planCoffee(records, product, demand, { roastDate, roastery }) {
   );
   const plannedKg = sumKg(productionOrders, "targetKg");
   const shortKg = getExcessKg(orderedKg, addKg(freshKg, plannedKg));
-  const greenKg = calculateGreenKg(shortKg, product);
+  const loadCount = countLoads(shortKg, product);
+  const greenKg = calculateChargedKg(shortKg, product, roastery, loadCount);
   return {
     product,
     demand,
@@ -67,7 +61,7 @@ function planCoffee(records, product, demand, { roastDate, roastery }) {
     shortKg,
     greenKg,
     inputs: splitByRecipe(greenKg, product.recipe),
-    loadCount: countLoads(greenKg, product),
+    loadCount,
   };
 }
 
@@ -96,9 +90,21 @@ export const countPlanLoads = (plan) =>
   plan.reduce((sum, { loadCount }) => sum + loadCount, 0);
 
 /** Even `{targetKg, inputs}` loads that sum to a plan row's weights, lot by lot. */
-export function splitIntoLoads({ shortKg, greenKg, inputs, loadCount }) {
+export function splitIntoLoads({
+  product,
+  shortKg,
+  greenKg,
+  inputs,
+  loadCount,
+}) {
+  if (loadCount === 0) return [];
   const evenRatios = Array(loadCount).fill(1);
-  const targetWeights = splitKg(shortKg, evenRatios);
+  // A yield is an estimate, so it is stated in tens of grams.
+  const loadYieldKg = Big(calculateRoastedKg(greenKg, product))
+    .div(loadCount)
+    .round(2, Big.roundDown);
+  const surplusKg = getExcessKg(loadYieldKg.times(loadCount), shortKg);
+  const targetWeights = splitKg(addKg(shortKg, surplusKg), evenRatios);
   const remainingKgByLotId = new Map(
     inputs.map(({ lotId, kg }) => [lotId, kg]),
   );

@@ -8,8 +8,9 @@ import {
   createIdSchema,
   createKgSchema,
 } from "../values/schemas.js";
+import { calculateChargedKg } from "./charges.js";
 import { getStockProduct, readSharedStock } from "./sharedStock.js";
-import { calculateGreenKg, splitByRecipe } from "./weights.js";
+import { splitByRecipe } from "./weights.js";
 
 export const coffeeIdSchema = createIdSchema("Choose a coffee");
 
@@ -38,17 +39,18 @@ export function assertNotDone(productionOrder) {
 }
 
 /** The `{inputs, lotId}` that yield `targetKg`, from `lotId` or else the recipe. */
-export function planInputs(records, { productId, targetKg, lotId }) {
+export function planInputs(records, { productId, targetKg, lotId }, roastery) {
   const product = getStockProduct(records, productId);
   if (lotId) requireRecord(records, "lots", lotId);
   const recipe = lotId ? [{ lotId, parts: 1 }] : product.recipe;
-  const inputs = splitByRecipe(calculateGreenKg(targetKg, product), recipe);
+  const greenKg = calculateChargedKg(targetKg, product, roastery);
+  const inputs = splitByRecipe(greenKg, recipe);
   return { inputs, lotId: getSoleLotId(inputs) };
 }
 
 function finalizeProductionOrder(
   productionOrder,
-  { records, input },
+  { records, input, roastery },
   previous,
 ) {
   if (previous) assertNotDone(previous);
@@ -60,7 +62,7 @@ function finalizeProductionOrder(
   const lotId = isChanged("productId") ? input.lotId : productionOrder.lotId;
   return {
     ...productionOrder,
-    ...planInputs(records, { ...productionOrder, lotId }),
+    ...planInputs(records, { ...productionOrder, lotId }, roastery),
   };
 }
 

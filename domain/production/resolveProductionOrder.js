@@ -31,9 +31,10 @@ export async function readProductionOrder(source, { id, productId }) {
  */
 export function resolveProductionOrder(
   overlay,
-  { id, productId, targetKg },
+  { input, roastery },
   roastDate,
 ) {
+  const { id, productId, targetKg } = input;
   if (overlay.get("productionOrders", id) || !productId) {
     return requireRecord(overlay, "productionOrders", id);
   }
@@ -48,7 +49,7 @@ export function resolveProductionOrder(
     roastDate,
     state: "planned",
     batchId: null,
-    ...planInputs(overlay, { productId, targetKg: targetKg ?? 0 }),
+    ...planInputs(overlay, { productId, targetKg: targetKg ?? 0 }, roastery),
   };
 }
 

@@ -28,7 +28,7 @@ export const startRoast = {
     const overlay = new RecordSet(records);
     const productionOrder = resolveProductionOrder(
       overlay,
-      input,
+      { input, roastery },
       getZonedDate(at, roastery.timeZone),
     );
     // A refusal would hold back the roast that is queued after this change.

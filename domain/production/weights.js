@@ -61,7 +61,8 @@ export function splitByRecipe(greenKg, recipe) {
     .filter(({ kg }) => isPositive(kg));
 }
 
-const getYieldPct = (product) => Big(100).minus(product.roastLossPct ?? 0);
+export const getYieldPct = (product) =>
+  Big(100).minus(product.roastLossPct ?? 0);
 
 export function calculateGreenKg(roastedKg, product) {
   return toKg(Big(roastedKg).times(100).div(getYieldPct(product)));

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
+import { Big, sumDecimals } from "../values/decimal.js";
 import {
   createDecimalSchema,
   createIdSchema,
@@ -58,6 +59,13 @@ export function getProductRole({ isCoffee, coffeeId, unit }) {
   return unit === "kg" ? "coffee" : "standalone";
 }
 
+/** The share of `lotId` in `recipe`, to one decimal. */
+export function calculateSharePct(recipe, lotId) {
+  const totalParts = sumDecimals(recipe.map(({ parts }) => parts));
+  const { parts } = recipe.find((component) => component.lotId === lotId);
+  return Big(parts).times(100).div(totalParts).round(1).toFixed();
+}
+
 export const hasOwnStock = (product) => product.isCoffee && !product.coffeeId;
 
 /** The id of the product whose roasted stock `product` uses. */
@@ -82,7 +90,7 @@ function assertValidLink(records, { id, coffeeId }) {
     throw createFieldRefusal(
       "invalid_coffee",
       "coffeeId",
-      "Choose another coffee that is sold per kg",
+      "Choose another coffee that is sold loose",
     );
   }
 }
@@ -92,14 +100,14 @@ function assertNoRecipeOrPacks(records, { id, recipe }) {
     throw createFieldRefusal(
       "invalid_coffee",
       "unit",
-      "Only a coffee that is sold per kg can have a recipe",
+      "Only a coffee that is sold loose can have a recipe",
     );
   }
   if (records.findBy("products", "coffeeId", id).length > 0) {
     throw createFieldRefusal(
       "coffee_has_packs",
       "unit",
-      "Pack sizes share this coffee's stock, so it must stay a coffee sold per kg",
+      "Pack sizes share this coffee's stock, so it must stay a coffee sold loose",
     );
   }
 }

@@ -1,14 +1,11 @@
 import { summarizeActiveOrders } from "@drumside/domain/production/overview.js";
-import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import EmptyState from "../../components/EmptyState.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import ActiveOrderCard from "./ActiveOrderCard.js";
 import GroupedList from "./GroupedList.js";
 
 export default function ActiveOrderList() {
-  const navigation = useNavigation();
   const { formatDate, formatNumber, formatWeight } = useFormat();
   const productionOrders = useRecords("productionOrders");
   const { groups, totalKg, roastingCount, plannedCount } = useMemo(
@@ -24,18 +21,12 @@ export default function ActiveOrderList() {
         Planned: formatNumber(plannedCount),
       }}
       ItemComponent={ActiveOrderCard}
-      empty={
-        <EmptyState
-          icon="flame-outline"
-          title="No active production orders"
-          message="Roasts appear here once they are planned."
-          action={{
-            label: "Open Roast day",
-            variant: "secondary",
-            onPress: () => navigation.navigate("RoastDay"),
-          }}
-        />
-      }
+      section={groups.length > 0 ? "roasts" : "plan"}
+      emptyStateProps={{
+        icon: "flame-outline",
+        title: "No active production orders",
+        message: "Roasts appear here once they are planned.",
+      }}
     />
   );
 }

@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import AppText from "../../components/AppText.js";
+import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
+import EmptyState from "../../components/EmptyState.js";
 import FigureStrip from "../../components/FigureStrip.js";
 import RecordList from "../../components/RecordList.js";
 import Row from "../../components/Row.js";
@@ -24,8 +27,23 @@ function ListEntry({ item: { Component, value } }) {
   return <Component item={value} />;
 }
 
-/** `groups` are `{key, title, totalKg, records}`, flattened so each row is virtualized. */
-export default function GroupedList({ groups, figures, ItemComponent, empty }) {
+/**
+ * `groups` are `{key, title, totalKg, records}`, flattened so each row is
+ * virtualized. The list is read only, and links to `section` of Roast day.
+ */
+export default function GroupedList({
+  groups,
+  figures,
+  ItemComponent,
+  section,
+  emptyStateProps,
+}) {
+  const navigation = useNavigation();
+  const roastDayAction = {
+    label: "Open Roast day",
+    variant: "secondary",
+    onPress: () => navigation.navigate("RoastDay", { section }),
+  };
   const entries = useMemo(
     () =>
       groups.flatMap((group) => [
@@ -41,6 +59,7 @@ export default function GroupedList({ groups, figures, ItemComponent, empty }) {
   const header = (
     <Card>
       <FigureStrip figures={figures} />
+      <Button {...roastDayAction} isCompact />
     </Card>
   );
   return (
@@ -48,7 +67,7 @@ export default function GroupedList({ groups, figures, ItemComponent, empty }) {
       items={entries}
       ItemComponent={ListEntry}
       header={entries.length > 0 ? header : null}
-      empty={empty}
+      empty={<EmptyState {...emptyStateProps} action={roastDayAction} />}
     />
   );
 }

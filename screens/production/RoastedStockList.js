@@ -1,7 +1,5 @@
 import { summarizeRoastedStock } from "@drumside/domain/production/overview.js";
-import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import EmptyState from "../../components/EmptyState.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
@@ -9,7 +7,6 @@ import GroupedList from "./GroupedList.js";
 import RoastedBatchCard from "./RoastedBatchCard.js";
 
 export default function RoastedStockList() {
-  const navigation = useNavigation();
   const { today, formatNumber, formatWeight } = useFormat();
   const roastery = useRoastery();
   const batches = useRecords("roastedStock");
@@ -27,18 +24,12 @@ export default function RoastedStockList() {
         Batches: formatNumber(batchCount),
       }}
       ItemComponent={RoastedBatchCard}
-      empty={
-        <EmptyState
-          icon="cube-outline"
-          title="No roasted stock"
-          message="Batches appear here once a roast is recorded."
-          action={{
-            label: "Open Roast day",
-            variant: "secondary",
-            onPress: () => navigation.navigate("RoastDay"),
-          }}
-        />
-      }
+      section="shelf"
+      emptyStateProps={{
+        icon: "cube-outline",
+        title: "No roasted stock",
+        message: "Batches appear here once a roast is recorded.",
+      }}
     />
   );
 }

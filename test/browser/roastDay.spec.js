@@ -14,13 +14,11 @@ import {
   pressButton,
   setOffline,
 } from "./support/actions.js";
+import { chooseOption } from "./support/backOfficeActions.js";
 import { expect, test } from "./support/fixtures.js";
 import { addLine, chooseCustomer } from "./support/orderActions.js";
 
 const getGroup = (scope, name) => scope.getByRole("group", { name });
-
-const chooseOption = (scope, name) =>
-  scope.getByRole("radio", { name }).click();
 
 const expectText = (page, text) =>
   expect(getVisibleText(page, text)).toBeVisible();
@@ -238,8 +236,6 @@ test("a roast that fails for lack of green is resent with a correction", async (
     reason: "loss",
   });
   await setOffline(page, false);
-  await goBack(page, 1);
-  await getRow(page, "Sync status").click();
   await pressButton(page, "Edit");
   await expectText(page, "The books are 2 kg short of ETH-1");
   await pressButton(page, "Correct ETH-1");

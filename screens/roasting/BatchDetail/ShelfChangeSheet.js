@@ -45,6 +45,7 @@ export default function ShelfChangeSheet({
         name="kg"
         label={weightLabel}
         stockKg={onHandKg}
+        autoFocus
         hint={`The books show ${formatWeight(onHandKg)}.`}
       />
       <TextField name="note" label="Note" placeholder="Optional" />

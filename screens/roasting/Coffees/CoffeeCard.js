@@ -1,7 +1,9 @@
-import { getProductRole } from "@drumside/domain/products/coffee.js";
+import {
+  calculateSharePct,
+  getProductRole,
+} from "@drumside/domain/products/coffee.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { getUnitLabel } from "@drumside/domain/products/units.js";
-import { Big, sumDecimals } from "@drumside/domain/values/decimal.js";
+import { getUnitKg, getUnitLabel } from "@drumside/domain/products/units.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import Card from "../../../components/Card.js";
@@ -16,23 +18,19 @@ function getDetails(product, records, { formatNumber, formatWeight }) {
   if (getProductRole(product) !== "coffee") {
     return { SKU: sku, Coffee: records.get("products", coffeeId)?.name };
   }
-  const totalParts = sumDecimals(recipe.map(({ parts }) => parts));
-  const components = recipe.map(({ lotId, parts }) => {
-    const sharePct = Big(parts).times(100).div(totalParts).round(1);
-    return `${formatNumber(sharePct)}% ${records.get("lots", lotId).code}`;
-  });
+  const components = recipe.map(
+    ({ lotId }) =>
+      `${formatNumber(calculateSharePct(recipe, lotId))}% ${records.get("lots", lotId).code}`,
+  );
   const packs = records
     .findBy("products", "coffeeId", id)
-    .filter(({ isArchived }) => !isArchived);
+    .filter(({ isArchived }) => !isArchived)
+    .sort((left, right) => getUnitKg(left.unit).cmp(getUnitKg(right.unit)));
   return {
     Recipe: components.join("\n") || "None yet",
     "Roast loss": roastLossPct && `${formatNumber(roastLossPct)}%`,
     "Drum load": drumLoadKg && formatWeight(drumLoadKg),
-    Packs:
-      packs
-        .map(({ unit }) => getUnitLabel(unit))
-        .sort()
-        .join(", ") || "None yet",
+    Packs: packs.map(({ unit }) => getUnitLabel(unit)).join(", ") || "None yet",
   };
 }
 

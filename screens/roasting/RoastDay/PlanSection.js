@@ -5,7 +5,6 @@ import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
-import EmptyState from "../../../components/EmptyState.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import Notice from "../../../components/Notice.js";
 import RecordList from "../../../components/RecordList.js";
@@ -18,6 +17,7 @@ import {
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
 import RowsCard from "../RowsCard.js";
+import EmptyPlan from "./EmptyPlan.js";
 import PlanCard from "./PlanCard.js";
 import { usePlan } from "./usePlan.js";
 
@@ -95,13 +95,7 @@ export default function PlanSection({ dueBy }) {
         ) : null
       }
       footer={<PlanFooter greenNeeds={greenNeeds} dueBy={dueBy} />}
-      empty={
-        <EmptyState
-          icon="flame-outline"
-          title="Nothing to roast"
-          message="No confirmed order is waiting by this day. Choose a later day, or confirm an order."
-        />
-      }
+      empty={<EmptyPlan />}
     />
   );
 }

@@ -5,6 +5,7 @@ import { memo } from "react";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
+import Column from "../../../components/Column.js";
 import DividedList from "../../../components/DividedList.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import IconButton from "../../../components/IconButton.js";
@@ -14,8 +15,9 @@ import Row from "../../../components/Row.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
-import { useEngine } from "../../../hooks/useWorkspace.js";
+import { useEngine, useWorkspace } from "../../../hooks/useWorkspace.js";
 import { presets, statuses } from "../../../theme/index.js";
+import FailedChanges from "../../sync/FailedChanges.js";
 import LossPill from "../LossPill.js";
 import LotLinkRow from "../LotLinkRow.js";
 import ProductionOrderSheet from "../ProductionOrderSheet.js";
@@ -65,6 +67,9 @@ function RoastCard({ item: productionOrder }) {
   const { today, formatDate, formatWeight } = useFormat();
   const title = useProductLabel(productId);
   const batch = useRecord("roastedStock", batchId);
+  const hasFailed = useWorkspace(({ failedIds }) =>
+    failedIds.has(productionOrder.id),
+  );
   if (batch) {
     return (
       <BatchCard batch={batch} kg={batch.roastedKg}>
@@ -74,6 +79,14 @@ function RoastCard({ item: productionOrder }) {
     );
   }
 
+  // Recording the load afresh would leave its typed weights in the failed change.
+  if (hasFailed) {
+    return (
+      <Column>
+        <FailedChanges recordId={productionOrder.id} />
+      </Column>
+    );
+  }
   const isActive = state !== "done";
   return (
     <Card

@@ -5,11 +5,13 @@ import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import AcceptPlanButton from "./AcceptPlanButton.js";
 import DueDayPicker from "./DueDayPicker.js";
+import OpeningBatchButton from "./OpeningBatchButton.js";
 import PackingSlipButtons from "./PackingSlipButtons.js";
 import PackSection from "./PackSection.js";
 import PlanSection from "./PlanSection.js";
-import RoastsSection, { RoastButtons } from "./RoastsSection.js";
-import ShelfSection, { OpeningBatchButton } from "./ShelfSection.js";
+import RoastButtons from "./RoastButtons.js";
+import RoastsSection from "./RoastsSection.js";
+import ShelfSection from "./ShelfSection.js";
 import { useDueBy } from "./useDueBy.js";
 
 const SECTIONS = {

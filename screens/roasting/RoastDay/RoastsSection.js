@@ -1,45 +1,17 @@
 import { compareStrings } from "@drumside/domain/values/collections.js";
-import { useNavigation } from "@react-navigation/native";
-import Button from "../../../components/Button.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ProgressBar from "../../../components/ProgressBar.js";
 import RecordList from "../../../components/RecordList.js";
-import Row from "../../../components/Row.js";
 import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
-import { useSheet } from "../../../hooks/useSheet.js";
-import { presets, spacing } from "../../../theme/index.js";
-import ProductionOrderSheet from "../ProductionOrderSheet.js";
+import { spacing } from "../../../theme/index.js";
 import RoastCard from "./RoastCard.js";
 
 const STATE_RANKS = { roasting: 0, planned: 1, done: 2 };
 
 const getSortKey = ({ state, roastDate, productId }) =>
   STATE_RANKS[state] + roastDate + productId;
-
-export function RoastButtons() {
-  const navigation = useNavigation();
-  const openSheet = useSheet();
-  return (
-    <Row gap={10} isWrapping>
-      <Button
-        label="Add a load"
-        variant="secondary"
-        isCompact
-        onPress={() => openSheet(ProductionOrderSheet)}
-        style={presets.grow}
-      />
-      <Button
-        label="Record a roast"
-        variant="secondary"
-        isCompact
-        onPress={() => navigation.navigate("RoastEditor")}
-        style={presets.grow}
-      />
-    </Row>
-  );
-}
 
 function DayProgress({ productionOrders }) {
   const doneCount = productionOrders.filter(

@@ -9,24 +9,9 @@ import FigureStrip from "../../../components/FigureStrip.js";
 import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
-import { useSheet } from "../../../hooks/useSheet.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import FreshnessPill from "../FreshnessPill.js";
-import OpeningBatchSheet from "../OpeningBatchSheet.js";
 import BatchCard from "./BatchCard.js";
-
-export function OpeningBatchButton() {
-  const openSheet = useSheet();
-  return (
-    <Button
-      label="Add roasted coffee"
-      icon="add"
-      variant="secondary"
-      isCompact
-      onPress={() => openSheet(OpeningBatchSheet)}
-    />
-  );
-}
 
 function ShelfCard({ item: batch }) {
   return (

@@ -40,7 +40,7 @@ const renderGreenWeight = (itemName, style) => (
 
 function RoastEditor({ productionOrder, batch, failedChange }) {
   const navigation = useNavigation();
-  const { today } = useFormat();
+  const { today, formatWeight } = useFormat();
   const record = batch ?? productionOrder;
   const productLabel = useProductLabel(record?.productId);
 
@@ -85,7 +85,15 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
       )}
       <Card title={record && productLabel}>
         {!record && <CoffeeField onPicked={fillFromRecipe} />}
-        <WeightField name="roastedKg" label="Roasted out" />
+        <WeightField
+          name="roastedKg"
+          label="Roasted out"
+          hint={
+            productionOrder &&
+            `The target is ${formatWeight(productionOrder.targetKg)}. Type what the scale shows.`
+          }
+          autoFocus={Boolean(productionOrder) && !failedChange}
+        />
       </Card>
       <Card>
         <LotListField

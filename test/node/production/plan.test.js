@@ -129,7 +129,8 @@ test("accepting a plan again creates only what is still short", async () => {
   await scenario.runCommand(acceptPlan, PLAN_DATES);
   assert.deepEqual(
     scenario.records.list("productionOrders").map(({ targetKg }) => targetKg),
-    ["10.000", "3.000"],
+    // The yields of 11.8 and 3.5 kg of green.
+    ["10.030", "2.970"],
   );
 });
 
@@ -190,7 +191,7 @@ test("a coffee with packs cannot stop being a coffee", async () => {
 test("a pack cannot point to another pack", async () => {
   const { addProduct, coffee } = await createRoastingScenario();
   const pack = await addProduct({ coffeeId: coffee.id });
-  await assert.rejects(addProduct({ coffeeId: pack.id }), /sold per kg/);
+  await assert.rejects(addProduct({ coffeeId: pack.id }), /sold loose/);
 });
 
 test("the pick list sums by product and grind", async () => {

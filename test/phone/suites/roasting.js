@@ -61,7 +61,21 @@ testScreen("RoastDay", "plans a roast for an order", async (phone) => {
   await phone.openScreen();
   await pressButton("Plan 1 roast");
   await phone.expectStoredRecords("productionOrders", [
-    { productId, state: "planned", targetKg: "5.000" },
+    { productId, state: "planned", targetKg: "5.010" },
+  ]);
+});
+
+testScreen("RoastDay", "adds a load by its green weight", async (phone) => {
+  const { lot } = await addLotAndCoffee(phone.roastery);
+  await phone.openScreen();
+  await pressRadio("Roasts");
+  await pressButton("Add a load");
+  await fillField("Green in", "12");
+  await pressButton(/^Coffee:/);
+  await pressButton(/^Guji Natural/);
+  await pressButton("Save load");
+  await phone.expectStoredRecords("productionOrders", [
+    { targetKg: "10.200", inputs: [{ lotId: lot.id, kg: "12.000" }] },
   ]);
 });
 
