@@ -87,6 +87,12 @@ export function listFormFields(form) {
   return Object.keys({ ...scales, ...penalties });
 }
 
+/** The attributes that rate the coffee's quality, without the per-cup checks. */
+export function listProfileFields(form) {
+  const { scales } = CUPPING_FORMS[form];
+  return Object.keys(scales).filter((field) => scales[field] !== PER_CUP_SCALE);
+}
+
 export function hasChangedScores(previous, cupping) {
   return SCORING_FIELDS.some((field) => cupping[field] !== previous[field]);
 }

@@ -8,3 +8,11 @@ export function stepScore(value, { min, max, step }, direction) {
   const stepped = (roundBack(value / step) + direction) * step;
   return Math.min(max, Math.max(min, stepped));
 }
+
+/** Every value on `scale`, from the lowest. */
+export function listScaleValues({ min, max, step }) {
+  return Array.from(
+    { length: (max - min) / step + 1 },
+    (_, index) => min + index * step,
+  );
+}

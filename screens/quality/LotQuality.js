@@ -1,12 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
+import IconButton from "../../components/IconButton.js";
 import ListRow from "../../components/ListRow.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { colors } from "../../theme/index.js";
 import CuppingRow from "./CuppingRow.js";
 import Measurements from "./Measurements.js";
+import { useAddAction } from "./useAddAction.js";
 import { useQualityRecords } from "./useQualityRecords.js";
 
 const PREVIEW_COUNT = 3;
@@ -14,8 +18,20 @@ const PREVIEW_COUNT = 3;
 function LatestRecordsCard({ title, kind, lotId, renderRecord }) {
   const navigation = useNavigation();
   const records = useQualityRecords(kind, lotId);
+  const addAction = useAddAction(kind, lotId);
   return (
-    <Card title={title}>
+    <Card
+      title={title}
+      accessory={
+        <IconButton
+          {...addAction}
+          isFlat
+          icon="add"
+          color={colors.primary}
+          style={styles.add}
+        />
+      }
+    >
       {records.length === 0 ? (
         <AppText variant="secondary">No {kind} yet.</AppText>
       ) : (
@@ -66,3 +82,7 @@ export default function LotQuality({ lotId }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  add: { margin: -10 },
+});

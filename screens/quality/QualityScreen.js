@@ -10,6 +10,7 @@ import { listOptions } from "../../utils/listOptions.js";
 import AnalysisCard from "./AnalysisCard.js";
 import LotFilter from "./LotFilter.js";
 import SessionCard from "./SessionCard.js";
+import { useAddAction } from "./useAddAction.js";
 import { useQualityRecords } from "./useQualityRecords.js";
 
 const SEGMENTS = {
@@ -29,6 +30,7 @@ export default function QualityScreen({ navigation, route }) {
   const lotId = route.params?.lotId;
   const [kind, setKind] = useRouteChoice("kind", Object.keys(SEGMENTS));
   const records = useQualityRecords(kind, lotId);
+  const addAction = useAddAction(kind, lotId);
   const items = useMemo(
     () => (kind === "cuppings" ? groupSessions(records) : records),
     [kind, records],
@@ -38,6 +40,7 @@ export default function QualityScreen({ navigation, route }) {
     <StackScreen
       title="Quality"
       hasOwnScroll
+      addAction={addAction}
       headerAction={<RefreshButton />}
       toolbar={
         <>
@@ -62,11 +65,11 @@ export default function QualityScreen({ navigation, route }) {
           <EmptyState
             icon={SEGMENTS[kind].icon}
             title={lotId ? `No ${kind} of this lot` : `No ${kind} yet`}
-            message="They are entered or imported in the back office."
-            action={{
-              label: "Open the back office",
-              variant: "secondary",
-              onPress: () => navigation.navigate("BackOffice"),
+            message="Results appear here, and on each lot."
+            action={{ ...addAction, label: "Add the first", icon: "add" }}
+            secondaryAction={{
+              label: "Import a list",
+              onPress: () => navigation.navigate("Import", { kind }),
             }}
           />
         }

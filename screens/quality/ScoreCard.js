@@ -1,6 +1,7 @@
 import {
   CUPPING_FORMS,
   listFormFields,
+  listProfileFields,
   SCORING_LABELS,
 } from "@drumside/domain/quality/cuppingForms.js";
 import AppText from "../../components/AppText.js";
@@ -17,18 +18,14 @@ import RadarChart from "./RadarChart.js";
 const MIN_AXIS_COUNT = 3;
 
 function ProfileChart({ cupping }) {
-  const { scales } = CUPPING_FORMS[cupping.form];
-  // Per-cup scores have another scale and are nearly always 10.
-  const axes = Object.keys(scales)
-    .filter(
-      (field) => scales[field] === scales.overall && cupping[field] !== null,
-    )
+  const axes = listProfileFields(cupping.form)
+    .filter((field) => cupping[field] !== null)
     .map((field) => ({
       label: SCORING_LABELS[field],
       value: Number(cupping[field]),
     }));
   if (axes.length < MIN_AXIS_COUNT) return null;
-  const { min, max } = scales.overall;
+  const { min, max } = CUPPING_FORMS[cupping.form].scales.overall;
   return (
     <RadarChart
       label="Radar chart of the scores"

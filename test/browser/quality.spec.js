@@ -109,6 +109,36 @@ test("editing a saved cupping's attribute recomputes its total", async ({
   });
 });
 
+test("a lot is scored by tap, drag and keyboard", async ({
+  roastery,
+  openDevice,
+}) => {
+  const lot = await roastery.addLot();
+  const page = await openDevice();
+  const getScale = (name) => page.getByRole("slider", { name });
+  await openTab(page, "Inventory");
+  await getRow(page, lot.code).click();
+  await pressButton(page, "New cupping");
+
+  await getScale("Aroma").getByText("9").click();
+  await getScale("Flavour").getByText("8").hover();
+  await page.mouse.down();
+  await getScale("Flavour").getByText("9").hover();
+  await getScale("Flavour").getByText("10").hover();
+  await page.mouse.up();
+  for (const key of ["6", "ArrowRight", "Enter"]) {
+    await getScale("Body").press(key);
+  }
+  await pressButton(page, "Save cupping");
+
+  await expectStoredRecord(roastery, "cuppings", {
+    lotId: lot.id,
+    aroma: "9",
+    flavor: "10",
+    body: "6.25",
+  });
+});
+
 test("an analysis with unusual moisture is flagged", async ({
   roastery,
   openDevice,

@@ -19,6 +19,7 @@ import { useSessionForm } from "./useSessionForm.js";
 export default function CuppingSessionEditorScreen({ navigation, route }) {
   const failedChange = useOpenChange(route.params?.changeId);
   const { form, activeIndex, activeKey, ...actions } = useSessionForm({
+    firstLotId: route.params?.lotId,
     failedChange,
     onSaved: ({ payload }) =>
       navigation.replace("CuppingResult", {

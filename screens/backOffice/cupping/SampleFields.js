@@ -1,6 +1,7 @@
 import {
   CUP_COUNT_SCALE,
   CUPPING_FORMS,
+  listProfileFields,
   SCORING_LABELS,
 } from "@drumside/domain/quality/cuppingForms.js";
 import Column from "../../../components/Column.js";
@@ -8,17 +9,19 @@ import NumberField from "../../../components/form/NumberField.js";
 import TextField from "../../../components/form/TextField.js";
 import { spacing } from "../../../theme/index.js";
 import LotField from "../editors/LotField.js";
-import StepperField from "./StepperField.js";
+import ScoreField from "./ScoreField.js";
 
 /** The lot, scores and notes of one sample. `prefix` starts each field's name. */
 export default function SampleFields({ cuppingForm, prefix = "" }) {
   const { scales, penalties } = CUPPING_FORMS[cuppingForm];
-  const renderStepper = (field, scale, toStored) => (
-    <StepperField
+  const profileFields = listProfileFields(cuppingForm);
+  const renderScore = (field, scale, toStored) => (
+    <ScoreField
       key={field}
       name={prefix + field}
       label={SCORING_LABELS[field]}
       scale={scale}
+      hasRuler={profileFields.includes(field)}
       toStored={toStored}
     />
   );
@@ -30,10 +33,10 @@ export default function SampleFields({ cuppingForm, prefix = "" }) {
       ) : (
         <Column gap={spacing.small}>
           {Object.entries(scales).map(([field, scale]) =>
-            renderStepper(field, scale, String),
+            renderScore(field, scale, String),
           )}
           {Object.keys(penalties).map((field) =>
-            renderStepper(field, CUP_COUNT_SCALE, Number),
+            renderScore(field, CUP_COUNT_SCALE, Number),
           )}
         </Column>
       )}

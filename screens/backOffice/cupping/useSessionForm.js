@@ -7,7 +7,7 @@ import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
-import { useRecords } from "../../../hooks/useRecords.js";
+import { useRecord, useRecords } from "../../../hooks/useRecords.js";
 import { useCurrentUser } from "../../../hooks/useWorkspace.js";
 import { useCuppingDraft } from "./useCuppingDraft.js";
 import { useDraftPersistence } from "./useDraftPersistence.js";
@@ -24,13 +24,19 @@ function resetScores(sample, cuppingForm) {
   return { ...sample, ...createInitialScores(cuppingForm), score: null };
 }
 
+function createSample(lot, cuppingForm) {
+  return resetScores({ lotId: lot.id, notes: "" }, cuppingForm);
+}
+
 /** The form of a cupping table, which shows one sample at a time. */
-export function useSessionForm({ failedChange, onSaved }) {
+export function useSessionForm({ firstLotId, failedChange, onSaved }) {
   const askConfirmation = useConfirm();
   const lotPicker = useRecordPicker("lots");
   const { today } = useFormat();
   const user = useCurrentUser();
   const [latestCupping] = useRecords("cuppings");
+  const initialForm = latestCupping?.form ?? "sca";
+  const firstLot = useRecord("lots", firstLotId);
   const [activeIndex, setActiveIndex] = useState(0);
   const { storeDraft } = useCuppingDraft();
   // A failed change is stored in the queue, and must not displace a draft.
@@ -45,8 +51,8 @@ export function useSessionForm({ failedChange, onSaved }) {
     defaultValues: failedChange?.payload ?? {
       date: today,
       cupper: user.name,
-      form: latestCupping?.form ?? "sca",
-      samples: [],
+      form: initialForm,
+      samples: firstLot ? [createSample(firstLot, initialForm)] : [],
     },
     failedChange,
     onSaved(change) {
@@ -63,11 +69,7 @@ export function useSessionForm({ failedChange, onSaved }) {
   async function addSample() {
     const lot = await lotPicker.pickItem();
     if (!lot) return;
-    const sample = resetScores(
-      { lotId: lot.id, notes: "" },
-      form.getValues("form"),
-    );
-    append(sample, { shouldFocus: false });
+    append(createSample(lot, form.getValues("form")), { shouldFocus: false });
     setActiveIndex(fields.length);
     form.clearErrors("root");
   }

@@ -1,6 +1,6 @@
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { SCA_EIGHTS } from "../../support/cuppingScores.js";
 import {
   fillField,
@@ -71,6 +71,22 @@ testScreen("CuppingEditor", "saves a changed score", async (phone) => {
   await pressButton("Save cupping");
   await phone.expectStoredRecord("cuppings", id, { score: "86.25" });
 });
+
+testScreen(
+  "CuppingEditor",
+  "steps a score for a screen reader",
+  async (phone) => {
+    const { id } = await addQualityRecords(phone.roastery);
+    await phone.openScreen({ cuppingId: id });
+    fireEvent(
+      await screen.findByRole("adjustable", { name: "Body" }),
+      "accessibilityAction",
+      { nativeEvent: { actionName: "decrement" } },
+    );
+    await pressButton("Save cupping");
+    await phone.expectStoredRecord("cuppings", id, { score: "85.75" });
+  },
+);
 
 testScreen("CuppingSessionEditor", "saves a sample", async (phone) => {
   const lot = await phone.roastery.addLot();
