@@ -1,9 +1,51 @@
+import { COUNT_SCHEMAS } from "@drumside/domain/inventory/countedWeight.js";
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
+import { useFormContext } from "react-hook-form";
+import { useRoastery } from "../../hooks/useWorkspace.js";
+import { presets, spacing } from "../../theme/index.js";
 import CodeTextField from "../form/CodeTextField.js";
 import DateField from "../form/DateField.js";
+import NumberField from "../form/NumberField.js";
 import PricePerWeightField from "../form/PricePerWeightField.js";
 import TextField from "../form/TextField.js";
 import WeightField from "../form/WeightField.js";
+import Row from "../Row.js";
+
+/** Green arrives in bags, so their count and weight fill in the opening stock. */
+function OpeningStockFields() {
+  const { weightUnit } = useRoastery();
+  const { getValues, setValue, clearErrors } = useFormContext();
+
+  function fillFromBags() {
+    const { data } = COUNT_SCHEMAS.bags.safeParse({
+      ...getValues(),
+      looseKg: null,
+      weightUnit,
+    });
+    if (!data) return;
+    setValue("onHandKg", data.countedKg);
+    clearErrors("onHandKg");
+  }
+
+  const bagFieldProps = {
+    placeholder: "Optional",
+    onChangeText: fillFromBags,
+    style: presets.fill,
+  };
+  return (
+    <>
+      <Row gap={spacing.gap} align="flex-start">
+        <NumberField name="bagCount" label="Bags" {...bagFieldProps} />
+        <WeightField name="bagWeightKg" label="Bag weight" {...bagFieldProps} />
+      </Row>
+      <WeightField
+        name="onHandKg"
+        label="Opening stock"
+        hint="Later changes are logged as adjustments."
+      />
+    </>
+  );
+}
 
 function LotFields({ record }) {
   return (
@@ -15,18 +57,15 @@ function LotFields({ record }) {
       />
       <TextField name="origin" label="Origin" autoCapitalize="words" />
       <DateField name="arrivedAt" label="Arrival date" />
-      {!record && (
+      {record ? (
         <WeightField
-          name="onHandKg"
-          label="Opening stock"
-          hint="Later changes are logged as adjustments."
+          name="bagWeightKg"
+          label="Bag weight"
+          placeholder="Optional"
         />
+      ) : (
+        <OpeningStockFields />
       )}
-      <WeightField
-        name="bagWeightKg"
-        label="Bag weight"
-        placeholder="Optional"
-      />
       <PricePerWeightField
         name="costPerKg"
         label="Cost"
@@ -48,6 +87,7 @@ export const LOT_FORM = {
     origin: "",
     arrivedAt: null,
     onHandKg: "0.000",
+    bagCount: null,
     bagWeightKg: null,
     costPerKg: null,
     producer: "",

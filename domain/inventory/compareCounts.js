@@ -15,14 +15,17 @@ export function compareCounts(records, entries) {
   });
 }
 
-export function summarizeCount(comparisons, lots) {
+export function summarizeCount(comparisons) {
   const differences = comparisons.map(({ differenceKg }) => differenceKg);
-  const countedIds = new Set(comparisons.map(({ lot }) => lot.id));
   return {
     differingCount: differences.filter((kg) => !kg.eq(0)).length,
     netKg: sumDecimals(differences),
-    uncountedCount: lots.filter(
-      ({ id, isArchived }) => !isArchived && !countedIds.has(id),
-    ).length,
   };
+}
+
+export function listUncountedLots(comparisons, lots) {
+  const countedIds = new Set(comparisons.map(({ lot }) => lot.id));
+  return lots.filter(
+    ({ id, isArchived }) => !isArchived && !countedIds.has(id),
+  );
 }

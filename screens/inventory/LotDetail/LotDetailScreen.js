@@ -10,6 +10,7 @@ import AdjustSheet from "../AdjustSheet.js";
 import AdjustmentLog from "./AdjustmentLog.js";
 import LotFactsCard from "./LotFactsCard.js";
 import LotLinksCard from "./LotLinksCard.js";
+import LotUsageCard from "./LotUsageCard.js";
 import StockCard from "./StockCard.js";
 
 export default function LotDetailScreen({ route }) {
@@ -34,6 +35,7 @@ export default function LotDetailScreen({ route }) {
       <StockCard lot={lot} />
       <LotFactsCard lot={lot} />
       <LotQuality lotId={lotId} />
+      <LotUsageCard lotId={lotId} />
       <LotLinksCard lotId={lotId} />
       <AdjustmentLog lotId={lotId} />
     </StackScreen>

@@ -3,7 +3,12 @@ import DetailList from "../../../components/DetailList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 
 export default function LotFactsCard({ lot }) {
-  const { formatDate, formatTimestampDate, formatWeight } = useFormat();
+  const {
+    formatDate,
+    formatPricePerWeight,
+    formatTimestampDate,
+    formatWeight,
+  } = useFormat();
   const lastCountTime = lot.countTimes.at(-1);
   return (
     <Card title="Details">
@@ -17,6 +22,7 @@ export default function LotFactsCard({ lot }) {
           Arrived: formatDate(lot.arrivedAt),
           "Opening stock": formatWeight(lot.openingKg),
           "Bag weight": lot.bagWeightKg && formatWeight(lot.bagWeightKg),
+          Cost: lot.costPerKg && formatPricePerWeight(lot.costPerKg),
           "Last counted": lastCountTime && formatTimestampDate(lastCountTime),
         }}
       />

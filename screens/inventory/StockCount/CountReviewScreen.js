@@ -11,6 +11,7 @@ import { useSheet } from "../../../hooks/useSheet.js";
 import CountRow from "./CountRow.js";
 import CountSheet from "./CountSheet.js";
 import CountSummaryCard from "./CountSummaryCard.js";
+import UncountedLotsCard from "./UncountedLotsCard.js";
 import { useCountDraft } from "./useCountDraft.js";
 import { useSaveCount } from "./useSaveCount.js";
 
@@ -27,6 +28,7 @@ export default function CountReviewScreen({ navigation }) {
   const { saveCount, errorsByClientId } = useSaveCount(() =>
     navigation.popTo("Tabs", { screen: "Inventory" }),
   );
+  const openCountSheet = (sheetProps) => openSheet(CountSheet, sheetProps);
   const returnToScanner = () => navigation.popTo("StockCount");
 
   async function discardCount() {
@@ -70,12 +72,13 @@ export default function CountReviewScreen({ navigation }) {
             <CountRow
               key={comparison.lot.id}
               comparison={comparison}
-              onEdit={(sheetProps) => openSheet(CountSheet, sheetProps)}
+              onEdit={openCountSheet}
               error={errorsByClientId[comparison.entry.clientId]}
             />
           ))}
         </DividedList>
       </Card>
+      <UncountedLotsCard comparisons={comparisons} onCount={openCountSheet} />
     </StackScreen>
   );
 }

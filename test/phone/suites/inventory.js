@@ -63,3 +63,13 @@ testScreen("StockCountReview", "saves the counted stock", async (phone) => {
   await pressButton("Save count");
   await phone.expectStoredRecord("lots", lot.id, { onHandKg: "58.000" });
 });
+
+testScreen("LotEditor", "works out the stock from bags", async (phone) => {
+  await phone.openScreen();
+  await fillField("Code", "GUA-1");
+  await fillField("Origin", "Guatemala");
+  await fillField("Bags", "10");
+  await fillField("Bag weight", "69");
+  await pressButton("Save lot");
+  await phone.expectStoredRecords("lots", [{ onHandKg: "690.000" }]);
+});

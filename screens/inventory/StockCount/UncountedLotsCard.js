@@ -1,0 +1,26 @@
+import { listUncountedLots } from "@drumside/domain/inventory/compareCounts.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import ListRow from "../../../components/ListRow.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecords } from "../../../hooks/useRecords.js";
+import RowsCard from "../../roasting/RowsCard.js";
+
+export default function UncountedLotsCard({ comparisons, onCount }) {
+  const { formatWeight } = useFormat();
+  const lots = listUncountedLots(comparisons, useRecords("lots"));
+  return (
+    <RowsCard
+      title={`${formatCount(lots.length, "lot")} not counted`}
+      hint="Saving changes only the lots that you counted."
+      items={lots}
+      renderRow={(lot) => (
+        <ListRow
+          key={lot.id}
+          title={lot.code}
+          subtitle={`Expected ${formatWeight(lot.onHandKg)}`}
+          onPress={() => onCount({ lot })}
+        />
+      )}
+    />
+  );
+}
