@@ -35,7 +35,15 @@ function CountField(fieldProps) {
   );
 }
 
-function PrintForm({ kind, ids, title, lastFormat, onFormatUsed, onClose }) {
+function PrintForm({
+  kind,
+  ids,
+  title,
+  lastFormat,
+  onFormatUsed,
+  onPrinted,
+  onClose,
+}) {
   const engine = useEngine();
   const isOffline = useIsOffline();
   const downloadFile = useDownload();
@@ -52,6 +60,7 @@ function PrintForm({ kind, ids, title, lastFormat, onFormatUsed, onClose }) {
     await engine.synchronize();
     await downloadFile((api) => api.fetchLabels(labelRequest));
     await onFormatUsed(format);
+    onPrinted?.();
   }
 
   const form = useAppForm({

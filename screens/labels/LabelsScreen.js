@@ -29,7 +29,7 @@ const SEGMENTS = {
   customers: { label: "Customers", searchPlaceholder: "Name or code" },
 };
 
-function PrintFooter({ kind, ids }) {
+function PrintFooter({ kind, ids, onPrinted }) {
   const openSheet = useSheet();
   const isOverLimit = ids.length > MAX_LABELS_PER_FILE;
   const title =
@@ -38,7 +38,7 @@ function PrintFooter({ kind, ids }) {
       : "Print labels";
 
   function openPrintSheet() {
-    openSheet(PrintLabelsSheet, { kind, ids, title });
+    openSheet(PrintLabelsSheet, { kind, ids, title, onPrinted });
   }
 
   return (
@@ -54,13 +54,12 @@ function PrintFooter({ kind, ids }) {
   );
 }
 
-export default function LabelsScreen({ navigation, route }) {
-  const recordId = route.params?.recordId;
+export default function LabelsScreen({ navigation }) {
   const [kind, setKind] = useRouteChoice("kind", Object.keys(SEGMENTS));
   const [query, setQuery] = useState("");
-  const selection = useSelection(kind, recordId ? [recordId] : []);
+  const selection = useSelection(kind);
   const { selectedIds, setSelected } = selection;
-  const options = useLabelOptions(kind, recordId);
+  const options = useLabelOptions(kind);
   const items = useMemo(
     () => searchLabelOptions(options, query),
     [options, query],
@@ -121,7 +120,13 @@ export default function LabelsScreen({ navigation, route }) {
           />
         </>
       }
-      footer={<PrintFooter kind={kind} ids={ids} />}
+      footer={
+        <PrintFooter
+          kind={kind}
+          ids={ids}
+          onPrinted={() => setSelected([...selectedIds], false)}
+        />
+      }
     >
       <SelectionContext value={selection}>
         <RecordList

@@ -25,21 +25,16 @@ export const searchLabelOptions = createSearch(({ title, subtitle }) => [
   subtitle,
 ]);
 
-/** An `{id, title, subtitle}` for `firstId`, then for each active record of `kind`. */
-export function useLabelOptions(kind, firstId) {
+/** An `{id, title, subtitle}` for each active record of `kind`. */
+export function useLabelOptions(kind) {
   const records = useRecords(kind);
   const customers = useWorkspace(({ tables }) => tables.customers);
   return useMemo(
     () =>
-      [
-        ...records.filter(({ id }) => id === firstId),
-        ...records.filter(
-          (record) => record.id !== firstId && isActive(record),
-        ),
-      ].map((record) => ({
+      records.filter(isActive).map((record) => ({
         id: record.id,
         ...DESCRIBERS[kind](record, customers),
       })),
-    [records, customers, kind, firstId],
+    [records, customers, kind],
   );
 }

@@ -1,24 +1,29 @@
-import { createContext, useState } from "react";
+import { createContext, useMemo } from "react";
+import { useDeviceValue } from "../../hooks/useDeviceValue.js";
+import { useErrorMessage } from "../../hooks/useErrorMessage.js";
+import { showToast } from "../../store/toastStore.js";
 
-const NO_IDS = new Set();
+const NO_IDS = [];
 
 /** Holds the result of `useSelection`. */
 export const SelectionContext = createContext(null);
 
-/** The selected ids of `kind`. Each kind keeps its own selection. */
-export function useSelection(kind, initialIds) {
-  const [idsByKind, setIdsByKind] = useState({ [kind]: new Set(initialIds) });
+/** The selected ids of `kind`. Each kind's selection is stored on the device. */
+export function useSelection(kind) {
+  const getErrorMessage = useErrorMessage();
+  const [storedIds, updateIds] = useDeviceValue(
+    `labelSelection:${kind}`,
+    NO_IDS,
+  );
+  const selectedIds = useMemo(() => new Set(storedIds), [storedIds]);
 
   function setSelected(ids, isSelected) {
-    setIdsByKind((current) => {
-      const nextIds = new Set(current[kind]);
-      for (const id of ids) {
-        if (isSelected) nextIds.add(id);
-        else nextIds.delete(id);
-      }
-      return { ...current, [kind]: nextIds };
-    });
+    const changedIds = new Set(ids);
+    updateIds((current) => [
+      ...current.filter((id) => !changedIds.has(id)),
+      ...(isSelected ? ids : []),
+    ]).catch((error) => showToast(getErrorMessage(error)));
   }
 
-  return { selectedIds: idsByKind[kind] ?? NO_IDS, setSelected };
+  return { selectedIds, setSelected };
 }

@@ -69,6 +69,23 @@ test("labels selected across two searches go into one file", async ({
   ]);
 });
 
+test("a selection survives a reload, until it is printed", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addLot();
+  const page = await openDevice();
+  await page.goto("/app/labels");
+  await page.getByRole("checkbox").click();
+  await expect(page.getByRole("checkbox")).toBeChecked();
+
+  await page.reload();
+  await pressButton(page, "Print 1 label");
+  await downloadPdf(page);
+
+  await expect(page.getByRole("checkbox")).not.toBeChecked();
+});
+
 test("too many copies are refused beside the field", async ({
   roastery,
   openDevice,
