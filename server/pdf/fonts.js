@@ -1,39 +1,81 @@
 import { readFileSync } from "node:fs";
-import { createRequire } from "node:module";
 import * as fontkit from "fontkit";
 import woffConverter from "woff2sfnt-sfnt2woff";
 
-const require = createRequire(import.meta.url);
+const readPackageFile = (specifier) =>
+  readFileSync(new URL(import.meta.resolve(specifier)));
 
-const readPackageFile = (specifier) => readFileSync(require.resolve(specifier));
+// fontkit inflates a WOFF's whole glyph table again for every glyph.
+const readWoffFile = (specifier) =>
+  woffConverter.toSfnt(readPackageFile(specifier));
 
-const FONT_READERS = {
-  regular: () => readPackageFile("dejavu-fonts-ttf/ttf/DejaVuSans.ttf"),
-  bold: () => readPackageFile("dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf"),
-  // fontkit inflates a WOFF's whole glyph table again for every glyph.
-  unifont: () =>
-    woffConverter.toSfnt(
+/** These packages ship a `fonts` directory, but export only their entry point. */
+function defineCjkFamily(scripts, packageName, filePrefix) {
+  function readFile(isBold) {
+    const path = `../fonts/${filePrefix}-${isBold ? "Bold" : "Regular"}.otf`;
+    return readFileSync(new URL(path, import.meta.resolve(packageName)));
+  }
+  return { scripts, readFile };
+}
+
+function defineScriptFamily(scripts, name) {
+  function readFile(isBold) {
+    const fileName = `noto-sans-${name}-${name}-${isBold ? 700 : 400}-normal.woff`;
+    return readWoffFile(`@fontsource/noto-sans-${name}/files/${fileName}`);
+  }
+  return { scripts, readFile };
+}
+
+// In order of precedence. `scripts` keeps a font from loading for other text.
+const FAMILIES = {
+  dejaVu: {
+    scripts: /./u,
+    readFile: (isBold) =>
       readPackageFile(
-        "@fontsource/unifontex/files/unifontex-latin-400-normal.woff",
+        `dejavu-fonts-ttf/ttf/DejaVuSans${isBold ? "-Bold" : ""}.ttf`,
       ),
-    ),
+  },
+  // The ranges are CJK punctuation, kana and symbols, and the full-width forms.
+  han: defineCjkFamily(
+    /[\p{sc=Han}\u3000-\u33ff\uff00-\uffef]/u,
+    "@embedpdf/fonts-sc",
+    "NotoSansHans",
+  ),
+  hangul: defineCjkFamily(/\p{sc=Hangul}/u, "@embedpdf/fonts-kr", "NotoSansKR"),
+  thai: defineScriptFamily(/\p{sc=Thai}/u, "thai"),
+  ethiopic: defineScriptFamily(/\p{sc=Ethiopic}/u, "ethiopic"),
+  devanagari: defineScriptFamily(/\p{scx=Devanagari}/u, "devanagari"),
 };
+
+// Covers nearly every other script, but is pixelated and has no bold.
+const UNIFONT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
+
+function readFont(fontName) {
+  if (fontName === UNIFONT) return readWoffFile(UNIFONT);
+  const [familyName, weight] = fontName.split(":");
+  return FAMILIES[familyName].readFile(weight === "bold");
+}
 
 const fontsByName = new Map();
 
 /** Parses a font on first use. All documents share it. */
 export function getFont(fontName) {
   if (!fontsByName.has(fontName)) {
-    fontsByName.set(fontName, fontkit.create(FONT_READERS[fontName]()));
+    fontsByName.set(fontName, fontkit.create(readFont(fontName)));
   }
   return fontsByName.get(fontName);
 }
 
-/** DejaVu lacks Chinese, Japanese, Korean, Thai, Ethiopic and Indic scripts. */
+/** The name of the first font that has a glyph for `grapheme`. */
 export function chooseFontName(grapheme, isBold) {
-  const fontName = isBold ? "bold" : "regular";
-  const codePoint = grapheme.codePointAt(0);
-  return getFont(fontName).hasGlyphForCodePoint(codePoint)
-    ? fontName
-    : "unifont";
+  for (const [familyName, { scripts }] of Object.entries(FAMILIES)) {
+    const fontName = `${familyName}:${isBold ? "bold" : "regular"}`;
+    if (
+      scripts.test(grapheme) &&
+      getFont(fontName).hasGlyphForCodePoint(grapheme.codePointAt(0))
+    ) {
+      return fontName;
+    }
+  }
+  return UNIFONT;
 }

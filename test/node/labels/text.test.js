@@ -22,6 +22,12 @@ test("every character of a name in many scripts has a glyph", () => {
   assert.equal(missingGlyphCount, 0);
 });
 
+test("CJK, Thai, Ethiopic and Devanagari are set in Noto Sans", () => {
+  for (const { fontName } of splitRuns("珈琲（臺灣）カフェ커피กาแฟቡናकॉफ़ी")) {
+    assert.match(getFont(fontName).postscriptName, /^NotoSans/);
+  }
+});
+
 test("text wraps between words", () => {
   assert.deepEqual(wrapToWidth("12 Quay Street", 8), ["12 Quay", "Street"]);
 });
