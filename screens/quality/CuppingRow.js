@@ -1,15 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import AppText from "../../components/AppText.js";
-import ListRow from "../../components/ListRow.js";
+import MenuRow from "../../components/MenuRow.js";
 import RecordPills from "../../components/RecordPills.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { colors } from "../../theme/index.js";
 
 export default function CuppingRow({ cupping, title, subtitle }) {
-  const navigation = useNavigation();
   const { formatNumber } = useFormat();
   return (
-    <ListRow
+    <MenuRow
       title={title}
       subtitle={subtitle}
       accessory={
@@ -17,12 +15,11 @@ export default function CuppingRow({ cupping, title, subtitle }) {
           {formatNumber(cupping.score)}
         </AppText>
       }
-      onPress={() =>
-        navigation.navigate("CuppingDetail", { cuppingId: cupping.id })
-      }
+      routeName="CuppingDetail"
+      params={{ cuppingId: cupping.id }}
     >
       {cupping.notes && <AppText numberOfLines={2}>{cupping.notes}</AppText>}
       <RecordPills record={cupping} />
-    </ListRow>
+    </MenuRow>
   );
 }

@@ -1,23 +1,23 @@
-import { useNavigation } from "@react-navigation/native";
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
-import ListRow from "../../../components/ListRow.js";
+import MenuRow from "../../../components/MenuRow.js";
 
 export default function LotLinksCard({ lotId }) {
-  const navigation = useNavigation();
   return (
     <Card>
       <DividedList>
-        <ListRow
+        <MenuRow
           icon="git-network-outline"
           title="Trace"
           subtitle="Batches, orders and customers"
-          onPress={() => navigation.navigate("LotTrace", { lotId })}
+          routeName="LotTrace"
+          params={{ lotId }}
         />
-        <ListRow
+        <MenuRow
           icon="create-outline"
           title="Edit lot"
-          onPress={() => navigation.navigate("LotEditor", { lotId })}
+          routeName="LotEditor"
+          params={{ lotId }}
         />
       </DividedList>
     </Card>

@@ -2,8 +2,7 @@ import { listActiveProductionOrders } from "@drumside/domain/production/sharedSt
 import { sumKg } from "@drumside/domain/production/weights.js";
 import { calculateSharePct } from "@drumside/domain/products/coffee.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
-import { useNavigation } from "@react-navigation/native";
-import ListRow from "../../../components/ListRow.js";
+import MenuRow from "../../../components/MenuRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
@@ -11,7 +10,6 @@ import RowsCard from "../../roasting/RowsCard.js";
 
 /** The coffees whose recipe has the lot, and what their planned roasts will take. */
 export default function LotUsageCard({ lotId }) {
-  const navigation = useNavigation();
   const { formatNumber, formatWeight } = useFormat();
   const records = useRecordSet();
   const isOfLot = (item) => item.lotId === lotId;
@@ -26,14 +24,15 @@ export default function LotUsageCard({ lotId }) {
       ),
     );
     return (
-      <ListRow
+      <MenuRow
         key={id}
         title={name}
         subtitle={joinDetails(
           `${formatNumber(calculateSharePct(recipe, lotId))}% of the recipe`,
           isPositive(plannedKg) && `${formatWeight(plannedKg)} planned`,
         )}
-        onPress={() => navigation.navigate("CoffeeEditor", { productId: id })}
+        routeName="CoffeeEditor"
+        params={{ productId: id }}
       />
     );
   }

@@ -1,9 +1,8 @@
 import { getBatchTitle } from "@drumside/domain/production/batch.js";
-import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import FigureStrip from "../../../components/FigureStrip.js";
-import ListRow from "../../../components/ListRow.js";
+import MenuRow from "../../../components/MenuRow.js";
 import RecordPills from "../../../components/RecordPills.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
@@ -45,19 +44,17 @@ function BatchSummary({ batch }) {
 }
 
 function DrawRow({ draw }) {
-  const navigation = useNavigation();
   const { formatTimestampDate, formatWeight } = useFormat();
   const order = useRecord("orders", draw.orderId);
   const weight = formatWeight(draw.kg);
   if (order) return <OrderLinkRow order={order} value={weight} />;
   return (
-    <ListRow
+    <MenuRow
       title="An older order"
       subtitle={`Packed ${formatTimestampDate(draw.packedAt)}`}
       value={weight}
-      onPress={() =>
-        navigation.navigate("OrderDetail", { orderId: draw.orderId })
-      }
+      routeName="OrderDetail"
+      params={{ orderId: draw.orderId }}
     />
   );
 }

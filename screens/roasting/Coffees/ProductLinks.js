@@ -1,8 +1,7 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
-import ListRow from "../../../components/ListRow.js";
+import MenuRow from "../../../components/MenuRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
 import RowsCard from "../RowsCard.js";
@@ -10,7 +9,6 @@ import { useAddPack } from "./useAddPack.js";
 
 /** Links to the name and price of `product` and of each of its packs. */
 export default function ProductLinks({ product }) {
-  const navigation = useNavigation();
   const { formatMoney, formatPricePerWeight } = useFormat();
   const addPack = useAddPack();
   const packs = useRecordsWhere("products", "coffeeId", product.id);
@@ -19,7 +17,7 @@ export default function ProductLinks({ product }) {
       title="Sold as"
       items={[product, ...packs.filter(({ isArchived }) => !isArchived)]}
       renderRow={(item) => (
-        <ListRow
+        <MenuRow
           key={item.id}
           title={getProductLabel(item)}
           subtitle={item.sku}
@@ -28,9 +26,8 @@ export default function ProductLinks({ product }) {
               ? formatPricePerWeight(item.unitPrice)
               : formatMoney(item.unitPrice)
           }
-          onPress={() =>
-            navigation.navigate("ProductEditor", { productId: item.id })
-          }
+          routeName="ProductEditor"
+          params={{ productId: item.id }}
         />
       )}
     >
