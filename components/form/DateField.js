@@ -8,27 +8,28 @@ import InputBox from "./InputBox.js";
 export default function DateField({ maxDate, isClearable, ...fieldProps }) {
   const { DateInput } = useServices();
   const { today } = useFormat();
-  return (
-    <Field {...fieldProps}>
-      {({ value, onChange }, isInvalid) => (
-        <InputBox isInvalid={isInvalid}>
-          <DateInput
-            label={fieldProps.label}
-            value={value}
-            today={today}
-            maxDate={maxDate}
-            onChange={onChange}
-          />
-          {isClearable && value !== null && (
-            <IconButton
-              isFlat
-              icon="close"
-              label="Remove the date"
-              onPress={() => onChange(null)}
-            />
-          )}
-        </InputBox>
-      )}
-    </Field>
-  );
+
+  function renderInput({ value, onChange }, isInvalid) {
+    const clearButton = isClearable && value !== null && (
+      <IconButton
+        isFlat
+        icon="close"
+        label="Remove the date"
+        onPress={() => onChange(null)}
+      />
+    );
+    return (
+      <InputBox isInvalid={isInvalid} accessory={clearButton}>
+        <DateInput
+          label={fieldProps.label}
+          value={value}
+          today={today}
+          maxDate={maxDate}
+          onChange={onChange}
+        />
+      </InputBox>
+    );
+  }
+
+  return <Field {...fieldProps}>{renderInput}</Field>;
 }

@@ -22,7 +22,7 @@ export default function Input({
     web: { blurOnSubmit: false, onSubmitEditing: use(EnterKeyContext) },
   });
   return (
-    <InputBox isInvalid={isInvalid} style={style}>
+    <InputBox accessory={accessory} isInvalid={isInvalid} style={style}>
       {icon && <Icon name={icon} size={18} color={colors.textSecondary} />}
       <TextInput
         aria-label={label}
@@ -39,7 +39,6 @@ export default function Input({
         {...inputProps}
       />
       {Boolean(suffix) && <AppText variant="secondary">{suffix}</AppText>}
-      {accessory}
     </InputBox>
   );
 }

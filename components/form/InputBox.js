@@ -4,7 +4,13 @@ import { colors, radii, shadows, sizes, spacing } from "../../theme/index.js";
 import Touchable from "../Touchable.js";
 
 /** The outline of an input, which shows its focus. With `onPress` it is a button. */
-export default function InputBox({ isInvalid, style, ...containerProps }) {
+export default function InputBox({
+  isInvalid,
+  accessory,
+  style,
+  children,
+  ...containerProps
+}) {
   const [isFocused, setIsFocused] = useState(false);
   const Container = containerProps.onPress ? Touchable : View;
   return (
@@ -18,7 +24,13 @@ export default function InputBox({ isInvalid, style, ...containerProps }) {
         isInvalid && styles.invalid,
       ]}
       {...containerProps}
-    />
+    >
+      {children}
+      {accessory && (
+        // A button that removes itself sends no blur, which would leave the ring on.
+        <View onFocus={(event) => event.stopPropagation()}>{accessory}</View>
+      )}
+    </Container>
   );
 }
 
