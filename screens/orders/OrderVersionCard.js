@@ -8,11 +8,10 @@ import { useRecord } from "../../hooks/useRecords.js";
 import { spacing, statuses } from "../../theme/index.js";
 import LinesCard from "./LinesCard.js";
 
-/** One side of a conflict. Beside `otherOrder` it marks differing lines and omits equal details. */
+/** One side of a conflict. It marks the lines that `otherOrder`, if given, lacks. */
 export default function OrderVersionCard({ title, order, otherOrder }) {
   const { formatDate } = useFormat();
   const customer = useRecord("customers", order.customerId);
-  const isShown = (field) => order[field] !== otherOrder?.[field];
   const dueText = order.dueDate ? formatDate(order.dueDate) : "None";
 
   function renderMark(line) {
@@ -33,9 +32,9 @@ export default function OrderVersionCard({ title, order, otherOrder }) {
       >
         <DetailList
           details={{
-            Customer: isShown("customerId") && customer?.name,
-            "Due date": isShown("dueDate") && dueText,
-            Note: isShown("note") && (order.note ?? "None"),
+            Customer: customer?.name,
+            "Due date": dueText,
+            Note: order.note,
           }}
         />
       </LinesCard>
