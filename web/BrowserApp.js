@@ -50,7 +50,7 @@ export default function BrowserApp({ services }) {
   return (
     <ServicesContext value={services}>
       <LaunchScreen
-        title="Open in another tab"
+        title="Already open in another tab"
         message="Drumside runs in one tab at a time, so that no change is lost."
       >
         <Button

@@ -4,7 +4,7 @@ import { useAction } from "../../hooks/useAction.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { useServices } from "../../hooks/useServices.js";
 import { dismissToast, pauseDismissTimer } from "../../store/toastStore.js";
-import { colors, radii, spacing } from "../../theme/index.js";
+import { colors, radii, sizes, spacing } from "../../theme/index.js";
 import AppText from "../AppText.js";
 import Touchable from "../Touchable.js";
 
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     alignSelf: "stretch",
     gap: spacing.small,
+    minHeight: sizes.control,
     paddingHorizontal: spacing.card,
     borderRadius: radii.input,
   },

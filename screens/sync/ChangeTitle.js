@@ -20,8 +20,8 @@ function getOrderDetails(records, id) {
   const order = records.get("orders", id);
   if (!order?.number) return undefined;
   return joinDetails(
-    records.get("customers", order.customerId)?.name,
     order.status === "cancelled" && statuses.order.cancelled.label,
+    records.get("customers", order.customerId)?.name,
   );
 }
 
