@@ -1,6 +1,5 @@
 import { MAX_BODY_BYTES } from "@drumside/domain/limits.js";
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import websocket from "@fastify/websocket";
 import Fastify from "fastify";
 import { addExpiredRowCleanup } from "./auth/expiredRows.js";
@@ -11,8 +10,9 @@ import {
 } from "./http/connections.js";
 import { createNotFoundRefusal, sendError } from "./http/errors.js";
 import { createLoggerOptions } from "./http/logging.js";
+import { addSecurityHeaders } from "./http/securityHeaders.js";
 import { SOCKET_OPTIONS } from "./http/socketLimits.js";
-import { CONTENT_SECURITY_POLICY, registerWebApp } from "./http/webApp.js";
+import { registerWebApp } from "./http/webApp.js";
 import { registerApi } from "./routes/index.js";
 import { createEventHub } from "./sync/createEventHub.js";
 
@@ -37,10 +37,10 @@ export function createServer({ settings, database, mailer }) {
     sendError(createNotFoundRefusal(), request, reply),
   );
   app.addHook("onClose", () => eventHub.close());
+  addSecurityHeaders(app);
   addConnectionDrain(app);
   addExpiredRowCleanup(app, database.db);
 
-  app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   app.register(compress, { globalDecompression: false });
   app.register(websocket, { options: SOCKET_OPTIONS });
   app.register(registerApi, { settings, database, writer, eventHub, mailer });

@@ -8,9 +8,8 @@ import { mapRecords } from "../records/mapRecords.js";
  * - `receipts`: stored responses by clientId
  */
 export class Commit {
-  constructor({ records, roasteryId, actor, seq, numbers, now, createId }) {
-    Object.assign(this, { records, roasteryId, actor, seq, numbers, now });
-    this.createId = createId;
+  constructor({ records, roasteryId, actor, seq, numbers }) {
+    Object.assign(this, { records, roasteryId, actor, seq, numbers });
     this.receipts = new Map();
     this.newReceipts = [];
   }

@@ -1,69 +1,32 @@
-import { z } from "zod";
-import { MAX_BATCH_SIZE } from "../limits.js";
-import { deriveId } from "../values/ids.js";
-import {
-  createListSchema,
-  idSchema,
-  timestampSchema,
-} from "../values/schemas.js";
-import { parseInput } from "./parseInput.js";
 import { FAILED_DEPENDENCY_STATUS, isFinalStatus } from "./protocol.js";
 import { Refusal } from "./Refusal.js";
 
-/** The fields that every write accepts besides its command's input. */
-export const envelopeSchema = z.object({
-  clientId: idSchema.optional(),
-  after: createListSchema(idSchema, MAX_BATCH_SIZE).optional(),
-  at: timestampSchema.optional(),
-  cursor: z.string().nullish(),
-});
-
-const parseId = (value) => idSchema.safeParse(value).data;
+// `changes` are results of parseChange.
 
 /** The clientIds whose receipts `executeChanges` needs in `commit.receipts`. */
 export function listReceiptIds(changes) {
-  return changes.flatMap(({ fields }) => {
-    const after = envelopeSchema.shape.after.safeParse(fields.after).data ?? [];
-    return [parseId(fields.clientId), ...after].filter(Boolean);
-  });
+  return changes.flatMap(({ clientId, after }) => [clientId, ...after]);
 }
 
-/**
- * Runs `changes` (`{command, fields}`) in order against an open Commit and
- * returns one `{status, body}` response for each. A change that also has a
- * `refusal` gets that as its response, unless it has a receipt.
- */
-export async function executeChanges(commit, changes) {
-  const parsedChanges = changes.map((change) => parseChange(commit, change));
-  // Concurrent reads let the source answer a whole batch with a few queries.
-  await Promise.all(
-    parsedChanges
-      .filter(({ input, clientId }) => input && !commit.receipts.has(clientId))
-      .map(({ command, input }) => command.read(commit.records, input)),
+/** Reads ahead, so that `source` answers a whole batch with a few queries. */
+export function readChanges(source, changes) {
+  const validChanges = changes.filter(({ refusal }) => !refusal);
+  const batchInputs = validChanges.map(({ input }) => input);
+  return Promise.all(
+    validChanges.map(({ command, input }) =>
+      command.read(source, input, batchInputs),
+    ),
   );
+}
+
+/** Runs `changes` in order on a Commit. Returns a `{status, body}` for each. */
+export async function executeChanges(commit, changes) {
   const responses = [];
-  for (const change of parsedChanges) {
+  for (const change of changes) {
     const receipt = commit.receipts.get(change.clientId);
     responses.push(receipt ?? (await executeChange(commit, change)));
   }
   return responses;
-}
-
-function parseChange(commit, { command, fields, refusal }) {
-  const clientId = parseId(fields.clientId) ?? commit.createId();
-  try {
-    if (refusal) throw refusal;
-    const { after = [], at = commit.now } = parseInput(envelopeSchema, fields);
-    if (command.requiresClientId && !fields.clientId) {
-      throw new Refusal("invalid_input", "clientId is missing");
-    }
-    const input = parseInput(command.input, fields);
-    if (command.op === "create") input.id ??= deriveId(clientId, "record");
-    const clampedAt = at < commit.now ? at : commit.now;
-    return { command, clientId, after, at: clampedAt, input };
-  } catch (error) {
-    return { command, clientId, parseError: error };
-  }
 }
 
 async function executeChange(commit, change) {
@@ -81,7 +44,7 @@ async function executeChange(commit, change) {
 }
 
 async function applyChange(commit, change) {
-  if (change.parseError) throw change.parseError;
+  if (change.refusal) throw change.refusal;
   const { command, clientId, at } = change;
   const input = resolveDependencies(commit.receipts, change);
   await command.read(commit.records, input);

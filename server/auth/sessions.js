@@ -101,12 +101,8 @@ export async function deleteSession(db, sessionId) {
   await db.deleteFrom("sessions").where("id", "=", sessionId).execute();
 }
 
-export async function deleteUserSessions(db, user) {
-  await db
-    .deleteFrom("sessions")
-    .where("roasteryId", "=", user.roasteryId)
-    .where("userId", "=", user.id)
-    .execute();
+export function buildUserSessionsDelete({ roasteryId, id }) {
+  return sql`delete from sessions where roastery_id = ${roasteryId} and user_id = ${id}`;
 }
 
 /** Ends every sign-in in the database, and returns their count. */

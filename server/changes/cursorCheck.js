@@ -4,24 +4,18 @@ import { sql } from "kysely";
 import { buildKeyLookup } from "../database/buildKeyLookup.js";
 import { decodeCursor } from "../sync/cursor.js";
 
-const UNKNOWN_CURSOR = new Refusal(
+export const UNKNOWN_CURSOR = new Refusal(
   "unknown_cursor",
   "The server's records were restored from a backup. Sync first.",
   { status: FAILED_DEPENDENCY_STATUS },
 );
-
-export function createUnknownCursorResponse({ fields: { clientId } }) {
-  return UNKNOWN_CURSOR.toResponse(
-    typeof clientId === "string" ? clientId : undefined,
-  );
-}
 
 /**
  * Whether a change's `cursor` names a commit that a restore has removed. Such a
  * change waits, or it would overtake the changes that its device sends again.
  */
 export async function hasUnknownCursor(selectRows, roasteryId, changes) {
-  const cursors = [...new Set(changes.map(({ fields }) => fields.cursor))]
+  const cursors = [...new Set(changes.map(({ cursor }) => cursor))]
     .filter((text) => typeof text === "string")
     .map(decodeCursor);
   if (cursors.length === 0) return false;

@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { sql } from "kysely";
-import { deleteUserSessions } from "../auth/sessions.js";
+import { buildUserSessionsDelete } from "../auth/sessions.js";
 import { executeTogether } from "../database/batchedStatements.js";
 import {
   buildRecordDeletes,
   buildRecordWrites,
 } from "../records/writeRecords.js";
-import { COMMIT_CHANNEL } from "../sync/commitListener.js";
+import { buildCommitInsert, buildCounterUpdate } from "./changeCounter.js";
 import { buildReceiptInsert } from "./receipts.js";
 
 // Bounds the JSON parameters of one statement during a large import.
@@ -24,69 +23,55 @@ async function writeFullChunks({ db, tables }, commit, records) {
         chunk,
         commit.records.base,
       );
-      if (chunk.length < RECORDS_PER_STATEMENT) remainingWrites.push(...writes);
-      else await executeTogether(db, writes);
+      // Outside a transaction, only a single statement is atomic.
+      if (db.isTransaction && chunk.length === RECORDS_PER_STATEMENT) {
+        await executeTogether(db, writes);
+      } else remainingWrites.push(...writes);
     }
   }
   return remainingWrites;
 }
 
-function buildCounterWrites({ roasteryId, seq, numbers }, kinds, notification) {
-  const { commitId } = notification;
-  return [
-    sql`
-      insert into commits (roastery_id, seq, id, kinds)
-      values (${roasteryId}, ${seq}, ${commitId}, ${kinds})
-    `,
-    sql`
-      update change_counters
-      set seq = ${seq}, commit_id = ${commitId}, numbers = ${JSON.stringify(numbers)}
-      where roastery_id = ${roasteryId}
-      returning pg_notify(${COMMIT_CHANNEL}, ${JSON.stringify(notification)})
-    `,
-  ];
-}
-
 /**
- * Writes a Commit in the transaction that locked `previous`, its counter row.
- * Returns the summary that the event hub publishes, or null if all was refused.
+ * Stores a Commit, or throws if `previous` is no longer the roastery's counter.
+ * Returns the summary for the event hub, or null if no record changed.
  */
-export async function persistCommit(transaction, commit, { previous, hubId }) {
-  const { db, tables } = transaction;
-  const { roasteryId, seq, actor } = commit;
+export async function persistCommit(database, commit, { previous, hubId }) {
+  const { db, tables } = database;
+  const { roasteryId, seq, numbers, actor, newReceipts } = commit;
   if (seq === previous.seq) {
-    await executeTogether(db, [buildReceiptInsert(commit)]);
+    // A refusal holds only for the state that it was decided on.
+    if (newReceipts.length > 0) {
+      await executeTogether(db, [
+        buildCounterUpdate({ roasteryId, previous, head: previous }, numbers),
+        buildReceiptInsert(commit),
+      ]);
+    }
     return null;
   }
 
   const { records, removed } = commit.records.toDelta();
-  const commitId = randomUUID();
-  const notification = { roasteryId, commitId, hubId };
+  const deactivatedUsers =
+    records.users?.filter((user) => !user.isActive) ?? [];
+  const notification = {
+    roasteryId,
+    userId: actor.id,
+    previous: { seq: previous.seq, commitId: previous.commitId },
+    head: { seq, commitId: randomUUID() },
+    hubId,
+  };
   await executeTogether(db, [
-    ...(await writeFullChunks(transaction, commit, records)),
+    buildCounterUpdate(notification, numbers),
+    ...(await writeFullChunks(database, commit, records)),
     ...Object.entries(removed).flatMap(([kind, ids]) =>
       buildRecordDeletes(tables[kind], roasteryId, ids, seq),
     ),
-    ...buildCounterWrites(commit, Object.keys(records), notification),
+    ...deactivatedUsers.map(buildUserSessionsDelete),
+    buildCommitInsert(notification, Object.keys(records)),
     buildReceiptInsert(commit),
   ]);
-  for (const user of records.users ?? []) {
-    if (!user.isActive) await deleteUserSessions(db, user);
-  }
-
-  const applied = commit.newReceipts
+  const acceptedBodies = newReceipts
     .filter(({ status }) => status === 200)
-    .map(({ clientId, body }) => ({
-      userId: actor.id,
-      clientId,
-      seq: body.seq,
-    }));
-  return {
-    roasteryId,
-    previous,
-    head: { seq, commitId },
-    records,
-    removed,
-    applied,
-  };
+    .map(({ body }) => body);
+  return { ...notification, acceptedBodies };
 }

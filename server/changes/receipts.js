@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { buildKeyLookup } from "../database/buildKeyLookup.js";
+import { executePrepared } from "../database/preparedStatements.js";
 
 // One day longer than a device keeps its accepted changes.
 const SNAPSHOT_APPLIED_WINDOW = sql`interval '15 days'`;
@@ -12,6 +13,20 @@ export async function selectReceipts(selectRows, roasteryId, clientIds) {
     from ${buildKeyLookup("receipts", roasteryId, column, clientIds)}
   `);
   return new Map(rows.map(({ clientId, ...response }) => [clientId, response]));
+}
+
+/** The response bodies of the changes that led from `previous` to `head`, in order. */
+export async function selectAcceptedBodies(db, { roasteryId, previous, head }) {
+  // The commit's id tells its receipts from those written after a restore.
+  const query = sql`
+    select body from receipts
+    where roastery_id = ${roasteryId} and seq > ${previous.seq} and seq <= (
+      select seq from commits
+      where roastery_id = ${roasteryId} and seq = ${head.seq} and id = ${head.commitId}
+    )
+    order by seq
+  `;
+  return (await executePrepared(db, query)).map(({ body }) => body);
 }
 
 export function buildReceiptInsert({ roasteryId, actor, newReceipts }) {

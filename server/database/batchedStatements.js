@@ -5,7 +5,7 @@ import { executePrepared } from "./preparedStatements.js";
 // A round trip costs both ends more than a small query does.
 
 /**
- * Returns `selectRows(query)`. Queries of the same tick run as one statement.
+ * Returns `selectRows(query)`. Queries of one event loop turn share a statement.
  * Rows arrive as JSON, so their keys are the column names as selected.
  */
 export function createBatchedSelect(db) {
@@ -20,14 +20,21 @@ export function createBatchedSelect(db) {
     );
     return row.results;
   }
-  const loader = new DataLoader(selectTogether, { cache: false });
+  const loader = new DataLoader(selectTogether, {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
   return (query) => loader.load(query);
 }
 
-/** Runs writes as one statement. No two of them may change the same row. */
-export function executeTogether(db, statements) {
+/**
+ * Runs writes as one atomic statement. No two of them may change the same row.
+ * PostgreSQL runs `firstStatement` before the others.
+ */
+export function executeTogether(db, [firstStatement, ...statements]) {
+  if (statements.length === 0) return executePrepared(db, firstStatement);
   const steps = statements.map(
     (statement, index) => sql`${sql.raw(`step_${index}`)} as (${statement})`,
   );
-  return executePrepared(db, sql`with ${sql.join(steps)} select`);
+  return executePrepared(db, sql`with ${sql.join(steps)} ${firstStatement}`);
 }

@@ -1,4 +1,3 @@
-import { isFinalStatus } from "@drumside/domain/changes/protocol.js";
 import { translateError } from "./errors.js";
 
 // These statuses concern the whole request and not one of its changes.
@@ -7,15 +6,7 @@ const REQUEST_STATUSES = [401, 503];
 export const getClientId = (fields) =>
   typeof fields?.clientId === "string" ? fields.clientId : undefined;
 
-/** A change that only stores `refusal` as its receipt, for replays to find. */
-function createRefusedChange({ command, fields }, refusal) {
-  function apply() {
-    throw refusal;
-  }
-  return { command: { ...command, read: async () => {}, apply }, fields };
-}
-
-/** Runs changes in one transaction; if it fails, isolates the one that caused it. */
+/** Runs changes as one commit; if it fails, isolates the one that caused it. */
 export async function runIsolatedChanges(writer, request, changes) {
   try {
     return await writer.runChanges(request.session, changes);
@@ -35,11 +26,6 @@ export async function runIsolatedChanges(writer, request, changes) {
         ...(await runIsolatedChanges(writer, request, changes.slice(middle))),
       ];
     }
-    const [change] = changes;
-    return isFinalStatus(refusal.status)
-      ? writer.runChanges(request.session, [
-          createRefusedChange(change, refusal),
-        ])
-      : [refusal.toResponse(getClientId(change.fields))];
+    return [refusal.toResponse(getClientId(changes[0].fields))];
   }
 }

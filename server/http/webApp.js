@@ -3,26 +3,6 @@ import fastifyStatic from "@fastify/static";
 
 const CONTENT_HASH = /[0-9a-f]{32}/;
 
-export const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'none'"],
-    // The barcode decoder is WebAssembly.
-    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-    // expo-font and React Navigation fill style elements at run time.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    styleSrcAttr: ["'none'"],
-    imgSrc: ["'self'", "data:"],
-    fontSrc: ["'self'"],
-    connectSrc: ["'self'"],
-    workerSrc: ["'self'"],
-    manifestSrc: ["'self'"],
-    baseUri: ["'none'"],
-    formAction: ["'none'"],
-    frameAncestors: ["'none'"],
-  },
-};
-
 function setCacheControl(response, filePath) {
   const isImmutable = CONTENT_HASH.test(path.basename(filePath));
   response.setHeader(

@@ -1,5 +1,5 @@
 import { getZonedDate } from "@drumside/domain/values/dates.js";
-import { createWriter } from "../changes/createWriter.js";
+import { runLockedCommit } from "../changes/runLockedCommit.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 import { needsColumn, parseFile } from "./parseFile.js";
@@ -96,7 +96,7 @@ export async function importFile(database, request, onProgress = () => {}) {
   }
 
   if (!request.isDryRun && !isRefused() && plan.records.length > 0) {
-    await createWriter(database).runCommit(request.author, savePlan);
+    await runLockedCommit(database, request.author, savePlan);
   }
   const acceptedStatus = request.isDryRun ? "ready" : "imported";
   const status = isRefused() ? "refused" : acceptedStatus;

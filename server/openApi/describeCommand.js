@@ -1,4 +1,4 @@
-import { envelopeSchema } from "@drumside/domain/changes/executeChanges.js";
+import { envelopeSchema } from "@drumside/domain/changes/parseChange.js";
 import { sentenceCase } from "change-case";
 import { listPathParameters } from "./pathParameters.js";
 import { changeResultSchema } from "./responseSchemas.js";

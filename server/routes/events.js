@@ -1,4 +1,7 @@
-import { SOCKET_CLOSE_UNAUTHORIZED } from "@drumside/domain/changes/protocol.js";
+import {
+  SOCKET_CLOSE_TRY_AGAIN,
+  SOCKET_CLOSE_UNAUTHORIZED,
+} from "@drumside/domain/changes/protocol.js";
 import { z } from "zod";
 import { findSession, getUserKey } from "../auth/sessions.js";
 import { createSocketQuota, superviseSocket } from "../http/socketLimits.js";
@@ -7,7 +10,6 @@ import { Subscriber } from "../sync/Subscriber.js";
 
 export const HANDSHAKE_TIMEOUT_MS = 10_000;
 const SOCKET_CLOSE_POLICY_VIOLATION = 1008;
-const SOCKET_CLOSE_TRY_AGAIN = 1013;
 
 const handshakeSchema = z.object({
   token: z.string(),

@@ -2,8 +2,8 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { z } from "zod";
 import { SYNC_COMPRESSION } from "../http/compression.js";
 import { pageSchema } from "../openApi/responseSchemas.js";
+import { createPageSerializer } from "../sync/createPageSerializer.js";
 import { readPage } from "../sync/readPage.js";
-import { serializePage } from "../sync/serializePage.js";
 
 const PAGE_SIZE = 5000;
 
@@ -28,6 +28,6 @@ export async function registerSyncRoute(app, { database }) {
     });
     return reply
       .type("application/json")
-      .send(serializePage(page, session.userId));
+      .send(createPageSerializer(page)(session.userId));
   });
 }

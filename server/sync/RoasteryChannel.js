@@ -1,12 +1,21 @@
+import { SOCKET_CLOSE_TRY_AGAIN } from "@drumside/domain/changes/protocol.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import { findSessions } from "../auth/sessions.js";
+import { selectAcceptedBodies } from "../changes/receipts.js";
+import { createCommitPage } from "./createCommitPage.js";
+import { createPageSerializer } from "./createPageSerializer.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { readPage } from "./readPage.js";
 
 // Larger changes are announced and then pulled over HTTP, which compresses.
 const EVENT_PAGE_SIZE = 1000;
 
-const SOCKET_CLOSE_TRY_AGAIN = 1013;
+const EMPTY_PAGE = { recordsJson: "{}", removed: {}, applied: [] };
+
+// A change to users can revoke sessions, which catchUp checks first.
+const canSendDirectly = (records) =>
+  !records.users &&
+  Object.values(records).every((list) => list.length < EVENT_PAGE_SIZE);
 
 /** One roastery's sockets in this process. */
 export class RoasteryChannel {
@@ -18,34 +27,36 @@ export class RoasteryChannel {
     Object.assign(this, { database, roasteryId, log });
   }
 
-  /** Sends a commit of this process without reading it back. */
-  publishCommit({ previous, head, records, removed, applied }) {
-    const isLarge = Object.values(records).some(
-      (list) => list.length >= EVENT_PAGE_SIZE,
-    );
-    // A change to users can revoke sessions, which catchUp checks first.
-    if (!isLarge && !records.users) {
-      const page = {
-        since: encodeCursor(previous),
-        cursor: encodeCursor(head),
-        seq: head.seq,
-        more: false,
-        reset: false,
-        recordsJson: JSON.stringify(records),
-        removed,
-        applied,
-      };
-      for (const subscriber of this.subscribers) {
-        if (subscriber.cursor === page.since) subscriber.sendPage(page);
-      }
+  /** Sends a commit from its changes' responses, without reading its records. */
+  publishCommit(summary) {
+    const commitPage = createCommitPage(summary);
+    if (commitPage && canSendDirectly(commitPage.records)) {
+      const { records, ...page } = commitPage;
+      this.#sendPage(
+        { ...page, recordsJson: JSON.stringify(records) },
+        this.subscribers,
+      );
     }
-    this.catchUpTo(head.commitId);
+    this.catchUpTo(summary.head);
   }
 
-  catchUpTo(commitId) {
-    const cursors = new Set([...this.subscribers].map(({ cursor }) => cursor));
-    const isBehind = (cursor) => decodeCursor(cursor)?.commitId !== commitId;
-    if ([...cursors].some(isBehind)) this.catchUp();
+  /** Sends a commit that another process announced. */
+  async relayCommit(notification) {
+    try {
+      const acceptedBodies = await selectAcceptedBodies(
+        this.database.db,
+        notification,
+      );
+      this.publishCommit({ ...notification, acceptedBodies });
+    } catch (error) {
+      this.#closeSockets(error);
+    }
+  }
+
+  catchUpTo(head) {
+    const headCursor = encodeCursor(head);
+    const isBehind = ({ cursor }) => cursor !== headCursor;
+    if ([...this.subscribers].some(isBehind)) this.catchUp();
   }
 
   /** Brings subscribers up to date from the database. Calls are coalesced. */
@@ -62,10 +73,7 @@ export class RoasteryChannel {
         }
       }
     } catch (error) {
-      this.log.warn({ err: error }, "Event catch-up failed");
-      for (const { socket } of this.subscribers) {
-        socket.close(SOCKET_CLOSE_TRY_AGAIN);
-      }
+      this.#closeSockets(error);
     } finally {
       this.#isCatchingUp = false;
     }
@@ -80,18 +88,43 @@ export class RoasteryChannel {
     });
     await revokeEndedSessions(this.database.db, group);
 
-    const headCursor = encodeCursor({
-      ...decodeCursor(page.cursor),
-      range: undefined,
-    });
-    for (const subscriber of group) {
-      // publishCommit may have moved the subscriber on during the read.
-      if (subscriber.cursor !== since) continue;
-      if (page.more) {
-        subscriber.announceChanges({ headCursor, reset: page.reset });
-      } else if (page.cursor !== since || !subscriber.hasReceivedPage) {
-        subscriber.sendPage(page);
-      }
+    if (page.more) {
+      // The device pulls instead, and later events follow on from the head.
+      const headCursor = encodeCursor({
+        ...decodeCursor(page.cursor),
+        range: undefined,
+      });
+      const announcement = {
+        ...EMPTY_PAGE,
+        since,
+        cursor: since,
+        more: true,
+        reset: page.reset,
+      };
+      this.#sendPage(announcement, group, headCursor);
+    } else {
+      const needsPage = ({ hasReceivedPage }) =>
+        page.cursor !== since || !hasReceivedPage;
+      this.#sendPage(page, group.filter(needsPage));
+    }
+  }
+
+  /** Skips the subscribers that are not, or no longer, at `page.since`. */
+  #sendPage(page, subscribers, nextCursor = page.cursor) {
+    const serializeForUser = createPageSerializer(page);
+    for (const subscriber of subscribers) {
+      if (subscriber.cursor !== page.since) continue;
+      subscriber.sendPage(
+        serializeForUser(subscriber.session.userId),
+        nextCursor,
+      );
+    }
+  }
+
+  #closeSockets(error) {
+    this.log.warn({ err: error }, "Event catch-up failed");
+    for (const { socket } of this.subscribers) {
+      socket.close(SOCKET_CLOSE_TRY_AGAIN);
     }
   }
 }

@@ -1,5 +1,4 @@
 import { SOCKET_CLOSE_UNAUTHORIZED } from "@drumside/domain/changes/protocol.js";
-import { serializePage } from "./serializePage.js";
 
 // A peer that reads more slowly than this is dropped, and pulls on reconnect.
 const MAX_BUFFERED_BYTES = 1024 * 1024;
@@ -12,31 +11,17 @@ export class Subscriber {
     Object.assign(this, { socket, session, cursor });
   }
 
-  sendPage(page) {
-    this.cursor = page.cursor;
+  sendPage(json, nextCursor) {
+    this.cursor = nextCursor;
     this.hasReceivedPage = true;
-    this.send(serializePage(page, this.session.userId));
+    this.send(json);
   }
 
-  /** Tells the device to pull; later events follow on from `headCursor`. */
-  announceChanges({ headCursor, reset }) {
-    const { cursor } = this;
-    this.sendPage({
-      since: cursor,
-      cursor,
-      more: true,
-      reset,
-      recordsJson: "{}",
-      removed: {},
-      applied: [],
-    });
-    this.cursor = headCursor;
-  }
-
-  send(text) {
+  /** `json` is a string or a Buffer; either goes out as a text frame. */
+  send(json) {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
       this.socket.terminate();
-    } else this.socket.send(text);
+    } else this.socket.send(json, { binary: false });
   }
 
   revoke() {

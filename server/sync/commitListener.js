@@ -4,7 +4,7 @@ export const COMMIT_CHANNEL = "drumside_commits";
 
 const RECONNECT_DELAY_MS = 1000;
 
-/** Calls `onNotification({roasteryId, commitId})`. Returns a stop function. */
+/** Calls `onNotification` with each parsed payload. Returns a stop function. */
 export function listenForCommits(databaseUrl, onNotification, log) {
   let client;
   let reconnectTimer;

@@ -17,23 +17,20 @@ export function createEventHub(database, log) {
   const listSubscribers = () =>
     [...channels.values()].flatMap((channel) => [...channel.subscribers]);
 
-  function handleHead({ roasteryId, commitId }) {
-    channels.get(roasteryId)?.catchUpTo(commitId);
-  }
-
-  // The notification can overtake publishCommit, and would cause a needless read.
-  function handleNotification({ hubId, ...head }) {
-    if (hubId !== id) handleHead(head);
+  function handleNotification(notification) {
+    const channel = channels.get(notification.roasteryId);
+    if (notification.hasEndedSession) channel?.catchUp();
+    else if (notification.hubId !== id) channel?.relayCommit(notification);
   }
 
   // Covers a LISTEN connection that died without an error.
   async function pollCounters() {
     const heads = await db
       .selectFrom("changeCounters")
-      .select(["roasteryId", "commitId"])
+      .select(["roasteryId", "seq", "commitId"])
       .where("roasteryId", "in", [...channels.keys()])
       .execute();
-    heads.forEach(handleHead);
+    for (const head of heads) channels.get(head.roasteryId)?.catchUpTo(head);
   }
 
   async function sendHeartbeats() {
@@ -86,7 +83,7 @@ export function createEventHub(database, log) {
 
     /** Makes every process check the sessions of the roastery's sockets now. */
     async notifySessionEnded(roasteryId) {
-      const payload = JSON.stringify({ roasteryId, commitId: null });
+      const payload = JSON.stringify({ roasteryId, hasEndedSession: true });
       await sql`select pg_notify(${COMMIT_CHANNEL}, ${payload})`.execute(db);
     },
 

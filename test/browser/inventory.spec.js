@@ -1,5 +1,5 @@
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
-import { deleteUserSessions } from "../../server/auth/sessions.js";
+import { buildUserSessionsDelete } from "../../server/auth/sessions.js";
 import {
   getButton,
   getInput,
@@ -164,7 +164,7 @@ test("an expired session leads to Sign-in and keeps the queue", async ({
   const lot = await roastery.addLot({ code: LOT_CODE, onHandKg: "60" });
   const page = await openDevice();
   await adjustOffline(page, "5");
-  await deleteUserSessions(server.database.db, roastery.admin);
+  await buildUserSessionsDelete(roastery.admin).execute(server.database.db);
   await setOffline(page, false);
   await signIn(page, server.inbox, roastery.admin.email);
   await expectStoredStock(roastery, lot, "55.000");

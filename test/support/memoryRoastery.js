@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
-import { executeChanges } from "@drumside/domain/changes/executeChanges.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { DEFAULT_ROASTERY_SETTINGS } from "@drumside/domain/team/roastery.js";
 import { Mutex } from "async-mutex";
 import { RecordSource } from "../../server/records/RecordSource.js";
+import { executeRequestedChanges } from "./executeRequestedChanges.js";
 import { createRecordFactories } from "./recordFactories.js";
 import { unwrapResponse } from "./unwrapResponse.js";
 
@@ -45,12 +45,10 @@ export function createMemoryRoastery(settings = {}) {
         records: new RecordSource(fetchRecords),
         roasteryId: id,
         actor,
-        now: new Date().toISOString(),
-        createId: randomUUID,
       });
       commit.receipts = receipts;
       await commit.records.load("roasteries", [id]);
-      const responses = await executeChanges(commit, changes);
+      const responses = await executeRequestedChanges(commit, changes);
       records.applyDelta(commit.records.toDelta());
       Object.assign(counter, { seq: commit.seq, numbers: commit.numbers });
       for (const listener of commitListeners) listener(commit);

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import fc from "fast-check";
 import { sql } from "kysely";
-import { createWriter } from "../../../server/changes/createWriter.js";
+import { runLockedCommit } from "../../../server/changes/runLockedCommit.js";
 import { createBatchedSelect } from "../../../server/database/batchedStatements.js";
 import { openDatabase } from "../../../server/database/openDatabase.js";
 import {
@@ -82,7 +82,8 @@ test("a record that is replaced without being read loses its earlier child rows"
   const roastery = await createTestRoastery(server);
   const order = { ...(await roastery.addDraft()), lines: [], total: "0.00" };
 
-  await createWriter(server.database).runCommit(
+  await runLockedCommit(
+    server.database,
     { roasteryId: roastery.id },
     (commit) => commit.applyDelta({ records: { orders: [order] } }),
   );

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { executeChanges } from "@drumside/domain/changes/executeChanges.js";
 import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { updateCupping } from "@drumside/domain/quality/cupping.js";
-import { createWriter } from "../../../server/changes/createWriter.js";
+import { runLockedCommit } from "../../../server/changes/runLockedCommit.js";
+import { executeRequestedChanges } from "../../support/executeRequestedChanges.js";
 import { createTransferRoastery, listRefusals } from "../../support/imports.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -108,11 +108,14 @@ test("an existing lot takes new details and keeps its stock", async () => {
 test("a record that a teammate adds during the check is updated, not doubled", async () => {
   const roastery = await createTransferRoastery(server);
   let importing;
-  await createWriter(server.database).runCommit(
+  await runLockedCommit(
+    server.database,
     { roasteryId: roastery.id },
     async (commit) => {
       const fields = { code: "A", name: "Old name", phone: "030 123" };
-      await executeChanges(commit, [{ command: createCustomer, fields }]);
+      await executeRequestedChanges(commit, [
+        { command: createCustomer, fields },
+      ]);
       importing = roastery.importFile("customers", "code,name\nA,Alba");
       await waitUntil(isWaitingForLock);
     },

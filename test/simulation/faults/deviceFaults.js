@@ -1,6 +1,6 @@
 import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { hashSecret } from "../../../server/auth/secrets.js";
-import { deleteUserSessions } from "../../../server/auth/sessions.js";
+import { buildUserSessionsDelete } from "../../../server/auth/sessions.js";
 
 const YEAR_MS = 365 * DAY_MS;
 const CLOCK_ERRORS_MS = [-56 * YEAR_MS, -DAY_MS, 0, 90_000, 300 * YEAR_MS];
@@ -66,7 +66,7 @@ export const DEVICE_FAULTS = {
 
   async sessionRevoked({ simulation, app }, runActions) {
     await simulation.cluster.useDatabase(({ db }) =>
-      deleteUserSessions(db, app.user),
+      buildUserSessionsDelete(app.user).execute(db),
     );
     await runActions();
   },

@@ -1,7 +1,7 @@
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
 import { sql } from "kysely";
-import { createWriter } from "../../../server/changes/createWriter.js";
+import { runLockedCommit } from "../../../server/changes/runLockedCommit.js";
 import { createTestRoastery } from "../testRoastery.js";
 import { template, TEMPLATE_MARKER } from "./templateRoastery.js";
 
@@ -32,7 +32,8 @@ export async function copyTemplate(server, marker = "CALLER") {
       RECORD_KINDS.map((kind) => [kind, template.records.list(kind)]),
     ),
   );
-  await createWriter(server.database).runCommit(
+  await runLockedCommit(
+    server.database,
     { roasteryId: roastery.id },
     (commit) => {
       commit.numbers = template.counter.numbers;

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
-import { executeChanges } from "@drumside/domain/changes/executeChanges.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
 import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { createOpeningBatch } from "@drumside/domain/production/openingBatch.js";
@@ -9,6 +8,7 @@ import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
 import { createUser, ROLES } from "@drumside/domain/team/user.js";
 import { RecordSource } from "../../../server/records/RecordSource.js";
+import { executeRequestedChanges } from "../executeRequestedChanges.js";
 import { createMemoryRoastery } from "../memoryRoastery.js";
 
 /** Appears in every name, code and note. Each copy replaces it with its own. */
@@ -109,9 +109,9 @@ export async function predictStatus(command, fields, role = "admin") {
     records,
     roasteryId: template.id,
     actor: { ...template.admin, role },
-    now: new Date().toISOString(),
-    createId: randomUUID,
   });
-  const [{ status }] = await executeChanges(commit, [{ command, fields }]);
+  const [{ status }] = await executeRequestedChanges(commit, [
+    { command, fields },
+  ]);
   return status;
 }

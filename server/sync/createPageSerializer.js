@@ -1,0 +1,22 @@
+/**
+ * Returns `userId => Buffer`, the JSON of `page` as that user gets it. Users
+ * without a change of their own in the page share one Buffer.
+ */
+export function createPageSerializer({ recordsJson, applied, ...page }) {
+  function serializePage(ownEntries) {
+    const envelope = JSON.stringify({
+      ...page,
+      serverTime: new Date().toISOString(),
+      applied: ownEntries.map(({ clientId, seq }) => ({ clientId, seq })),
+    });
+    return Buffer.from(`{"records":${recordsJson},${envelope.slice(1)}`);
+  }
+
+  let sharedJson;
+  return function serializeForUser(userId) {
+    const ownEntries = applied.filter((entry) => entry.userId === userId);
+    if (ownEntries.length > 0) return serializePage(ownEntries);
+    sharedJson ??= serializePage([]);
+    return sharedJson;
+  };
+}
