@@ -32,10 +32,17 @@ function findSortedIndex(list, record, compare) {
 
 function replaceRecords(list, { removed, added, compare }) {
   const nextList = list.slice();
+  const addedById = new Map(added.map((record) => [record.id, record]));
   for (const record of removed) {
-    nextList.splice(findSortedIndex(nextList, record, compare), 1);
+    const index = findSortedIndex(nextList, record, compare);
+    const successor = addedById.get(record.id);
+    // Most edits keep a record's position, and a splice moves the whole list.
+    if (successor && compare(record, successor) === 0) {
+      nextList[index] = successor;
+      addedById.delete(record.id);
+    } else nextList.splice(index, 1);
   }
-  for (const record of added) {
+  for (const record of addedById.values()) {
     nextList.splice(findSortedIndex(nextList, record, compare), 0, record);
   }
   return nextList;

@@ -1,11 +1,12 @@
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
+import isDeepEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { getChangeSubjectId, selectFailedChanges } from "./selectors.js";
 import { updateTables } from "./tables.js";
 
-const keepIfEqual = (previous, next) =>
-  shallow(previous, next) ? previous : next;
+const keepIfEqual = (previous, next, isEqual = shallow) =>
+  isEqual(previous, next) ? previous : next;
 
 function readEngineState(engine, previous, changedIds) {
   const records = engine.getRecords();
@@ -22,7 +23,8 @@ function readEngineState(engine, previous, changedIds) {
     // A new object whenever a record changed, so it can key memoized results.
     records:
       tables === previous.tables ? previous.records : new RecordSet(records),
-    openChanges: keepIfEqual(previous.openChanges, openChanges),
+    // `shallow` would copy a long queue into two Maps.
+    openChanges: keepIfEqual(previous.openChanges, openChanges, isDeepEqual),
     failedIds: keepIfEqual(previous.failedIds, new Set(failedIds)),
     status: keepIfEqual(previous.status, engine.getStatus()),
   };

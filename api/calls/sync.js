@@ -31,7 +31,11 @@ export function createSyncCalls({ sendRequest, get, post }) {
       const isExpectedBody = ({ results }) =>
         results?.length === changes.length;
       const options = { timeout: BULK_TIMEOUT_MS, isExpectedBody };
-      const { results } = await post("/batch", { changes }, options);
+      const { results } = await post(
+        "/batch",
+        { changes, omitsRecords: true },
+        options,
+      );
       return results;
     },
   };

@@ -3,10 +3,33 @@ export function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
     const key = getKey(item);
-    if (groups.has(key)) groups.get(key).push(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
     else groups.set(key, [item]);
   }
   return groups;
+}
+
+/**
+ * Returns `items => items.map(mapItem)` for versions of an immutable list. An item
+ * that keeps its distance from either end of the list keeps its result.
+ */
+export function createListMapper(mapItem) {
+  let previousItems = [];
+  let previousResults = [];
+  return function mapItems(items) {
+    if (items === previousItems) return previousResults;
+    const shift = previousItems.length - items.length;
+    previousResults = items.map((item, index) => {
+      if (item === previousItems[index]) return previousResults[index];
+      if (item === previousItems[index + shift]) {
+        return previousResults[index + shift];
+      }
+      return mapItem(item);
+    });
+    previousItems = items;
+    return previousResults;
+  };
 }
 
 /** Ascending code-unit order, which is chronological for ISO dates. */

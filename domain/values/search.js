@@ -16,6 +16,9 @@ export function splitSearchTerms(query) {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
+export const hasEveryTerm = (text, terms) =>
+  terms.every((term) => text.includes(term));
+
 /** Returns `record => normalized text`, cached because records are immutable. */
 function createSearchTextGetter(getFields) {
   const textByRecord = new WeakMap();
@@ -35,9 +38,8 @@ export function createSearch(getFields) {
   return function searchRecords(records, query) {
     const terms = splitSearchTerms(query);
     if (terms.length === 0) return records;
-    return records.filter((record) => {
-      const text = getSearchText(record);
-      return terms.every((term) => text.includes(term));
-    });
+    return records.filter((record) =>
+      hasEveryTerm(getSearchText(record), terms),
+    );
   };
 }

@@ -1,5 +1,4 @@
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { IMPORT_DEFINITIONS } from "../import/kinds/index.js";
 
 /** Id fields, which are exported as the `field` of the record that they name. */
@@ -55,22 +54,19 @@ const ORDER_FIELDS = [
 ];
 
 /** An order without lines still has one row. */
-function listOrderRows(order, { source, roastery }) {
-  const { timeZone, currency } = roastery;
-  const date = getZonedDate(order.createdAt, timeZone);
-  const shipDate = order.shippedAt && getZonedDate(order.shippedAt, timeZone);
-  const customerName = source.get("customers", order.customerId).name;
-  const lines = order.lines.map((line) => ({
-    productName: getProductLabel(source.get("products", line.productId)),
-    ...line,
-  }));
-  return (lines.length > 0 ? lines : [{}]).map((line) => ({
-    date,
-    shipDate,
-    customerName,
-    currency,
+function listOrderRows(order, { source, currency, getDate }) {
+  const orderCells = {
     ...order,
+    date: getDate(order.createdAt),
+    shipDate: order.shippedAt && getDate(order.shippedAt),
+    customerName: source.get("customers", order.customerId).name,
+    currency,
+  };
+  if (order.lines.length === 0) return [orderCells];
+  return order.lines.map((line) => ({
+    ...orderCells,
     ...line,
+    productName: getProductLabel(source.get("products", line.productId)),
   }));
 }
 
@@ -83,8 +79,8 @@ export const listReadableFields = ({ columns }) =>
   columns.filter(isReadable).map(({ field }) => field);
 
 /**
- * The `{fields, sortFields, listRows(record, context)}` of a kind's file. Fields
- * that can be imported come first, and the table's others follow.
+ * The `{fields, childFields, sortFields, listRows(record, context)}` of a kind's
+ * file. Fields that can be imported come first, and the table's others follow.
  */
 export function getExportLayout(table) {
   const storedFields = listReadableFields(table);
@@ -92,15 +88,26 @@ export function getExportLayout(table) {
     storedFields.includes(field),
   );
   if (table.kind === "orders") {
-    return { fields: ORDER_FIELDS, sortFields, listRows: listOrderRows };
+    return {
+      fields: ORDER_FIELDS,
+      childFields: ["lines"],
+      sortFields,
+      listRows: listOrderRows,
+    };
   }
   const importedFields = Object.keys(
     IMPORT_DEFINITIONS[table.kind]?.fields ?? {},
   );
+  const childFields = table.children.map(({ field }) => field);
   const fields = new Set([
     ...importedFields.filter((field) => storedFields.includes(field)),
     ...storedFields,
-    ...table.children.map(({ field }) => field),
+    ...childFields,
   ]);
-  return { fields: [...fields], sortFields, listRows: (record) => [record] };
+  return {
+    fields: [...fields],
+    childFields,
+    sortFields,
+    listRows: (record) => [record],
+  };
 }

@@ -1,3 +1,5 @@
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { createZonedDateGetter } from "@drumside/domain/values/dates.js";
 import { formatCsvFile, formatCsvRows } from "../csv/formatCsv.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { readRecordPages } from "../records/readRecordPages.js";
@@ -43,20 +45,39 @@ function formatCell(source, table, row, field) {
   return value.map(formatItem).join("; ");
 }
 
+/** Describes `table` with only the child tables in `fields`, so no other is read. */
+function narrowTable(table, fields) {
+  const children = table.children.filter(({ field }) => fields.includes(field));
+  return { ...table, children };
+}
+
 /** Yields a roastery's records of one kind as CSV text, a page at a time. */
-export async function* generateCsv(database, roasteryId, kind) {
-  const table = database.tables[kind];
-  const { fields, sortFields, listRows } = getExportLayout(table);
-  const createSource = () => createRecordSource(database, roasteryId);
-  const [roastery] = await createSource().load("roasteries", [roasteryId]);
+export async function* generateCsv({ db, tables }, roasteryId, kind) {
+  const { fields, childFields, sortFields, listRows } = getExportLayout(
+    tables[kind],
+  );
+  const table = narrowTable(tables[kind], childFields);
+  const referenceTables = Object.fromEntries(
+    RECORD_KINDS.map((name) => [name, narrowTable(tables[name], [])]),
+  );
+  const createSource = () =>
+    createRecordSource({ db, tables: referenceTables }, roasteryId);
+  const [{ currency, timeZone }] = await createSource().load("roasteries", [
+    roasteryId,
+  ]);
+  const getDate = createZonedDateGetter(timeZone);
   yield formatCsvFile([fields.map(getHeader)]);
 
-  const pages = readRecordPages(database, { roasteryId, kind, sortFields });
-  for await (const records of pages) {
+  for await (const records of readRecordPages(
+    db,
+    table,
+    roasteryId,
+    sortFields,
+  )) {
     const source = createSource();
     await loadReferences(source, table, records);
     const rows = records.flatMap((record) =>
-      listRows(record, { source, roastery }),
+      listRows(record, { source, currency, getDate }),
     );
     yield formatCsvRows(
       rows.map((row) =>

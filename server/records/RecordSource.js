@@ -45,8 +45,9 @@ export class RecordSource extends RecordSet {
     const distinctKeys = [...new Set(keys)].filter(
       (key) => key !== null && key !== undefined,
     );
-    const { loader } = this.#getLoader(kind, keyName);
-    await Promise.all(distinctKeys.map((key) => loader.load(key)));
+    const { loader, loadedKeys } = this.#getLoader(kind, keyName);
+    const missingKeys = distinctKeys.filter((key) => !loadedKeys.has(key));
+    await Promise.all(missingKeys.map((key) => loader.load(key)));
     return distinctKeys;
   }
 

@@ -4,7 +4,7 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { MAX_BATCH_SIZE } from "@drumside/domain/limits.js";
 import { z } from "zod";
 import { createChange, matchChange } from "../changes/matchChange.js";
-import { WRITE_COMPRESSION } from "../http/compression.js";
+import { SYNC_COMPRESSION, WRITE_COMPRESSION } from "../http/compression.js";
 import {
   createNotFoundRefusal,
   createUnreadableRefusal,
@@ -23,6 +23,12 @@ const batchSchema = z.object({
       }),
     )
     .max(MAX_BATCH_SIZE),
+  omitsRecords: z
+    .boolean()
+    .optional()
+    .describe(
+      "Leave `records` empty in accepted results, for a client that syncs them",
+    ),
 });
 
 const BATCH_CONFIG = {
@@ -34,6 +40,11 @@ const BATCH_CONFIG = {
 // Ignoring a body such as doubly encoded JSON would also ignore its clientId.
 const isReadableBody = (body = null) =>
   typeof body === "object" && !Array.isArray(body);
+
+const omitRecords = ({ status, body }) => ({
+  status,
+  body: status === 200 ? { ...body, records: {} } : body,
+});
 
 export async function registerChangeRoutes(app, { writer }) {
   for (const command of COMMANDS) {
@@ -51,12 +62,16 @@ export async function registerChangeRoutes(app, { writer }) {
     });
   }
 
-  app.post("/batch", { config: BATCH_CONFIG }, async (request) => {
+  const batchOptions = { config: BATCH_CONFIG, compress: SYNC_COMPRESSION };
+  app.post("/batch", batchOptions, async (request) => {
     if (request.body?.changes?.length > MAX_BATCH_SIZE) {
       const message = `A batch can have up to ${MAX_BATCH_SIZE} changes`;
       throw new Refusal("too_large", message, { status: 413 });
     }
-    const items = parseInput(batchSchema, request.body).changes;
+    const { changes: items, omitsRecords } = parseInput(
+      batchSchema,
+      request.body,
+    );
     const changes = items.map(
       (item) => isReadableBody(item.body) && matchChange(item),
     );
@@ -72,6 +87,6 @@ export async function registerChangeRoutes(app, { writer }) {
         : createUnreadableRefusal();
       return refusal.toResponse(getClientId(body));
     });
-    return { results };
+    return { results: omitsRecords ? results.map(omitRecords) : results };
   });
 }

@@ -1,4 +1,4 @@
-import { searchOrders } from "@drumside/domain/orders/searchOrders.js";
+import { createOrderSearch } from "@drumside/domain/orders/createOrderSearch.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import { useMemo, useState } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
@@ -11,6 +11,7 @@ import { listOptions } from "../../../utils/listOptions.js";
 export function useOrderFilters(orders) {
   const table = useWorkspace(({ tables }) => tables.orders);
   const customers = useRecords("customers");
+  const searchOrders = useMemo(() => createOrderSearch(customers), [customers]);
   const [query, setQuery] = useState("");
   const [status, setStatus] = useState("all");
   const [filter, setFilter] = useState(null);
@@ -19,12 +20,12 @@ export function useOrderFilters(orders) {
   const matchesByStatus = useMemo(() => {
     // The table keeps its own groups, so an unfiltered list needs no scan.
     if (!query && !filter) return null;
-    const candidates = filter
-      ? orders.filter((order) => filter.isMatch(order, today))
-      : orders;
-    const matches = searchOrders(candidates, customers, query);
+    const results = searchOrders(orders, query);
+    const matches = filter
+      ? results.filter((order) => filter.isMatch(order, today))
+      : results;
     return groupBy(matches, (order) => order.status).set("all", matches);
-  }, [orders, customers, query, filter, today]);
+  }, [orders, searchOrders, query, filter, today]);
 
   function listOrders(value) {
     if (matchesByStatus) return matchesByStatus.get(value) ?? [];
