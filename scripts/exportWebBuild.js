@@ -1,5 +1,6 @@
 import { cp } from "node:fs/promises";
 import path from "node:path";
+import { precompressFiles } from "./precompressFiles.js";
 import { PROJECT_DIRECTORY, runExpo } from "./runExpo.js";
 import { writeServiceWorker } from "./writeServiceWorker.js";
 
@@ -12,5 +13,6 @@ export async function exportWebBuild(rootDirectory) {
   await runExpo(rootDirectory, ["export", "--platform", "web"]);
   await cp(STATIC_DIRECTORY, outputDirectory, { recursive: true });
   await writeServiceWorker(outputDirectory);
+  await precompressFiles(outputDirectory);
   return outputDirectory;
 }

@@ -3,8 +3,9 @@ import fastifyStatic from "@fastify/static";
 
 const CONTENT_HASH = /[0-9a-f]{32}/;
 
-function setCacheControl(response, filePath) {
+function setCacheHeaders(response, filePath) {
   const isImmutable = CONTENT_HASH.test(path.basename(filePath));
+  response.setHeader("vary", "accept-encoding");
   response.setHeader(
     "cache-control",
     isImmutable ? "max-age=31536000, immutable" : "no-cache",
@@ -15,8 +16,9 @@ function setCacheControl(response, filePath) {
 export async function registerWebApp(app, { root }) {
   await app.register(fastifyStatic, {
     root,
+    preCompressed: true,
     cacheControl: false,
-    setHeaders: setCacheControl,
+    setHeaders: setCacheHeaders,
   });
   for (const url of ["/app", "/app/*"]) {
     app.get(url, (request, reply) => reply.sendFile("index.html"));

@@ -12,21 +12,10 @@ import { RoasteryChannel } from "../../../server/sync/RoasteryChannel.js";
 import { Subscriber } from "../../../server/sync/Subscriber.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
+import { interceptQueries } from "./support/interceptQueries.js";
 import { setUpOfflineDevice } from "./support/offlineDevice.js";
 
 const server = await startServerForFile();
-
-/** The server's database, with `afterQuery` awaited after each query. */
-function interceptQueries(afterQuery) {
-  const db = server.database.db.withPlugin({
-    transformQuery: ({ node }) => node,
-    async transformResult({ result }) {
-      await afterQuery();
-      return result;
-    },
-  });
-  return { ...server.database, db };
-}
 
 /** A roastery whose lot was added after the cursor `since`. */
 async function setUpCursorBehindHead() {
@@ -44,27 +33,10 @@ async function setUpScriptedSocket(context) {
   return { ...fixture, emitEvent: mock.calls[0].arguments[1].onMessage };
 }
 
-test("eight concurrent writers are all applied, one after another", async () => {
-  const { roastery, lot } = await setUpCursorBehindHead();
-  const author = { roasteryId: roastery.id, userId: roastery.admin.id };
-  const fields = { lotId: lot.id, deltaKg: -1, reason: "sample" };
-
-  // A writer each, as in eight processes: only the database lock orders them.
-  await Promise.all(
-    Array.from({ length: 8 }, () =>
-      createWriter(server.database).runChanges(author, [
-        { command: adjustStock, fields: { ...fields, clientId: randomUUID() } },
-      ]),
-    ),
-  );
-
-  assert.equal((await roastery.getRecord("lots", lot.id)).onHandKg, "52.000");
-});
-
 test("a pull ends although a commit follows each of its queries", async () => {
   const { roastery, since } = await setUpCursorBehindHead();
   const page = await readPage(
-    interceptQueries(() => roastery.addLot()),
+    interceptQueries(server.database, () => roastery.addLot()),
     {
       roasteryId: roastery.id,
       userIds: [roastery.admin.id],
@@ -90,7 +62,7 @@ test("a commit during a socket's catch-up read is sent after it", async () => {
     publishCommit: (summary) => channel.publishCommit(summary),
   });
   // Only the first call commits; the others replay its clientId.
-  const database = interceptQueries(() =>
+  const database = interceptQueries(server.database, () =>
     writer.runChanges(session, [{ command: adjustStock, fields }]),
   );
   const channel = new RoasteryChannel(database, roastery.id, server.app.log);

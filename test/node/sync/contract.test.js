@@ -260,16 +260,19 @@ for (const [name, createBackend] of Object.entries(BACKEND_FACTORIES)) {
 
     test("a lot's history continues after a full page", async () => {
       const { lot, api } = await setUpAdmin();
-      const results = await api.sendChanges(
-        Array.from({ length: HISTORY_PAGE_SIZE + 1 }, (_, ageDays) => {
+      const requests = Array.from(
+        { length: HISTORY_PAGE_SIZE + 1 },
+        (_, ageDays) => {
           const at = new Date(Date.now() - ageDays * DAY_MS).toISOString();
           return createAdjustment(lot, 1, { at });
-        }),
+        },
       );
+      const [oldest] = await api.sendChanges(requests.slice(-1));
+      await api.sendChanges(requests.slice(0, -1));
       const query = { kind: "adjustments", parentId: lot.id };
       const { nextBefore: before } = await api.fetchHistoryPage(query);
       assert.deepEqual(await api.fetchHistoryPage({ ...query, before }), {
-        records: { adjustments: results.at(-1).body.records.adjustments },
+        records: { adjustments: oldest.body.records.adjustments },
         nextBefore: null,
       });
     });

@@ -41,6 +41,18 @@ test("a teammate's change arrives in an event, without a pull", async (context) 
   assert.equal(fetchChanges.mock.callCount(), 0);
 });
 
+test("a change made by another process arrives without a pull", async (context) => {
+  const roastery = await createTestRoastery(server);
+  const device = await openLiveDevice(context, roastery.admin);
+  const fetchChanges = context.mock.method(device.api, "fetchChanges");
+
+  const lot = await roastery.addLot();
+
+  await waitUntil(() => device.getRecord("lots", lot.id));
+  assert.deepEqual(device.getRecord("lots", lot.id), lot);
+  assert.equal(fetchChanges.mock.callCount(), 0);
+});
+
 test("a commit larger than a page arrives whole and survives a restart", async (context) => {
   const roastery = await createTestRoastery(server);
   const device = await openLiveDevice(context, roastery.admin);

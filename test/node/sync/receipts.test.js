@@ -22,3 +22,18 @@ test("a change that a database constraint refused stays refused on replay", asyn
 
   await assert.rejects(reactivateUser, { code: "duplicate" });
 });
+
+test("a batch can omit its records, and a replay still gets them", async () => {
+  const roastery = await createTestRoastery(server);
+  const client = await roastery.createClient();
+  const body = { name: "Deli", code: "DELI", clientId: randomUUID() };
+  const changes = [{ method: "POST", path: "/customers", body }];
+
+  const batch = await client.post("/batch", { changes, omitsRecords: true });
+  const replay = await client.post("/customers", body);
+
+  assert.deepEqual(batch.body.results, [
+    { status: 200, body: { ...replay.body, records: {} } },
+  ]);
+  assert.equal(replay.body.records.customers[0].name, "Deli");
+});
