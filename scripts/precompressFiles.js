@@ -3,7 +3,8 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants } from "node:zlib";
 
-const COMPRESSIBLE_PATH = /\.(js|ttf|wasm)$/;
+// A name with a content hash keeps the copy from going stale.
+const COMPRESSIBLE_PATH = /[0-9a-f]{32}\.(js|ttf|wasm)$/;
 // The top quality of 11 would add seconds to every build.
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
