@@ -31,6 +31,8 @@ function createProject(platform) {
 
 export default {
   projects: ["ios", "android"].map(createProject),
+  // One for each platform; the default is one fewer than the cores.
+  maxWorkers: 2,
   // The first render transforms most of React Native.
   testTimeout: 120_000,
 };

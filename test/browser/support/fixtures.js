@@ -2,19 +2,23 @@ import { test as baseTest, expect } from "@playwright/test";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { startTestServer } from "../../support/testServer.js";
 import { signIn, waitUntilLive } from "./actions.js";
+import { PagePool } from "./PagePool.js";
 
 // Chromium logs these itself while a test is offline or expects a refusal.
 const NETWORK_LOG =
   /Failed to load resource|WebSocket connection to|Service Worker registration blocked/;
 
+/** Returns the function that stops collecting. */
 function collectConsoleProblems(page, problems) {
-  page.on("pageerror", (error) => problems.push(error.message));
-  page.on("console", (message) => {
+  const handleError = (error) => problems.push(error.message);
+  function handleMessage(message) {
     const isProblem = ["error", "warning"].includes(message.type());
     if (isProblem && !NETWORK_LOG.test(message.text())) {
       problems.push(message.text());
     }
-  });
+  }
+  page.on("pageerror", handleError).on("console", handleMessage);
+  return () => page.off("pageerror", handleError).off("console", handleMessage);
 }
 
 export const test = baseTest.extend({
@@ -28,25 +32,41 @@ export const test = baseTest.extend({
     { scope: "worker" },
   ],
 
+  pagePool: [
+    ({ browser, server }, provide) =>
+      provide(new PagePool(browser, server.url)),
+    { scope: "worker" },
+  ],
+
   roastery: async ({ server }, provide) =>
     provide(await createTestRoastery(server)),
 
-  /** Opens the app, signed out, in a new context. Console errors fail the test. */
-  async openApp({ browser, server }, provide) {
-    const contexts = [];
+  /**
+   * Opens the app, signed out. Console errors fail the test. A test that changes
+   * its page's clock, routes or tabs passes `isIsolated`, so that none reuses it.
+   */
+  async openApp({ pagePool, viewport: phoneViewport }, provide) {
+    const cleanups = [];
     const problems = [];
-    await provide(async ({ path = "/", ...contextOptions } = {}) => {
-      const context = await browser.newContext({
-        baseURL: server.url,
-        ...contextOptions,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      collectConsoleProblems(page, problems);
+    await provide(async (options = {}) => {
+      const {
+        path = "/",
+        viewport = phoneViewport,
+        isIsolated,
+        ...contextOptions
+      } = options;
+      const isPooled = !isIsolated && Object.keys(contextOptions).length === 0;
+      const page = await (isPooled
+        ? pagePool.acquirePage()
+        : pagePool.createPage(contextOptions));
+      cleanups.push(collectConsoleProblems(page, problems), () =>
+        isPooled ? pagePool.releasePage(page) : page.context().close(),
+      );
+      await page.setViewportSize(viewport);
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(cleanups.map((cleanUp) => cleanUp()));
     expect(problems).toEqual([]);
   },
 
