@@ -32,7 +32,7 @@ function buildRequests(batch, allChanges, cursor) {
  */
 export function createPusher({ replica, api }) {
   const { queue, cache } = replica;
-  // Changes without a final response; they sit out until the next retry.
+  // Changes without a final response; they are skipped until the next retry.
   const deferredIds = new Set();
 
   function listSendableChanges() {
@@ -53,13 +53,13 @@ export function createPusher({ replica, api }) {
       await queue.save(
         firstAttempts.map((change) => ({ ...change, isAttempted: true })),
       );
-      moveChanges(batch, "queued", () => ({ state: "sending" }));
+      updateChangesInState(batch, "queued", () => ({ state: "sending" }));
       return batch;
     });
   }
 
   /** Updates those of `batch` that are in `state`; an event may have settled others. */
-  function moveChanges(batch, state, getFields) {
+  function updateChangesInState(batch, state, getFields) {
     const statesById = new Map(
       queue.list().map((change) => [change.clientId, change.state]),
     );
@@ -96,7 +96,7 @@ export function createPusher({ replica, api }) {
       const responses = await api.sendChanges(
         buildRequests(batch, queue.list(), cursor),
       );
-      moveChanges(batch, "sending", (change, index) =>
+      updateChangesInState(batch, "sending", (change, index) =>
         interpretResponse(change, responses[index], seqAtSend),
       );
     } catch (error) {
@@ -126,7 +126,7 @@ export function createPusher({ replica, api }) {
       try {
         await sendBatch(batch);
       } finally {
-        moveChanges(batch, "sending", () => ({ state: "queued" }));
+        updateChangesInState(batch, "sending", () => ({ state: "queued" }));
         // Only a change that failed or settled alters what a replay shows.
         const stillShown = replica
           .listShownChanges()

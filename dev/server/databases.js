@@ -1,6 +1,8 @@
 import { connectClient } from "../../server/database/openDatabase.js";
+import { SetupError } from "../../server/SetupError.js";
 
 const LOCAL_POSTGRES_URL = "postgres://localhost:5432";
+const INSUFFICIENT_PRIVILEGE_STATE = "42501";
 
 const getServerUrl = () =>
   new URL(process.env.DATABASE_URL || LOCAL_POSTGRES_URL);
@@ -20,6 +22,11 @@ async function withMaintenanceClient(task) {
   const client = await connectClient(getDatabaseUrl("postgres"));
   try {
     await task(client);
+  } catch (error) {
+    if (error.code !== INSUFFICIENT_PRIVILEGE_STATE) throw error;
+    throw new SetupError(
+      `The PostgreSQL role ${client.user} may not manage databases. Grant it CREATEDB, or set DATABASE_URL.`,
+    );
   } finally {
     await client.end();
   }

@@ -1,7 +1,7 @@
 import { mapRecords } from "../records/mapRecords.js";
 
 /**
- * One transaction's writes to a roastery, collected in memory.
+ * One atomic group of writes to a roastery, collected in memory.
  *
  * - `records`: a RecordSet overlay that also has `load` and `loadBy`
  * - `seq`, `numbers`: the change counter and the gapless number counters

@@ -14,7 +14,7 @@ import { TEAM_COMMANDS } from "../team/commands.js";
  * - `entity`, `op`: the record kind, and "create", "update" or "action"
  * - `input`: the zod schema; it must accept its own output
  * - `read(source, input)`: loads every record that `apply` reads. When the server
- *   reads ahead for a batch, a third argument lists the batch's inputs
+ *   prefetches for a batch, a third argument lists the batch's inputs
  * - `apply(context)`: pure; returns `{records, removed}` or throws a Refusal.
  *   `context` is `{records, input, actor, roastery, at, clientId, takeNumber}`
  * - `describe({input, records, format})`: the change in the user's words

@@ -8,12 +8,15 @@ export function listReceiptIds(changes) {
   return changes.flatMap(({ clientId, after }) => [clientId, ...after]);
 }
 
-/** Reads ahead, so that `source` answers a whole batch with a few queries. */
-export function readChanges(source, changes) {
+/**
+ * Lets `source` answer a whole batch with a few queries. Errors are ignored: a
+ * change without a receipt repeats its read, and a replay needs none.
+ */
+export function prefetchRecords(source, changes) {
   const validChanges = changes.filter(({ refusal }) => !refusal);
   const batchInputs = validChanges.map(({ input }) => input);
-  return Promise.all(
-    validChanges.map(({ command, input }) =>
+  return Promise.allSettled(
+    validChanges.map(async ({ command, input }) =>
       command.read(source, input, batchInputs),
     ),
   );

@@ -33,6 +33,12 @@ export function parseChange({ command, fields }, { now, createId }) {
     return { command, clientId, after, at: at < now ? at : now, cursor, input };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { command, clientId, after: [], refusal: error };
+    return {
+      command,
+      clientId,
+      after: [],
+      cursor: fields.cursor,
+      refusal: error,
+    };
   }
 }

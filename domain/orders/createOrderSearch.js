@@ -1,4 +1,4 @@
-import { createListMapper } from "../values/collections.js";
+import { createMemoizedMapper } from "../values/collections.js";
 import {
   hasEveryTerm,
   normalizeSearchText,
@@ -12,7 +12,7 @@ function createTextMapper(customers) {
       normalizeSearchText(`${name} ${code}`),
     ]),
   );
-  return createListMapper(({ number, customerId }) =>
+  return createMemoizedMapper(({ number, customerId }) =>
     [normalizeSearchText(number ?? ""), textsByCustomerId.get(customerId)].join(
       " ",
     ),

@@ -12,9 +12,9 @@ export function groupBy(items, getKey) {
 
 /**
  * Returns `items => items.map(mapItem)` for versions of an immutable list. An item
- * that keeps its distance from either end of the list keeps its result.
+ * with the same index from the start or from the end keeps its result.
  */
-export function createListMapper(mapItem) {
+export function createMemoizedMapper(mapItem) {
   let previousItems = [];
   let previousResults = [];
   return function mapItems(items) {

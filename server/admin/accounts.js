@@ -8,7 +8,7 @@ import {
 import { createUser, updateUser } from "@drumside/domain/team/user.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { createWriter } from "../changes/createWriter.js";
-import { executeTogether } from "../database/batchedStatements.js";
+import { executeWrites } from "../database/batchedStatements.js";
 import { buildRecordWrites } from "../records/writeRecords.js";
 
 function findActiveUser(db, email) {
@@ -76,7 +76,7 @@ export async function createRoastery(database, settings, { email, name }) {
 
   const commitId = randomUUID();
   await database.db.transaction().execute(async (db) => {
-    await executeTogether(db, [
+    await executeWrites(db, [
       ...buildRecordWrites(database.tables.roasteries, roasteryId, [roastery]),
       ...buildRecordWrites(database.tables.users, roasteryId, [admin]),
     ]);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { sql } from "kysely";
+import { buildNotification } from "../database/notifications.js";
 import { executePrepared } from "../database/preparedStatements.js";
 import { withDeadline } from "../database/withDeadline.js";
 import { createToken, hashSecret } from "./secrets.js";
@@ -97,8 +98,16 @@ export function refreshSession(database, refreshToken) {
   });
 }
 
-export async function deleteSession(db, sessionId) {
+/** Makes every process check the sockets of one roastery, or of all without an id. */
+function notifySessionsEnded(db, roasteryId) {
+  return sql`select ${buildNotification({ type: "sessionsEnded", roasteryId })}`.execute(
+    db,
+  );
+}
+
+export async function deleteSession(db, { sessionId, roasteryId }) {
   await db.deleteFrom("sessions").where("id", "=", sessionId).execute();
+  await notifySessionsEnded(db, roasteryId);
 }
 
 export function buildUserSessionsDelete({ roasteryId, id }) {
@@ -109,6 +118,7 @@ export function buildUserSessionsDelete({ roasteryId, id }) {
 export async function deleteAllSessions(db) {
   await db.deleteFrom("signInCodes").execute();
   const { numDeletedRows } = await db.deleteFrom("sessions").executeTakeFirst();
+  await notifySessionsEnded(db);
   return Number(numDeletedRows);
 }
 

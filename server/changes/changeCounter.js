@@ -1,5 +1,4 @@
 import { sql } from "kysely";
-import { COMMIT_CHANNEL } from "../sync/commitListener.js";
 
 /** Resolves to `{seq, commitId, numbers}`. */
 export async function selectCounter(selectRows, roasteryId) {
@@ -21,24 +20,18 @@ export function runWithCounterLock(database, roasteryId, work) {
 }
 
 /**
- * Locks the counter and moves it from `previous` to `head`. If another commit
- * has followed `previous`, the null commit_id fails the whole statement.
+ * A compare-and-swap of the counter row. If its commit is no longer `previous`,
+ * commit_id becomes null, and that column's constraint fails the whole statement.
  */
-export function buildCounterUpdate({ roasteryId, previous, head }, numbers) {
+export function buildCounterSwap(roasteryId, previous, next) {
   return sql`
     update change_counters
-    set seq = ${head.seq}, numbers = ${JSON.stringify(numbers)},
-      commit_id = case when commit_id = ${previous.commitId} then ${head.commitId}::uuid end
+    set seq = ${next.seq}, numbers = ${JSON.stringify(next.numbers)},
+      commit_id = case when commit_id = ${previous.commitId} then ${next.commitId}::uuid end
     where roastery_id = ${roasteryId}
   `;
 }
 
-/** Records a commit, and announces it to every server process. */
-export function buildCommitInsert(notification, kinds) {
-  const { roasteryId, head } = notification;
-  return sql`
-    insert into commits (roastery_id, seq, id, kinds)
-    values (${roasteryId}, ${head.seq}, ${head.commitId}, ${kinds})
-    returning pg_notify(${COMMIT_CHANNEL}, ${JSON.stringify(notification)})
-  `;
-}
+/** Fails its statement unless the counter row is still `expected`. */
+export const buildCounterCheck = (roasteryId, expected) =>
+  buildCounterSwap(roasteryId, expected, expected);

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { buildKeyLookup } from "../database/buildKeyLookup.js";
 import { decodeCursor } from "../sync/cursor.js";
 
-export const UNKNOWN_CURSOR = new Refusal(
+export const UNKNOWN_CURSOR_REFUSAL = new Refusal(
   "unknown_cursor",
   "The server's records were restored from a backup. Sync first.",
   { status: FAILED_DEPENDENCY_STATUS },

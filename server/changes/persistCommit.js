@@ -1,49 +1,66 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import { buildUserSessionsDelete } from "../auth/sessions.js";
-import { executeTogether } from "../database/batchedStatements.js";
+import { executeWrites } from "../database/batchedStatements.js";
+import { buildNotification } from "../database/notifications.js";
 import {
   buildRecordDeletes,
   buildRecordWrites,
 } from "../records/writeRecords.js";
-import { buildCommitInsert, buildCounterUpdate } from "./changeCounter.js";
+import { buildCounterCheck, buildCounterSwap } from "./changeCounter.js";
 import { buildReceiptInsert } from "./receipts.js";
 
 // Bounds the JSON parameters of one statement during a large import.
 const RECORDS_PER_STATEMENT = 2000;
 
-/** Stores each full chunk of records, and returns the statements for the rest. */
-async function writeFullChunks({ db, tables }, commit, records) {
-  const remainingWrites = [];
+/** Stores each full chunk of `records`, and returns the records that remain. */
+async function writeFullChunks(db, records, buildWrites) {
+  const remainingRecords = {};
   for (const [kind, list] of Object.entries(records)) {
-    for (let start = 0; start < list.length; start += RECORDS_PER_STATEMENT) {
+    const chunkedCount = list.length - (list.length % RECORDS_PER_STATEMENT);
+    for (let start = 0; start < chunkedCount; start += RECORDS_PER_STATEMENT) {
       const chunk = list.slice(start, start + RECORDS_PER_STATEMENT);
-      const writes = buildRecordWrites(
-        tables[kind],
-        commit.roasteryId,
-        chunk,
-        commit.records.base,
-      );
-      // Outside a transaction, only a single statement is atomic.
-      if (db.isTransaction && chunk.length === RECORDS_PER_STATEMENT) {
-        await executeTogether(db, writes);
-      } else remainingWrites.push(...writes);
+      await executeWrites(db, buildWrites(kind, chunk));
     }
+    remainingRecords[kind] = list.slice(chunkedCount);
   }
-  return remainingWrites;
+  return remainingRecords;
+}
+
+// Reactivation counts too: a sign-in can have overlapped the deactivation.
+function buildSessionDeletes(users, storedRecords) {
+  return users
+    .filter(
+      ({ id, isActive }) =>
+        !isActive || storedRecords.get("users", id)?.isActive === false,
+    )
+    .map(buildUserSessionsDelete);
+}
+
+function buildCommitInsert(commitRange, kinds, hubId) {
+  const { roasteryId, head } = commitRange;
+  return sql`
+    insert into commits (roastery_id, seq, id, kinds)
+    values (${roasteryId}, ${head.seq}, ${head.commitId}, ${kinds})
+    returning ${buildNotification({ type: "commit", hubId, ...commitRange })}
+  `;
 }
 
 /**
  * Stores a Commit, or throws if `previous` is no longer the roastery's counter.
- * Returns the summary for the event hub, or null if no record changed.
+ * Returns the summary for the event hub, or null if no change was accepted.
  */
-export async function persistCommit(database, commit, { previous, hubId }) {
-  const { db, tables } = database;
+export async function persistCommit(
+  { db, tables },
+  commit,
+  { previous, hubId },
+) {
   const { roasteryId, seq, numbers, actor, newReceipts } = commit;
   if (seq === previous.seq) {
     // A refusal holds only for the state that it was decided on.
     if (newReceipts.length > 0) {
-      await executeTogether(db, [
-        buildCounterUpdate({ roasteryId, previous, head: previous }, numbers),
+      await executeWrites(db, [
+        buildCounterCheck(roasteryId, previous),
         buildReceiptInsert(commit),
       ]);
     }
@@ -51,27 +68,30 @@ export async function persistCommit(database, commit, { previous, hubId }) {
   }
 
   const { records, removed } = commit.records.toDelta();
-  const deactivatedUsers =
-    records.users?.filter((user) => !user.isActive) ?? [];
-  const notification = {
-    roasteryId,
-    userId: actor.id,
-    previous: { seq: previous.seq, commitId: previous.commitId },
-    head: { seq, commitId: randomUUID() },
-    hubId,
-  };
-  await executeTogether(db, [
-    buildCounterUpdate(notification, numbers),
-    ...(await writeFullChunks(database, commit, records)),
+  const storedRecords = commit.records.base;
+  const buildWrites = (kind, list) =>
+    buildRecordWrites(tables[kind], roasteryId, list, storedRecords);
+  // Outside a transaction, only a single statement is atomic.
+  const remainingRecords = db.isTransaction
+    ? await writeFullChunks(db, records, buildWrites)
+    : records;
+
+  const head = { seq, commitId: randomUUID() };
+  const commitRange = { roasteryId, userId: actor.id, previous, head };
+  await executeWrites(db, [
+    buildCounterSwap(roasteryId, previous, { ...head, numbers }),
+    ...Object.entries(remainingRecords).flatMap(([kind, list]) =>
+      buildWrites(kind, list),
+    ),
     ...Object.entries(removed).flatMap(([kind, ids]) =>
       buildRecordDeletes(tables[kind], roasteryId, ids, seq),
     ),
-    ...deactivatedUsers.map(buildUserSessionsDelete),
-    buildCommitInsert(notification, Object.keys(records)),
+    ...buildSessionDeletes(records.users ?? [], storedRecords),
+    buildCommitInsert(commitRange, Object.keys(records), hubId),
     buildReceiptInsert(commit),
   ]);
   const acceptedBodies = newReceipts
     .filter(({ status }) => status === 200)
     .map(({ body }) => body);
-  return { ...notification, acceptedBodies };
+  return { ...commitRange, acceptedBodies };
 }

@@ -29,9 +29,10 @@ export function createBatchedSelect(db) {
 
 /**
  * Runs writes as one atomic statement. No two of them may change the same row.
- * PostgreSQL runs `firstStatement` before the others.
+ * `firstStatement` is the main query, which PostgreSQL's executor runs before
+ * unreferenced CTEs. Only the lock order relies on that.
  */
-export function executeTogether(db, [firstStatement, ...statements]) {
+export function executeWrites(db, [firstStatement, ...statements]) {
   if (statements.length === 0) return executePrepared(db, firstStatement);
   const steps = statements.map(
     (statement, index) => sql`${sql.raw(`step_${index}`)} as (${statement})`,

@@ -56,6 +56,17 @@ function getTimeoutOptions(timeoutMs) {
   };
 }
 
+function describeConnectionError({ host, port, password }, error) {
+  const address = `${host}:${port}`;
+  if (error.syscall || error instanceof AggregateError) {
+    return `No PostgreSQL answers at ${address}. Start it, or set DATABASE_URL.`;
+  }
+  if (!password && error.message.includes("password")) {
+    return `PostgreSQL at ${address} asks for a password. Start DATABASE_URL with postgres://USER:PASSWORD@${address}`;
+  }
+  return `PostgreSQL at ${address} refused the connection (${error.message}). Check DATABASE_URL.`;
+}
+
 /** Connects a client, or throws a SetupError that says what to do. */
 export async function connectClient(databaseUrl) {
   const client = createClient(databaseUrl);
@@ -63,12 +74,7 @@ export async function connectClient(databaseUrl) {
     await client.connect();
     return client;
   } catch (error) {
-    const address = `${client.host}:${client.port}`;
-    throw new SetupError(
-      error.syscall || error instanceof AggregateError
-        ? `No PostgreSQL answers at ${address}. Start it, or set DATABASE_URL.`
-        : `PostgreSQL at ${address} refused the connection (${error.message}). Check DATABASE_URL.`,
-    );
+    throw new SetupError(describeConnectionError(client, error));
   }
 }
 

@@ -1,5 +1,7 @@
 import { getZonedDate } from "@drumside/domain/values/dates.js";
+import { selectCounter } from "../changes/changeCounter.js";
 import { runLockedCommit } from "../changes/runLockedCommit.js";
+import { createBatchedSelect } from "../database/batchedStatements.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 import { needsColumn, parseFile } from "./parseFile.js";
@@ -39,11 +41,8 @@ async function createContext(database, request, onProgress) {
 }
 
 async function planFile(context, { rows, totalsRows, mappedFields }) {
-  const counter = await context.database.db
-    .selectFrom("changeCounters")
-    .select(["seq", "numbers"])
-    .where("roasteryId", "=", context.roastery.id)
-    .executeTakeFirstOrThrow();
+  const selectRows = createBatchedSelect(context.database.db);
+  const counter = await selectCounter(selectRows, context.roastery.id);
   const plan = new ImportPlan({ ...context, mappedFields }, counter);
   totalsRows.forEach(() => plan.addNotice("A totals row is left out"));
   await context.planRows(plan, rows);

@@ -71,7 +71,7 @@ function buildChildDeletes(child, roasteryId, lists) {
 
 /**
  * The statements that store `records`. `storedRecords` is a RecordSet with the
- * previous versions that are known; it spares their unchanged child rows.
+ * previous versions that are known; it skips their unchanged child rows.
  */
 export function buildRecordWrites(table, roasteryId, records, storedRecords) {
   const childWrites = table.children.flatMap((child) => {

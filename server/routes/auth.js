@@ -51,7 +51,7 @@ function findAccount(db, email) {
     .executeTakeFirst();
 }
 
-export async function registerAuthRoutes(app, { database, mailer, eventHub }) {
+export async function registerAuthRoutes(app, { database, mailer }) {
   const { db, pool } = database;
   const { codesPerEmail, codesPerIp, guessesPerIp } = createSignInLimits(pool);
   const codeDelivery = createCodeDelivery(mailer, app.log);
@@ -100,8 +100,7 @@ export async function registerAuthRoutes(app, { database, mailer, eventHub }) {
   });
 
   app.post("/auth/logout", { config: LOGOUT_CONFIG }, async ({ session }) => {
-    await deleteSession(db, session.sessionId);
-    await eventHub.notifySessionEnded(session.roasteryId);
+    await deleteSession(db, session);
     return {};
   });
 }

@@ -1,18 +1,18 @@
 import { SOCKET_CLOSE_TRY_AGAIN } from "@drumside/domain/changes/protocol.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
-import { findSessions } from "../auth/sessions.js";
 import { selectAcceptedBodies } from "../changes/receipts.js";
 import { createCommitPage } from "./createCommitPage.js";
 import { createPageSerializer } from "./createPageSerializer.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { readPage } from "./readPage.js";
+import { revokeEndedSessions } from "./revokeEndedSessions.js";
 
 // Larger changes are announced and then pulled over HTTP, which compresses.
 const EVENT_PAGE_SIZE = 1000;
 
 const EMPTY_PAGE = { recordsJson: "{}", removed: {}, applied: [] };
 
-// A change to users can revoke sessions, which catchUp checks first.
+// A change to users can revoke sessions, which a catch-up checks first.
 const canSendDirectly = (records) =>
   !records.users &&
   Object.values(records).every((list) => list.length < EVENT_PAGE_SIZE);
@@ -29,7 +29,8 @@ export class RoasteryChannel {
 
   /** Sends a commit from its changes' responses, without reading its records. */
   publishCommit(summary) {
-    const commitPage = createCommitPage(summary);
+    // A running catch-up may be about to revoke a session.
+    const commitPage = !this.#isCatchingUp && createCommitPage(summary);
     if (commitPage && canSendDirectly(commitPage.records)) {
       const { records, ...page } = commitPage;
       this.#sendPage(
@@ -41,26 +42,27 @@ export class RoasteryChannel {
   }
 
   /** Sends a commit that another process announced. */
-  async relayCommit(notification) {
+  async relayCommit(commitRange) {
     try {
       const acceptedBodies = await selectAcceptedBodies(
         this.database.db,
-        notification,
+        commitRange,
       );
-      this.publishCommit({ ...notification, acceptedBodies });
+      this.publishCommit({ ...commitRange, acceptedBodies });
     } catch (error) {
-      this.#closeSockets(error);
+      this.log.warn({ err: error }, "Commit relay failed");
+      this.catchUpSubscribers();
     }
   }
 
   catchUpTo(head) {
     const headCursor = encodeCursor(head);
     const isBehind = ({ cursor }) => cursor !== headCursor;
-    if ([...this.subscribers].some(isBehind)) this.catchUp();
+    if ([...this.subscribers].some(isBehind)) this.catchUpSubscribers();
   }
 
   /** Brings subscribers up to date from the database. Calls are coalesced. */
-  async catchUp() {
+  async catchUpSubscribers() {
     this.#isCatchUpRequested = true;
     if (this.#isCatchingUp) return;
     this.#isCatchingUp = true;
@@ -73,7 +75,10 @@ export class RoasteryChannel {
         }
       }
     } catch (error) {
-      this.#closeSockets(error);
+      this.log.warn({ err: error }, "Event catch-up failed");
+      for (const { socket } of this.subscribers) {
+        socket.close(SOCKET_CLOSE_TRY_AGAIN);
+      }
     } finally {
       this.#isCatchingUp = false;
     }
@@ -119,21 +124,5 @@ export class RoasteryChannel {
         nextCursor,
       );
     }
-  }
-
-  #closeSockets(error) {
-    this.log.warn({ err: error }, "Event catch-up failed");
-    for (const { socket } of this.subscribers) {
-      socket.close(SOCKET_CLOSE_TRY_AGAIN);
-    }
-  }
-}
-
-export async function revokeEndedSessions(db, subscribers) {
-  const tokenHashes = subscribers.map(({ session }) => session.tokenHash);
-  const sessions = await findSessions(db, tokenHashes);
-  const validHashes = new Set(sessions.map(({ tokenHash }) => tokenHash));
-  for (const subscriber of subscribers) {
-    if (!validHashes.has(subscriber.session.tokenHash)) subscriber.revoke();
   }
 }

@@ -3,10 +3,12 @@ import { encodeCursor } from "./cursor.js";
 
 /**
  * The page from `previous` to `head`, made from the response bodies of that
- * commit's accepted changes. Returns null for a bulk write, which has none.
+ * commit's accepted changes. Returns null without them, as for a bulk write
+ * or a commit that a restore removed.
  */
 export function createCommitPage({ previous, head, userId, acceptedBodies }) {
   if (acceptedBodies.length !== head.seq - previous.seq) return null;
+  // Only a RecordSet with a base keeps track of removals.
   const overlay = new RecordSet(new RecordSet());
   for (const { seq, records, removed } of acceptedBodies) {
     overlay.applyDelta({ removed });

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { HEARTBEAT_INTERVAL_MS } from "@drumside/domain/changes/protocol.js";
-import { sql } from "kysely";
-import { COMMIT_CHANNEL, listenForCommits } from "./commitListener.js";
-import { revokeEndedSessions, RoasteryChannel } from "./RoasteryChannel.js";
+import { listenForNotifications } from "../database/notifications.js";
+import { revokeEndedSessions } from "./revokeEndedSessions.js";
+import { RoasteryChannel } from "./RoasteryChannel.js";
 
 const COUNTER_POLL_INTERVAL_MS = 3000;
 const HEARTBEAT = JSON.stringify({ type: "heartbeat" });
@@ -17,10 +17,12 @@ export function createEventHub(database, log) {
   const listSubscribers = () =>
     [...channels.values()].flatMap((channel) => [...channel.subscribers]);
 
-  function handleNotification(notification) {
-    const channel = channels.get(notification.roasteryId);
-    if (notification.hasEndedSession) channel?.catchUp();
-    else if (notification.hubId !== id) channel?.relayCommit(notification);
+  function handleNotification({ type, hubId, ...commitRange }) {
+    const { roasteryId } = commitRange;
+    if (type === "commit") {
+      if (hubId !== id) channels.get(roasteryId)?.relayCommit(commitRange);
+    } else if (roasteryId) channels.get(roasteryId)?.catchUpSubscribers();
+    else for (const channel of channels.values()) channel.catchUpSubscribers();
   }
 
   // Covers a LISTEN connection that died without an error.
@@ -50,7 +52,11 @@ export function createEventHub(database, log) {
     }, intervalMs);
   }
 
-  const stopListening = listenForCommits(database.url, handleNotification, log);
+  const stopListening = listenForNotifications(
+    database.url,
+    handleNotification,
+    log,
+  );
   const timers = [
     repeatTask(pollCounters, COUNTER_POLL_INTERVAL_MS),
     repeatTask(sendHeartbeats, HEARTBEAT_INTERVAL_MS),
@@ -79,12 +85,6 @@ export function createEventHub(database, log) {
 
     publishCommit(summary) {
       channels.get(summary.roasteryId)?.publishCommit(summary);
-    },
-
-    /** Makes every process check the sessions of the roastery's sockets now. */
-    async notifySessionEnded(roasteryId) {
-      const payload = JSON.stringify({ roasteryId, hasEndedSession: true });
-      await sql`select pg_notify(${COMMIT_CHANNEL}, ${payload})`.execute(db);
     },
 
     close() {

@@ -47,9 +47,9 @@ test("the pages made from receipts add up to the server's records", async () => 
     records.applyDelta((await client.get("/sync")).body);
     return records;
   }
-  const notifications = [];
+  const summaries = [];
   const writer = createWriter(server.database, {
-    publishCommit: (notification) => notifications.push(notification),
+    publishCommit: (summary) => summaries.push(summary),
   });
   const author = { roasteryId: roastery.id, userId: roastery.admin.id };
   const random = createRandom(1);
@@ -57,12 +57,12 @@ test("the pages made from receipts add up to the server's records", async () => 
 
   for (let index = 0; index < BATCH_COUNT; index++) {
     await writer.runChanges(author, generateBatch(records, random));
-    const notification = notifications.pop();
+    const summary = summaries.pop();
     const acceptedBodies = await selectAcceptedBodies(
       server.database.db,
-      notification,
+      summary,
     );
-    records.applyDelta(createCommitPage({ ...notification, acceptedBodies }));
+    records.applyDelta(createCommitPage({ ...summary, acceptedBodies }));
   }
 
   assert.deepEqual(records.entries, (await fetchRecords()).entries);

@@ -68,7 +68,7 @@ test("a commit during a socket's catch-up read is sent after it", async () => {
   const channel = new RoasteryChannel(database, roastery.id, server.app.log);
   channel.subscribers.add(new Subscriber(socket, session, since));
 
-  await channel.catchUp();
+  await channel.catchUpSubscribers();
 
   assert.deepEqual(
     pages.map(({ records }) => records.lots[0].onHandKg),

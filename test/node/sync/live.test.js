@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { createLot } from "@drumside/domain/inventory/lot.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
-import { deactivateUser } from "../../../server/admin/accounts.js";
+import { addUser, deactivateUser } from "../../../server/admin/accounts.js";
+import { deleteAllSessions } from "../../../server/auth/sessions.js";
 import { createWriter } from "../../../server/changes/createWriter.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { openTestDevice } from "../../support/testDevice.js";
@@ -114,6 +115,28 @@ test("an expired token is refreshed without ending the session", async (context)
   await device.engine.synchronize();
 
   assert.equal(device.engine.getStatus().error, null);
+});
+
+test("no commit reaches a socket after everyone is signed out", async (context) => {
+  const roastery = await createTestRoastery(server);
+  const device = await openLiveDevice(context, roastery.admin);
+
+  await deleteAllSessions(server.database.db);
+  await roastery.addLot();
+
+  await waitUntil(() => device.hasSessionEnded);
+  assert.deepEqual(device.engine.getRecords().list("lots"), []);
+});
+
+test("a session that outlived a deactivation ends on reactivation", async () => {
+  const roastery = await createTestRoastery(server);
+  const user = await roastery.addUser("sales");
+  await deactivateUser(server.database, user.email);
+  const client = await roastery.createClient(user);
+
+  await addUser(server.database, roastery.id, user);
+
+  assert.equal((await client.get("/sync")).status, 401);
 });
 
 test("deactivating a user ends the session on their device", async (context) => {

@@ -43,6 +43,13 @@ async function setUpLot() {
   return { adjustLot, adjustLotWithOverlap, getStock };
 }
 
+test("a write without an overlap takes one read and one write", async (context) => {
+  const { adjustLot } = await setUpLot();
+  const afterQuery = context.mock.fn();
+  await adjustLot(-1, interceptQueries(server.database, afterQuery));
+  assert.equal(afterQuery.mock.callCount(), 2);
+});
+
 test("eight concurrent writers are all applied, one after another", async () => {
   const { adjustLot, getStock } = await setUpLot();
   await Promise.all(Array.from({ length: 8 }, () => adjustLot(-1)));

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { updateUser } from "@drumside/domain/team/user.js";
 import { addUser, deactivateUser } from "../../../server/admin/accounts.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
@@ -23,17 +24,52 @@ test("a change that a database constraint refused stays refused on replay", asyn
   await assert.rejects(reactivateUser, { code: "duplicate" });
 });
 
-test("a batch can omit its records, and a replay still gets them", async () => {
-  const roastery = await createTestRoastery(server);
-  const client = await roastery.createClient();
+/** Creates a customer in a batch that omits records. */
+async function sendBatchWithoutRecords() {
+  const client = await (await createTestRoastery(server)).createClient();
   const body = { name: "Deli", code: "DELI", clientId: randomUUID() };
   const changes = [{ method: "POST", path: "/customers", body }];
+  const response = await client.post("/batch", { changes, omitsRecords: true });
+  return { client, body, results: response.body.results };
+}
 
-  const batch = await client.post("/batch", { changes, omitsRecords: true });
-  const replay = await client.post("/customers", body);
-
-  assert.deepEqual(batch.body.results, [
-    { status: 200, body: { ...replay.body, records: {} } },
+test("a batch omits its records on request", async () => {
+  const { body, results } = await sendBatchWithoutRecords();
+  assert.deepEqual(results, [
+    { status: 200, body: { clientId: body.clientId, seq: 1, records: {} } },
   ]);
+});
+
+test("a replay gets the records that its batch omitted", async () => {
+  const { client, body } = await sendBatchWithoutRecords();
+  const replay = await client.post("/customers", body);
   assert.equal(replay.body.records.customers[0].name, "Deli");
+});
+
+const createCustomerWithDefect = {
+  ...createCustomer,
+  read() {
+    throw new TypeError("Defect in read");
+  },
+};
+
+test("a defect in a command's read rejects its change", async () => {
+  const roastery = await createTestRoastery(server);
+  await assert.rejects(
+    roastery.runCommand(createCustomerWithDefect, {
+      name: "Deli",
+      code: "DELI",
+    }),
+    /Defect in read/,
+  );
+});
+
+test("a replay gets its receipt despite a defect in the command's read", async () => {
+  const roastery = await createTestRoastery(server);
+  const fields = { name: "Deli", code: "DELI", clientId: randomUUID() };
+  const original = await roastery.runCommand(createCustomer, fields);
+  assert.deepEqual(
+    await roastery.runCommand(createCustomerWithDefect, fields),
+    original,
+  );
 });

@@ -12,7 +12,7 @@ import {
 } from "../../simulation/workload/generateChange.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 
-const SEED = 1;
+const SEEDS = [1, 2, 3];
 const CHANGE_COUNT = 400;
 const GENERATOR_ROUND_COUNT = 100;
 
@@ -47,13 +47,15 @@ test("the simulation generates a valid change for every command", async () => {
   assert.deepEqual([...neverAccepted], []);
 });
 
-test("nothing is lost, doubled or diverged under faults", async () => {
-  const { violations } = await runSimulation({
-    seed: SEED,
-    changeCount: CHANGE_COUNT,
+for (const seed of SEEDS) {
+  test(`nothing is lost, doubled or diverged under faults with seed ${seed}`, async () => {
+    const { violations } = await runSimulation({
+      seed,
+      changeCount: CHANGE_COUNT,
+    });
+    const messages = Object.entries(violations).flatMap(([name, list]) =>
+      list.slice(0, 3).map((message) => `Seed ${seed}, ${name}: ${message}`),
+    );
+    assert.deepEqual(messages, []);
   });
-  const messages = Object.entries(violations).flatMap(([name, list]) =>
-    list.slice(0, 3).map((message) => `Seed ${SEED}, ${name}: ${message}`),
-  );
-  assert.deepEqual(messages, []);
-});
+}

@@ -1,11 +1,16 @@
-import { createClient } from "../database/openDatabase.js";
+import { sql } from "kysely";
+import { createClient } from "./openDatabase.js";
 
-export const COMMIT_CHANNEL = "drumside_commits";
+const CHANNEL_NAME = "drumside";
 
 const RECONNECT_DELAY_MS = 1000;
 
+/** An SQL expression that sends `payload` to every server process on commit. */
+export const buildNotification = (payload) =>
+  sql`pg_notify(${CHANNEL_NAME}, ${JSON.stringify(payload)})`;
+
 /** Calls `onNotification` with each parsed payload. Returns a stop function. */
-export function listenForCommits(databaseUrl, onNotification, log) {
+export function listenForNotifications(databaseUrl, onNotification, log) {
   let client;
   let reconnectTimer;
 
@@ -25,7 +30,7 @@ export function listenForCommits(databaseUrl, onNotification, log) {
     client.once("end", scheduleReconnect);
     client
       .connect()
-      .then(() => client.query(`listen ${COMMIT_CHANNEL}`))
+      .then(() => client.query(`listen ${CHANNEL_NAME}`))
       .catch(logFailure);
   }
 
