@@ -1,4 +1,10 @@
-import { createElement, useCallback } from "react";
+import {
+  createElement,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+} from "react";
 import {
   FlatList,
   Platform,
@@ -10,14 +16,20 @@ import { useAction } from "../hooks/useAction.js";
 import { useEngine } from "../hooks/useWorkspace.js";
 import { colors, presets } from "../theme/index.js";
 
+const INITIAL_ROW_COUNT = 7;
+
 const getId = (item) => item.id;
 
 const ListSeparator = () => <View style={styles.separator} />;
 
-/** A virtualized list with pull to refresh. `ItemComponent` gets `item`; memoize it. */
+/**
+ * A virtualized list with pull to refresh. `ItemComponent` gets `item`; memoize it.
+ * A new `filterKey`, such as a search's text, returns the list to its top.
+ */
 export default function RecordList({
   items,
   ItemComponent,
+  filterKey,
   header,
   footer,
   empty,
@@ -27,9 +39,19 @@ export default function RecordList({
     ({ item }) => createElement(ItemComponent, { item }),
     [ItemComponent],
   );
+
+  // The rows below the first screenful are mounted after that has been painted.
+  const isFilterNew = useDeferredValue(filterKey) !== filterKey;
+  const listRef = useRef(null);
+  useLayoutEffect(() => {
+    if (isFilterNew)
+      {listRef.current.scrollToOffset({ offset: 0, animated: false });}
+  }, [isFilterNew]);
+
   return (
     <FlatList
-      data={items}
+      ref={listRef}
+      data={isFilterNew ? items.slice(0, INITIAL_ROW_COUNT) : items}
       keyExtractor={getId}
       renderItem={renderItem}
       // Without it, FlatList renders every cell whenever it renders.
@@ -48,7 +70,7 @@ export default function RecordList({
           colors={[colors.primary]}
         />
       }
-      initialNumToRender={7}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       // A browser would blur the search field on any scroll.

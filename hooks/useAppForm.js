@@ -1,6 +1,7 @@
-import { useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { get, useForm } from "react-hook-form";
 import { useErrorMessage } from "./useErrorMessage.js";
+import { useServices } from "./useServices.js";
 
 /**
  * A react-hook-form whose rules live in the domain. `save(values)` may throw a
@@ -12,6 +13,16 @@ export function useAppForm({ defaultValues, save, onSaved }) {
   const activeSubmit = useRef(null);
   const isSaved = useRef(false);
   const { isDirty } = form.formState;
+  const hasUnsavedChanges = useCallback(
+    () => isDirty && !isSaved.current,
+    [isDirty],
+  );
+
+  const { addUnloadGuard } = useServices();
+  useEffect(
+    () => addUnloadGuard?.(hasUnsavedChanges),
+    [addUnloadGuard, hasUnsavedChanges],
+  );
 
   function showError(error, values) {
     const fieldErrors = Object.entries(
@@ -51,6 +62,6 @@ export function useAppForm({ defaultValues, save, onSaved }) {
     ...form,
     isDirty,
     submit,
-    hasUnsavedChanges: () => isDirty && !isSaved.current,
+    hasUnsavedChanges,
   };
 }

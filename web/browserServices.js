@@ -7,6 +7,7 @@ import { UNDO_SHORTCUT } from "./keyboard.js";
 import ScreenView from "./ScreenView.js";
 import { createSheetFocusRef } from "./sheetFocus.js";
 import { secureStorage, storage } from "./storage.js";
+import { addUnloadGuard } from "./unloadGuard.js";
 
 export function createBrowserServices() {
   return {
@@ -19,6 +20,7 @@ export function createBrowserServices() {
     files,
     loadBarcodeDecoder,
     createSheetFocusRef,
+    addUnloadGuard,
     clearLink: () => window.history.replaceState(null, "", "/"),
     // A page cannot open the browser's settings, so it says where they are.
     openSettings: () =>

@@ -1,3 +1,5 @@
+import { reloadWithoutPrompt } from "./unloadGuard.js";
+
 const LOCK_NAME = "drumside";
 
 /**
@@ -12,6 +14,6 @@ export function acquireTabLock({ steal }) {
         resolve(lock !== null);
         return lock && new Promise(() => {});
       })
-      .catch(() => window.location.reload());
+      .catch(reloadWithoutPrompt);
   });
 }

@@ -69,6 +69,7 @@ export default function CustomerListScreen({ navigation }) {
         <RecordList
           items={matches}
           ItemComponent={CustomerCard}
+          filterKey={query}
           empty={empty}
         />
       )}

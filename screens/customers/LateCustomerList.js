@@ -37,6 +37,7 @@ export default function LateCustomerList({ customers, query }) {
     <RecordList
       items={searchCustomers(lateCustomers, query)}
       ItemComponent={CustomerCard}
+      filterKey={query}
       header={isPartial ? partialNotice : null}
       empty={
         <EmptyList

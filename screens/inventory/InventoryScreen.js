@@ -7,6 +7,7 @@ import RecordList from "../../components/RecordList.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
 import { useRecordsWhere } from "../../hooks/useRecords.js";
+import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
 import InventoryHeader from "./InventoryHeader.js";
 import LotCard from "./LotCard.js";
@@ -26,10 +27,11 @@ function useSortedLots(isSortedBySupply) {
 
 export default function InventoryScreen({ navigation }) {
   const roastery = useRoastery();
-  const [isSortedBySupply, setIsSortedBySupply] = useState(false);
+  const [sort, setSort] = useRouteChoice("sort", ["code", "supply"]);
+  const isSortedBySupply = sort === "supply";
   const lots = useSortedLots(isSortedBySupply);
   const [query, setQuery] = useState("");
-  const [filter, setFilter] = useState("all");
+  const [filter, setFilter] = useRouteChoice("only", ["all", "low"]);
 
   const lotsByFilter = useMemo(() => {
     const all = searchLots(lots, query);
@@ -45,7 +47,7 @@ export default function InventoryScreen({ navigation }) {
     <InventoryHeader
       lots={shownLots}
       isSortedBySupply={isSortedBySupply}
-      onToggleSort={() => setIsSortedBySupply(!isSortedBySupply)}
+      onToggleSort={() => setSort(isSortedBySupply ? "code" : "supply")}
     />
   );
 
@@ -54,7 +56,7 @@ export default function InventoryScreen({ navigation }) {
       title="Inventory"
       addAction={{
         label: "New lot",
-        onPress: () => navigation.navigate("LotEditor"),
+        onPress: () => navigation.navigate("LotEditor", { opensLot: true }),
       }}
       toolbar={
         <>
@@ -77,6 +79,7 @@ export default function InventoryScreen({ navigation }) {
       <RecordList
         items={shownLots}
         ItemComponent={LotCard}
+        filterKey={[filter, query].join()}
         header={shownLots.length > 0 ? header : null}
         empty={<NoLots hasLots={lots.length > 0} isSearching={query !== ""} />}
       />

@@ -132,6 +132,7 @@ export default function LabelsScreen({ navigation }) {
         <RecordList
           items={items}
           ItemComponent={LabelOption}
+          filterKey={query}
           header={items.length > 0 ? header : null}
           empty={empty}
         />

@@ -30,7 +30,9 @@ export default function UnknownCode({ text, isLocalOnly }) {
           icon="add"
           variant="secondary"
           isCompact
-          onPress={() => navigation.navigate("LotEditor", { code })}
+          onPress={() =>
+            navigation.navigate("LotEditor", { code, opensLot: true })
+          }
         />
       )}
     </>

@@ -76,7 +76,7 @@ export function createEventHub(database, log) {
       }
       const channel = channels.get(roasteryId);
       channel.subscribers.add(subscriber);
-      channel.catchUp();
+      channel.catchUpSubscribers();
       return function unsubscribe() {
         channel.subscribers.delete(subscriber);
         if (channel.subscribers.size === 0) channels.delete(roasteryId);

@@ -1,5 +1,6 @@
 import {
   getButton,
+  getInput,
   getRow,
   openTab,
   pressButton,
@@ -7,6 +8,7 @@ import {
   waitUntilLive,
 } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
+import { openPath } from "./support/routes.js";
 
 const getHeading = (page, name) =>
   page.getByRole("heading", { name, exact: true });
@@ -42,14 +44,48 @@ test("reload, Back and Forward keep their place", async ({
 });
 
 test("a second tab runs the app only after taking over from the first", async ({
+  roastery,
   openDevice,
 }) => {
-  const firstTab = await openDevice();
+  const firstTab = await openDevice(roastery.admin, { isIsolated: true });
   const secondTab = await firstTab.context().newPage();
   await secondTab.goto("/");
   await pressButton(secondTab, "Use Drumside here");
   await waitUntilLive(secondTab);
   await expect(getButton(firstTab, "Use Drumside here")).toBeVisible();
+});
+
+/** Resolves to the page, and the types of the dialogs that it shows later. */
+async function startTypingLot({ roastery, openDevice }) {
+  const page = await openDevice(roastery.admin, { isIsolated: true });
+  await openPath(page, "lot-editor");
+  await getInput(page, "Origin").fill("Kenya");
+  const dialogTypes = [];
+  page.on("dialog", (dialog) => {
+    dialogTypes.push(dialog.type());
+    return dialog.dismiss();
+  });
+  return { page, dialogTypes };
+}
+
+test("a reload asks before it discards typed work", async ({
+  roastery,
+  openDevice,
+}) => {
+  const { page, dialogTypes } = await startTypingLot({ roastery, openDevice });
+  await page.evaluate(() => location.reload());
+  await expect.poll(() => dialogTypes).toEqual(["beforeunload"]);
+});
+
+test("typed work cannot keep a tab running after a takeover", async ({
+  roastery,
+  openDevice,
+}) => {
+  const { page } = await startTypingLot({ roastery, openDevice });
+  const secondTab = await page.context().newPage();
+  await secondTab.goto("/");
+  await pressButton(secondTab, "Use Drumside here");
+  await expect(getButton(page, "Use Drumside here")).toBeVisible();
 });
 
 test("a usage event has a rounded position and no token", async ({

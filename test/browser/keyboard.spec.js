@@ -15,7 +15,7 @@ async function openAdjustSheet({ roastery, openDevice }) {
 
 async function advanceFromDetail({ roastery, openDevice }) {
   await roastery.addConfirmedOrder();
-  const page = await openDevice();
+  const page = await openDevice(roastery.admin, { isIsolated: true });
   await page.clock.install();
   await getRow(page, "SO-1001").press("Enter");
   await getButton(page, "Mark as picking").press("Enter");

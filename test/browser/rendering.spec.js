@@ -76,3 +76,16 @@ test("scrolling Orders unmounts the rows left behind", async ({
   const page = await openDevice();
   expect(await scrollOrders(page, 100)).toBeLessThan(50);
 });
+
+test("a search shows its matches from the top", async ({
+  roastery,
+  openDevice,
+}) => {
+  for (let count = 0; count < 12; count += 1) await roastery.addDraft();
+  const page = await openDevice();
+  await getRow(page, "SO-1001").scrollIntoViewIfNeeded();
+
+  await page.getByRole("searchbox").fill("SO-10");
+
+  await expect(getRow(page, "SO-1012")).toBeInViewport();
+});

@@ -1,5 +1,6 @@
 import {
   getRow,
+  getSheet,
   openFromMore,
   openTab,
   pressButton,
@@ -45,6 +46,24 @@ test("a link to Roast day with invalid params opens today's plan", async ({
 
   await expect(getOption(page, "Plan")).toBeChecked();
   await expect(getRow(page, "Due today")).toBeVisible();
+});
+
+test("Orders keeps its status and filter after a reload", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addDraft();
+  await roastery.addConfirmedOrder();
+  await roastery.addConfirmedOrder({ fulfillment: "picking" });
+  const page = await openDevice();
+  await getOption(page, "Confirmed").click();
+  await pressButton(page, "Filter");
+  await getRow(getSheet(page), "Unfulfilled").click();
+  await expect(page).toHaveURL(/only=unfulfilled/);
+
+  await page.reload();
+
+  await expect(getRow(page, "SO-")).toHaveText([/SO-1002/]);
 });
 
 test("a table keeps its search and sort after a reload", async ({

@@ -63,7 +63,7 @@ test("a slow server shows progress, times out and offers a retry", async ({
   roastery,
   openApp,
 }) => {
-  const page = await openApp();
+  const page = await openApp({ isIsolated: true });
   let isResponding = false;
   await page.route("**/auth/otp", (route) => isResponding && route.continue());
   await getInput(page, "E-mail address").fill(roastery.admin.email);

@@ -3,9 +3,9 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import LotLinkCard from "../../quality/LotLinkCard.js";
 import EditorScreen from "./EditorScreen.js";
 
-/** With `code`, which comes from the scanner, the new lot opens once it is saved. */
+/** With the param `opensLot`, a new lot opens once it is saved. */
 export default function LotEditorScreen({ navigation, route }) {
-  const { lotId, code } = route.params ?? {};
+  const { lotId, code, opensLot } = route.params ?? {};
   const { today } = useFormat();
   const openLot = (id) => navigation.replace("LotDetail", { lotId: id });
   return (
@@ -14,7 +14,7 @@ export default function LotEditorScreen({ navigation, route }) {
       recordId={lotId}
       initialFields={{ code, arrivedAt: today }}
       renderExtras={({ id }) => <LotLinkCard lotId={id} />}
-      onCreated={code ? openLot : undefined}
+      onCreated={opensLot ? openLot : undefined}
     />
   );
 }

@@ -16,8 +16,14 @@ import { useOrderFilters } from "./useOrderFilters.js";
 export default function OrderListScreen({ navigation }) {
   const openSheet = useSheet();
   const orders = useRecords("orders");
-  const { visibleOrders, statusFilter, setQuery, filter, setFilter } =
-    useOrderFilters(orders);
+  const {
+    visibleOrders,
+    statusFilter,
+    setQuery,
+    filter,
+    setFilter,
+    filterKey,
+  } = useOrderFilters(orders);
   const openEditor = () => navigation.navigate("OrderEditor");
 
   function chooseFilter() {
@@ -71,6 +77,7 @@ export default function OrderListScreen({ navigation }) {
       <RecordList
         items={visibleOrders}
         ItemComponent={OrderRow}
+        filterKey={filterKey}
         empty={empty}
       />
     </TabScreen>

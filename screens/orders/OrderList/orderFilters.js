@@ -4,19 +4,22 @@ import {
 } from "@drumside/domain/orders/orderState.js";
 import { statuses } from "../../../theme/index.js";
 
-/** Each filter is a status with `isMatch(order, today)`. */
+/** Each filter is a status with a `name` and `isMatch(order, today)`. */
 export const ORDER_FILTERS = [
   {
     ...statuses.due.due,
+    name: "due",
     label: "Due or late",
     isMatch: (order, today) => getDueState(order, today) !== null,
   },
   {
     ...statuses.due.late,
+    name: "late",
     isMatch: (order, today) => getDueState(order, today) === "late",
   },
   ...FULFILLMENT_STEPS.map((step) => ({
     ...statuses.fulfillment[step],
+    name: step,
     isMatch: (order) => order.fulfillment === step,
   })),
 ];

@@ -3,18 +3,24 @@ import { groupBy } from "@drumside/domain/values/collections.js";
 import { useMemo, useState } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
+import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { useWorkspace } from "../../../hooks/useWorkspace.js";
 import { listRecordsWhere } from "../../../store/tables.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
+import { ORDER_FILTERS } from "./orderFilters.js";
+
+const STATUS_VALUES = ["all", ...Object.keys(statuses.order)];
+const FILTER_NAMES = [undefined, ...ORDER_FILTERS.map(({ name }) => name)];
 
 export function useOrderFilters(orders) {
   const table = useWorkspace(({ tables }) => tables.orders);
   const customers = useRecords("customers");
   const searchOrders = useMemo(() => createOrderSearch(customers), [customers]);
   const [query, setQuery] = useState("");
-  const [status, setStatus] = useState("all");
-  const [filter, setFilter] = useState(null);
+  const [status, setStatus] = useRouteChoice("status", STATUS_VALUES);
+  const [filterName, setFilterName] = useRouteChoice("only", FILTER_NAMES);
+  const filter = ORDER_FILTERS.find(({ name }) => name === filterName);
   const { today } = useFormat();
 
   const matchesByStatus = useMemo(() => {
@@ -42,6 +48,7 @@ export function useOrderFilters(orders) {
     statusFilter: { options, value: status, onChange: setStatus },
     setQuery,
     filter,
-    setFilter,
+    setFilter: (nextFilter) => setFilterName(nextFilter?.name),
+    filterKey: [status, filterName, query].join(),
   };
 }

@@ -66,6 +66,7 @@ export default function CoffeesScreen({ navigation }) {
       <RecordList
         items={listByRole(role)}
         ItemComponent={CoffeeCard}
+        filterKey={[role, query].join()}
         empty={empty}
       />
     </StackScreen>

@@ -66,7 +66,7 @@ export async function assignCodes(context, rows) {
     }
     return {
       rowNumber,
-      title: code,
+      title: name,
       values: { [codeField]: code, ...values },
       error,
     };
