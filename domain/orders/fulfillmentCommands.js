@@ -28,11 +28,13 @@ export const advanceOrder = {
     from: z.enum(FULFILLMENT_STEPS).optional(),
     at: timestampSchema.optional(),
   }),
-  async read(source, { id, at }) {
-    const [order] = await source.load("orders", [id]);
-    if (order?.fulfillment === "picking") {
-      await readForPacking(source, order, at);
-    }
+  async read(source, { id, from, at }, batchInputs = []) {
+    const [stored] = await source.load("orders", [id]);
+    if ((from ?? stored?.fulfillment) !== "picking") return;
+    // An earlier change of the batch may be about to create the order.
+    const order =
+      stored ?? batchInputs.find((input) => input.id === id && input.lines);
+    if (order) await readForPacking(source, order, at);
   },
   apply(context) {
     const { records, input } = context;
