@@ -2,7 +2,7 @@
  * A failed request, with a message fit to show. `isFromServer` is false when
  * nothing answered, or something else did, such as a proxy or a Wi-Fi login page.
  */
-export class ApiError extends Error {
+class ApiError extends Error {
   name = "ApiError";
 
   constructor({ code, message, status = 0, body, isFromServer = false }) {

@@ -1,6 +1,8 @@
 import { useWindowDimensions } from "react-native";
 import { sizes } from "../theme/index.js";
 
+/** Whether the window is narrow for its text, as a wider one is with large text. */
 export function useIsNarrow() {
-  return useWindowDimensions().width < sizes.narrowBreakpoint;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.narrowBreakpoint;
 }

@@ -28,14 +28,18 @@ function OpeningStockFields() {
   }
 
   const bagFieldProps = {
-    placeholder: "Optional",
     onChangeText: fillFromBags,
     style: presets.fill,
   };
   return (
     <>
       <Row gap={spacing.gap} align="flex-start">
-        <NumberField name="bagCount" label="Bags" {...bagFieldProps} />
+        <NumberField
+          name="bagCount"
+          label="Bags"
+          placeholder="Optional"
+          {...bagFieldProps}
+        />
         <WeightField name="bagWeightKg" label="Bag weight" {...bagFieldProps} />
       </Row>
       <WeightField

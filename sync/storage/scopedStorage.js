@@ -1,6 +1,6 @@
 const STORAGE_FORMAT_VERSION = 1;
 
-export class StorageError extends Error {
+class StorageError extends Error {
   name = "StorageError";
 
   constructor(cause) {
