@@ -44,8 +44,9 @@ export default function RecordList({
   const isFilterNew = useDeferredValue(filterKey) !== filterKey;
   const listRef = useRef(null);
   useLayoutEffect(() => {
-    if (isFilterNew)
-      {listRef.current.scrollToOffset({ offset: 0, animated: false });}
+    if (isFilterNew) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [isFilterNew]);
 
   return (

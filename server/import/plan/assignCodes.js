@@ -66,7 +66,7 @@ export async function assignCodes(context, rows) {
     }
     return {
       rowNumber,
-      title: name,
+      title: `${code} · ${name}`,
       values: { [codeField]: code, ...values },
       error,
     };

@@ -21,9 +21,9 @@ test("customers without a code column get unused codes from their names", async 
     "珈琲,3",
   ]);
   assert.deepEqual(listTitles(rows.added), [
-    "CAFE-NORD-2",
-    "CAFE-NORD-3",
-    "0001",
+    "CAFE-NORD-2 · Café Nord Quay",
+    "CAFE-NORD-3 · Café Nord Park",
+    "0001 · 珈琲",
   ]);
 });
 
@@ -56,7 +56,7 @@ test("products without a SKU column match by name and pack size", async () => {
   ]);
   assert.deepEqual(
     [listTitles(rows.changed), listTitles(rows.added)],
-    [["G250"], ["GUJI"]],
+    [["G250 · Guji"], ["GUJI · Guji"]],
   );
 });
 
