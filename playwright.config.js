@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "./test/support/chromium.js";
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: "test/browser",
   fullyParallel: true,
   forbidOnly: true,
-  workers: "100%",
+  workers: availableParallelism(),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

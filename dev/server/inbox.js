@@ -1,5 +1,4 @@
 import { EventEmitter, once } from "node:events";
-import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 const DELIVERY_TIMEOUT_MS = 15_000;
@@ -11,6 +10,8 @@ export async function startInbox({ port = 0, onMessage = () => {} } = {}) {
   const deliveries = new EventEmitter().setMaxListeners(0);
 
   async function receiveMessage(stream, { envelope }) {
+    // It is slow to load, and most test files send no mail.
+    const { simpleParser } = await import("mailparser");
     const { subject, text } = await simpleParser(stream);
     const to = envelope.rcptTo[0].address;
     const message = { to, subject, text, code: text.match(/\b\d{6}\b/)?.[0] };

@@ -1,9 +1,8 @@
-import { once } from "node:events";
 import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
-import { Worker } from "node:worker_threads";
 import { Semaphore } from "async-mutex";
 import { z } from "zod";
+import { runSimulationInWorker } from "./runSimulationInWorker.js";
 import { Tally } from "./Tally.js";
 
 const MAX_CHANGES_PER_SEED = 5000;
@@ -53,10 +52,7 @@ const totals = {
 };
 
 async function runSeed(seed) {
-  const worker = new Worker(new URL("./seedWorker.js", import.meta.url), {
-    workerData: { seed, changeCount },
-  });
-  const [result] = await once(worker, "message");
+  const result = await runSimulationInWorker({ seed, changeCount });
   console.log(`Seed ${seed}: ${result.savedCount} changes`);
   printViolations(seed, result.violations);
   totals.Faults.merge(result.faultCounts);

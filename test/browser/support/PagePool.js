@@ -1,3 +1,6 @@
+// A document of the app's origin keeps the renderer process, and reaches the storage.
+const IDLE_PATH = "/health";
+
 /**
  * A worker's pages, each in its own context. A reused page keeps the app's
  * compiled code, which halves the time to open a device.
@@ -14,7 +17,9 @@ export class PagePool {
       baseURL: this.serverUrl,
       ...contextOptions,
     });
-    return context.newPage();
+    const page = await context.newPage();
+    await page.goto(IDLE_PATH);
+    return page;
   }
 
   acquirePage() {
@@ -25,8 +30,7 @@ export class PagePool {
   async releasePage(page) {
     const context = page.context();
     await context.setOffline(false);
-    // A document of the same origin keeps the renderer process.
-    await page.goto("/health");
+    await page.goto(IDLE_PATH);
     const session = await context.newCDPSession(page);
     await session.send("Storage.clearDataForOrigin", {
       origin: this.serverUrl,

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { startTestServer } from "../../support/testServer.js";
 import { signIn, waitUntilLive } from "./actions.js";
+import { storeSession } from "./browserStorage.js";
 import { PagePool } from "./PagePool.js";
 
 // Chromium logs these itself while a test is offline or expects a refusal.
@@ -42,16 +43,18 @@ export const test = baseTest.extend({
     provide(await createTestRoastery(server)),
 
   /**
-   * Opens the app, signed out. Console errors fail the test. A test that changes
-   * its page's clock, routes or tabs passes `isIsolated`, so that none reuses it.
+   * Opens the app, signed out unless there is a `user`. Console errors fail the
+   * test. A test that changes its page's clock, routes or tabs passes `isIsolated`,
+   * so that no other reuses the page.
    */
-  async openApp({ pagePool, viewport: phoneViewport }, provide) {
+  async openApp({ server, pagePool, viewport: phoneViewport }, provide) {
     const cleanups = [];
     const problems = [];
     await provide(async (options = {}) => {
       const {
         path = "/",
         viewport = phoneViewport,
+        user,
         isIsolated,
         ...contextOptions
       } = options;
@@ -63,6 +66,7 @@ export const test = baseTest.extend({
         isPooled ? pagePool.releasePage(page) : page.context().close(),
       );
       await page.setViewportSize(viewport);
+      if (user) await storeSession(page, server, user);
       await page.goto(path);
       return page;
     });
@@ -70,11 +74,11 @@ export const test = baseTest.extend({
     expect(problems).toEqual([]);
   },
 
-  /** Opens a device, signs in by e-mail, and waits on the Orders tab until live. */
+  /** Opens Orders as `user`, once live. A bare `{email}` signs in by e-mail. */
   async openDevice({ openApp, server, roastery }, provide) {
-    await provide(async (user = roastery.admin, contextOptions) => {
-      const page = await openApp(contextOptions);
-      await signIn(page, server.inbox, user.email);
+    await provide(async (user = roastery.admin, options) => {
+      const page = await openApp({ ...options, user: user.id && user });
+      if (!user.id) await signIn(page, server.inbox, user.email);
       await waitUntilLive(page);
       return page;
     });

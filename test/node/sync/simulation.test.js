@@ -5,7 +5,7 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createUser } from "@drumside/domain/team/user.js";
 import { updateTables } from "../../../store/tables.js";
 import { createRandom } from "../../simulation/createRandom.js";
-import { runSimulation } from "../../simulation/runSimulation.js";
+import { runSimulationInWorker } from "../../simulation/runSimulationInWorker.js";
 import {
   assertEveryCommandHasGenerator,
   generateChange,
@@ -49,7 +49,7 @@ test("the simulation generates a valid change for every command", async () => {
 
 for (const seed of SEEDS) {
   test(`nothing is lost, doubled or diverged under faults with seed ${seed}`, async () => {
-    const { violations } = await runSimulation({
+    const { violations } = await runSimulationInWorker({
       seed,
       changeCount: CHANGE_COUNT,
     });
