@@ -38,7 +38,7 @@ function addStandingOrders(script, { customers, products }) {
         qty: quantitiesBySku[sku],
       }));
     const { id } = script.addStep(
-      { role: "sales", daysAgo: 0.04 },
+      { role: "sales", daysAgo: 0.04 - 0.001 * index },
       createOrder,
       {
         customerId: customers[3 - index].id,

@@ -1,3 +1,4 @@
+import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import closeWithGrace from "close-with-grace";
 import { exportWebBuild } from "../../scripts/exportWebBuild.js";
@@ -39,6 +40,8 @@ await runProgram(async () => {
     MAIL_FROM: "Drumside <mail@drumside.example>",
     WEB_ROOT: path.join(PROJECT_DIRECTORY, WEB_ROOT_DIRECTORY, "dist"),
   });
+  // The server starts before the first build, and would warn that it is missing.
+  await mkdir(settings.WEB_ROOT, { recursive: true });
   const database = await openDatabase(databaseUrl);
   const app = createServer({
     settings,
