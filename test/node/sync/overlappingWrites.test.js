@@ -15,25 +15,34 @@ async function setUpLot() {
   const lot = await roastery.addLot({ onHandKg: "60" });
   const author = { roasteryId: roastery.id, userId: roastery.admin.id };
 
-  async function adjustLot(deltaKg, database = server.database) {
+  function createAdjustment(deltaKg) {
     const fields = {
       lotId: lot.id,
       deltaKg,
       reason: "correction",
       clientId: randomUUID(),
     };
+    return { command: adjustStock, fields };
+  }
+
+  async function adjustLot(deltaKg, database = server.database) {
     const [response] = await createWriter(database).runChanges(author, [
-      { command: adjustStock, fields },
+      createAdjustment(deltaKg),
     ]);
     return response;
   }
 
-  /** The second adjustment commits between the read and the write of the first. */
-  function adjustLotWithOverlap(deltaKg, overlappingDeltaKg) {
-    let overlappingWrite;
+  /** A batch commits between the read and the write, and ends on another seq. */
+  function adjustLotWithOverlap(deltaKg, batchDeltasKg) {
+    const batch = batchDeltasKg.map(createAdjustment);
+    let batchWrite;
     const database = interceptQueries(
       server.database,
-      () => (overlappingWrite ??= adjustLot(overlappingDeltaKg)),
+      () =>
+        (batchWrite ??= createWriter(server.database).runChanges(
+          author,
+          batch,
+        )),
     );
     return adjustLot(deltaKg, database);
   }
@@ -58,18 +67,18 @@ test("eight concurrent writers are all applied, one after another", async () => 
 
 test("a write builds on a commit that followed its read", async () => {
   const { adjustLotWithOverlap, getStock } = await setUpLot();
-  await adjustLotWithOverlap(-5, -20);
+  await adjustLotWithOverlap(-5, [-10, -10]);
   assert.equal(await getStock(), "35.000");
 });
 
 test("a write is refused if a commit after its read took the stock", async () => {
   const { adjustLotWithOverlap } = await setUpLot();
-  const { body } = await adjustLotWithOverlap(-50, -20);
+  const { body } = await adjustLotWithOverlap(-50, [-10, -10]);
   assert.equal(body.message, "Adjustment would make stock negative");
 });
 
 test("a write is accepted if a commit after its read supplied the stock", async () => {
   const { adjustLotWithOverlap, getStock } = await setUpLot();
-  await adjustLotWithOverlap(-70, 20);
+  await adjustLotWithOverlap(-70, [10, 10]);
   assert.equal(await getStock(), "10.000");
 });
