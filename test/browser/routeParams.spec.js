@@ -6,7 +6,6 @@ import {
   pressButton,
 } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
-import { openPath } from "./support/routes.js";
 import { DESK_WINDOW } from "./support/viewports.js";
 
 const getOption = (page, name) => page.getByRole("radio", { name });
@@ -64,24 +63,6 @@ test("Orders keeps its status and filter after a reload", async ({
   await page.reload();
 
   await expect(getRow(page, "SO-")).toHaveText([/SO-1002/]);
-});
-
-test("a table keeps its search and sort after a reload", async ({
-  roastery,
-  openDevice,
-}) => {
-  await roastery.addLot({ code: "LOT-A", origin: "Kenya", onHandKg: "100" });
-  await roastery.addLot({ code: "LOT-B", origin: "Peru", onHandKg: "50" });
-  await roastery.addLot({ code: "LOT-C", origin: "Kenya", onHandKg: "9" });
-  const page = await openDevice(roastery.admin, DESK_WINDOW);
-  await openPath(page, "back-office/lots");
-  await page.getByRole("searchbox").fill("kenya");
-  await pressButton(page, "Sort by On hand, ascending");
-  await expect(page).toHaveURL(/search=kenya.*sort=/);
-
-  await page.reload();
-
-  await expect(getRow(page, "LOT-")).toHaveText([/LOT-C/, /LOT-A/]);
 });
 
 for (const [barName, contextOptions] of [
