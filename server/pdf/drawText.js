@@ -21,8 +21,9 @@ function selectFont(document, fontName, size) {
 }
 
 function measureLine(document, line, size, isBold) {
+  const isJapanese = document.options.lang === "ja";
   let width = 0;
-  const runs = splitRuns(line, isBold).map((run) => {
+  const runs = splitRuns(line, { isBold, isJapanese }).map((run) => {
     const offset = width;
     width += selectFont(document, run.fontName, size).widthOfString(run.text);
     return { ...run, offset };

@@ -26,6 +26,9 @@ function defineScriptFamily(scripts, name) {
   return { scripts, readFile };
 }
 
+// The ranges are CJK punctuation, kana and symbols, and the full-width forms.
+const CJK_SCRIPTS = /[\p{sc=Han}\u3000-\u33ff\uff00-\uffef]/u;
+
 // In order of precedence. `scripts` keeps a font from loading for other text.
 const FAMILIES = {
   dejaVu: {
@@ -35,16 +38,19 @@ const FAMILIES = {
         `dejavu-fonts-ttf/ttf/DejaVuSans${isBold ? "-Bold" : ""}.ttf`,
       ),
   },
-  // The ranges are CJK punctuation, kana and symbols, and the full-width forms.
-  han: defineCjkFamily(
-    /[\p{sc=Han}\u3000-\u33ff\uff00-\uffef]/u,
-    "@embedpdf/fonts-sc",
-    "NotoSansHans",
-  ),
+  japanese: {
+    ...defineCjkFamily(CJK_SCRIPTS, "@embedpdf/fonts-jp", "NotoSansJP"),
+    isJapaneseOnly: true,
+  },
+  han: defineCjkFamily(CJK_SCRIPTS, "@embedpdf/fonts-sc", "NotoSansHans"),
   hangul: defineCjkFamily(/\p{sc=Hangul}/u, "@embedpdf/fonts-kr", "NotoSansKR"),
   thai: defineScriptFamily(/\p{sc=Thai}/u, "thai"),
   ethiopic: defineScriptFamily(/\p{sc=Ethiopic}/u, "ethiopic"),
   devanagari: defineScriptFamily(/\p{scx=Devanagari}/u, "devanagari"),
+  kannada: defineScriptFamily(/\p{sc=Kannada}/u, "kannada"),
+  malayalam: defineScriptFamily(/\p{sc=Malayalam}/u, "malayalam"),
+  tamil: defineScriptFamily(/\p{sc=Tamil}/u, "tamil"),
+  telugu: defineScriptFamily(/\p{sc=Telugu}/u, "telugu"),
 };
 
 // Covers nearly every other script, but is pixelated and has no bold.
@@ -67,11 +73,12 @@ export function getFont(fontName) {
 }
 
 /** The name of the first font that has a glyph for `grapheme`. */
-export function chooseFontName(grapheme, isBold) {
-  for (const [familyName, { scripts }] of Object.entries(FAMILIES)) {
+export function chooseFontName(grapheme, { isBold, isJapanese }) {
+  for (const [familyName, family] of Object.entries(FAMILIES)) {
+    if (family.isJapaneseOnly && !isJapanese) continue;
     const fontName = `${familyName}:${isBold ? "bold" : "regular"}`;
     if (
-      scripts.test(grapheme) &&
+      family.scripts.test(grapheme) &&
       getFont(fontName).hasGlyphForCodePoint(grapheme.codePointAt(0))
     ) {
       return fontName;

@@ -52,9 +52,9 @@ function drawLabel(document, content, box) {
 }
 
 /** Resolves to a PDF with one label for each of `contents`. */
-export function renderLabels(contents, { format, startPosition }) {
+export function renderLabels(contents, { format, startPosition, roastery }) {
   const size = [format.page.width, format.page.height];
-  return renderPdf({ title: "Labels", size }, async (document) => {
+  return renderPdf({ title: "Labels", size, roastery }, async (document) => {
     for (const [index, content] of contents.entries()) {
       const slotIndex =
         (startPosition - 1 + index) % countLabelsPerPage(format);

@@ -5,9 +5,11 @@ import PDFDocument from "pdfkit";
  * Resolves to the bytes of the PDF that `drawPages(document)` draws. The document
  * starts with no page and has no margins. `size` is a paper name or points.
  */
-export async function renderPdf({ title, size }, drawPages) {
+export async function renderPdf({ title, size, roastery }, drawPages) {
   const document = new PDFDocument({
     size,
+    // Han characters have national forms, and only the time zone names a country.
+    lang: roastery.timeZone === "Asia/Tokyo" ? "ja" : "en",
     margin: 0,
     autoFirstPage: false,
     info: { Title: title, Creator: "Drumside" },

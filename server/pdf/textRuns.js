@@ -31,10 +31,10 @@ function getRunType(grapheme) {
 }
 
 /** Splits a line into `{text, fontName}` runs, ordered from left to right. */
-export function splitRuns(line, isBold) {
+export function splitRuns(line, fontOptions = {}) {
   const runs = [];
   for (const grapheme of listGraphemesInVisualOrder(line)) {
-    const fontName = chooseFontName(grapheme, isBold);
+    const fontName = chooseFontName(grapheme, fontOptions);
     const type = getRunType(grapheme);
     const run = runs.at(-1);
     if (

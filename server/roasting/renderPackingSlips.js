@@ -93,17 +93,20 @@ function drawNote(document, slip, top) {
 /** Resolves to one PDF in which each of `slips` starts a page. */
 export function renderPackingSlips(slips, roastery) {
   const size = roastery.weightUnit === "lb" ? "LETTER" : "A4";
-  return renderPdf({ title: "Packing slips", size }, async (document) => {
-    for (const slip of slips) {
-      document.addPage();
-      let y = drawHeader(document, slip, roastery);
-      y = drawRow(document, slip, COLUMN_TITLES, { y, isBold: true });
-      for (const line of slip.lines) {
-        y = drawRow(document, slip, line, { y });
-        // Yields, so that a large file does not block other requests.
-        await setImmediate();
+  return renderPdf(
+    { title: "Packing slips", size, roastery },
+    async (document) => {
+      for (const slip of slips) {
+        document.addPage();
+        let y = drawHeader(document, slip, roastery);
+        y = drawRow(document, slip, COLUMN_TITLES, { y, isBold: true });
+        for (const line of slip.lines) {
+          y = drawRow(document, slip, line, { y });
+          // Yields, so that a large file does not block other requests.
+          await setImmediate();
+        }
+        if (slip.note) drawNote(document, slip, y + 20);
       }
-      if (slip.note) drawNote(document, slip, y + 20);
-    }
-  });
+    },
+  );
 }

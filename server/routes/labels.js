@@ -27,6 +27,7 @@ export async function registerLabelRoute(app, { database }) {
     const input = parseInput(labelRequestSchema, body);
     const source = createRecordSource(database, session.roasteryId);
     const contents = await loadLabelContents(source, input);
+    const [roastery] = await source.load("roasteries", [session.roasteryId]);
     // The PDF libraries load on first use, which saves memory and start time.
     const { renderLabels } = await import("../pdf/renderLabels.js");
     const pdf = await renderLabels(
@@ -34,6 +35,7 @@ export async function registerLabelRoute(app, { database }) {
       {
         format: LABEL_FORMATS[input.format],
         startPosition: input.startPosition,
+        roastery,
       },
     );
     const baseName =

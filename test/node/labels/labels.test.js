@@ -34,11 +34,11 @@ const createRequest = (fields) => ({
   ...fields,
 });
 
-async function fetchPdf(fields) {
+async function fetchPdf(fields, { tokens } = client) {
   const response = await fetch(`${server.url}/labels`, {
     method: "POST",
     headers: {
-      authorization: `Bearer ${client.tokens.token}`,
+      authorization: `Bearer ${tokens.token}`,
       "content-type": "application/json",
     },
     body: JSON.stringify(createRequest(fields)),
@@ -187,3 +187,20 @@ test("another roastery's lot has no label", async () => {
   const { status } = await otherClient.post("/labels", createRequest());
   assert.equal(status, 404);
 });
+
+for (const [timeZone, expectedFont] of [
+  ["Asia/Tokyo", "NotoSansJP"],
+  ["Asia/Shanghai", "NotoSansHans"],
+]) {
+  test(`a roastery in ${timeZone} prints Han characters in ${expectedFont}`, async () => {
+    const { addCustomer, createClient } = await createTestRoastery(server, {
+      timeZone,
+    });
+    const { id } = await addCustomer({ name: "直火珈琲" });
+    const pdf = await fetchPdf(
+      { kind: "customers", ids: [id] },
+      await createClient(),
+    );
+    assert.ok(pdf.includes(expectedFont));
+  });
+}

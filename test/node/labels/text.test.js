@@ -14,16 +14,16 @@ test("right-to-left words and their numbers are drawn in visual order", () => {
 });
 
 test("every character of a name in many scripts has a glyph", () => {
-  const glyphs = splitRuns(
-    "Łódź Зерно 珈琲 カフェ 커피 กาแฟ ቡና कॉफ़ी مقهى",
-    true,
-  ).flatMap(({ text, fontName }) => getFont(fontName).layout(text).glyphs);
+  const glyphs = splitRuns("Łódź Зерно 珈琲 カフェ 커피 กาแฟ ቡና कॉफ़ी مقهى", {
+    isBold: true,
+  }).flatMap(({ text, fontName }) => getFont(fontName).layout(text).glyphs);
   const missingGlyphCount = glyphs.filter(({ id }) => id === 0).length;
   assert.equal(missingGlyphCount, 0);
 });
 
-test("CJK, Thai, Ethiopic and Devanagari are set in Noto Sans", () => {
-  for (const { fontName } of splitRuns("珈琲（臺灣）カフェ커피กาแฟቡናकॉफ़ी")) {
+test("CJK, Thai, Ethiopic and Indian scripts are set in Noto Sans", () => {
+  const text = "珈琲（臺灣）カフェ커피กาแฟቡናकॉफ़ीಕಾಫಿകാപ്പിகாபிకాఫీ";
+  for (const { fontName } of splitRuns(text)) {
     assert.match(getFont(fontName).postscriptName, /^NotoSans/);
   }
 });
