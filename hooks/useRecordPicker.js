@@ -1,6 +1,7 @@
 import { searchCustomers } from "@drumside/domain/customers/customer.js";
 import { searchLots } from "@drumside/domain/inventory/lot.js";
 import {
+  formatListPrice,
   getProductLabel,
   searchProducts,
 } from "@drumside/domain/products/product.js";
@@ -26,10 +27,10 @@ const PICKERS = {
     placeholder: "Name or SKU",
     searchItems: searchProducts,
     formDefinition: PRODUCT_FORM,
-    describeRecord: (product, { formatMoney }) => ({
+    describeRecord: (product, format) => ({
       title: getProductLabel(product),
       subtitle: product.sku,
-      value: formatMoney(product.unitPrice),
+      value: formatListPrice(product, format),
     }),
   },
   lots: {

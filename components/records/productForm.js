@@ -1,5 +1,6 @@
 import {
   createProduct,
+  isSoldLoose,
   updateProduct,
 } from "@drumside/domain/products/product.js";
 import {
@@ -12,7 +13,6 @@ import { useSuggestedCode } from "../../hooks/useSuggestedCode.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import CodeTextField from "../form/CodeTextField.js";
 import NumberField from "../form/NumberField.js";
-import PricePerWeightField from "../form/PricePerWeightField.js";
 import SegmentField from "../form/SegmentField.js";
 import SelectField from "../form/SelectField.js";
 import TextField from "../form/TextField.js";
@@ -25,6 +25,7 @@ const UNIT_OPTIONS = [
     label: `${getUnitLabel(unit)} bag`,
   })),
   { value: "kg", label: "Loose, per kg" },
+  { value: "lb", label: "Loose, per lb" },
   { value: CUSTOM_UNIT, label: "Another size" },
 ];
 
@@ -33,30 +34,24 @@ const MEASURE_OPTIONS = Object.keys(KG_PER_PACK_MEASURE).map((measure) => ({
   label: measure,
 }));
 
-/** An order's quantity of loose coffee is whole kg, whatever the roastery weighs in. */
-export function LoosePriceField() {
-  const { weightUnit } = useRoastery();
-  return (
-    <PricePerWeightField
-      name="unitPrice"
-      label="Price"
-      hint={
-        weightUnit === "lb" &&
-        "Loose coffee is ordered in whole kg. To sell by the pound, add a 1 lb pack size."
-      }
-    />
-  );
-}
-
 function ProductFields({ record }) {
   const { currency } = useRoastery();
   const [unit, measure] = useWatch({ name: ["unit", "pack.measure"] });
+  const isLoose = isSoldLoose({ isCoffee: record?.isCoffee ?? true, unit });
   useSuggestedCode("products", "sku");
   return (
     <>
       <TextField name="name" label="Name" autoCapitalize="words" />
       <CodeTextField name="sku" label="SKU" />
-      <SelectField name="unit" label="Pack size" options={UNIT_OPTIONS} />
+      <SelectField
+        name="unit"
+        label="Pack size"
+        options={UNIT_OPTIONS}
+        hint={
+          record &&
+          "It also applies to past orders. To sell another size, add a product."
+        }
+      />
       {unit === CUSTOM_UNIT && (
         <>
           <SegmentField
@@ -71,11 +66,11 @@ function ProductFields({ record }) {
           />
         </>
       )}
-      {unit === "kg" && record?.isCoffee !== false ? (
-        <LoosePriceField />
-      ) : (
-        <NumberField name="unitPrice" label="Unit price" suffix={currency} />
-      )}
+      <NumberField
+        name="unitPrice"
+        label={isLoose ? `Price per ${unit}` : "Unit price"}
+        suffix={currency}
+      />
     </>
   );
 }

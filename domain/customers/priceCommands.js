@@ -42,7 +42,7 @@ export const setCustomerPrice = {
   path: "/customers/:customerId/prices",
   entity: "customerPrices",
   op: "action",
-  input: pairSchema.extend({ unitPrice: createPriceSchema("Unit price") }),
+  input: pairSchema.extend({ unitPrice: createPriceSchema("Price") }),
   read: readPair,
   apply({ records, input }) {
     assertKnownPair(records, input);

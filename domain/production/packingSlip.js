@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { formatLabelCode } from "../codes/labelCode.js";
 import { getGrindLabel } from "../orders/orderLines.js";
-import { getProductLabel } from "../products/product.js";
+import { formatQuantity, getProductLabel } from "../products/product.js";
 import { formatFullDate } from "../values/createFormat.js";
 import { createListSchema, idSchema } from "../values/schemas.js";
 
@@ -36,9 +36,8 @@ export function getPackingSlipContent(records, order) {
     note: order.note,
     lines: order.lines.map((line) => {
       const product = records.get("products", line.productId);
-      const isByWeight = product.isCoffee && product.unit === "kg";
       return {
-        quantity: isByWeight ? `${line.qty} kg` : String(line.qty),
+        quantity: formatQuantity(line.qty, product),
         product: getProductLabel(product),
         grind: product.isCoffee ? getGrindLabel(line) : "",
         roastDates: listRoastDates(records, order, line).join("\n"),

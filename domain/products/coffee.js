@@ -9,6 +9,7 @@ import {
   createKgSchema,
   createListSchema,
 } from "../values/schemas.js";
+import { isLooseUnit } from "./units.js";
 
 export const MAX_BLEND_LOTS = 20;
 
@@ -56,7 +57,7 @@ export const COFFEE_DEFAULTS = {
 export function getProductRole({ isCoffee, coffeeId, unit }) {
   if (!isCoffee) return "notCoffee";
   if (coffeeId) return "pack";
-  return unit === "kg" ? "coffee" : "standalone";
+  return isLooseUnit(unit) ? "coffee" : "standalone";
 }
 
 /** The share of `lotId` in `recipe`, to one decimal. */

@@ -9,7 +9,7 @@ import {
   readCoffeeReferences,
   validateCoffeeFields,
 } from "./coffee.js";
-import { getUnitLabel, unitSchema } from "./units.js";
+import { getUnitLabel, isLooseUnit, unitSchema } from "./units.js";
 
 export const { create: createProduct, update: updateProduct } =
   defineRecordCommands({
@@ -19,7 +19,7 @@ export const { create: createProduct, update: updateProduct } =
     fields: {
       name: createTextSchema("Name"),
       sku: createTextSchema("SKU", MAX_CODE_LENGTH),
-      unitPrice: createPriceSchema("Unit price"),
+      unitPrice: createPriceSchema("Price"),
       unit: unitSchema,
       isArchived: z.boolean(),
       ...COFFEE_FIELDS,
@@ -33,7 +33,26 @@ export const { create: createProduct, update: updateProduct } =
 
 /** The name with its pack size, such as "Guji Natural, 250 g". */
 export function getProductLabel({ name, unit, isCoffee = true }) {
-  return unit === "kg" || !isCoffee ? name : `${name}, ${getUnitLabel(unit)}`;
+  return isLooseUnit(unit) || !isCoffee
+    ? name
+    : `${name}, ${getUnitLabel(unit)}`;
+}
+
+/** Whether an order's quantity of the product is a weight in its `unit`. */
+export const isSoldLoose = ({ isCoffee, unit }) =>
+  isCoffee && isLooseUnit(unit);
+
+/** Such as "3" for a pack, or "3 kg". */
+export function formatQuantity(qty, product) {
+  return product && isSoldLoose(product)
+    ? `${qty}\u00a0${product.unit}`
+    : String(qty);
+}
+
+/** Such as "€12.50" for a pack, or "€38.00 per kg". */
+export function formatListPrice(product, { formatMoney }) {
+  const price = formatMoney(product.unitPrice);
+  return isSoldLoose(product) ? `${price} per\u00a0${product.unit}` : price;
 }
 
 export const searchProducts = createSearch((product) => [

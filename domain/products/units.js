@@ -2,8 +2,8 @@ import { z } from "zod";
 import { Big } from "../values/decimal.js";
 import { WEIGHT_UNITS } from "../values/weight.js";
 
-// A unit is "kg" (sold by weight) or a pack: "bag250g", "bag1kg", "bag12oz".
-const UNIT_PATTERN = /^(?:kg|bag(\d{1,5}(?:\.\d{1,3})?)(g|kg|oz|lb))$/;
+// A unit is "kg" or "lb" (sold loose), or a pack: "bag250g", "bag1kg", "bag12oz".
+const UNIT_PATTERN = /^(?:kg|lb|bag(\d{1,5}(?:\.\d{1,3})?)(g|kg|oz|lb))$/;
 
 export const KG_PER_PACK_MEASURE = {
   g: "0.001",
@@ -12,9 +12,11 @@ export const KG_PER_PACK_MEASURE = {
   lb: WEIGHT_UNITS.lb.kgPerUnit,
 };
 
+export const isLooseUnit = (unit) => Object.hasOwn(WEIGHT_UNITS, unit);
+
 /** Returns the `{amount, measure}` of one unit. */
 export function parseUnit(unit) {
-  const [, amount = "1", measure = "kg"] = unit.match(UNIT_PATTERN);
+  const [, amount = "1", measure = unit] = unit.match(UNIT_PATTERN);
   return { amount, measure };
 }
 
@@ -32,7 +34,7 @@ export function getUnitKg(unit) {
 }
 
 export function getUnitLabel(unit) {
-  if (unit === "kg") return "per kg";
+  if (isLooseUnit(unit)) return `per ${unit}`;
   const { amount, measure } = parseUnit(unit);
   return `${amount} ${measure}`;
 }

@@ -1,5 +1,8 @@
 import { calculateLineTotal } from "@drumside/domain/orders/orderLines.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import {
+  formatQuantity,
+  getProductLabel,
+} from "@drumside/domain/products/product.js";
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
@@ -18,7 +21,7 @@ function LineRow({ line, children }) {
       params={{ productId: line.productId }}
       title={product && getProductLabel(product)}
       subtitle={joinDetails(
-        `${line.qty} × ${formatMoney(line.unitPrice)}`,
+        `${formatQuantity(line.qty, product)} × ${formatMoney(line.unitPrice)}`,
         line.grind,
       )}
       value={formatMoney(calculateLineTotal(line))}

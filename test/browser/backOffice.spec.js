@@ -1,3 +1,4 @@
+import { updateRoastery } from "@drumside/domain/team/roastery.js";
 import { updateUser } from "@drumside/domain/team/user.js";
 import {
   getButton,
@@ -145,6 +146,26 @@ test("after Settings changes to pounds, a lot is typed in pounds and stored in k
   await expectStoredRecord(roastery, "lots", {
     onHandKg: "45.359",
     costPerKg: "9.9208",
+  });
+});
+
+test("in a pounds roastery, a new coffee is sold by the pound", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.runCommand(updateRoastery, {
+    id: roastery.id,
+    weightUnit: "lb",
+  });
+  const page = await openDevice();
+
+  await pressButton(page, "Add a coffee to sell");
+  await fillInputs(page, { Name: "House", "Price per lb": "14.25" });
+  await pressButton(page, "Save");
+
+  await expectStoredRecord(roastery, "products", {
+    unit: "lb",
+    unitPrice: "14.25",
   });
 });
 

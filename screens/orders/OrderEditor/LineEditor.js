@@ -2,7 +2,10 @@ import {
   calculateLineTotal,
   lineSchema,
 } from "@drumside/domain/orders/orderLines.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import {
+  getProductLabel,
+  isSoldLoose,
+} from "@drumside/domain/products/product.js";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import AppText from "../../../components/AppText.js";
@@ -51,7 +54,7 @@ export default function LineEditor({ name, productId, onRemove }) {
           name={`${name}.qty`}
           label="Quantity"
           inputMode="numeric"
-          suffix={product?.isCoffee && product.unit === "kg" ? "kg" : ""}
+          suffix={product && isSoldLoose(product) ? product.unit : ""}
           accessory={<QuantityStepper name={`${name}.qty`} />}
           style={styles.quantity}
         />

@@ -1,5 +1,6 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
+import { isLooseUnit } from "@drumside/domain/products/units.js";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
@@ -31,7 +32,7 @@ const ROLE_HINTS = {
 };
 
 function RoleField({ product, role }) {
-  const excludedRole = product.unit === "kg" ? "standalone" : "coffee";
+  const excludedRole = isLooseUnit(product.unit) ? "standalone" : "coffee";
   const options = listOptions(statuses.productRole).filter(
     ({ value }) => value !== excludedRole,
   );

@@ -6,7 +6,7 @@ import EmptyState from "../../../components/EmptyState.js";
 import NoResults from "../../../components/NoResults.js";
 import RecordList from "../../../components/RecordList.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
-import SearchField from "../../../components/SearchField.js";
+import SearchBar from "../../../components/SearchBar.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
 import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { statuses } from "../../../theme/index.js";
@@ -53,7 +53,7 @@ export default function CoffeesScreen({ navigation }) {
       addAction={addAction}
       toolbar={
         <>
-          <SearchField placeholder="Name or SKU" onSearch={setQuery} />
+          <SearchBar placeholder="Name or SKU" onSearch={setQuery} />
           <ChipRow
             label="Kind of product"
             options={options}

@@ -1,3 +1,4 @@
+import AppText from "../../../components/AppText.js";
 import FormSheet from "../../../components/form/FormSheet.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 import {
@@ -22,6 +23,9 @@ export default function NewCoffeeSheet({ onClose }) {
       onClose={onClose}
     >
       <NewCoffeeFields />
+      <AppText variant="cardTitle" role="heading">
+        Recipe
+      </AppText>
       <RecipeFields />
       <RoastingFields />
     </FormSheet>

@@ -1,5 +1,8 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import {
+  formatListPrice,
+  getProductLabel,
+} from "@drumside/domain/products/product.js";
 import Button from "../../../components/Button.js";
 import MenuRow from "../../../components/MenuRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";
@@ -9,7 +12,7 @@ import { useAddPack } from "./useAddPack.js";
 
 /** Links to the name and price of `product` and of each of its packs. */
 export default function ProductLinks({ product }) {
-  const { formatMoney, formatPricePerWeight } = useFormat();
+  const format = useFormat();
   const addPack = useAddPack();
   const packs = useRecordsWhere("products", "coffeeId", product.id);
   return (
@@ -21,11 +24,7 @@ export default function ProductLinks({ product }) {
           key={item.id}
           title={getProductLabel(item)}
           subtitle={item.sku}
-          value={
-            getProductRole(item) === "coffee"
-              ? formatPricePerWeight(item.unitPrice)
-              : formatMoney(item.unitPrice)
-          }
+          value={formatListPrice(item, format)}
           routeName="ProductEditor"
           params={{ productId: item.id }}
         />

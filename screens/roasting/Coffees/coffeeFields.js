@@ -3,8 +3,8 @@ import CodeTextField from "../../../components/form/CodeTextField.js";
 import NumberField from "../../../components/form/NumberField.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
-import { LoosePriceField } from "../../../components/records/productForm.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 import LotListField from "../LotListField.js";
 
 const renderParts = (itemName, style) => (
@@ -12,12 +12,17 @@ const renderParts = (itemName, style) => (
 );
 
 export function NewCoffeeFields() {
+  const { currency, weightUnit } = useRoastery();
   useSuggestedCode("products", "sku");
   return (
     <>
       <TextField name="name" label="Name" />
       <CodeTextField name="sku" label="SKU" />
-      <LoosePriceField />
+      <NumberField
+        name="unitPrice"
+        label={`Price per ${weightUnit}`}
+        suffix={currency}
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from "@drumside/domain/products/product.js";
 import { useState } from "react";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
 
 const NEW_COFFEE = {
@@ -15,7 +16,6 @@ const NEW_COFFEE = {
   name: "",
   sku: "",
   unitPrice: null,
-  unit: "kg",
   roastLossPct: "15",
 };
 
@@ -33,7 +33,8 @@ function getCoffeeFields({ role, coffeeId, recipe, roastLossPct, drumLoadKg }) {
 
 export function useCoffeeForm({ product, failedChange, onSaved }) {
   const [base] = useState(product);
-  const initialProduct = { ...(base ?? NEW_COFFEE), ...failedChange?.payload };
+  const newCoffee = { ...NEW_COFFEE, unit: useRoastery().weightUnit };
+  const initialProduct = { ...(base ?? newCoffee), ...failedChange?.payload };
   // The form has no unit input, so errors about `unit` must reach its footer.
   const { unit, ...initialValues } = initialProduct;
 

@@ -1,5 +1,9 @@
 import { buildPickList } from "@drumside/domain/production/pickList.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import {
+  formatQuantity,
+  getProductLabel,
+  isSoldLoose,
+} from "@drumside/domain/products/product.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useState } from "react";
 import Button from "../../../components/Button.js";
@@ -8,7 +12,6 @@ import EmptyState from "../../../components/EmptyState.js";
 import ListRow from "../../../components/ListRow.js";
 import PagedList from "../../../components/PagedList.js";
 import RecordList from "../../../components/RecordList.js";
-import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
@@ -16,13 +19,14 @@ import OrderRow from "../../orders/OrderList/OrderRow.js";
 import { usePackingOrders } from "./usePackingOrders.js";
 
 function PickRow({ product, grind, qty, orderCount }) {
-  const { formatWeight } = useFormat();
   return (
     <ListRow
       title={getProductLabel(product)}
       subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
       value={
-        product.unit === "kg" ? formatWeight(qty) : formatCount(qty, "bag")
+        isSoldLoose(product)
+          ? formatQuantity(qty, product)
+          : formatCount(qty, "bag")
       }
     />
   );

@@ -5,7 +5,7 @@ create table products (
   name text not null,
   sku text not null,
   unit_price numeric not null check (unit_price >= 0 and scale(unit_price) <= 4),
-  unit text not null check (unit ~ '^(kg|bag[0-9.]+(g|kg|oz|lb))$'),
+  unit text not null check (unit ~ '^(kg|lb|bag[0-9.]+(g|kg|oz|lb))$'),
   is_coffee boolean not null,
   coffee_id uuid check (coffee_id <> id),
   roast_loss_pct numeric check (roast_loss_pct >= 0 and roast_loss_pct < 100),

@@ -1,4 +1,4 @@
-import { unitSchema } from "@drumside/domain/products/units.js";
+import { isLooseUnit, unitSchema } from "@drumside/domain/products/units.js";
 import { buildAmountParser } from "./amounts.js";
 import { createCellRefusal, getCellText } from "./cellText.js";
 import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
@@ -7,7 +7,6 @@ const PACKAGING_WORDS =
   /bags?|pack(et)?s?|pouch(es)?|tins?|box(es)?|bulk|per|[()]|[-/.](?!\d)/g;
 
 const STANDARD_PACKS = { bag1000g: "bag1kg", "bag0.25kg": "bag250g" };
-const LOOSE_UNITS = { kg: "kg", lb: "bag1lb" };
 
 /** Reads "250 g", "12oz bag" or "per kg" as a product's `unit`. */
 export function createPackSizeParser(column, context) {
@@ -17,7 +16,10 @@ export function createPackSizeParser(column, context) {
   function findUnit(text) {
     if (unitSchema.safeParse(text).success) return text;
     const size = text.replace(PACKAGING_WORDS, "").trim();
-    if (!/\d/.test(size)) return LOOSE_UNITS[findWeightUnit(size)];
+    if (!/\d/.test(size)) {
+      const weightUnit = findWeightUnit(size);
+      return isLooseUnit(weightUnit) ? weightUnit : undefined;
+    }
     const { amount, unit } = parseAmount(size);
     const measure = unit ? findWeightUnit(unit) : headerUnit;
     const pack = measure && `bag${amount}${measure}`;

@@ -24,6 +24,16 @@ test("packing draws the oldest fresh batch first and stale ones last", async () 
   );
 });
 
+test("a coffee that is sold by the pound draws pounds from the shelf", async () => {
+  const scenario = await createRoastingScenario();
+  const batch = await scenario.addOpeningBatch("10", 29);
+  await scenario.runCommand(updateProduct, { id: batch.productId, unit: "lb" });
+  assert.deepEqual(
+    scenario.listAllocations(await scenario.addPackedOrder(5, 30)),
+    [[batch.id, "2.268"]],
+  );
+});
+
 test("a shortage stands on the order as untraced weight", async () => {
   const scenario = await createRoastingScenario();
   const batch = await scenario.addOpeningBatch("2", 29);

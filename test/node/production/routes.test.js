@@ -191,6 +191,16 @@ test("each packing slip has its address, grind, roast date and note", async () =
   );
 });
 
+test("a slip gives a coffee that is sold by the pound in pounds", async () => {
+  const roastery = await createTestRoastery(server, { weightUnit: "lb" });
+  const { id: productId } = await roastery.addCoffee([], { unit: "lb" });
+  const order = await roastery.addConfirmedOrder({
+    lines: [{ productId, qty: 5, unitPrice: "14" }],
+  });
+  const [slip] = await fetchSlipPages(await roastery.createClient(), [order]);
+  assert.match(slip.text, /5 lb.*Guji Natural/s);
+});
+
 test("a long note continues on the next page of the slip", async () => {
   const { client, order } = await createDeliveredBlend({
     note: `${"Line\n".repeat(60)}Last line`,

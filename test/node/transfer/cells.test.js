@@ -39,6 +39,7 @@ const READINGS = [
   ["products", "Size", "12oz bag", "bag12oz"],
   ["products", "Size", "0,5 kg", "bag0.5kg"],
   ["products", "Size", "per kg", "kg"],
+  ["products", "Size", "per pound", "lb"],
   ["analyses", "Moisture", "0.12", "12"],
   ["analyses", "Moisture", "10,8 %", "10.8"],
   ["analyses", "Moisture", "0", undefined],
