@@ -1,3 +1,4 @@
+import { getUnitKg, isLooseUnit } from "@drumside/domain/products/units.js";
 import { compareStrings } from "@drumside/domain/values/collections.js";
 
 const collator = new Intl.Collator(undefined, { numeric: true });
@@ -8,12 +9,23 @@ const sortAlphabetically = (field) => (left, right) =>
 const sortNewestFirst = (field) => (left, right) =>
   compareStrings(right[field], left[field]);
 
+// Imported orders of one day share their `createdAt`.
+const compareOrders = (left, right) =>
+  compareStrings(right.createdAt, left.createdAt) ||
+  collator.compare(right.number ?? "", left.number ?? "");
+
+// The packs of one coffee share its name, and the loose coffee follows them.
+const compareProducts = (left, right) =>
+  collator.compare(left.name, right.name) ||
+  Number(isLooseUnit(left.unit)) - Number(isLooseUnit(right.unit)) ||
+  getUnitKg(left.unit).cmp(getUnitKg(right.unit));
+
 const COMPARATORS = {
   users: sortAlphabetically("name"),
   customers: sortAlphabetically("name"),
   interactions: sortNewestFirst("occurredAt"),
-  products: sortAlphabetically("name"),
-  orders: sortNewestFirst("createdAt"),
+  products: compareProducts,
+  orders: compareOrders,
   lots: sortAlphabetically("code"),
   adjustments: sortNewestFirst("createdAt"),
   productionOrders: sortNewestFirst("roastDate"),

@@ -21,7 +21,7 @@ const querySchema = z.object({
   ),
 });
 
-/** Sorts as the app's lists do, and selects one extra row to detect a next page. */
+/** Sorts newest first, and selects one extra row to detect a next page. */
 function buildPageCondition(parentField, parentId, before) {
   const isAfterCursor = before
     ? sql`record.created_at <= ${before.createdAt}

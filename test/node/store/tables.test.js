@@ -82,6 +82,34 @@ test("the list holds the current orders, newest first", () => {
   );
 });
 
+test("orders with equal timestamps are listed by number, highest first", () => {
+  const { tables } = createTableState(
+    ["A-9", "A-100", "A-20"].map((number, index) => ({
+      id: String(index),
+      number,
+      createdAt: "2026-03-01",
+    })),
+  );
+  assert.deepEqual(
+    tables.orders.list.map(({ number }) => number),
+    ["A-100", "A-20", "A-9"],
+  );
+});
+
+test("products of one name are listed by pack size, and then the loose one", () => {
+  const products = ["kg", "bag5lb", "bag250g", "bag1kg"].map((unit, index) => ({
+    id: String(index),
+    name: "Guji",
+    sku: unit,
+    unit,
+  }));
+  const tables = updateTables(undefined, createRecordSet({ products }), null);
+  assert.deepEqual(
+    tables.products.list.map(({ unit }) => unit),
+    ["bag250g", "bag1kg", "bag5lb", "kg"],
+  );
+});
+
 test("byId holds the current orders and no others", () => {
   assertAfterEachChange((table, expectedOrders) =>
     assert.deepEqual(
