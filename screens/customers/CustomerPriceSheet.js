@@ -3,7 +3,10 @@ import {
   removeCustomerPrice,
   setCustomerPrice,
 } from "@drumside/domain/customers/priceCommands.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import {
+  formatListPrice,
+  getProductLabel,
+} from "@drumside/domain/products/product.js";
 import Button from "../../components/Button.js";
 import FormSheet from "../../components/form/FormSheet.js";
 import NumberField from "../../components/form/NumberField.js";
@@ -13,25 +16,17 @@ import { useRecord, useRecordSet } from "../../hooks/useRecords.js";
 import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
 import { showToast } from "../../store/toastStore.js";
 
-export default function CustomerPriceSheet({
-  customerId,
-  productId,
-  failedChange,
-  onClose,
-}) {
+export default function CustomerPriceSheet({ customerId, productId, onClose }) {
   const engine = useEngine();
   const { currency } = useRoastery();
-  const { formatMoney } = useFormat();
+  const format = useFormat();
   const pair = { customerId, productId };
   const product = useRecord("products", productId);
   const price = findCustomerPrice(useRecordSet(), pair);
   const form = useCommandForm({
     command: setCustomerPrice,
-    defaultValues: {
-      unitPrice: (failedChange?.payload ?? price)?.unitPrice ?? null,
-    },
+    defaultValues: { unitPrice: price?.unitPrice ?? null },
     toFields: (values) => ({ ...pair, ...values }),
-    failedChange,
     onSaved: onClose,
   });
 
@@ -55,10 +50,10 @@ export default function CustomerPriceSheet({
         name="unitPrice"
         label="Customer price"
         suffix={currency}
-        hint={`The list price is ${formatMoney(product.unitPrice)}. Saved orders keep their prices.`}
+        hint={`The list price is ${formatListPrice(product, format)}. Saved orders keep their prices.`}
         autoFocus
       />
-      {price && !failedChange && (
+      {price && (
         <Button
           label="Remove price"
           icon="trash-outline"

@@ -1,5 +1,4 @@
 import { COFFEE_DEFAULTS } from "@drumside/domain/products/coffee.js";
-import CustomerPriceSheet from "../customers/CustomerPriceSheet.js";
 import InteractionSheet from "../customers/InteractionSheet.js";
 import AdjustSheet from "../inventory/AdjustSheet.js";
 import { ROASTING_SHEET_EDITORS } from "../roasting/roastingChangeEditors.js";
@@ -42,10 +41,6 @@ const CHANGE_EDITORS = {
   adjustStock: createSheetOpener(AdjustSheet, ["lotId"]),
   countStock: createSheetOpener(CountCorrectionSheet, ["lotId"]),
   logInteraction: createSheetOpener(InteractionSheet, ["customerId"]),
-  setCustomerPrice: createSheetOpener(CustomerPriceSheet, [
-    "customerId",
-    "productId",
-  ]),
   createOrder: createScreenOpener("OrderEditor"),
   updateOrder: createScreenOpener("OrderEditor", "orderId"),
   createCustomer: createScreenOpener("CustomerEditor"),
