@@ -6,6 +6,7 @@ import { useIsWide } from "../hooks/useIsWide.js";
 import { MORE_LINKS } from "../screens/more/moreLinks.js";
 import { colors, presets, shadows, sizes, spacing } from "../theme/index.js";
 import NavigationItem from "./NavigationItem.js";
+import { STACK_ROUTES } from "./routes/stack.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
 import TabBar from "./TabBar.js";
 
@@ -22,10 +23,13 @@ function getSelectedName({ routes }) {
   const linkedRoute = routes.findLast(({ name }) =>
     RAIL_LINKS.some(({ routeName }) => routeName === name),
   );
+  const [tabsRoute, firstPushedRoute] = routes;
+  // A screen that was opened by its URL has no focused tab under it.
+  const defaultName = firstPushedRoute
+    ? STACK_ROUTES[firstPushedRoute.name].sectionName
+    : INITIAL_TAB_NAME;
   return (
-    linkedRoute?.name ??
-    getFocusedRouteNameFromRoute(routes[0]) ??
-    INITIAL_TAB_NAME
+    linkedRoute?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? defaultName
   );
 }
 

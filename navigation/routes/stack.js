@@ -9,16 +9,28 @@ import { REPORT_ROUTES } from "./reports.js";
 import { ROASTING_ROUTES } from "./roasting.js";
 import { TRANSFER_ROUTES } from "./transfer.js";
 
-/** Every pushed screen, by route name: `{component, path}`. */
+function assignSection(sectionName, routes) {
+  return Object.fromEntries(
+    Object.entries(routes).map(([name, route]) => [
+      name,
+      { ...route, sectionName },
+    ]),
+  );
+}
+
+/**
+ * Every pushed screen, by route name: `{component, path, sectionName}`.
+ * `sectionName` is the side rail's item that the screen belongs to, if any.
+ */
 export const STACK_ROUTES = {
-  ...ORDER_ROUTES,
-  ...INVENTORY_ROUTES,
+  ...assignSection("Orders", ORDER_ROUTES),
+  ...assignSection("Inventory", INVENTORY_ROUTES),
+  ...assignSection("Customers", CUSTOMER_ROUTES),
+  ...assignSection("RoastDay", ROASTING_ROUTES),
+  ...assignSection("Reports", REPORT_ROUTES),
+  ...assignSection("BackOffice", BACK_OFFICE_ROUTES),
+  ...assignSection("BackOffice", TRANSFER_ROUTES),
+  ...assignSection("BackOffice", LABEL_ROUTES),
   ...MORE_ROUTES,
-  ...CUSTOMER_ROUTES,
   ...QUALITY_ROUTES,
-  ...ROASTING_ROUTES,
-  ...BACK_OFFICE_ROUTES,
-  ...TRANSFER_ROUTES,
-  ...LABEL_ROUTES,
-  ...REPORT_ROUTES,
 };

@@ -60,6 +60,21 @@ test("the side rail leads from a pushed screen to a tab", async ({
   );
 });
 
+test("the side rail marks the section of a pasted link", async ({
+  roastery,
+  openApp,
+}) => {
+  const lot = await roastery.addLot();
+  const page = await openApp({
+    ...DESK_WINDOW,
+    user: roastery.admin,
+    path: `/app/lots/${lot.id}`,
+  });
+  await expect(page.getByRole("tab", { selected: true })).toContainText(
+    "Inventory",
+  );
+});
+
 test("the side rail asks before it discards typed work", async ({
   roastery,
   openDevice,
