@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useAction } from "../hooks/useAction.js";
 import {
   colors,
@@ -11,6 +11,7 @@ import {
 } from "../theme/index.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
+import ProgressIcon from "./ProgressIcon.js";
 import Touchable from "./Touchable.js";
 
 const LABEL_COLORS = {
@@ -48,7 +49,7 @@ export default function Button({
       ]}
       {...touchableProps}
     >
-      {showsProgress && <ActivityIndicator color={color} aria-hidden />}
+      {showsProgress && <ProgressIcon icon={icon} color={color} />}
       {!showsProgress && icon && <Icon name={icon} color={color} />}
       <AppText
         variant={isCompact ? "strong" : "button"}

@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useAction } from "../hooks/useAction.js";
 import { colors, radii, shadows, sizes } from "../theme/index.js";
 import Icon from "./Icon.js";
+import ProgressIcon from "./ProgressIcon.js";
 import Touchable from "./Touchable.js";
 
 export default function IconButton({
@@ -22,7 +23,7 @@ export default function IconButton({
       {...touchableProps}
     >
       {isRunning ? (
-        <ActivityIndicator color={color} aria-hidden />
+        <ProgressIcon icon={icon} color={color} />
       ) : (
         <Icon name={icon} color={color} />
       )}

@@ -1,10 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { use, useCallback, useRef, useState } from "react";
+import { IsSheetOpenContext } from "../../hooks/useSheet.js";
 import { presets } from "../../theme/index.js";
 import Button from "../Button.js";
 import Input from "../form/Input.js";
 import Row from "../Row.js";
-import { IsSheetOpenContext } from "../sheet/SheetToast.js";
 
 /**
  * A handheld scanner is a keyboard that types a code and Enter, so the field

@@ -3,11 +3,11 @@ import { use } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
+import { IsSheetOpenContext } from "../../hooks/useSheet.js";
 import { toastStore } from "../../store/toastStore.js";
 import { colors, presets, radii, shadows, spacing } from "../../theme/index.js";
 import Icon from "../Icon.js";
 import Row from "../Row.js";
-import { IsSheetOpenContext } from "../sheet/SheetToast.js";
 import Touchable from "../Touchable.js";
 import Toast from "./Toast.js";
 

@@ -1,12 +1,12 @@
 import { useCallback, useDeferredValue, useRef, useState } from "react";
 import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { useServices } from "../../hooks/useServices.js";
-import { SheetContext } from "../../hooks/useSheet.js";
+import { IsSheetOpenContext, SheetContext } from "../../hooks/useSheet.js";
 import { dismissToast } from "../../store/toastStore.js";
 import { colors } from "../../theme/index.js";
 import SheetBoundary from "../errors/SheetBoundary.js";
 import { SheetSlotContext } from "./Sheet.js";
-import SheetToast, { IsSheetOpenContext } from "./SheetToast.js";
+import SheetToast from "./SheetToast.js";
 
 /**
  * Shows a stack of sheets in one Modal, because iOS cannot present two sibling

@@ -1,4 +1,3 @@
-import { createContext } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -7,9 +6,7 @@ import { presets, spacing } from "../../theme/index.js";
 import Row from "../Row.js";
 import Toast from "../screen/Toast.js";
 
-/** While true, the sheets' Modal covers the screen and shows the toast instead. */
-export const IsSheetOpenContext = createContext(false);
-
+/** Shows the toast while the sheets' Modal covers the screen's own. */
 export default function SheetToast() {
   const insets = useSafeAreaInsets();
   const toast = useStore(toastStore, (state) => state.toast);
