@@ -11,10 +11,14 @@ class ApiError extends Error {
   }
 }
 
+const GATEWAY_STATUSES = [502, 503, 504];
+
 export function createForeignResponseError(status) {
   return new ApiError({
     code: "foreign_response",
-    message: "Drumside could not be reached. This network may need a login.",
+    message: GATEWAY_STATUSES.includes(status)
+      ? "The server is not answering right now."
+      : "Drumside could not be reached. This network may need a login.",
     status,
   });
 }

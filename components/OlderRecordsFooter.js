@@ -1,26 +1,7 @@
-import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
 import { ActivityIndicator } from "react-native";
-import { useIsOffline } from "../hooks/useWorkspace.js";
 import { colors } from "../theme/index.js";
 import Button from "./Button.js";
-import Notice from "./Notice.js";
-
-function PartialNotice({ noun, onRetry }) {
-  const isOffline = useIsOffline();
-  const reason = isOffline ? "need a connection" : "could not be loaded";
-  return (
-    <>
-      <Notice
-        tone="amber"
-        icon="cloud-offline-outline"
-        message={`This list may be partial: ${noun} older than ${RETENTION_DAYS} days ${reason}.`}
-      />
-      {!isOffline && (
-        <Button label="Try again" variant="text" isCompact onPress={onRetry} />
-      )}
-    </>
-  );
-}
+import PartialListNotice from "./PartialListNotice.js";
 
 /** The end of a list. `history` comes from useOlderRecords; `noun` is plural. */
 export default function OlderRecordsFooter({ history, noun }) {
@@ -39,7 +20,9 @@ export default function OlderRecordsFooter({ history, noun }) {
           onPress={history.showOlder}
         />
       )}
-      {isPartial && <PartialNotice noun={noun} onRetry={history.retryFetch} />}
+      {isPartial && (
+        <PartialListNotice noun={noun} onRetry={history.retryFetch} />
+      )}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useIsOffline } from "../hooks/useWorkspace.js";
 import { colors } from "../theme/index.js";
 import EmptyState from "./EmptyState.js";
 
 /** The loading and error states of a useServerQuery; `children(data)` otherwise. */
 export default function QueryResult({ query, children }) {
+  const isOffline = useIsOffline();
   if (query.isError) {
-    const isOffline = query.error.isFromServer === false;
     return (
       <EmptyState
         icon={isOffline ? "cloud-offline-outline" : "alert-circle-outline"}

@@ -6,7 +6,7 @@ import Pill from "./Pill.js";
 import Row from "./Row.js";
 
 /** A record's own pills, then those for archived, waiting to sync and failed. */
-export default function RecordPills({ record, children }) {
+export default function RecordPills({ record, style, children }) {
   const hasFailed = useWorkspace(({ failedIds }) => failedIds.has(record.id));
   const marks = [
     record.isArchived && statuses.record.archived,
@@ -15,7 +15,7 @@ export default function RecordPills({ record, children }) {
   ].filter(Boolean);
   if (marks.length + Children.toArray(children).length === 0) return null;
   return (
-    <Row isWrapping style={styles.pills}>
+    <Row isWrapping style={[styles.pills, style]}>
       {children}
       {marks.map((mark) => (
         <Pill key={mark.label} {...mark} />

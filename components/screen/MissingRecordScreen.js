@@ -7,7 +7,7 @@ export default function MissingRecordScreen({ noun }) {
       <EmptyState
         icon="help-circle-outline"
         title={`This ${noun} is not on this device`}
-        message="Check your connection, or find it by its code under Scan."
+        message="If it is new, it appears after the next sync. Otherwise, check the link."
       />
     </StackScreen>
   );

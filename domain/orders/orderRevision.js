@@ -20,7 +20,7 @@ export function assertBaseVersion(order, baseVersion) {
   if (baseVersion !== undefined && baseVersion !== order.version) {
     throw new Refusal(
       "version_conflict",
-      "A teammate changed this order first. Reload and reapply your change.",
+      "This order was changed on another device. Reload and reapply your change.",
       { status: 409, records: { orders: [order] } },
     );
   }

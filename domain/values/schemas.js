@@ -73,7 +73,8 @@ export function createListSchema(itemSchema, maxLength, message) {
 /** Accepts a number or a decimal string, and outputs a decimal string. */
 export function createDecimalSchema(label, { min, max, decimalPlaces, unit }) {
   const numberMessage = `${label} must be a number`;
-  const range = [formatLimit(min), "and", formatLimit(max), unit].join(" ");
+  const unitSuffix = unit === "%" ? unit : ` ${unit ?? ""}`;
+  const range = `${formatLimit(min)} and ${formatLimit(max)}${unitSuffix}`;
   return z
     .union([z.string(), z.number()], {
       error: ({ input }) =>

@@ -63,7 +63,7 @@ export default function CustomerListScreen({ navigation }) {
         </>
       }
     >
-      {filter === "late" ? (
+      {filter === "late" && customers.length > 0 ? (
         <LateCustomerList customers={customers} query={query} />
       ) : (
         <RecordList

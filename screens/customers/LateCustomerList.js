@@ -1,9 +1,8 @@
 import { searchCustomers } from "@drumside/domain/customers/customer.js";
-import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
 import { ActivityIndicator } from "react-native";
 import EmptyState from "../../components/EmptyState.js";
 import NoResults from "../../components/NoResults.js";
-import Notice from "../../components/Notice.js";
+import PartialListNotice from "../../components/PartialListNotice.js";
 import RecordList from "../../components/RecordList.js";
 import { colors } from "../../theme/index.js";
 import CustomerCard from "./CustomerCard.js";
@@ -25,13 +24,10 @@ function EmptyList({ isLoading, hasLateCustomers }) {
 }
 
 export default function LateCustomerList({ customers, query }) {
-  const { lateCustomers, isLoading, isPartial } = useLateCustomers(customers);
+  const { lateCustomers, isLoading, isPartial, retryFetch } =
+    useLateCustomers(customers);
   const partialNotice = (
-    <Notice
-      tone="amber"
-      icon="cloud-offline-outline"
-      message={`This list may be partial: orders older than ${RETENTION_DAYS} days need a connection.`}
-    />
+    <PartialListNotice noun="orders" onRetry={retryFetch} />
   );
   return (
     <RecordList

@@ -1,10 +1,8 @@
 import { listLateCustomers } from "@drumside/domain/customers/orderingRhythm.js";
-import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
-import { getZonedNoon, shiftDate } from "@drumside/domain/values/dates.js";
 import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useOlderOrderTimes } from "../../hooks/useOlderOrderTimes.js";
 import { useRecords } from "../../hooks/useRecords.js";
-import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 
 /**
@@ -15,11 +13,7 @@ export function useLateCustomers(customers) {
   const orders = useRecords("orders");
   const { today } = useFormat();
   const { timeZone } = useRoastery();
-  // Later than the cache's cutoff all day, so that no order is in neither source.
-  const before = getZonedNoon(shiftDate(today, 1 - RETENTION_DAYS), timeZone);
-  const { data, isPending } = useServerQuery(["orderTimes", before], (api) =>
-    api.fetchOrderTimes(before),
-  );
+  const { data, isPending, refetch } = useOlderOrderTimes();
   const lateCustomers = useMemo(
     () =>
       listLateCustomers(
@@ -32,5 +26,6 @@ export function useLateCustomers(customers) {
     lateCustomers,
     isLoading: isPending,
     isPartial: !data && !isPending,
+    retryFetch: refetch,
   };
 }

@@ -103,7 +103,7 @@ export default function OrderConflictScreen({ navigation, route }) {
       <ConflictNotice order={order} canReapply={canReapply} />
       <Row gap={spacing.gap} align="flex-start" isWrapping>
         <OrderVersionCard
-          title="Their version"
+          title="Current version"
           order={order}
           otherOrder={editedOrder}
         />

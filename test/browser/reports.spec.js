@@ -108,3 +108,13 @@ test("a report needs a connection, and loads when it returns", async ({
   await setOffline(page, false);
   await expect(getRow(page, "ETH-1")).toBeVisible();
 });
+
+test("a report that fails at a proxy blames the server, not the connection", async ({
+  roastery,
+  openDevice,
+}) => {
+  const page = await openDevice(roastery.admin, { isIsolated: true });
+  await page.route("**/reports/*", (route) => route.fulfill({ status: 502 }));
+  await openFromMore(page, "Reports");
+  await expect(getVisibleText(page, "server is not answering")).toBeVisible();
+});
