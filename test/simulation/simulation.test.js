@@ -3,14 +3,14 @@ import { test } from "node:test";
 import { COMMANDS } from "@drumside/domain/changes/commands.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createUser } from "@drumside/domain/team/user.js";
-import { updateTables } from "../../../store/tables.js";
-import { createRandom } from "../../simulation/createRandom.js";
-import { runSimulationInWorker } from "../../simulation/runSimulationInWorker.js";
+import { updateTables } from "../../store/tables.js";
+import { createMemoryRoastery } from "../support/memoryRoastery.js";
+import { createRandom } from "./createRandom.js";
+import { runSimulationInWorker } from "./runSimulationInWorker.js";
 import {
   assertEveryCommandHasGenerator,
   generateChange,
-} from "../../simulation/workload/generateChange.js";
-import { createMemoryRoastery } from "../../support/memoryRoastery.js";
+} from "./workload/generateChange.js";
 
 const SEEDS = [1, 2, 3];
 const CHANGE_COUNT = 400;
