@@ -18,8 +18,13 @@ function createProject(platform) {
       "\\.[jt]sx?$": [
         "babel-jest",
         {
-          presets: ["babel-preset-expo"],
-          caller: { name: "metro", bundler: "jest", platform },
+          configFile: "./test/phone/babel.config.cjs",
+          caller: {
+            name: "metro",
+            bundler: "jest",
+            engine: "hermes",
+            platform,
+          },
         },
       ],
     },

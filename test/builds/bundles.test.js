@@ -17,21 +17,26 @@ const HERMES_MAGIC = "c61fbc03c103191f";
 const releaseEnvironment = await createReleaseEnvironment(
   await createTemporaryDirectory(),
 );
-const outputDirectory = await createTemporaryDirectory();
+const emptyDirectory = await createTemporaryDirectory();
 
-/** Resolves to the bundle's bytes, and the paths of the modules in it. */
-async function exportBundle(rootDirectory, platform, environment) {
+/** Resolves to the output directory. */
+async function exportBundles(rootDirectory, environment) {
+  const outputDirectory = await createTemporaryDirectory();
   await runExpo(
     rootDirectory,
     [
       "export",
-      `--platform=${platform}`,
       `--output-dir=${outputDirectory}`,
       "--source-maps",
       ...BYTECODE_ARGUMENTS,
     ],
     { ...releaseEnvironment, ...environment },
   );
+  return outputDirectory;
+}
+
+/** Resolves to the bundle's bytes, and the paths of the modules in it. */
+async function readBundle({ rootDirectory, outputDirectory, platform }) {
   const bundleDirectory = path.join(
     outputDirectory,
     "_expo/static/js",
@@ -55,37 +60,55 @@ async function exportBundle(rootDirectory, platform, environment) {
 const listDevelopmentSources = (sources) =>
   sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
 
-for (const platform of ["ios", "android", "web"]) {
-  test(`the ${platform} release bundle`, async (context) => {
-    const isPhone = platform !== "web";
-    const { bundle, sources } = await exportBundle(
-      isPhone ? "." : "web",
-      platform,
-    );
+function assertNoDevelopmentCode({ bundle, sources }) {
+  assert.ok(sources.includes("/App.js"));
+  assert.deepEqual(listDevelopmentSources(sources), []);
+  assert.ok(!bundle.includes(TEST_LOGINS[0].email));
+}
 
-    await context.test("holds no development code and no test login", () => {
-      assert.ok(sources.includes("/App.js"));
-      assert.deepEqual(listDevelopmentSources(sources), []);
-      assert.ok(!bundle.includes(TEST_LOGINS[0].email));
+const phoneOutputDirectory = await exportBundles(".");
+
+for (const platform of ["ios", "android"]) {
+  const readPhoneBundle = () =>
+    readBundle({
+      rootDirectory: ".",
+      outputDirectory: phoneOutputDirectory,
+      platform,
     });
 
-    if (!isPhone) return;
-    await context.test(
-      "is Hermes bytecode",
-      { skip: !HAS_HERMES_COMPILER },
-      () => assert.equal(bundle.toString("hex", 0, 8), HERMES_MAGIC),
-    );
+  test(`the ${platform} bundle holds no development code or test login`, async () => {
+    assertNoDevelopmentCode(await readPhoneBundle());
   });
+
+  test(
+    `the ${platform} bundle is Hermes bytecode`,
+    { skip: !HAS_HERMES_COMPILER },
+    async () => {
+      const { bundle } = await readPhoneBundle();
+      assert.equal(bundle.toString("hex", 0, 8), HERMES_MAGIC);
+    },
+  );
 }
+
+test("the web bundle holds no development code or test login", async () => {
+  const outputDirectory = await exportBundles("web");
+  assertNoDevelopmentCode(
+    await readBundle({
+      rootDirectory: "web",
+      outputDirectory,
+      platform: "web",
+    }),
+  );
+});
 
 test("a release build without Firebase's files stops and names them", () =>
   assert.rejects(
-    exportBundle(".", "android", { FIREBASE_DIRECTORY: outputDirectory }),
+    exportBundles(".", { FIREBASE_DIRECTORY: emptyDirectory }),
     /A release build needs .*google-services\.json/,
   ));
 
 test("a release build stops on a plain HTTP address", () =>
   assert.rejects(
-    exportBundle(".", "android", { API_URL: "http://127.0.0.1" }),
+    exportBundles(".", { API_URL: "http://127.0.0.1" }),
     /A release build needs API_URL/,
   ));
