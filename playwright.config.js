@@ -1,9 +1,10 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
-import { getLaunchOptions } from "./test/support/chromium.js";
 
 export default defineConfig({
   testDir: "test/browser",
+  // Plain JavaScript needs no transform.
+  build: { external: ["**/{dev,domain,server,store}/**"] },
   fullyParallel: true,
   forbidOnly: true,
   workers: availableParallelism(),
@@ -11,7 +12,6 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: getLaunchOptions(),
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     serviceWorkers: "block",

@@ -10,7 +10,7 @@ import { useRecord } from "../../hooks/useRecords.js";
 import { colors, presets, statuses } from "../../theme/index.js";
 import DuePill from "./DuePill.js";
 
-export default function OrderCard({ order, ...cardProps }) {
+export default function OrderCard({ order, pillsStyle, ...cardProps }) {
   const { formatMoney, formatTimestampDate } = useFormat();
   const customer = useRecord("customers", order.customerId);
   return (
@@ -28,7 +28,7 @@ export default function OrderCard({ order, ...cardProps }) {
           {formatTimestampDate(order.createdAt)}
         </AppText>
       </Row>
-      <RecordPills record={order}>
+      <RecordPills record={order} style={pillsStyle}>
         <Pill {...statuses.order[order.status]} />
         <Pill {...statuses.fulfillment[order.fulfillment]} />
         {order.replacedByOrderId && <Pill {...statuses.record.replaced} />}

@@ -10,7 +10,8 @@ import {
   pressButton,
   setOffline,
 } from "./support/actions.js";
-import { CAMERA_ALLOWED, expect, test } from "./support/camera.js";
+import { CAMERA_ALLOWED } from "./support/camera.js";
+import { expect, test } from "./support/fixtures.js";
 
 const LOT_CODE = "ETH-0142";
 

@@ -12,7 +12,8 @@ import {
   fillInputs,
   openFromBackOffice,
 } from "./support/backOfficeActions.js";
-import { CAMERA_ALLOWED, expect, test } from "./support/camera.js";
+import { CAMERA_ALLOWED } from "./support/camera.js";
+import { expect, test } from "./support/fixtures.js";
 import { chooseFile } from "./support/importActions.js";
 import { addLine, chooseCustomer } from "./support/orderActions.js";
 

@@ -12,6 +12,7 @@ import {
   chooseCustomer,
   getPastTime,
 } from "./support/orderActions.js";
+import { DESK_WINDOW } from "./support/viewports.js";
 
 async function enterOrder({ roastery, openDevice }, quantity) {
   const customer = await roastery.addCustomer();
@@ -45,6 +46,16 @@ test("a new draft can be confirmed from its toast", async ({
   await expectStoredRecord(roastery, "orders", { status: "confirmed" });
 });
 
+test("at desk width an order advances by the button on its card", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addConfirmedOrder();
+  const page = await openDevice(roastery.admin, DESK_WINDOW);
+  await pressButton(page, "Mark as picking");
+  await expect(getRow(page, "SO-1001")).toContainText("Picking");
+});
+
 test("a link opens an order that is too old to be cached", async ({
   roastery,
   openDevice,
@@ -54,7 +65,7 @@ test("a link opens an order that is too old to be cached", async ({
     fulfillment: "delivered",
   });
   const page = await openDevice();
-  await expect(getVisibleText(page, "No orders yet")).toBeVisible();
+  await expect(getVisibleText(page, "No recent orders")).toBeVisible();
   await page.goto(`/app/orders/${order.id}`);
   await expect(page.getByRole("heading", { name: "SO-1001" })).toBeVisible();
 });

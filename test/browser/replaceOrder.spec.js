@@ -10,12 +10,8 @@ import {
   setOffline,
 } from "./support/actions.js";
 import { expectStoredRecord } from "./support/backOfficeActions.js";
-import {
-  CAMERA_ALLOWED,
-  expect,
-  renderBarcode,
-  test,
-} from "./support/camera.js";
+import { CAMERA_ALLOWED, renderBarcode } from "./support/camera.js";
+import { expect, test } from "./support/fixtures.js";
 import { getPastTime } from "./support/orderActions.js";
 
 test("a replacement confirmed offline cancels the original after Cancel's dialog", async ({

@@ -6,16 +6,14 @@ import {
   openTab,
   pressButton,
   setOffline,
-  signIn,
   waitUntilLive,
 } from "./support/actions.js";
 import {
   CAMERA_ALLOWED,
   CAMERA_DENIED,
-  expect,
   renderBarcode,
-  test,
 } from "./support/camera.js";
+import { expect, test } from "./support/fixtures.js";
 
 function expectHeading(page, name) {
   return expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
@@ -52,13 +50,17 @@ for (const { title, symbology, text, code } of CAMERA_CASES) {
   test(title, async ({ server, roastery, openApp, showToCamera }) => {
     await roastery.addLot({ code });
     await showToCamera(await renderBarcode(symbology, text));
-    const page = await openApp({ path: "about:blank", ...CAMERA_ALLOWED });
+    const page = await openApp({
+      path: "about:blank",
+      isIsolated: true,
+      user: roastery.admin,
+      ...CAMERA_ALLOWED,
+    });
     const origins = new Set();
     page.context().on("request", (request) => {
       origins.add(new URL(request.url()).origin);
     });
     await page.goto("/");
-    await signIn(page, server.inbox, roastery.admin.email);
     await waitUntilLive(page);
 
     await openTab(page, "Scan");
@@ -129,7 +131,7 @@ test("An order past the cache's retention is found on the server", async ({
     at,
   });
   const page = await openDevice();
-  await expectHeading(page, "No orders yet");
+  await expectHeading(page, "No recent orders");
   await openTab(page, "Scan");
 
   await typeWithHandheld(page, `rc:order:${order.code}`);
@@ -179,7 +181,11 @@ test("A decoder that failed to load is loaded after a reconnect", async ({
 }) => {
   await roastery.addLot({ code: "ETH-0142" });
   await showToCamera(await renderBarcode("qrcode", "rc:lot:ETH-0142"));
-  const page = await openDevice(roastery.admin, CAMERA_ALLOWED);
+  // A reused page may have the decoder in its HTTP cache.
+  const page = await openDevice(roastery.admin, {
+    ...CAMERA_ALLOWED,
+    isIsolated: true,
+  });
   await setOffline(page, true);
   await openTab(page, "Scan");
   await expectHeading(page, "The scanner did not load");

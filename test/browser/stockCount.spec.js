@@ -8,12 +8,8 @@ import {
   pressButton,
   setOffline,
 } from "./support/actions.js";
-import {
-  CAMERA_ALLOWED,
-  expect,
-  renderBarcode,
-  test,
-} from "./support/camera.js";
+import { CAMERA_ALLOWED, renderBarcode } from "./support/camera.js";
+import { expect, test } from "./support/fixtures.js";
 
 async function openStockCount(page) {
   await openTab(page, "Inventory");

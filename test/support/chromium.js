@@ -4,6 +4,13 @@ import { findOnPath } from "./findOnPath.js";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+// Each would start a renderer process for every new context, even when headless.
+const DISABLED_FEATURES = [
+  "SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH || EXECUTABLE_NAMES.map(findOnPath).find(Boolean);
@@ -20,6 +27,7 @@ export function getLaunchOptions(extraArguments = []) {
   return {
     executablePath: findChromium(),
     args: [
+      `--disable-features=${DISABLED_FEATURES}`,
       "--disable-gpu",
       "--disable-quic",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",

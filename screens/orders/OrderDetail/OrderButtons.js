@@ -10,7 +10,7 @@ import { useRecord } from "../../../hooks/useRecords.js";
 import { useCurrentUser } from "../../../hooks/useWorkspace.js";
 import { presets } from "../../../theme/index.js";
 import { useOrderActions } from "../useOrderActions.js";
-import NextStepButton from "./NextStepButton.js";
+import NextStep from "./NextStep.js";
 
 /** The button that opens the editor on `order`, with its route `params`, or null. */
 function getEditorLink(order, customer) {
@@ -39,7 +39,7 @@ export default function OrderButtons({ order }) {
   const link = getEditorLink(order, useRecord("customers", order.customerId));
   return (
     <>
-      {isOrderOpen(order) && <NextStepButton order={order} />}
+      {isOrderOpen(order) && <NextStep order={order} />}
       <Row gap={10}>
         {link && (
           <Button

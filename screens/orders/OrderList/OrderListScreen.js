@@ -1,6 +1,5 @@
 import Button from "../../../components/Button.js";
 import ChipRow from "../../../components/ChipRow.js";
-import EmptyState from "../../../components/EmptyState.js";
 import IconButton from "../../../components/IconButton.js";
 import NoResults from "../../../components/NoResults.js";
 import RecordList from "../../../components/RecordList.js";
@@ -8,7 +7,7 @@ import TabScreen from "../../../components/screen/TabScreen.js";
 import SearchBar from "../../../components/SearchBar.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
-import FirstRunList from "../../backOffice/FirstRunList.js";
+import NoOrders from "./NoOrders.js";
 import OrderFilterSheet from "./OrderFilterSheet.js";
 import OrderRow from "./OrderRow.js";
 import { useOrderFilters } from "./useOrderFilters.js";
@@ -36,15 +35,7 @@ export default function OrderListScreen({ navigation }) {
     orders.length > 0 ? (
       <NoResults noun="orders" />
     ) : (
-      <>
-        <EmptyState
-          icon="receipt-outline"
-          title="No orders yet"
-          message="Orders that you or your team take appear here."
-          action={{ label: "Create", icon: "add", onPress: openEditor }}
-        />
-        <FirstRunList />
-      </>
+      <NoOrders onCreate={openEditor} />
     );
 
   return (

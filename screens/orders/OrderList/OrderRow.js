@@ -1,19 +1,30 @@
 import {
   canCancelOrders,
   getNextStep,
+  isOrderOpen,
 } from "@drumside/domain/orders/orderState.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useAction } from "../../../hooks/useAction.js";
+import { useIsWide } from "../../../hooks/useIsWide.js";
 import { useCurrentUser } from "../../../hooks/useWorkspace.js";
-import { colors, statuses, tones } from "../../../theme/index.js";
+import {
+  colors,
+  sizes,
+  spacing,
+  statuses,
+  tones,
+} from "../../../theme/index.js";
+import NextStepButton from "../NextStepButton.js";
 import OrderCard from "../OrderCard.js";
 import { useOrderActions } from "../useOrderActions.js";
 import SwipeAction from "./SwipeAction.js";
 import { useSwipe } from "./useSwipe.js";
+
+const BUTTON_WIDTH = 196;
 
 const ADVANCE_ACTION = { name: "advance", label: "Advance fulfillment" };
 const CANCEL_ACTION = { name: "cancel", label: "Cancel order" };
@@ -34,6 +45,7 @@ function OrderRow({ item: order }) {
   const canCancel =
     canCancelOrders(useCurrentUser()) && order.status !== "cancelled";
   const { advanceFulfillment, requestCancellation } = useOrderActions(order);
+  const hasButton = useIsWide() && isOrderOpen(order);
 
   const { runAction: advanceOrShake } = useAction(() =>
     advanceFulfillment().catch((error) => {
@@ -79,7 +91,16 @@ function OrderRow({ item: order }) {
             }
             onAccessibilityAction={handleAccessibilityAction}
             onPress={swipe.handlePress}
+            pillsStyle={hasButton && styles.besideButton}
           />
+          {hasButton && (
+            <NextStepButton
+              order={order}
+              variant="secondary"
+              isCompact
+              style={styles.button}
+            />
+          )}
         </Animated.View>
       </GestureDetector>
     </View>
@@ -87,3 +108,18 @@ function OrderRow({ item: order }) {
 }
 
 export default memo(OrderRow);
+
+const styles = StyleSheet.create({
+  // It overlays the card, because a button cannot contain another.
+  button: {
+    position: "absolute",
+    right: spacing.card,
+    bottom: spacing.card,
+    width: BUTTON_WIDTH,
+  },
+  besideButton: {
+    alignContent: "center",
+    minHeight: sizes.touchTarget,
+    paddingRight: BUTTON_WIDTH + spacing.small,
+  },
+});

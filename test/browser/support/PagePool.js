@@ -1,3 +1,5 @@
+import { setWindowState } from "./viewports.js";
+
 // A document of the app's origin keeps the renderer process, and reaches the storage.
 const IDLE_PATH = "/health";
 
@@ -18,6 +20,7 @@ export class PagePool {
       ...contextOptions,
     });
     const page = await context.newPage();
+    await setWindowState(page, "fullscreen");
     await page.goto(IDLE_PATH);
     return page;
   }
@@ -26,11 +29,12 @@ export class PagePool {
     return this.#idlePages.pop() ?? this.createPage();
   }
 
-  /** Resets the page's network, storage and history. */
+  /** Resets the page's network, permissions, storage and history. */
   async releasePage(page) {
     const context = page.context();
     await context.setOffline(false);
     await page.goto(IDLE_PATH);
+    await context.clearPermissions();
     const session = await context.newCDPSession(page);
     await session.send("Storage.clearDataForOrigin", {
       origin: this.serverUrl,

@@ -3,15 +3,13 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { createCanvas, loadImage } from "@napi-rs/canvas";
 import bwipjs from "bwip-js";
-import { getLaunchOptions } from "../../support/chromium.js";
-import { test as baseTest } from "./fixtures.js";
 
 // The size that a browser delivers to expo-camera, which requests none.
 const FRAME_WIDTH = 640;
 const FRAME_HEIGHT = 480;
 const NEUTRAL_CHROMA = 128;
 
-/** Context options for `openDevice`. */
+/** Options for `openDevice`. */
 export const CAMERA_ALLOWED = { permissions: ["camera"] };
 export const CAMERA_DENIED = { permissions: [] };
 
@@ -58,7 +56,12 @@ async function writeCameraVideo(videoPath, imageBytes) {
   await rename(`${videoPath}.next`, videoPath);
 }
 
-export const test = baseTest.extend({
+export const getCameraArguments = (videoPath) => [
+  "--use-fake-device-for-media-stream",
+  `--use-file-for-fake-video-capture=${videoPath}`,
+];
+
+export const cameraFixtures = {
   cameraVideoPath: [
     // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern.
     async ({}, provide) => {
@@ -68,17 +71,6 @@ export const test = baseTest.extend({
       await provide(videoPath);
       await rm(directory, { recursive: true });
     },
-    { scope: "worker" },
-  ],
-
-  launchOptions: [
-    ({ cameraVideoPath }, provide) =>
-      provide(
-        getLaunchOptions([
-          "--use-fake-device-for-media-stream",
-          `--use-file-for-fake-video-capture=${cameraVideoPath}`,
-        ]),
-      ),
     { scope: "worker" },
   ],
 
@@ -92,6 +84,4 @@ export const test = baseTest.extend({
     );
     await writeCameraVideo(cameraVideoPath);
   },
-});
-
-export { expect } from "./fixtures.js";
+};

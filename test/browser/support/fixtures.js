@@ -1,9 +1,15 @@
 import { test as baseTest, expect } from "@playwright/test";
+import { getLaunchOptions } from "../../support/chromium.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { startTestServer } from "../../support/testServer.js";
 import { signIn, waitUntilLive } from "./actions.js";
 import { storeSession } from "./browserStorage.js";
+import { cameraFixtures, getCameraArguments } from "./camera.js";
 import { PagePool } from "./PagePool.js";
+import { resizePage } from "./viewports.js";
+
+// A page lives for seconds, which is too short to repay optimizing its code.
+const V8_ARGUMENT = "--js-flags=--no-maglev --no-turbofan";
 
 // Chromium logs these itself while a test is offline or expects a refusal.
 const NETWORK_LOG =
@@ -23,6 +29,16 @@ function collectConsoleProblems(page, problems) {
 }
 
 export const test = baseTest.extend({
+  ...cameraFixtures,
+
+  launchOptions: [
+    ({ cameraVideoPath }, provide) =>
+      provide(
+        getLaunchOptions([V8_ARGUMENT, ...getCameraArguments(cameraVideoPath)]),
+      ),
+    { scope: "worker" },
+  ],
+
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern.
     async ({}, provide) => {
@@ -55,6 +71,7 @@ export const test = baseTest.extend({
         path = "/",
         viewport = phoneViewport,
         user,
+        permissions,
         isIsolated,
         ...contextOptions
       } = options;
@@ -65,7 +82,8 @@ export const test = baseTest.extend({
       cleanups.push(collectConsoleProblems(page, problems), () =>
         isPooled ? pagePool.releasePage(page) : page.context().close(),
       );
-      await page.setViewportSize(viewport);
+      await resizePage(page, viewport);
+      if (permissions) await page.context().grantPermissions(permissions);
       if (user) await storeSession(page, server, user);
       await page.goto(path);
       return page;
