@@ -8,8 +8,8 @@ import { MAX_IMPORT_BYTES } from "@drumside/domain/transfer/importLimits.js";
 import { Argument, InvalidArgumentError } from "commander";
 import { generateCsv } from "../export/generateCsv.js";
 import { importOptionsSchema } from "../import/importOptions.js";
+import { ImportRunner } from "../import/ImportRunner.js";
 import { IMPORT_KINDS } from "../import/kinds/index.js";
-import { runImport } from "../import/runImport.js";
 import { SetupError } from "../SetupError.js";
 import { assertRoasteryExists } from "./accounts.js";
 import { printImportReport } from "./printImportReport.js";
@@ -45,13 +45,17 @@ async function importRecords(database, kind, filePath, flags) {
     })),
     answers: Object.fromEntries(flags.answer ?? []),
   });
-  const report = await runImport(database.url, {
+  const request = {
     ...options,
     kind,
     author: { roasteryId: flags.roastery.toLowerCase() },
     bytes: await readImportFile(filePath),
     maxListedRefusals: Infinity,
-  });
+  };
+  const runner = new ImportRunner(database.url);
+  const report = await runner
+    .runImport(request)
+    .finally(() => runner.stopIdleProcess());
   printImportReport(report, options);
   if (["incomplete", "refused"].includes(report.status)) process.exitCode = 1;
 }

@@ -1,30 +1,48 @@
 import { Mutex, withTimeout } from "async-mutex";
 import { createBusyRefusal } from "../database/databaseErrors.js";
+import { ImportRunner } from "./ImportRunner.js";
 import { createProgressWriter } from "./progress.js";
-import { runImport } from "./runImport.js";
 
 const MAX_SMALL_FILE_BYTES = 256 * 1024;
 const QUEUE_TIMEOUT_MS = 60_000;
 
-const createLane = () =>
-  withTimeout(new Mutex(), QUEUE_TIMEOUT_MS, createBusyRefusal());
+const createLane = (databaseUrl) => ({
+  mutex: withTimeout(new Mutex(), QUEUE_TIMEOUT_MS, createBusyRefusal()),
+  runner: new ImportRunner(databaseUrl),
+});
 
 /**
- * Returns `request => report`. One small and one large file run at a time, which
- * bounds memory and keeps a usual file from waiting behind a large one.
+ * One small and one large file run at a time, which bounds memory and keeps a
+ * usual file from waiting behind a large one. No process idles beside a large file.
  */
 export function createImportQueue(database) {
-  const smallFileLane = createLane();
-  const largeFileLane = createLane();
-  return function enqueueImport(request) {
-    const isSmall = request.bytes.length <= MAX_SMALL_FILE_BYTES;
-    return (isSmall ? smallFileLane : largeFileLane).runExclusive(async () => {
-      const progress = createProgressWriter(database.db, request.author);
-      try {
-        return await runImport(database.url, request, progress.saveProgress);
-      } finally {
-        await progress.clearProgress();
-      }
-    });
+  const smallFileLane = createLane(database.url);
+  const largeFileLane = createLane(database.url);
+
+  function stopIdleProcesses() {
+    smallFileLane.runner.stopIdleProcess();
+    largeFileLane.runner.stopIdleProcess();
+  }
+
+  async function runRequest(runner, request) {
+    if (largeFileLane.mutex.isLocked()) stopIdleProcesses();
+    const progress = createProgressWriter(database.db, request.author);
+    try {
+      return await runner.runImport(request, progress.saveProgress);
+    } finally {
+      if (largeFileLane.mutex.isLocked()) stopIdleProcesses();
+      await progress.clearProgress();
+    }
+  }
+
+  return {
+    stopIdleProcesses,
+
+    /** Resolves to the import's report. */
+    enqueueImport(request) {
+      const isSmall = request.bytes.length <= MAX_SMALL_FILE_BYTES;
+      const { mutex, runner } = isSmall ? smallFileLane : largeFileLane;
+      return mutex.runExclusive(() => runRequest(runner, request));
+    },
   };
 }

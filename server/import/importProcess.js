@@ -1,4 +1,4 @@
-import { once } from "node:events";
+import { on } from "node:events";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import {
   createUnavailableRefusal,
@@ -8,7 +8,7 @@ import { openDatabase } from "../database/openDatabase.js";
 import { SetupError } from "../SetupError.js";
 import { importFile } from "./importFile.js";
 
-// The entry point of the child process that `runImport` starts for one file.
+// The entry point of the child process that an ImportRunner starts.
 
 async function runRequest({ databaseUrl, request }) {
   const database = await openDatabase(databaseUrl).catch((error) => {
@@ -33,9 +33,10 @@ function serializeError(error) {
 // If the parent dies, exiting rolls back an open transaction.
 process.on("disconnect", () => process.exit());
 
-const [message] = await once(process, "message");
-const result = await runRequest(message).then(
-  (report) => ({ report }),
-  (error) => ({ error: serializeError(error) }),
-);
-process.send({ result }, () => process.disconnect());
+for await (const [message] of on(process, "message")) {
+  const result = await runRequest(message).then(
+    (report) => ({ report }),
+    (error) => ({ error: serializeError(error) }),
+  );
+  process.send(result);
+}

@@ -69,7 +69,8 @@ const EXPORT_CONFIG = {
 };
 
 export async function registerTransferRoutes(app, { database }) {
-  const enqueueImport = createImportQueue(database);
+  const { enqueueImport, stopIdleProcesses } = createImportQueue(database);
+  app.addHook("onClose", async () => stopIdleProcesses());
 
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(
