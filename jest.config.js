@@ -16,16 +16,8 @@ function createProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/test/phone/support/setUp.js"],
     transform: {
       "\\.[jt]sx?$": [
-        "babel-jest",
-        {
-          configFile: "./test/phone/babel.config.cjs",
-          caller: {
-            name: "metro",
-            bundler: "jest",
-            engine: "hermes",
-            platform,
-          },
-        },
+        "<rootDir>/test/phone/support/transformer.cjs",
+        { platform },
       ],
     },
     transformIgnorePatterns: [
@@ -36,8 +28,8 @@ function createProject(platform) {
 
 export default {
   projects: ["ios", "android"].map(createProject),
-  // One for each platform; the default is one fewer than the cores.
-  maxWorkers: 2,
+  // The platforms share their transforms only within one process.
+  maxWorkers: 1,
   // The first render transforms most of React Native.
   testTimeout: 120_000,
 };
