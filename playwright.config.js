@@ -4,7 +4,7 @@ import { defineConfig } from "@playwright/test";
 export default defineConfig({
   testDir: "test/browser",
   // Plain JavaScript needs no transform.
-  build: { external: ["**/{dev,domain,server,store}/**"] },
+  build: { external: ["**/*.js"] },
   fullyParallel: true,
   forbidOnly: true,
   workers: availableParallelism(),

@@ -62,14 +62,10 @@ test("the side rail leads from a pushed screen to a tab", async ({
 
 test("the side rail marks the section of a pasted link", async ({
   roastery,
-  openApp,
+  openLink,
 }) => {
   const lot = await roastery.addLot();
-  const page = await openApp({
-    ...DESK_WINDOW,
-    user: roastery.admin,
-    path: `/app/lots/${lot.id}`,
-  });
+  const page = await openLink(`/app/lots/${lot.id}`, DESK_WINDOW);
   await expect(page.getByRole("tab", { selected: true })).toContainText(
     "Inventory",
   );

@@ -13,14 +13,11 @@ async function openAdjustSheet({ roastery, openDevice }) {
   return page;
 }
 
-async function advanceFromDetail({ roastery, openDevice }) {
+async function advanceFromDetail(page, roastery) {
   await roastery.addConfirmedOrder();
-  const page = await openDevice(roastery.admin, { isIsolated: true });
-  await page.clock.install();
   await getRow(page, "SO-1001").press("Enter");
   await getButton(page, "Mark as picking").press("Enter");
   await expect(getButton(page, "Undo")).toBeVisible();
-  return page;
 }
 
 test("Tab stays inside an open sheet", async ({ roastery, openDevice }) => {
@@ -81,7 +78,8 @@ test("the focus follows into a screen and returns to its row", async ({
 });
 
 test("Ctrl+Z undoes a fulfillment step", async ({ roastery, openDevice }) => {
-  const page = await advanceFromDetail({ roastery, openDevice });
+  const page = await openDevice();
+  await advanceFromDetail(page, roastery);
   await page.keyboard.press("Control+z");
   await expect(getButton(page, "Mark as picking")).toBeFocused();
 });
@@ -90,7 +88,8 @@ test("a held Enter makes one fulfillment step", async ({
   roastery,
   openDevice,
 }) => {
-  const page = await advanceFromDetail({ roastery, openDevice });
+  const page = await openDevice();
+  await advanceFromDetail(page, roastery);
   await page.keyboard.down("Enter");
   await expect(page.getByRole("alert")).toContainText("is packed");
   await page.keyboard.down("Enter");
@@ -103,7 +102,9 @@ test("a toast stays open while its action has the focus", async ({
   roastery,
   openDevice,
 }) => {
-  const page = await advanceFromDetail({ roastery, openDevice });
+  const page = await openDevice(roastery.admin, { isIsolated: true });
+  await page.clock.install();
+  await advanceFromDetail(page, roastery);
   await page.keyboard.press("Shift+Tab");
   await page.clock.fastForward(10_000);
   await expect(getButton(page, "Undo")).toBeFocused();

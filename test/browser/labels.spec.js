@@ -49,13 +49,12 @@ test("a downloaded label, shown to the camera, opens its lot", async ({
 
 test("labels selected across two searches go into one file", async ({
   roastery,
-  openDevice,
+  openLink,
 }) => {
   for (const code of ["BRA-1", "ETH-1", "KEN-1", "KEN-2"]) {
     await roastery.addLot({ code });
   }
-  const page = await openDevice();
-  await page.goto("/app/labels?kind=lots");
+  const page = await openLink("/app/labels?kind=lots");
   await page.getByRole("checkbox", { name: "BRA-1" }).click();
   await page.getByRole("searchbox").fill("ken");
   await expect(page.getByRole("checkbox")).toHaveCount(2);
@@ -72,11 +71,10 @@ test("labels selected across two searches go into one file", async ({
 
 test("a selection survives a reload, until it is printed", async ({
   roastery,
-  openDevice,
+  openLink,
 }) => {
   await roastery.addLot();
-  const page = await openDevice();
-  await page.goto("/app/labels");
+  const page = await openLink("/app/labels");
   await page.getByRole("checkbox").click();
   await expect(page.getByRole("checkbox")).toBeChecked();
 

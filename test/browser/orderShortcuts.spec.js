@@ -70,8 +70,7 @@ test("a link opens an order that is too old to be cached", async ({
   await expect(page.getByRole("heading", { name: "SO-1001" })).toBeVisible();
 });
 
-test("a link to an unknown order says so", async ({ openDevice }) => {
-  const page = await openDevice();
-  await page.goto(`/app/orders/${randomUUID()}`);
+test("a link to an unknown order says so", async ({ openLink }) => {
+  const page = await openLink(`/app/orders/${randomUUID()}`);
   await expect(getVisibleText(page, "No such order")).toBeVisible();
 });

@@ -26,22 +26,22 @@ test("Roast day keeps its section and day after a reload", async ({
 });
 
 test("a link to a report opens its section and period", async ({
-  openDevice,
+  openLink,
 }) => {
-  const page = await openDevice();
-
-  await page.goto("/app/reports?section=stock&from=2026-03-01&to=2026-03-31");
+  const page = await openLink(
+    "/app/reports?section=stock&from=2026-03-01&to=2026-03-31",
+  );
 
   await expect(getOption(page, "Stock")).toBeChecked();
   await expect(getRow(page, "March 2026")).toBeVisible();
 });
 
 test("a link to Roast day with invalid params opens today's plan", async ({
-  openDevice,
+  openLink,
 }) => {
-  const page = await openDevice();
-
-  await page.goto("/app/roast-day?section=constructor&dueBy=2999-02-31");
+  const page = await openLink(
+    "/app/roast-day?section=constructor&dueBy=2999-02-31",
+  );
 
   await expect(getOption(page, "Plan")).toBeChecked();
   await expect(getRow(page, "Due today")).toBeVisible();

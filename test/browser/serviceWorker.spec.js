@@ -7,7 +7,6 @@ import {
   writeFile,
 } from "node:fs/promises";
 import path from "node:path";
-import { writeServiceWorker } from "../../scripts/writeServiceWorker.js";
 import { createTestRoastery } from "../support/testRoastery.js";
 import { startTestServer } from "../support/testServer.js";
 import {
@@ -23,7 +22,7 @@ import {
 } from "./support/actions.js";
 import { test as baseTest, expect } from "./support/fixtures.js";
 
-const NEXT_BUNDLE_PATH = `/index-${"f".repeat(32)}.js`;
+const NEXT_BUNDLE_PATH = `index-${"f".repeat(32)}.js`;
 
 const test = baseTest.extend({
   /** A signed-in page under its service worker, on a build that the test may edit. */
@@ -66,14 +65,16 @@ function listCachedPaths(page) {
 
 /** Replaces the bundle with one that sets `window.isNextRelease`. */
 async function publishNextRelease(webRoot) {
-  const pagePath = path.join(webRoot, "index.html");
-  const html = await readFile(pagePath, "utf8");
-  const [bundlePath] = html.match(/\/_expo\/[^"]+\/index-\w+\.js/);
+  const html = await readFile(path.join(webRoot, "index.html"), "utf8");
+  const [bundlePath] = html.match(/_expo\/[^"]+\/index-\w+\.js/);
   const nextBundleFile = path.join(webRoot, NEXT_BUNDLE_PATH);
   await rename(path.join(webRoot, bundlePath), nextBundleFile);
   await appendFile(nextBundleFile, "\nwindow.isNextRelease = true;");
-  await writeFile(pagePath, html.replace(bundlePath, NEXT_BUNDLE_PATH));
-  await writeServiceWorker(webRoot);
+  for (const fileName of ["index.html", "service-worker.js"]) {
+    const filePath = path.join(webRoot, fileName);
+    const text = await readFile(filePath, "utf8");
+    await writeFile(filePath, text.replace(bundlePath, NEXT_BUNDLE_PATH));
+  }
 }
 
 test("the manifest lets the app be added to a home screen", async ({
@@ -122,7 +123,9 @@ test("one reload takes a new release and keeps the queue", async ({
   await page.goto("/");
   await expect(getButton(page, "Sync status: 1 waiting")).toBeVisible();
   expect(await page.evaluate(() => window.isNextRelease)).toBe(true);
-  await expect.poll(() => listCachedPaths(page)).toContain(NEXT_BUNDLE_PATH);
+  await expect
+    .poll(() => listCachedPaths(page))
+    .toContain(`/${NEXT_BUNDLE_PATH}`);
 
   await page.context().unrouteAll();
   await pressButton(page, "Refresh");

@@ -18,6 +18,9 @@ const CONFIG_PATHS = [
   "theme",
 ];
 
+// Expo caches the resized icons in .expo, which the copies share.
+const expoCacheDirectory = await createTemporaryDirectory();
+
 /** Generates the native projects in a copy, because prebuild edits package.json. */
 async function prebuildCopy(environment) {
   const directory = await createTemporaryDirectory();
@@ -29,6 +32,7 @@ async function prebuildCopy(environment) {
     await cp(...getPaths(name), { recursive: true });
   }
   await symlink(...getPaths("node_modules"));
+  await symlink(expoCacheDirectory, path.join(directory, ".expo"));
   await runExpo(directory, ["prebuild", "--no-install"], environment);
 
   const readOutput = (file) => readFile(path.join(directory, file), "utf8");

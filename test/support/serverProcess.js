@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createServer } from "node:net";
+import { connect, createServer } from "node:net";
 import { fileURLToPath } from "node:url";
 import { waitUntil } from "./waitUntil.js";
 
@@ -17,11 +17,16 @@ export async function findFreePort() {
   return port;
 }
 
-const isHealthy = (url) =>
-  fetch(`${url}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
+// Polling with fetch would compete with the starting server for the CPU.
+function isListening(port) {
+  const socket = connect(port, "127.0.0.1");
+  return once(socket, "connect")
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy());
+}
 
 /**
  * Spawns the production server and waits until it answers. Without `smtpUrl`
@@ -63,7 +68,7 @@ export async function startServerProcess(options) {
 
   const url = `http://127.0.0.1:${port}`;
   await waitUntil(async () => {
-    if (child.exitCode === null) return isHealthy(url);
+    if (child.exitCode === null) return isListening(port);
     throw new Error(`Server exited with code ${await exitCode}: ${output}`);
   }, START_TIMEOUT_MS);
 

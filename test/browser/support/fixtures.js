@@ -92,6 +92,12 @@ export const test = baseTest.extend({
     expect(problems).toEqual([]);
   },
 
+  /** Opens the screen at `path` as the admin, as a pasted link does. */
+  openLink: ({ openApp, roastery }, provide) =>
+    provide((path, options) =>
+      openApp({ ...options, path, user: roastery.admin }),
+    ),
+
   /** Opens Orders as `user`, once live. A bare `{email}` signs in by e-mail. */
   async openDevice({ openApp, server, roastery }, provide) {
     await provide(async (user = roastery.admin, options) => {
