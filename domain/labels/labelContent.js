@@ -1,5 +1,5 @@
 import { formatLabelCode } from "../codes/labelCode.js";
-import { formatFullDate } from "../values/createFormat.js";
+import { formatDateWithYear } from "../values/createFormat.js";
 
 /** The record kinds that have labels, with the type in their `rc:` code. */
 export const LABEL_KINDS = {
@@ -9,7 +9,7 @@ export const LABEL_KINDS = {
       title: lot.code,
       subtitle: lot.origin,
       details: [
-        `Arrived ${formatFullDate(lot.arrivedAt)}`,
+        `Arrived ${formatDateWithYear(lot.arrivedAt)}`,
         lot.producer,
         [lot.process, lot.variety].filter(Boolean).join(" · "),
         lot.icoMark && `ICO ${lot.icoMark}`,
@@ -25,7 +25,7 @@ export const LABEL_KINDS = {
         subtitle: customer.name,
         details: [
           customer.address,
-          order.dueDate && `Due ${formatFullDate(order.dueDate)}`,
+          order.dueDate && `Due ${formatDateWithYear(order.dueDate)}`,
         ],
       };
     },

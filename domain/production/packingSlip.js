@@ -2,7 +2,7 @@ import { z } from "zod";
 import { formatLabelCode } from "../codes/labelCode.js";
 import { getGrindLabel } from "../orders/orderLines.js";
 import { formatQuantity, getProductLabel } from "../products/product.js";
-import { formatFullDate } from "../values/createFormat.js";
+import { formatDateWithYear } from "../values/createFormat.js";
 import { createListSchema, idSchema } from "../values/schemas.js";
 
 const MAX_PACKING_SLIPS = 500;
@@ -21,7 +21,7 @@ function listRoastDates(records, order, line) {
     .flatMap(
       ({ batchId }) => records.get("roastedStock", batchId)?.roastDate ?? [],
     );
-  return [...new Set(dates)].sort().map(formatFullDate);
+  return [...new Set(dates)].sort().map(formatDateWithYear);
 }
 
 /** The texts of an order's packing slip. Roast dates are known once it is packed. */
@@ -30,7 +30,7 @@ export function getPackingSlipContent(records, order) {
   return {
     number: order.number,
     barcodeText: formatLabelCode("order", order.code),
-    dueDate: order.dueDate && formatFullDate(order.dueDate),
+    dueDate: order.dueDate && formatDateWithYear(order.dueDate),
     customerName: name,
     address: [address, phone].filter(Boolean).join("\n"),
     note: order.note,

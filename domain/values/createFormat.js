@@ -10,7 +10,7 @@ import { convertPriceFromKg } from "./pricePerWeight.js";
 import { convertFromKg } from "./weight.js";
 
 /** For print, which outlives "Today" and the current year. */
-export const formatFullDate = (date) =>
+export const formatDateWithYear = (date) =>
   formatWithPattern(toLocalDate(date), "d MMM yyyy");
 
 /** A currency without minor units, such as IDR, shows no decimals or at least 2. */
@@ -54,7 +54,7 @@ export function createFormat({ roastery, languageTag, today }) {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return isCurrentYear
       ? formatWithPattern(toLocalDate(date), "d MMM")
-      : formatFullDate(date);
+      : formatDateWithYear(date);
   }
 
   const formatDate = (date) =>

@@ -6,7 +6,7 @@ import {
   getUserKey,
 } from "../auth/sessions.js";
 
-const getBearerToken = ({ headers }) =>
+const parseBearerToken = ({ headers }) =>
   headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
 
 /**
@@ -19,7 +19,7 @@ export function addAuthentication(app, { database, settings }) {
   app.decorateRequest("session", null);
   app.addHook("onRequest", async (request) => {
     const { isPublic, isAdminOnly } = request.routeOptions.config;
-    const token = !isPublic && getBearerToken(request);
+    const token = !isPublic && parseBearerToken(request);
     const session = token ? await findSession(database.db, token) : null;
     await requestLimit.consume(session ? getUserKey(session) : request.ip);
     if (isPublic) return;
