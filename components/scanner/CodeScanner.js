@@ -3,10 +3,11 @@ import { spacing } from "../../theme/index.js";
 import AppText from "../AppText.js";
 import Card from "../Card.js";
 import Column from "../Column.js";
-import CameraPanel from "./CameraPanel.js";
+import CameraNotice from "./CameraNotice.js";
 import CodeEntry from "./CodeEntry.js";
-import { useCameraAccess } from "./useCameraAccess.js";
+import { useCameraStatus } from "./useCameraStatus.js";
 import { useScanHandlers } from "./useScanHandlers.js";
+import Viewfinder from "./Viewfinder.js";
 
 /**
  * The camera above a card for typed codes. `onScan(text)` runs once for each
@@ -21,28 +22,33 @@ export default function CodeScanner({
   children,
 }) {
   const isFocused = useIsFocused();
-  const access = useCameraAccess();
+  const { problem, isReady, handleMountError } = useCameraStatus();
   const { isBusy, submitCode, handleCameraRead, handleCameraStart } =
     useScanHandlers(onScan);
   return (
     <Column style={style}>
-      <CameraPanel
-        access={access}
-        isActive={isFocused}
-        onStart={handleCameraStart}
-        onRead={handleCameraRead}
-      />
+      {problem ? (
+        <CameraNotice {...problem} />
+      ) : (
+        <Viewfinder
+          isActive={isFocused}
+          isReady={isReady}
+          onCameraReady={handleCameraStart}
+          onBarcodeScanned={handleCameraRead}
+          onMountError={handleMountError}
+        />
+      )}
       <Card>
         {children || (
           <Column gap={spacing.tiny}>
             <AppText variant="cardTitle" role="heading">
-              {access.isDenied ? "Type a code" : title}
+              {problem ? "Type a code" : title}
             </AppText>
             {hint && <AppText variant="secondary">{hint}</AppText>}
           </Column>
         )}
         <CodeEntry
-          placeholder={access.isDenied ? "Code" : "Or type a code"}
+          placeholder={problem ? "Code" : "Or type a code"}
           isBusy={isBusy}
           onSubmit={submitCode}
         />
