@@ -1,7 +1,7 @@
 import { searchCustomers } from "@drumside/domain/customers/customer.js";
 import { searchLots } from "@drumside/domain/inventory/lot.js";
 import {
-  formatListPrice,
+  formatProductPrice,
   getProductLabel,
   searchProducts,
 } from "@drumside/domain/products/product.js";
@@ -30,7 +30,7 @@ const PICKERS = {
     describeRecord: (product, format) => ({
       title: getProductLabel(product),
       subtitle: product.sku,
-      value: formatListPrice(product, format),
+      value: formatProductPrice(product, format),
     }),
   },
   lots: {

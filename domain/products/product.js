@@ -31,12 +31,17 @@ export const { create: createProduct, update: updateProduct } =
     getLabel: (product) => product.name,
   });
 
-/** The name with its pack size, such as "Guji Natural, 250 g". */
-export function getProductLabel({ name, unit, isCoffee = true }) {
+function joinLabel({ name, unit, isCoffee = true }, unitSeparator) {
   return isLooseUnit(unit) || !isCoffee
     ? name
-    : `${name}, ${getUnitLabel(unit)}`;
+    : `${name}, ${getUnitLabel(unit).replace(" ", unitSeparator)}`;
 }
+
+/** The name with its pack size, such as "Guji Natural, 250 g". The size never wraps. */
+export const getProductLabel = (product) => joinLabel(product, "\u00a0");
+
+/** The label with ordinary spaces, for files and comparisons. */
+export const getPlainProductLabel = (product) => joinLabel(product, " ");
 
 /** Whether an order's quantity of the product is a weight in its `unit`. */
 export const isSoldLoose = ({ isCoffee, unit }) =>
@@ -50,12 +55,12 @@ export function formatQuantity(qty, product) {
 }
 
 /** Such as "€12.50" for a pack, or "€38.00 per kg". */
-export function formatListPrice(product, { formatMoney }) {
+export function formatProductPrice(product, { formatMoney }) {
   const price = formatMoney(product.unitPrice);
   return isSoldLoose(product) ? `${price} per\u00a0${product.unit}` : price;
 }
 
 export const searchProducts = createSearch((product) => [
-  getProductLabel(product),
+  getPlainProductLabel(product),
   product.sku,
 ]);

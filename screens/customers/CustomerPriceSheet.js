@@ -4,7 +4,7 @@ import {
   setCustomerPrice,
 } from "@drumside/domain/customers/priceCommands.js";
 import {
-  formatListPrice,
+  formatProductPrice,
   getProductLabel,
 } from "@drumside/domain/products/product.js";
 import Button from "../../components/Button.js";
@@ -50,7 +50,7 @@ export default function CustomerPriceSheet({ customerId, productId, onClose }) {
         name="unitPrice"
         label="Customer price"
         suffix={currency}
-        hint={`The list price is ${formatListPrice(product, format)}. Saved orders keep their prices.`}
+        hint={`The list price is ${formatProductPrice(product, format)}. Saved orders keep their prices.`}
         autoFocus
       />
       {price && (

@@ -1,4 +1,4 @@
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { IMPORT_DEFINITIONS } from "../import/kinds/index.js";
 
 /** Id fields, which are exported as the `field` of the record that they name. */
@@ -66,7 +66,7 @@ function listOrderRows(order, { source, currency, getDate }) {
   return order.lines.map((line) => ({
     ...orderCells,
     ...line,
-    productName: getProductLabel(source.get("products", line.productId)),
+    productName: getPlainProductLabel(source.get("products", line.productId)),
   }));
 }
 

@@ -1,4 +1,4 @@
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { getUnitKg } from "@drumside/domain/products/units.js";
 import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
@@ -36,7 +36,7 @@ async function sumLines(scope, groupColumns) {
   const labelsById = new Map(
     products.map((product) => [
       product.id,
-      { productName: getProductLabel(product), sku: product.sku },
+      { productName: getPlainProductLabel(product), sku: product.sku },
     ]),
   );
   return rows.map((row) => ({ ...row, ...labelsById.get(row.productId) }));

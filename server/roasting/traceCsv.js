@@ -1,4 +1,4 @@
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { formatCsvFile } from "../csv/formatCsv.js";
 
@@ -110,7 +110,7 @@ export function formatOrderTraceCsv({ order, customer, rows }) {
       ...lotCells,
       Order: order.number,
       Customer: customer.name,
-      Product: getProductLabel(row.product),
+      Product: getPlainProductLabel(row.product),
       Batch: row.batch?.number ?? "Untraced",
       "Roast date": row.batch?.roastDate,
     })),

@@ -1,5 +1,8 @@
 import { findCustomerPrice } from "@drumside/domain/customers/customerPrices.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import {
+  formatProductPrice,
+  getProductLabel,
+} from "@drumside/domain/products/product.js";
 import { useFieldArray, useWatch } from "react-hook-form";
 import Button from "../../../components/Button.js";
 import { useFormat } from "../../../hooks/useFormat.js";
@@ -13,20 +16,21 @@ import LineEditor from "./LineEditor.js";
 export default function LineList() {
   const { createId } = useServices();
   const engine = useEngine();
-  const { formatMoney } = useFormat();
+  const format = useFormat();
   const customerId = useWatch({ name: "customerId" });
   const findPrice = ({ id: productId }) =>
     findCustomerPrice(engine.getRecords(), { customerId, productId });
 
   function describeItem(product) {
     const price = findPrice(product);
+    const { unitPrice } = price ?? product;
     return {
       title: getProductLabel(product),
       subtitle: joinDetails(
         product.sku,
         price && statuses.record.customerPrice.label,
       ),
-      value: formatMoney((price ?? product).unitPrice),
+      value: formatProductPrice({ ...product, unitPrice }, format),
     };
   }
 

@@ -1,6 +1,6 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
 import {
-  formatListPrice,
+  formatProductPrice,
   getProductLabel,
 } from "@drumside/domain/products/product.js";
 import Button from "../../../components/Button.js";
@@ -24,7 +24,7 @@ export default function ProductLinks({ product }) {
           key={item.id}
           title={getProductLabel(item)}
           subtitle={item.sku}
-          value={formatListPrice(item, format)}
+          value={formatProductPrice(item, format)}
           routeName="ProductEditor"
           params={{ productId: item.id }}
         />

@@ -1,5 +1,5 @@
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { normalizeSearchText } from "@drumside/domain/values/search.js";
 import { readRecords } from "../../records/readRecordPages.js";
 import { createCellRefusal, getCellText, normalizeText } from "./cellText.js";
@@ -52,7 +52,7 @@ export const createCustomerParser = defineReferenceType(
 export const createProductParser = defineReferenceType(
   "products",
   "sku",
-  (product) => [product.name, getProductLabel(product)],
+  (product) => [product.name, getPlainProductLabel(product)],
 );
 
 export const createLotParser = defineReferenceType("lots", "code", () => []);
