@@ -1,23 +1,26 @@
 import { getNextStep } from "@drumside/domain/orders/orderState.js";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { create } from "zustand";
 import Button from "../../components/Button.js";
 import { statuses } from "../../theme/index.js";
 import { useOrderActions } from "./useOrderActions.js";
 
 const DOUBLE_TAP_WINDOW_MS = 350;
 
+// Shared by all buttons: a double tap would also take this order's next step,
+// or that of the order which moves up in a filtered list.
+const useIsDebouncing = create(() => false);
+
 /** Confirms a draft, or advances a confirmed order. */
-export default function NextStepButton({ order, style, ...buttonProps }) {
+export default function NextStepButton({ order, ...buttonProps }) {
   const { advanceFulfillment, confirmDraft } = useOrderActions(order);
-  const [isDebouncing, setIsDebouncing] = useState(false);
+  const isDebouncing = useIsDebouncing();
   const isDraft = order.status === "draft";
   const nextStep = getNextStep(order.fulfillment);
 
-  // The button offers the next step at once, which a double tap would also take.
   function runNextStep() {
-    setIsDebouncing(true);
-    setTimeout(() => setIsDebouncing(false), DOUBLE_TAP_WINDOW_MS);
+    useIsDebouncing.setState(true);
+    setTimeout(() => useIsDebouncing.setState(false), DOUBLE_TAP_WINDOW_MS);
     return isDraft ? confirmDraft() : advanceFulfillment();
   }
 
@@ -29,7 +32,7 @@ export default function NextStepButton({ order, style, ...buttonProps }) {
       label={isDraft ? "Confirm" : `Mark as ${nextStep}`}
       icon={icon}
       onPress={runNextStep}
-      style={[style, isDebouncing && styles.debouncing]}
+      style={isDebouncing && styles.debouncing}
       {...buttonProps}
     />
   );

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import {
+  getButton,
   getInput,
   getRow,
   getVisibleText,
   pressButton,
+  waitUntilLive,
 } from "./support/actions.js";
 import { expectStoredRecord } from "./support/backOfficeActions.js";
 import { expect, test } from "./support/fixtures.js";
@@ -54,6 +56,18 @@ test("at desk width an order advances by the button on its card", async ({
   const page = await openDevice(roastery.admin, DESK_WINDOW);
   await pressButton(page, "Mark as picking");
   await expect(getRow(page, "SO-1001")).toContainText("Picking");
+});
+
+test("a double click on Confirm spares the draft that moves up under the pointer", async ({
+  roastery,
+  openLink,
+}) => {
+  await roastery.addDraft();
+  await roastery.addDraft();
+  const page = await openLink("/app/orders?status=draft", DESK_WINDOW);
+  await getButton(page, "Confirm").first().dblclick({ delay: 60 });
+  await waitUntilLive(page);
+  await expect(getRow(page, "SO-")).toHaveText([/SO-1001/]);
 });
 
 test("a link opens an order that is too old to be cached", async ({

@@ -94,12 +94,9 @@ function OrderRow({ item: order }) {
             pillsStyle={hasButton && styles.besideButton}
           />
           {hasButton && (
-            <NextStepButton
-              order={order}
-              variant="secondary"
-              isCompact
-              style={styles.button}
-            />
+            <View style={styles.button}>
+              <NextStepButton order={order} variant="secondary" isCompact />
+            </View>
           )}
         </Animated.View>
       </GestureDetector>

@@ -23,6 +23,8 @@ const ACT_WARNING = /not wrapped in act|not configured to support act/;
 
 afterEach(() => {
   dismissToast();
+  // A debounce that is shared between screens must end before the next test.
+  jest.advanceTimersByTime(1000);
   jest.clearAllTimers();
   const problems = [...console.error.mock.calls, ...console.warn.mock.calls]
     .map((logArguments) => format(...logArguments))
