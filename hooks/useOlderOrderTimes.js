@@ -1,12 +1,11 @@
 import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
 import { getZonedNoon, shiftDate } from "@drumside/domain/values/dates.js";
-import { useIsFocused } from "@react-navigation/native";
 import { useFormat } from "./useFormat.js";
 import { useServerQuery } from "./useServerQuery.js";
 import { useRoastery } from "./useWorkspace.js";
 
 /** A query of when each customer last ordered before the cache's retention. */
-export function useOlderOrderTimes() {
+export function useOlderOrderTimes(queryOptions) {
   const { today } = useFormat();
   const { timeZone } = useRoastery();
   // Later than the cache's cutoff all day, so that no order is in neither source.
@@ -14,7 +13,6 @@ export function useOlderOrderTimes() {
   return useServerQuery(
     ["orderTimes", before],
     (api) => api.fetchOrderTimes(before),
-    // Regaining the focus fetches again, because an import may have added orders.
-    { enabled: useIsFocused() },
+    queryOptions,
   );
 }

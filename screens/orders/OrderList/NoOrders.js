@@ -1,4 +1,5 @@
 import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
+import { useIsFocused } from "@react-navigation/native";
 import EmptyState from "../../../components/EmptyState.js";
 import { useOlderOrderTimes } from "../../../hooks/useOlderOrderTimes.js";
 import FirstRunList from "../../backOffice/FirstRunList.js";
@@ -14,7 +15,8 @@ const ONLY_OLDER_ORDERS = {
 };
 
 export default function NoOrders({ onCreate }) {
-  const { data } = useOlderOrderTimes();
+  // Regaining the focus fetches again, because an import may have added orders.
+  const { data } = useOlderOrderTimes({ enabled: useIsFocused() });
   const hasOlderOrders = Object.keys(data?.orderTimes ?? {}).length > 0;
   return (
     <>
