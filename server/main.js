@@ -1,6 +1,6 @@
 import closeWithGrace from "close-with-grace";
 import { createServer } from "./createServer.js";
-import { openDatabase } from "./database/openDatabase.js";
+import { openServerDatabase } from "./database/openDatabase.js";
 import { createSmtpMailer } from "./mail/smtpMailer.js";
 import { runProgram } from "./runProgram.js";
 import { readSettings } from "./settings.js";
@@ -8,10 +8,7 @@ import { startListening } from "./startListening.js";
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
-  const database = await openDatabase(
-    settings.DATABASE_URL,
-    settings.DATABASE_TIMEOUT_SECONDS,
-  );
+  const database = await openServerDatabase(settings);
   const app = createServer({
     settings,
     database,

@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import { z } from "zod";
 import { SetupError } from "./SetupError.js";
 
+export const DEFAULT_POOL_SIZE = 10;
 const DEFAULT_WEB_ROOT = fileURLToPath(new URL("../web/dist", import.meta.url));
 
 const proxyAddressSchema = z.union([
@@ -61,6 +62,7 @@ export const settingsSchema = z.object({
   MAX_SOCKETS_PER_USER: countSchema.default(2000),
   REQUEST_TIMEOUT_SECONDS: secondsSchema.default(300),
   DATABASE_TIMEOUT_SECONDS: secondsSchema.default(60),
+  DATABASE_POOL_SIZE: countSchema.default(DEFAULT_POOL_SIZE),
 });
 
 /** Parses `environment`, or throws a SetupError that names each bad setting. */

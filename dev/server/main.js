@@ -4,7 +4,7 @@ import closeWithGrace from "close-with-grace";
 import { exportWebBuild } from "../../scripts/exportWebBuild.js";
 import { PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
 import { createServer } from "../../server/createServer.js";
-import { openDatabase } from "../../server/database/openDatabase.js";
+import { openServerDatabase } from "../../server/database/openDatabase.js";
 import { createSmtpMailer } from "../../server/mail/smtpMailer.js";
 import { runProgram } from "../../server/runProgram.js";
 import { readSettings } from "../../server/settings.js";
@@ -42,7 +42,7 @@ await runProgram(async () => {
   });
   // The server starts before the first build, and would warn that it is missing.
   await mkdir(settings.WEB_ROOT, { recursive: true });
-  const database = await openDatabase(databaseUrl);
+  const database = await openServerDatabase(settings);
   const app = createServer({
     settings,
     database,

@@ -112,12 +112,25 @@ function openPool(databaseUrl, options) {
  * Connects and migrates. `tables` describes the table of each record kind.
  * Migrations are exempt from `timeoutSeconds`.
  */
-export async function openDatabase(url, timeoutSeconds = BULK_TIMEOUT_SECONDS) {
+export async function openDatabase(
+  url,
+  { timeoutSeconds = BULK_TIMEOUT_SECONDS, poolSize } = {},
+) {
   await assertUtf8Database(url);
   const setup = openPool(url);
   const tables = await migrateDatabase(setup.db)
     .then(() => describeRecordTables(setup.db))
     .finally(setup.close);
-  const options = getTimeoutOptions(timeoutSeconds * 1000);
+  const options = {
+    ...getTimeoutOptions(timeoutSeconds * 1000),
+    max: poolSize,
+  };
   return { url, tables, ...openPool(url, options) };
+}
+
+export function openServerDatabase(settings) {
+  return openDatabase(settings.DATABASE_URL, {
+    timeoutSeconds: settings.DATABASE_TIMEOUT_SECONDS,
+    poolSize: settings.DATABASE_POOL_SIZE,
+  });
 }

@@ -2,10 +2,13 @@ import { randomUUID } from "node:crypto";
 import { dropDatabase, ensureDatabase } from "../../dev/server/databases.js";
 import { startInbox } from "../../dev/server/inbox.js";
 import { createServer } from "../../server/createServer.js";
-import { openDatabase } from "../../server/database/openDatabase.js";
+import { openServerDatabase } from "../../server/database/openDatabase.js";
 import { createSmtpMailer } from "../../server/mail/smtpMailer.js";
 import { readSettings } from "../../server/settings.js";
 import { startListening } from "../../server/startListening.js";
+
+// The test servers that run at once share PostgreSQL's 100 connections.
+export const TEST_POOL_SIZE = 3;
 
 export async function createTestDatabase() {
   const name = `drumside_test_${randomUUID().replaceAll("-", "")}`;
@@ -23,16 +26,14 @@ export async function startTestServer(environment = {}) {
   const inbox = await startInbox();
   const settings = readSettings({
     DATABASE_URL: testDatabase?.url,
+    DATABASE_POOL_SIZE: TEST_POOL_SIZE,
     SMTP_URL: inbox.url,
     MAIL_FROM: "drumside@roastery.test",
     PORT: "0",
     LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
     ...environment,
   });
-  const database = await openDatabase(
-    settings.DATABASE_URL,
-    settings.DATABASE_TIMEOUT_SECONDS,
-  );
+  const database = await openServerDatabase(settings);
   const app = createServer({
     settings,
     database,

@@ -9,11 +9,10 @@ import { startServerForFile } from "../../support/startServerForFile.js";
 import { startTcpProxy } from "../../support/tcpProxy.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
-import { startTestServer } from "../../support/testServer.js";
+import { startTestServer, TEST_POOL_SIZE } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 const POSTGRES_PORT = 5432;
-const POOL_SIZE = 10;
 const SHORT_TIMEOUT = { DATABASE_TIMEOUT_SECONDS: "4" };
 
 const DATABASE_UNAVAILABLE = {
@@ -61,7 +60,7 @@ async function startProxiedServer(context, environment) {
 }
 
 // The tests mostly wait for real timeouts, so they run side by side.
-describe("outages", { concurrency: true }, () => {
+describe("outages", { concurrency: 4 }, () => {
   for (const mode of ["down", "hung"]) {
     test(`while the database is ${mode}, reads, writes and sign-in say so`, async (context) => {
       const { databaseProxy, client, roastery } =
@@ -149,13 +148,13 @@ describe("outages", { concurrency: true }, () => {
       SHORT_TIMEOUT,
     );
     const checkHealth = () => client.get("/health");
-    await sendInParallel(POOL_SIZE, checkHealth);
+    await sendInParallel(TEST_POOL_SIZE, checkHealth);
     databaseProxy.setMode("hung");
-    const responses = await sendInParallel(POOL_SIZE, checkHealth);
+    const responses = await sendInParallel(TEST_POOL_SIZE, checkHealth);
 
     databaseProxy.setMode("up");
 
-    assert.deepEqual(countStatuses(responses), { 503: POOL_SIZE });
+    assert.deepEqual(countStatuses(responses), { 503: TEST_POOL_SIZE });
     assert.equal((await checkHealth()).status, 200);
   });
 

@@ -7,7 +7,11 @@ import { readSettings } from "../../../server/settings.js";
 import { runScript } from "../../support/runScript.js";
 import { findFreePort } from "../../support/serverProcess.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
-import { createTestDatabase } from "../../support/testServer.js";
+import { createTestRoastery } from "../../support/testRoastery.js";
+import {
+  createTestDatabase,
+  startTestServer,
+} from "../../support/testServer.js";
 
 const server = await startServerForFile();
 const closedPort = await findFreePort();
@@ -68,6 +72,7 @@ for (const [name, value] of Object.entries({
   LOG_LEVEL: "loud",
   MAX_REQUESTS_PER_MINUTE: "0",
   DATABASE_TIMEOUT_SECONDS: "9999999",
+  DATABASE_POOL_SIZE: "many",
 })) {
   test(`a bad ${name} is named, and its value is not printed`, () => {
     assert.throws(
@@ -77,6 +82,21 @@ for (const [name, value] of Object.entries({
     );
   });
 }
+
+test("a full sync opens no more connections than DATABASE_POOL_SIZE", async (context) => {
+  const smallServer = await startTestServer({
+    DATABASE_URL: server.database.url,
+    DATABASE_POOL_SIZE: "1",
+  });
+  context.after(smallServer.close);
+  const roastery = await createTestRoastery(smallServer);
+  const client = await roastery.createClient();
+
+  const { status } = await client.get("/sync");
+
+  assert.equal(status, 200);
+  assert.equal(smallServer.database.pool.totalCount, 1);
+});
 
 test("a missing database is named", async () => {
   await assert.rejects(openDatabase(getDatabaseUrl("drumside_test_missing")), {
