@@ -43,15 +43,7 @@ function ProductFields({ record }) {
     <>
       <TextField name="name" label="Name" autoCapitalize="words" />
       <CodeTextField name="sku" label="SKU" />
-      <SelectField
-        name="unit"
-        label="Pack size"
-        options={UNIT_OPTIONS}
-        hint={
-          record &&
-          "It also applies to past orders. To sell another size, add a product."
-        }
-      />
+      <SelectField name="unit" label="Pack size" options={UNIT_OPTIONS} />
       {unit === CUSTOM_UNIT && (
         <>
           <SegmentField

@@ -113,7 +113,7 @@ function assertNoRecipeOrPacks(records, { id, recipe }) {
   }
 }
 
-export function validateCoffeeFields(product, { records }) {
+export function assertValidCoffeeFields(records, product) {
   if (product.coffeeId) assertValidLink(records, product);
   if (getProductRole(product) !== "coffee") {
     assertNoRecipeOrPacks(records, product);
@@ -126,5 +126,4 @@ export function validateCoffeeFields(product, { records }) {
     );
   }
   for (const { lotId } of product.recipe) requireRecord(records, "lots", lotId);
-  return product;
 }

@@ -4,11 +4,15 @@ import { defineRecordCommands } from "../records/recordCommands.js";
 import { createPriceSchema, createTextSchema } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
 import {
+  assertValidCoffeeFields,
   COFFEE_DEFAULTS,
   COFFEE_FIELDS,
   readCoffeeReferences,
-  validateCoffeeFields,
 } from "./coffee.js";
+import {
+  assertPackSizeChangeAllowed,
+  readForPackSizeChange,
+} from "./packSizeChange.js";
 import { getUnitLabel, isLooseUnit, unitSchema } from "./units.js";
 
 export const { create: createProduct, update: updateProduct } =
@@ -26,8 +30,16 @@ export const { create: createProduct, update: updateProduct } =
     },
     defaults: { isArchived: false, ...COFFEE_DEFAULTS },
     codeField: "sku",
-    readReferences: readCoffeeReferences,
-    finalize: validateCoffeeFields,
+    readReferences: (source, product, previous) =>
+      Promise.all([
+        readCoffeeReferences(source, product),
+        readForPackSizeChange(source, product, previous),
+      ]),
+    finalize(product, { records }, previous) {
+      assertValidCoffeeFields(records, product);
+      assertPackSizeChangeAllowed(records, product, previous);
+      return product;
+    },
     getLabel: (product) => product.name,
   });
 

@@ -1,7 +1,7 @@
 /** A multimap from a key to the records that have it. */
 export class RecordIndex {
-  constructor(getKey) {
-    this.getKey = getKey;
+  constructor(listKeys) {
+    this.listKeys = listKeys;
     this.recordsByKey = new Map();
   }
 
@@ -10,12 +10,15 @@ export class RecordIndex {
   }
 
   add(record) {
-    const key = this.getKey(record);
-    if (!this.recordsByKey.has(key)) this.recordsByKey.set(key, new Set());
-    this.recordsByKey.get(key).add(record);
+    for (const key of this.listKeys(record)) {
+      if (!this.recordsByKey.has(key)) this.recordsByKey.set(key, new Set());
+      this.recordsByKey.get(key).add(record);
+    }
   }
 
   delete(record) {
-    this.recordsByKey.get(this.getKey(record)).delete(record);
+    for (const key of this.listKeys(record)) {
+      this.recordsByKey.get(key).delete(record);
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { getIndexKey } from "./indexKeys.js";
+import { listIndexKeys } from "./indexKeys.js";
 import { RECORD_KINDS } from "./kinds.js";
 import { RecordIndex } from "./RecordIndex.js";
 
@@ -82,8 +82,8 @@ export class RecordSet {
 
   #getIndex(kind, keyName) {
     if (!this.indexes[kind].has(keyName)) {
-      const getKey = (record) => getIndexKey(kind, keyName, record);
-      const index = new RecordIndex(getKey);
+      const listKeys = (record) => listIndexKeys(kind, keyName, record);
+      const index = new RecordIndex(listKeys);
       for (const entry of this.entries[kind].values()) {
         if (entry) index.add(entry);
       }

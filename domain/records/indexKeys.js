@@ -39,8 +39,24 @@ export const COMPUTED_KEYS = {
   },
 };
 
+/**
+ * Keys of which a record has several. They have no column: the server queries
+ * at most one record for each, so they only tell whether a match exists.
+ */
+const MULTI_ENTRY_KEYS = {
+  orders: {
+    packedProductId: ({ packedAt, lines }) =>
+      packedAt ? lines.map(({ productId }) => productId) : [],
+  },
+};
+
 /** `keyName` is a computed key or a field of the record. */
 export function getIndexKey(kind, keyName, record) {
   const computeKey = COMPUTED_KEYS[kind]?.[keyName];
   return computeKey ? computeKey(record) : record[keyName];
+}
+
+export function listIndexKeys(kind, keyName, record) {
+  const listKeys = MULTI_ENTRY_KEYS[kind]?.[keyName];
+  return listKeys ? listKeys(record) : [getIndexKey(kind, keyName, record)];
 }

@@ -12,7 +12,7 @@ import { RECORD_NOUNS } from "./kinds.js";
  * - `createOnlyFields`: schemas of fields that PATCH refuses
  * - `defaults`: values of the fields that POST may omit
  * - `codeField`: the field that is unique per roastery, if any
- * - `readReferences(source, record)`: loads what `finalize` reads
+ * - `readReferences(source, record, previous)`: loads what `finalize` reads
  * - `finalize(record, context, previous)`: checks rules, sets derived fields
  * - `getLabel(record, records)`: names the record in Sync status
  */
@@ -34,7 +34,11 @@ export function defineRecordCommands({
       const key = normalizeCode(input[codeField]);
       await source.loadBy(kind, `${codeField}Key`, [key]);
     }
-    await readReferences(source, { ...defaults, ...previous, ...input });
+    await readReferences(
+      source,
+      { ...defaults, ...previous, ...input },
+      previous,
+    );
   }
 
   function saveRecord(context, previous) {

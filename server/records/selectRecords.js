@@ -59,8 +59,26 @@ export async function selectRecords(
   return rows.map((row) => JSON.parse(row.json));
 }
 
+/** A query for the first packed order of each product. */
+function buildSelectByPackedProduct(table, roasteryId, productIds) {
+  return sql`
+    select ${renderRecordFields(table)} from orders record
+    where roastery_id = ${roasteryId} and id in (
+      select distinct on (product_id) order_id
+      from order_lines line
+      join orders on orders.roastery_id = ${roasteryId} and orders.id = order_id
+      where line.roastery_id = ${roasteryId} and packed_at is not null
+        and product_id = any(${productIds}::uuid[])
+      order by product_id, packed_at
+    )
+  `;
+}
+
 /** A query for the records whose field or computed key `keyName` is in `keys`. */
 export function buildSelectByKey(table, roasteryId, keyName, keys) {
+  if (keyName === "packedProductId") {
+    return buildSelectByPackedProduct(table, roasteryId, keys);
+  }
   const column = [...table.columns, ...table.keyColumns].find(
     ({ field }) => field === keyName,
   );

@@ -47,6 +47,21 @@ test("two people who edit different fields both keep their edit", async ({
   });
 });
 
+test("a change to a packed size is refused in the product's editor", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addConfirmedOrder({ fulfillment: "packed" });
+  const page = await openDevice();
+  await openFromBackOffice(page, "Products");
+  await getRow(page, "Guji Natural").click();
+
+  await page.getByLabel("Pack size").selectOption("1 kg bag");
+  await pressButton(page, "Save product");
+
+  await expect(page.getByText("Add a product for the new size")).toBeVisible();
+});
+
 test("a customer added offline under a code that was taken meanwhile can be corrected", async ({
   roastery,
   openDevice,
