@@ -3,9 +3,23 @@ import { useEffect, useRef } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { selectFailedChanges } from "../../store/selectors.js";
-import { showToast } from "../../store/toastStore.js";
+import { dismissToast, showToast, toastStore } from "../../store/toastStore.js";
 
-/** Shows a toast when the server refuses a change, unless Sync status is open. */
+const REVIEW_LABEL = "Review";
+const REVIEW_ROUTE_NAMES = ["SyncStatus", "OrderConflict"];
+
+const getRouteName = (navigation) => navigation.getCurrentRoute()?.name;
+
+function dismissReviewedToast(navigation) {
+  if (
+    toastStore.getState().toast?.action?.label === REVIEW_LABEL &&
+    REVIEW_ROUTE_NAMES.includes(getRouteName(navigation))
+  ) {
+    dismissToast();
+  }
+}
+
+/** Shows a toast when the server refuses a change, until the user reviews it. */
 export default function FailureNotifier() {
   const navigation = useNavigation();
   const failedChanges = useWorkspace(useShallow(selectFailedChanges));
@@ -16,12 +30,18 @@ export default function FailureNotifier() {
       (change) => change.isAttempted && !knownChanges.current.includes(change),
     );
     knownChanges.current = failedChanges;
-    if (!refused || navigation.getCurrentRoute()?.name === "SyncStatus") return;
+    if (!refused || getRouteName(navigation) === "SyncStatus") return;
     showToast(`Not saved. ${refused.error}`, {
       label: "Review",
       onPress: () => navigation.navigate("SyncStatus"),
     });
   }, [failedChanges, navigation]);
+
+  useEffect(
+    () =>
+      navigation.addListener("state", () => dismissReviewedToast(navigation)),
+    [navigation],
+  );
 
   return null;
 }

@@ -84,7 +84,8 @@ testScreen("OrderDetail", "replaces a confirmed order", async (phone) => {
   ]);
 });
 
-testScreen("OrderConflict", "reapplies the refused edit", async (phone) => {
+/** Saves the note "Mine" over a teammate's edit, and resolves to the order's id. */
+async function saveConflictingNote(phone) {
   const { id, version: baseVersion } = await phone.roastery.addDraft();
   await phone.openWorkspace();
   await phone.setOnline(false);
@@ -98,9 +99,22 @@ testScreen("OrderConflict", "reapplies the refused edit", async (phone) => {
   await fillField("Note", "Mine");
   await pressButton("Save draft");
   await phone.setOnline(true);
+  return id;
+}
+
+testScreen("OrderConflict", "reapplies the refused edit", async (phone) => {
+  const id = await saveConflictingNote(phone);
   await pressButton("Reload and reapply");
   await pressButton("Reapply my version");
   await phone.expectStoredRecord("orders", id, { note: "Mine" });
+});
+
+testScreen("OrderConflict", "dismisses the toast about it", async (phone) => {
+  await saveConflictingNote(phone);
+  expect(await screen.findByText(/^Not saved/)).toBeVisible();
+  await pressButton("Reload and reapply");
+  await findButton("Reapply my version");
+  expect(screen.queryByText(/^Not saved/)).toBeNull();
 });
 
 testScreen(
