@@ -107,6 +107,7 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/no-duplicates": "error",
+      "import/no-extraneous-dependencies": "error",
       "import/order": [
         "error",
         {
@@ -163,6 +164,16 @@ export default [
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    // These entry points have a package.json, but use the root's dependencies.
+    files: ["web/**", "dev/{web,phone}/**"],
+    rules: {
+      "import/no-extraneous-dependencies": [
+        "error",
+        { packageDir: import.meta.dirname },
       ],
     },
   },
