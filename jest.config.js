@@ -31,5 +31,5 @@ export default {
   // The platforms share their transforms only within one process.
   maxWorkers: 1,
   // The first render transforms most of React Native.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
