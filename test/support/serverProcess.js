@@ -1,7 +1,9 @@
 import { spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { connect, createServer } from "node:net";
+import { connect } from "node:net";
 import { fileURLToPath } from "node:url";
+import getPort, { portNumbers } from "get-port";
 import { waitUntil } from "./waitUntil.js";
 
 const MAIN_PATH = fileURLToPath(
@@ -9,12 +11,10 @@ const MAIN_PATH = fileURLToPath(
 );
 const START_TIMEOUT_MS = 60_000;
 
-export async function findFreePort() {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
+/** Below the ephemeral range, so no other test's `listen(0)` takes it first. */
+export function findFreePort() {
+  const candidates = portNumbers(randomInt(20_000, 32_000), 32_767);
+  return getPort({ host: "127.0.0.1", port: candidates });
 }
 
 // Polling with fetch would compete with the starting server for the CPU.
@@ -33,7 +33,8 @@ function isListening(port) {
  * it has no mail server. `stop` (SIGTERM) and `kill` resolve to the exit code.
  */
 export async function startServerProcess(options) {
-  const { databaseUrl, port = await findFreePort(), environment } = options;
+  const { databaseUrl, environment } = options;
+  const port = await findFreePort();
   const smtpUrl = options.smtpUrl ?? `smtp://127.0.0.1:${await findFreePort()}`;
   const child = spawn(process.execPath, [MAIN_PATH], {
     stdio: ["ignore", "pipe", "pipe"],
