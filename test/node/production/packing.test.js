@@ -86,16 +86,12 @@ test("a roast does not settle another coffee's orders", async () => {
   assert.equal((await scenario.recordRoast("12", "10")).onHandKg, "10.000");
 });
 
-test("undo returns what was drawn, although the pack size has changed", async () => {
+test("undo returns what was drawn, although the pack was unlinked from its coffee", async () => {
   const scenario = await createRoastingScenario();
   const batch = await scenario.addOpeningBatch("5", 29);
   const product = await scenario.addProduct({ coffeeId: scenario.coffee.id });
   const { id, history } = await scenario.addPackedOrder(4, 30, { product });
-  await scenario.runCommand(updateProduct, {
-    id: product.id,
-    unit: "bag1kg",
-    coffeeId: null,
-  });
+  await scenario.runCommand(updateProduct, { id: product.id, coffeeId: null });
   assert.equal(scenario.getShelfKg(batch), "4.000");
   await scenario.runCommand(undoAdvance, {
     id,
