@@ -49,9 +49,15 @@ export async function ensureDatabase(name) {
 }
 
 export function dropDatabase(name) {
-  return withMaintenanceClient((client) =>
-    client.query(
-      `drop database if exists ${client.escapeIdentifier(name)} with (force)`,
-    ),
-  );
+  return withMaintenanceClient(async (client) => {
+    // `with (force)` fails for an ordinary role while autovacuum is connected.
+    await client.query(
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = $1 and usename = current_user`,
+      [name],
+    );
+    await client.query(
+      `drop database if exists ${client.escapeIdentifier(name)}`,
+    );
+  });
 }
