@@ -21,8 +21,9 @@ test("every character of a name in many scripts has a glyph", () => {
   assert.equal(missingGlyphCount, 0);
 });
 
-test("CJK, Thai, Ethiopic and Indian scripts are set in Noto Sans", () => {
-  const text = "珈琲（臺灣）カフェ커피กาแฟቡናकॉफ़ीಕಾಫಿകാപ്പിகாபிకాఫీ";
+test("Asian scripts and Ethiopic are set in Noto Sans", () => {
+  const text =
+    "珈琲（臺灣）カフェ커피กาแฟቡናकॉफ़ीಕಾಫಿകാപ്പിகாபிకాఫీকফিકોફીਕੌਫੀකෝපිកាហ្វេကော်ဖီ";
   for (const { fontName } of splitRuns(text)) {
     assert.match(getFont(fontName).postscriptName, /^NotoSans/);
   }
