@@ -74,11 +74,13 @@ function buildSelectByPackedProduct(table, roasteryId, productIds) {
   `;
 }
 
+// A multi-entry key has no column, so each has a query of its own.
+const MULTI_ENTRY_QUERIES = { packedProductId: buildSelectByPackedProduct };
+
 /** A query for the records whose field or computed key `keyName` is in `keys`. */
 export function buildSelectByKey(table, roasteryId, keyName, keys) {
-  if (keyName === "packedProductId") {
-    return buildSelectByPackedProduct(table, roasteryId, keys);
-  }
+  const buildQuery = MULTI_ENTRY_QUERIES[keyName];
+  if (buildQuery) return buildQuery(table, roasteryId, keys);
   const column = [...table.columns, ...table.keyColumns].find(
     ({ field }) => field === keyName,
   );
