@@ -7,6 +7,7 @@ import TabScreen from "../../../components/screen/TabScreen.js";
 import SearchBar from "../../../components/SearchBar.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
+import ShipAllButton from "../ShipAllButton.js";
 import NoOrders from "./NoOrders.js";
 import OrderFilterSheet from "./OrderFilterSheet.js";
 import OrderRow from "./OrderRow.js";
@@ -69,6 +70,11 @@ export default function OrderListScreen({ navigation }) {
         items={visibleOrders}
         ItemComponent={OrderRow}
         filterKey={filterKey}
+        header={
+          filter?.name === "packed" ? (
+            <ShipAllButton packedOrders={visibleOrders} />
+          ) : null
+        }
         empty={empty}
       />
     </TabScreen>

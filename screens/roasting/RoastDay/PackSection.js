@@ -16,6 +16,7 @@ import { useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import OrderRow from "../../orders/OrderList/OrderRow.js";
+import ShipAllButton from "../../orders/ShipAllButton.js";
 import { usePackingOrders } from "./usePackingOrders.js";
 
 function PickRow({ product, grind, qty, orderCount }) {
@@ -75,6 +76,7 @@ export default function PackSection({ dueBy }) {
       items={[...unpackedOrders, ...packedOrders]}
       ItemComponent={OrderRow}
       header={pickList.length > 0 ? <PickListCard pickList={pickList} /> : null}
+      footer={<ShipAllButton packedOrders={packedOrders} />}
       empty={
         <EmptyState
           icon="cube-outline"
