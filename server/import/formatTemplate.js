@@ -1,9 +1,9 @@
 import { formatCsvFile } from "../csv/formatCsv.js";
+import { createCostParser } from "./cells/costType.js";
 import {
   createDensityParser,
   createMoistureParser,
 } from "./cells/numberTypes.js";
-import { createPricePerKgParser } from "./cells/priceTypes.js";
 import { createWeightParser } from "./cells/weightTypes.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 
@@ -11,7 +11,7 @@ import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 export function formatTemplate(kind, { weightUnit }) {
   const suffixesByType = new Map([
     [createWeightParser, ` (${weightUnit})`],
-    [createPricePerKgParser, ` per ${weightUnit}`],
+    [createCostParser, ` per ${weightUnit}`],
     [createMoistureParser, " (%)"],
     [createDensityParser, " (g/L)"],
   ]);

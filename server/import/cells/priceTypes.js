@@ -1,20 +1,18 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { Big } from "@drumside/domain/values/decimal.js";
-import { buildAmountParser, defineAmountType, splitAmount } from "./amounts.js";
+import { buildAmountParser, defineAmountType } from "./amounts.js";
 import { createCellRefusal, getCellText } from "./cellText.js";
 import { isCurrency, listCurrencySpellings } from "./currencies.js";
-import { createBareUnitResolver } from "./weightTypes.js";
-import { findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
+import { findWeightUnit } from "./weightUnits.js";
 
 /** Splits the unit of "$4.50/lb" into `{sign: "$", weightUnit: "lb"}`. */
-function splitPriceUnit(unit) {
+export function splitPriceUnit(unit) {
   const [, sign, denominator = ""] = unit.match(/^(.*)(?:\/|per)(.+)$/) ?? [];
   const weightUnit = findWeightUnit(denominator);
   return weightUnit ? { sign, weightUnit } : { sign: unit };
 }
 
 /** Returns `cell => {amount, weightUnit}`, which refuses another currency. */
-function buildPriceParser(column, context) {
+export function buildPriceParser(column, context) {
   const { currency } = context.roastery;
   const spellings = listCurrencySpellings(currency);
   const parseAmount = buildAmountParser(column, context);
@@ -55,19 +53,5 @@ export const createPriceParser = defineAmountType((column, context) => {
       throw createCellRefusal(column, cell, "is not the price of one pack");
     }
     return amount;
-  };
-});
-
-export const createPricePerKgParser = defineAmountType((column, context) => {
-  const parsePrice = buildPriceParser(column, context);
-  const resolveBareUnit = createBareUnitResolver(
-    column,
-    context,
-    (cell) => splitPriceUnit(splitAmount(cell).unit).weightUnit,
-  );
-  return (cell, row) => {
-    const { amount, weightUnit = resolveBareUnit(cell, row) } =
-      parsePrice(cell);
-    return Big(amount).div(KG_PER_UNIT[weightUnit]).round(4).toFixed();
   };
 });

@@ -1,8 +1,8 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
 import { Big, toKg } from "@drumside/domain/values/decimal.js";
+import { createCostParser } from "../cells/costType.js";
 import { createBagCountParser } from "../cells/numberTypes.js";
-import { createPricePerKgParser } from "../cells/priceTypes.js";
 import {
   createStockParser,
   createStockUnitParser,
@@ -84,8 +84,8 @@ export const lotImport = {
     },
     costPerKg: {
       label: "Cost",
-      headers: "landed cost, unit cost, price",
-      createParser: createPricePerKgParser,
+      headers: "landed cost, unit cost, price, cost per bag, price per bag",
+      createParser: createCostParser,
       formatter: "formatPricePerKg",
     },
     producer: {

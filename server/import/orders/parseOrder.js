@@ -87,6 +87,18 @@ function finishOrder(fields, values, lines, today) {
       "Ship date is in the future. Give an order that has not shipped the status “open”",
     );
   }
+  const isStepAssumed = ![values.status, values.fulfillment].includes(
+    order.fulfillment,
+  );
+  if (
+    isStepAssumed &&
+    order.fulfillment === "delivered" &&
+    order.dueDate > today
+  ) {
+    throw createRefusal(
+      "Due date is in the future. Give the order the status “open” or “delivered”",
+    );
+  }
   if (order.status === "draft" && order.fulfillment !== "unfulfilled") {
     throw createRefusal(`A draft cannot be ${order.fulfillment}`);
   }

@@ -65,3 +65,19 @@ test("headers in kg are accepted for a coffee that is sold by the kg", async () 
   const { order } = await importOrder("Qty (kg),Price per kg", "10,5");
   assert.equal(order.total, "50.00");
 });
+
+test("an order that is due in the future is not assumed to be delivered", async () => {
+  const { report } = await importOrder(
+    "Qty,Price,Status,Due date",
+    "10,5,confirmed,2999-01-01",
+  );
+  assert.match(listRefusals(report)[0], /Due date is in the future/);
+});
+
+test("an order can be delivered before its due date", async () => {
+  const { order } = await importOrder(
+    "Qty,Price,Status,Due date",
+    "10,5,delivered,2999-01-01",
+  );
+  assert.equal(order.fulfillment, "delivered");
+});

@@ -53,3 +53,22 @@ test("1000 g and 0.25 kg are the standard pack sizes", async () => {
     ["bag1kg", "bag250g"],
   );
 });
+
+for (const [headers, cells, answers = {}] of [
+  ["Bags,Bag size,Cost per bag", "10,60,420"],
+  ["Stock,Bag size,Unit cost", "10 bags,60,420", { "costPerKg.basis": "bag" }],
+  ["Stock,Bag size,Unit cost", "10 bags,60,7", { "costPerKg.basis": "weight" }],
+  ["Stock,Bag size,Cost per kg", "10 bags,60,7"],
+]) {
+  test(`${cells} under ${headers} costs 7 per kg`, async () => {
+    const file = buildFile(headers, cells);
+    const { rows } = await parseTestFile("lots", file, { answers });
+    assert.equal(rows[0].values.costPerKg, "7");
+  });
+}
+
+test("a bare cost beside a stock in bags is asked about", async () => {
+  const file = buildFile("Quantity,Unit,Bag size,Unit cost", "10,bags,60,420");
+  const { questions } = await parseTestFile("lots", file);
+  assert.equal(questions[0].id, "costPerKg.basis");
+});

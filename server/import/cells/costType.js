@@ -1,0 +1,53 @@
+import { Big } from "@drumside/domain/values/decimal.js";
+import { defineAmountType, splitAmount } from "./amounts.js";
+import { createCellRefusal, quoteCell } from "./cellText.js";
+import { BAG_WORD } from "./numberTypes.js";
+import { buildPriceParser, splitPriceUnit } from "./priceTypes.js";
+import { createBareUnitResolver } from "./weightTypes.js";
+import { findHeaderUnit, KG_PER_UNIT } from "./weightUnits.js";
+
+/** Whether a cost that names no unit is that of one bag. */
+function isCostPerBag(column, { questions }, cell, row) {
+  if (findHeaderUnit(column.words)) return false;
+  if (column.words.some((word) => BAG_WORD.test(word))) return true;
+  if (row.onHandKg?.bags === undefined) return false;
+  const answer = questions.getAnswer({
+    id: `${column.field}.basis`,
+    message: `What is ${quoteCell(cell)} under “${column.header}”?`,
+    options: [
+      { value: "bag", label: "The cost of a bag" },
+      { value: "weight", label: "A cost by weight" },
+    ],
+  });
+  return answer !== "weight";
+}
+
+/** Gives a lot's cost per kilogram. */
+export const createCostParser = defineAmountType((column, context) => {
+  const parsePrice = buildPriceParser(column, context);
+  const resolveBareUnit = createBareUnitResolver(
+    column,
+    context,
+    (cell) => splitPriceUnit(splitAmount(cell).unit).weightUnit,
+  );
+
+  function getBareCostKg(cell, row) {
+    if (!isCostPerBag(column, context, cell, row)) {
+      return KG_PER_UNIT[resolveBareUnit(cell, row)];
+    }
+    if (Big(row.bagWeightKg ?? 0).lte(0)) {
+      throw createCellRefusal(
+        column,
+        cell,
+        "is per bag, so it needs a bag weight",
+      );
+    }
+    return row.bagWeightKg;
+  }
+
+  return (cell, row) => {
+    const { amount, weightUnit } = parsePrice(cell);
+    const kg = KG_PER_UNIT[weightUnit] ?? getBareCostKg(cell, row);
+    return Big(amount).div(kg).round(4).toFixed();
+  };
+});
