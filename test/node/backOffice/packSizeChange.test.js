@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
 import { createTransferRoastery, listRefusals } from "../../support/imports.js";
@@ -57,6 +58,30 @@ for (const [storageName, createRoastery] of [
       const { changeUnit } = await addOrderedProduct(roastery, "delivered");
 
       assert.equal((await changeUnit("kg")).unit, "kg");
+    });
+
+    test("cannot go from kg to lb under a confirmed order", async () => {
+      const roastery = await createRoastery();
+      const { changeUnit } = await addOrderedProduct(roastery, "picking", {
+        unit: "kg",
+      });
+
+      await assert.rejects(changeUnit("lb"), /are per kg/);
+    });
+
+    test("cannot go from kg to lb under a customer price", async () => {
+      const { addCustomer, addProduct, runCommand } = await createRoastery();
+      const { id } = await addProduct({ unit: "kg" });
+      await runCommand(setCustomerPrice, {
+        customerId: (await addCustomer()).id,
+        productId: id,
+        unitPrice: "28",
+      });
+
+      await assert.rejects(
+        runCommand(updateProduct, { id, unit: "lb" }),
+        /are per kg/,
+      );
     });
 
     test("can change on a product that is not coffee", async () => {
