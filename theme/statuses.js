@@ -48,6 +48,7 @@ export const statuses = {
     counted: defineStatus("Weighed", "sky", "scale-outline"),
     writtenOff: defineStatus("Written off", "red", "trash-outline"),
     returned: defineStatus("Back on the shelf", "green", "arrow-undo-outline"),
+    voided: defineStatus("Voided", "red", "close-circle-outline"),
   },
   adjustment: {
     receipt: defineStatus("Receipt", "green", "download-outline"),

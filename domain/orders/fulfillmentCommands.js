@@ -1,11 +1,7 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import {
-  packOrder,
-  readForPacking,
-  readForUnpacking,
-  unpackOrder,
-} from "../production/packing.js";
+import { packOrder, readForPacking } from "../production/packing.js";
+import { readForUnpacking, unpackOrder } from "../production/unpacking.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema, timestampSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";

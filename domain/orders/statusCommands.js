@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { readForUnpacking, unpackOrder } from "../production/packing.js";
+import { readForUnpacking, unpackOrder } from "../production/unpacking.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema, versionSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";
@@ -9,7 +9,11 @@ import {
   assertNotCancelled,
   reviseOrder,
 } from "./orderRevision.js";
-import { canCancelOrders } from "./orderState.js";
+import {
+  canCancelOrders,
+  FULFILLMENT_STEPS,
+  hasReachedStep,
+} from "./orderState.js";
 import { findReplacementConflict } from "./replacement.js";
 
 function changeStatus(order, status, context) {
@@ -21,6 +25,17 @@ function assertCanCancel(actor) {
     throw new Refusal("forbidden", "Only admin or sales can cancel orders", {
       status: 403,
     });
+  }
+}
+
+/** `from` is the fulfillment that the user saw. Cancelling would erase the sale. */
+function assertNotShippedSince(order, from = order.fulfillment) {
+  const wasShipped = hasReachedStep({ fulfillment: from }, "shipped");
+  if (hasReachedStep(order, "shipped") && !wasShipped) {
+    throw new Refusal(
+      "order_shipped",
+      "This order has shipped in the meantime, so it was not cancelled",
+    );
   }
 }
 
@@ -83,13 +98,14 @@ export const cancelOrder = {
   path: "/orders/:id/cancel",
   entity: "orders",
   op: "action",
-  input: z.object({ id: idSchema }),
+  input: z.object({ id: idSchema, from: z.enum(FULFILLMENT_STEPS).optional() }),
   read: readForUnpacking,
   apply(context) {
     const { records, input, actor } = context;
     const order = requireRecord(records, "orders", input.id);
     assertCanCancel(actor);
     assertNotCancelled(order);
+    assertNotShippedSince(order, input.from);
     return releaseStock(changeStatus(order, "cancelled", context), context);
   },
   describe: ({ input, records }) =>

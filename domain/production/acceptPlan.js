@@ -23,8 +23,8 @@ export const acceptPlan = {
     dueBy: createDateSchema("Due date"),
     roastDate: createDateSchema("Roast date"),
   }),
-  async read(source, { id }) {
-    const productIds = await readPlan(source);
+  async read(source, { id, roastDate }) {
+    const productIds = await readPlan(source, roastDate);
     await source.load(
       "productionOrders",
       productIds.map((productId) => deriveLoadId(id, productId, 0)),
@@ -53,6 +53,7 @@ export const acceptPlan = {
         lotId: getSoleLotId(load.inputs),
         roastDate: input.roastDate,
         state: "planned",
+        startedAt: null,
         batchId: null,
       })),
     );

@@ -2,8 +2,15 @@ import { isUntraced } from "../orders/orderState.js";
 import { groupBy } from "../values/collections.js";
 import { getZonedDate } from "../values/dates.js";
 import { isPositive } from "../values/decimal.js";
+import { setCountedKg } from "./batch.js";
 import { listSharingProductIds } from "./sharedStock.js";
-import { addKg, getMinKg, subtractKg, sumKg } from "./weights.js";
+import {
+  addKg,
+  getMinKg,
+  removeRoundingError,
+  subtractKg,
+  sumKg,
+} from "./weights.js";
 
 // Only this module moves weight between a batch and an order. `overlay` is a
 // RecordSet on the command's records. The order's `version` is left alone: a
@@ -46,16 +53,27 @@ function saveAllocations(overlay, order, batch, allocations) {
   });
 }
 
+export function listUntracedAllocations({ allocations }, productIds) {
+  return allocations
+    .filter(isUntraced)
+    .filter(({ productId }) => productIds.includes(productId));
+}
+
 /** Covers as much of an order's untraced weight as the batch has on hand. */
-export function allocateBatch(overlay, orderId, batchId) {
+export function allocateBatch(overlay, orderId, batchId, roastery) {
   const order = overlay.get("orders", orderId);
-  const batch = overlay.get("roastedStock", batchId);
-  const productIds = listSharingProductIds(overlay, batch.productId);
+  const stored = overlay.get("roastedStock", batchId);
+  const untraced = listUntracedAllocations(
+    order,
+    listSharingProductIds(overlay, stored.productId),
+  );
+  const batch = setCountedKg(
+    stored,
+    removeRoundingError(stored.onHandKg, sumKg(untraced), roastery),
+  );
   let availableKg = batch.onHandKg;
   const allocations = order.allocations.flatMap((allocation) => {
-    if (!isUntraced(allocation) || !productIds.includes(allocation.productId)) {
-      return allocation;
-    }
+    if (!untraced.includes(allocation)) return allocation;
     const kg = getMinKg(allocation.kg, availableKg);
     availableKg = subtractKg(availableKg, kg);
     return [

@@ -1,8 +1,22 @@
+import { Refusal } from "../changes/Refusal.js";
+import { requireRecord } from "../records/guards.js";
 import { countDaysBetween } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
 import { addKg, getExcessKg, getMinKg, subtractKg } from "./weights.js";
 
 const LOSS_TOLERANCE_PCT = 2;
+
+/** The weights of a batch that holds no coffee and used no green. */
+export const EMPTY_BATCH = {
+  greenKg: null,
+  roastedKg: "0.000",
+  onHandKg: "0.000",
+  countDeltaKg: "0.000",
+  writtenOffKg: "0.000",
+  emptiedOn: null,
+  inputs: [],
+  draws: [],
+};
 
 /** `takeNumber` returns null on a device: only the server numbers batches. */
 function takeBatchNumber(takeNumber) {
@@ -14,6 +28,17 @@ export const getBatchTitle = (batch) => batch.number ?? "New batch";
 
 export function describeBatch(records, batchId) {
   return records.get("roastedStock", batchId)?.number ?? "a new batch";
+}
+
+export const isVoided = ({ history }) => history.at(-1).event === "voided";
+
+/** The batch, if it exists and can still change. */
+export function requireBatch(records, batchId) {
+  const batch = requireRecord(records, "roastedStock", batchId);
+  if (isVoided(batch)) {
+    throw new Refusal("batch_voided", "This batch was voided");
+  }
+  return batch;
 }
 
 export function isFresh(batch, date, { freshnessDays }) {
@@ -37,6 +62,9 @@ export function isLossUnusual(roast) {
   );
   return deviationPct.abs().gt(LOSS_TOLERANCE_PCT);
 }
+
+export const isCounted = ({ history }) =>
+  history.some(({ event }) => event === "counted");
 
 export function isCountedAfter(batch, timestamp) {
   return batch.history.some(
@@ -86,16 +114,11 @@ export function addBatchEvent(
 export function buildBatch(fields, context) {
   const { roastedKg, greenKg } = fields;
   const batch = {
+    ...EMPTY_BATCH,
     number: takeBatchNumber(context.takeNumber),
     roastedAt: null,
-    greenKg: null,
     expectedLossPct: null,
     onHandKg: roastedKg,
-    countDeltaKg: "0.000",
-    writtenOffKg: "0.000",
-    emptiedOn: null,
-    inputs: [],
-    draws: [],
     history: [],
     ...fields,
   };

@@ -8,6 +8,7 @@ import {
 } from "./productionOrder.js";
 import { countBatch, writeOffBatch } from "./shelfCommands.js";
 import { dropProductionOrder, startRoast } from "./stateCommands.js";
+import { voidBatch } from "./voidBatch.js";
 
 export const PRODUCTION_COMMANDS = [
   acceptPlan,
@@ -21,4 +22,5 @@ export const PRODUCTION_COMMANDS = [
   correctOpeningBatch,
   countBatch,
   writeOffBatch,
+  voidBatch,
 ];

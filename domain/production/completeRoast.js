@@ -11,11 +11,10 @@ import {
   readProductionOrder,
   resolveProductionOrder,
 } from "./resolveProductionOrder.js";
+import { assertNotInFuture, getRoastTime } from "./roastTime.js";
 import {
-  assertNotInFuture,
   buildRoastWeights,
   consumeGreen,
-  getRoastTime,
   ROAST_FIELDS,
 } from "./roastWeights.js";
 import { readUntracedOrders, settleUntracedOrders } from "./settlement.js";
@@ -87,7 +86,7 @@ export const completeRoast = {
         productId: product.id,
         expectedLossPct: product.roastLossPct,
         roastDate,
-        roastedAt: getRoastTime(input.roastDate, context),
+        roastedAt: getRoastTime(input.roastDate, context, productionOrder),
       },
       context,
     );

@@ -1,13 +1,7 @@
-import { DAY_MS } from "../values/dates.js";
+import { DAY_MS, listUtcDates } from "../values/dates.js";
 
 // Bounds the lookup: the most days between a packing step and a count that matters.
 const COUNT_WINDOW_DAYS = 14;
-
-function listUtcDates(startMs, dayCount) {
-  return Array.from({ length: dayCount }, (_, index) =>
-    new Date(startMs + index * DAY_MS).toISOString().slice(0, 10),
-  );
-}
 
 /** Starts a day early, because the commit's clock was read before this one. */
 export function readEmptiedBatches(source, packedAt) {

@@ -1,20 +1,17 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { assertUnusedId, requireRecord } from "../records/guards.js";
+import { assertUnusedId } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { idSchema } from "../values/schemas.js";
-import { buildBatch, describeBatch } from "./batch.js";
+import { buildBatch, describeBatch, requireBatch } from "./batch.js";
 import {
   assertCoffee,
   coffeeIdSchema,
   roastDateSchema,
 } from "./productionOrder.js";
 import { readForRevision, reviseBatch } from "./reviseBatch.js";
-import {
-  assertNotInFuture,
-  batchNoteSchema,
-  roastedKgSchema,
-} from "./roastWeights.js";
+import { assertNotInFuture } from "./roastTime.js";
+import { batchNoteSchema, roastedKgSchema } from "./roastWeights.js";
 import { getStockProduct, readSharedStock } from "./sharedStock.js";
 
 const OPENING_FIELDS = {
@@ -66,7 +63,7 @@ export const correctOpeningBatch = {
   read: readForRevision,
   apply(context) {
     const { records, input } = context;
-    const batch = requireRecord(records, "roastedStock", input.id);
+    const batch = requireBatch(records, input.id);
     if (batch.greenKg !== null) {
       throw new Refusal(
         "roasted_batch",

@@ -1,17 +1,10 @@
-import { describeOrder } from "../orders/orderIdentity.js";
 import { getStockProductId } from "../products/coffee.js";
 import { getUnitKg } from "../products/units.js";
 import { requireRecord } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { toKg } from "../values/decimal.js";
+import { allocateBatch, getPackingDate } from "./allocations.js";
 import {
-  allocateBatch,
-  deallocateBatch,
-  getPackingDate,
-  listBatchIds,
-} from "./allocations.js";
-import {
-  addBatchEvent,
   isCountedAfter,
   isFresh,
   reconcileWithCount,
@@ -24,7 +17,7 @@ import {
   listSharingProductIds,
   readSharedStock,
 } from "./sharedStock.js";
-import { getMinKg, sumKg } from "./weights.js";
+import { getMinKg } from "./weights.js";
 
 /** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
 export function listRequirements(records, order) {
@@ -37,17 +30,17 @@ export function listRequirements(records, order) {
 }
 
 /** Weight that a count after the packing found missing is drawn first. */
-function drawBatch(overlay, { id: orderId, packedAt }, batchId) {
+function drawBatch(overlay, { id: orderId, packedAt }, batchId, roastery) {
   const batch = overlay.get("roastedStock", batchId);
   if (!isCountedAfter(batch, packedAt)) {
-    allocateBatch(overlay, orderId, batchId);
+    allocateBatch(overlay, orderId, batchId, roastery);
     return;
   }
   overlay.put(
     "roastedStock",
     reconcileWithCount(batch, batch.roastedKg, packedAt),
   );
-  allocateBatch(overlay, orderId, batchId);
+  allocateBatch(overlay, orderId, batchId, roastery);
   const drawn = overlay.get("roastedStock", batchId);
   const onHandKg = getMinKg(drawn.onHandKg, batch.onHandKg);
   overlay.put("roastedStock", setCountedKg(drawn, onHandKg));
@@ -81,7 +74,7 @@ export function drawStock(overlay, orderId, roastery, emptiedBatches = []) {
     (batch) => !isFresh(batch, packingDate, roastery),
   );
   for (const { id } of [...freshBatches, ...staleBatches]) {
-    drawBatch(overlay, order, id);
+    drawBatch(overlay, order, id, roastery);
   }
 }
 
@@ -102,40 +95,5 @@ export function packOrder(order, { records, roastery, at }) {
   }));
   overlay.put("orders", { ...order, packedAt: at, allocations });
   drawStock(overlay, order.id, roastery, listEmptiedBatches(records, at));
-  return { records: overlay.toDelta().records };
-}
-
-export async function readForUnpacking(source, { id }) {
-  const [order] = await source.load("orders", [id]);
-  await source.load("roastedStock", listBatchIds(order?.allocations ?? []));
-}
-
-function returnToBatch(overlay, order, batch, context) {
-  const { id: orderId, packedAt, allocations } = order;
-  deallocateBatch(overlay, orderId, batch.id);
-  const refilled = overlay.get("roastedStock", batch.id);
-  if (order.status === "cancelled") {
-    const kg = sumKg(allocations.filter(({ batchId }) => batchId === batch.id));
-    const input = { note: `Cancelled ${describeOrder(overlay, orderId)}` };
-    const entry = { event: "returned", kg, packedAt };
-    overlay.put(
-      "roastedStock",
-      addBatchEvent(refilled, entry, { ...context, input }),
-    );
-  } else if (isCountedAfter(batch, context.at)) {
-    // An undone step never took coffee off the shelf, so the count includes it.
-    overlay.put("roastedStock", setCountedKg(refilled, batch.onHandKg));
-  }
-}
-
-/** The delta that returns exactly what `packOrder` recorded on `order`. */
-export function unpackOrder(order, context) {
-  const overlay = new RecordSet(context.records);
-  for (const batchId of listBatchIds(order.allocations)) {
-    // A device may have pruned the batch.
-    const batch = overlay.get("roastedStock", batchId);
-    if (batch) returnToBatch(overlay, order, batch, context);
-  }
-  overlay.put("orders", { ...order, packedAt: null, allocations: [] });
   return { records: overlay.toDelta().records };
 }

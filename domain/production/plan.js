@@ -5,15 +5,13 @@ import { Big } from "../values/decimal.js";
 import { isFresh } from "./batch.js";
 import { calculateChargedKg, countLoads } from "./charges.js";
 import { listRequirements } from "./packing.js";
-import {
-  listActiveProductionOrders,
-  listBatchesInStock,
-  readSharedStock,
-} from "./sharedStock.js";
+import { getPlannedSupply, readPlannedSupply } from "./plannedSupply.js";
+import { listBatchesInStock, readSharedStock } from "./sharedStock.js";
 import {
   addKg,
   calculateRoastedKg,
   getExcessKg,
+  removeRoundingError,
   splitByRecipe,
   splitKg,
   subtractKg,
@@ -29,8 +27,11 @@ export function listDueOrders(records, dueBy) {
 }
 
 /** Loads what `buildPlan` reads, and resolves to the ids of the ordered coffees. */
-export async function readPlan(source) {
-  const orders = await source.loadBy("orders", "demandKey", [OPEN_DEMAND_KEY]);
+export async function readPlan(source, roastDate) {
+  const [orders] = await Promise.all([
+    source.loadBy("orders", "demandKey", [OPEN_DEMAND_KEY]),
+    readPlannedSupply(source, roastDate),
+  ]);
   const lines = orders.flatMap((order) => order.lines);
   return readSharedStock(
     source,
@@ -40,24 +41,25 @@ export async function readPlan(source) {
 
 function planCoffee(records, product, demand, { roastDate, roastery }) {
   const batches = listBatchesInStock(records, product.id);
-  const productionOrders = listActiveProductionOrders(records, product.id);
+  const supply = getPlannedSupply(records, product.id, { roastDate, roastery });
   const orderedKg = sumKg(demand);
   const freshKg = sumKg(
     batches.filter((batch) => isFresh(batch, roastDate, roastery)),
     "onHandKg",
   );
-  const plannedKg = sumKg(productionOrders, "targetKg");
-  const shortKg = getExcessKg(orderedKg, addKg(freshKg, plannedKg));
+  const shortKg = getExcessKg(
+    orderedKg,
+    removeRoundingError(addKg(freshKg, supply.plannedKg), orderedKg, roastery),
+  );
   const loadCount = countLoads(shortKg, product);
   const greenKg = calculateChargedKg(shortKg, product, roastery, loadCount);
   return {
+    ...supply,
     product,
     demand,
-    productionOrders,
     orderedKg,
     freshKg,
     staleKg: subtractKg(sumKg(batches, "onHandKg"), freshKg),
-    plannedKg,
     shortKg,
     greenKg,
     inputs: splitByRecipe(greenKg, product.recipe),

@@ -79,7 +79,7 @@ export const { create: createProductionOrder, update: updateProductionOrder } =
       roastDate: roastDateSchema,
     },
     createOnlyFields: { state: z.enum(["planned", "roasting", "done"]) },
-    defaults: { lotId: null, state: "planned", batchId: null },
+    defaults: { lotId: null, state: "planned", startedAt: null, batchId: null },
     readReferences: (source, { productId, lotId }) =>
       Promise.all([
         readSharedStock(source, [productId]),

@@ -48,6 +48,7 @@ export function resolveProductionOrder(
     targetKg,
     roastDate,
     state: "planned",
+    startedAt: null,
     batchId: null,
     ...planInputs(overlay, { productId, targetKg: targetKg ?? 0 }, roastery),
   };

@@ -5,9 +5,9 @@ import {
   deallocateBatch,
   getPackingDate,
 } from "./allocations.js";
-import { addBatchEvent } from "./batch.js";
+import { addBatchEvent, isCounted, setCountedKg } from "./batch.js";
 import { drawStock } from "./packing.js";
-import { assertNotInFuture } from "./roastWeights.js";
+import { assertNotInFuture } from "./roastTime.js";
 import { readUntracedOrders, settleUntracedOrders } from "./settlement.js";
 import { readSharedStock } from "./sharedStock.js";
 import { addKg, getExcessKg, getMinKg, subtractKg } from "./weights.js";
@@ -79,7 +79,8 @@ function deallocateInvalidDraws(overlay, { id, draws, roastDate }, roastery) {
 
 /**
  * Stores the batch in `overlay` with corrected `weights` and the input's
- * `roastDate`. Orders that it cannot have filled draw on other batches.
+ * `roastDate`. Orders that it cannot have filled draw on other batches. A batch
+ * that was weighed keeps its `onHandKg`.
  */
 export function reviseBatch(overlay, previous, weights, context) {
   const { input, roastery } = context;
@@ -103,10 +104,14 @@ export function reviseBatch(overlay, previous, weights, context) {
     roastery,
   ).reverse()) {
     if (getPackingDate(overlay.get("orders", orderId), roastery) >= roastDate) {
-      allocateBatch(overlay, orderId, batch.id);
+      allocateBatch(overlay, orderId, batch.id, roastery);
     }
     drawStock(overlay, orderId, roastery);
   }
   if (batch.greenKg !== null) settleUntracedOrders(overlay, batch.id, roastery);
+  if (isCounted(previous)) {
+    const settled = overlay.get("roastedStock", batch.id);
+    overlay.put("roastedStock", setCountedKg(settled, previous.onHandKg));
+  }
   return overlay.get("roastedStock", batch.id);
 }

@@ -4,7 +4,6 @@ import { applyAdjustments } from "../inventory/applyAdjustment.js";
 import { MAX_ADJUSTMENT_KG, MAX_NOTE_LENGTH } from "../limits.js";
 import { MAX_BLEND_LOTS } from "../products/coffee.js";
 import { requireRecord } from "../records/guards.js";
-import { getZonedDate, getZonedNoon } from "../values/dates.js";
 import { Big, isPositive } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
 import {
@@ -57,28 +56,6 @@ export function buildRoastWeights({ inputs, roastedKg }) {
     );
   }
   return { inputs: sumKgBy(inputs, "lotId"), greenKg, roastedKg };
-}
-
-export function assertNotInFuture(roastDate, { at, roastery }) {
-  if (roastDate > getZonedDate(at, roastery.timeZone)) {
-    throw createFieldRefusal(
-      "invalid_input",
-      "roastDate",
-      "Roast date cannot be in the future",
-    );
-  }
-}
-
-/** When the green left stock: `at`, or noon of an earlier `roastDate`. */
-export function getRoastTime(roastDate, { at, roastery: { timeZone } }) {
-  const isBackdated = roastDate && roastDate < getZonedDate(at, timeZone);
-  return isBackdated ? getZonedNoon(roastDate, timeZone) : at;
-}
-
-/** The `roastedAt` of `batch` after a correction that may change its date. */
-export function getCorrectedRoastTime(batch, roastDate, context) {
-  const isRedated = roastDate && roastDate !== batch.roastDate;
-  return isRedated ? getRoastTime(roastDate, context) : batch.roastedAt;
 }
 
 /** The signed `{lotId, kg}` that `inputs` use beyond `previousInputs`. */

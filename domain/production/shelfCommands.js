@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
-import { requireRecord } from "../records/guards.js";
 import { Big, isPositive } from "../values/decimal.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
 import {
@@ -9,6 +8,7 @@ import {
   describeBatch,
   isCountedAfter,
   reconcileWithCount,
+  requireBatch,
   setCountedKg,
 } from "./batch.js";
 import { batchNoteSchema } from "./roastWeights.js";
@@ -28,7 +28,7 @@ function defineShelfCommand({ minKg, event, updateBatch, ...command }) {
     read: (source, { id }) => source.load("roastedStock", [id]),
     apply(context) {
       const { id, kg } = context.input;
-      const previous = requireRecord(context.records, "roastedStock", id);
+      const previous = requireBatch(context.records, id);
       const batch = updateBatch(previous, kg, context.at);
       return {
         records: {

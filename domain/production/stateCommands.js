@@ -35,7 +35,11 @@ export const startRoast = {
     if (productionOrder.state !== "planned") {
       return { records: { productionOrders: [productionOrder] } };
     }
-    overlay.put("productionOrders", { ...productionOrder, state: "roasting" });
+    overlay.put("productionOrders", {
+      ...productionOrder,
+      state: "roasting",
+      startedAt: at,
+    });
     return overlay.toDelta();
   },
   describe: (context) => `Start ${describeRoast(context)}`,

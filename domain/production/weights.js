@@ -1,6 +1,9 @@
 import { groupBy } from "../values/collections.js";
 import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
 
+// Less than an ounce, and more than rounding 50 order lines to grams adds up to.
+const MAX_ROUNDING_ERROR_KG = "0.025";
+
 export const addKg = (left, right) => toKg(Big(left).plus(right));
 
 export const subtractKg = (left, right) => toKg(Big(left).minus(right));
@@ -11,6 +14,15 @@ export const getMinKg = (left, right) =>
 /** The amount by which `kg` exceeds `limitKg`, or 0. */
 export const getExcessKg = (kg, limitKg) =>
   subtractKg(kg, getMinKg(kg, limitKg));
+
+/** `requiredKg` if only the rounding of pounds to grams separates `availableKg` from it. */
+export function removeRoundingError(availableKg, requiredKg, { weightUnit }) {
+  const isRoundingError =
+    weightUnit === "lb" &&
+    isPositive(availableKg) &&
+    Big(availableKg).minus(requiredKg).abs().lte(MAX_ROUNDING_ERROR_KG);
+  return isRoundingError ? requiredKg : availableKg;
+}
 
 export function sumKg(items, field = "kg") {
   return toKg(sumDecimals(items.map((item) => item[field])));

@@ -84,6 +84,12 @@ export function shiftDate(date, dayCount) {
   return fromLocalDate(addDays(toLocalDate(date), dayCount));
 }
 
+export function listUtcDates(startMs, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) =>
+    new Date(startMs + index * DAY_MS).toISOString().slice(0, 10),
+  );
+}
+
 export function countDaysBetween(startDate, endDate) {
   // A date parses as UTC midnight, so every day has the same length.
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;

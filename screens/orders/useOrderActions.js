@@ -70,7 +70,7 @@ export function useOrderActions(order) {
 
     async requestCancellation() {
       if (!(await askConfirmation(buildCancelPrompt(order)))) return;
-      await engine.submitChange(cancelOrder, { id });
+      await engine.submitChange(cancelOrder, { id, from: fulfillment });
       showToast(`${orderName} is cancelled`);
     },
   };

@@ -1,13 +1,15 @@
-import { getBatchTitle } from "@drumside/domain/production/batch.js";
+import { getBatchTitle, isVoided } from "@drumside/domain/production/batch.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import MenuRow from "../../../components/MenuRow.js";
+import Pill from "../../../components/Pill.js";
 import RecordPills from "../../../components/RecordPills.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import { statuses } from "../../../theme/index.js";
 import MenuCard from "../../backOffice/MenuCard.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import FreshnessPill from "../FreshnessPill.js";
@@ -18,6 +20,7 @@ import RowsCard from "../RowsCard.js";
 import { useProductLabel } from "../useProductLabel.js";
 import BatchButtons from "./BatchButtons.js";
 import BatchEventRow from "./BatchEventRow.js";
+import VoidBatchButton from "./VoidBatchButton.js";
 
 function BatchSummary({ batch }) {
   const { formatDate, formatWeight } = useFormat();
@@ -36,7 +39,11 @@ function BatchSummary({ batch }) {
         }}
       />
       <RecordPills record={batch}>
-        <FreshnessPill batch={batch} />
+        {isVoided(batch) ? (
+          <Pill {...statuses.batchEvent.voided} />
+        ) : (
+          <FreshnessPill batch={batch} />
+        )}
         {batch.greenKg !== null && <LossPill roast={batch} />}
       </RecordPills>
     </Card>
@@ -64,7 +71,7 @@ export default function BatchDetailScreen({ route }) {
   const { batchId, mode } = route.params;
   const batch = useRecord("roastedStock", batchId);
   if (!batch) return <MissingRecordScreen noun="batch" />;
-  const isEditable = mode === "edit";
+  const isEditable = mode === "edit" && !isVoided(batch);
   const coffeeLink = {
     icon: "flame-outline",
     title: "Coffee and recipe",
@@ -96,6 +103,7 @@ export default function BatchDetailScreen({ route }) {
         )}
       />
       {isEditable && <MenuCard links={[coffeeLink]} />}
+      {isEditable && <VoidBatchButton batch={batch} />}
     </StackScreen>
   );
 }

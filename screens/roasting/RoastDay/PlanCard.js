@@ -47,7 +47,7 @@ function listArithmetic(row, records, { formatNumber }) {
 export default function PlanCard({ row, dueBy }) {
   const format = useFormat();
   const records = useRecordSet();
-  const { product, staleKg, productionOrders } = row;
+  const { product, staleKg, packedKg, productionOrders } = row;
   const title = getProductLabel(product);
   const laterKg = sumKg(
     productionOrders.filter(({ roastDate }) => roastDate > dueBy),
@@ -65,6 +65,12 @@ export default function PlanCard({ row, dueBy }) {
       {isPositive(staleKg) && (
         <AppText variant="secondary">
           {format.formatWeight(staleKg)} of stale stock is not counted.
+        </AppText>
+      )}
+      {isPositive(packedKg) && (
+        <AppText variant="secondary">
+          {format.formatWeight(packedKg)} of the planned roasts is already
+          packed.
         </AppText>
       )}
       {isPositive(laterKg) && (

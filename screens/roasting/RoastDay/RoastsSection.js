@@ -1,10 +1,11 @@
+import { isVoided } from "@drumside/domain/production/batch.js";
 import { compareStrings } from "@drumside/domain/values/collections.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ProgressBar from "../../../components/ProgressBar.js";
 import RecordList from "../../../components/RecordList.js";
 import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecords } from "../../../hooks/useRecords.js";
+import { useRecords, useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
 import RoastCard from "./RoastCard.js";
 
@@ -12,6 +13,11 @@ const STATE_RANKS = { roasting: 0, planned: 1, done: 2 };
 
 const getSortKey = ({ state, roastDate, productId }) =>
   STATE_RANKS[state] + roastDate + productId;
+
+function isBatchVoided(records, batchId) {
+  const batch = records.get("roastedStock", batchId);
+  return Boolean(batch) && isVoided(batch);
+}
 
 function DayProgress({ productionOrders }) {
   const doneCount = productionOrders.filter(
@@ -33,8 +39,10 @@ function DayProgress({ productionOrders }) {
 
 export default function RoastsSection() {
   const { today } = useFormat();
+  const records = useRecordSet();
   const productionOrders = useRecords("productionOrders")
     .filter(({ state, roastDate }) => state !== "done" || roastDate === today)
+    .filter(({ batchId }) => !isBatchVoided(records, batchId))
     .sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)));
   const dueOrders = productionOrders.filter(
     ({ roastDate }) => roastDate <= today,

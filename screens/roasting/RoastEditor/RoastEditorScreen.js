@@ -55,7 +55,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
     failedChange,
     onSaved: handleSaved,
   });
-  const shortfalls = useShortfalls(form.control, batch);
+  const shortfalls = useShortfalls(form.control, { productionOrder, batch });
   const promptingForm = useShortfallPrompt(form, shortfalls);
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const isAlreadyRecorded =

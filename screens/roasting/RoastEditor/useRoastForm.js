@@ -1,9 +1,11 @@
 import { completeRoast } from "@drumside/domain/production/completeRoast.js";
 import { correctRoast } from "@drumside/domain/production/correctRoast.js";
+import { getStartDate } from "@drumside/domain/production/roastTime.js";
 import { useState } from "react";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useServices } from "../../../hooks/useServices.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 
 const EMPTY_INPUTS = [{ lotId: null, kg: null }];
 
@@ -16,6 +18,7 @@ export function useRoastForm({
 }) {
   const { today } = useFormat();
   const [newId] = useState(useServices().createId);
+  const startDate = getStartDate(productionOrder, useRoastery());
   const record = batch ?? productionOrder;
 
   function toFields(values) {
@@ -33,7 +36,7 @@ export function useRoastForm({
       targetKg: productionOrder?.targetKg,
       inputs: record?.inputs.length > 0 ? record.inputs : EMPTY_INPUTS,
       roastedKg: batch?.roastedKg ?? productionOrder?.targetKg ?? null,
-      roastDate: batch?.roastDate ?? today,
+      roastDate: batch?.roastDate ?? startDate ?? today,
       note: null,
       correctedLotIds: [],
       ...failedChange?.payload,

@@ -1,7 +1,9 @@
 import {
-  calculateUsage,
   getCorrectedRoastTime,
   getRoastTime,
+} from "@drumside/domain/production/roastTime.js";
+import {
+  calculateUsage,
   listShortfalls,
 } from "@drumside/domain/production/roastWeights.js";
 import { useWatch } from "react-hook-form";
@@ -10,7 +12,7 @@ import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { useValidInputs } from "./useValidInputs.js";
 
 /** A `{lot, kg}` for each lot that has less on hand than the form's roast uses. */
-export function useShortfalls(control, batch) {
+export function useShortfalls(control, { productionOrder, batch }) {
   const context = { at: useEngine().getServerTime(), roastery: useRoastery() };
   const roastDate = useWatch({ control, name: "roastDate" });
   const usage = calculateUsage(useValidInputs(control), batch?.inputs);
@@ -19,6 +21,6 @@ export function useShortfalls(control, batch) {
     usage,
     batch
       ? getCorrectedRoastTime(batch, roastDate, context)
-      : getRoastTime(roastDate, context),
+      : getRoastTime(roastDate, context, productionOrder),
   );
 }

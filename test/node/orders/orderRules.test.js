@@ -174,3 +174,17 @@ test("a line without an id can take the position of a line that moved up", async
   });
   assert.equal(edited.total, "50.00");
 });
+
+for (const [from, fulfillment, expectedStatus] of [
+  ["unfulfilled", "packed", 200],
+  ["packed", "shipped", 422],
+  ["shipped", "delivered", 200],
+]) {
+  test(`cancelling an order that was seen ${from} and is now ${fulfillment} answers ${expectedStatus}`, async () => {
+    const { id } = await addConfirmedOrder({ fulfillment });
+    const [{ status }] = await runChanges([
+      { command: cancelOrder, fields: { id, from } },
+    ]);
+    assert.equal(status, expectedStatus);
+  });
+}

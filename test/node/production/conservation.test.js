@@ -65,6 +65,7 @@ const FIELD_BUILDERS = {
   }),
   countBatch: createBatchFields,
   writeOffBatch: createBatchFields,
+  voidBatch: ({ pickRecord }) => ({ id: pickRecord("roastedStock").id }),
   countStock: ({ pickRecord, grams }) => ({
     lotId: pickRecord("lots").id,
     countedKg: formatKg(grams * 5),
@@ -89,8 +90,11 @@ const stepArbitrary = fc.record({
   flag: fc.boolean(),
 });
 
-async function createBusyRoastery() {
-  const scenario = await createRoastingScenario({ freshnessDays: 4 });
+async function createBusyRoastery(weightUnit) {
+  const scenario = await createRoastingScenario({
+    freshnessDays: 4,
+    weightUnit,
+  });
   const blend = await scenario.addCoffee([
     scenario.lot,
     await scenario.addLot(),
@@ -174,8 +178,9 @@ test("green and roasted weight are conserved to the gram over random days", asyn
   const acceptedNames = new Set();
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 40, maxLength: 60 }),
-    async (steps) => {
-      const { records, runChanges } = await createBusyRoastery();
+    fc.constantFrom("kg", "lb"),
+    async (steps, weightUnit) => {
+      const { records, runChanges } = await createBusyRoastery(weightUnit);
       const packedGramsById = new Map();
       for (const { commandName, index, day, delayDays, ...step } of steps) {
         function pickRecord(kind, offset = 0) {

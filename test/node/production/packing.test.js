@@ -155,3 +155,27 @@ test("a batch count that syncs late keeps what a cancellation returned after it"
   await scenario.runCommand(countBatch, { id, kg: "8", at: getMarchTime(22) });
   assert.equal(scenario.getShelfKg({ id }), "10.000");
 });
+
+test("a cancellation that syncs late leaves a later batch count as it is", async () => {
+  const { runCommand, ...scenario } = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("10", 20);
+  const order = await scenario.addPackedOrder(4, 21);
+  await runCommand(countBatch, { id, kg: "10", at: getMarchTime(23) });
+  await runCommand(cancelOrder, { id: order.id, at: getMarchTime(22) });
+  assert.equal(scenario.getShelfKg({ id }), "10.000");
+});
+
+test("a cancellation that syncs late settles only orders packed after it", async () => {
+  const scenario = await createRoastingScenario();
+  const batch = await scenario.addOpeningBatch("10", 20);
+  const { id } = await scenario.addPackedOrder(10, 21);
+  const orders = [
+    await scenario.addPackedOrder(1, 22),
+    await scenario.addPackedOrder(2, 24),
+  ];
+  await scenario.runCommand(cancelOrder, { id, at: getMarchTime(23) });
+  assert.deepEqual(orders.flatMap(scenario.listAllocations), [
+    [null, "1.000"],
+    [batch.id, "2.000"],
+  ]);
+});

@@ -214,3 +214,11 @@ test("an undo that syncs after a later batch count is not added again", async ()
   await scenario.runCommand(undoAdvance, { id: order.id, undoOf, at });
   assert.equal(scenario.getShelfKg({ id }), "10.000");
 });
+
+test("correcting a roast upwards leaves a batch that was weighed as empty", async () => {
+  const scenario = await createRoastingScenario();
+  const batch = await scenario.recordRoast("15", "12");
+  await scenario.runCommand(countBatch, { id: batch.id, kg: "0" });
+  await correctWeights(scenario, batch, "15", "12.8");
+  assert.equal(scenario.getShelfKg(batch), "0.000");
+});

@@ -1,4 +1,5 @@
 import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
+import { startRoast } from "@drumside/domain/production/stateCommands.js";
 import { screen } from "@testing-library/react-native";
 import {
   fillField,
@@ -105,6 +106,19 @@ testScreen(
   },
 );
 
+testScreen("RoastEditor", "dates a roast by its start", async (phone) => {
+  const { productionOrderId } = await addPlannedRoast(phone.roastery);
+  await phone.roastery.runCommand(startRoast, {
+    id: productionOrderId,
+    at: "2025-03-29T14:00:00Z",
+  });
+  await phone.openScreen({ productionOrderId });
+  await pressButton("Save roast");
+  await phone.expectStoredRecords("roastedStock", [
+    { roastDate: "2025-03-29" },
+  ]);
+});
+
 testScreen("Coffees", "opens a coffee's recipe", async (phone) => {
   await addLotAndCoffee(phone.roastery);
   await phone.openScreen();
@@ -131,6 +145,14 @@ testScreen("BatchDetail", "writes off part of a batch", async (phone) => {
   await fillField("Weight to write off", "1");
   await pressButton("Save write-off");
   await phone.expectStoredRecords("roastedStock", [{ onHandKg: "2.500" }]);
+});
+
+testScreen("BatchDetail", "voids a batch", async (phone) => {
+  const { batch } = await addPackedOrder(phone.roastery);
+  await phone.openScreen({ batchId: batch.id, mode: "edit" });
+  await pressButton("Void this batch");
+  await pressButton("Yes, void it");
+  await phone.expectStoredRecords("roastedStock", [{ roastedKg: "0.000" }]);
 });
 
 testScreen("LotTrace", "names the lot's customers", async (phone) => {

@@ -41,9 +41,10 @@ export const ORDER_GENERATORS = {
     return { id: base.id, base };
   },
 
-  cancelOrder: ({ pickRecord }) => ({
-    id: pickRecord("orders", isOrderOpen).id,
-  }),
+  cancelOrder({ pickRecord }) {
+    const { id, fulfillment } = pickRecord("orders", isOrderOpen);
+    return { id, from: fulfillment };
+  },
 
   advanceOrder({ pickRecord }) {
     const { id, fulfillment } = pickRecord("orders", isInProgress);

@@ -68,4 +68,6 @@ export const ROASTING_GENERATORS = {
   countBatch: drawShelfChange,
 
   writeOffBatch: drawShelfChange,
+
+  voidBatch: ({ pickRecord }) => ({ id: pickRecord("roastedStock").id }),
 };

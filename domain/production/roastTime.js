@@ -1,0 +1,37 @@
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { getZonedDate, getZonedNoon } from "../values/dates.js";
+
+export function assertNotInFuture(roastDate, { at, roastery }) {
+  if (roastDate > getZonedDate(at, roastery.timeZone)) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "roastDate",
+      "Roast date cannot be in the future",
+    );
+  }
+}
+
+/** The date on which `productionOrder` was started, or null. */
+export function getStartDate(productionOrder, { timeZone }) {
+  const startedAt = productionOrder?.startedAt;
+  return startedAt ? getZonedDate(startedAt, timeZone) : null;
+}
+
+/**
+ * When the green left stock: the start of a `productionOrder` that was started
+ * on `roastDate`, noon of an earlier `roastDate`, or else `at`.
+ */
+export function getRoastTime(roastDate, { at, roastery }, productionOrder) {
+  const today = getZonedDate(at, roastery.timeZone);
+  const date = roastDate ?? today;
+  if (date === getStartDate(productionOrder, roastery)) {
+    return productionOrder.startedAt;
+  }
+  return date < today ? getZonedNoon(date, roastery.timeZone) : at;
+}
+
+/** The `roastedAt` of `batch` after a correction that may change its date. */
+export function getCorrectedRoastTime(batch, roastDate, context) {
+  const isRedated = roastDate && roastDate !== batch.roastDate;
+  return isRedated ? getRoastTime(roastDate, context) : batch.roastedAt;
+}

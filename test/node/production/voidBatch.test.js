@@ -1,0 +1,43 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { countBatch } from "@drumside/domain/production/shelfCommands.js";
+import { voidBatch } from "@drumside/domain/production/voidBatch.js";
+import { createRoastingScenario } from "../../support/roastingScenario.js";
+
+test("voiding a roast returns its green and empties its batch", async () => {
+  const scenario = await createRoastingScenario();
+  const { id } = await scenario.recordRoast("12", "10");
+  await scenario.runCommand(voidBatch, { id });
+  assert.equal(scenario.getGreenKg(), "100.000");
+  assert.equal(scenario.getShelfKg({ id }), "0.000");
+});
+
+test("voiding a roast withdraws the correction that was saved with it", async () => {
+  const { lot, ...scenario } = await createRoastingScenario();
+  const { id } = await scenario.recordRoast("120", "100", {
+    correctedLotIds: [lot.id],
+  });
+  await scenario.runCommand(voidBatch, { id });
+  assert.equal(scenario.getGreenKg(), "100.000");
+});
+
+test("an order of a voided batch draws on another, and the rest is untraced", async () => {
+  const scenario = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("5", 28);
+  const other = await scenario.addOpeningBatch("3", 29);
+  const order = await scenario.addPackedOrder(4, 30);
+  await scenario.runCommand(voidBatch, { id });
+  assert.deepEqual(scenario.listAllocations(order), [
+    [other.id, "3.000"],
+    [null, "1.000"],
+  ]);
+});
+
+test("a voided batch cannot be weighed", async () => {
+  const scenario = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("5", 28);
+  await scenario.runCommand(voidBatch, { id });
+  await assert.rejects(scenario.runCommand(countBatch, { id, kg: "1" }), {
+    code: "batch_voided",
+  });
+});
