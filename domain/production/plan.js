@@ -4,9 +4,13 @@ import { compareStrings, groupBy } from "../values/collections.js";
 import { Big } from "../values/decimal.js";
 import { isFresh } from "./batch.js";
 import { calculateChargedKg, countLoads } from "./charges.js";
+import { getPackedDemandKg, readPackedDemand } from "./packedDemand.js";
 import { listRequirements } from "./packing.js";
-import { getPlannedSupply, readPlannedSupply } from "./plannedSupply.js";
-import { listBatchesInStock, readSharedStock } from "./sharedStock.js";
+import {
+  listActiveProductionOrders,
+  listBatchesInStock,
+  readSharedStock,
+} from "./sharedStock.js";
 import {
   addKg,
   calculateRoastedKg,
@@ -30,7 +34,7 @@ export function listDueOrders(records, dueBy) {
 export async function readPlan(source, roastDate) {
   const [orders] = await Promise.all([
     source.loadBy("orders", "demandKey", [OPEN_DEMAND_KEY]),
-    readPlannedSupply(source, roastDate),
+    readPackedDemand(source, roastDate),
   ]);
   const lines = orders.flatMap((order) => order.lines);
   return readSharedStock(
@@ -41,25 +45,33 @@ export async function readPlan(source, roastDate) {
 
 function planCoffee(records, product, demand, { roastDate, roastery }) {
   const batches = listBatchesInStock(records, product.id);
-  const supply = getPlannedSupply(records, product.id, { roastDate, roastery });
+  const productionOrders = listActiveProductionOrders(records, product.id);
   const orderedKg = sumKg(demand);
+  const packedKg = getPackedDemandKg(records, product.id, {
+    roastDate,
+    roastery,
+  });
   const freshKg = sumKg(
     batches.filter((batch) => isFresh(batch, roastDate, roastery)),
     "onHandKg",
   );
+  const plannedKg = sumKg(productionOrders, "targetKg");
+  const requiredKg = addKg(orderedKg, packedKg);
   const shortKg = getExcessKg(
-    orderedKg,
-    removeRoundingError(addKg(freshKg, supply.plannedKg), orderedKg, roastery),
+    requiredKg,
+    removeRoundingError(addKg(freshKg, plannedKg), requiredKg, roastery),
   );
   const loadCount = countLoads(shortKg, product);
   const greenKg = calculateChargedKg(shortKg, product, roastery, loadCount);
   return {
-    ...supply,
     product,
     demand,
+    productionOrders,
     orderedKg,
+    packedKg,
     freshKg,
     staleKg: subtractKg(sumKg(batches, "onHandKg"), freshKg),
+    plannedKg,
     shortKg,
     greenKg,
     inputs: splitByRecipe(greenKg, product.recipe),

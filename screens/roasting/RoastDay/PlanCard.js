@@ -28,6 +28,7 @@ function listArithmetic(row, records, { formatNumber }) {
   const orderCount = sumKgBy(row.demand, "orderId").length;
   const supplyRows = [
     { label: formatCount(orderCount, "order"), kg: row.orderedKg },
+    { label: "Packed before its roast", kg: row.packedKg },
     { label: "Less fresh stock", kg: row.freshKg },
     { label: "Less already planned", kg: row.plannedKg },
   ].filter(({ kg }) => isPositive(kg));
@@ -47,7 +48,7 @@ function listArithmetic(row, records, { formatNumber }) {
 export default function PlanCard({ row, dueBy }) {
   const format = useFormat();
   const records = useRecordSet();
-  const { product, staleKg, packedKg, productionOrders } = row;
+  const { product, staleKg, productionOrders } = row;
   const title = getProductLabel(product);
   const laterKg = sumKg(
     productionOrders.filter(({ roastDate }) => roastDate > dueBy),
@@ -65,12 +66,6 @@ export default function PlanCard({ row, dueBy }) {
       {isPositive(staleKg) && (
         <AppText variant="secondary">
           {format.formatWeight(staleKg)} of stale stock is not counted.
-        </AppText>
-      )}
-      {isPositive(packedKg) && (
-        <AppText variant="secondary">
-          {format.formatWeight(packedKg)} of the planned roasts is already
-          packed.
         </AppText>
       )}
       {isPositive(laterKg) && (

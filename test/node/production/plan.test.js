@@ -209,3 +209,10 @@ test("the pick list sums by product and grind", async () => {
     { grind: "Whole bean", qty: 1, orderCount: 1 },
   ]);
 });
+
+test("the plan covers untraced weight that its roast will settle first", async () => {
+  const { addOrder, addPackedOrder, getPlan } = await createRoastingScenario();
+  await addPackedOrder(6, 30);
+  await addOrder(10);
+  assert.equal(getPlan()[0].shortKg, "16.000");
+});
