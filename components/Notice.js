@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement.js";
 import { presets, radii, spacing, tones } from "../theme/index.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
@@ -6,18 +7,17 @@ import Row from "./Row.js";
 
 const DEFAULT_ICONS = { red: "alert-circle-outline", amber: "warning-outline" };
 
-// TalkBack speaks a live region, but not the role alone.
-const ALERT_PROPS = { role: "alert", "aria-live": "assertive" };
-
 export default function Notice({
   message,
   tone = "violet",
   icon = DEFAULT_ICONS[tone],
 }) {
   const { text, fill } = tones[tone];
+  const isError = tone === "red";
+  useAnnouncement(isError && message);
   return (
     <Row
-      {...(tone === "red" && ALERT_PROPS)}
+      role={isError ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: fill }]}
     >
       {icon && <Icon name={icon} size={18} color={text} />}

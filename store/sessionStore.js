@@ -6,7 +6,7 @@ import { createWorkspaceStore } from "./workspaceStore.js";
 
 /** Who is signed in. `workspace` is that user's store, or null at Sign-in. */
 export function createSessionStore(services) {
-  const { apiUrl, createApi, storage, createId } = services;
+  const { apiUrl, createApi, storage, files, createId } = services;
   const savedSession = createSavedSession(services);
   const publicApi = createApi();
 
@@ -82,6 +82,7 @@ export function createSessionStore(services) {
           .api.signOut()
           .catch(() => {});
         await closeWorkspace({ hasExpired: false });
+        files.deleteSavedFiles?.();
       },
     };
   });

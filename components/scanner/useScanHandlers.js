@@ -1,20 +1,24 @@
 import { RepeatFilter } from "@drumside/domain/codes/RepeatFilter.js";
 import { useNavigation } from "@react-navigation/native";
 import { impactAsync } from "expo-haptics";
-import { useEffect, useRef, useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
+import { IsSheetOpenContext } from "../../hooks/useSheet.js";
 import { showToast } from "../../store/toastStore.js";
 
 /** Turns camera frames and typed codes into one `onScan(text)` call at a time. */
 export function useScanHandlers(onScan) {
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
+  const isSheetOpen = use(IsSheetOpenContext);
   const [repeatFilter] = useState(() => new RepeatFilter());
   const [isBusy, setIsBusy] = useState(false);
   // In a browser, expo-camera keeps its first callback, so handlers read refs.
   const isBusyRef = useRef(false);
+  const isCoveredRef = useRef(false);
   const onScanRef = useRef(onScan);
   useEffect(() => {
+    isCoveredRef.current = isSheetOpen;
     onScanRef.current = onScan;
   });
 
@@ -36,7 +40,8 @@ export function useScanHandlers(onScan) {
 
   function handleCameraRead({ data: text }) {
     if (!navigation.isFocused() || !text?.trim()) return;
-    if (repeatFilter.checkRepeat(text, Date.now()) || isBusyRef.current) return;
+    if (repeatFilter.checkRepeat(text, Date.now())) return;
+    if (isBusyRef.current || isCoveredRef.current) return;
     repeatFilter.markScanned(text, Date.now());
     impactAsync();
     submitCode(text);

@@ -1,5 +1,5 @@
 import { createContext, use, useImperativeHandle } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,7 @@ import IconButton from "../IconButton.js";
 import IconTile from "../IconTile.js";
 import Row from "../Row.js";
 import ScreenTitle from "../screen/ScreenTitle.js";
+import SheetScrollView from "./SheetScrollView.js";
 
 /**
  * `{dismissRef, titleId}`: the Modal calls `dismissRef` on Android's back button
@@ -83,12 +84,7 @@ export default function Sheet({
         {hasOwnScroll ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
-            <Column style={presets.column}>{children}</Column>
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         )}
         {footer && (
           <Column gap={10} style={presets.column}>

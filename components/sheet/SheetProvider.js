@@ -1,11 +1,12 @@
 import { useCallback, useDeferredValue, useRef, useState } from "react";
-import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useServices } from "../../hooks/useServices.js";
 import { IsSheetOpenContext, SheetContext } from "../../hooks/useSheet.js";
 import { dismissToast } from "../../store/toastStore.js";
 import { colors } from "../../theme/index.js";
 import SheetBoundary from "../errors/SheetBoundary.js";
 import { SheetSlotContext } from "./Sheet.js";
+import SheetModal from "./SheetModal.js";
 import SheetToast from "./SheetToast.js";
 
 /**
@@ -54,13 +55,7 @@ export default function SheetProvider({ children }) {
         {children}
       </IsSheetOpenContext>
       {showsModal && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-labelledby={topSheet?.slot.titleId}
-          onRequestClose={() => topSheet?.slot.dismissRef.current()}
-        >
+        <SheetModal topSlot={topSheet?.slot}>
           {sheets.map(({ key, element, slot, focusRef }) => (
             <View
               key={key}
@@ -71,7 +66,7 @@ export default function SheetProvider({ children }) {
             </View>
           ))}
           <SheetToast />
-        </Modal>
+        </SheetModal>
       )}
     </SheetContext>
   );

@@ -31,7 +31,9 @@ export function getZonedParts(timestamp, timeZone) {
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android asks ICU for the hours 1 to 24, whatever the hourCycle.
+  const time = `${hour.replace("24", "00")}:${minute}`;
+  return { date: `${year}-${month}-${day}`, time };
 }
 
 export function getZonedDate(timestamp, timeZone) {

@@ -48,7 +48,6 @@ export default function CodeField({ name, onComplete }) {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           style={styles.input}
         />
       </View>

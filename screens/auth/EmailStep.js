@@ -34,7 +34,7 @@ export default function EmailStep({ initialEmail, onCodeSent }) {
       {hasExpired && (
         <Notice
           tone="amber"
-          message="Your session has ended. Changes you made are kept, and sync when you sign in again."
+          message="Your session has ended. Changes you saved are kept, and sync when you sign in again."
         />
       )}
       <FormProvider {...form}>

@@ -1,31 +1,23 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
 import Notice from "../../components/Notice.js";
 import { useSession } from "../../hooks/useSession.js";
+import { useCountdown } from "./useCountdown.js";
 
 const RESEND_DELAY_SECONDS = 30;
 
 export default function ResendCode({ email, onSent }) {
   const requestSignInCode = useSession((state) => state.requestSignInCode);
-  const [remainingSeconds, setRemainingSeconds] =
-    useState(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } =
+    useCountdown(RESEND_DELAY_SECONDS);
   const [errorMessage, setErrorMessage] = useState(null);
-
-  useEffect(() => {
-    if (remainingSeconds === 0) return undefined;
-    const timer = setTimeout(
-      () => setRemainingSeconds(remainingSeconds - 1),
-      1000,
-    );
-    return () => clearTimeout(timer);
-  }, [remainingSeconds]);
 
   async function resendCode() {
     setErrorMessage(null);
     try {
       await requestSignInCode(email);
-      setRemainingSeconds(RESEND_DELAY_SECONDS);
+      restartCountdown();
       onSent();
     } catch (error) {
       setErrorMessage(error.message);

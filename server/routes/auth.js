@@ -77,7 +77,7 @@ export async function registerAuthRoutes(app, { database, mailer }) {
     if (!(await consumeSignInCode(db, email, code))) {
       const message =
         "That code is wrong or has expired. Check it, or ask for a new one.";
-      throw new Refusal("invalid_code", message);
+      throw new Refusal("invalid_code", message, { fields: { code: message } });
     }
     // A completed sign-in counts toward no limit, whatever the size of the team.
     await Promise.all([

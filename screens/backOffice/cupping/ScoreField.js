@@ -1,6 +1,6 @@
 import { stepScore } from "@drumside/domain/quality/stepScore.js";
 import { useController } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import AppText from "../../../components/AppText.js";
 import Column from "../../../components/Column.js";
 import IconButton from "../../../components/IconButton.js";
@@ -31,8 +31,12 @@ export default function ScoreField({ name, label, scale, hasRuler, toStored }) {
   const { formatNumber } = useFormat();
   // An imported cupping can lack some of its scores.
   const number = Number(value ?? scale.initial ?? scale.min);
-  const stepValue = (direction) =>
-    onChange(toStored(stepScore(number, scale, direction)));
+
+  function stepValue(direction) {
+    const score = stepScore(number, scale, direction);
+    onChange(toStored(score));
+    AccessibilityInfo.announceForAccessibility(formatNumber(score));
+  }
 
   return (
     <Column gap={0}>

@@ -3,6 +3,7 @@ import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import ProgressBar from "../../../components/ProgressBar.js";
 import Row from "../../../components/Row.js";
+import { useAnnouncement } from "../../../hooks/useAnnouncement.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
 import { colors } from "../../../theme/index.js";
 
@@ -23,6 +24,7 @@ export default function ImportProgress({ isSaving }) {
   );
   const { label, finishedStageCount } = STAGES[progress.stage];
   const stageCount = isSaving ? 3 : 2;
+  useAnnouncement(label);
   return (
     <Card>
       <Row>

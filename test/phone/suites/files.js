@@ -1,8 +1,11 @@
+import { waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { files } from "../../../services/files.js";
+import { findHeading, pressButton } from "../support/actions.js";
 import { mockPickedFile } from "../support/files.js";
+import { createTestPhone } from "../support/phone.js";
 
 const saveLabels = (byteValues) =>
   files.saveFile({
@@ -29,4 +32,15 @@ test("a picked file has its original name, its size and its bytes", async () => 
 test("a cancelled picker resolves to null", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await files.pickFile(["text/csv"])).toBeNull();
+});
+
+test("signing out deletes saved files", async () => {
+  await createTestPhone().openWorkspace();
+  await saveLabels([1]);
+  const file = new File(shareAsync.mock.lastCall[0]);
+  await pressButton("More");
+  await pressButton("Sign out");
+  await findHeading("Sign out?");
+  await pressButton("Sign out");
+  await waitFor(() => expect(file.exists).toBe(false));
 });

@@ -41,7 +41,7 @@ test("an ended session leads to Sign-in and says that changes are kept", async (
   const phone = createTestPhone();
   await phone.openWorkspace();
   await act(phone.backend.endAllSessions);
-  expect(await screen.findByText(/Changes you made are kept/)).toBeVisible();
+  expect(await screen.findByText(/Changes you saved are kept/)).toBeVisible();
 });
 
 test.each([

@@ -28,7 +28,9 @@ export function createMemorySessions({ id, records }) {
       if (codesByEmail.get(email) !== code) {
         const message =
           "That code is wrong or has expired. Check it, or ask for a new one.";
-        throw new Refusal("invalid_code", message);
+        throw new Refusal("invalid_code", message, {
+          fields: { code: message },
+        });
       }
       codesByEmail.delete(email);
       const [user] = records.findBy("users", "email", email);
