@@ -5,7 +5,7 @@ export default function NoResults({ noun }) {
     <EmptyState
       icon="search-outline"
       title={`No matching ${noun}`}
-      message="Check the spelling, or change the search or filter."
+      message="Check the spelling, or widen the search."
     />
   );
 }

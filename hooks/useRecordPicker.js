@@ -21,12 +21,14 @@ const PICKERS = {
     placeholder: "Name or code",
     searchItems: searchCustomers,
     formDefinition: CUSTOMER_FORM,
+    getInitialFields: (name) => ({ name }),
     describeRecord: ({ name, code }) => ({ title: name, subtitle: code }),
   },
   products: {
     placeholder: "Name or SKU",
     searchItems: searchProducts,
     formDefinition: PRODUCT_FORM,
+    getInitialFields: (name) => ({ name }),
     describeRecord: (product, format) => ({
       title: getProductLabel(product),
       subtitle: product.sku,
@@ -37,6 +39,7 @@ const PICKERS = {
     placeholder: "Code or origin",
     searchItems: searchLots,
     formDefinition: LOT_FORM,
+    getInitialFields: (code, { today }) => ({ code, arrivedAt: today }),
     describeRecord: (lot, { formatWeight }) => ({
       title: lot.code,
       subtitle: lot.origin,
@@ -55,16 +58,17 @@ export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
   const format = useFormat();
   const { list, byId } = useWorkspace(({ tables }) => tables[kind]);
   const workspaceStore = use(WorkspaceContext);
-  const { describeRecord, formDefinition, ...pickerProps } = PICKERS[kind];
+  const { describeRecord, formDefinition, getInitialFields, ...pickerProps } =
+    PICKERS[kind];
   const noun = RECORD_NOUNS[kind];
   const canCreate = !isEligible && !sheetProps.items;
   const describeItem = (record) => describeRecord(record, format);
 
-  async function createRecord() {
+  async function createRecord(searchText) {
     const id = await openSheet(NewRecordSheet, {
       definition: formDefinition,
       noun,
-      initialFields: kind === "lots" ? { arrivedAt: format.today } : {},
+      initialFields: getInitialFields(searchText, format),
     });
     return workspaceStore.getState().records.get(kind, id);
   }

@@ -16,7 +16,7 @@ function restartDismissTimer() {
   dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
 }
 
-/** `action` is an optional `{label, onPress}`. */
+/** `action` is an optional `{label, onPress}`, whose `kind` may be "undo" or "review". */
 export function showToast(message, action) {
   restartDismissTimer();
   toastStore.setState({ toast: { message, action } });

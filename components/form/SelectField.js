@@ -5,7 +5,7 @@ import Field from "./Field.js";
 import InputBox from "./InputBox.js";
 
 /** The platform's picker. `options` are `{value, label}`. */
-export default function SelectField({ options, ...fieldProps }) {
+export default function SelectField({ options, onSelected, ...fieldProps }) {
   return (
     <Field {...fieldProps}>
       {({ value, onChange }, isInvalid) => (
@@ -14,7 +14,10 @@ export default function SelectField({ options, ...fieldProps }) {
             accessibilityLabel={fieldProps.label}
             mode="dropdown"
             selectedValue={String(value)}
-            onValueChange={(_, index) => onChange(options[index].value)}
+            onValueChange={(_, index) => {
+              onChange(options[index].value);
+              onSelected?.(options[index].value);
+            }}
             style={[styles.picker, presets.noOutline]}
             itemStyle={styles.wheel}
           >

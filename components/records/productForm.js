@@ -60,7 +60,7 @@ function ProductFields({ record }) {
       )}
       <NumberField
         name="unitPrice"
-        label={isLoose ? `Price per ${unit}` : "Unit price"}
+        label={isLoose ? `Price per ${unit}` : "List price"}
         suffix={currency}
       />
     </>

@@ -13,7 +13,7 @@ export default function ToastAction({ action }) {
   const { undoShortcut } = useServices();
   const isWide = useIsWide();
   const [isFocused, setIsFocused] = useState(false);
-  const shortcut = action.label === "Undo" ? undoShortcut : undefined;
+  const shortcut = action.kind === "undo" ? undoShortcut : undefined;
   const { runAction } = useAction(() => {
     dismissToast();
     return action.onPress();

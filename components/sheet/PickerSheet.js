@@ -15,7 +15,7 @@ import Sheet from "./Sheet.js";
  *
  * - `searchItems(items, query)`: the matching items
  * - `describeItem(item)`: the props of its ListRow
- * - `createAction`: `{label, create}`, where `create()` resolves to a new item
+ * - `createAction`: `{label, create}`, where `create(searchText)` resolves to a new item
  */
 export default function PickerSheet({
   title,
@@ -42,7 +42,7 @@ export default function PickerSheet({
   }
 
   async function createItem() {
-    const item = await createAction.create();
+    const item = await createAction.create(text.trim());
     if (item) onClose(item);
   }
 

@@ -34,6 +34,7 @@ export default function CustomerPriceSheet({ customerId, productId, onClose }) {
     await engine.submitChange(removeCustomerPrice, pair);
     onClose();
     showToast("Back to the list price", {
+      kind: "undo",
       label: "Undo",
       onPress: () => engine.submitChange(setCustomerPrice, price),
     });

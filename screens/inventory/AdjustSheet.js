@@ -5,6 +5,7 @@ import {
   isPositive,
   toKg,
 } from "@drumside/domain/values/decimal.js";
+import { useRef } from "react";
 import { useWatch } from "react-hook-form";
 import FormSheet from "../../components/form/FormSheet.js";
 import SelectField from "../../components/form/SelectField.js";
@@ -25,6 +26,13 @@ const DIRECTIONS = [
 ];
 
 const USUAL_REASONS = { remove: "sample", add: "receipt" };
+
+const USUAL_DIRECTIONS = {
+  receipt: "add",
+  loss: "remove",
+  sample: "remove",
+  roast: "remove",
+};
 
 function getSignedKg({ direction, deltaKg }) {
   if (!isDecimal(deltaKg)) return deltaKg;
@@ -65,8 +73,16 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
     onSaved: onClose,
   });
   const values = useWatch({ control: form.control });
+  const isDirectionChosen = useRef(Boolean(failedChange));
+
+  function followReason(reason) {
+    if (isDirectionChosen.current) return;
+    form.setValue("direction", USUAL_DIRECTIONS[reason] ?? values.direction);
+    form.clearErrors("deltaKg");
+  }
 
   function changeDirection(direction) {
+    isDirectionChosen.current = true;
     form.setValue("direction", direction);
     form.clearErrors("deltaKg");
     if (values.reason === USUAL_REASONS[values.direction]) {
@@ -107,13 +123,14 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
         stockKg={lot?.onHandKg}
         onChangeText={followTypedSign}
       />
+      {lot && <StockPreview lot={lot} deltaKg={getSignedKg(values)} />}
       <SelectField
         name="reason"
         label="Reason"
         options={listOptions(statuses.adjustment)}
+        onSelected={followReason}
       />
       <TextField name="note" label="Note" placeholder="Optional" />
-      {lot && <StockPreview lot={lot} deltaKg={getSignedKg(values)} />}
     </FormSheet>
   );
 }

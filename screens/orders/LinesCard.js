@@ -12,13 +12,13 @@ import { useRecord } from "../../hooks/useRecords.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import OrderTotal from "./OrderTotal.js";
 
-function LineRow({ line, children }) {
+function LineRow({ line, draftId, children }) {
   const { formatMoney } = useFormat();
   const product = useRecord("products", line.productId);
   return (
     <MenuRow
-      routeName="ProductEditor"
-      params={{ productId: line.productId }}
+      routeName={draftId ? "OrderEditor" : "ProductEditor"}
+      params={draftId ? { orderId: draftId } : { productId: line.productId }}
       title={product && getProductLabel(product)}
       subtitle={joinDetails(
         `${formatQuantity(line.qty, product)} × ${formatMoney(line.unitPrice)}`,
@@ -31,8 +31,17 @@ function LineRow({ line, children }) {
   );
 }
 
-/** `renderMark(line)` goes under a line's quantity. */
-export default function LinesCard({ title, lines, renderMark, children }) {
+/**
+ * A line opens its product, or else the editor of the draft `draftId`.
+ * `renderMark(line)` goes under its quantity.
+ */
+export default function LinesCard({
+  title,
+  lines,
+  draftId,
+  renderMark,
+  children,
+}) {
   return (
     <Card title={title}>
       {children}
@@ -41,7 +50,7 @@ export default function LinesCard({ title, lines, renderMark, children }) {
       )}
       <DividedList>
         {lines.map((line, index) => (
-          <LineRow key={index} line={line}>
+          <LineRow key={index} line={line} draftId={draftId}>
             {renderMark?.(line)}
           </LineRow>
         ))}

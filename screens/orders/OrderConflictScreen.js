@@ -1,4 +1,5 @@
 import { canUpdateOrder } from "@drumside/domain/orders/orderState.js";
+import { canReplaceOrder } from "@drumside/domain/orders/replacement.js";
 import Button from "../../components/Button.js";
 import EmptyState from "../../components/EmptyState.js";
 import Notice from "../../components/Notice.js";
@@ -13,6 +14,7 @@ import {
 import { presets, spacing } from "../../theme/index.js";
 import { useDiscardChange } from "../sync/useDiscardChange.js";
 import OrderVersionCard from "./OrderVersionCard.js";
+import ReplaceWithEditButton from "./ReplaceWithEditButton.js";
 
 const TITLE = "Reload and reapply";
 
@@ -80,6 +82,9 @@ export default function OrderConflictScreen({ navigation, route }) {
               label={isEdit ? "Reapply my version" : "Confirm this version"}
               onPress={reapplyChange}
             />
+          )}
+          {!canReapply && isEdit && canReplaceOrder(order) && (
+            <ReplaceWithEditButton editedOrder={editedOrder} change={change} />
           )}
           <Row gap={10}>
             {canReapply && isEdit && (

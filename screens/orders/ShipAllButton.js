@@ -8,12 +8,11 @@ import { statuses } from "../../theme/index.js";
 
 const { icon } = statuses.fulfillment.shipped;
 
-/** Advances the confirmed ones among `packedOrders`, if there are several. */
+/** Advances `packedOrders`, if there are several. */
 export default function ShipAllButton({ packedOrders }) {
   const engine = useEngine();
   const askConfirmation = useConfirm();
-  const orders = packedOrders.filter(({ status }) => status === "confirmed");
-  const orderCountText = formatCount(orders.length, "packed order");
+  const orderCountText = formatCount(packedOrders.length, "packed order");
 
   async function shipOrders() {
     const isConfirmed = await askConfirmation({
@@ -25,14 +24,14 @@ export default function ShipAllButton({ packedOrders }) {
     });
     if (!isConfirmed) return;
     await Promise.all(
-      orders.map(({ id }) =>
+      packedOrders.map(({ id }) =>
         engine.submitChange(advanceOrder, { id, from: "packed" }),
       ),
     );
-    showToast(`${formatCount(orders.length, "order")} are shipped`);
+    showToast(`${formatCount(packedOrders.length, "order")} are shipped`);
   }
 
-  if (orders.length < 2) return null;
+  if (packedOrders.length < 2) return null;
   return (
     <Button
       label={`Ship ${orderCountText}`}

@@ -2,12 +2,14 @@ import {
   advanceOrder,
   undoAdvance,
 } from "@drumside/domain/orders/fulfillmentCommands.js";
-import { getNextStep } from "@drumside/domain/orders/orderState.js";
+import { isUntraced } from "@drumside/domain/orders/orderState.js";
 import {
   cancelOrder,
   confirmOrder,
 } from "@drumside/domain/orders/statusCommands.js";
+import { sumKg } from "@drumside/domain/production/weights.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
+import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useEngine } from "../../hooks/useWorkspace.js";
 import { showToast } from "../../store/toastStore.js";
@@ -27,16 +29,29 @@ function buildReplacePrompt({ number }) {
   return {
     ...prompt,
     message: `Confirming this replacement cancels it. ${prompt.message}`,
+    confirmLabel: "Cancel and replace it",
   };
+}
+
+function describeNewStep(
+  { number, fulfillment, allocations },
+  { formatWeight },
+) {
+  const step = fulfillment === "picking" ? "being picked" : fulfillment;
+  const message = `${number ?? "The order"} is ${step}`;
+  const untraced = allocations.filter(isUntraced);
+  return fulfillment === "packed" && untraced.length > 0
+    ? `${message}. The shelf was ${formatWeight(sumKg(untraced))} short`
+    : message;
 }
 
 /** What the list and the detail can do to an order. Each rejects with a Refusal. */
 export function useOrderActions(order) {
   const engine = useEngine();
+  const format = useFormat();
   const askConfirmation = useConfirm();
   const { id, fulfillment } = order;
   const original = useRecord("orders", order.replacesOrderId);
-  const orderName = order.number ?? "The order";
 
   async function undoStep(clientId) {
     const isWithdrawn = await engine.withdrawChange(clientId);
@@ -51,7 +66,9 @@ export function useOrderActions(order) {
         id,
         from: fulfillment,
       });
-      showToast(`${orderName} is ${getNextStep(fulfillment)}`, {
+      const advanced = engine.getRecords().get("orders", id);
+      showToast(describeNewStep(advanced, format), {
+        kind: "undo",
         label: "Undo",
         onPress: () => undoStep(clientId),
       });
@@ -71,7 +88,7 @@ export function useOrderActions(order) {
     async requestCancellation() {
       if (!(await askConfirmation(buildCancelPrompt(order)))) return;
       await engine.submitChange(cancelOrder, { id, from: fulfillment });
-      showToast(`${orderName} is cancelled`);
+      showToast(`${order.number ?? "The order"} is cancelled`);
     },
   };
 }

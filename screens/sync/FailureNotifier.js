@@ -5,14 +5,13 @@ import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { selectFailedChanges } from "../../store/selectors.js";
 import { dismissToast, showToast, toastStore } from "../../store/toastStore.js";
 
-const REVIEW_LABEL = "Review";
 const REVIEW_ROUTE_NAMES = ["SyncStatus", "OrderConflict"];
 
 const getRouteName = (navigation) => navigation.getCurrentRoute()?.name;
 
 function dismissReviewedToast(navigation) {
   if (
-    toastStore.getState().toast?.action?.label === REVIEW_LABEL &&
+    toastStore.getState().toast?.action?.kind === "review" &&
     REVIEW_ROUTE_NAMES.includes(getRouteName(navigation))
   ) {
     dismissToast();
@@ -32,6 +31,7 @@ export default function FailureNotifier() {
     knownChanges.current = failedChanges;
     if (!refused || getRouteName(navigation) === "SyncStatus") return;
     showToast(`Not saved. ${refused.error}`, {
+      kind: "review",
       label: "Review",
       onPress: () => navigation.navigate("SyncStatus"),
     });

@@ -108,7 +108,7 @@ test("an empty roastery creates its customer and product inside the order editor
   await fillInputs(sheet, {
     Name: "Guji",
     "Pack weight": "10",
-    "Unit price": "14.50",
+    "List price": "14.50",
   });
   await pressButton(sheet, "Save product");
   await pressButton(page, "Save draft");

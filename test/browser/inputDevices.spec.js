@@ -33,7 +33,9 @@ test("a touch swipe advances an order", async ({ roastery, openDevice }) => {
   await roastery.addConfirmedOrder();
   const page = await openDevice(roastery.admin, TOUCH_SCREEN);
   await dragByTouch(getRow(page, "SO-1001"), { deltaX: 150 });
-  await expect(page.getByRole("alert")).toContainText("SO-1001 is picking");
+  await expect(page.getByRole("alert")).toContainText(
+    "SO-1001 is being picked",
+  );
 });
 
 test("a vertical touch drag on an order scrolls the list", async ({

@@ -93,7 +93,7 @@ test("an empty roastery is typed in, and its first roast fills its first order",
   await getRow(page, LOT_CODE).click();
   await pressButton(page, "Save");
   await pressButton(page, "Add a pack size");
-  await fillInputs(page, { "Unit price": "14" });
+  await fillInputs(page, { "List price": "14" });
   await pressButton(page, "Save pack size");
   await pressButton(page, "Add a customer");
   await fillInputs(page, { Name: "Harbour Deli" });

@@ -1,4 +1,5 @@
 import { buildReplacementFields } from "@drumside/domain/orders/replacement.js";
+import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
 import {
   getButton,
   getInput,
@@ -28,7 +29,7 @@ test("a replacement confirmed offline cancels the original after Cancel's dialog
   await pressButton(page, "Save draft");
   await pressButton(page, "Confirm");
   await expect(getSheet(page)).toContainText("Cancel SO-1001?");
-  await pressButton(page, "Yes, cancel it");
+  await pressButton(page, "Cancel and replace it");
   await pressButton(page, "Back");
   await setOffline(page, false);
 
@@ -83,4 +84,24 @@ test("scanning a slip from past the cache leads through its replacements", async
   await getRow(page, "Then by SO-1003").click();
 
   await expect(page.getByRole("heading", { name: "SO-1003" })).toBeVisible();
+});
+
+test("an edit of a draft that was confirmed meanwhile can become its replacement", async ({
+  roastery,
+  openLink,
+}) => {
+  const { id } = await roastery.addDraft();
+  const page = await openLink(`/app/orders/${id}`);
+  await getRow(page, "Guji Natural").click();
+  await getInput(page, "Quantity").fill("4");
+  await roastery.runCommand(confirmOrder, { id });
+  await expect(page.getByText("Mark as picking")).toBeAttached();
+  await pressButton(page, "Save draft");
+
+  await pressButton(page, "Replace with my version");
+
+  await expectStoredRecord(roastery, "orders", {
+    replacesOrderId: id,
+    total: "50.00",
+  });
 });

@@ -25,7 +25,7 @@ const createLayout = ({ format: { formatMoney } }) => ({
       ({ unit }) => getUnitKg(unit).toNumber(),
       (_, product) => getPackLabel(product),
     ),
-    defineNumberColumn("Unit price", ({ unitPrice }) => unitPrice, formatMoney),
+    defineNumberColumn("List price", ({ unitPrice }) => unitPrice, formatMoney),
   ],
   describeCard: (product) => ({
     title: getProductLabel(product),

@@ -1,15 +1,21 @@
 import { listStockSteps } from "@drumside/domain/inventory/stockHistory.js";
-import { DAY_MS } from "@drumside/domain/values/dates.js";
+import {
+  DAY_MS,
+  getZonedDate,
+  shiftDate,
+} from "@drumside/domain/values/dates.js";
 import AreaChart from "../../../components/AreaChart.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { useCachedPeriod } from "../useStockHistory.js";
 
 // A past balance is negative if a use is dated before the receipt that covers it.
 const createPoint = (timeMs, kg) => ({ x: timeMs, y: Math.max(0, Number(kg)) });
 
 export default function StockChart({ lot }) {
-  const { formatTimestampDate, formatWeight } = useFormat();
+  const { formatDate, formatWeight } = useFormat();
+  const { timeZone } = useRoastery();
   const period = useCachedPeriod();
   const steps = listStockSteps(useRecordSet(), lot, period.start);
   if (steps.length === 0) return null;
@@ -24,7 +30,10 @@ export default function StockChart({ lot }) {
     ]),
     createPoint(Date.parse(period.end), lot.onHandKg),
   ];
-  const startLabel = formatTimestampDate(new Date(startMs).toISOString());
+  const firstDate = getZonedDate(firstStep.at, timeZone);
+  const startLabel = formatDate(
+    firstDate > lot.arrivedAt ? shiftDate(firstDate, -1) : firstDate,
+  );
   const startWeight = formatWeight(points[0].y);
   return (
     <AreaChart

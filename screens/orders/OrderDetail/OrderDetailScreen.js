@@ -30,7 +30,11 @@ export default function OrderDetailScreen({ route }) {
       <FailedChanges recordId={order.id} />
       <ReplacementCard order={order} />
       <SummaryCard order={order} />
-      <LinesCard title="Lines" lines={order.lines} />
+      <LinesCard
+        title="Lines"
+        lines={order.lines}
+        draftId={order.status === "draft" ? order.id : null}
+      />
       <DeliveryCard order={order} />
       <BatchesCard order={order} />
       <HistoryCard history={order.history} />

@@ -20,6 +20,7 @@ export const ORDER_FILTERS = [
   ...FULFILLMENT_STEPS.map((step) => ({
     ...statuses.fulfillment[step],
     name: step,
-    isMatch: (order) => order.fulfillment === step,
+    isMatch: ({ status, fulfillment }) =>
+      status !== "cancelled" && fulfillment === step,
   })),
 ];

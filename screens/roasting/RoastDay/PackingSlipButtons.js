@@ -31,7 +31,7 @@ export default function PackingSlipButtons({ dueBy }) {
       />
       {packedOrders.length > 0 && unpackedOrders.length > 0 && (
         <Button
-          label="Packed only"
+          label={`Print ${packedOrders.length} packed`}
           variant="secondary"
           isCompact
           onPress={() => downloadSlips(packedOrders)}

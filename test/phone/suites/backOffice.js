@@ -38,7 +38,7 @@ testScreen("ProductEditor", "saves a new product", async (phone) => {
   await phone.openScreen();
   await fillField("Name", "House Blend");
   await selectOption("Pack size", "1 kg bag");
-  await fillField("Unit price", "40");
+  await fillField("List price", "40");
   await pressButton("Save product");
   await phone.expectStoredRecords("products", [
     { name: "House Blend", unit: "bag1kg", unitPrice: "40.00" },

@@ -4,6 +4,8 @@ import {
   findButton,
   openTab,
   pressButton,
+  pressRadio,
+  selectOption,
 } from "../support/actions.js";
 import { scanCode, setCameraPermission } from "../support/camera.js";
 import { enterAdjustment } from "../support/inventoryActions.js";
@@ -26,6 +28,27 @@ testScreen("LotDetail", "adjusts by an amount with a comma", async (phone) => {
   await enterAdjustment(lot, "2,5");
   await pressButton("Save adjustment");
   await phone.expectStoredRecord("lots", lot.id, { onHandKg: "57.500" });
+});
+
+test("the reason Receipt adds stock", async () => {
+  const phone = createTestPhone();
+  const lot = await phone.roastery.addLot({ onHandKg: "60" });
+  await phone.openWorkspace();
+  await enterAdjustment(lot, "5");
+  await selectOption("Reason", "Receipt");
+  await pressButton("Save adjustment");
+  await phone.expectStoredRecord("lots", lot.id, { onHandKg: "65.000" });
+});
+
+test("a reason leaves a chosen direction alone", async () => {
+  const phone = createTestPhone();
+  const lot = await phone.roastery.addLot({ onHandKg: "60" });
+  await phone.openWorkspace();
+  await enterAdjustment(lot, "5");
+  await pressRadio("Add");
+  await selectOption("Reason", "Sample");
+  await pressButton("Save adjustment");
+  await phone.expectStoredRecord("lots", lot.id, { onHandKg: "65.000" });
 });
 
 test("an adjustment below zero is refused and keeps its input", async () => {

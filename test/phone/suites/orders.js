@@ -77,7 +77,7 @@ testScreen("OrderDetail", "replaces a confirmed order", async (phone) => {
   await fillField("Quantity", "4");
   await pressButton("Save draft");
   await pressButton("Confirm");
-  await pressButton("Yes, cancel it");
+  await pressButton("Cancel and replace it");
   await phone.expectStoredRecords("orders", [
     { id, status: "cancelled" },
     { replacesOrderId: id, status: "confirmed", total: "50.00" },
@@ -165,4 +165,23 @@ testScreen("OrderDetail", "repeats a shipped order", async (phone) => {
     { id, status: "confirmed" },
     { customerId, status: "draft", total: "25.00" },
   ]);
+});
+
+test("packing from a short shelf says by how much", async () => {
+  const phone = createTestPhone();
+  await phone.roastery.addConfirmedOrder({ fulfillment: "picking" });
+  await phone.openWorkspace();
+  await swipeRow(120);
+  expect(await screen.findByText(/The shelf was 0\.5\skg short/)).toBeVisible();
+});
+
+test("a new customer takes its name from the picker's search", async () => {
+  await createTestPhone().openWorkspace();
+  await pressButton("Create");
+  await pressButton(/^Customer:/);
+  await fillField(/^Search: Name or code/, "Corner Bakery");
+  await pressButton("New customer");
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue(
+    "Corner Bakery",
+  );
 });
