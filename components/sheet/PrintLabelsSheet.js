@@ -9,17 +9,17 @@ import {
 } from "@drumside/domain/labels/labelRequest.js";
 import { useLocales } from "expo-localization";
 import { FormProvider, useWatch } from "react-hook-form";
-import FormFooter from "../../components/form/FormFooter.js";
-import NumberField from "../../components/form/NumberField.js";
-import SegmentField from "../../components/form/SegmentField.js";
-import Notice from "../../components/Notice.js";
-import Row from "../../components/Row.js";
-import Sheet from "../../components/sheet/Sheet.js";
 import { useAppForm } from "../../hooks/useAppForm.js";
 import { useDeviceValue } from "../../hooks/useDeviceValue.js";
 import { useDownload } from "../../hooks/useDownload.js";
 import { useEngine, useIsOffline } from "../../hooks/useWorkspace.js";
 import { presets, spacing } from "../../theme/index.js";
+import FormFooter from "../form/FormFooter.js";
+import NumberField from "../form/NumberField.js";
+import SegmentField from "../form/SegmentField.js";
+import Notice from "../Notice.js";
+import Row from "../Row.js";
+import Sheet from "./Sheet.js";
 
 const LETTER_REGIONS = ["US", "CA", "MX"];
 

@@ -11,6 +11,9 @@ const CODE_INDEXES = [
   { type: "order", kind: "orders", keyName: "numberKey" },
 ];
 
+export const getCodeKind = (type) =>
+  CODE_INDEXES.find((index) => index.type === type).kind;
+
 const codeSchema = createTextSchema("Code", MAX_CODE_LENGTH);
 
 /** Whether a record could have `code`. */

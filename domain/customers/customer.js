@@ -23,7 +23,7 @@ export const { create: createCustomer, update: updateCustomer } =
     },
     defaults: { email: null, phone: null, address: null, isArchived: false },
     codeField: "code",
-    finalize: (customer, { roastery, at }) => ({
+    finalizeRecord: (customer, { roastery, at }) => ({
       ...customer,
       roasteryId: roastery.id,
       updatedAt: at,

@@ -39,7 +39,7 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
     onHandKg: "0.000",
   },
   codeField: "code",
-  finalize: (lot, context, previous) =>
+  finalizeRecord: (lot, context, previous) =>
     previous
       ? { ...lot, version: previous.version + 1 }
       : { ...lot, version: 1, openingKg: lot.onHandKg, countTimes: [] },

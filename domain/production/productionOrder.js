@@ -85,7 +85,7 @@ export const { create: createProductionOrder, update: updateProductionOrder } =
         readSharedStock(source, [productId]),
         source.load("lots", [lotId]),
       ]),
-    finalize: finalizeProductionOrder,
+    finalizeRecord: finalizeProductionOrder,
     getLabel: ({ productId }, records) =>
       records.get("products", productId)?.name,
   });

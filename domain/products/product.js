@@ -35,7 +35,7 @@ export const { create: createProduct, update: updateProduct } =
         readCoffeeReferences(source, product),
         readForPackSizeChange(source, product, previous),
       ]),
-    finalize(product, { records }, previous) {
+    finalizeRecord(product, { records }, previous) {
       assertValidCoffeeFields(records, product);
       assertPackSizeChangeAllowed(records, product, previous);
       return product;

@@ -46,7 +46,7 @@ export const { create: createAnalysis, update: updateAnalysis } =
     defaults: Object.fromEntries(
       MEASUREMENT_FIELDS.map((field) => [field, null]),
     ),
-    finalize(analysis) {
+    finalizeRecord(analysis) {
       if (MEASUREMENT_FIELDS.every((field) => analysis[field] === null)) {
         throw new Refusal("empty_analysis", "Enter at least one measurement");
       }

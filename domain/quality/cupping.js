@@ -62,7 +62,7 @@ export const { create: createCupping, update: updateCupping } =
       ...createInitialScores("plain"),
       notes: null,
     },
-    finalize: (cupping, { input }, previous) =>
+    finalizeRecord: (cupping, { input }, previous) =>
       scoreCupping(
         isScoreOutdated(cupping, input, previous)
           ? { ...cupping, score: null }

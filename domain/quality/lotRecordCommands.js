@@ -7,7 +7,7 @@ import { createDateSchema, createIdSchema } from "../values/schemas.js";
 export function defineLotRecordCommands({
   fields,
   defaults,
-  finalize,
+  finalizeRecord,
   ...definition
 }) {
   return defineRecordCommands({
@@ -22,9 +22,9 @@ export function defineLotRecordCommands({
     // A PATCH of an unknown record has no lotId.
     readReferences: (source, { lotId }) =>
       source.load("lots", lotId ? [lotId] : []),
-    finalize(record, context, previous) {
+    finalizeRecord(record, context, previous) {
       requireRecord(context.records, "lots", record.lotId);
-      return finalize(record, context, previous);
+      return finalizeRecord(record, context, previous);
     },
     getLabel: ({ lotId }, records) =>
       `of ${records.get("lots", lotId)?.code ?? "a new lot"}`,

@@ -12,8 +12,8 @@ import { RECORD_NOUNS } from "./kinds.js";
  * - `createOnlyFields`: schemas of fields that PATCH refuses
  * - `defaults`: values of the fields that POST may omit
  * - `codeField`: the field that is unique per roastery, if any
- * - `readReferences(source, record, previous)`: loads what `finalize` reads
- * - `finalize(record, context, previous)`: checks rules, sets derived fields
+ * - `readReferences(source, record, previous)`: loads what `finalizeRecord` reads
+ * - `finalizeRecord(record, context, previous)`: checks rules, sets derived fields
  * - `getLabel(record, records)`: names the record in Sync status
  */
 export function defineRecordCommands({
@@ -25,7 +25,7 @@ export function defineRecordCommands({
   defaults,
   codeField,
   readReferences = async () => {},
-  finalize = (record) => record,
+  finalizeRecord = (record) => record,
   getLabel,
 }) {
   async function read(source, input) {
@@ -45,7 +45,7 @@ export function defineRecordCommands({
     const { records, input } = context;
     if (input[codeField]) assertUniqueCode(records, kind, codeField, input);
     const merged = { ...defaults, ...previous, ...input };
-    return { records: { [kind]: [finalize(merged, context, previous)] } };
+    return { records: { [kind]: [finalizeRecord(merged, context, previous)] } };
   }
 
   function describeChange(verb, { input, records }) {

@@ -36,7 +36,7 @@ export const { create: createUser, update: updateUser } = defineRecordCommands({
   createOnlyFields: { email: emailSchema },
   defaults: { isActive: true },
   readReferences: (source) => source.loadBy("users", "role", ["admin"]),
-  finalize(user, { records, actor, roastery }, previous) {
+  finalizeRecord(user, { records, actor, roastery }, previous) {
     assertAdmin(actor);
     // The admin command, whose actor has no id, can close a roastery entirely.
     if (

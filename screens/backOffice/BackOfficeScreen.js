@@ -1,6 +1,6 @@
+import MenuCard from "../../components/MenuCard.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import FirstRunList from "./FirstRunList.js";
-import MenuCard from "./MenuCard.js";
 import { useHasAdminAccess } from "./useHasAdminAccess.js";
 
 const defineLink = (title, icon, routeName) => ({ title, icon, routeName });

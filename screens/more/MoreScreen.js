@@ -1,8 +1,8 @@
+import MenuCard from "../../components/MenuCard.js";
 import Pill from "../../components/Pill.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import { useSyncSummary } from "../../hooks/useSyncSummary.js";
 import UsageStatisticsRow from "../analytics/UsageStatisticsRow.js";
-import MenuCard from "../backOffice/MenuCard.js";
 import { MORE_LINKS } from "./moreLinks.js";
 import ProfileCard from "./ProfileCard.js";
 import SignOutButton from "./SignOutButton.js";

@@ -1,17 +1,13 @@
+import { getCodeKind } from "@drumside/domain/codes/resolveCode.js";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import CodeScanner from "../../components/scanner/CodeScanner.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import { presets, sizes } from "../../theme/index.js";
+import { getDetailRoute } from "../../utils/detailRoutes.js";
 import UnknownCode from "./UnknownCode.js";
 import { useCodeLookup } from "./useCodeLookup.js";
-
-const DETAIL_ROUTES = {
-  lot: { name: "LotDetail", idParameter: "lotId" },
-  order: { name: "OrderDetail", idParameter: "orderId" },
-  cust: { name: "CustomerDetail", idParameter: "customerId" },
-};
 
 export default function ScanScreen({ navigation }) {
   const lookUpCode = useCodeLookup();
@@ -29,8 +25,8 @@ export default function ScanScreen({ navigation }) {
       setUnknownCode({ text, isLocalOnly });
       return false;
     }
-    const { name, idParameter } = DETAIL_ROUTES[match.type];
-    navigation.navigate(name, { [idParameter]: match.id });
+    const { name, params } = getDetailRoute(getCodeKind(match.type), match.id);
+    navigation.navigate(name, params);
     return true;
   }
 

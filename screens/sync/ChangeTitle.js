@@ -3,17 +3,9 @@ import ListRow from "../../components/ListRow.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { getChangeSubjectId } from "../../store/selectors.js";
 import { statuses } from "../../theme/index.js";
+import { getDetailRoute, KINDS_WITH_DETAIL } from "../../utils/detailRoutes.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import { useChangeDescription } from "./useChangeDescription.js";
-
-const DETAIL_ROUTES = [
-  { kind: "orders", name: "OrderDetail", param: "orderId" },
-  { kind: "lots", name: "LotDetail", param: "lotId" },
-  { kind: "customers", name: "CustomerDetail", param: "customerId" },
-  { kind: "products", name: "ProductEditor", param: "productId" },
-  { kind: "roastedStock", name: "BatchDetail", param: "batchId" },
-  { kind: "cuppings", name: "CuppingDetail", param: "cuppingId" },
-];
 
 /** Whose order `id` is, and whether it is cancelled, which a refusal may not say. */
 function getOrderDetails(records, id) {
@@ -31,19 +23,18 @@ export default function ChangeTitle({ change }) {
   const currentRoute = useRoute();
   const describeChange = useChangeDescription();
   const id = getChangeSubjectId(change);
-  const route = useWorkspace(({ records }) =>
-    DETAIL_ROUTES.find(
-      ({ kind, name }) => name !== currentRoute.name && records.get(kind, id),
-    ),
+  const kind = useWorkspace(({ records }) =>
+    KINDS_WITH_DETAIL.find((candidate) => records.get(candidate, id)),
   );
+  const route = kind && getDetailRoute(kind, id);
+  const hasLink = route && route.name !== currentRoute.name;
   const subtitle = useWorkspace(({ records }) => getOrderDetails(records, id));
-  const openRecord = () =>
-    navigation.navigate(route.name, { [route.param]: id });
+  const openRecord = () => navigation.navigate(route.name, route.params);
   return (
     <ListRow
       title={describeChange(change)}
       subtitle={subtitle}
-      onPress={route && openRecord}
+      onPress={hasLink ? openRecord : undefined}
     />
   );
 }

@@ -1,7 +1,9 @@
 import { COFFEE_DEFAULTS } from "@drumside/domain/products/coffee.js";
 import InteractionSheet from "../customers/InteractionSheet.js";
 import AdjustSheet from "../inventory/AdjustSheet.js";
-import { ROASTING_SHEET_EDITORS } from "../roasting/roastingChangeEditors.js";
+import ShelfChangeSheet from "../roasting/BatchDetail/ShelfChangeSheet.js";
+import OpeningBatchSheet from "../roasting/OpeningBatchSheet.js";
+import ProductionOrderSheet from "../roasting/ProductionOrderSheet.js";
 import CountCorrectionSheet from "./CountCorrectionSheet.js";
 
 /** `idParam` is the route param for the id of a record that already exists. */
@@ -21,14 +23,13 @@ function openProductEditor(context) {
   createScreenOpener(routeName, "productId")(context);
 }
 
-/** `idProps` are the payload's fields that the sheet takes as props. */
-function createSheetOpener(Sheet, idProps) {
+/** `idProp` gets the payload's field of that name, or else its `id`. */
+function createSheetOpener(Sheet, idProp) {
   return ({ change, openSheet }) =>
     openSheet(Sheet, {
-      ...Object.fromEntries(
-        idProps.map((name) => [name, change.payload[name]]),
-      ),
+      commandName: change.command,
       failedChange: change,
+      ...(idProp && { [idProp]: change.payload[idProp] ?? change.payload.id }),
     });
 }
 
@@ -38,9 +39,9 @@ const ADMIN_EDITORS = {
 };
 
 const CHANGE_EDITORS = {
-  adjustStock: createSheetOpener(AdjustSheet, ["lotId"]),
-  countStock: createSheetOpener(CountCorrectionSheet, ["lotId"]),
-  logInteraction: createSheetOpener(InteractionSheet, ["customerId"]),
+  adjustStock: createSheetOpener(AdjustSheet, "lotId"),
+  countStock: createSheetOpener(CountCorrectionSheet, "lotId"),
+  logInteraction: createSheetOpener(InteractionSheet, "customerId"),
   createOrder: createScreenOpener("OrderEditor"),
   updateOrder: createScreenOpener("OrderEditor", "orderId"),
   createCustomer: createScreenOpener("CustomerEditor"),
@@ -55,7 +56,15 @@ const CHANGE_EDITORS = {
   updateCupping: createScreenOpener("CuppingEditor", "cuppingId"),
   completeRoast: createScreenOpener("RoastEditor", "productionOrderId"),
   correctRoast: createScreenOpener("RoastEditor", "batchId"),
-  ...ROASTING_SHEET_EDITORS,
+  createProductionOrder: createSheetOpener(ProductionOrderSheet),
+  updateProductionOrder: createSheetOpener(
+    ProductionOrderSheet,
+    "productionOrderId",
+  ),
+  createOpeningBatch: createSheetOpener(OpeningBatchSheet),
+  correctOpeningBatch: createSheetOpener(OpeningBatchSheet, "batchId"),
+  countBatch: createSheetOpener(ShelfChangeSheet, "batchId"),
+  writeOffBatch: createSheetOpener(ShelfChangeSheet, "batchId"),
 };
 
 // A form would send an archive or a deactivation again without showing it.

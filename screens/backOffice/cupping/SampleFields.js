@@ -21,7 +21,7 @@ export default function SampleFields({ cuppingForm, prefix = "" }) {
       name={prefix + field}
       label={SCORING_LABELS[field]}
       scale={scale}
-      hasRuler={profileFields.includes(field)}
+      hasScoreScale={profileFields.includes(field)}
       toStored={toStored}
     />
   );

@@ -21,10 +21,16 @@ function StepButton(buttonProps) {
 }
 
 /**
- * Minus and plus along `scale`, above a ScoreScale if `hasRuler`. `toStored`
+ * Minus and plus along `scale`, above a ScoreScale if `hasScoreScale`. `toStored`
  * converts a number to the form's value.
  */
-export default function ScoreField({ name, label, scale, hasRuler, toStored }) {
+export default function ScoreField({
+  name,
+  label,
+  scale,
+  hasScoreScale,
+  toStored,
+}) {
   const {
     field: { value, onChange },
   } = useController({ name });
@@ -65,7 +71,7 @@ export default function ScoreField({ name, label, scale, hasRuler, toStored }) {
           onPress={() => stepValue(1)}
         />
       </Row>
-      {hasRuler && (
+      {hasScoreScale && (
         <ScoreScale
           label={label}
           scale={scale}

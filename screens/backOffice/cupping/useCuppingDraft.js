@@ -5,7 +5,7 @@ import { showToast } from "../../../store/toastStore.js";
 /** The form values of the cupping table in progress, or null. */
 export function useCuppingDraft() {
   const getErrorMessage = useErrorMessage();
-  const [draft, updateDraft] = useDeviceValue("cuppingTable", null);
+  const [draft, updateDraft] = useDeviceValue("cuppingDraft", null);
   return {
     isLoaded: draft !== undefined,
     draft,

@@ -1,5 +1,5 @@
+import MenuCard from "../../../components/MenuCard.js";
 import { CUSTOMER_FORM } from "../../../components/records/customerForm.js";
-import MenuCard from "../MenuCard.js";
 import EditorScreen from "./EditorScreen.js";
 
 function renderDetailLink({ id }) {

@@ -1,6 +1,7 @@
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import Card from "../../../components/Card.js";
+import FailureNotice from "../../../components/form/FailureNotice.js";
 import FormScreen from "../../../components/form/FormScreen.js";
 import RecordPills from "../../../components/RecordPills.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
@@ -8,7 +9,6 @@ import { useRecordForm } from "../../../hooks/useRecordForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useOpenChange } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
-import FailureNotice from "../FailureNotice.js";
 import ArchiveButton from "./ArchiveButton.js";
 
 function Editor({

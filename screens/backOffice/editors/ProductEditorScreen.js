@@ -1,9 +1,9 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
+import MenuCard from "../../../components/MenuCard.js";
 import { PRODUCT_FORM } from "../../../components/records/productForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { showToast } from "../../../store/toastStore.js";
 import { statuses } from "../../../theme/index.js";
-import MenuCard from "../MenuCard.js";
 import EditorScreen from "./EditorScreen.js";
 
 function CoffeeLinkCard({ product }) {

@@ -5,11 +5,11 @@ import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import ListRow from "../../../components/ListRow.js";
 import RecordPills from "../../../components/RecordPills.js";
+import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
 import { useRecords, useRecordSet } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
-import RowsCard from "../../roasting/RowsCard.js";
 import CustomerPriceSheet from "../CustomerPriceSheet.js";
 
 export default function PricesCard({ customerId }) {

@@ -3,10 +3,10 @@ import { sumKg } from "@drumside/domain/production/weights.js";
 import { calculateSharePct } from "@drumside/domain/products/coffee.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import MenuRow from "../../../components/MenuRow.js";
+import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
-import RowsCard from "../../roasting/RowsCard.js";
 
 /** The coffees whose recipe has the lot, and what their planned roasts will take. */
 export default function LotUsageCard({ lotId }) {

@@ -1,9 +1,9 @@
 import { listUncountedLots } from "@drumside/domain/inventory/compareCounts.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import ListRow from "../../../components/ListRow.js";
+import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
-import RowsCard from "../../roasting/RowsCard.js";
 
 export default function UncountedLotsCard({ comparisons, onCount }) {
   const { formatWeight } = useFormat();

@@ -4,6 +4,7 @@ import { isLooseUnit } from "@drumside/domain/products/units.js";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
+import FailureNotice from "../../../components/form/FailureNotice.js";
 import FormScreen from "../../../components/form/FormScreen.js";
 import SegmentField from "../../../components/form/SegmentField.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
@@ -12,7 +13,6 @@ import { useOpenChange } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
-import FailureNotice from "../../backOffice/FailureNotice.js";
 import CoffeeField from "../CoffeeField.js";
 import {
   NewCoffeeFields,

@@ -5,9 +5,9 @@ import {
 } from "@drumside/domain/products/product.js";
 import Button from "../../../components/Button.js";
 import MenuRow from "../../../components/MenuRow.js";
+import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
-import RowsCard from "../RowsCard.js";
 import { useAddPack } from "./useAddPack.js";
 
 /** Links to the name and price of `product` and of each of its packs. */

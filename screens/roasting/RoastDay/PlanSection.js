@@ -8,6 +8,7 @@ import Column from "../../../components/Column.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import Notice from "../../../components/Notice.js";
 import RecordList from "../../../components/RecordList.js";
+import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import {
   useRecords,
@@ -16,7 +17,6 @@ import {
 } from "../../../hooks/useRecords.js";
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
-import RowsCard from "../RowsCard.js";
 import EmptyPlan from "./EmptyPlan.js";
 import PlanCard from "./PlanCard.js";
 import { usePlan } from "./usePlan.js";

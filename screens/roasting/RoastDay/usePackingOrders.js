@@ -1,7 +1,7 @@
 import { listDueOrders } from "@drumside/domain/production/plan.js";
 import { useMemo } from "react";
 import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
-import { getComparator } from "../../../store/sortOrders.js";
+import { getComparator } from "../../../store/comparators.js";
 
 /** The orders to pack by `dueBy`, and those packed but not shipped, oldest first. */
 export function usePackingOrders(dueBy) {

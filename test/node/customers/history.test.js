@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { HISTORY_PAGE_SIZE } from "@drumside/domain/records/historyPages.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
-import { getComparator } from "../../../store/sortOrders.js";
+import { getComparator } from "../../../store/comparators.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 

@@ -11,7 +11,7 @@ import {
   HISTORY_PARENTS,
 } from "@drumside/domain/records/historyPages.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
-import { getComparator } from "../../../store/sortOrders.js";
+import { getComparator } from "../../../store/comparators.js";
 
 export function lookUpCode(records, code) {
   const match = resolveCode(records, code);

@@ -1,6 +1,6 @@
-import Card from "../../components/Card.js";
-import DividedList from "../../components/DividedList.js";
-import MenuRow from "../../components/MenuRow.js";
+import Card from "./Card.js";
+import DividedList from "./DividedList.js";
+import MenuRow from "./MenuRow.js";
 
 /** A MenuRow for each of `links`, then the rows in `children`. */
 export default function MenuCard({ links, children }) {

@@ -3,10 +3,10 @@ import { compareStrings } from "@drumside/domain/values/collections.js";
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 
-const sortAlphabetically = (field) => (left, right) =>
+const createTextComparator = (field) => (left, right) =>
   collator.compare(left[field], right[field]);
 
-const sortNewestFirst = (field) => (left, right) =>
+const createNewestFirstComparator = (field) => (left, right) =>
   compareStrings(right[field], left[field]);
 
 // Imported orders of one day share their `createdAt`.
@@ -21,17 +21,17 @@ const compareProducts = (left, right) =>
   getUnitKg(left.unit).cmp(getUnitKg(right.unit));
 
 const COMPARATORS = {
-  users: sortAlphabetically("name"),
-  customers: sortAlphabetically("name"),
-  interactions: sortNewestFirst("occurredAt"),
+  users: createTextComparator("name"),
+  customers: createTextComparator("name"),
+  interactions: createNewestFirstComparator("occurredAt"),
   products: compareProducts,
   orders: compareOrders,
-  lots: sortAlphabetically("code"),
-  adjustments: sortNewestFirst("createdAt"),
-  productionOrders: sortNewestFirst("roastDate"),
-  roastedStock: sortNewestFirst("roastDate"),
-  cuppings: sortNewestFirst("date"),
-  analyses: sortNewestFirst("date"),
+  lots: createTextComparator("code"),
+  adjustments: createNewestFirstComparator("createdAt"),
+  productionOrders: createNewestFirstComparator("roastDate"),
+  roastedStock: createNewestFirstComparator("roastDate"),
+  cuppings: createNewestFirstComparator("date"),
+  analyses: createNewestFirstComparator("date"),
 };
 
 /** The order in which lists show a kind. The id makes it a total order. */

@@ -1,6 +1,6 @@
-import AppText from "../../components/AppText.js";
-import Card from "../../components/Card.js";
-import PagedList from "../../components/PagedList.js";
+import AppText from "./AppText.js";
+import Card from "./Card.js";
+import PagedList from "./PagedList.js";
 
 /** A Card around a PagedList, which is absent without `items`. */
 export default function RowsCard({

@@ -1,4 +1,4 @@
-import Notice from "../../components/Notice.js";
+import Notice from "../Notice.js";
 
 /** Why the server refused the `change` that a form corrects, if there is one. */
 export default function FailureNotice({ change }) {

@@ -1,0 +1,16 @@
+const DETAIL_ROUTES = {
+  orders: { name: "OrderDetail", idParam: "orderId" },
+  lots: { name: "LotDetail", idParam: "lotId" },
+  customers: { name: "CustomerDetail", idParam: "customerId" },
+  products: { name: "ProductEditor", idParam: "productId" },
+  roastedStock: { name: "BatchDetail", idParam: "batchId" },
+  cuppings: { name: "CuppingDetail", idParam: "cuppingId" },
+};
+
+export const KINDS_WITH_DETAIL = Object.keys(DETAIL_ROUTES);
+
+/** The `{name, params}` of the screen that shows a record. */
+export function getDetailRoute(kind, id) {
+  const { name, idParam } = DETAIL_ROUTES[kind];
+  return { name, params: { [idParam]: id } };
+}
