@@ -50,3 +50,16 @@ test("a sign-in after a sign-out opens Orders, not the last link", async ({
   await signIn(page, server.inbox, teammate.email);
   await expect(page).toHaveURL("/app/orders");
 });
+
+test("the browser's Back does not leave a sheet over another screen", async ({
+  roastery,
+  openLink,
+}) => {
+  const { name } = await roastery.addCustomer();
+  const page = await openLink("/app/customers");
+  await getRow(page, name).click();
+  await pressButton(page, "Log interaction");
+  await expect(getSheet(page)).toBeVisible();
+  await page.goBack();
+  await expect(getSheet(page)).toHaveCount(0);
+});

@@ -146,7 +146,7 @@ testScreen(
 );
 
 testScreen("OrderDetail", "opens the product of a line", async (phone) => {
-  const { id } = await phone.roastery.addDraft();
+  const { id } = await phone.roastery.addConfirmedOrder();
   await phone.openScreen({ orderId: id });
   await pressButton(/Guji Natural/);
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue(
