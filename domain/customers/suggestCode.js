@@ -9,7 +9,7 @@ const MAX_WORD_LENGTH = 10;
  * script gets only the number.
  */
 export function formatSuggestedCode(name, number) {
-  const text = normalizeSearchText(name).replace(/['’]/g, "");
+  const text = normalizeSearchText(name);
   const stem = (text.match(/[a-z0-9]+/g) ?? [])
     .slice(0, MAX_WORD_COUNT)
     .map((word) => word.slice(0, MAX_WORD_LENGTH).toUpperCase())

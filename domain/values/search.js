@@ -1,15 +1,15 @@
 import removeAccents from "remove-accents";
 
-// An iPhone's keyboard types ’ for an apostrophe.
-const EQUIVALENTS = { ß: "ss", ς: "σ", "’": "'", "‘": "'" };
+// Apostrophes are dropped: people omit them, and an iPhone's keyboard types ’.
+const EQUIVALENTS = { ß: "ss", ς: "σ", "'": "", "’": "", "‘": "" };
 
 export function normalizeSearchText(text) {
-  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
+  if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase();
   const unmarked = text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "");
   // The library covers letters such as ł and ø, which have no combining mark.
   return removeAccents(unmarked.normalize("NFC"))
     .toLowerCase()
-    .replace(/[ßς’‘]/g, (character) => EQUIVALENTS[character]);
+    .replace(/[ßς'’‘]/g, (character) => EQUIVALENTS[character]);
 }
 
 export function splitSearchTerms(query) {

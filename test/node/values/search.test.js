@@ -20,6 +20,7 @@ for (const [query, name] of [
   ["ΚΟΣ", "Κοσμάς"],
   ["joe's", "Joe’s Diner"],
   ["joe’s", "Joe's Diner"],
+  ["joes", "Joe's Diner"],
   ["ＥＴＨ", "ETH-0142"],
   ["珈琲", "丸山珈琲"],
 ]) {
