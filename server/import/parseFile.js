@@ -19,6 +19,8 @@ export async function parseFile(context) {
   if (!table) return { columns: [], missingFields: [] };
   const { columns, totalsRows } = table;
   const mappedFields = columns.flatMap(({ field }) => field ?? []);
+  const rows = await parseRows(table, context);
+  context.completeRows?.(rows, context);
   return {
     columns: describeColumns(table),
     mappedFields,
@@ -26,6 +28,6 @@ export async function parseFile(context) {
       (field) => needsColumn(fields[field]) && !mappedFields.includes(field),
     ),
     totalsRows,
-    rows: await parseRows(table, context),
+    rows,
   };
 }

@@ -8,9 +8,10 @@ import { findHeaderUnit, KG_PER_UNIT } from "./weightUnits.js";
 
 /** Whether a cost that names no unit is that of one bag. */
 function isCostPerBag(column, { questions }, cell, row) {
+  if (row.costUnit) return row.costUnit === "bags";
   if (findHeaderUnit(column.words)) return false;
   if (column.words.some((word) => BAG_WORD.test(word))) return true;
-  if (row.onHandKg?.bags === undefined) return false;
+  if ((row.onHandKg ?? row).bags === undefined) return false;
   const answer = questions.getAnswer({
     id: `${column.field}.basis`,
     message: `What is ${quoteCell(cell)} under “${column.header}”?`,
@@ -33,7 +34,7 @@ export const createCostParser = defineAmountType((column, context) => {
 
   function getBareCostKg(cell, row) {
     if (!isCostPerBag(column, context, cell, row)) {
-      return KG_PER_UNIT[resolveBareUnit(cell, row)];
+      return KG_PER_UNIT[row.costUnit ?? resolveBareUnit(cell, row)];
     }
     if (Big(row.bagWeightKg ?? 0).lte(0)) {
       throw createCellRefusal(

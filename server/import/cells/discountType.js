@@ -1,6 +1,6 @@
 import { Big } from "@drumside/domain/values/decimal.js";
 import { buildAmountParser, defineAmountType } from "./amounts.js";
-import { quoteCell } from "./cellText.js";
+import { createCellRefusal, quoteCell } from "./cellText.js";
 import { isCurrency } from "./currencies.js";
 import { createPriceParser } from "./priceTypes.js";
 
@@ -42,5 +42,15 @@ export const createDiscountParser = defineAmountType((column, context) => {
         ? Big(row.unitPrice).times(amount).div(100)
         : Big(parsePrice(cell, row)).div(row.qty);
     return discount.abs().toFixed();
+  };
+});
+
+/** An order has no discount of its own, so ignoring one would overstate the sale. */
+export const createOrderDiscountParser = defineAmountType((column, context) => {
+  const parseAmount = buildAmountParser(column, context);
+  return (cell, row) => {
+    if (row.discount || Big(parseAmount(cell).amount).eq(0)) return;
+    const problem = `cannot be shared out. Read “${column.header}” as the line's Discount, or leave it out`;
+    throw createCellRefusal(column, cell, problem);
   };
 });

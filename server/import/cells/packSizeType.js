@@ -8,8 +8,8 @@ const PACKAGING_WORDS =
 
 const STANDARD_PACKS = { bag1000g: "bag1kg", "bag0.25kg": "bag250g" };
 
-/** Reads "250 g", "12oz bag" or "per kg" as a product's `unit`. */
-export function createPackSizeParser(column, context) {
+/** Returns `cell => unit | undefined`, which reads "250 g", "12oz bag" or "per kg". */
+export function buildPackSizeFinder(column, context) {
   const parseAmount = buildAmountParser(column, context);
   const headerUnit = findHeaderUnit(column.words);
 
@@ -26,8 +26,16 @@ export function createPackSizeParser(column, context) {
     return STANDARD_PACKS[pack] ?? pack;
   }
 
+  return (cell) =>
+    unitSchema.safeParse(
+      findUnit(getCellText(cell).normalize("NFKC").toLowerCase()),
+    ).data;
+}
+
+export function createPackSizeParser(column, context) {
+  const findPackSize = buildPackSizeFinder(column, context);
   return (cell) => {
-    const unit = findUnit(getCellText(cell).normalize("NFKC").toLowerCase());
+    const unit = findPackSize(cell);
     if (unit) return unit;
     const problem = "is not a size such as 250 g, 12 oz or kg";
     throw createCellRefusal(column, cell, problem);

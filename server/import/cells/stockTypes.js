@@ -6,8 +6,7 @@ import {
   createWeightParser,
   createWeightUnitParser,
 } from "./weightTypes.js";
-
-const QUANTITY_HEADER = /^(quantity|qty)$/i;
+import { findHeaderUnit } from "./weightUnits.js";
 
 /** The unit of a row's stock: "bags", or the unit of its weights. */
 export function createStockUnitParser(column) {
@@ -22,7 +21,8 @@ export const createStockParser = defineAmountType((column, context) => {
   const parseBagCount = createBagCountParser(column, context);
   const fields = context.columns.map(({ field }) => field);
   const isAmbiguous =
-    QUANTITY_HEADER.test(column.header) &&
+    !findHeaderUnit(column.words) &&
+    !column.words.includes("weight") &&
     fields.includes("bagWeightKg") &&
     !fields.includes("bags");
 

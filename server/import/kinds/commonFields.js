@@ -1,4 +1,5 @@
 import { createDateParser } from "../cells/dateTypes.js";
+import { createCurrencyParser } from "../cells/priceTypes.js";
 import { createLotParser } from "../cells/referenceTypes.js";
 import { createBooleanParser, createCodeParser } from "../cells/textTypes.js";
 
@@ -28,5 +29,11 @@ export const LOT_FIELD = {
 export const ARCHIVED_FIELD = {
   label: "Archived",
   createParser: createBooleanParser,
+  isRare: true,
+};
+
+export const CURRENCY_FIELD = {
+  label: "Currency",
+  createParser: createCurrencyParser,
   isRare: true,
 };

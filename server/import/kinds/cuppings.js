@@ -5,6 +5,7 @@ import {
   listFormFields,
   SCORING_LABELS,
 } from "@drumside/domain/quality/cuppingForms.js";
+import { createCellRefusal, getCellText } from "../cells/cellText.js";
 import { createCountParser, createScoreParser } from "../cells/numberTypes.js";
 import { defineChoiceType, createTextParser } from "../cells/textTypes.js";
 import { definePlanByContent } from "../plan/planByContent.js";
@@ -23,6 +24,16 @@ const scoringFields = Object.entries(SCORING_LABELS).map(([field, label]) => [
   },
 ]);
 
+/** Only cup counts enter a computed score, so it would come out too high. */
+const createDefectsChecker = (column) => (cell, row) => {
+  const isScored =
+    row.score ?? row.taintedCups ?? row.faultyCups ?? row.defectiveCups;
+  if (!isScored && /[1-9]/.test(getCellText(cell))) {
+    const problem = "needs the final score, or the tainted and faulty cups";
+    throw createCellRefusal(column, cell, problem);
+  }
+};
+
 export const cuppingImport = {
   fields: {
     lotId: LOT_FIELD,
@@ -36,7 +47,7 @@ export const cuppingImport = {
     score: {
       label: "Score",
       headers:
-        "total score, final score, cupping score, cup score, sca score, total cup points, total, points",
+        "final score, score, total score, cupping score, cup score, sca score, total cup points, total, points",
       createParser: createScoreParser,
     },
     form: {
@@ -47,6 +58,11 @@ export const cuppingImport = {
       isRare: true,
     },
     ...Object.fromEntries(scoringFields),
+    defects: {
+      label: "Defects",
+      createParser: createDefectsChecker,
+      isRare: true,
+    },
     notes: {
       label: "Notes",
       headers: "tasting notes, cupping notes, note, comments",

@@ -2,7 +2,8 @@ import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import { orderImport } from "./orders.js";
 
-const { customerId, productId, unitPrice, currency } = orderImport.fields;
+const { customerId, productId, packSize, unitPrice, currency } =
+  orderImport.fields;
 
 // A changed row arrives as `{id, unitPrice}`, without its customer and product.
 const updatePriceById = {
@@ -19,6 +20,7 @@ export const customerPriceImport = {
   fields: {
     customerId: { ...customerId, isKey: true, isTitle: true },
     productId: { ...productId, isKey: true, isTitle: true },
+    packSize,
     unitPrice: {
       ...unitPrice,
       label: "Customer price",

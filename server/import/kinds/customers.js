@@ -2,25 +2,36 @@ import {
   createCustomer,
   updateCustomer,
 } from "@drumside/domain/customers/customer.js";
+import { createCustomerCodeParser } from "../cells/customerCodeType.js";
 import {
   createCodeParser,
   createEmailParser,
   createTextParser,
 } from "../cells/textTypes.js";
 import { definePlanByKey } from "../plan/planByKey.js";
-import { ADDRESS_FIELDS, joinAddress } from "./addressFields.js";
+import {
+  ADDRESS_FIELDS,
+  joinAddress,
+  listAddressParts,
+} from "./addressFields.js";
 import { ARCHIVED_FIELD, CODE_FIELD } from "./commonFields.js";
 
 /** A row without a street, such as "Code,City", does not replace a stored address. */
 function prepareValues(values, existingCustomer, { context }) {
-  if (existingCustomer?.address && !values.address) return values;
-  return { ...values, address: joinAddress(values, context.mappedFields) };
+  const parts = listAddressParts(values, context.mappedFields);
+  const keepsAddress = existingCustomer?.address && !parts.has("address");
+  return {
+    ...values,
+    phone: values.phone ?? values.mobile,
+    address: keepsAddress ? undefined : joinAddress(parts),
+  };
 }
 
 export const customerImport = {
   fields: {
     code: {
       ...CODE_FIELD,
+      createParser: createCustomerCodeParser,
       isGenerated: true,
       headers:
         "customer code, customer number, account code, account number, customer id, number, reference, ref, id",
@@ -39,8 +50,14 @@ export const customerImport = {
     },
     phone: {
       label: "Phone",
-      headers: "phone number, telephone, tel, mobile",
+      headers: "phone number, telephone, tel",
       createParser: createCodeParser,
+    },
+    mobile: {
+      label: "Mobile",
+      headers: "mobile number, mobile phone, cell phone",
+      createParser: createCodeParser,
+      isRare: true,
     },
     ...ADDRESS_FIELDS,
     isArchived: ARCHIVED_FIELD,

@@ -10,7 +10,12 @@ import {
 import { createTextParser } from "../cells/textTypes.js";
 import { createWeightParser } from "../cells/weightTypes.js";
 import { definePlanByKey } from "../plan/planByKey.js";
-import { ARCHIVED_FIELD, CODE_FIELD, DATE_FIELD } from "./commonFields.js";
+import {
+  ARCHIVED_FIELD,
+  CODE_FIELD,
+  CURRENCY_FIELD,
+  DATE_FIELD,
+} from "./commonFields.js";
 
 function calculateStockKg({ onHandKg: stock, bagWeightKg, ...values }) {
   if (typeof stock === "string") return toKg(stock);
@@ -22,10 +27,21 @@ function calculateStockKg({ onHandKg: stock, bagWeightKg, ...values }) {
   return toKg(Big(bags).times(bagWeightKg));
 }
 
+/** One open bag explains a smaller difference. */
+function differsFromBags(stockKg, { bags, bagWeightKg }) {
+  if (!bags || !bagWeightKg) return false;
+  return Big(bags).times(bagWeightKg).minus(stockKg).abs().gt(bagWeightKg);
+}
+
 function prepareValues(values, existingLot, plan) {
   const stockKg = calculateStockKg(values);
   if (!existingLot && !stockKg) {
     plan.addNotice("No stock is given, so the lot starts empty");
+  }
+  if (!existingLot && differsFromBags(stockKg, values)) {
+    plan.addNotice(
+      "Stock is not bags × bag weight. To go by the bags, leave the Stock column out",
+    );
   }
   if (existingLot && stockKg && stockKg !== existingLot.onHandKg) {
     plan.addNotice("An existing lot keeps its stock. Count it to correct it");
@@ -65,7 +81,7 @@ export const lotImport = {
     onHandKg: {
       label: "Stock",
       headers:
-        "on hand, stock on hand, current stock, remaining, inventory, total weight, net weight, weight, quantity, qty, kg, lb, lbs",
+        "on hand, stock on hand, current stock, remaining, remaining weight, current weight, weight on hand, quantity on hand, qty on hand, balance, available, inventory, total weight, net weight, weight, quantity, qty, kg, lb, lbs",
       createParser: createStockParser,
       formatter: "formatWeight",
     },
@@ -82,12 +98,19 @@ export const lotImport = {
       createParser: createWeightParser,
       formatter: "formatWeight",
     },
+    costUnit: {
+      label: "Cost unit",
+      headers: "price unit",
+      createParser: createStockUnitParser,
+      isRare: true,
+    },
     costPerKg: {
       label: "Cost",
       headers: "landed cost, unit cost, price, cost per bag, price per bag",
       createParser: createCostParser,
       formatter: "formatPricePerKg",
     },
+    currency: CURRENCY_FIELD,
     producer: {
       label: "Producer",
       headers: "farm, farm name, cooperative, grower",

@@ -1,11 +1,14 @@
-import { checkHeaderUnit } from "../cells/checkHeaderUnit.js";
 import { createDateParser, createZonedDateParser } from "../cells/dateTypes.js";
-import { createDiscountParser } from "../cells/discountType.js";
-import { createCountParser } from "../cells/numberTypes.js";
 import {
-  createCurrencyParser,
-  createPriceParser,
-} from "../cells/priceTypes.js";
+  createDiscountParser,
+  createOrderDiscountParser,
+} from "../cells/discountType.js";
+import { createCountParser } from "../cells/numberTypes.js";
+import { createPriceParser } from "../cells/priceTypes.js";
+import {
+  checkHeaderUnit,
+  createPackSizeChecker,
+} from "../cells/productUnitChecks.js";
 import {
   createCustomerParser,
   createProductParser,
@@ -15,8 +18,9 @@ import {
   defineChoiceType,
   createTextParser,
 } from "../cells/textTypes.js";
+import { fillDoubtfulSteps } from "../orders/fillDoubtfulSteps.js";
 import { planOrders } from "../orders/planOrders.js";
-import { DATE_FIELD } from "./commonFields.js";
+import { CURRENCY_FIELD, DATE_FIELD } from "./commonFields.js";
 
 const STATUS_CHOICES = [
   ["draft", "quote"],
@@ -60,6 +64,12 @@ export const orderImport = {
       createParser: createProductParser,
       isRequired: true,
     },
+    packSize: {
+      label: "Pack size",
+      headers: "size, bag size, unit, uom",
+      createParser: createPackSizeChecker,
+      isRare: true,
+    },
     qty: {
       label: "Quantity",
       headers: "line item quantity, units",
@@ -74,20 +84,23 @@ export const orderImport = {
     },
     discount: {
       label: "Discount",
-      headers: "line discount, line item discount, discount rate",
+      headers: "line discount, line item discount, discount rate, disc",
       createParser: createDiscountParser,
+      isRare: true,
+    },
+    orderDiscount: {
+      label: "Order discount",
+      headers: "discount amount",
+      createParser: createOrderDiscountParser,
       isRare: true,
     },
     lineTotal: {
       label: "Line total",
+      headers: "line amount, net amount, amount",
       createParser: createPriceParser,
       isRare: true,
     },
-    currency: {
-      label: "Currency",
-      createParser: createCurrencyParser,
-      isRare: true,
-    },
+    currency: CURRENCY_FIELD,
     grind: { label: "Grind", createParser: createTextParser },
     status: {
       label: "Status",
@@ -116,6 +129,12 @@ export const orderImport = {
       createParser: createZonedDateParser,
       isRare: true,
     },
+    cancelDate: {
+      label: "Cancelled on",
+      headers: "cancelled at, canceled at, canceled on",
+      createParser: createZonedDateParser,
+      isRare: true,
+    },
     note: {
       label: "Note",
       headers: "notes, comments",
@@ -123,5 +142,6 @@ export const orderImport = {
     },
     code: { label: "Label code", createParser: createCodeParser, isRare: true },
   },
+  completeRows: fillDoubtfulSteps,
   planRows: planOrders,
 };

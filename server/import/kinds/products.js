@@ -3,10 +3,10 @@ import {
   updateProduct,
 } from "@drumside/domain/products/product.js";
 import { toKg } from "@drumside/domain/values/decimal.js";
-import { checkHeaderUnit } from "../cells/checkHeaderUnit.js";
 import { createPercentageParser } from "../cells/numberTypes.js";
 import { createPackSizeParser } from "../cells/packSizeType.js";
 import { createPriceParser } from "../cells/priceTypes.js";
+import { checkHeaderUnit } from "../cells/productUnitChecks.js";
 import {
   createBooleanParser,
   createCodeParser,
@@ -19,7 +19,7 @@ import {
   splitCoffeesFromPacks,
 } from "../plan/coffeeLinks.js";
 import { definePlanByKey } from "../plan/planByKey.js";
-import { ARCHIVED_FIELD, CODE_FIELD } from "./commonFields.js";
+import { ARCHIVED_FIELD, CODE_FIELD, CURRENCY_FIELD } from "./commonFields.js";
 
 export const productImport = {
   fields: {
@@ -52,6 +52,7 @@ export const productImport = {
       isRequired: true,
       formatter: "formatMoney",
     },
+    currency: CURRENCY_FIELD,
     isCoffee: {
       label: "Is coffee",
       createParser: createBooleanParser,

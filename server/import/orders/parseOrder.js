@@ -64,7 +64,8 @@ function parseLine(fields, values) {
   return line;
 }
 
-function resolveState({ status = "confirmed", fulfillment }) {
+function resolveState({ status = "confirmed", fulfillment, cancelDate }) {
+  if (cancelDate) return resolveState({ status: "cancelled", fulfillment });
   if (!ORDER_STATUSES.includes(status)) {
     return { status: "confirmed", fulfillment: fulfillment ?? status };
   }
@@ -85,18 +86,6 @@ function finishOrder(fields, values, lines, today) {
   } else if (order.shipDate > today) {
     throw createRefusal(
       "Ship date is in the future. Give an order that has not shipped the status “open”",
-    );
-  }
-  const isStepAssumed = ![values.status, values.fulfillment].includes(
-    order.fulfillment,
-  );
-  if (
-    isStepAssumed &&
-    order.fulfillment === "delivered" &&
-    order.dueDate > today
-  ) {
-    throw createRefusal(
-      "Due date is in the future. Give the order the status “open” or “delivered”",
     );
   }
   if (order.status === "draft" && order.fulfillment !== "unfulfilled") {

@@ -45,6 +45,17 @@ const serializeLines = ({ lines }) =>
     .sort()
     .join();
 
+function hasOtherDetails(order, input) {
+  const isFieldChanged = (field) =>
+    input[field] && input[field] !== order[field];
+  const isGrindNew = ({ grind }) =>
+    grind && order.lines.every((line) => line.grind !== grind);
+  return (
+    ["status", "fulfillment", "dueDate", "note"].some(isFieldChanged) ||
+    input.lines.some(isGrindNew)
+  );
+}
+
 function describeOrder(source, order, { format }) {
   return [
     source.get("customers", order.customerId).name,
@@ -106,6 +117,11 @@ function createOrderPlanner(plan, numbering) {
         throw new Refusal(
           "order_exists",
           `${stored.number} already exists with another date, customer or lines. An import never changes an order`,
+        );
+      }
+      if (hasOtherDetails(stored, input)) {
+        plan.addNotice(
+          "An existing order keeps its status, due date, grind and note. Change them under Orders",
         );
       }
       return plan.addOutcome("unchanged", row);

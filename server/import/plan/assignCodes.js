@@ -1,11 +1,15 @@
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { formatSuggestedCode } from "@drumside/domain/customers/suggestCode.js";
+import { getUnitKg } from "@drumside/domain/products/units.js";
 import { readRecords } from "../../records/readRecordPages.js";
 import { quoteCell } from "../cells/cellText.js";
 import { AMBIGUOUS, normalizeName } from "../cells/referenceTypes.js";
 
-// Products of one name differ by `unit`.
-const getNameKey = ({ name, unit = "" }) => `${normalizeName(name)} ${unit}`;
+// Products of one name differ by size, and 0.5 kg is 500 g.
+function getNameKey({ name, unit = "" }) {
+  const size = unit.startsWith("bag") ? getUnitKg(unit) : unit;
+  return `${normalizeName(name)} ${size}`;
+}
 
 async function readStoredCodes({ database, roastery, kind }, codeField) {
   const takenCodes = new Set();

@@ -29,9 +29,14 @@ for (const [headers, cells, expected] of [
     "Box 1;Leeds;2 Quay;Hull",
     "2 Quay\nHull",
   ],
+  ["Address;City", "Unit 2, 14 York Road;York", "Unit 2, 14 York Road\nYork"],
+  ["Billing address;Shipping address", "1 High St;", "1 High St"],
+  ["Address;City;Delivery address", "2 Low St;Bath;9 Dock Rd", "9 Dock Rd"],
+  ["Address;City;Delivery address", "2 Low St;Bath;same", "2 Low St\nBath"],
+  ["Delivery address;City", "2 Quay;Hull", "2 Quay\nHull"],
   ["Address;City", "2 Quay, Hull;Hull", "2 Quay, Hull"],
 ]) {
-  test(`the columns ${headers} give one address`, async () => {
+  test(`${cells} under ${headers} gives one address`, async () => {
     assert.equal(await importAddress(headers, cells), expected);
   });
 }

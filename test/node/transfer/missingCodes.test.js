@@ -72,3 +72,22 @@ for (const [title, lines] of [
     );
   });
 }
+
+test("renumbered rows do not rename a customer", async () => {
+  const roastery = await createTransferRoastery(server);
+  const options = { answers: { "code.basis": "rows" } };
+  await roastery.importFile("customers", "#,Name\n1,Nord\n2,Deli", options);
+  const { counts } = await roastery.importFile(
+    "customers",
+    "#,Name\n1,Bean\n2,Nord\n3,Deli",
+    options,
+  );
+  assert.deepEqual([counts.added, counts.changed], [1, 0]);
+});
+
+test("a product without a SKU matches its size in another unit", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addProduct({ name: "Guji", unit: "bag500g" });
+  await roastery.importFile("products", "Name,Size,Price\nGuji,0.5 kg,18");
+  assert.equal((await roastery.listRecords("products")).length, 1);
+});

@@ -152,3 +152,13 @@ test("an archived cupping is not imported again", async () => {
   const { counts } = await roastery.importFile("cuppings", CUPPINGS);
   assert.equal(counts.unchanged, 1);
 });
+
+test("a mobile number stands in for an empty phone number", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.importFile(
+    "customers",
+    "Name,Phone,Mobile\nNord,,07700 900123",
+  );
+  const [{ phone }] = await roastery.listRecords("customers");
+  assert.equal(phone, "07700 900123");
+});

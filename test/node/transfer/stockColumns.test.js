@@ -15,6 +15,7 @@ const buildFile = (headers, cells) => [
 
 for (const [headers, cells, answers = {}] of [
   ["Stock,Bag size", "10 bags,69"],
+  ["Weight (kg),Remaining weight (kg)", "900,690"],
   ["Quantity,Unit,Bag size", "10,Bags,69"],
   ["Quantity,Bag size", "10,69", { "onHandKg.basis": "bags" }],
   ["Quantity,Bag size", "690,69", { "onHandKg.basis": "weight" }],
@@ -29,6 +30,8 @@ for (const [headers, cells, answers = {}] of [
 
 for (const [headers, expectedId] of [
   ["Quantity,Bag size", "onHandKg.basis"],
+  ["On hand,Bag size", "onHandKg.basis"],
+  ["Bags,Cost", "costPerKg.basis"],
   ["Weight (lb),Cost", "costPerKg.unit"],
 ]) {
   test(`bare numbers under ${headers} are asked about`, async () => {
@@ -55,6 +58,7 @@ test("1000 g and 0.25 kg are the standard pack sizes", async () => {
 });
 
 for (const [headers, cells, answers = {}] of [
+  ["Bags,Bag size,Price,Price unit", "10,60,7000,t"],
   ["Bags,Bag size,Cost per bag", "10,60,420"],
   ["Stock,Bag size,Unit cost", "10 bags,60,420", { "costPerKg.basis": "bag" }],
   ["Stock,Bag size,Unit cost", "10 bags,60,7", { "costPerKg.basis": "weight" }],
@@ -71,4 +75,10 @@ test("a bare cost beside a stock in bags is asked about", async () => {
   const file = buildFile("Quantity,Unit,Bag size,Unit cost", "10,bags,60,420");
   const { questions } = await parseTestFile("lots", file);
   assert.equal(questions[0].id, "costPerKg.basis");
+});
+
+test("a cost is refused if the Currency column names another currency", async () => {
+  const file = buildFile("Cost per kg,Currency", "4.20,USD");
+  const { rows } = await parseTestFile("lots", file);
+  assert.equal(rows[0].error, "Currency “USD” is not EUR");
 });

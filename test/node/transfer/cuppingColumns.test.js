@@ -1,0 +1,17 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { parseTestFile } from "../../support/imports.js";
+
+test("a cupping takes its final score, not the total before defects", async () => {
+  const file = "Cupper,Total Score,Defects,Final Score\nAna,86,4,82";
+  const { rows } = await parseTestFile("cuppings", file);
+  assert.equal(rows[0].values.score, "82");
+});
+
+test("defects without a score or cup counts are refused", async () => {
+  const { rows } = await parseTestFile(
+    "cuppings",
+    "Cupper,Flavor,Defects\nAna,8,4",
+  );
+  assert.match(rows[0].error, /needs the final score/);
+});
