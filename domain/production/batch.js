@@ -30,7 +30,8 @@ export function describeBatch(records, batchId) {
   return records.get("roastedStock", batchId)?.number ?? "a new batch";
 }
 
-export const isVoided = ({ history }) => history.at(-1).event === "voided";
+export const isVoided = ({ history }) =>
+  history.some(({ event }) => event === "voided");
 
 /** The batch, if it exists and can still change. */
 export function requireBatch(records, batchId) {

@@ -17,7 +17,11 @@ import {
   consumeGreen,
   ROAST_FIELDS,
 } from "./roastWeights.js";
-import { readUntracedOrders, settleUntracedOrders } from "./settlement.js";
+import {
+  listSettleableOrders,
+  readUntracedOrders,
+  settleOrders,
+} from "./settlement.js";
 import { getStockProduct } from "./sharedStock.js";
 
 /** The input's date, or else the planned date unless that is still to come. */
@@ -105,7 +109,8 @@ export const completeRoast = {
       state: "done",
       batchId: batch.id,
     });
-    settleUntracedOrders(overlay, batch.id, roastery);
+    const orders = listSettleableOrders(overlay, batch, roastery);
+    settleOrders(overlay, batch.id, orders, roastery);
     return overlay.toDelta();
   },
   describe: (context) =>

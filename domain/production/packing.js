@@ -48,10 +48,11 @@ function drawBatch(overlay, { id: orderId, packedAt }, batchId, roastery) {
 
 /**
  * Covers an order's untraced weight: fresh batches first, then stale ones.
- * `emptiedBatches` have no stock now, but may have had some when it was packed.
+ * A batch that was weighed as empty may have had stock when it was packed.
  */
-export function drawStock(overlay, orderId, roastery, emptiedBatches = []) {
+export function drawStock(overlay, orderId, roastery) {
   const order = overlay.get("orders", orderId);
+  const emptiedBatches = listEmptiedBatches(overlay, order.packedAt);
   const packingDate = getPackingDate(order, roastery);
   const productIds = new Set(
     order.allocations.map(({ productId }) => productId),
@@ -94,6 +95,6 @@ export function packOrder(order, { records, roastery, at }) {
     batchId: null,
   }));
   overlay.put("orders", { ...order, packedAt: at, allocations });
-  drawStock(overlay, order.id, roastery, listEmptiedBatches(records, at));
+  drawStock(overlay, order.id, roastery);
   return { records: overlay.toDelta().records };
 }

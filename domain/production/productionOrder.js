@@ -55,13 +55,16 @@ function finalizeProductionOrder(
 ) {
   if (previous) assertNotDone(previous);
   const isChanged = (field) => productionOrder[field] !== previous?.[field];
+  // A load that moves to another day must not be dated by its earlier start.
+  const startedAt = isChanged("roastDate") ? null : productionOrder.startedAt;
   if (!["productId", "lotId", "targetKg"].some(isChanged)) {
-    return productionOrder;
+    return { ...productionOrder, startedAt };
   }
   assertCoffee(records, productionOrder.productId);
   const lotId = isChanged("productId") ? input.lotId : productionOrder.lotId;
   return {
     ...productionOrder,
+    startedAt,
     ...planInputs(records, { ...productionOrder, lotId }, roastery),
   };
 }

@@ -5,10 +5,16 @@ import {
   deallocateBatch,
   getPackingDate,
 } from "./allocations.js";
-import { addBatchEvent, isCounted, setCountedKg } from "./batch.js";
+import { addBatchEvent, isCounted } from "./batch.js";
+import { readEmptiedBatches } from "./emptiedBatches.js";
 import { drawStock } from "./packing.js";
 import { assertNotInFuture } from "./roastTime.js";
-import { readUntracedOrders, settleUntracedOrders } from "./settlement.js";
+import {
+  listSettleableOrders,
+  readUntracedOrders,
+  settleOrders,
+  settleOrdersBeforeCount,
+} from "./settlement.js";
 import { readSharedStock } from "./sharedStock.js";
 import { addKg, getExcessKg, getMinKg, subtractKg } from "./weights.js";
 
@@ -27,6 +33,7 @@ export async function readForRevision(source, { id, roastDate }) {
       [batch, ...allocations].map(({ productId }) => productId),
     ),
     readUntracedOrders(source, roastDate ?? batch.roastDate),
+    ...batch.draws.map(({ packedAt }) => readEmptiedBatches(source, packedAt)),
   ]);
   return batch;
 }
@@ -108,10 +115,11 @@ export function reviseBatch(overlay, previous, weights, context) {
     }
     drawStock(overlay, orderId, roastery);
   }
-  if (batch.greenKg !== null) settleUntracedOrders(overlay, batch.id, roastery);
+  const orders = listSettleableOrders(overlay, batch, roastery);
   if (isCounted(previous)) {
-    const settled = overlay.get("roastedStock", batch.id);
-    overlay.put("roastedStock", setCountedKg(settled, previous.onHandKg));
+    settleOrdersBeforeCount(overlay, previous, orders, roastery);
+  } else {
+    settleOrders(overlay, batch.id, orders, roastery);
   }
   return overlay.get("roastedStock", batch.id);
 }

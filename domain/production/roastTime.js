@@ -22,12 +22,17 @@ export function getStartDate(productionOrder, { timeZone }) {
  * on `roastDate`, noon of an earlier `roastDate`, or else `at`.
  */
 export function getRoastTime(roastDate, { at, roastery }, productionOrder) {
-  const today = getZonedDate(at, roastery.timeZone);
-  const date = roastDate ?? today;
-  if (date === getStartDate(productionOrder, roastery)) {
+  const startDate = getStartDate(productionOrder, roastery);
+  if (
+    startDate &&
+    startDate === (roastDate ?? startDate) &&
+    productionOrder.startedAt < at
+  ) {
     return productionOrder.startedAt;
   }
-  return date < today ? getZonedNoon(date, roastery.timeZone) : at;
+  const { timeZone } = roastery;
+  const isBackdated = roastDate && roastDate < getZonedDate(at, timeZone);
+  return isBackdated ? getZonedNoon(roastDate, timeZone) : at;
 }
 
 /** The `roastedAt` of `batch` after a correction that may change its date. */

@@ -6,7 +6,9 @@ import {
   getPackingDate,
   listUntracedAllocations,
 } from "./allocations.js";
+import { isCountedAfter, setCountedKg } from "./batch.js";
 import { listSharingProductIds } from "./sharedStock.js";
+import { getExcessKg } from "./weights.js";
 
 // Bounds the lookup. It equals the longest freshness that a roastery can set.
 const SETTLEMENT_WINDOW_DAYS = 365;
@@ -16,12 +18,13 @@ function listUntracedKeys(startDate, dayCount = SETTLEMENT_WINDOW_DAYS) {
   return listUtcDates(Date.parse(startDate) - DAY_MS, dayCount + 3);
 }
 
-export function readUntracedOrders(source, startDate) {
-  return source.loadBy("orders", "untracedKey", listUntracedKeys(startDate));
+export function readUntracedOrders(source, startDate, dayCount) {
+  const keys = listUntracedKeys(startDate, dayCount);
+  return source.loadBy("orders", "untracedKey", keys);
 }
 
-/** The `{order, kg}` of a coffee's untraced weight packed from `startDate` on. */
-export function listUntracedWeights(
+/** The orders with untraced weight of a coffee, packed from `startDate` on, earliest first. */
+export function listUntracedOrders(
   records,
   productId,
   { startDate, dayCount, roastery },
@@ -29,32 +32,41 @@ export function listUntracedWeights(
   const productIds = listSharingProductIds(records, productId);
   return listUntracedKeys(startDate, dayCount)
     .flatMap((key) => records.findBy("orders", "untracedKey", key))
-    .flatMap((order) =>
-      listUntracedAllocations(order, productIds).map(({ kg }) => ({
-        order,
-        kg,
-      })),
-    )
-    .filter(({ order }) => getPackingDate(order, roastery) >= startDate);
+    .filter((order) => listUntracedAllocations(order, productIds).length > 0)
+    .filter((order) => getPackingDate(order, roastery) >= startDate)
+    .sort((left, right) =>
+      compareStrings(left.packedAt + left.id, right.packedAt + right.id),
+    );
 }
 
-/** Gives a batch to untraced `orders`, earliest first. */
+/** The orders that the roast of `batch` can have filled. An opening batch has none. */
+export function listSettleableOrders(records, batch, roastery) {
+  if (batch.greenKg === null) return [];
+  return listUntracedOrders(records, batch.productId, {
+    startDate: batch.roastDate,
+    roastery,
+  });
+}
+
 export function settleOrders(overlay, batchId, orders, roastery) {
-  const sortedOrders = [...orders].sort((left, right) =>
-    compareStrings(left.packedAt + left.id, right.packedAt + right.id),
-  );
-  for (const { id } of sortedOrders) {
+  for (const { id } of orders) {
     if (!isPositive(overlay.get("roastedStock", batchId).onHandKg)) return;
     allocateBatch(overlay, id, batchId, roastery);
   }
 }
 
-/** Gives a batch to the untraced orders that were packed since its roast date. */
-export function settleUntracedOrders(overlay, batchId, roastery) {
-  const { productId, roastDate } = overlay.get("roastedStock", batchId);
-  const orders = listUntracedWeights(overlay, productId, {
-    startDate: roastDate,
-    roastery,
-  }).map(({ order }) => order);
-  settleOrders(overlay, batchId, orders, roastery);
+/**
+ * Settles `orders` after a change to the batch `previous` that its latest count
+ * already reflects. Only the weight gained is given out, and the count stands.
+ */
+export function settleOrdersBeforeCount(overlay, previous, orders, roastery) {
+  const getBatch = () => overlay.get("roastedStock", previous.id);
+  const setOnHandKg = (kg) =>
+    overlay.put("roastedStock", setCountedKg(getBatch(), kg));
+  const earlierOrders = orders.filter(({ packedAt }) =>
+    isCountedAfter(previous, packedAt),
+  );
+  setOnHandKg(getExcessKg(getBatch().onHandKg, previous.onHandKg));
+  settleOrders(overlay, previous.id, earlierOrders, roastery);
+  setOnHandKg(previous.onHandKg);
 }

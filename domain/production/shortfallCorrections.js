@@ -5,10 +5,10 @@ import { getExcessKg, subtractKg, sumKg } from "./weights.js";
 // A correction that was saved with a roast exists only to cover that roast. If it
 // outlived a mistyped weight, lot or date, the lot would gain green it never had.
 
-/** Every id that a correction of `lotId` for `batch`, or its withdrawal, can have. */
+/** Every id that a correction of `lotId` for `batch`, its withdrawal or renewal can have. */
 export function listCorrectionIds(batch, lotId) {
   return batch.history.flatMap((_, index) =>
-    ["correction", "withdrawal"].map((label) =>
+    ["correction", "withdrawal", "renewal"].map((label) =>
       deriveAdjustmentId(batch, label, lotId, index + 1),
     ),
   );
@@ -54,7 +54,7 @@ export function reviseCorrections(records, previous, batch, note) {
         subtractKg(isRedated ? 0 : keptKg, correctedKg),
       ),
     );
-    if (isRedated) renewals.push(createEntry("correction", keptKg));
+    if (isRedated) renewals.push(createEntry("renewal", keptKg));
   }
   return { withdrawals, renewals };
 }

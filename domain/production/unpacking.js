@@ -2,11 +2,12 @@ import { describeOrder } from "../orders/orderIdentity.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { shiftDate } from "../values/dates.js";
 import { deallocateBatch, listBatchIds } from "./allocations.js";
-import { addBatchEvent, isCountedAfter, setCountedKg } from "./batch.js";
+import { addBatchEvent, isCountedAfter } from "./batch.js";
 import {
-  listUntracedWeights,
+  listUntracedOrders,
   readUntracedOrders,
   settleOrders,
+  settleOrdersBeforeCount,
 } from "./settlement.js";
 import { readSharedStock } from "./sharedStock.js";
 import { sumKg } from "./weights.js";
@@ -18,7 +19,7 @@ const getEarliestPackingDate = ({ packedAt }) =>
 export async function readForUnpacking(source, { id }) {
   const [order] = await source.load("orders", [id]);
   const batchIds = listBatchIds(order?.allocations ?? []);
-  if (batchIds.length === 0) return;
+  if (batchIds.length === 0 || order.fulfillment !== "packed") return;
   const [batches] = await Promise.all([
     source.load("roastedStock", batchIds),
     readUntracedOrders(source, getEarliestPackingDate(order)),
@@ -46,16 +47,14 @@ function logReturn(overlay, order, batchId, context) {
 /** A return that syncs late was on the shelf for what was packed or weighed after it. */
 function returnToBatch(overlay, order, batch, { at, roastery }) {
   deallocateBatch(overlay, order.id, batch.id);
-  const laterOrders = listUntracedWeights(overlay, batch.productId, {
+  const laterOrders = listUntracedOrders(overlay, batch.productId, {
     startDate: getEarliestPackingDate(order),
     roastery,
-  })
-    .map((weight) => weight.order)
-    .filter(({ packedAt }) => packedAt > at && packedAt > order.packedAt);
-  settleOrders(overlay, batch.id, laterOrders, roastery);
+  }).filter(({ packedAt }) => packedAt > at && packedAt > order.packedAt);
   if (isCountedAfter(batch, at)) {
-    const refilled = overlay.get("roastedStock", batch.id);
-    overlay.put("roastedStock", setCountedKg(refilled, batch.onHandKg));
+    settleOrdersBeforeCount(overlay, batch, laterOrders, roastery);
+  } else {
+    settleOrders(overlay, batch.id, laterOrders, roastery);
   }
 }
 

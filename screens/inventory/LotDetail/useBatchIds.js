@@ -1,9 +1,12 @@
+import { isVoided } from "@drumside/domain/production/batch.js";
 import { deriveAdjustmentId } from "@drumside/domain/production/roastWeights.js";
 import { useMemo } from "react";
 import { useRecords } from "../../../hooks/useRecords.js";
 
 function listEntries(batch, lotId) {
-  if (!batch.inputs.some((input) => input.lotId === lotId)) return [];
+  const usesLot = batch.inputs.some((input) => input.lotId === lotId);
+  // A voided batch no longer names its lots.
+  if (!usesLot && !isVoided(batch)) return [];
   return batch.history.map((_, index) => [
     deriveAdjustmentId(batch, "roast", lotId, index + 1),
     batch.id,

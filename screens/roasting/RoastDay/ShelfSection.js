@@ -1,4 +1,4 @@
-import { isFresh } from "@drumside/domain/production/batch.js";
+import { isVoided, isFresh } from "@drumside/domain/production/batch.js";
 import { sumKg } from "@drumside/domain/production/weights.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { useState } from "react";
@@ -6,10 +6,12 @@ import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import EmptyState from "../../../components/EmptyState.js";
 import FigureStrip from "../../../components/FigureStrip.js";
+import Pill from "../../../components/Pill.js";
 import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { statuses } from "../../../theme/index.js";
 import FreshnessPill from "../FreshnessPill.js";
 import BatchCard from "./BatchCard.js";
 
@@ -17,6 +19,7 @@ function ShelfCard({ item: batch }) {
   return (
     <BatchCard batch={batch} kg={batch.onHandKg}>
       {isPositive(batch.onHandKg) && <FreshnessPill batch={batch} />}
+      {isVoided(batch) && <Pill {...statuses.batchEvent.voided} />}
     </BatchCard>
   );
 }

@@ -179,3 +179,13 @@ test("a cancellation that syncs late settles only orders packed after it", async
     [batch.id, "2.000"],
   ]);
 });
+
+test("a late cancellation settles no order that was packed after the batch was weighed", async () => {
+  const { runCommand, ...scenario } = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("10", 20);
+  const cancelled = await scenario.addPackedOrder(10, 21);
+  await runCommand(countBatch, { id, kg: "0", at: getMarchTime(23) });
+  const order = await scenario.addPackedOrder(6, 24);
+  await runCommand(cancelOrder, { id: cancelled.id, at: getMarchTime(22) });
+  assert.deepEqual(scenario.listAllocations(order), [[null, "6.000"]]);
+});

@@ -222,3 +222,12 @@ test("correcting a roast upwards leaves a batch that was weighed as empty", asyn
   await correctWeights(scenario, batch, "15", "12.8");
   assert.equal(scenario.getShelfKg(batch), "0.000");
 });
+
+test("a correction settles no order from weighed stock", async () => {
+  const scenario = await createRoastingScenario();
+  const batch = await scenario.recordRoast("15", "10");
+  const order = await scenario.addPackedOrder(20, 30);
+  await scenario.runCommand(countBatch, { id: batch.id, kg: "3" });
+  await correctWeights(scenario, batch, "14", "10");
+  assert.deepEqual(scenario.listAllocations(order)[0], [batch.id, "10.000"]);
+});

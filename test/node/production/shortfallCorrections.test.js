@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
 import { getStockAt } from "@drumside/domain/inventory/stockHistory.js";
 import { correctRoast } from "@drumside/domain/production/correctRoast.js";
+import { sumKg } from "@drumside/domain/production/weights.js";
 import {
   createRoastingScenario,
   getMarchDate,
@@ -58,4 +59,19 @@ test("redating a short roast to before a count restores the counted stock", asyn
   });
   await correctBatch({ roastDate: getMarchDate(28) });
   assert.equal(getLot().onHandKg, "2.000");
+});
+
+test("a new date and a larger shortfall keep the log equal to the stock", async () => {
+  const { lot, records, recordRoast, runCommand } =
+    await createRoastingScenario();
+  const correctedLotIds = [lot.id];
+  const { id } = await recordRoast("104", "90", { correctedLotIds });
+  await runCommand(correctRoast, {
+    id,
+    inputs: [{ lotId: lot.id, kg: "110" }],
+    roastedKg: "90",
+    roastDate: "2025-03-29",
+    correctedLotIds,
+  });
+  assert.equal(sumKg(records.list("adjustments"), "deltaKg"), "-100.000");
 });

@@ -54,3 +54,22 @@ for (const [startDay, packingDay, expectedShortKg] of [
     assert.equal(getPlan()[0].shortKg, expectedShortKg);
   });
 }
+
+test("the plan adds no more of an earlier day's untraced weight than that day's load yields", async () => {
+  const { addOrder, addPackedOrder, getPlan } = await startLoad(29);
+  await addPackedOrder(30, 29);
+  await addOrder(2);
+  assert.equal(getPlan()[0].shortKg, "2.000");
+});
+
+test("a start that is later than the recording does not date the roast", async () => {
+  const { lot, loadId, runCommand } = await startLoad(30);
+  const at = getMarchTime(30, "08:00");
+  const { roastedStock } = await runCommand(completeRoast, {
+    id: loadId,
+    inputs: [{ lotId: lot.id, kg: "12" }],
+    roastedKg: "10",
+    at,
+  });
+  assert.equal(roastedStock[0].roastedAt, at);
+});

@@ -2,7 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { countBatch } from "@drumside/domain/production/shelfCommands.js";
 import { voidBatch } from "@drumside/domain/production/voidBatch.js";
-import { createRoastingScenario } from "../../support/roastingScenario.js";
+import {
+  createRoastingScenario,
+  getMarchTime,
+} from "../../support/roastingScenario.js";
 
 test("voiding a roast returns its green and empties its batch", async () => {
   const scenario = await createRoastingScenario();
@@ -40,4 +43,14 @@ test("a voided batch cannot be weighed", async () => {
   await assert.rejects(scenario.runCommand(countBatch, { id, kg: "1" }), {
     code: "batch_voided",
   });
+});
+
+test("an order of a voided duplicate moves to the batch that was weighed as empty since", async () => {
+  const scenario = await createRoastingScenario();
+  const duplicate = await scenario.addOpeningBatch("10", 28);
+  const { id } = await scenario.addOpeningBatch("10", 29);
+  const order = await scenario.addPackedOrder(9, 30);
+  await scenario.runCommand(countBatch, { id, kg: "0", at: getMarchTime(31) });
+  await scenario.runCommand(voidBatch, { id: duplicate.id });
+  assert.deepEqual(scenario.listAllocations(order), [[id, "9.000"]]);
 });
