@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from "@react-navigation/native";
 import { DISCARD_PROMPT, useConfirm } from "./useConfirm.js";
 
 /**
@@ -7,10 +11,15 @@ import { DISCARD_PROMPT, useConfirm } from "./useConfirm.js";
  */
 export function useDiscardGuard({ isDirty, hasUnsavedChanges, onDiscard }) {
   const navigation = useNavigation();
+  const route = useRoute();
   const askConfirmation = useConfirm();
   usePreventRemove(isDirty, async ({ data }) => {
     if (hasUnsavedChanges()) {
-      if (!(await askConfirmation(DISCARD_PROMPT))) return;
+      if (!(await askConfirmation(DISCARD_PROMPT))) {
+        // The side rail can close a form that another screen covers.
+        if (!navigation.isFocused()) navigation.popTo(route.name, route.params);
+        return;
+      }
       onDiscard?.();
     }
     navigation.dispatch(data.action);

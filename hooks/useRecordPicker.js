@@ -10,11 +10,14 @@ import { use } from "react";
 import { CUSTOMER_FORM } from "../components/records/customerForm.js";
 import { LOT_FORM } from "../components/records/lotForm.js";
 import NewRecordSheet from "../components/records/NewRecordSheet.js";
-import { PRODUCT_FORM } from "../components/records/productForm.js";
+import {
+  PRODUCT_FORM,
+  USUAL_PACK_UNITS,
+} from "../components/records/productForm.js";
 import PickerSheet from "../components/sheet/PickerSheet.js";
 import { useFormat } from "./useFormat.js";
 import { useSheet } from "./useSheet.js";
-import { useWorkspace, WorkspaceContext } from "./useWorkspace.js";
+import { useRoastery, useWorkspace, WorkspaceContext } from "./useWorkspace.js";
 
 const PICKERS = {
   customers: {
@@ -28,7 +31,10 @@ const PICKERS = {
     placeholder: "Name or SKU",
     searchItems: searchProducts,
     formDefinition: PRODUCT_FORM,
-    getInitialFields: (name) => ({ name }),
+    getInitialFields: (name, { weightUnit }) => ({
+      name,
+      unit: USUAL_PACK_UNITS[weightUnit],
+    }),
     describeRecord: (product, format) => ({
       title: getProductLabel(product),
       subtitle: product.sku,
@@ -56,6 +62,7 @@ const PICKERS = {
 export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
   const openSheet = useSheet();
   const format = useFormat();
+  const { weightUnit } = useRoastery();
   const { list, byId } = useWorkspace(({ tables }) => tables[kind]);
   const workspaceStore = use(WorkspaceContext);
   const { describeRecord, formDefinition, getInitialFields, ...pickerProps } =
@@ -68,7 +75,10 @@ export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
     const id = await openSheet(NewRecordSheet, {
       definition: formDefinition,
       noun,
-      initialFields: getInitialFields(searchText, format),
+      initialFields: getInitialFields(searchText, {
+        today: format.today,
+        weightUnit,
+      }),
     });
     return workspaceStore.getState().records.get(kind, id);
   }

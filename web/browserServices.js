@@ -9,12 +9,6 @@ import { createSheetFocusRef } from "./sheetFocus.js";
 import { secureStorage, storage } from "./storage.js";
 import { addUnloadGuard } from "./unloadGuard.js";
 
-/** Returns the function that removes the listener. */
-function addBackListener(listener) {
-  window.addEventListener("popstate", listener);
-  return () => window.removeEventListener("popstate", listener);
-}
-
 export function createBrowserServices() {
   return {
     ...createCommonServices(window.location.origin),
@@ -27,7 +21,6 @@ export function createBrowserServices() {
     loadBarcodeDecoder,
     createSheetFocusRef,
     addUnloadGuard,
-    addBackListener,
     clearLink: () => window.history.replaceState(null, "", "/"),
     // A page cannot open the browser's settings, so it says where they are.
     openSettings: () =>

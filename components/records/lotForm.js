@@ -1,3 +1,4 @@
+import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
 import { COUNT_SCHEMAS } from "@drumside/domain/inventory/countedWeight.js";
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
 import { useFormContext } from "react-hook-form";
@@ -83,6 +84,19 @@ function LotFields({ record }) {
   );
 }
 
+/** The count of bags is not stored, so without a weight it would be lost. */
+function requireBagWeight(values) {
+  const { bagCount, bagWeightKg, onHandKg } = values;
+  if (Number(bagCount) > 0 && !bagWeightKg && Number(onHandKg) === 0) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "bagWeightKg",
+      "Enter the bag weight, or the opening stock",
+    );
+  }
+  return values;
+}
+
 export const LOT_FORM = {
   create: createLot,
   update: updateLot,
@@ -99,5 +113,6 @@ export const LOT_FORM = {
     variety: "",
     icoMark: "",
   },
+  toFields: requireBagWeight,
   Fields: LotFields,
 };

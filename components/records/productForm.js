@@ -1,10 +1,10 @@
 import {
   createProduct,
-  isSoldLoose,
   updateProduct,
 } from "@drumside/domain/products/product.js";
 import {
   getUnitLabel,
+  isLooseUnit,
   KG_PER_PACK_MEASURE,
   parseUnit,
 } from "@drumside/domain/products/units.js";
@@ -17,7 +17,10 @@ import SegmentField from "../form/SegmentField.js";
 import SelectField from "../form/SelectField.js";
 import TextField from "../form/TextField.js";
 
+export const USUAL_PACK_UNITS = { kg: "bag250g", lb: "bag12oz" };
+
 const CUSTOM_UNIT = "custom";
+const NOT_COFFEE = { value: "notCoffee", label: "Not coffee" };
 
 const UNIT_OPTIONS = [
   ...["bag250g", "bag1kg", "bag12oz", "bag1lb", "bag5lb"].map((unit) => ({
@@ -37,13 +40,19 @@ const MEASURE_OPTIONS = Object.keys(KG_PER_PACK_MEASURE).map((measure) => ({
 function ProductFields({ record }) {
   const { currency } = useRoastery();
   const [unit, measure] = useWatch({ name: ["unit", "pack.measure"] });
-  const isLoose = isSoldLoose({ isCoffee: record?.isCoffee ?? true, unit });
+  const isLoose = isLooseUnit(unit);
   useSuggestedCode("products", "sku");
   return (
     <>
       <TextField name="name" label="Name" autoCapitalize="words" />
       <CodeTextField name="sku" label="SKU" />
-      <SelectField name="unit" label="Pack size" options={UNIT_OPTIONS} />
+      <SelectField
+        name="unit"
+        label="Pack size"
+        options={
+          record?.isCoffee ? UNIT_OPTIONS : [...UNIT_OPTIONS, NOT_COFFEE]
+        }
+      />
       {unit === CUSTOM_UNIT && (
         <>
           <SegmentField
@@ -67,18 +76,36 @@ function ProductFields({ record }) {
   );
 }
 
+function getSelectedOption({ unit, isCoffee }) {
+  if (!isCoffee) return NOT_COFFEE.value;
+  return UNIT_OPTIONS.some(({ value }) => value === unit) ? unit : CUSTOM_UNIT;
+}
+
+function getUnit({ unit, pack, initialUnit }) {
+  if (unit === NOT_COFFEE.value) return initialUnit;
+  return unit === CUSTOM_UNIT ? `bag${pack.amount}${pack.measure}` : unit;
+}
+
 export const PRODUCT_FORM = {
   create: createProduct,
   update: updateProduct,
-  emptyFields: { name: "", sku: "", unit: "bag250g", unitPrice: null },
-  toValues: ({ unit, ...fields }) => ({
+  emptyFields: {
+    name: "",
+    sku: "",
+    unit: USUAL_PACK_UNITS.kg,
+    unitPrice: null,
+    isCoffee: true,
+  },
+  toValues: (fields) => ({
     ...fields,
-    unit: UNIT_OPTIONS.some(({ value }) => value === unit) ? unit : CUSTOM_UNIT,
-    pack: parseUnit(unit),
+    unit: getSelectedOption(fields),
+    initialUnit: fields.unit,
+    pack: parseUnit(fields.unit),
   }),
-  toFields: ({ unit, pack, ...values }) => ({
+  toFields: (values) => ({
     ...values,
-    unit: unit === CUSTOM_UNIT ? `bag${pack.amount}${pack.measure}` : unit,
+    unit: getUnit(values),
+    isCoffee: values.unit !== NOT_COFFEE.value,
   }),
   Fields: ProductFields,
 };

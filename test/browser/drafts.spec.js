@@ -50,6 +50,22 @@ test("a cupping's unsaved scores survive a restart until they are saved", async 
   await expectSignOutPromptAfterRestart(page, "Everything is synced");
 });
 
+test("a new cupping of one lot adds it to a restored table", async ({
+  roastery,
+  openDevice,
+}) => {
+  const draftLot = await roastery.addLot();
+  const lot = await roastery.addLot();
+  const page = await openDevice();
+  await scoreSample(page, draftLot);
+
+  await page.goto(`/app/lots/${lot.id}`);
+  await pressButton(page, "New cupping");
+
+  await expect(page.getByRole("heading", { name: "Sample 2" })).toBeVisible();
+  await expect(getRow(page, `Lot: ${lot.code}`)).toBeVisible();
+});
+
 test("a discarded cupping does not come back", async ({
   roastery,
   openDevice,

@@ -1,4 +1,5 @@
 import {
+  getInput,
   getRow,
   getSheet,
   openFromMore,
@@ -62,4 +63,16 @@ test("the browser's Back does not leave a sheet over another screen", async ({
   await expect(getSheet(page)).toBeVisible();
   await page.goBack();
   await expect(getSheet(page)).toHaveCount(0);
+});
+
+test("the browser's Back asks before it discards typed work", async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await pressButton(page, "New order");
+  await getInput(page, "Note").fill("Back door");
+  await page.goBack();
+  await expect(page).toHaveURL("/app/order-editor");
+  await pressButton(page, "Keep editing");
+  await expect(getInput(page, "Note")).toHaveValue("Back door");
 });

@@ -3,13 +3,17 @@ import { showToast } from "../../../store/toastStore.js";
 import { useCuppingDraft } from "./useCuppingDraft.js";
 
 /** Restores the stored table into `form`, and then stores each change to it. */
-export function useDraftPersistence({ reset, subscribe }, { isEnabled }) {
+export function useDraftPersistence(
+  { reset, subscribe },
+  { isEnabled, onRestored },
+) {
   const { isLoaded, draft, storeDraft } = useCuppingDraft();
 
   const restoreDraft = useEffectEvent(() => {
     if (!draft) return;
     reset(draft, { keepDefaultValues: true });
     showToast("Your unsaved scores are back");
+    onRestored(draft);
   });
   const storeValues = useEffectEvent(({ values }) =>
     // The form mutates `values` in place.

@@ -24,6 +24,18 @@ function resetScores(sample, cuppingForm) {
   return { ...sample, ...createInitialScores(cuppingForm), score: null };
 }
 
+const isUnscored = (sample, cuppingForm) =>
+  isDeepEqual(sample, resetScores(sample, cuppingForm));
+
+const buildUnscoredPrompt = (index) => ({
+  icon: "help-circle-outline",
+  title: `Sample ${index + 1} is not scored`,
+  message: "It still has the starting scores, which would count for its lot.",
+  confirmLabel: "Save anyway",
+  cancelLabel: "Keep scoring",
+  isDestructive: false,
+});
+
 function createSample(lot, cuppingForm) {
   return resetScores({ lotId: lot.id, notes: "" }, cuppingForm);
 }
@@ -64,13 +76,24 @@ export function useSessionForm({ firstLotId, failedChange, onSaved }) {
     control: form.control,
     name: "samples",
   });
-  useDraftPersistence(form, { isEnabled: usesDraft });
+  useDraftPersistence(form, { isEnabled: usesDraft, onRestored: showFirstLot });
+
+  function appendSample(lot) {
+    const { form: cuppingForm, samples } = form.getValues();
+    setActiveIndex(samples.length);
+    append(createSample(lot, cuppingForm), { shouldFocus: false });
+  }
+
+  function showFirstLot({ samples }) {
+    const index = samples.findIndex(({ lotId }) => lotId === firstLotId);
+    if (index >= 0) setActiveIndex(index);
+    else if (firstLot) appendSample(firstLot);
+  }
 
   async function addSample() {
     const lot = await lotPicker.pickItem();
     if (!lot) return;
-    append(createSample(lot, form.getValues("form")), { shouldFocus: false });
-    setActiveIndex(fields.length);
+    appendSample(lot);
     form.clearErrors("root");
   }
 
@@ -90,7 +113,7 @@ export function useSessionForm({ firstLotId, failedChange, onSaved }) {
     const { form: currentForm, samples } = form.getValues();
     if (nextForm === currentForm) return;
     const hasScores = samples.some(
-      (sample) => !isDeepEqual(sample, resetScores(sample, currentForm)),
+      (sample) => !isUnscored(sample, currentForm),
     );
     if (hasScores && !(await askConfirmation(CHANGE_FORM_PROMPT))) return;
     form.clearErrors();
@@ -99,6 +122,14 @@ export function useSessionForm({ firstLotId, failedChange, onSaved }) {
   }
 
   async function submit() {
+    const { form: cuppingForm, samples } = form.getValues();
+    const unscoredIndex = samples.findIndex((sample) =>
+      isUnscored(sample, cuppingForm),
+    );
+    if (unscoredIndex >= 0) {
+      setActiveIndex(unscoredIndex);
+      if (!(await askConfirmation(buildUnscoredPrompt(unscoredIndex)))) return;
+    }
     await form.submit();
     const invalidIndex = fields.findIndex(
       (_, index) => form.getFieldState(`samples.${index}`).invalid,

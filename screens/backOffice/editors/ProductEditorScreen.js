@@ -1,7 +1,11 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
 import MenuCard from "../../../components/MenuCard.js";
-import { PRODUCT_FORM } from "../../../components/records/productForm.js";
+import {
+  PRODUCT_FORM,
+  USUAL_PACK_UNITS,
+} from "../../../components/records/productForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import { statuses } from "../../../theme/index.js";
 import EditorScreen from "./EditorScreen.js";
@@ -21,6 +25,8 @@ function CoffeeLinkCard({ product }) {
 }
 
 export default function ProductEditorScreen({ navigation, route }) {
+  const unit = USUAL_PACK_UNITS[useRoastery().weightUnit];
+
   function offerCoffeeSetup(productId) {
     navigation.goBack();
     showToast("Product saved", {
@@ -33,6 +39,7 @@ export default function ProductEditorScreen({ navigation, route }) {
     <EditorScreen
       definition={PRODUCT_FORM}
       recordId={route.params?.productId}
+      initialFields={{ unit }}
       renderExtras={(product) => <CoffeeLinkCard product={product} />}
       onCreated={offerCoffeeSetup}
     />

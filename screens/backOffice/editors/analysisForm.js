@@ -3,7 +3,7 @@ import {
   listAnalysisFlags,
   updateAnalysis,
 } from "@drumside/domain/quality/analysis.js";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import DateField from "../../../components/form/DateField.js";
 import NumberField from "../../../components/form/NumberField.js";
 import TextField from "../../../components/form/TextField.js";
@@ -18,6 +18,7 @@ import LotField from "./LotField.js";
 function MeasurementField({ name, Field = NumberField, ...fieldProps }) {
   const [flagName] = listAnalysisFlags({ [name]: useWatch({ name }) });
   const flag = ANALYSIS_FLAGS[flagName];
+  const { errors } = useFormState({ name });
   return (
     <>
       <Field
@@ -26,7 +27,7 @@ function MeasurementField({ name, Field = NumberField, ...fieldProps }) {
         placeholder="Not measured"
         {...fieldProps}
       />
-      {flag && (
+      {flag && !errors[name] && (
         <Notice tone="amber" message={`${flag.label}. ${flag.explanation}`} />
       )}
     </>

@@ -1,3 +1,4 @@
+import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
 import {
   DEFAULT_ROASTERY_SETTINGS,
   updateRoastery,
@@ -56,9 +57,24 @@ function SettingsFields() {
   );
 }
 
+/** Not in the schema, because Hermes lacks this list. Only a browser shows the form. */
+function requireKnownCurrency(values) {
+  if (
+    !Intl.supportedValuesOf("currency").includes(values.currency.toUpperCase())
+  ) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "currency",
+      "Enter a currency's code, such as EUR or USD",
+    );
+  }
+  return values;
+}
+
 const SETTINGS_FORM = {
   update: updateRoastery,
   emptyFields: { name: "", currency: "", ...DEFAULT_ROASTERY_SETTINGS },
+  toFields: requireKnownCurrency,
   Fields: SettingsFields,
 };
 

@@ -18,10 +18,11 @@ function getDetails(product, records, { formatNumber, formatWeight }) {
   if (getProductRole(product) !== "coffee") {
     return { SKU: sku, Coffee: records.get("products", coffeeId)?.name };
   }
-  const components = recipe.map(
-    ({ lotId }) =>
-      `${formatNumber(calculateSharePct(recipe, lotId))}% ${records.get("lots", lotId).code}`,
-  );
+  const components = recipe.map(({ lotId }) => {
+    const { code, isArchived } = records.get("lots", lotId);
+    const text = `${formatNumber(calculateSharePct(recipe, lotId))}% ${code}`;
+    return isArchived ? `${text} (archived)` : text;
+  });
   const packs = records
     .findBy("products", "coffeeId", id)
     .filter(({ isArchived }) => !isArchived)

@@ -1,9 +1,10 @@
 import NewRecordSheet from "../../../components/records/NewRecordSheet.js";
-import { PRODUCT_FORM } from "../../../components/records/productForm.js";
+import {
+  PRODUCT_FORM,
+  USUAL_PACK_UNITS,
+} from "../../../components/records/productForm.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
-
-const USUAL_PACK_UNITS = { kg: "bag250g", lb: "bag12oz" };
 
 /** Returns `addPack(coffee)`, which opens the form of a new pack of `coffee`. */
 export function useAddPack() {

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import {
   fillField,
   findButton,
@@ -55,3 +56,31 @@ testScreen("LotEditor", "saves a new lot with its stock", async (phone) => {
     { code: "KEN-1", onHandKg: "120.000" },
   ]);
 });
+
+testScreen("ProductEditor", "saves what is not coffee", async (phone) => {
+  await phone.openScreen();
+  await fillField("Name", "Paper filters");
+  await selectOption("Pack size", "Not coffee");
+  await fillField("List price", "5");
+  await pressButton("Save product");
+  await phone.expectStoredRecords("products", [{ isCoffee: false }]);
+});
+
+testScreen("LotEditor", "refuses bags without a weight", async (phone) => {
+  await phone.openScreen();
+  await fillField("Bags", "10");
+  await pressButton("Save lot");
+  expect(await screen.findByText(/^Enter the bag weight/)).toBeVisible();
+});
+
+testScreen(
+  "LotEditor",
+  "asks before archiving a lot in a recipe",
+  async (phone) => {
+    const lot = await phone.roastery.addLot();
+    await phone.roastery.addCoffee([lot]);
+    await phone.openScreen({ lotId: lot.id });
+    await pressButton("Archive lot");
+    expect(await findHeading("This lot is in use")).toBeVisible();
+  },
+);

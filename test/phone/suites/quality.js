@@ -94,11 +94,23 @@ testScreen("CuppingSessionEditor", "saves a sample", async (phone) => {
   await pressButton("Add a sample");
   await pressButton(lot.code);
   await fillField("Notes", "Jasmine");
+  await pressButton("Increase Body");
   await pressButton("Save cupping");
   await phone.expectStoredRecords("cuppings", [
     { lotId: lot.id, notes: "Jasmine" },
   ]);
 });
+
+testScreen(
+  "CuppingSessionEditor",
+  "asks about an unscored sample",
+  async (phone) => {
+    const lot = await phone.roastery.addLot();
+    await phone.openScreen({ lotId: lot.id });
+    await pressButton("Save cupping");
+    expect(await findHeading("Sample 1 is not scored")).toBeVisible();
+  },
+);
 
 testScreen("AnalysisEditor", "saves a measurement", async (phone) => {
   const lot = await phone.roastery.addLot();
