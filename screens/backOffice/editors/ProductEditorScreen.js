@@ -5,7 +5,7 @@ import {
   USUAL_PACK_UNITS,
 } from "../../../components/records/productForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import { statuses } from "../../../theme/index.js";
 import EditorScreen from "./EditorScreen.js";
@@ -25,14 +25,17 @@ function CoffeeLinkCard({ product }) {
 }
 
 export default function ProductEditorScreen({ navigation, route }) {
+  const engine = useEngine();
   const unit = USUAL_PACK_UNITS[useRoastery().weightUnit];
 
   function offerCoffeeSetup(productId) {
-    navigation.goBack();
-    showToast("Product saved", {
+    const { isCoffee } = engine.getRecords().get("products", productId);
+    const setupAction = {
       label: "Set up its coffee",
       onPress: () => navigation.navigate("CoffeeEditor", { productId }),
-    });
+    };
+    navigation.goBack();
+    showToast("Product saved", isCoffee ? setupAction : undefined);
   }
 
   return (

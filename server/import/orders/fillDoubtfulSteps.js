@@ -31,7 +31,7 @@ export function fillDoubtfulSteps(rows, { roastery, questions }) {
       const [{ title, values }] = group;
       values.fulfillment = questions.getAnswer({
         id: "fulfillment.default",
-        message: `Have recent orders that do not say so, such as ${title}, been delivered?`,
+        message: `Some recent orders, such as ${title}, are not marked as shipped. What are they?`,
         options: [
           { value: "delivered", label: "Delivered" },
           { value: "unfulfilled", label: "Still open" },

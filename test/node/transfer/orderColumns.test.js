@@ -81,7 +81,7 @@ test("a recent order without the ship date that others have is asked about", asy
     `1,${today},${today}`,
     `2,${today},`,
   ]);
-  assert.match(questions[0].message, /such as 2, been delivered/);
+  assert.match(questions[0].message, /such as 2, are not marked as shipped/);
 });
 
 test("an order with a cancellation date is cancelled", async () => {
