@@ -2,6 +2,7 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { buildAmountParser, defineAmountType } from "./amounts.js";
 import { createCellRefusal, getCellText } from "./cellText.js";
 import { isCurrency, listCurrencySpellings } from "./currencies.js";
+import { normalizeKeyword } from "./textTypes.js";
 import { findWeightUnit } from "./weightUnits.js";
 
 /** Splits the unit of "$4.50/lb" into `{sign: "$", weightUnit: "lb"}`. */
@@ -38,7 +39,7 @@ export function buildPriceParser(column, context) {
 export function createCurrencyParser(column, { roastery: { currency } }) {
   const spellings = listCurrencySpellings(currency);
   return (cell) => {
-    if (!spellings.includes(getCellText(cell).toLowerCase())) {
+    if (!spellings.includes(normalizeKeyword(getCellText(cell)))) {
       throw createCellRefusal(column, cell, `is not ${currency}`);
     }
   };

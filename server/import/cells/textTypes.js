@@ -37,7 +37,7 @@ export const createCodeParser = (column) => (cell) => {
   return text.replace(/^="(\d+)"$/, "$1");
 };
 
-const normalizeKeyword = (text) =>
+export const normalizeKeyword = (text) =>
   text
     .normalize("NFKC")
     .toLowerCase()
