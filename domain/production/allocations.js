@@ -67,6 +67,7 @@ export function allocateBatch(overlay, orderId, batchId, roastery) {
     order,
     listSharingProductIds(overlay, stored.productId),
   );
+  if (untraced.length === 0 || !isPositive(stored.onHandKg)) return;
   const batch = setCountedKg(
     stored,
     removeRoundingError(stored.onHandKg, sumKg(untraced), roastery),
@@ -81,9 +82,7 @@ export function allocateBatch(overlay, orderId, batchId, roastery) {
       { ...allocation, kg: subtractKg(allocation.kg, kg) },
     ];
   });
-  if (availableKg !== batch.onHandKg) {
-    saveAllocations(overlay, order, batch, allocations);
-  }
+  saveAllocations(overlay, order, batch, allocations);
 }
 
 /** Returns an order's weight to the batch, and leaves it untraced on the order. */
