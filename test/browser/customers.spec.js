@@ -99,7 +99,7 @@ test("A customer's code leads to a new order for that customer", async ({
   const page = await openDevice();
   await openTab(page, "Scan");
   await getInput(page, "Code").fill(`rc:cust:${customer.code}`);
-  await pressButton(page, "Open");
+  await getInput(page, "Code").press("Enter");
 
   await pressButton(page, "New order");
 

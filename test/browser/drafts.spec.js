@@ -94,7 +94,7 @@ test("sign-out warns about an unsaved stock count and an unsaved cupping", async
   await openTab(page, "Inventory");
   await pressButton(page, "Count stock");
   await getInput(page, "Code").fill(lot.code);
-  await pressButton(page, "Open");
+  await getInput(page, "Code").press("Enter");
   await getInput(page, "Weight").fill("58");
   await pressButton(page, "Next");
   await expect(getSheet(page)).toBeHidden();

@@ -18,7 +18,7 @@ async function openStockCount(page) {
 
 async function countByCode(page, code, weight) {
   await getInput(page, "Code").fill(code);
-  await pressButton(page, "Open");
+  await getInput(page, "Code").press("Enter");
   await getInput(page, "Weight").fill(weight);
   await pressButton(page, "Next");
   await expect(getSheet(page)).toBeHidden();
