@@ -3,8 +3,8 @@ import { DEFAULT_POOL_SIZE } from "../../server/settings.js";
 import { startTestServer } from "./testServer.js";
 
 /**
- * Starts a server that closes after the tests of the calling file. Only one
- * runs at a time, so it has a full pool, in which requests can race.
+ * Starts a server that closes after the tests of the calling file. A shard runs
+ * one at a time, so it has a full pool, in which requests can race.
  */
 export async function startServerForFile(environment) {
   const server = await startTestServer({

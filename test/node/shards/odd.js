@@ -1,0 +1,3 @@
+import { runShard } from "./runShard.js";
+
+await runShard(1);
