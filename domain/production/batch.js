@@ -42,6 +42,8 @@ export function requireBatch(records, batchId) {
   return batch;
 }
 
+export const isOverdrawn = ({ onHandKg }) => Big(onHandKg).lt(0);
+
 export function isFresh(batch, date, { freshnessDays }) {
   return countDaysBetween(batch.roastDate, date) <= freshnessDays;
 }
@@ -73,6 +75,11 @@ export function isCountedAfter(batch, timestamp) {
   );
 }
 
+/** An opening batch's weight already excludes what was packed before its entry. */
+export function isOpenedAfter({ history }, timestamp) {
+  return history[0].event === "opened" && history[0].at > timestamp;
+}
+
 /** Sets `onHandKg`, and attributes the difference to counting. */
 export function setCountedKg(batch, onHandKg) {
   const deltaKg = subtractKg(onHandKg, batch.onHandKg);
@@ -83,10 +90,13 @@ export function setCountedKg(batch, onHandKg) {
   };
 }
 
+/** The weight that counts of the batch found missing. */
+export const getMissingKg = ({ countDeltaKg }) => getExcessKg(0, countDeltaKg);
+
 /** Credits up to `kg`, removed at `removedAt`, that a later count found missing. */
 export function reconcileWithCount(batch, kg, removedAt) {
   if (!isCountedAfter(batch, removedAt)) return batch;
-  const creditKg = getMinKg(kg, getExcessKg(0, batch.countDeltaKg));
+  const creditKg = getMinKg(kg, getMissingKg(batch));
   return setCountedKg(batch, addKg(batch.onHandKg, creditKg));
 }
 

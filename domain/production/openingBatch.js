@@ -12,6 +12,11 @@ import {
 import { readForRevision, reviseBatch } from "./reviseBatch.js";
 import { assertNotInFuture } from "./roastTime.js";
 import { batchNoteSchema, roastedKgSchema } from "./roastWeights.js";
+import {
+  listSettleableOrders,
+  readUntracedOrders,
+  settleOrders,
+} from "./settlement.js";
 import { getStockProduct, readSharedStock } from "./sharedStock.js";
 
 const OPENING_FIELDS = {
@@ -20,7 +25,7 @@ const OPENING_FIELDS = {
   note: batchNoteSchema,
 };
 
-/** The weight is on the shelf now, so it uses no green and settles no order. */
+/** The weight is on the shelf now, so it uses no green and settles no earlier order. */
 export const createOpeningBatch = {
   name: "createOpeningBatch",
   method: "POST",
@@ -32,20 +37,25 @@ export const createOpeningBatch = {
     productId: coffeeIdSchema,
     ...OPENING_FIELDS,
   }),
-  read: (source, { id, productId }) =>
+  read: (source, { id, productId, roastDate }) =>
     Promise.all([
       source.load("roastedStock", [id]),
       readSharedStock(source, [productId]),
+      readUntracedOrders(source, roastDate),
     ]),
   apply(context) {
-    const { records, input } = context;
+    const { records, input, roastery } = context;
     const { id, roastDate, roastedKg } = input;
     assertUnusedId(records, "roastedStock", id);
     assertCoffee(records, input.productId);
     assertNotInFuture(roastDate, context);
     const productId = getStockProduct(records, input.productId).id;
     const batch = buildBatch({ id, productId, roastDate, roastedKg }, context);
-    return { records: { roastedStock: [batch] } };
+    const overlay = new RecordSet(records);
+    overlay.put("roastedStock", batch);
+    const orders = listSettleableOrders(overlay, batch, roastery);
+    settleOrders(overlay, id, orders, roastery);
+    return overlay.toDelta();
   },
   describe({ input, records, format }) {
     const name = records.get("products", input.productId)?.name ?? "coffee";

@@ -5,9 +5,10 @@ import { RecordSet } from "../records/RecordSet.js";
 import { toKg } from "../values/decimal.js";
 import { allocateBatch, getPackingDate } from "./allocations.js";
 import {
+  getMissingKg,
   isCountedAfter,
   isFresh,
-  reconcileWithCount,
+  isOpenedAfter,
   setCountedKg,
 } from "./batch.js";
 import { listEmptiedBatches, readEmptiedBatches } from "./emptiedBatches.js";
@@ -17,7 +18,6 @@ import {
   listSharingProductIds,
   readSharedStock,
 } from "./sharedStock.js";
-import { getMinKg } from "./weights.js";
 
 /** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
 export function listRequirements(records, order) {
@@ -29,26 +29,28 @@ export function listRequirements(records, order) {
   });
 }
 
-/** Weight that a count after the packing found missing is drawn first. */
+/** A batch counted after the packing gives only the weight found missing. */
 function drawBatch(overlay, { id: orderId, packedAt }, batchId, roastery) {
   const batch = overlay.get("roastedStock", batchId);
   if (!isCountedAfter(batch, packedAt)) {
     allocateBatch(overlay, orderId, batchId, roastery);
     return;
   }
-  overlay.put(
-    "roastedStock",
-    reconcileWithCount(batch, batch.roastedKg, packedAt),
-  );
+  overlay.put("roastedStock", setCountedKg(batch, getMissingKg(batch)));
   allocateBatch(overlay, orderId, batchId, roastery);
   const drawn = overlay.get("roastedStock", batchId);
-  const onHandKg = getMinKg(drawn.onHandKg, batch.onHandKg);
-  overlay.put("roastedStock", setCountedKg(drawn, onHandKg));
+  overlay.put("roastedStock", setCountedKg(drawn, batch.onHandKg));
+}
+
+/** Fresh batches first, then stale ones, then those roasted later that day. */
+function getDrawRank(batch, { packedAt }, packingDate, roastery) {
+  if (batch.roastDate === packingDate && batch.roastedAt > packedAt) return 2;
+  return isFresh(batch, packingDate, roastery) ? 0 : 1;
 }
 
 /**
- * Covers an order's untraced weight: fresh batches first, then stale ones.
- * A batch that was weighed as empty may have had stock when it was packed.
+ * Covers an order's untraced weight. A batch that was weighed as empty may have
+ * had stock when it was packed.
  */
 export function drawStock(overlay, orderId, roastery) {
   const order = overlay.get("orders", orderId);
@@ -60,21 +62,20 @@ export function drawStock(overlay, orderId, roastery) {
   const sharingIds = [...productIds].flatMap((productId) =>
     listSharingProductIds(overlay, productId),
   );
+  const getRank = (batch) => getDrawRank(batch, order, packingDate, roastery);
   const batches = [...productIds]
     .flatMap((productId) => listBatchesInStock(overlay, productId))
     .concat(
       emptiedBatches.filter(({ productId }) => sharingIds.includes(productId)),
     )
-    .sort(compareBatches)
     // A packing step that syncs late cannot have used a later roast.
-    .filter(({ roastDate }) => roastDate <= packingDate);
-  const freshBatches = batches.filter((batch) =>
-    isFresh(batch, packingDate, roastery),
-  );
-  const staleBatches = batches.filter(
-    (batch) => !isFresh(batch, packingDate, roastery),
-  );
-  for (const { id } of [...freshBatches, ...staleBatches]) {
+    .filter(({ roastDate }) => roastDate <= packingDate)
+    .filter((batch) => !isOpenedAfter(batch, order.packedAt))
+    .sort(
+      (left, right) =>
+        getRank(left) - getRank(right) || compareBatches(left, right),
+    );
+  for (const { id } of batches) {
     drawBatch(overlay, order, id, roastery);
   }
 }

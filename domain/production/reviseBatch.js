@@ -1,13 +1,8 @@
-import { compareStrings } from "../values/collections.js";
 import { Big } from "../values/decimal.js";
-import {
-  allocateBatch,
-  deallocateBatch,
-  getPackingDate,
-} from "./allocations.js";
+import { getPackingDate } from "./allocations.js";
 import { addBatchEvent, isCounted } from "./batch.js";
-import { readEmptiedBatches } from "./emptiedBatches.js";
 import { drawStock } from "./packing.js";
+import { readForRedraw, redrawExcess, releaseDraws } from "./redraw.js";
 import { assertNotInFuture } from "./roastTime.js";
 import {
   listSettleableOrders,
@@ -15,26 +10,12 @@ import {
   settleOrders,
   settleOrdersBeforeCount,
 } from "./settlement.js";
-import { readSharedStock } from "./sharedStock.js";
 import { addKg, getExcessKg, getMinKg, subtractKg } from "./weights.js";
 
 /** Loads what `reviseBatch` reads, and resolves to the batch if it exists. */
 export async function readForRevision(source, { id, roastDate }) {
-  const [batch] = await source.load("roastedStock", [id]);
-  if (!batch) return undefined;
-  const orders = await source.load(
-    "orders",
-    batch.draws.map(({ orderId }) => orderId),
-  );
-  const allocations = orders.flatMap((order) => order.allocations);
-  await Promise.all([
-    readSharedStock(
-      source,
-      [batch, ...allocations].map(({ productId }) => productId),
-    ),
-    readUntracedOrders(source, roastDate ?? batch.roastDate),
-    ...batch.draws.map(({ packedAt }) => readEmptiedBatches(source, packedAt)),
-  ]);
+  const batch = await readForRedraw(source, id);
+  if (batch) await readUntracedOrders(source, roastDate ?? batch.roastDate);
   return batch;
 }
 
@@ -62,26 +43,15 @@ function rebalanceBatch(batch, roastedKg) {
   };
 }
 
-/** Deallocates draws before the roast date, then the newest while overdrawn. */
-function deallocateInvalidDraws(overlay, { id, draws, roastDate }, roastery) {
-  const isTooEarly = (draw) => getPackingDate(draw, roastery) < roastDate;
-  const candidates = [...draws].sort(
-    (left, right) =>
-      isTooEarly(right) - isTooEarly(left) ||
-      compareStrings(right.packedAt, left.packedAt),
+/** Moves the draws before the roast date to other batches, then any excess. */
+function redrawInvalidDraws(overlay, { id, draws, roastDate }, roastery) {
+  const earlyDraws = draws.filter(
+    (draw) => getPackingDate(draw, roastery) < roastDate,
   );
-  const orderIds = [];
-  for (const draw of candidates) {
-    const isOverdrawn = Big(overlay.get("roastedStock", id).onHandKg).lt(0);
-    if (
-      (isTooEarly(draw) || isOverdrawn) &&
-      overlay.get("orders", draw.orderId)
-    ) {
-      deallocateBatch(overlay, draw.orderId, id);
-      orderIds.push(draw.orderId);
-    }
+  for (const orderId of releaseDraws(overlay, id, earlyDraws)) {
+    drawStock(overlay, orderId, roastery);
   }
-  return orderIds;
+  redrawExcess(overlay, id, overlay.get("roastedStock", id).draws, roastery);
 }
 
 /**
@@ -105,16 +75,7 @@ export function reviseBatch(overlay, previous, weights, context) {
     context,
   );
   overlay.put("roastedStock", batch);
-  for (const orderId of deallocateInvalidDraws(
-    overlay,
-    batch,
-    roastery,
-  ).reverse()) {
-    if (getPackingDate(overlay.get("orders", orderId), roastery) >= roastDate) {
-      allocateBatch(overlay, orderId, batch.id, roastery);
-    }
-    drawStock(overlay, orderId, roastery);
-  }
+  redrawInvalidDraws(overlay, batch, roastery);
   const orders = listSettleableOrders(overlay, batch, roastery);
   if (isCounted(previous)) {
     settleOrdersBeforeCount(overlay, previous, orders, roastery);

@@ -6,7 +6,7 @@ import {
   getPackingDate,
   listUntracedAllocations,
 } from "./allocations.js";
-import { isCountedAfter, setCountedKg } from "./batch.js";
+import { isCountedAfter, isOpenedAfter, setCountedKg } from "./batch.js";
 import { listSharingProductIds } from "./sharedStock.js";
 import { getExcessKg } from "./weights.js";
 
@@ -39,13 +39,13 @@ export function listUntracedOrders(
     );
 }
 
-/** The orders that the roast of `batch` can have filled. An opening batch has none. */
+/** The orders that `batch` can have filled. */
 export function listSettleableOrders(records, batch, roastery) {
-  if (batch.greenKg === null) return [];
-  return listUntracedOrders(records, batch.productId, {
+  const orders = listUntracedOrders(records, batch.productId, {
     startDate: batch.roastDate,
     roastery,
   });
+  return orders.filter(({ packedAt }) => !isOpenedAfter(batch, packedAt));
 }
 
 export function settleOrders(overlay, batchId, orders, roastery) {

@@ -1,20 +1,33 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
-import { Big, isPositive } from "../values/decimal.js";
+import { RecordSet } from "../records/RecordSet.js";
+import { isPositive } from "../values/decimal.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
 import {
   addBatchEvent,
   describeBatch,
   isCountedAfter,
+  isOverdrawn,
   reconcileWithCount,
   requireBatch,
   setCountedKg,
 } from "./batch.js";
+import { readForRedraw, redrawExcess } from "./redraw.js";
 import { batchNoteSchema } from "./roastWeights.js";
 import { addKg, getExcessKg, subtractKg, sumKg } from "./weights.js";
 
-function defineShelfCommand({ minKg, event, updateBatch, ...command }) {
+/**
+ * A change that syncs late may overdraw the batch in `updateBatch`. Orders that
+ * were packed after the change then draw on other batches, before `finalizeBatch`.
+ */
+function defineShelfCommand({
+  minKg,
+  event,
+  updateBatch,
+  finalizeBatch,
+  ...command
+}) {
   return {
     ...command,
     method: "POST",
@@ -25,16 +38,22 @@ function defineShelfCommand({ minKg, event, updateBatch, ...command }) {
       kg: createKgSchema("Weight", { min: minKg, max: MAX_ADJUSTMENT_KG }),
       note: batchNoteSchema,
     }),
-    read: (source, { id }) => source.load("roastedStock", [id]),
+    read: (source, { id }) => readForRedraw(source, id),
     apply(context) {
-      const { id, kg } = context.input;
-      const previous = requireBatch(context.records, id);
-      const batch = updateBatch(previous, kg, context.at);
-      return {
-        records: {
-          roastedStock: [addBatchEvent(batch, { event, kg }, context)],
-        },
-      };
+      const { records, input, at, roastery } = context;
+      const { id, kg } = input;
+      const previous = requireBatch(records, id);
+      const overlay = new RecordSet(records);
+      overlay.put("roastedStock", updateBatch(previous, kg, at));
+      const laterDraws = previous.draws.filter(({ packedAt }) => packedAt > at);
+      redrawExcess(overlay, id, laterDraws, roastery);
+      const batch = finalizeBatch(
+        overlay.get("roastedStock", id),
+        previous,
+        at,
+      );
+      overlay.put("roastedStock", addBatchEvent(batch, { event, kg }, context));
+      return overlay.toDelta();
     },
   };
 }
@@ -59,10 +78,11 @@ export const countBatch = defineShelfCommand({
           event === "returned" && packedAt <= countedAt && at > countedAt,
       ),
     );
-    const onHandKg = getExcessKg(addKg(kg, returnedSinceKg), removedSinceKg);
+    const onHandKg = subtractKg(addKg(kg, returnedSinceKg), removedSinceKg);
     const emptiedOn = isPositive(onHandKg) ? null : countedAt.slice(0, 10);
     return { ...setCountedKg(batch, onHandKg), emptiedOn };
   },
+  finalizeBatch: (batch) => setCountedKg(batch, getExcessKg(batch.onHandKg, 0)),
   describe: ({ input, records, format }) =>
     `Set ${describeBatch(records, input.id)} to ${format.formatWeight(input.kg)}`,
 });
@@ -74,18 +94,23 @@ export const writeOffBatch = defineShelfCommand({
   minKg: 0.001,
   updateBatch(previous, kg, writtenOffAt) {
     const batch = reconcileWithCount(previous, kg, writtenOffAt);
-    if (Big(kg).gt(batch.onHandKg)) {
+    return {
+      ...batch,
+      onHandKg: subtractKg(batch.onHandKg, kg),
+      writtenOffKg: addKg(batch.writtenOffKg, kg),
+    };
+  },
+  finalizeBatch(batch, previous, writtenOffAt) {
+    if (isOverdrawn(batch)) {
       throw createFieldRefusal(
         "negative_stock",
         "kg",
         "The batch does not have that much left",
       );
     }
-    return {
-      ...batch,
-      onHandKg: subtractKg(batch.onHandKg, kg),
-      writtenOffKg: addKg(batch.writtenOffKg, kg),
-    };
+    return isCountedAfter(batch, writtenOffAt)
+      ? setCountedKg(batch, previous.onHandKg)
+      : batch;
   },
   describe: ({ input, records, format }) =>
     `Write off ${format.formatWeight(input.kg)} of ${describeBatch(records, input.id)}`,

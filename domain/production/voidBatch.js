@@ -1,8 +1,6 @@
 import { z } from "zod";
 import { RecordSet } from "../records/RecordSet.js";
-import { compareStrings } from "../values/collections.js";
 import { idSchema } from "../values/schemas.js";
-import { deallocateBatch } from "./allocations.js";
 import {
   addBatchEvent,
   describeBatch,
@@ -11,7 +9,7 @@ import {
 } from "./batch.js";
 import { logGreenRevision, readForGreenRevision } from "./greenRevision.js";
 import { drawStock } from "./packing.js";
-import { readForRevision } from "./reviseBatch.js";
+import { readForRedraw, releaseDraws } from "./redraw.js";
 import { batchNoteSchema } from "./roastWeights.js";
 
 /** Reverses a batch that was entered by mistake. It keeps its number and history. */
@@ -22,21 +20,15 @@ export const voidBatch = {
   entity: "roastedStock",
   op: "action",
   input: z.object({ id: idSchema, note: batchNoteSchema }),
-  async read(source, input) {
-    const batch = await readForRevision(source, input);
+  async read(source, { id }) {
+    const batch = await readForRedraw(source, id);
     if (batch) await readForGreenRevision(source, batch, []);
   },
   apply(context) {
     const { records, input, roastery } = context;
     const previous = requireBatch(records, input.id);
     const overlay = new RecordSet(records);
-    const orderIds = [...previous.draws]
-      .sort((left, right) => compareStrings(left.packedAt, right.packedAt))
-      .map(({ orderId }) => orderId)
-      // A device may have pruned an order.
-      .filter((orderId) => records.get("orders", orderId));
-
-    for (const orderId of orderIds) deallocateBatch(overlay, orderId, input.id);
+    const orderIds = releaseDraws(overlay, input.id, previous.draws);
     const batch = addBatchEvent(
       { ...previous, ...EMPTY_BATCH },
       { event: "voided", kg: previous.roastedKg },

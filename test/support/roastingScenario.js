@@ -38,6 +38,7 @@ export async function createRoastingScenario(settings) {
         productId: product.id,
         roastedKg,
         roastDate: getMarchDate(day),
+        at: getMarchTime(day, "08:00"),
       }),
     recordRoast: (greenKg, roastedKg, fields) =>
       roastery.addRoast({
