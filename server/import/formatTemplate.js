@@ -4,6 +4,7 @@ import {
   createDensityParser,
   createMoistureParser,
 } from "./cells/numberTypes.js";
+import { createStockParser } from "./cells/stockTypes.js";
 import { createWeightParser } from "./cells/weightTypes.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 
@@ -11,6 +12,7 @@ import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 export function formatTemplate(kind, { weightUnit }) {
   const suffixesByType = new Map([
     [createWeightParser, ` (${weightUnit})`],
+    [createStockParser, ` (${weightUnit})`],
     [createCostParser, ` per ${weightUnit}`],
     [createMoistureParser, " (%)"],
     [createDensityParser, " (g/L)"],

@@ -17,17 +17,17 @@ export async function parseFile(context) {
   const { bytes, fields } = context;
   const table = readTable(bytes, context);
   if (!table) return { columns: [], missingFields: [] };
-  const { columns, totalsRows } = table;
+  const columns = describeColumns(table);
   const mappedFields = columns.flatMap(({ field }) => field ?? []);
   const rows = await parseRows(table, context);
-  context.completeRows?.(rows, context);
+  context.completeRows?.(rows, { ...context, columns });
   return {
-    columns: describeColumns(table),
+    columns,
     mappedFields,
     missingFields: Object.keys(fields).filter(
       (field) => needsColumn(fields[field]) && !mappedFields.includes(field),
     ),
-    totalsRows,
+    totalsRows: table.totalsRows,
     rows,
   };
 }

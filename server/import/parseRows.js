@@ -30,11 +30,18 @@ function parseRow({ rowNumber, cells }, cellParsers, table) {
   if (table.delimiter && cells.length > table.headerCellCount) {
     row.error = `The row has more cells than the header. Put quotation marks around a value that contains “${table.delimiter}”`;
   }
-  for (const { field, index, isTitle, parseCell } of cellParsers) {
-    if (!cells[index]) continue;
-    if (isTitle) row.title = getCellText(cells[index]);
+  for (const {
+    field,
+    index,
+    isTitle,
+    fallbackField,
+    parseCell,
+  } of cellParsers) {
+    const cell = cells[index] || row.values[fallbackField];
+    if (!cell) continue;
+    if (isTitle) row.title = getCellText(cell);
     try {
-      const value = parseCell(cells[index], row.values);
+      const value = parseCell(cell, row.values);
       if (value !== undefined) row.values[field] = value;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -67,3 +67,5 @@ export async function createTransferRoastery(server, settings) {
 /** A report's refusals as "row number: cause". */
 export const listRefusals = (report) =>
   report.rows.refused.map(({ rowNumber, detail }) => `${rowNumber}: ${detail}`);
+
+export const listQuestionIds = ({ questions }) => questions.map(({ id }) => id);

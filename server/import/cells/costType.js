@@ -1,10 +1,43 @@
 import { Big } from "@drumside/domain/values/decimal.js";
 import { defineAmountType, splitAmount } from "./amounts.js";
-import { createCellRefusal, quoteCell } from "./cellText.js";
+import { createCellRefusal, getCellText, quoteCell } from "./cellText.js";
+import { isCurrency } from "./currencies.js";
 import { BAG_WORD } from "./numberTypes.js";
-import { buildPriceParser, splitPriceUnit } from "./priceTypes.js";
+import {
+  buildPriceParser,
+  createCurrencyParser,
+  splitPriceUnit,
+} from "./priceTypes.js";
+import { createStockUnitParser } from "./stockTypes.js";
 import { createBareUnitResolver } from "./weightTypes.js";
 import { findHeaderUnit, KG_PER_UNIT } from "./weightUnits.js";
+
+// Each of these signs stands for several currencies.
+const SHARED_SIGNS = ["$", "¥"];
+
+/** Reads "kg", "per bag" or "EUR/kg" as the unit that a row's cost refers to. */
+export function createCostUnitParser(column, context) {
+  const parseUnit = createStockUnitParser(column);
+  const checkCurrency = createCurrencyParser(column, context);
+  return (cell) => {
+    const [, currency, unit] = getCellText(cell).match(
+      /^(?:(.*)(?:\/|\bper ))?(.*)$/is,
+    );
+    if (currency) checkCurrency(currency.trim());
+    return parseUnit(unit.trim());
+  };
+}
+
+/** If the cost's header names a currency, the Currency column is another price's. */
+export function createCostCurrencyParser(column, context) {
+  const costColumn = context.columns.find(({ field }) => field === "costPerKg");
+  const hasOwnCurrency = costColumn?.words.some(
+    (word) => isCurrency(word) && !SHARED_SIGNS.includes(word),
+  );
+  return hasOwnCurrency
+    ? () => undefined
+    : createCurrencyParser(column, context);
+}
 
 /** Whether a cost that names no unit is that of one bag. */
 function isCostPerBag(column, { questions }, cell, row) {

@@ -1,13 +1,17 @@
 import { Big } from "@drumside/domain/values/decimal.js";
 import { buildAmountParser, defineAmountType } from "./amounts.js";
-import { createCellRefusal, quoteCell } from "./cellText.js";
+import { getCellText, quoteCell } from "./cellText.js";
 import { isCurrency } from "./currencies.js";
+import { PERCENT_WORDS } from "./numberTypes.js";
 import { createPriceParser } from "./priceTypes.js";
 
-const PERCENT_WORDS = ["%", "pct", "percent", "rate"];
+const RATE_WORDS = [...PERCENT_WORDS, "rate"];
+
+// A price under such a header is what the customer pays.
+const NET_PRICE_WORDS = ["customer", "special", "agreed", "contract", "net"];
 
 function findHeaderBasis({ words }) {
-  if (words.some((word) => PERCENT_WORDS.includes(word))) return "percent";
+  if (words.some((word) => RATE_WORDS.includes(word))) return "percent";
   return words.some(isCurrency) ? "line" : undefined;
 }
 
@@ -45,12 +49,38 @@ export const createDiscountParser = defineAmountType((column, context) => {
   };
 });
 
-/** An order has no discount of its own, so ignoring one would overstate the sale. */
+/** The amount that is yet to come off a customer's price. */
+export const createPriceDiscountParser = defineAmountType((column, context) => {
+  const parseDiscount = createDiscountParser(column, context);
+  const priceColumn = context.columns.find(
+    ({ field }) => field === "unitPrice",
+  );
+  const isNetPrice = priceColumn?.words.some((word) =>
+    NET_PRICE_WORDS.includes(word),
+  );
+  return (cell, row) => {
+    if (isNetPrice || !row.unitPrice || !/[1-9]/.test(getCellText(cell))) {
+      return undefined;
+    }
+    const answer = context.questions.getAnswer({
+      id: "unitPrice.basis",
+      message: `What are the prices under “${priceColumn.header}”?`,
+      options: [
+        { value: "list", label: "Before the discount" },
+        { value: "net", label: "After the discount" },
+      ],
+    });
+    return answer === "list"
+      ? parseDiscount(cell, { ...row, qty: 1 })
+      : undefined;
+  };
+});
+
+/** Gives the discount without its sign, or undefined for 0. */
 export const createOrderDiscountParser = defineAmountType((column, context) => {
   const parseAmount = buildAmountParser(column, context);
-  return (cell, row) => {
-    if (row.discount || Big(parseAmount(cell).amount).eq(0)) return;
-    const problem = `cannot be shared out. Read “${column.header}” as the line's Discount, or leave it out`;
-    throw createCellRefusal(column, cell, problem);
+  return (cell) => {
+    const discount = Big(parseAmount(cell).amount).abs();
+    return discount.eq(0) ? undefined : discount.toFixed();
   };
 });

@@ -6,6 +6,8 @@ import { createCellRefusal } from "./cellText.js";
 const MAX_FRACTION = 0.4;
 const MAX_DENSITY_G_ML = 2;
 
+export const PERCENT_WORDS = ["%", "pct", "percent"];
+
 const roundMeasurement = (amount) => Big(amount).round(2).toFixed();
 
 /** `convert(amount, unit)` gives the value of a cell whose unit matches. */

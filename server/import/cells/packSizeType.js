@@ -1,6 +1,11 @@
-import { isLooseUnit, unitSchema } from "@drumside/domain/products/units.js";
-import { buildAmountParser } from "./amounts.js";
+import {
+  getUnitKg,
+  isLooseUnit,
+  unitSchema,
+} from "@drumside/domain/products/units.js";
+import { buildAmountParser, splitAmount } from "./amounts.js";
 import { createCellRefusal, getCellText } from "./cellText.js";
+import { normalizeKeyword } from "./textTypes.js";
 import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
 
 const PACKAGING_WORDS =
@@ -8,36 +13,96 @@ const PACKAGING_WORDS =
 
 const STANDARD_PACKS = { bag1000g: "bag1kg", "bag0.25kg": "bag250g" };
 
-/** Returns `cell => unit | undefined`, which reads "250 g", "12oz bag" or "per kg". */
-export function buildPackSizeFinder(column, context) {
+const SINGLE_PACK_PREFIX = /^1 ?[x×*] ?(?=\d)/;
+const PACK_COUNT = /\bof \d+$|^\d+[- ]?(pack|pk)s?$/;
+
+// Between the halves of "250g / 8.8oz" or "12 oz (340 g)".
+const CONVERSION_SEPARATOR = /(?<=\d ?[a-z]{1,9}\.?) ?[/(] ?(?=\d)/;
+const CONVERSION_TOLERANCE = 0.03;
+
+const createSizeRefusal = (column, cell) =>
+  createCellRefusal(
+    column,
+    cell,
+    "is not a size of one pack, such as 250 g, 12 oz or kg",
+  );
+
+const isConversion = (unit, otherUnit) =>
+  Boolean(unit && otherUnit) &&
+  getUnitKg(otherUnit)
+    .div(getUnitKg(unit))
+    .minus(1)
+    .abs()
+    .lt(CONVERSION_TOLERANCE);
+
+/**
+ * Returns `(cell, row) => unit | undefined`, which reads "250 g", "12oz bag" or
+ * "per kg". It refuses several packs or sizes, and gives undefined for "each".
+ */
+export function createOptionalPackSizeParser(column, context) {
   const parseAmount = buildAmountParser(column, context);
   const headerUnit = findHeaderUnit(column.words);
 
-  function findUnit(text) {
+  function findUnit(text, cell, { sizeUnit = "" }) {
     if (unitSchema.safeParse(text).success) return text;
     const size = text.replace(PACKAGING_WORDS, "").trim();
     if (!/\d/.test(size)) {
       const weightUnit = findWeightUnit(size);
       return isLooseUnit(weightUnit) ? weightUnit : undefined;
     }
+    const isAmount = Object.keys(splitAmount(size).readings).length > 0;
+    if (!isAmount || PACK_COUNT.test(text)) {
+      throw createSizeRefusal(column, cell);
+    }
     const { amount, unit } = parseAmount(size);
-    const measure = unit ? findWeightUnit(unit) : headerUnit;
+    const measure = findWeightUnit(
+      unit || headerUnit || normalizeKeyword(sizeUnit),
+    );
     const pack = measure && `bag${amount}${measure}`;
-    return STANDARD_PACKS[pack] ?? pack;
+    return unitSchema.safeParse(STANDARD_PACKS[pack] ?? pack).data;
   }
 
-  return (cell) =>
-    unitSchema.safeParse(
-      findUnit(getCellText(cell).normalize("NFKC").toLowerCase()),
-    ).data;
+  return (cell, row) => {
+    const [unit, ...otherUnits] = getCellText(cell)
+      .normalize("NFKC")
+      .toLowerCase()
+      .replace(SINGLE_PACK_PREFIX, "")
+      .split(CONVERSION_SEPARATOR)
+      .map((text) => findUnit(text, cell, row));
+    if (otherUnits.every((other) => isConversion(unit, other))) return unit;
+    throw createSizeRefusal(column, cell);
+  };
 }
 
-export function createPackSizeParser(column, context) {
-  const findPackSize = buildPackSizeFinder(column, context);
-  return (cell) => {
-    const unit = findPackSize(cell);
-    if (unit) return unit;
-    const problem = "is not a size such as 250 g, 12 oz or kg";
+const hasNumber = (cell) => /\p{N}/u.test(getCellText(cell));
+
+/** "250 g" or "per kg" needs no size beside it, and "Bulk" adds nothing to "kg". */
+const isWholeSize = (sizeUnit, cell) =>
+  hasNumber(sizeUnit) || /^per/i.test(sizeUnit) || !hasNumber(cell);
+
+/** With "5 kg" beside "kg", the price could be that of the pack or of a kilogram. */
+function assertSingleUnit(column, cell, unit, sizeUnit) {
+  const looseUnit = findWeightUnit(normalizeKeyword(sizeUnit));
+  if (
+    isLooseUnit(looseUnit) &&
+    splitAmount(cell).unit &&
+    !getUnitKg(unit).eq(getUnitKg(looseUnit))
+  ) {
+    const problem = `differs from the row's unit, “${sizeUnit}”. Leave one of the two columns out`;
     throw createCellRefusal(column, cell, problem);
+  }
+}
+
+/** Reads a product's size together with its row's `sizeUnit`, if it has one. */
+export function createPackSizeParser(column, context) {
+  const parseSize = createOptionalPackSizeParser(column, context);
+  return (cell, row) => {
+    const { sizeUnit = "" } = row;
+    const unit =
+      (isWholeSize(sizeUnit, cell) && parseSize(sizeUnit, row)) ||
+      parseSize(cell, row);
+    if (!unit) throw createSizeRefusal(column, cell);
+    assertSingleUnit(column, cell, unit, sizeUnit);
+    return unit;
   };
 }

@@ -1,5 +1,5 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { buildAmountParser, defineAmountType } from "./amounts.js";
+import { buildAmountParser, defineAmountType, splitAmount } from "./amounts.js";
 import { createCellRefusal, getCellText } from "./cellText.js";
 import { isCurrency, listCurrencySpellings } from "./currencies.js";
 import { normalizeKeyword } from "./textTypes.js";
@@ -56,3 +56,7 @@ export const createPriceParser = defineAmountType((column, context) => {
     return amount;
   };
 });
+
+/** Gives every number that a cell could mean. A tax is not stored, so none is refused. */
+export const createTaxParser = () => (cell) =>
+  Object.values(splitAmount(cell).readings);

@@ -1,8 +1,6 @@
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
-import { getUnitKg, getUnitLabel } from "@drumside/domain/products/units.js";
 import { readRecords } from "../../records/readRecordPages.js";
 import { createCellRefusal } from "./cellText.js";
-import { buildPackSizeFinder } from "./packSizeType.js";
 import { findHeaderUnit } from "./weightUnits.js";
 
 /** Returns `row => unit` for a row that names a stored product by id or SKU. */
@@ -38,17 +36,4 @@ export function checkHeaderUnit(createParser) {
     };
   }
   return Object.assign(createCheckedParser, { isAmount: true });
-}
-
-/** A column that only confirms the size of its row's product. "Each" says nothing. */
-export async function createPackSizeChecker(column, context) {
-  const findPackSize = buildPackSizeFinder(column, context);
-  const findUnit = await createUnitFinder(context);
-  return (cell, row) => {
-    const [statedUnit, unit] = [findPackSize(cell), findUnit(row)];
-    if (statedUnit && unit && !getUnitKg(statedUnit).eq(getUnitKg(unit))) {
-      const problem = `is not this product's size, ${getUnitLabel(unit)}`;
-      throw createCellRefusal(column, cell, problem);
-    }
-  };
 }

@@ -6,7 +6,7 @@ import {
   createWeightParser,
   createWeightUnitParser,
 } from "./weightTypes.js";
-import { findHeaderUnit } from "./weightUnits.js";
+import { isWeightHeader } from "./weightUnits.js";
 
 /** The unit of a row's stock: "bags", or the unit of its weights. */
 export function createStockUnitParser(column) {
@@ -15,16 +15,26 @@ export function createStockUnitParser(column) {
     BAG_WORD.test(getCellText(cell)) ? "bags" : parseWeightUnit(cell);
 }
 
+function findLargestAmount(column) {
+  return column
+    .listCells()
+    .flatMap((cell) => Object.values(splitAmount(cell).readings))
+    .reduce((largest, amount) => Math.max(largest, amount), 0);
+}
+
+/** A stock that exceeds every bag count of the file is a weight. */
+function mayCountBags(column, { columns }) {
+  const bagsColumn = columns.find(({ field }) => field === "bags");
+  return bagsColumn
+    ? findLargestAmount(column) <= findLargestAmount(bagsColumn)
+    : columns.some(({ field }) => field === "bagWeightKg");
+}
+
 /** Gives kilograms, or `{bags}` if the cell is a number of bags. */
 export const createStockParser = defineAmountType((column, context) => {
   const parseWeight = createWeightParser(column, context);
   const parseBagCount = createBagCountParser(column, context);
-  const fields = context.columns.map(({ field }) => field);
-  const isAmbiguous =
-    !findHeaderUnit(column.words) &&
-    !column.words.includes("weight") &&
-    fields.includes("bagWeightKg") &&
-    !fields.includes("bags");
+  const isAmbiguous = !isWeightHeader(column) && mayCountBags(column, context);
 
   function isBagCount(cell, row) {
     const unit = splitAmount(cell).unit || row.weightUnit;

@@ -23,9 +23,6 @@ function parseText(column, cell) {
 
 export const createTextParser = (column) => (cell) => parseText(column, cell);
 
-export const createEmailParser = (column) => (cell) =>
-  isPlaceholder(cell) ? undefined : parseText(column, cell);
-
 /** Text whose digits all matter: a code, an order number or a phone number. */
 export const createCodeParser = (column) => (cell) => {
   const text = parseText(column, cell);
@@ -33,9 +30,22 @@ export const createCodeParser = (column) => (cell) => {
     const problem = "lost digits in the spreadsheet. Format its column as text";
     throw createCellRefusal(column, cell, problem);
   }
-  // Exports write ="0042" to keep leading zeros in a spreadsheet.
-  return text.replace(/^="(\d+)"$/, "$1");
+  // Exports write ="0042" or '0042 to keep leading zeros in a spreadsheet.
+  return text.replace(/^="(\d+)"$|^'(\d[\d -]*)$/, "$1$2");
 };
+
+const skipPlaceholders = (createParser) => (column) => {
+  const parseCell = createParser(column);
+  return (cell) => (isPlaceholder(cell) ? undefined : parseCell(cell));
+};
+
+export const createEmailParser = skipPlaceholders(createTextParser);
+
+export const createPhoneParser = skipPlaceholders(createCodeParser);
+
+/** "Country code" may also head dialling codes, such as +44. */
+export const createCountryParser = (column) => (cell) =>
+  /^\+?\d+$/.test(getCellText(cell)) ? undefined : parseText(column, cell);
 
 export const normalizeKeyword = (text) =>
   text
@@ -60,6 +70,6 @@ export function defineChoiceType(choices) {
 }
 
 export const createBooleanParser = defineChoiceType([
-  [true, "yes", "y", "1", "x"],
+  [true, "yes", "y", "1", "x", "✓", "✔"],
   [false, "no", "n", "0"],
 ]);

@@ -15,6 +15,9 @@ export function findWeightUnit(word) {
   return UNIT_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
 }
 
+export const isWeightHeader = ({ words }) =>
+  words.includes("weight") || Boolean(findHeaderUnit(words));
+
 /** The last unit among a header's `words`, which may be joined as in "ONHANDKG". */
 export function findHeaderUnit(words) {
   return (

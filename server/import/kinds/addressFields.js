@@ -1,11 +1,14 @@
 import { camelCase } from "change-case";
-import { isPlaceholder } from "../cells/cellText.js";
-import { createCodeParser, createTextParser } from "../cells/textTypes.js";
+import {
+  createCodeParser,
+  createCountryParser,
+  createTextParser,
+} from "../cells/textTypes.js";
 
 // Every part ranks its prefixes alike, so all parts come from the same address.
 // "po" and "sa" are the postal and street addresses of accounting exports.
-const MAIN_PREFIXES = ["", "default address", "billing", "bill to", "po", "sa"];
-const DELIVERY_PREFIXES = ["delivery", "shipping", "ship to"];
+const MAIN_PREFIXES = ["", "default address", "billing", "bill to", "po"];
+const DELIVERY_PREFIXES = ["delivery", "shipping", "ship to", "sa"];
 
 /** The header names of each part. The first is also its label. */
 const PART_NAMES = {
@@ -19,104 +22,64 @@ const PART_NAMES = {
   ],
   houseNumber: ["House number", "street number"],
   addressLine2: ["Address line 2", "address 2", "street 2"],
-  postcode: ["Postcode", "postal code", "zip", "zip code"],
+  addressLine3: ["Address line 3", "address 3", "street 3"],
+  addressLine4: ["Address line 4", "address 4", "street 4"],
+  postcode: ["Postcode", "postal code", "zip", "zip code", "zip/postal code"],
+  suburb: ["Suburb"],
   city: ["City", "town", "town/city"],
-  region: ["State or region", "region", "state", "province", "county"],
-  country: ["Country"],
+  region: [
+    "State or region",
+    "region",
+    "state",
+    "province",
+    "county",
+    "state/province",
+    "province code",
+  ],
+  country: ["Country", "country code"],
 };
 
-const LINES = [
-  ["address", "houseNumber"],
-  ["addressLine2"],
-  ["postcode", "city", "region"],
-  ["country"],
-];
-
-const SAME_AS_MAIN = /^same( as .*)?$/i;
-
-// Such as "01067", "6XN" or "MA".
-const POSTCODE_OR_REGION_WORD = /\d|^[A-Z]{2,3}$/;
+const PART_TYPES = { postcode: createCodeParser, country: createCountryParser };
 
 function definePart(part, label, prefixes) {
   const headers = prefixes
     .flatMap((prefix) => PART_NAMES[part].map((name) => `${prefix} ${name}`))
     .join(", ");
-  const createParser =
-    part === "postcode" ? createCodeParser : createTextParser;
-  return { part, label, headers, createParser, isRare: label !== "Address" };
+  const createParser = PART_TYPES[part] ?? createTextParser;
+  return { part, label, headers, createParser, isRare: true };
 }
 
-const MAIN_FIELDS = Object.fromEntries(
+export const MAIN_FIELDS = Object.fromEntries(
   Object.entries(PART_NAMES).map(([part, [label]]) => [
     part,
     definePart(part, label, MAIN_PREFIXES),
   ]),
 );
 
-const DELIVERY_FIELDS = Object.fromEntries(
+export const DELIVERY_FIELDS = Object.fromEntries(
   Object.entries(PART_NAMES).map(([part, [label]]) => [
     camelCase(`delivery ${part}`),
     definePart(part, `Delivery ${label.toLowerCase()}`, DELIVERY_PREFIXES),
   ]),
 );
 
-export const ADDRESS_FIELDS = { ...MAIN_FIELDS, ...DELIVERY_FIELDS };
+export const ADDRESS_FIELDS = {
+  ...MAIN_FIELDS,
+  ...DELIVERY_FIELDS,
+  address: { ...MAIN_FIELDS.address, isRare: false },
+};
 
-const isFilled = (text) => Boolean(text) && !isPlaceholder(text);
+const HOUSE_NUMBER_FIELDS = {
+  address: "houseNumber",
+  deliveryAddress: "deliveryHouseNumber",
+};
 
-/** With a single street column, every part belongs to that one address. */
-function chooseAddressFields({ deliveryAddress }, mappedFields) {
-  const hasTwoStreets =
-    mappedFields.includes("address") &&
-    mappedFields.includes("deliveryAddress");
-  if (!hasTwoStreets) return ADDRESS_FIELDS;
-  return isFilled(deliveryAddress) && !SAME_AS_MAIN.test(deliveryAddress)
-    ? DELIVERY_FIELDS
-    : MAIN_FIELDS;
-}
-
-/**
- * A Map of the texts of a row's delivery address, or else its main one, by part.
- * It keeps the order of `mappedFields`, which differs between countries.
- */
-export function listAddressParts(values, mappedFields) {
-  const fields = chooseAddressFields(values, mappedFields);
-  return new Map(
-    mappedFields
-      .filter((field) => field in fields && isFilled(values[field]))
-      .map((field) => [fields[field].part, values[field]]),
+/** "No." next to a Street column is the house number, unless it is the first column. */
+export function refineHouseNumberField({ field, index, words }, matches) {
+  if (words.join() !== "number" || index === 0) return field;
+  const street = matches.find(
+    (other) =>
+      Math.abs(other.index - index) === 1 && other.words.at(-1) === "street",
   );
-}
-
-const removePostcodeAndRegion = (text) =>
-  text
-    .split(" ")
-    .filter((word) => word && !POSTCODE_OR_REGION_WORD.test(word))
-    .join(" ");
-
-/** A whole address often has a City column beside it. "York Road" is not York. */
-function isInAddress(address = "", part, text) {
-  const [, ...segments] = address.split(/[,\n]/);
-  return segments.some((segment) =>
-    part === "city"
-      ? removePostcodeAndRegion(segment) === removePostcodeAndRegion(text)
-      : segment.includes(text),
-  );
-}
-
-/** The result of `listAddressParts` as one text, or undefined. */
-export function joinAddress(parts) {
-  const [streetLine] = LINES;
-  const entries = [...parts].filter(
-    ([part, text]) =>
-      streetLine.includes(part) ||
-      !isInAddress(parts.get("address"), part, text),
-  );
-  const lines = LINES.map((line) =>
-    entries
-      .filter(([part]) => line.includes(part))
-      .map(([, text]) => text)
-      .join(" "),
-  );
-  return lines.filter(Boolean).join("\n") || undefined;
+  return HOUSE_NUMBER_FIELDS[street?.field] ?? field;
 }

@@ -5,6 +5,7 @@ import {
   listFormFields,
   SCORING_LABELS,
 } from "@drumside/domain/quality/cuppingForms.js";
+import { sumDecimals } from "@drumside/domain/values/decimal.js";
 import { createCellRefusal, getCellText } from "../cells/cellText.js";
 import { createCountParser, createScoreParser } from "../cells/numberTypes.js";
 import { defineChoiceType, createTextParser } from "../cells/textTypes.js";
@@ -24,15 +25,34 @@ const scoringFields = Object.entries(SCORING_LABELS).map(([field, label]) => [
   },
 ]);
 
+/** The SCA form's "Total Score" is this sum, and its "Final Score" is less the defects. */
+function isAttributeSum(row) {
+  const scores = Object.keys(ATTRIBUTE_LABELS).map((field) => row[field] ?? 0);
+  return sumDecimals(scores).eq(row.score);
+}
+
 /** Only cup counts enter a computed score, so it would come out too high. */
-const createDefectsChecker = (column) => (cell, row) => {
-  const isScored =
-    row.score ?? row.taintedCups ?? row.faultyCups ?? row.defectiveCups;
-  if (!isScored && /[1-9]/.test(getCellText(cell))) {
-    const problem = "needs the final score, or the tainted and faulty cups";
-    throw createCellRefusal(column, cell, problem);
-  }
-};
+function createDefectsChecker(column, { columns }) {
+  const isFinalScore = columns.some(
+    ({ field, words }) => field === "score" && words.includes("final"),
+  );
+  return (cell, row) => {
+    if (!/[1-9]/.test(getCellText(cell))) return;
+    if (!(
+      row.score ??
+      row.taintedCups ??
+      row.faultyCups ??
+      row.defectiveCups
+    )) {
+      const problem = "needs the final score, or the tainted and faulty cups";
+      throw createCellRefusal(column, cell, problem);
+    }
+    if (row.score && !isFinalScore && isAttributeSum(row)) {
+      const problem = `is not taken off the score, ${row.score}. Give the final score, or leave “${column.header}” out`;
+      throw createCellRefusal(column, cell, problem);
+    }
+  };
+}
 
 export const cuppingImport = {
   fields: {

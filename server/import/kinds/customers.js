@@ -4,17 +4,14 @@ import {
 } from "@drumside/domain/customers/customer.js";
 import { createCustomerCodeParser } from "../cells/customerCodeType.js";
 import {
-  createCodeParser,
   createEmailParser,
+  createPhoneParser,
   createTextParser,
 } from "../cells/textTypes.js";
 import { definePlanByKey } from "../plan/planByKey.js";
-import {
-  ADDRESS_FIELDS,
-  joinAddress,
-  listAddressParts,
-} from "./addressFields.js";
+import { ADDRESS_FIELDS, refineHouseNumberField } from "./addressFields.js";
 import { ARCHIVED_FIELD, CODE_FIELD } from "./commonFields.js";
+import { joinAddress, listAddressParts } from "./joinAddress.js";
 
 /** A row without a street, such as "Code,City", does not replace a stored address. */
 function prepareValues(values, existingCustomer, { context }) {
@@ -34,12 +31,12 @@ export const customerImport = {
       createParser: createCustomerCodeParser,
       isGenerated: true,
       headers:
-        "customer code, customer number, account code, account number, customer id, number, reference, ref, id",
+        "customer code, customer number, account code, account number, customer id, number | reference | ref | id",
     },
     name: {
       label: "Name",
       headers:
-        "customer name, customer, company name, company, business name, account name, client, partner, contact name",
+        "name | customer name | customer | company name | company | business name, account name, client, partner, contact name",
       createParser: createTextParser,
       isRequired: true,
     },
@@ -51,17 +48,18 @@ export const customerImport = {
     phone: {
       label: "Phone",
       headers: "phone number, telephone, tel",
-      createParser: createCodeParser,
+      createParser: createPhoneParser,
     },
     mobile: {
       label: "Mobile",
       headers: "mobile number, mobile phone, cell phone",
-      createParser: createCodeParser,
+      createParser: createPhoneParser,
       isRare: true,
     },
     ...ADDRESS_FIELDS,
     isArchived: ARCHIVED_FIELD,
   },
+  refineField: refineHouseNumberField,
   planRows: definePlanByKey({
     keyName: "codeKey",
     create: createCustomer,

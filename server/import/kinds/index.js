@@ -7,16 +7,25 @@ import { orderImport } from "./orders.js";
 import { productImport } from "./products.js";
 
 /**
- * Every record kind that can be imported, as `{fields, planRows}`.
- * `planRows(plan, rows)` fills an ImportPlan. Each of `fields` has:
+ * Every record kind that can be imported. A definition has `fields`, and:
+ *
+ * - `refineField(match, matches)`, optional: the field of a header that depends on other headers
+ * - `completeRows(rows, context)`, optional: fills values that depend on other rows
+ * - `planRows(plan, rows)`: fills an ImportPlan
+ *
+ * Each of `fields` has:
  *
  * - `label`: its name for users, which is also a header
- * - `headers`: further headers, comma-separated, the best match first
+ * - `headers`: further headers, comma-separated, the best match first. " | " joins equal ranks
+ * - `isWrongUnit(word)`: a header with this word does not match
+ * - `isTied(best, other)`: the user chooses between these two matches despite their ranks
  * - `createParser(column, context)`: returns the parser of the column's filled cells
+ * - `fallbackField`: the earlier field whose text is parsed if the cell is empty
  * - `isRequired`: a new record needs it
  * - `isKey`: it identifies a record, so that a file of updates needs no other
  * - `isGenerated`: a file may lack this key, and its rows then match by name
  * - `isTitle`: it names a row in the preview
+ * - `isSummable`: a totals row without a label may hold its sum
  * - `formatter`: the `createPreviewFormat` function that shows it
  * - `isRare`: the template leaves it out
  */

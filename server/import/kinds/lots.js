@@ -1,14 +1,20 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
 import { Big, toKg } from "@drumside/domain/values/decimal.js";
-import { createCostParser } from "../cells/costType.js";
-import { createBagCountParser } from "../cells/numberTypes.js";
+import {
+  createCostCurrencyParser,
+  createCostParser,
+  createCostUnitParser,
+} from "../cells/costType.js";
+import { isCurrency } from "../cells/currencies.js";
+import { createBagCountParser, PERCENT_WORDS } from "../cells/numberTypes.js";
 import {
   createStockParser,
   createStockUnitParser,
 } from "../cells/stockTypes.js";
 import { createTextParser } from "../cells/textTypes.js";
 import { createWeightParser } from "../cells/weightTypes.js";
+import { isWeightHeader } from "../cells/weightUnits.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import {
   ARCHIVED_FIELD,
@@ -16,6 +22,27 @@ import {
   CURRENCY_FIELD,
   DATE_FIELD,
 } from "./commonFields.js";
+
+const isUnusedTemplateColumn = ({ header, sample }) =>
+  !sample && /^stock/i.test(header);
+
+/** Beside a stock column, the bags may be those that were once bought. */
+function fillMissingStock(rows, { columns, questions }) {
+  const stockColumn = columns.find(({ field }) => field === "onHandKg");
+  if (!stockColumn || isUnusedTemplateColumn(stockColumn)) return;
+  for (const { title, values, error } of rows) {
+    if (error || values.onHandKg || !Number(values.bags)) continue;
+    const answer = questions.getAnswer({
+      id: "onHandKg.default",
+      message: `Some lots, such as ${title}, have bags but no number under “${stockColumn.header}”. How much of them is left?`,
+      options: [
+        { value: "none", label: "Nothing" },
+        { value: "bags", label: "All their bags" },
+      ],
+    });
+    if (answer === "none") values.onHandKg = "0";
+  }
+}
 
 function calculateStockKg({ onHandKg: stock, bagWeightKg, ...values }) {
   if (typeof stock === "string") return toKg(stock);
@@ -54,6 +81,10 @@ function prepareValues(values, existingLot, plan) {
   };
 }
 
+/** "Price/Unit" differs from "Price unit" only in its punctuation. */
+const refineField = ({ field, header }) =>
+  field === "costUnit" && header.includes("/") ? "costPerKg" : field;
+
 export const lotImport = {
   fields: {
     code: {
@@ -81,36 +112,40 @@ export const lotImport = {
     onHandKg: {
       label: "Stock",
       headers:
-        "on hand, stock on hand, current stock, remaining, remaining weight, current weight, weight on hand, quantity on hand, qty on hand, balance, available, inventory, total weight, net weight, weight, quantity, qty, kg, lb, lbs",
+        "on hand, stock on hand, current stock, remaining, remaining weight, weight remaining, weight left, left, current weight, weight on hand, quantity on hand, qty on hand, balance, available, inventory, total weight, net weight, weight, quantity, qty, kg, lb, lbs",
+      isWrongUnit: (word) => isCurrency(word) || PERCENT_WORDS.includes(word),
+      // "Available" or "Balance" may hold bags, money or a yes.
+      isTied: (best, other) => !isWeightHeader(best) && isWeightHeader(other),
       createParser: createStockParser,
       formatter: "formatWeight",
     },
     bags: {
       label: "Bags",
       headers:
-        "number of bags, number bags, bag count, bags on hand, stock bags, quantity bags, sacks",
+        "bags on hand, bags left, bags remaining, remaining bags, stock bags, bags, number of bags, number bags, bag count, quantity bags, sacks",
       createParser: createBagCountParser,
     },
     bagWeightKg: {
       label: "Bag weight",
       headers:
-        "bag size, weight bag, sack weight, kg per bag, kg bag, lb per bag, lbs per bag",
+        "bag size, weight bag, sack weight, kg per bag, kg bag, lb per bag, lbs per bag, lb bag, lbs bag",
       createParser: createWeightParser,
       formatter: "formatWeight",
     },
     costUnit: {
       label: "Cost unit",
       headers: "price unit",
-      createParser: createStockUnitParser,
+      createParser: createCostUnitParser,
       isRare: true,
     },
     costPerKg: {
       label: "Cost",
-      headers: "landed cost, unit cost, price, cost per bag, price per bag",
+      headers:
+        "landed cost, unit cost, cost per unit, price per unit, price, cost per bag, price per bag",
       createParser: createCostParser,
       formatter: "formatPricePerKg",
     },
-    currency: CURRENCY_FIELD,
+    currency: { ...CURRENCY_FIELD, createParser: createCostCurrencyParser },
     producer: {
       label: "Producer",
       headers: "farm, farm name, cooperative, grower",
@@ -133,6 +168,8 @@ export const lotImport = {
     },
     isArchived: ARCHIVED_FIELD,
   },
+  refineField,
+  completeRows: fillMissingStock,
   planRows: definePlanByKey({
     keyName: "codeKey",
     create: createLot,

@@ -1,14 +1,16 @@
-import { createDateParser, createZonedDateParser } from "../cells/dateTypes.js";
+import {
+  createDateParser,
+  createEventParser,
+  createZonedDateParser,
+} from "../cells/dateTypes.js";
 import {
   createDiscountParser,
   createOrderDiscountParser,
 } from "../cells/discountType.js";
 import { createCountParser } from "../cells/numberTypes.js";
-import { createPriceParser } from "../cells/priceTypes.js";
-import {
-  checkHeaderUnit,
-  createPackSizeChecker,
-} from "../cells/productUnitChecks.js";
+import { createOptionalPackSizeParser } from "../cells/packSizeType.js";
+import { createPriceParser, createTaxParser } from "../cells/priceTypes.js";
+import { checkHeaderUnit } from "../cells/productUnitChecks.js";
 import {
   createCustomerParser,
   createProductParser,
@@ -18,23 +20,47 @@ import {
   defineChoiceType,
   createTextParser,
 } from "../cells/textTypes.js";
+import { findWeightUnit } from "../cells/weightUnits.js";
 import { fillDoubtfulSteps } from "../orders/fillDoubtfulSteps.js";
 import { planOrders } from "../orders/planOrders.js";
 import { CURRENCY_FIELD, DATE_FIELD } from "./commonFields.js";
 
+const CANCELLED_CHOICE = [
+  "cancelled",
+  "canceled",
+  "void",
+  "voided",
+  "restocked",
+];
+
 const STATUS_CHOICES = [
   ["draft", "quote"],
-  ["confirmed", "paid", "invoiced"],
-  ["cancelled", "canceled", "void", "voided"],
+  [
+    "confirmed",
+    "paid",
+    "invoiced",
+    "awaiting payment",
+    "unpaid",
+    "overdue",
+    "partial",
+  ],
+  CANCELLED_CHOICE,
 ];
 
 const FULFILLMENT_CHOICES = [
   ["unfulfilled", "open", "new", "pending"],
-  ["picking", "processing"],
+  ["picking", "processing", "partial", "partially fulfilled"],
   ["packed"],
   ["shipped", "dispatched"],
   ["delivered", "fulfilled", "complete", "completed", "done", "closed"],
 ];
+
+const TOTAL_FIELD = {
+  isWrongUnit: findWeightUnit,
+  createParser: createPriceParser,
+  isSummable: true,
+  isRare: true,
+};
 
 export const orderImport = {
   fields: {
@@ -57,6 +83,12 @@ export const orderImport = {
       createParser: createCustomerParser,
       isRequired: true,
     },
+    packSize: {
+      label: "Pack size",
+      headers: "size, bag size, unit, uom",
+      createParser: createOptionalPackSizeParser,
+      isRare: true,
+    },
     productId: {
       label: "Product",
       headers:
@@ -64,16 +96,11 @@ export const orderImport = {
       createParser: createProductParser,
       isRequired: true,
     },
-    packSize: {
-      label: "Pack size",
-      headers: "size, bag size, unit, uom",
-      createParser: createPackSizeChecker,
-      isRare: true,
-    },
     qty: {
       label: "Quantity",
       headers: "line item quantity, units",
       createParser: checkHeaderUnit(createCountParser),
+      isSummable: true,
       isRequired: true,
     },
     unitPrice: {
@@ -86,6 +113,7 @@ export const orderImport = {
       label: "Discount",
       headers: "line discount, line item discount, discount rate, disc",
       createParser: createDiscountParser,
+      isSummable: true,
       isRare: true,
     },
     orderDiscount: {
@@ -95,26 +123,52 @@ export const orderImport = {
       isRare: true,
     },
     lineTotal: {
+      ...TOTAL_FIELD,
       label: "Line total",
       headers: "line amount, net amount, amount",
-      createParser: createPriceParser,
-      isRare: true,
+    },
+    total: {
+      ...TOTAL_FIELD,
+      label: "Total",
+      headers: "total price, total amount, order total, invoice total",
+    },
+    tax: {
+      ...TOTAL_FIELD,
+      label: "Tax",
+      headers: "tax amount, vat amount, tax, vat, gst, tax rate, vat rate",
+      createParser: createTaxParser,
     },
     currency: CURRENCY_FIELD,
     grind: { label: "Grind", createParser: createTextParser },
     status: {
       label: "Status",
       headers: "order status",
-      // Most spreadsheets keep both in one column.
+      // Most spreadsheets keep both in one column. Here "partial" is a payment's state.
       createParser: defineChoiceType([
-        ...STATUS_CHOICES,
         ...FULFILLMENT_CHOICES,
+        ...STATUS_CHOICES,
       ]),
     },
     fulfillment: {
       label: "Fulfillment",
       headers: "fulfilment, fulfillment status, fulfilment status",
-      createParser: defineChoiceType(FULFILLMENT_CHOICES),
+      createParser: defineChoiceType([
+        ...FULFILLMENT_CHOICES,
+        CANCELLED_CHOICE,
+      ]),
+      isRare: true,
+    },
+    shipped: {
+      label: "Shipped",
+      headers: "is shipped, dispatched, fulfilled, delivered",
+      isWrongUnit: findWeightUnit,
+      createParser: createEventParser,
+      isRare: true,
+    },
+    cancelled: {
+      label: "Cancelled",
+      headers: "canceled, is cancelled, is canceled",
+      createParser: createEventParser,
       isRare: true,
     },
     dueDate: {

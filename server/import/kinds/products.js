@@ -21,6 +21,18 @@ import {
 import { definePlanByKey } from "../plan/planByKey.js";
 import { ARCHIVED_FIELD, CODE_FIELD, CURRENCY_FIELD } from "./commonFields.js";
 
+const isUnitHeader = ({ words }) =>
+  words.includes("unit") || words.join("") === "uom";
+
+/** Beside another column for the size, "Unit" holds the unit of that size. */
+function refineField(match, matches) {
+  const isSizeUnit =
+    match.field === "unit" &&
+    isUnitHeader(match) &&
+    matches.some((other) => other.field === "unit" && !isUnitHeader(other));
+  return isSizeUnit ? "sizeUnit" : match.field;
+}
+
 export const productImport = {
   fields: {
     sku: {
@@ -37,17 +49,23 @@ export const productImport = {
       createParser: createTextParser,
       isRequired: true,
     },
+    sizeUnit: {
+      label: "Size unit",
+      createParser: createTextParser,
+      isRare: true,
+    },
     unit: {
       label: "Pack size",
       headers: "size, bag size, pack, package, unit of measure, uom, weight",
       createParser: createPackSizeParser,
+      fallbackField: "sizeUnit",
       isRequired: true,
       formatter: "formatPackSize",
     },
     unitPrice: {
       label: "Unit price",
       headers:
-        "price, wholesale price, sales price, selling price, list price, variant price",
+        "unit price | price | wholesale price, sales price, selling price, list price, variant price",
       createParser: checkHeaderUnit(createPriceParser),
       isRequired: true,
       formatter: "formatMoney",
@@ -85,6 +103,7 @@ export const productImport = {
     },
     isArchived: ARCHIVED_FIELD,
   },
+  refineField,
   planRows: definePlanByKey({
     keyName: "skuKey",
     create: createProduct,

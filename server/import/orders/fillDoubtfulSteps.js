@@ -1,30 +1,40 @@
 import { FULFILLMENT_STEPS } from "@drumside/domain/orders/orderState.js";
 import { getZonedDate, shiftDate } from "@drumside/domain/values/dates.js";
 import { groupOrderRows } from "./groupOrderRows.js";
+import { resolveState } from "./resolveState.js";
 
 // An older order that names no step is taken as delivered without a question.
 const RECENT_DAYS = 30;
 
-const namesStep = ({ values: { status, fulfillment, shipDate } }) =>
-  Boolean(fulfillment ?? shipDate) || FULFILLMENT_STEPS.includes(status);
+const STEP_FIELDS = ["status", "fulfillment", "shipDate", "shipped"];
 
-const isConfirmed = ({ values: { status = "confirmed", cancelDate } }) =>
-  status === "confirmed" && !cancelDate;
+const namesStep = ({ values: { status, fulfillment, shipDate, shipped } }) =>
+  (fulfillment ?? shipDate ?? shipped) !== undefined ||
+  FULFILLMENT_STEPS.includes(status);
+
+const isConfirmed = ({ values }) => resolveState(values).status === "confirmed";
 
 /**
- * Asks for the step of orders that name none and may be open: those due in the
- * future, and recent ones in a file whose other orders name theirs.
+ * Asks for the step of orders that name none and may be open: those due today or
+ * later, and recent ones. In a file without a column for the step, a past due date
+ * means delivered.
  */
-export function fillDoubtfulSteps(rows, { roastery, questions }) {
+export function fillDoubtfulSteps(rows, { roastery, columns, questions }) {
   const today = getZonedDate(Date.now(), roastery.timeZone);
   const recentDate = shiftDate(today, -RECENT_DAYS);
-  const hasSteps = rows.some(namesStep);
-  const mayBeOpen = ({ values: { date, dueDate } }) =>
-    dueDate > today || (hasSteps && date >= recentDate);
+  const hasStepColumn = columns.some(({ field }) =>
+    STEP_FIELDS.includes(field),
+  );
+
+  function mayBeOpen(group) {
+    const dueDate = group.find(({ values }) => values.dueDate)?.values.dueDate;
+    const isRecent = group.some(({ values }) => values.date >= recentDate);
+    return dueDate >= today || (isRecent && (hasStepColumn || !dueDate));
+  }
 
   for (const group of groupOrderRows(rows).values()) {
     if (
-      group.some(mayBeOpen) &&
+      mayBeOpen(group) &&
       group.every(isConfirmed) &&
       !group.some(namesStep)
     ) {

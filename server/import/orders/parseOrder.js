@@ -2,22 +2,18 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { MAX_CODE_LENGTH } from "@drumside/domain/limits.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
-import {
-  calculateLineTotal,
-  lineSchema,
-} from "@drumside/domain/orders/orderLines.js";
-import {
-  hasReachedStep,
-  ORDER_STATUSES,
-} from "@drumside/domain/orders/orderState.js";
-import { Big, toUnitPrice } from "@drumside/domain/values/decimal.js";
+import { hasReachedStep } from "@drumside/domain/orders/orderState.js";
 import {
   createDateSchema,
   createTextSchema,
 } from "@drumside/domain/values/schemas.js";
 import { assertRequiredValues } from "../plan/rowValues.js";
+import { assertNoOrderDiscount } from "./assertNoOrderDiscount.js";
+import { parseLine } from "./parseLine.js";
+import { resolveState } from "./resolveState.js";
 
 const LINE_FIELDS = [
+  "packSize",
   "productId",
   "qty",
   "unitPrice",
@@ -26,8 +22,8 @@ const LINE_FIELDS = [
   "grind",
 ];
 
-// Another program may round a half cent the other way.
-const LINE_TOTAL_TOLERANCE = "0.01";
+// These belong to a line in some files, and to the order in others.
+const SUM_FIELDS = ["orderDiscount", "total", "tax"];
 
 const orderSchema = createOrder.input.extend({
   number: createTextSchema("Order number", MAX_CODE_LENGTH),
@@ -41,36 +37,10 @@ const createRefusal = (message) => new Refusal("invalid_input", message);
 function splitFields(object) {
   const parts = { line: {}, order: {} };
   for (const [field, value] of Object.entries(object)) {
+    if (SUM_FIELDS.includes(field)) continue;
     parts[LINE_FIELDS.includes(field) ? "line" : "order"][field] = value;
   }
   return parts;
-}
-
-function parseLine(fields, values) {
-  assertRequiredValues(fields, values);
-  const unitPrice = values.discount
-    ? toUnitPrice(Big(values.unitPrice).minus(values.discount))
-    : values.unitPrice;
-  const line = parseInput(lineSchema, { ...values, unitPrice });
-  const expectedTotal = calculateLineTotal(line);
-  const difference = Big(values.lineTotal ?? expectedTotal).minus(
-    expectedTotal,
-  );
-  if (difference.abs().gt(LINE_TOTAL_TOLERANCE)) {
-    throw createRefusal(
-      `Line total ${values.lineTotal} is not quantity × unit price, ${expectedTotal}`,
-    );
-  }
-  return line;
-}
-
-function resolveState({ status = "confirmed", fulfillment, cancelDate }) {
-  if (cancelDate) return resolveState({ status: "cancelled", fulfillment });
-  if (!ORDER_STATUSES.includes(status)) {
-    return { status: "confirmed", fulfillment: fulfillment ?? status };
-  }
-  const defaultStep = status === "confirmed" ? "delivered" : "unfulfilled";
-  return { status, fulfillment: fulfillment ?? defaultStep };
 }
 
 function finishOrder(fields, values, lines, today) {
@@ -118,7 +88,9 @@ export function parseOrder(rows, context) {
         );
       }
     }
-    if (Object.keys(line).length > 0) lines.push(parseLine(fields.line, line));
+    if (Object.keys(line).length > 0) {
+      lines.push(parseLine(fields.line, row.values));
+    }
   }
 
   for (const row of rows) {
@@ -129,5 +101,7 @@ export function parseOrder(rows, context) {
       throw error;
     }
   }
+  assertNoOrderDiscount(rows, lines);
+  if (typeof values.shipped === "string") values.shipDate ??= values.shipped;
   return finishOrder(fields.order, values, lines, context.format.today);
 }

@@ -3,7 +3,9 @@ import { formatSuggestedCode } from "@drumside/domain/customers/suggestCode.js";
 import { getUnitKg } from "@drumside/domain/products/units.js";
 import { readRecords } from "../../records/readRecordPages.js";
 import { quoteCell } from "../cells/cellText.js";
-import { AMBIGUOUS, normalizeName } from "../cells/referenceTypes.js";
+import { normalizeName } from "../cells/referenceTypes.js";
+
+const AMBIGUOUS = Symbol("ambiguous");
 
 // Products of one name differ by size, and 0.5 kg is 500 g.
 function getNameKey({ name, unit = "" }) {
@@ -11,16 +13,25 @@ function getNameKey({ name, unit = "" }) {
   return `${normalizeName(name)} ${size}`;
 }
 
-async function readStoredCodes({ database, roastery, kind }, codeField) {
+/** Indexes the codes of the stored records, and those that `codedRows` add. */
+async function readCodes({ database, roastery, kind }, codeField, codedRows) {
   const takenCodes = new Set();
   const codesByName = new Map();
-  for await (const record of readRecords(database, roastery.id, kind)) {
-    const { name, [codeField]: code } = record;
+
+  function addCode(record) {
+    const { name = "", [codeField]: code } = record;
+    if (takenCodes.has(normalizeCode(code))) return;
     takenCodes.add(normalizeCode(code));
-    for (const key of new Set([getNameKey(record), getNameKey({ name })])) {
+    const keys = [getNameKey({ ...record, name }), getNameKey({ name })];
+    for (const key of new Set(keys)) {
       codesByName.set(key, codesByName.has(key) ? AMBIGUOUS : code);
     }
   }
+
+  for await (const record of readRecords(database, roastery.id, kind)) {
+    addCode(record);
+  }
+  for (const { values } of codedRows) addCode(values);
   return { takenCodes, codesByName };
 }
 
@@ -40,19 +51,26 @@ function createCodeGenerator(takenCodes) {
 }
 
 /**
- * If no row has a value for the field marked `isGenerated`, returns the rows
- * with the code of the stored record of that name, or else with a new code.
+ * Returns `rows`, where each without a value for the field marked `isGenerated`
+ * has the code of the record of that name, or else a new code.
  */
 export async function assignCodes(context, rows) {
   const { fields, kind } = context;
   const codeField = Object.keys(fields).find(
     (field) => fields[field].isGenerated,
   );
-  if (!codeField || rows.some(({ values }) => values[codeField])) return rows;
+  const hasCode = ({ values }) => codeField in values;
+  if (!codeField || rows.every(hasCode)) return rows;
 
-  const { takenCodes, codesByName } = await readStoredCodes(context, codeField);
+  const { takenCodes, codesByName } = await readCodes(
+    context,
+    codeField,
+    rows.filter(hasCode),
+  );
   const generateCode = createCodeGenerator(takenCodes);
-  return rows.map(({ rowNumber, values, error }) => {
+  return rows.map((row) => {
+    if (hasCode(row)) return row;
+    const { rowNumber, values, error } = row;
     const { name = "" } = values;
     const createRefusedRow = (message) => ({
       rowNumber,

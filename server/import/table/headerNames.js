@@ -1,16 +1,9 @@
 import { normalizeSearchText } from "@drumside/domain/values/search.js";
 import { isCurrency } from "../cells/currencies.js";
+import { PERCENT_WORDS } from "../cells/numberTypes.js";
 import { findWeightUnit } from "../cells/weightUnits.js";
 
-const UNIT_QUALIFIERS = new Set([
-  "in",
-  "per",
-  "%",
-  "pct",
-  "percent",
-  "l",
-  "ml",
-]);
+const UNIT_QUALIFIERS = new Set(["in", "per", ...PERCENT_WORDS, "l", "ml"]);
 
 /** Splits "onHandKg" and "On hand (kg)" into the same lower-case words. */
 export function splitWords(header) {
@@ -34,13 +27,18 @@ export function isUnitWord(word) {
 export const normalizeHeader = (header) =>
   splitWords(header).join("") || header;
 
-/** The field's name and label rank first, unless `headers` gives them a position. */
-function listNames(field, { label, headers }) {
-  const names = (headers?.split(", ") ?? []).map(normalizeHeader);
+/**
+ * One array of names for each rank. The field's name and label rank first, unless
+ * `headers` gives them a position.
+ */
+function listRankedNames(field, { label, headers }) {
+  const ranks = (headers?.split(", ") ?? []).map((names) =>
+    names.split(" | ").map(normalizeHeader),
+  );
   const ownNames = [field, label]
     .map(normalizeHeader)
-    .filter((name) => !names.includes(name));
-  return [...ownNames, ...names];
+    .filter((name) => !ranks.flat().includes(name));
+  return [...ownNames.map((name) => [name]), ...ranks];
 }
 
 /**
@@ -50,15 +48,18 @@ function listNames(field, { label, headers }) {
 export function createHeaderMatcher(fields) {
   const matchesByName = new Map();
   for (const [field, definition] of Object.entries(fields)) {
-    listNames(field, definition).forEach((name, rank) => {
-      if (!matchesByName.has(name)) matchesByName.set(name, { field, rank });
+    listRankedNames(field, definition).forEach((names, rank) => {
+      for (const name of names) {
+        if (!matchesByName.has(name)) matchesByName.set(name, { field, rank });
+      }
     });
   }
   return function matchHeader(header) {
     const words = splitWords(header);
-    return (
+    const match =
       matchesByName.get(words.join("")) ??
-      matchesByName.get(words.filter((word) => !isUnitWord(word)).join(""))
-    );
+      matchesByName.get(words.filter((word) => !isUnitWord(word)).join(""));
+    const isWrongUnit = match && fields[match.field].isWrongUnit;
+    return isWrongUnit && words.some(isWrongUnit) ? undefined : match;
   };
 }

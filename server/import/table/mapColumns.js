@@ -1,6 +1,10 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
-import { createHeaderMatcher, normalizeHeader } from "./headerNames.js";
+import {
+  createHeaderMatcher,
+  normalizeHeader,
+  splitWords,
+} from "./headerNames.js";
 
 const MANUAL_RANK = -1;
 
@@ -44,10 +48,14 @@ export function assertMappedHeadersExist(headers, mapping) {
 }
 
 function chooseColumn(candidates, { fields, questions }) {
-  const bestRank = Math.min(...candidates.map(({ rank }) => rank));
-  const tied = candidates.filter(({ rank }) => rank === bestRank);
-  if (tied.length === 1) return tied[0];
-  const [{ field }] = tied;
+  const [best] = candidates.toSorted((left, right) => left.rank - right.rank);
+  const { field } = best;
+  const tied = candidates.filter(
+    (other) =>
+      other.rank === best.rank ||
+      (best.rank !== MANUAL_RANK && fields[field].isTied?.(best, other)),
+  );
+  if (tied.length === 1) return best;
   const columnNumber = questions.getAnswer({
     id: `${field}.column`,
     message: `More than one column could be “${fields[field].label}”. Which is it?`,
@@ -56,17 +64,27 @@ function chooseColumn(candidates, { fields, questions }) {
       label: `Column ${index + 1}, ${header}`,
     })),
   });
-  return tied.find(({ index }) => index === columnNumber - 1) ?? tied[0];
+  return tied.find(({ index }) => index === columnNumber - 1) ?? best;
 }
 
 /** Returns `{header, index, field}` for each header. No field is used twice. */
 export function mapColumns(headers, matchColumn, context) {
   const matches = headers
-    .map((header, index) => ({ header, index, ...matchColumn(header) }))
+    .map((header, index) => ({
+      header,
+      index,
+      words: splitWords(header),
+      ...matchColumn(header),
+    }))
     .filter(({ field }) => field);
-  const chosen = [...groupBy(matches, ({ field }) => field).values()].map(
-    (candidates) => chooseColumn(candidates, context),
+  const refinedMatches = matches.map((match) =>
+    match.rank === MANUAL_RANK || !context.refineField
+      ? match
+      : { ...match, field: context.refineField(match, matches) },
   );
+  const chosen = [
+    ...groupBy(refinedMatches, ({ field }) => field).values(),
+  ].map((candidates) => chooseColumn(candidates, context));
   return headers.map((header, index) => ({
     header,
     index,

@@ -16,7 +16,7 @@ const isWorkbook = (bytes) =>
   ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 
 /** A customer named "Total" has every required cell, and more than that label. */
-function isTotalsRow({ cells }, columns, fields) {
+function hasTotalLabel({ cells }, columns, fields) {
   if (!TOTAL_LABEL.test(getCellText(cells.find(Boolean)))) return false;
   const isFilled = ({ index }) => Boolean(cells[index]);
   const mappedColumns = columns.filter(({ field }) => field);
@@ -28,10 +28,23 @@ function isTotalsRow({ cells }, columns, fields) {
   );
 }
 
+/** Whether a row holds only sums. A required cell alone is an incomplete record. */
+function hasOnlySums({ cells }, columns, fields) {
+  const filledColumns = columns.filter(({ index }) => cells[index]);
+  const isSum = ({ field, index }) =>
+    field
+      ? fields[field].isSummable
+      : !/\p{L}/u.test(getCellText(cells[index]));
+  return (
+    filledColumns.every(isSum) &&
+    filledColumns.some(({ field }) => field && !fields[field].isRequired)
+  );
+}
+
 /**
  * Reads a CSV or .xlsx file into `{columns, rows, totalsRows, delimiter,
  * headerCellCount}`, or null while the choice of sheet is open.
- * `context` is `{kind, fields, mapping, questions}`.
+ * `context` is `{kind, fields, refineField, mapping, questions}`.
  */
 export function readTable(bytes, context) {
   const { fields, mapping, questions } = context;
@@ -47,10 +60,13 @@ export function readTable(bytes, context) {
   );
   assertMappedHeadersExist(headers, mapping);
   const columns = mapColumns(headers, matchColumn, context);
+  const isTotalsRow = (row) =>
+    hasTotalLabel(row, columns, fields) ||
+    (row === rows.at(-1) && hasOnlySums(row, columns, fields));
   return {
     columns,
-    rows: rows.filter((row) => !isTotalsRow(row, columns, fields)),
-    totalsRows: rows.filter((row) => isTotalsRow(row, columns, fields)),
+    rows: rows.filter((row) => !isTotalsRow(row)),
+    totalsRows: rows.filter(isTotalsRow),
     delimiter: file.delimiter,
     headerCellCount,
   };

@@ -35,6 +35,13 @@ for (const [headers, cells, expected] of [
   ["Address;City;Delivery address", "2 Low St;Bath;same", "2 Low St\nBath"],
   ["Delivery address;City", "2 Quay;Hull", "2 Quay\nHull"],
   ["Address;City", "2 Quay, Hull;Hull", "2 Quay, Hull"],
+  ["POAddressLine1;SAAddressLine1", "Box 1;2 Quay", "2 Quay"],
+  ["Address 1;Address 3;Address 4", "Mill;2 Quay;Hull", "Mill\n2 Quay\nHull"],
+  ["Address;Suburb;State/Province", "2 Quay;Kew;VIC", "2 Quay\nKew VIC"],
+  ["Address;Zip;Country Code", "2 Quay;'04101;US", "2 Quay\n04101\nUS"],
+  ["Address;Country code", "2 Quay;+44", "2 Quay"],
+  ["Address;Delivery address;City", "Box 1;2 Quay;Hull", "2 Quay\nHull"],
+  ["Street;No.;City", "Ringweg;12;Berlin", "Ringweg 12\nBerlin"],
 ]) {
   test(`${cells} under ${headers} gives one address`, async () => {
     assert.equal(await importAddress(headers, cells), expected);

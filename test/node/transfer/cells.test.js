@@ -33,11 +33,16 @@ const READINGS = [
   ["lots", "Arrived", "2026-01-05T23:30:00-03:00", "2026-01-05"],
   ["lots", "Arrived", "45322", "2024-01-31"],
   ["customers", "Customer No.", "0042", "0042"],
+  ["customers", "Customer ID", "'0042", "0042"],
+  ["customers", "Phone", "n/a", undefined],
   ["products", "Price", "12,- €", "12"],
   ["products", "Price", "EUR 1,250.50", "1250.5"],
   ["products", "Size", "250 g", "bag250g"],
   ["products", "Size", "12oz bag", "bag12oz"],
   ["products", "Size", "0,5 kg", "bag0.5kg"],
+  ["products", "Size", "1 x 250g", "bag250g"],
+  ["products", "Size", "250g / 8.8oz", "bag250g"],
+  ["products", "Size", "12 oz (340 g)", "bag12oz"],
   ["products", "Size", "per kg", "kg"],
   ["products", "Size", "per pound", "lb"],
   ["analyses", "Moisture", "0.12", "12"],
@@ -48,6 +53,9 @@ const READINGS = [
   ["analyses", "Screen", "17/18", "17/18"],
   ["analyses", "Defects", "n/a", undefined],
   ["cuppings", "Score", "86.125", "86.13"],
+  ["orders", "Status", "Awaiting Payment", "confirmed"],
+  ["orders", "Status", "Partial", "confirmed"],
+  ["orders", "Fulfillment Status", "partial", "picking"],
 ];
 
 for (const [kind, header, cell, expected] of READINGS) {
@@ -71,6 +79,9 @@ const REFUSALS = [
   ["products", "Price (USD)", "12", /is not in EUR/],
   ["orders", "Currency", "USD", /is not EUR/],
   ["products", "Size", "250", /is not a size/],
+  ["products", "Size", "250g / 1kg", /is not a size of one pack/],
+  ["orders", "Unit", "Case of 6", /is not a size of one pack/],
+  ["orders", "Unit", "Box of 6", /is not a size of one pack/],
 ];
 
 for (const [kind, header, cell, expected] of REFUSALS) {

@@ -15,3 +15,11 @@ test("defects without a score or cup counts are refused", async () => {
   );
   assert.match(rows[0].error, /needs the final score/);
 });
+
+test("a total that the defects are not taken off is refused", async () => {
+  const { rows } = await parseTestFile("cuppings", [
+    "Aroma,Flavor,Aftertaste,Acidity,Body,Balance,Overall,Uniformity,Clean Cup,Sweetness,Total Score,Defects",
+    "8,8,8,8,8,8,8,10,10,10,86,4",
+  ]);
+  assert.match(rows[0].error, /is not taken off the score, 86/);
+});

@@ -13,7 +13,7 @@ import {
 } from "../../../server/import/kinds/index.js";
 import { createHeaderMatcher } from "../../../server/import/table/headerNames.js";
 import { scanXml } from "../../../server/import/table/scanXml.js";
-import { parseTestFile } from "../../support/imports.js";
+import { listQuestionIds, parseTestFile } from "../../support/imports.js";
 
 const HEADERS = ["code", "origin", "arrivedAt", "onHandKg"];
 const HEADER = HEADERS.join();
@@ -68,6 +68,21 @@ test("unknown headers can be mapped by hand", async () => {
   }));
   assert.deepEqual(await parseLots([headers.join(), ROW], { mapping }), [LOT]);
 });
+
+for (const [kind, lines, expectedIds] of [
+  ["customers", ["Name,Company", "Anna,Nord"], ["name.column"]],
+  ["customers", ["Ref,#,Name", "CN,1,Nord"], ["code.column"]],
+  ["customers", ["#,Name", "2,Nord", "4,Deli"], ["code.basis"]],
+  ["customers", ["No.,Name", "1001,Nord", "1002,Deli"], []],
+  ["products", ["Price,Wholesale price", "12,8"], ["unitPrice.column"]],
+  ["customerPrices", ["Price,Discount %", "24,10"], ["unitPrice.basis"]],
+  ["customerPrices", ["Net price,Discount %", "24,10"], []],
+]) {
+  test(`${lines.join(" / ")} asks [${expectedIds}]`, async () => {
+    const file = await parseTestFile(kind, lines);
+    assert.deepEqual(listQuestionIds(file), expectedIds);
+  });
+}
 
 test("an unquoted decimal comma is refused, not cut off", async () => {
   const [error] = await parseLots([HEADER, ROW.replace("93.5", "93,5")]);

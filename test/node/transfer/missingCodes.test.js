@@ -91,3 +91,12 @@ test("a product without a SKU matches its size in another unit", async () => {
   await roastery.importFile("products", "Name,Size,Price\nGuji,0.5 kg,18");
   assert.equal((await roastery.listRecords("products")).length, 1);
 });
+
+test("a row without a code avoids the codes of the other rows", async () => {
+  const roastery = await createTransferRoastery(server);
+  const { rows } = await roastery.importFile(
+    "customers",
+    "Name,Code\nAlba,\nBar,ALBA",
+  );
+  assert.deepEqual(listTitles(rows.added), ["ALBA-2 · Alba", "ALBA"]);
+});

@@ -1,10 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { listRefusals, parseTestFile } from "../../support/imports.js";
+import {
+  listQuestionIds,
+  listRefusals,
+  parseTestFile,
+} from "../../support/imports.js";
 import { APRIL, createReportRoastery } from "../../support/reportRoastery.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 
 const server = await startServerForFile();
+const today = new Date().toISOString().slice(0, 10);
 
 /** Imports one order of 30 March, for a coffee that is sold by the kg. */
 async function importOrder(headers, cells, options) {
@@ -75,7 +80,6 @@ test("the user decides whether an order that is due in the future is open", asyn
 });
 
 test("a recent order without the ship date that others have is asked about", async () => {
-  const today = new Date().toISOString().slice(0, 10);
   const { questions } = await parseTestFile("orders", [
     "Order,Date,Date shipped",
     `1,${today},${today}`,
@@ -84,18 +88,58 @@ test("a recent order without the ship date that others have is asked about", asy
   assert.match(questions[0].message, /such as 2, are not marked as shipped/);
 });
 
-test("an order with a cancellation date is cancelled", async () => {
-  const { order } = await importOrder(
-    "Qty,Price,Cancelled at",
-    "10,5,2025-03-31",
+for (const [header, cell, expectedIds] of [
+  ["Delivery date", "", ["fulfillment.default"]],
+  ["Delivery date", "2025-03-30", []],
+  ["Shipped on", "", ["fulfillment.default"]],
+  ["Status", "Confirmed", ["fulfillment.default"]],
+  ["Shipped?", "No", []],
+]) {
+  test(`today's order with "${cell}" under ${header} asks [${expectedIds}]`, async () => {
+    const file = await parseTestFile("orders", [
+      `Order,Date,${header}`,
+      `1,${today},${cell}`,
+    ]);
+    assert.deepEqual(listQuestionIds(file), expectedIds);
+  });
+}
+
+for (const [header, cell, field, expected] of [
+  ["Cancelled at", "2025-03-31", "status", "cancelled"],
+  ["Cancelled", "Yes", "status", "cancelled"],
+  ["Fulfillment Status", "restocked", "status", "cancelled"],
+  ["Shipped?", "No", "fulfillment", "unfulfilled"],
+  ["Shipped", "2025-04-02", "shippedAt", "2025-04-02T10:00:00.000Z"],
+  ["VAT,Amount", "3.50,53.50", "total", "50.00"],
+  ["VAT,Amount", "7%,53.50", "total", "50.00"],
+  ["Total", "58", "total", "50.00"],
+  ["Total (kg)", "10", "total", "50.00"],
+  ["Discount %,Amount", "12.5,43.80", "total", "43.80"],
+  ["Discount %,Discount amount", "10,5", "total", "45.00"],
+]) {
+  test(`${cell} under ${header} gives 10 × 5.00 the ${field} ${expected}`, async () => {
+    const { order } = await importOrder(`Qty,Price,${header}`, `10,5,${cell}`);
+    assert.equal(order[field], expected);
+  });
+}
+
+test("a last row of sums without a label is a totals row", async () => {
+  const { totalsRows } = await parseTestFile(
+    "orders",
+    "Order,Qty,Price,Amount\n1,2,10,20\n,2,,20",
   );
-  assert.equal(order.status, "cancelled");
+  assert.deepEqual(
+    totalsRows.map(({ rowNumber }) => rowNumber),
+    [3],
+  );
 });
 
 for (const [header, cell, expectedRefusal] of [
-  ["Size", "250 g", /is not this product's size/],
+  ["Size", "250 g", /has the size per kg, not 250 g/],
   ["Discount Amount", "8", /cannot be shared out/],
+  ["Line discount (€),Order discount", "5,20", /cannot be shared out/],
   ["Amount", "40", /is not quantity × unit price/],
+  ["Total", "40", /is less than quantity × unit price/],
 ]) {
   test(`${cell} under ${header} refuses 10 kg at 5.00`, async () => {
     const { report } = await importOrder(`Qty,Price,${header}`, `10,5,${cell}`);

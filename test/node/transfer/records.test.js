@@ -162,3 +162,34 @@ test("a mobile number stands in for an empty phone number", async () => {
   const [{ phone }] = await roastery.listRecords("customers");
   assert.equal(phone, "07700 900123");
 });
+
+async function importGujiPrice(headers, cells, options) {
+  const roastery = await createTransferRoastery(server);
+  await roastery.addCustomer({ code: "C" });
+  await roastery.addProduct({ name: "Guji", unit: "bag250g" });
+  const product = await roastery.addProduct({ name: "Guji", unit: "bag1kg" });
+  await roastery.importFile(
+    "customerPrices",
+    [`Customer,Product,${headers}`, `C,${cells}`],
+    options,
+  );
+  const [price] = await roastery.listRecords("customerPrices");
+  return { product, price };
+}
+
+test("a Size column decides between products of one name", async () => {
+  const { product, price } = await importGujiPrice(
+    "Size,Price",
+    "Guji,1 kg,24",
+  );
+  assert.equal(price.productId, product.id);
+});
+
+test("a discount comes off a customer price that is a list price", async () => {
+  const { price } = await importGujiPrice(
+    "Price,Discount %",
+    "Guji 1 kg,24,10",
+    { answers: { "unitPrice.basis": "list" } },
+  );
+  assert.equal(price.unitPrice, "21.60");
+});
