@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_BATCH_SIZE } from "../limits.js";
+import { getEarlierTime } from "../values/dates.js";
 import { deriveId } from "../values/ids.js";
 import {
   createListSchema,
@@ -30,7 +31,14 @@ export function parseChange({ command, fields }, { now, createId }) {
     }
     const input = parseInput(command.input, fields);
     if (command.op === "create") input.id ??= deriveId(clientId, "record");
-    return { command, clientId, after, at: at < now ? at : now, cursor, input };
+    return {
+      command,
+      clientId,
+      after,
+      at: getEarlierTime(at, now),
+      cursor,
+      input,
+    };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return {

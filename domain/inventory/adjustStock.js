@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { MAX_ADJUSTMENT_KG, MAX_NOTE_LENGTH } from "../limits.js";
 import { assertUnusedId } from "../records/guards.js";
+import { getEarlierTime } from "../values/dates.js";
 import {
   createKgSchema,
   createNullableTextSchema,
   idSchema,
+  timestampSchema,
 } from "../values/schemas.js";
 import { applyAdjustments } from "./applyAdjustment.js";
 
@@ -32,6 +34,8 @@ export const adjustStock = {
     }).refine((deltaKg) => deltaKg !== "0.000", "Amount cannot be 0"),
     reason: z.enum(ADJUSTMENT_REASONS, "Choose a reason"),
     note: createNullableTextSchema("Note", MAX_NOTE_LENGTH).default(null),
+    // When the stock changed, if that was before the write.
+    occurredAt: timestampSchema.optional(),
   }),
   read: (source, { id, lotId }) =>
     Promise.all([
@@ -41,7 +45,8 @@ export const adjustStock = {
   apply(context) {
     const { records, input } = context;
     assertUnusedId(records, "adjustments", input.id);
-    return { records: applyAdjustments([input], context) };
+    const at = getEarlierTime(input.occurredAt ?? context.at, context.at);
+    return { records: applyAdjustments([input], { ...context, at }) };
   },
   describe({ input, records, format }) {
     const code = records.get("lots", input.lotId)?.code ?? "a new lot";

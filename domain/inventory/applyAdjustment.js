@@ -4,6 +4,8 @@ import { requireRecord } from "../records/guards.js";
 import { Big, toKg } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
 import { formatWeightLimit } from "../values/weight.js";
+import { coverShortfalls } from "./shortfalls.js";
+import { sumDeltas } from "./stockHistory.js";
 
 function createAmountRefusal(code, message) {
   return new Refusal(code, message, { fields: { deltaKg: message } });
@@ -24,24 +26,42 @@ function createAdjustment(lot, entry, { actor, at, clientId }) {
   };
 }
 
-/** Cancels `adjustment` at the time of the count that already reflects it. */
-function createOffset(adjustment, countTime) {
+/** A correction that `adjustment` causes. */
+function deriveCorrection(adjustment, label, fields) {
   return {
     ...adjustment,
-    id: deriveId(adjustment.id, "offset"),
-    deltaKg: toKg(Big(adjustment.deltaKg).neg()),
+    id: deriveId(adjustment.id, label),
     reason: "correction",
     note: null,
     countedKg: null,
-    offsetOfId: adjustment.id,
-    createdAt: countTime,
+    ...fields,
   };
 }
 
+/** Cancels `adjustment` at the time of the count that already reflects it. */
+function createOffset(adjustment, countTime) {
+  return deriveCorrection(adjustment, "offset", {
+    deltaKg: toKg(Big(adjustment.deltaKg).neg()),
+    offsetOfId: adjustment.id,
+    createdAt: countTime,
+  });
+}
+
+function createWithdrawals(adjustment, coveredShortfalls) {
+  return coveredShortfalls.map(({ kg, roastedAt }, index) =>
+    deriveCorrection(adjustment, `withdrawal:${index}`, {
+      deltaKg: toKg(Big(kg).neg()),
+      note: "The books are no longer short for a roast",
+      createdAt: roastedAt,
+    }),
+  );
+}
+
 /**
- * The only way a lot's stock changes. `entry` is `{id, deltaKg, reason, note}`.
- * Returns the changed `lot` and the `adjustments` that log the change: none for
- * a `deltaKg` of 0, and two that sum to 0 if a count follows `context.at`.
+ * The only way a lot's stock changes. `entry` is `{id, deltaKg, reason, note}`,
+ * and has a `shortfall` if it corrects one. Returns the changed `lot` and the
+ * `adjustments` that log the change: none for a `deltaKg` of 0, and two that sum
+ * to 0 if a count follows `context.at`.
  */
 export function applyAdjustment(lot, entry, context) {
   if (Big(entry.deltaKg).eq(0)) return { lot, adjustments: [] };
@@ -59,14 +79,23 @@ export function applyAdjustment(lot, entry, context) {
     return { lot, adjustments: [adjustment, offset] };
   }
 
-  const onHandKg = Big(lot.onHandKg).plus(adjustment.deltaKg);
+  const { covered, remaining } = entry.shortfall
+    ? { covered: [], remaining: [...lot.shortfalls, entry.shortfall] }
+    : coverShortfalls(lot.shortfalls, entry.deltaKg, context.at);
+  const adjustments = [adjustment, ...createWithdrawals(adjustment, covered)];
+  const onHandKg = sumDeltas(adjustments).plus(lot.onHandKg);
   if (onHandKg.lt(0)) {
     const message = "Adjustment would make stock negative";
     throw createAmountRefusal("negative_stock", message);
   }
   return {
-    lot: { ...lot, onHandKg: toKg(onHandKg), version: lot.version + 1 },
-    adjustments: [adjustment],
+    lot: {
+      ...lot,
+      onHandKg: toKg(onHandKg),
+      shortfalls: remaining,
+      version: lot.version + 1,
+    },
+    adjustments,
   };
 }
 

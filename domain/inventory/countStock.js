@@ -46,8 +46,11 @@ export const countStock = {
     const expectedKg = getStockAt(records, previousLot, at);
     const deltaKg = Big(input.countedKg).minus(expectedKg);
     assertCountCoversLaterUse(previousLot, deltaKg, at);
+    const shortfalls = previousLot.shortfalls.filter(
+      ({ roastedAt }) => roastedAt > at,
+    );
     const { lot, adjustments } = applyAdjustment(
-      previousLot,
+      { ...previousLot, shortfalls },
       { ...input, deltaKg, reason: "correction" },
       context,
     );

@@ -42,7 +42,13 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
   finalizeRecord: (lot, context, previous) =>
     previous
       ? { ...lot, version: previous.version + 1 }
-      : { ...lot, version: 1, openingKg: lot.onHandKg, countTimes: [] },
+      : {
+          ...lot,
+          version: 1,
+          openingKg: lot.onHandKg,
+          countTimes: [],
+          shortfalls: [],
+        },
   getLabel: (lot) => lot.code,
 });
 

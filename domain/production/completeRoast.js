@@ -90,13 +90,17 @@ export const completeRoast = {
         productId: product.id,
         expectedLossPct: product.roastLossPct,
         roastDate,
-        roastedAt: getRoastTime(input.roastDate, context, productionOrder),
+        roastedAt: getRoastTime(input, context, productionOrder),
       },
       context,
     );
     const note = [batch.number, product.name].filter(Boolean).join(", ");
     overlay.applyDelta({
-      records: consumeGreen(batch, batch.inputs, note, context),
+      records: consumeGreen(
+        batch,
+        { usage: batch.inputs, note, correctedLotIds: input.correctedLotIds },
+        context,
+      ),
     });
     overlay.put("roastedStock", batch);
     overlay.put("productionOrders", {

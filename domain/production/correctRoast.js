@@ -8,13 +8,16 @@ import { readForRevision, reviseBatch } from "./reviseBatch.js";
 import { getCorrectedRoastTime } from "./roastTime.js";
 import { buildRoastWeights, ROAST_FIELDS } from "./roastWeights.js";
 
+/** Fields that are left out stay, so two corrections of different fields both apply. */
 export const correctRoast = {
   name: "correctRoast",
   method: "POST",
   path: "/batches/:id/correct-roast",
   entity: "roastedStock",
   op: "action",
-  input: z.object({ id: idSchema, ...ROAST_FIELDS }),
+  input: z
+    .object({ id: idSchema, ...ROAST_FIELDS })
+    .partial({ inputs: true, roastedKg: true }),
   async read(source, input) {
     const batch = await readForRevision(source, input);
     if (batch) await readForGreenRevision(source, batch, input.inputs);
@@ -29,11 +32,12 @@ export const correctRoast = {
       );
     }
     const overlay = new RecordSet(records);
-    const roastedAt = getCorrectedRoastTime(previous, input.roastDate, context);
+    const roastedAt = getCorrectedRoastTime(previous, input, context);
+    const { inputs = previous.inputs, roastedKg = previous.roastedKg } = input;
     const batch = reviseBatch(
       overlay,
       previous,
-      { ...buildRoastWeights(input), roastedAt },
+      { ...buildRoastWeights({ inputs, roastedKg }), roastedAt },
       context,
     );
     const note = `Correction of ${describeBatch(records, input.id)}`;

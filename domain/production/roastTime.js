@@ -1,5 +1,5 @@
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
-import { getZonedDate, getZonedNoon } from "../values/dates.js";
+import { getEarlierTime, getZonedDate, getZonedNoon } from "../values/dates.js";
 
 export function assertNotInFuture(roastDate, { at, roastery }) {
   if (roastDate > getZonedDate(at, roastery.timeZone)) {
@@ -18,10 +18,15 @@ export function getStartDate(productionOrder, { timeZone }) {
 }
 
 /**
- * When the green left stock: the start of a `productionOrder` that was started
- * on `roastDate`, noon of an earlier `roastDate`, or else `at`.
+ * When the green left stock: `roastedAt`, the start of a `productionOrder` that
+ * was started on `roastDate`, noon of an earlier `roastDate`, or else `at`.
  */
-export function getRoastTime(roastDate, { at, roastery }, productionOrder) {
+export function getRoastTime(
+  { roastDate, roastedAt },
+  { at, roastery },
+  productionOrder,
+) {
+  if (roastedAt) return getEarlierTime(roastedAt, at);
   const startDate = getStartDate(productionOrder, roastery);
   if (
     startDate &&
@@ -35,8 +40,10 @@ export function getRoastTime(roastDate, { at, roastery }, productionOrder) {
   return isBackdated ? getZonedNoon(roastDate, timeZone) : at;
 }
 
-/** The `roastedAt` of `batch` after a correction that may change its date. */
-export function getCorrectedRoastTime(batch, roastDate, context) {
-  const isRedated = roastDate && roastDate !== batch.roastDate;
-  return isRedated ? getRoastTime(roastDate, context) : batch.roastedAt;
+/** The `roastedAt` of `batch` after a correction that may change its date or time. */
+export function getCorrectedRoastTime(batch, input, context) {
+  const isRedated = input.roastDate && input.roastDate !== batch.roastDate;
+  return isRedated || input.roastedAt
+    ? getRoastTime(input, context)
+    : batch.roastedAt;
 }

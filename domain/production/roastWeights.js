@@ -12,6 +12,7 @@ import {
   createListSchema,
   createNullableTextSchema,
   idSchema,
+  timestampSchema,
 } from "../values/schemas.js";
 import { roastDateSchema } from "./productionOrder.js";
 import { getExcessKg, subtractKg, sumKg, sumKgBy } from "./weights.js";
@@ -40,6 +41,8 @@ export const ROAST_FIELDS = {
   ).refine((inputs) => inputs.length > 0, "A roast needs at least one lot"),
   roastedKg: roastedKgSchema,
   roastDate: roastDateSchema.optional(),
+  // When the green left stock, which matters on the day of a count.
+  roastedAt: timestampSchema.optional(),
   note: batchNoteSchema,
   // Lots whose shortfall the user agreed to log as a correction.
   correctedLotIds: createListSchema(idSchema, MAX_BLEND_LOTS).default([]),
@@ -89,22 +92,23 @@ export function deriveAdjustmentId(
 
 /**
  * The `{lots, adjustments}` that log `usage` for the latest event of `batch`,
- * after the corrections that the input's `correctedLotIds` allow.
+ * after correcting the shortfalls of `correctedLotIds`.
  */
-export function consumeGreen(batch, usage, note, context) {
-  const { records, input } = context;
+export function consumeGreen(batch, { usage, note, correctedLotIds }, context) {
+  const { roastedAt } = batch;
   const createEntry = (lotId, reason, fields) => ({
     id: deriveAdjustmentId(batch, reason, lotId),
     lotId,
     reason,
     ...fields,
   });
-  const corrections = listShortfalls(records, usage, batch.roastedAt)
-    .filter(({ lot }) => input.correctedLotIds.includes(lot.id))
+  const corrections = listShortfalls(context.records, usage, roastedAt)
+    .filter(({ lot }) => correctedLotIds.includes(lot.id))
     .map(({ lot, kg }) =>
       createEntry(lot.id, "correction", {
         deltaKg: kg,
         note: "The books were short for a roast",
+        shortfall: { kg, roastedAt, recordedAt: context.at },
       }),
     );
   const roasts = usage.map(({ lotId, kg }) =>
@@ -112,7 +116,7 @@ export function consumeGreen(batch, usage, note, context) {
   );
   return applyAdjustments([...corrections, ...roasts], {
     ...context,
-    at: batch.roastedAt,
+    at: roastedAt,
   });
 }
 

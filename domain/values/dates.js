@@ -105,3 +105,5 @@ export function isTimeZone(name) {
     return false;
   }
 }
+
+export const getEarlierTime = (left, right) => (left < right ? left : right);

@@ -1,4 +1,6 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import { listShortRoastTimes } from "@drumside/domain/inventory/shortfalls.js";
 import {
   Big,
   isDecimal,
@@ -11,13 +13,14 @@ import FormSheet from "../../components/form/FormSheet.js";
 import SelectField from "../../components/form/SelectField.js";
 import TextField from "../../components/form/TextField.js";
 import WeightField from "../../components/form/WeightField.js";
-import Notice from "../../components/Notice.js";
 import Segments from "../../components/Segments.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
+import { useRecordSet } from "../../hooks/useRecords.js";
+import { useRoastery } from "../../hooks/useWorkspace.js";
 import { statuses } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
+import ArrivalField, { LATER_ARRIVAL } from "./ArrivalField.js";
+import StockPreview from "./StockPreview.js";
 
 // The iOS number pad has no minus key, so the sign has its own switch.
 const DIRECTIONS = [
@@ -47,28 +50,38 @@ function toFormValues({ deltaKg = null, reason = "sample", note = null }) {
     deltaKg: deltaKg && toKg(Big(deltaKg).abs()),
     reason,
     note,
+    arrival: null,
   };
 }
 
-function StockPreview({ lot, deltaKg }) {
-  const { formatWeight } = useFormat();
-  const onHand = `On hand ${formatWeight(lot.onHandKg)}`;
-  if (!isDecimal(deltaKg)) return <Notice message={onHand} />;
-  const resultKg = Big(lot.onHandKg).plus(deltaKg);
-  return (
-    <Notice
-      tone={resultKg.lt(0) ? "amber" : "violet"}
-      message={`${onHand} → ${formatWeight(resultKg)}`}
-    />
-  );
-}
-
 export default function AdjustSheet({ lotId, failedChange, onClose }) {
-  const lot = useRecord("lots", lotId);
+  const records = useRecordSet();
+  const roastery = useRoastery();
+  const lot = records.get("lots", lotId);
+  const roastTimes = lot ? listShortRoastTimes(records, lot, roastery) : [];
+  const needsArrival = ({ direction, reason }) =>
+    direction === "add" && reason === "receipt" && roastTimes.length > 0;
+  const getOccurredAt = (values) =>
+    needsArrival(values) && values.arrival !== LATER_ARRIVAL
+      ? values.arrival
+      : undefined;
+
+  function toFields(values) {
+    if (needsArrival(values) && !values.arrival) {
+      throw new Refusal("invalid_input", "Say when this green arrived");
+    }
+    return {
+      ...values,
+      lotId,
+      deltaKg: getSignedKg(values),
+      occurredAt: getOccurredAt(values),
+    };
+  }
+
   const form = useCommandForm({
     command: adjustStock,
     defaultValues: toFormValues(failedChange?.payload ?? {}),
-    toFields: (values) => ({ ...values, lotId, deltaKg: getSignedKg(values) }),
+    toFields,
     failedChange,
     onSaved: onClose,
   });
@@ -123,7 +136,14 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
         stockKg={lot?.onHandKg}
         onChangeText={followTypedSign}
       />
-      {lot && <StockPreview lot={lot} deltaKg={getSignedKg(values)} />}
+      {lot && (
+        <StockPreview
+          lot={lot}
+          deltaKg={getSignedKg(values)}
+          occurredAt={getOccurredAt(values)}
+        />
+      )}
+      {needsArrival(values) && <ArrivalField roastTimes={roastTimes} />}
       <SelectField
         name="reason"
         label="Reason"

@@ -16,6 +16,7 @@ import { showToast } from "../../../store/toastStore.js";
 import CoffeeField from "../CoffeeField.js";
 import LotListField from "../LotListField.js";
 import { useProductLabel } from "../useProductLabel.js";
+import CountOrderField from "./CountOrderField.js";
 import RoastSummary from "./RoastSummary.js";
 import ShortfallNotices from "./ShortfallNotices.js";
 import { useRoastForm } from "./useRoastForm.js";
@@ -55,7 +56,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
     failedChange,
     onSaved: handleSaved,
   });
-  const shortfalls = useShortfalls(form.control, { productionOrder, batch });
+  const shortfalls = useShortfalls(form, batch);
   const promptingForm = useShortfallPrompt(form, shortfalls);
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const isAlreadyRecorded =
@@ -94,6 +95,9 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
           }
           autoFocus={Boolean(productionOrder) && !failedChange}
         />
+        {form.timing.counts.length > 0 && (
+          <CountOrderField timing={form.timing} />
+        )}
       </Card>
       <Card>
         <LotListField

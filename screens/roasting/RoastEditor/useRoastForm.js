@@ -1,11 +1,16 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { completeRoast } from "@drumside/domain/production/completeRoast.js";
 import { correctRoast } from "@drumside/domain/production/correctRoast.js";
 import { getStartDate } from "@drumside/domain/production/roastTime.js";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useServices } from "../../../hooks/useServices.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
+import { pickChangedFields } from "../../../utils/pickChangedFields.js";
+import { getRoastTiming } from "./getRoastTiming.js";
 
 const EMPTY_INPUTS = [{ lotId: null, kg: null }];
 
@@ -17,18 +22,43 @@ export function useRoastForm({
   onSaved,
 }) {
   const { today } = useFormat();
+  const roastery = useRoastery();
+  const records = useRecordSet();
+  const engine = useEngine();
   const [newId] = useState(useServices().createId);
-  const startDate = getStartDate(productionOrder, useRoastery());
+  const [openedBatch] = useState({ ...batch, ...failedChange?.payload });
+  const startDate = getStartDate(productionOrder, roastery);
   const record = batch ?? productionOrder;
 
-  function toFields(values) {
-    // A load that a teammate has recorded can only be saved as another roast.
-    return productionOrder?.state === "done"
-      ? { ...values, id: newId }
-      : values;
+  function getTiming(values) {
+    const at = engine.getServerTime();
+    return getRoastTiming(values, {
+      productionOrder,
+      batch,
+      records,
+      roastery,
+      at,
+    });
   }
 
-  return useCommandForm({
+  function toFields(values) {
+    const { counts, countOrder, roastedAt } = getTiming(values);
+    if (counts.length > 0 && !countOrder) {
+      throw new Refusal(
+        "invalid_input",
+        "Say whether the green was taken before or after the count",
+      );
+    }
+    const fields = { ...values, roastedAt: countOrder ? roastedAt : undefined };
+    if (batch)
+      return { ...pickChangedFields(openedBatch, fields), id: batch.id };
+    // A load that a teammate has recorded can only be saved as another roast.
+    return productionOrder?.state === "done"
+      ? { ...fields, id: newId }
+      : fields;
+  }
+
+  const form = useCommandForm({
     command: batch ? correctRoast : completeRoast,
     defaultValues: {
       id: record?.id ?? newId,
@@ -37,6 +67,7 @@ export function useRoastForm({
       inputs: record?.inputs.length > 0 ? record.inputs : EMPTY_INPUTS,
       roastedKg: batch?.roastedKg ?? productionOrder?.targetKg ?? null,
       roastDate: batch?.roastDate ?? startDate ?? today,
+      countOrder: null,
       note: null,
       correctedLotIds: [],
       ...failedChange?.payload,
@@ -45,4 +76,9 @@ export function useRoastForm({
     failedChange,
     onSaved,
   });
+  const [inputs, roastDate, countOrder] = useWatch({
+    control: form.control,
+    name: ["inputs", "roastDate", "countOrder"],
+  });
+  return { ...form, timing: getTiming({ inputs, roastDate, countOrder }) };
 }

@@ -231,3 +231,27 @@ test("a correction settles no order from weighed stock", async () => {
   await correctWeights(scenario, batch, "14", "10");
   assert.deepEqual(scenario.listAllocations(order)[0], [batch.id, "10.000"]);
 });
+
+test("a roast whose roastedAt precedes that day's count is not deducted again", async () => {
+  const scenario = await createRoastingScenario();
+  await scenario.runCommand(countStock, {
+    lotId: scenario.lot.id,
+    countedKg: "88",
+    at: getMarchTime(30, "11:00"),
+  });
+  await scenario.recordRoast("12", "10", {
+    roastedAt: getMarchTime(30, "09:00"),
+  });
+  assert.equal(scenario.getGreenKg(), "88.000");
+});
+
+test("two corrections of different fields both apply", async () => {
+  const { lot, runCommand, ...scenario } = await createRoastingScenario();
+  const { id } = await scenario.recordRoast("12", "10");
+  await runCommand(correctRoast, { id, inputs: [{ lotId: lot.id, kg: "13" }] });
+  await runCommand(correctRoast, { id, roastedKg: "11" });
+  assert.deepEqual(
+    [scenario.getGreenKg(), scenario.getShelfKg({ id })],
+    ["87.000", "11.000"],
+  );
+});

@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
+import { listShortRoastTimes } from "@drumside/domain/inventory/shortfalls.js";
 import { getStockAt } from "@drumside/domain/inventory/stockHistory.js";
 import { correctRoast } from "@drumside/domain/production/correctRoast.js";
+import { voidBatch } from "@drumside/domain/production/voidBatch.js";
 import { sumKg } from "@drumside/domain/production/weights.js";
 import {
   createRoastingScenario,
@@ -21,12 +24,16 @@ async function recordShortRoast({ countedAt } = {}) {
   const { id, inputs } = await scenario.recordRoast("12", "1", {
     inputs: [{ lotId, kg: "12" }],
     correctedLotIds: [lotId],
+    at: getMarchTime(30),
   });
   return {
     records,
+    runCommand,
     lotId,
     otherLotId: scenario.lot.id,
     getLot: () => records.get("lots", lotId),
+    addReceipt: (deltaKg, fields) =>
+      runCommand(adjustStock, { lotId, deltaKg, reason: "receipt", ...fields }),
     correctBatch: (fields) =>
       runCommand(correctRoast, { id, inputs, roastedKg: "1", ...fields }),
   };
@@ -74,4 +81,56 @@ test("a new date and a larger shortfall keep the log equal to the stock", async 
     correctedLotIds,
   });
   assert.equal(sumKg(records.list("adjustments"), "deltaKg"), "-100.000");
+});
+
+for (const [description, fields, expectedKg] of [
+  ["that syncs late replaces", { at: getMarchTime(29) }, "50.000"],
+  ["dated at the roast replaces", { occurredAt: getMarchTime(30) }, "50.000"],
+  ["after the roast keeps", { at: getMarchTime(31) }, "60.000"],
+]) {
+  test(`a receipt ${description} the correction`, async () => {
+    const { addReceipt, getLot } = await recordShortRoast();
+    await addReceipt("60", fields);
+    assert.equal(getLot().onHandKg, expectedKg);
+  });
+}
+
+test("two late receipts withdraw the correction only once", async () => {
+  const { addReceipt, getLot } = await recordShortRoast();
+  await addReceipt("6", { at: getMarchTime(29) });
+  await addReceipt("6", { at: getMarchTime(29) });
+  assert.equal(getLot().onHandKg, "2.000");
+});
+
+for (const [day, expectedKg] of [
+  [29, "50.000"],
+  [31, "62.000"],
+]) {
+  test(`a count of 62 kg on ${day} March that is saved after the roast leaves ${expectedKg} kg`, async () => {
+    const { runCommand, getLot, lotId } = await recordShortRoast();
+    await runCommand(countStock, {
+      lotId,
+      countedKg: "62",
+      at: getMarchTime(day),
+    });
+    assert.equal(getLot().onHandKg, expectedKg);
+  });
+}
+
+test("voiding the duplicate that caused a shortfall withdraws its correction", async () => {
+  const { lot, recordRoast, runCommand, getGreenKg } =
+    await createRoastingScenario();
+  const { id } = await recordRoast("60", "50");
+  await recordRoast("60", "50", { correctedLotIds: [lot.id] });
+  await runCommand(voidBatch, { id });
+  assert.equal(getGreenKg(), "40.000");
+});
+
+test("a short roast is listed only until the next receipt", async () => {
+  const { addReceipt, getLot, records } = await recordShortRoast();
+  const listTimes = () =>
+    listShortRoastTimes(records, getLot(), { timeZone: "UTC" });
+  assert.deepEqual(listTimes(), [getMarchTime(30)]);
+  await addReceipt("60");
+  assert.deepEqual(listTimes(), []);
 });

@@ -40,6 +40,26 @@ test("the reason Receipt adds stock", async () => {
   await phone.expectStoredRecord("lots", lot.id, { onHandKg: "65.000" });
 });
 
+test("a receipt that was there for a short roast replaces its correction", async () => {
+  const phone = createTestPhone();
+  const lot = await phone.roastery.addLot({ onHandKg: "5" });
+  await phone.roastery.addRoast({
+    productId: (await phone.roastery.addCoffee([lot])).id,
+    inputs: [{ lotId: lot.id, kg: "12" }],
+    roastedKg: "10",
+    correctedLotIds: [lot.id],
+  });
+  await phone.openWorkspace();
+  await enterAdjustment(lot, "+60");
+  await pressButton("Save adjustment");
+  expect(await screen.findByText("Say when this green arrived")).toBeVisible();
+
+  await pressRadio(/^Before /);
+  await pressButton("Save adjustment");
+
+  await phone.expectStoredRecord("lots", lot.id, { onHandKg: "53.000" });
+});
+
 test("a reason leaves a chosen direction alone", async () => {
   const phone = createTestPhone();
   const lot = await phone.roastery.addLot({ onHandKg: "60" });

@@ -1,3 +1,5 @@
+import { countStock } from "@drumside/domain/inventory/countStock.js";
+import { correctRoast } from "@drumside/domain/production/correctRoast.js";
 import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
 import { startRoast } from "@drumside/domain/production/stateCommands.js";
 import { screen } from "@testing-library/react-native";
@@ -118,6 +120,45 @@ testScreen("RoastEditor", "dates a roast by its start", async (phone) => {
     { roastDate: "2025-03-29" },
   ]);
 });
+
+testScreen(
+  "RoastEditor",
+  "asks whether the green left before today's count",
+  async (phone) => {
+    const { lot, productionOrderId } = await addPlannedRoast(phone.roastery);
+    await phone.roastery.runCommand(countStock, {
+      lotId: lot.id,
+      countedKg: "50",
+    });
+    await phone.openScreen({ productionOrderId });
+    await pressButton("Save roast");
+    expect(await screen.findByText(/^Say whether the green/)).toBeVisible();
+
+    await pressRadio("Before the count");
+    await pressButton("Save roast");
+
+    await phone.expectStoredRecords("roastedStock", [{ greenKg: "10.000" }]);
+    await phone.expectStoredRecord("lots", lot.id, { onHandKg: "50.000" });
+  },
+);
+
+testScreen(
+  "RoastEditor",
+  "keeps a teammate's correction of another field",
+  async (phone) => {
+    const { lot, batch } = await addPackedOrder(phone.roastery);
+    await phone.openScreen({ batchId: batch.id });
+    await fillField("Roasted out", "9");
+    await phone.roastery.runCommand(correctRoast, {
+      id: batch.id,
+      inputs: [{ lotId: lot.id, kg: "11" }],
+    });
+    await pressButton("Save roast");
+    await phone.expectStoredRecords("roastedStock", [
+      { greenKg: "11.000", roastedKg: "9.000" },
+    ]);
+  },
+);
 
 testScreen("Coffees", "opens a coffee's recipe", async (phone) => {
   await addLotAndCoffee(phone.roastery);
