@@ -4,13 +4,13 @@ import { presets, spacing, tones } from "../theme/index.js";
 import RadioPills from "./RadioPills.js";
 import Row from "./Row.js";
 
-/** Two to four RadioPills that share the width. */
-export default function Segments({ label, ...pillProps }) {
+/** RadioPills that share the width: two to four, unless `canWrap`. */
+export default function Segments({ label, canWrap = false, ...pillProps }) {
   // Equal widths would break a long word.
-  const isNarrow = useIsNarrow();
+  const isWrapping = useIsNarrow() || canWrap;
   return (
     <Row
-      isWrapping={isNarrow}
+      isWrapping={isWrapping}
       role="radiogroup"
       aria-label={label}
       align="stretch"
@@ -18,7 +18,7 @@ export default function Segments({ label, ...pillProps }) {
     >
       <RadioPills
         {...pillProps}
-        style={[styles.segment, isNarrow ? presets.grow : presets.fill]}
+        style={[styles.segment, isWrapping ? presets.grow : presets.fill]}
       />
     </Row>
   );

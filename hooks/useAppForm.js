@@ -24,6 +24,19 @@ export function useAppForm({ defaultValues, save, onSaved }) {
     [addUnloadGuard, hasUnsavedChanges],
   );
 
+  // react-hook-form clears a field's error on an edit, but not the form's.
+  const { subscribe, clearErrors } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ type, errors }) {
+          if (type === "change" && errors.root) clearErrors("root");
+        },
+      }),
+    [subscribe, clearErrors],
+  );
+
   function showError(error, values) {
     const fieldErrors = Object.entries(
       error.details?.fields ?? error.body?.fields ?? {},

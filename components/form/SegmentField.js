@@ -1,14 +1,21 @@
 import Segments from "../Segments.js";
 import Field from "./Field.js";
 
-export default function SegmentField({ options, ...fieldProps }) {
+/** `fallbackValue` is shown as selected while the form has no value. */
+export default function SegmentField({
+  options,
+  fallbackValue,
+  canWrap,
+  ...fieldProps
+}) {
   return (
     <Field {...fieldProps}>
       {({ value, onChange }) => (
         <Segments
           label={fieldProps.label}
           options={options}
-          value={value}
+          value={value ?? fallbackValue}
+          canWrap={canWrap}
           onChange={onChange}
         />
       )}

@@ -1,10 +1,7 @@
-import ChipRow from "../../components/ChipRow.js";
-import Field from "../../components/form/Field.js";
+import SegmentField from "../../components/form/SegmentField.js";
 import { useFormat } from "../../hooks/useFormat.js";
 
 export const LATER_ARRIVAL = "later";
-
-const LABEL = "When did this green arrive?";
 
 /** Its value is LATER_ARRIVAL, or the one of `roastTimes` that the green was there for. */
 export default function ArrivalField({ roastTimes }) {
@@ -19,20 +16,12 @@ export default function ArrivalField({ roastTimes }) {
       .reverse(),
   ];
   return (
-    <Field
+    <SegmentField
       name="arrival"
-      label={LABEL}
+      label="When did this green arrive?"
       hint="The books were corrected for a roast. Green that was already here replaces that correction."
-    >
-      {({ value, onChange }) => (
-        <ChipRow
-          label={LABEL}
-          inset={0}
-          options={options}
-          value={value}
-          onChange={onChange}
-        />
-      )}
-    </Field>
+      options={options}
+      canWrap
+    />
   );
 }

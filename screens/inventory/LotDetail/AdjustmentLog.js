@@ -14,7 +14,7 @@ import { useBatchIds } from "./useBatchIds.js";
 function getRemark({ countedKg, offsetOfId, note }, { formatWeight }) {
   if (countedKg) return `Counted ${formatWeight(countedKg)}`;
   if (offsetOfId) {
-    return "The count already included a change that synced later";
+    return "The count already included a change that was saved later";
   }
   return note;
 }

@@ -1,8 +1,5 @@
-import Field from "../../../components/form/Field.js";
-import Segments from "../../../components/Segments.js";
+import SegmentField from "../../../components/form/SegmentField.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-
-const LABEL = "When was the green taken?";
 
 const OPTIONS = [
   { value: "before", label: "Before the count" },
@@ -16,15 +13,12 @@ export default function CountOrderField({ timing }) {
     ({ lot, at }) => `${lot.code} was counted at ${formatTimestamp(at)}.`,
   );
   return (
-    <Field name="countOrder" label={LABEL} hint={sentences.join(" ")}>
-      {({ onChange }) => (
-        <Segments
-          label={LABEL}
-          options={OPTIONS}
-          value={timing.countOrder}
-          onChange={onChange}
-        />
-      )}
-    </Field>
+    <SegmentField
+      name="countOrder"
+      label="When was the green taken?"
+      hint={sentences.join("\n")}
+      options={OPTIONS}
+      fallbackValue={timing.countOrder}
+    />
   );
 }

@@ -135,6 +135,7 @@ testScreen(
     expect(await screen.findByText(/^Say whether the green/)).toBeVisible();
 
     await pressRadio("Before the count");
+    expect(screen.queryByText(/^Say whether the green/)).toBeNull();
     await pressButton("Save roast");
 
     await phone.expectStoredRecords("roastedStock", [{ greenKg: "10.000" }]);
