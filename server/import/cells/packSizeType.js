@@ -4,7 +4,7 @@ import {
   unitSchema,
 } from "@drumside/domain/products/units.js";
 import { buildAmountParser, splitAmount } from "./amounts.js";
-import { createCellRefusal, getCellText } from "./cellText.js";
+import { createCellRefusal, getCellText, isPlaceholder } from "./cellText.js";
 import { normalizeKeyword } from "./textTypes.js";
 import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
 
@@ -74,11 +74,11 @@ export function createOptionalPackSizeParser(column, context) {
   };
 }
 
-const hasNumber = (cell) => /\p{N}/u.test(getCellText(cell));
-
 /** "250 g" or "per kg" needs no size beside it, and "Bulk" adds nothing to "kg". */
 const isWholeSize = (sizeUnit, cell) =>
-  hasNumber(sizeUnit) || /^per/i.test(sizeUnit) || !hasNumber(cell);
+  /\p{N}|^per/iu.test(sizeUnit) ||
+  isPlaceholder(cell) ||
+  /^(bulk|loose)$/i.test(getCellText(cell));
 
 /** With "5 kg" beside "kg", the price could be that of the pack or of a kilogram. */
 function assertSingleUnit(column, cell, unit, sizeUnit) {

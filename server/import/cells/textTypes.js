@@ -60,7 +60,7 @@ export function defineChoiceType(choices) {
       spellings.map((text) => [normalizeKeyword(String(text)), spellings[0]]),
     ),
   );
-  const problem = `must be one of: ${choices.map(([value]) => value).join(", ")}`;
+  const problem = `must be one of: ${[...new Set(valuesByKeyword.values())].join(", ")}`;
   return (column) => (cell) => {
     if (isPlaceholder(cell)) return undefined;
     const value = valuesByKeyword.get(normalizeKeyword(getCellText(cell)));

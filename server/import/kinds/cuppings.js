@@ -38,12 +38,9 @@ function createDefectsChecker(column, { columns }) {
   );
   return (cell, row) => {
     if (!/[1-9]/.test(getCellText(cell))) return;
-    if (!(
-      row.score ??
-      row.taintedCups ??
-      row.faultyCups ??
-      row.defectiveCups
-    )) {
+    const isScored =
+      row.score ?? row.taintedCups ?? row.faultyCups ?? row.defectiveCups;
+    if (!isScored) {
       const problem = "needs the final score, or the tainted and faulty cups";
       throw createCellRefusal(column, cell, problem);
     }

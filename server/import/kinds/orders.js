@@ -25,34 +25,24 @@ import { fillDoubtfulSteps } from "../orders/fillDoubtfulSteps.js";
 import { planOrders } from "../orders/planOrders.js";
 import { CURRENCY_FIELD, DATE_FIELD } from "./commonFields.js";
 
-const CANCELLED_CHOICE = [
-  "cancelled",
-  "canceled",
-  "void",
-  "voided",
-  "restocked",
-];
-
 const STATUS_CHOICES = [
   ["draft", "quote"],
-  [
-    "confirmed",
-    "paid",
-    "invoiced",
-    "awaiting payment",
-    "unpaid",
-    "overdue",
-    "partial",
-  ],
-  CANCELLED_CHOICE,
+  ["confirmed", "paid", "invoiced", "awaiting payment", "unpaid", "overdue"],
+  ["cancelled", "canceled", "void", "voided"],
 ];
 
 const FULFILLMENT_CHOICES = [
   ["unfulfilled", "open", "new", "pending"],
-  ["picking", "processing", "partial", "partially fulfilled"],
+  ["picking", "processing", "partially fulfilled"],
   ["packed"],
   ["shipped", "dispatched"],
   ["delivered", "fulfilled", "complete", "completed", "done", "closed"],
+];
+
+// Under "Status", "partial" could also be a payment's state.
+const FULFILLMENT_ONLY_CHOICES = [
+  ["picking", "partial"],
+  ["cancelled", "canceled", "restocked"],
 ];
 
 const TOTAL_FIELD = {
@@ -143,10 +133,10 @@ export const orderImport = {
     status: {
       label: "Status",
       headers: "order status",
-      // Most spreadsheets keep both in one column. Here "partial" is a payment's state.
+      // Most spreadsheets keep both in one column.
       createParser: defineChoiceType([
-        ...FULFILLMENT_CHOICES,
         ...STATUS_CHOICES,
+        ...FULFILLMENT_CHOICES,
       ]),
     },
     fulfillment: {
@@ -154,7 +144,7 @@ export const orderImport = {
       headers: "fulfilment, fulfillment status, fulfilment status",
       createParser: defineChoiceType([
         ...FULFILLMENT_CHOICES,
-        CANCELLED_CHOICE,
+        ...FULFILLMENT_ONLY_CHOICES,
       ]),
       isRare: true,
     },

@@ -43,6 +43,11 @@ function splitFields(object) {
   return parts;
 }
 
+const contradictsStep = ({ shipped }, order) =>
+  shipped
+    ? !hasReachedStep(order, "shipped")
+    : shipped === false && order.fulfillment === "delivered";
+
 function finishOrder(fields, values, lines, today) {
   assertRequiredValues(fields, values);
   const order = {
@@ -60,6 +65,11 @@ function finishOrder(fields, values, lines, today) {
   }
   if (order.status === "draft" && order.fulfillment !== "unfulfilled") {
     throw createRefusal(`A draft cannot be ${order.fulfillment}`);
+  }
+  if (order.status === "confirmed" && contradictsStep(values, order)) {
+    throw createRefusal(
+      `Shipped contradicts the status, ${order.fulfillment}. Leave one of the two columns out`,
+    );
   }
   if (order.status === "confirmed" && lines.length === 0) {
     throw createRefusal("An order needs at least one line");
@@ -101,7 +111,8 @@ export function parseOrder(rows, context) {
       throw error;
     }
   }
-  assertNoOrderDiscount(rows, lines);
   if (typeof values.shipped === "string") values.shipDate ??= values.shipped;
-  return finishOrder(fields.order, values, lines, context.format.today);
+  const order = finishOrder(fields.order, values, lines, context.format.today);
+  if (order.status !== "cancelled") assertNoOrderDiscount(rows, lines);
+  return order;
 }

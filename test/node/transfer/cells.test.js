@@ -54,7 +54,6 @@ const READINGS = [
   ["analyses", "Defects", "n/a", undefined],
   ["cuppings", "Score", "86.125", "86.13"],
   ["orders", "Status", "Awaiting Payment", "confirmed"],
-  ["orders", "Status", "Partial", "confirmed"],
   ["orders", "Fulfillment Status", "partial", "picking"],
 ];
 
@@ -78,6 +77,7 @@ const REFUSALS = [
   ["products", "Price", "$12", /is not an amount in EUR/],
   ["products", "Price (USD)", "12", /is not in EUR/],
   ["orders", "Currency", "USD", /is not EUR/],
+  ["orders", "Status", "Partial", /must be one of/],
   ["products", "Size", "250", /is not a size/],
   ["products", "Size", "250g / 1kg", /is not a size of one pack/],
   ["orders", "Unit", "Case of 6", /is not a size of one pack/],

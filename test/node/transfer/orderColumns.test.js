@@ -106,7 +106,7 @@ for (const [header, cell, expectedIds] of [
 
 for (const [header, cell, field, expected] of [
   ["Cancelled at", "2025-03-31", "status", "cancelled"],
-  ["Cancelled", "Yes", "status", "cancelled"],
+  ["Cancelled,Total", "Yes,0", "status", "cancelled"],
   ["Fulfillment Status", "restocked", "status", "cancelled"],
   ["Shipped?", "No", "fulfillment", "unfulfilled"],
   ["Shipped", "2025-04-02", "shippedAt", "2025-04-02T10:00:00.000Z"],
@@ -139,6 +139,7 @@ for (const [header, cell, expectedRefusal] of [
   ["Discount Amount", "8", /cannot be shared out/],
   ["Line discount (€),Order discount", "5,20", /cannot be shared out/],
   ["Amount", "40", /is not quantity × unit price/],
+  ["Status,Shipped?", "Open,Yes", /contradicts the status/],
   ["Total", "40", /is less than quantity × unit price/],
 ]) {
   test(`${cell} under ${header} refuses 10 kg at 5.00`, async () => {
