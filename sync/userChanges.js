@@ -38,6 +38,32 @@ function predictOutcome(change, { view, identity, queue }, base) {
 export function createUserChanges({ replica, createId, onQueued }) {
   const { queue, identity } = replica;
 
+  /** The queue item of a new change, and its predicted `delta`. */
+  function prepareChange(command, fields, { clientId, base, at }) {
+    const payload = parseInput(command.input, {
+      baseVersion: base?.version,
+      ...fields,
+    });
+    if (command.op === "create") payload.id ??= createId();
+    const { name, entity, op } = command;
+    const queuedAt = at ?? replica.getServerTime();
+    const draft = { clientId, command: name, entity, op, payload, queuedAt };
+
+    const { delta, ...outcome } = predictOutcome(draft, replica, base);
+    const after = findDependencies(draft, replica.listShownChanges());
+    const change = {
+      ...draft,
+      ...outcome,
+      position: queue.takePosition(),
+      after: [...new Set(after.concat(base?.pendingChangeId ?? []))],
+      createdIds: listCreatedIds(delta, replica.view),
+      formerClientIds: [],
+      // Reserves the space, so that full storage does not prevent sending.
+      isAttempted: false,
+    };
+    return { change, delta };
+  }
+
   /**
    * Runs a command on the shown records and resolves, with its queue item, once
    * that is on disk. Rejects with a Refusal or a StorageError and changes nothing.
@@ -47,33 +73,16 @@ export function createUserChanges({ replica, createId, onQueued }) {
    * - `at`: when the user did it, if not now; from `getServerTime`
    */
   function submitChange(command, fields, options = {}) {
-    const { clientId = createId(), base, at } = options;
+    const { clientId = createId() } = options;
     return replica.runExclusive(async () => {
       const duplicate = queue.find(clientId);
       if (duplicate) return duplicate;
 
-      const payload = parseInput(command.input, {
-        baseVersion: base?.version,
-        ...fields,
-      });
-      if (command.op === "create") payload.id ??= createId();
-      const { name, entity, op } = command;
-      const queuedAt = at ?? replica.getServerTime();
-      const draft = { clientId, command: name, entity, op, payload, queuedAt };
-
       const { view } = replica;
-      const { delta, ...outcome } = predictOutcome(draft, replica, base);
-      const after = findDependencies(draft, replica.listShownChanges());
-      const change = {
-        ...draft,
-        ...outcome,
-        position: queue.takePosition(),
-        after: [...new Set(after.concat(base?.pendingChangeId ?? []))],
-        createdIds: listCreatedIds(delta, view),
-        formerClientIds: [],
-        // Reserves the space, so that full storage does not prevent sending.
-        isAttempted: false,
-      };
+      const { change, delta } = prepareChange(command, fields, {
+        ...options,
+        clientId,
+      });
       await queue.save([change]);
 
       // An event during the write replaces the view and outdates the delta.
@@ -81,6 +90,19 @@ export function createUserChanges({ replica, createId, onQueued }) {
       else replica.refreshView();
       onQueued();
       return change;
+    });
+  }
+
+  /** Like `submitChange` for changes to separate records, with one write and one render. */
+  function submitChanges(command, inputs) {
+    return replica.runExclusive(async () => {
+      const changes = inputs.map(
+        (fields) =>
+          prepareChange(command, fields, { clientId: createId() }).change,
+      );
+      await queue.save(changes);
+      replica.refreshView();
+      onQueued();
     });
   }
 
@@ -145,5 +167,11 @@ export function createUserChanges({ replica, createId, onQueued }) {
     });
   }
 
-  return { submitChange, resendChange, discardChange, withdrawChange };
+  return {
+    submitChange,
+    submitChanges,
+    resendChange,
+    discardChange,
+    withdrawChange,
+  };
 }

@@ -23,10 +23,9 @@ export default function ShipAllButton({ packedOrders }) {
       isDestructive: false,
     });
     if (!isConfirmed) return;
-    await Promise.all(
-      packedOrders.map(({ id }) =>
-        engine.submitChange(advanceOrder, { id, from: "packed" }),
-      ),
+    await engine.submitChanges(
+      advanceOrder,
+      packedOrders.map(({ id }) => ({ id, from: "packed" })),
     );
     showToast(`${formatCount(packedOrders.length, "order")} are shipped`);
   }

@@ -135,6 +135,19 @@ test("full storage refuses a change with a clear error and shows no effect", asy
   assert.equal(device.getRecord("lots", lot.id).onHandKg, "60.000");
 });
 
+test("one refusal among changes that are submitted together queues none", async (context) => {
+  const { lot, device } = await setUpOfflineDevice(server, context);
+  const inputs = [lot.id, randomUUID()].map((lotId) => ({
+    lotId,
+    deltaKg: "-5",
+    reason: "sample",
+  }));
+  await assert.rejects(device.engine.submitChanges(adjustStock, inputs), {
+    code: "not_found",
+  });
+  assert.deepEqual(device.engine.listOpenChanges(), []);
+});
+
 test("a batch that a proxy finds too large is split", async (context) => {
   const { device, adjustLot, getServerStock } = await setUpOfflineDevice(
     server,
