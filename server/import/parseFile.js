@@ -1,13 +1,8 @@
-import { getCellText, truncateText } from "./cells/cellText.js";
 import { parseRows } from "./parseRows.js";
 import { readTable } from "./table/readTable.js";
 
-function describeColumns({ columns, rows }) {
-  return columns.map(({ header, field, index }) => {
-    const cell = rows.find(({ cells }) => cells[index])?.cells[index] ?? "";
-    return { header, field, sample: truncateText(getCellText(cell)) };
-  });
-}
+const describeColumns = ({ columns }) =>
+  columns.map(({ header, field, sample }) => ({ header, field, sample }));
 
 export const needsColumn = ({ isRequired = false, isGenerated }) =>
   isRequired && !isGenerated;

@@ -9,7 +9,6 @@ import {
 } from "./cellText.js";
 import { chooseReading, findProvenConventions } from "./conventions.js";
 import { getDateReadings } from "./dateReadings.js";
-import { createBooleanParser, normalizeKeyword } from "./textTypes.js";
 
 const getReadings = (cell) => getDateReadings(getCellText(cell));
 
@@ -60,18 +59,5 @@ export function createZonedDateParser(column, context) {
     );
     if (!data) throw createCellRefusal(column, cell, "is not a date");
     return getZonedDate(data, context.roastery.timeZone);
-  };
-}
-
-/** A column such as "Shipped" holds a yes or no, its own header for yes, or the date. */
-export function createEventParser(column, context) {
-  const parseBoolean = createBooleanParser(column);
-  const parseDate = createZonedDateParser(column, context);
-  return (cell) => {
-    if (Object.keys(getReadings(cell)).length > 0) return parseDate(cell);
-    return (
-      column.words.includes(normalizeKeyword(getCellText(cell))) ||
-      parseBoolean(cell)
-    );
   };
 }

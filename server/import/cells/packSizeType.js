@@ -80,17 +80,14 @@ const isWholeSize = (sizeUnit, cell) =>
   isPlaceholder(cell) ||
   /^(bulk|loose)$/i.test(getCellText(cell));
 
-/** With "5 kg" beside "kg", the price could be that of the pack or of a kilogram. */
-function assertSingleUnit(column, cell, unit, sizeUnit) {
+/** "1000 g" beside "kg" is loose coffee. With "5 kg", the price could be per pack or per kg. */
+function resolveLooseUnit(column, cell, unit, sizeUnit) {
   const looseUnit = findWeightUnit(normalizeKeyword(sizeUnit));
-  if (
-    isLooseUnit(looseUnit) &&
-    splitAmount(cell).unit &&
-    !getUnitKg(unit).eq(getUnitKg(looseUnit))
-  ) {
-    const problem = `differs from the row's unit, “${sizeUnit}”. Leave one of the two columns out`;
-    throw createCellRefusal(column, cell, problem);
-  }
+  if (!isLooseUnit(looseUnit)) return unit;
+  if (!splitAmount(cell).unit && !findHeaderUnit(column.words)) return unit;
+  if (isConversion(unit, looseUnit)) return looseUnit;
+  const problem = `differs from the row's unit, “${sizeUnit}”. Leave one of the two columns out`;
+  throw createCellRefusal(column, cell, problem);
 }
 
 /** Reads a product's size together with its row's `sizeUnit`, if it has one. */
@@ -102,7 +99,6 @@ export function createPackSizeParser(column, context) {
       (isWholeSize(sizeUnit, cell) && parseSize(sizeUnit, row)) ||
       parseSize(cell, row);
     if (!unit) throw createSizeRefusal(column, cell);
-    assertSingleUnit(column, cell, unit, sizeUnit);
-    return unit;
+    return resolveLooseUnit(column, cell, unit, sizeUnit);
   };
 }

@@ -74,12 +74,15 @@ const HOUSE_NUMBER_FIELDS = {
   deliveryAddress: "deliveryHouseNumber",
 };
 
-/** "No." next to a Street column is the house number, unless it is the first column. */
+const isStreetWithoutNumber = ({ words, sample }) =>
+  words.at(-1) === "street" && !/\b\d+[a-z]?\b/i.test(sample);
+
+/** "No." next to a bare street name is the house number, unless it is the first column. */
 export function refineHouseNumberField({ field, index, words }, matches) {
   if (words.join() !== "number" || index === 0) return field;
   const street = matches.find(
     (other) =>
-      Math.abs(other.index - index) === 1 && other.words.at(-1) === "street",
+      Math.abs(other.index - index) === 1 && isStreetWithoutNumber(other),
   );
   return HOUSE_NUMBER_FIELDS[street?.field] ?? field;
 }

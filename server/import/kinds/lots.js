@@ -23,13 +23,14 @@ import {
   DATE_FIELD,
 } from "./commonFields.js";
 
-const isUnusedTemplateColumn = ({ header, sample }) =>
-  !sample && /^stock/i.test(header);
+/** An empty "Remaining" column may mean that nothing is left. */
+const isUnusedColumn = ({ header, sample }) =>
+  !sample && !/left|remaining/i.test(header);
 
 /** Beside a stock column, the bags may be those that were once bought. */
 function fillMissingStock(rows, { columns, questions }) {
   const stockColumn = columns.find(({ field }) => field === "onHandKg");
-  if (!stockColumn || isUnusedTemplateColumn(stockColumn)) return;
+  if (!stockColumn || isUnusedColumn(stockColumn)) return;
   for (const { title, values, error } of rows) {
     if (error || values.onHandKg || !Number(values.bags)) continue;
     const answer = questions.getAnswer({

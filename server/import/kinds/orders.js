@@ -1,12 +1,9 @@
-import {
-  createDateParser,
-  createEventParser,
-  createZonedDateParser,
-} from "../cells/dateTypes.js";
+import { createDateParser, createZonedDateParser } from "../cells/dateTypes.js";
 import {
   createDiscountParser,
   createOrderDiscountParser,
 } from "../cells/discountType.js";
+import { createEventParser, createShippedParser } from "../cells/eventTypes.js";
 import { createCountParser } from "../cells/numberTypes.js";
 import { createOptionalPackSizeParser } from "../cells/packSizeType.js";
 import { createPriceParser, createTaxParser } from "../cells/priceTypes.js";
@@ -152,7 +149,7 @@ export const orderImport = {
       label: "Shipped",
       headers: "is shipped, dispatched, fulfilled, delivered",
       isWrongUnit: findWeightUnit,
-      createParser: createEventParser,
+      createParser: createShippedParser,
       isRare: true,
     },
     cancelled: {

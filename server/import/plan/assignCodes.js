@@ -62,10 +62,11 @@ export async function assignCodes(context, rows) {
   const hasCode = ({ values }) => codeField in values;
   if (!codeField || rows.every(hasCode)) return rows;
 
+  const codedRows = rows.filter(hasCode);
   const { takenCodes, codesByName } = await readCodes(
     context,
     codeField,
-    rows.filter(hasCode),
+    codedRows,
   );
   const generateCode = createCodeGenerator(takenCodes);
   return rows.map((row) => {
@@ -79,6 +80,11 @@ export async function assignCodes(context, rows) {
       error: message,
     });
     if (error || !name) return createRefusedRow(error ?? "Name is required");
+    if (codedRows.length > 0 && Object.keys(values).length === 1) {
+      return createRefusedRow(
+        `The row has only a name, so it may be a heading. Give it a ${fields[codeField].label}, or remove it`,
+      );
+    }
 
     const code = codesByName.get(getNameKey(values)) ?? generateCode(name);
     if (code === AMBIGUOUS) {

@@ -1,5 +1,6 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
+import { getCellText, truncateText } from "../cells/cellText.js";
 import {
   createHeaderMatcher,
   normalizeHeader,
@@ -50,12 +51,12 @@ export function assertMappedHeadersExist(headers, mapping) {
 function chooseColumn(candidates, { fields, questions }) {
   const [best] = candidates.toSorted((left, right) => left.rank - right.rank);
   const { field } = best;
-  const tied = candidates.filter(
-    (other) =>
-      other.rank === best.rank ||
-      (best.rank !== MANUAL_RANK && fields[field].isTied?.(best, other)),
-  );
-  if (tied.length === 1) return best;
+  const isTied = (other) =>
+    other.rank === best.rank ||
+    (best.rank !== MANUAL_RANK && fields[field].isTied?.(best, other));
+  // An empty column is not worth a question.
+  const tied = candidates.filter((other) => other.sample && isTied(other));
+  if (tied.length <= 1) return tied[0] ?? best;
   const columnNumber = questions.getAnswer({
     id: `${field}.column`,
     message: `More than one column could be “${fields[field].label}”. Which is it?`,
@@ -67,14 +68,23 @@ function chooseColumn(candidates, { fields, questions }) {
   return tied.find(({ index }) => index === columnNumber - 1) ?? best;
 }
 
-/** Returns `{header, index, field}` for each header. No field is used twice. */
-export function mapColumns(headers, matchColumn, context) {
-  const matches = headers
-    .map((header, index) => ({
-      header,
-      index,
-      words: splitWords(header),
-      ...matchColumn(header),
+function findSample(rows, index) {
+  const cell = rows.find(({ cells }) => cells[index])?.cells[index] ?? "";
+  return truncateText(getCellText(cell));
+}
+
+/** Returns `{header, index, sample, field}` for each header. No field is used twice. */
+export function mapColumns({ headers, rows }, matchColumn, context) {
+  const columns = headers.map((header, index) => ({
+    header,
+    index,
+    sample: findSample(rows, index),
+  }));
+  const matches = columns
+    .map((column) => ({
+      ...column,
+      words: splitWords(column.header),
+      ...matchColumn(column.header),
     }))
     .filter(({ field }) => field);
   const refinedMatches = matches.map((match) =>
@@ -85,9 +95,8 @@ export function mapColumns(headers, matchColumn, context) {
   const chosen = [
     ...groupBy(refinedMatches, ({ field }) => field).values(),
   ].map((candidates) => chooseColumn(candidates, context));
-  return headers.map((header, index) => ({
-    header,
-    index,
-    field: chosen.find((column) => column.index === index)?.field ?? null,
+  return columns.map((column) => ({
+    ...column,
+    field: chosen.find(({ index }) => index === column.index)?.field ?? null,
   }));
 }

@@ -59,7 +59,7 @@ export function readTable(bytes, context) {
     matchColumn,
   );
   assertMappedHeadersExist(headers, mapping);
-  const columns = mapColumns(headers, matchColumn, context);
+  const columns = mapColumns({ headers, rows }, matchColumn, context);
   const isTotalsRow = (row) =>
     hasTotalLabel(row, columns, fields) ||
     (row === rows.at(-1) && hasOnlySums(row, columns, fields));

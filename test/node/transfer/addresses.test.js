@@ -41,6 +41,7 @@ for (const [headers, cells, expected] of [
   ["Address;Zip;Country Code", "2 Quay;'04101;US", "2 Quay\n04101\nUS"],
   ["Address;Country code", "2 Quay;+44", "2 Quay"],
   ["Address;Delivery address;City", "Box 1;2 Quay;Hull", "2 Quay\nHull"],
+  ["Street;No.", "2 Quay;1001", "2 Quay"],
   ["Street;No.;City", "Ringweg;12;Berlin", "Ringweg 12\nBerlin"],
 ]) {
   test(`${cells} under ${headers} gives one address`, async () => {

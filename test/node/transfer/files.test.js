@@ -71,6 +71,7 @@ test("unknown headers can be mapped by hand", async () => {
 
 for (const [kind, lines, expectedIds] of [
   ["customers", ["Name,Company", "Anna,Nord"], ["name.column"]],
+  ["customers", ["Name,Company", "Nord,"], []],
   ["customers", ["Ref,#,Name", "CN,1,Nord"], ["code.column"]],
   ["customers", ["#,Name", "2,Nord", "4,Deli"], ["code.basis"]],
   ["customers", ["No.,Name", "1001,Nord", "1002,Deli"], []],

@@ -96,7 +96,16 @@ test("a row without a code avoids the codes of the other rows", async () => {
   const roastery = await createTransferRoastery(server);
   const { rows } = await roastery.importFile(
     "customers",
-    "Name,Code\nAlba,\nBar,ALBA",
+    "Name,Code,Phone\nAlba,,1\nBar,ALBA,2",
   );
   assert.deepEqual(listTitles(rows.added), ["ALBA-2 · Alba", "ALBA"]);
+});
+
+test("a heading among rows with codes is refused", async () => {
+  const roastery = await createTransferRoastery(server);
+  const report = await roastery.importFile(
+    "customers",
+    "Code,Name\n,Cafés\nA,Alba",
+  );
+  assert.match(listRefusals(report).join(), /^2: .* may be a heading/);
 });

@@ -109,6 +109,7 @@ for (const [header, cell, field, expected] of [
   ["Cancelled,Total", "Yes,0", "status", "cancelled"],
   ["Fulfillment Status", "restocked", "status", "cancelled"],
   ["Shipped?", "No", "fulfillment", "unfulfilled"],
+  ["Shipped", "10", "fulfillment", "delivered"],
   ["Shipped", "2025-04-02", "shippedAt", "2025-04-02T10:00:00.000Z"],
   ["VAT,Amount", "3.50,53.50", "total", "50.00"],
   ["VAT,Amount", "7%,53.50", "total", "50.00"],
@@ -139,6 +140,7 @@ for (const [header, cell, expectedRefusal] of [
   ["Discount Amount", "8", /cannot be shared out/],
   ["Line discount (€),Order discount", "5,20", /cannot be shared out/],
   ["Amount", "40", /is not quantity × unit price/],
+  ["Delivered", "4", /is not the whole quantity/],
   ["Status,Shipped?", "Open,Yes", /contradicts the status/],
   ["Total", "40", /is less than quantity × unit price/],
 ]) {

@@ -23,6 +23,7 @@ for (const [headers, cells, answers = {}] of [
   ["Bags,Bag size,Stock", "10,69,690"],
   ["Bags,Bag size,Bags left", "12,69,10"],
   ["Bags,Bag size,Stock (kg)", "10,69,"],
+  ["Bags,Bag size,Total weight", "10,69,"],
 ]) {
   test(`${cells} under ${headers} is 690 kg`, async () => {
     const roastery = await createTransferRoastery(server);
@@ -79,6 +80,7 @@ for (const [cells, expected] of [
   ["250 g,bag", "bag250g"],
   [",kg", "kg"],
   ["Bulk,kg", "kg"],
+  ["454 g,lb", "lb"],
   ["0.27,250 g", "bag250g"],
 ]) {
   test(`${cells} under Weight,Unit is the size ${expected}`, async () => {
