@@ -1,5 +1,6 @@
 import { Big } from "@drumside/domain/values/decimal.js";
 import { parseWithSeparator } from "@drumside/domain/values/typedNumber.js";
+import { isPercentFormat } from "numfmt";
 import {
   createCellRefusal,
   formatCell,
@@ -22,7 +23,7 @@ function splitNumberCell({ value, format }) {
     .toLowerCase()
     .replace(/e\+\d+|[\d\s.,'’]/g, "");
   const amount = Big(value)
-    .times(format.includes("0%") ? 100 : 1)
+    .times(isPercentFormat(format) ? 100 : 1)
     .toFixed();
   return { readings: { point: amount, comma: amount }, unit };
 }

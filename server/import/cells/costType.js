@@ -10,10 +10,25 @@ import {
 } from "./priceTypes.js";
 import { createStockUnitParser } from "./stockTypes.js";
 import { createBareUnitResolver } from "./weightTypes.js";
-import { findHeaderUnit, KG_PER_UNIT } from "./weightUnits.js";
+import { findHeaderUnit, findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
 
 // Each of these signs stands for several currencies.
 const SHARED_SIGNS = ["$", "¥"];
+
+export const isCostUnitWord = (word) =>
+  Boolean(findWeightUnit(word)) || BAG_WORD.test(word);
+
+/** Whether a header's `words` are only a currency and a unit, as in "€/kg" or "US$ per bag". */
+export function isCostUnitHeader(words) {
+  const currency = words
+    .slice(0, -1)
+    .filter((word) => word !== "per")
+    .join("");
+  return (
+    (isCurrency(currency) || /^[a-z]{1,2}\$$/.test(currency)) &&
+    isCostUnitWord(words.at(-1))
+  );
+}
 
 /** Reads "kg", "per bag" or "EUR/kg" as the unit that a row's cost refers to. */
 export function createCostUnitParser(column, context) {

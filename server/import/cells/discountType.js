@@ -1,5 +1,5 @@
 import { Big } from "@drumside/domain/values/decimal.js";
-import { buildAmountParser, defineAmountType } from "./amounts.js";
+import { buildAmountParser, defineAmountType, splitAmount } from "./amounts.js";
 import { getCellText, quoteCell } from "./cellText.js";
 import { isCurrency } from "./currencies.js";
 import { PERCENT_WORDS } from "./numberTypes.js";
@@ -15,10 +15,38 @@ function findHeaderBasis({ words }) {
   return words.some(isCurrency) ? "line" : undefined;
 }
 
+function isBareFraction(cell) {
+  const { readings, unit } = splitAmount(cell);
+  return (
+    !unit && Object.values(readings).some((amount) => /^-?0\./.test(amount))
+  );
+}
+
+/** Returns `(cell, {amount, unit}) => percentage`. A spreadsheet stores 10% as 0.1. */
+function createPercentageResolver(column, { questions }) {
+  let hasFractions;
+  return (cell, { amount, unit }) => {
+    const number = Big(amount).abs();
+    if (unit || number.gt(1)) return number;
+    hasFractions ??= column.listCells().some(isBareFraction);
+    if (!hasFractions) return number;
+    const answer = questions.getAnswer({
+      id: `${column.field}.scale`,
+      message: `How much is ${quoteCell(cell)} under “${column.header}”?`,
+      options: [
+        { value: "fraction", label: `${number.times(100)}%` },
+        { value: "percent", label: `${number}%` },
+      ],
+    });
+    return answer === "fraction" ? number.times(100) : number;
+  };
+}
+
 /** Reads a percentage, or an amount off the whole line, as the amount off one unit. */
 export const createDiscountParser = defineAmountType((column, context) => {
   const parseAmount = buildAmountParser(column, context);
   const parsePrice = createPriceParser(column, context);
+  const resolvePercentage = createPercentageResolver(column, context);
   const headerBasis = findHeaderBasis(column);
 
   function getBasis(cell, unit) {
@@ -43,7 +71,9 @@ export const createDiscountParser = defineAmountType((column, context) => {
     }
     const discount =
       getBasis(cell, unit) === "percent"
-        ? Big(row.unitPrice).times(amount).div(100)
+        ? resolvePercentage(cell, { amount, unit })
+            .times(row.unitPrice)
+            .div(100)
         : Big(parsePrice(cell, row)).div(row.qty);
     return discount.abs().toFixed();
   };

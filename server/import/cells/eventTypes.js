@@ -4,6 +4,8 @@ import { createZonedDateParser } from "./dateTypes.js";
 import { createCountParser } from "./numberTypes.js";
 import { createBooleanParser, normalizeKeyword } from "./textTypes.js";
 
+const REFUND_KEYWORDS = ["refunded", "void", "voided"];
+
 const isDate = (text) => Object.keys(getDateReadings(text)).length > 0;
 
 // 0 and 1 also mean no and yes.
@@ -35,3 +37,9 @@ export function createShippedParser(column, context) {
     throw createCellRefusal(column, cell, problem);
   };
 }
+
+/** Gives "refunded" for a payment that was reversed in full, and "other" for any other. */
+export const createPaymentStatusParser = () => (cell) =>
+  REFUND_KEYWORDS.includes(normalizeKeyword(getCellText(cell)))
+    ? "refunded"
+    : "other";

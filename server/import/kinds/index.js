@@ -17,6 +17,7 @@ import { productImport } from "./products.js";
  *
  * - `label`: its name for users, which is also a header
  * - `headers`: further headers, comma-separated, the best match first. " | " joins equal ranks
+ * - `isHeader(words)`: a header of these words also matches, with the last rank
  * - `isWrongUnit(word)`: a header with this word does not match
  * - `isTied(best, other)`: the user chooses between these two matches despite their ranks
  * - `createParser(column, context)`: returns the parser of the column's filled cells

@@ -5,6 +5,8 @@ import {
   createCostCurrencyParser,
   createCostParser,
   createCostUnitParser,
+  isCostUnitHeader,
+  isCostUnitWord,
 } from "../cells/costType.js";
 import { isCurrency } from "../cells/currencies.js";
 import { createBagCountParser, PERCENT_WORDS } from "../cells/numberTypes.js";
@@ -22,28 +24,7 @@ import {
   CURRENCY_FIELD,
   DATE_FIELD,
 } from "./commonFields.js";
-
-/** An empty "Remaining" column may mean that nothing is left. */
-const isUnusedColumn = ({ header, sample }) =>
-  !sample && !/left|remaining/i.test(header);
-
-/** Beside a stock column, the bags may be those that were once bought. */
-function fillMissingStock(rows, { columns, questions }) {
-  const stockColumn = columns.find(({ field }) => field === "onHandKg");
-  if (!stockColumn || isUnusedColumn(stockColumn)) return;
-  for (const { title, values, error } of rows) {
-    if (error || values.onHandKg || !Number(values.bags)) continue;
-    const answer = questions.getAnswer({
-      id: "onHandKg.default",
-      message: `Some lots, such as ${title}, have bags but no number under “${stockColumn.header}”. How much of them is left?`,
-      options: [
-        { value: "none", label: "Nothing" },
-        { value: "bags", label: "All their bags" },
-      ],
-    });
-    if (answer === "none") values.onHandKg = "0";
-  }
-}
+import { resolveStock } from "./resolveStock.js";
 
 function calculateStockKg({ onHandKg: stock, bagWeightKg, ...values }) {
   if (typeof stock === "string") return toKg(stock);
@@ -143,6 +124,10 @@ export const lotImport = {
       label: "Cost",
       headers:
         "landed cost, unit cost, cost per unit, price per unit, price, cost per bag, price per bag",
+      isHeader: isCostUnitHeader,
+      // Beside "€/kg", a bare "Cost" may be that of the whole lot.
+      isTied: (best, other) =>
+        !best.words.some(isCostUnitWord) && isCostUnitHeader(other.words),
       createParser: createCostParser,
       formatter: "formatPricePerKg",
     },
@@ -170,7 +155,7 @@ export const lotImport = {
     isArchived: ARCHIVED_FIELD,
   },
   refineField,
-  completeRows: fillMissingStock,
+  completeRows: resolveStock,
   planRows: definePlanByKey({
     keyName: "codeKey",
     create: createLot,

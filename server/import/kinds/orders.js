@@ -3,7 +3,11 @@ import {
   createDiscountParser,
   createOrderDiscountParser,
 } from "../cells/discountType.js";
-import { createEventParser, createShippedParser } from "../cells/eventTypes.js";
+import {
+  createEventParser,
+  createPaymentStatusParser,
+  createShippedParser,
+} from "../cells/eventTypes.js";
 import { createCountParser } from "../cells/numberTypes.js";
 import { createOptionalPackSizeParser } from "../cells/packSizeType.js";
 import { createPriceParser, createTaxParser } from "../cells/priceTypes.js";
@@ -156,6 +160,12 @@ export const orderImport = {
       label: "Cancelled",
       headers: "canceled, is cancelled, is canceled",
       createParser: createEventParser,
+      isRare: true,
+    },
+    paymentStatus: {
+      label: "Payment status",
+      headers: "financial status",
+      createParser: createPaymentStatusParser,
       isRare: true,
     },
     dueDate: {

@@ -4,7 +4,11 @@ import { ORDER_STATUSES } from "@drumside/domain/orders/orderState.js";
 export function resolveState(values) {
   const { status = "confirmed", fulfillment, shipped = true } = values;
   if (fulfillment === "cancelled") return resolveState({ status: "cancelled" });
-  if (values.cancelDate || values.cancelled) {
+  if (
+    values.cancelDate ||
+    values.cancelled ||
+    values.paymentStatus === "refunded"
+  ) {
     return resolveState({ status: "cancelled", fulfillment });
   }
   if (!ORDER_STATUSES.includes(status)) {

@@ -54,11 +54,20 @@ export function createHeaderMatcher(fields) {
       }
     });
   }
+
+  function matchByPredicate(words) {
+    const field = Object.keys(fields).find((name) =>
+      fields[name].isHeader?.(words),
+    );
+    return field && { field, rank: Number.MAX_SAFE_INTEGER };
+  }
+
   return function matchHeader(header) {
     const words = splitWords(header);
     const match =
       matchesByName.get(words.join("")) ??
-      matchesByName.get(words.filter((word) => !isUnitWord(word)).join(""));
+      matchesByName.get(words.filter((word) => !isUnitWord(word)).join("")) ??
+      matchByPredicate(words);
     const isWrongUnit = match && fields[match.field].isWrongUnit;
     return isWrongUnit && words.some(isWrongUnit) ? undefined : match;
   };

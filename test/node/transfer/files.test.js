@@ -76,6 +76,10 @@ for (const [kind, lines, expectedIds] of [
   ["customers", ["#,Name", "2,Nord", "4,Deli"], ["code.basis"]],
   ["customers", ["No.,Name", "1001,Nord", "1002,Deli"], []],
   ["products", ["Price,Wholesale price", "12,8"], ["unitPrice.column"]],
+  ["orders", ["Qty,Price,Discount %", "2,24,0.1"], ["discount.scale"]],
+  ["lots", ["Cost,€/kg", "4200,7"], ["costPerKg.column"]],
+  ["lots", ["Kg,Bag size,Bags left", "600,60,9"], ["onHandKg.source"]],
+  ["lots", ["Kg,Bag size,Bags left", "590,60,10"], []],
   ["customerPrices", ["Price,Discount %", "24,10"], ["unitPrice.basis"]],
   ["customerPrices", ["Net price,Discount %", "24,10"], []],
 ]) {
@@ -101,6 +105,15 @@ test("a workbook's formats keep leading zeros, dates and units", async () => {
     ],
   ]);
   assert.deepEqual(await parseLots(workbook), [LOT]);
+});
+
+test("a workbook's percent format may have a space", async () => {
+  const workbook = await createWorkbook([
+    ["Qty", "Price", "Discount"],
+    [1, 20, { value: 0.1, format: "0 %" }],
+  ]);
+  const { rows } = await parseTestFile("orders", workbook);
+  assert.equal(rows[0].values.discount, "2");
 });
 
 test("a workbook's numbers are exact and never ambiguous", async () => {

@@ -42,14 +42,17 @@ test("the ship date of an open order is its due date", async () => {
   assert.deepEqual([order.dueDate, order.shippedAt], ["2999-01-01", null]);
 });
 
-for (const [header, cell] of [
+for (const [header, cell, answers = {}] of [
   ["Discount", "20%"],
+  ["Discount %", "0.2", { "discount.scale": "fraction" }],
   ["Discount %", "20"],
   ["Discount", "€10"],
   ["Discount (EUR)", "-10"],
 ]) {
   test(`${cell} under ${header} takes 10.00 off 10 × 5.00`, async () => {
-    const { order } = await importOrder(`Qty,Price,${header}`, `10,5,${cell}`);
+    const { order } = await importOrder(`Qty,Price,${header}`, `10,5,${cell}`, {
+      answers,
+    });
     assert.equal(order.total, "40.00");
   });
 }
@@ -108,6 +111,14 @@ for (const [header, cell, field, expected] of [
   ["Cancelled at", "2025-03-31", "status", "cancelled"],
   ["Cancelled,Total", "Yes,0", "status", "cancelled"],
   ["Fulfillment Status", "restocked", "status", "cancelled"],
+  [
+    "Financial Status,Fulfillment",
+    "refunded,unfulfilled",
+    "status",
+    "cancelled",
+  ],
+  ["Financial Status", "voided", "status", "cancelled"],
+  ["Financial Status", "partially_refunded", "status", "confirmed"],
   ["Shipped?", "No", "fulfillment", "unfulfilled"],
   ["Shipped", "10", "fulfillment", "delivered"],
   ["Shipped", "2025-04-02", "shippedAt", "2025-04-02T10:00:00.000Z"],

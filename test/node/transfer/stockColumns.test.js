@@ -22,6 +22,7 @@ for (const [headers, cells, answers = {}] of [
   ["Quantity,Bag size", "690,69", { "onHandKg.basis": "weight" }],
   ["Bags,Bag size,Stock", "10,69,690"],
   ["Bags,Bag size,Bags left", "12,69,10"],
+  ["Kg,Bag size,Bags left", "828,69,10", { "onHandKg.source": "bags" }],
   ["Bags,Bag size,Stock (kg)", "10,69,"],
   ["Bags,Bag size,Total weight", "10,69,"],
 ]) {
@@ -116,6 +117,8 @@ for (const [headers, cells, answers = {}] of [
   ["Stock,Bag size,Cost per kg", "10 bags,60,7"],
   ["Cost per unit", "7"],
   ["Price/Unit", "7"],
+  ["€/kg", "7"],
+  ["Bag size,EUR per bag", "60,420"],
   ["Price,Price unit", "7,EUR/kg"],
   ["Price,Price unit", "7000,per t"],
   ["FOB price,Currency,Landed cost (EUR/kg)", "3.2,USD,7"],
@@ -135,6 +138,7 @@ test("a bare cost beside a stock in bags is asked about", async () => {
 
 for (const [headers, cells, expected] of [
   ["Cost per kg,Currency", "4.20,USD", "Currency “USD” is not EUR"],
+  ["$/lb", "4.20", "The column “$/lb” is not in EUR"],
   ["Cost,Cost unit", "4.20,USD/kg", "Cost unit “USD” is not EUR"],
 ]) {
   test(`${cells} under ${headers} is refused for its currency`, async () => {
