@@ -1,7 +1,7 @@
 import Segments from "../Segments.js";
 import Field from "./Field.js";
 
-/** `fallbackValue` is shown as selected while the form has no value. */
+/** `fallbackValue` is shown as selected while the form's value is not an option. */
 export default function SegmentField({
   options,
   fallbackValue,
@@ -14,7 +14,11 @@ export default function SegmentField({
         <Segments
           label={fieldProps.label}
           options={options}
-          value={value ?? fallbackValue}
+          value={
+            options.some((option) => option.value === value)
+              ? value
+              : fallbackValue
+          }
           canWrap={canWrap}
           onChange={onChange}
         />

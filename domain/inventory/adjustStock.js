@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_ADJUSTMENT_KG, MAX_NOTE_LENGTH } from "../limits.js";
 import { assertUnusedId } from "../records/guards.js";
+import { RecordSet } from "../records/RecordSet.js";
 import { getEarlierTime } from "../values/dates.js";
 import {
   createKgSchema,
@@ -8,7 +9,7 @@ import {
   idSchema,
   timestampSchema,
 } from "../values/schemas.js";
-import { applyAdjustments } from "./applyAdjustment.js";
+import { bookAdjustment } from "./shortfalls.js";
 
 export const ADJUSTMENT_REASONS = [
   "receipt",
@@ -46,7 +47,9 @@ export const adjustStock = {
     const { records, input } = context;
     assertUnusedId(records, "adjustments", input.id);
     const at = getEarlierTime(input.occurredAt ?? context.at, context.at);
-    return { records: applyAdjustments([input], { ...context, at }) };
+    const overlay = new RecordSet(records);
+    bookAdjustment(overlay, { ...input, at }, context);
+    return { records: overlay.toDelta().records };
   },
   describe({ input, records, format }) {
     const code = records.get("lots", input.lotId)?.code ?? "a new lot";

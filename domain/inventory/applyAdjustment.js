@@ -4,115 +4,75 @@ import { requireRecord } from "../records/guards.js";
 import { Big, toKg } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
 import { formatWeightLimit } from "../values/weight.js";
-import { coverShortfalls } from "./shortfalls.js";
-import { sumDeltas } from "./stockHistory.js";
 
 function createAmountRefusal(code, message) {
   return new Refusal(code, message, { fields: { deltaKg: message } });
 }
 
-function createAdjustment(lot, entry, { actor, at, clientId }) {
+function createAdjustment(entry, { actor, clientId }) {
   return {
     id: entry.id,
-    lotId: lot.id,
+    lotId: entry.lotId,
     deltaKg: toKg(entry.deltaKg),
     reason: entry.reason,
     note: entry.note ?? null,
     countedKg: entry.countedKg ?? null,
     offsetOfId: null,
     userId: actor.id,
-    createdAt: at,
+    createdAt: entry.at,
     clientId,
-  };
-}
-
-/** A correction that `adjustment` causes. */
-function deriveCorrection(adjustment, label, fields) {
-  return {
-    ...adjustment,
-    id: deriveId(adjustment.id, label),
-    reason: "correction",
-    note: null,
-    countedKg: null,
-    ...fields,
   };
 }
 
 /** Cancels `adjustment` at the time of the count that already reflects it. */
 function createOffset(adjustment, countTime) {
-  return deriveCorrection(adjustment, "offset", {
+  return {
+    ...adjustment,
+    id: deriveId(adjustment.id, "offset"),
     deltaKg: toKg(Big(adjustment.deltaKg).neg()),
+    reason: "correction",
+    note: null,
+    countedKg: null,
     offsetOfId: adjustment.id,
     createdAt: countTime,
-  });
+  };
 }
 
-function createWithdrawals(adjustment, coveredShortfalls) {
-  return coveredShortfalls.map(({ kg, roastedAt }, index) =>
-    deriveCorrection(adjustment, `withdrawal:${index}`, {
-      deltaKg: toKg(Big(kg).neg()),
-      note: "The books are no longer short for a roast",
-      createdAt: roastedAt,
-    }),
-  );
-}
-
-/**
- * The only way a lot's stock changes. `entry` is `{id, deltaKg, reason, note}`,
- * and has a `shortfall` if it corrects one. Returns the changed `lot` and the
- * `adjustments` that log the change: none for a `deltaKg` of 0, and two that sum
- * to 0 if a count follows `context.at`.
- */
-export function applyAdjustment(lot, entry, context) {
-  if (Big(entry.deltaKg).eq(0)) return { lot, adjustments: [] };
-  if (Big(entry.deltaKg).abs().gt(MAX_ADJUSTMENT_KG)) {
-    const { weightUnit } = context.roastery;
+function assertWithinLimit(deltaKg, { weightUnit }) {
+  if (Big(deltaKg).abs().gt(MAX_ADJUSTMENT_KG)) {
     const limit = formatWeightLimit(MAX_ADJUSTMENT_KG, weightUnit);
     const message = `Stock can change by up to ${limit} ${weightUnit} at a time`;
     throw createAmountRefusal("adjustment_too_large", message);
   }
+}
 
-  const adjustment = createAdjustment(lot, entry, context);
-  const nextCountTime = lot.countTimes.find((time) => time > context.at);
+/**
+ * The only way a lot's stock changes. `entry` is `{id, lotId, deltaKg, reason,
+ * note, at}`. `overlay` gets the lot and the adjustments that log the change: none
+ * for a `deltaKg` of 0, and two that sum to 0 if a count follows `at`.
+ */
+export function applyAdjustment(overlay, entry, context) {
+  const lot = requireRecord(overlay, "lots", entry.lotId);
+  overlay.put("lots", lot);
+  if (Big(entry.deltaKg).eq(0)) return;
+  assertWithinLimit(entry.deltaKg, context.roastery);
+
+  const adjustment = createAdjustment(entry, context);
+  overlay.put("adjustments", adjustment);
+  const nextCountTime = lot.countTimes.find((time) => time > entry.at);
   if (nextCountTime) {
-    const offset = createOffset(adjustment, nextCountTime);
-    return { lot, adjustments: [adjustment, offset] };
+    overlay.put("adjustments", createOffset(adjustment, nextCountTime));
+    return;
   }
 
-  const { covered, remaining } = entry.shortfall
-    ? { covered: [], remaining: [...lot.shortfalls, entry.shortfall] }
-    : coverShortfalls(lot.shortfalls, entry.deltaKg, context.at);
-  const adjustments = [adjustment, ...createWithdrawals(adjustment, covered)];
-  const onHandKg = sumDeltas(adjustments).plus(lot.onHandKg);
+  const onHandKg = Big(lot.onHandKg).plus(adjustment.deltaKg);
   if (onHandKg.lt(0)) {
     const message = "Adjustment would make stock negative";
     throw createAmountRefusal("negative_stock", message);
   }
-  return {
-    lot: {
-      ...lot,
-      onHandKg: toKg(onHandKg),
-      shortfalls: remaining,
-      version: lot.version + 1,
-    },
-    adjustments,
-  };
-}
-
-/**
- * Applies `entries` in order. Each also has a `lotId`, which may repeat and must
- * be loaded. Returns `{lots, adjustments}` for a command's `records`.
- */
-export function applyAdjustments(entries, context) {
-  const lotsById = new Map();
-  const adjustments = [];
-  for (const entry of entries) {
-    const lot =
-      lotsById.get(entry.lotId) ??
-      requireRecord(context.records, "lots", entry.lotId);
-    const result = applyAdjustment(lot, entry, context);
-    lotsById.set(lot.id, result.lot);
-    adjustments.push(...result.adjustments);
-  }
-  return { lots: [...lotsById.values()], adjustments };
+  overlay.put("lots", {
+    ...lot,
+    onHandKg: toKg(onHandKg),
+    version: lot.version + 1,
+  });
 }

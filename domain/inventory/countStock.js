@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
+import { RecordSet } from "../records/RecordSet.js";
 import { Big } from "../values/decimal.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
-import { applyAdjustment } from "./applyAdjustment.js";
+import { bookAdjustment } from "./shortfalls.js";
 import { getStockAt } from "./stockHistory.js";
 
 /** A later count fixes the stock, so only the latest one can make it negative. */
@@ -49,17 +50,19 @@ export const countStock = {
     const shortfalls = previousLot.shortfalls.filter(
       ({ roastedAt }) => roastedAt > at,
     );
-    const { lot, adjustments } = applyAdjustment(
-      { ...previousLot, shortfalls },
-      { ...input, deltaKg, reason: "correction" },
+    const overlay = new RecordSet(records);
+    overlay.put("lots", { ...previousLot, shortfalls });
+    bookAdjustment(
+      overlay,
+      { ...input, deltaKg, reason: "correction", at },
       context,
     );
-    const countedLot = {
-      ...lot,
-      countTimes: [...new Set([...lot.countTimes, at])].sort(),
+    overlay.put("lots", {
+      ...overlay.get("lots", input.lotId),
+      countTimes: [...new Set([...previousLot.countTimes, at])].sort(),
       version: previousLot.version + 1,
-    };
-    return { records: { lots: [countedLot], adjustments } };
+    });
+    return { records: overlay.toDelta().records };
   },
   describe({ input, records, format }) {
     const code = records.get("lots", input.lotId)?.code ?? "a new lot";

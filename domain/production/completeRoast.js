@@ -4,6 +4,7 @@ import { getZonedDate, shiftDate } from "../values/dates.js";
 import { deriveId } from "../values/ids.js";
 import { timestampSchema } from "../values/schemas.js";
 import { buildBatch } from "./batch.js";
+import { logGreen, readLots } from "./greenLog.js";
 import { assertNotDone, getSoleLotId } from "./productionOrder.js";
 import {
   describeRoast,
@@ -11,12 +12,12 @@ import {
   readProductionOrder,
   resolveProductionOrder,
 } from "./resolveProductionOrder.js";
-import { assertNotInFuture, getRoastTime } from "./roastTime.js";
 import {
-  buildRoastWeights,
-  consumeGreen,
-  ROAST_FIELDS,
-} from "./roastWeights.js";
+  assertNotInFuture,
+  assertTimeOnDate,
+  getRoastTime,
+} from "./roastTime.js";
+import { buildRoastWeights, ROAST_FIELDS } from "./roastWeights.js";
 import {
   listSettleableOrders,
   readUntracedOrders,
@@ -58,10 +59,7 @@ export const completeRoast = {
   async read(source, input) {
     const [productionOrder] = await Promise.all([
       readProductionOrder(source, input),
-      source.load(
-        "lots",
-        input.inputs.map(({ lotId }) => lotId),
-      ),
+      readLots(source, input.inputs),
     ]);
     await Promise.all(
       listPossibleRoastDates(input, productionOrder).map((date) =>
@@ -80,6 +78,7 @@ export const completeRoast = {
     const productionOrder = resolveProductionOrder(overlay, context, roastDate);
     assertNotDone(productionOrder);
     assertNotInFuture(roastDate, context);
+    assertTimeOnDate(roastDate, context);
 
     const productId = input.productId ?? productionOrder.productId;
     const product = getStockProduct(records, productId);
@@ -95,13 +94,7 @@ export const completeRoast = {
       context,
     );
     const note = [batch.number, product.name].filter(Boolean).join(", ");
-    overlay.applyDelta({
-      records: consumeGreen(
-        batch,
-        { usage: batch.inputs, note, correctedLotIds: input.correctedLotIds },
-        context,
-      ),
-    });
+    logGreen(overlay, { batch, note }, context);
     overlay.put("roastedStock", batch);
     overlay.put("productionOrders", {
       ...productionOrder,

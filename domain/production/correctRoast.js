@@ -3,9 +3,9 @@ import { Refusal } from "../changes/Refusal.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { idSchema } from "../values/schemas.js";
 import { describeBatch, requireBatch } from "./batch.js";
-import { logGreenRevision, readForGreenRevision } from "./greenRevision.js";
+import { logGreen, readLots } from "./greenLog.js";
 import { readForRevision, reviseBatch } from "./reviseBatch.js";
-import { getCorrectedRoastTime } from "./roastTime.js";
+import { assertTimeOnDate, getCorrectedRoastTime } from "./roastTime.js";
 import { buildRoastWeights, ROAST_FIELDS } from "./roastWeights.js";
 
 /** Fields that are left out stay, so two corrections of different fields both apply. */
@@ -20,7 +20,8 @@ export const correctRoast = {
     .partial({ inputs: true, roastedKg: true }),
   async read(source, input) {
     const batch = await readForRevision(source, input);
-    if (batch) await readForGreenRevision(source, batch, input.inputs);
+    const { inputs = [] } = input;
+    if (batch) await readLots(source, [...batch.inputs, ...inputs]);
   },
   apply(context) {
     const { records, input } = context;
@@ -31,6 +32,7 @@ export const correctRoast = {
         "An opening batch has no green weight to correct",
       );
     }
+    assertTimeOnDate(input.roastDate ?? previous.roastDate, context);
     const overlay = new RecordSet(records);
     const roastedAt = getCorrectedRoastTime(previous, input, context);
     const { inputs = previous.inputs, roastedKg = previous.roastedKg } = input;
@@ -41,7 +43,7 @@ export const correctRoast = {
       context,
     );
     const note = `Correction of ${describeBatch(records, input.id)}`;
-    logGreenRevision(overlay, { previous, batch, note }, context);
+    logGreen(overlay, { previous, batch, note }, context);
     return overlay.toDelta();
   },
   describe: ({ input, records }) =>

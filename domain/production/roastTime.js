@@ -1,4 +1,5 @@
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { Refusal } from "../changes/Refusal.js";
 import { getEarlierTime, getZonedDate, getZonedNoon } from "../values/dates.js";
 
 export function assertNotInFuture(roastDate, { at, roastery }) {
@@ -8,6 +9,13 @@ export function assertNotInFuture(roastDate, { at, roastery }) {
       "roastDate",
       "Roast date cannot be in the future",
     );
+  }
+}
+
+export function assertTimeOnDate(roastDate, { input, roastery }) {
+  const { roastedAt } = input;
+  if (roastedAt && getZonedDate(roastedAt, roastery.timeZone) !== roastDate) {
+    throw new Refusal("invalid_input", "The roast's time must be on its date");
   }
 }
 

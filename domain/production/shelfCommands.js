@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { isPositive } from "../values/decimal.js";
+import { Big, isPositive } from "../values/decimal.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
 import {
   addBatchEvent,
@@ -16,6 +16,14 @@ import {
 import { readForRedraw, redrawExcess } from "./redraw.js";
 import { batchNoteSchema } from "./roastWeights.js";
 import { addKg, getExcessKg, subtractKg, sumKg } from "./weights.js";
+
+/** The draws after `at`, apart from those that drew on a later count's weight. */
+function listAffectedDraws(batch, at) {
+  const laterDraws = batch.draws.filter(({ packedAt }) => packedAt > at);
+  return isCountedAfter(batch, at)
+    ? laterDraws.filter(({ packedAt }) => isCountedAfter(batch, packedAt))
+    : laterDraws;
+}
 
 /**
  * A change that syncs late may overdraw the batch in `updateBatch`. Orders that
@@ -45,8 +53,7 @@ function defineShelfCommand({
       const previous = requireBatch(records, id);
       const overlay = new RecordSet(records);
       overlay.put("roastedStock", updateBatch(previous, kg, at));
-      const laterDraws = previous.draws.filter(({ packedAt }) => packedAt > at);
-      redrawExcess(overlay, id, laterDraws, roastery);
+      redrawExcess(overlay, id, listAffectedDraws(previous, at), roastery);
       const batch = finalizeBatch(
         overlay.get("roastedStock", id),
         previous,
@@ -101,16 +108,18 @@ export const writeOffBatch = defineShelfCommand({
     };
   },
   finalizeBatch(batch, previous, writtenOffAt) {
-    if (isOverdrawn(batch)) {
+    const isCountedLater = isCountedAfter(batch, writtenOffAt);
+    const isExcessive = isCountedLater
+      ? Big(batch.writtenOffKg).gt(batch.roastedKg)
+      : isOverdrawn(batch);
+    if (isExcessive) {
       throw createFieldRefusal(
         "negative_stock",
         "kg",
         "The batch does not have that much left",
       );
     }
-    return isCountedAfter(batch, writtenOffAt)
-      ? setCountedKg(batch, previous.onHandKg)
-      : batch;
+    return isCountedLater ? setCountedKg(batch, previous.onHandKg) : batch;
   },
   describe: ({ input, records, format }) =>
     `Write off ${format.formatWeight(input.kg)} of ${describeBatch(records, input.id)}`,

@@ -7,7 +7,7 @@ import {
   EMPTY_BATCH,
   requireBatch,
 } from "./batch.js";
-import { logGreenRevision, readForGreenRevision } from "./greenRevision.js";
+import { logGreen, readLots } from "./greenLog.js";
 import { drawStock } from "./packing.js";
 import { readForRedraw, releaseDraws } from "./redraw.js";
 import { batchNoteSchema } from "./roastWeights.js";
@@ -22,7 +22,7 @@ export const voidBatch = {
   input: z.object({ id: idSchema, note: batchNoteSchema }),
   async read(source, { id }) {
     const batch = await readForRedraw(source, id);
-    if (batch) await readForGreenRevision(source, batch, []);
+    if (batch) await readLots(source, batch.inputs);
   },
   apply(context) {
     const { records, input, roastery } = context;
@@ -38,7 +38,7 @@ export const voidBatch = {
     for (const orderId of orderIds) drawStock(overlay, orderId, roastery);
 
     const note = `Voided ${describeBatch(records, input.id)}`;
-    logGreenRevision(overlay, { previous, batch, note }, context);
+    logGreen(overlay, { previous, batch, note }, context);
     return overlay.toDelta();
   },
   describe: ({ input, records }) => `Void ${describeBatch(records, input.id)}`,

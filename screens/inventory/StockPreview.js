@@ -1,4 +1,7 @@
-import { coverShortfalls } from "@drumside/domain/inventory/shortfalls.js";
+import {
+  listCoveredParts,
+  listShortfallsFrom,
+} from "@drumside/domain/inventory/shortfalls.js";
 import { sumKg } from "@drumside/domain/production/weights.js";
 import { Big, isDecimal } from "@drumside/domain/values/decimal.js";
 import Notice from "../../components/Notice.js";
@@ -9,7 +12,7 @@ export default function StockPreview({ lot, deltaKg, occurredAt }) {
   const onHand = `On hand ${formatWeight(lot.onHandKg)}`;
   if (!isDecimal(deltaKg)) return <Notice message={onHand} />;
   const replacedKg = occurredAt
-    ? sumKg(coverShortfalls(lot.shortfalls, deltaKg, occurredAt).covered)
+    ? sumKg(listCoveredParts(listShortfallsFrom(lot, occurredAt), deltaKg))
     : 0;
   const resultKg = Big(lot.onHandKg).plus(deltaKg).minus(replacedKg);
   return (

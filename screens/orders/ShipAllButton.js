@@ -23,11 +23,16 @@ export default function ShipAllButton({ packedOrders }) {
       isDestructive: false,
     });
     if (!isConfirmed) return;
-    await engine.submitChanges(
-      advanceOrder,
-      packedOrders.map(({ id }) => ({ id, from: "packed" })),
-    );
-    showToast(`${formatCount(packedOrders.length, "order")} are shipped`);
+    // A teammate may have cancelled or unpacked one while the prompt was open.
+    const inputs = packedOrders
+      .map(({ id }) => engine.getRecords().get("orders", id))
+      .filter(
+        (order) =>
+          order?.status === "confirmed" && order.fulfillment === "packed",
+      )
+      .map(({ id }) => ({ id, from: "packed" }));
+    await engine.submitChanges(advanceOrder, inputs);
+    showToast(`Shipped ${formatCount(inputs.length, "order")}`);
   }
 
   if (packedOrders.length < 2) return null;

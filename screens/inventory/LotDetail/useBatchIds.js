@@ -1,5 +1,5 @@
 import { isVoided } from "@drumside/domain/production/batch.js";
-import { deriveAdjustmentId } from "@drumside/domain/production/roastWeights.js";
+import { deriveAdjustmentId } from "@drumside/domain/production/greenLog.js";
 import { useMemo } from "react";
 import { useRecords } from "../../../hooks/useRecords.js";
 

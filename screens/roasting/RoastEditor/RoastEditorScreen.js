@@ -16,8 +16,8 @@ import { showToast } from "../../../store/toastStore.js";
 import CoffeeField from "../CoffeeField.js";
 import LotListField from "../LotListField.js";
 import { useProductLabel } from "../useProductLabel.js";
-import CountOrderField from "./CountOrderField.js";
 import RoastSummary from "./RoastSummary.js";
+import RoastTimeField from "./RoastTimeField.js";
 import ShortfallNotices from "./ShortfallNotices.js";
 import { useRoastForm } from "./useRoastForm.js";
 import { useShortfallPrompt } from "./useShortfallPrompt.js";
@@ -96,7 +96,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
           autoFocus={Boolean(productionOrder) && !failedChange}
         />
         {form.timing.counts.length > 0 && (
-          <CountOrderField timing={form.timing} />
+          <RoastTimeField timing={form.timing} />
         )}
       </Card>
       <Card>

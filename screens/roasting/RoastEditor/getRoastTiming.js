@@ -1,19 +1,19 @@
 import {
-  getAdjacentTime,
-  getCountOrder,
-  listCountsOnDate,
-} from "@drumside/domain/production/countOrder.js";
-import {
   getCorrectedRoastTime,
   getRoastTime,
 } from "@drumside/domain/production/roastTime.js";
+import {
+  getEquivalentTime,
+  listCountsOnDate,
+  listTimesAroundCounts,
+} from "@drumside/domain/production/sameDayCounts.js";
 
 /**
- * The `{counts, countOrder, roastedAt}` of the roast in the form. `countOrder` is
- * null while neither the user nor a stored time has told it.
+ * The `{counts, choice, isUndecided, roastedAt}` of the roast in the form. `choice`
+ * is the time around `counts` that the user picked, or that a stored time implies.
  */
 export function getRoastTiming(
-  { inputs, roastDate, countOrder: answer },
+  { inputs, roastDate, roastedAt: answer },
   context,
 ) {
   const { productionOrder, batch, records, roastery } = context;
@@ -21,17 +21,16 @@ export function getRoastTiming(
   const defaultTime = batch
     ? getCorrectedRoastTime(batch, { roastDate }, context)
     : getRoastTime({ roastDate }, context, productionOrder);
-  if (counts.length === 0)
-    return { counts, countOrder: null, roastedAt: defaultTime };
+  const timing = { counts, isUndecided: false, roastedAt: defaultTime };
+  if (counts.length === 0) return timing;
 
-  const defaultOrder = getCountOrder(defaultTime, counts);
-  const isStoredTime = [batch?.roastedAt, productionOrder?.startedAt].includes(
-    defaultTime,
-  );
-  const isMoved = answer && answer !== defaultOrder;
-  return {
-    counts,
-    countOrder: answer ?? (isStoredTime ? defaultOrder : null),
-    roastedAt: isMoved ? getAdjacentTime(counts, answer) : defaultTime,
-  };
+  const defaultChoice = getEquivalentTime(defaultTime, counts);
+  if (listTimesAroundCounts(counts).includes(answer)) {
+    const roastedAt = answer === defaultChoice ? defaultTime : answer;
+    return { ...timing, choice: answer, roastedAt };
+  }
+  const storedTimes = [batch?.roastedAt, productionOrder?.startedAt];
+  return storedTimes.includes(defaultTime)
+    ? { ...timing, choice: defaultChoice }
+    : { ...timing, isUndecided: true };
 }

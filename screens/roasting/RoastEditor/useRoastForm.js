@@ -42,16 +42,17 @@ export function useRoastForm({
   }
 
   function toFields(values) {
-    const { counts, countOrder, roastedAt } = getTiming(values);
-    if (counts.length > 0 && !countOrder) {
+    const { choice, isUndecided, roastedAt } = getTiming(values);
+    if (isUndecided) {
       throw new Refusal(
         "invalid_input",
         "Say whether the green was taken before or after the count",
       );
     }
-    const fields = { ...values, roastedAt: countOrder ? roastedAt : undefined };
-    if (batch)
+    const fields = { ...values, roastedAt: choice ? roastedAt : undefined };
+    if (batch) {
       return { ...pickChangedFields(openedBatch, fields), id: batch.id };
+    }
     // A load that a teammate has recorded can only be saved as another roast.
     return productionOrder?.state === "done"
       ? { ...fields, id: newId }
@@ -67,7 +68,7 @@ export function useRoastForm({
       inputs: record?.inputs.length > 0 ? record.inputs : EMPTY_INPUTS,
       roastedKg: batch?.roastedKg ?? productionOrder?.targetKg ?? null,
       roastDate: batch?.roastDate ?? startDate ?? today,
-      countOrder: null,
+      roastedAt: null,
       note: null,
       correctedLotIds: [],
       ...failedChange?.payload,
@@ -76,9 +77,9 @@ export function useRoastForm({
     failedChange,
     onSaved,
   });
-  const [inputs, roastDate, countOrder] = useWatch({
+  const [inputs, roastDate, roastedAt] = useWatch({
     control: form.control,
-    name: ["inputs", "roastDate", "countOrder"],
+    name: ["inputs", "roastDate", "roastedAt"],
   });
-  return { ...form, timing: getTiming({ inputs, roastDate, countOrder }) };
+  return { ...form, timing: getTiming({ inputs, roastDate, roastedAt }) };
 }

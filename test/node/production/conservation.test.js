@@ -136,6 +136,17 @@ function assertGreenConserved(records) {
   }
 }
 
+function assertShortfallsFitBatches(records) {
+  for (const lot of records.list("lots")) {
+    for (const { batchId, kg, roastedAt } of lot.shortfalls) {
+      const batch = records.get("roastedStock", batchId);
+      const inputs = batch.inputs.filter(({ lotId }) => lotId === lot.id);
+      assert.equal(roastedAt, batch.roastedAt);
+      assert.ok(toGrams(kg) <= sumGrams(inputs));
+    }
+  }
+}
+
 function assertRoastedConserved(records) {
   const allocations = records
     .list("orders")
@@ -201,6 +212,7 @@ test("green and roasted weight are conserved to the gram over random days", asyn
         ]);
         if (status === 200) acceptedNames.add(commandName);
         assertGreenConserved(records);
+        assertShortfallsFitBatches(records);
         assertRoastedConserved(records);
         assertOrdersKeepWeight(records, packedGramsById);
       }

@@ -70,6 +70,15 @@ test("a write-off that syncs late leaves a later batch count as it is", async ()
   assert.equal(scenario.getShelfKg({ id }), "7.200");
 });
 
+test("a late write-off moves no order that was packed after a later batch count", async () => {
+  const { runCommand, ...scenario } = await createRoastingScenario();
+  const { id } = await scenario.addOpeningBatch("10", 19);
+  await runCommand(countBatch, { id, kg: "9", at: getMarchTime(21) });
+  const order = await scenario.addPackedOrder(9, 22);
+  await runCommand(writeOffBatch, { id, kg: "2", at: getMarchTime(20) });
+  assert.deepEqual(scenario.listAllocations(order), [[id, "9.000"]]);
+});
+
 test("an opening batch that syncs late settles only orders packed after its entry", async () => {
   const scenario = await createRoastingScenario();
   await scenario.addPackedOrder(1, 20, { at: getMarchTime(20, "07:00") });

@@ -255,3 +255,11 @@ test("two corrections of different fields both apply", async () => {
     ["87.000", "11.000"],
   );
 });
+
+test("a roastedAt on another day than the roast date is refused", async () => {
+  const scenario = await createRoastingScenario();
+  await assert.rejects(
+    scenario.recordRoast("12", "10", { roastedAt: getMarchTime(29) }),
+    /must be on its date/,
+  );
+});

@@ -34,6 +34,8 @@ async function recordShortRoast({ countedAt } = {}) {
     getLot: () => records.get("lots", lotId),
     addReceipt: (deltaKg, fields) =>
       runCommand(adjustStock, { lotId, deltaKg, reason: "receipt", ...fields }),
+    recordOtherRoast: (fields) =>
+      scenario.recordRoast("12", "1", { inputs, ...fields }),
     correctBatch: (fields) =>
       runCommand(correctRoast, { id, inputs, roastedKg: "1", ...fields }),
   };
@@ -133,4 +135,31 @@ test("a short roast is listed only until the next receipt", async () => {
   assert.deepEqual(listTimes(), [getMarchTime(30)]);
   await addReceipt("60");
   assert.deepEqual(listTimes(), []);
+});
+
+test("redating a short roast after a later receipt leaves the stock", async () => {
+  const { addReceipt, correctBatch, getLot } = await recordShortRoast();
+  await addReceipt("60");
+  await correctBatch({ roastDate: getMarchDate(28) });
+  assert.equal(getLot().onHandKg, "60.000");
+});
+
+test("redating a short roast adds no correction without consent", async () => {
+  const { correctBatch, lotId } = await recordShortRoast();
+  await assert.rejects(
+    correctBatch({
+      roastDate: getMarchDate(28),
+      inputs: [{ lotId, kg: "120" }],
+    }),
+    { code: "negative_stock" },
+  );
+});
+
+test("voiding a roast that was recorded after a shortfall keeps that correction", async () => {
+  const { addReceipt, recordOtherRoast, runCommand, getLot } =
+    await recordShortRoast();
+  await addReceipt("60");
+  const { id } = await recordOtherRoast({ roastDate: getMarchDate(29) });
+  await runCommand(voidBatch, { id });
+  assert.equal(getLot().onHandKg, "60.000");
 });

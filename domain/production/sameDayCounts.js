@@ -1,8 +1,8 @@
 import { compareStrings } from "../values/collections.js";
 import { getZonedDate } from "../values/dates.js";
 
-// A `countOrder` says whether a roast's green was taken "before" or "after" the
-// `counts` of its day. A count already reflects green that was taken before it.
+// A count already reflects green that was taken before it, so a roast on the day
+// of a count needs a time on the right side of it.
 
 const shiftTime = (time, offsetMs) =>
   new Date(Date.parse(time) + offsetMs).toISOString();
@@ -16,15 +16,16 @@ export function listCountsOnDate(records, { inputs, roastDate }, { timeZone }) {
     .sort((left, right) => compareStrings(left.at, right.at));
 }
 
-/** The `countOrder` of `roastedAt`. A blend can also lie "between" its lots' counts. */
-export function getCountOrder(roastedAt, counts) {
-  if (counts.every(({ at }) => roastedAt >= at)) return "after";
-  return counts.every(({ at }) => roastedAt < at) ? "before" : "between";
+/** A time just before each of `counts`, and one just after the last. */
+export function listTimesAroundCounts(counts) {
+  return [
+    ...counts.map(({ at }) => shiftTime(at, -1)),
+    shiftTime(counts.at(-1).at, 1),
+  ];
 }
 
-/** The time next to `counts` that has `countOrder`. */
-export function getAdjacentTime(counts, countOrder) {
-  return countOrder === "before"
-    ? shiftTime(counts[0].at, -1)
-    : shiftTime(counts.at(-1).at, 1);
+/** The time around `counts` that has the same effect on stock as `roastedAt`. */
+export function getEquivalentTime(roastedAt, counts) {
+  const earlierCounts = counts.filter(({ at }) => at <= roastedAt);
+  return listTimesAroundCounts(counts)[earlierCounts.length];
 }
