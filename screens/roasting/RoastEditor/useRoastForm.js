@@ -29,11 +29,13 @@ export function useRoastForm({
   const [openedBatch] = useState({ ...batch, ...failedChange?.payload });
   const startDate = getStartDate(productionOrder, roastery);
   const record = batch ?? productionOrder;
+  // A load that a teammate has recorded can only be saved as another roast.
+  const isAnotherRoast = productionOrder?.state === "done";
 
   function getTiming(values) {
     const at = engine.getServerTime();
     return getRoastTiming(values, {
-      productionOrder,
+      productionOrder: isAnotherRoast ? undefined : productionOrder,
       batch,
       records,
       roastery,
@@ -53,10 +55,7 @@ export function useRoastForm({
     if (batch) {
       return { ...pickChangedFields(openedBatch, fields), id: batch.id };
     }
-    // A load that a teammate has recorded can only be saved as another roast.
-    return productionOrder?.state === "done"
-      ? { ...fields, id: newId }
-      : fields;
+    return isAnotherRoast ? { ...fields, id: newId } : fields;
   }
 
   const form = useCommandForm({
