@@ -4,6 +4,7 @@ import { requireRecord } from "../records/guards.js";
 import { Big, toKg } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
 import { formatWeightLimit } from "../values/weight.js";
+import { findNextCountTime } from "./stockHistory.js";
 
 function createAmountRefusal(code, message) {
   return new Refusal(code, message, { fields: { deltaKg: message } });
@@ -59,7 +60,7 @@ export function applyAdjustment(overlay, entry, context) {
 
   const adjustment = createAdjustment(entry, context);
   overlay.put("adjustments", adjustment);
-  const nextCountTime = lot.countTimes.find((time) => time > entry.at);
+  const nextCountTime = findNextCountTime(lot, entry.at);
   if (nextCountTime) {
     overlay.put("adjustments", createOffset(adjustment, nextCountTime));
     return;

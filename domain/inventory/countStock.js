@@ -5,11 +5,11 @@ import { RecordSet } from "../records/RecordSet.js";
 import { Big } from "../values/decimal.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
 import { bookAdjustment } from "./shortfalls.js";
-import { getStockAt } from "./stockHistory.js";
+import { findNextCountTime, getStockAt } from "./stockHistory.js";
 
 /** A later count fixes the stock, so only the latest one can make it negative. */
 function assertCountCoversLaterUse(lot, deltaKg, at) {
-  const isLatestCount = lot.countTimes.every((time) => time <= at);
+  const isLatestCount = !findNextCountTime(lot, at);
   if (isLatestCount && deltaKg.plus(lot.onHandKg).lt(0)) {
     throw new Refusal(
       "negative_stock",

@@ -7,6 +7,11 @@ export function sumDeltas(adjustments) {
   return sumDecimals(adjustments.map(({ deltaKg }) => deltaKg));
 }
 
+/** The time of the count that already reflects a change at `timestamp`, if any. */
+export function findNextCountTime({ countTimes }, timestamp) {
+  return countTimes.find((time) => time > timestamp);
+}
+
 export function listAdjustmentsAfter(records, lot, timestamp) {
   return records
     .findBy("adjustments", "lotId", lot.id)

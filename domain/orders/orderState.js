@@ -19,6 +19,10 @@ export function isOrderOpen(order) {
   return order.status !== "cancelled" && order.fulfillment !== "delivered";
 }
 
+export function isAtStep(order, step) {
+  return order.status !== "cancelled" && order.fulfillment === step;
+}
+
 export function hasReachedStep(order, step) {
   return getStepIndex(order.fulfillment) >= getStepIndex(step);
 }

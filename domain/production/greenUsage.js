@@ -1,3 +1,4 @@
+import { findNextCountTime } from "../inventory/stockHistory.js";
 import { requireRecord } from "../records/guards.js";
 import { isPositive } from "../values/decimal.js";
 import { getExcessKg, subtractKg, sumKgBy } from "./weights.js";
@@ -12,10 +13,9 @@ export function calculateUsage(inputs, previousInputs = []) {
 }
 
 function listUncountedInputs(records, { inputs, roastedAt }) {
-  return inputs.filter(({ lotId }) =>
-    requireRecord(records, "lots", lotId).countTimes.every(
-      (time) => time <= roastedAt,
-    ),
+  return inputs.filter(
+    ({ lotId }) =>
+      !findNextCountTime(requireRecord(records, "lots", lotId), roastedAt),
   );
 }
 

@@ -1,4 +1,5 @@
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
+import { isAtStep } from "@drumside/domain/orders/orderState.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Button from "../../components/Button.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
@@ -26,10 +27,7 @@ export default function ShipAllButton({ packedOrders }) {
     // A teammate may have cancelled or unpacked one while the prompt was open.
     const inputs = packedOrders
       .map(({ id }) => engine.getRecords().get("orders", id))
-      .filter(
-        (order) =>
-          order?.status === "confirmed" && order.fulfillment === "packed",
-      )
+      .filter((order) => order && isAtStep(order, "packed"))
       .map(({ id }) => ({ id, from: "packed" }));
     await engine.submitChanges(advanceOrder, inputs);
     showToast(`Shipped ${formatCount(inputs.length, "order")}`);

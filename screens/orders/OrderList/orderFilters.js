@@ -1,6 +1,7 @@
 import {
   FULFILLMENT_STEPS,
   getDueState,
+  isAtStep,
 } from "@drumside/domain/orders/orderState.js";
 import { statuses } from "../../../theme/index.js";
 
@@ -20,7 +21,6 @@ export const ORDER_FILTERS = [
   ...FULFILLMENT_STEPS.map((step) => ({
     ...statuses.fulfillment[step],
     name: step,
-    isMatch: ({ status, fulfillment }) =>
-      status !== "cancelled" && fulfillment === step,
+    isMatch: (order) => isAtStep(order, step),
   })),
 ];

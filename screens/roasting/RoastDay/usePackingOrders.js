@@ -1,3 +1,4 @@
+import { isAtStep } from "@drumside/domain/orders/orderState.js";
 import { listDueOrders } from "@drumside/domain/production/plan.js";
 import { useMemo } from "react";
 import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
@@ -13,7 +14,7 @@ export function usePackingOrders(dueBy) {
         .sort(getComparator("orders"))
         .reverse(),
       packedOrders: packedOrders
-        .filter(({ status }) => status === "confirmed")
+        .filter((order) => isAtStep(order, "packed"))
         .reverse(),
     }),
     [records, packedOrders, dueBy],
