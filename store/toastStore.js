@@ -1,29 +1,53 @@
 import { createStore } from "zustand/vanilla";
 
-const TOAST_DURATION_MS = 5000;
+export const TOAST_DURATION_MS = 5000;
 
-export const toastStore = createStore(() => ({ toast: null }));
+/** `toast` gives way to the next one. Each of `undoToasts` lasts its own time. */
+export const toastStore = createStore(() => ({ toast: null, undoToasts: [] }));
 
-let dismissTimer;
+const timersByToast = new Map();
+let nextToastId = 0;
 
-export function dismissToast() {
-  clearTimeout(dismissTimer);
-  toastStore.setState({ toast: null });
+/** Oldest first. */
+export const selectToasts = ({ toast, undoToasts }) =>
+  toast ? [...undoToasts, toast] : undoToasts;
+
+/** Without `dismissed`, it dismisses the toast that offers no Undo. */
+export function dismissToast(dismissed = toastStore.getState().toast) {
+  if (!timersByToast.has(dismissed)) return;
+  clearTimeout(timersByToast.get(dismissed));
+  timersByToast.delete(dismissed);
+  toastStore.setState(({ toast, undoToasts }) => ({
+    toast: toast === dismissed ? null : toast,
+    undoToasts: undoToasts.filter((undoToast) => undoToast !== dismissed),
+  }));
 }
 
-function restartDismissTimer() {
-  clearTimeout(dismissTimer);
-  dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
+export function dismissAllToasts() {
+  for (const toast of selectToasts(toastStore.getState())) dismissToast(toast);
+}
+
+function startDismissTimer(toast) {
+  const timer = setTimeout(() => dismissToast(toast), TOAST_DURATION_MS);
+  timersByToast.set(toast, timer);
 }
 
 /** `action` is an optional `{label, onPress}`, whose `kind` may be "undo" or "review". */
 export function showToast(message, action) {
-  restartDismissTimer();
-  toastStore.setState({ toast: { message, action } });
+  const toast = { id: nextToastId++, message, action };
+  dismissToast();
+  startDismissTimer(toast);
+  toastStore.setState(({ undoToasts }) =>
+    action?.kind === "undo"
+      ? { undoToasts: [...undoToasts, toast] }
+      : { toast },
+  );
 }
 
-/** Keeps the toast open. Returns the function that restarts its timer. */
-export function pauseDismissTimer() {
-  clearTimeout(dismissTimer);
-  return restartDismissTimer;
+/** Keeps `toast` open. Returns the function that restarts its timer. */
+export function pauseDismissTimer(toast) {
+  clearTimeout(timersByToast.get(toast));
+  return () => {
+    if (timersByToast.has(toast)) startDismissTimer(toast);
+  };
 }

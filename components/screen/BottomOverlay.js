@@ -4,27 +4,30 @@ import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { IsSheetOpenContext } from "../../hooks/useSheet.js";
-import { toastStore } from "../../store/toastStore.js";
+import { selectToasts, toastStore } from "../../store/toastStore.js";
 import { colors, presets, radii, shadows, spacing } from "../../theme/index.js";
 import Icon from "../Icon.js";
 import Row from "../Row.js";
 import Touchable from "../Touchable.js";
-import Toast from "./Toast.js";
+import ToastStack from "./ToastStack.js";
 
-/** The toast and the + button, side by side so that neither covers the other. */
+/** The toasts and the + button, side by side so that neither covers the other. */
 export default function BottomOverlay({ addAction, bottom }) {
   const isFocused = useIsFocused();
   const isSheetOpen = use(IsSheetOpenContext);
-  const toast = useStore(toastStore, (state) => state.toast);
+  const hasToast = useStore(
+    toastStore,
+    (state) => selectToasts(state).length > 0,
+  );
   return (
     <Row
       gap={spacing.gap}
       align="flex-end"
       style={[presets.column, styles.overlay, { bottom }]}
     >
-      {isFocused && !isSheetOpen && toast && (
+      {isFocused && !isSheetOpen && hasToast && (
         <KeyboardStickyView style={styles.toastSlot}>
-          <Toast toast={toast} />
+          <ToastStack />
         </KeyboardStickyView>
       )}
       {addAction && (
@@ -48,7 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     pointerEvents: "box-none",
   },
-  toastSlot: { flex: 1, flexDirection: "row" },
+  toastSlot: { flex: 1 },
   addButton: {
     alignItems: "center",
     justifyContent: "center",

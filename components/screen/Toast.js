@@ -5,7 +5,7 @@ import AppText from "../AppText.js";
 import Row from "../Row.js";
 import ToastAction from "./ToastAction.js";
 
-export default function Toast({ toast }) {
+export default function Toast({ toast, hasUndoShortcut }) {
   const { message, action } = toast;
 
   useEffect(() => {
@@ -21,14 +21,15 @@ export default function Toast({ toast }) {
       >
         {message}
       </AppText>
-      {action && <ToastAction action={action} />}
+      {action && (
+        <ToastAction toast={toast} hasUndoShortcut={hasUndoShortcut} />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    flex: 1,
     alignContent: "center",
     justifyContent: "flex-end",
     minHeight: sizes.control,

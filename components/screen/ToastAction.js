@@ -9,19 +9,20 @@ import AppText from "../AppText.js";
 import Touchable from "../Touchable.js";
 
 /** A toast's button. The toast stays open while it has the keyboard focus. */
-export default function ToastAction({ action }) {
+export default function ToastAction({ toast, hasUndoShortcut }) {
+  const { action } = toast;
   const { undoShortcut } = useServices();
   const isWide = useIsWide();
   const [isFocused, setIsFocused] = useState(false);
-  const shortcut = action.kind === "undo" ? undoShortcut : undefined;
+  const shortcut = hasUndoShortcut ? undoShortcut : undefined;
   const { runAction } = useAction(() => {
-    dismissToast();
+    dismissToast(toast);
     return action.onPress();
   });
 
   useEffect(
-    () => (isFocused ? pauseDismissTimer() : undefined),
-    [isFocused, action],
+    () => (isFocused ? pauseDismissTimer(toast) : undefined),
+    [isFocused, toast],
   );
 
   return (

@@ -91,7 +91,7 @@ test("a held Enter makes one fulfillment step", async ({
   const page = await openDevice();
   await advanceFromDetail(page, roastery);
   await page.keyboard.down("Enter");
-  await expect(page.getByRole("alert")).toContainText("is packed");
+  await expect(page.getByRole("alert").last()).toContainText("is packed");
   await page.keyboard.down("Enter");
   await page.keyboard.up("Enter");
   await getButton(page, "Back").press("Enter");

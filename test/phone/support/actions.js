@@ -46,9 +46,9 @@ export async function fillField(label, text) {
   await fireAndSettle(await screen.findByLabelText(label), "changeText", text);
 }
 
-/** Drags the only swipeable row by `distance` points; positive is to the right. */
-export async function swipeRow(distance) {
-  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+/** Drags the swipeable row at `index` by `distance` points; positive is to the right. */
+export async function swipeRow(distance, index = 0) {
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector)[index].props;
   await act(async () =>
     fireGestureHandler(gesture, [
       { state: State.BEGAN, translationX: 0 },

@@ -3,7 +3,7 @@ import "./nativeModules.js";
 import { format } from "node:util";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
-import { dismissToast } from "../../../store/toastStore.js";
+import { dismissAllToasts } from "../../../store/toastStore.js";
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -22,8 +22,8 @@ beforeEach(async () => {
 const ACT_WARNING = /not wrapped in act|not configured to support act/;
 
 afterEach(() => {
-  dismissToast();
-  // A debounce that is shared between screens must end before the next test.
+  dismissAllToasts();
+  // The double-tap window must end before the next test.
   jest.advanceTimersByTime(1000);
   jest.clearAllTimers();
   const problems = [...console.error.mock.calls, ...console.warn.mock.calls]
