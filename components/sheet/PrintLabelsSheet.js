@@ -8,16 +8,17 @@ import {
   labelRequestSchema,
 } from "@drumside/domain/labels/labelRequest.js";
 import { useLocales } from "expo-localization";
+import { useRef } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useAppForm } from "../../hooks/useAppForm.js";
 import { useDeviceValue } from "../../hooks/useDeviceValue.js";
-import { useDownload } from "../../hooks/useDownload.js";
 import { useEngine, useIsOffline } from "../../hooks/useWorkspace.js";
 import { presets, spacing } from "../../theme/index.js";
 import FormFooter from "../form/FormFooter.js";
 import NumberField from "../form/NumberField.js";
 import SegmentField from "../form/SegmentField.js";
 import Notice from "../Notice.js";
+import PrintButton from "../PrintButton.js";
 import Row from "../Row.js";
 import Sheet from "./Sheet.js";
 
@@ -46,9 +47,9 @@ function PrintForm({
 }) {
   const engine = useEngine();
   const isOffline = useIsOffline();
-  const downloadFile = useDownload();
+  const outputFileRef = useRef(null);
 
-  async function downloadLabels({ format, copyCount, startPosition }) {
+  async function outputLabels({ format, copyCount, startPosition }) {
     const labelRequest = parseInput(labelRequestSchema, {
       kind,
       ids,
@@ -58,17 +59,25 @@ function PrintForm({
     });
     // The server prints its own records, so pending edits must reach it first.
     await engine.synchronize();
-    await downloadFile((api) => api.fetchLabels(labelRequest));
+    const isCompleted = await outputFileRef.current((api) =>
+      api.fetchLabels(labelRequest),
+    );
     await onFormatUsed(format);
+    if (!isCompleted) return;
     onPrinted?.();
+    onClose();
   }
 
   const form = useAppForm({
     defaultValues: { format: lastFormat, copyCount: "1", startPosition: "1" },
-    save: downloadLabels,
-    onSaved: onClose,
+    save: outputLabels,
   });
   const format = useWatch({ control: form.control, name: "format" });
+
+  function submitForm(outputFile) {
+    outputFileRef.current = outputFile;
+    return form.submit();
+  }
 
   return (
     <FormProvider {...form}>
@@ -76,7 +85,15 @@ function PrintForm({
         title={title}
         icon="print-outline"
         onDismiss={onClose}
-        footer={<FormFooter form={form} submitLabel="Create PDF" />}
+        footer={
+          <FormFooter form={form}>
+            <PrintButton
+              label="Print"
+              downloadLabel="Create PDF"
+              onPress={submitForm}
+            />
+          </FormFooter>
+        }
       >
         <SegmentField
           name="format"
@@ -97,14 +114,16 @@ function PrintForm({
         {isOffline ? (
           <Notice tone="amber" message="Labels need a connection." />
         ) : (
-          <Notice message={`Print at actual size. ${LABEL_LIMIT_MESSAGE}.`} />
+          <Notice
+            message={`Print at actual size, on one side. ${LABEL_LIMIT_MESSAGE}.`}
+          />
         )}
       </Sheet>
     </FormProvider>
   );
 }
 
-/** Makes a PDF of the labels of the `kind` records in `ids`. */
+/** Prints or shares the labels of the `kind` records in `ids`. */
 export default function PrintLabelsSheet(formProps) {
   const [{ regionCode }] = useLocales();
   const [lastFormat, updateLastFormat] = useDeviceValue(

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
+import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 /** A mock of an api call that downloads the file `name`. */
@@ -9,6 +10,9 @@ export const mockDownload = (name, mimeType = "text/csv") =>
 
 export const expectSharedFile = (name) =>
   waitFor(() => expect(shareAsync.mock.lastCall[0]).toContain(name));
+
+export const expectPrintedFile = (name) =>
+  waitFor(() => expect(printAsync.mock.lastCall[0].uri).toContain(name));
 
 /** Makes the next document picker return `bytes` under the file name `name`. */
 export function mockPickedFile(name, bytes) {

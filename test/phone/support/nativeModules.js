@@ -36,6 +36,7 @@ jest.mock("expo-crypto", () => ({
 
 jest.mock("expo-document-picker");
 jest.mock("expo-location");
+jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("expo-sharing");
 
 jest.mock("expo-linking", () => ({
