@@ -3,6 +3,7 @@ import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import DoubleTapGuard from "./components/DoubleTapGuard.js";
 import ReportingBoundary from "./components/errors/ReportingBoundary.js";
 import { ServicesContext } from "./hooks/useServices.js";
 import { SessionContext } from "./hooks/useSession.js";
@@ -24,6 +25,7 @@ export default function App({ services }) {
                 <StatusBar style="dark" />
                 <RootNavigator />
               </KeyboardProvider>
+              <DoubleTapGuard />
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </ReportingBoundary>

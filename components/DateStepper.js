@@ -22,6 +22,7 @@ export default function DateStepper({
     <Row gap={0}>
       <IconButton
         isFlat
+        isRepeatable
         icon="chevron-back"
         label={`Previous ${noun}`}
         disabled={!hasPrevious}
@@ -37,6 +38,7 @@ export default function DateStepper({
       </Touchable>
       <IconButton
         isFlat
+        isRepeatable
         icon="chevron-forward"
         label={`Next ${noun}`}
         disabled={!hasNext}

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../../hooks/useIsWide.js";
+import { isSecondTap, recordTap } from "../../store/tapStore.js";
 import { colors, presets, radii, sizes, spacing } from "../../theme/index.js";
 import Column from "../Column.js";
 import IconButton from "../IconButton.js";
@@ -48,6 +49,12 @@ export default function Sheet({
   }
   useImperativeHandle(dismissRef, () => dismissSheet);
 
+  function handleScrimTap(event) {
+    if (isSecondTap(event)) return;
+    recordTap(event);
+    dismissSheet();
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -55,7 +62,7 @@ export default function Sheet({
     >
       <View
         onStartShouldSetResponder={() => true}
-        onResponderRelease={dismissSheet}
+        onResponderRelease={handleScrimTap}
         style={StyleSheet.absoluteFill}
       />
       <Animated.View

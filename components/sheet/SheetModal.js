@@ -1,6 +1,7 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent, useState } from "react";
 import { Modal, Platform } from "react-native";
+import DoubleTapGuard from "../DoubleTapGuard.js";
 import { CanOpenKeyboardContext } from "../form/useInputFocus.js";
 
 /** The browser's Back or a link can change the screen under an open sheet. */
@@ -39,6 +40,7 @@ export default function SheetModal({ topSlot, children }) {
       <CanOpenKeyboardContext value={canOpenKeyboard}>
         {children}
       </CanOpenKeyboardContext>
+      <DoubleTapGuard />
     </Modal>
   );
 }

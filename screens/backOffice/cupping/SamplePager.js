@@ -20,6 +20,7 @@ export default function SamplePager({ index, onSelect, onAdd }) {
   return (
     <Row>
       <IconButton
+        isRepeatable
         icon="chevron-back"
         label="Previous sample"
         disabled={index === 0}
@@ -33,6 +34,7 @@ export default function SamplePager({ index, onSelect, onAdd }) {
       />
       {index < samples.length - 1 ? (
         <IconButton
+          isRepeatable
           icon="chevron-forward"
           label="Next sample"
           onPress={() => onSelect(index + 1)}

@@ -13,8 +13,8 @@ function StepButton(buttonProps) {
   return (
     <IconButton
       isFlat
+      isRepeatable
       color={colors.primaryPressed}
-
       {...buttonProps}
     />
   );

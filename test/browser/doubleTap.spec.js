@@ -1,0 +1,36 @@
+import { buildReplacementFields } from "@drumside/domain/orders/replacement.js";
+import { getButton, getSheet, pressButton } from "./support/actions.js";
+import { expect, test } from "./support/fixtures.js";
+
+/** Two clicks on `button`, with a repaint between them. */
+async function doubleTap(button) {
+  await button.hover();
+  const { mouse } = button.page();
+  const { x, y, width, height } = await button.boundingBox();
+  await mouse.dblclick(x + width / 2, y + height / 2, { delay: 60 });
+}
+
+test("a double tap does not answer the dialog that it opens", async ({
+  roastery,
+  openLink,
+}) => {
+  const original = await roastery.addConfirmedOrder();
+  const { id } = await roastery.addDraft(buildReplacementFields(original));
+  const page = await openLink(`/app/orders/${id}`);
+  await doubleTap(getButton(page, "Confirm"));
+  await expect(getSheet(page)).toContainText("Cancel SO-1001?");
+  await pressButton(page, "Keep the order");
+  await expect(getButton(page, "Confirm")).toBeVisible();
+});
+
+test("a double tap does not save the form that it opens", async ({
+  roastery,
+  openLink,
+}) => {
+  const { id } = await roastery.addConfirmedOrder();
+  const page = await openLink(`/app/orders/${id}`);
+  await doubleTap(getButton(page, "Replace order"));
+  await pressButton(page, "Back");
+  await expect(page.getByRole("heading", { name: "SO-1001" })).toBeVisible();
+  await expect(getButton(page, "Replace order")).toBeVisible();
+});
