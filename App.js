@@ -9,6 +9,7 @@ import { ServicesContext } from "./hooks/useServices.js";
 import { SessionContext } from "./hooks/useSession.js";
 import RootNavigator from "./navigation/RootNavigator.js";
 import AppErrorScreen from "./screens/launch/AppErrorScreen.js";
+import EndedSessionCleanup from "./screens/launch/EndedSessionCleanup.js";
 import { createSessionStore } from "./store/sessionStore.js";
 
 const renderAppError = (retry) => <AppErrorScreen onRetry={retry} />;
@@ -24,6 +25,7 @@ export default function App({ services }) {
               <KeyboardProvider>
                 <StatusBar style="dark" />
                 <RootNavigator />
+                <EndedSessionCleanup />
               </KeyboardProvider>
               <DoubleTapGuard />
             </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import closeWithGrace from "close-with-grace";
+import { assertNoUnfinishedRestore } from "./admin/restoreDatabase.js";
 import { createServer } from "./createServer.js";
 import { openServerDatabase } from "./database/openDatabase.js";
 import { createSmtpMailer } from "./mail/smtpMailer.js";
@@ -8,6 +9,7 @@ import { startListening } from "./startListening.js";
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
+  await assertNoUnfinishedRestore(settings.DATABASE_URL);
   const database = await openServerDatabase(settings);
   const app = createServer({
     settings,

@@ -1,88 +1,186 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import { openSyncEngine } from "../sync/openSyncEngine.js";
+import { StoredAccount } from "../sync/storage/StoredAccount.js";
+import { createEarlierAccounts } from "./earlierAccounts.js";
+import { createPendingSignOuts } from "./pendingSignOuts.js";
 import { createSavedSession } from "./savedSession.js";
+import { createSignInProgress } from "./signInProgress.js";
+import { listDraftNouns } from "./unsavedWork.js";
 import { createWorkspaceStore } from "./workspaceStore.js";
 
-/** Who is signed in. `workspace` is that user's store, or null at Sign-in. */
+/**
+ * Who is signed in.
+ *
+ * - `workspace`: that user's store, or null at Sign-in
+ * - `endedSession`: `{identity, isDeactivated, isRestored}` if the server ended it
+ * - `sentCode`: `{email, sentAtMs}` while a mailed code waits to be entered
+ * - `isCleanupDue`: the last `cleanUpEndedSessions` failed
+ */
 export function createSessionStore(services) {
   const { apiUrl, createApi, storage, files, createId } = services;
   const savedSession = createSavedSession(services);
+  const pendingSignOuts = createPendingSignOuts(services);
+  const earlierAccounts = createEarlierAccounts(storage);
+  const signInProgress = createSignInProgress(storage);
   const publicApi = createApi();
+  // Nothing may erase a user's storage while their workspace opens or closes.
+  const storageMutex = new Mutex();
+  let currentTokens = null;
 
   return createStore((set, get) => {
+    const getWorkspace = () => get().workspace?.getState();
+
     async function openWorkspace({ tokens, ...identity }) {
+      // A late response of an earlier session must not affect the next one.
+      const isCurrent = () => getWorkspace()?.api === api;
       const api = createApi({
         tokens,
         async onTokensRefreshed(freshTokens) {
-          if (isCurrentApi(api)) {
-            await savedSession.update({ ...identity, tokens: freshTokens });
-          }
+          if (!isCurrent()) return;
+          currentTokens = freshTokens;
+          await savedSession.update({ ...identity, tokens: freshTokens });
         },
-        onEnded() {
-          if (isCurrentApi(api)) closeWorkspace({ hasExpired: true });
-        },
+        onEnded: () => isCurrent() && handleSessionEnded(),
       });
       const engine = await openSyncEngine({ identity, api, storage, createId });
+      currentTokens = tokens;
       set({
         workspace: createWorkspaceStore({ identity, engine, api }),
-        hasExpired: false,
+        endedSession: null,
+        sentCode: null,
       });
       engine.synchronize();
     }
 
-    // A late response of an earlier session must not affect the next one.
-    const isCurrentApi = (api) => get().workspace?.getState().api === api;
+    /** The queue stays for when its owner signs in again. */
+    async function handleSessionEnded() {
+      const { engine, identity } = getWorkspace();
+      set({ workspace: null, endedSession: { identity } });
+      await storageMutex.runExclusive(() =>
+        Promise.all([savedSession.remove(), engine.close()]),
+      );
+      await cleanUpEndedSessions();
+    }
 
-    /** An expired session keeps the queue for when its owner signs in again. */
-    async function closeWorkspace({ hasExpired }) {
-      const { engine } = get().workspace.getState();
-      set({ workspace: null, hasExpired });
-      await Promise.all([
-        savedSession.remove(),
-        engine.close({ eraseData: !hasExpired }),
+    async function checkEarlierAccount(account) {
+      const { identity } = account;
+      const { isDeactivated, isRestored } = await publicApi.fetchAccountStatus({
+        ...identity,
+        cursor: await account.readCursor(),
+      });
+      await storageMutex.runExclusive(async () => {
+        const isReopened = shallow(getWorkspace()?.identity, identity);
+        if (isReopened || !(await account.hasData())) return;
+        if (isRestored) await account.markRestored();
+        if (isDeactivated) await earlierAccounts.eraseSyncedData(account);
+      });
+      if (isDeactivated && !get().workspace) files.deleteSavedFiles?.();
+      if (shallow(get().endedSession?.identity, identity)) {
+        set({ endedSession: { identity, isDeactivated, isRestored } });
+      }
+    }
+
+    async function checkEarlierAccounts() {
+      const identity = getWorkspace()?.identity;
+      for (const account of await earlierAccounts.listAccounts(identity)) {
+        if (account.identity.apiUrl === apiUrl) {
+          await checkEarlierAccount(account);
+        }
+      }
+    }
+
+    /** Sends offline sign-outs, and erases the records of deactivated users. */
+    async function cleanUpEndedSessions() {
+      const results = await Promise.allSettled([
+        pendingSignOuts.sendSignOuts(),
+        checkEarlierAccounts(),
       ]);
+      set({
+        isCleanupDue: results.some(({ status }) => status === "rejected"),
+      });
+    }
+
+    function setSentCode(sentCode) {
+      set({ sentCode });
+      const write = sentCode
+        ? signInProgress.saveSentCode(sentCode)
+        : signInProgress.removeSentCode();
+      // It only matters after a restart, so full storage must not stop a sign-in.
+      return write.catch(() => {});
     }
 
     return {
       isRestored: false,
-      hasExpired: false,
       workspace: null,
+      endedSession: null,
+      sentCode: null,
+      isCleanupDue: false,
       publicApi,
+      cleanUpEndedSessions,
 
       async restoreSession() {
-        const session = await savedSession.read();
-        if (session) await openWorkspace(session);
+        await storageMutex.runExclusive(async () => {
+          const session = await savedSession.read();
+          if (session) await openWorkspace(session);
+          else set({ sentCode: await signInProgress.readSentCode() });
+        });
         set({ isRestored: true });
+        cleanUpEndedSessions();
       },
 
-      requestSignInCode: (email) => publicApi.requestSignInCode(email),
+      async requestSignInCode(email) {
+        await publicApi.requestSignInCode(email);
+        await setSentCode({ email, sentAtMs: Date.now() });
+      },
+
+      discardSentCode: () => setSentCode(null),
 
       async signIn(email, code) {
         const { user, roastery, token, refreshToken } =
           await publicApi.verifySignInCode(email, code);
         if (!roastery) {
+          cleanUpEndedSessions();
           throw new Refusal("no_workspace", "No active roastery account");
         }
-        const tokens = { token, refreshToken };
-        const session = {
-          apiUrl,
-          roasteryId: roastery.id,
-          userId: user.id,
-          tokens,
-        };
-        await savedSession.create(session);
-        await openWorkspace(session);
+        const identity = { apiUrl, roasteryId: roastery.id, userId: user.id };
+        const session = { ...identity, tokens: { token, refreshToken } };
+        await storageMutex.runExclusive(async () => {
+          await earlierAccounts.adoptFormerAccount(identity, user.email);
+          await new StoredAccount(storage, identity).clearRestoredMark();
+          await signInProgress.removeSentCode();
+          await savedSession.create(session);
+          await openWorkspace(session);
+        });
       },
 
-      async signOut() {
-        // Offline, the server's session expires by itself.
-        get()
-          .workspace.getState()
-          .api.signOut()
-          .catch(() => {});
-        await closeWorkspace({ hasExpired: false });
+      /** What a sign-out affects, besides the signed-in user's queue. */
+      async readUnsentWork() {
+        const { identity } = getWorkspace();
+        return {
+          draftNouns: await listDraftNouns(storage, identity),
+          earlierUsers: await earlierAccounts.listUnsentWork(identity),
+        };
+      },
+
+      /** Erases every user's records. Earlier users' unsent work stays by default. */
+      async signOut({ erasesEarlierWork = false } = {}) {
+        const { engine, identity } = getWorkspace();
+        // The saved session goes last, so after a kill the sign-out can be repeated.
+        await storageMutex.runExclusive(async () => {
+          await pendingSignOuts.addSignOut(currentTokens);
+          for (const account of await earlierAccounts.listAccounts(identity)) {
+            if (erasesEarlierWork) await account.eraseAllData();
+            else await earlierAccounts.eraseSyncedData(account);
+          }
+          set({ workspace: null });
+          await engine.close({ eraseData: true });
+          await savedSession.remove();
+        });
         files.deleteSavedFiles?.();
+        cleanUpEndedSessions();
       },
     };
   });

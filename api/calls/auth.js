@@ -8,5 +8,13 @@ export const createAuthCalls = ({ post }) => ({
       { isExpectedBody: (body) => "roastery" in body },
     ),
 
+  /** Resolves to `{isDeactivated, isRestored}`. It needs no session. */
+  fetchAccountStatus: ({ roasteryId, userId, cursor }) =>
+    post(
+      "/auth/status",
+      { roasteryId, userId, cursor },
+      { isExpectedBody: (body) => "isDeactivated" in body },
+    ),
+
   signOut: () => post("/auth/logout", {}),
 });

@@ -1,26 +1,60 @@
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { Refusal } from "../changes/Refusal.js";
-import { deriveId } from "../values/ids.js";
-import { assertAdmin, createUser } from "./user.js";
+import { requireRecord } from "../records/guards.js";
+import { idSchema } from "../values/schemas.js";
+import { assertAdmin, createUser, deriveUserId } from "./user.js";
+
+/** The mistyped address may be a stranger's, so its account loses access. */
+function deactivateReplacedUser({ records, input, actor }) {
+  if (!input.replacesUserId) return [];
+  const replaced = requireRecord(records, "users", input.replacesUserId);
+  if (replaced.id === actor.id) {
+    throw new Refusal(
+      "own_address",
+      "Ask another admin to change your address",
+    );
+  }
+  if (replaced.email === input.email) {
+    throw createFieldRefusal("unchanged", "email", "Enter the right address");
+  }
+  return [{ ...replaced, isActive: false }];
+}
 
 /**
- * Adds a team member, or reactivates the one with that address. It is not in
- * TEAM_COMMANDS: only the rate-limited route that sends the e-mail runs it.
+ * Adds a team member, or reactivates the one with that address. `replacesUserId`
+ * names an invitation that this one corrects. It is not in TEAM_COMMANDS: only
+ * the admin command and the rate-limited route that sends the e-mail run it.
  */
 export const inviteUser = {
   name: "inviteUser",
   entity: "users",
   op: "action",
-  input: createUser.input.pick({ email: true, name: true, role: true }),
-  read: (source, { email }) => source.loadBy("users", "email", [email]),
-  apply({ records, input, actor, roastery, clientId }) {
+  input: createUser.input
+    .pick({ email: true, name: true, role: true })
+    .extend({ replacesUserId: idSchema.optional() }),
+  read: (source, { email, replacesUserId }) =>
+    Promise.all([
+      source.loadBy("users", "email", [email]),
+      source.load("users", [replacesUserId]),
+    ]),
+  apply(context) {
+    const { records, input, actor, roastery } = context;
+    const { email, name, role } = input;
     assertAdmin(actor);
-    const [previous] = records.findBy("users", "email", input.email);
+    const replacedUsers = deactivateReplacedUser(context);
+    const [previous] = records.findBy("users", "email", email);
     if (previous?.isActive) {
       const message = `${previous.name} is already on your team`;
-      throw new Refusal("duplicate", message, { fields: { email: message } });
+      throw createFieldRefusal("duplicate", "email", message);
     }
-    const id = previous?.id ?? deriveId(clientId, "user");
-    const user = { ...input, id, roasteryId: roastery.id, isActive: true };
-    return { records: { users: [user] } };
+    const user = {
+      id: previous?.id ?? deriveUserId(roastery.id, email),
+      roasteryId: roastery.id,
+      email,
+      name,
+      role,
+      isActive: true,
+    };
+    return { records: { users: [user, ...replacedUsers] } };
   },
 };

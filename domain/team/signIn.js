@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { emailSchema } from "../values/schemas.js";
+import { emailSchema, idSchema } from "../values/schemas.js";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
@@ -15,6 +15,12 @@ export const codeVerificationSchema = z.object({
     .trim()
     .length(SIGN_IN_CODE_LENGTH, CODE_MESSAGE)
     .regex(/^\d+$/, CODE_MESSAGE),
+});
+
+export const accountStatusRequestSchema = z.object({
+  roasteryId: idSchema,
+  userId: idSchema,
+  cursor: z.string().nullish(),
 });
 
 export const tokenRefreshSchema = z.object({ refreshToken: z.string() });

@@ -1,9 +1,14 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
+import { deriveId } from "../values/ids.js";
 import { createTextSchema, emailSchema } from "../values/schemas.js";
 
 export const ROLES = ["admin", "sales", "warehouse", "production"];
+
+/** Someone added again after a restore gets the id that their queue is under. */
+export const deriveUserId = (roasteryId, email) =>
+  deriveId(roasteryId, `user:${email}`);
 
 export function assertAdmin(actor) {
   if (actor.role !== "admin") {

@@ -16,14 +16,27 @@ import CodeField from "./CodeField.js";
 import ResendCode from "./ResendCode.js";
 import SignInLayout from "./SignInLayout.js";
 
-export default function CodeStep({ email, onBack }) {
+// The code was right and is now used up, so there is nothing left to type.
+const ACCOUNT_REFUSAL_CODES = ["no_workspace", "unconfirmed"];
+
+export default function CodeStep({ email, sentAtMs, onLeave }) {
   const signIn = useSession((state) => state.signIn);
   const form = useAppForm({
     defaultValues: { email, code: "" },
-    save: (values) =>
-      signIn(email, parseInput(codeVerificationSchema, values).code),
+    save: verifyCode,
   });
-  useAndroidBack(onBack);
+  const goBack = () => onLeave();
+  useAndroidBack(goBack);
+
+  async function verifyCode(values) {
+    try {
+      await signIn(email, parseInput(codeVerificationSchema, values).code);
+    } catch (error) {
+      if (error.code === "invalid_code") form.setValue("code", "");
+      if (!ACCOUNT_REFUSAL_CODES.includes(error.code)) throw error;
+      onLeave(error);
+    }
+  }
 
   return (
     <SignInLayout
@@ -39,7 +52,7 @@ export default function CodeStep({ email, onBack }) {
       <FormProvider {...form}>
         <Card>
           <CodeField name="code" onComplete={form.submit} />
-          <ResendCode email={email} onSent={form.reset} />
+          <ResendCode email={email} sentAtMs={sentAtMs} onSent={form.reset} />
         </Card>
       </FormProvider>
       <FormFooter form={form} submitLabel="Sign in" />
@@ -47,7 +60,7 @@ export default function CodeStep({ email, onBack }) {
         label="Use another address"
         variant="text"
         isCompact
-        onPress={onBack}
+        onPress={goBack}
       />
     </SignInLayout>
   );

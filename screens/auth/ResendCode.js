@@ -7,17 +7,15 @@ import { useCountdown } from "./useCountdown.js";
 
 const RESEND_DELAY_SECONDS = 30;
 
-export default function ResendCode({ email, onSent }) {
+export default function ResendCode({ email, sentAtMs, onSent }) {
   const requestSignInCode = useSession((state) => state.requestSignInCode);
-  const { remainingSeconds, restartCountdown } =
-    useCountdown(RESEND_DELAY_SECONDS);
+  const remainingSeconds = useCountdown(sentAtMs, RESEND_DELAY_SECONDS);
   const [errorMessage, setErrorMessage] = useState(null);
 
   async function resendCode() {
     setErrorMessage(null);
     try {
       await requestSignInCode(email);
-      restartCountdown();
       onSent();
     } catch (error) {
       setErrorMessage(error.message);

@@ -1,27 +1,19 @@
 import { useEffect, useState } from "react";
 
-/** Reads the clock, because timers pause while the user is in their mail app. */
-export function useCountdown(durationSeconds) {
-  const [startMs, setStartMs] = useState(Date.now);
-  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+/**
+ * The seconds left of `durationSeconds` from `startMs`. It reads the clock,
+ * because timers pause while the user is in their mail app.
+ */
+export function useCountdown(startMs, durationSeconds) {
+  const [nowMs, setNowMs] = useState(Date.now);
+  const elapsedSeconds = Math.max(0, Math.round((nowMs - startMs) / 1000));
   const isRunning = elapsedSeconds < durationSeconds;
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    const timer = setInterval(
-      () => setElapsedSeconds(Math.round((Date.now() - startMs) / 1000)),
-      1000,
-    );
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
     return () => clearInterval(timer);
-  }, [isRunning, startMs]);
+  }, [isRunning]);
 
-  function restartCountdown() {
-    setStartMs(Date.now());
-    setElapsedSeconds(0);
-  }
-
-  return {
-    remainingSeconds: durationSeconds - elapsedSeconds,
-    restartCountdown,
-  };
+  return durationSeconds - elapsedSeconds;
 }

@@ -17,6 +17,7 @@ export function addAccountCommands(program) {
     .requiredOption("--admin-name <name>")
     .option("--low-stock-kg <kg>", "lots below this show as low", lowStockKg)
     .option("--time-zone <name>", "IANA name, such as Europe/Berlin", timeZone)
+    .option("--id <id>", "its former id, if a restore has lost the roastery")
     .action(
       withDatabase(async (database, { adminEmail, adminName, ...settings }) => {
         const { roastery, admin } = await createRoastery(database, settings, {

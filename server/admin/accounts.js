@@ -1,23 +1,59 @@
 import { randomUUID } from "node:crypto";
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { inviteUser } from "@drumside/domain/team/inviteUser.js";
 import {
   DEFAULT_ROASTERY_SETTINGS,
   roasterySettingsSchema,
 } from "@drumside/domain/team/roastery.js";
-import { createUser, updateUser } from "@drumside/domain/team/user.js";
+import {
+  createUser,
+  deriveUserId,
+  updateUser,
+} from "@drumside/domain/team/user.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
+import {
+  confirmUser,
+  isUserConfirmed,
+  listUnconfirmedUserIds,
+} from "../auth/unconfirmedUsers.js";
 import { createWriter } from "../changes/createWriter.js";
 import { executeWrites } from "../database/batchedStatements.js";
 import { buildRecordWrites } from "../records/writeRecords.js";
 
-function findActiveUser(db, email) {
-  return db
+const normalizeEmail = (email) => email.trim().toLowerCase();
+
+const selectUsers = (db) =>
+  db
     .selectFrom("users")
-    .select(["id", "roasteryId"])
-    .where("email", "=", email.trim().toLowerCase())
+    .select(["id", "roasteryId", "email", "name", "role", "isActive"]);
+
+function findActiveUser(db, email) {
+  return selectUsers(db)
+    .where("email", "=", normalizeEmail(email))
     .where("isActive", "=", true)
     .executeTakeFirst();
+}
+
+export async function requireActiveUser(db, email) {
+  const user = await findActiveUser(db, email);
+  if (!user) {
+    throw new Refusal("not_found", `No active user has the address ${email}`);
+  }
+  return user;
+}
+
+export async function listActiveUsers(db, roasteryId) {
+  const unconfirmedIds = await listUnconfirmedUserIds(db, roasteryId);
+  const users = await selectUsers(db)
+    .where("roasteryId", "=", roasteryId)
+    .where("isActive", "=", true)
+    .orderBy("email")
+    .execute();
+  return users.map((user) => ({
+    ...user,
+    isConfirmed: !unconfirmedIds.includes(user.id),
+  }));
 }
 
 async function assertEmailUnused(db, email) {
@@ -37,22 +73,35 @@ async function runUserCommand(database, roasteryId, command, fields) {
   return body.records.users[0];
 }
 
-export async function assertRoasteryExists(db, roasteryId) {
-  const roastery =
+async function findRoastery(db, roasteryId) {
+  return (
     idSchema.safeParse(roasteryId).success &&
     (await db
       .selectFrom("roasteries")
       .select("id")
       .where("id", "=", roasteryId)
-      .executeTakeFirst());
-  if (!roastery) {
+      .executeTakeFirst())
+  );
+}
+
+async function chooseRoasteryId(db, requestedId = randomUUID()) {
+  const id = idSchema.safeParse(requestedId).data;
+  if (!id) throw new Refusal("invalid_input", `${requestedId} is not a UUID`);
+  if (await findRoastery(db, id)) {
+    throw new Refusal("duplicate", `A roastery already has the id ${id}`);
+  }
+  return id;
+}
+
+export async function assertRoasteryExists(db, roasteryId) {
+  if (!(await findRoastery(db, roasteryId))) {
     throw new Refusal("not_found", `No roastery has the id ${roasteryId}`);
   }
 }
 
 /** Creates a roastery with its first admin, as commit 0. */
 export async function createRoastery(database, settings, { email, name }) {
-  const roasteryId = randomUUID();
+  const roasteryId = await chooseRoasteryId(database.db, settings.id);
   const roastery = {
     ...parseInput(roasterySettingsSchema, {
       ...DEFAULT_ROASTERY_SETTINGS,
@@ -68,7 +117,7 @@ export async function createRoastery(database, settings, { email, name }) {
       role: "admin",
       isActive: true,
     }),
-    id: randomUUID(),
+    id: deriveUserId(roasteryId, normalizeEmail(email)),
     roasteryId,
     seq: 0,
   };
@@ -92,33 +141,54 @@ export async function createRoastery(database, settings, { email, name }) {
   return { roastery, admin };
 }
 
-/** Adds a user, or reactivates the roastery's user with that address. */
+/** Adds a user, or reactivates or confirms the roastery's user with that address. */
 export async function addUser(database, roasteryId, { email, name, role }) {
-  await assertRoasteryExists(database.db, roasteryId);
-  await assertEmailUnused(database.db, email);
-  const deactivated = await database.db
-    .selectFrom("users")
-    .select("id")
-    .where("roasteryId", "=", roasteryId)
-    .where("email", "=", email.trim().toLowerCase())
-    .executeTakeFirst();
-  return deactivated
-    ? runUserCommand(database, roasteryId, updateUser, {
-        id: deactivated.id,
-        name,
-        role,
-        isActive: true,
-      })
-    : runUserCommand(database, roasteryId, createUser, { email, name, role });
+  const { db } = database;
+  await assertRoasteryExists(db, roasteryId);
+  const existing = await findActiveUser(db, email);
+  const isWaiting =
+    existing?.roasteryId === roasteryId &&
+    !(await isUserConfirmed(db, existing));
+  if (!isWaiting) await assertEmailUnused(db, email);
+  const [command, fields] = isWaiting
+    ? [updateUser, { id: existing.id, name, role }]
+    : [inviteUser, { email, name, role }];
+  const user = await runUserCommand(database, roasteryId, command, fields);
+  await confirmUser(db, user);
+  return user;
 }
 
 export async function deactivateUser(database, email) {
-  const user = await findActiveUser(database.db, email);
-  if (!user) {
-    throw new Refusal("not_found", `No active user has the address ${email}`);
-  }
+  const user = await requireActiveUser(database.db, email);
   await runUserCommand(database, user.roasteryId, updateUser, {
     id: user.id,
     isActive: false,
   });
+}
+
+/**
+ * Deactivates the users with `excludedEmails`, then confirms and returns the
+ * other waiting users. A mistyped address changes nothing.
+ */
+export async function confirmTeam(database, roasteryId, excludedEmails = []) {
+  const { db } = database;
+  await assertRoasteryExists(db, roasteryId);
+  const team = await selectUsers(db)
+    .where("roasteryId", "=", roasteryId)
+    .execute();
+  const excludedUsers = excludedEmails.map((email) => {
+    const user = team.find((member) => member.email === normalizeEmail(email));
+    if (user) return user;
+    const message = `${email} is not on this team. Nobody was confirmed.`;
+    throw new Refusal("not_found", message);
+  });
+  for (const { id } of excludedUsers) {
+    const fields = { id, isActive: false };
+    await runUserCommand(database, roasteryId, updateUser, fields);
+  }
+
+  const users = await listActiveUsers(db, roasteryId);
+  const waitingUsers = users.filter(({ isConfirmed }) => !isConfirmed);
+  for (const user of waitingUsers) await confirmUser(db, user);
+  return waitingUsers;
 }

@@ -1,10 +1,12 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import {
+  accountStatusRequestSchema,
   codeRequestSchema,
   codeVerificationSchema,
   tokenRefreshSchema,
 } from "@drumside/domain/team/signIn.js";
+import { z } from "zod";
 import { createCodeDelivery } from "../auth/codeDelivery.js";
 import {
   createSession,
@@ -13,6 +15,9 @@ import {
 } from "../auth/sessions.js";
 import { consumeSignInCode, issueSignInCode } from "../auth/signInCodes.js";
 import { createSignInLimits } from "../auth/signInLimits.js";
+import { assertUserConfirmed } from "../auth/unconfirmedUsers.js";
+import { hasUnknownCursor } from "../changes/cursorCheck.js";
+import { createBatchedSelect } from "../database/batchedStatements.js";
 import { withDeadline } from "../database/withDeadline.js";
 import {
   emptySchema,
@@ -39,6 +44,17 @@ const REFRESH_CONFIG = {
   body: tokenRefreshSchema,
   response: tokensSchema,
 };
+const STATUS_CONFIG = {
+  summary: "Tell a device what to keep of a user whose session has ended",
+  isPublic: true,
+  body: accountStatusRequestSchema,
+  response: z.object({
+    isDeactivated: z.boolean(),
+    isRestored: z
+      .boolean()
+      .describe("A restore has removed the cursor's commit"),
+  }),
+};
 const LOGOUT_CONFIG = { summary: "End this sign-in", response: emptySchema };
 
 /** Prefers the active account, as an address can have left other roasteries. */
@@ -49,6 +65,21 @@ function findAccount(db, email) {
     .where("email", "=", email)
     .orderBy("isActive", "desc")
     .executeTakeFirst();
+}
+
+/** An active user and an unknown one get the same response. */
+async function readAccountStatus(db, { roasteryId, userId, cursor }) {
+  const user = await db
+    .selectFrom("users")
+    .select("isActive")
+    .where("roasteryId", "=", roasteryId)
+    .where("id", "=", userId)
+    .executeTakeFirst();
+  const selectRows = createBatchedSelect(db);
+  return {
+    isDeactivated: user?.isActive === false,
+    isRestored: await hasUnknownCursor(selectRows, roasteryId, [{ cursor }]),
+  };
 }
 
 export async function registerAuthRoutes(app, { database, mailer }) {
@@ -87,6 +118,7 @@ export async function registerAuthRoutes(app, { database, mailer }) {
     ]);
     const account = await findAccount(db, email);
     if (!account?.isActive) return { user: null, roastery: null };
+    await assertUserConfirmed(db, account);
 
     const source = createRecordSource(database, account.roasteryId);
     const [user] = await source.load("users", [account.id]);
@@ -97,6 +129,11 @@ export async function registerAuthRoutes(app, { database, mailer }) {
   app.post("/auth/refresh", { config: REFRESH_CONFIG }, (request) => {
     const { refreshToken } = parseInput(tokenRefreshSchema, request.body);
     return withDeadline(refreshSession(db, refreshToken));
+  });
+
+  app.post("/auth/status", { config: STATUS_CONFIG }, (request) => {
+    const account = parseInput(accountStatusRequestSchema, request.body);
+    return withDeadline(readAccountStatus(db, account));
   });
 
   app.post("/auth/logout", { config: LOGOUT_CONFIG }, async ({ session }) => {

@@ -3,6 +3,7 @@ import { addBodyParsing } from "../http/bodyParsing.js";
 import { registerAnalyticsRoute } from "./analytics.js";
 import { registerAuthRoutes } from "./auth.js";
 import { registerChangeRoutes } from "./changes.js";
+import { registerConfirmationRoutes } from "./confirmations.js";
 import { registerEventsRoute } from "./events.js";
 import { registerHealthRoute } from "./health.js";
 import { registerHistoryRoutes } from "./history.js";
@@ -27,6 +28,7 @@ const ROUTE_PLUGINS = [
   registerSalesRoutes,
   registerAnalyticsRoute,
   registerInvitationRoute,
+  registerConfirmationRoutes,
   registerTransferRoutes,
   registerLabelRoute,
   registerRoastingRoutes,

@@ -2,6 +2,7 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { inviteUser } from "@drumside/domain/team/inviteUser.js";
 import { z } from "zod";
 import { createSharedLimit } from "../auth/rateLimits.js";
+import { confirmUser } from "../auth/unconfirmedUsers.js";
 import { buildInvitationMessage } from "../mail/messages.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 
@@ -38,6 +39,7 @@ export async function registerInvitationRoute(
     if (status !== 200) return reply.code(status).send(body);
 
     const [user] = body.records.users;
+    await confirmUser(database.db, user);
     // Not the Host header: the caller could point the link at another site.
     const appUrl = settings.PUBLIC_URL;
     try {

@@ -32,6 +32,7 @@ const ARCHIVE_FILTERS = {
  *   `describeCard(record)`, which gives a card's `{title, value, subtitle}`
  * - `newRouteName`, `recordRouteName`: where the add button and a row lead; the
  *   latter gets the record's id as `idParam`
+ * - `banner`: an element above the search field
  */
 export default function ListScreen({
   kind,
@@ -47,6 +48,7 @@ export default function ListScreen({
   recordRouteName,
   newRouteName = recordRouteName,
   idParam,
+  banner,
 }) {
   const navigation = useNavigation();
   const isWide = useWindowDimensions().width >= MIN_TABLE_WINDOW_WIDTH;
@@ -101,6 +103,7 @@ export default function ListScreen({
       addAction={isWide ? undefined : addAction}
       toolbar={
         <>
+          {banner}
           <SearchBar placeholder={searchPlaceholder} onSearch={setQuery}>
             {isWide && (
               <>

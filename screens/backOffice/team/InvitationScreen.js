@@ -14,14 +14,12 @@ function InvitationForm({ userId }) {
   const navigation = useNavigation();
   const api = useApi();
   const isOffline = useIsOffline();
-  const {
-    email = "",
-    name = "",
-    role = "sales",
-  } = useRecord("users", userId) ?? {};
+  const member = useRecord("users", userId);
+  const { email = "", name = "", role = "sales" } = member ?? {};
+  const replacesUserId = member?.isActive ? member.id : undefined;
   const form = useAppForm({
     defaultValues: { email, name, role },
-    save: api.sendInvitation,
+    save: (values) => api.sendInvitation({ ...values, replacesUserId }),
     onSaved({ user, isMailSent }) {
       navigation.goBack();
       showToast(
@@ -34,7 +32,7 @@ function InvitationForm({ userId }) {
   return (
     <FormScreen
       form={form}
-      title="Invite someone"
+      title={replacesUserId ? "Correct the address" : "Invite someone"}
       summary={
         isOffline && (
           <Notice tone="amber" message="An invitation needs a connection." />
@@ -43,6 +41,12 @@ function InvitationForm({ userId }) {
       submitsOnEnter
       submitLabel="Send invitation"
     >
+      {replacesUserId && (
+        <Notice
+          icon="information-circle-outline"
+          message={`This invites the new address and deactivates ${email}. If they have been using Drumside, let their changes sync first.`}
+        />
+      )}
       <Card>
         <EmailField label="E-mail" hint="They sign in with this address." />
         <MemberFields />
@@ -51,7 +55,7 @@ function InvitationForm({ userId }) {
   );
 }
 
-/** `userId` fills in a deactivated team member. */
+/** `userId` is a deactivated member to invite again, or an active one to correct. */
 export default function InvitationScreen({ route }) {
   return (
     <AdminGuard title="Team">

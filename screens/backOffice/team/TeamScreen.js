@@ -2,6 +2,7 @@ import { defineColumn } from "../../../components/table/columns.js";
 import { statuses } from "../../../theme/index.js";
 import ListScreen from "../lists/ListScreen.js";
 import AdminGuard from "./AdminGuard.js";
+import WaitingUsersButton from "./WaitingUsersButton.js";
 
 const FILTERS = {
   Active: (user) => user.isActive,
@@ -38,6 +39,7 @@ export default function TeamScreen() {
         newRouteName="Invitation"
         recordRouteName="MemberEditor"
         idParam="userId"
+        banner={<WaitingUsersButton />}
       />
     </AdminGuard>
   );

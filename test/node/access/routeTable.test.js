@@ -34,6 +34,7 @@ const PUBLIC_ROUTE_NAMES = [
   "POST /analytics",
   "POST /auth/otp",
   "POST /auth/refresh",
+  "POST /auth/status",
   "POST /auth/verify",
 ];
 
@@ -43,6 +44,8 @@ const ROLES_BY_ROUTE_NAME = {
   "PATCH /roasteries/:id": ["admin"],
   "PATCH /users/:id": ["admin"],
   "POST /invitations": ["admin"],
+  "GET /unconfirmed-users": ["admin"],
+  "POST /users/:id/confirm": ["admin"],
 };
 
 const server = await startServerForFile();

@@ -97,3 +97,41 @@ test("while mail is down the member is added, and the answer says no mail was se
   );
   assert.deepEqual([body.user.isActive, body.isMailSent], [true, false]);
 });
+
+test("correcting an address invites the right one and deactivates the mistyped one", async () => {
+  const roastery = await createTestRoastery(server);
+  const { user: mistyped } = (await sendInvitation(roastery)).body;
+
+  const { body } = await sendInvitation(roastery, {
+    replacesUserId: mistyped.id,
+  });
+
+  assert.match(
+    (await server.inbox.takeMessage(body.user.email)).subject,
+    /^Join/,
+  );
+  assert.equal(
+    (await roastery.getRecord("users", mistyped.id)).isActive,
+    false,
+  );
+});
+
+test("a correction to an address that cannot be added changes nothing", async () => {
+  const roastery = await createTestRoastery(server);
+  const { user } = (await sendInvitation(roastery)).body;
+  const { email } = (await createTestRoastery(server)).admin;
+
+  await sendInvitation(roastery, { email, replacesUserId: user.id });
+
+  assert.equal((await roastery.getRecord("users", user.id)).isActive, true);
+});
+
+test("an admin cannot replace their own address", async () => {
+  const roastery = await createTestRoastery(server);
+
+  const { body } = await sendInvitation(roastery, {
+    replacesUserId: roastery.admin.id,
+  });
+
+  assert.equal(body.code, "own_address");
+});

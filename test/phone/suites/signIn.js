@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { translateAxiosError } from "../../../api/ApiError.js";
-import { findHeading, pressButton } from "../support/actions.js";
+import { getWrongCode } from "../../support/signInClient.js";
+import { fillField, findHeading, pressButton } from "../support/actions.js";
 import { queueAdjustment } from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
@@ -74,4 +75,58 @@ testScreen("More", "warns of pending changes at sign-out", async (phone) => {
   await findHeading("1 change not synced");
   await pressButton("Discard and sign out");
   expect(await findHeading("Sign in")).toBeVisible();
+});
+
+testScreen(
+  "More",
+  "updates the sign-out sheet as changes sync",
+  async (phone) => {
+    await queueAdjustment(phone);
+    await pressButton("More");
+    await pressButton("Sign out");
+    await findHeading("1 change not synced");
+    await phone.setOnline(true);
+    expect(await screen.findByText(/^Everything is synced/)).toBeVisible();
+  },
+);
+
+testScreen(
+  "More",
+  "sends an offline sign-out on reconnection",
+  async (phone) => {
+    await phone.openScreen();
+    await phone.setOnline(false);
+    await pressButton("Sign out");
+    await findHeading("Sign out?");
+    await pressButton("Sign out");
+    await findHeading("Sign in");
+    await phone.setOnline(true);
+    await waitFor(() =>
+      expect(phone.backend.requests.at(-1).path).toBe("/auth/logout"),
+    );
+  },
+);
+
+async function requestCode(phone) {
+  const { email } = phone.roastery.admin;
+  phone.launchApp();
+  await fillField("E-mail address", email);
+  await pressButton("Send code");
+  await findHeading("Check your e-mail");
+  return phone.backend.getSignInCode(email);
+}
+
+test("a wrong code empties the boxes for the next try", async () => {
+  const code = await requestCode(createTestPhone());
+  await fillField("One-time code", getWrongCode(code));
+  await screen.findByText(/That code is wrong/);
+  expect(screen.getByLabelText("One-time code")).toHaveDisplayValue("");
+});
+
+test("the mailed code can be entered after a relaunch", async () => {
+  const phone = createTestPhone();
+  const code = await requestCode(phone);
+  phone.relaunchApp();
+  await fillField("One-time code", code);
+  expect(await findHeading("Orders")).toBeVisible();
 });

@@ -39,6 +39,7 @@ export function createRequestHandler({ roastery, sessions, readPage }) {
       sessions.issueSignInCode(parseInput(codeRequestSchema, body).email);
       return {};
     },
+    "POST /auth/status": ({ body }) => sessions.readAccountStatus(body),
     "POST /auth/verify": ({ body }) =>
       sessions.verifySignInCode(parseInput(codeVerificationSchema, body)),
   };

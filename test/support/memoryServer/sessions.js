@@ -39,6 +39,11 @@ export function createMemorySessions({ id, records }) {
       return { ...createTokens(user), user, roastery };
     },
 
+    readAccountStatus: ({ userId }) => ({
+      isDeactivated: records.get("users", userId)?.isActive === false,
+      isRestored: false,
+    }),
+
     findUser(token) {
       const user = records.get("users", userIdsByToken.get(token));
       return user?.isActive ? user : undefined;
