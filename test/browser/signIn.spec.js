@@ -1,4 +1,6 @@
 import { deactivateUser } from "../../server/admin/accounts.js";
+import { restoreDatabase } from "../../server/admin/restoreDatabase.js";
+import { confirmUser } from "../../server/auth/unconfirmedUsers.js";
 import {
   getButton,
   getInput,
@@ -28,7 +30,7 @@ function listStoredKeys(page) {
   });
 }
 
-test("a wrong code is refused, and the right one still works", async ({
+test("a wrong code is refused, and the right one can be typed at once", async ({
   server,
   roastery,
   openApp,
@@ -39,7 +41,7 @@ test("a wrong code is refused, and the right one still works", async ({
     code === "000000" ? "111111" : "000000",
   );
   await expect(page.getByRole("alert")).toContainText("That code is wrong");
-  await getInput(page, "One-time code").fill(code);
+  await page.keyboard.type(code);
   await waitUntilLive(page);
 });
 
@@ -105,4 +107,28 @@ test("signing out removes the records and the tokens from the device", async ({
   await openFromMore(page, "Sign out");
   await pressButton(getSheet(page), "Sign out");
   await expect.poll(() => listStoredKeys(page)).toEqual(["drumside:installed"]);
+});
+
+test("after a restore, a colleague waits until an admin confirms them on Team", async ({
+  server,
+  roastery,
+  openApp,
+  openLink,
+}) => {
+  const { email, name } = await roastery.addUser("sales");
+  await restoreDatabase(server.database.url);
+  await confirmUser(server.database.db, roastery.admin);
+  const page = await openApp();
+  await signIn(page, server.inbox, email);
+  await expect(page.getByRole("alert")).toContainText(
+    "an admin has to confirm",
+  );
+
+  const adminPage = await openLink("/app/team");
+  await pressButton(adminPage, "Confirm the team: 1 waiting");
+  await pressButton(adminPage, `Confirm ${name}`);
+  await expect(getSheet(adminPage)).toContainText("Nobody is waiting");
+
+  await signIn(page, server.inbox, email);
+  await waitUntilLive(page);
 });
