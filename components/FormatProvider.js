@@ -21,7 +21,7 @@ export default function FormatProvider({ children }) {
     return () => clearInterval(timer);
   }, [engine]);
 
-  const today = getZonedDate(now, roastery.timeZone);
+  const today = getZonedDate(now, roastery);
   const format = useMemo(
     () => createFormat({ roastery, languageTag, today }),
     [roastery, languageTag, today],

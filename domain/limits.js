@@ -6,7 +6,10 @@ export const MAX_ORDER_LINES = 200;
 export const MAX_LINE_QUANTITY = 9999;
 export const MAX_ADJUSTMENT_KG = 10_000;
 export const MAX_STOCK_KG = 999_999_999;
+// Enough for ounces with 4 decimals, converted exactly.
+export const MAX_KG_DECIMALS = 16;
 export const MAX_UNIT_PRICE = 99_999_999;
+export const MAX_AMOUNT = 999_999_999_999;
 export const MAX_CODE_LENGTH = 64;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_ADDRESS_LENGTH = 500;

@@ -1,7 +1,6 @@
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { getComparator, RECORD_KINDS } from "@drumside/domain/records/kinds.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import isDeepEqual from "fast-deep-equal";
-import { getComparator } from "./comparators.js";
 
 // A table is one kind as shown: `list`, `byId` and `groupsByField`. Every array
 // in it is sorted and immutable. The Maps are updated in place, because copying

@@ -1,5 +1,6 @@
+import { getCurrentTime } from "@drumside/domain/changes/getCurrentTime.js";
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
-import { DAY_MS } from "@drumside/domain/values/dates.js";
+import { DAY_MS, findLatestTime } from "@drumside/domain/values/dates.js";
 import { Mutex } from "async-mutex";
 import { applyPrediction, replayChanges } from "./replay.js";
 import { ChangeQueue } from "./storage/ChangeQueue.js";
@@ -57,6 +58,19 @@ export class Replica {
     const minMs = syncedAt === null ? nowMs : Date.parse(syncedAt);
     const maxMs = minMs + MAX_TIME_SINCE_SYNC_MS;
     return new Date(Math.min(Math.max(nowMs, minMs), maxMs)).toISOString();
+  }
+
+  /** Like `getServerTime`, but never before the time of an unsent change. */
+  getClockTime() {
+    const lastChange = this.queue.list().at(-1);
+    const unsentTime = lastChange?.state === "queued" && lastChange.clockTime;
+    return findLatestTime([this.getServerTime(), unsentTime]);
+  }
+
+  /** The time of a change that the user makes now. */
+  getChangeTime(command, input) {
+    const now = this.getClockTime();
+    return getCurrentTime(command, { records: this.view, input, now });
   }
 
   /** The changes whose effect the cache does not hold. */

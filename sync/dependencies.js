@@ -1,3 +1,5 @@
+import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+
 /** A change that was sent again is still named by its earlier clientIds. */
 export const listClientIds = (change) => [
   change.clientId,
@@ -60,7 +62,10 @@ export function findDependencies(change, shownChanges) {
 }
 
 export function listCreatedIds({ records = {} }, view) {
-  return Object.entries(records).flatMap(([kind, list]) =>
-    list.map(({ id }) => id).filter((id) => !view.get(kind, id)),
+  // The other kinds have the ids of the records that they are about.
+  return RECORD_KINDS.flatMap((kind) =>
+    (records[kind] ?? [])
+      .map(({ id }) => id)
+      .filter((id) => !view.get(kind, id)),
   );
 }

@@ -1,3 +1,5 @@
+import { findCounts } from "@drumside/domain/changes/numbering.js";
+import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
 import { findDependencies } from "./dependencies.js";
 
 /** Queues `lostChanges` again, and makes what was built on them wait for them. */
@@ -9,6 +11,7 @@ function requeueChanges(queue, lostChanges) {
     queue.update(change, {
       state: "queued",
       seq: undefined,
+      followsRestore: true,
       after: [...new Set(after)],
     });
     if (lostChanges.has(change)) requeued.push(change);
@@ -41,8 +44,20 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
       lostChanges.add(change);
     }
   }
-  if (lostChanges.size > 0) requeueChanges(queue, lostChanges);
+  if (lostChanges.size > 0 || pages[0].reset)
+    requeueChanges(queue, lostChanges);
   return lostChanges.size > 0;
+}
+
+/** Notes the numbers that accepted changes got, so that they keep them after a restore. */
+function noteCounts({ queue, cache }) {
+  for (const change of queue.list()) {
+    const isCached = change.seq <= cache.checkpoint.seq;
+    if (isCached && !change.counts) {
+      const counts = findCounts(cache.records, change.createdIds);
+      queue.update(change, { counts });
+    }
+  }
 }
 
 /**
@@ -52,19 +67,29 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
  */
 export function ingestPages(replica, pages, acceptedEarlier = new Set()) {
   const { cache, queue } = replica;
-  const { cursor, seq, serverTime } = pages.at(-1);
+  const { cursor, seq, serverTime, schemaVersion = 1 } = pages.at(-1);
   const previous = cache.checkpoint;
   const isSnapshot = pages[0].reset || previous.cursor === null;
 
+  if (isSnapshot) noteCounts(replica);
   const hasLostChanges = reconcileQueue(queue, pages, (change) => {
     if (isSnapshot) return true;
     if (change.seq <= previous.seq) return false;
     return change.seq <= seq || acceptedEarlier.has(change.clientId);
   });
   if (isSnapshot) cache.clear();
+  cache.checkpoint = {
+    cursor,
+    seq,
+    syncedAt: serverTime,
+    clockOffsetMs: Date.parse(serverTime) - replica.getNow(),
+    schemaVersion: Math.min(
+      schemaVersion,
+      isSnapshot ? SCHEMA_VERSION : previous.schemaVersion,
+    ),
+  };
   for (const page of pages) cache.applyDelta(page);
-  const clockOffsetMs = Date.parse(serverTime) - replica.getNow();
-  cache.checkpoint = { cursor, seq, syncedAt: serverTime, clockOffsetMs };
+  noteCounts(replica);
 
   if (isSnapshot || hasLostChanges || cursor !== previous.cursor) {
     replica.refreshView(isSnapshot ? null : pages);

@@ -1,4 +1,5 @@
 import { listDependants } from "./dependencies.js";
+import { createFailedChanges } from "./failedChanges.js";
 import { pickHistoryRecords } from "./pickHistoryRecords.js";
 import { pruneReplica } from "./pruneReplica.js";
 import { Replica } from "./Replica.js";
@@ -52,8 +53,12 @@ export async function openSyncEngine({
     onStatus(fields) {
       Object.assign(loopStatus, fields);
       notifyListeners({});
+      resendLostChanges();
     },
   });
+  const queueOptions = { replica, createId, onQueued: loop.pushChanges };
+  const { resendLostChanges, ...failedChanges } =
+    createFailedChanges(queueOptions);
 
   const isAheadOfCursor = (record) => record.seq > replica.cache.checkpoint.seq;
 
@@ -73,11 +78,13 @@ export async function openSyncEngine({
   }
 
   return {
-    ...createUserChanges({ replica, createId, onQueued: loop.requestRun }),
+    ...createUserChanges(queueOptions),
+    ...failedChanges,
     cacheRecords,
     synchronize: loop.synchronize,
     reconnect: loop.reconnect,
     getServerTime: () => replica.getServerTime(),
+    getChangeTime: (command, input) => replica.getChangeTime(command, input),
     getRecords: () => replica.view,
 
     /** The changes that are queued, being sent or failed. */

@@ -13,11 +13,11 @@ export function createPuller({ replica, api, onProgress, onReset }) {
   // Events that arrive during a pull; null between pulls.
   let bufferedEvents = null;
 
-  async function fetchRemainingPages() {
+  async function fetchRemainingPages(signal) {
     let page;
     do {
       const since = (pages.at(-1) ?? replica.cache.checkpoint).cursor;
-      page = await api.fetchChanges(since);
+      page = await api.fetchChanges(since, signal);
       pages = page.reset ? [page] : [...pages, page];
       if (page.reset) onReset();
       if (page.more) onProgress(countRecords(pages));
@@ -25,7 +25,7 @@ export function createPuller({ replica, api, onProgress, onReset }) {
   }
 
   /** Resolves to false if an event showed meanwhile that another pull is needed. */
-  async function pullChanges() {
+  async function pullChanges(signal) {
     const acceptedEarlier = replica
       .listUnsettledChanges()
       .filter(({ state }) => state === "accepted")
@@ -33,7 +33,7 @@ export function createPuller({ replica, api, onProgress, onReset }) {
     const events = [];
     bufferedEvents = events;
     try {
-      await fetchRemainingPages();
+      await fetchRemainingPages(signal);
     } finally {
       bufferedEvents = null;
     }

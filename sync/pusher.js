@@ -11,7 +11,8 @@ function buildRequests(batch, allChanges, cursor) {
       listClientIds(change).map((id) => [id, change.clientId]),
     ),
   );
-  return batch.map(({ command, payload, clientId, after, queuedAt }) => {
+  return batch.map((change) => {
+    const { command, payload, clientId, after, queuedAt, counts } = change;
     const fields = Object.entries(payload).map(([field, value]) => [
       field,
       currentIds.get(value) ?? value,
@@ -22,6 +23,7 @@ function buildRequests(batch, allChanges, cursor) {
       after: after.flatMap((id) => currentIds.get(id) ?? []),
       at: queuedAt,
       cursor,
+      counts,
     });
   });
 }
@@ -87,14 +89,20 @@ export function createPusher({ replica, api }) {
           seq: body.seq,
           acceptedAt: replica.getServerTime(),
         }
-      : { state: "failed", error: body.message, errorCode: body.code };
+      : {
+          state: "failed",
+          error: body.message,
+          errorCode: body.code,
+          seqAtSend,
+        };
   }
 
-  async function sendBatch(batch) {
+  async function sendBatch(batch, signal) {
     const { cursor, seq: seqAtSend } = cache.checkpoint;
     try {
       const responses = await api.sendChanges(
         buildRequests(batch, queue.list(), cursor),
+        signal,
       );
       updateChangesInState(batch, "sending", (change, index) =>
         interpretResponse(change, responses[index], seqAtSend),
@@ -106,8 +114,8 @@ export function createPusher({ replica, api }) {
         return;
       }
       const middle = Math.ceil(batch.length / 2);
-      await sendBatch(batch.slice(0, middle));
-      await sendBatch(batch.slice(middle));
+      await sendBatch(batch.slice(0, middle), signal);
+      await sendBatch(batch.slice(middle), signal);
     }
   }
 
@@ -117,14 +125,14 @@ export function createPusher({ replica, api }) {
     releaseDeferredChanges: () => deferredIds.clear(),
 
     /** Resolves to whether the cache already holds the whole batch. */
-    async pushBatch() {
+    async pushBatch(signal) {
       const batch = await claimBatch();
       if (batch.length === 0) return true;
       const sentIds = new Set(batch.map(({ clientId }) => clientId));
       const isSent = ({ clientId }) => sentIds.has(clientId);
       replica.onChange({});
       try {
-        await sendBatch(batch);
+        await sendBatch(batch, signal);
       } finally {
         updateChangesInState(batch, "sending", () => ({ state: "queued" }));
         // Only a change that failed or settled alters what a replay shows.

@@ -1,7 +1,7 @@
 import { getCommand } from "@drumside/domain/changes/commands.js";
 import { mapRecords } from "@drumside/domain/records/mapRecords.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
-import { DependencyTracker } from "./dependencies.js";
+import { DependencyTracker, listClientIds } from "./dependencies.js";
 
 /** Runs a change's command as the device predicts it. Throws its Refusal. */
 export function predictDelta(change, records, { roasteryId, userId }) {
@@ -11,6 +11,7 @@ export function predictDelta(change, records, { roasteryId, userId }) {
     actor: records.get("users", userId),
     roastery: records.get("roasteries", roasteryId),
     at: change.queuedAt,
+    now: change.queuedAt,
     clientId: change.clientId,
     takeNumber: () => null,
   });
@@ -32,6 +33,17 @@ function isAlreadyCached(change, { records = {} }, serverRecords) {
   );
 }
 
+/** As on the server, a change takes the version that its dependency left. */
+function resolveBaseVersion(change, view, shownById) {
+  const { entity, payload, after } = change;
+  const followsChange = after.some(
+    (clientId) => shownById.get(clientId)?.payload.id === payload.id,
+  );
+  if (!payload.baseVersion || !followsChange) return change;
+  const baseVersion = view.get(entity, payload.id)?.version;
+  return { ...change, payload: { ...payload, baseVersion } };
+}
+
 /**
  * Returns `view`, the records that screens show: `changes` replayed over
  * `serverRecords`. `skipped` tracks the changes that show no effect: those that
@@ -40,13 +52,16 @@ function isAlreadyCached(change, { records = {} }, serverRecords) {
 export function replayChanges(changes, serverRecords, identity) {
   const view = new RecordSet(serverRecords);
   const skipped = new DependencyTracker();
+  const shownById = new Map();
   for (const change of changes) {
     if (change.state === "failed" || skipped.hasDependencyOf(change)) {
       skipped.add(change);
       continue;
     }
     try {
-      const delta = predictDelta(change, view, identity);
+      const resolved = resolveBaseVersion(change, view, shownById);
+      const delta = predictDelta(resolved, view, identity);
+      for (const id of listClientIds(change)) shownById.set(id, change);
       if (!isAlreadyCached(change, delta, serverRecords)) {
         applyPrediction(view, change, delta);
       }

@@ -33,6 +33,7 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
   let failureCount = 0;
   let activeRun = null;
   let nextRunTimer;
+  let roundController = null;
 
   const hasWork = () =>
     !isStopped && (isPullNeeded || pusher.hasSendableChanges());
@@ -67,23 +68,24 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
     replica.cache.checkpoint.cursor !== null &&
     replica.listUnsettledChanges().every(({ state }) => state !== "accepted");
 
-  async function pushIfNeeded() {
-    if (pusher.hasSendableChanges()) reportSuccess(await pusher.pushBatch());
+  async function pushIfNeeded(signal) {
+    if (!pusher.hasSendableChanges()) return;
+    reportSuccess(await pusher.pushBatch(signal));
   }
 
   // A push follows every pull, so teammates' writes cannot starve the queue.
-  async function runRound() {
+  async function runRound(signal) {
     const isPushFirst = isReconnecting && canPushBeforePull();
     isReconnecting = false;
-    if (isPushFirst) await pushIfNeeded();
+    if (isPushFirst) await pushIfNeeded(signal);
     if (isStopped) return;
     if (isPullNeeded) {
       isPullNeeded = false;
-      reportSuccess(await puller.pullChanges());
+      reportSuccess(await puller.pullChanges(signal));
       if (isStopped) return;
       live.connect();
     }
-    await pushIfNeeded();
+    await pushIfNeeded(signal);
   }
 
   async function runUntilIdle() {
@@ -92,8 +94,9 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
     let error = null;
     while (hasWork() && (error === null || isRetryRequested)) {
       isRetryRequested = false;
+      roundController = new AbortController();
       try {
-        await runRound();
+        await runRound(roundController.signal);
         error = null;
       } catch (caught) {
         error = caught;
@@ -136,11 +139,20 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
   }
 
   return {
-    requestRun,
     synchronize,
 
-    /** For a network change or a return to the foreground: the socket may be dead. */
+    /** Sends what the user has queued, and what was waiting for it. */
+    pushChanges() {
+      pusher.releaseDeferredChanges();
+      return requestRun();
+    },
+
+    /**
+     * For "Retry now", a network change or a return to the foreground: the socket
+     * and the request in flight may be dead.
+     */
     reconnect() {
+      roundController?.abort();
       live.disconnect();
       isReconnecting = true;
       isLive = false;

@@ -1,67 +1,16 @@
-import { getCommand } from "@drumside/domain/changes/commands.js";
-import { parseInput } from "@drumside/domain/changes/parseInput.js";
-import {
-  findDependencies,
-  listClientIds,
-  listCreatedIds,
-  listDependants,
-} from "./dependencies.js";
-import { predictDelta } from "./replay.js";
+import { listDependants } from "./dependencies.js";
+import { prepareChange } from "./prepareChange.js";
 
-const createConflictOutcome = (error) => ({
-  state: "failed",
-  delta: {},
-  error,
-  errorCode: "version_conflict",
-});
-
-/** A version conflict is kept as a failed change, so that it can be reapplied. */
-function predictOutcome(change, { view, identity, queue }, base) {
-  try {
-    const delta = predictDelta(change, view, identity);
-    // The predicted version of a discarded change can equal a teammate's.
-    const isBaseDiscarded =
-      base?.pendingChangeId &&
-      !queue.list().flatMap(listClientIds).includes(base.pendingChangeId);
-    return isBaseDiscarded
-      ? createConflictOutcome(
-          "This builds on a change that was discarded. Reload and reapply it.",
-        )
-      : { state: "queued", delta };
-  } catch (error) {
-    if (error.code !== "version_conflict") throw error;
-    return createConflictOutcome(error.message);
-  }
-}
-
-/** What a user can do to the queue. `onQueued` runs when there is more to send. */
+/** How a user adds to the queue. `onQueued` runs when there is more to send. */
 export function createUserChanges({ replica, createId, onQueued }) {
-  const { queue, identity } = replica;
+  const { queue } = replica;
 
-  /** The queue item of a new change, and its predicted `delta`. */
-  function prepareChange(command, fields, { clientId, base, at }) {
-    const payload = parseInput(command.input, {
-      baseVersion: base?.version,
-      ...fields,
+  function prepareNewChange(command, fields, options) {
+    const { change, delta } = prepareChange(replica, command, fields, {
+      ...options,
+      createId,
     });
-    if (command.op === "create") payload.id ??= createId();
-    const { name, entity, op } = command;
-    const queuedAt = at ?? replica.getServerTime();
-    const draft = { clientId, command: name, entity, op, payload, queuedAt };
-
-    const { delta, ...outcome } = predictOutcome(draft, replica, base);
-    const after = findDependencies(draft, replica.listShownChanges());
-    const change = {
-      ...draft,
-      ...outcome,
-      position: queue.takePosition(),
-      after: [...new Set(after.concat(base?.pendingChangeId ?? []))],
-      createdIds: listCreatedIds(delta, replica.view),
-      formerClientIds: [],
-      // Reserves the space, so that full storage does not prevent sending.
-      isAttempted: false,
-    };
-    return { change, delta };
+    return { change: { ...change, position: queue.takePosition() }, delta };
   }
 
   /**
@@ -70,7 +19,7 @@ export function createUserChanges({ replica, createId, onQueued }) {
    *
    * - `clientId`: a repeated call with the same one is the same change
    * - `base`: the versioned record as the user saw it, for conflict detection
-   * - `at`: when the user did it, if not now; from `getServerTime`
+   * - `at`: when the user did it, if not now; from `getChangeTime`
    */
   function submitChange(command, fields, options = {}) {
     const { clientId = createId() } = options;
@@ -79,7 +28,7 @@ export function createUserChanges({ replica, createId, onQueued }) {
       if (duplicate) return duplicate;
 
       const { view } = replica;
-      const { change, delta } = prepareChange(command, fields, {
+      const { change, delta } = prepareNewChange(command, fields, {
         ...options,
         clientId,
       });
@@ -98,60 +47,11 @@ export function createUserChanges({ replica, createId, onQueued }) {
     return replica.runExclusive(async () => {
       const changes = inputs.map(
         (fields) =>
-          prepareChange(command, fields, { clientId: createId() }).change,
+          prepareNewChange(command, fields, { clientId: createId() }).change,
       );
       await queue.save(changes);
       replica.refreshView();
       onQueued();
-    });
-  }
-
-  /**
-   * Moves a failed change, under a new clientId, and its dependants to the end.
-   * `editedFields`, if given, are merged into it and checked like a new change.
-   */
-  function resendChange(clientId, editedFields) {
-    return replica.runExclusive(async () => {
-      const failed = queue.find(clientId);
-      if (failed?.state !== "failed") return undefined;
-
-      const { input } = getCommand(failed.command);
-      const change = {
-        ...failed,
-        clientId: createId(),
-        formerClientIds: listClientIds(failed),
-        payload: parseInput(input, { ...failed.payload, ...editedFields }),
-        state: "queued",
-        isAttempted: false,
-        error: undefined,
-        errorCode: undefined,
-      };
-      if (editedFields) {
-        predictDelta(change, replica.view, identity);
-        change.after = findDependencies(change, replica.listShownChanges());
-      }
-      await queue.moveToEnd([
-        change,
-        ...listDependants(queue.list(), [failed]),
-      ]);
-      replica.refreshView();
-      onQueued();
-      return change;
-    });
-  }
-
-  /** Removes a failed change and everything that builds on it. */
-  function discardChange(clientId) {
-    return replica.runExclusive(async () => {
-      const failed = queue.find(clientId);
-      if (failed?.state !== "failed") return;
-      const changes = [failed, ...listDependants(queue.list(), [failed])];
-      try {
-        // Newest first, so a kill leaves no change without its dependency.
-        for (const change of changes.reverse()) await queue.remove([change]);
-      } finally {
-        replica.refreshView();
-      }
     });
   }
 
@@ -167,11 +67,10 @@ export function createUserChanges({ replica, createId, onQueued }) {
     });
   }
 
-  return {
-    submitChange,
-    submitChanges,
-    resendChange,
-    discardChange,
-    withdrawChange,
-  };
+  /** The delta that `submitChange` would show. Throws its Refusal. */
+  const predictChange = (command, fields) =>
+    prepareChange(replica, command, fields, { clientId: createId(), createId })
+      .delta;
+
+  return { submitChange, submitChanges, withdrawChange, predictChange };
 }

@@ -6,10 +6,16 @@ const isPageAfter = (since) => (body) =>
   Array.isArray(body.applied);
 
 export function createSyncCalls({ sendRequest, get, post }) {
-  async function sendChange({ method, path, body }) {
+  async function sendChange({ method, path, body }, signal) {
     const isEcho = (responseBody) => responseBody?.clientId === body.clientId;
     try {
-      const request = { method, url: path, data: body, isExpectedBody: isEcho };
+      const request = {
+        method,
+        url: path,
+        data: body,
+        signal,
+        isExpectedBody: isEcho,
+      };
       return { status: 200, body: await sendRequest(request) };
     } catch (error) {
       if (!isEcho(error.body)) throw error;
@@ -18,19 +24,23 @@ export function createSyncCalls({ sendRequest, get, post }) {
   }
 
   return {
-    fetchChanges: (since) =>
+    fetchChanges: (since, signal) =>
       get(
         "/sync",
         { since },
-        { timeout: BULK_TIMEOUT_MS, isExpectedBody: isPageAfter(since) },
+        {
+          timeout: BULK_TIMEOUT_MS,
+          signal,
+          isExpectedBody: isPageAfter(since),
+        },
       ),
 
     /** Resolves to one `{status, body}` for each `{method, path, body}`. */
-    async sendChanges(changes) {
-      if (changes.length === 1) return [await sendChange(changes[0])];
+    async sendChanges(changes, signal) {
+      if (changes.length === 1) return [await sendChange(changes[0], signal)];
       const isExpectedBody = ({ results }) =>
         results?.length === changes.length;
-      const options = { timeout: BULK_TIMEOUT_MS, isExpectedBody };
+      const options = { timeout: BULK_TIMEOUT_MS, signal, isExpectedBody };
       const { results } = await post(
         "/batch",
         { changes, omitsRecords: true },

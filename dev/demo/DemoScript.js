@@ -13,7 +13,7 @@ export class DemoScript {
 
   constructor(roastery, usersByRole) {
     Object.assign(this, { roastery, usersByRole });
-    this.today = getZonedDate(this.#nowMs, roastery.timeZone);
+    this.today = getZonedDate(this.#nowMs, roastery);
   }
 
   getDate(daysAgo) {

@@ -1,4 +1,7 @@
 import { mapRecords } from "../records/mapRecords.js";
+import { getEarlierTime } from "../values/dates.js";
+import { getCurrentTime } from "./getCurrentTime.js";
+import { pickUnusedCounts } from "./numbering.js";
 
 /**
  * One atomic group of writes to a roastery, collected in memory.
@@ -14,8 +17,28 @@ export class Commit {
     this.newReceipts = [];
   }
 
+  /**
+   * Loads a command's reads and applies it. `now` is the server's clock time,
+   * `at` the author's if given, and `counts` name numbers to keep if still free.
+   */
+  async runCommand(command, { input, clientId, now, at, counts = {} }) {
+    const { records } = this;
+    await command.read(records, input, {
+      earliestAt: getEarlierTime(at ?? now, now),
+      roastery: records.get("roasteries", this.roasteryId),
+    });
+    const currentTime = getCurrentTime(command, { records, input, now });
+    return this.applyCommand(command, {
+      input,
+      clientId,
+      at: getEarlierTime(at ?? currentTime, currentTime),
+      now,
+      counts: await pickUnusedCounts(records, counts),
+    });
+  }
+
   /** Applies a command whose reads are loaded. A Refusal changes nothing. */
-  applyCommand(command, { input, clientId, at }) {
+  applyCommand(command, { input, clientId, at, now = at, counts = {} }) {
     const { records, actor } = this;
     const numbers = { ...this.numbers };
     const delta = command.apply({
@@ -24,10 +47,13 @@ export class Commit {
       actor,
       roastery: records.get("roasteries", this.roasteryId),
       at,
+      now,
       clientId,
       takeNumber(counterName) {
-        numbers[counterName] = (numbers[counterName] ?? 0) + 1;
-        return numbers[counterName];
+        const lastCount = numbers[counterName] ?? 0;
+        const count = counts[counterName] ?? lastCount + 1;
+        numbers[counterName] = Math.max(lastCount, count);
+        return count;
       },
     });
     this.numbers = numbers;

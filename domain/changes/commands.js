@@ -13,10 +13,12 @@ import { TEAM_COMMANDS } from "../team/commands.js";
  * - `method`, `path`: the HTTP route; path parameters are fields of the input
  * - `entity`, `op`: the record kind, and "create", "update" or "action"
  * - `input`: the zod schema; it must accept its own output
- * - `read(source, input)`: loads every record that `apply` reads. When the server
- *   prefetches for a batch, a third argument lists the batch's inputs
+ * - `read(source, input, options)`: loads every record that `apply` reads.
+ *   `options` is `{earliestAt, roastery}`, or `{batchInputs}` in a prefetch
+ * - `getLatestTime(records, input)`: optional; when its subject last changed
  * - `apply(context)`: pure; returns `{records, removed}` or throws a Refusal.
- *   `context` is `{records, input, actor, roastery, at, clientId, takeNumber}`
+ *   `context` is `{records, input, actor, roastery, at, now, clientId, takeNumber}`
+ * - `pickBase(record)`: optional; what a merge needs of the version that it edits
  * - `describe({input, records, format})`: the change in the user's words
  */
 export const COMMANDS = [

@@ -17,7 +17,7 @@ export function prefetchRecords(source, changes) {
   const batchInputs = validChanges.map(({ input }) => input);
   return Promise.allSettled(
     validChanges.map(async ({ command, input }) =>
-      command.read(source, input, batchInputs),
+      command.read(source, input, { batchInputs }),
     ),
   );
 }
@@ -48,10 +48,15 @@ async function executeChange(commit, change) {
 
 async function applyChange(commit, change) {
   if (change.refusal) throw change.refusal;
-  const { command, clientId, at } = change;
+  const { command, clientId } = change;
   const input = resolveDependencies(commit.receipts, change);
-  await command.read(commit.records, input);
-  return { clientId, ...commit.applyCommand(command, { input, clientId, at }) };
+  const result = await commit.runCommand(command, { ...change, input });
+  return { clientId, baseVersion: input.baseVersion, ...result };
+}
+
+/** A change that left its record as it was has shown its author no newer version. */
+function getKnownVersion({ seq, baseVersion }, record) {
+  return record.seq === seq ? record.version : (baseVersion ?? record.version);
 }
 
 /** Returns the input with `baseVersion` taken from the receipts in `after`. */
@@ -63,10 +68,11 @@ function resolveDependencies(receipts, { command, input, after }) {
     });
   }
   if (!("baseVersion" in command.input.shape)) return input;
-  const versions = dependencies
-    .flatMap((receipt) => receipt.body.records[command.entity] ?? [])
-    .filter((record) => record.id === input.id)
-    .map((record) => record.version);
+  const versions = dependencies.flatMap(({ body }) =>
+    (body.records[command.entity] ?? [])
+      .filter((record) => record.id === input.id)
+      .map((record) => getKnownVersion(body, record)),
+  );
   if (versions.length === 0) return input;
   return { ...input, baseVersion: Math.max(...versions) };
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { MAX_ADDRESS_LENGTH, MAX_CODE_LENGTH } from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
+import { findLatestTime } from "../values/dates.js";
 import {
   createNullableTextSchema,
   createTextSchema,
@@ -26,7 +27,7 @@ export const { create: createCustomer, update: updateCustomer } =
     finalizeRecord: (customer, { roastery, at }) => ({
       ...customer,
       roasteryId: roastery.id,
-      updatedAt: at,
+      updatedAt: findLatestTime([customer.updatedAt, at]),
     }),
     getLabel: (customer) => customer.name,
   });

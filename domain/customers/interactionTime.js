@@ -8,13 +8,13 @@ const pickedDateSchema = z.object({ date: createDateSchema("Date") });
 
 /**
  * The `occurredAt` of a picked date: `now` for today, and otherwise noon. Every
- * device shows it in the roastery's `timeZone`, and so on the same day.
+ * device shows it in the roastery's time zone, and so on the same day.
  */
-export function getOccurredAt(date, { now, timeZone }) {
+export function getOccurredAt(date, { now, roastery }) {
   parseInput(pickedDateSchema, { date });
-  return date === getZonedDate(now, timeZone)
+  return date === getZonedDate(now, roastery)
     ? now
-    : getZonedNoon(date, timeZone);
+    : getZonedNoon(date, roastery);
 }
 
 /** Newest first. Backdated entries of one day share an `occurredAt`. */

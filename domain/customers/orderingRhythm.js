@@ -27,7 +27,7 @@ function listOrderTimes(orders) {
  */
 export function calculateRhythm(
   orderTimes,
-  { today, timeZone, getDate = createZonedDateGetter(timeZone) },
+  { today, roastery, getDate = createZonedDateGetter(roastery) },
 ) {
   const latestTimes = [...new Set(orderTimes)]
     .sort()
@@ -61,7 +61,7 @@ export function listLateCustomers(
   calendar,
 ) {
   const ordersByCustomer = groupBy(orders, ({ customerId }) => customerId);
-  const getDate = createZonedDateGetter(calendar.timeZone);
+  const getDate = createZonedDateGetter(calendar.roastery);
   return customers
     .flatMap((customer) => {
       const orderTimes = [

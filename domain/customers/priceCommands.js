@@ -1,5 +1,10 @@
 import { z } from "zod";
 import { getProductLabel } from "../products/product.js";
+import {
+  getLatestEditTime,
+  pickCurrentFields,
+  readEditTimes,
+} from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
 import { deriveId } from "../values/ids.js";
 import {
@@ -10,23 +15,46 @@ import {
 import { findCustomerPrice, getPairKey } from "./customerPrices.js";
 
 // Both commands address a price by customer and product, not by id, so changes
-// that two devices make offline meet in one record. The last to arrive wins.
+// that two devices make offline meet in one record. The later one wins.
 const pairSchema = z.object({
   customerId: idSchema,
   productId: createIdSchema("Choose a product"),
 });
 
+const derivePriceId = (pair) => deriveId(getPairKey(pair), "price");
+
 function readPair(source, pair) {
   return Promise.all([
+    readEditTimes(source, derivePriceId(pair)),
     source.load("customers", [pair.customerId]),
     source.load("products", [pair.productId]),
     source.loadBy("customerPrices", "pairKey", [getPairKey(pair)]),
   ]);
 }
 
-function assertKnownPair(records, { customerId, productId }) {
+const getLatestTime = (records, pair) =>
+  getLatestEditTime(records, derivePriceId(pair));
+
+/** An input without `unitPrice` removes the price. Its edit time outlives it. */
+function applyPrice(context) {
+  const { records, input } = context;
+  const { customerId, productId, unitPrice = null } = input;
   requireRecord(records, "customers", customerId);
   requireRecord(records, "products", productId);
+  const stored = findCustomerPrice(records, input);
+  const id = derivePriceId(input);
+  const { fields, editTimes } = pickCurrentFields(context, id, { unitPrice });
+  if (fields.unitPrice === undefined) {
+    return { records: { customerPrices: stored ? [stored] : [] } };
+  }
+  if (unitPrice === null) {
+    return {
+      records: { editTimes: [editTimes] },
+      removed: stored && { customerPrices: [stored.id] },
+    };
+  }
+  const price = { id: stored?.id ?? id, customerId, productId, unitPrice };
+  return { records: { customerPrices: [price], editTimes: [editTimes] } };
 }
 
 function describePair({ input, records }) {
@@ -44,13 +72,8 @@ export const setCustomerPrice = {
   op: "action",
   input: pairSchema.extend({ unitPrice: createPriceSchema("Price") }),
   read: readPair,
-  apply({ records, input }) {
-    assertKnownPair(records, input);
-    const id =
-      findCustomerPrice(records, input)?.id ??
-      deriveId(getPairKey(input), "price");
-    return { records: { customerPrices: [{ ...input, id }] } };
-  },
+  getLatestTime,
+  apply: applyPrice,
   describe: (context) =>
     `Set ${describePair(context)} to ${context.format.formatMoney(context.input.unitPrice)}`,
 };
@@ -63,10 +86,7 @@ export const removeCustomerPrice = {
   op: "action",
   input: pairSchema,
   read: readPair,
-  apply({ records, input }) {
-    assertKnownPair(records, input);
-    const price = findCustomerPrice(records, input);
-    return price ? { removed: { customerPrices: [price.id] } } : {};
-  },
+  getLatestTime,
+  apply: applyPrice,
   describe: (context) => `Remove ${describePair(context)}`,
 };

@@ -10,6 +10,7 @@ import {
   timestampSchema,
 } from "../values/schemas.js";
 import { bookAdjustment } from "./shortfalls.js";
+import { getStockChangeTime } from "./stockHistory.js";
 
 export const ADJUSTMENT_REASONS = [
   "receipt",
@@ -43,6 +44,7 @@ export const adjustStock = {
       source.load("lots", [lotId]),
       source.load("adjustments", [id]),
     ]),
+  getLatestTime: getStockChangeTime,
   apply(context) {
     const { records, input } = context;
     assertUnusedId(records, "adjustments", input.id);

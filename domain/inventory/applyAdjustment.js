@@ -1,6 +1,7 @@
 import { Refusal } from "../changes/Refusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
+import { findLatestTime } from "../values/dates.js";
 import { Big, toKg } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
 import { formatWeightLimit } from "../values/weight.js";
@@ -74,6 +75,7 @@ export function applyAdjustment(overlay, entry, context) {
   overlay.put("lots", {
     ...lot,
     onHandKg: toKg(onHandKg),
+    stockChangedAt: findLatestTime([lot.stockChangedAt, entry.at]),
     version: lot.version + 1,
   });
 }

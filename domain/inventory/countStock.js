@@ -2,10 +2,15 @@ import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
+import { findLatestTime } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
 import { bookAdjustment } from "./shortfalls.js";
-import { findNextCountTime, getStockAt } from "./stockHistory.js";
+import {
+  findNextCountTime,
+  getStockAt,
+  getStockChangeTime,
+} from "./stockHistory.js";
 
 /** A later count fixes the stock, so only the latest one can make it negative. */
 function assertCountCoversLaterUse(lot, deltaKg, at) {
@@ -39,6 +44,7 @@ export const countStock = {
       source.load("adjustments", [id]),
       source.loadBy("adjustments", "lotId", [lotId]),
     ]),
+  getLatestTime: getStockChangeTime,
   apply(context) {
     const { records, input, at } = context;
     const previousLot = requireRecord(records, "lots", input.lotId);
@@ -59,6 +65,7 @@ export const countStock = {
     );
     overlay.put("lots", {
       ...overlay.get("lots", input.lotId),
+      stockChangedAt: findLatestTime([previousLot.stockChangedAt, at]),
       countTimes: [...new Set([...previousLot.countTimes, at])].sort(),
       version: previousLot.version + 1,
     });

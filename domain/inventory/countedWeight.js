@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { Big, toKg } from "../values/decimal.js";
+import { Big, roundKg } from "../values/decimal.js";
 import { createDecimalSchema, createKgSchema } from "../values/schemas.js";
 import { restoreExactKg, WEIGHT_UNITS } from "../values/weight.js";
 import { countStock } from "./countStock.js";
@@ -20,7 +20,7 @@ const bagsSchema = z
     weightUnit: z.enum(Object.keys(WEIGHT_UNITS)).default("kg"),
   })
   .transform(({ bagCount, bagWeightKg, looseKg, weightUnit }) => ({
-    countedKg: toKg(
+    countedKg: roundKg(
       Big(bagCount)
         .times(restoreExactKg(bagWeightKg, weightUnit))
         .plus(looseKg ?? 0),

@@ -46,6 +46,7 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
           ...lot,
           version: 1,
           openingKg: lot.onHandKg,
+          stockChangedAt: null,
           countTimes: [],
           shortfalls: [],
         },

@@ -80,7 +80,7 @@ export function bookAdjustment(overlay, entry, context) {
 }
 
 /** The time of each day's first roast that found `lot` short since its last receipt. */
-export function listShortRoastTimes(records, lot, { timeZone }) {
+export function listShortRoastTimes(records, lot, roastery) {
   const hasReceiptAfter = (time) =>
     listAdjustmentsAfter(records, lot, time).some(
       ({ reason }) => reason === "receipt",
@@ -89,6 +89,6 @@ export function listShortRoastTimes(records, lot, { timeZone }) {
     .map(({ roastedAt }) => roastedAt)
     .filter((time) => !hasReceiptAfter(time))
     .sort(compareStrings);
-  const timesByDate = groupBy(times, (time) => getZonedDate(time, timeZone));
+  const timesByDate = groupBy(times, (time) => getZonedDate(time, roastery));
   return [...timesByDate.values()].map(([firstTime]) => firstTime);
 }

@@ -7,6 +7,10 @@ export function sumDeltas(adjustments) {
   return sumDecimals(adjustments.map(({ deltaKg }) => deltaKg));
 }
 
+/** The time of the lot's latest adjustment or count. */
+export const getStockChangeTime = (records, { lotId }) =>
+  records.get("lots", lotId)?.stockChangedAt;
+
 /** The time of the count that already reflects a change at `timestamp`, if any. */
 export function findNextCountTime({ countTimes }, timestamp) {
   return countTimes.find((time) => time > timestamp);
@@ -25,8 +29,8 @@ export function getStockAt(records, lot, timestamp) {
 }
 
 /** The `{start, end}` timestamps, up to the end of `today`, that every device caches. */
-export function getCachedPeriod(today, timeZone) {
-  const endMs = Date.parse(getZonedNoon(today, timeZone)) + DAY_MS / 2;
+export function getCachedPeriod(today, roastery) {
+  const endMs = Date.parse(getZonedNoon(today, roastery)) + DAY_MS / 2;
   return {
     start: new Date(endMs - RETENTION_DAYS * DAY_MS).toISOString(),
     end: new Date(endMs).toISOString(),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { MAX_NOTE_LENGTH } from "../limits.js";
+import { MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH } from "../limits.js";
+import { pickCurrentFields, readEditTimes } from "../records/editTimes.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
 import {
   createDateSchema,
@@ -9,6 +10,7 @@ import {
   idSchema,
   versionSchema,
 } from "../values/schemas.js";
+import { pickEditableFields, pickOrderChanges } from "./orderEdits.js";
 import {
   deriveOrderCode,
   describeOrder,
@@ -18,6 +20,7 @@ import { buildLines, linesSchema } from "./orderLines.js";
 import {
   assertBaseVersion,
   assertNotCancelled,
+  getOrderChangeTime,
   reviseOrder,
 } from "./orderRevision.js";
 import { canUpdateOrder } from "./orderState.js";
@@ -28,12 +31,23 @@ const customerIdSchema = createIdSchema("Choose a customer");
 const DELIVERY_FIELDS = {
   dueDate: createDateSchema("Due date").nullable().optional(),
   note: createNullableTextSchema("Note", MAX_NOTE_LENGTH).optional(),
+  // Null is the customer's own name or address.
+  shipToName: createNullableTextSchema("Recipient").optional(),
+  shipToAddress: createNullableTextSchema(
+    "Address",
+    MAX_ADDRESS_LENGTH,
+  ).optional(),
 };
 
 /** With no `allocations`, an order holds no stock and has no untraced weight. */
 export const ORDER_DEFAULTS = {
   dueDate: null,
   note: null,
+  shipToName: null,
+  shipToAddress: null,
+  isPaid: false,
+  editedVersion: 1,
+  linesVersion: 1,
   packedAt: null,
   shippedAt: null,
   replacesOrderId: null,
@@ -71,6 +85,7 @@ export const createOrder = {
     customerId: customerIdSchema,
     lines: linesSchema.default([]),
     replacesOrderId: idSchema.optional(),
+    isPaid: z.boolean().optional(),
     ...DELIVERY_FIELDS,
   }),
   read: readDraft,
@@ -104,6 +119,40 @@ export const createOrder = {
   },
 };
 
+/** The last version that can have edited any of `fields`. */
+function getFieldsVersion(order, { customerId, lines, ...deliveryFields }) {
+  if (Object.keys(deliveryFields).length > 0) return order.editedVersion;
+  return customerId || lines ? order.linesVersion : 0;
+}
+
+/** Refuses `changes` that are stale, or that the order's status forbids. */
+function assertEditable(order, changes, baseVersion) {
+  const isAllowed = canUpdateOrder(order, changes);
+  // A fulfillment step edits nothing, so only a stale edit of the lines minds it.
+  const requiredVersion = isAllowed ? order.editedVersion : order.version;
+  assertBaseVersion(order, baseVersion, requiredVersion);
+  assertNotCancelled(order);
+  if (!isAllowed) {
+    throw new Refusal(
+      "order_confirmed",
+      "The customer and lines of a confirmed order cannot be changed",
+    );
+  }
+}
+
+function editOrder(order, { lines, ...fields }, context) {
+  const { records, clientId } = context;
+  const version = order.version + 1;
+  if (fields.customerId) requireRecord(records, "customers", fields.customerId);
+  const changes = {
+    ...fields,
+    ...(lines && buildLines(records, clientId, lines)),
+    editedVersion: version,
+    linesVersion: lines || fields.customerId ? version : order.linesVersion,
+  };
+  return reviseOrder(order, "edited", changes, context);
+}
+
 export const updateOrder = {
   name: "updateOrder",
   method: "PATCH",
@@ -118,31 +167,33 @@ export const updateOrder = {
     lines: linesSchema.optional(),
     ...DELIVERY_FIELDS,
   }),
-  read: readDraft,
+  read: (source, input) =>
+    Promise.all([readDraft(source, input), readEditTimes(source, input.id)]),
+  getLatestTime: getOrderChangeTime,
+  pickBase: pickEditableFields,
   apply(context) {
-    const { records, input } = context;
-    const { id, baseVersion, lines, ...fields } = input;
-    const order = requireRecord(records, "orders", id);
+    const { id, baseVersion, ...editedFields } = context.input;
+    const order = requireRecord(context.records, "orders", id);
     if (baseVersion === undefined) {
       throw new Refusal("invalid_input", "baseVersion is missing");
     }
-    assertBaseVersion(order, baseVersion);
-    assertNotCancelled(order);
-    if (!canUpdateOrder(order, input)) {
-      throw new Refusal(
-        "order_confirmed",
-        "The customer and lines of a confirmed order cannot be changed",
+    const changes = pickOrderChanges(order, editedFields);
+    if (Object.keys(changes).length === 0 && order.status !== "cancelled") {
+      assertBaseVersion(
+        order,
+        baseVersion,
+        getFieldsVersion(order, editedFields),
       );
+      return { records: { orders: [order] } };
     }
-    if (fields.customerId) {
-      requireRecord(records, "customers", fields.customerId);
+    assertEditable(order, changes, baseVersion);
+    if (order.status === "draft") {
+      return { records: { orders: [editOrder(order, changes, context)] } };
     }
-    const changes = {
-      ...fields,
-      ...(lines && buildLines(records, context.clientId, lines)),
-    };
-    const edited = reviseOrder(order, "edited", changes, context);
-    return { records: { orders: [edited] } };
+    // An edit that follows a step has that step's version, however stale it is.
+    const { fields, editTimes } = pickCurrentFields(context, id, changes);
+    const edited = editOrder(order, fields, context);
+    return { records: { orders: [edited], editTimes: [editTimes] } };
   },
   describe: ({ input, records }) => `Edit ${describeOrder(records, input.id)}`,
 };

@@ -5,7 +5,11 @@ import { readForUnpacking, unpackOrder } from "../production/unpacking.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema, timestampSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";
-import { assertNotCancelled, reviseOrder } from "./orderRevision.js";
+import {
+  assertNotCancelled,
+  getOrderChangeTime,
+  reviseOrder,
+} from "./orderRevision.js";
 import {
   FULFILLMENT_STEPS,
   getNextStep,
@@ -24,7 +28,7 @@ export const advanceOrder = {
     from: z.enum(FULFILLMENT_STEPS).optional(),
     at: timestampSchema.optional(),
   }),
-  async read(source, { id, from, at }, batchInputs = []) {
+  async read(source, { id, from, at }, { batchInputs = [] }) {
     const [stored] = await source.load("orders", [id]);
     if ((from ?? stored?.fulfillment) !== "picking") return;
     // An earlier change of the batch may be about to create the order.
@@ -32,10 +36,12 @@ export const advanceOrder = {
       stored ?? batchInputs.find((input) => input.id === id && input.lines);
     if (order) await readForPacking(source, order, at);
   },
+  getLatestTime: getOrderChangeTime,
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
-    if (order.status !== "confirmed") {
+    assertNotCancelled(order);
+    if (order.status === "draft") {
       throw new Refusal("order_not_confirmed", "Confirm the order first");
     }
     const currentIndex = getStepIndex(order.fulfillment);
@@ -72,6 +78,7 @@ export const undoAdvance = {
   op: "action",
   input: z.object({ id: idSchema, undoOf: idSchema }),
   read: readForUnpacking,
+  getLatestTime: getOrderChangeTime,
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -82,7 +89,7 @@ export const undoAdvance = {
     if (latestStep?.clientId !== input.undoOf) {
       throw new Refusal(
         "undo_superseded",
-        "Cannot undo: a teammate has also moved this order",
+        "Cannot undo: this order has moved on since",
       );
     }
     const fulfillment = getPreviousStep(order.fulfillment);

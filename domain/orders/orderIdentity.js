@@ -1,12 +1,8 @@
+import { formatNumber } from "../changes/numbering.js";
 import { deriveId } from "../values/ids.js";
 
-const ORDER_NUMBER_OFFSET = 1000;
-
-/** `takeNumber` returns null on a device: only the server numbers orders. */
-export function takeOrderNumber(takeNumber) {
-  const count = takeNumber("orders");
-  return count === null ? null : `SO-${ORDER_NUMBER_OFFSET + count}`;
-}
+export const takeOrderNumber = (takeNumber) =>
+  formatNumber("orders", takeNumber("orders"));
 
 /** Derived from the id, so an order made offline has a label at once. */
 export function deriveOrderCode(orderId) {

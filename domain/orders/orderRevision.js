@@ -16,8 +16,13 @@ export function reviseOrder(order, event, changes, { actor, at, clientId }) {
   };
 }
 
-export function assertBaseVersion(order, baseVersion) {
-  if (baseVersion !== undefined && baseVersion !== order.version) {
+export const getOrderChangeTime = (records, { id }) =>
+  records.get("orders", id)?.updatedAt;
+
+/** Refuses a change whose author has not seen `requiredVersion` of the order. */
+export function assertBaseVersion(order, baseVersion, requiredVersion) {
+  // A version ahead of the order's is one that a restore has removed.
+  if (baseVersion < requiredVersion || baseVersion > order.version) {
     throw new Refusal(
       "version_conflict",
       "This order was changed on another device. Reload and reapply your change.",

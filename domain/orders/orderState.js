@@ -8,6 +8,9 @@ export const FULFILLMENT_STEPS = [
   "delivered",
 ];
 
+/** The `demandKey` of every order that is awaiting packing. */
+export const OPEN_DEMAND_KEY = "open";
+
 export const getStepIndex = (step) => FULFILLMENT_STEPS.indexOf(step);
 
 export const getNextStep = (step) => FULFILLMENT_STEPS[getStepIndex(step) + 1];

@@ -21,16 +21,16 @@ export function listArchivedProducts(records, { lines }) {
 }
 
 /** Days from taking `order` to its due date or, without one, to its shipment. */
-function countLeadDays({ createdAt, dueDate, shippedAt }, timeZone) {
+function countLeadDays({ createdAt, dueDate, shippedAt }, roastery) {
   const leadDays = countDaysBetween(
-    getZonedDate(createdAt, timeZone),
-    dueDate ?? getZonedDate(shippedAt ?? createdAt, timeZone),
+    getZonedDate(createdAt, roastery),
+    dueDate ?? getZonedDate(shippedAt ?? createdAt, roastery),
   );
   return Math.max(MIN_LEAD_DAYS, leadDays);
 }
 
 /** The `createOrder` fields that repeat `order` at current prices. */
-export function buildRepeatFields(records, order, { today, timeZone }) {
+export function buildRepeatFields(records, order, { today, roastery }) {
   const { customerId, note } = order;
   const lines = order.lines
     .filter(({ productId }) => !records.get("products", productId).isArchived)
@@ -40,6 +40,6 @@ export function buildRepeatFields(records, order, { today, timeZone }) {
       grind,
       unitPrice: getCurrentPrice(records, { customerId, productId }),
     }));
-  const dueDate = shiftDate(today, countLeadDays(order, timeZone));
+  const dueDate = shiftDate(today, countLeadDays(order, roastery));
   return { customerId, lines, dueDate, note };
 }

@@ -1,3 +1,4 @@
+import { pickEditableFields } from "./orderEdits.js";
 import { describeOrder } from "./orderIdentity.js";
 import { isAwaitingShipment } from "./orderState.js";
 
@@ -5,24 +6,13 @@ export const canReplaceOrder = (order) =>
   order.status === "confirmed" && isAwaitingShipment(order);
 
 /** The `createOrder` fields of a draft that copies `order` at its agreed prices. */
-export function buildReplacementFields({
-  id,
-  customerId,
-  lines,
-  dueDate,
-  note,
-}) {
+export function buildReplacementFields(order) {
+  const { lines, ...fields } = pickEditableFields(order);
   return {
-    replacesOrderId: id,
-    customerId,
-    lines: lines.map(({ productId, qty, unitPrice, grind }) => ({
-      productId,
-      qty,
-      unitPrice,
-      grind,
-    })),
-    dueDate,
-    note,
+    ...fields,
+    replacesOrderId: order.id,
+    isPaid: order.isPaid,
+    lines: lines.map((line) => ({ ...line, id: undefined })),
   };
 }
 

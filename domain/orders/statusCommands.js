@@ -7,12 +7,14 @@ import { describeOrder } from "./orderIdentity.js";
 import {
   assertBaseVersion,
   assertNotCancelled,
+  getOrderChangeTime,
   reviseOrder,
 } from "./orderRevision.js";
 import {
   canCancelOrders,
   FULFILLMENT_STEPS,
   hasReachedStep,
+  ORDER_STATUSES,
 } from "./orderState.js";
 import { findReplacementConflict } from "./replacement.js";
 
@@ -28,13 +30,31 @@ function assertCanCancel(actor) {
   }
 }
 
-/** `from` is the fulfillment that the user saw. Cancelling would erase the sale. */
-function assertNotShippedSince(order, from = order.fulfillment) {
-  const wasShipped = hasReachedStep({ fulfillment: from }, "shipped");
-  if (hasReachedStep(order, "shipped") && !wasShipped) {
+/** What has happened to `order` since the user saw it, if that changes the decision. */
+function describeNewState(order, { from = order.fulfillment, fromStatus }) {
+  const isNewStep = (step) =>
+    hasReachedStep(order, step) && !hasReachedStep({ fulfillment: from }, step);
+  if (isNewStep("shipped")) return "shipped";
+  if (isNewStep("packed")) return "packed";
+  return fromStatus === "draft" && order.status === "confirmed"
+    ? "confirmed"
+    : null;
+}
+
+function assertStateUnchanged(order, { records, input }) {
+  const orderName = describeOrder(records, order.id);
+  if (order.replacedByOrderId) {
     throw new Refusal(
-      "order_shipped",
-      "This order has shipped in the meantime, so it was not cancelled",
+      "order_replaced",
+      `Another order has replaced ${orderName}, and that one was not cancelled`,
+    );
+  }
+  const newState =
+    order.status !== "cancelled" && describeNewState(order, input);
+  if (newState) {
+    throw new Refusal(
+      "order_state_changed",
+      `This order was ${newState} in the meantime, so it was not cancelled`,
     );
   }
 }
@@ -70,14 +90,16 @@ export const confirmOrder = {
     const [order] = await source.load("orders", [id]);
     await readForUnpacking(source, { id: order?.replacesOrderId });
   },
+  getLatestTime: getOrderChangeTime,
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
-    assertBaseVersion(order, input.baseVersion);
     assertNotCancelled(order);
-    if (order.status !== "draft") {
-      throw new Refusal("order_confirmed", "This order is already confirmed");
+    if (order.status === "confirmed") {
+      assertBaseVersion(order, input.baseVersion, order.linesVersion);
+      return { records: { orders: [order] } };
     }
+    assertBaseVersion(order, input.baseVersion, order.editedVersion);
     if (order.lines.length === 0) {
       throw new Refusal("order_empty", "An order needs at least one line");
     }
@@ -98,14 +120,24 @@ export const cancelOrder = {
   path: "/orders/:id/cancel",
   entity: "orders",
   op: "action",
-  input: z.object({ id: idSchema, from: z.enum(FULFILLMENT_STEPS).optional() }),
+  input: z.object({
+    id: idSchema,
+    // The fulfillment and the status that the user saw.
+    from: z.enum(FULFILLMENT_STEPS).optional(),
+    fromStatus: z.enum(ORDER_STATUSES).exclude(["cancelled"]).optional(),
+  }),
   read: readForUnpacking,
+  getLatestTime: getOrderChangeTime,
   apply(context) {
     const { records, input, actor } = context;
     const order = requireRecord(records, "orders", input.id);
     assertCanCancel(actor);
+    assertStateUnchanged(order, context);
+    // A teammate has already done what the user asked for.
+    if (input.fromStatus && order.status === "cancelled") {
+      return { records: { orders: [order] } };
+    }
     assertNotCancelled(order);
-    assertNotShippedSince(order, input.from);
     return releaseStock(changeStatus(order, "cancelled", context), context);
   },
   describe: ({ input, records }) =>

@@ -23,7 +23,7 @@ export function listBatchIds(allocations) {
 }
 
 export function getPackingDate({ packedAt }, roastery) {
-  return getZonedDate(packedAt, roastery.timeZone);
+  return getZonedDate(packedAt, roastery);
 }
 
 function mergeAllocations(allocations) {

@@ -1,4 +1,4 @@
-import { Big, isPositive, toKg } from "../values/decimal.js";
+import { Big, isPositive, roundKg } from "../values/decimal.js";
 import { WEIGHT_UNITS } from "../values/weight.js";
 import { calculateGreenKg, getYieldPct } from "./weights.js";
 
@@ -33,7 +33,7 @@ export function calculateChargedKg(
   { weightUnit },
   loadCount = 1,
 ) {
-  if (!isPositive(roastedKg)) return toKg(0);
+  if (!isPositive(roastedKg)) return roundKg(0);
   const { kgPerUnit, decimalPlaces } = WEIGHT_UNITS[weightUnit];
   // Weights are stored in whole grams. Without this tolerance of half the last
   // digit shown, that rounding would turn a charge of 20 lb into 20.1 lb.
@@ -46,7 +46,7 @@ export function calculateChargedKg(
     product.drumLoadKg &&
     chargeKg.gt(product.drumLoadKg) &&
     countLoads(roastedKg, product) <= loadCount;
-  return toKg(
+  return roundKg(
     Big(isPastFullDrum ? product.drumLoadKg : chargeKg).times(loadCount),
   );
 }

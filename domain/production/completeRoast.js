@@ -27,7 +27,7 @@ import { getStockProduct } from "./sharedStock.js";
 
 /** The input's date, or else the planned date unless that is still to come. */
 function chooseRoastDate(input, productionOrder, { at, roastery }) {
-  const today = getZonedDate(at, roastery.timeZone);
+  const today = getZonedDate(at, roastery);
   const plannedDate = productionOrder?.roastDate ?? today;
   return input.roastDate ?? (plannedDate < today ? plannedDate : today);
 }

@@ -2,7 +2,7 @@ import { getStockProductId } from "../products/coffee.js";
 import { getUnitKg } from "../products/units.js";
 import { requireRecord } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { toKg } from "../values/decimal.js";
+import { roundKg } from "../values/decimal.js";
 import { allocateBatch, getPackingDate } from "./allocations.js";
 import {
   getMissingKg,
@@ -23,7 +23,7 @@ import {
 export function listRequirements(records, order) {
   return order.lines.flatMap(({ id, productId, qty }) => {
     const product = requireRecord(records, "products", productId);
-    const kg = toKg(getUnitKg(product.unit).times(qty));
+    const kg = roundKg(getUnitKg(product.unit).times(qty));
     if (!product.isCoffee || kg === "0.000") return [];
     return { lineId: id, productId: getStockProductId(product), kg };
   });

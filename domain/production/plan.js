@@ -1,5 +1,4 @@
-import { isDueBy } from "../orders/orderState.js";
-import { OPEN_DEMAND_KEY } from "../records/indexKeys.js";
+import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { compareStrings, groupBy } from "../values/collections.js";
 import { Big } from "../values/decimal.js";
 import { isFresh } from "./batch.js";

@@ -3,7 +3,7 @@ import { Refusal } from "../changes/Refusal.js";
 import { getEarlierTime, getZonedDate, getZonedNoon } from "../values/dates.js";
 
 export function assertNotInFuture(roastDate, { at, roastery }) {
-  if (roastDate > getZonedDate(at, roastery.timeZone)) {
+  if (roastDate > getZonedDate(at, roastery)) {
     throw createFieldRefusal(
       "invalid_input",
       "roastDate",
@@ -14,15 +14,15 @@ export function assertNotInFuture(roastDate, { at, roastery }) {
 
 export function assertTimeOnDate(roastDate, { input, roastery }) {
   const { roastedAt } = input;
-  if (roastedAt && getZonedDate(roastedAt, roastery.timeZone) !== roastDate) {
+  if (roastedAt && getZonedDate(roastedAt, roastery) !== roastDate) {
     throw new Refusal("invalid_input", "The roast's time must be on its date");
   }
 }
 
 /** The date on which `productionOrder` was started, or null. */
-export function getStartDate(productionOrder, { timeZone }) {
+export function getStartDate(productionOrder, roastery) {
   const startedAt = productionOrder?.startedAt;
-  return startedAt ? getZonedDate(startedAt, timeZone) : null;
+  return startedAt ? getZonedDate(startedAt, roastery) : null;
 }
 
 /**
@@ -43,9 +43,8 @@ export function getRoastTime(
   ) {
     return productionOrder.startedAt;
   }
-  const { timeZone } = roastery;
-  const isBackdated = roastDate && roastDate < getZonedDate(at, timeZone);
-  return isBackdated ? getZonedNoon(roastDate, timeZone) : at;
+  const isBackdated = roastDate && roastDate < getZonedDate(at, roastery);
+  return isBackdated ? getZonedNoon(roastDate, roastery) : at;
 }
 
 /** The `roastedAt` of `batch` after a correction that may change its date or time. */

@@ -8,11 +8,11 @@ const shiftTime = (time, offsetMs) =>
   new Date(Date.parse(time) + offsetMs).toISOString();
 
 /** The `{lot, at}` of each lot of `inputs` that was last counted on `roastDate`, earliest first. */
-export function listCountsOnDate(records, { inputs, roastDate }, { timeZone }) {
+export function listCountsOnDate(records, { inputs, roastDate }, roastery) {
   return [...new Set(inputs.map(({ lotId }) => lotId))]
     .flatMap((lotId) => records.get("lots", lotId) ?? [])
     .map((lot) => ({ lot, at: lot.countTimes.at(-1) }))
-    .filter(({ at }) => at && getZonedDate(at, timeZone) === roastDate)
+    .filter(({ at }) => at && getZonedDate(at, roastery) === roastDate)
     .sort((left, right) => compareStrings(left.at, right.at));
 }
 

@@ -29,7 +29,7 @@ export const startRoast = {
     const productionOrder = resolveProductionOrder(
       overlay,
       { input, roastery },
-      getZonedDate(at, roastery.timeZone),
+      getZonedDate(at, roastery),
     );
     // A refusal would hold back the roast that is queued after this change.
     if (productionOrder.state !== "planned") {

@@ -1,5 +1,11 @@
 import { groupBy } from "../values/collections.js";
-import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
+import {
+  Big,
+  isPositive,
+  roundKg,
+  sumDecimals,
+  toKg,
+} from "../values/decimal.js";
 
 // Less than an ounce, and more than rounding 50 order lines to grams adds up to.
 const MAX_ROUNDING_ERROR_KG = "0.025";
@@ -77,9 +83,9 @@ export const getYieldPct = (product) =>
   Big(100).minus(product.roastLossPct ?? 0);
 
 export function calculateGreenKg(roastedKg, product) {
-  return toKg(Big(roastedKg).times(100).div(getYieldPct(product)));
+  return roundKg(Big(roastedKg).times(100).div(getYieldPct(product)));
 }
 
 export function calculateRoastedKg(greenKg, product) {
-  return toKg(Big(greenKg).times(getYieldPct(product)).div(100));
+  return roundKg(Big(greenKg).times(getYieldPct(product)).div(100));
 }

@@ -2,14 +2,14 @@ import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
-import { Big, sumDecimals } from "../values/decimal.js";
+import { Big, sumDecimals, toKg } from "../values/decimal.js";
 import {
   createDecimalSchema,
   createIdSchema,
   createKgSchema,
   createListSchema,
 } from "../values/schemas.js";
-import { isLooseUnit } from "./units.js";
+import { getUnitKg, isLooseUnit } from "./units.js";
 
 export const MAX_BLEND_LOTS = 20;
 
@@ -67,6 +67,10 @@ export function calculateSharePct(recipe, lotId) {
   return Big(parts).times(100).div(totalParts).round(1).toFixed();
 }
 
+/** The coffee in one unit of `product`, or null if it is not coffee. */
+export const getCoffeeKg = ({ isCoffee, unit }) =>
+  isCoffee ? toKg(getUnitKg(unit)) : null;
+
 export const hasOwnStock = (product) => product.isCoffee && !product.coffeeId;
 
 /** The id of the product whose roasted stock `product` uses. */
@@ -96,8 +100,9 @@ function assertValidLink(records, { id, coffeeId }) {
   }
 }
 
-function assertNoRecipeOrPacks(records, { id, recipe }) {
-  if (recipe.length > 0) {
+// A product that is marked "not coffee" keeps its recipe, in case that was a mistake.
+function assertNoRecipeOrPacks(records, { id, recipe, isCoffee }) {
+  if (isCoffee && recipe.length > 0) {
     throw createFieldRefusal(
       "invalid_coffee",
       "unit",

@@ -1,9 +1,9 @@
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
-import { OPEN_DEMAND_KEY } from "../records/indexKeys.js";
+import { OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { getUnitKg, isLooseUnit } from "./units.js";
 
 const hasWeightChanged = (product, previous) =>
-  previous?.isCoffee && !getUnitKg(product.unit).eq(getUnitKg(previous.unit));
+  previous && !getUnitKg(product.unit).eq(getUnitKg(previous.unit));
 
 export async function readForPackSizeChange(source, product, previous) {
   if (hasWeightChanged(product, previous)) {
@@ -36,7 +36,7 @@ function findUnitConflict(records, { id, unit }, previous) {
   return null;
 }
 
-/** Order lines take their weight from the product, so past sales would change with it. */
+/** Packed orders show the size of their products, so it must stay what was sent. */
 export function assertPackSizeChangeAllowed(records, product, previous) {
   if (!hasWeightChanged(product, previous)) return;
   const conflict = findUnitConflict(records, product, previous);

@@ -1,9 +1,10 @@
-import { listIndexKeys } from "./indexKeys.js";
-import { RECORD_KINDS } from "./kinds.js";
+import { getIndexKey, listIndexKeys } from "./indexKeys.js";
+import { STORED_KINDS } from "./kinds.js";
 import { RecordIndex } from "./RecordIndex.js";
+import { SortedIndex } from "./SortedIndex.js";
 
 const createMapsByKind = () =>
-  Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()]));
+  Object.fromEntries(STORED_KINDS.map((kind) => [kind, new Map()]));
 
 /**
  * Records in memory, by kind and id. With a `base` it is an overlay: reads fall
@@ -47,6 +48,26 @@ export class RecordSet {
       .concat(this.#getIndex(kind, keyName).get(key));
   }
 
+  /**
+   * Yields the records whose unique key is in `range`, `{from, before}`, in key
+   * order. The set must not change until the iteration ends.
+   */
+  *iterateRange(kind, keyName, range) {
+    const index = this.#getSortedIndex(kind, keyName);
+    const ownRecords = index.iterate(range);
+    let own = ownRecords.next().value;
+    for (const record of this.base?.iterateRange(kind, keyName, range) ?? []) {
+      if (this.entries[kind].has(record.id)) continue;
+      while (own && index.getKey(own) < index.getKey(record)) {
+        yield own;
+        own = ownRecords.next().value;
+      }
+      yield record;
+    }
+    if (own) yield own;
+    yield* ownRecords;
+  }
+
   put(kind, record) {
     this.#reindex(kind, record.id, record);
     this.entries[kind].set(record.id, record);
@@ -71,7 +92,7 @@ export class RecordSet {
   /** This set's own entries, without those of its base. */
   toDelta() {
     const delta = { records: {}, removed: {} };
-    for (const kind of RECORD_KINDS) {
+    for (const kind of STORED_KINDS) {
       for (const [id, entry] of this.entries[kind]) {
         if (entry) (delta.records[kind] ??= []).push(entry);
         else (delta.removed[kind] ??= []).push(id);
@@ -90,6 +111,16 @@ export class RecordSet {
       this.indexes[kind].set(keyName, index);
     }
     return this.indexes[kind].get(keyName);
+  }
+
+  #getSortedIndex(kind, keyName) {
+    const indexName = `sorted:${keyName}`;
+    if (!this.indexes[kind].has(indexName)) {
+      const getKey = (record) => getIndexKey(kind, keyName, record);
+      const records = [...this.entries[kind].values()].filter(Boolean);
+      this.indexes[kind].set(indexName, new SortedIndex(getKey, records));
+    }
+    return this.indexes[kind].get(indexName);
   }
 
   #reindex(kind, id, record) {

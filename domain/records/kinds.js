@@ -1,18 +1,63 @@
-/** Every synced record kind, with the noun that user-facing messages use. */
-export const RECORD_NOUNS = {
-  roasteries: "roastery",
-  users: "team member",
-  customers: "customer",
-  interactions: "interaction",
-  products: "product",
-  customerPrices: "customer price",
-  orders: "order",
-  lots: "lot",
-  adjustments: "adjustment",
-  productionOrders: "production order",
-  roastedStock: "batch",
-  cuppings: "cupping",
-  analyses: "analysis",
+import { CUSTOMER_KINDS } from "../customers/kinds.js";
+import { INVENTORY_KINDS } from "../inventory/kinds.js";
+import { ORDER_KINDS } from "../orders/kinds.js";
+import { PRODUCTION_KINDS } from "../production/kinds.js";
+import { PRODUCT_KINDS } from "../products/kinds.js";
+import { QUALITY_KINDS } from "../quality/kinds.js";
+import { TEAM_KINDS } from "../team/kinds.js";
+import { compareIds } from "./comparators.js";
+
+/**
+ * Raised by a release that adds a kind or a field. A device whose cache has a
+ * lower version downloads every record again.
+ */
+export const SCHEMA_VERSION = 2;
+
+/**
+ * The description of every kind of record. Each one has:
+ *
+ * - `noun`: what user-facing messages call it
+ * - `audience`: "user" if screens and exports show it, "device" if only commands
+ *   read it there, or "server" if it does not sync
+ * - `compare(left, right)`: the order in which lists show it
+ *
+ * and may have:
+ *
+ * - `computedKeys`: lookup keys by name. The server stores each one in an indexed
+ *   column, so a lookup rule is never repeated in SQL. A null key is not indexed.
+ *   A device keeps a record while its `retentionKey` is at or after the cutoff
+ * - `multiEntryKeys`: keys of which a record has several. They have no column,
+ *   and the server loads at most one record for each
+ * - `childTables`: the `[table, parentColumn]` of each array field that has rows
+ * - `hasRoasteryId`: whether its records show their `roasteryId`
+ * - `upgradeRecord(record)`: adds the fields that an older cache lacks
+ */
+export const KINDS = {
+  ...TEAM_KINDS,
+  ...CUSTOMER_KINDS,
+  ...PRODUCT_KINDS,
+  ...ORDER_KINDS,
+  ...INVENTORY_KINDS,
+  ...PRODUCTION_KINDS,
+  ...QUALITY_KINDS,
+  editTimes: { noun: "edit time", audience: "device", compare: compareIds },
 };
 
-export const RECORD_KINDS = Object.keys(RECORD_NOUNS);
+const listKinds = (...audiences) =>
+  Object.keys(KINDS).filter((kind) => audiences.includes(KINDS[kind].audience));
+
+export const RECORD_KINDS = listKinds("user");
+
+export const SYNCED_KINDS = listKinds("user", "device");
+
+export const STORED_KINDS = Object.keys(KINDS);
+
+export const RECORD_NOUNS = Object.fromEntries(
+  RECORD_KINDS.map((kind) => [kind, KINDS[kind].noun]),
+);
+
+/** The id makes the order of a kind's lists a total one. */
+export function getComparator(kind) {
+  const { compare } = KINDS[kind];
+  return (left, right) => compare(left, right) || compareIds(left, right);
+}

@@ -1,12 +1,18 @@
 import { z } from "zod";
 import { normalizeCode } from "../codes/normalizeCode.js";
 import { idSchema } from "../values/schemas.js";
+import {
+  getLatestEditTime,
+  pickCurrentFields,
+  readEditTimes,
+} from "./editTimes.js";
 import { assertUniqueCode, assertUnusedId, requireRecord } from "./guards.js";
 import { RECORD_NOUNS } from "./kinds.js";
 
 /**
  * Defines the POST and PATCH commands of a record that is edited field by field.
- * PATCH carries only changed fields, so edits to different fields merge.
+ * PATCH carries only changed fields, so edits to different fields merge. Of two
+ * edits to one field, the one that was made later wins.
  *
  * - `fields`: schemas of the editable fields
  * - `createOnlyFields`: schemas of fields that PATCH refuses
@@ -34,18 +40,29 @@ export function defineRecordCommands({
       const key = normalizeCode(input[codeField]);
       await source.loadBy(kind, `${codeField}Key`, [key]);
     }
-    await readReferences(
-      source,
-      { ...defaults, ...previous, ...input },
-      previous,
-    );
+    // A later edit may keep any of the stored references in force.
+    await Promise.all([
+      readReferences(source, { ...defaults, ...previous, ...input }, previous),
+      previous && readReferences(source, previous, previous),
+    ]);
   }
 
-  function saveRecord(context, previous) {
+  function buildRecord(context, previous) {
     const { records, input } = context;
     if (input[codeField]) assertUniqueCode(records, kind, codeField, input);
     const merged = { ...defaults, ...previous, ...input };
-    return { records: { [kind]: [finalizeRecord(merged, context, previous)] } };
+    return finalizeRecord(merged, context, previous);
+  }
+
+  function applyUpdate(context) {
+    const { id, ...editedFields } = context.input;
+    const previous = requireRecord(context.records, kind, id);
+    const { fields, editTimes } = pickCurrentFields(context, id, editedFields);
+    const record = buildRecord(
+      { ...context, input: { id, ...fields } },
+      previous,
+    );
+    return { records: { [kind]: [record], editTimes: [editTimes] } };
   }
 
   function describeChange(verb, { input, records }) {
@@ -78,7 +95,7 @@ export function defineRecordCommands({
       read,
       apply(context) {
         assertUnusedId(context.records, kind, context.input.id);
-        return saveRecord(context, undefined);
+        return { records: { [kind]: [buildRecord(context, undefined)] } };
       },
       describe: (context) => describeChange("Add", context),
     },
@@ -92,11 +109,10 @@ export function defineRecordCommands({
         .object({ ...fields, ...Object.fromEntries(readOnlyFields) })
         .partial()
         .extend({ id: idSchema }),
-      read,
-      apply(context) {
-        const previous = requireRecord(context.records, kind, context.input.id);
-        return saveRecord(context, previous);
-      },
+      read: (source, input) =>
+        Promise.all([read(source, input), readEditTimes(source, input.id)]),
+      getLatestTime: (records, { id }) => getLatestEditTime(records, id),
+      apply: applyUpdate,
       describe: (context) => describeChange("Edit", context),
     },
   };

@@ -1,5 +1,12 @@
 import { z } from "zod";
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import {
+  getLatestEditTime,
+  pickCurrentFields,
+  readEditTimes,
+} from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
+import { hasRecords, readFirstRecord } from "../records/hasRecords.js";
 import { isTimeZone } from "../values/dates.js";
 import {
   createIntegerSchema,
@@ -31,6 +38,29 @@ export const DEFAULT_ROASTERY_SETTINGS = {
   freshnessDays: 21,
 };
 
+/** The kinds whose timestamps are shown and reported by day. */
+const TIMED_KINDS = ["orders", "adjustments", "interactions", "roastedStock"];
+
+function assertCurrencyChangeAllowed(records, previous, { currency }) {
+  if (currency !== previous.currency && hasRecords(records, "orders")) {
+    throw createFieldRefusal(
+      "currency_in_use",
+      "currency",
+      `Your orders are in ${previous.currency}, so the currency cannot change`,
+    );
+  }
+}
+
+function listPastTimeZones({ records, at }, previous, { timeZone }) {
+  const { pastTimeZones } = previous;
+  const affectsPast =
+    timeZone !== previous.timeZone &&
+    TIMED_KINDS.some((kind) => hasRecords(records, kind));
+  return affectsPast
+    ? [...pastTimeZones, { timeZone: previous.timeZone, until: at }]
+    : pastTimeZones;
+}
+
 export const updateRoastery = {
   name: "updateRoastery",
   method: "PATCH",
@@ -38,11 +68,23 @@ export const updateRoastery = {
   entity: "roasteries",
   op: "update",
   input: roasterySettingsSchema.partial().extend({ id: idSchema }),
-  read: (source, { id }) => source.load("roasteries", [id]),
-  apply({ records, input, actor }) {
-    const roastery = requireRecord(records, "roasteries", input.id);
+  read: (source, { id }) =>
+    Promise.all([
+      source.load("roasteries", [id]),
+      readEditTimes(source, id),
+      ...TIMED_KINDS.map((kind) => readFirstRecord(source, kind)),
+    ]),
+  getLatestTime: (records, { id }) => getLatestEditTime(records, id),
+  apply(context) {
+    const { records, input, actor } = context;
+    const { id, ...editedFields } = input;
+    const previous = requireRecord(records, "roasteries", id);
     assertAdmin(actor);
-    return { records: { roasteries: [{ ...roastery, ...input }] } };
+    const { fields, editTimes } = pickCurrentFields(context, id, editedFields);
+    const roastery = { ...previous, ...fields };
+    assertCurrencyChangeAllowed(records, previous, roastery);
+    roastery.pastTimeZones = listPastTimeZones(context, previous, roastery);
+    return { records: { roasteries: [roastery], editTimes: [editTimes] } };
   },
   describe: () => "Change the roastery's settings",
 };

@@ -33,7 +33,7 @@ function createMoneyFormatter(languageTag, currency) {
 
 /** Formatters for a reader in `languageTag`, in the roastery's units and zone. */
 export function createFormat({ roastery, languageTag, today }) {
-  const { currency, timeZone, weightUnit } = roastery;
+  const { currency, weightUnit } = roastery;
   const numberFormat = new Intl.NumberFormat(languageTag, {
     maximumFractionDigits: 4,
   });
@@ -72,11 +72,11 @@ export function createFormat({ roastery, languageTag, today }) {
     formatCalendarDate,
     formatDate,
     formatTimestampDate: (timestamp) =>
-      formatDate(getZonedDate(timestamp, timeZone)),
+      formatDate(getZonedDate(timestamp, roastery)),
 
     /** The time alone for today, and otherwise the day and the time. */
     formatTimestamp(timestamp) {
-      const { date, time } = getZonedParts(timestamp, timeZone);
+      const { date, time } = getZonedParts(timestamp, roastery);
       return date === today ? time : `${formatCalendarDate(date)} ${time}`;
     },
   };

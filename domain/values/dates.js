@@ -4,8 +4,12 @@ import { parseISO } from "date-fns/parseISO";
 
 // A "date" is a YYYY-MM-DD string and has no time zone.
 // A "timestamp" is an ISO 8601 string in UTC with milliseconds.
+// A "calendar" is a roastery, or its `{timeZone, pastTimeZones}`.
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Sorts after every date and timestamp. */
+export const END_OF_TIME = "9999-12-31";
 
 const formattersByTimeZone = new Map();
 
@@ -25,8 +29,13 @@ function getFormatter(timeZone) {
   return formattersByTimeZone.get(timeZone);
 }
 
-/** The `{date, time}` that clocks in `timeZone` show at `timestamp`. */
-export function getZonedParts(timestamp, timeZone) {
+/** The zone in force at `timestamp`, so that a new setting moves no past event. */
+function getTimeZoneAt(timestamp, { timeZone, pastTimeZones = [] }) {
+  const isInForce = ({ until }) => new Date(timestamp) < new Date(until);
+  return pastTimeZones.find(isInForce)?.timeZone ?? timeZone;
+}
+
+function getClockParts(timestamp, timeZone) {
   const parts = getFormatter(timeZone).formatToParts(new Date(timestamp));
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
@@ -36,23 +45,28 @@ export function getZonedParts(timestamp, timeZone) {
   return { date: `${year}-${month}-${day}`, time };
 }
 
-export function getZonedDate(timestamp, timeZone) {
-  return getZonedParts(timestamp, timeZone).date;
+/** The `{date, time}` that the roastery's clocks showed at `timestamp`. */
+export function getZonedParts(timestamp, calendar) {
+  return getClockParts(timestamp, getTimeZoneAt(timestamp, calendar));
+}
+
+export function getZonedDate(timestamp, calendar) {
+  return getZonedParts(timestamp, calendar).date;
 }
 
 // @date-fns/tz needs timeZoneName "longOffset", which Hermes lacks.
-function getOffsetMs(timeMs, timeZone) {
-  const { date, time } = getZonedParts(timeMs, timeZone);
+function getOffsetMs(timeMs, calendar) {
+  const { date, time } = getZonedParts(timeMs, calendar);
   return Date.parse(`${date}T${time}:00Z`) - timeMs;
 }
 
 /** A `getZonedDate` for many timestamps, which calls Intl about once for each day. */
-export function createZonedDateGetter(timeZone) {
+export function createZonedDateGetter(calendar) {
   const offsetsByMidnight = new Map();
 
   function getCachedOffsetMs(midnightMs) {
     if (!offsetsByMidnight.has(midnightMs)) {
-      offsetsByMidnight.set(midnightMs, getOffsetMs(midnightMs, timeZone));
+      offsetsByMidnight.set(midnightMs, getOffsetMs(midnightMs, calendar));
     }
     return offsetsByMidnight.get(midnightMs);
   }
@@ -64,16 +78,16 @@ export function createZonedDateGetter(timeZone) {
       offsetMs === getCachedOffsetMs(midnightMs + DAY_MS);
     return isOffsetConstant
       ? new Date(Date.parse(timestamp) + offsetMs).toISOString().slice(0, 10)
-      : getZonedDate(timestamp, timeZone);
+      : getZonedDate(timestamp, calendar);
   };
 }
 
-/** The timestamp of noon on `date` in `timeZone`, for an event known only by day. */
-export function getZonedNoon(date, timeZone) {
+/** The timestamp of noon on `date`, for an event known only by day. */
+export function getZonedNoon(date, calendar) {
   const utcNoonMs = Date.parse(`${date}T12:00:00Z`);
   // The offset can change between UTC noon and local noon.
-  const estimateMs = utcNoonMs - getOffsetMs(utcNoonMs, timeZone);
-  return new Date(utcNoonMs - getOffsetMs(estimateMs, timeZone)).toISOString();
+  const estimateMs = utcNoonMs - getOffsetMs(utcNoonMs, calendar);
+  return new Date(utcNoonMs - getOffsetMs(estimateMs, calendar)).toISOString();
 }
 
 /** Local midnight of `date`, for date pickers and date-fns. */
@@ -107,3 +121,16 @@ export function isTimeZone(name) {
 }
 
 export const getEarlierTime = (left, right) => (left < right ? left : right);
+
+/** The latest of `timestamps` that is not null, or null. */
+export const findLatestTime = (timestamps) =>
+  timestamps.filter(Boolean).sort().at(-1) ?? null;
+
+export const shiftTime = (timestamp, offsetMs) =>
+  new Date(Date.parse(timestamp) + offsetMs).toISOString();
+
+/** `timestamp`, or 1 ms after `earlierTime` if it is not after that. */
+export const getTimeAfter = (earlierTime, timestamp) =>
+  earlierTime && earlierTime >= timestamp
+    ? shiftTime(earlierTime, 1)
+    : timestamp;

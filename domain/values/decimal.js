@@ -4,7 +4,14 @@ import Big from "big.js";
 
 export { Big };
 
-export const toKg = (value) => Big(value).round(3).toFixed(3);
+/** The exact weight, with at least 3 decimals. */
+export function toKg(value) {
+  const kg = Big(value);
+  return kg.round(3).eq(kg) ? kg.toFixed(3) : kg.toFixed();
+}
+
+/** To whole grams, for a quotient or an estimate. */
+export const roundKg = (value) => toKg(Big(value).round(3));
 
 export const toMoney = (value) => Big(value).round(2).toFixed(2);
 

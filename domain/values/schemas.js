@@ -1,6 +1,12 @@
 import { z } from "zod";
-import { MAX_NAME_LENGTH, MAX_STOCK_KG, MAX_UNIT_PRICE } from "../limits.js";
-import { Big, isDecimal, toKg, toUnitPrice } from "./decimal.js";
+import {
+  MAX_AMOUNT,
+  MAX_KG_DECIMALS,
+  MAX_NAME_LENGTH,
+  MAX_STOCK_KG,
+  MAX_UNIT_PRICE,
+} from "../limits.js";
+import { Big, isDecimal, toKg, toMoney, toUnitPrice } from "./decimal.js";
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const isStorableText = (text) =>
@@ -109,11 +115,16 @@ export function createIntegerSchema(label, { min, max }) {
 }
 
 export function createKgSchema(label, { min = 0, max = MAX_STOCK_KG } = {}) {
-  const options = { min, max, decimalPlaces: 3, unit: "kg" };
+  const options = { min, max, decimalPlaces: MAX_KG_DECIMALS, unit: "kg" };
   return createDecimalSchema(label, options).transform(toKg);
 }
 
 export function createPriceSchema(label) {
   const options = { min: 0, max: MAX_UNIT_PRICE, decimalPlaces: 4 };
   return createDecimalSchema(label, options).transform(toUnitPrice);
+}
+
+export function createMoneySchema(label) {
+  const options = { min: 0, max: MAX_AMOUNT, decimalPlaces: 2 };
+  return createDecimalSchema(label, options).transform(toMoney);
 }

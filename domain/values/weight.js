@@ -1,4 +1,4 @@
-import { Big, isPositive, toKg } from "./decimal.js";
+import { Big, isPositive, roundKg } from "./decimal.js";
 
 export const WEIGHT_UNITS = {
   kg: { kgPerUnit: "1", decimalPlaces: 3 },
@@ -7,7 +7,7 @@ export const WEIGHT_UNITS = {
 };
 
 export function convertToKg(amount, unit) {
-  return toKg(Big(amount).times(WEIGHT_UNITS[unit].kgPerUnit));
+  return roundKg(Big(amount).times(WEIGHT_UNITS[unit].kgPerUnit));
 }
 
 export function convertFromKg(kg, unit) {
@@ -22,7 +22,7 @@ export function convertFromKg(kg, unit) {
 export function convertTypedWeight(amount, unit, stockKg = 0) {
   const isWholeStock = Big(amount).abs().eq(convertFromKg(stockKg, unit));
   return isWholeStock
-    ? toKg(Big(stockKg).times(Big(amount).cmp(0)))
+    ? roundKg(Big(stockKg).times(Big(amount).cmp(0)))
     : convertToKg(amount, unit);
 }
 
@@ -30,7 +30,7 @@ export function convertTypedWeight(amount, unit, stockKg = 0) {
 export function restoreExactKg(kg, unit) {
   const { kgPerUnit } = WEIGHT_UNITS[unit];
   const exactKg = Big(kg).div(kgPerUnit).round().times(kgPerUnit);
-  return Big(kg).eq(toKg(exactKg)) ? exactKg : Big(kg);
+  return Big(kg).eq(roundKg(exactKg)) ? exactKg : Big(kg);
 }
 
 /** A limit in `unit`. `roundingMode` rounds it towards the accepted side. */

@@ -34,7 +34,7 @@ export default function InteractionSheet({
   onClose,
 }) {
   const { getServerTime } = useEngine();
-  const { timeZone } = useRoastery();
+  const roastery = useRoastery();
   const { today } = useFormat();
   const {
     type = "call",
@@ -43,11 +43,11 @@ export default function InteractionSheet({
   } = failedChange?.payload ?? {};
   const form = useCommandForm({
     command: logInteraction,
-    defaultValues: { type, note, date: getZonedDate(occurredAt, timeZone) },
+    defaultValues: { type, note, date: getZonedDate(occurredAt, roastery) },
     toFields: ({ date, ...values }) => ({
       ...values,
       customerId,
-      occurredAt: getOccurredAt(date, { now: getServerTime(), timeZone }),
+      occurredAt: getOccurredAt(date, { now: getServerTime(), roastery }),
     }),
     failedChange,
     onSaved: onClose,

@@ -12,15 +12,15 @@ import { useRoastery } from "../../hooks/useWorkspace.js";
 export function useLateCustomers(customers) {
   const orders = useRecords("orders");
   const { today } = useFormat();
-  const { timeZone } = useRoastery();
+  const roastery = useRoastery();
   const { data, isPending, refetch } = useOlderOrderTimes();
   const lateCustomers = useMemo(
     () =>
       listLateCustomers(
         { customers, orders, olderOrderTimes: data?.orderTimes },
-        { today, timeZone },
+        { today, roastery },
       ),
-    [customers, orders, data, today, timeZone],
+    [customers, orders, data, today, roastery],
   );
   return {
     lateCustomers,

@@ -9,8 +9,8 @@ import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
 
 export function useCachedPeriod() {
   const { today } = useFormat();
-  const { timeZone } = useRoastery();
-  return useMemo(() => getCachedPeriod(today, timeZone), [today, timeZone]);
+  const roastery = useRoastery();
+  return useMemo(() => getCachedPeriod(today, roastery), [today, roastery]);
 }
 
 /** How long the lot lasts, as `{label, duration}`, or null if it is empty or unused. */

@@ -1,4 +1,3 @@
-import { isEqualLine } from "@drumside/domain/orders/orderLines.js";
 import { StyleSheet, View } from "react-native";
 import DetailList from "../../components/DetailList.js";
 import Pill from "../../components/Pill.js";
@@ -15,7 +14,7 @@ export default function OrderVersionCard({ title, order, otherOrder }) {
   const dueText = order.dueDate ? formatDate(order.dueDate) : "None";
 
   function renderMark(line) {
-    if (otherOrder.lines.some((other) => isEqualLine(line, other))) return null;
+    if (otherOrder.lines.some((other) => line.id === other.id)) return null;
     return (
       <Row style={styles.mark}>
         <Pill {...statuses.record.differs} />

@@ -108,6 +108,7 @@ export async function createRoastery(database, settings, { email, name }) {
       ...settings,
     }),
     id: roasteryId,
+    pastTimeZones: [],
     seq: 0,
   };
   const admin = {

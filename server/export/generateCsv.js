@@ -62,10 +62,9 @@ export async function* generateCsv({ db, tables }, roasteryId, kind) {
   );
   const createSource = () =>
     createRecordSource({ db, tables: referenceTables }, roasteryId);
-  const [{ currency, timeZone }] = await createSource().load("roasteries", [
-    roasteryId,
-  ]);
-  const getDate = createZonedDateGetter(timeZone);
+  const [roastery] = await createSource().load("roasteries", [roasteryId]);
+  const { currency } = roastery;
+  const getDate = createZonedDateGetter(roastery);
   yield formatCsvFile([fields.map(getHeader)]);
 
   for await (const records of readRecordPages(

@@ -17,7 +17,7 @@ async function createContext(database, request, onProgress) {
   const [roastery] = await source.load("roasteries", [roasteryId]);
   const [user] = await source.load("users", [userId]);
   const now = new Date().toISOString();
-  const today = getZonedDate(now, roastery.timeZone);
+  const today = getZonedDate(now, roastery);
   return {
     ...request,
     ...IMPORT_DEFINITIONS[request.kind],

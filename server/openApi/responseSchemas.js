@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { z } from "zod";
 
@@ -7,7 +7,7 @@ const seqSchema = z.int().nonnegative();
 const recordSchema = z.looseObject({ id: idSchema, seq: seqSchema });
 
 const createListsByKindSchema = (itemSchema) =>
-  z.partialRecord(z.enum(RECORD_KINDS), z.array(itemSchema));
+  z.partialRecord(z.enum(SYNCED_KINDS), z.array(itemSchema));
 
 const recordsSchema = createListsByKindSchema(recordSchema);
 const removedSchema = createListsByKindSchema(idSchema);
@@ -31,6 +31,7 @@ export const readResultSchema = z.looseObject({ records: recordsSchema });
 export const changeResultSchema = z.object({
   clientId: idSchema,
   seq: seqSchema,
+  baseVersion: z.int().optional().describe("The version that it built on"),
   records: recordsSchema,
   removed: removedSchema.optional(),
 });
@@ -49,6 +50,7 @@ export const pageSchema = z.object({
   more: z.boolean().describe("Call /sync again with this cursor"),
   reset: z.boolean().describe("The cursor was unknown: replace all records"),
   seq: seqSchema.optional(),
+  schemaVersion: z.int().describe("Rises when a release adds kinds or fields"),
   serverTime: z.iso.datetime(),
   records: recordsSchema,
   removed: removedSchema,

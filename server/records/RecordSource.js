@@ -1,17 +1,23 @@
+import { getIndexKey } from "@drumside/domain/records/indexKeys.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import DataLoader from "dataloader";
+import { RangeLoader } from "./RangeLoader.js";
 
 /**
  * An overlay on records that are loaded on request, batched and cached.
- * `fetchRecords(kind, keyName, keys)` resolves to the matching stored records.
+ * `fetchRecords(kind, keyName, keys)` resolves to the matching stored records, and
+ * `fetchRange(kind, keyName, {from, before, limit})` to the first ones of a range.
  */
 export class RecordSource extends RecordSet {
   #fetchRecords;
+  #fetchRange;
   #loaders = new Map();
+  #rangeLoaders = new Map();
 
-  constructor(fetchRecords) {
+  constructor(fetchRecords, fetchRange) {
     super(new RecordSet());
     this.#fetchRecords = fetchRecords;
+    this.#fetchRange = fetchRange;
   }
 
   /** Loads records by id and returns those that exist. Skips null ids. */
@@ -24,6 +30,29 @@ export class RecordSource extends RecordSet {
   async loadBy(kind, keyName, keys) {
     const loadedKeys = await this.#loadKeys(kind, keyName, keys);
     return loadedKeys.flatMap((key) => this.findBy(kind, keyName, key));
+  }
+
+  /** Yields what `iterateRange` does, and loads only as far as it is iterated. */
+  async *loadRange(kind, keyName, { from, before }) {
+    const loader = this.#getRangeLoader(kind, keyName);
+    for (let start = from; start < before;) {
+      const end = await loader.loadPage({ from: start, before });
+      const page = { from: start, before: end };
+      yield* [...super.iterateRange(kind, keyName, page)];
+      start = end;
+    }
+  }
+
+  *iterateRange(kind, keyName, { from, before }) {
+    const loader = this.#getRangeLoader(kind, keyName);
+    for (let start = from; start < before;) {
+      const end = loader.findLoadedEnd({ from: start, before });
+      if (end === start) {
+        throw new Error(`${kind} was read past its loaded ${keyName} ${start}`);
+      }
+      yield* super.iterateRange(kind, keyName, { from: start, before: end });
+      start = end;
+    }
   }
 
   get(kind, id) {
@@ -56,15 +85,32 @@ export class RecordSource extends RecordSet {
     if (!this.#loaders.has(loaderName)) {
       const loadedKeys = new Set();
       const loader = new DataLoader(async (keys) => {
-        for (const record of await this.#fetchRecords(kind, keyName, keys)) {
-          if (!this.base.get(kind, record.id)) this.base.put(kind, record);
-        }
+        this.#addStored(kind, await this.#fetchRecords(kind, keyName, keys));
         for (const key of keys) loadedKeys.add(key);
         return keys;
       });
       this.#loaders.set(loaderName, { loader, loadedKeys });
     }
     return this.#loaders.get(loaderName);
+  }
+
+  #getRangeLoader(kind, keyName) {
+    const loaderName = `${kind}.${keyName}`;
+    if (!this.#rangeLoaders.has(loaderName)) {
+      const loader = new RangeLoader(async (range) => {
+        const records = await this.#fetchRange(kind, keyName, range);
+        this.#addStored(kind, records);
+        return records.map((record) => getIndexKey(kind, keyName, record));
+      });
+      this.#rangeLoaders.set(loaderName, loader);
+    }
+    return this.#rangeLoaders.get(loaderName);
+  }
+
+  #addStored(kind, records) {
+    for (const record of records) {
+      if (!this.base.get(kind, record.id)) this.base.put(kind, record);
+    }
   }
 
   // Without this check, a read that `read` omits would look like "not found".

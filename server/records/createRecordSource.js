@@ -1,6 +1,6 @@
 import { createBatchedSelect } from "../database/batchedStatements.js";
 import { RecordSource } from "./RecordSource.js";
-import { buildSelectByKey } from "./selectRecords.js";
+import { buildSelectByKey, buildSelectRange } from "./selectRecords.js";
 
 /**
  * A RecordSource on one roastery's rows. `db` may be a transaction, and
@@ -8,7 +8,10 @@ import { buildSelectByKey } from "./selectRecords.js";
  */
 export function createRecordSource(database, roasteryId) {
   const { db, tables, selectRows = createBatchedSelect(db) } = database;
-  return new RecordSource((kind, keyName, keys) =>
-    selectRows(buildSelectByKey(tables[kind], roasteryId, keyName, keys)),
+  return new RecordSource(
+    (kind, keyName, keys) =>
+      selectRows(buildSelectByKey(tables[kind], roasteryId, keyName, keys)),
+    (kind, keyName, range) =>
+      selectRows(buildSelectRange(tables[kind], roasteryId, keyName, range)),
   );
 }

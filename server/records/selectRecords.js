@@ -59,7 +59,7 @@ export async function selectRecords(
   return rows.map((row) => JSON.parse(row.json));
 }
 
-/** A query for the first packed order of each product. */
+/** A query for the first order in which each product was packed as coffee. */
 function buildSelectByPackedProduct(table, roasteryId, productIds) {
   return sql`
     select ${renderRecordFields(table)} from orders record
@@ -68,6 +68,7 @@ function buildSelectByPackedProduct(table, roasteryId, productIds) {
       from order_lines line
       join orders on orders.roastery_id = ${roasteryId} and orders.id = order_id
       where line.roastery_id = ${roasteryId} and packed_at is not null
+        and unit_kg is not null
         and product_id = any(${productIds}::uuid[])
       order by product_id, packed_at
     )
@@ -77,16 +78,28 @@ function buildSelectByPackedProduct(table, roasteryId, productIds) {
 // A multi-entry key has no column, so each has a query of its own.
 const MULTI_ENTRY_QUERIES = { packedProductId: buildSelectByPackedProduct };
 
+const findColumn = ({ columns, keyColumns }, keyName) =>
+  [...columns, ...keyColumns].find(({ field }) => field === keyName);
+
 /** A query for the records whose field or computed key `keyName` is in `keys`. */
 export function buildSelectByKey(table, roasteryId, keyName, keys) {
   const buildQuery = MULTI_ENTRY_QUERIES[keyName];
   if (buildQuery) return buildQuery(table, roasteryId, keys);
-  const column = [...table.columns, ...table.keyColumns].find(
-    ({ field }) => field === keyName,
-  );
+  const column = findColumn(table, keyName);
   return sql`
     select ${renderRecordFields(table)}
     from ${buildKeyLookup(table.name, roasteryId, column, keys)}
+  `;
+}
+
+/** A query for the first records of `range`. A text key needs the "C" collation. */
+export function buildSelectRange(table, roasteryId, keyName, range) {
+  const key = sql.raw(`record.${findColumn(table, keyName).name}`);
+  return sql`
+    select ${renderRecordFields(table)} from ${sql.raw(table.name)} record
+    where roastery_id = ${roasteryId}
+      and ${key} >= ${range.from} and ${key} < ${range.before}
+    order by ${key} limit ${sql.lit(range.limit)}
   `;
 }
 

@@ -10,10 +10,10 @@ import { sql } from "kysely";
  * The boundaries are not computed with `at time zone`, because PostgreSQL reads
  * some zone names differently from Intl: its "CET" has no daylight saving time.
  */
-export function createTimeline(period, timeZone) {
-  const buckets = listBuckets(period, getZonedDate(Date.now(), timeZone));
+export function createTimeline(period, roastery) {
+  const buckets = listBuckets(period, getZonedDate(Date.now(), roastery));
   const dates = [...buckets.map(({ from }) => from), shiftDate(period.to, 1)];
-  const timestamps = dates.map((date) => getDayStart(date, timeZone));
+  const timestamps = dates.map((date) => getDayStart(date, roastery));
   return {
     buckets,
     startsAt: timestamps[0],

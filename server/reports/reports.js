@@ -72,18 +72,19 @@ export function readReport({ db }, roasteryId, name, period) {
     .transaction()
     .setIsolationLevel("repeatable read")
     .execute(async (transaction) => {
-      const { timeZone, currency } = await transaction
+      const roastery = await transaction
         .selectFrom("roasteries")
-        .select(["timeZone", "currency"])
+        .select(["timeZone", "pastTimeZones", "currency"])
         .where("id", "=", roasteryId)
         .executeTakeFirstOrThrow();
       const figures = await REPORTS[name].readFigures({
         roasteryId,
         period,
-        timeZone,
-        timeline: createTimeline(period, timeZone),
+        roastery,
+        timeline: createTimeline(period, roastery),
         selectRows: async (query) => (await query.execute(transaction)).rows,
       });
+      const { timeZone, currency } = roastery;
       return { name, period, timeZone, currency, ...figures };
     });
 }

@@ -1,5 +1,4 @@
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
-import { getUnitKg } from "@drumside/domain/products/units.js";
 import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
@@ -9,14 +8,6 @@ function buildSalesQuery({ roasteryId, timeline }) {
     select id, customer_id, total, shipped_at from orders
     where roastery_id = ${roasteryId} and status = 'confirmed'
       and shipped_at >= ${timeline.startsAt} and shipped_at < ${timeline.endsBefore}`;
-}
-
-/** The weight of one unit of each coffee product, as a table expression. */
-function buildUnitWeights(products) {
-  const coffees = products.filter(({ isCoffee }) => isCoffee);
-  const ids = coffees.map(({ id }) => id);
-  const weights = coffees.map(({ unit }) => getUnitKg(unit).toFixed());
-  return sql`unnest(${ids}::uuid[], ${weights}::numeric[]) as weight (product_id, unit_kg)`;
 }
 
 /** Sums order lines by `groupColumns`, which must include product_id. */
@@ -30,7 +21,6 @@ async function sumLines(scope, groupColumns) {
       sum(round(qty * unit_kg, 3)) as kg, sum(line_total) as total
     from (${buildSalesQuery(scope)}) sale
     join order_lines line on line.roastery_id = ${roasteryId} and line.order_id = sale.id
-    left join ${buildUnitWeights(products)} using (product_id)
     group by ${groupColumns}
     order by sum(line_total) desc, ${groupColumns}`);
   const labelsById = new Map(

@@ -24,9 +24,9 @@ function buildArrivalsQuery({ roasteryId, period, timeline }) {
       and lot.arrived_at >= ${period.from} and lot.opening_kg > 0`;
 }
 
-function isCountedBetweenDates({ roastDate, roastedAt, countTimes }, timeZone) {
+function isCountedBetweenDates({ roastDate, roastedAt, countTimes }, roastery) {
   const [start, end] = [
-    getZonedNoon(roastDate, timeZone),
+    getZonedNoon(roastDate, roastery),
     roastedAt.toISOString(),
   ].sort();
   return countTimes.some((time) => time > start && time <= end);
@@ -38,7 +38,7 @@ function isCountedBetweenDates({ roastDate, roastedAt, countTimes }, timeZone) {
  * except across a count, whose weight must stay the lot's balance at that time.
  */
 async function listRedatedMovements(scope) {
-  const { roasteryId, period, timeline, timeZone, selectRows } = scope;
+  const { roasteryId, period, timeline, roastery, selectRows } = scope;
   const inputs = await selectRows(sql`
     select batch.*, input.lot_id, input.kg, lot.count_times
     from (
@@ -53,7 +53,7 @@ async function listRedatedMovements(scope) {
     join lots lot on lot.roastery_id = ${roasteryId} and lot.id = input.lot_id
     where logged_index <> roast_index`);
   return inputs
-    .filter((input) => !isCountedBetweenDates(input, timeZone))
+    .filter((input) => !isCountedBetweenDates(input, roastery))
     .flatMap(({ lotId, kg, loggedIndex, roastIndex }) => [
       { lotId, deltaKg: kg, bucketIndex: loggedIndex },
       { lotId, deltaKg: `-${kg}`, bucketIndex: roastIndex },

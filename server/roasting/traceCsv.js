@@ -45,7 +45,7 @@ function getBatchCells({ batch, product }) {
   };
 }
 
-function getDeliveryCells(delivery, { timeZone }) {
+function getDeliveryCells(delivery, roastery) {
   const { order, customer, kg, lotKg } = delivery;
   return {
     ...getBatchCells(delivery),
@@ -55,7 +55,7 @@ function getDeliveryCells(delivery, { timeZone }) {
     Order: order.number,
     Status: order.status,
     Fulfillment: order.fulfillment,
-    Shipped: order.shippedAt && getZonedDate(order.shippedAt, timeZone),
+    Shipped: order.shippedAt && getZonedDate(order.shippedAt, roastery),
     Customer: customer.name,
     "E-mail": customer.email,
     Phone: customer.phone,

@@ -1,3 +1,5 @@
+import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
+
 /**
  * Returns `userId => Buffer`, the JSON of `page` as that user gets it. Users
  * without a change of their own in the page share one Buffer.
@@ -6,6 +8,7 @@ export function createPageSerializer({ recordsJson, applied, ...page }) {
   function serializePage(ownEntries) {
     const envelope = JSON.stringify({
       ...page,
+      schemaVersion: SCHEMA_VERSION,
       serverTime: new Date().toISOString(),
       applied: ownEntries.map(({ clientId, seq }) => ({ clientId, seq })),
     });

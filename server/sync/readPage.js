@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import { sql } from "kysely";
 import { selectApplied } from "../changes/receipts.js";
 import { createBatchedSelect } from "../database/batchedStatements.js";
@@ -37,13 +37,13 @@ async function selectRemoved(selectRows, { roasteryId, fromSeq, toSeq }) {
 /** The range of commits to read: a snapshot, a new range, or an unfinished one. */
 function chooseRange(cursor, head) {
   if (!head.isCursorKnown) {
-    return { fromSeq: null, end: head, kinds: RECORD_KINDS };
+    return { fromSeq: null, end: head, kinds: SYNCED_KINDS };
   }
   if (!cursor.range) {
     return { fromSeq: cursor.seq, end: head, kinds: head.changedKinds };
   }
   const { fromSeq, positions } = cursor.range;
-  const kinds = RECORD_KINDS.filter((kind) => kind in positions);
+  const kinds = SYNCED_KINDS.filter((kind) => kind in positions);
   return { fromSeq, end: cursor, kinds, positions };
 }
 

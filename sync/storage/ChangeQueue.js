@@ -42,6 +42,8 @@ export class ChangeQueue {
     }
     this.unreadableCount = positions.length - this.#changesByPosition.size;
     this.#sortChanges();
+    // If storage refuses the removal, the next start repeats it.
+    await this.removeSuperseded().catch(() => {});
     const lastSendPosition = this.list().map(getSendPosition).at(-1) ?? -1;
     this.#nextPosition = Math.max(positions.at(-1) ?? -1, lastSendPosition) + 1;
   }
@@ -83,10 +85,19 @@ export class ChangeQueue {
   /** Removes changes, from storage first and then from memory. */
   async remove(changes) {
     await this.#storage.removeKeys(changes.map(getKey));
-    for (const { position } of changes) {
-      this.#changesByPosition.delete(position);
-      this.#dirtyPositions.delete(position);
-    }
+    this.#forget(changes);
+  }
+
+  /** Removes the changes that a resent one has absorbed, from memory first. */
+  removeSuperseded() {
+    const formerIds = new Set(
+      this.list().flatMap(({ formerClientIds }) => formerClientIds),
+    );
+    const changes = this.list().filter(({ clientId }) =>
+      formerIds.has(clientId),
+    );
+    this.#forget(changes);
+    return this.#storage.removeKeys(changes.map(getKey));
   }
 
   /** Updates a change in memory; storage follows with the next flush. */
@@ -109,6 +120,13 @@ export class ChangeQueue {
         if (isCurrent) this.#dirtyPositions.delete(change.position);
       }
     };
+  }
+
+  #forget(changes) {
+    for (const { position } of changes) {
+      this.#changesByPosition.delete(position);
+      this.#dirtyPositions.delete(position);
+    }
   }
 
   #sortChanges() {

@@ -1,4 +1,8 @@
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import {
+  KINDS,
+  SCHEMA_VERSION,
+  SYNCED_KINDS,
+} from "@drumside/domain/records/kinds.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { BucketLayout, isBucketKey, parseBucketKey } from "./BucketLayout.js";
 import { encodeValue } from "./scopedStorage.js";
@@ -10,7 +14,13 @@ const EMPTY_CHECKPOINT = {
   seq: -1,
   syncedAt: null,
   clockOffsetMs: 0,
+  schemaVersion: SCHEMA_VERSION,
 };
+
+function upgradeRecord(kind, record, { schemaVersion }) {
+  if (schemaVersion >= SCHEMA_VERSION) return record;
+  return KINDS[kind].upgradeRecord?.(record) ?? record;
+}
 
 /**
  * The server's records as of one cursor. Changes apply to memory at once and
@@ -32,7 +42,9 @@ export class RecordCache {
 
   /** A damaged cache loads as empty; the next pull then takes a snapshot. */
   async load(storedKeys) {
-    const bucketKeys = storedKeys.filter(isBucketKey);
+    const bucketKeys = storedKeys
+      .filter(isBucketKey)
+      .filter((key) => SYNCED_KINDS.includes(parseBucketKey(key).kind));
     const [stored, ...buckets] = await this.#storage
       .readValues([CHECKPOINT_KEY, ...bucketKeys])
       .catch(() => []);
@@ -42,7 +54,13 @@ export class RecordCache {
     );
     if (!isComplete || !buckets.every((bucket) => bucket?.records)) return;
 
-    this.checkpoint = stored.checkpoint;
+    const { schemaVersion = 1, cursor } = stored.checkpoint;
+    this.checkpoint = {
+      ...stored.checkpoint,
+      schemaVersion,
+      // Its cursor has passed records and fields that it did not store.
+      cursor: schemaVersion < SCHEMA_VERSION ? null : cursor,
+    };
     this.#storedGeneration = this.#generation;
     bucketKeys.forEach((key, index) =>
       this.#restoreBucket(key, buckets[index]),
@@ -52,21 +70,21 @@ export class RecordCache {
   clear() {
     this.records = new RecordSet();
     this.#layouts = Object.fromEntries(
-      RECORD_KINDS.map((kind) => [kind, new BucketLayout(kind)]),
+      SYNCED_KINDS.map((kind) => [kind, new BucketLayout(kind)]),
     );
     this.#generation += 1;
   }
 
   /** Ignores kinds that a newer server knows and this app does not. */
   applyDelta({ records = {}, removed = {} }) {
-    for (const kind of RECORD_KINDS) {
+    for (const kind of SYNCED_KINDS) {
       for (const id of removed[kind] ?? []) {
         this.records.remove(kind, id);
         this.#layouts[kind].markRemoved(id);
       }
       for (const record of records[kind] ?? []) {
         if (this.records.get(kind, record.id)?.seq >= record.seq) continue;
-        this.records.put(kind, record);
+        this.records.put(kind, upgradeRecord(kind, record, this.checkpoint));
         this.#layouts[kind].markChanged(record.id);
       }
     }
@@ -117,7 +135,9 @@ export class RecordCache {
       index,
       records.map(({ id }) => id),
     );
-    for (const record of records) this.records.put(kind, record);
+    for (const record of records) {
+      this.records.put(kind, upgradeRecord(kind, record, this.checkpoint));
+    }
     // The app was killed before it wrote the cursor. No cursor covers this
     // bucket, so a restored database could not be detected: resync.
     if (seq > this.checkpoint.seq) {

@@ -13,7 +13,7 @@ test("A teammate's roast moves from active orders to roasted stock", async ({
   const { id, inputs } = await roastery.saveRecord(createProductionOrder, {
     productId: coffee.id,
     targetKg: "10.2",
-    roastDate: getZonedDate(Date.now(), "UTC"),
+    roastDate: getZonedDate(Date.now(), { timeZone: "UTC" }),
   });
   const page = await openDevice();
   await openTab(page, "Production");

@@ -15,6 +15,8 @@ export const SERVER_INDEXES = [0, 1];
 
 const SERVER_APPLICATION_NAME = "drumside-simulation";
 
+export const RESERVED_NUMBER_COUNT = 1000;
+
 const runProgram = promisify(execFile);
 
 /**
@@ -82,6 +84,7 @@ export class ServerCluster extends EventEmitter {
         this.#getBackupPath(),
       ]);
       this.#database = await openDatabase(url);
+      this.backupCounts = await this.#reserveNumbers();
       return { fromSeq: await this.#selectSeq(), toSeq };
     });
     await this.#startServers();
@@ -93,6 +96,22 @@ export class ServerCluster extends EventEmitter {
     await this.#database?.close();
     await this.#testDatabase?.drop();
     await rm(this.#backupDirectory, { recursive: true });
+  }
+
+  /** As the restore command does. Resolves to the counts that the backup had. */
+  async #reserveNumbers() {
+    const { db } = this.#database;
+    const { numbers } = await db
+      .selectFrom("changeCounters")
+      .select("numbers")
+      .executeTakeFirstOrThrow();
+    const { orders = 0, batches = 0 } = numbers;
+    const reserved = {
+      orders: orders + RESERVED_NUMBER_COUNT,
+      batches: batches + RESERVED_NUMBER_COUNT,
+    };
+    await db.updateTable("changeCounters").set({ numbers: reserved }).execute();
+    return { orders, batches };
   }
 
   #getBackupPath() {

@@ -81,6 +81,10 @@ export class SimulatedApp {
     const store = createWorkspaceStore({ identity, engine, api });
     Object.assign(this, { api, engine, store });
     this.#isRunning = true;
+    const recordResends = () =>
+      simulation.ledger.recordResends(engine.listOpenChanges());
+    recordResends();
+    engine.subscribe(recordResends);
     simulation.screenMonitor.watchApp(this);
     engine.synchronize();
   }

@@ -22,6 +22,7 @@ function createSimulation(seed) {
     doubled: [],
     diverged: [],
     miscounted: [],
+    mistimed: [],
     inconsistent: [],
     defects: [],
   };
@@ -97,7 +98,10 @@ async function checkInvariants(simulation, { roasteryId, initialSeq }) {
   const stalledChanges = apps.flatMap((app) => app.listStalledChanges());
   auditLedger(simulation, { server, initialSeq, stalledChanges });
   screenMonitor.checkPredictions(server.receipts);
-  violations.inconsistent = listServerInconsistencies(server);
+  violations.inconsistent = listServerInconsistencies(
+    server,
+    cluster.backupCounts,
+  );
 }
 
 /**

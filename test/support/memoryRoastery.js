@@ -3,7 +3,7 @@ import { Commit } from "@drumside/domain/changes/Commit.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { DEFAULT_ROASTERY_SETTINGS } from "@drumside/domain/team/roastery.js";
 import { Mutex } from "async-mutex";
-import { RecordSource } from "../../server/records/RecordSource.js";
+import { createMemorySource } from "./createMemorySource.js";
 import { executeRequestedChanges } from "./executeRequestedChanges.js";
 import { createRecordFactories } from "./recordFactories.js";
 import { unwrapResponse } from "./unwrapResponse.js";
@@ -28,6 +28,7 @@ export function createMemoryRoastery(settings = {}) {
     seq: 0,
     name: "Test Roasters",
     currency: "EUR",
+    pastTimeZones: [],
     ...settings,
   });
   const counter = { seq: 0, numbers: {} };
@@ -35,14 +36,11 @@ export function createMemoryRoastery(settings = {}) {
   const commitListeners = new Set();
   const mutex = new Mutex();
 
-  const fetchRecords = async (kind, keyName, keys) =>
-    keys.flatMap((key) => records.findBy(kind, keyName, key));
-
   function runChanges(changes, actor = admin) {
     return mutex.runExclusive(async () => {
       const commit = new Commit({
         ...counter,
-        records: new RecordSource(fetchRecords),
+        records: createMemorySource(records),
         roasteryId: id,
         actor,
       });

@@ -11,10 +11,12 @@ export const createNetworkError = () => translateAxiosError({});
 
 /** Wraps `api` so that `network.isOnline` and `network.hasSocket` gate it. */
 function addNetworkSwitch(api, network) {
-  const requireNetwork = (call) => async (argument) => {
-    if (!network.isOnline) throw createNetworkError();
-    return call(argument);
-  };
+  const requireNetwork =
+    (call) =>
+    async (...args) => {
+      if (!network.isOnline) throw createNetworkError();
+      return call(...args);
+    };
   return {
     ...api,
     fetchChanges: requireNetwork(api.fetchChanges),

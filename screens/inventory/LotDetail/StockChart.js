@@ -15,7 +15,7 @@ const createPoint = (timeMs, kg) => ({ x: timeMs, y: Math.max(0, Number(kg)) });
 
 export default function StockChart({ lot }) {
   const { formatDate, formatWeight } = useFormat();
-  const { timeZone } = useRoastery();
+  const roastery = useRoastery();
   const period = useCachedPeriod();
   const steps = listStockSteps(useRecordSet(), lot, period.start);
   if (steps.length === 0) return null;
@@ -30,7 +30,7 @@ export default function StockChart({ lot }) {
     ]),
     createPoint(Date.parse(period.end), lot.onHandKg),
   ];
-  const firstDate = getZonedDate(firstStep.at, timeZone);
+  const firstDate = getZonedDate(firstStep.at, roastery);
   const startLabel = formatDate(
     firstDate > lot.arrivedAt ? shiftDate(firstDate, -1) : firstDate,
   );

@@ -46,12 +46,12 @@ function OrderEditor({
 }) {
   const engine = useEngine();
   const { today } = useFormat();
-  const { timeZone } = useRoastery();
+  const roastery = useRoastery();
   const original = useRecord("orders", replacesOrderId);
   const [repeatedId, setRepeatedId] = useState(repeatsOrderId);
   const repeatedOrder = useRecord("orders", repeatedId);
   const getRepeatFields = (lastOrder) =>
-    buildRepeatFields(engine.getRecords(), lastOrder, { today, timeZone });
+    buildRepeatFields(engine.getRecords(), lastOrder, { today, roastery });
   const [initialFields] = useState(() => {
     if (original) return buildReplacementFields(original);
     return repeatedOrder ? getRepeatFields(repeatedOrder) : { customerId };

@@ -25,6 +25,7 @@ export default function QuantityStepper({ name }) {
     <Row gap={0} style={styles.stepper}>
       <IconButton
         isFlat
+        isRepeatable
         icon="remove"
         label="One less"
         color={colors.primaryPressed}
@@ -33,6 +34,7 @@ export default function QuantityStepper({ name }) {
       />
       <IconButton
         isFlat
+        isRepeatable
         icon="add"
         label="One more"
         color={colors.primaryPressed}

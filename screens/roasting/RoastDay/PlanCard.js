@@ -1,6 +1,6 @@
 import { sumKg, sumKgBy } from "@drumside/domain/production/weights.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { Big, isPositive, toKg } from "@drumside/domain/values/decimal.js";
+import { Big, isPositive, roundKg } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
@@ -15,7 +15,7 @@ import PlanLinks from "./PlanLinks.js";
 function LoadsPill({ row: { greenKg, loadCount } }) {
   const { formatWeight } = useFormat();
   if (loadCount === 0) return <Pill {...statuses.plan.covered} />;
-  const loadKg = toKg(Big(greenKg).div(loadCount));
+  const loadKg = roundKg(Big(greenKg).div(loadCount));
   return (
     <Pill
       {...statuses.plan.short}

@@ -1,8 +1,8 @@
 import { isAtStep } from "@drumside/domain/orders/orderState.js";
 import { listDueOrders } from "@drumside/domain/production/plan.js";
+import { getComparator } from "@drumside/domain/records/kinds.js";
 import { useMemo } from "react";
 import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
-import { getComparator } from "../../../store/comparators.js";
 
 /** The orders to pack by `dueBy`, and those packed but not shipped, oldest first. */
 export function usePackingOrders(dueBy) {

@@ -58,6 +58,6 @@ export function createZonedDateParser(column, context) {
       `${date}T${time}${hours}:${minutes}`,
     );
     if (!data) throw createCellRefusal(column, cell, "is not a date");
-    return getZonedDate(data, context.roastery.timeZone);
+    return getZonedDate(data, context.roastery);
   };
 }

@@ -1,6 +1,6 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
-import { Big, toKg } from "@drumside/domain/values/decimal.js";
+import { Big, roundKg } from "@drumside/domain/values/decimal.js";
 import {
   createCostCurrencyParser,
   createCostParser,
@@ -27,13 +27,13 @@ import {
 import { resolveStock } from "./resolveStock.js";
 
 function calculateStockKg({ onHandKg: stock, bagWeightKg, ...values }) {
-  if (typeof stock === "string") return toKg(stock);
+  if (typeof stock === "string") return roundKg(stock);
   const { bags } = stock ?? values;
   if (bags === undefined) return undefined;
   if (bagWeightKg === undefined) {
     throw new Refusal("invalid_input", "Bags need a bag weight");
   }
-  return toKg(Big(bags).times(bagWeightKg));
+  return roundKg(Big(bags).times(bagWeightKg));
 }
 
 /** One open bag explains a smaller difference. */
@@ -59,7 +59,7 @@ function prepareValues(values, existingLot, plan) {
   return {
     ...values,
     onHandKg: existingLot ? undefined : stockKg,
-    bagWeightKg: hasBagWeight ? toKg(values.bagWeightKg) : undefined,
+    bagWeightKg: hasBagWeight ? roundKg(values.bagWeightKg) : undefined,
   };
 }
 

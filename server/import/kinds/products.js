@@ -2,7 +2,7 @@ import {
   createProduct,
   updateProduct,
 } from "@drumside/domain/products/product.js";
-import { toKg } from "@drumside/domain/values/decimal.js";
+import { roundKg } from "@drumside/domain/values/decimal.js";
 import { createPercentageParser } from "../cells/numberTypes.js";
 import { createPackSizeParser } from "../cells/packSizeType.js";
 import { createPriceParser } from "../cells/priceTypes.js";
@@ -113,7 +113,7 @@ export const productImport = {
     prepareValues: (values, existingProduct, plan, source) => ({
       ...values,
       ...resolveCoffeeLinks(source, values, plan),
-      drumLoadKg: values.drumLoadKg && toKg(values.drumLoadKg),
+      drumLoadKg: values.drumLoadKg && roundKg(values.drumLoadKg),
     }),
   }),
 };

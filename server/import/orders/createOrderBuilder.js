@@ -19,7 +19,7 @@ function listEvents({ status, fulfillment }) {
 /** A file knows only days. Shipping and delivery get `shipDate`, and other events `date`. */
 function buildTimeline(input, { roastery, now }) {
   const [createdAt, shippedAt] = [input.date, input.shipDate ?? input.date]
-    .map((date) => getZonedNoon(date, roastery.timeZone))
+    .map((date) => getZonedNoon(date, roastery))
     .map((noon) => (noon < now ? noon : now));
   const isShipped = hasReachedStep(input, "shipped");
   return {

@@ -20,7 +20,7 @@ const isConfirmed = ({ values }) => resolveState(values).status === "confirmed";
  * means delivered.
  */
 export function fillDoubtfulSteps(rows, { roastery, columns, questions }) {
-  const today = getZonedDate(Date.now(), roastery.timeZone);
+  const today = getZonedDate(Date.now(), roastery);
   const recentDate = shiftDate(today, -RECENT_DAYS);
   const hasStepColumn = columns.some(({ field }) =>
     STEP_FIELDS.includes(field),

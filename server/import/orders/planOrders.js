@@ -74,7 +74,7 @@ function createOrderPlanner(plan, numbering) {
 
   const hasSameCustomerAndDate = (order, input) =>
     order.customerId === input.customerId &&
-    getZonedDate(order.createdAt, context.roastery.timeZone) === input.date;
+    getZonedDate(order.createdAt, context.roastery) === input.date;
 
   /** An order that merely shares its number with one issued here is another order. */
   function findStoredOrder(source, input) {

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { HISTORY_PAGE_SIZE } from "@drumside/domain/records/historyPages.js";
+import { getComparator } from "@drumside/domain/records/kinds.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
-import { getComparator } from "../../../store/comparators.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 

@@ -43,22 +43,28 @@ test("a picked date reads back as the same day in every time zone", () => {
     .map((dayCount) => shiftDate("2026-11-03", dayCount));
   fc.assert(
     fc.property(timeZones, dates, (timeZone, date) => {
-      const occurredAt = getOccurredAt(date, { now: NOW, timeZone });
-      assert.equal(getZonedDate(occurredAt, timeZone), date);
+      const occurredAt = getOccurredAt(date, {
+        now: NOW,
+        roastery: { timeZone },
+      });
+      assert.equal(getZonedDate(occurredAt, { timeZone }), date);
     }),
     { seed: 10, numRuns: 300 },
   );
 });
 
 test("today, picked at 22:00 in UTC−3, is saved as the current time", () => {
-  const clock = { now: NOW, timeZone: "America/Sao_Paulo" };
+  const clock = { now: NOW, roastery: { timeZone: "America/Sao_Paulo" } };
   assert.equal(getOccurredAt("2026-11-02", clock), NOW);
 });
 
 test("a cleared date is refused beside its field", () => {
-  assert.throws(() => getOccurredAt(null, { now: NOW, timeZone: "UTC" }), {
-    details: { fields: { date: "Date must be a real date" } },
-  });
+  assert.throws(
+    () => getOccurredAt(null, { now: NOW, roastery: { timeZone: "UTC" } }),
+    {
+      details: { fields: { date: "Date must be a real date" } },
+    },
+  );
 });
 
 test("of two backdated entries on one day, the one logged last comes first", () => {

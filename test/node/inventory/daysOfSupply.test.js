@@ -14,7 +14,7 @@ import { shiftDate } from "@drumside/domain/values/dates.js";
 import { createTestLot } from "../../support/testLot.js";
 
 const TODAY = "2026-06-30";
-const PERIOD = getCachedPeriod(TODAY, "UTC");
+const PERIOD = getCachedPeriod(TODAY, { timeZone: "UTC" });
 
 const getTimeDaysAgo = (dayCount) =>
   `${shiftDate(TODAY, -dayCount)}T09:00:00.000Z`;

@@ -176,7 +176,8 @@ test("a line without an id can take the position of a line that moved up", async
 });
 
 for (const [from, fulfillment, expectedStatus] of [
-  ["unfulfilled", "packed", 200],
+  ["unfulfilled", "picking", 200],
+  ["unfulfilled", "packed", 422],
   ["packed", "shipped", 422],
   ["shipped", "delivered", 200],
 ]) {

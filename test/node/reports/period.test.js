@@ -88,6 +88,6 @@ for (const [description, date, timeZone, expected] of [
   ],
 ]) {
   test(`a day with ${description} starts at its first instant`, () => {
-    assert.equal(getDayStart(date, timeZone), `${expected}:00.000Z`);
+    assert.equal(getDayStart(date, { timeZone }), `${expected}:00.000Z`);
   });
 }

@@ -13,7 +13,7 @@ async function getRepeatDueDate(dueDate) {
   const order = await addConfirmedOrder({ dueDate, at: getMarchTime(3) });
   return buildRepeatFields(records, order, {
     today: getMarchDate(10),
-    timeZone: "UTC",
+    roastery: { timeZone: "UTC" },
   }).dueDate;
 }
 

@@ -8,11 +8,14 @@ import { getZonedNoon, shiftDate } from "@drumside/domain/values/dates.js";
 import fc from "fast-check";
 
 // Shortly after a change of daylight saving time.
-const CALENDAR = { today: "2026-04-10", timeZone: "Pacific/Auckland" };
+const CALENDAR = {
+  today: "2026-04-10",
+  roastery: { timeZone: "Pacific/Auckland" },
+};
 
 function calculateFromAges(agesInDays) {
   const orderTimes = agesInDays.map((age) =>
-    getZonedNoon(shiftDate(CALENDAR.today, -age), CALENDAR.timeZone),
+    getZonedNoon(shiftDate(CALENDAR.today, -age), CALENDAR.roastery),
   );
   return calculateRhythm(orderTimes, CALENDAR);
 }

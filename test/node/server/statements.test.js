@@ -80,7 +80,7 @@ test("an order is stored as answered when its lines grow and shrink", async () =
 
 test("a record that is replaced without being read loses its earlier child rows", async () => {
   const roastery = await createTestRoastery(server);
-  const order = { ...(await roastery.addDraft()), lines: [], total: "0.00" };
+  const order = { ...(await roastery.addDraft()), lines: [] };
 
   await runLockedCommit(
     server.database,

@@ -49,7 +49,10 @@ for (const [timeZone, timestamp] of [
 test("a batch has the same age in the morning and in the evening", () => {
   const ages = ["2026-03-10T00:05:00+13:00", "2026-03-10T23:55:00+13:00"].map(
     (now) =>
-      countDaysBetween("2026-03-01", getZonedDate(now, "Pacific/Auckland")),
+      countDaysBetween(
+        "2026-03-01",
+        getZonedDate(now, { timeZone: "Pacific/Auckland" }),
+      ),
   );
 
   assert.deepEqual(ages, [9, 9]);
@@ -76,7 +79,7 @@ for (const timeZone of TIME_ZONES) {
     fc.assert(
       fc.property(dayNumberArbitrary.map(formatDayNumber), (date) => {
         assert.deepEqual(
-          getZonedParts(getZonedNoon(date, timeZone), timeZone),
+          getZonedParts(getZonedNoon(date, { timeZone }), { timeZone }),
           { date, time: "12:00" },
         );
       }),
@@ -109,11 +112,11 @@ for (const timeZone of TIME_ZONES) {
 test("a zoned date getter agrees with getZonedDate around a clock change", () => {
   const hourMs = DAY_MS / 24;
   for (const timeZone of TIME_ZONES) {
-    const getDate = createZonedDateGetter(timeZone);
+    const getDate = createZonedDateGetter({ timeZone });
     for (let hour = -48; hour <= 48; hour += 0.5) {
       const timeMs = SANTIAGO_CLOCK_CHANGE_DAY * DAY_MS + hour * hourMs;
       const timestamp = new Date(timeMs).toISOString();
-      assert.equal(getDate(timestamp), getZonedDate(timestamp, timeZone));
+      assert.equal(getDate(timestamp), getZonedDate(timestamp, { timeZone }));
     }
   }
 });

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
   Big,
   sumDecimals,
+  roundKg,
   toKg,
   toMoney,
   toUnitPrice,
@@ -115,7 +116,7 @@ test("5 × 3.885 rounds half up to 19.43", () => {
 });
 
 test("a weight that rounds to 0 has no minus sign", () => {
-  assert.equal(toKg("-0.0004"), "0.000");
+  assert.equal(roundKg("-0.0004"), "0.000");
 });
 
 test("a unit price keeps 2 to 4 decimals", () => {

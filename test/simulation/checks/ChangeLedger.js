@@ -10,10 +10,17 @@ export class ChangeLedger {
     this.#entriesByClientId.set(clientId, entry);
   }
 
-  recordResend(formerClientId, clientId) {
-    const entry = this.getEntry(formerClientId);
-    entry.clientIds.push(clientId);
-    this.#entriesByClientId.set(clientId, entry);
+  /** Notes the changes that were sent again, and those that they absorbed. */
+  recordResends(openChanges) {
+    for (const { clientId, formerClientIds } of openChanges) {
+      const entry = this.getEntry(formerClientIds[0]);
+      if (!entry || this.getEntry(clientId)) continue;
+      entry.clientIds.push(clientId);
+      this.#entriesByClientId.set(clientId, entry);
+      for (const other of formerClientIds.map((id) => this.getEntry(id))) {
+        if (other && other !== entry) other.isMerged = true;
+      }
+    }
   }
 
   /** The user discarded or withdrew the change. */

@@ -44,6 +44,7 @@ export function auditLedger(
       ...Array(appliedCount).fill("applied"),
       ...Array(stalledCounts.get(entry) ?? 0).fill("failed"),
       ...(entry.isRemoved ? ["discarded"] : []),
+      ...(entry.isMerged ? ["merged"] : []),
     ];
     if (outcomes.length === 0) violations.lost.push(label);
     else if (outcomes.length > 1) {

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import { findDifference, selectServerRecords } from "./serverState.js";
 
 const CONVERGENCE_TIMEOUT_MS = 60_000;
@@ -11,7 +11,7 @@ function findDivergence(app, serverRecords) {
   if (unsentCount > 0) return `${unsentCount} changes are still queued`;
   if (status.error) return `sync fails with "${status.error.message}"`;
   const cachedRecords = app.engine.getRecords().base;
-  return RECORD_KINDS.flatMap((kind) => {
+  return SYNCED_KINDS.flatMap((kind) => {
     const difference = findDifference(kind, tables[kind].list, serverRecords);
     if (!difference) return [];
     const isInCache = findDifference(

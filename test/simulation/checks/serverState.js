@@ -1,14 +1,18 @@
 import { isDeepStrictEqual } from "node:util";
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { selectRecords } from "../../../server/records/selectRecords.js";
+import { RESERVED_NUMBER_COUNT } from "../ServerCluster.js";
 import { findRecordInconsistency } from "./recordInvariants.js";
 
-const FIRST_NUMBERS = { orders: 1001, roastedStock: 1 };
+const NUMBERED_KINDS = [
+  { kind: "orders", counterName: "orders", offset: 1000 },
+  { kind: "roastedStock", counterName: "batches", offset: 0 },
+];
 
 export async function selectServerRecords({ db, tables }, roasteryId) {
   const records = new RecordSet();
-  for (const kind of RECORD_KINDS) {
+  for (const kind of SYNCED_KINDS) {
     const list = await selectRecords(db, tables[kind], roasteryId);
     records.applyDelta({ records: { [kind]: list } });
   }
@@ -50,31 +54,39 @@ export function findDifference(kind, list, expected) {
     : `${kind} holds ${list.length} records, expected ${expectedCount}`;
 }
 
-function findNumberGap(kind, records) {
-  const numbers = records
+/** Only the numbers that a restore reserved can stay unused. */
+function findNumberGap({ kind, offset }, records, backupCount) {
+  const counts = records
     .list(kind)
-    .map(({ number }) => Number(number.match(/\d+/)[0]))
+    .map(({ number }) => Number(number.match(/\d+/)[0]) - offset)
+    .filter(
+      (count) =>
+        count <= backupCount || count > backupCount + RESERVED_NUMBER_COUNT,
+    )
+    .map((count) =>
+      count > backupCount ? count - RESERVED_NUMBER_COUNT : count,
+    )
     .sort((left, right) => left - right);
-  const misplaced = numbers.find(
-    (number, index) => number !== FIRST_NUMBERS[kind] + index,
-  );
+  const misplaced = counts.find((count, index) => count !== index + 1);
   return (
     misplaced && `${kind} numbers have a gap or a duplicate at ${misplaced}`
   );
 }
 
-export function listServerInconsistencies({ records, receipts }) {
+export function listServerInconsistencies({ records, receipts }, backupCounts) {
   // The tables must equal the responses, applied in seq order.
   const acknowledged = new RecordSet(records);
   for (const { body } of receipts) acknowledged.applyDelta(body);
 
   return [
-    ...RECORD_KINDS.flatMap((kind) => [
+    ...SYNCED_KINDS.flatMap((kind) => [
       findDifference(kind, records.list(kind), acknowledged),
       ...records
         .list(kind)
         .map((record) => findRecordInconsistency(kind, record, records)),
     ]),
-    ...Object.keys(FIRST_NUMBERS).map((kind) => findNumberGap(kind, records)),
+    ...NUMBERED_KINDS.map((series) =>
+      findNumberGap(series, records, backupCounts[series.counterName]),
+    ),
   ].filter(Boolean);
 }

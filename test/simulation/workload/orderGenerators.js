@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { MAX_ORDER_LINES } from "@drumside/domain/limits.js";
 import { isOrderOpen } from "@drumside/domain/orders/orderState.js";
 
@@ -32,8 +33,15 @@ export const ORDER_GENERATORS = {
 
   updateOrder(context) {
     const base = context.pickRecord("orders", isDraft);
-    const note = context.drawText("Note");
-    return { id: base.id, base, lines: drawLines(context), note };
+    const addedLines = drawLines(context).map((line) => ({
+      ...line,
+      id: randomUUID(),
+    }));
+    const keptLines = base.lines
+      .filter(() => context.drawBoolean(0.8))
+      .map((line) => ({ ...line, qty: context.pickItem([line.qty, 7]) }));
+    const lines = [...keptLines, ...addedLines].slice(0, MAX_ORDER_LINES);
+    return { id: base.id, base, lines, note: context.drawText("Note") };
   },
 
   confirmOrder({ pickRecord }) {
@@ -42,8 +50,8 @@ export const ORDER_GENERATORS = {
   },
 
   cancelOrder({ pickRecord }) {
-    const { id, fulfillment } = pickRecord("orders", isOrderOpen);
-    return { id, from: fulfillment };
+    const { id, status, fulfillment } = pickRecord("orders", isOrderOpen);
+    return { id, from: fulfillment, fromStatus: status };
   },
 
   advanceOrder({ pickRecord }) {

@@ -1,6 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { getCommand } from "@drumside/domain/changes/commands.js";
+import { collectEdits } from "@drumside/domain/orders/collectEdits.js";
+import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
+import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
 import { isExpectedError } from "../../../utils/isExpectedError.js";
+import { findLatestSeenTime } from "../checks/changeTimes.js";
 import { generateChange, pickCommand } from "./generateChange.js";
 
 const EDITING_TIME_MS = 20;
@@ -16,7 +20,13 @@ async function saveChange(device, command = pickCommand(device.random)) {
   );
   // A teammate's change can arrive while the editor is open.
   if (base && random.drawBoolean(0.25)) await sleep(EDITING_TIME_MS);
+  const seenTime = findLatestSeenTime(app.engine.getRecords(), command, fields);
   const change = await app.engine.submitChange(command, fields, { base });
+  if (change.queuedAt <= seenTime) {
+    simulation.violations.mistimed.push(
+      `${command.name} is timed ${change.queuedAt}, after seeing ${seenTime}`,
+    );
+  }
   simulation.ledger.recordSave(change);
   device.savedCount += 1;
   return change;
@@ -29,16 +39,33 @@ async function swipeAndWithdraw(device) {
   }
 }
 
-async function resendChange({ app, simulation }, failed, editedFields) {
-  const change = await app.engine.resendChange(failed.clientId, editedFields);
-  if (change) simulation.ledger.recordResend(failed.clientId, change.clientId);
+function mergeEdits({ app: { engine }, random }, failed, order) {
+  const dependants = engine.listDependants([failed]);
+  const { versions, absorbedIds } = collectEdits(order, failed, dependants);
+  const choices = Object.fromEntries(
+    mergeOrder(versions).clashes.map(({ key }) => [
+      key,
+      random.pickItem(["mine", "theirs"]),
+    ]),
+  );
+  const { merged } = mergeOrder(versions, choices);
+  return engine.replaceChange(
+    failed.clientId,
+    updateOrder,
+    { id: order.id, ...merged },
+    { base: order, absorbedIds },
+  );
 }
 
 function retryOrReapplyChange(device, failed) {
-  const order = device.app.engine.getRecords().get("orders", failed.payload.id);
-  const isConflict = order && failed.errorCode === "version_conflict";
-  const editedFields = isConflict ? { baseVersion: order.version } : undefined;
-  return resendChange(device, failed, editedFields);
+  const { engine } = device.app;
+  const order = engine.getRecords().get("orders", failed.payload.id);
+  if (!order || failed.errorCode !== "version_conflict") {
+    return engine.resendChange(failed.clientId);
+  }
+  return failed.op === "update"
+    ? mergeEdits(device, failed, order)
+    : engine.resendChange(failed.clientId, { baseVersion: order.version });
 }
 
 function editChange(device, failed) {
@@ -47,7 +74,10 @@ function editChange(device, failed) {
     getTables(device),
     device.random,
   );
-  return resendChange(device, failed, { ...fields, id: failed.payload.id });
+  return device.app.engine.resendChange(failed.clientId, {
+    ...fields,
+    id: failed.payload.id,
+  });
 }
 
 async function discardChange({ app: { engine }, simulation }, failed) {

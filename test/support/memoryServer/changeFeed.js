@@ -1,4 +1,7 @@
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import {
+  SCHEMA_VERSION,
+  SYNCED_KINDS,
+} from "@drumside/domain/records/kinds.js";
 import {
   getRetentionCutoff,
   RETENTION_KEYS,
@@ -12,7 +15,7 @@ function isRetained(kind, record) {
 
 function collectByKind(listItems) {
   return Object.fromEntries(
-    RECORD_KINDS.map((kind) => [kind, listItems(kind)]).filter(
+    SYNCED_KINDS.map((kind) => [kind, listItems(kind)]).filter(
       ([, items]) => items.length > 0,
     ),
   );
@@ -42,6 +45,7 @@ export function createChangeFeed(roastery) {
       seq,
       more: false,
       reset: Boolean(since) && isSnapshot,
+      schemaVersion: SCHEMA_VERSION,
       serverTime: new Date().toISOString(),
       records: collectByKind((kind) =>
         roastery.records

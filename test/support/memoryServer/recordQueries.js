@@ -10,8 +10,8 @@ import {
   HISTORY_PAGE_SIZE,
   HISTORY_PARENTS,
 } from "@drumside/domain/records/historyPages.js";
+import { getComparator } from "@drumside/domain/records/kinds.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
-import { getComparator } from "../../../store/comparators.js";
 
 export function lookUpCode(records, code) {
   const match = resolveCode(records, code);

@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { STORED_KINDS } from "@drumside/domain/records/kinds.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
 import { sql } from "kysely";
 import { runLockedCommit } from "../../../server/changes/runLockedCommit.js";
@@ -29,7 +29,7 @@ export async function copyTemplate(server, marker = "CALLER") {
 
   const records = translate(
     Object.fromEntries(
-      RECORD_KINDS.map((kind) => [kind, template.records.list(kind)]),
+      STORED_KINDS.map((kind) => [kind, template.records.list(kind)]),
     ),
   );
   await runLockedCommit(

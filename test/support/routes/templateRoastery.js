@@ -7,7 +7,7 @@ import { createProductionOrder } from "@drumside/domain/production/productionOrd
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
 import { createUser, ROLES } from "@drumside/domain/team/user.js";
-import { RecordSource } from "../../../server/records/RecordSource.js";
+import { createMemorySource } from "../createMemorySource.js";
 import { executeRequestedChanges } from "../executeRequestedChanges.js";
 import { createMemoryRoastery } from "../memoryRoastery.js";
 
@@ -100,9 +100,7 @@ export const template = await buildTemplate();
 
 /** The status that a command would get on the template, which stays unchanged. */
 export async function predictStatus(command, fields, role = "admin") {
-  const records = new RecordSource(async (kind, keyName, keys) =>
-    keys.flatMap((key) => template.records.findBy(kind, keyName, key)),
-  );
+  const records = createMemorySource(template.records);
   await records.load("roasteries", [template.id]);
   const commit = new Commit({
     ...template.counter,

@@ -1,0 +1,28 @@
+import { normalizeCode } from "../codes/normalizeCode.js";
+import {
+  compareIds,
+  createNewestFirstComparator,
+  createTextComparator,
+} from "../records/comparators.js";
+import { getPairKey } from "./customerPrices.js";
+
+export const CUSTOMER_KINDS = {
+  customers: {
+    noun: "customer",
+    audience: "user",
+    compare: createTextComparator("name"),
+    computedKeys: { codeKey: ({ code }) => normalizeCode(code) },
+    hasRoasteryId: true,
+  },
+  interactions: {
+    noun: "interaction",
+    audience: "user",
+    compare: createNewestFirstComparator("occurredAt"),
+  },
+  customerPrices: {
+    noun: "customer price",
+    audience: "user",
+    compare: compareIds,
+    computedKeys: { pairKey: getPairKey },
+  },
+};

@@ -1,0 +1,24 @@
+import { normalizeCode } from "../codes/normalizeCode.js";
+import {
+  createNewestFirstComparator,
+  createTextComparator,
+} from "../records/comparators.js";
+
+export const INVENTORY_KINDS = {
+  lots: {
+    noun: "lot",
+    audience: "user",
+    compare: createTextComparator("code"),
+    computedKeys: { codeKey: ({ code }) => normalizeCode(code) },
+    upgradeRecord: (lot) => ({
+      stockChangedAt: lot.countTimes.at(-1) ?? null,
+      ...lot,
+    }),
+  },
+  adjustments: {
+    noun: "adjustment",
+    audience: "user",
+    compare: createNewestFirstComparator("createdAt"),
+    computedKeys: { retentionKey: ({ createdAt }) => createdAt },
+  },
+};

@@ -1,0 +1,57 @@
+import { normalizeCode } from "../codes/normalizeCode.js";
+import { compareTexts } from "../records/comparators.js";
+import { compareStrings } from "../values/collections.js";
+import { END_OF_TIME } from "../values/dates.js";
+import {
+  isAwaitingPacking,
+  isOrderOpen,
+  isUntraced,
+  OPEN_DEMAND_KEY,
+} from "./orderState.js";
+
+// Imported orders of one day share their `createdAt`.
+const compareOrders = (left, right) =>
+  compareStrings(right.createdAt, left.createdAt) ||
+  compareTexts(right.number ?? "", left.number ?? "");
+
+export const ORDER_KINDS = {
+  orders: {
+    noun: "order",
+    audience: "user",
+    compare: compareOrders,
+    computedKeys: {
+      codeKey: ({ code }) => normalizeCode(code),
+      numberKey: ({ number }) => number && normalizeCode(number),
+      demandKey: (order) => (isAwaitingPacking(order) ? OPEN_DEMAND_KEY : null),
+      untracedKey: ({ allocations, packedAt }) =>
+        allocations.some(isUntraced) ? packedAt.slice(0, 10) : null,
+      retentionKey: (order) =>
+        isOrderOpen(order) ? END_OF_TIME : order.updatedAt,
+    },
+    multiEntryKeys: {
+      packedProductId: ({ packedAt, lines }) =>
+        lines
+          .filter(({ unitKg }) => packedAt && unitKg)
+          .map(({ productId }) => productId),
+    },
+    childTables: {
+      lines: ["order_lines", "order_id"],
+      history: ["order_events", "order_id"],
+      allocations: ["order_allocations", "order_id"],
+    },
+    upgradeRecord: (order) => ({
+      netTotal: order.total,
+      shipToName: null,
+      shipToAddress: null,
+      isPaid: false,
+      editedVersion: order.version,
+      linesVersion: order.version,
+      ...order,
+      lines: order.lines.map((line) => ({
+        discountAmount: "0.00",
+        unitKg: null,
+        ...line,
+      })),
+    }),
+  },
+};

@@ -1,0 +1,19 @@
+import { normalizeCode } from "../codes/normalizeCode.js";
+import { compareTexts } from "../records/comparators.js";
+import { getUnitKg, isLooseUnit } from "./units.js";
+
+// The packs of one coffee share its name, and the loose coffee follows them.
+const compareProducts = (left, right) =>
+  compareTexts(left.name, right.name) ||
+  Number(isLooseUnit(left.unit)) - Number(isLooseUnit(right.unit)) ||
+  getUnitKg(left.unit).cmp(getUnitKg(right.unit));
+
+export const PRODUCT_KINDS = {
+  products: {
+    noun: "product",
+    audience: "user",
+    compare: compareProducts,
+    computedKeys: { skuKey: ({ sku }) => normalizeCode(sku) },
+    childTables: { recipe: ["recipe_components", "product_id"] },
+  },
+};

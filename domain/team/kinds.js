@@ -1,0 +1,16 @@
+import { createTextComparator } from "../records/comparators.js";
+
+export const TEAM_KINDS = {
+  roasteries: {
+    noun: "roastery",
+    audience: "user",
+    compare: createTextComparator("name"),
+    upgradeRecord: (roastery) => ({ pastTimeZones: [], ...roastery }),
+  },
+  users: {
+    noun: "team member",
+    audience: "user",
+    compare: createTextComparator("name"),
+    hasRoasteryId: true,
+  },
+};

@@ -1,0 +1,64 @@
+import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import {
+  findDependencies,
+  listClientIds,
+  listCreatedIds,
+} from "./dependencies.js";
+import { predictDelta } from "./replay.js";
+
+const createConflictOutcome = (error) => ({
+  state: "failed",
+  delta: {},
+  error,
+  errorCode: "version_conflict",
+});
+
+/** A version conflict is kept as a failed change, so that it can be reapplied. */
+function predictOutcome(change, { view, identity, queue }, base) {
+  try {
+    const delta = predictDelta(change, view, identity);
+    // The predicted version of a discarded change can equal a teammate's.
+    const isBaseDiscarded =
+      base?.pendingChangeId &&
+      !queue.list().flatMap(listClientIds).includes(base.pendingChangeId);
+    return isBaseDiscarded
+      ? createConflictOutcome(
+          "This builds on a change that was discarded. Reload and reapply it.",
+        )
+      : { state: "queued", delta };
+  } catch (error) {
+    if (error.code !== "version_conflict") throw error;
+    return createConflictOutcome(error.message);
+  }
+}
+
+/**
+ * Returns the queue item of a change, without a position, and its predicted
+ * `delta`. Throws a Refusal if the shown records refuse it.
+ */
+export function prepareChange(replica, command, fields, options) {
+  const { clientId, base, at, createId } = options;
+  const payload = parseInput(command.input, {
+    baseVersion: base?.version,
+    ...fields,
+  });
+  if (command.op === "create") payload.id ??= createId();
+  const { name, entity, op } = command;
+  const queuedAt = at ?? replica.getChangeTime(command, payload);
+  const draft = { clientId, command: name, entity, op, payload, queuedAt };
+
+  const { delta, ...outcome } = predictOutcome(draft, replica, base);
+  const after = findDependencies(draft, replica.listShownChanges());
+  const change = {
+    ...draft,
+    ...outcome,
+    clockTime: replica.getClockTime(),
+    base: base && command.pickBase?.(base),
+    after: [...new Set(after.concat(base?.pendingChangeId ?? []))],
+    createdIds: listCreatedIds(delta, replica.view),
+    formerClientIds: [],
+    // Reserves the space, so that full storage does not prevent sending.
+    isAttempted: false,
+  };
+  return { change, delta };
+}
