@@ -209,7 +209,8 @@ for (const [name, createBackend] of Object.entries(BACKEND_FACTORIES)) {
 
     test("a stale baseVersion gets 409 with the current order", async () => {
       const { roastery, sendChange } = await setUpAdmin();
-      const fields = { id: (await roastery.addDraft()).id, baseVersion: 1 };
+      const { id } = await roastery.addDraft();
+      const fields = { id, baseVersion: 1, note: "Back door" };
       const first = await sendChange(createRequest(updateOrder, fields));
       const second = await sendChange(createRequest(updateOrder, fields));
       assert.equal(second.status, 409);

@@ -12,7 +12,8 @@ function findDivergence(app, serverRecords) {
   if (status.error) return `sync fails with "${status.error.message}"`;
   const cachedRecords = app.engine.getRecords().base;
   return SYNCED_KINDS.flatMap((kind) => {
-    const difference = findDifference(kind, tables[kind].list, serverRecords);
+    const shown = tables[kind]?.list ?? cachedRecords.list(kind);
+    const difference = findDifference(kind, shown, serverRecords);
     if (!difference) return [];
     const isInCache = findDifference(
       kind,
