@@ -44,8 +44,9 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
       lostChanges.add(change);
     }
   }
-  if (lostChanges.size > 0 || pages[0].reset)
+  if (lostChanges.size > 0 || pages[0].reset) {
     requeueChanges(queue, lostChanges);
+  }
   return lostChanges.size > 0;
 }
 

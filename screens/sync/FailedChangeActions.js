@@ -4,7 +4,7 @@ import Row from "../../components/Row.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { useEngine } from "../../hooks/useWorkspace.js";
 import { useHasAdminAccess } from "../backOffice/useHasAdminAccess.js";
-import { findChangeEditor } from "./changeEditors.js";
+import { findChangeEditor } from "./editors/changeEditors.js";
 import { useDiscardChange } from "./useDiscardChange.js";
 
 export default function FailedChangeActions({ change }) {

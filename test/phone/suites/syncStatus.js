@@ -1,5 +1,7 @@
+import { COMMANDS } from "@drumside/domain/changes/commands.js";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { act, screen } from "@testing-library/react-native";
+import { CHANGE_EDITORS } from "../../../screens/sync/editors/changeEditors.js";
 import {
   fillField,
   findButton,
@@ -10,6 +12,12 @@ import { scanCode, setCameraPermission } from "../support/camera.js";
 import { queueAdjustment } from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
+
+test("every command says whether a failed change of it has an editor", () => {
+  expect(Object.keys(CHANGE_EDITORS).sort()).toEqual(
+    COMMANDS.map(({ name }) => name).sort(),
+  );
+});
 
 test("a pending change is counted, and sent when the network returns", async () => {
   const phone = createTestPhone();

@@ -1,0 +1,24 @@
+import { ADMIN_EDITORS, CUSTOMER_EDITORS } from "./customers.js";
+import { INVENTORY_EDITORS } from "./inventory.js";
+import { ORDER_EDITORS } from "./orders.js";
+import { ROASTING_EDITORS } from "./roasting.js";
+
+/** For every command, the opener of its editor, or null if it has no form. */
+export const CHANGE_EDITORS = {
+  ...ADMIN_EDITORS,
+  ...CUSTOMER_EDITORS,
+  ...INVENTORY_EDITORS,
+  ...ORDER_EDITORS,
+  ...ROASTING_EDITORS,
+};
+
+// A form would send an archive or a deactivation again without showing it.
+const isToggleChange = ({ op, payload }) =>
+  op === "update" && ("isArchived" in payload || "isActive" in payload);
+
+/** The opener of a failed change's editor, or null. */
+export function findChangeEditor(change, hasAdminAccess) {
+  const isForbidden = change.command in ADMIN_EDITORS && !hasAdminAccess;
+  if (isForbidden || isToggleChange(change)) return null;
+  return CHANGE_EDITORS[change.command];
+}

@@ -1,0 +1,15 @@
+import AdjustSheet from "../../inventory/AdjustSheet.js";
+import CountCorrectionSheet from "../CountCorrectionSheet.js";
+import { createScreenOpener, createSheetOpener } from "./openers.js";
+
+export const INVENTORY_EDITORS = {
+  adjustStock: createSheetOpener(AdjustSheet, "lotId"),
+  countStock: createSheetOpener(CountCorrectionSheet, "lotId"),
+  createLot: createScreenOpener("LotEditor"),
+  updateLot: createScreenOpener("LotEditor", "lotId"),
+  createAnalysis: createScreenOpener("AnalysisEditor"),
+  updateAnalysis: createScreenOpener("AnalysisEditor", "analysisId"),
+  createCupping: null,
+  createCuppingSession: createScreenOpener("CuppingSessionEditor"),
+  updateCupping: createScreenOpener("CuppingEditor", "cuppingId"),
+};
