@@ -1,20 +1,44 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { get, useForm } from "react-hook-form";
 import { useErrorMessage } from "./useErrorMessage.js";
+import { useFormDraft, useRecoveredDraft } from "./useFormDraft.js";
 import { useServices } from "./useServices.js";
 
 /**
  * A react-hook-form whose rules live in the domain. `save(values)` may throw a
  * Refusal: its field messages appear beside their fields, others in FormFooter.
+ * Unsaved input comes back after a restart or a new sign-in. useCommandForm sets:
+ *
+ * - `changeFields`: stored with that input
+ * - `refreshesDefaults`: untouched fields then take the current `defaultValues`
  */
-export function useAppForm({ defaultValues, save, onSaved }) {
-  const form = useForm({ defaultValues });
+export function useAppForm({
+  defaultValues: currentDefaults,
+  save,
+  onSaved,
+  changeFields,
+  refreshesDefaults,
+}) {
+  const recoveredDraft = useRecoveredDraft(changeFields?.commandName);
+  const [defaultValues] = useState(() => ({
+    ...currentDefaults,
+    ...(!refreshesDefaults && recoveredDraft?.defaultValues),
+  }));
+  const form = useForm({
+    defaultValues: { ...defaultValues, ...recoveredDraft?.changedValues },
+  });
   const getErrorMessage = useErrorMessage();
   const activeSubmit = useRef(null);
-  const isSaved = useRef(false);
+  const isSavedRef = useRef(false);
+  const removeDraft = useFormDraft(form, {
+    recoveredDraft,
+    defaultValues,
+    changeFields,
+    isSavedRef,
+  });
   const { isDirty } = form.formState;
   const hasUnsavedChanges = useCallback(
-    () => isDirty && !isSaved.current,
+    () => isDirty && !isSavedRef.current,
     [isDirty],
   );
 
@@ -55,7 +79,8 @@ export function useAppForm({ defaultValues, save, onSaved }) {
   async function saveValues(values) {
     try {
       const result = await save(values);
-      isSaved.current = true;
+      isSavedRef.current = true;
+      removeDraft();
       onSaved?.(result);
     } catch (error) {
       showError(error, values);

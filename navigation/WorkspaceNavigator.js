@@ -5,20 +5,25 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { FormDraftsContext } from "../components/form/DraftScope.js";
 import FormatProvider from "../components/FormatProvider.js";
 import SheetProvider from "../components/sheet/SheetProvider.js";
 import { useScreenTracker } from "../hooks/useScreenTracker.js";
 import { useSyncTriggers } from "../hooks/useSyncTriggers.js";
 import { useWorkspace } from "../hooks/useWorkspace.js";
 import FirstSyncScreen from "../screens/launch/FirstSyncScreen.js";
+import LaunchScreen from "../screens/launch/LaunchScreen.js";
 import FailureNotifier from "../screens/sync/FailureNotifier.js";
+import { dismissAllToasts } from "../store/toastStore.js";
 import { colors } from "../theme/index.js";
 import { linking } from "./linking.js";
 import { STACK_ROUTES } from "./routes/stack.js";
 import { renderScreenLayout } from "./screenLayout.js";
 import SideRailLayout from "./SideRailLayout.js";
+import { ResumedSheets, serializeSheet } from "./storedSheets.js";
 import TabNavigator from "./TabNavigator.js";
+import { useStoredDrafts } from "./useStoredDrafts.js";
 
 const Stack = createNativeStackNavigator();
 
@@ -39,51 +44,64 @@ const DOCUMENT_TITLE = { enabled: false };
 
 const renderLayout = (props) => <SideRailLayout {...props} />;
 
+function ScreenNavigator({ navigationRef, resumedDraft }) {
+  const trackScreen = useScreenTracker();
+  const trackCurrentScreen = () =>
+    trackScreen(navigationRef.getCurrentRoute().name);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      linking={linking}
+      initialState={resumedDraft?.navigationState}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={trackCurrentScreen}
+      onStateChange={trackCurrentScreen}
+    >
+      <SheetProvider serializeSheet={serializeSheet}>
+        <Stack.Navigator
+          layout={renderLayout}
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={renderScreenLayout}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(STACK_ROUTES).map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        <FailureNotifier />
+        {resumedDraft && <ResumedSheets sheets={resumedDraft.sheets} />}
+      </SheetProvider>
+    </NavigationContainer>
+  );
+}
+
 export default function WorkspaceNavigator() {
   const hasRecords = useWorkspace(({ status }) => status.hasRecords);
   const [queryClient] = useState(() => new QueryClient());
   const navigationRef = useNavigationContainerRef();
-  const trackScreen = useScreenTracker();
+  const storedDrafts = useStoredDrafts(navigationRef);
   useSyncTriggers();
+  // A toast's action must not outlive the session that it would change.
+  useEffect(() => dismissAllToasts, []);
 
-  const trackCurrentScreen = () =>
-    trackScreen(navigationRef.getCurrentRoute().name);
-
-  if (!hasRecords) {
-    return (
-      <QueryClientProvider client={queryClient}>
-        <SheetProvider>
-          <FirstSyncScreen />
-        </SheetProvider>
-      </QueryClientProvider>
-    );
-  }
+  if (!storedDrafts) return <LaunchScreen />;
   return (
     <QueryClientProvider client={queryClient}>
-      <FormatProvider>
-        <NavigationContainer
-          ref={navigationRef}
-          theme={NAVIGATION_THEME}
-          linking={linking}
-          documentTitle={DOCUMENT_TITLE}
-          onReady={trackCurrentScreen}
-          onStateChange={trackCurrentScreen}
-        >
-          <SheetProvider>
-            <Stack.Navigator
-              layout={renderLayout}
-              screenOptions={SCREEN_OPTIONS}
-              screenLayout={renderScreenLayout}
-            >
-              <Stack.Screen name="Tabs" component={TabNavigator} />
-              {Object.entries(STACK_ROUTES).map(([name, { component }]) => (
-                <Stack.Screen key={name} name={name} component={component} />
-              ))}
-            </Stack.Navigator>
-            <FailureNotifier />
+      <FormDraftsContext value={storedDrafts}>
+        {hasRecords ? (
+          <FormatProvider>
+            <ScreenNavigator
+              navigationRef={navigationRef}
+              resumedDraft={storedDrafts.resumedDraft}
+            />
+          </FormatProvider>
+        ) : (
+          <SheetProvider serializeSheet={serializeSheet}>
+            <FirstSyncScreen />
           </SheetProvider>
-        </NavigationContainer>
-      </FormatProvider>
+        )}
+      </FormDraftsContext>
     </QueryClientProvider>
   );
 }

@@ -2,10 +2,17 @@ import { createURL, getLinkingURL } from "expo-linking";
 import { STACK_ROUTES } from "./routes/stack.js";
 import { TAB_ROUTES } from "./routes/tabs.js";
 
-// The prefix keeps the browser's screen paths apart from the API's routes.
+// It keeps the browser's screen paths apart from the API's routes.
+const PATH_PREFIX = "app/";
+
+export const isScreenLink = (url) => Boolean(url?.includes(`/${PATH_PREFIX}`));
+
 function mapPaths(routes) {
   return Object.fromEntries(
-    Object.entries(routes).map(([name, { path }]) => [name, `app/${path}`]),
+    Object.entries(routes).map(([name, { path }]) => [
+      name,
+      PATH_PREFIX + path,
+    ]),
   );
 }
 

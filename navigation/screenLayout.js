@@ -1,8 +1,11 @@
 import { useNavigationState } from "@react-navigation/native";
 import { use, useLayoutEffect, useMemo } from "react";
 import ScreenBoundary from "../components/errors/ScreenBoundary.js";
+import DraftScope from "../components/form/DraftScope.js";
 import { WorkspaceContext } from "../hooks/useWorkspace.js";
 import { createPausableStore } from "../store/pausableStore.js";
+
+const NO_SHEETS = [];
 
 // The back gesture uncovers the screen under the top of a stack.
 const isRouteVisible = ({ type, routes, index }, routeKey) =>
@@ -27,7 +30,9 @@ function ScreenWorkspace({ routeKey, children }) {
 export function renderScreenLayout({ route, children }) {
   return (
     <ScreenWorkspace routeKey={route.key}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <DraftScope name={route.name} params={route.params} sheets={NO_SHEETS}>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </DraftScope>
     </ScreenWorkspace>
   );
 }

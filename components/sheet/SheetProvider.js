@@ -5,15 +5,20 @@ import { IsSheetOpenContext, SheetContext } from "../../hooks/useSheet.js";
 import { dismissToast } from "../../store/toastStore.js";
 import { colors } from "../../theme/index.js";
 import SheetBoundary from "../errors/SheetBoundary.js";
+import DraftScope from "../form/DraftScope.js";
 import { SheetSlotContext } from "./Sheet.js";
 import SheetModal from "./SheetModal.js";
 import SheetToast from "./SheetToast.js";
 
+const listSerialized = (sheets) =>
+  sheets.flatMap((sheet) => sheet.serialized ?? []);
+
 /**
  * Shows a stack of sheets in one Modal, because iOS cannot present two sibling
  * Modals. Covered sheets stay mounted and keep their state.
+ * `serializeSheet(Component, props)` returns JSON for a sheet that can be reopened.
  */
-export default function SheetProvider({ children }) {
+export default function SheetProvider({ serializeSheet, children }) {
   const { createSheetFocusRef } = useServices();
   const [sheets, setSheets] = useState([]);
   const nextKey = useRef(0);
@@ -38,10 +43,19 @@ export default function SheetProvider({ children }) {
           titleId: `sheet-title-${key}`,
         };
         const focusRef = createSheetFocusRef?.();
-        setSheets((current) => [...current, { key, element, slot, focusRef }]);
+        const serialized = serializeSheet(Component, props);
+        const sheet = { key, element, slot, focusRef, serialized };
+        setSheets((current) => {
+          const scopeProps = {
+            name: serialized?.name ?? Component.name,
+            params: props,
+            sheets: serialized && listSerialized([...current, sheet]),
+          };
+          return [...current, { ...sheet, scopeProps }];
+        });
       });
     },
-    [createSheetFocusRef],
+    [createSheetFocusRef, serializeSheet],
   );
 
   const topSheet = sheets.at(-1);
@@ -56,13 +70,15 @@ export default function SheetProvider({ children }) {
       </IsSheetOpenContext>
       {showsModal && (
         <SheetModal topSlot={topSheet?.slot}>
-          {sheets.map(({ key, element, slot, focusRef }) => (
+          {sheets.map(({ key, element, slot, focusRef, scopeProps }) => (
             <View
               key={key}
               ref={focusRef}
               style={[styles.scrim, key !== topSheet.key && styles.covered]}
             >
-              <SheetSlotContext value={slot}>{element}</SheetSlotContext>
+              <SheetSlotContext value={slot}>
+                <DraftScope {...scopeProps}>{element}</DraftScope>
+              </SheetSlotContext>
             </View>
           ))}
           <SheetToast />

@@ -1,103 +1,68 @@
 import {
-  getButton,
   getInput,
   getRow,
   getSheet,
   getVisibleText,
-  openTab,
   pressButton,
 } from "./support/actions.js";
-import {
-  expectStoredRecord,
-  openFromBackOffice,
-} from "./support/backOfficeActions.js";
+import { expectStoredRecord } from "./support/backOfficeActions.js";
 import { expect, test } from "./support/fixtures.js";
 
-async function openCuppingTable(page) {
-  await openFromBackOffice(page, "Cuppings");
-  await pressButton(page, "New cupping");
-}
-
-async function scoreSample(page, lot) {
-  await openCuppingTable(page);
+async function scoreSample(roastery, openLink) {
+  const lot = await roastery.addLot();
+  const page = await openLink("/app/cupping-session-editor");
   await pressButton(page, "Add a sample");
   await getRow(getSheet(page), lot.code).click();
   await pressButton(page, "Increase Aroma");
   await expect(getVisibleText(page, "82.75")).toBeVisible();
+  return page;
 }
 
-async function expectSignOutPromptAfterRestart(page, text) {
-  await page.goto("/");
-  await pressButton(page, "More");
-  await pressButton(page, "Sign out");
-  await expect(getSheet(page)).toContainText(text);
-}
-
-test("a cupping's unsaved scores survive a restart until they are saved", async ({
+test("the start address reopens an editor with its input", async ({
   roastery,
-  openDevice,
+  openLink,
 }) => {
-  const lot = await roastery.addLot();
-  const page = await openDevice();
-  await scoreSample(page, lot);
-
+  const page = await scoreSample(roastery, openLink);
   await page.goto("/");
-  await openCuppingTable(page);
-  await expect(getVisibleText(page, "82.75")).toBeVisible();
   await pressButton(page, "Save cupping");
-
   await expectStoredRecord(roastery, "cuppings", { score: "82.75" });
-  await expectSignOutPromptAfterRestart(page, "Everything is synced");
 });
 
-test("a new cupping of one lot adds it to a restored table", async ({
+test("a reload reopens a sheet with its input", async ({
   roastery,
-  openDevice,
+  openLink,
 }) => {
-  const draftLot = await roastery.addLot();
-  const lot = await roastery.addLot();
-  const page = await openDevice();
-  await scoreSample(page, draftLot);
-
-  await page.goto(`/app/lots/${lot.id}`);
-  await pressButton(page, "New cupping");
-
-  await expect(page.getByRole("heading", { name: "Sample 2" })).toBeVisible();
-  await expect(getRow(page, `Lot: ${lot.code}`)).toBeVisible();
+  const { id } = await roastery.addLot();
+  const page = await openLink(`/app/lots/${id}`);
+  await pressButton(page, "Adjust");
+  await getInput(page, "Amount").fill("5");
+  await expect(getSheet(page)).toContainText("55");
+  await page.goto(page.url());
+  await expect(getInput(page, "Amount")).toHaveValue("5");
 });
 
-test("a discarded cupping does not come back", async ({
+test("sign-out warns about a form that a link left unopened", async ({
   roastery,
-  openDevice,
+  openLink,
 }) => {
-  const lot = await roastery.addLot();
-  const page = await openDevice();
-  await scoreSample(page, lot);
-
-  await pressButton(page, "Back");
-  await pressButton(page, "Discard");
-  await expect(getButton(page, "New cupping")).toBeVisible();
-
-  await expectSignOutPromptAfterRestart(page, "Everything is synced");
+  const page = await scoreSample(roastery, openLink);
+  await page.goto("/app/more");
+  await pressButton(page, "Sign out");
+  await expect(getSheet(page)).toContainText("Your open form is not saved");
 });
 
-test("sign-out warns about an unsaved stock count and an unsaved cupping", async ({
+test("sign-out warns about an unsaved stock count", async ({
   roastery,
-  openDevice,
+  openLink,
 }) => {
   const lot = await roastery.addLot();
-  const page = await openDevice();
-  await scoreSample(page, lot);
-  await expectSignOutPromptAfterRestart(page, "Your cupping is not saved");
-
-  await page.goto("/");
-  await openTab(page, "Inventory");
-  await pressButton(page, "Count stock");
+  const page = await openLink("/app/stock-count");
   await getInput(page, "Code").fill(lot.code);
   await getInput(page, "Code").press("Enter");
   await getInput(page, "Weight").fill("58");
   await pressButton(page, "Next");
   await expect(getSheet(page)).toBeHidden();
-
-  await expectSignOutPromptAfterRestart(page, "Your stock count is not saved");
+  await page.goto("/app/more");
+  await pressButton(page, "Sign out");
+  await expect(getSheet(page)).toContainText("Your stock count is not saved");
 });

@@ -9,8 +9,6 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
 import { useRecord, useRecords } from "../../../hooks/useRecords.js";
 import { useCurrentUser } from "../../../hooks/useWorkspace.js";
-import { useCuppingDraft } from "./useCuppingDraft.js";
-import { useDraftPersistence } from "./useDraftPersistence.js";
 
 const CHANGE_FORM_PROMPT = {
   icon: "refresh-outline",
@@ -50,13 +48,6 @@ export function useSessionForm({ firstLotId, failedChange, onSaved }) {
   const initialForm = latestCupping?.form ?? "sca";
   const firstLot = useRecord("lots", firstLotId);
   const [activeIndex, setActiveIndex] = useState(0);
-  const { storeDraft } = useCuppingDraft();
-  // A failed change is stored in the queue, and must not displace a draft.
-  const [usesDraft] = useState(!failedChange);
-
-  function clearDraft() {
-    if (usesDraft) storeDraft(null);
-  }
 
   const form = useCommandForm({
     command: createCuppingSession,
@@ -67,33 +58,19 @@ export function useSessionForm({ firstLotId, failedChange, onSaved }) {
       samples: firstLot ? [createSample(firstLot, initialForm)] : [],
     },
     failedChange,
-    onSaved(change) {
-      clearDraft();
-      onSaved(change);
-    },
+    onSaved,
   });
   const { fields, append, remove, replace } = useFieldArray({
     control: form.control,
     name: "samples",
   });
-  useDraftPersistence(form, { isEnabled: usesDraft, onRestored: showFirstLot });
-
-  function appendSample(lot) {
-    const { form: cuppingForm, samples } = form.getValues();
-    setActiveIndex(samples.length);
-    append(createSample(lot, cuppingForm), { shouldFocus: false });
-  }
-
-  function showFirstLot({ samples }) {
-    const index = samples.findIndex(({ lotId }) => lotId === firstLotId);
-    if (index >= 0) setActiveIndex(index);
-    else if (firstLot) appendSample(firstLot);
-  }
 
   async function addSample() {
     const lot = await lotPicker.pickItem();
     if (!lot) return;
-    appendSample(lot);
+    const { form: cuppingForm, samples } = form.getValues();
+    setActiveIndex(samples.length);
+    append(createSample(lot, cuppingForm), { shouldFocus: false });
     form.clearErrors("root");
   }
 
@@ -138,7 +115,7 @@ export function useSessionForm({ firstLotId, failedChange, onSaved }) {
   }
 
   return {
-    form: { ...form, submit, onDiscard: clearDraft },
+    form: { ...form, submit },
     activeIndex,
     activeKey: fields[activeIndex]?.id,
     setActiveIndex,

@@ -1,0 +1,39 @@
+import { CUSTOMER_FORM } from "../../components/records/customerForm.js";
+import { LOT_FORM } from "../../components/records/lotForm.js";
+import NewRecordSheet from "../../components/records/NewRecordSheet.js";
+import { PRODUCT_FORM } from "../../components/records/productForm.js";
+import { ANALYSIS_FORM } from "../../screens/backOffice/editors/analysisForm.js";
+import CustomerPriceSheet from "../../screens/customers/CustomerPriceSheet.js";
+import InteractionSheet from "../../screens/customers/InteractionSheet.js";
+import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
+import CountSheet from "../../screens/inventory/StockCount/CountSheet.js";
+import ShelfChangeSheet from "../../screens/roasting/BatchDetail/ShelfChangeSheet.js";
+import NewCoffeeSheet from "../../screens/roasting/Coffees/NewCoffeeSheet.js";
+import OpeningBatchSheet from "../../screens/roasting/OpeningBatchSheet.js";
+import ProductionOrderSheet from "../../screens/roasting/ProductionOrderSheet.js";
+import CountCorrectionSheet from "../../screens/sync/CountCorrectionSheet.js";
+
+/**
+ * The sheets that reopen with their input after a restart or a new sign-in. Their
+ * props must be JSON values, and their names are stored on devices.
+ */
+export const FORM_SHEETS = {
+  AdjustSheet,
+  CountCorrectionSheet,
+  CountSheet,
+  CustomerPriceSheet,
+  InteractionSheet,
+  NewCoffeeSheet,
+  NewRecordSheet,
+  OpeningBatchSheet,
+  ProductionOrderSheet,
+  ShelfChangeSheet,
+};
+
+/** The values of a sheet's `definition` prop, which is stored by its command. */
+export const RECORD_FORMS = [
+  ANALYSIS_FORM,
+  CUSTOMER_FORM,
+  LOT_FORM,
+  PRODUCT_FORM,
+];
