@@ -18,7 +18,9 @@ const PLUGINS = [
         "Drumside adds your area, rounded to about 10 km, to anonymous usage statistics.",
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // Never shown. The App Store requires it, since expo-location links Core Motion.
+      motionUsagePermission:
+        "Drumside does not use your motion activity. Its location library includes this feature.",
     },
   ],
   [
@@ -55,9 +57,20 @@ function assertReleaseSettings(apiUrl, firebaseFiles) {
   }
 }
 
+function parseBuildNumber(text = "1") {
+  if (!/^[1-9]\d{0,8}$/.test(text)) {
+    throw new Error(
+      `BUILD_NUMBER must be a whole number from 1 to 999999999, not "${text}". See docs/phones.md.`,
+    );
+  }
+  return Number(text);
+}
+
+// Expo takes the app's version from package.json.
 // A function, because Expo imports this file before it sets NODE_ENV.
 export default function createAppConfig() {
   const { API_URL, APP_ID = "com.drumside.app", NODE_ENV } = process.env;
+  const buildNumber = parseBuildNumber(process.env.BUILD_NUMBER);
   const firebaseFiles = findFirebaseFiles();
   if (NODE_ENV === "production") assertReleaseSettings(API_URL, firebaseFiles);
 
@@ -65,7 +78,6 @@ export default function createAppConfig() {
     name: "Drumside",
     slug: "drumside",
     scheme: "drumside",
-    version: "1.0.0",
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "light",
@@ -75,6 +87,7 @@ export default function createAppConfig() {
     extra: { apiUrl: API_URL?.replace(/\/+$/, "") },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(buildNumber),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSLocationDefaultAccuracyReduced: true },
@@ -82,6 +95,7 @@ export default function createAppConfig() {
     },
     android: {
       package: APP_ID,
+      versionCode: buildNumber,
       // A backup would copy the roastery's records to the user's Google account.
       allowBackup: false,
       adaptiveIcon: {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
-import { cp, readFile, symlink } from "node:fs/promises";
+import { cp, readFile, symlink, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { test } from "node:test";
 import { promisify } from "node:util";
@@ -15,15 +15,21 @@ const CONFIG_PATHS = [
   "assets",
   "package.json",
   "plugins",
+  "react-native.config.js",
   "theme",
 ];
 
 // Expo caches the resized icons in .expo, which the copies share.
 const expoCacheDirectory = await createTemporaryDirectory();
 
-/** Generates the native projects in a copy, because prebuild edits package.json. */
-async function prebuildCopy(environment) {
+/**
+ * Generates the native projects in a copy, because prebuild edits package.json.
+ * `settings` go into its `.env` file.
+ */
+async function prebuildCopy(settings) {
   const directory = await createTemporaryDirectory();
+  const lines = Object.entries(settings).map((entry) => entry.join("="));
+  await writeFile(path.join(directory, ".env"), lines.join("\n"));
   const getPaths = (name) => [
     path.join(PROJECT_DIRECTORY, name),
     path.join(directory, name),
@@ -33,10 +39,11 @@ async function prebuildCopy(environment) {
   }
   await symlink(...getPaths("node_modules"));
   await symlink(expoCacheDirectory, path.join(directory, ".expo"));
-  await runExpo(directory, ["prebuild", "--no-install"], environment);
+  await runExpo(directory, ["prebuild", "--no-install"]);
 
   const readOutput = (file) => readFile(path.join(directory, file), "utf8");
   return {
+    directory,
     manifest: await readOutput("android/app/src/main/AndroidManifest.xml"),
     gradleProperties: await readOutput("android/gradle.properties"),
     buildScript: await readOutput("android/app/build.gradle"),
@@ -45,17 +52,17 @@ async function prebuildCopy(environment) {
   };
 }
 
-async function listLinkedFirebaseModules(platform, environment) {
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    [
-      "node_modules/expo/bin/autolinking",
-      "react-native-config",
-      "--json",
-      `--platform=${platform}`,
-    ],
-    { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...environment } },
-  );
+/** Runs a script as Xcode or Gradle does: with none of the settings exported. */
+const runBuildScript = ({ directory }, scriptArguments) =>
+  promisify(execFile)(process.execPath, scriptArguments, { cwd: directory });
+
+async function listLinkedFirebaseModules(platform, project) {
+  const { stdout } = await runBuildScript(project, [
+    "node_modules/expo/bin/autolinking",
+    "react-native-config",
+    "--json",
+    `--platform=${platform}`,
+  ]);
   return Object.keys(JSON.parse(stdout).dependencies)
     .filter((name) => name.includes("firebase"))
     .sort();
@@ -70,7 +77,10 @@ const releaseEnvironment = await createReleaseEnvironment(
 const developmentEnvironment = {
   FIREBASE_DIRECTORY: await createTemporaryDirectory(),
 };
-const withFirebase = await prebuildCopy(releaseEnvironment);
+const withFirebase = await prebuildCopy({
+  ...releaseEnvironment,
+  BUILD_NUMBER: 42,
+});
 const withoutFirebase = await prebuildCopy(developmentEnvironment);
 const { manifest, gradleProperties, infoPlist } = withFirebase;
 
@@ -85,14 +95,41 @@ test("Android prompts only for the camera and coarse location", () => {
   ]);
 });
 
-test("iOS prompts only for the camera and reduced-accuracy location", () => {
+test("iOS explains the camera, reduced-accuracy location and linked Core Motion", () => {
   // The dev client adds LocalNetwork, and removes it from release builds.
   assert.deepEqual(listMatches(infoPlist, /<key>NS(\w+)UsageDescription/g), [
     "Camera",
     "LocalNetwork",
     "LocationWhenInUse",
+    "Motion",
   ]);
   assert.match(infoPlist, /NSLocationDefaultAccuracyReduced<\/key>\s*<true/);
+});
+
+test("BUILD_NUMBER numbers the build for both stores", () => {
+  assert.match(infoPlist, /CFBundleVersion<\/key>\s*<string>42</);
+  assert.match(withFirebase.buildScript, /versionCode 42$/m);
+});
+
+test("the app has the version of package.json", async () => {
+  const packagePath = path.join(PROJECT_DIRECTORY, "package.json");
+  const { version } = JSON.parse(await readFile(packagePath));
+  assert.ok(withFirebase.buildScript.includes(`versionName "${version}"`));
+});
+
+test("a BUILD_NUMBER that a store would refuse stops the build", () =>
+  assert.rejects(
+    runExpo(withFirebase.directory, ["config"], { BUILD_NUMBER: "1.2" }),
+    /BUILD_NUMBER must be a whole number/,
+  ));
+
+test("Xcode's build phase reads API_URL from .env", async () => {
+  await runBuildScript(withFirebase, [
+    "node_modules/expo-constants/scripts/getAppConfig.js",
+  ]);
+  const configPath = path.join(withFirebase.directory, "app.config");
+  const { extra } = JSON.parse(await readFile(configPath));
+  assert.equal(extra.apiUrl, releaseEnvironment.API_URL);
 });
 
 test("AsyncStorage can hold 256 MB on Android", () => {
@@ -120,12 +157,12 @@ test("Firebase is left out when its files are missing", () => {
 
 for (const platform of ["ios", "android"]) {
   test(`${platform} links Firebase only when its files are present`, async () => {
+    assert.deepEqual(await listLinkedFirebaseModules(platform, withFirebase), [
+      "@react-native-firebase/app",
+      "@react-native-firebase/crashlytics",
+    ]);
     assert.deepEqual(
-      await listLinkedFirebaseModules(platform, releaseEnvironment),
-      ["@react-native-firebase/app", "@react-native-firebase/crashlytics"],
-    );
-    assert.deepEqual(
-      await listLinkedFirebaseModules(platform, developmentEnvironment),
+      await listLinkedFirebaseModules(platform, withoutFirebase),
       [],
     );
   });
