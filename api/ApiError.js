@@ -23,9 +23,16 @@ export function createForeignResponseError(status) {
   });
 }
 
-export function translateAxiosError({ response, code }) {
+/** `isOverdue`: the request ran for its whole timeout. Android gives no other sign. */
+export function translateAxiosError({ response, code }, { isOverdue } = {}) {
+  if (code === "ERR_CANCELED") {
+    return new ApiError({
+      code: "cancelled",
+      message: "The request was cancelled.",
+    });
+  }
   if (!response) {
-    return code === "ETIMEDOUT"
+    return isOverdue || code === "ETIMEDOUT"
       ? new ApiError({
           code: "timeout",
           message: "The server took too long to answer.",

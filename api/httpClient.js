@@ -36,8 +36,11 @@ export function createHttpClient(apiUrl, session) {
   });
 
   async function sendOnce({ isExpectedBody = isObject, ...config }) {
+    const deadlineMs =
+      performance.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
     const { status, data } = await client.request(config).catch((error) => {
-      throw translateAxiosError(error);
+      const isOverdue = performance.now() >= deadlineMs;
+      throw translateAxiosError(error, { isOverdue });
     });
     if (!isObject(data) || !isExpectedBody(data)) {
       throw createForeignResponseError(status);
