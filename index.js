@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import App from "./App.js";
+import FatalErrorBoundary from "./services/crashReports/FatalErrorBoundary.js";
 import { startCrashReporter } from "./services/crashReports/startCrashReporter.js";
 import { createPhoneServices } from "./services/phoneServices.js";
 
@@ -9,4 +10,8 @@ const services = {
   ...createPhoneServices(Constants.expoConfig.extra.apiUrl),
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <FatalErrorBoundary>
+    <App services={services} />
+  </FatalErrorBoundary>
+));

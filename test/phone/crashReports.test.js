@@ -1,5 +1,6 @@
-import { waitFor } from "@testing-library/react-native";
+import { render, waitFor } from "@testing-library/react-native";
 import PolyfillPromise from "promise/setimmediate";
+import FatalErrorBoundary from "../../services/crashReports/FatalErrorBoundary.js";
 import { startCrashReporter } from "../../services/crashReports/startCrashReporter.js";
 
 const RECORD_TEXT = "Harbour Deli";
@@ -54,6 +55,16 @@ test("a handled error is reported with its type and frames only", async () => {
 
 test("a fatal error is reported with its type and frames only", async () => {
   globalThis.ErrorUtils.reportFatalError(createLeakingError());
+  await expectRedactedReport(mockNativeModule.crashWithStackPromise);
+});
+
+test("a render error outside App's boundary is reported with its type and frames only", async () => {
+  function FailingApp() {
+    throw createLeakingError();
+  }
+  render(<FailingApp />, { wrapper: FatalErrorBoundary });
+  // React logs each error that a boundary catches.
+  console.error.mockClear();
   await expectRedactedReport(mockNativeModule.crashWithStackPromise);
 });
 
