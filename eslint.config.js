@@ -46,6 +46,7 @@ const MISSING_IN_HERMES = [
     "ListFormat",
     "Segmenter",
     "DisplayNames",
+    "supportedValuesOf",
   ].map((property) => ({ object: "Intl", property })),
   ...[
     "toSorted",

@@ -10,7 +10,7 @@ const keepValues = (values) => values;
  *
  * - `create`, `update`: the commands
  * - `emptyFields`: every field of the form, with its value on a new record
- * - `toValues(fields)`, `toFields(values)`: if the form's values differ in shape
+ * - `toValues(fields)`, `toFields(values, openedFields)`: if their shapes differ
  * - `Fields`: the component with the inputs; it gets `record`
  */
 export function useRecordForm(
@@ -36,9 +36,9 @@ export function useRecordForm(
       record
         ? {
             id: record.id,
-            ...pickChangedFields(openedFields, toFields(values)),
+            ...pickChangedFields(openedFields, toFields(values, openedFields)),
           }
-        : toFields(values),
+        : toFields(values, openedFields),
     failedChange,
     onSaved: (change) => onSaved(change?.payload.id),
   });

@@ -15,6 +15,5 @@ export function createPhoneServices(apiUrl) {
     files,
     openSettings,
     clearLink: clearInitialURL,
-    hasAdminScreens: false,
   };
 }

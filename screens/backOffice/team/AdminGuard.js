@@ -10,7 +10,7 @@ export default function AdminGuard({ title, children }) {
       <EmptyState
         icon="key-outline"
         title="For admins"
-        message="An admin can change this from Drumside in a browser."
+        message="Ask one of your roastery's admins to change this."
       />
     </StackScreen>
   );

@@ -4,6 +4,7 @@ import {
   updateRoastery,
 } from "@drumside/domain/team/roastery.js";
 import { convertFromKg, convertToKg } from "@drumside/domain/values/weight.js";
+import currencyCodes from "currency-codes";
 import { useWatch } from "react-hook-form";
 import CodeTextField from "../../../components/form/CodeTextField.js";
 import NumberField from "../../../components/form/NumberField.js";
@@ -27,7 +28,7 @@ function SettingsFields() {
       <CodeTextField
         name="currency"
         label="Currency"
-        hint="Three letters, such as EUR. Changing it does not convert prices."
+        hint="Three letters, such as EUR. It cannot be changed once you have an order."
         maxLength={3}
       />
       <TimeZoneField />
@@ -57,11 +58,13 @@ function SettingsFields() {
   );
 }
 
-/** Not in the schema, because Hermes lacks this list. Only a browser shows the form. */
-function requireKnownCurrency(values) {
-  if (
-    !Intl.supportedValuesOf("currency").includes(values.currency.toUpperCase())
-  ) {
+// Hermes has no Intl.supportedValuesOf. The package's list predates XCG.
+const CURRENCY_CODES = [...currencyCodes.codes(), "XCG"];
+
+/** The saved currency is accepted even if it has since been withdrawn. */
+function requireKnownCurrency(values, openedFields) {
+  const code = values.currency.toUpperCase();
+  if (code !== openedFields.currency && !CURRENCY_CODES.includes(code)) {
     throw createFieldRefusal(
       "invalid_input",
       "currency",

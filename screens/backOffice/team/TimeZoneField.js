@@ -25,7 +25,7 @@ export default function TimeZoneField() {
     <PickerField
       name="timeZone"
       label="Time zone"
-      hint="Decides when the roastery's day begins, on every device."
+      hint="Decides when the roastery's day begins, on every device. A change applies from now on, and past days stay as they were."
       picker={{ pickItem, getLabel: formatTimeZone }}
     />
   );

@@ -58,6 +58,7 @@ const timeZones = listTimeZones();
 for (const [query, expectedId] of [
   ["são paulo", "America/Sao_Paulo"],
   ["pacific time", "America/Los_Angeles"],
+  ["hamburg", "Europe/Berlin"],
   ["utc", "UTC"],
 ]) {
   test(`the time zone search finds ${expectedId} by "${query}"`, () => {

@@ -1,9 +1,76 @@
-import { findHeading } from "../support/actions.js";
+import { screen } from "@testing-library/react-native";
+import {
+  fillField,
+  findButton,
+  findHeading,
+  pressButton,
+  pressRadio,
+  selectOption,
+} from "../support/actions.js";
+import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
 
-for (const routeName of ["Team", "MemberEditor", "Invitation", "Settings"]) {
-  testScreen(routeName, "refers an admin to the browser", async (phone) => {
-    await phone.openScreen({ userId: phone.roastery.admin.id });
-    expect(await findHeading("For admins")).toBeVisible();
-  });
+async function saveSettings(phone, expectedFields) {
+  await pressButton("Save settings");
+  await phone.expectStoredRecord(
+    "roasteries",
+    phone.roastery.id,
+    expectedFields,
+  );
 }
+
+testScreen("Team", "opens from the back office", async (phone) => {
+  const { name } = phone.addUser("sales");
+  await phone.openWorkspace();
+  await pressButton("More");
+  await pressButton(/Back office/);
+  await pressButton(/^Team/);
+  expect(await findButton(new RegExp(name))).toBeVisible();
+});
+
+testScreen("MemberEditor", "changes a role", async (phone) => {
+  const { id } = phone.addUser("sales");
+  await phone.openScreen({ userId: id });
+  await selectOption("Role", "Warehouse");
+  await pressButton(/^Save/);
+  await phone.expectStoredRecord("users", id, { role: "warehouse" });
+});
+
+testScreen("Invitation", "invites a colleague", async (phone) => {
+  const invitation = { email: "mia@roastery.test", name: "Mia", role: "sales" };
+  const sendInvitation = jest.fn(async (user) => ({ user, isMailSent: true }));
+  phone.apiMocks.sendInvitation = sendInvitation;
+  await phone.openScreen();
+  await fillField("E-mail", invitation.email);
+  await fillField("Name", invitation.name);
+  await pressButton("Send invitation");
+  expect(sendInvitation).toHaveBeenCalledWith(invitation);
+});
+
+testScreen("Settings", "switches to pounds", async (phone) => {
+  await phone.openScreen();
+  await pressRadio("Pounds");
+  await saveSettings(phone, { weightUnit: "lb" });
+});
+
+testScreen("Settings", "finds a time zone by a city", async (phone) => {
+  await phone.openScreen();
+  await pressButton(/^Time zone:/);
+  await fillField(/^Search: City/, "hamburg");
+  await pressButton(/Europe\/Berlin/);
+  await saveSettings(phone, { timeZone: "Europe/Berlin" });
+});
+
+testScreen("Settings", "refuses an unknown currency", async (phone) => {
+  await phone.openScreen();
+  await fillField("Currency", "EUO");
+  await pressButton("Save settings");
+  expect(await screen.findByText(/^Enter a currency's code/)).toBeVisible();
+});
+
+test("a link to Settings is closed to other roles", async () => {
+  const phone = createTestPhone();
+  await phone.openWorkspace(phone.addUser("sales"));
+  await phone.openLink("drumside://app/settings");
+  expect(await findHeading("For admins")).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import NetInfo from "@react-native-community/netinfo";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
@@ -48,13 +49,25 @@ export function createTestPhone() {
     launchApp,
     signIn,
 
-    /** Launches with the admin's saved session, and waits until live. */
-    async openWorkspace() {
+    addUser(role) {
+      const user = {
+        ...roastery.admin,
+        id: randomUUID(),
+        email: `${role}@roastery.test`,
+        name: `Tom ${role}`,
+        role,
+      };
+      roastery.records.put("users", user);
+      return user;
+    },
+
+    /** Launches with the saved session of `user`, and waits until live. */
+    async openWorkspace(user = roastery.admin) {
       await createSavedSession(services).create({
         apiUrl: services.apiUrl,
         roasteryId: roastery.id,
-        userId: roastery.admin.id,
-        tokens: backend.createTokens(roastery.admin),
+        userId: user.id,
+        tokens: backend.createTokens(user),
       });
       launchApp();
       await screen.findByLabelText("Sync status: Live", {
