@@ -1,16 +1,7 @@
-import { useEngine } from "../hooks/useWorkspace.js";
-import { colors } from "../theme/index.js";
-import IconButton from "./IconButton.js";
+import { useServices } from "../hooks/useServices.js";
 
-/** The button equivalent of pull to refresh. */
+/** The browser's refresh button. A phone pulls the list instead, and shows none. */
 export default function RefreshButton() {
-  const engine = useEngine();
-  return (
-    <IconButton
-      icon="refresh"
-      label="Refresh"
-      color={colors.primary}
-      onPress={engine.synchronize}
-    />
-  );
+  const { RefreshButton: Button } = useServices();
+  return Button ? <Button /> : null;
 }

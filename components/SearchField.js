@@ -1,55 +1,21 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
-import debounce from "lodash.debounce";
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-} from "react";
+import { useRoute } from "@react-navigation/native";
+import { useEffectEvent, useLayoutEffect } from "react";
 import { useSearchText } from "../hooks/useSearchText.js";
+import { useServices } from "../hooks/useServices.js";
 import SearchInput from "./SearchInput.js";
 
-// Longer than the gap between keystrokes, since a param renders the navigators.
-const SAVE_DELAY_MS = 800;
-
-/** A screen's search. The route param `search` keeps its text for a reload or a link. */
-export default function SearchField({ onSearch, ...inputProps }) {
-  const navigation = useNavigation();
-  const param = String(useRoute().params?.search ?? "");
+function PhoneSearchField({ onSearch, ...inputProps }) {
+  const linkedText = useRoute().params?.search;
   const [text, changeText] = useSearchText(onSearch);
-  const savedText = useRef("");
+  const applyLinkedText = useEffectEvent(changeText);
+  useLayoutEffect(() => {
+    if (linkedText) applyLinkedText(String(linkedText));
+  }, [linkedText]);
+  return <SearchInput {...inputProps} value={text} onChangeText={changeText} />;
+}
 
-  const saveDebounced = useMemo(
-    () =>
-      debounce((nextText) => {
-        savedText.current = nextText;
-        navigation.setParams({ search: nextText || undefined });
-      }, SAVE_DELAY_MS),
-    [navigation],
-  );
-  useEffect(() => saveDebounced.cancel, [saveDebounced]);
-
-  // A param that this field saved is skipped, because typing may have gone on.
-  const applyLinkedText = useEffectEvent(() => {
-    if (param === savedText.current) return;
-    saveDebounced.cancel();
-    savedText.current = param;
-    changeText(param);
-  });
-  useLayoutEffect(() => applyLinkedText(), [param]);
-
-  function handleChangeText(nextText) {
-    changeText(nextText);
-    saveDebounced(nextText);
-  }
-
-  return (
-    <SearchInput
-      {...inputProps}
-      value={text}
-      onChangeText={handleChangeText}
-      onBlur={saveDebounced.flush}
-    />
-  );
+/** A screen's search. A link can set its text with the route param `search`. */
+export default function SearchField(fieldProps) {
+  const { SearchField: Field = PhoneSearchField } = useServices();
+  return <Field {...fieldProps} />;
 }

@@ -4,7 +4,9 @@ import { loadBarcodeDecoder } from "./barcodeDecoder.js";
 import DateInput from "./DateInput.js";
 import { files } from "./files.js";
 import { UNDO_SHORTCUT } from "./keyboard.js";
+import RefreshButton from "./RefreshButton.js";
 import ScreenView from "./ScreenView.js";
+import SearchField from "./SearchField.js";
 import { createSheetFocusRef } from "./sheetFocus.js";
 import { secureStorage, storage } from "./storage.js";
 import { addUnloadGuard } from "./unloadGuard.js";
@@ -15,7 +17,9 @@ export function createBrowserServices() {
     storage,
     secureStorage,
     DateInput,
+    RefreshButton,
     ScreenView,
+    SearchField,
     undoShortcut: UNDO_SHORTCUT,
     files,
     loadBarcodeDecoder,
@@ -27,7 +31,6 @@ export function createBrowserServices() {
       showToast(
         "Press the icon beside the web address to change what Drumside may use.",
       ),
-    hasAdminScreens: true,
     // Crashlytics has no browser SDK.
     crashReporter: { reportError: (error) => console.error(error) },
   };
