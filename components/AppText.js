@@ -1,5 +1,9 @@
-import { Text } from "react-native";
+import { Platform, Text } from "react-native";
 import { MAX_FONT_SCALE, textStyles } from "../theme/index.js";
+
+// iOS shrinks the font but not its line height, so a frame that is rounded below
+// that height fits no font size, and the text falls to 4 points.
+const FITTED_STYLE = Platform.select({ ios: { lineHeight: undefined } });
 
 export default function AppText({
   variant = "body",
@@ -17,6 +21,7 @@ export default function AppText({
         color && { color },
         { textAlign: align },
         style,
+        textProps.adjustsFontSizeToFit && FITTED_STYLE,
       ]}
       {...textProps}
     />

@@ -42,7 +42,10 @@ function SideRail({ state, navigation }) {
       style={styles.rail}
       contentContainerStyle={[
         styles.content,
-        { paddingTop: insets.top + spacing.gap },
+        {
+          paddingTop: insets.top + spacing.gap,
+          paddingBottom: insets.bottom + spacing.small,
+        },
       ]}
     >
       <TabBar
@@ -74,8 +77,14 @@ function SideRail({ state, navigation }) {
 /** The stack's `layout`: in a wide window, the rail stays beside every screen. */
 export default function SideRailLayout({ state, navigation, children }) {
   const isWide = useIsWide();
+  // A tablet or a foldable ignores the portrait lock, and can have side insets.
+  const { left, right } = useSafeAreaInsets();
   return (
-    <Row gap={0} align="stretch" style={presets.fill}>
+    <Row
+      gap={0}
+      align="stretch"
+      style={[presets.fill, { paddingLeft: left, paddingRight: right }]}
+    >
       {isWide && <SideRail state={state} navigation={navigation} />}
       <View role="main" style={presets.fill}>
         {children}

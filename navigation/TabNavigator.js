@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { colors, shadows } from "../theme/index.js";
@@ -11,8 +11,8 @@ const Tabs = createBottomTabNavigator();
 
 function BottomTabBar({ state, navigation }) {
   const insets = useSafeAreaInsets();
-  // SideRailLayout shows the tabs in a wide window.
-  if (useIsWide()) return null;
+  // SideRailLayout shows the tabs in a wide window, which still has a home bar.
+  if (useIsWide()) return <View style={{ height: insets.bottom }} />;
   return (
     <TabBar
       selectedName={state.routes[state.index].name}

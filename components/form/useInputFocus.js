@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 /** False inside a Modal whose window cannot open the keyboard yet. */
 export const CanOpenKeyboardContext = createContext(true);
 
-/** The TextInput props that make `autoFocus` behave alike on every platform. */
+/** The TextInput props that make `autoFocus` and `selectTextOnFocus` behave alike everywhere. */
 export function useInputFocus(
   inputRef,
   { autoFocus, selectTextOnFocus, value },
@@ -17,11 +17,12 @@ export function useInputFocus(
   }, [inputRef, isFocusDeferred, canOpenKeyboard]);
 
   // iOS applies selectTextOnFocus only in `focus()`, so typing would append.
-  const needsSelection = Platform.OS === "ios" && selectTextOnFocus;
+  // Android also applies it at the next layout, which can follow the first digit.
+  const needsSelection = Platform.OS !== "web" && selectTextOnFocus;
   const selectText = () => inputRef.current.setSelection(0, value.length);
 
   return {
     autoFocus: autoFocus && !isFocusDeferred,
-    ...(needsSelection && { onFocus: selectText }),
+    ...(needsSelection && { selectTextOnFocus: false, onFocus: selectText }),
   };
 }

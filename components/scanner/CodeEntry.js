@@ -28,10 +28,17 @@ export default function CodeEntry({ placeholder, isBusy, onSubmit }) {
     }, [isSheetOpen]),
   );
 
+  function refocusWithKeyboard() {
+    // React Native ignores `focus()` on the focused field.
+    inputRef.current.blur();
+    setInputMode("text");
+    // Android runs a command before the props of the same frame.
+    setTimeout(() => inputRef.current?.focus());
+  }
+
   async function submitText(submittedText) {
     if (submittedText.trim() === "") {
-      setInputMode("text");
-      inputRef.current.focus();
+      refocusWithKeyboard();
       return;
     }
     // Selected text can be corrected, and the next handheld scan replaces it.

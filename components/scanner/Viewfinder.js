@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { colors, radii, spacing } from "../../theme/index.js";
 import IconButton from "../IconButton.js";
+import CameraHint from "./CameraHint.js";
 
 const SCANNER_SETTINGS = {
   barcodeTypes: ["qr", "code128", "ean13", "ean8", "upc_a"],
@@ -11,8 +12,15 @@ const SCANNER_SETTINGS = {
 
 const CORNER_MARKS_PATH = "M16 24v-8h8M76 16h8v8M84 76v8h-8M24 84h-8v-8";
 
-function CameraPreview(cameraProps) {
+function CameraPreview({ onCameraReady, ...cameraProps }) {
+  const [hasStarted, setHasStarted] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function handleCameraReady() {
+    setHasStarted(true);
+    onCameraReady();
+  }
+
   return (
     <>
       <CameraView
@@ -20,6 +28,7 @@ function CameraPreview(cameraProps) {
         enableTorch={isTorchOn}
         barcodeScannerSettings={SCANNER_SETTINGS}
         style={StyleSheet.absoluteFill}
+        onCameraReady={handleCameraReady}
         {...cameraProps}
       />
       <View
@@ -45,6 +54,7 @@ function CameraPreview(cameraProps) {
           />
         </Svg>
       </View>
+      <CameraHint hasStarted={hasStarted} />
       <IconButton
         icon={isTorchOn ? "flashlight" : "flashlight-outline"}
         label={isTorchOn ? "Turn torch off" : "Turn torch on"}

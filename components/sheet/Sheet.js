@@ -58,6 +58,8 @@ export default function Sheet({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so the sheet need not clear both.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.frame, isWide && styles.wideFrame]}
     >
       <View

@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
-import { Platform } from "react-native";
 import Input from "../../../components/form/Input.js";
 import { CanOpenKeyboardContext } from "../../../components/form/useInputFocus.js";
 
@@ -17,12 +16,14 @@ test("an autoFocus input waits until its window can open the keyboard", () => {
   expect(inputRef.current.focus).toHaveBeenCalledTimes(1);
 });
 
-test("a focused number is selected by hand only on iOS", () => {
+test("a number is selected when it takes the focus, and never by a later layout", () => {
   const inputRef = createRef();
   render(<Input ref={inputRef} label="Weight" value="12" selectTextOnFocus />);
   inputRef.current.setSelection = jest.fn();
   fireEvent(screen.getByLabelText("Weight"), "focus");
-  expect(inputRef.current.setSelection.mock.calls).toEqual(
-    Platform.select({ ios: [[0, 2]], android: [] }),
+  expect(inputRef.current.setSelection.mock.calls).toEqual([[0, 2]]);
+  expect(screen.getByLabelText("Weight")).toHaveProp(
+    "selectTextOnFocus",
+    false,
   );
 });

@@ -7,10 +7,11 @@ export function setCameraPermission(status) {
   useCameraPermissions.mockReturnValue([permission, jest.fn(), jest.fn()]);
 }
 
-/** Emits a QR code's text from the native view inside CameraView. */
-export async function scanCode(data) {
+/** Emits an event from the native view inside CameraView. */
+export async function emitCameraEvent(eventName, nativeEvent) {
   const camera = await waitFor(() => screen.UNSAFE_getByType(CameraView));
-  await fireAndSettle(camera.children[0], "barcodeScanned", {
-    nativeEvent: { type: "qr", data },
-  });
+  await fireAndSettle(camera.children[0], eventName, { nativeEvent });
 }
+
+export const scanCode = (data) =>
+  emitCameraEvent("barcodeScanned", { type: "qr", data });
