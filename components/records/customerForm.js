@@ -6,12 +6,16 @@ import { useSuggestedCode } from "../../hooks/useSuggestedCode.js";
 import CodeTextField from "../form/CodeTextField.js";
 import EmailField from "../form/EmailField.js";
 import TextField from "../form/TextField.js";
+import DuplicateNotice from "./DuplicateNotice.js";
 
-function CustomerFields() {
+function CustomerFields({ record }) {
   useSuggestedCode("customers", "code");
   return (
     <>
       <TextField name="name" label="Name" autoCapitalize="words" />
+      {!record?.mergedIntoId && (
+        <DuplicateNotice kind="customers" record={record} />
+      )}
       <CodeTextField name="code" label="Code" hint="Printed on their labels." />
       <EmailField label="E-mail" placeholder="Optional" />
       <TextField

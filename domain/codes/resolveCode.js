@@ -1,3 +1,4 @@
+import { loadCustomer, resolveCustomer } from "../customers/resolveCustomer.js";
 import { MAX_CODE_LENGTH } from "../limits.js";
 import { createTextSchema } from "../values/schemas.js";
 import { parseScannedText } from "./labelCode.js";
@@ -30,9 +31,10 @@ function listLookups(text) {
 /** Loads into a RecordSource every record that `resolveCode` reads. */
 export function loadCodeCandidates(source, text) {
   return Promise.all(
-    listLookups(text).map(({ kind, keyName, key }) =>
-      source.loadBy(kind, keyName, [key]),
-    ),
+    listLookups(text).map(async ({ kind, keyName, key }) => {
+      const [record] = await source.loadBy(kind, keyName, [key]);
+      if (record?.mergedIntoId) await loadCustomer(source, record.id);
+    }),
   );
 }
 
@@ -40,6 +42,9 @@ export function loadCodeCandidates(source, text) {
 export function resolveCode(records, text) {
   for (const { type, kind, keyName, key } of listLookups(text)) {
     const [record] = records.findBy(kind, keyName, key);
+    if (record?.mergedIntoId) {
+      return { type, kind, record: resolveCustomer(records, record.id) };
+    }
     if (record) return { type, kind, record };
   }
   return null;

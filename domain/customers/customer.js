@@ -9,28 +9,62 @@ import {
 } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
 
-export const { create: createCustomer, update: updateCustomer } =
-  defineRecordCommands({
-    name: "Customer",
-    kind: "customers",
-    path: "/customers",
-    fields: {
-      name: createTextSchema("Name"),
-      code: createTextSchema("Code", MAX_CODE_LENGTH),
-      email: createNullableTextSchema("E-mail").pipe(emailSchema.nullable()),
-      phone: createNullableTextSchema("Phone", MAX_CODE_LENGTH),
-      address: createNullableTextSchema("Address", MAX_ADDRESS_LENGTH),
-      isArchived: z.boolean(),
-    },
-    defaults: { email: null, phone: null, address: null, isArchived: false },
-    codeField: "code",
-    finalizeRecord: (customer, { roastery, at }) => ({
-      ...customer,
-      roasteryId: roastery.id,
-      updatedAt: findLatestTime([customer.updatedAt, at]),
-    }),
-    getLabel: (customer) => customer.name,
-  });
+const CONTACT_FIELDS = ["email", "phone", "address"];
+
+const { create, update } = defineRecordCommands({
+  name: "Customer",
+  kind: "customers",
+  path: "/customers",
+  fields: {
+    name: createTextSchema("Name"),
+    code: createTextSchema("Code", MAX_CODE_LENGTH),
+    email: createNullableTextSchema("E-mail").pipe(emailSchema.nullable()),
+    phone: createNullableTextSchema("Phone", MAX_CODE_LENGTH),
+    address: createNullableTextSchema("Address", MAX_ADDRESS_LENGTH),
+    isArchived: z.boolean(),
+  },
+  defaults: {
+    email: null,
+    phone: null,
+    address: null,
+    isArchived: false,
+    mergedIntoId: null,
+  },
+  codeField: "code",
+  readReferences: (source, { mergedIntoId }) =>
+    source.load("customers", [mergedIntoId]),
+  finalizeRecord: (customer, { roastery, at }) => ({
+    ...customer,
+    isArchived: customer.isArchived || Boolean(customer.mergedIntoId),
+    roasteryId: roastery.id,
+    updatedAt: findLatestTime([customer.updatedAt, at]),
+  }),
+  getLabel: (customer) => customer.name,
+});
+
+export const createCustomer = create;
+
+/** `kept` takes those contact details of `duplicate` that it lacks or took from `previous`. */
+export function inheritContacts(kept, duplicate, previous = {}) {
+  const inherited = CONTACT_FIELDS.filter(
+    (field) => kept[field] === null || kept[field] === previous[field],
+  ).map((field) => [field, duplicate[field] ?? kept[field]]);
+  return { ...kept, ...Object.fromEntries(inherited) };
+}
+
+/** An edit that arrives after a merge has the effect that it would have had before. */
+export const updateCustomer = {
+  ...update,
+  apply(context) {
+    const delta = update.apply(context);
+    const [edited] = delta.records.customers;
+    if (!edited.mergedIntoId) return delta;
+    const previous = context.records.get("customers", edited.id);
+    const kept = context.records.get("customers", edited.mergedIntoId);
+    const customers = [edited, inheritContacts(kept, edited, previous)];
+    return { records: { ...delta.records, customers } };
+  },
+};
 
 export const searchCustomers = createSearch((customer) => [
   customer.name,

@@ -13,6 +13,7 @@ export const CUSTOMER_KINDS = {
     compare: createTextComparator("name"),
     computedKeys: { codeKey: ({ code }) => normalizeCode(code) },
     hasRoasteryId: true,
+    upgradeRecord: (customer) => ({ mergedIntoId: null, ...customer }),
   },
   interactions: {
     noun: "interaction",

@@ -1,13 +1,26 @@
 import { z } from "zod";
 import { MAX_NOTE_LENGTH } from "../limits.js";
-import { assertUnusedId, requireRecord } from "../records/guards.js";
+import { assertUnusedId } from "../records/guards.js";
+import { assertNotFutureDate } from "../values/assertNotFutureDate.js";
+import { getZonedDate } from "../values/dates.js";
 import {
   createTextSchema,
   idSchema,
   timestampSchema,
 } from "../values/schemas.js";
+import { loadCustomer, resolveCustomer } from "./resolveCustomer.js";
 
 export const INTERACTION_TYPES = ["call", "email", "visit", "note"];
+
+export const INTERACTION_FIELDS = {
+  type: z.enum(INTERACTION_TYPES, "Choose a type"),
+  note: createTextSchema("Note", MAX_NOTE_LENGTH),
+  occurredAt: timestampSchema,
+};
+
+export function assertHasOccurred({ occurredAt }, context) {
+  assertNotFutureDate(getZonedDate(occurredAt, context.roastery), context);
+}
 
 export const logInteraction = {
   name: "logInteraction",
@@ -18,19 +31,24 @@ export const logInteraction = {
   input: z.object({
     id: idSchema.optional(),
     customerId: idSchema,
-    type: z.enum(INTERACTION_TYPES, "Choose a type"),
-    note: createTextSchema("Note", MAX_NOTE_LENGTH),
-    occurredAt: timestampSchema,
+    ...INTERACTION_FIELDS,
   }),
   read: (source, { id, customerId }) =>
     Promise.all([
-      source.load("customers", [customerId]),
+      loadCustomer(source, customerId),
       source.load("interactions", [id]),
     ]),
-  apply({ records, input, actor, at }) {
-    requireRecord(records, "customers", input.customerId);
+  apply(context) {
+    const { records, input, actor, at } = context;
+    const { id: customerId } = resolveCustomer(records, input.customerId);
     assertUnusedId(records, "interactions", input.id);
-    const interaction = { ...input, userId: actor.id, createdAt: at };
+    assertHasOccurred(input, context);
+    const interaction = {
+      ...input,
+      customerId,
+      userId: actor.id,
+      createdAt: at,
+    };
     return { records: { interactions: [interaction] } };
   },
   describe({ input, records }) {

@@ -13,6 +13,7 @@ import {
   idSchema,
 } from "../values/schemas.js";
 import { findCustomerPrice, getPairKey } from "./customerPrices.js";
+import { loadCustomer, resolveCustomer } from "./resolveCustomer.js";
 
 // Both commands address a price by customer and product, not by id, so changes
 // that two devices make offline meet in one record. The later one wins.
@@ -21,28 +22,37 @@ const pairSchema = z.object({
   productId: createIdSchema("Choose a product"),
 });
 
-const derivePriceId = (pair) => deriveId(getPairKey(pair), "price");
+export const derivePriceId = (pair) => deriveId(getPairKey(pair), "price");
 
-function readPair(source, pair) {
-  return Promise.all([
+export const getPriceEditTime = (records, pair) =>
+  getLatestEditTime(records, derivePriceId(pair));
+
+const resolvePair = (records, { customerId, productId }) => ({
+  customerId: resolveCustomer(records, customerId).id,
+  productId,
+});
+
+async function readPair(source, { customerId, productId }) {
+  const customer = await loadCustomer(source, customerId);
+  const pair = { customerId: customer?.id, productId };
+  await Promise.all([
     readEditTimes(source, derivePriceId(pair)),
-    source.load("customers", [pair.customerId]),
-    source.load("products", [pair.productId]),
+    source.load("products", [productId]),
     source.loadBy("customerPrices", "pairKey", [getPairKey(pair)]),
   ]);
 }
 
-const getLatestTime = (records, pair) =>
-  getLatestEditTime(records, derivePriceId(pair));
+const getLatestTime = (records, input) =>
+  getPriceEditTime(records, resolvePair(records, input));
 
 /** An input without `unitPrice` removes the price. Its edit time outlives it. */
 function applyPrice(context) {
   const { records, input } = context;
-  const { customerId, productId, unitPrice = null } = input;
-  requireRecord(records, "customers", customerId);
-  requireRecord(records, "products", productId);
-  const stored = findCustomerPrice(records, input);
-  const id = derivePriceId(input);
+  const { unitPrice = null } = input;
+  const pair = resolvePair(records, input);
+  requireRecord(records, "products", pair.productId);
+  const stored = findCustomerPrice(records, pair);
+  const id = derivePriceId(pair);
   const { fields, editTimes } = pickCurrentFields(context, id, { unitPrice });
   if (fields.unitPrice === undefined) {
     return { records: { customerPrices: stored ? [stored] : [] } };
@@ -53,7 +63,7 @@ function applyPrice(context) {
       removed: stored && { customerPrices: [stored.id] },
     };
   }
-  const price = { id: stored?.id ?? id, customerId, productId, unitPrice };
+  const price = { id: stored?.id ?? id, ...pair, unitPrice };
   return { records: { customerPrices: [price], editTimes: [editTimes] } };
 }
 

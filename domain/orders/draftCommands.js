@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import { loadCustomer, resolveCustomer } from "../customers/resolveCustomer.js";
 import { MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH } from "../limits.js";
 import { pickCurrentFields, readEditTimes } from "../records/editTimes.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
@@ -59,7 +60,7 @@ function readDraft(source, { id, customerId, replacesOrderId, lines = [] }) {
   const productIds = lines.map((line) => line.productId);
   return Promise.all([
     source.load("orders", [id, replacesOrderId]),
-    source.load("customers", [customerId]),
+    loadCustomer(source, customerId),
     source.load("products", productIds),
   ]);
 }
@@ -92,13 +93,14 @@ export const createOrder = {
   apply(context) {
     const { records, input, actor, at, takeNumber } = context;
     assertUnusedId(records, "orders", input.id);
-    requireRecord(records, "customers", input.customerId);
+    const customer = resolveCustomer(records, input.customerId);
     if (input.replacesOrderId) {
       assertNotDraft(requireRecord(records, "orders", input.replacesOrderId));
     }
     const draft = {
       ...ORDER_DEFAULTS,
       ...input,
+      customerId: customer.id,
       ...buildLines(records, input.id, input.lines),
       number: takeOrderNumber(takeNumber),
       code: deriveOrderCode(input.id),
@@ -143,7 +145,6 @@ function assertEditable(order, changes, baseVersion) {
 function editOrder(order, { lines, ...fields }, context) {
   const { records, clientId } = context;
   const version = order.version + 1;
-  if (fields.customerId) requireRecord(records, "customers", fields.customerId);
   const changes = {
     ...fields,
     ...(lines && buildLines(records, clientId, lines)),
@@ -177,6 +178,10 @@ export const updateOrder = {
     if (baseVersion === undefined) {
       throw new Refusal("invalid_input", "baseVersion is missing");
     }
+    editedFields.customerId &&= resolveCustomer(
+      context.records,
+      editedFields.customerId,
+    ).id;
     const changes = pickOrderChanges(order, editedFields);
     if (Object.keys(changes).length === 0 && order.status !== "cancelled") {
       assertBaseVersion(

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { requireRecord } from "../records/guards.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
+import { assertNotFutureDate } from "../values/assertNotFutureDate.js";
 import { createDateSchema, createIdSchema } from "../values/schemas.js";
 
 /** `defineRecordCommands` for a dated, archivable record about one lot. */
@@ -24,6 +25,9 @@ export function defineLotRecordCommands({
       source.load("lots", lotId ? [lotId] : []),
     finalizeRecord(record, context, previous) {
       requireRecord(context.records, "lots", record.lotId);
+      if (record.date !== previous?.date) {
+        assertNotFutureDate(record.date, context);
+      }
       return finalizeRecord(record, context, previous);
     },
     getLabel: ({ lotId }, records) =>

@@ -1,5 +1,6 @@
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { Refusal } from "../changes/Refusal.js";
+import { pickCurrentFields } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema } from "../values/schemas.js";
 import { assertAdmin, createUser, deriveUserId } from "./user.js";
@@ -32,11 +33,15 @@ export const inviteUser = {
   input: createUser.input
     .pick({ email: true, name: true, role: true })
     .extend({ replacesUserId: idSchema.optional() }),
-  read: (source, { email, replacesUserId }) =>
-    Promise.all([
-      source.loadBy("users", "email", [email]),
+  async read(source, { email, replacesUserId }, { roastery }) {
+    const [previous] = await source.loadBy("users", "email", [email]);
+    // A prefetch has no `roastery`.
+    const id = previous?.id ?? (roastery && deriveUserId(roastery.id, email));
+    await Promise.all([
       source.load("users", [replacesUserId]),
-    ]),
+      source.load("editTimes", [id, replacesUserId]),
+    ]);
+  },
   apply(context) {
     const { records, input, actor, roastery } = context;
     const { email, name, role } = input;
@@ -55,6 +60,12 @@ export const inviteUser = {
       role,
       isActive: true,
     };
-    return { records: { users: [user, ...replacedUsers] } };
+    const users = [user, ...replacedUsers];
+    // So that a deactivation which is sent again after a restore does not undo this.
+    const editTimes = users.map(
+      ({ id, isActive }) =>
+        pickCurrentFields(context, id, { isActive }).editTimes,
+    );
+    return { records: { users, editTimes } };
   },
 };

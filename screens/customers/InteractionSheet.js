@@ -1,17 +1,23 @@
+import { updateInteraction } from "@drumside/domain/customers/correctInteraction.js";
 import { getOccurredAt } from "@drumside/domain/customers/interactionTime.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
 import { MAX_NOTE_LENGTH } from "@drumside/domain/limits.js";
-import { getZonedDate, shiftDate } from "@drumside/domain/values/dates.js";
+import { getLatestAllowedDate } from "@drumside/domain/values/assertNotFutureDate.js";
+import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { useWatch } from "react-hook-form";
 import DateField from "../../components/form/DateField.js";
+import FailureNotice from "../../components/form/FailureNotice.js";
 import FormSheet from "../../components/form/FormSheet.js";
 import SelectField from "../../components/form/SelectField.js";
 import TextField from "../../components/form/TextField.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useRecord } from "../../hooks/useRecords.js";
 import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
 import { statuses } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
+import { pickChangedFields } from "../../utils/pickChangedFields.js";
+import RemoveInteractionButton from "./RemoveInteractionButton.js";
 
 /** Has no `maxLength`, which would silently truncate pasted text. */
 function NoteField() {
@@ -28,47 +34,77 @@ function NoteField() {
   );
 }
 
+/** Logs an interaction with `customerId`, or corrects the one with `interactionId`. */
 export default function InteractionSheet({
   customerId,
+  interactionId,
   failedChange,
   onClose,
 }) {
   const { getServerTime } = useEngine();
   const roastery = useRoastery();
   const { today } = useFormat();
-  const {
+  const interaction = useRecord("interactions", interactionId);
+
+  const toValues = ({
     type = "call",
     note = "",
     occurredAt = getServerTime(),
-  } = failedChange?.payload ?? {};
+  }) => ({
+    type,
+    note,
+    date: getZonedDate(occurredAt, roastery),
+  });
+
+  /** A correction holds only what differs from `openedValues`. */
+  function toFields(values, openedValues) {
+    const { date, ...fields } = pickChangedFields(openedValues ?? {}, values);
+    if (date !== undefined) {
+      fields.occurredAt = getOccurredAt(date, {
+        now: getServerTime(),
+        roastery,
+      });
+    }
+    return interactionId
+      ? { id: interactionId, ...fields }
+      : { customerId, ...fields };
+  }
+
+  const defaultValues = toValues({ ...interaction, ...failedChange?.payload });
   const form = useCommandForm({
-    command: logInteraction,
-    defaultValues: { type, note, date: getZonedDate(occurredAt, roastery) },
-    toFields: ({ date, ...values }) => ({
-      ...values,
-      customerId,
-      occurredAt: getOccurredAt(date, { now: getServerTime(), roastery }),
-    }),
+    command: interactionId ? updateInteraction : logInteraction,
+    defaultValues,
+    base: interactionId && defaultValues,
+    toFields,
     failedChange,
     onSaved: onClose,
   });
-  // A device east of the roastery can be one day ahead of it.
-  const maxDate = shiftDate(today, 1);
 
   return (
     <FormSheet
       form={form}
-      title="Log interaction"
+      title={interactionId ? "Correct interaction" : "Log interaction"}
       submitLabel="Save interaction"
       onClose={onClose}
     >
+      <FailureNotice change={failedChange} />
       <SelectField
         name="type"
         label="Type"
         options={listOptions(statuses.interaction)}
       />
       <NoteField />
-      <DateField name="date" label="Date" maxDate={maxDate} />
+      <DateField
+        name="date"
+        label="Date"
+        maxDate={getLatestAllowedDate(today)}
+      />
+      {interaction && !failedChange && (
+        <RemoveInteractionButton
+          interactionId={interactionId}
+          onRemoved={onClose}
+        />
+      )}
     </FormSheet>
   );
 }

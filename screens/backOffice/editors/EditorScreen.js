@@ -47,7 +47,7 @@ function Editor({
         <definition.Fields record={record} />
       </Card>
       {record && renderExtras?.(record)}
-      {record && "isArchived" in record && (
+      {record && "isArchived" in record && !record.mergedIntoId && (
         <ArchiveButton
           command={definition.update}
           noun={noun}

@@ -16,9 +16,10 @@ import OrderHistory from "./OrderHistory.js";
 import PricesCard from "./PricesCard.js";
 
 export default function CustomerDetailScreen({ navigation, route }) {
-  const { customerId } = route.params;
   const openSheet = useSheet();
   const loadLastOrder = useLastOrderLoader();
+  const linked = useRecord("customers", route.params.customerId);
+  const customerId = linked?.mergedIntoId ?? route.params.customerId;
   const customer = useRecord("customers", customerId);
   if (!customer) return <MissingRecordScreen noun="customer" />;
 

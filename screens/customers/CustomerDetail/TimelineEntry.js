@@ -1,17 +1,27 @@
 import { StyleSheet, View } from "react-native";
 import AppText from "../../../components/AppText.js";
+import IconButton from "../../../components/IconButton.js";
 import IconTile from "../../../components/IconTile.js";
 import RecordPills from "../../../components/RecordPills.js";
 import Row from "../../../components/Row.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useUserName } from "../../../hooks/useRecords.js";
+import { useSheet } from "../../../hooks/useSheet.js";
 import { colors, presets, spacing, statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import InteractionSheet from "../InteractionSheet.js";
 
 export default function TimelineEntry({ interaction, isLast }) {
   const { formatTimestampDate } = useFormat();
+  const openSheet = useSheet();
   const userName = useUserName(interaction.userId);
   const { label, tone, icon } = statuses.interaction[interaction.type];
+  const date = formatTimestampDate(interaction.occurredAt);
+
+  function openEditor() {
+    openSheet(InteractionSheet, { interactionId: interaction.id });
+  }
+
   return (
     <Row role="listitem" gap={spacing.gap} align="stretch">
       <View>
@@ -19,10 +29,19 @@ export default function TimelineEntry({ interaction, isLast }) {
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={[presets.fill, !isLast && styles.spaced]}>
-        <AppText variant="strong">{label}</AppText>
-        <AppText variant="secondary">
-          {joinDetails(formatTimestampDate(interaction.occurredAt), userName)}
-        </AppText>
+        <Row>
+          <View style={presets.fill}>
+            <AppText variant="strong">{label}</AppText>
+            <AppText variant="secondary">{joinDetails(date, userName)}</AppText>
+          </View>
+          <IconButton
+            isFlat
+            icon="create-outline"
+            label={`Correct ${label.toLowerCase()}, ${date}`}
+            color={colors.textSecondary}
+            onPress={openEditor}
+          />
+        </Row>
         <AppText selectable>{interaction.note}</AppText>
         <RecordPills record={interaction} />
       </View>

@@ -5,6 +5,9 @@ export const CUSTOMER_EDITORS = {
   createCustomer: createScreenOpener("CustomerEditor"),
   updateCustomer: createScreenOpener("CustomerEditor", "customerId"),
   logInteraction: createSheetOpener(InteractionSheet, "customerId"),
+  updateInteraction: createSheetOpener(InteractionSheet, "interactionId"),
+  removeInteraction: null,
+  mergeCustomer: null,
   setCustomerPrice: null,
   removeCustomerPrice: null,
 };

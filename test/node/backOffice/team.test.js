@@ -53,6 +53,14 @@ test("only an admin can change the settings", async () => {
   );
 });
 
+test("an earlier deactivation that arrives late does not undo an invitation", async () => {
+  const roastery = createMemoryRoastery();
+  const { id } = await addMember(roastery, "sales");
+  const at = "2026-01-15T09:00:00Z";
+  await roastery.runCommand(updateUser, { id, isActive: false, at });
+  assert.equal(roastery.records.get("users", id).isActive, true);
+});
+
 const timeZones = listTimeZones();
 
 for (const [query, expectedId] of [

@@ -1,18 +1,25 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
+  removeInteraction,
+  updateInteraction,
+} from "@drumside/domain/customers/correctInteraction.js";
+import {
   compareInteractions,
   getOccurredAt,
 } from "@drumside/domain/customers/interactionTime.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
-import { getZonedDate, shiftDate } from "@drumside/domain/values/dates.js";
+import {
+  DAY_MS,
+  getZonedDate,
+  shiftDate,
+} from "@drumside/domain/values/dates.js";
 import fc from "fast-check";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 
 const NOW = "2026-11-03T01:00:00.000Z";
 
-async function logCall(fields) {
-  const roastery = createMemoryRoastery();
+async function logCall(fields, roastery = createMemoryRoastery()) {
   const customer = await roastery.addCustomer();
   return roastery.saveRecord(logInteraction, {
     customerId: customer.id,
@@ -71,4 +78,58 @@ test("of two backdated entries on one day, the one logged last comes first", () 
   const first = { occurredAt: NOW, createdAt: "2026-11-05T09:00:00.000Z" };
   const last = { occurredAt: NOW, createdAt: "2026-11-05T09:01:00.000Z" };
   assert.deepEqual([first, last].sort(compareInteractions), [last, first]);
+});
+
+const EARLIER = "2026-11-04T09:00:00.000Z";
+const LATER = "2026-11-04T10:00:00.000Z";
+
+async function createLoggedCall() {
+  const roastery = createMemoryRoastery();
+  const { id } = await logCall({}, roastery);
+  return {
+    correctCall: (fields) =>
+      roastery.runCommand(updateInteraction, { id, ...fields }),
+    removeCall: (fields) =>
+      roastery.runCommand(removeInteraction, { id, ...fields }),
+    getCall: () => roastery.records.get("interactions", id),
+  };
+}
+
+test("an interaction dated in the future is refused", () =>
+  assert.rejects(logCall({ occurredAt: "2999-01-01T12:00:00Z" }), {
+    message: "Date cannot be in the future",
+  }));
+
+test("a device that is a day ahead of the roastery can log its today", async () => {
+  const occurredAt = new Date(Date.now() + DAY_MS).toISOString();
+  assert.equal((await logCall({ occurredAt })).occurredAt, occurredAt);
+});
+
+test("a correction cannot move an interaction into the future", async () => {
+  const { correctCall } = await createLoggedCall();
+  await assert.rejects(
+    correctCall({ occurredAt: "2999-01-01T12:00:00Z" }),
+    /future/,
+  );
+});
+
+test("of two corrections, the later wins each field that both change", async () => {
+  const { correctCall, getCall } = await createLoggedCall();
+  await correctCall({ note: "Later", at: LATER });
+  await correctCall({ note: "Earlier", type: "visit", at: EARLIER });
+  assert.deepEqual([getCall().note, getCall().type], ["Later", "visit"]);
+});
+
+test("two people can remove the same interaction", async () => {
+  const { removeCall, getCall } = await createLoggedCall();
+  await removeCall();
+  await removeCall();
+  assert.equal(getCall(), undefined);
+});
+
+test("a removal that arrives late leaves a correction that was made after it", async () => {
+  const { correctCall, removeCall, getCall } = await createLoggedCall();
+  await correctCall({ note: "Later", at: LATER });
+  await removeCall({ at: EARLIER });
+  assert.equal(getCall().note, "Later");
 });

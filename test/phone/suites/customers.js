@@ -1,3 +1,4 @@
+import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
 import { screen } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 import {
@@ -65,4 +66,60 @@ testScreen("CustomerDetail", "repeats the last order", async (phone) => {
     { status: "confirmed" },
     { status: "draft", customerId, total },
   ]);
+});
+
+async function openLoggedCall(phone) {
+  const { id: customerId } = await phone.roastery.addCustomer();
+  await phone.roastery.runCommand(logInteraction, {
+    customerId,
+    type: "call",
+    note: "Wants decof",
+    occurredAt: "2026-01-15T09:00:00Z",
+  });
+  await phone.openScreen({ customerId });
+  await pressButton(/^Correct call/);
+}
+
+testScreen(
+  "CustomerDetail",
+  "corrects a note and keeps its time",
+  async (phone) => {
+    await openLoggedCall(phone);
+    await fillField("Note", "Wants decaf");
+    await pressButton("Save interaction");
+    await phone.expectStoredRecords("interactions", [
+      { note: "Wants decaf", occurredAt: "2026-01-15T09:00:00.000Z" },
+    ]);
+  },
+);
+
+testScreen("CustomerDetail", "removes an interaction", async (phone) => {
+  await openLoggedCall(phone);
+  await pressButton("Remove interaction");
+  await pressButton("Remove");
+  await phone.expectStoredRecords("interactions", []);
+});
+
+testScreen(
+  "CustomerEditor",
+  "warns of a name that is in use",
+  async (phone) => {
+    await phone.roastery.addCustomer({ name: "Café Ölmühle", code: "OEL" });
+    await phone.openScreen();
+    await fillField("Name", "cafe olmuhle");
+    expect(
+      await screen.findByText(/already have a customer Café Ölmühle \(OEL\)/),
+    ).toBeVisible();
+  },
+);
+
+testScreen("CustomerEditor", "merges a duplicate", async (phone) => {
+  const kept = await phone.roastery.addCustomer({ code: "KEPT" });
+  const { id, customerId } = await phone.roastery.addDraft();
+  await phone.openScreen({ customerId });
+  await pressButton("Merge with a duplicate");
+  await pressButton(/KEPT/);
+  await pressButton("Merge customers");
+  await phone.expectStoredRecord("orders", id, { customerId: kept.id });
+  expect(await screen.findByText(/which this code now opens/)).toBeVisible();
 });

@@ -36,6 +36,23 @@ export const CATALOG_GENERATORS = {
     occurredAt: new Date().toISOString(),
   }),
 
+  mergeCustomer: ({ pickRecord }) => ({
+    id: pickRecord("customers").id,
+    keptCustomerId: pickRecord("customers").id,
+  }),
+
+  updateInteraction: ({ pickRecord, pickItem, drawText }) => ({
+    id: pickRecord("interactions").id,
+    ...pickItem([
+      { type: pickItem(INTERACTION_TYPES) },
+      { note: drawText("Note") },
+    ]),
+  }),
+
+  removeInteraction: ({ pickRecord }) => ({
+    id: pickRecord("interactions").id,
+  }),
+
   setCustomerPrice: ({ pickRecord, drawInteger }) => ({
     customerId: pickRecord("customers").id,
     productId: pickRecord("products").id,
