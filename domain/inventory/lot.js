@@ -2,11 +2,11 @@ import { z } from "zod";
 import { MAX_CODE_LENGTH } from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
 import { Big } from "../values/decimal.js";
+import { createPricePerKgSchema } from "../values/pricePerWeight.js";
 import {
   createDateSchema,
   createKgSchema,
   createNullableTextSchema,
-  createPriceSchema,
   createTextSchema,
 } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
@@ -24,7 +24,7 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
     icoMark: createNullableTextSchema("ICO mark"),
     arrivedAt: createDateSchema("Arrival date"),
     bagWeightKg: createKgSchema("Bag weight", { min: 0.001 }).nullable(),
-    costPerKg: createPriceSchema("Cost").nullable(),
+    costPerKg: createPricePerKgSchema("Cost").nullable(),
     isArchived: z.boolean(),
   },
   createOnlyFields: { onHandKg: createKgSchema("Stock") },
@@ -52,6 +52,14 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
         },
   getLabel: (lot) => lot.code,
 });
+
+/**
+ * Whether the lot has yet to arrive on the date `today`. A lot whose stock was
+ * already adjusted or counted is here, whatever its arrival date says.
+ */
+export function isExpectedLot(lot, today) {
+  return lot.arrivedAt > today && lot.stockChangedAt === null;
+}
 
 export function isLowStock(lot, roastery) {
   return Big(lot.onHandKg).lt(roastery.lowStockKg);

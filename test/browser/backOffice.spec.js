@@ -160,7 +160,7 @@ test("after Settings changes to pounds, a lot is typed in pounds and stored in k
 
   await expectStoredRecord(roastery, "lots", {
     onHandKg: "45.359",
-    costPerKg: "9.9208",
+    costPerKg: "9.9208017983194912",
   });
 });
 

@@ -38,8 +38,8 @@ test("repeated suggestions for any name are distinct and printable as Code128", 
   );
 });
 
-test("a cost of 4.50 per lb is stored as 9.9208 per kg", () => {
-  assert.equal(convertPriceToKg("4.50", "lb"), "9.9208");
+test("a cost of 4.50 per lb is stored per kg with 16 decimals", () => {
+  assert.equal(convertPriceToKg("4.50", "lb"), "9.9208017983194912");
 });
 
 test("any cost typed per lb reads back unchanged", () => {

@@ -136,5 +136,5 @@ test("40 bags of 50 lb are counted as exactly 2,000 lb", () => {
     looseKg: null,
     weightUnit: "lb",
   });
-  assert.equal(countedKg, "907.185");
+  assert.equal(countedKg, "907.18474");
 });

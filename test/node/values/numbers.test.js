@@ -139,7 +139,7 @@ test("a sum of weights equals the sum of their grams", () => {
 });
 
 test("a pound is 0.45359237 kg", () => {
-  assert.equal(convertToKg("1", "lb"), "0.454");
+  assert.equal(convertToKg("1", "lb"), "0.45359237");
   assert.equal(convertToKg("100000", "lb"), "45359.237");
 });
 
@@ -149,13 +149,21 @@ test("the pounds shown for a stock convert to exactly that stock", () => {
 });
 
 test("any other weight in pounds converts regardless of the stock", () => {
-  assert.equal(convertTypedWeight("132.29", "lb", "60.000"), "60.006");
+  assert.equal(convertTypedWeight("132.29", "lb", "60.000"), "60.0057346273");
   assert.equal(convertTypedWeight("0", "lb", "0.002"), "0.000");
+});
+
+test("a weight typed in kg is stored in whole grams", () => {
+  assert.equal(convertToKg("1.2345", "kg"), "1.235");
+});
+
+test("a small remainder is not shown as 0 lb", () => {
+  assert.equal(convertFromKg("0.002", "lb"), "0.0044");
 });
 
 for (const [unit, decimalPlaces] of [
   ["kg", 3],
-  ["lb", 2],
+  ["lb", 4],
 ]) {
   test(`a weight typed in ${unit} reads back unchanged`, () => {
     fc.assert(
