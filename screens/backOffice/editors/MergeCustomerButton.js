@@ -5,7 +5,6 @@ import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
-import { showToast } from "../../../store/toastStore.js";
 
 const getLabel = ({ name, code }) => `${name} (${code})`;
 
@@ -43,7 +42,6 @@ export default function MergeCustomerButton({ customer }) {
       id: customer.id,
       keptCustomerId: kept.id,
     });
-    showToast(`Merged into ${kept.name}`);
   }
 
   if (candidates.length === 0) return null;

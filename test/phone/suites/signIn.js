@@ -1,3 +1,5 @@
+import { inviteUser } from "@drumside/domain/team/inviteUser.js";
+import { updateUser } from "@drumside/domain/team/user.js";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
@@ -107,9 +109,7 @@ testScreen(
   },
 );
 
-async function requestCode(phone) {
-  const { email } = phone.roastery.admin;
-  phone.launchApp();
+async function requestCode(phone, { email } = phone.roastery.admin) {
   await fillField("E-mail address", email);
   await pressButton("Send code");
   await findHeading("Check your e-mail");
@@ -117,7 +117,9 @@ async function requestCode(phone) {
 }
 
 test("a wrong code empties the boxes for the next try", async () => {
-  const code = await requestCode(createTestPhone());
+  const phone = createTestPhone();
+  phone.launchApp();
+  const code = await requestCode(phone);
   await fillField("One-time code", getWrongCode(code));
   await screen.findByText(/That code is wrong/);
   expect(screen.getByLabelText("One-time code")).toHaveDisplayValue("");
@@ -125,8 +127,57 @@ test("a wrong code empties the boxes for the next try", async () => {
 
 test("the mailed code can be entered after a relaunch", async () => {
   const phone = createTestPhone();
+  phone.launchApp();
   const code = await requestCode(phone);
   phone.relaunchApp();
   await fillField("One-time code", code);
   expect(await findHeading("Orders")).toBeVisible();
+});
+
+const inviteTeammate = ({ roastery }) =>
+  roastery.saveRecord(inviteUser, {
+    email: "tom@roastery.test",
+    name: "Tom",
+    role: "sales",
+  });
+
+test("a deactivated user is told that the records were removed", async () => {
+  const phone = createTestPhone();
+  const teammate = await inviteTeammate(phone);
+  phone.launchApp();
+  await fillField("One-time code", await requestCode(phone, teammate));
+  await findHeading("Orders");
+  await act(() =>
+    phone.roastery.runCommand(updateUser, { id: teammate.id, isActive: false }),
+  );
+  expect(await screen.findByText(/records were removed/)).toBeVisible();
+});
+
+testScreen(
+  "More",
+  "names an earlier user's unsent changes at sign-out",
+  async (phone) => {
+    const teammate = await inviteTeammate(phone);
+    await queueAdjustment(phone);
+    await phone.backend.endAllSessions();
+    await phone.setOnline(true);
+    await fillField("One-time code", await requestCode(phone, teammate));
+    await pressButton("More");
+    await pressButton("Sign out");
+    expect(
+      await screen.findByText(/^Ada Admin left 1 unsent change/),
+    ).toBeVisible();
+  },
+);
+
+testScreen("Invitation", "corrects a mistyped address", async (phone) => {
+  const { id: userId } = await inviteTeammate(phone);
+  phone.apiMocks.sendInvitation = async (fields) => ({
+    user: await phone.roastery.saveRecord(inviteUser, fields),
+    isMailSent: true,
+  });
+  await phone.openScreen({ userId });
+  await fillField("E-mail", "thom@roastery.test");
+  await pressButton("Send invitation");
+  await phone.expectStoredRecord("users", userId, { isActive: false });
 });
