@@ -15,7 +15,7 @@ import { createWorkspaceStore } from "./workspaceStore.js";
  * Who is signed in.
  *
  * - `workspace`: that user's store, or null at Sign-in
- * - `endedSession`: `{identity, isDeactivated, isRestored}` if the server ended it
+ * - `endedSession`: `{identity, isDeactivated, isDatabaseRestored}` if the server ended it
  * - `sentCode`: `{email, sentAtMs}` while a mailed code waits to be entered
  * - `isCleanupDue`: the last `cleanUpEndedSessions` failed
  */
@@ -67,19 +67,20 @@ export function createSessionStore(services) {
 
     async function checkEarlierAccount(account) {
       const { identity } = account;
-      const { isDeactivated, isRestored } = await publicApi.fetchAccountStatus({
-        ...identity,
-        cursor: await account.readCursor(),
-      });
+      const { isDeactivated, isDatabaseRestored } =
+        await publicApi.fetchAccountStatus({
+          ...identity,
+          cursor: await account.readCursor(),
+        });
       await storageMutex.runExclusive(async () => {
         const isReopened = shallow(getWorkspace()?.identity, identity);
         if (isReopened || !(await account.hasData())) return;
-        if (isRestored) await account.markRestored();
+        if (isDatabaseRestored) await account.markRestored();
         if (isDeactivated) await earlierAccounts.eraseSyncedData(account);
       });
       if (isDeactivated && !get().workspace) files.deleteSavedFiles?.();
       if (shallow(get().endedSession?.identity, identity)) {
-        set({ endedSession: { identity, isDeactivated, isRestored } });
+        set({ endedSession: { identity, isDeactivated, isDatabaseRestored } });
       }
     }
 

@@ -8,7 +8,7 @@ export const createAuthCalls = ({ post }) => ({
       { isExpectedBody: (body) => "roastery" in body },
     ),
 
-  /** Resolves to `{isDeactivated, isRestored}`. It needs no session. */
+  /** Resolves to `{isDeactivated, isDatabaseRestored}`. It needs no session. */
   fetchAccountStatus: ({ roasteryId, userId, cursor }) =>
     post(
       "/auth/status",

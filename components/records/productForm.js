@@ -16,6 +16,7 @@ import NumberField from "../form/NumberField.js";
 import SegmentField from "../form/SegmentField.js";
 import SelectField from "../form/SelectField.js";
 import TextField from "../form/TextField.js";
+import DuplicateNotice from "./DuplicateNotice.js";
 
 export const USUAL_PACK_UNITS = { kg: "bag250g", lb: "bag12oz" };
 
@@ -39,12 +40,22 @@ const MEASURE_OPTIONS = Object.keys(KG_PER_PACK_MEASURE).map((measure) => ({
 
 function ProductFields({ record }) {
   const { currency } = useRoastery();
-  const [unit, measure] = useWatch({ name: ["unit", "pack.measure"] });
+  const [unit, pack, initialUnit] = useWatch({
+    name: ["unit", "pack", "initialUnit"],
+  });
+  // One name in several pack sizes is usual.
+  const hasSameUnit = (product) =>
+    product.unit === getUnit({ unit, pack, initialUnit });
   const isLoose = isLooseUnit(unit);
   useSuggestedCode("products", "sku");
   return (
     <>
       <TextField name="name" label="Name" autoCapitalize="words" />
+      <DuplicateNotice
+        kind="products"
+        record={record}
+        isCandidate={hasSameUnit}
+      />
       <CodeTextField name="sku" label="SKU" />
       <SelectField
         name="unit"
@@ -63,7 +74,7 @@ function ProductFields({ record }) {
           <NumberField
             name="pack.amount"
             label="Pack weight"
-            suffix={measure}
+            suffix={pack.measure}
           />
         </>
       )}

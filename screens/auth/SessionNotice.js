@@ -1,11 +1,11 @@
 import Notice from "../../components/Notice.js";
 import { useSession } from "../../hooks/useSession.js";
 
-function describeEnding({ isDeactivated, isRestored }) {
+function describeEnding({ isDeactivated, isDatabaseRestored }) {
   if (isDeactivated) {
     return "Your access has ended, and the roastery's records were removed from this device. Changes that had not synced are kept, and sync if you are invited again.";
   }
-  if (isRestored) {
+  if (isDatabaseRestored) {
     return "Drumside was restored from a backup. Changes you saved are kept, and sync when you sign in again. An admin may have to confirm you first.";
   }
   return "Your session has ended. Changes you saved are kept, and sync when you sign in again.";

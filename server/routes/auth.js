@@ -50,7 +50,7 @@ const STATUS_CONFIG = {
   body: accountStatusRequestSchema,
   response: z.object({
     isDeactivated: z.boolean(),
-    isRestored: z
+    isDatabaseRestored: z
       .boolean()
       .describe("A restore has removed the cursor's commit"),
   }),
@@ -78,7 +78,9 @@ async function readAccountStatus(db, { roasteryId, userId, cursor }) {
   const selectRows = createBatchedSelect(db);
   return {
     isDeactivated: user?.isActive === false,
-    isRestored: await hasUnknownCursor(selectRows, roasteryId, [{ cursor }]),
+    isDatabaseRestored: await hasUnknownCursor(selectRows, roasteryId, [
+      { cursor },
+    ]),
   };
 }
 

@@ -6,7 +6,7 @@ import { createScopedStorage, encodeValue } from "./scopedStorage.js";
 
 const SCOPE_PATTERN = /^drumside:([^:]+):([^:]+):([^:]+):/;
 const CHECKPOINT_KEY = "checkpoint";
-const RESTORED_KEY = "isRestored";
+const RESTORED_KEY = "isDatabaseRestored";
 
 const isCacheKey = (key) => key === CHECKPOINT_KEY || isBucketKey(key);
 
@@ -81,10 +81,10 @@ export class StoredAccount {
   async #loadQueue() {
     const queue = new ChangeQueue(this.#storage);
     await queue.load(await this.#storage.listKeys());
-    const [isRestored] = await this.#storage.readValues([RESTORED_KEY]);
+    const [isDatabaseRestored] = await this.#storage.readValues([RESTORED_KEY]);
     const unsentChanges = queue
       .list()
-      .filter(({ state }) => isRestored || state !== "accepted");
+      .filter(({ state }) => isDatabaseRestored || state !== "accepted");
     return { queue, unsentChanges };
   }
 }

@@ -123,3 +123,18 @@ testScreen("CustomerEditor", "merges a duplicate", async (phone) => {
   await phone.expectStoredRecord("orders", id, { customerId: kept.id });
   expect(await screen.findByText(/which this code now opens/)).toBeVisible();
 });
+
+testScreen(
+  "ProductEditor",
+  "warns of a name only in the same pack size",
+  async (phone) => {
+    await phone.roastery.addProduct({ name: "Guji", unit: "bag1kg" });
+    await phone.openScreen();
+    await fillField("Name", "GUJI");
+    expect(screen.queryByText(/already have a product/)).toBeNull();
+    await selectOption("Pack size", "1 kg bag");
+    expect(
+      await screen.findByText(/already have a product Guji/),
+    ).toBeVisible();
+  },
+);

@@ -41,7 +41,7 @@ export function createMemorySessions({ id, records }) {
 
     readAccountStatus: ({ userId }) => ({
       isDeactivated: records.get("users", userId)?.isActive === false,
-      isRestored: false,
+      isDatabaseRestored: false,
     }),
 
     findUser(token) {
