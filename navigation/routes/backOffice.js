@@ -1,6 +1,5 @@
 import BackOfficeScreen from "../../screens/backOffice/BackOfficeScreen.js";
 import CuppingEditorScreen from "../../screens/backOffice/cupping/CuppingEditorScreen.js";
-import CuppingResultScreen from "../../screens/backOffice/cupping/CuppingResultScreen.js";
 import CuppingSessionEditorScreen from "../../screens/backOffice/cupping/CuppingSessionEditorScreen.js";
 import AnalysisEditorScreen from "../../screens/backOffice/editors/AnalysisEditorScreen.js";
 import CustomerEditorScreen from "../../screens/backOffice/editors/CustomerEditorScreen.js";
@@ -15,6 +14,7 @@ import InvitationScreen from "../../screens/backOffice/team/InvitationScreen.js"
 import MemberEditorScreen from "../../screens/backOffice/team/MemberEditorScreen.js";
 import SettingsScreen from "../../screens/backOffice/team/SettingsScreen.js";
 import TeamScreen from "../../screens/backOffice/team/TeamScreen.js";
+import CuppingDetailScreen from "../../screens/quality/CuppingDetailScreen.js";
 
 export const BACK_OFFICE_ROUTES = {
   BackOffice: { component: BackOfficeScreen, path: "back-office" },
@@ -38,7 +38,7 @@ export const BACK_OFFICE_ROUTES = {
     path: "cupping-session-editor",
   },
   CuppingResult: {
-    component: CuppingResultScreen,
+    component: CuppingDetailScreen,
     path: "back-office/cuppings/:cuppingId",
   },
   CuppingEditor: {

@@ -18,7 +18,9 @@ function AnalysisCard({ item: analysis }) {
       title={joinDetails(lot?.code, lot?.origin)}
       accessory={<AppText variant="secondary">{formatDate(date)}</AppText>}
       gap={spacing.small}
-      onPress={() => navigation.navigate("LotDetail", { lotId })}
+      onPress={() =>
+        navigation.navigate("AnalysisEditor", { analysisId: analysis.id })
+      }
     >
       <Measurements analysis={analysis} />
     </Card>

@@ -1,5 +1,6 @@
 import { MAX_SESSION_SAMPLES } from "@drumside/domain/quality/cuppingSession.js";
 import { listSessionSamples } from "@drumside/domain/quality/groupSessions.js";
+import Button from "../../components/Button.js";
 import ChipRow from "../../components/ChipRow.js";
 import MissingRecordScreen from "../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../components/screen/StackScreen.js";
@@ -28,11 +29,23 @@ function SampleChips({ cupping, onSelect }) {
   );
 }
 
-export default function CuppingDetailScreen({ navigation, route, footer }) {
+export default function CuppingDetailScreen({ navigation, route }) {
   const cupping = useRecord("cuppings", route.params.cuppingId);
   if (!cupping) return <MissingRecordScreen noun="cupping" />;
   return (
-    <StackScreen title="Cupping" footer={footer}>
+    <StackScreen
+      title="Cupping"
+      footer={
+        <Button
+          label="Edit"
+          icon="create-outline"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate("CuppingEditor", { cuppingId: cupping.id })
+          }
+        />
+      }
+    >
       <SampleChips
         cupping={cupping}
         onSelect={(cuppingId) => navigation.setParams({ cuppingId })}

@@ -5,7 +5,7 @@ import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
 import IconButton from "../../components/IconButton.js";
-import ListRow from "../../components/ListRow.js";
+import MenuRow from "../../components/MenuRow.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { colors } from "../../theme/index.js";
 import CuppingRow from "./CuppingRow.js";
@@ -74,9 +74,14 @@ export default function LotQuality({ lotId }) {
         kind="analyses"
         lotId={lotId}
         renderRecord={(analysis) => (
-          <ListRow key={analysis.id} title={formatDate(analysis.date)}>
+          <MenuRow
+            key={analysis.id}
+            title={formatDate(analysis.date)}
+            routeName="AnalysisEditor"
+            params={{ analysisId: analysis.id }}
+          >
             <Measurements analysis={analysis} />
-          </ListRow>
+          </MenuRow>
         )}
       />
     </>

@@ -129,6 +129,7 @@ test("a lot is scored by tap, drag and keyboard", async ({
   for (const key of ["6", "ArrowRight", "Enter"]) {
     await getScale("Body").press(key);
   }
+  await getScale("Acidity").pressSequentially("8.75");
   await pressButton(page, "Save cupping");
 
   await expectStoredRecord(roastery, "cuppings", {
@@ -136,6 +137,7 @@ test("a lot is scored by tap, drag and keyboard", async ({
     aroma: "9",
     flavor: "10",
     body: "6.25",
+    acidity: "8.75",
   });
 });
 

@@ -1,6 +1,10 @@
 import { listScaleValues } from "@drumside/domain/quality/stepScore.js";
+import {
+  appendScoreKey,
+  parseTypedScore,
+} from "@drumside/domain/quality/typedScore.js";
 import { selectionAsync } from "expo-haptics";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   Gesture,
@@ -47,14 +51,16 @@ function Mark({ value, selectedValue }) {
   );
 }
 
-/** A ruler to tap or drag along. Arrow keys step, and a digit picks a whole score. */
+/** A ruler to tap or drag along. Arrow keys step, and a score can be typed. */
 export default function ScoreScale({ label, scale, value, onChange, onStep }) {
   const [trackWidth, setTrackWidth] = useState(0);
+  const typedText = useRef("");
   const values = listScaleValues(scale);
 
   function selectAt({ x, pointerType }) {
     // Enter and Space arrive as a tap on the center of the track.
     if (pointerType === PointerType.KEY) return;
+    typedText.current = "";
     const fraction = (x - TRACK_PADDING) / (trackWidth - 2 * TRACK_PADDING);
     const index = Math.floor(fraction * values.length);
     const nextValue = values[Math.max(0, Math.min(values.length - 1, index))];
@@ -65,11 +71,13 @@ export default function ScoreScale({ label, scale, value, onChange, onStep }) {
 
   function handleKeyDown(event) {
     const { key } = event.nativeEvent;
+    typedText.current = appendScoreKey(typedText.current, key, scale);
+    const typedScore = parseTypedScore(typedText.current, scale);
     if (key in DIRECTIONS_BY_KEY) {
       event.preventDefault();
       onStep(DIRECTIONS_BY_KEY[key]);
-    } else if (values.map(String).includes(key)) {
-      onChange(Number(key));
+    } else if (typedScore !== null) {
+      onChange(typedScore);
     }
   }
 
@@ -105,6 +113,9 @@ export default function ScoreScale({ label, scale, value, onChange, onStep }) {
           onStep(DIRECTIONS_BY_ACTION[nativeEvent.actionName])
         }
         onKeyDown={handleKeyDown}
+        onBlur={() => {
+          typedText.current = "";
+        }}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
         style={styles.track}
       >

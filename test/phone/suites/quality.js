@@ -64,12 +64,23 @@ for (const [routeName, title] of [
   });
 }
 
-testScreen("CuppingEditor", "saves a changed score", async (phone) => {
-  const { id } = await addQualityRecords(phone.roastery);
-  await phone.openScreen({ cuppingId: id });
+testScreen("LotDetail", "corrects a cupping", async (phone) => {
+  const { id, lotId } = await addQualityRecords(phone.roastery);
+  await phone.openScreen({ lotId });
+  await pressButton(/Ada/);
+  await pressButton("Edit");
   await pressButton("Increase Body");
   await pressButton("Save cupping");
   await phone.expectStoredRecord("cuppings", id, { score: "86.25" });
+});
+
+testScreen("LotDetail", "corrects an analysis", async (phone) => {
+  const { lotId } = await addQualityRecords(phone.roastery);
+  await phone.openScreen({ lotId });
+  await pressButton(/10\.8%/);
+  await fillField("Defects", "3");
+  await pressButton("Save analysis");
+  await phone.expectStoredRecords("analyses", [{ lotId, defects: 3 }]);
 });
 
 testScreen(
