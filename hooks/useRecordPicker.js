@@ -1,5 +1,5 @@
 import { searchCustomers } from "@drumside/domain/customers/customer.js";
-import { searchLots } from "@drumside/domain/inventory/lot.js";
+import { isExpectedLot, searchLots } from "@drumside/domain/inventory/lot.js";
 import {
   formatProductPrice,
   getProductLabel,
@@ -46,10 +46,12 @@ const PICKERS = {
     searchItems: searchLots,
     formDefinition: LOT_FORM,
     getInitialFields: (code, { today }) => ({ code, arrivedAt: today }),
-    describeRecord: (lot, { formatWeight }) => ({
+    describeRecord: (lot, { formatWeight, today }) => ({
       title: lot.code,
       subtitle: lot.origin,
-      value: formatWeight(lot.onHandKg),
+      value: isExpectedLot(lot, today)
+        ? "Expected"
+        : formatWeight(lot.onHandKg),
     }),
   },
 };

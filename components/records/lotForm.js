@@ -1,52 +1,33 @@
-import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
-import { COUNT_SCHEMAS } from "@drumside/domain/inventory/countedWeight.js";
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
-import { useFormContext } from "react-hook-form";
-import { useRoastery } from "../../hooks/useWorkspace.js";
-import { presets, spacing } from "../../theme/index.js";
+import { useWatch } from "react-hook-form";
+import { useFormat } from "../../hooks/useFormat.js";
 import CodeTextField from "../form/CodeTextField.js";
 import DateField from "../form/DateField.js";
-import NumberField from "../form/NumberField.js";
 import PricePerWeightField from "../form/PricePerWeightField.js";
 import TextField from "../form/TextField.js";
 import WeightField from "../form/WeightField.js";
-import Row from "../Row.js";
+import BagFields, { assertValidBags, EMPTY_BAG_VALUES } from "./BagFields.js";
+import DuplicateNotice from "./DuplicateNotice.js";
+import UnlikelyWeightNotice, {
+  assertLikelyWeights,
+} from "./UnlikelyWeightNotice.js";
 
-/** Green arrives in bags, so their count and weight fill in the opening stock. */
+const NO_STOCK_KG = "0.000";
+
 function OpeningStockFields() {
-  const { weightUnit } = useRoastery();
-  const { getValues, setValue, clearErrors } = useFormContext();
-
-  function fillFromBags() {
-    const { data } = COUNT_SCHEMAS.bags.safeParse({
-      ...getValues(),
-      looseKg: null,
-      weightUnit,
-    });
-    if (!data) return;
-    setValue("onHandKg", data.countedKg);
-    clearErrors("onHandKg");
-  }
-
-  const bagFieldProps = {
-    onChangeText: fillFromBags,
-    style: presets.fill,
-  };
+  const { today } = useFormat();
+  const isExpected = useWatch({ name: "arrivedAt" }) > today;
   return (
     <>
-      <Row gap={spacing.gap} align="flex-start">
-        <NumberField
-          name="bagCount"
-          label="Bags"
-          placeholder="Optional"
-          {...bagFieldProps}
-        />
-        <WeightField name="bagWeightKg" label="Bag weight" {...bagFieldProps} />
-      </Row>
+      <BagFields weightName="onHandKg" emptyKg={NO_STOCK_KG} />
       <WeightField
         name="onHandKg"
         label="Opening stock"
-        hint="Later changes are logged as adjustments."
+        hint={
+          isExpected
+            ? "It is expected, not on hand, until the arrival date."
+            : "Later changes are logged as adjustments."
+        }
       />
     </>
   );
@@ -60,6 +41,7 @@ function LotFields({ record }) {
         label="Code"
         hint={record && "Printed labels stop working if you change this."}
       />
+      <DuplicateNotice kind="lots" field="code" record={record} />
       <TextField name="origin" label="Origin" autoCapitalize="words" />
       <DateField name="arrivedAt" label="Arrival date" />
       {record ? (
@@ -71,6 +53,7 @@ function LotFields({ record }) {
       ) : (
         <OpeningStockFields />
       )}
+      <UnlikelyWeightNotice />
       <PricePerWeightField
         name="costPerKg"
         label="Cost"
@@ -84,16 +67,9 @@ function LotFields({ record }) {
   );
 }
 
-/** The count of bags is not stored, so without a weight it would be lost. */
-function requireBagWeight(values) {
-  const { bagCount, bagWeightKg, onHandKg } = values;
-  if (Number(bagCount) > 0 && !bagWeightKg && Number(onHandKg) === 0) {
-    throw createFieldRefusal(
-      "invalid_input",
-      "bagWeightKg",
-      "Enter the bag weight, or the opening stock",
-    );
-  }
+function checkWeights(values, openedFields) {
+  assertValidBags(values, "onHandKg");
+  assertLikelyWeights(values, openedFields);
   return values;
 }
 
@@ -104,15 +80,14 @@ export const LOT_FORM = {
     code: "",
     origin: "",
     arrivedAt: null,
-    onHandKg: "0.000",
-    bagCount: null,
-    bagWeightKg: null,
+    onHandKg: NO_STOCK_KG,
+    ...EMPTY_BAG_VALUES,
     costPerKg: null,
     producer: "",
     process: "",
     variety: "",
     icoMark: "",
   },
-  toFields: requireBagWeight,
+  toFields: checkWeights,
   Fields: LotFields,
 };

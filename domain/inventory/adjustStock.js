@@ -20,6 +20,14 @@ export const ADJUSTMENT_REASONS = [
   "roast",
 ];
 
+/** The direction in which each reason moves stock. A correction has none. */
+export const USUAL_DIRECTIONS = {
+  receipt: "add",
+  loss: "remove",
+  sample: "remove",
+  roast: "remove",
+};
+
 export const adjustStock = {
   name: "adjustStock",
   method: "POST",

@@ -48,19 +48,25 @@ function assertWithinLimit(deltaKg, { weightUnit }) {
   }
 }
 
+/** Adds `entry` to the log, and leaves the lot's stock to the caller. */
+export function logAdjustment(overlay, entry, context) {
+  assertWithinLimit(entry.deltaKg, context.roastery);
+  const adjustment = createAdjustment(entry, context);
+  overlay.put("adjustments", adjustment);
+  return adjustment;
+}
+
 /**
- * The only way a lot's stock changes. `entry` is `{id, lotId, deltaKg, reason,
- * note, at}`. `overlay` gets the lot and the adjustments that log the change: none
- * for a `deltaKg` of 0, and two that sum to 0 if a count follows `at`.
+ * Changes a lot's stock. `entry` is `{id, lotId, deltaKg, reason, note, at}`.
+ * `overlay` gets the lot and the adjustments that log the change: none for a
+ * `deltaKg` of 0, and two that sum to 0 if a count follows `at`.
  */
 export function applyAdjustment(overlay, entry, context) {
   const lot = requireRecord(overlay, "lots", entry.lotId);
   overlay.put("lots", lot);
   if (Big(entry.deltaKg).eq(0)) return;
-  assertWithinLimit(entry.deltaKg, context.roastery);
 
-  const adjustment = createAdjustment(entry, context);
-  overlay.put("adjustments", adjustment);
+  const adjustment = logAdjustment(overlay, entry, context);
   const nextCountTime = findNextCountTime(lot, entry.at);
   if (nextCountTime) {
     overlay.put("adjustments", createOffset(adjustment, nextCountTime));

@@ -1,9 +1,11 @@
 import { adjustStock } from "./adjustStock.js";
+import { correctOpeningStock } from "./correctOpeningStock.js";
 import { countStock } from "./countStock.js";
 import { createLot, updateLot } from "./lot.js";
 
 export const INVENTORY_COMMANDS = [
   adjustStock,
+  correctOpeningStock,
   countStock,
   createLot,
   updateLot,

@@ -23,6 +23,12 @@ function assertCountCoversLaterUse(lot, deltaKg, at) {
   }
 }
 
+/** A count at the time `at` replaces the shortfalls of the roasts before it. */
+export function removeCountedShortfalls(lot, at) {
+  const shortfalls = lot.shortfalls.filter(({ roastedAt }) => roastedAt > at);
+  return { ...lot, shortfalls };
+}
+
 /**
  * States what a lot weighed at the write's `at`, and logs the difference from
  * the books at that time. Writes with an equal `at` apply in order of arrival.
@@ -53,11 +59,8 @@ export const countStock = {
     const expectedKg = getStockAt(records, previousLot, at);
     const deltaKg = Big(input.countedKg).minus(expectedKg);
     assertCountCoversLaterUse(previousLot, deltaKg, at);
-    const shortfalls = previousLot.shortfalls.filter(
-      ({ roastedAt }) => roastedAt > at,
-    );
     const overlay = new RecordSet(records);
-    overlay.put("lots", { ...previousLot, shortfalls });
+    overlay.put("lots", removeCountedShortfalls(previousLot, at));
     bookAdjustment(
       overlay,
       { ...input, deltaKg, reason: "correction", at },

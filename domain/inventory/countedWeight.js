@@ -13,10 +13,14 @@ const MAX_BAG_COUNT = 99_999;
 
 const weightSchema = countStock.input.pick({ countedKg: true });
 
-export const bagCountSchema = createDecimalSchema("Bags", {
+const bagCountSchema = createDecimalSchema("Bags", {
   min: 0,
   max: MAX_BAG_COUNT,
   decimalPlaces: 2,
+});
+
+export const bagCountInputSchema = z.object({
+  bagCount: bagCountSchema.nullable(),
 });
 
 /** A metric bag, such as 69 kg, weighs that in any unit. Others weigh what is shown. */

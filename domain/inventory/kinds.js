@@ -12,6 +12,7 @@ export const INVENTORY_KINDS = {
     computedKeys: { codeKey: ({ code }) => normalizeCode(code) },
     upgradeRecord: (lot) => ({
       stockChangedAt: lot.countTimes.at(-1) ?? null,
+      openingCorrections: [],
       ...lot,
     }),
   },

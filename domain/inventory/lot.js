@@ -46,6 +46,7 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
           ...lot,
           version: 1,
           openingKg: lot.onHandKg,
+          openingCorrections: [],
           stockChangedAt: null,
           countTimes: [],
           shortfalls: [],
@@ -58,11 +59,22 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
  * already adjusted or counted is here, whatever its arrival date says.
  */
 export function isExpectedLot(lot, today) {
-  return lot.arrivedAt > today && lot.stockChangedAt === null;
+  return (
+    lot.arrivedAt > today &&
+    lot.stockChangedAt === null &&
+    Big(lot.onHandKg).eq(lot.openingKg)
+  );
 }
 
-export function isLowStock(lot, roastery) {
-  return Big(lot.onHandKg).lt(roastery.lowStockKg);
+/** The stock that is in the warehouse on the date `today`. */
+export function getOnHandKg(lot, today) {
+  return isExpectedLot(lot, today) ? "0.000" : lot.onHandKg;
+}
+
+export function isLowStock(lot, roastery, today) {
+  return (
+    !isExpectedLot(lot, today) && Big(lot.onHandKg).lt(roastery.lowStockKg)
+  );
 }
 
 export const searchLots = createSearch((lot) => [

@@ -6,6 +6,7 @@ import { ANALYSIS_FORM } from "../../screens/backOffice/editors/analysisForm.js"
 import CustomerPriceSheet from "../../screens/customers/CustomerPriceSheet.js";
 import InteractionSheet from "../../screens/customers/InteractionSheet.js";
 import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
+import OpeningStockSheet from "../../screens/inventory/OpeningStockSheet.js";
 import CountSheet from "../../screens/inventory/StockCount/CountSheet.js";
 import ShelfChangeSheet from "../../screens/roasting/BatchDetail/ShelfChangeSheet.js";
 import NewCoffeeSheet from "../../screens/roasting/Coffees/NewCoffeeSheet.js";
@@ -26,6 +27,7 @@ export const FORM_SHEETS = {
   NewCoffeeSheet,
   NewRecordSheet,
   OpeningBatchSheet,
+  OpeningStockSheet,
   ProductionOrderSheet,
   ShelfChangeSheet,
 };

@@ -1,5 +1,9 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import {
+  adjustStock,
+  USUAL_DIRECTIONS,
+} from "@drumside/domain/inventory/adjustStock.js";
+import { predictStockKg } from "@drumside/domain/inventory/predictStockKg.js";
 import { listShortRoastTimes } from "@drumside/domain/inventory/shortfalls.js";
 import {
   Big,
@@ -13,6 +17,10 @@ import FormSheet from "../../components/form/FormSheet.js";
 import SelectField from "../../components/form/SelectField.js";
 import TextField from "../../components/form/TextField.js";
 import WeightField from "../../components/form/WeightField.js";
+import BagFields, {
+  assertValidBags,
+  EMPTY_BAG_VALUES,
+} from "../../components/records/BagFields.js";
 import Segments from "../../components/Segments.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useRecordSet } from "../../hooks/useRecords.js";
@@ -21,6 +29,7 @@ import { statuses } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
 import ArrivalField, { LATER_ARRIVAL } from "./ArrivalField.js";
 import StockPreview from "./StockPreview.js";
+import { useReversalPrompt } from "./useReversalPrompt.js";
 
 // The iOS number pad has no minus key, so the sign has its own switch.
 const DIRECTIONS = [
@@ -30,12 +39,8 @@ const DIRECTIONS = [
 
 const USUAL_REASONS = { remove: "sample", add: "receipt" };
 
-const USUAL_DIRECTIONS = {
-  receipt: "add",
-  loss: "remove",
-  sample: "remove",
-  roast: "remove",
-};
+const isReceipt = ({ direction, reason }) =>
+  direction === "add" && reason === "receipt";
 
 function getSignedKg({ direction, deltaKg }) {
   if (!isDecimal(deltaKg)) return deltaKg;
@@ -43,7 +48,7 @@ function getSignedKg({ direction, deltaKg }) {
   return toKg(direction === "remove" ? amountKg.neg() : amountKg);
 }
 
-function toFormValues({ deltaKg = null, reason = "sample", note = null }) {
+function toFormValues({ deltaKg = null, reason = "sample", note = null }, lot) {
   const direction = deltaKg && isPositive(deltaKg) ? "add" : "remove";
   return {
     direction,
@@ -51,22 +56,25 @@ function toFormValues({ deltaKg = null, reason = "sample", note = null }) {
     reason,
     note,
     arrival: null,
+    ...EMPTY_BAG_VALUES,
+    bagWeightKg: lot?.bagWeightKg ?? null,
   };
 }
 
 export default function AdjustSheet({ lotId, failedChange, onClose }) {
   const records = useRecordSet();
   const roastery = useRoastery();
+  const confirmDirection = useReversalPrompt();
   const lot = records.get("lots", lotId);
   const roastTimes = lot ? listShortRoastTimes(records, lot, roastery) : [];
-  const needsArrival = ({ direction, reason }) =>
-    direction === "add" && reason === "receipt" && roastTimes.length > 0;
+  const needsArrival = (values) => isReceipt(values) && roastTimes.length > 0;
   const getOccurredAt = (values) =>
     needsArrival(values) && values.arrival !== LATER_ARRIVAL
       ? values.arrival
       : undefined;
 
   function toFields(values) {
+    if (isReceipt(values)) assertValidBags(values, "deltaKg");
     if (needsArrival(values) && !values.arrival) {
       throw new Refusal("invalid_input", "Say when this green arrived");
     }
@@ -80,7 +88,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
 
   const form = useCommandForm({
     command: adjustStock,
-    defaultValues: toFormValues(failedChange?.payload ?? {}),
+    defaultValues: toFormValues(failedChange?.payload ?? {}, lot),
     toFields,
     failedChange,
     onSaved: onClose,
@@ -116,9 +124,22 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
     }
   }
 
+  async function submit() {
+    if (await confirmDirection(form.getValues())) await form.submit();
+  }
+
+  function predictResultKg() {
+    const deltaKg = getSignedKg(values);
+    if (!isDecimal(deltaKg)) return false;
+    const occurredAt = getOccurredAt(values);
+    return occurredAt
+      ? predictStockKg(lot, deltaKg, occurredAt)
+      : Big(lot.onHandKg).plus(deltaKg);
+  }
+
   return (
     <FormSheet
-      form={form}
+      form={{ ...form, submit }}
       title="Adjust stock"
       submitLabel="Save adjustment"
       onClose={onClose}
@@ -136,13 +157,8 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
         stockKg={lot?.onHandKg}
         onChangeText={followTypedSign}
       />
-      {lot && (
-        <StockPreview
-          lot={lot}
-          deltaKg={getSignedKg(values)}
-          occurredAt={getOccurredAt(values)}
-        />
-      )}
+      {isReceipt(values) && <BagFields weightName="deltaKg" />}
+      {lot && <StockPreview lot={lot} resultKg={predictResultKg()} />}
       {needsArrival(values) && <ArrivalField roastTimes={roastTimes} />}
       <SelectField
         name="reason"

@@ -1,3 +1,4 @@
+import { getOnHandKg } from "@drumside/domain/inventory/lot.js";
 import { sumDecimals } from "@drumside/domain/values/decimal.js";
 import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
@@ -10,13 +11,17 @@ export default function InventoryHeader({
   isSortedBySupply,
   onToggleSort,
 }) {
-  const { formatWeight } = useFormat();
-  const totalKg = sumDecimals(lots.map(({ onHandKg }) => onHandKg));
+  const { formatWeight, today } = useFormat();
+  const onHandKg = sumDecimals(lots.map((lot) => getOnHandKg(lot, today)));
+  const expectedKg = sumDecimals(lots.map((lot) => lot.onHandKg)).minus(
+    onHandKg,
+  );
   const sortLabel = isSortedBySupply ? "Runs out first" : "By code";
   return (
     <Row>
       <AppText variant="secondary" style={presets.fill}>
-        {formatWeight(totalKg)} in all
+        {formatWeight(onHandKg)} on hand
+        {expectedKg.gt(0) && `\n${formatWeight(expectedKg)} expected`}
       </AppText>
       <Button
         isCompact

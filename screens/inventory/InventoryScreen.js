@@ -6,6 +6,7 @@ import IconButton from "../../components/IconButton.js";
 import RecordList from "../../components/RecordList.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
+import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../hooks/useRecords.js";
 import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
@@ -27,6 +28,7 @@ function useSortedLots(isSortedBySupply) {
 
 export default function InventoryScreen({ navigation }) {
   const roastery = useRoastery();
+  const { today } = useFormat();
   const [sort, setSort] = useRouteChoice("sort", ["code", "supply"]);
   const isSortedBySupply = sort === "supply";
   const lots = useSortedLots(isSortedBySupply);
@@ -35,8 +37,8 @@ export default function InventoryScreen({ navigation }) {
 
   const lotsByFilter = useMemo(() => {
     const all = searchLots(lots, query);
-    return { all, low: all.filter((lot) => isLowStock(lot, roastery)) };
-  }, [lots, query, roastery]);
+    return { all, low: all.filter((lot) => isLowStock(lot, roastery, today)) };
+  }, [lots, query, roastery, today]);
 
   const filterOptions = [
     { value: "all", label: "All", count: lotsByFilter.all.length },

@@ -1,3 +1,4 @@
+import { getOnHandKg } from "@drumside/domain/inventory/lot.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import AppText from "../../components/AppText.js";
@@ -10,12 +11,12 @@ import { useSupplyEstimate } from "./useStockHistory.js";
 
 function LotCard({ item: lot }) {
   const navigation = useNavigation();
-  const { formatWeight } = useFormat();
+  const { formatWeight, today } = useFormat();
   const supply = useSupplyEstimate(lot);
   return (
     <ValueCard
       title={lot.code}
-      value={formatWeight(lot.onHandKg)}
+      value={formatWeight(getOnHandKg(lot, today))}
       onPress={() => navigation.navigate("LotDetail", { lotId: lot.id })}
     >
       <AppText variant="secondary" numberOfLines={2}>

@@ -1,24 +1,17 @@
-import {
-  listCoveredParts,
-  listShortfallsFrom,
-} from "@drumside/domain/inventory/shortfalls.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
-import { Big, isDecimal } from "@drumside/domain/values/decimal.js";
+import { isExpectedLot } from "@drumside/domain/inventory/lot.js";
 import Notice from "../../components/Notice.js";
 import { useFormat } from "../../hooks/useFormat.js";
 
-export default function StockPreview({ lot, deltaKg, occurredAt }) {
-  const { formatWeight } = useFormat();
-  const onHand = `On hand ${formatWeight(lot.onHandKg)}`;
-  if (!isDecimal(deltaKg)) return <Notice message={onHand} />;
-  const replacedKg = occurredAt
-    ? sumKg(listCoveredParts(listShortfallsFrom(lot, occurredAt), deltaKg))
-    : 0;
-  const resultKg = Big(lot.onHandKg).plus(deltaKg).minus(replacedKg);
+/** `resultKg` is a Big, or false until the form has a weight. */
+export default function StockPreview({ lot, resultKg }) {
+  const { formatWeight, today } = useFormat();
+  const label = isExpectedLot(lot, today) ? "Expected" : "On hand";
+  const stock = `${label} ${formatWeight(lot.onHandKg)}`;
+  if (!resultKg) return <Notice message={stock} />;
   return (
     <Notice
       tone={resultKg.lt(0) ? "amber" : "violet"}
-      message={`${onHand} → ${formatWeight(resultKg)}`}
+      message={`${stock} → ${formatWeight(resultKg)}`}
     />
   );
 }

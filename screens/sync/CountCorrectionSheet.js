@@ -4,15 +4,27 @@ import WeightField from "../../components/form/WeightField.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { useEngine } from "../../hooks/useWorkspace.js";
 
-/** Corrects the weight of a failed stock count, which keeps the time of the count. */
+/** Replaces a failed stock count. A weight that is typed again is a new reading. */
 export default function CountCorrectionSheet({ lotId, failedChange, onClose }) {
+  const engine = useEngine();
   const { formatTimestamp } = useFormat();
   const lot = useRecord("lots", lotId);
+  const { clientId, payload, queuedAt } = failedChange;
   const form = useCommandForm({
     command: countStock,
-    defaultValues: { countedKg: failedChange.payload.countedKg },
+    defaultValues: { countedKg: payload.countedKg, typedAt: null },
     failedChange,
+    save: ({ countedKg, typedAt }) =>
+      typedAt
+        ? engine.replaceChange(
+            clientId,
+            countStock,
+            { ...payload, countedKg },
+            { at: typedAt },
+          )
+        : engine.resendChange(clientId, { countedKg }),
     onSaved: onClose,
   });
   return (
@@ -25,7 +37,11 @@ export default function CountCorrectionSheet({ lotId, failedChange, onClose }) {
       <WeightField
         name="countedKg"
         label="Weight"
-        hint={`As it was when you counted (${formatTimestamp(failedChange.queuedAt)}). To weigh it now, discard this change and count again.`}
+        hint={`Counted ${formatTimestamp(queuedAt)}. To change it, type what the lot weighs now.`}
+        stockKg={lot?.onHandKg}
+        onChangeText={() =>
+          form.setValue("typedAt", engine.getChangeTime(countStock, { lotId }))
+        }
         autoFocus
       />
     </FormSheet>

@@ -7,6 +7,8 @@ import { fillBuckets } from "./createTimeline.js";
 function addLoss(sums) {
   return {
     ...sums,
+    greenKg: toKg(sums.greenKg),
+    roastedKg: toKg(sums.roastedKg),
     lossKg: subtractKg(sums.greenKg, sums.roastedKg),
     lossPct: sums.batchCount > 0 ? calculateLossPct(sums) : null,
   };
@@ -48,7 +50,10 @@ export async function readRoasting({
       greenKg: sumKg(rows, "greenKg"),
       roastedKg: sumKg(rows, "roastedKg"),
     }),
-    series: fillBuckets(timeline, sums, { roastedKg: toKg(0) }),
+    series: fillBuckets(timeline, sums, { roastedKg: 0 }).map((bucket) => ({
+      ...bucket,
+      roastedKg: toKg(bucket.roastedKg),
+    })),
     rows: rows.map(addLoss),
   };
 }

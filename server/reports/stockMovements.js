@@ -1,4 +1,4 @@
-import { getZonedNoon } from "@drumside/domain/values/dates.js";
+import { getZonedDate, getZonedNoon } from "@drumside/domain/values/dates.js";
 import { sql } from "kysely";
 
 function buildAdjustmentsQuery({ roasteryId, timeline }) {
@@ -9,19 +9,25 @@ function buildAdjustmentsQuery({ roasteryId, timeline }) {
     where roastery_id = ${roasteryId} and created_at >= ${timeline.startsAt}`;
 }
 
-/** A lot's initial stock is received on arrival, or with an earlier first adjustment. */
-function buildArrivalsQuery({ roasteryId, period, timeline }) {
+/**
+ * A lot's initial stock is received on arrival, or with an earlier first adjustment
+ * or count. A lot that is still expected is received after every period.
+ */
+function buildArrivalsQuery({ roasteryId, period, timeline, roastery }) {
+  const isDateAhead = sql`lot.arrived_at > ${getZonedDate(Date.now(), roastery)}`;
   return sql`
     select lot.id, 'receipt', lot.opening_kg, least(
-      ${timeline.getDateIndex("lot.arrived_at")},
-      ${timeline.getTimestampIndex("first_adjustment.created_at")}
+      case when ${isDateAhead} then ${timeline.buckets.length}
+        else ${timeline.getDateIndex("lot.arrived_at")} end,
+      ${timeline.getTimestampIndex("first_change.at")}
     )
     from lots lot, lateral (
-      select min(created_at) as created_at from adjustments
+      select least(min(created_at), (lot.count_times ->> 0)::timestamptz) as at
+      from adjustments
       where roastery_id = ${roasteryId} and lot_id = lot.id
-    ) first_adjustment
-    where lot.roastery_id = ${roasteryId}
-      and lot.arrived_at >= ${period.from} and lot.opening_kg > 0`;
+    ) first_change
+    where lot.roastery_id = ${roasteryId} and lot.opening_kg > 0
+      and (lot.arrived_at >= ${period.from} or ${isDateAhead})`;
 }
 
 function isCountedBetweenDates({ roastDate, roastedAt, countTimes }, roastery) {

@@ -1,8 +1,21 @@
 import { addKg, sumKg } from "@drumside/domain/production/weights.js";
-import { Big, sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import {
+  Big,
+  sumDecimals,
+  toKg,
+  toMoney,
+} from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
 import { prepareMovementsQuery } from "./stockMovements.js";
+
+const WEIGHT_FIELDS = [
+  "openingKg",
+  "receivedKg",
+  "roastedKg",
+  "otherKg",
+  "closingKg",
+];
 
 const sumDeltasWhere = (condition) =>
   sql`coalesce(sum(delta_kg) filter (where ${condition}), 0.000)`;
@@ -29,13 +42,17 @@ function selectLotBalances(scope, movementsQuery) {
     order by code_key`);
 }
 
-function addValues(balance) {
+function buildRow(balance) {
   const getValue = (kg) =>
     balance.costPerKg === null
       ? null
       : toMoney(Big(kg).times(balance.costPerKg));
   return {
     ...balance,
+    // A sum in PostgreSQL has as many decimals as its longest term.
+    ...Object.fromEntries(
+      WEIGHT_FIELDS.map((field) => [field, toKg(balance[field])]),
+    ),
     openingValue: getValue(balance.openingKg),
     closingValue: getValue(balance.closingKg),
   };
@@ -65,13 +82,11 @@ async function readClosingSeries(scope, movementsQuery, openingKg) {
 
 export async function readGreenStock(scope) {
   const movementsQuery = await prepareMovementsQuery(scope);
-  const rows = (await selectLotBalances(scope, movementsQuery)).map(addValues);
+  const rows = (await selectLotBalances(scope, movementsQuery)).map(buildRow);
   const totals = {
-    openingKg: sumKg(rows, "openingKg"),
-    receivedKg: sumKg(rows, "receivedKg"),
-    roastedKg: sumKg(rows, "roastedKg"),
-    otherKg: sumKg(rows, "otherKg"),
-    closingKg: sumKg(rows, "closingKg"),
+    ...Object.fromEntries(
+      WEIGHT_FIELDS.map((field) => [field, sumKg(rows, field)]),
+    ),
     openingValue: sumValues(rows, "openingValue"),
     closingValue: sumValues(rows, "closingValue"),
     unvaluedLotCount: rows.filter(({ costPerKg }) => costPerKg === null).length,

@@ -159,7 +159,7 @@ test("after Settings changes to pounds, a lot is typed in pounds and stored in k
   await pressButton(page, "Save lot");
 
   await expectStoredRecord(roastery, "lots", {
-    onHandKg: "45.359",
+    onHandKg: "45.359237",
     costPerKg: "9.9208017983194912",
   });
 });

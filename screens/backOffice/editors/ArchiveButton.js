@@ -1,7 +1,10 @@
+import { isExpectedLot } from "@drumside/domain/inventory/lot.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
+import { isPositive } from "@drumside/domain/values/decimal.js";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
+import { useFormat } from "../../../hooks/useFormat.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 
 /** The active products with the lot `id` in their recipe, or packs of the coffee `id`. */
@@ -15,17 +18,49 @@ function listDependentProducts(records, id) {
     );
 }
 
-const buildInUsePrompt = (noun, products) => ({
-  icon: "archive-outline",
-  title: `This ${noun} is in use`,
-  message: [
-    "The roast plan will keep using it for:",
-    ...products.map(getProductLabel),
-  ].join("\n• "),
-  confirmLabel: "Archive anyway",
-});
+function describeUse(noun, products) {
+  if (products.length === 0) return null;
+  return {
+    title: `This ${noun} is in use`,
+    message: [
+      "The roast plan will keep using it for:",
+      ...products.map(getProductLabel),
+    ].join("\n• "),
+  };
+}
 
-/** Asks only about a record in use, because the same button undoes it. */
+function describeStock(lot, { formatWeight, today }) {
+  if (!lot || !isPositive(lot.onHandKg)) return null;
+  const weight = formatWeight(lot.onHandKg);
+  return isExpectedLot(lot, today)
+    ? {
+        title: `${weight} of this lot is expected`,
+        message:
+          "Reports will count it from its arrival date. If it is not coming, correct its opening stock to 0 first.",
+      }
+    : {
+        title: `This lot still holds ${weight}`,
+        message:
+          "It leaves Inventory and stock counts, but reports keep its weight and value. If the coffee is gone, adjust the stock to 0 first.",
+      };
+}
+
+/** Null unless the record `id` holds stock or is in use. */
+function buildPrompt(records, { id, noun }, format) {
+  const warnings = [
+    describeStock(records.get("lots", id), format),
+    describeUse(noun, listDependentProducts(records, id)),
+  ].filter(Boolean);
+  if (warnings.length === 0) return null;
+  return {
+    icon: "archive-outline",
+    title: warnings[0].title,
+    message: warnings.map(({ message }) => message).join("\n\n"),
+    confirmLabel: "Archive anyway",
+  };
+}
+
+/** Asks only if there is a warning, because the same button undoes it. */
 export default function ArchiveButton({
   command,
   noun,
@@ -33,16 +68,12 @@ export default function ArchiveButton({
 }) {
   const engine = useEngine();
   const askConfirmation = useConfirm();
+  const format = useFormat();
 
   async function toggleArchived() {
-    const products = listDependentProducts(engine.getRecords(), id);
-    const needsPrompt = !isArchived && products.length > 0;
-    if (
-      needsPrompt &&
-      !(await askConfirmation(buildInUsePrompt(noun, products)))
-    ) {
-      return;
-    }
+    const prompt =
+      !isArchived && buildPrompt(engine.getRecords(), { id, noun }, format);
+    if (prompt && !(await askConfirmation(prompt))) return;
     await engine.submitChange(command, { id, isArchived: !isArchived });
   }
 

@@ -1,3 +1,4 @@
+import { getOnHandKg } from "@drumside/domain/inventory/lot.js";
 import { convertPriceFromKg } from "@drumside/domain/values/pricePerWeight.js";
 import {
   defineColumn,
@@ -13,7 +14,7 @@ const createLayout = ({ format, roastery: { weightUnit } }) => ({
     defineColumn("Origin", (lot) => lot.origin),
     defineColumn("Producer", (lot) => lot.producer, { flex: 1.6 }),
     defineColumn("Process", (lot) => lot.process),
-    defineColumn("Arrived", (lot) => lot.arrivedAt, {
+    defineColumn("Arrival", (lot) => lot.arrivedAt, {
       flex: 1.15,
       formatValue: format.formatCalendarDate,
     }),
@@ -22,11 +23,15 @@ const createLayout = ({ format, roastery: { weightUnit } }) => ({
       (lot) => lot.costPerKg && convertPriceFromKg(lot.costPerKg, weightUnit),
       format.formatMoney,
     ),
-    defineNumberColumn("On hand", (lot) => lot.onHandKg, format.formatWeight),
+    defineNumberColumn(
+      "On hand",
+      (lot) => getOnHandKg(lot, format.today),
+      format.formatWeight,
+    ),
   ],
   describeCard: (lot) => ({
     title: lot.code,
-    value: format.formatWeight(lot.onHandKg),
+    value: format.formatWeight(getOnHandKg(lot, format.today)),
     subtitle: joinDetails(lot.origin, lot.producer, lot.process),
   }),
 });

@@ -8,6 +8,7 @@ export default function LotFactsCard({ lot }) {
     formatPricePerWeight,
     formatTimestampDate,
     formatWeight,
+    today,
   } = useFormat();
   const lastCountTime = lot.countTimes.at(-1);
   return (
@@ -19,7 +20,9 @@ export default function LotFactsCard({ lot }) {
           Process: lot.process,
           Variety: lot.variety,
           "ICO mark": lot.icoMark,
-          Arrived: formatDate(lot.arrivedAt),
+          [lot.arrivedAt > today ? "Arrival date" : "Arrived"]: formatDate(
+            lot.arrivedAt,
+          ),
           "Opening stock": formatWeight(lot.openingKg),
           "Bag weight": lot.bagWeightKg && formatWeight(lot.bagWeightKg),
           Cost: lot.costPerKg && formatPricePerWeight(lot.costPerKg),

@@ -1,8 +1,10 @@
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
 import MenuRow from "../../../components/MenuRow.js";
+import OpeningStockRow from "./OpeningStockRow.js";
 
-export default function LotLinksCard({ lotId }) {
+export default function LotLinksCard({ lot }) {
+  const lotId = lot.id;
   return (
     <Card>
       <DividedList>
@@ -19,6 +21,7 @@ export default function LotLinksCard({ lotId }) {
           routeName="LotEditor"
           params={{ lotId }}
         />
+        <OpeningStockRow lot={lot} />
       </DividedList>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { getOnHandKg } from "@drumside/domain/inventory/lot.js";
 import { getHeadlineScore } from "@drumside/domain/quality/headlineScore.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
@@ -13,7 +14,7 @@ import { useSupplyEstimate } from "../useStockHistory.js";
 import StockChart from "./StockChart.js";
 
 export default function StockCard({ lot }) {
-  const { formatNumber, formatWeight } = useFormat();
+  const { formatNumber, formatWeight, today } = useFormat();
   const supply = useSupplyEstimate(lot);
   const score = getHeadlineScore(useRecordsWhere("cuppings", "lotId", lot.id));
   return (
@@ -33,7 +34,7 @@ export default function StockCard({ lot }) {
       </Row>
       <FigureStrip
         figures={{
-          "On hand": formatWeight(lot.onHandKg),
+          "On hand": formatWeight(getOnHandKg(lot, today)),
           ...(supply && { [supply.label]: supply.duration }),
           Cupping: score && formatNumber(score),
         }}

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import AppText from "../../../components/AppText.js";
 import Column from "../../../components/Column.js";
 import ListRow from "../../../components/ListRow.js";
 import Notice from "../../../components/Notice.js";
@@ -9,7 +10,7 @@ import { spacing } from "../../../theme/index.js";
 function DifferencePill({ differenceKg }) {
   const { formatWeight } = useFormat();
   if (differenceKg.eq(0)) {
-    return <Pill label="As expected" tone="green" icon="checkmark" />;
+    return <Pill label="Matches the books" tone="green" icon="checkmark" />;
   }
   const weight = formatWeight(differenceKg.abs());
   return differenceKg.lt(0) ? (
@@ -21,16 +22,21 @@ function DifferencePill({ differenceKg }) {
 
 /** `comparison` is an item of `compareCounts`. */
 export default function CountRow({ comparison, error, onEdit }) {
-  const { lot, entry, expectedKg, differenceKg } = comparison;
-  const { formatWeight } = useFormat();
+  const { lot, entry, expectedKg, differenceKg, endKg } = comparison;
+  const { formatWeight, formatWeightDelta } = useFormat();
   return (
     <>
       <ListRow
         title={lot.code}
-        subtitle={`Expected ${formatWeight(expectedKg)}`}
-        value={formatWeight(entry.countedKg)}
+        subtitle={`On the books ${formatWeight(expectedKg)}\nCounted ${formatWeight(entry.countedKg)}`}
+        value={endKg.lt(0) ? "Count again" : `Ends at ${formatWeight(endKg)}`}
         onPress={() => onEdit({ lot, entry })}
       >
+        {!endKg.eq(entry.countedKg) && (
+          <AppText variant="secondary">
+            {formatWeightDelta(endKg.minus(entry.countedKg))} since you counted
+          </AppText>
+        )}
         <Column style={styles.pill}>
           <DifferencePill differenceKg={differenceKg} />
         </Column>

@@ -1,6 +1,11 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import {
+  compareCount,
+  createCountEntry,
+} from "@drumside/domain/inventory/compareCounts.js";
 import { COUNT_SCHEMAS } from "@drumside/domain/inventory/countedWeight.js";
-import { getStockAt } from "@drumside/domain/inventory/stockHistory.js";
+import { countStock } from "@drumside/domain/inventory/countStock.js";
+import { isExpectedLot } from "@drumside/domain/inventory/lot.js";
 import { useWatch } from "react-hook-form";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
@@ -17,6 +22,7 @@ import { useServices } from "../../../hooks/useServices.js";
 import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { presets, spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import CountPreview from "./CountPreview.js";
 import { useCountDraft } from "./useCountDraft.js";
 
 const METHODS = [
@@ -24,18 +30,20 @@ const METHODS = [
   { value: "bags", label: "Bags", icon: "layers-outline" },
 ];
 
-function getEmptyValues({ bagWeightKg }, { weightUnit }) {
+/** `typedTimes` holds when the reading of each method was last typed. */
+function getInitialValues({ bagWeightKg }, entry) {
   return {
     method: "weight",
     countedKg: null,
     bagCount: null,
     bagWeightKg,
     looseKg: null,
-    weightUnit,
+    typedTimes: { weight: entry?.at ?? null, bags: entry?.at ?? null },
+    ...entry?.formValues,
   };
 }
 
-function BagFields() {
+function BagCountFields({ onTyped }) {
   return (
     <>
       <Row gap={spacing.gap} align="flex-start">
@@ -43,6 +51,7 @@ function BagFields() {
           name="bagCount"
           label="Bags"
           style={presets.fill}
+          onChangeText={onTyped}
           autoFocus
         />
         <WeightField
@@ -51,47 +60,60 @@ function BagFields() {
           style={presets.fill}
         />
       </Row>
-      <WeightField name="looseKg" label="Open bag" placeholder="Optional" />
+      <WeightField
+        name="looseKg"
+        label="Open bag"
+        placeholder="Optional"
+        onChangeText={onTyped}
+      />
     </>
   );
 }
 
-function CountPreview({ expectedKg, values }) {
-  const { formatWeight } = useFormat();
-  const { data } = COUNT_SCHEMAS[values.method].safeParse(values);
-  return (
-    <Notice
-      message={joinDetails(
-        `Expected ${formatWeight(expectedKg)}`,
-        data && `Counted ${formatWeight(data.countedKg)}`,
-      )}
-    />
-  );
-}
-
-/** Counts `lot` now, or corrects `entry`, which keeps the time of its count. */
+/** Counts `lot`, or edits its `entry`. A weight is true at the time it is typed. */
 export default function CountSheet({ lot: openedLot, entry, onClose }) {
   const engine = useEngine();
-  const roastery = useRoastery();
+  const { weightUnit } = useRoastery();
   const { createId } = useServices();
-  const { formatTimestamp } = useFormat();
+  const { formatCalendarDate, formatTimestamp, today } = useFormat();
   const records = useRecordSet();
   const lot = records.get("lots", openedLot.id) ?? openedLot;
-  const expectedKg = entry ? getStockAt(records, lot, entry.at) : lot.onHandKg;
   const { saveEntry, removeEntries } = useCountDraft();
+
+  function buildEntry({ method, typedTimes }, { countedKg }) {
+    const at = typedTimes[method];
+    return createCountEntry(records, lot, { countedKg, at, weightUnit });
+  }
+
+  function saveReading(formValues) {
+    const schema = COUNT_SCHEMAS[formValues.method];
+    const reading = parseInput(schema, { ...formValues, weightUnit });
+    return saveEntry({
+      ...buildEntry(formValues, reading),
+      clientId: createId(),
+      formValues,
+    });
+  }
+
   const form = useAppForm({
-    defaultValues: entry?.formValues ?? getEmptyValues(lot, roastery),
-    save: (formValues) =>
-      saveEntry({
-        ...parseInput(COUNT_SCHEMAS[formValues.method], formValues),
-        lotId: lot.id,
-        at: entry?.at ?? engine.getServerTime(),
-        clientId: createId(),
-        formValues,
-      }),
+    defaultValues: getInitialValues(lot, entry),
+    save: saveReading,
     onSaved: onClose,
   });
   const values = useWatch({ control: form.control });
+  const { data: reading } = COUNT_SCHEMAS[values.method].safeParse({
+    ...values,
+    weightUnit,
+  });
+  const comparison =
+    reading && compareCount(records, lot, buildEntry(values, reading));
+
+  function recordTypingTime() {
+    form.setValue("typedTimes", {
+      ...values.typedTimes,
+      [values.method]: engine.getChangeTime(countStock, { lotId: lot.id }),
+    });
+  }
 
   async function removeEntry() {
     await removeEntries([lot.id]);
@@ -114,17 +136,25 @@ export default function CountSheet({ lot: openedLot, entry, onClose }) {
       </AppText>
       <SegmentField name="method" label="Count by" options={METHODS} />
       {values.method === "bags" ? (
-        <BagFields />
+        <BagCountFields onTyped={recordTypingTime} />
       ) : (
         <WeightField
           name="countedKg"
           label="Weight"
-          stockKg={expectedKg}
+          hint={entry && "To change it, type what the lot weighs now."}
+          stockKg={lot.onHandKg}
+          onChangeText={recordTypingTime}
           autoFocus
           onSubmitEditing={form.submit}
         />
       )}
-      <CountPreview expectedKg={expectedKg} values={values} />
+      <CountPreview lot={lot} comparison={comparison} />
+      {isExpectedLot(lot, today) && (
+        <Notice
+          tone="amber"
+          message={`This lot is not due until ${formatCalendarDate(lot.arrivedAt)}. Counting it puts it on hand.`}
+        />
+      )}
       {entry && (
         <Button
           isCompact

@@ -6,8 +6,8 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 
 export default function UncountedLotsCard({ comparisons, onCount }) {
-  const { formatWeight } = useFormat();
-  const lots = listUncountedLots(comparisons, useRecords("lots"));
+  const { formatWeight, today } = useFormat();
+  const lots = listUncountedLots(comparisons, useRecords("lots"), today);
   return (
     <RowsCard
       title={`${formatCount(lots.length, "lot")} not counted`}
@@ -17,7 +17,7 @@ export default function UncountedLotsCard({ comparisons, onCount }) {
         <ListRow
           key={lot.id}
           title={lot.code}
-          subtitle={`Expected ${formatWeight(lot.onHandKg)}`}
+          subtitle={`On the books ${formatWeight(lot.onHandKg)}`}
           onPress={() => onCount({ lot })}
         />
       )}

@@ -1,9 +1,11 @@
 import AdjustSheet from "../../inventory/AdjustSheet.js";
+import OpeningStockSheet from "../../inventory/OpeningStockSheet.js";
 import CountCorrectionSheet from "../CountCorrectionSheet.js";
 import { createScreenOpener, createSheetOpener } from "./openers.js";
 
 export const INVENTORY_EDITORS = {
   adjustStock: createSheetOpener(AdjustSheet, "lotId"),
+  correctOpeningStock: createSheetOpener(OpeningStockSheet, "lotId"),
   countStock: createSheetOpener(CountCorrectionSheet, "lotId"),
   createLot: createScreenOpener("LotEditor"),
   updateLot: createScreenOpener("LotEditor", "lotId"),

@@ -115,6 +115,32 @@ test("the review compares a count with the books at the time of the count", asyn
   assert.equal(differenceKg.toFixed(), "-2");
 });
 
+for (const [history, prepareLot, expectedKg] of [
+  ["a sample", (lot) => lot.adjustBy("-1", createTimeField("09:30")), "19.000"],
+  ["a count", (lot) => lot.countAs("3", createTimeField("09:30")), "3.000"],
+  [
+    "a short roast",
+    (lot) => lot.addShortRoast("12", createTimeField("09:30")),
+    "8.000",
+  ],
+]) {
+  test(`the review shows the stock that a count leaves when ${history} follows it`, async () => {
+    const lot = await createTestLot("5");
+    await prepareLot(lot);
+    const entry = {
+      lotId: lot.id,
+      countedKg: "20",
+      ...createTimeField("09:00"),
+    };
+    const [{ endKg }] = compareCounts(lot.roastery.records, [entry]);
+    await lot.countAs("20", createTimeField("09:00"));
+    assert.deepEqual(
+      [endKg.toFixed(3), lot.getOnHandKg()],
+      [expectedKg, expectedKg],
+    );
+  });
+}
+
 test("a count by bags adds the open bag to the full ones", () => {
   const values = { bagCount: "3", bagWeightKg: "69", looseKg: "12.5" };
   assert.deepEqual(parseInput(COUNT_SCHEMAS.bags, values), {

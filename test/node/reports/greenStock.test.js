@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import { correctOpeningStock } from "@drumside/domain/inventory/correctOpeningStock.js";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
 import { correctRoast } from "@drumside/domain/production/correctRoast.js";
+import { convertPriceToKg } from "@drumside/domain/values/pricePerWeight.js";
+import { convertToKg } from "@drumside/domain/values/weight.js";
 import {
   APRIL,
   createReportRoastery,
@@ -148,4 +151,51 @@ test("only lots with a cost have a value, rounded half up", async () => {
     [totals.openingValue, totals.closingValue, totals.unvaluedLotCount],
     ["750.00", "769.43", 1],
   );
+});
+
+test("1,300 lb at 2.37 per lb are worth 3,081.00", async () => {
+  const roastery = await createReportRoastery(server);
+  await roastery.addLot({
+    arrivedAt: "2025-03-02",
+    onHandKg: convertToKg("1300", "lb"),
+    costPerKg: convertPriceToKg("2.37", "lb"),
+  });
+  const { rows } = await roastery.fetchReport("green-stock", MARCH);
+  assert.equal(rows[1].closingValue, "3081.00");
+});
+
+test("a sum of exact pounds has no trailing zeros", async () => {
+  const roastery = await createReportRoastery(server);
+  await adjustLot(roastery, "-0.45359237", "loss", "2025-03-10T10:00:00Z");
+  await adjustLot(roastery, "-0.54640763", "loss", "2025-03-11T10:00:00Z");
+  assert.deepEqual(
+    await roastery.fetchRows("green-stock", MARCH, ["openingKg", "otherKg"]),
+    [["100.000", "-1.000"]],
+  );
+});
+
+const UNTIL_2099 = { from: "2025-03-01", to: "2099-12-31" };
+
+test("an expected lot is in no report, even of a period that holds its date", async () => {
+  const roastery = await createReportRoastery(server);
+  const lot = await roastery.addLot({ arrivedAt: "2099-02-03" });
+  assert.equal(await fetchBalance(roastery, UNTIL_2099, lot), undefined);
+});
+
+test("a lot that is counted before its arrival date is received with that count", async () => {
+  const roastery = await createReportRoastery(server);
+  const lot = await roastery.addLot({ arrivedAt: "2099-02-03" });
+  const at = "2025-03-28T10:00:00Z";
+  await roastery.runCommand(countStock, { lotId: lot.id, countedKg: 60, at });
+  assert.deepEqual(await fetchBalance(roastery, MARCH, lot), [0, 60, 0, 0, 60]);
+});
+
+test("a corrected opening stock changes the months up to the first count", async () => {
+  const roastery = await createReportRoastery(server);
+  await countLot(roastery, "68", "2025-03-31T18:00:00+02:00");
+  await roastery.runCommand(correctOpeningStock, {
+    lotId: roastery.lot.id,
+    openingKg: "69",
+  });
+  assert.deepEqual(await fetchBalance(roastery, MARCH), [69, 0, 0, -1, 68]);
 });

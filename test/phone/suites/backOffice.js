@@ -77,7 +77,7 @@ testScreen(
   "LotEditor",
   "asks before archiving a lot in a recipe",
   async (phone) => {
-    const lot = await phone.roastery.addLot();
+    const lot = await phone.roastery.addLot({ onHandKg: "0" });
     await phone.roastery.addCoffee([lot]);
     await phone.openScreen({ lotId: lot.id });
     await pressButton("Archive lot");

@@ -57,7 +57,7 @@ testScreen("SyncStatus", "explains and retries a failure", async (phone) => {
   await phone.expectStoredRecord("lots", lot.id, { onHandKg: "7.000" });
 });
 
-testScreen("SyncStatus", "corrects a refused count", async (phone) => {
+testScreen("SyncStatus", "weighs a refused count again", async (phone) => {
   setCameraPermission("granted");
   const lot = await phone.roastery.addLot({ onHandKg: "60" });
   await phone.openWorkspace();
@@ -79,7 +79,7 @@ testScreen("SyncStatus", "corrects a refused count", async (phone) => {
 
   await pressButton("Sync status: 1 failed");
   await pressButton("Edit");
-  await fillField("Weight", "58");
+  await fillField("Weight", "48");
   await pressButton("Save count");
 
   await phone.expectStoredRecord("lots", lot.id, { onHandKg: "48.000" });

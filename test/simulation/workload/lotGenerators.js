@@ -35,6 +35,11 @@ export const LOT_GENERATORS = {
     countedKg: drawKg(0, 120),
   }),
 
+  correctOpeningStock: ({ pickRecord, drawKg }) => ({
+    lotId: pickRecord("lots").id,
+    openingKg: drawKg(0, 120),
+  }),
+
   createCupping: (context) => ({
     ...drawSession(context),
     ...drawSample(context),

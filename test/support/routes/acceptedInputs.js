@@ -18,6 +18,7 @@ const ORDINARY_VALUES = [
   1,
   2,
   10,
+  100,
   true,
   false,
   "kg",
