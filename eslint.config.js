@@ -24,6 +24,13 @@ const ALLOWED_IMPORTS = {
 };
 
 const importZones = [
+  // Orders move stock through the shelf, so the shelf knows none of its callers.
+  {
+    target: "domain/shelf",
+    from: ["orders", "packing", "planning", "roasting", "trace"].map(
+      (name) => `domain/${name}`,
+    ),
+  },
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
     target: directory,
     from: ".",

@@ -63,7 +63,7 @@ export function findDependencies(change, shownChanges) {
 
 export function listCreatedIds({ records = {} }, view) {
   // The other kinds have the ids of the records that they are about.
-  return RECORD_KINDS.flatMap((kind) =>
+  return [...RECORD_KINDS, "movements"].flatMap((kind) =>
     (records[kind] ?? [])
       .map(({ id }) => id)
       .filter((id) => !view.get(kind, id)),

@@ -76,11 +76,12 @@ export function createFailedChanges({ replica, createId, onQueued }) {
    * `absorbedIds` names. The other dependants follow it, and move to its record.
    */
   function replaceChange(clientId, command, fields, options = {}) {
-    const { base, absorbedIds = [] } = options;
+    const { base, at, absorbedIds = [] } = options;
     return runOnFailedChange(clientId, (failed, dependants) => {
       const { change } = prepareChange(replica, command, fields, {
         clientId: createId(),
         base,
+        at,
       });
       const absorbed = dependants.filter((dependant) =>
         absorbedIds.includes(dependant.clientId),

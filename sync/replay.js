@@ -1,11 +1,12 @@
 import { getCommand } from "@drumside/domain/changes/commands.js";
 import { mapRecords } from "@drumside/domain/records/mapRecords.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
+import { applyLedger } from "@drumside/domain/shelf/applyLedger.js";
 import { DependencyTracker, listClientIds } from "./dependencies.js";
 
 /** Runs a change's command as the device predicts it. Throws its Refusal. */
 export function predictDelta(change, records, { roasteryId, userId }) {
-  return getCommand(change.command).apply({
+  const context = {
     records,
     input: change.payload,
     actor: records.get("users", userId),
@@ -14,7 +15,8 @@ export function predictDelta(change, records, { roasteryId, userId }) {
     now: change.queuedAt,
     clientId: change.clientId,
     takeNumber: () => null,
-  });
+  };
+  return applyLedger(getCommand(change.command).apply(context), context);
 }
 
 /** Adds a predicted delta to `view`, marking each record with the change. */

@@ -1,3 +1,4 @@
+import { getTimeAfter } from "@drumside/domain/values/dates.js";
 import { listDependants } from "./dependencies.js";
 import { prepareChange } from "./prepareChange.js";
 
@@ -45,10 +46,18 @@ export function createUserChanges({ replica, createId, onQueued }) {
   /** Like `submitChange` for changes to separate records, with one write and one render. */
   function submitChanges(command, inputs) {
     return replica.runExclusive(async () => {
-      const changes = inputs.map(
-        (fields) =>
-          prepareNewChange(command, fields, { clientId: createId() }).change,
-      );
+      const changes = [];
+      for (const fields of inputs) {
+        const { change } = prepareNewChange(command, fields, {
+          clientId: createId(),
+        });
+        // Each has its own time, so that they apply in this order.
+        const queuedAt = getTimeAfter(
+          changes.at(-1)?.queuedAt,
+          change.queuedAt,
+        );
+        changes.push({ ...change, queuedAt });
+      }
       await queue.save(changes);
       replica.refreshView();
       onQueued();

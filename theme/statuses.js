@@ -48,6 +48,8 @@ export const statuses = {
     counted: defineStatus("Weighed", "sky", "scale-outline"),
     writtenOff: defineStatus("Written off", "red", "trash-outline"),
     returned: defineStatus("Back on the shelf", "green", "arrow-undo-outline"),
+    held: defineStatus("On hold", "amber", "pause-circle-outline"),
+    released: defineStatus("Released", "green", "play-circle-outline"),
     voided: defineStatus("Voided", "red", "close-circle-outline"),
   },
   adjustment: {

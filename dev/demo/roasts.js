@@ -1,14 +1,14 @@
-import { completeRoast } from "@drumside/domain/production/completeRoast.js";
-import { createOpeningBatch } from "@drumside/domain/production/openingBatch.js";
-import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
-import { startRoast } from "@drumside/domain/production/stateCommands.js";
 import {
   calculateGreenKg,
   calculateRoastedKg,
   splitByRecipe,
-  sumKg,
-} from "@drumside/domain/production/weights.js";
+} from "@drumside/domain/planning/loadWeights.js";
+import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
+import { startRoast } from "@drumside/domain/planning/stateCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
+import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
+import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 
 const DRUM_LOAD_KG = 15;
 const MIN_LOAD_KG = 6;
@@ -27,6 +27,8 @@ const COFFEES_BY_SKU = {
   "DECAF-KG": { roastLossPct: 15, parts: { "COL-0233": 1 } },
   "NYERI-KG": { roastLossPct: 12.5, parts: { "KEN-0207": 1 } },
 };
+
+const getProfile = (lossPct) => ({ lossPct, weightUnit: "kg" });
 
 const getTiming = (daysAgo) => ({ role: "production", daysAgo });
 
@@ -54,7 +56,7 @@ function addProductionOrder(script, coffee, { greenKg, daysAgo }) {
     createProductionOrder,
     {
       productId: coffee.id,
-      targetKg: calculateRoastedKg(greenKg, coffee),
+      targetKg: calculateRoastedKg(greenKg, getProfile(coffee.roastLossPct)),
       roastDate: script.getDate(daysAgo),
     },
   );
@@ -64,11 +66,15 @@ function addProductionOrder(script, coffee, { greenKg, daysAgo }) {
 function addRoast(script, coffee, load, deviationPct) {
   const roastLossPct = coffee.roastLossPct + deviationPct;
   const roastedKg = Number(
-    calculateRoastedKg(load.greenKg, { roastLossPct }),
+    calculateRoastedKg(load.greenKg, getProfile(roastLossPct)),
   ).toFixed(2);
   script.addStep(getTiming(load.daysAgo), completeRoast, {
     id: addProductionOrder(script, coffee, load).id,
-    inputs: splitByRecipe(load.greenKg, coffee.recipe),
+    inputs: splitByRecipe(
+      load.greenKg,
+      coffee.recipe,
+      getProfile(roastLossPct),
+    ),
     roastedKg,
   });
   return Number(roastedKg);
@@ -89,7 +95,7 @@ function addPastRoasts(script, coffee, packedLines) {
     if (packedKg <= totalRoastedKg) continue;
     const totalGreenKg = calculateGreenKg(
       packedKg - totalRoastedKg + 2,
-      coffee,
+      getProfile(coffee.roastLossPct),
     );
     const loadCount = Math.ceil(totalGreenKg / DRUM_LOAD_KG);
     const greenKg = Math.max(MIN_LOAD_KG, Math.ceil(totalGreenKg / loadCount));

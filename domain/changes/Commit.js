@@ -1,4 +1,7 @@
+import { SYNCED_KINDS } from "../records/kinds.js";
 import { mapRecords } from "../records/mapRecords.js";
+import { applyLedger } from "../shelf/applyLedger.js";
+import { readLedger } from "../shelf/readLedger.js";
 import { getEarlierTime } from "../values/dates.js";
 import { getCurrentTime } from "./getCurrentTime.js";
 import { pickUnusedCounts } from "./numbering.js";
@@ -23,41 +26,49 @@ export class Commit {
    */
   async runCommand(command, { input, clientId, now, at, counts = {} }) {
     const { records } = this;
-    await command.read(records, input, {
-      earliestAt: getEarlierTime(at ?? now, now),
-      roastery: records.get("roasteries", this.roasteryId),
-    });
+    await command.read(records, input);
     const currentTime = getCurrentTime(command, { records, input, now });
-    return this.applyCommand(command, {
+    const { context, numbers } = this.#createContext({
       input,
       clientId,
-      at: getEarlierTime(at ?? currentTime, currentTime),
       now,
+      at: getEarlierTime(at ?? currentTime, currentTime),
       counts: await pickUnusedCounts(records, counts),
     });
+    const delta = command.apply(context);
+    await readLedger(records, delta);
+    return this.#finishCommand(applyLedger(delta, context), numbers);
   }
 
-  /** Applies a command whose reads are loaded. A Refusal changes nothing. */
-  applyCommand(command, { input, clientId, at, now = at, counts = {} }) {
+  /** Applies a command that moves no roasted stock, and whose reads are loaded. */
+  applyCommand(command, { input, clientId, at }) {
+    const change = { input, clientId, at, now: at };
+    const { context, numbers } = this.#createContext(change);
+    return this.#finishCommand(command.apply(context), numbers);
+  }
+
+  /** `numbers` is a copy of the counters, so a Refusal uses none up. */
+  #createContext({ counts = {}, ...change }) {
     const { records, actor } = this;
     const numbers = { ...this.numbers };
-    const delta = command.apply({
-      records,
-      input,
-      actor,
-      roastery: records.get("roasteries", this.roasteryId),
-      at,
-      now,
-      clientId,
-      takeNumber(counterName) {
-        const lastCount = numbers[counterName] ?? 0;
-        const count = counts[counterName] ?? lastCount + 1;
-        numbers[counterName] = Math.max(lastCount, count);
-        return count;
-      },
-    });
+    function takeNumber(counterName) {
+      const lastCount = numbers[counterName] ?? 0;
+      const count = counts[counterName] ?? lastCount + 1;
+      numbers[counterName] = Math.max(lastCount, count);
+      return count;
+    }
+    const roastery = records.get("roasteries", this.roasteryId);
+    const context = { ...change, records, actor, roastery, takeNumber };
+    return { context, numbers };
+  }
+
+  #finishCommand(delta, numbers) {
     this.numbers = numbers;
-    return this.applyDelta(delta);
+    const { seq, records, removed } = this.applyDelta(delta);
+    const syncedEntries = Object.entries(records).filter(([kind]) =>
+      SYNCED_KINDS.includes(kind),
+    );
+    return { seq, records: Object.fromEntries(syncedEntries), removed };
   }
 
   /** Stamps the changed records with the next `seq` and stores them. */

@@ -1,9 +1,11 @@
 import { CUSTOMER_COMMANDS } from "../customers/commands.js";
 import { INVENTORY_COMMANDS } from "../inventory/commands.js";
 import { ORDER_COMMANDS } from "../orders/commands.js";
-import { PRODUCTION_COMMANDS } from "../production/commands.js";
+import { PLANNING_COMMANDS } from "../planning/commands.js";
 import { PRODUCT_COMMANDS } from "../products/commands.js";
 import { QUALITY_COMMANDS } from "../quality/commands.js";
+import { ROASTING_COMMANDS } from "../roasting/commands.js";
+import { SHELF_COMMANDS } from "../shelf/commands.js";
 import { TEAM_COMMANDS } from "../team/commands.js";
 
 /**
@@ -13,10 +15,11 @@ import { TEAM_COMMANDS } from "../team/commands.js";
  * - `method`, `path`: the HTTP route; path parameters are fields of the input
  * - `entity`, `op`: the record kind, and "create", "update" or "action"
  * - `input`: the zod schema; it must accept its own output
- * - `read(source, input, options)`: loads every record that `apply` reads.
- *   `options` is `{earliestAt, roastery}`, or `{batchInputs}` in a prefetch
+ * - `read(source, input)`: loads every record that `apply` reads. When the server
+ *   prefetches for a batch, a third argument holds the `batchInputs`
  * - `getLatestTime(records, input)`: optional; when its subject last changed
- * - `apply(context)`: pure; returns `{records, removed}` or throws a Refusal.
+ * - `apply(context)`: pure; returns `{records, removed}` or throws a Refusal. The
+ *   ledger then applies any `records.movements` to the batches and orders.
  *   `context` is `{records, input, actor, roastery, at, now, clientId, takeNumber}`
  * - `pickBase(record)`: optional; what a merge needs of the version that it edits
  * - `describe({input, records, format})`: the change in the user's words
@@ -27,7 +30,9 @@ export const COMMANDS = [
   ...ORDER_COMMANDS,
   ...PRODUCT_COMMANDS,
   ...TEAM_COMMANDS,
-  ...PRODUCTION_COMMANDS,
+  ...PLANNING_COMMANDS,
+  ...ROASTING_COMMANDS,
+  ...SHELF_COMMANDS,
   ...QUALITY_COMMANDS,
 ];
 

@@ -1,3 +1,4 @@
+import { acceptUntraced, stateBatches } from "./batchCommands.js";
 import { createOrder, updateOrder } from "./draftCommands.js";
 import { advanceOrder, undoAdvance } from "./fulfillmentCommands.js";
 import { cancelOrder, confirmOrder } from "./statusCommands.js";
@@ -9,4 +10,6 @@ export const ORDER_COMMANDS = [
   undoAdvance,
   cancelOrder,
   confirmOrder,
+  stateBatches,
+  acceptUntraced,
 ];

@@ -54,6 +54,7 @@ export const ORDER_DEFAULTS = {
   replacesOrderId: null,
   replacedByOrderId: null,
   allocations: [],
+  acceptedUntracedKg: "0.000",
 };
 
 function readDraft(source, { id, customerId, replacesOrderId, lines = [] }) {

@@ -1,21 +1,22 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { packOrder, readForPacking } from "../production/packing.js";
-import { readForUnpacking, unpackOrder } from "../production/unpacking.js";
 import { requireRecord } from "../records/guards.js";
-import { idSchema, timestampSchema } from "../values/schemas.js";
-import { describeOrder } from "./orderIdentity.js";
 import {
-  assertNotCancelled,
-  getOrderChangeTime,
-  reviseOrder,
-} from "./orderRevision.js";
+  packOrder,
+  readOrderStock,
+  statementsSchema,
+  unpackOrder,
+} from "../shelf/orderMovements.js";
+import { idSchema } from "../values/schemas.js";
+import { describeOrder } from "./orderIdentity.js";
+import { assertNotCancelled, reviseOrder } from "./orderRevision.js";
 import {
   FULFILLMENT_STEPS,
   getNextStep,
   getPreviousStep,
   getStepIndex,
 } from "./orderState.js";
+import { getStepChangeTime, readOrderWithStock } from "./orderStock.js";
 
 export const advanceOrder = {
   name: "advanceOrder",
@@ -26,17 +27,18 @@ export const advanceOrder = {
   input: z.object({
     id: idSchema,
     from: z.enum(FULFILLMENT_STEPS).optional(),
-    at: timestampSchema.optional(),
+    // When packing, the batches that the packer chose.
+    batches: statementsSchema.optional(),
   }),
-  async read(source, { id, from, at }, { batchInputs = [] }) {
-    const [stored] = await source.load("orders", [id]);
-    if ((from ?? stored?.fulfillment) !== "picking") return;
-    // An earlier change of the batch may be about to create the order.
+  async read(source, input, { batchInputs } = {}) {
+    const stored = await readOrderWithStock(source, input);
+    if (!batchInputs || input.from !== "picking") return;
+    // Earlier changes of the batch may be about to create the order, or to pick it.
     const order =
-      stored ?? batchInputs.find((input) => input.id === id && input.lines);
-    if (order) await readForPacking(source, order, at);
+      stored ?? batchInputs.find(({ id, lines }) => id === input.id && lines);
+    if (order) await readOrderStock(source, order, input.batches);
   },
-  getLatestTime: getOrderChangeTime,
+  getLatestTime: getStepChangeTime,
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -63,7 +65,9 @@ export const advanceOrder = {
       { fulfillment, shippedAt },
       context,
     );
-    if (fulfillment === "packed") return packOrder(advanced, context);
+    if (fulfillment === "packed") {
+      return { records: packOrder(advanced, input.batches ?? [], context) };
+    }
     return { records: { orders: [advanced] } };
   },
   describe: ({ input, records }) =>
@@ -77,8 +81,8 @@ export const undoAdvance = {
   entity: "orders",
   op: "action",
   input: z.object({ id: idSchema, undoOf: idSchema }),
-  read: readForUnpacking,
-  getLatestTime: getOrderChangeTime,
+  read: readOrderWithStock,
+  getLatestTime: getStepChangeTime,
   apply(context) {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -100,7 +104,9 @@ export const undoAdvance = {
       { fulfillment, shippedAt },
       context,
     );
-    if (order.fulfillment === "packed") return unpackOrder(reverted, context);
+    if (order.fulfillment === "packed") {
+      return { records: unpackOrder(reverted, context) };
+    }
     return { records: { orders: [reverted] } };
   },
   describe: ({ input, records }) =>

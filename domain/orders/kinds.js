@@ -5,7 +5,6 @@ import { END_OF_TIME } from "../values/dates.js";
 import {
   isAwaitingPacking,
   isOrderOpen,
-  isUntraced,
   OPEN_DEMAND_KEY,
 } from "./orderState.js";
 
@@ -23,12 +22,12 @@ export const ORDER_KINDS = {
       codeKey: ({ code }) => normalizeCode(code),
       numberKey: ({ number }) => number && normalizeCode(number),
       demandKey: (order) => (isAwaitingPacking(order) ? OPEN_DEMAND_KEY : null),
-      untracedKey: ({ allocations, packedAt }) =>
-        allocations.some(isUntraced) ? packedAt.slice(0, 10) : null,
       retentionKey: (order) =>
         isOrderOpen(order) ? END_OF_TIME : order.updatedAt,
     },
     multiEntryKeys: {
+      packedUtcDate: ({ packedAt }) =>
+        packedAt ? [packedAt.slice(0, 10)] : [],
       packedProductId: ({ packedAt, lines }) =>
         lines
           .filter(({ unitKg }) => packedAt && unitKg)
@@ -44,9 +43,14 @@ export const ORDER_KINDS = {
       shipToName: null,
       shipToAddress: null,
       isPaid: false,
+      acceptedUntracedKg: "0.000",
       editedVersion: order.version,
       linesVersion: order.version,
       ...order,
+      allocations: order.allocations.map((item) => ({
+        isStated: false,
+        ...item,
+      })),
       lines: order.lines.map((line) => ({
         discountAmount: "0.00",
         unitKg: null,

@@ -1,3 +1,6 @@
+import { Big } from "../values/decimal.js";
+import { sumKg } from "../values/kg.js";
+
 export const ORDER_STATUSES = ["draft", "confirmed", "cancelled"];
 
 export const FULFILLMENT_STEPS = [
@@ -54,6 +57,14 @@ export function getDueState(order, today) {
 
 /** Whether an allocation is packed weight that no batch accounts for. */
 export const isUntraced = (allocation) => allocation.batchId === null;
+
+export const getUntracedKg = ({ allocations }) =>
+  sumKg(allocations.filter(isUntraced));
+
+/** Whether the order has untraced weight that nobody has accepted. */
+export const hasOpenUntracedWeight = (order) =>
+  order.allocations.some(isUntraced) &&
+  Big(getUntracedKg(order)).gt(order.acceptedUntracedKg);
 
 /** Confirming fixes an order's customer and lines. */
 export function canUpdateOrder({ status }, { customerId, lines }) {

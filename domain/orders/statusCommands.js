@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { readForUnpacking, unpackOrder } from "../production/unpacking.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema, versionSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";
@@ -16,6 +15,11 @@ import {
   hasReachedStep,
   ORDER_STATUSES,
 } from "./orderState.js";
+import {
+  getStepChangeTime,
+  readOrderWithStock,
+  releaseStock,
+} from "./orderStock.js";
 import { findReplacementConflict } from "./replacement.js";
 
 function changeStatus(order, status, context) {
@@ -59,21 +63,14 @@ function assertStateUnchanged(order, { records, input }) {
   }
 }
 
-/** The delta of a newly cancelled order, with the stock that it had packed. */
-function releaseStock(cancelled, context) {
-  return cancelled.fulfillment === "packed"
-    ? unpackOrder(cancelled, context)
-    : { records: { orders: [cancelled] } };
-}
-
-/** The delta that links `original` to its replacement, and cancels it if needed. */
+/** The records that link `original` to its replacement, and cancel it if needed. */
 function supersedeOrder(original, replacedByOrderId, context) {
   const conflict = findReplacementConflict(context.records, original);
   if (conflict) throw new Refusal("order_not_replaceable", conflict);
   const changes = { status: "cancelled", replacedByOrderId };
   const replaced = reviseOrder(original, "replaced", changes, context);
   if (original.status === "cancelled") {
-    return { records: { orders: [replaced] } };
+    return { orders: [replaced] };
   }
   assertCanCancel(context.actor);
   return releaseStock(replaced, context);
@@ -88,7 +85,7 @@ export const confirmOrder = {
   input: z.object({ id: idSchema, baseVersion: versionSchema.optional() }),
   async read(source, { id }) {
     const [order] = await source.load("orders", [id]);
-    await readForUnpacking(source, { id: order?.replacesOrderId });
+    await readOrderWithStock(source, { id: order?.replacesOrderId });
   },
   getLatestTime: getOrderChangeTime,
   apply(context) {
@@ -107,7 +104,7 @@ export const confirmOrder = {
     // A device may have dropped an old original. The server always finds it.
     const original = records.get("orders", order.replacesOrderId);
     if (!original) return { records: { orders: [confirmed] } };
-    const changed = supersedeOrder(original, order.id, context).records;
+    const changed = supersedeOrder(original, order.id, context);
     return { records: { ...changed, orders: [confirmed, ...changed.orders] } };
   },
   describe: ({ input, records }) =>
@@ -126,8 +123,8 @@ export const cancelOrder = {
     from: z.enum(FULFILLMENT_STEPS).optional(),
     fromStatus: z.enum(ORDER_STATUSES).exclude(["cancelled"]).optional(),
   }),
-  read: readForUnpacking,
-  getLatestTime: getOrderChangeTime,
+  read: readOrderWithStock,
+  getLatestTime: getStepChangeTime,
   apply(context) {
     const { records, input, actor } = context;
     const order = requireRecord(records, "orders", input.id);
@@ -138,7 +135,8 @@ export const cancelOrder = {
       return { records: { orders: [order] } };
     }
     assertNotCancelled(order);
-    return releaseStock(changeStatus(order, "cancelled", context), context);
+    const cancelled = changeStatus(order, "cancelled", context);
+    return { records: releaseStock(cancelled, context) };
   },
   describe: ({ input, records }) =>
     `Cancel ${describeOrder(records, input.id)}`,

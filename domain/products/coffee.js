@@ -13,6 +13,8 @@ import { getUnitKg, isLooseUnit } from "./units.js";
 
 export const MAX_BLEND_LOTS = 20;
 
+export const MAX_ROAST_LOSS_PCT = 50;
+
 const componentSchema = z.object({
   lotId: createIdSchema("Choose a lot"),
   parts: createDecimalSchema("Parts", {
@@ -35,7 +37,7 @@ export const COFFEE_FIELDS = {
   ),
   roastLossPct: createDecimalSchema("Roast loss", {
     min: 0,
-    max: 50,
+    max: MAX_ROAST_LOSS_PCT,
     decimalPlaces: 2,
     unit: "%",
   }).nullable(),
@@ -43,6 +45,11 @@ export const COFFEE_FIELDS = {
     min: 0.05,
     max: MAX_ADJUSTMENT_KG,
   }).nullable(),
+  minLoadKg: createKgSchema("Smallest load", {
+    min: 0.01,
+    max: MAX_ADJUSTMENT_KG,
+  }).nullable(),
+  usesFullLoads: z.boolean(),
 };
 
 export const COFFEE_DEFAULTS = {
@@ -51,6 +58,8 @@ export const COFFEE_DEFAULTS = {
   recipe: [],
   roastLossPct: null,
   drumLoadKg: null,
+  minLoadKg: null,
+  usesFullLoads: false,
 };
 
 /** "coffee", "pack" (of a coffee), "standalone" (own stock) or "notCoffee". */
@@ -122,6 +131,14 @@ export function assertValidCoffeeFields(records, product) {
   if (product.coffeeId) assertValidLink(records, product);
   if (getProductRole(product) !== "coffee") {
     assertNoRecipeOrPacks(records, product);
+  }
+  const { minLoadKg, drumLoadKg } = product;
+  if (minLoadKg && drumLoadKg && Big(minLoadKg).gt(drumLoadKg)) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "minLoadKg",
+      "The smallest load cannot be more than the drum load",
+    );
   }
   if (!hasDistinctLots(product.recipe)) {
     throw createFieldRefusal(

@@ -15,5 +15,10 @@ export const PRODUCT_KINDS = {
     compare: compareProducts,
     computedKeys: { skuKey: ({ sku }) => normalizeCode(sku) },
     childTables: { recipe: ["recipe_components", "product_id"] },
+    upgradeRecord: (product) => ({
+      minLoadKg: null,
+      usesFullLoads: false,
+      ...product,
+    }),
   },
 };

@@ -25,7 +25,11 @@ export class SortedIndex {
 
   delete(record) {
     const key = this.getKey(record);
-    if (key !== null) this.#entries.splice(this.#findIndex(key), 1);
+    if (key === null) return;
+    // The record's successor can have taken its key already.
+    let index = this.#findIndex(key);
+    while (this.#entries[index].record !== record) index++;
+    this.#entries.splice(index, 1);
   }
 
   /** The index of the first entry at or after `key`. */

@@ -17,7 +17,7 @@ export function pickCurrentFields({ records, at }, id, editedFields) {
   const times = { ...getTimes(records, id) };
   const fields = {};
   for (const [field, value] of Object.entries(editedFields)) {
-    if (times[field] > at) continue;
+    if (value === undefined || times[field] > at) continue;
     fields[field] = value;
     times[field] = at;
   }

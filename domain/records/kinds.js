@@ -1,9 +1,10 @@
 import { CUSTOMER_KINDS } from "../customers/kinds.js";
 import { INVENTORY_KINDS } from "../inventory/kinds.js";
 import { ORDER_KINDS } from "../orders/kinds.js";
-import { PRODUCTION_KINDS } from "../production/kinds.js";
+import { PLANNING_KINDS } from "../planning/kinds.js";
 import { PRODUCT_KINDS } from "../products/kinds.js";
 import { QUALITY_KINDS } from "../quality/kinds.js";
+import { SHELF_KINDS } from "../shelf/kinds.js";
 import { TEAM_KINDS } from "../team/kinds.js";
 import { compareIds } from "./comparators.js";
 
@@ -38,7 +39,8 @@ export const KINDS = {
   ...PRODUCT_KINDS,
   ...ORDER_KINDS,
   ...INVENTORY_KINDS,
-  ...PRODUCTION_KINDS,
+  ...PLANNING_KINDS,
+  ...SHELF_KINDS,
   ...QUALITY_KINDS,
   editTimes: { noun: "edit time", audience: "device", compare: compareIds },
 };

@@ -7,7 +7,7 @@ import {
   cancelOrder,
   confirmOrder,
 } from "@drumside/domain/orders/statusCommands.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";

@@ -1,4 +1,4 @@
-import { getBatchTitle } from "@drumside/domain/production/batch.js";
+import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import { summarizeRoastedStock } from "@drumside/domain/production/overview.js";
+import { summarizeRoastedStock } from "@drumside/domain/planning/overview.js";
 import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";

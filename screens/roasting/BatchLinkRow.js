@@ -1,4 +1,4 @@
-import { getBatchTitle } from "@drumside/domain/production/batch.js";
+import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import ListRow from "../../components/ListRow.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { joinDetails } from "../../utils/joinDetails.js";

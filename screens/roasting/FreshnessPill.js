@@ -1,4 +1,4 @@
-import { isFresh } from "@drumside/domain/production/batch.js";
+import { isFresh } from "@drumside/domain/shelf/batch.js";
 import { countDaysBetween } from "@drumside/domain/values/dates.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Pill from "../../components/Pill.js";

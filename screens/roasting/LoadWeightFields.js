@@ -1,9 +1,12 @@
-import { calculateChargedKg } from "@drumside/domain/production/charges.js";
-import { targetKgSchema } from "@drumside/domain/production/productionOrder.js";
-import { getStockProduct } from "@drumside/domain/production/sharedStock.js";
-import { calculateRoastedKg } from "@drumside/domain/production/weights.js";
+import {
+  calculateGreenKg,
+  calculateRoastedKg,
+  getRoastProfile,
+} from "@drumside/domain/planning/loadWeights.js";
+import { targetKgSchema } from "@drumside/domain/planning/productionOrder.js";
+import { getStockProduct } from "@drumside/domain/shelf/shelves.js";
 import { Big, isDecimal } from "@drumside/domain/values/decimal.js";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import WeightField from "../../components/form/WeightField.js";
 import Notice from "../../components/Notice.js";
@@ -13,15 +16,15 @@ import { useRecordSet } from "../../hooks/useRecords.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { presets, spacing } from "../../theme/index.js";
 
-function ChargeNotice({ product, targetKg }) {
+function ChargeNotice({ profile, targetKg }) {
   const { formatWeight } = useFormat();
-  const greenKg = calculateChargedKg(targetKg, product, useRoastery());
+  const greenKg = calculateGreenKg(targetKg, profile);
   const message = `${formatWeight(greenKg)} of green for ${formatWeight(targetKg)} roasted`;
-  if (product.drumLoadKg && Big(greenKg).gt(product.drumLoadKg)) {
+  if (profile.drumLoadKg && Big(greenKg).gt(profile.drumLoadKg)) {
     return (
       <Notice
         tone="amber"
-        message={`${message}, but the drum holds ${formatWeight(product.drumLoadKg)}`}
+        message={`${message}, but the drum holds ${formatWeight(profile.drumLoadKg)}`}
       />
     );
   }
@@ -37,15 +40,20 @@ export default function LoadWeightFields() {
   });
   const product =
     records.get("products", productId) && getStockProduct(records, productId);
+  const roastery = useRoastery();
+  const profile = useMemo(
+    () => product && getRoastProfile(records, product, roastery),
+    [records, product, roastery],
+  );
 
   useEffect(() => {
-    if (!product || greenKg === null) return;
+    if (!profile || greenKg === null) return;
     setValue(
       "targetKg",
-      isDecimal(greenKg) ? calculateRoastedKg(greenKg, product) : null,
+      isDecimal(greenKg) ? calculateRoastedKg(greenKg, profile) : null,
     );
     clearErrors("targetKg");
-  }, [product, greenKg, setValue, clearErrors]);
+  }, [profile, greenKg, setValue, clearErrors]);
 
   return (
     <>
@@ -64,7 +72,7 @@ export default function LoadWeightFields() {
         />
       </Row>
       {product && targetKgSchema.safeParse(targetKg).success && (
-        <ChargeNotice product={product} targetKg={targetKg} />
+        <ChargeNotice profile={profile} targetKg={targetKg} />
       )}
     </>
   );

@@ -1,7 +1,5 @@
-import {
-  calculateLossPct,
-  isLossUnusual,
-} from "@drumside/domain/production/batch.js";
+import { isLossUnusual } from "@drumside/domain/roasting/roastLoss.js";
+import { calculateLossPct } from "@drumside/domain/shelf/batch.js";
 import Pill from "../../components/Pill.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { statuses } from "../../theme/index.js";

@@ -1,7 +1,7 @@
 import {
   correctOpeningBatch,
   createOpeningBatch,
-} from "@drumside/domain/production/openingBatch.js";
+} from "@drumside/domain/shelf/openingBatch.js";
 import DateField from "../../components/form/DateField.js";
 import FormSheet from "../../components/form/FormSheet.js";
 import TextField from "../../components/form/TextField.js";
@@ -28,6 +28,7 @@ export default function OpeningBatchSheet({ batchId, failedChange, onClose }) {
       note: null,
       ...failedChange?.payload,
     },
+    isEdit: Boolean(batchId),
     failedChange,
     onSaved: onClose,
   });

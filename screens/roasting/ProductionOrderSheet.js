@@ -1,8 +1,8 @@
 import {
   createProductionOrder,
   updateProductionOrder,
-} from "@drumside/domain/production/productionOrder.js";
-import { dropProductionOrder } from "@drumside/domain/production/stateCommands.js";
+} from "@drumside/domain/planning/productionOrder.js";
+import { dropProductionOrder } from "@drumside/domain/planning/stateCommands.js";
 import { useState } from "react";
 import Button from "../../components/Button.js";
 import DateField from "../../components/form/DateField.js";

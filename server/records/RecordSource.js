@@ -43,6 +43,13 @@ export class RecordSource extends RecordSet {
     }
   }
 
+  async loadWholeRange(kind, keyName, { from, before }) {
+    const loader = this.#getRangeLoader(kind, keyName);
+    for (let start = from; start < before;) {
+      start = await loader.loadPage({ from: start, before });
+    }
+  }
+
   *iterateRange(kind, keyName, { from, before }) {
     const loader = this.#getRangeLoader(kind, keyName);
     for (let start = from; start < before;) {

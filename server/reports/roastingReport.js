@@ -1,6 +1,6 @@
-import { calculateLossPct } from "@drumside/domain/production/batch.js";
-import { subtractKg, sumKg } from "@drumside/domain/production/weights.js";
+import { calculateLossPct } from "@drumside/domain/shelf/batch.js";
 import { toKg } from "@drumside/domain/values/decimal.js";
+import { subtractKg, sumKg } from "@drumside/domain/values/kg.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
 

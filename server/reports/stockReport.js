@@ -1,10 +1,10 @@
-import { addKg, sumKg } from "@drumside/domain/production/weights.js";
 import {
   Big,
   sumDecimals,
   toKg,
   toMoney,
 } from "@drumside/domain/values/decimal.js";
+import { addKg, sumKg } from "@drumside/domain/values/kg.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
 import { prepareMovementsQuery } from "./stockMovements.js";

@@ -1,5 +1,13 @@
-import { listBatchIds } from "@drumside/domain/production/allocations.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
+import {
+  readShelves,
+  listSharingProductIds,
+} from "@drumside/domain/shelf/shelves.js";
+import {
+  getShelfPeriod,
+  listPossibleDeliveries,
+} from "@drumside/domain/trace/recipients.js";
+import { toKg } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { selectRecords, selectRecordsByKey } from "../records/selectRecords.js";
@@ -17,6 +25,8 @@ function readSnapshot({ db, tables }, roasteryId, read) {
       read({
         db: transaction,
         source: createRecordSource({ db: transaction, tables }, roasteryId),
+        selectWhere: (kind, condition) =>
+          selectRecords(transaction, tables[kind], roasteryId, condition),
         selectByIds: (kind, ids) =>
           selectRecordsByKey(transaction, tables[kind], roasteryId, "id", ids),
       }),
@@ -31,50 +41,95 @@ async function sumAdjustmentsByReason(db, roasteryId, lotId) {
     .where("lotId", "=", lotId)
     .groupBy("reason")
     .execute();
-  return Object.fromEntries(rows.map(({ reason, kg }) => [reason, kg]));
+  return Object.fromEntries(rows.map(({ reason, kg }) => [reason, toKg(kg)]));
 }
 
-/** Resolves to `{records, adjustedKgByReason}` for a lot's whole history. */
-export function loadLotRecords(database, roasteryId, lotId) {
-  return readSnapshot(
-    database,
-    roasteryId,
-    async ({ db, source, selectByIds }) => {
-      await source.load("lots", [lotId]);
-      const lots = [requireRecord(source, "lots", lotId)];
-      const usesLot = sql`record.id in (
-      select batch_id from batch_inputs where roastery_id = ${roasteryId} and lot_id = ${lotId}
-    )`;
-      const roastedStock = await selectRecords(
-        db,
-        database.tables.roastedStock,
-        roasteryId,
-        usesLot,
-      );
-      const draws = roastedStock.flatMap((batch) => batch.draws);
-      const orders = await selectByIds("orders", listValues(draws, "orderId"));
-      const customers = await selectByIds(
-        "customers",
-        listValues(orders, "customerId"),
-      );
-      const products = await selectByIds(
-        "products",
-        listValues(roastedStock, "productId"),
-      );
-      const roasteries = await selectByIds("roasteries", [roasteryId]);
-      return {
-        records: {
-          lots,
-          roastedStock,
-          orders,
-          customers,
-          products,
-          roasteries,
-        },
-        adjustedKgByReason: await sumAdjustmentsByReason(db, roasteryId, lotId),
-      };
-    },
+/** The orders of `productIds` that were packed while any of `batches` was on the shelf. */
+function selectCandidateOrders({ selectWhere }, batches, productIds) {
+  const periods = batches.map(getShelfPeriod).filter(Boolean);
+  if (periods.length === 0) return [];
+  const times = periods.flatMap(({ from, to }) => [from, to]).sort();
+  return selectWhere(
+    "orders",
+    sql`packed_at between ${times[0]} and ${times.at(-1)} and exists (
+      select from order_lines line
+      where line.roastery_id = record.roastery_id and line.order_id = record.id
+        and line.product_id = any(${productIds}::uuid[])
+    )`,
   );
+}
+
+/** Resolves to `{records, possible}`: whom `roastedStock` reached, and whom it may have. */
+async function loadRecipients(snapshot, roasteryId, roastedStock) {
+  const { source, selectByIds } = snapshot;
+  const selectCustomers = (orders) =>
+    selectByIds("customers", listValues(orders, "customerId"));
+  const coffeeIds = await readShelves(
+    source,
+    listValues(roastedStock, "productId"),
+  );
+  const productIds = coffeeIds.flatMap((id) =>
+    listSharingProductIds(source, id),
+  );
+  const products = await source.load("products", productIds);
+  const draws = roastedStock.flatMap((batch) => batch.draws);
+  const orders = await selectByIds("orders", listValues(draws, "orderId"));
+  const candidates = await selectCandidateOrders(
+    snapshot,
+    roastedStock,
+    productIds,
+  );
+  const possibleOrders = listPossibleDeliveries(
+    roastedStock,
+    candidates,
+    products,
+  ).map(({ order }) => order);
+  return {
+    records: {
+      roastedStock,
+      orders,
+      customers: await selectCustomers(orders),
+      products,
+      roasteries: await selectByIds("roasteries", [roasteryId]),
+    },
+    possible: {
+      orders: possibleOrders,
+      customers: await selectCustomers(possibleOrders),
+    },
+  };
+}
+
+/** Resolves to `{records, possible, adjustedKgByReason}` for a lot's whole history. */
+export function loadLotRecords(database, roasteryId, lotId) {
+  return readSnapshot(database, roasteryId, async (snapshot) => {
+    const { db, source, selectWhere } = snapshot;
+    await source.load("lots", [lotId]);
+    const lots = [requireRecord(source, "lots", lotId)];
+    const batches = await selectWhere(
+      "roastedStock",
+      sql`record.id in (
+        select batch_id from batch_inputs where roastery_id = ${roasteryId} and lot_id = ${lotId}
+      )`,
+    );
+    const { records, possible } = await loadRecipients(
+      snapshot,
+      roasteryId,
+      batches,
+    );
+    return {
+      records: { lots, ...records },
+      possible,
+      adjustedKgByReason: await sumAdjustmentsByReason(db, roasteryId, lotId),
+    };
+  });
+}
+
+export function loadBatchRecords(database, roasteryId, batchId) {
+  return readSnapshot(database, roasteryId, async (snapshot) => {
+    await snapshot.source.load("roastedStock", [batchId]);
+    const batch = requireRecord(snapshot.source, "roastedStock", batchId);
+    return loadRecipients(snapshot, roasteryId, [batch]);
+  });
 }
 
 /** Resolves to `{records}`: orders with their customers, products, batches and lots. */
@@ -86,7 +141,7 @@ export function loadOrderRecords(database, roasteryId, orderIds) {
     const allocations = orders.flatMap((order) => order.allocations);
     const roastedStock = await selectByIds(
       "roastedStock",
-      listBatchIds(allocations),
+      listValues(allocations, "batchId").filter(Boolean),
     );
     const inputs = roastedStock.flatMap((batch) => batch.inputs);
     return {

@@ -18,6 +18,7 @@ const LOT_TRACE_COLUMNS = [
   "E-mail",
   "Phone",
   "Address",
+  "Certainty",
 ];
 
 const ORDER_TRACE_COLUMNS = [
@@ -30,26 +31,35 @@ const ORDER_TRACE_COLUMNS = [
   "Origin",
   "Producer",
   "Roasted kg",
+  "Certainty",
 ];
+
+const CERTAINTY_LABELS = {
+  stated: "Received",
+  assumed: "Probably received",
+  possible: "May have received",
+};
 
 function formatTable(columns, rows) {
   const cells = rows.map((row) => columns.map((column) => row[column] ?? ""));
   return formatCsvFile([columns, ...cells]);
 }
 
-function getBatchCells({ batch, product }) {
+function getBatchCells(batch, { products }) {
   return {
-    Item: product.name,
+    Item: products.find(({ id }) => id === batch.productId).name,
     Batch: batch.number,
     "Roast date": batch.roastDate,
   };
 }
 
-function getDeliveryCells(delivery, roastery) {
-  const { order, customer, kg, lotKg } = delivery;
+function getDeliveryCells(delivery, customer, records) {
+  const { batch, order, kg, lotKg, certainty } = delivery;
+  const [roastery] = records.roasteries;
   return {
-    ...getBatchCells(delivery),
-    Section: "Order",
+    ...getBatchCells(batch, records),
+    Section: certainty === "possible" ? "Possible order" : "Order",
+    Certainty: CERTAINTY_LABELS[certainty],
     "Lot kg": lotKg,
     "Coffee kg": kg,
     Order: order.number,
@@ -63,6 +73,17 @@ function getDeliveryCells(delivery, roastery) {
   };
 }
 
+const listDeliveryRows = (customers, records) =>
+  customers.flatMap(({ customer, deliveries }) =>
+    deliveries.map((delivery) => getDeliveryCells(delivery, customer, records)),
+  );
+
+export const formatBatchTraceCsv = ({ customers }, records) =>
+  formatTable(
+    LOT_TRACE_COLUMNS.filter((column) => !column.startsWith("Lot")),
+    listDeliveryRows(customers, records),
+  );
+
 const getBalanceCells = (section, items) =>
   items.map(({ label, kg }) => ({
     Section: section,
@@ -71,13 +92,14 @@ const getBalanceCells = (section, items) =>
   }));
 
 /** One table; its Section column separates orders, batches and the balance. */
-export function formatLotTraceCsv({ lot, batches, balance }, roastery) {
+export function formatLotTraceCsv(
+  { lot, batches, customers, balance },
+  records,
+) {
   const rows = [
-    ...batches
-      .flatMap(({ deliveries }) => deliveries)
-      .map((delivery) => getDeliveryCells(delivery, roastery)),
+    ...listDeliveryRows(customers, records),
     ...batches.map((row) => ({
-      ...getBatchCells(row),
+      ...getBatchCells(row.batch, records),
       Section: "Batch",
       "Lot kg": row.greenKg,
       "Coffee kg": row.batch.roastedKg,
@@ -113,6 +135,8 @@ export function formatOrderTraceCsv({ order, customer, rows }) {
       Product: getPlainProductLabel(row.product),
       Batch: row.batch?.number ?? "Untraced",
       "Roast date": row.batch?.roastDate,
+      Certainty:
+        row.batch && CERTAINTY_LABELS[row.isStated ? "stated" : "assumed"],
     })),
   );
   return formatTable(ORDER_TRACE_COLUMNS, tableRows);

@@ -2,25 +2,37 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import {
   getPackingSlipContent,
   packingSlipRequestSchema,
-} from "@drumside/domain/production/packingSlip.js";
-import {
-  buildLotTrace,
-  buildOrderTrace,
-} from "@drumside/domain/production/trace.js";
+} from "@drumside/domain/packing/packingSlip.js";
 import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
+import {
+  coffeeIdSchema,
+  roastDateSchema,
+} from "@drumside/domain/shelf/batchSchemas.js";
+import { buildBatchTrace } from "@drumside/domain/trace/batchTrace.js";
+import { buildLotTrace } from "@drumside/domain/trace/lotTrace.js";
+import { buildOrderTrace } from "@drumside/domain/trace/orderTrace.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
+import { sql } from "kysely";
 import { z } from "zod";
 import { sendDownload } from "../http/sendDownload.js";
+import { selectRecords } from "../records/selectRecords.js";
 import {
+  loadBatchRecords,
   loadLotRecords,
   loadOrderRecords,
 } from "../roasting/loadTraceRecords.js";
 import {
+  formatBatchTraceCsv,
   formatLotTraceCsv,
   formatOrderTraceCsv,
 } from "../roasting/traceCsv.js";
 
 const paramsSchema = z.object({ id: idSchema });
+
+const batchQuerySchema = z.object({
+  productId: coffeeIdSchema,
+  roastDate: roastDateSchema,
+});
 
 /** Registers `path` for JSON and `path`.csv for the same trace as a file. */
 function addTraceRoutes(app, { path, summary, loadTrace, createFile }) {
@@ -52,12 +64,39 @@ export async function registerRoastingRoutes(app, { database }) {
     loadTrace: (roasteryId, id) => loadLotRecords(database, roasteryId, id),
     createFile(response) {
       const trace = buildLotTrace(response);
-      const [roastery] = response.records.roasteries;
       return {
         name: trace.lot.code,
-        content: formatLotTraceCsv(trace, roastery),
+        content: formatLotTraceCsv(trace, response.records),
       };
     },
+  });
+
+  addTraceRoutes(app, {
+    path: "/batches/:id/trace",
+    summary: "Trace a batch to its orders and customers",
+    loadTrace: (roasteryId, id) => loadBatchRecords(database, roasteryId, id),
+    createFile(response) {
+      const trace = buildBatchTrace(response);
+      return {
+        name: trace.batch.number,
+        content: formatBatchTraceCsv(trace, response.records),
+      };
+    },
+  });
+
+  const searchConfig = {
+    summary: "Find the batches of a coffee by roast date",
+    query: batchQuerySchema,
+  };
+  app.get("/batches", { config: searchConfig }, async ({ session, query }) => {
+    const { productId, roastDate } = parseInput(batchQuerySchema, query);
+    const roastedStock = await selectRecords(
+      database.db,
+      database.tables.roastedStock,
+      session.roasteryId,
+      sql`product_id = ${productId} and roast_date = ${roastDate}`,
+    );
+    return { records: { roastedStock } };
   });
 
   addTraceRoutes(app, {

@@ -40,7 +40,10 @@ function chooseRange(cursor, head) {
     return { fromSeq: null, end: head, kinds: SYNCED_KINDS };
   }
   if (!cursor.range) {
-    return { fromSeq: cursor.seq, end: head, kinds: head.changedKinds };
+    const kinds = SYNCED_KINDS.filter((kind) =>
+      head.changedKinds.includes(kind),
+    );
+    return { fromSeq: cursor.seq, end: head, kinds };
   }
   const { fromSeq, positions } = cursor.range;
   const kinds = SYNCED_KINDS.filter((kind) => kind in positions);

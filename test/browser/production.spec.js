@@ -1,5 +1,5 @@
-import { completeRoast } from "@drumside/domain/production/completeRoast.js";
-import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
+import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
+import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { getRow, getVisibleText, openTab } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";

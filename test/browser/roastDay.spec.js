@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
-import { acceptPlan } from "@drumside/domain/production/acceptPlan.js";
+import { acceptPlan } from "@drumside/domain/planning/acceptPlan.js";
 import { readPdfPages } from "../support/pdf.js";
 import {
   getButton,

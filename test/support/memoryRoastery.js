@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
+import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { DEFAULT_ROASTERY_SETTINGS } from "@drumside/domain/team/roastery.js";
 import { Mutex } from "async-mutex";
@@ -31,7 +32,10 @@ export function createMemoryRoastery(settings = {}) {
     pastTimeZones: [],
     ...settings,
   });
-  const counter = { seq: 0, numbers: {} };
+  return openRoastery({ id, admin, records, counter: { seq: 0, numbers: {} } });
+}
+
+function openRoastery({ id, admin, records, counter }) {
   const receipts = new Map();
   const commitListeners = new Set();
   const mutex = new Mutex();
@@ -66,6 +70,13 @@ export function createMemoryRoastery(settings = {}) {
     records,
     counter,
     runChanges,
+    createCopy: () =>
+      openRoastery({
+        id,
+        admin,
+        records: createRecordSet(records.toDelta().records),
+        counter: { ...counter },
+      }),
     subscribe: (listener) => commitListeners.add(listener),
     ...createRecordFactories(runCommand),
   };

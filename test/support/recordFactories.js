@@ -3,9 +3,9 @@ import { createLot } from "@drumside/domain/inventory/lot.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
-import { completeRoast } from "@drumside/domain/production/completeRoast.js";
-import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
+import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
 import { createProduct } from "@drumside/domain/products/product.js";
+import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 
 /**
  * Builders of valid records. `runCommand(command, fields)` must resolve to the

@@ -1,5 +1,5 @@
-import { createOpeningBatch } from "@drumside/domain/production/openingBatch.js";
-import { buildPlan } from "@drumside/domain/production/plan.js";
+import { buildPlan } from "@drumside/domain/planning/plan.js";
+import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { createMemoryRoastery } from "./memoryRoastery.js";
 
 export const ROAST_DATE = "2025-03-30";

@@ -1,7 +1,7 @@
-import { listActiveProductionOrders } from "@drumside/domain/production/sharedStock.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
+import { listActiveLoads } from "@drumside/domain/planning/activeLoads.js";
 import { calculateSharePct } from "@drumside/domain/products/coffee.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 import MenuRow from "../../../components/MenuRow.js";
 import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
@@ -19,7 +19,7 @@ export default function LotUsageCard({ lotId }) {
 
   function renderCoffee({ id, name, recipe }) {
     const plannedKg = sumKg(
-      listActiveProductionOrders(records, id).flatMap(({ inputs }) =>
+      listActiveLoads(records, id).flatMap(({ inputs }) =>
         inputs.filter(isOfLot),
       ),
     );

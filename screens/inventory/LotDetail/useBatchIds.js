@@ -1,5 +1,5 @@
-import { isVoided } from "@drumside/domain/production/batch.js";
-import { deriveAdjustmentId } from "@drumside/domain/production/greenLog.js";
+import { deriveAdjustmentId } from "@drumside/domain/roasting/greenLog.js";
+import { isVoided } from "@drumside/domain/shelf/batch.js";
 import { useMemo } from "react";
 import { useRecords } from "../../../hooks/useRecords.js";
 

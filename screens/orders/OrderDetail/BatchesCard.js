@@ -1,5 +1,5 @@
 import { isUntraced } from "@drumside/domain/orders/orderState.js";
-import { sumKgBy } from "@drumside/domain/production/weights.js";
+import { sumKgBy } from "@drumside/domain/values/kg.js";
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";

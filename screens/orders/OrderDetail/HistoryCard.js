@@ -16,6 +16,7 @@ const EVENT_LABELS = {
   created: "Created",
   edited: "Edited",
   replaced: "Replaced",
+  reallocated: "Batches changed",
 };
 
 function getEventLabel({ event, fulfillment }) {

@@ -1,4 +1,4 @@
-import { getBatchTitle, isVoided } from "@drumside/domain/production/batch.js";
+import { getBatchTitle, isVoided } from "@drumside/domain/shelf/batch.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import FigureStrip from "../../../components/FigureStrip.js";

@@ -1,4 +1,4 @@
-import { voidBatch } from "@drumside/domain/production/voidBatch.js";
+import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
 import Button from "../../../components/Button.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";

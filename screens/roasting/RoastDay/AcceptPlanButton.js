@@ -1,5 +1,5 @@
-import { acceptPlan } from "@drumside/domain/production/acceptPlan.js";
-import { countPlanLoads } from "@drumside/domain/production/plan.js";
+import { acceptPlan } from "@drumside/domain/planning/acceptPlan.js";
+import { countPlanLoads } from "@drumside/domain/planning/plan.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Button from "../../../components/Button.js";
 import { useFormat } from "../../../hooks/useFormat.js";

@@ -1,4 +1,4 @@
-import { getBatchTitle } from "@drumside/domain/production/batch.js";
+import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import AppText from "../../../components/AppText.js";
 import RecordPills from "../../../components/RecordPills.js";
 import ValueCard from "../../../components/ValueCard.js";

@@ -1,4 +1,4 @@
-import { buildPickList } from "@drumside/domain/production/pickList.js";
+import { buildPickList } from "@drumside/domain/packing/pickList.js";
 import {
   formatQuantity,
   getProductLabel,

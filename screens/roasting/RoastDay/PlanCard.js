@@ -1,7 +1,7 @@
-import { sumKg, sumKgBy } from "@drumside/domain/production/weights.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { Big, isPositive, roundKg } from "@drumside/domain/values/decimal.js";
+import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { sumKg, sumKgBy } from "@drumside/domain/values/kg.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import Notice from "../../../components/Notice.js";
@@ -12,10 +12,9 @@ import { spacing, statuses } from "../../../theme/index.js";
 import WeightTable from "../WeightTable.js";
 import PlanLinks from "./PlanLinks.js";
 
-function LoadsPill({ row: { greenKg, loadCount } }) {
+function LoadsPill({ row: { loadKg, loadCount } }) {
   const { formatWeight } = useFormat();
   if (loadCount === 0) return <Pill {...statuses.plan.covered} />;
-  const loadKg = roundKg(Big(greenKg).div(loadCount));
   return (
     <Pill
       {...statuses.plan.short}
@@ -28,12 +27,11 @@ function listArithmetic(row, records, { formatNumber }) {
   const orderCount = sumKgBy(row.demand, "orderId").length;
   const supplyRows = [
     { label: formatCount(orderCount, "order"), kg: row.orderedKg },
-    { label: "Packed before its roast", kg: row.packedKg },
     { label: "Less fresh stock", kg: row.freshKg },
     { label: "Less already planned", kg: row.plannedKg },
   ].filter(({ kg }) => isPositive(kg));
   if (row.loadCount === 0) return supplyRows;
-  const lossPct = formatNumber(row.product.roastLossPct ?? 0);
+  const lossPct = formatNumber(row.profile.lossPct);
   return [
     ...supplyRows,
     { label: "To roast", kg: row.shortKg, isTotal: true },

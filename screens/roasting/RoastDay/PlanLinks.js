@@ -1,4 +1,4 @@
-import { sumKgBy } from "@drumside/domain/production/weights.js";
+import { sumKgBy } from "@drumside/domain/values/kg.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";

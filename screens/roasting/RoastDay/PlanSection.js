@@ -1,8 +1,8 @@
 import { isDueBy } from "@drumside/domain/orders/orderState.js";
-import { listGreenNeeds } from "@drumside/domain/production/plan.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
+import { listGreenNeeds } from "@drumside/domain/planning/plan.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import FigureStrip from "../../../components/FigureStrip.js";

@@ -1,5 +1,5 @@
-import { startRoast } from "@drumside/domain/production/stateCommands.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
+import { startRoast } from "@drumside/domain/planning/stateCommands.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import AppText from "../../../components/AppText.js";

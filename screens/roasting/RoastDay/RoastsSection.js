@@ -1,4 +1,4 @@
-import { isVoided } from "@drumside/domain/production/batch.js";
+import { isVoided } from "@drumside/domain/shelf/batch.js";
 import { compareStrings } from "@drumside/domain/values/collections.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ProgressBar from "../../../components/ProgressBar.js";

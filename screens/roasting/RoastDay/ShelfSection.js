@@ -1,6 +1,6 @@
-import { isVoided, isFresh } from "@drumside/domain/production/batch.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
+import { isVoided, isFresh } from "@drumside/domain/shelf/batch.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 import { useState } from "react";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";

@@ -1,5 +1,5 @@
 import { isAtStep } from "@drumside/domain/orders/orderState.js";
-import { listDueOrders } from "@drumside/domain/production/plan.js";
+import { listDueOrders } from "@drumside/domain/planning/plan.js";
 import { getComparator } from "@drumside/domain/records/kinds.js";
 import { useMemo } from "react";
 import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";

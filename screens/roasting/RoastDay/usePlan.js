@@ -1,4 +1,4 @@
-import { buildPlan } from "@drumside/domain/production/plan.js";
+import { buildPlan } from "@drumside/domain/planning/plan.js";
 import { useMemo } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";

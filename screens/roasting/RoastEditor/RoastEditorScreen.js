@@ -1,4 +1,4 @@
-import { splitByRecipe } from "@drumside/domain/production/weights.js";
+import { splitByRecipe } from "@drumside/domain/planning/loadWeights.js";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
@@ -11,7 +11,7 @@ import Notice from "../../../components/Notice.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { useOpenChange } from "../../../hooks/useWorkspace.js";
+import { useOpenChange, useRoastery } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import CoffeeField from "../CoffeeField.js";
 import LotListField from "../LotListField.js";
@@ -42,6 +42,7 @@ const renderGreenWeight = (itemName, style) => (
 function RoastEditor({ productionOrder, batch, failedChange }) {
   const navigation = useNavigation();
   const { today, formatWeight } = useFormat();
+  const roastery = useRoastery();
   const record = batch ?? productionOrder;
   const productLabel = useProductLabel(record?.productId);
 
@@ -65,7 +66,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
   function fillFromRecipe({ recipe, drumLoadKg }) {
     if (recipe.length === 0) return;
     const inputs = drumLoadKg
-      ? splitByRecipe(drumLoadKg, recipe)
+      ? splitByRecipe(drumLoadKg, recipe, roastery)
       : recipe.map(({ lotId }) => ({ lotId, kg: null }));
     form.setValue("inputs", inputs);
   }
@@ -95,7 +96,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
           }
           autoFocus={Boolean(productionOrder) && !failedChange}
         />
-        {form.timing.counts.length > 0 && (
+        {form.timing.events.length > 0 && (
           <RoastTimeField timing={form.timing} />
         )}
       </Card>

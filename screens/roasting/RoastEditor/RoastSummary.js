@@ -1,6 +1,6 @@
-import { roastedKgSchema } from "@drumside/domain/production/roastWeights.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
+import { roastedKgSchema } from "@drumside/domain/shelf/batchSchemas.js";
 import { Big } from "@drumside/domain/values/decimal.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 import { useWatch } from "react-hook-form";
 import AppText from "../../../components/AppText.js";
 import Row from "../../../components/Row.js";

@@ -1,7 +1,15 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { completeRoast } from "@drumside/domain/production/completeRoast.js";
-import { correctRoast } from "@drumside/domain/production/correctRoast.js";
-import { getStartDate } from "@drumside/domain/production/roastTime.js";
+import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
+import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
+import {
+  getAnswerBounds,
+  listDecisiveEvents,
+} from "@drumside/domain/roasting/roastQuestion.js";
+import {
+  getCorrectedTiming,
+  getRoastTiming,
+  getStartDate,
+} from "@drumside/domain/roasting/roastTime.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
@@ -10,7 +18,6 @@ import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useServices } from "../../../hooks/useServices.js";
 import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
-import { getRoastTiming } from "./getRoastTiming.js";
 
 const EMPTY_INPUTS = [{ lotId: null, kg: null }];
 
@@ -32,26 +39,37 @@ export function useRoastForm({
   // A load that a teammate has recorded can only be saved as another roast.
   const isAnotherRoast = productionOrder?.state === "done";
 
-  function getTiming(values) {
-    const at = engine.getServerTime();
-    return getRoastTiming(values, {
-      productionOrder: isAnotherRoast ? undefined : productionOrder,
-      batch,
-      records,
-      roastery,
-      at,
-    });
+  function getTiming({ productId, inputs, roastDate, answerIndex }) {
+    const input = {
+      roastDate: roastDate && roastDate < today ? roastDate : today,
+    };
+    const context = { roastery, at: engine.getServerTime() };
+    const load = isAnotherRoast ? undefined : productionOrder;
+    const roast = {
+      productId,
+      inputs,
+      ...(batch
+        ? getCorrectedTiming(input, batch, context)
+        : getRoastTiming(input, load, context)),
+    };
+    const events = listDecisiveEvents(records, roast, roastery);
+    const isUndecided = events.length > 0 && answerIndex === null;
+    const bounds =
+      events.length > 0 ? getAnswerBounds(roast, events, answerIndex) : {};
+    return {
+      events,
+      isUndecided,
+      bounds,
+      roastedAt: bounds.roastedAfter ?? roast.roastedAt,
+    };
   }
 
   function toFields(values) {
-    const { choice, isUndecided, roastedAt } = getTiming(values);
+    const { isUndecided, bounds } = getTiming(values);
     if (isUndecided) {
-      throw new Refusal(
-        "invalid_input",
-        "Say whether the green was taken before or after the count",
-      );
+      throw new Refusal("invalid_input", "Say when this was roasted");
     }
-    const fields = { ...values, roastedAt: choice ? roastedAt : undefined };
+    const fields = { ...values, ...bounds };
     if (batch) {
       return { ...pickChangedFields(openedBatch, fields), id: batch.id };
     }
@@ -67,18 +85,15 @@ export function useRoastForm({
       inputs: record?.inputs.length > 0 ? record.inputs : EMPTY_INPUTS,
       roastedKg: batch?.roastedKg ?? productionOrder?.targetKg ?? null,
       roastDate: batch?.roastDate ?? startDate ?? today,
-      roastedAt: null,
+      answerIndex: null,
       note: null,
       correctedLotIds: [],
       ...failedChange?.payload,
     },
     toFields,
+    isEdit: Boolean(batch),
     failedChange,
     onSaved,
   });
-  const [inputs, roastDate, roastedAt] = useWatch({
-    control: form.control,
-    name: ["inputs", "roastDate", "roastedAt"],
-  });
-  return { ...form, timing: getTiming({ inputs, roastDate, roastedAt }) };
+  return { ...form, timing: getTiming(useWatch({ control: form.control })) };
 }

@@ -1,4 +1,4 @@
-import { listShortfalls } from "@drumside/domain/production/greenUsage.js";
+import { listShortfalls } from "@drumside/domain/roasting/greenUsage.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useValidInputs } from "./useValidInputs.js";
 

@@ -1,4 +1,4 @@
-import { greenInputSchema } from "@drumside/domain/production/roastWeights.js";
+import { greenInputSchema } from "@drumside/domain/roasting/roastWeights.js";
 import { useWatch } from "react-hook-form";
 
 /** The form's `inputs` that have both a lot and a valid weight. */

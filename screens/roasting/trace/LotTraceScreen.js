@@ -1,4 +1,4 @@
-import { buildLotTrace } from "@drumside/domain/production/trace.js";
+import { buildLotTrace } from "@drumside/domain/trace/lotTrace.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";

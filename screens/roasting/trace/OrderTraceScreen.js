@@ -1,5 +1,5 @@
-import { buildOrderTrace } from "@drumside/domain/production/trace.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
+import { buildOrderTrace } from "@drumside/domain/trace/orderTrace.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";

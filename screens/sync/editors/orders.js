@@ -7,4 +7,6 @@ export const ORDER_EDITORS = {
   cancelOrder: null,
   advanceOrder: null,
   undoAdvance: null,
+  stateBatches: null,
+  acceptUntraced: null,
 };

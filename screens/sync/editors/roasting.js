@@ -29,5 +29,8 @@ export const ROASTING_EDITORS = {
   correctOpeningBatch: createSheetOpener(OpeningBatchSheet, "batchId"),
   countBatch: createSheetOpener(ShelfChangeSheet, "batchId"),
   writeOffBatch: createSheetOpener(ShelfChangeSheet, "batchId"),
+  correctShelfChange: null,
+  holdBatch: null,
+  releaseBatch: null,
   voidBatch: null,
 };

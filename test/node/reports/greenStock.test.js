@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { correctOpeningStock } from "@drumside/domain/inventory/correctOpeningStock.js";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
-import { correctRoast } from "@drumside/domain/production/correctRoast.js";
+import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { convertPriceToKg } from "@drumside/domain/values/pricePerWeight.js";
 import { convertToKg } from "@drumside/domain/values/weight.js";
 import {

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { correctRoast } from "@drumside/domain/production/correctRoast.js";
-import { createOpeningBatch } from "@drumside/domain/production/openingBatch.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
+import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
+import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import {
   APRIL,
   createReportRoastery,

@@ -1,7 +1,7 @@
 import { countStock } from "@drumside/domain/inventory/countStock.js";
-import { correctRoast } from "@drumside/domain/production/correctRoast.js";
-import { createProductionOrder } from "@drumside/domain/production/productionOrder.js";
-import { startRoast } from "@drumside/domain/production/stateCommands.js";
+import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
+import { startRoast } from "@drumside/domain/planning/stateCommands.js";
+import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { screen } from "@testing-library/react-native";
 import {
   fillField,

@@ -1,7 +1,8 @@
 import { Tally } from "../Tally.js";
 
-// Confirming a replacement also logs "replaced" on the original.
-const isOwnEvent = ({ event }) => event !== "replaced";
+// Confirming a replacement also logs "replaced" on the original, and any
+// movement can log "reallocated" on a shipped order.
+const isOwnEvent = ({ event }) => !["replaced", "reallocated"].includes(event);
 
 /** The clientId of each effect that names its change, read without the receipts. */
 function listEffectClientIds(records) {

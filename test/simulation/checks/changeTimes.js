@@ -8,7 +8,9 @@ export function findLatestSeenTime(records, { name }, { id, lotId }) {
   return [
     ...(lot ? lot.countTimes : []),
     ...adjustments.map(({ createdAt }) => createdAt),
-    ...events.map(({ at }) => at),
+    ...events
+      .filter(({ event }) => event !== "reallocated")
+      .map(({ at }) => at),
   ]
     .sort()
     .at(-1);

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
+import { STORED_KINDS, SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { selectRecords } from "../../../server/records/selectRecords.js";
 import { RESERVED_NUMBER_COUNT } from "../ServerCluster.js";
+import { findShelfDifference } from "./findShelfDifference.js";
 import { findRecordInconsistency } from "./recordInvariants.js";
 
 const NUMBERED_KINDS = [
@@ -12,7 +13,7 @@ const NUMBERED_KINDS = [
 
 export async function selectServerRecords({ db, tables }, roasteryId) {
   const records = new RecordSet();
-  for (const kind of SYNCED_KINDS) {
+  for (const kind of STORED_KINDS) {
     const list = await selectRecords(db, tables[kind], roasteryId);
     records.applyDelta({ records: { [kind]: list } });
   }
@@ -88,5 +89,6 @@ export function listServerInconsistencies({ records, receipts }, backupCounts) {
     ...NUMBERED_KINDS.map((series) =>
       findNumberGap(series, records, backupCounts[series.counterName]),
     ),
+    findShelfDifference(records),
   ].filter(Boolean);
 }

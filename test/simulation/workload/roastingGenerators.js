@@ -1,3 +1,7 @@
+import { canCorrectEvent } from "@drumside/domain/shelf/shelfCommands.js";
+
+const hasAllocations = ({ allocations }) => allocations.length > 0;
+
 const isActive = ({ state }) => state !== "done";
 
 const isOpeningBatch = ({ greenKg }) => greenKg === null;
@@ -44,6 +48,7 @@ export const ROASTING_GENERATORS = {
 
   completeRoast: (context) => ({
     ...drawReference(context),
+    outcome: context.pickItem(["good", "good", "good", "hold", "reject"]),
     ...drawWeights(context),
   }),
 
@@ -68,6 +73,33 @@ export const ROASTING_GENERATORS = {
   countBatch: drawShelfChange,
 
   writeOffBatch: drawShelfChange,
+
+  correctShelfChange({ pickRecord, pickItem, drawKg }) {
+    const { id, history } = pickRecord("roastedStock", (batch) =>
+      batch.history.some(canCorrectEvent),
+    );
+    const { movementId } = pickItem(history.filter(canCorrectEvent));
+    return { id, movementId, kg: pickItem([null, drawKg(0, 6)]) };
+  },
+
+  holdBatch: ({ pickRecord }) => ({ id: pickRecord("roastedStock").id }),
+
+  releaseBatch: ({ pickRecord }) => ({ id: pickRecord("roastedStock").id }),
+
+  stateBatches({ pickRecord, pickItem, drawKg }) {
+    const { id, allocations } = pickRecord("orders", hasAllocations);
+    const { productId } = pickItem(allocations);
+    const batch = pickRecord(
+      "roastedStock",
+      (other) => other.productId === productId,
+    );
+    const kg = pickItem([undefined, drawKg(1, 3)]);
+    return { id, productId, batches: [{ batchId: batch.id, kg }] };
+  },
+
+  acceptUntraced: ({ pickRecord }) => ({
+    id: pickRecord("orders", hasAllocations).id,
+  }),
 
   voidBatch: ({ pickRecord }) => ({ id: pickRecord("roastedStock").id }),
 };

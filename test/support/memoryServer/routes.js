@@ -11,7 +11,7 @@ import {
   readOrder,
   readOrderTimes,
 } from "./recordQueries.js";
-import { readLotTrace, readOrderTrace } from "./traces.js";
+import { readBatchTrace, readLotTrace, readOrderTrace } from "./traces.js";
 
 const UNAUTHORIZED = new Refusal(
   "unauthorized",
@@ -61,6 +61,7 @@ export function createRequestHandler({ roastery, sessions, readPage }) {
     "GET /order-times": ({ query }) =>
       readOrderTimes(roastery.records, query.before),
     "GET /lots/:id/trace": ({ id }) => readLotTrace(roastery.records, id),
+    "GET /batches/:id/trace": ({ id }) => readBatchTrace(roastery.records, id),
     "GET /orders/:id/trace": ({ id }) => readOrderTrace(roastery.records, id),
     "POST /batch": async ({ user, body }) => ({
       results: await Promise.all(

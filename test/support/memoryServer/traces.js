@@ -1,32 +1,60 @@
-import { listBatchIds } from "@drumside/domain/production/allocations.js";
-import { sumKg } from "@drumside/domain/production/weights.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
+import { listPossibleDeliveries } from "@drumside/domain/trace/recipients.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
 
 /** The distinct records of `kind` whose ids are in `idField` of `items`. */
 function listReferenced(records, kind, items, idField) {
-  return [...new Set(items.map((item) => records.get(kind, item[idField])))];
+  return [
+    ...new Set(items.flatMap((item) => records.get(kind, item[idField]) ?? [])),
+  ];
 }
 
-export function readLotTrace(records, lotId) {
-  const roastedStock = records
-    .list("roastedStock")
-    .filter(({ inputs }) => inputs.some((input) => input.lotId === lotId));
+function readRecipients(records, roastedStock) {
+  const listCustomers = (orders) =>
+    listReferenced(records, "customers", orders, "customerId");
   const draws = roastedStock.flatMap((batch) => batch.draws);
   const orders = listReferenced(records, "orders", draws, "orderId");
+  const products = records.list("products");
+  const packedOrders = records
+    .list("orders")
+    .filter(({ packedAt }) => packedAt);
+  const possibleOrders = listPossibleDeliveries(
+    roastedStock,
+    packedOrders,
+    products,
+  ).map(({ order }) => order);
+  return {
+    records: {
+      roastedStock,
+      orders,
+      customers: listCustomers(orders),
+      products,
+      roasteries: records.list("roasteries"),
+    },
+    possible: {
+      orders: possibleOrders,
+      customers: listCustomers(possibleOrders),
+    },
+  };
+}
+
+export const readBatchTrace = (records, batchId) =>
+  readRecipients(records, [requireRecord(records, "roastedStock", batchId)]);
+
+export function readLotTrace(records, lotId) {
+  const lots = [requireRecord(records, "lots", lotId)];
+  const batches = records
+    .list("roastedStock")
+    .filter(({ inputs }) => inputs.some((input) => input.lotId === lotId));
+  const recipients = readRecipients(records, batches);
   const adjustmentsByReason = groupBy(
     records.findBy("adjustments", "lotId", lotId),
     ({ reason }) => reason,
   );
   return {
-    records: {
-      lots: [requireRecord(records, "lots", lotId)],
-      roastedStock,
-      orders,
-      customers: listReferenced(records, "customers", orders, "customerId"),
-      products: listReferenced(records, "products", roastedStock, "productId"),
-      roasteries: records.list("roasteries"),
-    },
+    ...recipients,
+    records: { lots, ...recipients.records },
     adjustedKgByReason: Object.fromEntries(
       [...adjustmentsByReason].map(([reason, adjustments]) => [
         reason,
@@ -38,8 +66,11 @@ export function readLotTrace(records, lotId) {
 
 export function readOrderTrace(records, orderId) {
   const order = requireRecord(records, "orders", orderId);
-  const roastedStock = listBatchIds(order.allocations).map((id) =>
-    records.get("roastedStock", id),
+  const roastedStock = listReferenced(
+    records,
+    "roastedStock",
+    order.allocations,
+    "batchId",
   );
   const inputs = roastedStock.flatMap((batch) => batch.inputs);
   return {

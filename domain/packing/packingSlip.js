@@ -1,0 +1,49 @@
+import { z } from "zod";
+import { formatLabelCode } from "../codes/labelCode.js";
+import { getGrindLabel } from "../orders/orderLines.js";
+import { formatQuantity, getProductLabel } from "../products/product.js";
+import { formatDateWithYear } from "../values/createFormat.js";
+import { createListSchema, idSchema } from "../values/schemas.js";
+
+const MAX_PACKING_SLIPS = 500;
+
+export const packingSlipRequestSchema = z.object({
+  orderIds: createListSchema(
+    idSchema,
+    MAX_PACKING_SLIPS,
+    `One file can have up to ${MAX_PACKING_SLIPS} packing slips`,
+  ).refine((orderIds) => orderIds.length > 0, "Choose at least one order"),
+});
+
+function listRoastDates(records, order, line) {
+  const dates = order.allocations
+    .filter(({ lineId }) => lineId === line.id)
+    .flatMap(
+      ({ batchId }) => records.get("roastedStock", batchId)?.roastDate ?? [],
+    );
+  return [...new Set(dates)].sort().map(formatDateWithYear);
+}
+
+/** The texts of an order's packing slip. Roast dates are known once it is packed. */
+export function getPackingSlipContent(records, order) {
+  const { name, address, phone } = records.get("customers", order.customerId);
+  // Another recipient must not get the customer's own address.
+  const ownAddress = order.shipToName ? [] : [address, phone].filter(Boolean);
+  return {
+    number: order.number,
+    barcodeText: formatLabelCode("order", order.code),
+    dueDate: order.dueDate && formatDateWithYear(order.dueDate),
+    customerName: order.shipToName ?? name,
+    address: order.shipToAddress ?? ownAddress.join("\n"),
+    note: order.note,
+    lines: order.lines.map((line) => {
+      const product = records.get("products", line.productId);
+      return {
+        quantity: formatQuantity(line.qty, product),
+        product: getProductLabel(product),
+        grind: product.isCoffee ? getGrindLabel(line) : "",
+        roastDates: listRoastDates(records, order, line).join("\n"),
+      };
+    }),
+  };
+}

@@ -1,0 +1,14 @@
+import { acceptPlan } from "./acceptPlan.js";
+import {
+  createProductionOrder,
+  updateProductionOrder,
+} from "./productionOrder.js";
+import { dropProductionOrder, startRoast } from "./stateCommands.js";
+
+export const PLANNING_COMMANDS = [
+  acceptPlan,
+  createProductionOrder,
+  updateProductionOrder,
+  dropProductionOrder,
+  startRoast,
+];

@@ -1,0 +1,63 @@
+import { hasOpenUntracedWeight } from "../orders/orderState.js";
+import { isFresh, isVoided } from "../shelf/batch.js";
+import { listShelfIds } from "../shelf/shelves.js";
+import { compareStrings } from "../values/collections.js";
+import {
+  countDaysBetween,
+  getZonedDate,
+  listUtcDates,
+} from "../values/dates.js";
+
+// A `roast` is a batch, or the `{productId, inputs}` and timing of one in a form.
+
+function listCounts(records, { inputs, roastedAfter, roastedBefore }) {
+  return [...new Set(inputs.map(({ lotId }) => lotId))]
+    .flatMap((lotId) => records.get("lots", lotId) ?? [])
+    .flatMap((lot) => lot.countTimes.map((at) => ({ lot, at })))
+    .filter(({ at }) => at > roastedAfter && at < roastedBefore);
+}
+
+/** Whether an allocation is untraced or from a stale batch, and nobody has said so. */
+function isDoubtful(records, order, { batchId, isStated }, roastery) {
+  if (batchId === null) return hasOpenUntracedWeight(order);
+  const batch = records.get("roastedStock", batchId);
+  if (isStated || !batch) return false;
+  return !isFresh(batch, getZonedDate(order.packedAt, roastery), roastery);
+}
+
+function listPacks(records, roast, roastery) {
+  const { productId, roastedAfter, roastedAt, isRejected } = roast;
+  if (isRejected || !records.get("products", productId)) return [];
+  const shelfIds = listShelfIds(records, productId);
+  const firstDate = roastedAfter.slice(0, 10);
+  const dayCount = countDaysBetween(firstDate, roastedAt.slice(0, 10)) + 1;
+  return listUtcDates(Date.parse(firstDate), dayCount)
+    .flatMap((date) => records.findBy("orders", "packedUtcDate", date))
+    .filter(({ packedAt }) => packedAt > roastedAfter && packedAt < roastedAt)
+    .filter((order) =>
+      order.allocations
+        .filter((item) => shelfIds.includes(item.productId))
+        .some((item) => isDoubtful(records, order, item, roastery)),
+    )
+    .map((order) => ({ order, at: order.packedAt }));
+}
+
+/**
+ * The counts, `{lot, at}`, and the packings, `{order, at}`, for which it matters
+ * whether an assumed roast came first, earliest first. The user is asked if any.
+ */
+export function listDecisiveEvents(records, roast, roastery) {
+  if (!roast.roastedAfter || (roast.history && isVoided(roast))) return [];
+  return [
+    ...listCounts(records, roast),
+    ...listPacks(records, roast, roastery),
+  ].sort((left, right) => compareStrings(left.at, right.at));
+}
+
+/** The input that says a roast came just before `events[index]`, or after all of them. */
+export function getAnswerBounds(roast, events, index) {
+  return {
+    roastedAfter: events[index - 1]?.at ?? roast.roastedAfter,
+    roastedBefore: events[index]?.at ?? roast.roastedBefore,
+  };
+}

@@ -1,0 +1,82 @@
+import { formatNumber } from "../changes/numbering.js";
+import { Refusal } from "../changes/Refusal.js";
+import { requireRecord } from "../records/guards.js";
+import { countDaysBetween } from "../values/dates.js";
+import { Big } from "../values/decimal.js";
+
+/** The ledger's output for a batch that holds no coffee. */
+export const EMPTY_BALANCE = {
+  onHandKg: "0.000",
+  differenceKg: "0.000",
+  emptiedAt: null,
+  isHeld: false,
+};
+
+export const getBatchTitle = (batch) => batch.number ?? "New batch";
+
+export function describeBatch(records, batchId) {
+  return records.get("roastedStock", batchId)?.number ?? "a new batch";
+}
+
+export const isVoided = ({ history }) =>
+  history.some(({ event }) => event === "voided");
+
+/** The batch, if it exists and can still change. */
+export function requireBatch(records, batchId) {
+  const batch = requireRecord(records, "roastedStock", batchId);
+  if (isVoided(batch)) {
+    throw new Refusal("batch_voided", "This batch was voided");
+  }
+  return batch;
+}
+
+export function isFresh(batch, date, { freshnessDays }) {
+  return countDaysBetween(batch.roastDate, date) <= freshnessDays;
+}
+
+/** The share of the green weight that roasting removed, to one decimal. */
+export function calculateLossPct({ greenKg, roastedKg }) {
+  const lossKg = Big(greenKg).minus(roastedKg);
+  return lossKg.times(100).div(greenKg).round(1).toFixed();
+}
+
+/** `batch` with a history entry. Its `kg` is the weight that was entered or returned. */
+export function addBatchEvent(batch, fields, { input, actor, at }) {
+  const entry = {
+    greenKg: null,
+    packedAt: null,
+    movementId: null,
+    originalKg: null,
+    isRemoved: false,
+    note: input.note ?? null,
+    userId: actor.id,
+    at,
+    ...fields,
+  };
+  return { ...batch, history: [...batch.history, entry] };
+}
+
+/** A batch before its entry movement. Without `greenKg` it is an opening batch. */
+export function buildBatch(fields, context) {
+  const batch = {
+    ...EMPTY_BALANCE,
+    number: formatNumber("batches", context.takeNumber("batches")),
+    inputs: [],
+    greenKg: null,
+    expectedLossPct: null,
+    roastedAt: null,
+    roastedAfter: null,
+    roastedBefore: null,
+    stockedAt: fields.roastedAt ?? context.at,
+    firstStatedAt: null,
+    isRejected: false,
+    writtenOffKg: fields.isRejected ? fields.roastedKg : "0.000",
+    countDeltaKg: "0.000",
+    draws: [],
+    history: [],
+    ...fields,
+  };
+  const { greenKg, roastedKg } = batch;
+  const event = greenKg ? "roasted" : "opened";
+  return addBatchEvent(batch, { event, kg: roastedKg, greenKg }, context);
+}

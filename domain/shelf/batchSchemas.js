@@ -1,0 +1,33 @@
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { MAX_ADJUSTMENT_KG, MAX_NOTE_LENGTH } from "../limits.js";
+import { getZonedDate } from "../values/dates.js";
+import {
+  createDateSchema,
+  createIdSchema,
+  createKgSchema,
+  createNullableTextSchema,
+} from "../values/schemas.js";
+
+export const coffeeIdSchema = createIdSchema("Choose a coffee");
+
+export const roastDateSchema = createDateSchema("Roast date");
+
+export const roastedKgSchema = createKgSchema("Roasted weight", {
+  min: 0.001,
+  max: MAX_ADJUSTMENT_KG,
+});
+
+export const batchNoteSchema = createNullableTextSchema(
+  "Note",
+  MAX_NOTE_LENGTH,
+).default(null);
+
+export function assertNotInFuture(roastDate, { at, roastery }) {
+  if (roastDate > getZonedDate(at, roastery)) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "roastDate",
+      "Roast date cannot be in the future",
+    );
+  }
+}

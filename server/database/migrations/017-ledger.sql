@@ -1,0 +1,124 @@
+set constraints all immediate;
+
+-- Stored batches and allocations are the state before the first movement.
+create table movements (
+  roastery_id uuid not null references roasteries initially deferred,
+  id uuid not null,
+  seq bigint not null,
+  -- Shared by a movement and those that supersede it.
+  original_id uuid not null,
+  is_superseded boolean not null,
+  type text not null,
+  at timestamptz not null,
+  product_id uuid not null,
+  shelf_ids jsonb not null,
+  batch_id uuid,
+  order_id uuid,
+  kg numeric,
+  is_held boolean not null,
+  lines jsonb not null,
+  statements jsonb not null,
+  fresh_from date,
+  -- The balances and allocations that it replaced when it was last applied.
+  undo jsonb,
+  user_id uuid,
+  client_id uuid not null,
+  time_key text collate "C",
+  primary key (roastery_id, id),
+  foreign key (roastery_id, product_id) references products initially deferred,
+  foreign key (roastery_id, batch_id) references roasted_stock initially deferred,
+  foreign key (roastery_id, order_id) references orders initially deferred
+);
+create index on movements (roastery_id, time_key) where time_key is not null;
+create index on movements (roastery_id, batch_id) where batch_id is not null;
+create index on movements (roastery_id, order_id) where order_id is not null;
+
+alter table roasted_stock
+  drop emptied_on,
+  drop stock_key,
+  add stocked_at timestamptz,
+  -- The bounds of a roasted_at that is assumed.
+  add roasted_after timestamptz,
+  add roasted_before timestamptz,
+  add first_stated_at timestamptz,
+  add emptied_at timestamptz,
+  add difference_kg numeric not null default 0.000 check (difference_kg >= 0),
+  add is_held boolean not null default false,
+  add is_rejected boolean not null default false,
+  add available_key text collate "C";
+
+update roasted_stock batch set
+  stocked_at = coalesce(roasted_at, (
+    select at from batch_events
+    where roastery_id = batch.roastery_id and batch_id = batch.id and position = 0
+  )),
+  emptied_at = case when on_hand_kg = 0 then greatest(
+    (
+      select max(packed_at) from batch_draws
+      where roastery_id = batch.roastery_id and batch_id = batch.id
+    ),
+    (
+      select max(at) from batch_events
+      where roastery_id = batch.roastery_id and batch_id = batch.id
+        and event in ('counted', 'writtenOff')
+    )
+  ) end;
+update roasted_stock
+set available_key = concat_ws(
+  ' ', product_id, to_char(roast_date, 'YYYY-MM-DD'),
+  to_char(stocked_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), id
+)
+where on_hand_kg > 0;
+alter table roasted_stock alter stocked_at set not null;
+create index on roasted_stock (roastery_id, available_key) where available_key is not null;
+create index on roasted_stock (roastery_id, product_id, roast_date);
+
+alter table batch_events
+  drop constraint batch_events_event_check,
+  add movement_id uuid,
+  -- The weight that was first entered, once it has been corrected.
+  add original_kg numeric,
+  add is_removed boolean not null default false;
+
+alter table order_allocations add is_stated boolean not null default false;
+
+alter table orders
+  drop untraced_key,
+  add accepted_untraced_kg numeric not null default 0.000;
+create index on orders (roastery_id, packed_at) where packed_at is not null;
+
+alter table products
+  add min_load_kg numeric check (min_load_kg > 0),
+  add uses_full_loads boolean not null default false;
+
+-- One row for each product that has had roasted stock or been packed.
+create table shelves (
+  roastery_id uuid not null,
+  id uuid not null,
+  seq bigint not null,
+  latest_at timestamptz not null,
+  recent_roasts jsonb not null,
+  primary key (roastery_id, id),
+  foreign key (roastery_id, id) references products initially deferred
+);
+create index on shelves (roastery_id, seq, id);
+
+insert into shelves (roastery_id, id, seq, latest_at, recent_roasts)
+select roastery_id, product_id, max(seq), max(stocked_at), coalesce(
+  jsonb_agg(
+    jsonb_build_object(
+      'batchId', id,
+      'roastedAt', to_char(roasted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'lossPct', trim_scale(round((green_kg - roasted_kg) * 100 / green_kg, 1))::text
+    )
+    order by roasted_at
+  ) filter (where green_kg is not null and recency <= 5),
+  '[]'
+)
+from (
+  select *, row_number() over (
+    partition by roastery_id, product_id order by green_kg is null, roasted_at desc
+  ) as recency
+  from roasted_stock
+) batch
+group by roastery_id, product_id;
