@@ -26,7 +26,8 @@ export class Commit {
    */
   async runCommand(command, { input, clientId, now, at, counts = {} }) {
     const { records } = this;
-    await command.read(records, input);
+    const roastery = records.get("roasteries", this.roasteryId);
+    await command.read(records, input, { roastery });
     const currentTime = getCurrentTime(command, { records, input, now });
     const { context, numbers } = this.#createContext({
       input,

@@ -47,6 +47,9 @@ async function openStoredDevice(context, version, user, api) {
   return engine;
 }
 
+// Derived values that a migration has replaced with others.
+const REPLACED_FIELDS = ["emptiedOn"];
+
 /** A later release may add fields, so only the stored ones are compared. */
 function pickStoredFields(actual, stored) {
   if (Array.isArray(actual)) {
@@ -56,7 +59,9 @@ function pickStoredFields(actual, stored) {
   return Object.fromEntries(
     Object.entries(stored).map(([field, value]) => [
       field,
-      pickStoredFields(actual[field], value),
+      REPLACED_FIELDS.includes(field)
+        ? value
+        : pickStoredFields(actual[field], value),
     ]),
   );
 }

@@ -1,4 +1,8 @@
-import { RECORD_KINDS, RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
+import {
+  KINDS,
+  RECORD_KINDS,
+  STORED_KINDS,
+} from "@drumside/domain/records/kinds.js";
 import { camelCase, noCase } from "change-case";
 import fc from "fast-check";
 import { z } from "zod";
@@ -20,7 +24,10 @@ const IDS_BY_KIND = {
   changes: template.records
     .list("orders")
     .map(({ history }) => history.at(-1).clientId),
+  movements: template.records.list("movements").map(({ id }) => id),
 };
+
+const KINDS_BY_PATH_SEGMENT = { batches: "roastedStock" };
 
 const isAccepted = (schema, value) => schema.safeParse(value).success;
 
@@ -40,14 +47,17 @@ function unwrapSchema(schema) {
 function listIdsByName(route, path) {
   const name = noCase(path.findLast((key) => typeof key === "string"));
   if (name !== "id") {
-    const kind = RECORD_KINDS.find((kind) =>
-      name.includes(`${RECORD_NOUNS[kind]} id`),
+    const kind = STORED_KINDS.find((kind) =>
+      name.includes(`${KINDS[kind].noun} id`),
     );
     return IDS_BY_KIND[kind] ?? null;
   }
   if (path.length > 1 || !route.params?.shape.id) return [NEW_ID];
+  const [, segment] = route.url.split("/");
   const kind =
-    getRouteCommand(route)?.entity ?? camelCase(route.url.split("/")[1]);
+    getRouteCommand(route)?.entity ??
+    KINDS_BY_PATH_SEGMENT[segment] ??
+    camelCase(segment);
   return IDS_BY_KIND[kind] ?? null;
 }
 

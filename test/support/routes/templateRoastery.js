@@ -6,6 +6,7 @@ import { createProductionOrder } from "@drumside/domain/planning/productionOrder
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
+import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { createUser, ROLES } from "@drumside/domain/team/user.js";
 import { createMemorySource } from "../createMemorySource.js";
 import { executeRequestedChanges } from "../executeRequestedChanges.js";
@@ -60,11 +61,12 @@ async function buildTemplate() {
     ...order,
     lines: [{ productId, qty: 50, unitPrice: "30" }],
   });
-  await saveRecord(createOpeningBatch, {
+  const batch = await saveRecord(createOpeningBatch, {
     productId,
     roastedKg: "5",
     roastDate: PAST_DATE,
   });
+  await saveRecord(countBatch, { id: batch.id, kg: "4" });
   await saveRecord(createProductionOrder, {
     productId,
     targetKg: "10",
