@@ -1,11 +1,12 @@
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
-import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import { sumDecimals, toKg, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
 
+/** A sale is what is to pay: after discounts and refunds, and before tax. */
 function buildSalesQuery({ roasteryId, timeline }) {
   return sql`
-    select id, customer_id, total, shipped_at from orders
+    select id, customer_id, net_total as total, shipped_at from orders
     where roastery_id = ${roasteryId} and status = 'confirmed'
       and shipped_at >= ${timeline.startsAt} and shipped_at < ${timeline.endsBefore}`;
 }
@@ -18,18 +19,22 @@ async function sumLines(scope, groupColumns) {
     where roastery_id = ${roasteryId}`);
   const rows = await selectRows(sql`
     select ${groupColumns}, sum(qty) as qty,
-      sum(round(qty * unit_kg, 3)) as kg, sum(line_total) as total
+      sum(qty * unit_kg) as kg, sum(line_total - discount_amount) as total
     from (${buildSalesQuery(scope)}) sale
     join order_lines line on line.roastery_id = ${roasteryId} and line.order_id = sale.id
     group by ${groupColumns}
-    order by sum(line_total) desc, ${groupColumns}`);
+    order by sum(line_total - discount_amount) desc, ${groupColumns}`);
   const labelsById = new Map(
     products.map((product) => [
       product.id,
       { productName: getPlainProductLabel(product), sku: product.sku },
     ]),
   );
-  return rows.map((row) => ({ ...row, ...labelsById.get(row.productId) }));
+  return rows.map((row) => ({
+    ...row,
+    kg: row.kg && toKg(row.kg),
+    ...labelsById.get(row.productId),
+  }));
 }
 
 async function addCustomerLabels({ roasteryId, selectRows }, rows) {

@@ -103,7 +103,7 @@ test("imported orders count on the date in their file", async () => {
   ]);
 });
 
-test("a product's sales and weight are sums of rounded lines", async () => {
+test("a product's sales are a sum of rounded lines, and its weight is exact", async () => {
   const roastery = await createReportRoastery(server);
   const bag = await roastery.addProduct({ unit: "bag12oz" });
   const mug = await roastery.addProduct({ name: "Mug", isCoffee: false });
@@ -119,10 +119,22 @@ test("a product's sales and weight are sums of rounded lines", async () => {
       "total",
     ]),
     [
-      ["Guji Natural, 12 oz", 10, "3.402", "38.86"],
+      ["Guji Natural, 12 oz", 10, "3.401942775", "38.86"],
       ["Mug", 2, null, "18.00"],
     ],
   );
+});
+
+test("every report counts a sale after its discounts", async () => {
+  const roastery = await createReportRoastery(server);
+  const line = { productId: roastery.coffee.id, qty: 4, unitPrice: "10" };
+  await roastery.addSale(null, MID_MARCH, {
+    lines: [{ ...line, discountAmount: "4.01" }, line],
+  });
+  for (const name of ["sales-by-product", "sales-by-customer"]) {
+    const { totals, rows } = await roastery.fetchReport(name, MARCH);
+    assert.deepEqual([totals.total, rows[0].total], ["75.99", "75.99"], name);
+  }
 });
 
 test("the average order is rounded to a cent", async () => {
