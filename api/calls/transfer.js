@@ -11,10 +11,21 @@ export function createTransferCalls({ get, post, fetchFile }) {
         timeout: TRANSFER_TIMEOUT_MS,
         isExpectedBody: ({ columns }) => Array.isArray(columns),
       }),
+    fetchImports: () => get("/imports"),
+    undoImport: (id, { isDryRun }) =>
+      post(
+        `/imports/${id}/undo`,
+        { isDryRun },
+        { timeout: TRANSFER_TIMEOUT_MS },
+      ),
     fetchImportProgress: () => get("/imports/progress"),
     fetchImportTemplate: (kind) =>
       fetchFile({ url: `/imports/${kind}/template` }),
-    fetchExport: (kind) =>
-      fetchFile({ url: `/exports/${kind}`, timeout: TRANSFER_TIMEOUT_MS }),
+    fetchExport: (kind, range) =>
+      fetchFile({
+        url: `/exports/${kind}`,
+        params: range,
+        timeout: TRANSFER_TIMEOUT_MS,
+      }),
   };
 }

@@ -1,17 +1,34 @@
+import { formatPeriod } from "@drumside/domain/reports/formatPeriod.js";
+import { getCalendarPeriod } from "@drumside/domain/reports/period.js";
+import { EXPORT_DATE_FIELDS } from "@drumside/domain/transfer/exportRange.js";
+import { useState } from "react";
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
 import DownloadButton from "../../components/DownloadButton.js";
 import ListRow from "../../components/ListRow.js";
 import StackScreen from "../../components/screen/StackScreen.js";
+import Segments from "../../components/Segments.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import PeriodPicker from "../reports/PeriodPicker.js";
 import ConnectionNotice from "./ConnectionNotice.js";
 import { TRANSFER_KINDS } from "./transferKinds.js";
 
-const isFeatured = ({ kind }) => kind === "orders";
+const SCOPE_OPTIONS = [
+  { value: "all", label: "All dates" },
+  { value: "period", label: "A period" },
+];
 
-function ExportCard({ items }) {
+const DATED_KINDS = Object.keys(EXPORT_DATE_FIELDS).map((name) =>
+  TRANSFER_KINDS.find(({ kind }) => kind === name),
+);
+const UNDATED_KINDS = TRANSFER_KINDS.filter(
+  (item) => !DATED_KINDS.includes(item),
+);
+
+function ExportCard({ title, items, period }) {
   return (
-    <Card>
+    <Card title={title}>
       <DividedList>
         {items.map(({ kind, title, icon, exportHint }) => (
           <ListRow
@@ -22,7 +39,7 @@ function ExportCard({ items }) {
             accessory={
               <DownloadButton
                 label={`Export ${title.toLowerCase()}`}
-                fetchFile={(api) => api.fetchExport(kind)}
+                fetchFile={(api) => api.fetchExport(kind, period)}
               />
             }
           />
@@ -33,15 +50,29 @@ function ExportCard({ items }) {
 }
 
 export default function ExportScreen() {
+  const { today } = useFormat();
+  const [period, setPeriod] = useState(undefined);
   return (
     <StackScreen title="Export">
       <ConnectionNotice activity="Exporting" />
-      <AppText>
-        Each CSV file holds every record, however old, and opens in any
-        spreadsheet.
-      </AppText>
-      <ExportCard items={TRANSFER_KINDS.filter(isFeatured)} />
-      <ExportCard items={TRANSFER_KINDS.filter((item) => !isFeatured(item))} />
+      <AppText>Each file is CSV, and opens in any spreadsheet.</AppText>
+      <Segments
+        label="Dates"
+        options={SCOPE_OPTIONS}
+        value={period ? "period" : "all"}
+        onChange={(scope) =>
+          setPeriod(
+            scope === "all" ? undefined : getCalendarPeriod("month", today),
+          )
+        }
+      />
+      {period && <PeriodPicker period={period} onChange={setPeriod} />}
+      <ExportCard
+        title={period ? formatPeriod(period) : "However old"}
+        items={DATED_KINDS}
+        period={period}
+      />
+      <ExportCard title="Always whole" items={UNDATED_KINDS} />
     </StackScreen>
   );
 }

@@ -6,6 +6,7 @@ export const TRANSFER_KINDS = [
     kind: "customers",
     title: "Customers",
     icon: "storefront-outline",
+    subtitle: "Also from Shopify, Xero or QuickBooks",
     importHint:
       "One row for each customer, with a name. Code, e-mail, phone and address are optional.",
   },
@@ -13,6 +14,7 @@ export const TRANSFER_KINDS = [
     kind: "products",
     title: "Products",
     icon: "pricetag-outline",
+    subtitle: "Also from Shopify, WooCommerce or Square",
     importHint:
       "One row for each product, with a name, a price and a pack size such as 250 g or 12 oz. SKU and recipe are optional.",
   },
@@ -20,6 +22,7 @@ export const TRANSFER_KINDS = [
     kind: "lots",
     title: "Green lots",
     icon: "leaf-outline",
+    exportHint: "By arrival date",
     importHint:
       "One row for each lot, with a code, an origin and an arrival date. Give its stock as a weight, or as bags and a bag weight. A lot that you already have keeps its stock.",
   },
@@ -27,7 +30,7 @@ export const TRANSFER_KINDS = [
     kind: "cuppings",
     title: "Cuppings",
     icon: "cafe-outline",
-    prerequisite: "After green lots",
+    subtitle: "After green lots",
     importHint:
       "One row for each cupped sample, with its lot code, the date, the cupper, and a total or every score of the form.",
   },
@@ -35,7 +38,7 @@ export const TRANSFER_KINDS = [
     kind: "analyses",
     title: "Analyses",
     icon: "flask-outline",
-    prerequisite: "After green lots",
+    subtitle: "After green lots",
     importHint:
       "One row for each analysis, with its lot code, the date and whatever you measured.",
   },
@@ -43,17 +46,17 @@ export const TRANSFER_KINDS = [
     kind: "orders",
     title: "Orders",
     icon: "receipt-outline",
-    prerequisite: "After customers and products",
+    subtitle: "Also from Shopify, WooCommerce, Xero or QuickBooks",
     importHint:
-      "One row for each order line, with the order number, date, customer, product, quantity and unit price. Orders arrive as delivered unless the file says otherwise, and move no stock.",
+      "One row for each order line, with a date, a customer, a product and a quantity, or your web shop's export as it is. Open orders go into the roast plan, and finished ones move no stock.",
     resultHint: `Finished orders older than ${RETENTION_DAYS} days are under their customer and in Reports, not in Orders.`,
-    exportHint: "One row for each line",
+    exportHint: "One row for each line, by order date",
   },
   {
     kind: "customerPrices",
     title: "Customer prices",
     icon: "pricetags-outline",
-    prerequisite: "After customers and products",
+    subtitle: "After customers and products",
     importHint:
       "One row for each price, with the customer's code or name, the product's SKU or name, and the price. Prices that are not in the file stay.",
   },

@@ -4,15 +4,19 @@ import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { exportRangeSchema } from "@drumside/domain/transfer/exportRange.js";
 import { MAX_IMPORT_BYTES } from "@drumside/domain/transfer/importLimits.js";
+import { idSchema } from "@drumside/domain/values/schemas.js";
 import { Argument, InvalidArgumentError } from "commander";
 import { generateCsv } from "../export/generateCsv.js";
 import { importOptionsSchema } from "../import/importOptions.js";
 import { ImportRunner } from "../import/ImportRunner.js";
 import { IMPORT_KINDS } from "../import/kinds/index.js";
+import { selectImports } from "../import/undo/history.js";
+import { undoImport } from "../import/undo/undoImport.js";
 import { SetupError } from "../SetupError.js";
 import { assertRoasteryExists } from "./accounts.js";
-import { printImportReport } from "./printImportReport.js";
+import { printImportReport, printUndoReport } from "./printImportReport.js";
 import { withDatabase } from "./withDatabase.js";
 
 function collectPair(text, pairs = []) {
@@ -44,6 +48,7 @@ async function importRecords(database, kind, filePath, flags) {
       field: field || null,
     })),
     answers: Object.fromEntries(flags.answer ?? []),
+    fileName: path.basename(filePath),
   });
   const request = {
     ...options,
@@ -60,11 +65,24 @@ async function importRecords(database, kind, filePath, flags) {
   if (["incomplete", "refused"].includes(report.status)) process.exitCode = 1;
 }
 
-async function exportRecords(database, kind, { roastery }) {
+async function undoRecords(database, givenId, flags) {
+  await assertRoasteryExists(database.db, flags.roastery);
+  const roasteryId = flags.roastery.toLowerCase();
+  const imports = await selectImports(database.db, roasteryId);
+  const importId = givenId ?? imports.find(({ isUndone }) => !isUndone)?.id;
+  if (!idSchema.safeParse(importId).success) {
+    throw new SetupError("There is no such import to undo.");
+  }
+  const request = { author: { roasteryId }, importId, isDryRun: flags.dryRun };
+  printUndoReport(await undoImport(database, request), flags);
+}
+
+async function exportRecords(database, kind, { roastery, from, to }) {
   await assertRoasteryExists(database.db, roastery);
+  const range = parseInput(exportRangeSchema, { from, to });
   try {
     await pipeline(
-      generateCsv(database, roastery.toLowerCase(), kind),
+      generateCsv(database, roastery.toLowerCase(), kind, range),
       process.stdout,
     );
   } catch (error) {
@@ -76,7 +94,7 @@ async function exportRecords(database, kind, { roastery }) {
 export function addTransferCommands(program) {
   program
     .command("import")
-    .description("import a CSV or .xlsx file: all of it, or nothing")
+    .description("import a CSV, .xlsx or .xls file: all of it, or nothing")
     .addArgument(new Argument("<kind>").choices(IMPORT_KINDS))
     .argument("<file>")
     .requiredOption("--roastery <id>")
@@ -89,15 +107,27 @@ export function addTransferCommands(program) {
     )
     .option(
       "--answer <question=value>",
-      "settle an ambiguity; repeatable",
+      "answer a question about the file; repeatable",
       collectPair,
     )
     .action(withDatabase(importRecords));
 
   program
+    .command("undo-import")
+    .description(
+      "take back an import, except for records that have been used since",
+    )
+    .argument("[id]", "the id that the import printed; by default the latest")
+    .requiredOption("--roastery <id>")
+    .option("--dry-run", "show what would happen, and save nothing")
+    .action(withDatabase(undoRecords));
+
+  program
     .command("export")
-    .description("write every record of one kind to standard output as CSV")
+    .description("write the records of one kind to standard output as CSV")
     .addArgument(new Argument("<kind>").choices(RECORD_KINDS))
     .requiredOption("--roastery <id>")
+    .option("--from <date>", "the first day, as YYYY-MM-DD")
+    .option("--to <date>", "the last day, as YYYY-MM-DD")
     .action(withDatabase(exportRecords));
 }

@@ -51,6 +51,10 @@ const ORDER_FIELDS = [
   "shipDate",
   "note",
   "code",
+  "discountAmount",
+  "isPaid",
+  "shipToName",
+  "shipToAddress",
 ];
 
 /** An order without lines still has one row. */

@@ -1,5 +1,11 @@
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
-import { createZonedDateGetter } from "@drumside/domain/values/dates.js";
+import { getDayStart } from "@drumside/domain/reports/getDayStart.js";
+import { EXPORT_DATE_FIELDS } from "@drumside/domain/transfer/exportRange.js";
+import {
+  createZonedDateGetter,
+  shiftDate,
+} from "@drumside/domain/values/dates.js";
+import { sql } from "kysely";
 import { formatCsvFile, formatCsvRows } from "../csv/formatCsv.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { readRecordPages } from "../records/readRecordPages.js";
@@ -51,8 +57,26 @@ function narrowTable(table, fields) {
   return { ...table, children };
 }
 
-/** Yields a roastery's records of one kind as CSV text, a page at a time. */
-export async function* generateCsv({ db, tables }, roasteryId, kind) {
+/** An SQL condition for the records whose day, in the roastery's zone, is in the range. */
+function buildRangeCondition({ kind, columns }, roastery, { from, to }) {
+  const column = columns.find(
+    ({ field }) => field === EXPORT_DATE_FIELDS[kind],
+  );
+  if (!column) return undefined;
+  const getStart = (date) =>
+    column.dataType === "date" ? date : getDayStart(date, roastery);
+  const start = from ? getStart(from) : "-infinity";
+  const end = to ? getStart(shiftDate(to, 1)) : "infinity";
+  return sql`${sql.ref(column.name)} >= ${start} and ${sql.ref(column.name)} < ${end}`;
+}
+
+/** Yields a roastery's records of one kind as CSV text, a page at a time. `range` is `{from, to}`. */
+export async function* generateCsv(
+  { db, tables },
+  roasteryId,
+  kind,
+  range = {},
+) {
   const { fields, childFields, sortFields, listRows } = getExportLayout(
     tables[kind],
   );
@@ -65,6 +89,7 @@ export async function* generateCsv({ db, tables }, roasteryId, kind) {
   const [roastery] = await createSource().load("roasteries", [roasteryId]);
   const { currency } = roastery;
   const getDate = createZonedDateGetter(roastery);
+  const condition = buildRangeCondition(table, roastery, range);
   yield formatCsvFile([fields.map(getHeader)]);
 
   for await (const records of readRecordPages(
@@ -72,6 +97,7 @@ export async function* generateCsv({ db, tables }, roasteryId, kind) {
     table,
     roasteryId,
     sortFields,
+    condition,
   )) {
     const source = createSource();
     await loadReferences(source, table, records);

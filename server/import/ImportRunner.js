@@ -47,7 +47,7 @@ async function waitForResult(child, onProgress) {
 }
 
 /**
- * Runs one `importFile` at a time in a child process, so that no file can block
+ * Runs one `importFile` or `undoImport` at a time in a child process, so that no file can block
  * the server's event loop or exhaust its memory. NOTIFY announces the commit.
  */
 export class ImportRunner {
@@ -59,7 +59,7 @@ export class ImportRunner {
   }
 
   async runImport(request, onProgress) {
-    assertImportSize(request.bytes.length);
+    if (request.bytes) assertImportSize(request.bytes.length);
     const child = this.#takeIdleChild() ?? fork(PROCESS_URL, PROCESS_OPTIONS);
     child.send({ databaseUrl: this.databaseUrl, request });
     const { report, error } = await waitForResult(child, onProgress);

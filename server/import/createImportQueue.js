@@ -38,9 +38,9 @@ export function createImportQueue(database) {
   return {
     stopIdleProcesses,
 
-    /** Resolves to the import's report. */
+    /** Resolves to the report of an import, or of an undo if `request` has an `importId`. */
     enqueueImport(request) {
-      const isSmall = request.bytes.length <= MAX_SMALL_FILE_BYTES;
+      const isSmall = (request.bytes?.length ?? 0) <= MAX_SMALL_FILE_BYTES;
       const { mutex, runner } = isSmall ? smallFileLane : largeFileLane;
       return mutex.runExclusive(() => runRequest(runner, request));
     },

@@ -1,10 +1,9 @@
 import { formatCsvFile } from "../csv/formatCsv.js";
-import { createCostParser } from "./cells/costType.js";
+import { createCostParser, createStockParser } from "./cells/lotTypes.js";
 import {
   createDensityParser,
   createMoistureParser,
 } from "./cells/numberTypes.js";
-import { createStockParser } from "./cells/stockTypes.js";
 import { createWeightParser } from "./cells/weightTypes.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 

@@ -4,10 +4,12 @@ import { runLockedCommit } from "../changes/runLockedCommit.js";
 import { createBatchedSelect } from "../database/batchedStatements.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
-import { needsColumn, parseFile } from "./parseFile.js";
+import { saveLayout, selectLayouts } from "./layouts.js";
+import { parseFile } from "./parseFile.js";
 import { createPreviewFormat } from "./plan/createPreviewFormat.js";
 import { ImportPlan } from "./plan/ImportPlan.js";
 import { Questions } from "./Questions.js";
+import { insertImport } from "./undo/history.js";
 
 const CHUNK_SIZE = 1000;
 
@@ -17,6 +19,7 @@ async function createContext(database, request, onProgress) {
   const [roastery] = await source.load("roasteries", [roasteryId]);
   const [user] = await source.load("users", [userId]);
   const now = new Date().toISOString();
+  const { languageTag } = request;
   const today = getZonedDate(now, roastery);
   return {
     ...request,
@@ -25,11 +28,7 @@ async function createContext(database, request, onProgress) {
     roastery,
     actor: user ?? { id: null, role: "admin" },
     now,
-    format: createPreviewFormat({
-      roastery,
-      languageTag: request.languageTag,
-      today,
-    }),
+    format: createPreviewFormat({ roastery, languageTag, today }),
     questions: new Questions(request.answers),
     *iterateChunks(items, stage) {
       for (let start = 0; start < items.length; start += CHUNK_SIZE) {
@@ -40,13 +39,28 @@ async function createContext(database, request, onProgress) {
   };
 }
 
-async function planFile(context, { rows, totalsRows, mappedFields }) {
+async function planFile(context, { rows, sources, preset, notices }) {
   const selectRows = createBatchedSelect(context.database.db);
   const counter = await selectCounter(selectRows, context.roastery.id);
-  const plan = new ImportPlan({ ...context, mappedFields }, counter);
-  totalsRows.forEach(() => plan.addNotice("A totals row is left out"));
+  const plan = new ImportPlan({ ...context, sources, preset }, counter);
+  for (const message of notices) plan.addNotice(message);
   await context.planRows(plan, rows);
+  // A file that only updates records may lack columns that a new record needs.
+  const { added, changed, unchanged } = plan.counts;
+  if (plan.lacksValues && added + changed + unchanged === 0) {
+    for (const [field, { isRequired }] of Object.entries(context.fields)) {
+      if (isRequired) sources.isDerived(field);
+    }
+  }
+  if (added > 0) plan.total = context.describeTotal?.(plan);
   return plan;
+}
+
+/** With `skipsInvalid`, an open question about a value only refuses its rows. */
+function findObstacle({ questions, skipsInvalid }, plan) {
+  const isBlocking = ({ group }) => !(group && skipsInvalid);
+  if (questions.listUnanswered().some(isBlocking)) return "incomplete";
+  return plan.counts.refused > 0 && !skipsInvalid ? "refused" : null;
 }
 
 /**
@@ -56,48 +70,45 @@ async function planFile(context, { rows, totalsRows, mappedFields }) {
  */
 export async function importFile(database, request, onProgress = () => {}) {
   const context = await createContext(database, request, onProgress);
-  const file = await parseFile(context);
-  const report = {
-    fields: Object.entries(context.fields).map(([field, definition]) => ({
-      field,
-      label: definition.label,
-      isRequired: needsColumn(definition),
-    })),
-    columns: file.columns,
-    missingFields: file.missingFields,
-    questions: context.questions.listQuestions(),
-  };
-  let plan = context.questions.hasUnanswered()
-    ? null
-    : await planFile(context, file);
-  // A file that only updates records may lack columns that a new record needs.
-  if (!plan || (file.missingFields.length > 0 && !plan.hasAcceptedRows())) {
-    return { ...report, status: "incomplete" };
-  }
-
-  const isRefused = () => plan.counts.refused > 0 && !request.skipsInvalid;
+  const file = parseFile(context, await selectLayouts(context));
+  const isReadable = context.questions
+    .listUnanswered()
+    .every(({ group }) => group);
+  let plan = isReadable ? await planFile(context, file) : null;
+  let importId;
 
   // Drops each reference as soon as it can, which lowers peak memory.
   async function savePlan(commit, db) {
+    const lockedContext = { ...context, database: { ...database, db } };
     if (commit.seq !== plan.seq) {
       // A teammate wrote since the check, so the plan may be stale.
       plan = null;
-      plan = await planFile(
-        { ...context, database: { ...database, db } },
-        file,
-      );
+      plan = await planFile(lockedContext, file);
     }
-    if (isRefused() || plan.records.length === 0) return;
+    if (findObstacle(context, plan)) return;
+    await saveLayout(lockedContext, file.layout);
+    if (!plan.hasWrites()) return;
     onProgress({ stage: "saving", fraction: 0 });
     file.rows = null;
+    importId = await insertImport(lockedContext, plan, commit.seq + 1);
     commit.numbers = plan.numbers;
-    commit.applyDelta({ records: { [request.kind]: plan.records.splice(0) } });
+    commit.applyDelta(plan.takeDelta());
   }
 
-  if (!request.isDryRun && !isRefused() && plan.records.length > 0) {
+  if (plan && !request.isDryRun && !findObstacle(context, plan)) {
     await runLockedCommit(database, request.author, savePlan);
   }
   const acceptedStatus = request.isDryRun ? "ready" : "imported";
-  const status = isRefused() ? "refused" : acceptedStatus;
-  return { ...report, ...plan.getSummary(), status };
+  const status = findObstacle(context, plan) ?? acceptedStatus;
+  return {
+    status,
+    importId,
+    fields: Object.entries(context.fields).map(([field, { label }]) => ({
+      field,
+      label,
+    })),
+    columns: file?.columns ?? [],
+    questions: context.questions.listQuestions(),
+    ...(status !== "incomplete" && plan.getSummary()),
+  };
 }

@@ -1,5 +1,8 @@
 import { MAX_IMPORT_COLUMNS } from "@drumside/domain/transfer/importLimits.js";
+import { createNullableTextSchema } from "@drumside/domain/values/schemas.js";
 import { z } from "zod";
+
+const MAX_FILE_NAME_LENGTH = 255;
 
 function isLanguageTag(text) {
   try {
@@ -19,5 +22,8 @@ export const importOptionsSchema = z.object({
     .max(MAX_IMPORT_COLUMNS)
     .default([]),
   answers: z.record(z.string(), z.string()).default({}),
+  fileName: createNullableTextSchema("File name", MAX_FILE_NAME_LENGTH).catch(
+    null,
+  ),
   languageTag: z.string().refine(isLanguageTag).catch("en"),
 });

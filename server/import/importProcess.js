@@ -7,6 +7,7 @@ import {
 import { openDatabase } from "../database/openDatabase.js";
 import { SetupError } from "../SetupError.js";
 import { importFile } from "./importFile.js";
+import { undoImport } from "./undo/undoImport.js";
 
 // The entry point of the child process that an ImportRunner starts.
 
@@ -15,6 +16,7 @@ async function runRequest({ databaseUrl, request }) {
     throw error instanceof SetupError ? createUnavailableRefusal() : error;
   });
   try {
+    if (request.importId) return await undoImport(database, request);
     return await importFile(database, request, (progress) =>
       process.send({ progress }),
     );

@@ -5,13 +5,19 @@ const PAGE_SIZE = 500;
 
 /**
  * Yields all of a roastery's records of one kind in arrays, ordered by
- * `sortFields`. It holds no connection between pages.
+ * `sortFields`, that meet the SQL `condition`. It holds no connection between pages.
  */
-export async function* readRecordPages(db, table, roasteryId, sortFields = []) {
+export async function* readRecordPages(
+  db,
+  table,
+  roasteryId,
+  sortFields = [],
+  condition = sql`true`,
+) {
   const order = [...sortFields, "id"].map((field) => sql.ref(field));
   const { rows } = await sql`
     select id from ${sql.table(table.name)}
-    where roastery_id = ${roasteryId}
+    where roastery_id = ${roasteryId} and ${condition}
     order by ${sql.join(order)}
   `.execute(db);
 

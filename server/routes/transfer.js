@@ -1,10 +1,12 @@
 import { Readable } from "node:stream";
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { exportRangeSchema } from "@drumside/domain/transfer/exportRange.js";
 import {
   assertImportSize,
   MAX_IMPORT_BYTES,
 } from "@drumside/domain/transfer/importLimits.js";
+import { idSchema } from "@drumside/domain/values/schemas.js";
 import { kebabCase } from "change-case";
 import { z } from "zod";
 import { generateCsv } from "../export/generateCsv.js";
@@ -14,6 +16,7 @@ import { formatTemplate } from "../import/formatTemplate.js";
 import { importOptionsSchema } from "../import/importOptions.js";
 import { IMPORT_KINDS } from "../import/kinds/index.js";
 import { selectProgress } from "../import/progress.js";
+import { selectImport, selectImports } from "../import/undo/history.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 
 const FILE_CONTENT_TYPE = "application/octet-stream";
@@ -39,13 +42,25 @@ const importQuerySchema = z.object({
 });
 
 const IMPORT_CONFIG = {
-  summary: "Check or import a CSV or .xlsx file",
+  summary: "Check or import a CSV, .xlsx or .xls file",
   params: importParamsSchema,
   query: importQuerySchema,
   consumes: FILE_CONTENT_TYPE,
   response: z.looseObject({
     status: z.enum(["incomplete", "refused", "ready", "imported"]),
   }),
+};
+
+const HISTORY_CONFIG = {
+  summary: "List the roastery's latest imports",
+  response: z.object({ imports: z.array(z.looseObject({ id: z.string() })) }),
+};
+
+const UNDO_CONFIG = {
+  summary: "Undo an import, or check what that would do",
+  params: z.object({ id: idSchema }),
+  body: z.object({ isDryRun: z.boolean().default(false) }),
+  response: z.looseObject({ keptCount: z.number() }),
 };
 
 const PROGRESS_CONFIG = {
@@ -63,15 +78,14 @@ const TEMPLATE_CONFIG = {
 };
 
 const EXPORT_CONFIG = {
-  summary: "Download every record of one kind",
+  summary: "Download the records of one kind",
+  query: exportRangeSchema,
   params: exportParamsSchema,
   produces: "text/csv",
 };
 
-export async function registerTransferRoutes(app, { database }) {
-  const { enqueueImport, stopIdleProcesses } = createImportQueue(database);
-  app.addHook("onClose", async () => stopIdleProcesses());
-
+/** A plugin of its own, because its body is a file and not JSON. */
+async function registerUploadRoute(app, { enqueueImport }) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(
     FILE_CONTENT_TYPE,
@@ -104,6 +118,33 @@ export async function registerTransferRoutes(app, { database }) {
       });
     },
   );
+}
+
+export async function registerTransferRoutes(app, { database }) {
+  const { enqueueImport, stopIdleProcesses } = createImportQueue(database);
+  app.addHook("onClose", async () => stopIdleProcesses());
+  await app.register(registerUploadRoute, { enqueueImport });
+
+  app.get("/imports", { config: HISTORY_CONFIG }, async ({ session }) => ({
+    imports: await selectImports(database.db, session.roasteryId),
+  }));
+
+  app.post(
+    "/imports/:id/undo",
+    { config: UNDO_CONFIG },
+    async ({ session: { roasteryId, userId }, params, body, socket }) => {
+      const { id: importId } = parseInput(UNDO_CONFIG.params, params);
+      const { isDryRun } = parseInput(UNDO_CONFIG.body, body);
+      // An unknown id is refused before a process is started for it.
+      await selectImport(database.db, roasteryId, importId);
+      socket.setTimeout(0);
+      return enqueueImport({
+        author: { roasteryId, userId },
+        importId,
+        isDryRun,
+      });
+    },
+  );
 
   app.get("/imports/progress", { config: PROGRESS_CONFIG }, ({ session }) =>
     selectProgress(database.db, session),
@@ -127,11 +168,13 @@ export async function registerTransferRoutes(app, { database }) {
   app.get(
     "/exports/:kind",
     { config: EXPORT_CONFIG },
-    async ({ session, params }, reply) => {
+    async ({ session, params, query }, reply) => {
       const { kind } = parseInput(exportParamsSchema, params);
-      const pages = generateCsv(database, session.roasteryId, kind);
+      const range = parseInput(exportRangeSchema, query);
+      const pages = generateCsv(database, session.roasteryId, kind, range);
       const stream = Readable.from(pages, { objectMode: false });
-      return sendDownload(reply, `${kebabCase(kind)}.csv`, stream);
+      const name = [kebabCase(kind), ...Object.entries(range).flat()].join("-");
+      return sendDownload(reply, `${name}.csv`, stream);
     },
   );
 }

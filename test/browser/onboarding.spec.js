@@ -35,7 +35,7 @@ async function inviteColleague(page, email) {
 async function importSpreadsheets(page) {
   await pressButton(page, "Start from a spreadsheet");
   for (const [kindTitle, content] of Object.entries(SPREADSHEETS)) {
-    await pressButton(page, kindTitle);
+    await getRow(page, new RegExp(`^${kindTitle}`)).click();
     await chooseFile(page, content);
     await getRow(page, "Import 1 ").click();
     await pressButton(page, "Done");

@@ -5,26 +5,28 @@ import { importOptionsSchema } from "../../server/import/importOptions.js";
 import { IMPORT_DEFINITIONS } from "../../server/import/kinds/index.js";
 import { parseFile } from "../../server/import/parseFile.js";
 import { Questions } from "../../server/import/Questions.js";
+import { undoImport } from "../../server/import/undo/undoImport.js";
 import { createTestRoastery } from "./testRoastery.js";
 
 /** `content` is a Buffer, a string or an array of lines. */
 const encodeContent = (content) =>
   Buffer.from(Array.isArray(content) ? content.join("\n") : content);
 
-/** Parses a file without a database, so it must not refer to other records. */
-export async function parseTestFile(kind, content, options = {}) {
-  const { mapping = [], answers = {}, weightUnit = "kg" } = options;
-  const questions = new Questions(answers);
-  const file = await parseFile({
+/** Parses a file without a database. `questions` are the unanswered ones. */
+export function parseTestFile(kind, content, options = {}) {
+  const { mapping = [], answers = {} } = options;
+  const context = {
     ...IMPORT_DEFINITIONS[kind],
     kind,
     bytes: encodeContent(content),
-    roastery: { currency: "EUR", timeZone: "UTC", weightUnit },
+    roastery: { currency: "EUR", timeZone: "UTC" },
     mapping,
-    questions,
+    answers,
+    questions: new Questions(answers),
     iterateChunks: (rows) => [rows],
-  });
-  return { ...file, questions: questions.listQuestions() };
+  };
+  const file = parseFile(context, []);
+  return { ...file, questions: context.questions.listUnanswered() };
 }
 
 /** Uploads `content` to the import route, and resolves to `{status, body}`. */
@@ -40,19 +42,31 @@ export async function postImport(url, token, kind, content) {
   return { status: response.status, body: await response.json() };
 }
 
+/** Returns `(kind, content, options) => report`, which imports as the roastery's admin. */
+export const createImporter =
+  ({ database }, roastery) =>
+  (kind, content, options = {}) =>
+    importFile(database, {
+      ...importOptionsSchema.parse(options),
+      kind,
+      author: { roasteryId: roastery.id, userId: roastery.admin.id },
+      bytes: encodeContent(content),
+    });
+
 /** A test roastery that imports and exports in this process. */
 export async function createTransferRoastery(server, settings) {
   const roastery = await createTestRoastery(server, settings);
   return {
     ...roastery,
-    importFile: (kind, content, options = {}) =>
-      importFile(server.database, {
-        ...importOptionsSchema.parse(options),
-        kind,
-        author: { roasteryId: roastery.id, userId: roastery.admin.id },
-        bytes: encodeContent(content),
+    importFile: createImporter(server, roastery),
+    undoImport: ({ importId }, { isDryRun, user = roastery.admin } = {}) =>
+      undoImport(server.database, {
+        author: { roasteryId: roastery.id, userId: user.id },
+        importId,
+        isDryRun,
       }),
-    exportFile: (kind) => text(generateCsv(server.database, roastery.id, kind)),
+    exportFile: (kind, range) =>
+      text(generateCsv(server.database, roastery.id, kind, range)),
     async getSeq() {
       const { seq } = await server.database.db
         .selectFrom("changeCounters")
@@ -68,4 +82,6 @@ export async function createTransferRoastery(server, settings) {
 export const listRefusals = (report) =>
   report.rows.refused.map(({ rowNumber, detail }) => `${rowNumber}: ${detail}`);
 
-export const listQuestionIds = ({ questions }) => questions.map(({ id }) => id);
+/** The ids of the unanswered questions. */
+export const listQuestionIds = ({ questions }) =>
+  questions.filter(({ answer }) => answer === undefined).map(({ id }) => id);

@@ -2,15 +2,16 @@ import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import EmptyState from "../../../components/EmptyState.js";
-import StackScreen from "../../../components/screen/StackScreen.js";
 import { useDownload } from "../../../hooks/useDownload.js";
 import ConnectionNotice from "../ConnectionNotice.js";
+import StepScreen from "./StepScreen.js";
 
-export default function FileStep({ title, subject, onPickFile }) {
+export default function FileStep({ subject, onPickFile }) {
   const downloadFile = useDownload();
   return (
-    <StackScreen
-      title={title}
+    <StepScreen
+      subject={subject}
+      step="File"
       footer={
         <>
           <Button
@@ -38,8 +39,9 @@ export default function FileStep({ title, subject, onPickFile }) {
         />
       </Card>
       <AppText variant="secondary" align="center">
-        Your own headers are fine. You see a preview before anything is saved.
+        Your own headers are fine. You check how they are read before anything
+        is saved.
       </AppText>
-    </StackScreen>
+    </StepScreen>
   );
 }

@@ -13,25 +13,33 @@ export default function ImportScreen({ navigation, route }) {
   const { file, pickFile } = useImportFile();
   const [result, setResult] = useState(null);
 
+  async function repeatImport(kind) {
+    if (await pickFile()) navigation.setParams({ kind });
+  }
+
   if (!subject) {
     return (
       <KindStep
         items={IMPORT_KINDS}
         onChoose={(kind) => navigation.push("Import", { kind })}
+        onRepeat={repeatImport}
       />
     );
   }
-  const stepProps = { title: `Import ${subject.title.toLowerCase()}`, subject };
   if (result) {
     return (
-      <ResultStep {...stepProps} report={result} onDone={navigation.goBack} />
+      <ResultStep
+        subject={subject}
+        report={result}
+        onDone={navigation.goBack}
+      />
     );
   }
-  if (!file) return <FileStep {...stepProps} onPickFile={pickFile} />;
+  if (!file) return <FileStep subject={subject} onPickFile={pickFile} />;
   return (
     <ReviewStep
       key={file.id}
-      {...stepProps}
+      subject={subject}
       file={file}
       onPickFile={pickFile}
       onImported={setResult}

@@ -7,11 +7,16 @@ import { tones } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 
 /** `rows` may be fewer than `totalCount`, because the server caps each list. */
-export default function OutcomeCard({ rows, totalCount, isRefused }) {
+export default function OutcomeCard({ rows, totalCount, total, isRefused }) {
   const renderRow = ({ rowNumber, title, detail }) => (
-    <ListRow key={rowNumber} title={joinDetails(`Row ${rowNumber}`, title)}>
+    <ListRow
+      key={rowNumber}
+      title={
+        isRefused || !title ? joinDetails(`Row ${rowNumber}`, title) : title
+      }
+    >
       {Boolean(detail) && (
-        <AppText variant="secondary" color={isRefused && tones.red.text}>
+        <AppText color={isRefused ? tones.red.text : undefined}>
           {detail}
         </AppText>
       )}
@@ -27,9 +32,10 @@ export default function OutcomeCard({ rows, totalCount, isRefused }) {
       <PagedList
         items={rows}
         renderRow={renderRow}
-        initialRowCount={30}
+        initialRowCount={isRefused ? 10 : 3}
         footer={footer}
       />
+      {Boolean(total) && <AppText variant="strong">Together: {total}</AppText>}
     </Card>
   );
 }

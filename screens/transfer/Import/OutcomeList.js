@@ -1,4 +1,4 @@
-import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { formatNotice } from "@drumside/domain/transfer/formatNotice.js";
 import { useState } from "react";
 import ChipRow from "../../../components/ChipRow.js";
 import Notice from "../../../components/Notice.js";
@@ -9,18 +9,18 @@ const PREVIEW_LABELS = {
   changed: "To change",
   added: "To add",
   unchanged: "Unchanged",
+  skipped: "Skipped",
 };
 
 const RESULT_LABELS = {
-  refused: "Skipped",
+  ...PREVIEW_LABELS,
   changed: "Changed",
   added: "Added",
-  unchanged: "Unchanged",
 };
 
 /** A report's rows by outcome. Those that need attention come first. */
 export default function OutcomeList({ report }) {
-  const { status, counts, rows, notices } = report;
+  const { status, counts, rows, notices, total } = report;
   const [chosenOutcome, setChosenOutcome] = useState(null);
   const options = Object.entries(
     status === "imported" ? RESULT_LABELS : PREVIEW_LABELS,
@@ -30,13 +30,6 @@ export default function OutcomeList({ report }) {
   const outcome = counts[chosenOutcome] ? chosenOutcome : options[0]?.value;
   return (
     <>
-      {notices.map(({ message, rowCount }) => (
-        <Notice
-          key={message}
-          tone="amber"
-          message={`${formatCount(rowCount, "row")}: ${message}.`}
-        />
-      ))}
       <ChipRow
         label="Outcome"
         options={options}
@@ -48,9 +41,17 @@ export default function OutcomeList({ report }) {
           key={outcome}
           rows={rows[outcome]}
           totalCount={counts[outcome]}
+          total={outcome === "added" && total}
           isRefused={outcome === "refused"}
         />
       )}
+      {notices.map((notice) => (
+        <Notice
+          key={notice.message}
+          tone={notice.rowCount ? "amber" : "violet"}
+          message={`${formatNotice(notice)}.`}
+        />
+      ))}
     </>
   );
 }

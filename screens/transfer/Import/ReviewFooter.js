@@ -6,10 +6,12 @@ import ChoiceRow from "./ChoiceRow.js";
 import ImportProgress from "./ImportProgress.js";
 
 function getObstacle({ questions, counts }) {
-  if (questions.some(({ answer }) => answer === undefined)) {
-    return "Choose an answer above to see the preview.";
+  if (!counts) {
+    const openCount = questions.filter(
+      ({ answer }) => answer === undefined,
+    ).length;
+    return `${formatCount(openCount, "question")} to answer. Nothing is saved yet.`;
   }
-  if (!counts) return "Match the missing columns to see the preview.";
   if (counts.added + counts.changed > 0) return null;
   return counts.refused > 0
     ? "Nothing can be imported. Correct the refused rows, then choose the file again."
@@ -24,8 +26,13 @@ export default function ReviewFooter({ subject: { kind, title }, review }) {
   if (preview.isError) {
     const { isFromServer, status } = preview.error;
     const isFileFault = isFromServer && status < 500;
-    return isFileFault ? null : (
-      <Button label="Try again" onPress={preview.refetch} />
+    if (!isFileFault) {
+      return <Button label="Try again" onPress={preview.refetch} />;
+    }
+    return (
+      review.hasChoices && (
+        <Button label="Choose again" onPress={review.clearChoices} />
+      )
     );
   }
   const obstacle = getObstacle(preview.data);

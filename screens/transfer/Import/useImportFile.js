@@ -15,17 +15,18 @@ const MIME_TYPES = [
 
 let pickedFileCount = 0;
 
-/** `file` is the latest picked `{id, name, bytes}`, or null. */
+/** `file` is the latest picked `{id, name, bytes}`, or null. `pickFile` resolves to whether one was picked. */
 export function useImportFile() {
   const { files } = useServices();
   const [file, setFile] = useState(null);
 
   async function pickFile() {
     const picked = await files.pickFile(MIME_TYPES);
-    if (!picked) return;
+    if (!picked) return false;
     assertImportSize(picked.size);
     const bytes = await picked.readBytes();
     setFile({ id: ++pickedFileCount, name: picked.name, bytes });
+    return true;
   }
 
   return { file, pickFile };

@@ -1,34 +1,49 @@
-import { keepPreviousData, useMutation } from "@tanstack/react-query";
+import {
+  mergeChoices,
+  NO_CHOICES,
+} from "@drumside/domain/transfer/mergeChoices.js";
+import {
+  keepPreviousData,
+  useMutation,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useLocales } from "expo-localization";
 import { useState } from "react";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
 import { useApi } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
+import { HISTORY_QUERY_KEY } from "./useUndoImport.js";
+
+// Another answer to these gives other headers, so no earlier choice holds.
+const HEADER_QUESTION_IDS = ["sheet", "encoding"];
 
 /** The preview of `file`, the user's choices about it, and the import itself. */
 export function useImportReview(kind, file, onImported) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const [{ languageTag }] = useLocales();
-  const [choices, setChoices] = useState({ mapping: [], answers: {} });
+  const [choices, setChoices] = useState(NO_CHOICES);
   const [skipsInvalid, setSkipsInvalid] = useState(false);
 
   const sendFile = (options) =>
-    api.importFile(kind, file.bytes, { ...choices, languageTag, ...options });
+    api.importFile(kind, file.bytes, {
+      ...choices,
+      fileName: file.name,
+      languageTag,
+      ...options,
+    });
 
   const preview = useServerQuery(
     ["importPreview", file.id, choices],
     () => sendFile({ isDryRun: true }),
-    {
-      placeholderData: keepPreviousData,
-      staleTime: Infinity,
-      gcTime: 0,
-    },
+    { placeholderData: keepPreviousData, staleTime: Infinity, gcTime: 0 },
   );
 
   const importing = useMutation({
     mutationFn: () => sendFile({ skipsInvalid }),
     networkMode: "always",
     onSuccess(report) {
+      queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
       if (report.status === "imported") return onImported(report);
       showToast("Your records changed meanwhile. Nothing was imported.");
       return preview.refetch();
@@ -36,36 +51,39 @@ export function useImportReview(kind, file, onImported) {
   });
 
   // Other choices refuse other rows, so skipping them needs consent again.
-  function changeChoices(nextChoices) {
-    setChoices(nextChoices);
+  function addChoices(added, isFresh = false) {
+    setChoices((current) =>
+      mergeChoices(isFresh ? NO_CHOICES : current, { ...NO_CHOICES, ...added }),
+    );
     setSkipsInvalid(false);
   }
 
-  function answerQuestion(id, value) {
-    const kept = id === "sheet" ? { mapping: [], answers: {} } : choices;
-    changeChoices({ ...kept, answers: { ...kept.answers, [id]: value } });
-  }
-
-  function mapColumn(header, field) {
-    const otherColumns = choices.mapping.filter(
-      (entry) => entry.header !== header && (!field || entry.field !== field),
+  // An answer shows at once, while the server reads the file again.
+  function addLocalAnswer(question) {
+    const { id, group, input } = question;
+    const isTouched = [id, input?.id, `${group}.all`].some(
+      (key) => key in choices.answers,
     );
-    const otherAnswers = Object.entries(choices.answers).filter(
-      ([id]) => !id.startsWith(`${field}.`),
-    );
-    changeChoices({
-      mapping: [...otherColumns, { header, field }],
-      answers: Object.fromEntries(otherAnswers),
-    });
+    return {
+      ...question,
+      answer: choices.answers[id] ?? question.answer,
+      isTouched,
+    };
   }
 
   return {
     preview,
     importing,
-    answers: choices.answers,
+    questions: preview.data?.questions.map(addLocalAnswer) ?? [],
     skipsInvalid,
     setSkipsInvalid,
-    answerQuestion,
-    mapColumn,
+    hasChoices: choices !== NO_CHOICES,
+    clearChoices: () => setChoices(NO_CHOICES),
+    answerQuestion: (id, value) =>
+      addChoices(
+        { answers: { [id]: value } },
+        HEADER_QUESTION_IDS.includes(id),
+      ),
+    mapColumn: (header, field) => addChoices({ mapping: [{ header, field }] }),
   };
 }

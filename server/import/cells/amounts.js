@@ -1,12 +1,6 @@
 import { Big } from "@drumside/domain/values/decimal.js";
 import { parseWithSeparator } from "@drumside/domain/values/typedNumber.js";
-import { isPercentFormat } from "numfmt";
-import {
-  createCellRefusal,
-  formatCell,
-  isPlaceholder,
-  quoteCell,
-} from "./cellText.js";
+import { createCellRefusal, isPlaceholder, quoteCell } from "./cellText.js";
 import { chooseReading, findProvenConventions } from "./conventions.js";
 
 const MAX_AMOUNT_LENGTH = 60;
@@ -18,19 +12,12 @@ const AMOUNT_PATTERN =
 
 const normalizeUnit = (text) => text.replace(/[\s.]/g, "");
 
-function splitNumberCell({ value, format }) {
-  const unit = formatCell({ value: 1, format })
-    .toLowerCase()
-    .replace(/e\+\d+|[\d\s.,'’]/g, "");
-  const amount = Big(value)
-    .times(isPercentFormat(format) ? 100 : 1)
-    .toFixed();
-  return { readings: { point: amount, comma: amount }, unit };
-}
-
 /** Returns a cell's `readings` by decimal separator, and the `unit` around them. */
 export function splitAmount(cell) {
-  if (typeof cell !== "string") return splitNumberCell(cell);
+  if (typeof cell !== "string") {
+    const { amount, unit } = cell;
+    return { readings: { point: amount, comma: amount }, unit };
+  }
   const match =
     cell.length <= MAX_AMOUNT_LENGTH &&
     cell.normalize("NFKC").toLowerCase().match(AMOUNT_PATTERN);
@@ -78,14 +65,17 @@ export function buildAmountParser(column, context, isPlausible = () => true) {
     const amount = chooseReading(readings, {
       listProven: () => listProven(cell),
       askConvention: () =>
-        context.questions.getAnswer({
-          id: `${column.field}.decimal`,
-          message: `How much is ${quoteCell(cell)} under “${column.header}”?`,
-          options: Object.entries(readings).map(([value, reading]) => ({
-            value,
-            label: describeReading(reading),
-          })),
-        }),
+        context.questions.askForFile(
+          "decimal",
+          `${column.field}.decimal`,
+          () => ({
+            message: `How much is ${quoteCell(cell)} under “${column.header}”?`,
+            options: Object.entries(readings).map(([value, reading]) => ({
+              value,
+              label: describeReading(reading),
+            })),
+          }),
+        ),
     });
     if (!amount) throw createCellRefusal(column, cell, "is not a number");
     return { amount, unit };

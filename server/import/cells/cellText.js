@@ -1,13 +1,8 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { Big } from "@drumside/domain/values/decimal.js";
-import { format as formatNumber } from "numfmt";
 
 const MAX_QUOTED_LENGTH = 60;
 
 const PLACEHOLDER = /^([-–—?]+|n\/?a|n\.a\.|none|null)$/i;
-
-// The first digit placeholder is a repeated zero, as in 00000 or "C-"0000.
-const ZERO_PADDED_FORMAT = /^[^#.0]*(00|0#)/;
 
 /** Unifies what differs between systems without a visible difference. */
 export function normalizeText(text) {
@@ -18,17 +13,8 @@ export function normalizeText(text) {
     .trim();
 }
 
-/** The text that a spreadsheet shows for a number cell. */
-export const formatCell = ({ value, format }) =>
-  formatNumber(format, value, { throws: false }).trim();
-
-export function getCellText(cell) {
-  if (typeof cell === "string") return cell;
-  // "General" would show a barcode as 4.00638E+12.
-  return ZERO_PADDED_FORMAT.test(cell.format)
-    ? formatCell(cell)
-    : Big(cell.value).toFixed();
-}
+/** A cell is a string, or the `{amount, unit}` of a number in a workbook. */
+export const getCellText = (cell) => cell.amount ?? cell;
 
 /** Whether a cell says that it has no number or date, as "n/a" does. */
 export const isPlaceholder = (cell) =>

@@ -1,5 +1,5 @@
+import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { normalizeSearchText } from "@drumside/domain/values/search.js";
-import { format as formatNumber } from "numfmt";
 import { z } from "zod";
 
 const MAX_DATE_LENGTH = 80;
@@ -25,7 +25,7 @@ const monthNumbersByName = new Map(
 
 /** The date of a spreadsheet's day number. */
 export const formatSerialDate = (serial) =>
-  formatNumber("yyyy-mm-dd", Math.floor(serial));
+  new Date(Date.UTC(1899, 11, 30) + serial * DAY_MS).toISOString().slice(0, 10);
 
 function buildDate(year, month, day) {
   const century = Number(year) < CENTURY_PIVOT ? "20" : "19";
@@ -75,4 +75,11 @@ export function getDateReadings(text) {
       z.regexes.date.test(date),
     ),
   );
+}
+
+/** The first day of a month that is written as "Aug 2026", "08/2026" or "2026-08". */
+export function findMonthStart(text) {
+  const isYearFirst = /^\d{4}\D+\d\d?$/.test(text);
+  if (!isYearFirst && !/\D\d{4}$/.test(text)) return undefined;
+  return getDateReadings(isYearFirst ? `${text}-1` : `1 ${text}`).dmy;
 }

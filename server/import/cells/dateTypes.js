@@ -8,11 +8,12 @@ import {
   quoteCell,
 } from "./cellText.js";
 import { chooseReading, findProvenConventions } from "./conventions.js";
-import { getDateReadings } from "./dateReadings.js";
+import { findMonthStart, getDateReadings } from "./dateReadings.js";
 
 const getReadings = (cell) => getDateReadings(getCellText(cell));
 
-export function createDateParser(column, { columns, questions }) {
+export function createDateParser(column, context) {
+  const { columns, questions } = context;
   const dateColumns = columns.filter(
     ({ createParser }) =>
       createParser === createDateParser ||
@@ -20,9 +21,14 @@ export function createDateParser(column, { columns, questions }) {
   );
   let provenOrders;
 
-  return function parseDate(cell) {
+  return function parseDate(cell, values) {
     if (isPlaceholder(cell)) return undefined;
     const readings = getReadings(cell);
+    const monthStart = !readings.dmy && findMonthStart(getCellText(cell));
+    if (monthStart && column.acceptsMonth) {
+      values.notice = `${column.label} names only a month, so its first day is assumed`;
+      return monthStart;
+    }
     const date = chooseReading(readings, {
       listProven: () =>
         (provenOrders ??= findProvenConventions(
@@ -31,14 +37,13 @@ export function createDateParser(column, { columns, questions }) {
           getReadings,
         )),
       askConvention: () =>
-        questions.getAnswer({
-          id: `${column.field}.order`,
+        questions.askForFile("dateOrder", `${column.field}.order`, () => ({
           message: `Which date is ${quoteCell(cell)} under “${column.header}”?`,
           options: Object.entries(readings).map(([value, reading]) => ({
             value,
             label: format(toLocalDate(reading), "d MMMM yyyy"),
           })),
-        }),
+        })),
     });
     if (!date) throw createCellRefusal(column, cell, "is not a date");
     return date;

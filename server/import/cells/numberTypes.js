@@ -24,9 +24,13 @@ function defineNumberType({ unitPattern, isPlausible, convert }) {
   });
 }
 
+export const COUNT_UNIT = /^(x|×|ea|each|(bag|pc|piece|unit|cup|defect)s?)$/;
+
+export const isWholeNumber = (amount) => Number.isInteger(Number(amount));
+
 export const createCountParser = defineNumberType({
-  unitPattern: /^(x|×|ea|each|(bag|pc|piece|unit|cup|defect)s?)$/,
-  isPlausible: (amount) => Number.isInteger(Number(amount)),
+  unitPattern: COUNT_UNIT,
+  isPlausible: isWholeNumber,
   convert: (amount) => amount,
 });
 

@@ -3,102 +3,137 @@ import {
   isLooseUnit,
   unitSchema,
 } from "@drumside/domain/products/units.js";
+import {
+  isAmbiguousNumber,
+  parseTypedNumber,
+} from "@drumside/domain/values/typedNumber.js";
+import { listOptions } from "../Questions.js";
 import { buildAmountParser, splitAmount } from "./amounts.js";
-import { createCellRefusal, getCellText, isPlaceholder } from "./cellText.js";
-import { normalizeKeyword } from "./textTypes.js";
+import {
+  createCellRefusal,
+  getCellText,
+  isPlaceholder,
+  quoteCell,
+} from "./cellText.js";
 import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
 
+/** The size of what is counted and not weighed, which is no coffee. */
+export const EACH = "each";
+
+const EACH_WORD = /^(each|ea|pcs?|pieces?|items?|units?)\.?$/i;
 const PACKAGING_WORDS =
-  /bags?|pack(et)?s?|pouch(es)?|tins?|box(es)?|bulk|per|[()]|[-/.](?!\d)/g;
-
+  /\b(bags?|pack(et)?s?|pouch(es)?|tins?|box(es)?|bulk|loose|per)\b|[()/]/gi;
 const STANDARD_PACKS = { bag1000g: "bag1kg", "bag0.25kg": "bag250g" };
-
-const SINGLE_PACK_PREFIX = /^1 ?[x×*] ?(?=\d)/;
-const PACK_COUNT = /\bof \d+$|^\d+[- ]?(pack|pk)s?$/;
-
-// Between the halves of "250g / 8.8oz" or "12 oz (340 g)".
-const CONVERSION_SEPARATOR = /(?<=\d ?[a-z]{1,9}\.?) ?[/(] ?(?=\d)/;
 const CONVERSION_TOLERANCE = 0.03;
 
-const createSizeRefusal = (column, cell) =>
-  createCellRefusal(
-    column,
-    cell,
-    "is not a size of one pack, such as 250 g, 12 oz or kg",
-  );
+const SIZE_IN_TEXT =
+  /(?<![\p{L}\d.,]|\d\/)(?:1 ?[x×*] ?)?(\d{0,6}[.,]?\d{1,6}) ?-?(kgs?|kilos?|kilograms?|g|gr|grams?|oz|ounces?|lbs?|pounds?)(?![\p{L}\d])/giu;
 
-const isConversion = (unit, otherUnit) =>
-  Boolean(unit && otherUnit) &&
+// Beside these words, a weight is not that of the coffee in one unit.
+const SEVERAL_PACKS =
+  /([2-9]|\d\d) ?([x×*]|-?(pack|pk|bag)s?\b)|[x×*] ?([2-9]|\d\d)$|\bof \d+/i;
+const NOT_A_PACK =
+  /\b(mugs?|cups?|tumblers?|bottles?|cans?|lattes?|candles?)\b/i;
+
+function buildPack(amount, measure) {
+  const pack = `bag${amount}${measure}`;
+  return unitSchema.safeParse(STANDARD_PACKS[pack] ?? pack).data;
+}
+
+/** Whether two units differ by no more than the rounding in "250g / 8.8oz". */
+export const isSameSize = (unit, otherUnit) =>
   getUnitKg(otherUnit)
     .div(getUnitKg(unit))
     .minus(1)
     .abs()
     .lt(CONVERSION_TOLERANCE);
 
-/**
- * Returns `(cell, row) => unit | undefined`, which reads "250 g", "12oz bag" or
- * "per kg". It refuses several packs or sizes, and gives undefined for "each".
- */
-export function createOptionalPackSizeParser(column, context) {
-  const parseAmount = buildAmountParser(column, context);
-  const headerUnit = findHeaderUnit(column.words);
-
-  function findUnit(text, cell, { sizeUnit = "" }) {
-    if (unitSchema.safeParse(text).success) return text;
-    const size = text.replace(PACKAGING_WORDS, "").trim();
-    if (!/\d/.test(size)) {
-      const weightUnit = findWeightUnit(size);
-      return isLooseUnit(weightUnit) ? weightUnit : undefined;
-    }
-    const isAmount = Object.keys(splitAmount(size).readings).length > 0;
-    if (!isAmount || PACK_COUNT.test(text)) {
-      throw createSizeRefusal(column, cell);
-    }
-    const { amount, unit } = parseAmount(size);
-    const measure = findWeightUnit(
-      unit || headerUnit || normalizeKeyword(sizeUnit),
-    );
-    const pack = measure && `bag${amount}${measure}`;
-    return unitSchema.safeParse(STANDARD_PACKS[pack] ?? pack).data;
+/** Splits "Kenya AA (250g)" into `{name, unit}`. Without exactly one size, `unit` is undefined. */
+export function splitSize(text) {
+  const [unit, ...otherUnits] = [...text.matchAll(SIZE_IN_TEXT)].map(
+    ([, number, measure]) =>
+      !isAmbiguousNumber(number) &&
+      buildPack(
+        parseTypedNumber(number, "."),
+        findWeightUnit(measure.toLowerCase()),
+      ),
+  );
+  if (!unit || !otherUnits.every((other) => other && isSameSize(unit, other))) {
+    return { name: text };
   }
-
-  return (cell, row) => {
-    const [unit, ...otherUnits] = getCellText(cell)
-      .normalize("NFKC")
-      .toLowerCase()
-      .replace(SINGLE_PACK_PREFIX, "")
-      .split(CONVERSION_SEPARATOR)
-      .map((text) => findUnit(text, cell, row));
-    if (otherUnits.every((other) => isConversion(unit, other))) return unit;
-    throw createSizeRefusal(column, cell);
-  };
+  if (
+    SEVERAL_PACKS.test(text.replace(/\b1 ?[x×*]/i, "")) ||
+    NOT_A_PACK.test(text)
+  ) {
+    return { name: text };
+  }
+  const name = text
+    .replace(SIZE_IN_TEXT, "")
+    .replace(/[([][\s/]*(bag)?\s*[)\]]/gi, "")
+    .replace(/( [-–/|]|,)(\s*[-–/|,])+/g, "$1")
+    .replace(/^[\s,/|–-]+|[\s,/|–-]+$/g, "")
+    .replace(/\s+/g, " ");
+  return { name, unit };
 }
 
-/** "250 g" or "per kg" needs no size beside it, and "Bulk" adds nothing to "kg". */
-const isWholeSize = (sizeUnit, cell) =>
-  /\p{N}|^per/iu.test(sizeUnit) ||
-  isPlaceholder(cell) ||
-  /^(bulk|loose)$/i.test(getCellText(cell));
-
-/** "1000 g" beside "kg" is loose coffee. With "5 kg", the price could be per pack or per kg. */
-function resolveLooseUnit(column, cell, unit, sizeUnit) {
-  const looseUnit = findWeightUnit(normalizeKeyword(sizeUnit));
-  if (!isLooseUnit(looseUnit)) return unit;
-  if (!splitAmount(cell).unit && !findHeaderUnit(column.words)) return unit;
-  if (isConversion(unit, looseUnit)) return looseUnit;
-  const problem = `differs from the row's unit, “${sizeUnit}”. Leave one of the two columns out`;
-  throw createCellRefusal(column, cell, problem);
+/** The unit that "250 g", "12oz bag", "per kg", "bag250g" or "each" spells, if any. */
+export function parseSizeText(text) {
+  const size = text.normalize("NFKC").toLowerCase();
+  if (unitSchema.safeParse(size).success) return size;
+  if (EACH_WORD.test(size)) return EACH;
+  const { name, unit } = splitSize(size);
+  const rest = name.replace(PACKAGING_WORDS, "").replace(/[\s.]/g, "");
+  if (unit) return rest === "" ? unit : undefined;
+  return isLooseUnit(findWeightUnit(rest)) ? findWeightUnit(rest) : undefined;
 }
 
-/** Reads a product's size together with its row's `sizeUnit`, if it has one. */
+const createSizeRefusal = (column, cell) =>
+  createCellRefusal(
+    column,
+    cell,
+    "is not a size of one pack, such as 250 g, 12 oz, kg or each",
+  );
+
+/** Reads a size, with the help of its header or its row's `sizeUnit`. "Bag" is no size. */
 export function createPackSizeParser(column, context) {
-  const parseSize = createOptionalPackSizeParser(column, context);
-  return (cell, row) => {
-    const { sizeUnit = "" } = row;
-    const unit =
-      (isWholeSize(sizeUnit, cell) && parseSize(sizeUnit, row)) ||
-      parseSize(cell, row);
+  const parseAmount = buildAmountParser(column, context);
+  const askMeasure = (cell) =>
+    context.questions.ask(`${column.field}.unit`, () => ({
+      message: `Which unit goes with ${quoteCell(cell)} under “${column.header}”?`,
+      options: listOptions({
+        g: "Grams",
+        kg: "Kilograms",
+        oz: "Ounces",
+        lb: "Pounds",
+      }),
+    })) ?? "g";
+
+  return (cell, { sizeUnit = "" }) => {
+    const text = getCellText(cell).normalize("NFKC");
+    const rowUnit = parseSizeText(sizeUnit);
+    if (!/\d/.test(text) || rowUnit?.startsWith("bag")) {
+      return rowUnit ?? (isPlaceholder(cell) ? undefined : parseSizeText(text));
+    }
+    const { readings, unit: cellUnit } = splitAmount(cell);
+    const measure = findWeightUnit(cellUnit);
+    if (Object.keys(readings).length > 0 && !cellUnit) {
+      if (rowUnit === EACH) return EACH;
+      const statedMeasure =
+        findHeaderUnit(column.words) ?? findWeightUnit(sizeUnit.toLowerCase());
+      const pack = buildPack(
+        parseAmount(cell).amount,
+        statedMeasure ?? askMeasure(cell),
+      );
+      if (pack) return pack;
+    }
+    const unit = measure
+      ? buildPack(parseAmount(cell).amount, measure)
+      : parseSizeText(text);
     if (!unit) throw createSizeRefusal(column, cell);
-    return resolveLooseUnit(column, cell, unit, sizeUnit);
+    if (!isLooseUnit(rowUnit)) return unit;
+    // With "5 kg" beside "kg", the price could be per pack or per kg.
+    if (isSameSize(unit, rowUnit)) return rowUnit;
+    const problem = `differs from the row's unit, “${sizeUnit}”. Leave one of the two columns out`;
+    throw createCellRefusal(column, cell, problem);
   };
 }

@@ -1,4 +1,9 @@
-import { createCellRefusal, getCellText, isPlaceholder } from "./cellText.js";
+import {
+  createCellRefusal,
+  getCellText,
+  isPlaceholder,
+  quoteCell,
+} from "./cellText.js";
 
 const SPREADSHEET_ERROR =
   /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!)$/;
@@ -36,10 +41,21 @@ export const createCodeParser = (column) => (cell) => {
 
 const skipPlaceholders = (createParser) => (column) => {
   const parseCell = createParser(column);
-  return (cell) => (isPlaceholder(cell) ? undefined : parseCell(cell));
+  return (cell, values) =>
+    isPlaceholder(cell) ? undefined : parseCell(cell, values);
 };
 
-export const createEmailParser = skipPlaceholders(createTextParser);
+export const createEmailParser = skipPlaceholders(
+  (column) => (cell, values) => {
+    const text = parseText(column, cell);
+    const addresses = text
+      .split(/[\s,;]+/)
+      .filter((part) => part.includes("@"));
+    if (addresses.length < 2) return text;
+    values.notice = "Of several e-mail addresses, only the first is kept";
+    return addresses[0];
+  },
+);
 
 export const createPhoneParser = skipPlaceholders(createCodeParser);
 
@@ -53,23 +69,37 @@ export const normalizeKeyword = (text) =>
     .toLowerCase()
     .replace(/[\s._-]/g, "");
 
-/** `choices` is a list of `[value, ...other spellings]`. */
+/**
+ * `choices` is a list of `[value, label, ...other spellings]`. Any other text is
+ * asked about once, and an answer about a text overrides its spelling.
+ */
 export function defineChoiceType(choices) {
   const valuesByKeyword = new Map(
     choices.flatMap((spellings) =>
       spellings.map((text) => [normalizeKeyword(String(text)), spellings[0]]),
     ),
   );
-  const problem = `must be one of: ${[...new Set(valuesByKeyword.values())].join(", ")}`;
-  return (column) => (cell) => {
-    if (isPlaceholder(cell)) return undefined;
-    const value = valuesByKeyword.get(normalizeKeyword(getCellText(cell)));
-    if (value === undefined) throw createCellRefusal(column, cell, problem);
-    return value;
-  };
+  const options = choices.map(([value, label]) => ({
+    value: `${value}`,
+    label,
+  }));
+  return (column, { questions }) =>
+    (cell) => {
+      if (isPlaceholder(cell)) return undefined;
+      const text = getCellText(cell);
+      const value = valuesByKeyword.get(normalizeKeyword(text));
+      const isAnswered = questions.findAnswer(`${column.field}:${text}`);
+      if (value !== undefined && !isAnswered) return value;
+      const answer = questions.askAboutValue(column.field, text, () => ({
+        message: `What does ${quoteCell(cell)} under “${column.header}” mean?`,
+        problem: `${column.label} ${quoteCell(cell)} is not known`,
+        options,
+      }));
+      return choices.find(([choice]) => `${choice}` === answer)[0];
+    };
 }
 
 export const createBooleanParser = defineChoiceType([
-  [true, "yes", "y", "1", "x", "✓", "✔"],
-  [false, "no", "n", "0"],
+  [true, "Yes", "y", "1", "x", "✓", "✔"],
+  [false, "No", "n", "0"],
 ]);

@@ -1,4 +1,5 @@
 import { Big } from "@drumside/domain/values/decimal.js";
+import { listOptions } from "../Questions.js";
 import { buildAmountParser, defineAmountType, splitAmount } from "./amounts.js";
 import { createCellRefusal, getCellText, quoteCell } from "./cellText.js";
 import { findHeaderUnit, findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
@@ -6,38 +7,28 @@ import { findHeaderUnit, findWeightUnit, KG_PER_UNIT } from "./weightUnits.js";
 export const BAGS_TIMES_WEIGHT =
   /^(\d{1,7}) ?(?:(?:bag|sack)s? ?)?(?:[x×*@]|of) ?(\d.*)$/i;
 
-/**
- * Returns `(cell, row) => unit` for cells of `column` that name none.
- * `getCellUnit(cell)` is the unit that a cell names, if any.
- */
-export function createBareUnitResolver(column, context, getCellUnit) {
+/** Returns `(cell, values) => unit` for cells of `column` that name none. */
+function createBareUnitResolver(column, { questions }) {
   const headerUnit = findHeaderUnit(column.words);
-  const hasPoundHeader = context.columns.some(
-    ({ words }) => findHeaderUnit(words) === "lb",
-  );
+  const columnId = `${column.field}.unit`;
   let namedUnits;
-  return function resolveBareUnit(cell, row) {
-    const statedUnit = headerUnit ?? row.weightUnit;
+  return function resolveBareUnit(cell, values) {
+    const statedUnit = headerUnit ?? values.weightUnit;
     if (statedUnit in KG_PER_UNIT) return statedUnit;
-    namedUnits ??= [...new Set(column.listCells().map(getCellUnit))].filter(
+    namedUnits ??= [...new Set(column.listCells().map(getNamedUnit))].filter(
       Boolean,
     );
-    if (namedUnits.length > 1) {
+    const isAnswered = ["unit", columnId].some((id) =>
+      questions.findAnswer(id),
+    );
+    if (namedUnits.length > 1 && !isAnswered) {
       const problem = `has no unit, and other rows use ${namedUnits.join(" and ")}`;
       throw createCellRefusal(column, cell, problem);
     }
-    const unitsInUse = [context.roastery.weightUnit, ...namedUnits];
-    if (!hasPoundHeader && unitsInUse.every((unit) => unit === "kg")) {
-      return "kg";
-    }
-    const answer = context.questions.getAnswer({
-      id: `${column.field}.unit`,
+    const answer = questions.askForFile("unit", columnId, () => ({
       message: `Which unit goes with ${quoteCell(cell)} under “${column.header}”?`,
-      options: [
-        { value: "kg", label: "Kilograms" },
-        { value: "lb", label: "Pounds" },
-      ],
-    });
+      options: listOptions({ kg: "Kilograms", lb: "Pounds" }),
+    }));
     return answer ?? "kg";
   };
 }
@@ -70,10 +61,10 @@ const removePackaging = (unit) => unit.replace(/(?<=.)(bag|sack)s?$/, "");
 const getNamedUnit = (cell) =>
   findWeightUnit(removePackaging(splitAmount(splitBags(cell).weightCell).unit));
 
-/** Gives unrounded kilograms, so that bags × bag weight is rounded only once. */
+/** Gives exact kilograms. */
 export const createWeightParser = defineAmountType((column, context) => {
   const parseAmount = buildAmountParser(column, context);
-  const resolveBareUnit = createBareUnitResolver(column, context, getNamedUnit);
+  const resolveBareUnit = createBareUnitResolver(column, context);
   return (cell, row) => {
     const { bagCount, weightCell } = splitBags(cell);
     const { amount, unit: unitText } = parseAmount(weightCell);

@@ -36,7 +36,7 @@ const PART_NAMES = {
     "state/province",
     "province code",
   ],
-  country: ["Country", "country code"],
+  country: ["Country", "country code", "country/region"],
 };
 
 const PART_TYPES = { postcode: createCodeParser, country: createCountryParser };
@@ -74,15 +74,15 @@ const HOUSE_NUMBER_FIELDS = {
   deliveryAddress: "deliveryHouseNumber",
 };
 
-const isStreetWithoutNumber = ({ words, sample }) =>
-  words.at(-1) === "street" && !/\b\d+[a-z]?\b/i.test(sample);
-
 /** "No." next to a bare street name is the house number, unless it is the first column. */
-export function refineHouseNumberField({ field, index, words }, matches) {
-  if (words.join() !== "number" || index === 0) return field;
-  const street = matches.find(
-    (other) =>
-      Math.abs(other.index - index) === 1 && isStreetWithoutNumber(other),
-  );
-  return HOUSE_NUMBER_FIELDS[street?.field] ?? field;
+export function matchHouseNumbers(columns) {
+  for (const { words, texts, matches, index } of columns) {
+    if (words.at(-1) !== "street" || /\b\d+[a-z]?\b/i.test(texts[0])) continue;
+    const field = HOUSE_NUMBER_FIELDS[Object.keys(matches)[0]];
+    const neighbour = [
+      columns[index + 1],
+      index > 1 && columns[index - 1],
+    ].find((column) => column?.words?.join() === "number");
+    if (field && neighbour) neighbour.matches = { [field]: { rank: 1 } };
+  }
 }

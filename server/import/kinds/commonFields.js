@@ -1,7 +1,10 @@
 import { createDateParser } from "../cells/dateTypes.js";
 import { createCurrencyParser } from "../cells/priceTypes.js";
-import { createLotParser } from "../cells/referenceTypes.js";
 import { createBooleanParser, createCodeParser } from "../cells/textTypes.js";
+
+/** The cells of a column that could hold a weight, a price or a quantity. */
+export const NUMBER_PATTERN =
+  /^(?!\p{L}+-)\D{0,5}\d[\d.,'’\s]*(e[-+]?\d+|\D{0,12}|\D{1,8}\d[\d.,]* ?\p{L}+)$/iu;
 
 export const CODE_FIELD = {
   label: "Code",
@@ -14,6 +17,7 @@ export const CODE_FIELD = {
 export const DATE_FIELD = {
   label: "Date",
   createParser: createDateParser,
+  cellPattern: /\d{4}|\d\W+\w+\W+\d/,
   isRequired: true,
   formatter: "formatCalendarDate",
 };
@@ -21,7 +25,8 @@ export const DATE_FIELD = {
 export const LOT_FIELD = {
   label: "Lot",
   headers: "lot code, lot number, lot, green lot, code",
-  createParser: createLotParser,
+  createParser: createCodeParser,
+  referenceKind: "lots",
   isRequired: true,
   isTitle: true,
 };

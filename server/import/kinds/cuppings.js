@@ -59,6 +59,7 @@ export const cuppingImport = {
       label: "Cupper",
       headers: "cupper name, cupped by, grader, q grader, evaluator",
       createParser: createTextParser,
+      cellPattern: /\p{L}/u,
       isRequired: true,
     },
     score: {

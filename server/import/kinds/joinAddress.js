@@ -1,3 +1,4 @@
+import { MAX_IMPORT_COLUMNS } from "@drumside/domain/transfer/importLimits.js";
 import { isPlaceholder } from "../cells/cellText.js";
 import {
   ADDRESS_FIELDS,
@@ -48,9 +49,14 @@ function chooseAddressFields({ deliveryAddress }, mappedFields) {
 
 /**
  * A Map of the texts of a row's delivery address, or else its main one, by part.
- * It keeps the order of `mappedFields`, which differs between countries.
+ * It keeps the order of the file, which differs between countries.
  */
-export function listAddressParts(values, mappedFields) {
+export function listAddressParts(values, { columns }) {
+  const mappedFields = [...columns.keys()].sort(
+    (left, right) =>
+      (columns.get(left).index ?? MAX_IMPORT_COLUMNS) -
+      (columns.get(right).index ?? MAX_IMPORT_COLUMNS),
+  );
   const fields = chooseAddressFields(values, mappedFields);
   return new Map(
     mappedFields

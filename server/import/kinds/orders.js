@@ -1,65 +1,53 @@
 import { createDateParser, createZonedDateParser } from "../cells/dateTypes.js";
 import {
-  createDiscountParser,
-  createOrderDiscountParser,
-} from "../cells/discountType.js";
-import {
   createEventParser,
-  createPaymentStatusParser,
+  createFulfillmentParser,
+  createPaymentParser,
+  createStatusParser,
+  createQuantityParser,
   createShippedParser,
-} from "../cells/eventTypes.js";
-import { createCountParser } from "../cells/numberTypes.js";
-import { createOptionalPackSizeParser } from "../cells/packSizeType.js";
-import { createPriceParser, createTaxParser } from "../cells/priceTypes.js";
-import { checkHeaderUnit } from "../cells/productUnitChecks.js";
+} from "../cells/orderTypes.js";
+import { createPackSizeParser } from "../cells/packSizeType.js";
 import {
-  createCustomerParser,
-  createProductParser,
-} from "../cells/referenceTypes.js";
+  createDiscountParser,
+  createMoneyParser,
+  createPriceParser,
+  createTaxParser,
+} from "../cells/priceTypes.js";
 import {
+  createBooleanParser,
   createCodeParser,
-  defineChoiceType,
   createTextParser,
 } from "../cells/textTypes.js";
 import { findWeightUnit } from "../cells/weightUnits.js";
-import { fillDoubtfulSteps } from "../orders/fillDoubtfulSteps.js";
+import { describeOrderTotal } from "../orders/describeOrder.js";
+import { hasGrossPrices } from "../orders/orderAmounts.js";
 import { planOrders } from "../orders/planOrders.js";
-import { CURRENCY_FIELD, DATE_FIELD } from "./commonFields.js";
+import { CURRENCY_FIELD, DATE_FIELD, NUMBER_PATTERN } from "./commonFields.js";
 
-const STATUS_CHOICES = [
-  ["draft", "quote"],
-  ["confirmed", "paid", "invoiced", "awaiting payment", "unpaid", "overdue"],
-  ["cancelled", "canceled", "void", "voided"],
-];
-
-const FULFILLMENT_CHOICES = [
-  ["unfulfilled", "open", "new", "pending"],
-  ["picking", "processing", "partially fulfilled"],
-  ["packed"],
-  ["shipped", "dispatched"],
-  ["delivered", "fulfilled", "complete", "completed", "done", "closed"],
-];
-
-// Under "Status", "partial" could also be a payment's state.
-const FULFILLMENT_ONLY_CHOICES = [
-  ["picking", "partial"],
-  ["cancelled", "canceled", "restocked"],
-];
-
-const TOTAL_FIELD = {
-  isWrongUnit: findWeightUnit,
-  createParser: createPriceParser,
-  isSummable: true,
+const defineRareField = (label, createParser, headers) => ({
+  label,
+  headers,
+  createParser,
   isRare: true,
-};
+});
+
+const defineSumField = (label, headers, createParser = createMoneyParser) => ({
+  ...defineRareField(label, createParser, headers),
+  isWrongUnit: findWeightUnit,
+  cellPattern: NUMBER_PATTERN,
+  isSummable: true,
+});
 
 export const orderImport = {
   fields: {
     number: {
       label: "Order number",
       headers: "order, invoice number, invoice, order id, reference",
+      cellPattern: /^\S*\d\S*$/,
       createParser: createCodeParser,
       isRequired: true,
+      derivation: "One order for each customer and day",
       isTitle: true,
     },
     date: {
@@ -70,129 +58,142 @@ export const orderImport = {
     customerId: {
       label: "Customer",
       headers:
-        "customer code, customer number, customer, customer name, client, company, contact name",
-      createParser: createCustomerParser,
+        "customer code, customer number, customer id, customer, customer name, client, company, business, contact name",
+      createParser: createCodeParser,
+      referenceKind: "customers",
       isRequired: true,
     },
-    packSize: {
-      label: "Pack size",
-      headers: "size, bag size, unit, uom",
-      createParser: createOptionalPackSizeParser,
-      isRare: true,
-    },
+    packSize: defineRareField(
+      "Pack size",
+      createPackSizeParser,
+      "size, bag size, unit, uom",
+    ),
     productId: {
       label: "Product",
       headers:
         "sku, product sku, product code, item code, line item sku, product, product name, item",
-      createParser: createProductParser,
+      createParser: createCodeParser,
+      referenceKind: "products",
       isRequired: true,
+      derivation: "The product's name",
+      derivedFrom: ["productName"],
     },
+    productName: defineRareField(
+      "Product name",
+      createTextParser,
+      "item name, product, item, description",
+    ),
+    variant: defineRareField("Variant", createTextParser),
     qty: {
       label: "Quantity",
       headers: "line item quantity, units",
-      createParser: checkHeaderUnit(createCountParser),
+      hints: /\b(qty|quantity)\b/,
+      cellPattern: NUMBER_PATTERN,
+      createParser: createQuantityParser,
       isSummable: true,
       isRequired: true,
     },
     unitPrice: {
       label: "Unit price",
       headers: "price, price each, line item price, unit amount, rate",
-      createParser: checkHeaderUnit(createPriceParser),
+      hints: /price/,
+      cellPattern: NUMBER_PATTERN,
+      createParser: createPriceParser,
       isRequired: true,
+      derivation: "Amount ÷ quantity, or else your own prices",
     },
-    discount: {
-      label: "Discount",
-      headers: "line discount, line item discount, discount rate, disc",
-      createParser: createDiscountParser,
-      isSummable: true,
-      isRare: true,
-    },
-    orderDiscount: {
-      label: "Order discount",
-      headers: "discount amount",
-      createParser: createOrderDiscountParser,
-      isRare: true,
-    },
-    lineTotal: {
-      ...TOTAL_FIELD,
-      label: "Line total",
-      headers: "line amount, net amount, amount",
-    },
-    total: {
-      ...TOTAL_FIELD,
-      label: "Total",
-      headers: "total price, total amount, order total, invoice total",
-    },
+    discount: defineSumField(
+      "Discount",
+      "line discount, line item discount, discount rate, disc",
+      createDiscountParser,
+    ),
+    orderDiscount: defineSumField("Order discount", "discount amount"),
+    discountAmount: defineSumField("Amount off the line"),
+    lineTotal: defineSumField("Line total", "line amount, net amount, amount"),
+    subtotal: defineSumField(
+      "Subtotal after discounts",
+      "subtotal after discounts",
+    ),
+    shipping: defineSumField(
+      "Shipping charge",
+      "shipping, shipping cost, delivery charge, freight",
+    ),
+    total: defineSumField(
+      "Total",
+      "total price, total amount, order total, invoice total",
+    ),
     tax: {
-      ...TOTAL_FIELD,
-      label: "Tax",
-      headers: "tax amount, vat amount, tax, vat, gst, tax rate, vat rate",
-      createParser: createTaxParser,
+      ...defineSumField(
+        "Tax",
+        "tax amount, vat amount, tax, vat, gst, tax rate, vat rate",
+        createTaxParser,
+      ),
+      isExpected: hasGrossPrices,
     },
+    refund: defineSumField("Refund", "refunded amount, refund amount"),
     currency: CURRENCY_FIELD,
     grind: { label: "Grind", createParser: createTextParser },
     status: {
       label: "Status",
       headers: "order status",
-      // Most spreadsheets keep both in one column.
-      createParser: defineChoiceType([
-        ...STATUS_CHOICES,
-        ...FULFILLMENT_CHOICES,
-      ]),
+      createParser: createStatusParser,
     },
-    fulfillment: {
-      label: "Fulfillment",
-      headers: "fulfilment, fulfillment status, fulfilment status",
-      createParser: defineChoiceType([
-        ...FULFILLMENT_CHOICES,
-        ...FULFILLMENT_ONLY_CHOICES,
-      ]),
-      isRare: true,
-    },
+    fulfillment: defineRareField(
+      "Fulfillment",
+      createFulfillmentParser,
+      "fulfilment, fulfillment status, fulfilment status",
+    ),
     shipped: {
-      label: "Shipped",
-      headers: "is shipped, dispatched, fulfilled, delivered",
+      ...defineRareField(
+        "Shipped",
+        createShippedParser,
+        "is shipped, dispatched, fulfilled, delivered",
+      ),
       isWrongUnit: findWeightUnit,
-      createParser: createShippedParser,
-      isRare: true,
     },
-    cancelled: {
-      label: "Cancelled",
-      headers: "canceled, is cancelled, is canceled",
-      createParser: createEventParser,
-      isRare: true,
-    },
-    paymentStatus: {
-      label: "Payment status",
-      headers: "financial status",
-      createParser: createPaymentStatusParser,
-      isRare: true,
-    },
+    cancelled: defineRareField(
+      "Cancelled",
+      createEventParser,
+      "canceled, is cancelled, is canceled",
+    ),
+    paymentStatus: defineRareField(
+      "Payment status",
+      createPaymentParser,
+      "financial status",
+    ),
+    isPaid: defineRareField("Is paid", createBooleanParser),
     dueDate: {
       label: "Due date",
       headers: "delivery date",
       createParser: createDateParser,
     },
-    shipDate: {
-      label: "Ship date",
-      headers:
-        "shipped at, shipped on, date shipped, shipped date, shipping date, dispatch date, fulfilled at",
-      createParser: createZonedDateParser,
-      isRare: true,
-    },
-    cancelDate: {
-      label: "Cancelled on",
-      headers: "cancelled at, canceled at, canceled on",
-      createParser: createZonedDateParser,
-      isRare: true,
-    },
+    shipDate: defineRareField(
+      "Ship date",
+      createZonedDateParser,
+      "shipped at, shipped on, date shipped, shipped date, shipping date, dispatch date, fulfilled at",
+    ),
+    cancelDate: defineRareField(
+      "Cancelled on",
+      createZonedDateParser,
+      "cancelled at, canceled at, canceled on",
+    ),
+    shipToName: defineRareField(
+      "Ship-to name",
+      createTextParser,
+      "shipping name",
+    ),
+    shipToAddress: defineRareField(
+      "Ship-to address",
+      createTextParser,
+      "shipping address",
+    ),
     note: {
       label: "Note",
       headers: "notes, comments",
       createParser: createTextParser,
     },
-    code: { label: "Label code", createParser: createCodeParser, isRare: true },
+    code: defineRareField("Label code", createCodeParser),
   },
-  completeRows: fillDoubtfulSteps,
   planRows: planOrders,
+  describeTotal: describeOrderTotal,
 };

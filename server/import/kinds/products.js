@@ -1,12 +1,18 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import {
   createProduct,
+  formatProductPrice,
+  getPlainProductLabel,
   updateProduct,
 } from "@drumside/domain/products/product.js";
-import { roundKg } from "@drumside/domain/values/decimal.js";
+import { toKg } from "@drumside/domain/values/decimal.js";
 import { createPercentageParser } from "../cells/numberTypes.js";
-import { createPackSizeParser } from "../cells/packSizeType.js";
-import { createPriceParser } from "../cells/priceTypes.js";
-import { checkHeaderUnit } from "../cells/productUnitChecks.js";
+import {
+  createPackSizeParser,
+  parseSizeText,
+  splitSize,
+} from "../cells/packSizeType.js";
+import { assertMeasure, createPriceParser } from "../cells/priceTypes.js";
 import {
   createBooleanParser,
   createCodeParser,
@@ -18,55 +24,134 @@ import {
   resolveCoffeeLinks,
   splitCoffeesFromPacks,
 } from "../plan/coffeeLinks.js";
+import { createIdentifier } from "../plan/createIdentifier.js";
 import { definePlanByKey } from "../plan/planByKey.js";
-import { ARCHIVED_FIELD, CODE_FIELD, CURRENCY_FIELD } from "./commonFields.js";
+import { getSizeFields, resolveSize } from "../plan/productSize.js";
+import {
+  ARCHIVED_FIELD,
+  CODE_FIELD,
+  CURRENCY_FIELD,
+  NUMBER_PATTERN,
+} from "./commonFields.js";
 
-const isUnitHeader = ({ words }) =>
-  words.includes("unit") || words.join("") === "uom";
+const ONLY_VARIANT = /^(default title|regular)$/i;
 
-/** Beside another column for the size, "Unit" holds the unit of that size. */
-function refineField(match, matches) {
-  const isSizeUnit =
-    match.field === "unit" &&
-    isUnitHeader(match) &&
-    matches.some((other) => other.field === "unit" && !isUnitHeader(other));
-  return isSizeUnit ? "sizeUnit" : match.field;
+/** The name that the shop's orders give the variant: "Night Owl - Beans / 250g". */
+function getName({ name, variant = "", attributes = "" }) {
+  const sizes = attributes.split("\n").filter((text) => splitSize(text).unit);
+  const parts = [...variant.split("\n"), ...sizes].filter(
+    (part) => part && !ONLY_VARIANT.test(part) && !name?.includes(` ${part}`),
+  );
+  return name && parts.length > 0 ? `${name} - ${parts.join(" / ")}` : name;
 }
+
+function completeValues(values, entry, { sources, questions }) {
+  const fullName = getName(values);
+  const size = values.unit ?? parseSizeText(values.sizeUnit ?? "");
+  if (entry) {
+    const { name, unit } = splitSize(size ? "" : (fullName ?? ""));
+    const isSizeInName = unit === entry.unit && fullName !== entry.name;
+    const sizeFields = size && getSizeFields(size);
+    // A stored product that is not coffee keeps its unit.
+    if (sizeFields?.isCoffee === false) {
+      return { ...values, name: fullName, unit: undefined, isCoffee: false };
+    }
+    return {
+      ...values,
+      name: (isSizeInName && name) || fullName,
+      ...sizeFields,
+    };
+  }
+  if (!fullName) throw new Refusal("missing_value", "Name is required");
+  if (!size && !sources.hasValues("unit") && !sources.isDerived("unit")) {
+    throw new Refusal("missing_value", "Pack size is required");
+  }
+  const givenSize = size ?? (values.isCoffee === false ? "each" : undefined);
+  const sized = resolveSize(fullName, givenSize, questions);
+  // Beside a size of its own, a name is kept as it is written.
+  return { ...values, ...sized, name: size ? fullName : sized.name };
+}
+
+/** A shop may give one SKU to several variants. The later ones then go by their names. */
+async function createResolver(plan, rows) {
+  const identifyRow = await createIdentifier(plan, rows, {
+    codeField: "sku",
+    getName,
+    completeValues,
+  });
+  const seenSkus = new Set();
+  return ({ values }) => {
+    const isShared =
+      plan.context.preset && values.sku && seenSkus.has(values.sku);
+    if (plan.context.preset) seenSkus.add(values.sku);
+    const notice =
+      "The variant shares its SKU with another, so it goes by its name";
+    return identifyRow({
+      values: isShared ? { ...values, sku: undefined, notice } : values,
+    });
+  };
+}
+
+function prepareValues(values, existingProduct, plan, source) {
+  assertMeasure(values.priceMeasure, values.unit ?? existingProduct?.unit);
+  return {
+    ...values,
+    ...resolveCoffeeLinks(source, values, plan),
+    drumLoadKg: values.drumLoadKg && toKg(values.drumLoadKg),
+  };
+}
+
+const describeProduct = (product, { format }) =>
+  `${getPlainProductLabel(product)} at ${formatProductPrice(product, format)}${product.isCoffee ? "" : ", not coffee"}`;
 
 export const productImport = {
   fields: {
     sku: {
       ...CODE_FIELD,
-      isGenerated: true,
+      isRequired: false,
       label: "SKU",
       headers:
         "product code, item code, code, variant sku, item number, article number, product id, id",
     },
     name: {
       label: "Name",
-      headers:
-        "product name, product, item name, item, title, coffee, description",
+      headers: "product name, product, item name, item, title, coffee",
+      vagueHeaders: "description",
+      hints: /\b(name|title)\b/,
+      cellPattern: /\p{L}/u,
       createParser: createTextParser,
       isRequired: true,
     },
+    variant: { label: "Variant", createParser: createTextParser, isRare: true },
+    attributes: {
+      label: "Attributes",
+      createParser: createTextParser,
+      isRare: true,
+    },
     sizeUnit: {
       label: "Size unit",
+      headers: "unit, uom, unit of measure",
       createParser: createTextParser,
       isRare: true,
     },
     unit: {
       label: "Pack size",
-      headers: "size, bag size, pack, package, unit of measure, uom, weight",
+      headers:
+        "size, bag size, pack, package, net weight, unit, uom, unit of measure",
+      hints: /\b(size|weight|grams)\b/,
+      cellPattern: /^(bag|per )?\W?\d|^(per )?(kg|lb|each|bulk|loose)/i,
       createParser: createPackSizeParser,
-      fallbackField: "sizeUnit",
       isRequired: true,
+      derivation: "The size in the name",
       formatter: "formatPackSize",
     },
     unitPrice: {
       label: "Unit price",
       headers:
-        "unit price | price | wholesale price, sales price, selling price, list price, variant price",
-      createParser: checkHeaderUnit(createPriceParser),
+        "price, wholesale price, sales price, selling price, list price, variant price",
+      hints: /price|wholesale|retail|rrp/,
+      cellPattern: NUMBER_PATTERN,
+      createParser: createPriceParser,
       isRequired: true,
       formatter: "formatMoney",
     },
@@ -103,17 +188,14 @@ export const productImport = {
     },
     isArchived: ARCHIVED_FIELD,
   },
-  refineField,
   planRows: definePlanByKey({
     keyName: "skuKey",
     create: createProduct,
     update: updateProduct,
     splitStages: splitCoffeesFromPacks,
     loadReferences: loadCoffeeLinks,
-    prepareValues: (values, existingProduct, plan, source) => ({
-      ...values,
-      ...resolveCoffeeLinks(source, values, plan),
-      drumLoadKg: values.drumLoadKg && roundKg(values.drumLoadKg),
-    }),
+    createResolver,
+    prepareValues,
+    describe: describeProduct,
   }),
 };

@@ -3,7 +3,7 @@ import { deriveOrderCode } from "@drumside/domain/orders/orderIdentity.js";
 import { buildLines } from "@drumside/domain/orders/orderLines.js";
 import { hasReachedStep } from "@drumside/domain/orders/orderState.js";
 import { getZonedNoon } from "@drumside/domain/values/dates.js";
-import { compactRecord } from "../plan/compactRecord.js";
+import { compactRecord } from "../plan/ImportPlan.js";
 
 function listEvents({ status, fulfillment }) {
   const hasStarted = fulfillment !== "unfulfilled";
@@ -37,10 +37,14 @@ function buildTimeline(input, { roastery, now }) {
   };
 }
 
-/** Returns `(records, input) => order`. The order has no allocations, so it moves no stock. */
+/** Returns `(lines, input) => order`, where each of `lines` has its `product`. It moves no stock. */
 export function createOrderBuilder(context) {
   const timelines = new Map();
-  return function buildOrder(records, input) {
+  return function buildOrder(lines, input) {
+    const records = {
+      get: (kind, id) =>
+        lines.find(({ productId }) => productId === id).product,
+    };
     const { date, shipDate, ...fields } = input;
     const timelineKey = [
       date,

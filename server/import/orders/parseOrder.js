@@ -1,29 +1,38 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { MAX_CODE_LENGTH } from "@drumside/domain/limits.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { hasReachedStep } from "@drumside/domain/orders/orderState.js";
+import { groupBy } from "@drumside/domain/values/collections.js";
 import {
   createDateSchema,
   createTextSchema,
 } from "@drumside/domain/values/schemas.js";
 import { assertRequiredValues } from "../plan/rowValues.js";
-import { assertNoOrderDiscount } from "./assertNoOrderDiscount.js";
-import { parseLine } from "./parseLine.js";
-import { resolveState } from "./resolveState.js";
+import { readEach } from "./createLineReader.js";
 
-const LINE_FIELDS = [
-  "packSize",
-  "productId",
-  "qty",
-  "unitPrice",
-  "discount",
-  "lineTotal",
-  "grind",
+const ORDER_FIELDS = [
+  ...[
+    "number",
+    "date",
+    "customerId",
+    "code",
+    "dueDate",
+    "shipToName",
+    "shipToAddress",
+  ],
+  ...[
+    "status",
+    "fulfillment",
+    "shipped",
+    "shipDate",
+    "cancelled",
+    "cancelDate",
+    "paymentStatus",
+    "isPaid",
+  ],
 ];
-
-// These belong to a line in some files, and to the order in others.
-const SUM_FIELDS = ["orderDiscount", "total", "tax"];
 
 const orderSchema = createOrder.input.extend({
   number: createTextSchema("Order number", MAX_CODE_LENGTH),
@@ -34,26 +43,56 @@ const orderSchema = createOrder.input.extend({
 
 const createRefusal = (message) => new Refusal("invalid_input", message);
 
-function splitFields(object) {
-  const parts = { line: {}, order: {} };
-  for (const [field, value] of Object.entries(object)) {
-    if (SUM_FIELDS.includes(field)) continue;
-    parts[LINE_FIELDS.includes(field) ? "line" : "order"][field] = value;
+/** Groups rows by order number, or by day and customer if the file has no numbers. */
+export function groupOrderRows(rows, { sources }) {
+  const hasNumbers = sources.hasValues("number");
+  const ownFields = ["date", "customerId"].filter(
+    (field) => !sources.columns.get(field)?.isConstant,
+  );
+  // Merged cells leave the order's own columns empty after its first line.
+  const isContinuation = ({ title, values }) =>
+    title === "" && ownFields.every((field) => !values[field]);
+  function getKey({ rowNumber, values: { number, date, customerId = "" } }) {
+    if (!hasNumbers) return `${date} ${normalizeCode(customerId)}`;
+    return number ? normalizeCode(number) : rowNumber;
   }
-  return parts;
+  let key;
+  const groups = groupBy(rows, (row) => {
+    if (key === undefined || !isContinuation(row)) key = getKey(row);
+    return key;
+  });
+  return [...groups.values()];
 }
 
-const contradictsStep = ({ shipped }, order) =>
-  shipped
-    ? !hasReachedStep(order, "shipped")
-    : shipped === false && order.fulfillment === "delivered";
+/** The values of an order's own fields. A Refusal names the row that causes it. */
+export function mergeOrderRows(rows, { fields, sources }) {
+  const merged = {};
+  readEach(rows, ({ values, error }) => {
+    if (error) throw new Refusal(error.code, error.message);
+    for (const field of ORDER_FIELDS) {
+      if (values[field] === undefined) continue;
+      merged[field] ??= values[field];
+      if (field !== "number" && merged[field] !== values[field]) {
+        throw createRefusal(
+          `${fields[field].label} differs from an earlier row of this order`,
+        );
+      }
+    }
+  });
+  const requiredFields = [
+    "date",
+    "customerId",
+    ...(sources.hasValues("number") ? ["number"] : []),
+  ];
+  assertRequiredValues(fields, merged, requiredFields);
+  if (typeof merged.shipped === "string") merged.shipDate ??= merged.shipped;
+  const notes = new Set(rows.flatMap(({ values }) => values.note ?? []));
+  return { ...merged, note: [...notes].join("\n") || undefined };
+}
 
-function finishOrder(fields, values, lines, today) {
-  assertRequiredValues(fields, values);
-  const order = {
-    ...parseInput(orderSchema, { ...values, lines }),
-    ...resolveState(values),
-  };
+/** Checks an order's merged `values`, `state` and `lines`, and returns its input. */
+export function parseOrder(values, state, lines, today) {
+  const order = { ...parseInput(orderSchema, { ...values, lines }), ...state };
   if (order.date > today) throw createRefusal("Date is in the future");
   if (!hasReachedStep(order, "shipped")) {
     // The ship date of an order that has not shipped is a planned one.
@@ -63,56 +102,8 @@ function finishOrder(fields, values, lines, today) {
       "Ship date is in the future. Give an order that has not shipped the status “open”",
     );
   }
-  if (order.status === "draft" && order.fulfillment !== "unfulfilled") {
-    throw createRefusal(`A draft cannot be ${order.fulfillment}`);
-  }
-  if (order.status === "confirmed" && contradictsStep(values, order)) {
-    throw createRefusal(
-      `Shipped contradicts the status, ${order.fulfillment}. Leave one of the two columns out`,
-    );
-  }
   if (order.status === "confirmed" && lines.length === 0) {
     throw createRefusal("An order needs at least one line");
   }
-  return order;
-}
-
-/**
- * Joins the rows of one order into its input. A Refusal that one row causes has
- * that row's number in `details.rowNumber`.
- */
-export function parseOrder(rows, context) {
-  const fields = splitFields(context.fields);
-  const values = {};
-  const lines = [];
-
-  function addRow(row) {
-    if (row.error) throw createRefusal(row.error);
-    const { order, line } = splitFields(row.values);
-    for (const [field, value] of Object.entries(order)) {
-      values[field] ??= value;
-      if (field !== "number" && values[field] !== value) {
-        const { label } = fields.order[field];
-        throw createRefusal(
-          `${label} differs from an earlier row of this order`,
-        );
-      }
-    }
-    if (Object.keys(line).length > 0) {
-      lines.push(parseLine(fields.line, row.values));
-    }
-  }
-
-  for (const row of rows) {
-    try {
-      addRow(row);
-    } catch (error) {
-      if (error instanceof Refusal) error.details.rowNumber = row.rowNumber;
-      throw error;
-    }
-  }
-  if (typeof values.shipped === "string") values.shipDate ??= values.shipped;
-  const order = finishOrder(fields.order, values, lines, context.format.today);
-  if (order.status !== "cancelled") assertNoOrderDiscount(rows, lines);
   return order;
 }

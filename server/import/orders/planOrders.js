@@ -1,165 +1,213 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
+import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
-import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { Big } from "@drumside/domain/values/decimal.js";
+import { References } from "../plan/References.js";
+import { createLineReader, readEach } from "./createLineReader.js";
 import { createOrderBuilder } from "./createOrderBuilder.js";
-import { groupOrderRows } from "./groupOrderRows.js";
-import {
-  deriveImportedOrderId,
-  OrderNumbering,
-  RENAMED_SUFFIX,
-} from "./OrderNumbering.js";
-import { parseOrder } from "./parseOrder.js";
-
-function loadReferences(source, inputs) {
-  const numbers = inputs.flatMap(({ number }) => [
-    number,
-    number + RENAMED_SUFFIX,
-  ]);
-  const codes = inputs.flatMap(({ code }) => code ?? []);
-  const lines = inputs.flatMap((input) => input.lines);
-  return Promise.all([
-    source.load(
-      "orders",
-      inputs.map(({ id }) => id),
-    ),
-    source.loadBy("orders", "numberKey", numbers.map(normalizeCode)),
-    source.loadBy("orders", "codeKey", codes.map(normalizeCode)),
-    source.load(
-      "customers",
-      inputs.map(({ customerId }) => customerId),
-    ),
-    source.load(
-      "products",
-      lines.map(({ productId }) => productId),
-    ),
-  ]);
-}
-
-const findOrderBy = (source, field, value) =>
-  source.findBy("orders", `${field}Key`, normalizeCode(value))[0];
+import { createStateReader } from "./createStateReader.js";
+import { describeOrder } from "./describeOrder.js";
+import { deriveImportedOrderId, OrderNumbering } from "./OrderNumbering.js";
+import { groupOrderRows, mergeOrderRows, parseOrder } from "./parseOrder.js";
 
 const serializeLines = ({ lines }) =>
   lines
-    .map(({ productId, qty, unitPrice }) => `${productId} ${qty} ${unitPrice}`)
+    .map(({ productId, qty }) => `${productId} ${qty}`)
     .sort()
     .join();
 
-function hasOtherDetails(order, input) {
-  const isFieldChanged = (field) =>
-    input[field] && input[field] !== order[field];
-  const isGrindNew = ({ grind }) =>
-    grind && order.lines.every((line) => line.grind !== grind);
-  return (
-    ["status", "fulfillment", "dueDate", "note"].some(isFieldChanged) ||
-    input.lines.some(isGrindNew)
+/** 1.0.0 took a discount off the unit price, which can differ by half a cent a unit. */
+function hasSameAmount(stored, order) {
+  const unitCount = order.lines.reduce((count, { qty }) => count + qty, 0);
+  const tolerance = order.total === order.netTotal ? 0 : unitCount / 200;
+  return Big(stored.netTotal).minus(order.netTotal).abs().lte(tolerance);
+}
+
+function assertSameOrder(stored, order, plan) {
+  const { sources, roastery } = plan.context;
+  const hasPrices = ["unitPrice", "lineTotal"].some((field) =>
+    sources.hasValues(field),
   );
-}
-
-function describeOrder(source, order, { format }) {
-  return [
-    source.get("customers", order.customerId).name,
-    format.formatTimestampDate(order.createdAt),
-    formatCount(order.lines.length, "line"),
-    format.formatMoney(order.total),
-    order.status === "confirmed" ? order.fulfillment : order.status,
-  ].join(" · ");
-}
-
-/** Returns `planOrder(source, row, input)`, which throws a Refusal for a bad order. */
-function createOrderPlanner(plan, numbering) {
-  const { context } = plan;
-  const buildOrder = createOrderBuilder(context);
-  const plannedKeys = { number: new Set(), code: new Set() };
-
-  const hasSameCustomerAndDate = (order, input) =>
-    order.customerId === input.customerId &&
-    getZonedDate(order.createdAt, context.roastery) === input.date;
-
-  /** An order that merely shares its number with one issued here is another order. */
-  function findStoredOrder(source, input) {
-    const namesake = findOrderBy(source, "number", input.number);
-    if (namesake && hasSameCustomerAndDate(namesake, input)) return namesake;
-    return source.get("orders", input.id);
+  const [storedDate, date] = [stored, order].map(({ createdAt }) =>
+    getZonedDate(createdAt, roastery),
+  );
+  if (
+    stored.customerId !== order.customerId ||
+    storedDate !== date ||
+    serializeLines(stored) !== serializeLines(order) ||
+    (hasPrices && !hasSameAmount(stored, order))
+  ) {
+    const message = `${stored.number} already exists with another date, customer or lines. An import does not change it`;
+    throw new Refusal("order_exists", message);
   }
-
-  function claimUniqueValue(source, field, value) {
-    const key = normalizeCode(value);
-    if (plannedKeys[field].has(key) || findOrderBy(source, field, value)) {
-      throw new Refusal(
-        "duplicate_code",
-        `Another order already has the ${field} ${value}`,
-      );
-    }
-    plannedKeys[field].add(key);
-  }
-
-  function chooseNumber(source, number) {
-    if (
-      !numbering.isReserved(number) &&
-      !findOrderBy(source, "number", number)
-    ) {
-      return number;
-    }
+  const isFieldChanged = (field) =>
+    order[field] && order[field] !== stored[field];
+  const isGrindNew = ({ grind }) =>
+    grind && stored.lines.every((line) => line.grind !== grind);
+  if (
+    ["status", "fulfillment", "dueDate", "note"].some(isFieldChanged) ||
+    order.lines.some(isGrindNew)
+  ) {
     plan.addNotice(
-      `Drumside issues this number itself, so it gets “${RENAMED_SUFFIX}” added`,
+      "An existing order keeps its status, due date, grind and note. Change them under Orders",
     );
-    return number + RENAMED_SUFFIX;
   }
-
-  return function planOrder(source, row, input) {
-    const stored = findStoredOrder(source, input);
-    if (stored) {
-      if (
-        !hasSameCustomerAndDate(stored, input) ||
-        serializeLines(stored) !== serializeLines(input)
-      ) {
-        throw new Refusal(
-          "order_exists",
-          `${stored.number} already exists with another date, customer or lines. An import never changes an order`,
-        );
-      }
-      if (hasOtherDetails(stored, input)) {
-        plan.addNotice(
-          "An existing order keeps its status, due date, grind and note. Change them under Orders",
-        );
-      }
-      return plan.addOutcome("unchanged", row);
-    }
-
-    const number = chooseNumber(source, input.number);
-    claimUniqueValue(source, "number", number);
-    if (input.code) claimUniqueValue(source, "code", input.code);
-    const order = buildOrder(source, { ...input, number });
-    numbering.skipPast(number);
-    plan.records.push(order);
-    return plan.addOutcome("added", { ...row, title: number }, () =>
-      describeOrder(source, order, context),
-    );
-  };
 }
 
 /** Plans whole orders: one bad line refuses its order, and the counts are of orders. */
 export async function planOrders(plan, rows) {
   const { context } = plan;
-  const planOrder = createOrderPlanner(plan, await OrderNumbering.load(plan));
-  const groups = [...groupOrderRows(rows).values()];
+  const { roastery, preset, format } = context;
+  const numbering = await OrderNumbering.load(plan);
+  const customers = await References.load(
+    plan,
+    "customerId",
+    rows.map(({ values }) => values.customerId),
+  );
+  const { products, readLines } = await createLineReader(plan, rows);
+  const readState = createStateReader(context, rows);
+  const buildOrder = createOrderBuilder(context);
+  const cancellations = [];
 
-  for (const chunk of context.iterateChunks(groups, "checking")) {
-    const parsedOrders = chunk.flatMap((group) => {
+  /** Without a number, the customer and the day identify an order. */
+  function identifyOrder(group) {
+    const values = mergeOrderRows(group, context);
+    if (values.number) {
+      const key = preset?.isShop
+        ? `${preset.name}:${values.number}`
+        : values.number;
+      return { values, id: deriveImportedOrderId(roastery.id, key) };
+    }
+    const { id, code } = customers.resolve(values.customerId);
+    const number = `${code.slice(0, 40)}-${values.date.replaceAll("-", "").slice(2)}`;
+    return {
+      values: { ...values, number },
+      id: deriveImportedOrderId(roastery.id, `${id}:${values.date}`),
+    };
+  }
+
+  /** An order that merely shares its number with one issued here is another order. */
+  function findStoredOrder(source, { id, values }) {
+    const [namesake] = source.findBy(
+      "orders",
+      "numberKey",
+      normalizeCode(values.number),
+    );
+    const isSame =
+      namesake &&
+      getZonedDate(namesake.createdAt, roastery) === values.date &&
+      (preset?.isShop ||
+        namesake.customerId === customers.resolve(values.customerId).id);
+    return isSame ? namesake : source.get("orders", id);
+  }
+
+  function readOrder({ group, id, values }, state) {
+    let customer = {};
+    const [, lines] = readEach(
+      [
+        () => (customer = customers.resolve(values.customerId)),
+        () => readLines(group, customer, state.status === "cancelled"),
+      ],
+      (read) => read(),
+    );
+    const input = parseOrder(
+      { ...values, id, customerId: customer.id },
+      state,
+      lines,
+      format.today,
+    );
+    return { customer, lines, input };
+  }
+
+  function saveOrder(row, { customer, lines }, order, outcome) {
+    customers.markUsed(customer);
+    for (const { product, unitPrice } of lines) {
+      products.markUsed(product, unitPrice);
+    }
+    plan.putRecord("orders", order, outcome === "added");
+    plan.addOutcome(outcome, { ...row, title: order.number }, () =>
+      describeOrder(order, customer, lines, context),
+    );
+  }
+
+  /** A shop's later file cancels an order, or replaces its untouched draft once that is paid. */
+  function planShopUpdate(item, state, stored) {
+    const { row } = item;
+    const { id, number, code, status, version } = stored;
+    if (state.status === "cancelled" && status !== "cancelled") {
+      const previous = { id };
+      const describe = () => "Cancelled in the shop";
+      return cancellations.push({
+        row,
+        command: cancelOrder,
+        input: { id },
+        previous,
+        describe,
+      });
+    }
+    if (state.status !== "confirmed" || status !== "draft") {
+      return plan.addOutcome("unchanged", row);
+    }
+    if (version > 1) {
+      plan.addNotice(
+        "The order is paid now, but its draft was edited here. Confirm it under Orders",
+      );
+      return plan.addOutcome("unchanged", row);
+    }
+    const read = readOrder({ ...item, id }, state);
+    const order = buildOrder(read.lines, { ...read.input, number, code });
+    plan.journal.previous.push({ id });
+    return saveOrder(
+      row,
+      read,
+      { ...order, version: 2, editedVersion: 2, linesVersion: 2 },
+      "changed",
+    );
+  }
+
+  function planOrder(source, item) {
+    const state = readState(item.values);
+    const stored = findStoredOrder(source, item);
+    if (stored && preset?.isShop) return planShopUpdate(item, state, stored);
+    const read = readOrder(item, state);
+    const order = buildOrder(read.lines, read.input);
+    if (stored) {
+      assertSameOrder(stored, order, plan);
+      return plan.addOutcome("unchanged", item.row);
+    }
+    order.number = numbering.claimNumber(source, read.input);
+    return saveOrder(item.row, read, order, "added");
+  }
+
+  for (const chunk of context.iterateChunks(
+    groupOrderRows(rows, context),
+    "checking",
+  )) {
+    const items = chunk.flatMap((group) => {
       const row = { rowNumber: group[0].rowNumber, title: group[0].title };
-      const input = plan.checkRow(row, () => parseOrder(group, context));
-      if (!input) return [];
-      const id = deriveImportedOrderId(context.roastery.id, input.number);
-      return { row, input: { ...input, id } };
+      return (
+        plan.checkRow(row, () => ({ row, group, ...identifyOrder(group) })) ??
+        []
+      );
     });
     const source = plan.createSource();
-    await loadReferences(
-      source,
-      parsedOrders.map(({ input }) => input),
-    );
-    for (const { row, input } of parsedOrders) {
-      plan.checkRow(row, () => planOrder(source, row, input));
+    await Promise.all([
+      source.load(
+        "orders",
+        items.map(({ id }) => id),
+      ),
+      numbering.loadNamesakes(
+        source,
+        items.map(({ values }) => values),
+      ),
+    ]);
+    for (const item of items) {
+      plan.checkRow(item.row, () => planOrder(source, item));
     }
   }
+  // One source for all, because cancelled orders may return stock to the same batches.
+  await plan.runChanges(plan.createSource(), cancellations);
+  await customers.createUsedRecords();
+  await products.createUsedRecords();
 }

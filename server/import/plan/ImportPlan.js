@@ -1,20 +1,30 @@
+import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { createRecordSource } from "../../records/createRecordSource.js";
 import { truncateText } from "../cells/cellText.js";
-import { compactRecord } from "./compactRecord.js";
+import { SKIPPED_CODE } from "../Questions.js";
 
 const MAX_LISTED_ROWS = 1000;
 
-const OUTCOMES = ["added", "changed", "unchanged", "refused"];
+const OUTCOMES = ["added", "changed", "unchanged", "skipped", "refused"];
 
 const mapOutcomes = (getValue) =>
   Object.fromEntries(OUTCOMES.map((outcome) => [outcome, getValue(outcome)]));
 
+/**
+ * A copy that takes less memory. V8 gives an object that was built by spreading
+ * its own hidden class, while parsed objects share one.
+ */
+export const compactRecord = (record) => JSON.parse(JSON.stringify(record));
+
 /** What an import would write, and the outcome of each row. It writes nothing. */
 export class ImportPlan {
-  records = [];
   counts = mapOutcomes(() => 0);
+  /** For an undo: `added` ids by kind, and the `previous` fields of changed records. */
+  journal = { added: {}, previous: [] };
+  #records = {};
+  #removed = {};
   #entries = mapOutcomes(() => []);
   #noticeCounts = new Map();
 
@@ -30,6 +40,27 @@ export class ImportPlan {
     return createRecordSource(this.context.database, this.context.roastery.id);
   }
 
+  listRecords(kind) {
+    return [...(this.#records[kind]?.values() ?? [])];
+  }
+
+  putRecord(kind, record, isNew) {
+    (this.#records[kind] ??= new Map()).set(record.id, record);
+    if (isNew) (this.journal.added[kind] ??= []).push(record.id);
+  }
+
+  hasWrites() {
+    return Object.keys(this.#records).length > 0;
+  }
+
+  /** Hands over the writes and forgets them, which lowers peak memory. */
+  takeDelta() {
+    const kinds = Object.keys(this.#records);
+    const entries = kinds.map((kind) => [kind, this.listRecords(kind)]);
+    this.#records = {};
+    return { records: Object.fromEntries(entries), removed: this.#removed };
+  }
+
   /** `describe()` gives the row's detail, and runs only if the row is listed. */
   addOutcome(outcome, { rowNumber, title }, describe) {
     const { maxListedRefusals = MAX_LISTED_ROWS } = this.context;
@@ -43,69 +74,102 @@ export class ImportPlan {
     });
   }
 
-  /** Counts a row that `message` applies to. */
-  addNotice(message) {
-    this.#noticeCounts.set(message, (this.#noticeCounts.get(message) ?? 0) + 1);
+  /** Counts a row that `message` applies to. With a null `rowCount` it is about the file. */
+  addNotice(message, rowCount = 1) {
+    this.#noticeCounts.set(
+      message,
+      rowCount && (this.#noticeCounts.get(message) ?? 0) + rowCount,
+    );
   }
 
-  /** Returns `check()`, or undefined if it throws a Refusal, which refuses `row`. */
+  /** Returns `check()`, or undefined if it throws a Refusal, which rejects `row`. */
   checkRow(row, check) {
-    if (row.error) return this.addOutcome("refused", row, () => row.error);
     try {
-      return check();
+      return row.error ? this.#rejectRow(row, row.error) : check();
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      const { rowNumber = row.rowNumber } = error.details;
-      return this.addOutcome(
-        "refused",
-        { ...row, rowNumber },
-        () => error.message,
-      );
+      return this.#rejectRow(row, error);
     }
   }
 
+  #rejectRow(row, { code, message, details }) {
+    const rowNumber = details?.rowNumber ?? row.rowNumber;
+    const outcome = code === SKIPPED_CODE ? "skipped" : "refused";
+    this.lacksValues ||= code === "missing_value";
+    this.addOutcome(outcome, { ...row, rowNumber }, () => message);
+  }
+
   /**
-   * Runs `{row, command, input, describe}` changes on `source`, in memory. A row
+   * Runs `{row, command, input, describe, previous}` changes on `source`, in memory.
+   * One without a `row` has no outcome, and its Refusal refuses the file. A row
    * is unchanged if `matchStored(record)` is true for its result.
    */
   async runChanges(source, changes, matchStored = () => false) {
-    const { kind, roastery, actor, now } = this.context;
+    const { roastery, actor, now } = this.context;
     await Promise.all([
       source.load("roasteries", [roastery.id]),
-      ...changes.map(({ command, input }) => command.read(source, input)),
+      ...changes.map(({ command, input }) =>
+        command.read(source, input, { earliestAt: now, roastery }),
+      ),
     ]);
+    const { seq, numbers } = this;
     const commit = new Commit({
       records: source,
       roasteryId: roastery.id,
       actor,
-      seq: this.seq,
-      numbers: this.numbers,
-      now,
+      seq,
+      numbers,
     });
-    for (const { row, command, input, describe } of changes) {
-      this.checkRow(row, () => {
-        const { records } = commit.applyCommand(command, { input, at: now });
-        const [record] = records[kind];
-        if (matchStored(record)) return this.addOutcome("unchanged", row);
-        this.records.push(compactRecord(record));
-        this.addOutcome(
-          command.op === "create" ? "added" : "changed",
-          row,
-          describe,
-        );
-      });
+    for (const change of changes) {
+      try {
+        const { command, input } = change;
+        const options = { input, clientId: randomUUID(), now };
+        // The reads of a new record are loaded, and it has no earlier edit to follow.
+        const delta =
+          command.op === "create" && !command.getLatestTime
+            ? commit.applyCommand(command, { ...options, at: now })
+            : await commit.runCommand(command, options);
+        this.#addChange(change, delta, matchStored);
+      } catch (error) {
+        if (!(error instanceof Refusal) || !change.row) throw error;
+        this.#rejectRow(change.row, error);
+      }
     }
     this.numbers = commit.numbers;
   }
 
-  hasAcceptedRows() {
-    const { added, changed, unchanged } = this.counts;
-    return added + changed + unchanged > 0;
+  #addChange(
+    { row, command, describe, previous },
+    { records, removed = {} },
+    matchStored,
+  ) {
+    const [subject] = records[command.entity];
+    if (matchStored(subject)) return this.addOutcome("unchanged", row);
+    const isNew = command.op === "create";
+    if (previous) this.journal.previous.push(previous);
+    for (const [kind, ids] of Object.entries(removed)) {
+      for (const id of ids) this.#records[kind]?.delete(id);
+      (this.#removed[kind] ??= []).push(...ids);
+    }
+    for (const [kind, list] of Object.entries(records)) {
+      for (const record of list) {
+        this.putRecord(
+          kind,
+          compactRecord(record),
+          isNew && record === subject,
+        );
+      }
+    }
+    return (
+      row &&
+      this.addOutcome(isNew ? "added" : "changed", row, () => describe(subject))
+    );
   }
 
   getSummary() {
     return {
       counts: this.counts,
+      total: this.total,
       rows: mapOutcomes((outcome) =>
         this.#entries[outcome].sort(
           (left, right) => left.rowNumber - right.rowNumber,

@@ -31,9 +31,9 @@ export async function loadCoffeeLinks(source, rows, plan) {
     ),
   ]);
   if (skuKeys.size === 0) return;
-  const products = plan.records.filter(({ sku }) =>
-    skuKeys.has(normalizeCode(sku)),
-  );
+  const products = plan
+    .listRecords("products")
+    .filter(({ sku }) => skuKeys.has(normalizeCode(sku)));
   source.applyDelta({ records: { products } });
 }
 

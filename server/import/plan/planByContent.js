@@ -1,7 +1,13 @@
 import { hash } from "node:crypto";
+import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { readRecords } from "../../records/readRecordPages.js";
-import { planCreate } from "./planCreate.js";
-import { toComparable } from "./rowValues.js";
+import { assignIds } from "./deriveRecordIds.js";
+import { References } from "./References.js";
+import {
+  assertRequiredValues,
+  describeValues,
+  toComparable,
+} from "./rowValues.js";
 
 function hashFields(record, fieldNames) {
   const values = fieldNames.map((field) => toComparable(record[field]));
@@ -13,9 +19,11 @@ function hashFields(record, fieldNames) {
  * columns. Each stored record matches once, so two equal rows are two records.
  */
 async function createStoredMatcher(plan, similarityFields, similarNotice) {
-  const { database, roastery, kind, mappedFields } = plan.context;
+  const { database, roastery, kind, sources } = plan.context;
   // Archiving a record must not make the next import add it again.
-  const comparedFields = mappedFields.filter((field) => field !== "isArchived");
+  const comparedFields = [...sources.columns.keys()].filter(
+    (field) => field !== "isArchived",
+  );
   const countsByHash = new Map();
   const similarityHashes = new Set();
   for await (const record of readRecords(database, roastery.id, kind)) {
@@ -52,12 +60,28 @@ export function definePlanByContent({
       similarityFields,
       similarNotice,
     );
+    const lotCodes = rows.map(({ values }) => values.lotId);
+    const lots = await References.load(plan, "lotId", lotCodes);
+    const countsByKey = new Map();
+
+    function planRow(row) {
+      assertRequiredValues(context.fields, row.values);
+      const lotId = lots.resolve(row.values.lotId).id;
+      const input = parseInput(create.input, { ...row.values, lotId });
+      const key = hashFields(input, Object.keys(context.fields));
+      countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+      const naturalKey = `${key}:${countsByKey.get(key)}`;
+      const describe = (record) => describeValues(record, context);
+      return { row, command: create, input, naturalKey, describe };
+    }
+
     for (const chunk of context.iterateChunks(rows, "checking")) {
+      const source = plan.createSource();
       const changes = chunk.flatMap(
-        (row) =>
-          plan.checkRow(row, () => planCreate(context, create, row)) ?? [],
+        (row) => plan.checkRow(row, () => planRow(row)) ?? [],
       );
-      await plan.runChanges(plan.createSource(), changes, matchStored);
+      await assignIds(plan, source, changes);
+      await plan.runChanges(source, changes, matchStored);
     }
   };
 }

@@ -3,11 +3,15 @@ import { normalizeText, truncateText } from "../cells/cellText.js";
 
 const MAX_DESCRIBED_FIELDS = 8;
 
-/** Throws unless `values` has every required one of `fields`. */
-export function assertRequiredValues(fields, values) {
-  for (const [field, { label, isRequired }] of Object.entries(fields)) {
-    if (isRequired && values[field] === undefined) {
-      throw new Refusal("invalid_input", `${label} is required`);
+/** Throws unless `values` has each of the required `fieldNames`. */
+export function assertRequiredValues(
+  fields,
+  values,
+  fieldNames = Object.keys(fields),
+) {
+  for (const field of fieldNames) {
+    if (fields[field].isRequired && values[field] === undefined) {
+      throw new Refusal("missing_value", `${fields[field].label} is required`);
     }
   }
 }
@@ -26,12 +30,14 @@ function formatValue({ fields, format }, field, value) {
 }
 
 /** Shows how a new record's cells were read: "Origin: Kenya · Stock: 60 kg". */
-export function describeValues(context, input) {
+export function describeValues(input, context) {
   const { fields } = context;
   return Object.keys(fields)
     .filter(
       (field) =>
-        field in input && !fields[field].isTitle && !field.endsWith("Id"),
+        ![undefined, null, false].includes(input[field]) &&
+        !fields[field].isTitle &&
+        !field.endsWith("Id"),
     )
     .slice(0, MAX_DESCRIBED_FIELDS)
     .map(
@@ -41,8 +47,9 @@ export function describeValues(context, input) {
     .join(" · ");
 }
 
+/** `changes` is a list of `[field, value]`. */
 export function describeChanges(context, record, changes) {
-  return Object.entries(changes)
+  return changes
     .map(([field, value]) => {
       const before = formatValue(context, field, record[field]);
       const after = formatValue(context, field, value);

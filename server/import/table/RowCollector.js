@@ -11,8 +11,7 @@ const MAX_ROW_NUMBER = 1_100_000;
 
 /**
  * Collects a file's non-empty rows as `{rowNumber, cellCount, cells}`, and throws as
- * soon as a limit is exceeded. `cellCount` includes trailing empty cells. A cell is
- * a string, or the `{value, format}` of a number in a workbook.
+ * soon as a limit is exceeded. `cellCount` includes trailing empty cells.
  */
 export class RowCollector {
   rows = [];

@@ -16,59 +16,48 @@ export function splitWords(header) {
   );
 }
 
-export function isUnitWord(word) {
-  return (
-    UNIT_QUALIFIERS.has(word) ||
-    isCurrency(word) ||
-    Boolean(findWeightUnit(word))
-  );
-}
+export const isUnitWord = (word) =>
+  UNIT_QUALIFIERS.has(word) || isCurrency(word) || !!findWeightUnit(word);
+
+// "INVOICENO" has no word boundary, and is the same as "Invoice number".
+const joinWords = (words) => words.join("").replaceAll("number", "no");
 
 export const normalizeHeader = (header) =>
-  splitWords(header).join("") || header;
+  joinWords(splitWords(header)) || header;
+
+/** A header's normalized name, with and without its unit. */
+export const listHeaderNames = (header) => [
+  normalizeHeader(header),
+  joinWords(splitWords(header).filter((word) => !isUnitWord(word))),
+];
+
+const splitNames = (names) => names?.split(", ").map(normalizeHeader) ?? [];
 
 /**
- * One array of names for each rank. The field's name and label rank first, unless
- * `headers` gives them a position.
- */
-function listRankedNames(field, { label, headers }) {
-  const ranks = (headers?.split(", ") ?? []).map((names) =>
-    names.split(" | ").map(normalizeHeader),
-  );
-  const ownNames = [field, label]
-    .map(normalizeHeader)
-    .filter((name) => !ranks.flat().includes(name));
-  return [...ownNames.map((name) => [name]), ...ranks];
-}
-
-/**
- * Returns `header => {field, rank} | undefined`. Of two headers that name the
- * same field, the one with the lower `rank` is the better match.
+ * Returns `header => {[field]: {rank, isVague}} | undefined`: the fields that a header
+ * suggests. Of two headers for one field, the lower `rank` is the better match.
  */
 export function createHeaderMatcher(fields) {
   const matchesByName = new Map();
   for (const [field, definition] of Object.entries(fields)) {
-    listRankedNames(field, definition).forEach((names, rank) => {
-      for (const name of names) {
-        if (!matchesByName.has(name)) matchesByName.set(name, { field, rank });
-      }
+    const vagueNames = splitNames(definition.vagueHeaders);
+    const names = [...splitNames(definition.headers), ...vagueNames];
+    const ownNames = [field, definition.label]
+      .map(normalizeHeader)
+      .filter((name) => !names.includes(name));
+    [...ownNames, ...names].forEach((name, rank) => {
+      const match = { rank: rank + 1, isVague: vagueNames.includes(name) };
+      matchesByName.set(name, { [field]: match, ...matchesByName.get(name) });
     });
   }
-
-  function matchByPredicate(words) {
-    const field = Object.keys(fields).find((name) =>
-      fields[name].isHeader?.(words),
-    );
-    return field && { field, rank: Number.MAX_SAFE_INTEGER };
-  }
-
   return function matchHeader(header) {
     const words = splitWords(header);
-    const match =
-      matchesByName.get(words.join("")) ??
-      matchesByName.get(words.filter((word) => !isUnitWord(word)).join("")) ??
-      matchByPredicate(words);
-    const isWrongUnit = match && fields[match.field].isWrongUnit;
-    return isWrongUnit && words.some(isWrongUnit) ? undefined : match;
+    const field = Object.keys(fields).find((name) =>
+      fields[name].isOwnHeader?.(words),
+    );
+    if (field) return { [field]: { rank: Number.MAX_SAFE_INTEGER } };
+    return listHeaderNames(header)
+      .map((name) => matchesByName.get(name))
+      .find(Boolean);
   };
 }

@@ -40,21 +40,21 @@ const hasContent = ({ cells }) =>
 function isUnitsRow(row, headerMatches) {
   return listTexts(row).every((text, index) =>
     splitWords(text).every(
-      (word) => headerMatches[index]?.field !== "name" && isUnitWord(word),
+      (word) => !headerMatches[index]?.name && isUnitWord(word),
     ),
   );
 }
 
 /** Returns `{headers, rows}`, without the title rows above the header. */
-export function locateTable(fileRows, matchColumn) {
+export function locateTable(fileRows, matchHeader) {
   if (fileRows.length === 0) {
     throw new Refusal("empty_file", "This file is empty.");
   }
-  const headerIndex = findHeaderIndex(fileRows, matchColumn);
+  const headerIndex = findHeaderIndex(fileRows, matchHeader);
   const headerTexts = listTexts(fileRows[headerIndex]);
   const body = fileRows.slice(headerIndex + 1);
   const hasUnitsRow =
-    body[0] && isUnitsRow(body[0], headerTexts.map(matchColumn));
+    body[0] && isUnitsRow(body[0], headerTexts.map(matchHeader));
   const units = hasUnitsRow ? listTexts(body.shift()) : [];
   const rows = body.filter(hasContent);
   if (rows.length === 0) {
@@ -65,7 +65,10 @@ export function locateTable(fileRows, matchColumn) {
   const headers = headerTexts.map((text, index) => {
     const header = text || `Column ${index + 1}`;
     const unit = units[index] ?? "";
-    return splitWords(unit).length > 0 ? `${header} ${unit}` : header;
+    const isNew = splitWords(unit).some(
+      (word) => !splitWords(header).includes(word),
+    );
+    return isNew ? `${header} ${unit}` : header;
   });
   return { headers, rows, headerCellCount: fileRows[headerIndex].cellCount };
 }

@@ -1,102 +1,99 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { groupBy } from "@drumside/domain/values/collections.js";
 import { getCellText, truncateText } from "../cells/cellText.js";
+import { createTemplateColumn } from "../presets/index.js";
+import { FieldSources } from "./FieldSources.js";
 import {
   createHeaderMatcher,
   normalizeHeader,
   splitWords,
 } from "./headerNames.js";
 
-const MANUAL_RANK = -1;
+const INSPECTED_CELL_COUNT = 20;
+const SHOWN_SAMPLE_COUNT = 3;
 
-/**
- * A header matcher that prefers `mapping`, a list of `{header, field}`. A null
- * `field` leaves the column out.
- */
-export function createColumnMatcher(fields, mapping) {
-  const matchHeader = createHeaderMatcher(fields);
-
-  function resolveField(name) {
-    const match = matchHeader(name);
-    if (match) return match.field;
-    throw new Refusal(
-      "invalid_mapping",
-      `There is no field “${name}”. Choose one of: ${Object.keys(fields).join(", ")}.`,
-    );
+function describeColumn(header, index, rows) {
+  const cells = [];
+  for (const row of rows) {
+    if (row.cells[index]) cells.push(row.cells[index]);
+    if (cells.length === INSPECTED_CELL_COUNT) break;
   }
-
-  const manualMatches = new Map(
-    mapping.map(({ header, field }) => [
-      normalizeHeader(header),
-      { field: field && resolveField(field), rank: MANUAL_RANK },
-    ]),
-  );
-  return (header) =>
-    manualMatches.get(normalizeHeader(header)) ?? matchHeader(header);
-}
-
-export function assertMappedHeadersExist(headers, mapping) {
-  const names = new Set(headers.map(normalizeHeader));
-  const unknown = mapping.find(
-    ({ header }) => !names.has(normalizeHeader(header)),
-  );
-  if (unknown) {
-    throw new Refusal(
-      "invalid_mapping",
-      `The file has no column “${unknown.header}”. Its columns are: ${headers.join(", ")}.`,
-    );
-  }
-}
-
-function chooseColumn(candidates, { fields, questions }) {
-  const [best] = candidates.toSorted((left, right) => left.rank - right.rank);
-  const { field } = best;
-  const isTied = (other) =>
-    other.rank === best.rank ||
-    (best.rank !== MANUAL_RANK && fields[field].isTied?.(best, other));
-  // An empty column is not worth a question.
-  const tied = candidates.filter((other) => other.sample && isTied(other));
-  if (tied.length <= 1) return tied[0] ?? best;
-  const columnNumber = questions.getAnswer({
-    id: `${field}.column`,
-    message: `More than one column could be “${fields[field].label}”. Which is it?`,
-    options: tied.map(({ header, index }) => ({
-      value: String(index + 1),
-      label: `Column ${index + 1}, ${header}`,
-    })),
-  });
-  return tied.find(({ index }) => index === columnNumber - 1) ?? best;
-}
-
-function findSample(rows, index) {
-  const cell = rows.find(({ cells }) => cells[index])?.cells[index] ?? "";
-  return truncateText(getCellText(cell));
-}
-
-/** Returns `{header, index, sample, field}` for each header. No field is used twice. */
-export function mapColumns({ headers, rows }, matchColumn, context) {
-  const columns = headers.map((header, index) => ({
+  const texts = [...new Set(cells.map(getCellText))];
+  return {
     header,
     index,
-    sample: findSample(rows, index),
-  }));
-  const matches = columns
-    .map((column) => ({
-      ...column,
-      words: splitWords(column.header),
-      ...matchColumn(column.header),
-    }))
-    .filter(({ field }) => field);
-  const refinedMatches = matches.map((match) =>
-    match.rank === MANUAL_RANK || !context.refineField
-      ? match
-      : { ...match, field: context.refineField(match, matches) },
+    words: splitWords(header),
+    texts,
+    samples: texts.slice(0, SHOWN_SAMPLE_COUNT).map(truncateText),
+    getCell: (rowCells) => rowCells[index],
+  };
+}
+
+function resolveEntry({ header, field }, columns, fields, matchHeader) {
+  const namesakes = columns.filter(
+    (column) => normalizeHeader(column.header) === normalizeHeader(header),
   );
-  const chosen = [
-    ...groupBy(refinedMatches, ({ field }) => field).values(),
-  ].map((candidates) => chooseColumn(candidates, context));
-  return columns.map((column) => ({
-    ...column,
-    field: chosen.find(({ index }) => index === column.index)?.field ?? null,
+  if (namesakes.length === 0) {
+    const headers = columns.map((column) => column.header).join(", ");
+    const message = `The file has no column “${header}”. Its columns are: ${headers}.`;
+    throw new Refusal("invalid_mapping", message);
+  }
+  if (!field || Object.hasOwn(fields, field)) return { namesakes, field };
+  const [matchedField] = Object.keys(matchHeader(field) ?? {}).reverse();
+  if (matchedField) return { namesakes, field: matchedField };
+  const message = `There is no field “${field}”. Choose one of: ${Object.keys(fields).join(", ")}.`;
+  throw new Refusal("invalid_mapping", message);
+}
+
+/**
+ * Gives each field a source: by the user's choice, else by the preset, else as a
+ * header suggests. Returns the FieldSources, and the columns as the report shows them.
+ */
+export function mapColumns({ headers, rows }, context) {
+  const { fields, mapping, preset } = context;
+  const matchHeader = createHeaderMatcher(fields);
+  const columns = headers.map((header, index) => ({
+    ...describeColumn(header, index, rows),
+    matches: (!preset && matchHeader(header)) || {},
   }));
+  context.refineMatches?.(columns);
+  const sources = new FieldSources(columns, context);
+
+  for (const entry of mapping) {
+    const { namesakes, field } = resolveEntry(
+      entry,
+      columns,
+      fields,
+      matchHeader,
+    );
+    sources.assignMapped(field, namesakes);
+  }
+  const fieldNames = Object.keys(fields);
+  for (const field of fieldNames) sources.assignAnswered(field);
+  for (const [field, templates] of Object.entries(preset?.columns ?? {})) {
+    const column = createTemplateColumn(templates, sources.listUnmapped());
+    if (column) sources.assignFinal(field, column);
+  }
+  // A header such as "onHandKg" comes from an export, and means only that field.
+  for (const column of sources.listUnmapped()) {
+    const isFieldName =
+      /[A-Z]/.test(column.header) && fieldNames.includes(column.header);
+    if (isFieldName && !sources.findField(column)) {
+      sources.assignFinal(column.header, column);
+    }
+  }
+  // A header that suggests two fields goes to the required one.
+  const requiredNames = fieldNames.filter((field) => fields[field].isRequired);
+  for (const field of [...requiredNames, ...fieldNames]) {
+    sources.assignSuggested(field);
+  }
+  for (const field of fieldNames) sources.confirmSource(field);
+
+  return {
+    sources,
+    columns: columns.map((column) => ({
+      header: column.header,
+      samples: column.samples,
+      field: sources.findField(column) ?? null,
+    })),
+  };
 }

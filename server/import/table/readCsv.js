@@ -1,22 +1,49 @@
+import { isUtf8 } from "node:buffer";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import Papa from "papaparse";
 import { unescapeFormula } from "../../csv/formatCsv.js";
-import { normalizeText } from "../cells/cellText.js";
+import { normalizeText, truncateText } from "../cells/cellText.js";
 import { HEADER_SEARCH_ROWS, RowCollector } from "./RowCollector.js";
 
 // With the space as part of the delimiter, a quote after it opens a quoted cell.
 const DELIMITERS = ["\t", ";", ",", "|", "; ", ", "];
 
-function decodeText(bytes) {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw new Refusal(
-      "unreadable_file",
-      "This file is not UTF-8 text. In your spreadsheet choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”.",
-    );
-  }
+const ENCODINGS = {
+  "utf-8": "UTF-8",
+  "windows-1252": "Western European",
+  "windows-1250": "Central European",
+  "windows-1251": "Cyrillic",
+  "windows-1253": "Greek",
+  "windows-1254": "Turkish",
+  macintosh: "Older Mac",
+  "utf-16le": "Unicode text",
+  shift_jis: "Japanese",
+  gbk: "Chinese",
+  "euc-kr": "Korean",
+};
+
+// Without `stream`, Node 20 decodes windows-1252 as ISO 8859-1, which has no "€".
+const decodeText = (bytes, encoding) =>
+  new TextDecoder(encoding).decode(bytes, { stream: true });
+
+/** Each option shows the first text that the encodings read differently. */
+function listEncodings(bytes) {
+  const offset = bytes.findIndex((byte) => byte > 0x7f);
+  const start = bytes.lastIndexOf("\n", offset) + 1;
+  const sample = bytes.subarray(Math.max(start, offset - 12), offset + 24);
+  return Object.entries(ENCODINGS).map(([value, name]) => ({
+    value,
+    label: `${name}: ${truncateText(decodeText(sample, value).split("\n")[0])}`,
+  }));
+}
+
+function chooseEncoding(bytes, questions) {
+  if (isUtf8(bytes) && !questions.findAnswer("encoding")) return "utf-8";
+  return questions.ask("encoding", () => ({
+    message: "This file is not UTF-8 text. Which of these reads right?",
+    options: listEncodings(bytes),
+  }));
 }
 
 /** Higher for more equally wide leading rows, and then for a greater width. */
@@ -36,9 +63,11 @@ function detectDelimiter(text) {
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
-/** Returns the `{rows, delimiter}` of a CSV file. */
-export function readCsv(bytes) {
-  const text = decodeText(bytes).replace(/\r\n?/g, "\n");
+/** Returns the `{rows, delimiter}` of a CSV file, or null while its encoding is open. */
+export function readCsv({ bytes, questions }) {
+  const encoding = chooseEncoding(bytes, questions);
+  if (!encoding) return null;
+  const text = decodeText(bytes, encoding).replace(/\r\n?/g, "\n");
   const delimiter = detectDelimiter(text);
   const collector = new RowCollector();
   let rowNumber = 0;

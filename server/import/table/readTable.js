@@ -1,73 +1,36 @@
-import { getCellText } from "../cells/cellText.js";
+import { listPresetHeaders } from "../presets/index.js";
+import { createHeaderMatcher, normalizeHeader } from "./headerNames.js";
 import { locateTable } from "./locateTable.js";
-import {
-  assertMappedHeadersExist,
-  createColumnMatcher,
-  mapColumns,
-} from "./mapColumns.js";
 import { readCsv } from "./readCsv.js";
-import { readWorkbook } from "./readWorkbook.js";
-
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-
-const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum):?$/i;
-
-const isWorkbook = (bytes) =>
-  ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-
-/** A customer named "Total" has every required cell, and more than that label. */
-function hasTotalLabel({ cells }, columns, fields) {
-  if (!TOTAL_LABEL.test(getCellText(cells.find(Boolean)))) return false;
-  const isFilled = ({ index }) => Boolean(cells[index]);
-  const mappedColumns = columns.filter(({ field }) => field);
-  return (
-    mappedColumns.filter(isFilled).length <= 1 ||
-    !mappedColumns
-      .filter(({ field }) => fields[field].isRequired)
-      .every(isFilled)
-  );
-}
-
-/** Whether a row holds only sums. A required cell alone is an incomplete record. */
-function hasOnlySums({ cells }, columns, fields) {
-  const filledColumns = columns.filter(({ index }) => cells[index]);
-  const isSum = ({ field, index }) =>
-    field
-      ? fields[field].isSummable
-      : !/\p{L}/u.test(getCellText(cells[index]));
-  return (
-    filledColumns.every(isSum) &&
-    filledColumns.some(({ field }) => field && !fields[field].isRequired)
-  );
-}
+import { isWorkbook, readWorkbook } from "./readWorkbook.js";
 
 /**
- * Reads a CSV or .xlsx file into `{columns, rows, totalsRows, delimiter,
- * headerCellCount}`, or null while the choice of sheet is open.
- * `context` is `{kind, fields, refineField, mapping, questions}`.
+ * Reads `context.bytes` into `{headers, rows, delimiter, headerCellCount, notices}`,
+ * or null while the sheet or the encoding is open.
  */
-export function readTable(bytes, context) {
-  const { fields, mapping, questions } = context;
-  const matchColumn = createColumnMatcher(fields, mapping);
+export function readTable(context) {
+  const { bytes, kind, fields, mapping } = context;
+  const matchField = createHeaderMatcher(fields);
+  const otherHeaders = new Set([
+    ...mapping.map(({ header }) => normalizeHeader(header)),
+    ...listPresetHeaders(kind),
+  ]);
+  const matchHeader = (header) =>
+    matchField(header) ?? otherHeaders.has(normalizeHeader(header));
   const file = isWorkbook(bytes)
-    ? readWorkbook(bytes, { ...context, matchColumn })
-    : readCsv(bytes);
-  if (questions.hasUnanswered()) return null;
-
-  const { headers, rows, headerCellCount } = locateTable(
-    file.rows,
-    matchColumn,
-  );
-  assertMappedHeadersExist(headers, mapping);
-  const columns = mapColumns({ headers, rows }, matchColumn, context);
-  const isTotalsRow = (row) =>
-    hasTotalLabel(row, columns, fields) ||
-    (row === rows.at(-1) && hasOnlySums(row, columns, fields));
+    ? readWorkbook(context, matchHeader)
+    : readCsv(context);
+  if (!file) return null;
   return {
-    columns,
-    rows: rows.filter((row) => !isTotalsRow(row)),
-    totalsRows: rows.filter(isTotalsRow),
+    ...locateTable(file.rows, matchHeader),
     delimiter: file.delimiter,
-    headerCellCount,
+    notices: [],
+    /** Removes the rows that hold no record, with a `notice` for each. */
+    dropRows(notice, isDropped) {
+      const rowCount = this.rows.length;
+      this.rows = this.rows.filter((...item) => !isDropped(...item));
+      const added = Array(rowCount - this.rows.length).fill(notice);
+      this.notices = this.notices.concat(added);
+    },
   };
 }

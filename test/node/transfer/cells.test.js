@@ -2,19 +2,24 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { format } from "date-fns/format";
 import fc from "fast-check";
+import { IMPORT_DEFINITIONS } from "../../../server/import/kinds/index.js";
+import { createHeaderMatcher } from "../../../server/import/table/headerNames.js";
 import { parseTestFile } from "../../support/imports.js";
 
-async function parseColumn(kind, header, cells, options) {
-  const lines = [header, ...cells].map((cell, index) => `row ${index};${cell}`);
-  const { rows, mappedFields, questions } = await parseTestFile(
-    kind,
-    lines,
-    options,
+/** Parses `cells` as the only column, and returns the questions about the cells. */
+function parseColumn(kind, header, cells, answers = { unit: "kg" }) {
+  const lines = [header, ...cells].map((cell, index) => `${cell};row ${index}`);
+  const [field] = Object.keys(
+    createHeaderMatcher(IMPORT_DEFINITIONS[kind].fields)(header),
   );
+  const mapping = [{ header, field }];
+  const { rows, questions } = parseTestFile(kind, lines, { answers, mapping });
   return {
-    values: rows.map(({ values }) => values[mappedFields[0]]),
-    errors: rows.map(({ error }) => error),
-    questionIds: questions.map(({ id }) => id),
+    values: rows.map(({ values }) => values[field]),
+    errors: rows.map(({ error }) => error?.message ?? null),
+    questionIds: questions
+      .map(({ id }) => id)
+      .filter((id) => !id.endsWith(".column")),
   };
 }
 
@@ -26,7 +31,10 @@ const READINGS = [
   ["lots", "Stock", "100 lbs", "45.359237"],
   ["lots", "Stock (lb)", "100", "45.359237"],
   ["lots", "Stock", "12 bags × 69 kg", "828"],
-  ["lots", "Cost", "€4.50/lb", "9.9208"],
+  ["lots", "Arrived", "Aug 2026", "2026-08-01"],
+  ["lots", "Arrived", "2026-03", "2026-03-01"],
+  ["customers", "Email", "a@pier.test, b@pier.test", "a@pier.test"],
+  ["products", "Size", "each", "each"],
   ["lots", "Arrived", "April 4th, 2015", "2015-04-04"],
   ["lots", "Arrived", "4. März 2026", "2026-03-04"],
   ["lots", "Arrived", "31-Jan-24", "2024-01-31"],
@@ -58,8 +66,8 @@ const READINGS = [
 ];
 
 for (const [kind, header, cell, expected] of READINGS) {
-  test(`${header} "${cell}" is read as ${expected}`, async () => {
-    assert.deepEqual(await parseColumn(kind, header, [cell]), {
+  test(`${header} "${cell}" is read as ${expected}`, () => {
+    assert.deepEqual(parseColumn(kind, header, [cell]), {
       values: [expected],
       errors: [null],
       questionIds: [],
@@ -77,71 +85,73 @@ const REFUSALS = [
   ["products", "Price", "$12", /is not an amount in EUR/],
   ["products", "Price (USD)", "12", /is not in EUR/],
   ["orders", "Currency", "USD", /is not EUR/],
-  ["orders", "Status", "Partial", /must be one of/],
-  ["products", "Size", "250", /is not a size/],
+  ["orders", "Status", "Partial", /is not known/],
+  ["orders", "Date", "Aug 2026", /is not a date/],
+  ["products", "Size", "6 x 250g", /is not a size of one pack/],
   ["products", "Size", "250g / 1kg", /is not a size of one pack/],
   ["orders", "Unit", "Case of 6", /is not a size of one pack/],
   ["orders", "Unit", "Box of 6", /is not a size of one pack/],
 ];
 
 for (const [kind, header, cell, expected] of REFUSALS) {
-  test(`${header} "${cell}" is refused`, async () => {
-    const { errors } = await parseColumn(kind, header, [cell]);
+  test(`${header} "${cell}" is refused`, () => {
+    const { errors } = parseColumn(kind, header, [cell]);
     assert.match(errors[0], expected);
   });
 }
 
 const AMBIGUITIES = [
-  [
-    "Arrived",
-    "03/04/2026",
-    "arrivedAt.order",
-    "mdy",
-    "04/25/2026",
-    "2026-03-04",
-  ],
-  ["Stock", "1.250", "onHandKg.decimal", "comma", "12,5", "1250"],
+  ["Arrived", "03/04/2026", "dateOrder", "mdy", "04/25/2026", "2026-03-04"],
+  ["Stock", "1.250", "decimal", "comma", "12,5", "1250"],
 ];
 
 for (const [header, cell, questionId, answer, proof, expected] of AMBIGUITIES) {
-  test(`"${cell}" alone is asked about`, async () => {
-    const { questionIds } = await parseColumn("lots", header, [cell]);
+  test(`"${cell}" alone is asked about`, () => {
+    const { questionIds } = parseColumn("lots", header, [cell]);
     assert.deepEqual(questionIds, [questionId]);
   });
 
-  test(`"${cell}" follows the answer`, async () => {
-    const answers = { [questionId]: answer };
-    const { values } = await parseColumn("lots", header, [cell], { answers });
+  test(`"${cell}" follows the answer`, () => {
+    const answers = { unit: "kg", [questionId]: answer };
+    const { values } = parseColumn("lots", header, [cell], answers);
     assert.deepEqual(values, [expected]);
   });
 
-  test(`"${cell}" is settled by "${proof}" in a later row`, async () => {
-    const { values, questionIds } = await parseColumn("lots", header, [
-      cell,
-      proof,
-    ]);
+  test(`"${cell}" is settled by "${proof}" in a later row`, () => {
+    const { values, questionIds } = parseColumn("lots", header, [cell, proof]);
     assert.deepEqual([values[0], questionIds], [expected, []]);
   });
 }
 
-test("a pounds roastery is asked about a bare weight", async () => {
-  const { questionIds } = await parseColumn("lots", "Stock", ["60"], {
-    weightUnit: "lb",
-  });
-  assert.deepEqual(questionIds, ["onHandKg.unit"]);
+test("an answer may name its column, as in 1.0.0", () => {
+  const answers = { "arrivedAt.order": "mdy" };
+  const { values } = parseColumn("lots", "Arrived", ["03/04/2026"], answers);
+  assert.deepEqual(values, ["2026-03-04"]);
 });
 
-test("a bare weight among kilograms and pounds is refused", async () => {
-  const { errors } = await parseColumn("lots", "Stock", ["6", "1 kg", "1 lb"]);
+for (const [kind, header, expectedId] of [
+  ["lots", "Stock", "unit"],
+  ["lots", "Price", "costPerKg.basis"],
+  ["products", "Size", "unit.unit"],
+]) {
+  test(`a bare number under ${header} is asked about`, () => {
+    assert.deepEqual(parseColumn(kind, header, ["60"], {}).questionIds, [
+      expectedId,
+    ]);
+  });
+}
+
+test("a bare weight among kilograms and pounds is refused", () => {
+  const { errors } = parseColumn("lots", "Stock", ["6", "1 kg", "1 lb"], {});
   assert.match(errors[0], /has no unit/);
 });
 
-test("a unit column gives the unit of its row's weight", async () => {
-  const { rows } = await parseTestFile("lots", "Quantity,Unit\n100,lbs");
+test("a unit column gives the unit of its row's weight", () => {
+  const { rows } = parseTestFile("lots", "Quantity,Unit\n100,lbs");
   assert.equal(rows[0].values.onHandKg, "45.359237");
 });
 
-test("dates in any one spelling are read correctly or asked about", async () => {
+test("dates in any one spelling are read correctly or asked about", () => {
   const dates = fc.array(
     fc.date({
       min: new Date(1990, 0),
@@ -159,9 +169,9 @@ test("dates in any one spelling are read correctly or asked about", async () => 
     "EEEE, MMMM do, yyyy",
     "d MMM yy",
   );
-  const property = fc.asyncProperty(dates, patterns, async (days, pattern) => {
+  const property = fc.property(dates, patterns, (days, pattern) => {
     const cells = days.map((day) => format(day, pattern));
-    const { values, questionIds } = await parseColumn("lots", "Date", cells);
+    const { values, questionIds } = parseColumn("lots", "Date", cells);
     if (questionIds.length > 0) {
       assert.ok(days.every((day) => day.getDate() <= 12));
     } else {
@@ -171,5 +181,5 @@ test("dates in any one spelling are read correctly or asked about", async () => 
       );
     }
   });
-  await fc.assert(property, { seed: 4, numRuns: 200 });
+  fc.assert(property, { seed: 4, numRuns: 200 });
 });

@@ -7,7 +7,7 @@ import { after, test } from "node:test";
 import { promisify } from "node:util";
 import { MAX_IMPORT_BYTES } from "@drumside/domain/transfer/importLimits.js";
 import { createProgressWriter } from "../../../server/import/progress.js";
-import { postImport } from "../../support/imports.js";
+import { createTransferRoastery, postImport } from "../../support/imports.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
@@ -52,8 +52,16 @@ test("the admin command imports with a mapping and an answer, and exports", asyn
 test("the admin command fails with the flags that would settle a file", async () => {
   await assert.rejects(runLotImport(await createTestRoastery(server), LOTS), {
     code: 1,
-    stderr: /--map HEADER=code.*3 April 2026: --answer arrivedAt.order=dmy/s,
+    stderr:
+      /Partie: L: --map Partie=code.*3 April 2026: --answer dateOrder=dmy/s,
   });
+});
+
+test("the admin command undoes the latest import", async () => {
+  const roastery = await createTransferRoastery(server);
+  await roastery.importFile("customers", "Name\nAlba");
+  const { stdout } = await runAdmin(roastery, ["undo-import"]);
+  assert.equal(stdout, "Undone: 1 removed, 0 reverted, 0 kept.\n");
 });
 
 test("the admin command refuses a file over 20 MB", async () => {
@@ -70,7 +78,7 @@ test("the route answers an unreadable file with its cause", async () => {
     server.url,
     tokens.token,
     "lots",
-    Buffer.from([0xff]),
+    Buffer.from("PK\x03\x04damaged"),
   );
   assert.deepEqual([status, body.code], [422, "unreadable_file"]);
 });

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import {
   MAX_IMPORT_ROWS,
@@ -12,7 +13,6 @@ import {
   IMPORT_KINDS,
 } from "../../../server/import/kinds/index.js";
 import { createHeaderMatcher } from "../../../server/import/table/headerNames.js";
-import { scanXml } from "../../../server/import/table/scanXml.js";
 import { listQuestionIds, parseTestFile } from "../../support/imports.js";
 
 const HEADERS = ["code", "origin", "arrivedAt", "onHandKg"];
@@ -26,8 +26,11 @@ const LOT = {
 };
 
 async function parseLots(content, options) {
-  const { rows } = await parseTestFile("lots", content, options);
-  return rows.map(({ values, error }) => error ?? values);
+  const { rows } = parseTestFile("lots", content, {
+    answers: { unit: "kg" },
+    ...options,
+  });
+  return rows.map(({ values, error }) => error?.message ?? values);
 }
 
 const createWorkbook = (content) => writeWorkbook(content).toBuffer();
@@ -69,25 +72,57 @@ test("unknown headers can be mapped by hand", async () => {
   assert.deepEqual(await parseLots([headers.join(), ROW], { mapping }), [LOT]);
 });
 
-for (const [kind, lines, expectedIds] of [
-  ["customers", ["Name,Company", "Anna,Nord"], ["name.column"]],
-  ["customers", ["Name,Company", "Nord,"], []],
-  ["customers", ["Ref,#,Name", "CN,1,Nord"], ["code.column"]],
-  ["customers", ["#,Name", "2,Nord", "4,Deli"], ["code.basis"]],
-  ["customers", ["No.,Name", "1001,Nord", "1002,Deli"], []],
-  ["products", ["Price,Wholesale price", "12,8"], ["unitPrice.column"]],
-  ["orders", ["Qty,Price,Discount %", "2,24,0.1"], ["discount.scale"]],
-  ["lots", ["Cost,€/kg", "4200,7"], ["costPerKg.column"]],
-  ["lots", ["Kg,Bag size,Bags left", "600,60,9"], ["onHandKg.source"]],
-  ["lots", ["Kg,Bag size,Bags left", "590,60,10"], []],
-  ["customerPrices", ["Price,Discount %", "24,10"], ["unitPrice.basis"]],
-  ["customerPrices", ["Net price,Discount %", "24,10"], []],
+for (const [kind, lines, field, expected] of [
+  ["customers", ["Name,Company", "Anna,Nord"], "name", "asked"],
+  ["customers", ["Name,Company", "Nord,"], "name", "Name"],
+  ["customers", ["Business,Contact name", "Nord,Anna"], "name", "Business"],
+  ["customers", ["Outlet,Contact name", "Nord,Anna"], "name", "asked"],
+  ["customers", ["Ref,#,Name", "CN,1,Nord"], "code", "asked"],
+  ["customers", ["#,Name", "2,Nord", "4,Deli"], "code", "asked"],
+  ["customers", ["No.,Name", "1001,Nord", "1002,Deli"], "code", "No."],
+  ["products", ["Price,Wholesale price", "12,8"], "unitPrice", "asked"],
+  ["products", ["SKU,Name,Grams", "A,Guji 250g,280"], "unit", "asked"],
+  ["lots", ["Cost,€/kg", "4200,7"], "costPerKg", "asked"],
+  ["lots", ["Qty (kg),Stock left (kg)", "300,180"], "onHandKg", "asked"],
+  ["lots", ["Balance (kg),Acidity", "85,8"], "onHandKg", "asked"],
+  ["lots", ["Lot,Menge", "A,60"], "onHandKg", "asked"],
+  ["lots", ["Stock (kg),Altitude", "60,1900"], "onHandKg", "Stock (kg)"],
+  ["lots", ["Weight (kg),Available", "600,Yes"], "onHandKg", "Weight (kg)"],
+  ["lots", ["Lot,In stock", "A,Yes"], "onHandKg", undefined],
+  ["orders", ["Qty,Preis", "2,24"], "unitPrice", "asked"],
 ]) {
-  test(`${lines.join(" / ")} asks [${expectedIds}]`, async () => {
-    const file = await parseTestFile(kind, lines);
-    assert.deepEqual(listQuestionIds(file), expectedIds);
+  test(`in ${lines.join(" / ")}, ${field} is ${expected}`, () => {
+    const file = parseTestFile(kind, lines);
+    const isAsked = listQuestionIds(file).some((id) =>
+      id.startsWith(`${field}.`),
+    );
+    const column = file.columns.find((item) => item.field === field);
+    assert.equal(isAsked ? "asked" : column?.header, expected);
   });
 }
+
+test("a file that is not UTF-8 shows a sample in each encoding", () => {
+  const [{ options }] = parseTestFile(
+    "lots",
+    Buffer.from("Lot\nPerú", "latin1"),
+  ).questions;
+  assert.equal(options[1].label, "Western European: Perú");
+});
+
+test("Windows-1252 has the euro sign", () => {
+  const content = Buffer.from("Name;Price\nD\x92Oro;\x8012", "latin1");
+  const { rows } = parseTestFile("products", content, {
+    answers: { encoding: "windows-1252" },
+  });
+  assert.deepEqual(rows[0].values, { name: "D’Oro", unitPrice: "12" });
+});
+
+test("an .xls workbook gives the clean file's result", async () => {
+  const workbook = await readFile(
+    new URL("../../fixtures/imports/lots.xls", import.meta.url),
+  );
+  assert.deepEqual(await parseLots(workbook), [LOT]);
+});
 
 test("an unquoted decimal comma is refused, not cut off", async () => {
   const [error] = await parseLots([HEADER, ROW.replace("93.5", "93,5")]);
@@ -112,27 +147,29 @@ test("a workbook's percent format may have a space", async () => {
     ["Qty", "Price", "Discount"],
     [1, 20, { value: 0.1, format: "0 %" }],
   ]);
-  const { rows } = await parseTestFile("orders", workbook);
-  assert.equal(rows[0].values.discount, "2");
+  const { rows } = parseTestFile("orders", workbook);
+  assert.deepEqual(rows[0].values.discount, { percent: "10" });
 });
 
 test("a workbook's numbers are exact and never ambiguous", async () => {
   const workbook = await createWorkbook([
-    ["Code", "Stock"],
+    ["Code", "Stock (kg)"],
     [4006381333931, 1.125],
   ]);
-  const { rows, questions } = await parseTestFile("lots", workbook);
-  assert.deepEqual(
-    [rows[0].values, questions],
-    [{ code: "4006381333931", onHandKg: "1.125" }, []],
-  );
+  const { rows } = parseTestFile("lots", workbook, {
+    answers: { decimal: "comma" },
+  });
+  assert.deepEqual(rows[0].values, {
+    code: "4006381333931",
+    onHandKg: "1.125",
+  });
 });
 
 test("a workbook with several sheets asks which to read", async () => {
   const workbook = await createWorkbook(
     ["2025", "2026"].map((sheet) => ({ sheet, data: [HEADERS, [sheet]] })),
   );
-  const { questions } = await parseTestFile("lots", workbook);
+  const { questions } = parseTestFile("lots", workbook);
   const answers = { [questions[0].id]: "2026" };
   assert.deepEqual(await parseLots(workbook, { answers }), [{ code: "2026" }]);
 });
@@ -145,14 +182,6 @@ test("a sheet of notes before the data is passed over", async () => {
   assert.deepEqual(await parseLots(workbook), [{ code: "A" }]);
 });
 
-test("an emoji written as an XML character reference survives", () => {
-  const texts = [];
-  scanXml(Buffer.from("<t>&#127793; &amp;#x1F331;</t>"), {
-    onClose: { t: (text) => texts.push(text) },
-  });
-  assert.deepEqual(texts, ["🌱 &#x1F331;"]);
-});
-
 function createOversizedWorkbook() {
   const archive = Buffer.from(
     zipSync({ "xl/workbook.xml": Buffer.from("<a/>") }, { level: 0 }),
@@ -163,11 +192,6 @@ function createOversizedWorkbook() {
 }
 
 const UNREADABLE_FILES = [
-  [
-    "Latin-1 text",
-    Buffer.from("code,origin\nA,Perú", "latin1"),
-    /Save As.*CSV UTF-8/,
-  ],
   ["no content", "", /is empty/],
   ["only a header", HEADER, /no rows under its header/],
   [

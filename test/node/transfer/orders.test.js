@@ -88,11 +88,11 @@ test("skipping a bad line skips its whole order", async () => {
   assert.deepEqual(await roastery.listNumbers(), ["2"]);
 });
 
-test("a name that two customers share is refused", async () => {
+test("a name that two customers share is asked about", async () => {
   const roastery = await createRoastery();
   await roastery.addCustomer({ name: "Harbour Deli" });
   const report = await roastery.importOrders([createRow("1")]);
-  assert.match(listRefusals(report)[0], /name of several customers/);
+  assert.match(report.questions.at(-1).message, /name of several customers/);
 });
 
 test("an import never changes an existing order", async () => {

@@ -60,7 +60,7 @@ test("a dry run describes a change and does not save it", async () => {
     { isDryRun: true },
   );
   assert.deepEqual(report.rows.changed, [
-    { rowNumber: 2, title: "a", detail: "Name: Alba → Alba Bar" },
+    { rowNumber: 2, title: "A", detail: "Name: Alba → Alba Bar" },
   ]);
   assert.deepEqual(await roastery.listRecords("customers"), [customer]);
 });

@@ -55,6 +55,7 @@ async function createFilledRoastery() {
     productId: product.id,
     qty,
     unitPrice: "3.885",
+    discountAmount: "1.11",
   }));
   await roastery.addConfirmedOrder({
     customerId: customer.id,
@@ -142,6 +143,29 @@ test("orders are exported by line", async () => {
       ["SO-1001", "7.77"],
       ["SO-1002", ""],
     ],
+  );
+});
+
+test("an export's range holds both of its days, in the roastery's time zone", async () => {
+  const roastery = await createTransferRoastery(server, {
+    timeZone: "Pacific/Auckland",
+  });
+  const { id: customerId } = await roastery.addCustomer();
+  for (const time of [
+    "02-28T10:59",
+    "02-28T11:00",
+    "03-31T10:59",
+    "03-31T11:00",
+  ]) {
+    await roastery.addDraft({ customerId, lines: [], at: `2025-${time}:00Z` });
+  }
+  const csv = await roastery.exportFile("orders", {
+    from: "2025-03-01",
+    to: "2025-03-31",
+  });
+  assert.deepEqual(
+    parseCsv(csv).map(({ date }) => date),
+    ["2025-03-01", "2025-03-31"],
   );
 });
 

@@ -3,146 +3,98 @@ import { test } from "node:test";
 import { formatTemplate } from "../../../server/import/formatTemplate.js";
 import {
   createTransferRoastery,
+  listQuestionIds,
   parseTestFile,
 } from "../../support/imports.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 
 const server = await startServerForFile();
+const roastery = await createTransferRoastery(server);
 
-const buildFile = (headers, cells) => [
-  `Lot,Origin,Date,${headers}`,
-  `A,Peru,2026-01-15,${cells}`,
-];
-
-for (const [headers, cells, answers = {}] of [
-  ["Stock,Bag size", "10 bags,69"],
-  ["Weight (kg),Remaining weight (kg)", "900,690"],
-  ["Quantity,Unit,Bag size", "10,Bags,69"],
-  ["Quantity,Bag size", "10,69", { "onHandKg.basis": "bags" }],
-  ["Quantity,Bag size", "690,69", { "onHandKg.basis": "weight" }],
-  ["Bags,Bag size,Stock", "10,69,690"],
-  ["Bags,Bag size,Bags left", "12,69,10"],
-  ["Kg,Bag size,Bags left", "828,69,10", { "onHandKg.source": "bags" }],
-  ["Bags,Bag size,Stock (kg)", "10,69,"],
-  ["Bags,Bag size,Total weight", "10,69,"],
-]) {
-  test(`${cells} under ${headers} is 690 kg`, async () => {
-    const roastery = await createTransferRoastery(server);
-    await roastery.importFile("lots", buildFile(headers, cells), { answers });
-    const [lot] = await roastery.listRecords("lots");
-    assert.equal(lot.onHandKg, "690.000");
+/** The open questions about a lot with these cells, or else its first sentence or refusal. */
+async function previewLot(headers, cells, answers) {
+  const file = [`Lot,Origin,Date,${headers}`, `A,Peru,2026-01-15,${cells}`];
+  const report = await roastery.importFile("lots", file, {
+    answers,
+    isDryRun: true,
   });
+  if (report.status === "incomplete") return listQuestionIds(report).join();
+  const [{ detail }] = [...report.rows.added, ...report.rows.refused];
+  return detail.split(". ")[0].replaceAll("\u00a0", " ");
 }
 
-for (const [headers, expectedId] of [
-  ["Quantity,Bag size", "onHandKg.basis"],
-  ["On hand,Bag size", "onHandKg.basis"],
-  ["Remaining,Bags", "onHandKg.basis"],
-  ["Qty on hand,Total weight (kg)", "onHandKg.column"],
-  ["Bags,Cost", "costPerKg.basis"],
-  ["Weight (lb),Cost", "costPerKg.unit"],
-]) {
-  test(`bare numbers under ${headers} are asked about`, async () => {
-    const { questions } = await parseTestFile(
-      "lots",
-      buildFile(headers, "10,69"),
-    );
-    assert.deepEqual(
-      questions.map(({ id }) => id),
-      [expectedId],
-    );
-  });
-}
+const AT_SEVEN = "600 kg at €7.00 per kg, worth €4,200.00";
+const BAGS = "Bags,Bag size (kg)";
 
 for (const [headers, cells, expected, answers] of [
-  ["Weight (kg),Balance (€)", "600,1200", "600"],
-  ["Weight (kg),% remaining", "600,40", "600"],
-  ["Weight (kg),Kg left", "600,240", "240"],
-  ["Weight (kg),Available", "600,Yes", "600", { "onHandKg.column": "4" }],
-  ["Bags,Remaining (kg)", "10,-", "0", { "onHandKg.default": "none" }],
-  ["Bags,Remaining (kg)", "10,", "0", { "onHandKg.default": "none" }],
+  ["Stock,Bag size", "10 bags,69 kg", "690 kg"],
+  ["Quantity,Unit,Bag size (kg)", "10,Bags,69", "690 kg"],
+  ["Inventory,Bag size", "10,69 kg", "onHandKg.basis"],
+  ["Inventory,Bag size", "10,69 kg", "690 kg", { "onHandKg.basis": "bags" }],
+  ["Bags,Bag size", "10,69", "unit"],
+  ["Bags", "10", "bagWeightKg.column"],
+  ["Bags", "10", "690 kg", { "bagWeightKg.value": "69 kg" }],
+  [`${BAGS},Stock (kg)`, "10,69,", "690 kg"],
+  [`${BAGS},Stock (kg)`, "10,69,650", "650 kg"],
+  [`${BAGS},Stock (kg)`, "10,69,100", "onHandKg.source"],
+  [`${BAGS},Stock (kg)`, "10,69,100", "690 kg", { "onHandKg.source": "bags" }],
+  [`${BAGS},Remaining (kg)`, "10,69,-", "onHandKg.default"],
+  [`${BAGS},Bags left`, "12,69,10", "bags.column"],
+  ["Weight (kg),Balance (€)", "600,1200", "costPerKg.column"],
+  [`${BAGS},Cost per bag`, "10,60,420", AT_SEVEN],
+  [`${BAGS},Price,Price unit`, "10,60,7000,per t", AT_SEVEN],
+  [`${BAGS},Price,Price unit`, "10,60,7,EUR/kg", AT_SEVEN],
+  [`${BAGS},€/kg`, "10,60,7", AT_SEVEN],
+  [`${BAGS},Price/Unit`, "10,60,7", "costPerKg.basis"],
+  [`${BAGS},Cost`, "10,60,420", AT_SEVEN, { "costPerKg.basis": "bag" }],
+  [`${BAGS},Cost`, "10,60,7", AT_SEVEN, { "costPerKg.basis": "weight" }],
+  [
+    "Stock (kg),Cost",
+    "600,4200",
+    "boughtKg.column",
+    { "costPerKg.basis": "lot" },
+  ],
+  [
+    "Qty (kg),Left (kg),Cost",
+    "900,600,6300",
+    AT_SEVEN,
+    {
+      "onHandKg.column": "5",
+      "costPerKg.basis": "lot",
+      "boughtKg.column": "4",
+    },
+  ],
+  [
+    "Stock (lb),Cost",
+    "100,8.40",
+    "45.359 kg at €18.52 per kg, worth €840.00",
+    { "costPerKg.unit": "lb" },
+  ],
+  ["Cost per kg,Currency", "4.20,USD", "Currency “USD” is not EUR"],
+  ["$/lb", "4.20", "The column “$/lb” is not in EUR"],
 ]) {
-  test(`${cells} under ${headers} is a stock of ${expected} kg`, async () => {
-    const file = buildFile(headers, cells);
-    const { rows } = await parseTestFile("lots", file, { answers });
-    assert.equal(rows[0].values.onHandKg, expected);
+  test(`${cells} under ${headers} with ${JSON.stringify(answers ?? {})} gives ${expected}`, async () => {
+    assert.equal(await previewLot(headers, cells, answers), expected);
   });
 }
 
-test("a filled template in pounds needs no question", async () => {
-  const roastery = { weightUnit: "lb" };
-  const file = `${formatTemplate("lots", roastery)}A,Peru,2026-01-15,1320,10,132,4.5`;
-  const { questions } = await parseTestFile("lots", file, roastery);
-  assert.deepEqual(questions, []);
+test("a filled template in pounds needs no question", () => {
+  const template = formatTemplate("lots", { weightUnit: "lb" });
+  const file = `${template}A,Peru,2026-01-15,10,132,1320,4.5`;
+  assert.deepEqual(parseTestFile("lots", file).questions, []);
 });
 
 for (const [cells, expected] of [
   ["5,lb", "bag5lb"],
   ["250 g,bag", "bag250g"],
-  [",kg", "kg"],
+  ["1000 g,", "bag1kg"],
   ["Bulk,kg", "kg"],
   ["454 g,lb", "lb"],
   ["0.27,250 g", "bag250g"],
+  ["5 kg,kg", undefined],
 ]) {
-  test(`${cells} under Weight,Unit is the size ${expected}`, async () => {
-    const { rows } = await parseTestFile("products", [
-      "SKU,Weight,Unit",
-      `A,${cells}`,
-    ]);
+  test(`${cells} under Size,Unit is the size ${expected}`, () => {
+    const { rows } = parseTestFile("products", `SKU,Size,Unit\nA,${cells}`);
     assert.equal(rows[0].values.unit, expected);
-  });
-}
-
-test("a pack size beside a loose unit is refused", async () => {
-  const { rows } = await parseTestFile("products", "Size,Unit\n5 kg,kg");
-  assert.match(rows[0].error, /differs from the row's unit/);
-});
-
-test("1000 g and 0.25 kg are the standard pack sizes", async () => {
-  const { rows } = await parseTestFile(
-    "products",
-    "SKU,Size\nA,1000 g\nB,0.25 kg",
-  );
-  assert.deepEqual(
-    rows.map(({ values }) => values.unit),
-    ["bag1kg", "bag250g"],
-  );
-});
-
-for (const [headers, cells, answers = {}] of [
-  ["Bags,Bag size,Price,Price unit", "10,60,7000,t"],
-  ["Bags,Bag size,Cost per bag", "10,60,420"],
-  ["Stock,Bag size,Unit cost", "10 bags,60,420", { "costPerKg.basis": "bag" }],
-  ["Stock,Bag size,Unit cost", "10 bags,60,7", { "costPerKg.basis": "weight" }],
-  ["Stock,Bag size,Cost per kg", "10 bags,60,7"],
-  ["Cost per unit", "7"],
-  ["Price/Unit", "7"],
-  ["€/kg", "7"],
-  ["Bag size,EUR per bag", "60,420"],
-  ["Price,Price unit", "7,EUR/kg"],
-  ["Price,Price unit", "7000,per t"],
-  ["FOB price,Currency,Landed cost (EUR/kg)", "3.2,USD,7"],
-]) {
-  test(`${cells} under ${headers} costs 7 per kg`, async () => {
-    const file = buildFile(headers, cells);
-    const { rows } = await parseTestFile("lots", file, { answers });
-    assert.equal(rows[0].values.costPerKg, "7");
-  });
-}
-
-test("a bare cost beside a stock in bags is asked about", async () => {
-  const file = buildFile("Quantity,Unit,Bag size,Unit cost", "10,bags,60,420");
-  const { questions } = await parseTestFile("lots", file);
-  assert.equal(questions[0].id, "costPerKg.basis");
-});
-
-for (const [headers, cells, expected] of [
-  ["Cost per kg,Currency", "4.20,USD", "Currency “USD” is not EUR"],
-  ["$/lb", "4.20", "The column “$/lb” is not in EUR"],
-  ["Cost,Cost unit", "4.20,USD/kg", "Cost unit “USD” is not EUR"],
-]) {
-  test(`${cells} under ${headers} is refused for its currency`, async () => {
-    const { rows } = await parseTestFile("lots", buildFile(headers, cells));
-    assert.equal(rows[0].error, expected);
   });
 }

@@ -6,47 +6,66 @@ import {
 } from "../support/files.js";
 import { testScreen } from "../support/screenTests.js";
 
-const IMPORT_REPORT = {
-  questions: [],
-  fields: [{ field: "name", label: "Name", isRequired: true }],
-  columns: [{ header: "Name", sample: "Dock Café", field: "name" }],
-  missingFields: [],
-  notices: [],
-  counts: { added: 1, changed: 0, unchanged: 0, refused: 0 },
-  rows: { added: [{ rowNumber: 2, title: "Dock Café", detail: "" }] },
+const QUESTION = {
+  id: "customerId:Dock",
+  group: "customerId",
+  message: "Customer “Dock” is not among your customers.",
+  options: [{ value: "create", label: "Add it as a new customer" }],
 };
+
+/** The server's report, which is complete once QUESTION is answered. */
+function buildReport(kind, bytes, { answers, isDryRun }) {
+  const answer = answers[QUESTION.id];
+  const report = {
+    questions: [{ ...QUESTION, answer }],
+    fields: [{ field: "customerId", label: "Customer" }],
+    columns: [{ header: "Client", samples: ["Dock"], field: "customerId" }],
+  };
+  if (!answer) return { ...report, status: "incomplete" };
+  return {
+    ...report,
+    status: isDryRun ? "ready" : "imported",
+    notices: [],
+    counts: { added: 1, changed: 0, unchanged: 0, skipped: 0, refused: 0 },
+    rows: { added: [{ rowNumber: 2, title: "2041", detail: "" }] },
+  };
+}
 
 testScreen(
   "Import",
-  "uploads the picked file after a preview",
+  "uploads the picked file with the answers",
   async (phone) => {
     const bytes = Uint8Array.of(78, 0, 255);
-    mockPickedFile("customers.csv", bytes);
-    phone.apiMocks.importFile = jest
-      .fn()
-      .mockResolvedValueOnce({ ...IMPORT_REPORT, status: "ready" })
-      .mockResolvedValueOnce({ ...IMPORT_REPORT, status: "imported" });
+    mockPickedFile("orders.csv", bytes);
+    phone.apiMocks.importFile = jest.fn(async (...request) =>
+      buildReport(...request),
+    );
+    phone.apiMocks.fetchImports = async () => ({ imports: [] });
     phone.apiMocks.fetchImportProgress = async () => ({
       stage: "reading",
       fraction: 0.5,
     });
     await phone.openScreen();
-    await pressButton("Customers");
+    await pressButton(/^Orders/);
     await pressButton("Choose file");
-    await pressButton("Import 1 customer");
-    await findHeading("Customers imported");
+    await pressRadio("Add it as a new customer");
+    await pressButton("Import 1 order");
+    await findHeading("Orders imported");
     const [kind, uploadedBytes] = phone.apiMocks.importFile.mock.lastCall;
-    expect(kind).toBe("customers");
-    expect(new Uint8Array(uploadedBytes)).toEqual(bytes);
+    expect([kind, new Uint8Array(uploadedBytes)]).toEqual(["orders", bytes]);
   },
 );
 
-testScreen("Export", "shares a CSV file", async (phone) => {
+testScreen("Export", "shares a CSV file of a period", async (phone) => {
   phone.apiMocks.fetchExport = mockDownload("lots.csv");
   await phone.openScreen();
+  await pressRadio("A period");
   await pressButton("Export green lots");
   await expectSharedFile("lots.csv");
-  expect(phone.apiMocks.fetchExport).toHaveBeenCalledWith("lots");
+  expect(phone.apiMocks.fetchExport).toHaveBeenCalledWith("lots", {
+    from: expect.stringMatching(/-01$/),
+    to: expect.any(String),
+  });
 });
 
 testScreen("RoastDay", "shares the packing slips", async (phone) => {

@@ -3,7 +3,11 @@ import { deriveId } from "@drumside/domain/values/ids.js";
 import { sql } from "kysely";
 import { runLockedCommit } from "../../../server/changes/runLockedCommit.js";
 import { createTestRoastery } from "../testRoastery.js";
-import { template, TEMPLATE_MARKER } from "./templateRoastery.js";
+import {
+  template,
+  TEMPLATE_IMPORT_ID,
+  TEMPLATE_MARKER,
+} from "./templateRoastery.js";
 
 export const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
@@ -40,6 +44,10 @@ export async function copyTemplate(server, marker = "CALLER") {
       commit.applyDelta({ records });
     },
   );
+  await sql`
+    insert into imports (roastery_id, id, seq, kind, added_count, changed_count, journal)
+    values (${roastery.id}, ${translate(TEMPLATE_IMPORT_ID)}, 0, 'lots', 0, 0, '{"added": {}, "previous": []}')
+  `.execute(server.database.db);
   return {
     ...roastery,
     marker,

@@ -15,6 +15,9 @@ import { createMemoryRoastery } from "../memoryRoastery.js";
 /** Appears in every name, code and note. Each copy replaces it with its own. */
 export const TEMPLATE_MARKER = "TEMPLATE";
 
+/** An import is no record, so each copy inserts its own. */
+export const TEMPLATE_IMPORT_ID = "11111111-1111-4111-8111-111111111111";
+
 const PAST_DATE = "2026-01-15";
 
 async function buildTemplate() {

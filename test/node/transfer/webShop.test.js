@@ -1,0 +1,246 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { updateCustomer } from "@drumside/domain/customers/customer.js";
+import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
+import { isAwaitingPacking } from "@drumside/domain/orders/orderState.js";
+import fc from "fast-check";
+import { formatCsvFile } from "../../../server/csv/formatCsv.js";
+import { listQuestionIds } from "../../support/imports.js";
+import { createReportRoastery } from "../../support/reportRoastery.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+
+const server = await startServerForFile();
+
+const ROW = {
+  Name: "#1001",
+  "Financial Status": "paid",
+  "Fulfillment Status": "unfulfilled",
+  Subtotal: "",
+  Shipping: "",
+  Taxes: "",
+  Total: "",
+  "Discount Amount": "",
+  "Refunded Amount": "",
+  "Created at": "2025-03-02 10:00:00 -0500",
+  "Lineitem quantity": "4",
+  "Lineitem name": "Guji Natural",
+  "Lineitem price": "10.00",
+  "Lineitem sku": "GUJI",
+  "Shipping Name": "Ada Example",
+  "Shipping Address1": "2 Quay",
+  "Shipping City": "Portland",
+  "Shipping Zip": "'04101",
+  "Cancelled at": "",
+};
+
+/** A Shopify export, each of whose rows differs from ROW in the given cells. */
+const buildExport = (...rows) =>
+  formatCsvFile([
+    Object.keys(ROW),
+    ...rows.map((cells) => Object.values({ ...ROW, ...cells })),
+  ]);
+
+async function importExport(...rows) {
+  const roastery = await createReportRoastery(server);
+  const report = await roastery.importFile("orders", buildExport(...rows));
+  const [order] = await roastery.listRecords("orders");
+  return { roastery, report, order };
+}
+
+test("an order belongs to the shop, is paid, and ships to its buyer", async () => {
+  const { roastery, order } = await importExport({});
+  const { name } = await roastery.getRecord("customers", order.customerId);
+  assert.deepEqual(
+    [name, order.isPaid, order.shipToName, order.shipToAddress],
+    ["Shopify web shop", true, "Ada Example", "2 Quay\nPortland 04101"],
+  );
+});
+
+test("an open order is demand for the roast plan", async () => {
+  const { order } = await importExport({});
+  assert.ok(isAwaitingPacking(order));
+});
+
+for (const [title, cells, expected] of [
+  [
+    "shipping is a line",
+    { Shipping: "5", Total: "45" },
+    ["10.00 - 0.00", "5.00 - 0.00"],
+  ],
+  [
+    "a discount comes off the goods",
+    { Subtotal: "36", Shipping: "5", "Discount Amount": "4", Total: "41" },
+    ["10.00 - 4.00", "5.00 - 0.00"],
+  ],
+  [
+    "free shipping comes off the shipping",
+    { Subtotal: "40", Shipping: "5", "Discount Amount": "5", Total: "40" },
+    ["10.00 - 0.00", "5.00 - 5.00"],
+  ],
+  ["tax on top is left out", { Taxes: "8", Total: "48" }, ["10.00 - 0.00"]],
+  ["included tax is taken out", { Taxes: "8", Total: "40" }, ["8.00 - 0.00"]],
+  [
+    "a refund counts without its tax",
+    { Taxes: "8", Total: "48", "Refunded Amount": "24" },
+    ["10.00 - 20.00"],
+  ],
+  ["a tip is another charge", { Total: "42" }, ["10.00 - 0.00", "2.00 - 0.00"]],
+]) {
+  test(title, async () => {
+    const { order } = await importExport(cells);
+    assert.deepEqual(
+      order.lines.map((line) => `${line.unitPrice} - ${line.discountAmount}`),
+      expected,
+    );
+  });
+}
+
+const formatCents = (cents) => (cents / 100).toFixed(2);
+
+test("any order comes to its total less tax and refund, to the cent", async () => {
+  const shop = fc.record({
+    lines: fc.array(
+      fc.tuple(
+        fc.integer({ min: 1, max: 900 }),
+        fc.integer({ min: 100, max: 5000 }),
+      ),
+      { minLength: 1, maxLength: 4 },
+    ),
+    shipping: fc.nat(900),
+    discountPct: fc.nat(100),
+    taxPct: fc.nat(25),
+    refundPct: fc.constantFrom(0, 33, 50),
+    isTaxIncluded: fc.boolean(),
+  });
+  const rows = [];
+  const expected = {};
+  fc.sample(shop, { seed: 19, numRuns: 150 }).forEach((order, index) => {
+    const goods = order.lines.reduce(
+      (sum, [qty, price]) => sum + qty * price,
+      0,
+    );
+    const discount = Math.floor((goods * order.discountPct) / 100);
+    const charged = goods - discount + order.shipping;
+    const tax = Math.floor((charged * order.taxPct) / 100);
+    const total = order.isTaxIncluded ? charged : charged + tax;
+    const refund = Math.floor((total * order.refundPct) / 100);
+    const netRefund = refund && Math.round((refund * (total - tax)) / total);
+    expected[`#${index}`] = formatCents(total - tax - netRefund);
+    const sums = {
+      Shipping: formatCents(order.shipping),
+      Taxes: formatCents(tax),
+      Total: formatCents(total),
+      "Discount Amount": formatCents(discount),
+      "Refunded Amount": formatCents(refund),
+    };
+    order.lines.forEach(([qty, price], lineIndex) => {
+      rows.push({
+        Name: `#${index}`,
+        "Lineitem quantity": qty,
+        "Lineitem price": formatCents(price),
+        ...(lineIndex === 0 && sums),
+      });
+    });
+  });
+  const { roastery } = await importExport(...rows);
+  const orders = await roastery.listRecords("orders");
+  assert.deepEqual(
+    Object.fromEntries(
+      orders.map(({ number, netTotal }) => [number, netTotal]),
+    ),
+    expected,
+  );
+});
+
+for (const [name, sku, expected] of [
+  ["Guji Natural - 1kg / French Press", "GUJI", "French Press"],
+  ["Guji Natural - Filter", "", "Filter"],
+  ["Guji Natural - Whole Bean", "GUJI", null],
+]) {
+  test(`"${name}" has the grind ${expected}`, async () => {
+    const { order } = await importExport({
+      "Lineitem name": name,
+      "Lineitem sku": sku,
+    });
+    assert.equal(order.lines[0].grind, expected);
+  });
+}
+
+test("an option that may be a grind is asked about", async () => {
+  const { report } = await importExport({
+    "Lineitem name": "Guji Natural - Percolator",
+  });
+  assert.deepEqual(listQuestionIds(report), ["grind:Percolator"]);
+});
+
+test("a SKU whose product has another size than the line is asked about", async () => {
+  const { report } = await importExport({
+    "Lineitem name": "Guji Natural - 250g",
+  });
+  assert.deepEqual(listQuestionIds(report), ["productId:GUJI 250 g"]);
+});
+
+test("the next file adds, cancels and skips", async () => {
+  const { roastery } = await importExport({}, { Name: "#1002" });
+  await roastery.importFile(
+    "orders",
+    buildExport(
+      { "Cancelled at": "2025-03-03" },
+      { Name: "#1002", "Lineitem quantity": "9" },
+      { Name: "#1003" },
+    ),
+  );
+  const orders = await roastery.listRecords("orders");
+  assert.deepEqual(
+    orders
+      .map(({ number, status, total }) => `${number} ${status} ${total}`)
+      .sort(),
+    ["#1001 cancelled 40.00", "#1002 confirmed 40.00", "#1003 confirmed 40.00"],
+  );
+});
+
+test("cancelling packed orders returns their coffee", async () => {
+  const roastery = await createReportRoastery(server);
+  await roastery.recordRoast("12", "10", "2025-03-01T09:00:00Z");
+  await roastery.importFile("orders", buildExport({}, { Name: "#1002" }));
+  for (const { id } of await roastery.listRecords("orders")) {
+    await roastery.runCommand(advanceOrder, { id });
+    await roastery.runCommand(advanceOrder, { id });
+  }
+  const getStockKg = async () =>
+    (await roastery.listRecords("roastedStock"))[0].onHandKg;
+  const packedKg = await getStockKg();
+  const refunded = { "Financial Status": "refunded" };
+  await roastery.importFile(
+    "orders",
+    buildExport(refunded, { ...refunded, Name: "#1002" }),
+  );
+  assert.deepEqual([packedKg, await getStockKg()], ["2.000", "10.000"]);
+});
+
+test("an order that waited for its payment is confirmed by a later file", async () => {
+  const { roastery, order } = await importExport({
+    "Financial Status": "pending",
+  });
+  await roastery.importFile("orders", buildExport({}));
+  const { status, isPaid } = await roastery.getRecord("orders", order.id);
+  assert.deepEqual(
+    [order.status, status, isPaid],
+    ["draft", "confirmed", true],
+  );
+});
+
+test("the shop keeps its customer when that is renamed", async () => {
+  const { roastery, order } = await importExport({});
+  await roastery.runCommand(updateCustomer, {
+    id: order.customerId,
+    name: "Online",
+    code: "WEB",
+  });
+  await roastery.importFile("orders", buildExport({ Name: "#1002" }));
+  const orders = await roastery.listRecords("orders");
+  assert.deepEqual(
+    orders.map(({ customerId }) => customerId),
+    [order.customerId, order.customerId],
+  );
+});
