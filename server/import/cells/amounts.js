@@ -1,6 +1,11 @@
 import { Big } from "@drumside/domain/values/decimal.js";
 import { parseWithSeparator } from "@drumside/domain/values/typedNumber.js";
-import { createCellRefusal, isPlaceholder, quoteCell } from "./cellText.js";
+import {
+  createCellRefusal,
+  isPlaceholder,
+  memoizeByCell,
+  quoteCell,
+} from "./cellText.js";
 import { chooseReading, findProvenConventions } from "./conventions.js";
 
 const MAX_AMOUNT_LENGTH = 60;
@@ -57,7 +62,7 @@ export function buildAmountParser(column, context, isPlausible = () => true) {
       : provenSeparators;
   }
 
-  return function parseAmount(cell) {
+  return memoizeByCell((cell) => {
     const { readings, unit } = splitAmount(cell);
     const plausible = Object.values(readings).filter(isPlausible);
     if (plausible.length === 1) return { amount: plausible[0], unit };
@@ -79,7 +84,7 @@ export function buildAmountParser(column, context, isPlausible = () => true) {
     });
     if (!amount) throw createCellRefusal(column, cell, "is not a number");
     return { amount, unit };
-  };
+  });
 }
 
 /** "3.885" alone would be as ambiguous as the cell. */

@@ -1,6 +1,7 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 
 const MAX_QUOTED_LENGTH = 60;
+const MAX_CACHED_CELLS = 5000;
 
 const PLACEHOLDER = /^([-–—?]+|n\/?a|n\.a\.|none|null)$/i;
 
@@ -30,4 +31,17 @@ export const quoteCell = (cell) => `“${truncateText(getCellText(cell))}”`;
 /** `problem` continues a sentence that starts with the field and the cell. */
 export function createCellRefusal({ label }, cell, problem) {
   return new Refusal("invalid_cell", `${label} ${quoteCell(cell)} ${problem}`);
+}
+
+/** Caches `parseCell` by cell, because a long column repeats few values. */
+export function memoizeByCell(parseCell) {
+  const results = new Map();
+  return (cell) => {
+    const key =
+      typeof cell === "string" ? cell : `\0${cell.amount} ${cell.unit}`;
+    if (results.has(key)) return results.get(key);
+    const result = parseCell(cell);
+    if (results.size < MAX_CACHED_CELLS) results.set(key, result);
+    return result;
+  };
 }

@@ -5,12 +5,13 @@ import {
   createCellRefusal,
   getCellText,
   isPlaceholder,
+  memoizeByCell,
   quoteCell,
 } from "./cellText.js";
 import { chooseReading, findProvenConventions } from "./conventions.js";
 import { findMonthStart, getDateReadings } from "./dateReadings.js";
 
-const getReadings = (cell) => getDateReadings(getCellText(cell));
+const getReadings = memoizeByCell((cell) => getDateReadings(getCellText(cell)));
 
 export function createDateParser(column, context) {
   const { columns, questions } = context;

@@ -1,6 +1,6 @@
 import { Big } from "@drumside/domain/values/decimal.js";
 import { buildAmountParser, defineAmountType } from "./amounts.js";
-import { createCellRefusal } from "./cellText.js";
+import { createCellRefusal, memoizeByCell } from "./cellText.js";
 
 // Neither moisture nor roast loss is ever 0.4% or less, or more than 40%.
 const MAX_FRACTION = 0.4;
@@ -14,13 +14,13 @@ const roundMeasurement = (amount) => Big(amount).round(2).toFixed();
 function defineNumberType({ unitPattern, isPlausible, convert }) {
   return defineAmountType((column, context) => {
     const parseAmount = buildAmountParser(column, context, isPlausible);
-    return (cell) => {
+    return memoizeByCell((cell) => {
       const { amount, unit } = parseAmount(cell);
       if (unit && !unitPattern.test(unit)) {
         throw createCellRefusal(column, cell, "has a unit that does not fit");
       }
       return convert(amount, unit);
-    };
+    });
   });
 }
 

@@ -13,6 +13,7 @@ import {
   createCellRefusal,
   getCellText,
   isPlaceholder,
+  memoizeByCell,
   quoteCell,
 } from "./cellText.js";
 import { findHeaderUnit, findWeightUnit } from "./weightUnits.js";
@@ -77,7 +78,7 @@ export function splitSize(text) {
 }
 
 /** The unit that "250 g", "12oz bag", "per kg", "bag250g" or "each" spells, if any. */
-export function parseSizeText(text) {
+export const parseSizeText = memoizeByCell((text) => {
   const size = text.normalize("NFKC").toLowerCase();
   if (unitSchema.safeParse(size).success) return size;
   if (EACH_WORD.test(size)) return EACH;
@@ -85,7 +86,7 @@ export function parseSizeText(text) {
   const rest = name.replace(PACKAGING_WORDS, "").replace(/[\s.]/g, "");
   if (unit) return rest === "" ? unit : undefined;
   return isLooseUnit(findWeightUnit(rest)) ? findWeightUnit(rest) : undefined;
-}
+});
 
 const createSizeRefusal = (column, cell) =>
   createCellRefusal(
@@ -108,7 +109,7 @@ export function createPackSizeParser(column, context) {
       }),
     })) ?? "g";
 
-  return (cell, { sizeUnit = "" }) => {
+  function parseSize(cell, sizeUnit) {
     const text = getCellText(cell).normalize("NFKC");
     const rowUnit = parseSizeText(sizeUnit);
     if (!/\d/.test(text) || rowUnit?.startsWith("bag")) {
@@ -135,5 +136,9 @@ export function createPackSizeParser(column, context) {
     if (isSameSize(unit, rowUnit)) return rowUnit;
     const problem = `differs from the row's unit, “${sizeUnit}”. Leave one of the two columns out`;
     throw createCellRefusal(column, cell, problem);
-  };
+  }
+
+  const parseLoneSize = memoizeByCell((cell) => parseSize(cell, ""));
+  return (cell, { sizeUnit }) =>
+    sizeUnit ? parseSize(cell, sizeUnit) : parseLoneSize(cell);
 }

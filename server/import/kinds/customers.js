@@ -62,10 +62,9 @@ function completeValues(values, entry, { sources }) {
 
 /** A row without a street, such as "Code,City", does not replace a stored address. */
 function prepareValues(values, existingCustomer, { context }) {
-  const parts = listAddressParts(values, context.sources);
+  const parts = listAddressParts(values, context.sources.fieldsInFileOrder);
   const keepsAddress = existingCustomer?.address && !parts.has("address");
   return {
-    ...values,
     phone: values.phone ?? values.mobile,
     address: keepsAddress ? undefined : joinAddress(parts),
   };

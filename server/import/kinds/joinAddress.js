@@ -1,4 +1,3 @@
-import { MAX_IMPORT_COLUMNS } from "@drumside/domain/transfer/importLimits.js";
 import { isPlaceholder } from "../cells/cellText.js";
 import {
   ADDRESS_FIELDS,
@@ -49,14 +48,9 @@ function chooseAddressFields({ deliveryAddress }, mappedFields) {
 
 /**
  * A Map of the texts of a row's delivery address, or else its main one, by part.
- * It keeps the order of the file, which differs between countries.
+ * It keeps the order of `mappedFields`, which differs between countries.
  */
-export function listAddressParts(values, { columns }) {
-  const mappedFields = [...columns.keys()].sort(
-    (left, right) =>
-      (columns.get(left).index ?? MAX_IMPORT_COLUMNS) -
-      (columns.get(right).index ?? MAX_IMPORT_COLUMNS),
-  );
+export function listAddressParts(values, mappedFields) {
   const fields = chooseAddressFields(values, mappedFields);
   return new Map(
     mappedFields

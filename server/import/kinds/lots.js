@@ -35,7 +35,6 @@ function prepareValues(values, existingLot, plan) {
     plan.addNotice("An existing lot keeps its stock. Count it to correct it");
   }
   return {
-    ...values,
     onHandKg: existingLot ? undefined : stockKg,
     bagWeightKg: Number(values.bagWeightKg)
       ? toKg(values.bagWeightKg)

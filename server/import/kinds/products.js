@@ -9,6 +9,7 @@ import { toKg } from "@drumside/domain/values/decimal.js";
 import { createPercentageParser } from "../cells/numberTypes.js";
 import {
   createPackSizeParser,
+  EACH,
   parseSizeText,
   splitSize,
 } from "../cells/packSizeType.js";
@@ -66,10 +67,15 @@ function completeValues(values, entry, { sources, questions }) {
   if (!size && !sources.hasValues("unit") && !sources.isDerived("unit")) {
     throw new Refusal("missing_value", "Pack size is required");
   }
-  const givenSize = size ?? (values.isCoffee === false ? "each" : undefined);
-  const sized = resolveSize(fullName, givenSize, questions);
   // Beside a size of its own, a name is kept as it is written.
-  return { ...values, ...sized, name: size ? fullName : sized.name };
+  const fields = size
+    ? { name: fullName, ...getSizeFields(size) }
+    : resolveSize(
+        fullName,
+        values.isCoffee === false ? EACH : undefined,
+        questions,
+      );
+  return Object.assign({}, values, fields);
 }
 
 /** A shop may give one SKU to several variants. The later ones then go by their names. */
@@ -95,9 +101,8 @@ async function createResolver(plan, rows) {
 function prepareValues(values, existingProduct, plan, source) {
   assertMeasure(values.priceMeasure, values.unit ?? existingProduct?.unit);
   return {
-    ...values,
-    ...resolveCoffeeLinks(source, values, plan),
     drumLoadKg: values.drumLoadKg && toKg(values.drumLoadKg),
+    ...resolveCoffeeLinks(source, values, plan),
   };
 }
 

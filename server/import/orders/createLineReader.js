@@ -3,6 +3,7 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { getPairKey } from "@drumside/domain/customers/customerPrices.js";
 import { lineSchema } from "@drumside/domain/orders/orderLines.js";
 import { readRecords } from "../../records/readRecordPages.js";
+import { memoizeByCell } from "../cells/cellText.js";
 import { splitSize } from "../cells/packSizeType.js";
 import { assertMeasure } from "../cells/priceTypes.js";
 import { References } from "../plan/References.js";
@@ -13,6 +14,9 @@ import { finishLine, priceLine } from "./priceLine.js";
 import { CHARGE_NAMES, priceOrder } from "./priceOrder.js";
 
 const quantitySchema = lineSchema.pick({ qty: true });
+const parseQuantity = memoizeByCell(
+  (qty) => parseInput(quantitySchema, { qty }).qty,
+);
 
 const LINE_FIELDS = [
   "productId",
@@ -20,6 +24,14 @@ const LINE_FIELDS = [
   "qty",
   "unitPrice",
   "lineTotal",
+];
+
+const ORDER_AMOUNT_FIELDS = [
+  "orderDiscount",
+  "shipping",
+  "tax",
+  "total",
+  "refund",
 ];
 
 /** A line of nothing, for nothing, is a remark. */
@@ -70,6 +82,9 @@ export async function createLineReader(plan, allRows) {
     ...allRows.flatMap(({ values }) => listNames(values)),
     ...Object.values(CHARGE_NAMES),
   ]);
+  const hasAmounts = ORDER_AMOUNT_FIELDS.some((field) =>
+    sources.hasValues(field),
+  );
   const needsPrices = allRows.some(({ values }) => !("unitPrice" in values));
   const customerPrices = needsPrices && (await loadCustomerPrices(context));
 
@@ -129,7 +144,7 @@ export async function createLineReader(plan, allRows) {
       throw new Refusal("missing_value", "Quantity is required");
     }
     const product = findProduct(values);
-    const line = { product, tax, qty: parseInput(quantitySchema, { qty }).qty };
+    const line = { product, tax, qty: parseQuantity(qty) };
     if (product) {
       assertMeasure(values.qtyMeasure, product.unit);
       assertMeasure(values.priceMeasure, product.unit);
@@ -150,7 +165,12 @@ export async function createLineReader(plan, allRows) {
     !isShop &&
     (rows.length === 1 || readAmount(rows, field, context).isPerLine);
 
-  function readLines(rows, customer, isCancelled) {
+  function priceRows(rows, customer, isCancelled) {
+    if (!hasAmounts && !rows.some(({ values }) => isCredit(values))) {
+      return readEach(rows.filter(isLine), ({ values }) =>
+        readLine(values, customer),
+      );
+    }
     const hasField = (field) =>
       rows.some(({ values }) => values[field] !== undefined);
     const lacksAll = (...fields) => !fields.some(hasField);
@@ -170,12 +190,15 @@ export async function createLineReader(plan, allRows) {
         customer,
       ),
     );
-    const lines = priceOrder(pricedLines, rows, isCancelled, plan).map(
-      (line) =>
-        line.chargeName
-          ? { ...line, product: findProduct({ productName: line.chargeName }) }
-          : line,
+    return priceOrder(pricedLines, rows, isCancelled, plan).map((line) =>
+      line.chargeName
+        ? { ...line, product: findProduct({ productName: line.chargeName }) }
+        : line,
     );
+  }
+
+  function readLines(rows, customer, isCancelled) {
+    const lines = priceRows(rows, customer, isCancelled);
     const keptLines = lines.filter(({ product }) => product);
     if (keptLines.length < lines.length) {
       if (keptLines.every(({ chargeName }) => chargeName)) {
@@ -183,22 +206,7 @@ export async function createLineReader(plan, allRows) {
       }
       plan.addNotice("The order leaves out a product that you skip");
     }
-    return keptLines.map((line) => {
-      if (line.net.lt(0)) {
-        throw new Refusal(
-          "invalid_input",
-          "A discount cannot be more than its line",
-        );
-      }
-      const { product, qty, grind } = line;
-      return {
-        product,
-        productId: product.id,
-        qty,
-        grind,
-        ...finishLine(line),
-      };
-    });
+    return keptLines.map(finishLine);
   }
 
   return { products, readLines };

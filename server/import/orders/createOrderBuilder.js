@@ -56,16 +56,20 @@ export function createOrderBuilder(context) {
       timelines.set(timelineKey, buildTimeline(input, context));
     }
     const timeline = timelines.get(timelineKey);
-    const order = compactRecord({
-      ...ORDER_DEFAULTS,
-      ...fields,
-      ...buildLines(records, input.id, input.lines),
-      ...timeline,
-      code: input.code ?? deriveOrderCode(input.id),
-      createdBy: context.actor.id,
-      version: 1,
-      seq: 0,
-    });
+    const order = compactRecord(
+      Object.assign(
+        {},
+        ORDER_DEFAULTS,
+        fields,
+        buildLines(records, input.id, input.lines),
+        {
+          code: input.code ?? deriveOrderCode(input.id),
+          createdBy: context.actor.id,
+          version: 1,
+          seq: 0,
+        },
+      ),
+    );
     // Orders of one day and state share their timeline, to save memory.
     return Object.assign(order, timeline);
   };

@@ -87,12 +87,13 @@ export function mergeOrderRows(rows, { fields, sources }) {
   assertRequiredValues(fields, merged, requiredFields);
   if (typeof merged.shipped === "string") merged.shipDate ??= merged.shipped;
   const notes = new Set(rows.flatMap(({ values }) => values.note ?? []));
-  return { ...merged, note: [...notes].join("\n") || undefined };
+  merged.note = [...notes].join("\n") || undefined;
+  return merged;
 }
 
-/** Checks an order's merged `values`, `state` and `lines`, and returns its input. */
-export function parseOrder(values, state, lines, today) {
-  const order = { ...parseInput(orderSchema, { ...values, lines }), ...state };
+/** Checks an order's `values`, with its lines, and its `state`, and returns its input. */
+export function parseOrder(values, state, today) {
+  const order = Object.assign(parseInput(orderSchema, values), state);
   if (order.date > today) throw createRefusal("Date is in the future");
   if (!hasReachedStep(order, "shipped")) {
     // The ship date of an order that has not shipped is a planned one.
@@ -102,7 +103,7 @@ export function parseOrder(values, state, lines, today) {
       "Ship date is in the future. Give an order that has not shipped the status “open”",
     );
   }
-  if (order.status === "confirmed" && lines.length === 0) {
+  if (order.status === "confirmed" && order.lines.length === 0) {
     throw createRefusal("An order needs at least one line");
   }
   return order;

@@ -112,9 +112,8 @@ export async function planOrders(plan, rows) {
       (read) => read(),
     );
     const input = parseOrder(
-      { ...values, id, customerId: customer.id },
+      { ...values, id, customerId: customer.id, lines },
       state,
-      lines,
       format.today,
     );
     return { customer, lines, input };

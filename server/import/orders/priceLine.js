@@ -1,3 +1,4 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { calculateLineTotal } from "@drumside/domain/orders/orderLines.js";
 import { Big, toMoney, toUnitPrice } from "@drumside/domain/values/decimal.js";
 import { calculateShare } from "../cells/priceTypes.js";
@@ -10,10 +11,11 @@ export const isNear = (left, right, unitCount = 0) =>
   left.minus(right).abs().lte(Big(unitCount).times(0.005).plus(0.01));
 
 /** Returns `line` with `tax` taken out of its prices. */
-export function removeTax({ gross, net, ...line }, tax) {
-  const untaxedNet = net.minus(tax);
-  const ratio = net.eq(0) ? 1 : untaxedNet.div(net);
-  return { ...line, gross: gross.times(ratio).round(2), net: untaxedNet };
+export function removeTax(line, tax) {
+  if (tax.eq(0)) return line;
+  const net = line.net.minus(tax);
+  const gross = line.gross.times(net).div(line.net).round(2);
+  return { ...line, unitPrice: undefined, gross, net };
 }
 
 function priceFromAmount(line, amount, discount) {
@@ -66,25 +68,43 @@ export function priceLine(line, values, getOwnPrice, context) {
   const unitPrice = values.unitPrice ?? getOwnPrice();
   const gross = Big(calculateLineTotal({ qty: line.qty, unitPrice }));
   const net = gross.minus(calculateShare(discount, gross).round(2));
-  const priced = { ...line, unitPrice, gross, net };
+  const priced = Object.assign(line, { unitPrice, gross, net });
   return lineTotal === undefined
     ? priced
     : reconcileAmount(priced, values, context);
 }
 
-/** The `{unitPrice, discountAmount}` at which the line comes to exactly its `net`. */
-export function finishLine({ qty, unitPrice, gross, net }) {
-  const lineTotal = net.gt(gross) ? net : gross;
-  const getTotal = (price) =>
-    Big(calculateLineTotal({ qty, unitPrice: price }));
-  const exactPrice = lineTotal.div(qty);
-  const price =
-    [unitPrice, exactPrice.round(4)].find(
-      (candidate) =>
-        candidate !== undefined && getTotal(candidate).eq(lineTotal),
-    ) ?? exactPrice.round(4, Big.roundUp);
+/** The nearest price of 4 decimals at which `qty` comes to at least `amount`. */
+function findUnitPrice(amount, qty) {
+  const unitPrice = amount.div(qty).round(4);
+  const isEnough = amount.lte(calculateLineTotal({ qty, unitPrice }));
+  return toUnitPrice(isEnough ? unitPrice : unitPrice.plus(0.0001));
+}
+
+/** The input of an order's line that comes to exactly `net`, with its `product`. */
+export function finishLine({ product, qty, grind, unitPrice, gross, net }) {
+  if (net.lt(0)) {
+    throw new Refusal(
+      "invalid_input",
+      "A discount cannot be more than its line",
+    );
+  }
+  const isPriceKept = unitPrice !== undefined && net.lte(gross);
+  const price = isPriceKept
+    ? unitPrice
+    : findUnitPrice(net.gt(gross) ? net : gross, qty);
+  const lineTotal = isPriceKept
+    ? gross
+    : Big(calculateLineTotal({ qty, unitPrice: price }));
+  const discountAmount = lineTotal.eq(net)
+    ? undefined
+    : toMoney(lineTotal.minus(net));
   return {
-    unitPrice: typeof price === "string" ? price : toUnitPrice(price),
-    discountAmount: toMoney(getTotal(price).minus(net)),
+    product,
+    productId: product.id,
+    qty,
+    grind,
+    unitPrice: price,
+    discountAmount,
   };
 }

@@ -103,6 +103,7 @@ export class Catalog {
 
   /** A `size`, or one in the name, narrows products. "1 kg" also fits loose coffee, and prefers the pack. */
   findByName(name, size) {
+    if (this.#byName.size === 0) return [];
     const entries = omitMerged(this.#byName.get(this.#getNameKey(name)));
     const unit =
       size ?? (this.kind === "products" ? splitSize(name).unit : undefined);

@@ -109,7 +109,7 @@ export class ImportPlan {
     await Promise.all([
       source.load("roasteries", [roastery.id]),
       ...changes.map(({ command, input }) =>
-        command.read(source, input, { earliestAt: now, roastery }),
+        command.read(source, input, { roastery }),
       ),
     ]);
     const { seq, numbers } = this;
@@ -120,50 +120,50 @@ export class ImportPlan {
       seq,
       numbers,
     });
+    const matchedIds = new Set();
     for (const change of changes) {
       try {
         const { command, input } = change;
-        const options = { input, clientId: randomUUID(), now };
+        const clientId = randomUUID();
         // The reads of a new record are loaded, and it has no earlier edit to follow.
         const delta =
           command.op === "create" && !command.getLatestTime
-            ? commit.applyCommand(command, { ...options, at: now })
-            : await commit.runCommand(command, options);
-        this.#addChange(change, delta, matchStored);
+            ? commit.applyCommand(command, { input, clientId, at: now })
+            : await commit.runCommand(command, { input, clientId, now });
+        const [record] = delta.records[command.entity];
+        if (matchStored(record)) {
+          this.addOutcome("unchanged", change.row);
+          matchedIds.add(record.id);
+        } else {
+          this.#addChange(change, record);
+        }
       } catch (error) {
         if (!(error instanceof Refusal) || !change.row) throw error;
         this.#rejectRow(change.row, error);
       }
     }
     this.numbers = commit.numbers;
-  }
-
-  #addChange(
-    { row, command, describe, previous },
-    { records, removed = {} },
-    matchStored,
-  ) {
-    const [subject] = records[command.entity];
-    if (matchStored(subject)) return this.addOutcome("unchanged", row);
-    const isNew = command.op === "create";
-    if (previous) this.journal.previous.push(previous);
+    // A command's own result lacks the kinds that do not sync, such as stock movements.
+    const { records, removed } = source.toDelta();
     for (const [kind, ids] of Object.entries(removed)) {
-      for (const id of ids) this.#records[kind]?.delete(id);
       (this.#removed[kind] ??= []).push(...ids);
     }
     for (const [kind, list] of Object.entries(records)) {
       for (const record of list) {
-        this.putRecord(
-          kind,
-          compactRecord(record),
-          isNew && record === subject,
-        );
+        if (!matchedIds.has(record.id)) {
+          this.putRecord(kind, compactRecord(record));
+        }
       }
     }
-    return (
-      row &&
-      this.addOutcome(isNew ? "added" : "changed", row, () => describe(subject))
-    );
+  }
+
+  #addChange({ row, command, describe, previous }, record) {
+    const isNew = command.op === "create";
+    if (isNew) (this.journal.added[command.entity] ??= []).push(record.id);
+    if (previous) this.journal.previous.push(previous);
+    if (row) {
+      this.addOutcome(isNew ? "added" : "changed", row, () => describe(record));
+    }
   }
 
   getSummary() {

@@ -86,6 +86,7 @@ export async function createIdentifier(
     const entry = findEntry(values, name);
     const completed = completeValues(values, entry, context);
     const code = entry?.code ?? values[codeField];
+    if (code === values[codeField] && code) return completed;
     if (code) return { ...completed, [codeField]: code };
     const naturalKey = getNaturalKey(completed);
     if (!generatedCodes.has(naturalKey)) {

@@ -33,6 +33,7 @@ async function createStoredMatcher(plan, similarityFields, similarNotice) {
   }
 
   return function matchStored(record) {
+    if (countsByHash.size === 0) return false;
     const contentHash = hashFields(record, comparedFields);
     const count = countsByHash.get(contentHash) ?? 0;
     if (count > 0) {
@@ -67,7 +68,10 @@ export function definePlanByContent({
     function planRow(row) {
       assertRequiredValues(context.fields, row.values);
       const lotId = lots.resolve(row.values.lotId).id;
-      const input = parseInput(create.input, { ...row.values, lotId });
+      const input = parseInput(
+        create.input,
+        Object.assign({}, row.values, { lotId }),
+      );
       const key = hashFields(input, Object.keys(context.fields));
       countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
       const naturalKey = `${key}:${countsByKey.get(key)}`;

@@ -18,7 +18,7 @@ import {
  * - `createResolver(plan, rows)`: resolves to `row => values` that have those fields
  * - `splitStages(rows)`: groups of rows, each planned before the next is read
  * - `loadReferences(source, rows, plan)`: loads what `prepareValues` reads
- * - `prepareValues(values, existing, plan, source)`: a row's values as command input
+ * - `prepareValues(values, existing, plan, source)`: the fields of the command's input that differ from `values`
  * - `describe(record, context)`: a new record in plain words
  */
 export function definePlanByKey({
@@ -28,13 +28,15 @@ export function definePlanByKey({
   createResolver = async () => (row) => row.values,
   splitStages = (rows) => [rows],
   loadReferences = async () => {},
-  prepareValues = (values) => values,
+  prepareValues = () => ({}),
   describe = describeValues,
 }) {
   function planRow(plan, source, { row, key }) {
     const { context } = plan;
     const [existing] = source.findBy(context.kind, keyName, key);
-    const values = prepareValues(row.values, existing, plan, source);
+    const prepared = prepareValues(row.values, existing, plan, source);
+    // A spread gives each object its own hidden class, which slows every later read.
+    const values = Object.assign({}, row.values, prepared);
     if (values.notice) plan.addNotice(values.notice);
     if (!existing) {
       assertRequiredValues(context.fields, values);

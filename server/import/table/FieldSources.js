@@ -3,6 +3,7 @@ import { askSource, canHold, isFilled } from "./askSource.js";
 /** Where each field of a kind comes from: a column, one value, or its derivation. */
 export class FieldSources {
   columns = new Map();
+  fieldsInFileOrder = [];
   #finalFields = new Set();
   #mappedColumns = new Set();
 

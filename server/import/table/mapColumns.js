@@ -88,6 +88,11 @@ export function mapColumns({ headers, rows }, context) {
   }
   for (const field of fieldNames) sources.confirmSource(field);
 
+  const getIndex = (field) =>
+    sources.columns.get(field).index ?? columns.length;
+  sources.fieldsInFileOrder = [...sources.columns.keys()].sort(
+    (left, right) => getIndex(left) - getIndex(right),
+  );
   return {
     sources,
     columns: columns.map((column) => ({

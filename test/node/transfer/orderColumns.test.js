@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { mergeCustomer } from "@drumside/domain/customers/mergeCustomer.js";
 import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { listQuestionIds, listRefusals } from "../../support/imports.js";
 import { APRIL, createReportRoastery } from "../../support/reportRoastery.js";
@@ -200,6 +201,28 @@ test("rows without numbers and prices are one order a day, at the customer's pri
   assert.deepEqual(
     orders.map(({ number, netTotal }) => [number, netTotal]),
     [["DELI-250330", "126.00"]],
+  );
+});
+
+test("the code and the name of a merged customer find the one that was kept", async () => {
+  const roastery = await createReportRoastery(server);
+  const { id } = await roastery.addCustomer({
+    code: "OLD",
+    name: "Harbour Deli",
+  });
+  await roastery.runCommand(mergeCustomer, {
+    id,
+    keptCustomerId: roastery.customer.id,
+  });
+  await roastery.importFile("orders", [
+    "Order,Date,Customer,SKU,Qty",
+    "1,2025-03-30,OLD,GUJI,1",
+    "2,2025-03-30,Harbour Deli,GUJI,1",
+  ]);
+  const orders = await roastery.listRecords("orders");
+  assert.deepEqual(
+    orders.map(({ customerId }) => customerId),
+    [roastery.customer.id, roastery.customer.id],
   );
 });
 
