@@ -1,9 +1,13 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { loadCustomer, resolveCustomer } from "../customers/resolveCustomer.js";
-import { MAX_ADDRESS_LENGTH, MAX_NOTE_LENGTH } from "../limits.js";
+import { resolveCustomer } from "../customers/resolveCustomer.js";
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_CODE_LENGTH,
+  MAX_NOTE_LENGTH,
+} from "../limits.js";
 import { pickCurrentFields, readEditTimes } from "../records/editTimes.js";
-import { assertUnusedId, requireRecord } from "../records/guards.js";
+import { requireRecord } from "../records/guards.js";
 import {
   createDateSchema,
   createIdSchema,
@@ -11,12 +15,9 @@ import {
   idSchema,
   versionSchema,
 } from "../values/schemas.js";
+import { buildDraftOrder, confirmDraft, readNewOrder } from "./buildOrder.js";
 import { pickEditableFields, pickOrderChanges } from "./orderEdits.js";
-import {
-  deriveOrderCode,
-  describeOrder,
-  takeOrderNumber,
-} from "./orderIdentity.js";
+import { describeOrder } from "./orderIdentity.js";
 import { buildLines, linesSchema } from "./orderLines.js";
 import {
   assertBaseVersion,
@@ -26,12 +27,16 @@ import {
 } from "./orderRevision.js";
 import { canUpdateOrder } from "./orderState.js";
 
+// The importer builds its orders on these.
+export { ORDER_DEFAULTS } from "./buildOrder.js";
+
 const customerIdSchema = createIdSchema("Choose a customer");
 
 /** The fields that can still change after confirming. */
 const DELIVERY_FIELDS = {
   dueDate: createDateSchema("Due date").nullable().optional(),
   note: createNullableTextSchema("Note", MAX_NOTE_LENGTH).optional(),
+  poNumber: createNullableTextSchema("PO number", MAX_CODE_LENGTH).optional(),
   // Null is the customer's own name or address.
   shipToName: createNullableTextSchema("Recipient").optional(),
   shipToAddress: createNullableTextSchema(
@@ -40,29 +45,10 @@ const DELIVERY_FIELDS = {
   ).optional(),
 };
 
-/** With no `allocations`, an order holds no stock and has no untraced weight. */
-export const ORDER_DEFAULTS = {
-  dueDate: null,
-  note: null,
-  shipToName: null,
-  shipToAddress: null,
-  isPaid: false,
-  editedVersion: 1,
-  linesVersion: 1,
-  packedAt: null,
-  shippedAt: null,
-  replacesOrderId: null,
-  replacedByOrderId: null,
-  allocations: [],
-  acceptedUntracedKg: "0.000",
-};
-
-function readDraft(source, { id, customerId, replacesOrderId, lines = [] }) {
-  const productIds = lines.map((line) => line.productId);
+function readDraft(source, input) {
   return Promise.all([
-    source.load("orders", [id, replacesOrderId]),
-    loadCustomer(source, customerId),
-    source.load("products", productIds),
+    readNewOrder(source, input),
+    source.load("orders", [input.replacesOrderId]),
   ]);
 }
 
@@ -88,33 +74,22 @@ export const createOrder = {
     lines: linesSchema.default([]),
     replacesOrderId: idSchema.optional(),
     isPaid: z.boolean().optional(),
+    isConfirmed: z.boolean().optional(),
     ...DELIVERY_FIELDS,
   }),
   read: readDraft,
   apply(context) {
-    const { records, input, actor, at, takeNumber } = context;
-    assertUnusedId(records, "orders", input.id);
-    const customer = resolveCustomer(records, input.customerId);
+    const { records, input } = context;
+    const { isConfirmed, ...fields } = input;
+    const draft = buildDraftOrder(fields, context);
     if (input.replacesOrderId) {
       assertNotDraft(requireRecord(records, "orders", input.replacesOrderId));
     }
-    const draft = {
-      ...ORDER_DEFAULTS,
-      ...input,
-      customerId: customer.id,
-      ...buildLines(records, input.id, input.lines),
-      number: takeOrderNumber(takeNumber),
-      code: deriveOrderCode(input.id),
-      status: "draft",
-      fulfillment: "unfulfilled",
-      createdBy: actor.id,
-      createdAt: at,
-      updatedAt: at,
-      version: 0,
-      history: [],
-    };
-    const created = reviseOrder(draft, "created", {}, context);
-    return { records: { orders: [created] } };
+    const order =
+      isConfirmed && !input.replacesOrderId
+        ? confirmDraft(draft, context)
+        : draft;
+    return { records: { orders: [order] } };
   },
   describe({ input, records }) {
     const customer = records.get("customers", input.customerId);

@@ -9,6 +9,7 @@ const LINE_FIELDS = [
   "unitPrice",
   "discountAmount",
   "grind",
+  "mark",
 ];
 
 const findLine = ({ lines }, id) => lines.find((line) => line.id === id);

@@ -7,10 +7,11 @@ export function pickEditableFields({
   lines = [],
   dueDate = null,
   note = null,
+  poNumber = null,
   shipToName = null,
   shipToAddress = null,
 }) {
-  const deliveryFields = { dueDate, note, shipToName, shipToAddress };
+  const deliveryFields = { dueDate, note, poNumber, shipToName, shipToAddress };
   return { customerId, lines: lines.map(pickLineFields), ...deliveryFields };
 }
 

@@ -20,6 +20,9 @@ import {
   idSchema,
 } from "../values/schemas.js";
 
+/** The reasons for which a line is never repeated. */
+export const LINE_MARKS = ["sample", "once", "deliveryCharge"];
+
 export const lineSchema = z.object({
   id: idSchema.optional(),
   productId: createIdSchema("Choose a product"),
@@ -28,6 +31,7 @@ export const lineSchema = z.object({
   discountAmount: createMoneySchema("Discount").optional(),
   // Null is whole bean.
   grind: createNullableTextSchema("Grind", MAX_CODE_LENGTH).default(null),
+  mark: z.enum(LINE_MARKS).nullable().optional(),
 });
 
 export const linesSchema = createListSchema(
@@ -44,9 +48,9 @@ export const getGrindLabel = (line) => line.grind ?? WHOLE_BEAN;
 
 /** The fields of a line that a user edits. */
 export function pickLineFields(line) {
-  const { id, productId, qty, unitPrice, grind = null } = line;
+  const { id, productId, qty, unitPrice, grind = null, mark = null } = line;
   const discountAmount = line.discountAmount ?? NO_DISCOUNT;
-  return { id, productId, qty, unitPrice, discountAmount, grind };
+  return { id, productId, qty, unitPrice, discountAmount, grind, mark };
 }
 
 export function calculateLineTotal({ qty, unitPrice }) {

@@ -25,6 +25,9 @@ export function isOrderOpen(order) {
   return order.status !== "cancelled" && order.fulfillment !== "delivered";
 }
 
+/** Whether `order` is an earlier version of a changed order. Its status is "cancelled". */
+export const isReplaced = (order) => order.replacedByOrderId !== null;
+
 export function isAtStep(order, step) {
   return order.status !== "cancelled" && order.fulfillment === step;
 }

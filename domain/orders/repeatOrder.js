@@ -1,6 +1,7 @@
 import { getCurrentPrice } from "../customers/customerPrices.js";
 import { compareStrings } from "../values/collections.js";
 import { countDaysBetween, getZonedDate, shiftDate } from "../values/dates.js";
+import { isPositive } from "../values/decimal.js";
 
 const MIN_LEAD_DAYS = 1;
 
@@ -10,6 +11,20 @@ export function findLastConfirmedOrder(records, customerId) {
     .filter(({ status }) => status === "confirmed")
     .sort((left, right) => compareStrings(left.createdAt, right.createdAt))
     .at(-1);
+}
+
+/**
+ * The lines of `order` that a repeat or a standing order takes. A line that was
+ * given away counts as a sample, unless the customer always gets it free.
+ */
+export function listRepeatedLines(records, { customerId, lines }) {
+  return lines.filter(({ productId, unitPrice, mark }) => {
+    if (mark || records.get("products", productId).isArchived) return false;
+    return (
+      isPositive(unitPrice) ||
+      !isPositive(getCurrentPrice(records, { customerId, productId }))
+    );
+  });
 }
 
 /** The products of `order` that a repeat leaves out. */
@@ -32,14 +47,14 @@ function countLeadDays({ createdAt, dueDate, shippedAt }, roastery) {
 /** The `createOrder` fields that repeat `order` at current prices. */
 export function buildRepeatFields(records, order, { today, roastery }) {
   const { customerId, note } = order;
-  const lines = order.lines
-    .filter(({ productId }) => !records.get("products", productId).isArchived)
-    .map(({ productId, qty, grind }) => ({
+  const lines = listRepeatedLines(records, order).map(
+    ({ productId, qty, grind }) => ({
       productId,
       qty,
       grind,
       unitPrice: getCurrentPrice(records, { customerId, productId }),
-    }));
+    }),
+  );
   const dueDate = shiftDate(today, countLeadDays(order, roastery));
   return { customerId, lines, dueDate, note };
 }

@@ -5,7 +5,11 @@ export const TEAM_KINDS = {
     noun: "roastery",
     audience: "user",
     compare: createTextComparator("name"),
-    upgradeRecord: (roastery) => ({ pastTimeZones: [], ...roastery }),
+    upgradeRecord: (roastery) => ({
+      pastTimeZones: [],
+      deliveryCharge: null,
+      ...roastery,
+    }),
   },
   users: {
     noun: "team member",

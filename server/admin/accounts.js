@@ -109,6 +109,7 @@ export async function createRoastery(database, settings, { email, name }) {
     }),
     id: roasteryId,
     pastTimeZones: [],
+    deliveryCharge: null,
     seq: 0,
   };
   const admin = {

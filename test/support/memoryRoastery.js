@@ -30,6 +30,7 @@ export function createMemoryRoastery(settings = {}) {
     name: "Test Roasters",
     currency: "EUR",
     pastTimeZones: [],
+    deliveryCharge: null,
     ...settings,
   });
   return openRoastery({ id, admin, records, counter: { seq: 0, numbers: {} } });

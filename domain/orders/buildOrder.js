@@ -1,0 +1,85 @@
+import { Refusal } from "../changes/Refusal.js";
+import { loadCustomer, resolveCustomer } from "../customers/resolveCustomer.js";
+import { assertUnusedId } from "../records/guards.js";
+import { addDeliveryCharge, readDeliveryCharge } from "./deliveryCharge.js";
+import { deriveOrderCode, takeOrderNumber } from "./orderIdentity.js";
+import { buildLines } from "./orderLines.js";
+import { reviseOrder } from "./orderRevision.js";
+
+/** With no `allocations`, an order holds no stock and has no untraced weight. */
+export const ORDER_DEFAULTS = {
+  dueDate: null,
+  note: null,
+  poNumber: null,
+  shipToName: null,
+  shipToAddress: null,
+  isPaid: false,
+  editedVersion: 1,
+  linesVersion: 1,
+  packedAt: null,
+  shippedAt: null,
+  revision: 1,
+  replacesOrderId: null,
+  replacedByOrderId: null,
+  followsOrderId: null,
+  followUpOrderId: null,
+  shortLines: [],
+  sentLines: [],
+  allocations: [],
+  acceptedUntracedKg: "0.000",
+};
+
+/** Loads what `buildDraftOrder` and `buildConfirmedOrder` read for `fields`. */
+export async function readNewOrder(source, fields, { roastery } = {}) {
+  const { id, customerId, lines = [] } = fields;
+  const productIds = lines.map(({ productId }) => productId);
+  const [customer] = await Promise.all([
+    loadCustomer(source, customerId),
+    source.load("orders", [id]),
+    source.load("products", productIds),
+  ]);
+  if (customer) await readDeliveryCharge(source, roastery, customer.id);
+}
+
+/** A new draft. `fields` has `id`, `customerId`, input `lines` and any other stored field. */
+export function buildDraftOrder(fields, context) {
+  const { records, actor, at, takeNumber } = context;
+  assertUnusedId(records, "orders", fields.id);
+  const draft = {
+    ...ORDER_DEFAULTS,
+    ...fields,
+    customerId: resolveCustomer(records, fields.customerId).id,
+    ...buildLines(records, fields.id, fields.lines),
+    number: "number" in fields ? fields.number : takeOrderNumber(takeNumber),
+    code: deriveOrderCode(fields.id),
+    status: "draft",
+    fulfillment: "unfulfilled",
+    createdBy: actor.id,
+    createdAt: at,
+    updatedAt: at,
+    version: 0,
+    history: [],
+  };
+  return reviseOrder(draft, "created", {}, context);
+}
+
+export function assertHasLines({ lines }) {
+  if (lines.length === 0) {
+    throw new Refusal("order_empty", "An order needs at least one line");
+  }
+}
+
+export function confirmDraft(draft, context) {
+  assertHasLines(draft);
+  return reviseOrder(draft, "confirmed", { status: "confirmed" }, context);
+}
+
+/** A new confirmed order, with the delivery charge that the roastery's rule adds. */
+export function buildConfirmedOrder(fields, context) {
+  const { records, roastery } = context;
+  const lines = addDeliveryCharge(records, roastery, {
+    customerId: resolveCustomer(records, fields.customerId).id,
+    lines: fields.lines,
+  });
+  return confirmDraft(buildDraftOrder({ ...fields, lines }, context), context);
+}

@@ -1,0 +1,43 @@
+import { getCurrentPrice, getPairKey } from "../customers/customerPrices.js";
+import { Big, isPositive } from "../values/decimal.js";
+import { calculateNetTotal } from "./orderLines.js";
+
+export const isDeliveryCharge = (line) => line.mark === "deliveryCharge";
+
+/** Loads what `findDeliveryCharge` reads. */
+export async function readDeliveryCharge(source, roastery, customerId) {
+  const productId = roastery?.deliveryCharge?.productId;
+  if (!productId) return;
+  const pairKey = getPairKey({ customerId, productId });
+  await Promise.all([
+    source.load("products", [productId]),
+    source.loadBy("customerPrices", "pairKey", [pairKey]),
+  ]);
+}
+
+/**
+ * The input line that the roastery's rule adds to `lines`, or null. Samples
+ * alone are sent free, and a customer's price of 0 exempts that customer.
+ */
+export function findDeliveryCharge(records, roastery, { customerId, lines }) {
+  if (!roastery.deliveryCharge) return null;
+  const { productId, minimumTotal } = roastery.deliveryCharge;
+  const goodsLines = lines.filter((line) => !isDeliveryCharge(line));
+  const isChargeable =
+    goodsLines.some(({ mark }) => mark !== "sample") &&
+    goodsLines.every((line) => line.productId !== productId) &&
+    Big(calculateNetTotal(goodsLines)).lt(minimumTotal);
+  if (!isChargeable) return null;
+  const unitPrice = getCurrentPrice(records, { customerId, productId });
+  return isPositive(unitPrice)
+    ? { productId, qty: 1, unitPrice, grind: null, mark: "deliveryCharge" }
+    : null;
+}
+
+/** The `lines` of `fields`, with the charge that the rule adds if they have none. */
+export function addDeliveryCharge(records, roastery, fields) {
+  const { lines } = fields;
+  if (lines.some(isDeliveryCharge)) return lines;
+  const charge = findDeliveryCharge(records, roastery, fields);
+  return charge ? [...lines, charge] : lines;
+}
