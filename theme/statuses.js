@@ -32,6 +32,7 @@ export const statuses = {
   plan: {
     short: defineStatus("To roast", "violet", "flame-outline"),
     covered: defineStatus("Covered", "green", "checkmark-done-outline"),
+    nearMiss: defineStatus("Nearly covered", "amber", "remove-circle-outline"),
   },
   loss: {
     usual: defineStatus("Usual loss", "slate", "trending-down-outline"),
@@ -40,6 +41,19 @@ export const statuses = {
   freshness: {
     fresh: defineStatus("Fresh", "green", "leaf-outline"),
     stale: defineStatus("Stale", "amber", "hourglass-outline"),
+  },
+  batch: {
+    rejected: defineStatus("Rejected", "red", "ban-outline"),
+    usedUp: defineStatus("Used up", "slate", "file-tray-outline"),
+  },
+  allocation: {
+    stated: defineStatus("Chosen", "green", "checkmark-circle-outline"),
+    assumed: defineStatus("Assumed", "slate", "help-circle-outline"),
+  },
+  certainty: {
+    stated: defineStatus("Received", "green", "checkmark-circle-outline"),
+    assumed: defineStatus("Probably received", "sky", "ellipse-outline"),
+    possible: defineStatus("May have received", "amber", "help-circle-outline"),
   },
   batchEvent: {
     roasted: defineStatus("Roasted", "amber", "flame-outline"),

@@ -10,7 +10,12 @@ import Row from "../Row.js";
  * A handheld scanner is a keyboard that types a code and Enter, so the field
  * takes the focus. The on-screen keyboard stays closed until it is touched.
  */
-export default function CodeEntry({ placeholder, isBusy, onSubmit }) {
+export default function CodeEntry({
+  placeholder,
+  submitLabel,
+  isBusy,
+  onSubmit,
+}) {
   const isSheetOpen = use(IsSheetOpenContext);
   const inputRef = useRef(null);
   const [{ text, selection }, setEntry] = useState({ text: "" });
@@ -74,7 +79,11 @@ export default function CodeEntry({ placeholder, isBusy, onSubmit }) {
         onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
         style={presets.fill}
       />
-      <Button label="Open" isBusy={isBusy} onPress={() => submitText(text)} />
+      <Button
+        label={submitLabel}
+        isBusy={isBusy}
+        onPress={() => submitText(text)}
+      />
     </Row>
   );
 }

@@ -17,6 +17,7 @@ import Viewfinder from "./Viewfinder.js";
 export default function CodeScanner({
   title = "Point at a label",
   hint,
+  submitLabel = "Open",
   onScan,
   style,
   children,
@@ -49,6 +50,7 @@ export default function CodeScanner({
         )}
         <CodeEntry
           placeholder={problem ? "Code" : "Or type a code"}
+          submitLabel={submitLabel}
           isBusy={isBusy}
           onSubmit={submitCode}
         />

@@ -25,6 +25,7 @@ export default function PickerSheet({
   searchItems,
   describeItem,
   createAction,
+  emptyMessage = "Add them under More, in the back office.",
   onClose,
 }) {
   const isWide = useIsWide();
@@ -87,7 +88,7 @@ export default function PickerSheet({
               message={
                 createAction
                   ? "Add the first one with the button below."
-                  : "Add them under More, in the back office."
+                  : emptyMessage
               }
             />
           )

@@ -1,8 +1,8 @@
 // ISO/IEC 15424: a reader may put "]C1" or the like before the data.
 const SYMBOLOGY_IDENTIFIER = /^\][A-Za-z][0-9A-Za-z]/;
-const LABEL_CODE = /^rc:(lot|order|cust):([^]+)$/i;
+const LABEL_CODE = /^rc:(lot|order|cust|batch):([^]+)$/i;
 
-/** The text of a record's QR code. `type` is "lot", "order" or "cust". */
+/** The text of a record's QR code. `type` is "lot", "order", "cust" or "batch". */
 export const formatLabelCode = (type, code) => `rc:${type}:${code}`;
 
 /** Returns `{type, code}` of scanned or typed text. A plain code has type null. */

@@ -4,12 +4,13 @@ import { createTextSchema } from "../values/schemas.js";
 import { parseScannedText } from "./labelCode.js";
 import { normalizeCode } from "./normalizeCode.js";
 
-/** In priority order. An order's number ranks below every code field. */
+/** In priority order. The number of an order or a batch ranks below every code field. */
 const CODE_INDEXES = [
   { type: "lot", kind: "lots", keyName: "codeKey" },
   { type: "order", kind: "orders", keyName: "codeKey" },
   { type: "cust", kind: "customers", keyName: "codeKey" },
   { type: "order", kind: "orders", keyName: "numberKey" },
+  { type: "batch", kind: "roastedStock", keyName: "numberKey" },
 ];
 
 export const getCodeKind = (type) =>

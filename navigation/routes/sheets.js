@@ -8,6 +8,8 @@ import InteractionSheet from "../../screens/customers/InteractionSheet.js";
 import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
 import OpeningStockSheet from "../../screens/inventory/OpeningStockSheet.js";
 import CountSheet from "../../screens/inventory/StockCount/CountSheet.js";
+import PackingSheet from "../../screens/orders/packing/PackingSheet.js";
+import StateBatchesSheet from "../../screens/orders/packing/StateBatchesSheet.js";
 import ShelfChangeSheet from "../../screens/roasting/BatchDetail/ShelfChangeSheet.js";
 import NewCoffeeSheet from "../../screens/roasting/Coffees/NewCoffeeSheet.js";
 import OpeningBatchSheet from "../../screens/roasting/OpeningBatchSheet.js";
@@ -28,8 +30,10 @@ export const FORM_SHEETS = {
   NewRecordSheet,
   OpeningBatchSheet,
   OpeningStockSheet,
+  PackingSheet,
   ProductionOrderSheet,
   ShelfChangeSheet,
+  StateBatchesSheet,
 };
 
 /** The values of a sheet's `definition` prop, which is stored by its command. */

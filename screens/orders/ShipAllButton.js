@@ -1,39 +1,49 @@
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
-import { isAtStep } from "@drumside/domain/orders/orderState.js";
+import { isAtStep, isDueBy } from "@drumside/domain/orders/orderState.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Button from "../../components/Button.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
+import { useFormat } from "../../hooks/useFormat.js";
 import { useEngine } from "../../hooks/useWorkspace.js";
 import { showToast } from "../../store/toastStore.js";
 import { statuses } from "../../theme/index.js";
 
 const { icon } = statuses.fulfillment.shipped;
 
-/** Advances `packedOrders`, if there are several. */
-export default function ShipAllButton({ packedOrders }) {
+/** Advances those of `packedOrders` that are due by `dueBy` or today, if there are several. */
+export default function ShipAllButton({ packedOrders, dueBy }) {
   const engine = useEngine();
   const askConfirmation = useConfirm();
-  const orderCountText = formatCount(packedOrders.length, "packed order");
+  const { today } = useFormat();
+  const isReady = (order) =>
+    isAtStep(order, "packed") && isDueBy(order, dueBy ?? today);
+  const dueOrders = packedOrders.filter(isReady);
+  const laterCount = packedOrders.length - dueOrders.length;
+  const orderCountText = formatCount(dueOrders.length, "packed order");
+  const laterText =
+    laterCount > 0
+      ? ` It leaves out ${formatCount(laterCount, "order")} due later.`
+      : "";
 
   async function shipOrders() {
     const isConfirmed = await askConfirmation({
       icon,
       title: `Ship ${orderCountText}?`,
-      message: "Each is marked as shipped now. This cannot be undone.",
+      message: `Each is marked as shipped now. This cannot be undone.${laterText}`,
       confirmLabel: "Mark them as shipped",
       isDestructive: false,
     });
     if (!isConfirmed) return;
-    // A teammate may have cancelled or unpacked one while the prompt was open.
-    const inputs = packedOrders
+    // A teammate may have cancelled, unpacked or postponed one while the prompt was open.
+    const inputs = dueOrders
       .map(({ id }) => engine.getRecords().get("orders", id))
-      .filter((order) => order && isAtStep(order, "packed"))
+      .filter((order) => order && isReady(order))
       .map(({ id }) => ({ id, from: "packed" }));
     await engine.submitChanges(advanceOrder, inputs);
     showToast(`Shipped ${formatCount(inputs.length, "order")}`);
   }
 
-  if (packedOrders.length < 2) return null;
+  if (dueOrders.length < 2) return null;
   return (
     <Button
       label={`Ship ${orderCountText}`}

@@ -2,17 +2,18 @@ import {
   advanceOrder,
   undoAdvance,
 } from "@drumside/domain/orders/fulfillmentCommands.js";
-import { isUntraced } from "@drumside/domain/orders/orderState.js";
 import {
   cancelOrder,
   confirmOrder,
 } from "@drumside/domain/orders/statusCommands.js";
-import { sumKg } from "@drumside/domain/values/kg.js";
+import { isStaleOrShort } from "@drumside/domain/packing/draws.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
-import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
-import { useEngine } from "../../hooks/useWorkspace.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
 import { showToast } from "../../store/toastStore.js";
+import PackingSheet from "./packing/PackingSheet.js";
+import { predictDraws } from "./packing/predictDraws.js";
 
 function buildCancelPrompt({ number }) {
   return {
@@ -33,22 +34,16 @@ function buildReplacePrompt({ number }) {
   };
 }
 
-function describeNewStep(
-  { number, fulfillment, allocations },
-  { formatWeight },
-) {
+function describeNewStep({ number, fulfillment }) {
   const step = fulfillment === "picking" ? "being picked" : fulfillment;
-  const message = `${number ?? "The order"} is ${step}`;
-  const untraced = allocations.filter(isUntraced);
-  return fulfillment === "packed" && untraced.length > 0
-    ? `${message}. The shelf was ${formatWeight(sumKg(untraced))} short`
-    : message;
+  return `${number ?? "The order"} is ${step}`;
 }
 
 /** What the list and the detail can do to an order. Each rejects with a Refusal. */
 export function useOrderActions(order) {
   const engine = useEngine();
-  const format = useFormat();
+  const roastery = useRoastery();
+  const openSheet = useSheet();
   const askConfirmation = useConfirm();
   const { id, fulfillment } = order;
   const original = useRecord("orders", order.replacesOrderId);
@@ -60,18 +55,31 @@ export function useOrderActions(order) {
     }
   }
 
+  function offerUndo({ clientId }) {
+    showToast(describeNewStep(engine.getRecords().get("orders", id)), {
+      kind: "undo",
+      label: "Undo",
+      onPress: () => undoStep(clientId),
+    });
+  }
+
+  async function packInSheet() {
+    const change = await openSheet(PackingSheet, { orderId: id });
+    if (change) offerUndo(change);
+  }
+
   return {
+    packInSheet,
+
     async advanceFulfillment() {
-      const { clientId } = await engine.submitChange(advanceOrder, {
-        id,
-        from: fulfillment,
-      });
-      const advanced = engine.getRecords().get("orders", id);
-      showToast(describeNewStep(advanced, format), {
-        kind: "undo",
-        label: "Undo",
-        onPress: () => undoStep(clientId),
-      });
+      const fields = { id, from: fulfillment };
+      const needsPacker =
+        fulfillment === "picking" &&
+        predictDraws({ engine, roastery }, advanceOrder, fields).some(
+          isStaleOrShort,
+        );
+      if (needsPacker) await packInSheet();
+      else offerUndo(await engine.submitChange(advanceOrder, fields));
     },
 
     async confirmDraft() {

@@ -5,16 +5,18 @@ import { joinDetails } from "../../utils/joinDetails.js";
 import { useOpenRecord } from "./useOpenRecord.js";
 import { useProductLabel } from "./useProductLabel.js";
 
-export default function BatchLinkRow({ batch, kg }) {
+export default function BatchLinkRow({ batch, kg, children }) {
   const { formatDate, formatWeight } = useFormat();
   const productLabel = useProductLabel(batch.productId);
-  const openBatch = useOpenRecord("roastedStock", batch);
+  const openBatch = useOpenRecord("roastedStock", batch, { mode: "edit" });
   return (
     <ListRow
       title={getBatchTitle(batch)}
       subtitle={joinDetails(productLabel, formatDate(batch.roastDate))}
       value={formatWeight(kg)}
       onPress={openBatch}
-    />
+    >
+      {children}
+    </ListRow>
   );
 }

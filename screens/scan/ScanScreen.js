@@ -26,7 +26,8 @@ export default function ScanScreen({ navigation }) {
       return false;
     }
     const { name, params } = getDetailRoute(getCodeKind(match.type), match.id);
-    navigation.navigate(name, params);
+    const mode = match.type === "batch" ? "edit" : undefined;
+    navigation.navigate(name, { ...params, mode });
     return true;
   }
 
@@ -38,7 +39,7 @@ export default function ScanScreen({ navigation }) {
         contentContainerStyle={styles.content}
       >
         <CodeScanner
-          hint="Lot, order or customer. Works offline."
+          hint="Lot, order, customer or batch. Works offline."
           onScan={openRecord}
           style={[presets.column, styles.scanner]}
         >

@@ -13,7 +13,8 @@ const querySchema = z.object({
 });
 
 const config = {
-  summary: "Find the lot, order or customer with a scanned or typed code",
+  summary:
+    "Find the lot, order, customer or batch with a scanned or typed code",
   query: querySchema,
 };
 

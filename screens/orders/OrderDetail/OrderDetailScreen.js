@@ -3,6 +3,7 @@ import QrCodeButton from "../../../components/QrCodeButton.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import LinesCard from "../LinesCard.js";
+import PrintSlipsButton from "../packing/PrintSlipsButton.js";
 import BatchesCard from "./BatchesCard.js";
 import DeliveryCard from "./DeliveryCard.js";
 import HistoryCard from "./HistoryCard.js";
@@ -37,6 +38,14 @@ export default function OrderDetailScreen({ route }) {
       />
       <DeliveryCard order={order} />
       <BatchesCard order={order} />
+      {order.status === "confirmed" && (
+        <PrintSlipsButton
+          orders={[order]}
+          label="Print packing slip"
+          shareLabel="Share packing slip"
+          variant="secondary"
+        />
+      )}
       <HistoryCard history={order.history} />
     </StackScreen>
   );

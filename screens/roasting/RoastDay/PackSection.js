@@ -1,4 +1,7 @@
-import { buildPickList } from "@drumside/domain/packing/pickList.js";
+import {
+  buildPickList,
+  previewDraws,
+} from "@drumside/domain/packing/pickList.js";
 import {
   formatQuantity,
   getProductLabel,
@@ -6,17 +9,21 @@ import {
 } from "@drumside/domain/products/product.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useState } from "react";
+import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
+import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";
 import ListRow from "../../../components/ListRow.js";
 import PagedList from "../../../components/PagedList.js";
 import RecordList from "../../../components/RecordList.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
+import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import OrderRow from "../../orders/OrderList/OrderRow.js";
 import ShipAllButton from "../../orders/ShipAllButton.js";
+import DrawList from "../DrawList.js";
 import { usePackingOrders } from "./usePackingOrders.js";
 
 function PickRow({ product, grind, qty, orderCount }) {
@@ -25,19 +32,40 @@ function PickRow({ product, grind, qty, orderCount }) {
       title={getProductLabel(product)}
       subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
       value={
-        isSoldLoose(product)
-          ? formatQuantity(qty, product)
-          : formatCount(qty, "bag")
+        product.isCoffee && !isSoldLoose(product)
+          ? formatCount(qty, "bag")
+          : formatQuantity(qty, product)
       }
     />
   );
 }
 
-function PickListCard({ pickList }) {
-  const [isExpanded, setIsExpanded] = useState(true);
-  const rows = pickList.flatMap(({ product, grinds }) =>
+function PickList({ orders }) {
+  const records = useRecordSet();
+  const rows = buildPickList(records, orders).flatMap(({ product, grinds }) =>
     grinds.map((row) => ({ ...row, product })),
   );
+  const draws = previewDraws(records, orders, {
+    at: useEngine().getServerTime(),
+    roastery: useRoastery(),
+  });
+  return (
+    <Column>
+      <PagedList
+        items={rows}
+        initialRowCount={20}
+        renderRow={(row) => (
+          <PickRow key={row.product.id + row.grind} {...row} />
+        )}
+      />
+      {draws.length > 0 && <AppText variant="overline">Take from</AppText>}
+      <DrawList draws={draws} />
+    </Column>
+  );
+}
+
+function PickListCard({ orders }) {
+  const [isExpanded, setIsExpanded] = useState(true);
   const toggle = (
     <Button
       label={isExpanded ? "Hide" : "Show"}
@@ -55,28 +83,23 @@ function PickListCard({ pickList }) {
       accessory={toggle}
       gap={spacing.tiny}
     >
-      {isExpanded && (
-        <PagedList
-          items={rows}
-          initialRowCount={20}
-          renderRow={(row) => (
-            <PickRow key={row.product.id + row.grind} {...row} />
-          )}
-        />
-      )}
+      {isExpanded && <PickList orders={orders} />}
     </Card>
   );
 }
 
 export default function PackSection({ dueBy }) {
   const { unpackedOrders, packedOrders } = usePackingOrders(dueBy);
-  const pickList = buildPickList(useRecordSet(), unpackedOrders);
   return (
     <RecordList
       items={[...unpackedOrders, ...packedOrders]}
       ItemComponent={OrderRow}
-      header={pickList.length > 0 ? <PickListCard pickList={pickList} /> : null}
-      footer={<ShipAllButton packedOrders={packedOrders} />}
+      header={
+        unpackedOrders.length > 0 ? (
+          <PickListCard orders={unpackedOrders} />
+        ) : null
+      }
+      footer={<ShipAllButton packedOrders={packedOrders} dueBy={dueBy} />}
       empty={
         <EmptyState
           icon="cube-outline"

@@ -1,4 +1,5 @@
-import { createScreenOpener } from "./openers.js";
+import StateBatchesSheet from "../../orders/packing/StateBatchesSheet.js";
+import { createScreenOpener, createSheetOpener } from "./openers.js";
 
 export const ORDER_EDITORS = {
   createOrder: createScreenOpener("OrderEditor"),
@@ -7,6 +8,6 @@ export const ORDER_EDITORS = {
   cancelOrder: null,
   advanceOrder: null,
   undoAdvance: null,
-  stateBatches: null,
+  stateBatches: createSheetOpener(StateBatchesSheet, "orderId"),
   acceptUntraced: null,
 };

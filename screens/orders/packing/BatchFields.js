@@ -1,0 +1,87 @@
+import { getStockProductId } from "@drumside/domain/products/coffee.js";
+import { isDecimal, isPositive } from "@drumside/domain/values/decimal.js";
+import {
+  addKg,
+  getExcessKg,
+  getMinKg,
+  sumKg,
+} from "@drumside/domain/values/kg.js";
+import { useFieldArray, useWatch } from "react-hook-form";
+import Column from "../../../components/Column.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
+import { spacing } from "../../../theme/index.js";
+import CoffeeBatches from "./CoffeeBatches.js";
+import StatementField from "./StatementField.js";
+
+/** What the books say that `batch` has for the order, with what the order already holds. */
+function getAvailableKg({ onHandKg, draws }, orderId) {
+  return addKg(
+    onHandKg,
+    sumKg(draws.filter((draw) => draw.orderId === orderId)),
+  );
+}
+
+/** Edits the form's `batches`, coffee by coffee. `draws` is from usePredictedDraws. */
+export default function BatchFields({ orderId, draws }) {
+  const records = useRecordSet();
+  const { fields, replace, remove } = useFieldArray({ name: "batches" });
+  const statements = useWatch({ name: "batches" });
+
+  function getCoffeeId({ batchId }) {
+    const batch = records.get("roastedStock", batchId);
+    return batch && getStockProductId(records.get("products", batch.productId));
+  }
+
+  const isOfCoffee = (statement, { product }) =>
+    getCoffeeId(statement) === getStockProductId(product);
+
+  const sumStatedKg = (items, row) =>
+    sumKg(items.filter((item) => isOfCoffee(item, row) && isDecimal(item.kg)));
+
+  /** Adds `batch` for the weight that is not stated yet, or else in place of the others. */
+  function addBatch(row, batch) {
+    const others = statements.filter(({ batchId }) => batchId !== batch.id);
+    const unstatedKg = getExcessKg(row.kg, sumStatedKg(others, row));
+    const isReplacing = !isPositive(unstatedKg);
+    const neededKg = isReplacing ? row.kg : unstatedKg;
+    const availableKg = getAvailableKg(batch, orderId);
+    const kg = isPositive(availableKg)
+      ? getMinKg(neededKg, availableKg)
+      : neededKg;
+    replace([
+      ...others.filter((item) => !isReplacing || !isOfCoffee(item, row)),
+      { batchId: batch.id, kg },
+    ]);
+  }
+
+  const renderStatements = (isIncluded) =>
+    fields.map(
+      (field, index) =>
+        isIncluded(field) && (
+          <StatementField
+            key={field.id}
+            name={`batches.${index}.kg`}
+            batchId={field.batchId}
+            onRemove={() => remove(index)}
+          />
+        ),
+    );
+
+  return (
+    <Column gap={spacing.page}>
+      {draws.map((row) => (
+        <CoffeeBatches
+          key={row.product.id}
+          row={row}
+          excessKg={getExcessKg(sumStatedKg(statements, row), row.kg)}
+          onChoose={(batch) => addBatch(row, batch)}
+        >
+          {renderStatements((field) => isOfCoffee(field, row))}
+        </CoffeeBatches>
+      ))}
+      {renderStatements(
+        (field) => !draws.some((row) => isOfCoffee(field, row)),
+      )}
+    </Column>
+  );
+}
