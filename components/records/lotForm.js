@@ -57,6 +57,10 @@ function LotFields({ record }) {
       <PricePerWeightField
         name="costPerKg"
         label="Cost"
+        hint={
+          record?.costPerKg &&
+          "A new cost holds from now on. To correct a mistyped price, tap it under Cost on the lot."
+        }
         placeholder="Optional"
       />
       <TextField name="producer" label="Producer" placeholder="Optional" />

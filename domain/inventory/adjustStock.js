@@ -1,14 +1,17 @@
 import { z } from "zod";
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG, MAX_NOTE_LENGTH } from "../limits.js";
 import { assertUnusedId } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { getEarlierTime } from "../values/dates.js";
+import { isPositive } from "../values/decimal.js";
 import {
   createKgSchema,
   createNullableTextSchema,
   idSchema,
   timestampSchema,
 } from "../values/schemas.js";
+import { bookReceipt, PRICE_FIELDS, readStockLog } from "./receipts.js";
 import { bookAdjustment } from "./shortfalls.js";
 import { getStockChangeTime } from "./stockHistory.js";
 
@@ -28,6 +31,19 @@ export const USUAL_DIRECTIONS = {
   roast: "remove",
 };
 
+const hasPrice = ({ costPerKg, freight }) => Boolean(costPerKg || freight);
+
+function assertPriceAllowed(input) {
+  const isDelivery = input.reason === "receipt" && isPositive(input.deltaKg);
+  if (hasPrice(input) && !isDelivery) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "costPerKg",
+      "Only a receipt that adds stock has a price",
+    );
+  }
+}
+
 export const adjustStock = {
   name: "adjustStock",
   method: "POST",
@@ -46,19 +62,23 @@ export const adjustStock = {
     note: createNullableTextSchema("Note", MAX_NOTE_LENGTH).default(null),
     // When the stock changed, if that was before the write.
     occurredAt: timestampSchema.optional(),
+    ...PRICE_FIELDS,
   }),
-  read: (source, { id, lotId }) =>
+  read: (source, { id, lotId, ...price }) =>
     Promise.all([
       source.load("lots", [lotId]),
       source.load("adjustments", [id]),
+      hasPrice(price) && readStockLog(source, lotId),
     ]),
   getLatestTime: getStockChangeTime,
   apply(context) {
     const { records, input } = context;
     assertUnusedId(records, "adjustments", input.id);
+    assertPriceAllowed(input);
     const at = getEarlierTime(input.occurredAt ?? context.at, context.at);
     const overlay = new RecordSet(records);
-    bookAdjustment(overlay, { ...input, at }, context);
+    const bookEntry = hasPrice(input) ? bookReceipt : bookAdjustment;
+    bookEntry(overlay, { ...input, at }, context);
     return { records: overlay.toDelta().records };
   },
   describe({ input, records, format }) {

@@ -1,4 +1,5 @@
 import { Refusal } from "../changes/Refusal.js";
+import { shiftCostEvents } from "../costing/lotCost.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
 import { findLatestTime } from "../values/dates.js";
@@ -20,6 +21,9 @@ function createAdjustment(entry, { actor, clientId }) {
     note: entry.note ?? null,
     countedKg: entry.countedKg ?? null,
     offsetOfId: null,
+    costPerKg: entry.costPerKg ?? null,
+    freight: entry.freight ?? null,
+    correctsId: entry.correctsId ?? null,
     userId: actor.id,
     createdAt: entry.at,
     clientId,
@@ -36,6 +40,9 @@ function createOffset(adjustment, countTime) {
     note: null,
     countedKg: null,
     offsetOfId: adjustment.id,
+    costPerKg: null,
+    freight: null,
+    correctsId: null,
     createdAt: countTime,
   };
 }
@@ -48,11 +55,18 @@ function assertWithinLimit(deltaKg, { weightUnit }) {
   }
 }
 
+function putAdjustment(overlay, adjustment) {
+  const { lotId, createdAt, deltaKg } = adjustment;
+  const lot = overlay.get("lots", lotId);
+  overlay.put("adjustments", adjustment);
+  overlay.put("lots", shiftCostEvents(lot, createdAt, deltaKg));
+}
+
 /** Adds `entry` to the log, and leaves the lot's stock to the caller. */
 export function logAdjustment(overlay, entry, context) {
   assertWithinLimit(entry.deltaKg, context.roastery);
   const adjustment = createAdjustment(entry, context);
-  overlay.put("adjustments", adjustment);
+  putAdjustment(overlay, adjustment);
   return adjustment;
 }
 
@@ -69,7 +83,7 @@ export function applyAdjustment(overlay, entry, context) {
   const adjustment = logAdjustment(overlay, entry, context);
   const nextCountTime = findNextCountTime(lot, entry.at);
   if (nextCountTime) {
-    overlay.put("adjustments", createOffset(adjustment, nextCountTime));
+    putAdjustment(overlay, createOffset(adjustment, nextCountTime));
     return;
   }
 
@@ -79,7 +93,7 @@ export function applyAdjustment(overlay, entry, context) {
     throw createAmountRefusal("negative_stock", message);
   }
   overlay.put("lots", {
-    ...lot,
+    ...overlay.get("lots", lot.id),
     onHandKg: toKg(onHandKg),
     stockChangedAt: findLatestTime([lot.stockChangedAt, entry.at]),
     version: lot.version + 1,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { shiftCostEvents } from "../costing/lotCost.js";
 import { requireRecord } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { Big, toKg } from "../values/decimal.js";
@@ -75,8 +76,9 @@ export const correctOpeningStock = {
       return { records: { lots: [previous] } };
     }
 
+    const deltaKg = Big(input.openingKg).minus(previous.openingKg);
     const lot = {
-      ...previous,
+      ...shiftCostEvents(previous, OPENING_TIME, deltaKg),
       openingKg: input.openingKg,
       openingCorrections: [
         ...previous.openingCorrections,
@@ -84,10 +86,7 @@ export const correctOpeningStock = {
       ],
       version: previous.version + 1,
     };
-    const change = {
-      id: deriveId(clientId, "opening"),
-      deltaKg: Big(lot.openingKg).minus(previous.openingKg),
-    };
+    const change = { id: deriveId(clientId, "opening"), deltaKg };
     const overlay = new RecordSet(records);
     overlay.put("lots", lot);
     if (lot.countTimes.length === 0) {

@@ -13,6 +13,9 @@ export const INVENTORY_KINDS = {
     upgradeRecord: (lot) => ({
       stockChangedAt: lot.countTimes.at(-1) ?? null,
       openingCorrections: [],
+      openingCostPerKg: lot.costPerKg,
+      costEvents: [],
+      costCorrections: [],
       ...lot,
     }),
   },
@@ -21,5 +24,11 @@ export const INVENTORY_KINDS = {
     audience: "user",
     compare: createNewestFirstComparator("createdAt"),
     computedKeys: { retentionKey: ({ createdAt }) => createdAt },
+    upgradeRecord: (adjustment) => ({
+      costPerKg: null,
+      freight: null,
+      correctsId: null,
+      ...adjustment,
+    }),
   },
 };

@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { updateCosts } from "../costing/lotCost.js";
 import { MAX_CODE_LENGTH } from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
+import { findLatestTime, getZonedDate } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
+import { deriveId } from "../values/ids.js";
 import { createPricePerKgSchema } from "../values/pricePerWeight.js";
 import {
   createDateSchema,
@@ -10,8 +13,9 @@ import {
   createTextSchema,
 } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
+import { addCostEvent, readStockLog } from "./receipts.js";
 
-export const { create: createLot, update: updateLot } = defineRecordCommands({
+const { create, update } = defineRecordCommands({
   name: "Lot",
   kind: "lots",
   path: "/lots",
@@ -47,12 +51,53 @@ export const { create: createLot, update: updateLot } = defineRecordCommands({
           version: 1,
           openingKg: lot.onHandKg,
           openingCorrections: [],
+          openingCostPerKg: lot.costPerKg,
+          costEvents: [],
+          costCorrections: [],
           stockChangedAt: null,
           countTimes: [],
           shortfalls: [],
         },
   getLabel: (lot) => lot.code,
 });
+
+export const createLot = create;
+
+/** A lot that has yet to arrive has no past to keep. */
+function revalueLot(lot, costPerKg, { records, at, clientId, roastery }) {
+  const hasNoPast =
+    lot.costEvents.length === 0 &&
+    isExpectedLot(lot, getZonedDate(at, roastery));
+  if (hasNoPast) return updateCosts(lot, { openingCostPerKg: costPerKg });
+  const id = deriveId(clientId, `revaluation:${lot.id}`);
+  const event = { id, type: "revaluation", at, kg: "0.000", costPerKg };
+  return addCostEvent(records, lot, event);
+}
+
+/** A new `costPerKg` holds from the time of the edit. `correctCost` changes the past. */
+export const updateLot = {
+  ...update,
+  read: (source, input) =>
+    Promise.all([
+      update.read(source, input),
+      input.costPerKg !== undefined && readStockLog(source, input.id),
+    ]),
+  getLatestTime(records, input) {
+    const lot = records.get("lots", input.id);
+    const costTimes = [lot?.stockChangedAt, lot?.costEvents.at(-1)?.at];
+    return findLatestTime([
+      update.getLatestTime(records, input),
+      ...(input.costPerKg === undefined ? [] : costTimes),
+    ]);
+  },
+  apply(context) {
+    const { costPerKg, ...input } = context.input;
+    const { records } = update.apply({ ...context, input });
+    if (costPerKg === undefined) return { records };
+    const lots = [revalueLot(records.lots[0], costPerKg, context)];
+    return { records: { ...records, lots } };
+  },
+};
 
 /**
  * Whether the lot has yet to arrive on the date `today`. A lot whose stock was

@@ -21,11 +21,13 @@ export function createPricePerKgSchema(label) {
 }
 
 /** Rounds the quotient up, so that a value of exactly half a cent still rounds up. */
-export function convertPriceToKg(pricePerUnit, unit) {
-  const quotient = Big(toUnitPrice(pricePerUnit)).div(
-    WEIGHT_UNITS[unit].kgPerUnit,
-  );
+export function dividePrice(amount, kg) {
+  const quotient = Big(amount).div(kg);
   return toPricePerKg(quotient.round(PRICE_PER_KG_DECIMALS, Big.roundUp));
+}
+
+export function convertPriceToKg(pricePerUnit, unit) {
+  return dividePrice(toUnitPrice(pricePerUnit), WEIGHT_UNITS[unit].kgPerUnit);
 }
 
 /** The inverse of `convertPriceToKg`, so that a form shows a price as it was typed. */

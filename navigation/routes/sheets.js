@@ -6,6 +6,7 @@ import { ANALYSIS_FORM } from "../../screens/backOffice/editors/analysisForm.js"
 import CustomerPriceSheet from "../../screens/customers/CustomerPriceSheet.js";
 import InteractionSheet from "../../screens/customers/InteractionSheet.js";
 import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
+import CorrectCostSheet from "../../screens/inventory/cost/CorrectCostSheet.js";
 import OpeningStockSheet from "../../screens/inventory/OpeningStockSheet.js";
 import CountSheet from "../../screens/inventory/StockCount/CountSheet.js";
 import PackingSheet from "../../screens/orders/packing/PackingSheet.js";
@@ -22,6 +23,7 @@ import CountCorrectionSheet from "../../screens/sync/CountCorrectionSheet.js";
  */
 export const FORM_SHEETS = {
   AdjustSheet,
+  CorrectCostSheet,
   CountCorrectionSheet,
   CountSheet,
   CustomerPriceSheet,

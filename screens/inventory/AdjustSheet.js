@@ -1,5 +1,9 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import {
+  getTypedPrice,
+  parseTypedPrice,
+} from "@drumside/domain/costing/typedPrice.js";
+import {
   adjustStock,
   USUAL_DIRECTIONS,
 } from "@drumside/domain/inventory/adjustStock.js";
@@ -28,6 +32,8 @@ import { useRoastery } from "../../hooks/useWorkspace.js";
 import { statuses } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
 import ArrivalField, { LATER_ARRIVAL } from "./ArrivalField.js";
+import ReceiptPriceFields from "./cost/ReceiptPriceFields.js";
+import { usePredictedLot } from "./cost/usePredictedLot.js";
 import StockPreview from "./StockPreview.js";
 import { useReversalPrompt } from "./useReversalPrompt.js";
 
@@ -48,7 +54,13 @@ function getSignedKg({ direction, deltaKg }) {
   return toKg(direction === "remove" ? amountKg.neg() : amountKg);
 }
 
-function toFormValues({ deltaKg = null, reason = "sample", note = null }, lot) {
+const getPriceFields = (values) =>
+  isReceipt(values)
+    ? { costPerKg: parseTypedPrice(values), freight: values.freight }
+    : { costPerKg: null, freight: null };
+
+function toFormValues(payload, lot, priceBasis) {
+  const { deltaKg = null, reason = "sample", note = null } = payload;
   const direction = deltaKg && isPositive(deltaKg) ? "add" : "remove";
   return {
     direction,
@@ -58,6 +70,9 @@ function toFormValues({ deltaKg = null, reason = "sample", note = null }, lot) {
     arrival: null,
     ...EMPTY_BAG_VALUES,
     bagWeightKg: lot?.bagWeightKg ?? null,
+    price: getTypedPrice({ ...payload, priceBasis }),
+    priceBasis,
+    freight: payload.freight ?? null,
   };
 }
 
@@ -80,6 +95,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
     }
     return {
       ...values,
+      ...getPriceFields(values),
       lotId,
       deltaKg: getSignedKg(values),
       occurredAt: getOccurredAt(values),
@@ -88,12 +104,17 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
 
   const form = useCommandForm({
     command: adjustStock,
-    defaultValues: toFormValues(failedChange?.payload ?? {}, lot),
+    defaultValues: toFormValues(
+      failedChange?.payload ?? {},
+      lot,
+      roastery.weightUnit,
+    ),
     toFields,
     failedChange,
     onSaved: onClose,
   });
   const values = useWatch({ control: form.control });
+  const predictedLot = usePredictedLot(adjustStock, () => toFields(values));
   const isDirectionChosen = useRef(Boolean(failedChange));
 
   function followReason(reason) {
@@ -160,6 +181,9 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
       {isReceipt(values) && <BagFields weightName="deltaKg" />}
       {lot && <StockPreview lot={lot} resultKg={predictResultKg()} />}
       {needsArrival(values) && <ArrivalField roastTimes={roastTimes} />}
+      {isReceipt(values) && (
+        <ReceiptPriceFields lot={lot} predictedLot={predictedLot} />
+      )}
       <SelectField
         name="reason"
         label="Reason"

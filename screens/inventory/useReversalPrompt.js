@@ -5,6 +5,9 @@ import { useFormat } from "../../hooks/useFormat.js";
 
 const VERBS = { add: "Add", remove: "Remove" };
 
+const PRICED_RECEIPT_HINT =
+  " If it had a price, tap it in the log and correct it there.";
+
 /**
  * Returns `confirmDirection(values)`, which asks about an adjustment that runs
  * against its reason. Such a one is right only if it takes back an earlier one.
@@ -20,7 +23,7 @@ export function useReversalPrompt() {
     return askConfirmation({
       icon: "swap-vertical",
       title: `${action} as a ${reason}?`,
-      message: `A ${reason} usually ${usualDirection}s stock. Go on only to take back a ${reason} that was logged by mistake.`,
+      message: `A ${reason} usually ${usualDirection}s stock. Go on only to take back a ${reason} that was logged by mistake.${reason === "receipt" ? PRICED_RECEIPT_HINT : ""}`,
       confirmLabel: action,
       cancelLabel: "Go back",
     });

@@ -5,6 +5,7 @@ import Notice from "../../components/Notice.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import ReportChart from "./ReportChart.js";
 import StockBalance from "./StockBalance.js";
+import StockValues from "./StockValues.js";
 
 export default function StockSummary({ totals, series }) {
   const { formatMoney, formatWeight } = useFormat();
@@ -24,6 +25,7 @@ export default function StockSummary({ totals, series }) {
         formatValue={formatWeight}
       />
       <StockBalance balance={totals} />
+      <StockValues totals={totals} />
       {unvaluedLotCount > 0 && (
         <Notice
           message={`No value is counted for ${formatCount(unvaluedLotCount, "lot")} without a cost.`}

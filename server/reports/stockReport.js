@@ -1,13 +1,9 @@
-import {
-  Big,
-  sumDecimals,
-  toKg,
-  toMoney,
-} from "@drumside/domain/values/decimal.js";
+import { sumDecimals, toKg, toMoney } from "@drumside/domain/values/decimal.js";
 import { addKg, sumKg } from "@drumside/domain/values/kg.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
 import { prepareMovementsQuery } from "./stockMovements.js";
+import { readLotValuer } from "./stockValues.js";
 
 const WEIGHT_FIELDS = [
   "openingKg",
@@ -15,6 +11,14 @@ const WEIGHT_FIELDS = [
   "roastedKg",
   "otherKg",
   "closingKg",
+];
+
+const VALUE_FIELDS = [
+  "openingValue",
+  "receivedValue",
+  "revaluedValue",
+  "usedValue",
+  "closingValue",
 ];
 
 const sumDeltasWhere = (condition) =>
@@ -29,7 +33,7 @@ function selectLotBalances(scope, movementsQuery) {
       from (${movementsQuery}) movement
       group by lot_id, reason, is_in_period
     )
-    select lot.id as lot_id, code, origin, cost_per_kg,
+    select lot.id as lot_id, code, origin,
       on_hand_kg - coalesce(sum(delta_kg), 0) as opening_kg,
       ${sumDeltasWhere(sql`is_in_period and reason = 'receipt'`)} as received_kg,
       ${sumDeltasWhere(sql`is_in_period and reason = 'roast'`)} as roasted_kg,
@@ -42,19 +46,14 @@ function selectLotBalances(scope, movementsQuery) {
     order by code_key`);
 }
 
-function buildRow(balance) {
-  const getValue = (kg) =>
-    balance.costPerKg === null
-      ? null
-      : toMoney(Big(kg).times(balance.costPerKg));
+function buildRow(balance, getValues) {
   return {
     ...balance,
     // A sum in PostgreSQL has as many decimals as its longest term.
     ...Object.fromEntries(
       WEIGHT_FIELDS.map((field) => [field, toKg(balance[field])]),
     ),
-    openingValue: getValue(balance.openingKg),
-    closingValue: getValue(balance.closingKg),
+    ...getValues(balance),
   };
 }
 
@@ -82,14 +81,17 @@ async function readClosingSeries(scope, movementsQuery, openingKg) {
 
 export async function readGreenStock(scope) {
   const movementsQuery = await prepareMovementsQuery(scope);
-  const rows = (await selectLotBalances(scope, movementsQuery)).map(buildRow);
+  const balances = await selectLotBalances(scope, movementsQuery);
+  const getValues = await readLotValuer(scope);
+  const rows = balances.map((balance) => buildRow(balance, getValues));
   const totals = {
     ...Object.fromEntries(
       WEIGHT_FIELDS.map((field) => [field, sumKg(rows, field)]),
     ),
-    openingValue: sumValues(rows, "openingValue"),
-    closingValue: sumValues(rows, "closingValue"),
-    unvaluedLotCount: rows.filter(({ costPerKg }) => costPerKg === null).length,
+    ...Object.fromEntries(
+      VALUE_FIELDS.map((field) => [field, sumValues(rows, field)]),
+    ),
+    unvaluedLotCount: rows.filter(({ usedValue }) => usedValue === null).length,
   };
   const series = await readClosingSeries(
     scope,

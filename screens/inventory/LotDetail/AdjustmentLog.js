@@ -1,3 +1,4 @@
+import { isCorrectableReceipt } from "@drumside/domain/inventory/correctCost.js";
 import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
@@ -8,7 +9,9 @@ import RecordPills from "../../../components/RecordPills.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useOlderRecords } from "../../../hooks/useOlderRecords.js";
 import { useUserName } from "../../../hooks/useRecords.js";
+import { useSheet } from "../../../hooks/useSheet.js";
 import { statuses } from "../../../theme/index.js";
+import CorrectCostSheet from "../cost/CorrectCostSheet.js";
 import { useBatchIds } from "./useBatchIds.js";
 
 function getRemark({ countedKg, offsetOfId, note }, { formatWeight }) {
@@ -25,6 +28,14 @@ function AdjustmentRow({ adjustment, batchId }) {
   const userName = useUserName(adjustment.userId);
   const { label, tone, icon } = statuses.adjustment[adjustment.reason];
   const remark = getRemark(adjustment, format);
+  const openSheet = useSheet();
+
+  function openDetails() {
+    const { id: eventId, lotId } = adjustment;
+    if (batchId) navigation.navigate("BatchDetail", { batchId });
+    else openSheet(CorrectCostSheet, { lotId, eventId });
+  }
+
   return (
     <ListRow
       icon={icon}
@@ -33,7 +44,7 @@ function AdjustmentRow({ adjustment, batchId }) {
       subtitle={`${userName}, ${format.formatTimestamp(adjustment.createdAt)}`}
       value={format.formatWeightDelta(adjustment.deltaKg)}
       onPress={
-        batchId && (() => navigation.navigate("BatchDetail", { batchId }))
+        batchId || isCorrectableReceipt(adjustment) ? openDetails : undefined
       }
     >
       {remark && <AppText>{remark}</AppText>}

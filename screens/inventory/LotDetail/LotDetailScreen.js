@@ -4,6 +4,7 @@ import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import LotQuality from "../../quality/LotQuality.js";
 import FailedChanges from "../../sync/FailedChanges.js";
+import CostCard from "../cost/CostCard.js";
 import AdjustmentLog from "./AdjustmentLog.js";
 import LotFactsCard from "./LotFactsCard.js";
 import LotLinksCard from "./LotLinksCard.js";
@@ -25,6 +26,7 @@ export default function LotDetailScreen({ route }) {
       <FailedChanges recordId={lotId} />
       <StockCard lot={lot} />
       <LotFactsCard lot={lot} />
+      <CostCard lot={lot} />
       <LotQuality lotId={lotId} />
       <LotUsageCard lotId={lotId} />
       <LotLinksCard lot={lot} />

@@ -3,13 +3,7 @@ import DetailList from "../../../components/DetailList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 
 export default function LotFactsCard({ lot }) {
-  const {
-    formatDate,
-    formatPricePerWeight,
-    formatTimestampDate,
-    formatWeight,
-    today,
-  } = useFormat();
+  const { formatDate, formatTimestampDate, formatWeight, today } = useFormat();
   const lastCountTime = lot.countTimes.at(-1);
   return (
     <Card title="Details">
@@ -25,7 +19,6 @@ export default function LotFactsCard({ lot }) {
           ),
           "Opening stock": formatWeight(lot.openingKg),
           "Bag weight": lot.bagWeightKg && formatWeight(lot.bagWeightKg),
-          Cost: lot.costPerKg && formatPricePerWeight(lot.costPerKg),
           "Last counted": lastCountTime && formatTimestampDate(lastCountTime),
         }}
       />

@@ -1,10 +1,12 @@
 import AdjustSheet from "../../inventory/AdjustSheet.js";
+import CorrectCostSheet from "../../inventory/cost/CorrectCostSheet.js";
 import OpeningStockSheet from "../../inventory/OpeningStockSheet.js";
 import CountCorrectionSheet from "../CountCorrectionSheet.js";
 import { createScreenOpener, createSheetOpener } from "./openers.js";
 
 export const INVENTORY_EDITORS = {
   adjustStock: createSheetOpener(AdjustSheet, "lotId"),
+  correctCost: createSheetOpener(CorrectCostSheet, "lotId"),
   correctOpeningStock: createSheetOpener(OpeningStockSheet, "lotId"),
   countStock: createSheetOpener(CountCorrectionSheet, "lotId"),
   createLot: createScreenOpener("LotEditor"),

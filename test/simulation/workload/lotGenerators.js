@@ -11,6 +11,9 @@ const drawSession = ({ drawDate, drawText }) => ({
   form: "plain",
 });
 
+export const drawPrice = ({ drawInteger }) =>
+  (drawInteger(500, 1400) / 100).toFixed(2);
+
 export const LOT_GENERATORS = {
   createLot: ({ drawText, drawDate, drawKg }) => ({
     code: drawText("LOT"),
@@ -19,16 +22,33 @@ export const LOT_GENERATORS = {
     onHandKg: drawKg(0, 120),
   }),
 
-  updateLot: ({ pickRecord, drawText }) => ({
-    id: pickRecord("lots").id,
-    producer: drawText("Producer"),
+  updateLot: (context) => ({
+    id: context.pickRecord("lots").id,
+    ...context.pickItem([
+      { producer: context.drawText("Producer") },
+      { costPerKg: drawPrice(context) },
+    ]),
   }),
 
-  adjustStock: ({ pickRecord, pickItem, drawKg }) => ({
-    lotId: pickRecord("lots").id,
-    deltaKg: drawKg(-40, 40),
-    reason: pickItem(ADJUSTMENT_REASONS),
-  }),
+  adjustStock(context) {
+    const { pickRecord, pickItem, drawKg } = context;
+    const deltaKg = drawKg(-40, 40);
+    const reason = pickItem(ADJUSTMENT_REASONS);
+    const isDelivery = reason === "receipt" && Number(deltaKg) > 0;
+    const costPerKg = isDelivery ? drawPrice(context) : null;
+    return { lotId: pickRecord("lots").id, deltaKg, reason, costPerKg };
+  },
+
+  correctCost(context) {
+    const lot = context.pickRecord("lots");
+    const event = context.pickItem([null, ...lot.costEvents]);
+    return {
+      lotId: lot.id,
+      eventId: event?.id,
+      costPerKg: drawPrice(context),
+      kg: event?.type === "receipt" ? context.drawKg(0, 40) : undefined,
+    };
+  },
 
   countStock: ({ pickRecord, drawKg }) => ({
     lotId: pickRecord("lots").id,

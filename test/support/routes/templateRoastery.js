@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
 import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
+import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
@@ -57,6 +58,12 @@ async function buildTemplate() {
     inputs: [{ lotId, kg: "12" }],
     roastedKg: "10",
     note: text,
+  });
+  await saveRecord(adjustStock, {
+    lotId,
+    deltaKg: "60",
+    reason: "receipt",
+    costPerKg: "8",
   });
   await roastery.addDraft(order);
   await roastery.addConfirmedOrder({ ...order, fulfillment: "packed" });
