@@ -7,12 +7,17 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
 ];
 
-function createProject(platform) {
+const ANDROID_TEST_FILE = "<rootDir>/test/phone/android.test.js";
+
+function createProject(platform, testFiles) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    ...testFiles,
     roots: ["<rootDir>/test/phone"],
     resolver: "react-native-worklets/jest/resolver.js",
+    // A global is slow to read from inside Jest's sandbox.
+    sandboxInjectedGlobals: ["Array", "Error", "Math", "Object"],
     setupFilesAfterEnv: ["<rootDir>/test/phone/support/setUp.js"],
     transform: {
       "\\.[jt]sx?$": [
@@ -27,7 +32,10 @@ function createProject(platform) {
 }
 
 export default {
-  projects: ["ios", "android"].map(createProject),
+  projects: [
+    createProject("ios", { testPathIgnorePatterns: [ANDROID_TEST_FILE] }),
+    createProject("android", { testMatch: [ANDROID_TEST_FILE] }),
+  ],
   // The platforms share their transforms only within one process.
   maxWorkers: 1,
   // The first render transforms most of React Native.

@@ -3,10 +3,8 @@ import { createReportRoastery } from "../support/reportRoastery.js";
 import {
   getRow,
   getSheet,
-  getVisibleText,
   openFromMore,
   pressButton,
-  setOffline,
 } from "./support/actions.js";
 import { test as baseTest, expect } from "./support/fixtures.js";
 
@@ -57,64 +55,4 @@ test("a past month's sales are charted, grouped and exported", async ({
   expect(await readFile(await download.path(), "utf8")).toContain(
     "Guji Natural,GUJI,1,1.000,37.50,EUR",
   );
-});
-
-test("a teammate's roast appears in an open report", async ({
-  roastery,
-  openDevice,
-}) => {
-  const page = await openReports(openDevice);
-  await selectSegment(page, "Roasting");
-  await expect(getVisibleText(page, "No roasts in this period")).toBeVisible();
-  await roastery.recordRoast("12", "10.44");
-  await expect(getRow(page, "Guji Natural")).toContainText(
-    /10\.44\skg.*13%\sloss/,
-  );
-});
-
-test("a lot's row shows its balance and value, and opens the lot", async ({
-  roastery,
-  openDevice,
-}) => {
-  await roastery.recordRoast("12", "10.44");
-  const page = await openReports(openDevice);
-  await selectSegment(page, "Stock");
-  await selectSegment(page, "Year");
-  const row = getRow(page, "ETH-1");
-  await expect(row).toContainText(
-    /€660\.00.*Opening100\skg.*Roasted−12\skg.*Closing88\skg/,
-  );
-  await row.click();
-  await expect(page.getByRole("heading", { name: "ETH-1" })).toBeVisible();
-});
-
-test("a period that ends before it starts is refused in its form", async ({
-  openDevice,
-}) => {
-  const page = await openReports(openDevice);
-  await chooseDates(page, "2025-03-10", "2025-03-01");
-  await expect(getSheet(page)).toContainText(
-    "Last day cannot be before the first day",
-  );
-});
-
-test("a report needs a connection, and loads when it returns", async ({
-  openDevice,
-}) => {
-  const page = await openReports(openDevice);
-  await setOffline(page, true);
-  await selectSegment(page, "Stock");
-  await expect(getVisibleText(page, "This needs a connection")).toBeVisible();
-  await setOffline(page, false);
-  await expect(getRow(page, "ETH-1")).toBeVisible();
-});
-
-test("a report that fails at a proxy blames the server, not the connection", async ({
-  roastery,
-  openDevice,
-}) => {
-  const page = await openDevice(roastery.admin, { isIsolated: true });
-  await page.route("**/reports/*", (route) => route.fulfill({ status: 502 }));
-  await openFromMore(page, "Reports");
-  await expect(getVisibleText(page, "server is not answering")).toBeVisible();
 });

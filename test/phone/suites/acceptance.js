@@ -6,10 +6,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { openSyncEngine } from "../../../sync/openSyncEngine.js";
 import { createMemoryStorage } from "../../support/memoryStorage.js";
 import {
+  expectFieldText,
+  expectText,
   fillField,
   findButton,
   findHeading,
-  fireAndSettle,
   openTab,
   pressButton,
   selectOption,
@@ -20,20 +21,10 @@ import {
   enterAdjustment,
   queueAdjustment,
 } from "../support/inventoryActions.js";
+import { addLine, chooseCustomer } from "../support/orderActions.js";
 import { testScreen } from "../support/screenTests.js";
 
 const ORDER_ROW = /SO-1001/;
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeVisible();
-}
-
-async function addLine(productName, quantity) {
-  await pressButton("Add a line");
-  await pressButton(new RegExp(productName));
-  const inputs = await screen.findAllByLabelText("Quantity");
-  await fireAndSettle(inputs.at(-1), "changeText", quantity);
-}
 
 /** A teammate's live sync engine. Only one App can be rendered at a time. */
 async function openSecondDevice({ backend, roastery, services, addUser }) {
@@ -58,8 +49,7 @@ testScreen("OrderEditor", "Check 1: Create an order", async (phone) => {
   await phone.roastery.addProduct({ name: "Espresso", unitPrice: "40.00" });
   await phone.openWorkspace();
   await pressButton("Create");
-  await pressButton(/^Customer:/);
-  await pressButton(/Harbour Deli/);
+  await chooseCustomer("Harbour Deli");
   await addLine("Guji", "3");
   await addLine("Espresso", "1");
   await pressButton("Save draft");
@@ -118,6 +108,7 @@ testScreen("LotDetail", "Check 6: Negative stock", async (phone) => {
   await enterAdjustment(lot, "-25");
   await pressButton("Save adjustment");
   await expectText("Adjustment would make stock negative");
+  await expectFieldText("Amount", "-25");
   await phone.expectStoredRecord("lots", lot.id, { onHandKg: "20.000" });
 });
 
@@ -161,8 +152,11 @@ testScreen("CustomerDetail", "Check 10: Log an interaction", async (phone) => {
   await selectOption("Type", "Call");
   await fillField("Note", "Wants more decaf");
   await pressButton("Save interaction");
-  await phone.expectStoredRecords("interactions", [{ type: "call" }]);
-  expect(await screen.findAllByText("Wants more decaf")).toHaveLength(1);
+  await phone.expectStoredRecords("interactions", [
+    { customerId: id, type: "call", note: "Wants more decaf" },
+  ]);
+  await expectText("1 entry");
+  await expectText("Wants more decaf");
 });
 
 testScreen("OrderEditor", "Check 11: Edit conflict", async (phone) => {

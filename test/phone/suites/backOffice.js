@@ -1,9 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { updateCustomer } from "@drumside/domain/customers/customer.js";
+import { act, screen } from "@testing-library/react-native";
 import {
+  expectText,
   fillField,
   findButton,
   findHeading,
   pressButton,
+  pressRadio,
   selectOption,
 } from "../support/actions.js";
 import { testScreen } from "../support/screenTests.js";
@@ -82,5 +85,61 @@ testScreen(
     await phone.openScreen({ lotId: lot.id });
     await pressButton("Archive lot");
     expect(await findHeading("This lot is in use")).toBeVisible();
+  },
+);
+
+testScreen(
+  "CustomerEditor",
+  "keeps a teammate's edit of another field",
+  async (phone) => {
+    const { id } = await phone.roastery.addCustomer({ phone: "030 1111" });
+    await phone.openScreen({ customerId: id });
+    await act(() =>
+      phone.roastery.runCommand(updateCustomer, { id, phone: "030 2222" }),
+    );
+    await fillField("Address", "Quay 4");
+    await pressButton("Save customer");
+    await phone.expectStoredRecord("customers", id, {
+      phone: "030 2222",
+      address: "Quay 4",
+    });
+  },
+);
+
+testScreen(
+  "CustomerTable",
+  "leaves out a customer once archived",
+  async (phone) => {
+    const { id, name } = await phone.roastery.addCustomer();
+    await phone.openScreen();
+    await pressButton(name);
+    await pressButton("Archive customer");
+    await phone.expectStoredRecord("customers", id, { isArchived: true });
+    await pressButton("Back");
+    await expectText("No matching customers");
+  },
+);
+
+testScreen("CustomerTable", "restores an archived customer", async (phone) => {
+  const { id, name } = await phone.roastery.addCustomer();
+  await phone.roastery.runCommand(updateCustomer, { id, isArchived: true });
+  await phone.openScreen();
+  await pressRadio(/^Archived/);
+  await pressButton(name);
+  await pressButton("Restore customer");
+  await phone.expectStoredRecord("customers", id, { isArchived: false });
+});
+
+testScreen(
+  "ProductEditor",
+  "refuses to change a packed size",
+  async (phone) => {
+    const { lines } = await phone.roastery.addConfirmedOrder({
+      fulfillment: "packed",
+    });
+    await phone.openScreen({ productId: lines[0].productId });
+    await selectOption("Pack size", "1 kg bag");
+    await pressButton("Save product");
+    await expectText(/Add a product for the new size/);
   },
 );

@@ -4,6 +4,8 @@ import { act, screen } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { createDeviceValues } from "../../../store/deviceValues.js";
 import {
+  expectFieldText,
+  expectText,
   fillField,
   findButton,
   findHeading,
@@ -14,10 +16,6 @@ import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
 
 afterEach(() => getLinkingURL.mockReset());
-
-async function expectFieldText(label, text) {
-  expect(await screen.findByLabelText(label)).toHaveDisplayValue(text);
-}
 
 async function expectOrderList() {
   expect(await findHeading("Orders")).toBeVisible();
@@ -167,4 +165,22 @@ test("the cupping table that 1.0.0 stored comes back", async () => {
   });
   await phone.openWorkspace();
   await expectFieldText("Notes", "Peach");
+});
+
+testScreen(
+  "OrderEditor",
+  "keeps its input after Keep editing",
+  async (phone) => {
+    await typeQuantity(phone);
+    await pressButton("Back");
+    await pressButton("Keep editing");
+    await expectFieldText("Quantity", "9");
+  },
+);
+
+test("sign-out warns about a form that a link left unopened", async () => {
+  const phone = await typeAdjustment();
+  await relaunchAndSync(phone, "drumside://app/more");
+  await pressButton("Sign out");
+  await expectText(/Your open form is not saved/);
 });

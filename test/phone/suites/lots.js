@@ -114,3 +114,14 @@ testScreen("Inventory", "counts a lot once it has arrived", async (phone) => {
   await pressButton("Back");
   expect(await screen.findByText(/^750\skg on hand$/)).toBeVisible();
 });
+
+testScreen(
+  "LotEditor",
+  "stores an opening stock in pounds exactly",
+  async (phone) => {
+    switchToPounds(phone);
+    await fillNewLot(phone, { "Opening stock": "100" });
+    await pressButton("Save lot");
+    await phone.expectStoredRecords("lots", [{ onHandKg: "45.359237" }]);
+  },
+);

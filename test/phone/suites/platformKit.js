@@ -1,7 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
-import { render, screen } from "@testing-library/react-native";
-import { Platform, RefreshControl, StyleSheet } from "react-native";
-import AppText from "../../../components/AppText.js";
+import { screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import { createNetworkMonitor } from "../../../services/network.js";
 import { findButton, fireAndSettle } from "../support/actions.js";
 import { testScreen } from "../support/screenTests.js";
@@ -23,14 +22,6 @@ test("passing a Wi-Fi login page prompts a sync", () => {
 
 test("the first reachability result prompts no sync", () => {
   expect(countNetworkChanges([null, true])).toBe(0);
-});
-
-test("text that shrinks to fit has no line height on iOS", () => {
-  render(<AppText adjustsFontSizeToFit>Inventory</AppText>);
-  const { style } = screen.getByText("Inventory").props;
-  expect(StyleSheet.flatten(style).lineHeight).toBe(
-    Platform.select({ ios: undefined, android: 21 }),
-  );
 });
 
 testScreen("Orders", "refreshes by a pull, with no button", async (phone) => {

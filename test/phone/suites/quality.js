@@ -3,8 +3,10 @@ import { createCupping } from "@drumside/domain/quality/cupping.js";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { SCA_EIGHTS } from "../../support/cuppingScores.js";
 import {
+  expectRows,
+  expectText,
   fillField,
-  findButton,
+  fillFields,
   findHeading,
   pressButton,
   pressRadio,
@@ -20,16 +22,6 @@ async function addQualityRecords({ addLot, saveRecord }) {
   await saveRecord(createAnalysis, { ...fields, moisturePct: "10.8" });
   return saveRecord(createCupping, { ...fields, cupper: "Ada", ...SCA_EIGHTS });
 }
-
-testScreen("Quality", "filters the cuppings by lot", async (phone) => {
-  await addQualityRecords(phone.roastery);
-  const otherLot = await phone.roastery.addLot();
-  await phone.openScreen();
-  await findButton(LOT_CODE);
-  await pressButton("Filter by lot");
-  await pressButton(otherLot.code);
-  expect(await findHeading("No cuppings of this lot")).toBeVisible();
-});
 
 testScreen("Quality", "lists the physical analyses", async (phone) => {
   await addQualityRecords(phone.roastery);
@@ -99,19 +91,6 @@ testScreen(
   },
 );
 
-testScreen("CuppingSessionEditor", "saves a sample", async (phone) => {
-  const lot = await phone.roastery.addLot();
-  await phone.openScreen();
-  await pressButton("Add a sample");
-  await pressButton(lot.code);
-  await fillField("Notes", "Jasmine");
-  await pressButton("Increase Body");
-  await pressButton("Save cupping");
-  await phone.expectStoredRecords("cuppings", [
-    { lotId: lot.id, notes: "Jasmine" },
-  ]);
-});
-
 testScreen(
   "CuppingSessionEditor",
   "asks about an unscored sample",
@@ -123,12 +102,96 @@ testScreen(
   },
 );
 
-testScreen("AnalysisEditor", "saves a measurement", async (phone) => {
-  const lot = await phone.roastery.addLot();
+async function pickLot(buttonName, { code }) {
+  await pressButton(buttonName);
+  await pressButton(code);
+}
+
+testScreen("Quality", "filters a session's samples by lot", async (phone) => {
+  const { date, cupper } = await addQualityRecords(phone.roastery);
+  const lot = await phone.roastery.addLot({ code: "KEN-0207" });
+  await phone.roastery.saveRecord(createCupping, {
+    lotId: lot.id,
+    date,
+    cupper,
+    score: 88,
+  });
   await phone.openScreen();
-  await pressButton(/^Lot:/);
-  await pressButton(lot.code);
-  await fillField("Defects", "3");
-  await pressButton("Save analysis");
-  await phone.expectStoredRecords("analyses", [{ lotId: lot.id, defects: 3 }]);
+  await expectText(/2 samples/);
+  await pickLot("Filter by lot", lot);
+  await expectRows(/^8[68]$/, [/KEN-0207.*88/]);
 });
+
+testScreen("Quality", "says when a lot has no cuppings", async (phone) => {
+  await addQualityRecords(phone.roastery);
+  const otherLot = await phone.roastery.addLot();
+  await phone.openScreen();
+  await pickLot("Filter by lot", otherLot);
+  expect(await findHeading("No cuppings of this lot")).toBeVisible();
+});
+
+testScreen(
+  "CuppingSessionEditor",
+  "keeps each sample's own scores",
+  async (phone) => {
+    const firstLot = await phone.roastery.addLot();
+    const secondLot = await phone.roastery.addLot();
+    await phone.openScreen();
+    await pickLot("Add a sample", firstLot);
+    await fillField("Notes", "Jasmine");
+    await pickLot("Add a sample", secondLot);
+    await pressButton("Increase Tainted cups");
+    await pressButton("Previous sample");
+    await pressButton("Increase Aroma");
+    await pressButton("Save cupping");
+    await phone.expectStoredRecords("cuppings", [
+      { lotId: firstLot.id, score: "82.75", notes: "Jasmine" },
+      { lotId: secondLot.id, score: "80.50", notes: null },
+    ]);
+  },
+);
+
+testScreen(
+  "CuppingEditor",
+  "steps an imported score to a quarter point",
+  async (phone) => {
+    const { id: lotId } = await phone.roastery.addLot();
+    const { id } = await phone.roastery.saveRecord(createCupping, {
+      lotId,
+      date: "2026-11-03",
+      cupper: "Ada",
+      ...SCA_EIGHTS,
+      aroma: 8.67,
+    });
+    await phone.openScreen({ cuppingId: id });
+    await pressButton("Decrease Aroma");
+    await pressButton("Save cupping");
+    await phone.expectStoredRecord("cuppings", id, {
+      aroma: "8.5",
+      score: "86.50",
+    });
+  },
+);
+
+testScreen(
+  "AnalysisEditor",
+  "saves a moisture that is then flagged",
+  async (phone) => {
+    const lot = await phone.roastery.addLot();
+    await phone.openWorkspace();
+    await phone.openLink("drumside://app/back-office/analyses");
+    await pressButton("New analysis");
+    await pickLot(/^Lot:/, lot);
+    await fillFields({ Moisture: "12,9", "Screen size": "17/18" });
+    await pressButton("Save analysis");
+    await phone.expectStoredRecords("analyses", [
+      {
+        lotId: lot.id,
+        moisturePct: "12.9",
+        screenSize: "17/18",
+        densityGL: null,
+      },
+    ]);
+    await expectRows(lot.code, [/High moisture/]);
+  },
+);

@@ -1,4 +1,16 @@
-import { findButton, pressRadio } from "../support/actions.js";
+import { act, screen } from "@testing-library/react-native";
+import {
+  createForeignResponseError,
+  translateAxiosError,
+} from "../../../api/ApiError.js";
+import {
+  expectText,
+  findButton,
+  findHeading,
+  fireAndSettle,
+  pressButton,
+  pressRadio,
+} from "../support/actions.js";
 import { testScreen } from "../support/screenTests.js";
 
 // Each report has one row, which is also its totals and its only chart bucket.
@@ -24,9 +36,9 @@ const ROWS_BY_REPORT = {
     roastedKg: "-10.000",
     otherKg: "0.000",
     closingKg: "50.000",
-    costPerKg: null,
-    closingValue: null,
-    unvaluedLotCount: 1,
+    costPerKg: "7.50",
+    closingValue: "375.00",
+    unvaluedLotCount: 0,
   },
 };
 
@@ -38,7 +50,11 @@ async function fetchReport(name, period) {
 for (const [section, rowTitle, expectedText] of [
   ["Sales", "Harbour Deli", /€50\.00/],
   ["Roasting", "Guji Natural", /15%\sloss/],
-  ["Stock", "ETH-0142", /50\skg/],
+  [
+    "Stock",
+    "ETH-0142",
+    /€375\.00.*Opening60\skg.*Roasted−10\skg.*Closing50\skg/,
+  ],
 ]) {
   testScreen("Reports", `shows the rows of ${section}`, async (phone) => {
     phone.apiMocks.fetchReport = fetchReport;
@@ -47,3 +63,86 @@ for (const [section, rowTitle, expectedText] of [
     expect(await findButton(rowTitle)).toHaveTextContent(expectedText);
   });
 }
+
+/** Resolves to the mock that answers the report's requests. */
+async function openReports(phone, params, implementation = fetchReport) {
+  phone.apiMocks.fetchReport = jest.fn(implementation);
+  await phone.openScreen(params);
+  return phone.apiMocks.fetchReport;
+}
+
+testScreen(
+  "Reports",
+  "takes its section and period from a link",
+  async (phone) => {
+    const period = { from: "2026-03-01", to: "2026-03-31" };
+    const fetchMock = await openReports(phone, { section: "stock", ...period });
+    await findButton(/March 2026/);
+    expect(fetchMock).toHaveBeenLastCalledWith("green-stock", period);
+  },
+);
+
+testScreen("Reports", "opens the lot of a row", async (phone) => {
+  const { id: lotId, code } = await phone.roastery.addLot({ code: "ETH-0142" });
+  await openReports(phone, { section: "stock" }, async (name, period) => {
+    const report = await fetchReport(name, period);
+    return { ...report, rows: [{ ...report.rows[0], lotId }] };
+  });
+  await pressButton(code);
+  expect(await findHeading(code)).toBeVisible();
+});
+
+testScreen(
+  "Reports",
+  "loads again after a teammate's change",
+  async (phone) => {
+    const fetchMock = await openReports(
+      phone,
+      { section: "roasting" },
+      async () => ({
+        rows: [],
+        totals: {},
+        series: [],
+      }),
+    );
+    await expectText("No roasts in this period");
+    fetchMock.mockImplementation(fetchReport);
+    await act(() => phone.roastery.addLot());
+    expect(await findButton("Guji Natural")).toBeVisible();
+  },
+);
+
+testScreen(
+  "Reports",
+  "refuses a period that ends before it starts",
+  async (phone) => {
+    await openReports(phone, { from: "2026-03-10", to: "2026-03-20" });
+    await pressButton(/Choose dates/);
+    await fireAndSettle(screen.getByLabelText("Last day"), "change", {
+      nativeEvent: { timestamp: new Date(2026, 2, 1).getTime() },
+    });
+    await pressButton("Show report");
+    await expectText("Last day cannot be before the first day");
+  },
+);
+
+testScreen("Reports", "loads once the connection returns", async (phone) => {
+  const fetchMock = await openReports(phone);
+  await phone.setOnline(false);
+  fetchMock.mockRejectedValueOnce(translateAxiosError({}));
+  await pressRadio("Stock");
+  await expectText("This needs a connection");
+  await phone.setOnline(true);
+  expect(await findButton("ETH-0142")).toBeVisible();
+});
+
+testScreen(
+  "Reports",
+  "blames the server for a proxy's error",
+  async (phone) => {
+    await openReports(phone, {}, () =>
+      Promise.reject(createForeignResponseError(502)),
+    );
+    await expectText(/server is not answering/);
+  },
+);

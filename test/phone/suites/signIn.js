@@ -5,7 +5,12 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { translateAxiosError } from "../../../api/ApiError.js";
 import { getWrongCode } from "../../support/signInClient.js";
-import { fillField, findHeading, pressButton } from "../support/actions.js";
+import {
+  expectText,
+  fillField,
+  findHeading,
+  pressButton,
+} from "../support/actions.js";
 import { queueAdjustment } from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
@@ -180,4 +185,25 @@ testScreen("Invitation", "corrects a mistyped address", async (phone) => {
   await fillField("E-mail", "thom@roastery.test");
   await pressButton("Send invitation");
   await phone.expectStoredRecord("users", userId, { isActive: false });
+});
+
+test("an account without a workspace sees No active roastery account", async () => {
+  const phone = createTestPhone();
+  const teammate = await inviteTeammate(phone);
+  await phone.roastery.runCommand(updateUser, {
+    id: teammate.id,
+    isActive: false,
+  });
+  phone.launchApp();
+  await fillField("One-time code", await requestCode(phone, teammate));
+  await expectText(/No active roastery account/);
+});
+
+test("the queue of an ended session is sent after the next sign-in", async () => {
+  const phone = createTestPhone();
+  const lot = await queueAdjustment(phone);
+  await phone.backend.endAllSessions();
+  await phone.setOnline(true);
+  await phone.signIn();
+  await phone.expectStoredRecord("lots", lot.id, { onHandKg: "55.000" });
 });

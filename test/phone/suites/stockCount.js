@@ -1,6 +1,7 @@
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { act, screen } from "@testing-library/react-native";
 import {
+  expectText,
   fillField,
   findButton,
   pressButton,
@@ -90,5 +91,32 @@ testScreen(
     await saveCount();
     expect(await screen.findByText(/up to 10,000 kg/)).toBeVisible();
     expect(await findButton(lot.code)).toBeVisible();
+  },
+);
+
+async function countAndLeave(phone) {
+  const lot = await scanNewLot(phone);
+  await fillField("Weight", "90");
+  await pressButton("Next");
+  await pressButton("Back");
+  return lot;
+}
+
+testScreen("StockCount", "survives leaving and a relaunch", async (phone) => {
+  const lot = await countAndLeave(phone);
+  phone.relaunchApp();
+  await findButton("Sync status: Live");
+  await phone.openLink("drumside://app/stock-count");
+  expect(await findButton(lot.code)).toHaveTextContent(/10\skg short/);
+});
+
+testScreen(
+  "StockCount",
+  "is named at sign-out while unsaved",
+  async (phone) => {
+    await countAndLeave(phone);
+    await pressButton("More");
+    await pressButton("Sign out");
+    await expectText(/Your stock count is not saved/);
   },
 );

@@ -5,6 +5,7 @@ import {
   findHeading,
   pressButton,
   pressRadio,
+  queryButton,
   selectOption,
 } from "../support/actions.js";
 import { createTestPhone } from "../support/phone.js";
@@ -68,9 +69,36 @@ testScreen("Settings", "refuses an unknown currency", async (phone) => {
   expect(await screen.findByText(/^Enter a currency's code/)).toBeVisible();
 });
 
-test("a link to Settings is closed to other roles", async () => {
+testScreen(
+  "MemberEditor",
+  "deactivates after a confirmation",
+  async (phone) => {
+    const { id } = phone.addUser("sales");
+    await phone.openScreen({ userId: id });
+    await pressButton("Deactivate");
+    await findHeading(/^Deactivate/);
+    await pressButton("Deactivate");
+    await phone.expectStoredRecord("users", id, { isActive: false });
+  },
+);
+
+async function openLinkAsSales(path) {
   const phone = createTestPhone();
-  await phone.openWorkspace(phone.addUser("sales"));
-  await phone.openLink("drumside://app/settings");
-  expect(await findHeading("For admins")).toBeVisible();
+  const user = phone.addUser("sales");
+  await phone.openWorkspace(user);
+  await phone.openLink(`drumside://app/${path.replace(":userId", user.id)}`);
+}
+
+test("the back office offers Team and Settings to no other role", async () => {
+  await openLinkAsSales("back-office");
+  await findButton("Labels");
+  expect(queryButton(/^(Team|Settings)/)).toBeNull();
 });
+
+test.each(["team", "team/:userId", "invitation", "settings"])(
+  "a link to %s is closed to other roles",
+  async (path) => {
+    await openLinkAsSales(path);
+    expect(await findHeading("For admins")).toBeVisible();
+  },
+);

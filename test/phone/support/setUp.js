@@ -7,6 +7,9 @@ import { dismissAllToasts } from "../../../store/toastStore.js";
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// React captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(async () => {
   // Fake timers advance only while a test waits, and none outlives its test.
   jest.useFakeTimers({
