@@ -8,9 +8,14 @@ import { writeServiceWorker } from "./writeServiceWorker.js";
 const STATIC_DIRECTORY = path.join(PROJECT_DIRECTORY, "web/static");
 
 /** Exports the browser build of an Expo root, and returns its directory. */
-export async function exportWebBuild(rootDirectory) {
+export async function exportWebBuild(rootDirectory, exportArguments = []) {
   const outputDirectory = path.join(PROJECT_DIRECTORY, rootDirectory, "dist");
-  await runExpo(rootDirectory, ["export", "--platform", "web"]);
+  await runExpo(rootDirectory, [
+    "export",
+    "--platform",
+    "web",
+    ...exportArguments,
+  ]);
   await cp(STATIC_DIRECTORY, outputDirectory, { recursive: true });
   await writeServiceWorker(outputDirectory);
   await precompressFiles(outputDirectory);
