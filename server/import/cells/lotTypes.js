@@ -11,7 +11,7 @@ import {
   createWeightParser,
   createWeightUnitParser,
 } from "./weightTypes.js";
-import { findHeaderUnit, isWeightHeader, KG_PER_UNIT } from "./weightUnits.js";
+import { findHeaderUnit, isWeightHeader } from "./weightUnits.js";
 
 // Each of these signs stands for several currencies.
 const SHARED_SIGNS = ["$", "¥"];
@@ -93,7 +93,9 @@ function askCostBasis(column, cell, questions) {
   // 1.0.0 asked in two steps: "bag" or "weight", and then the unit.
   const basis = questions.findAnswer("costPerKg.basis");
   const unit = questions.findAnswer("costPerKg.unit");
-  if ((basis ?? "weight") === "weight" && unit in KG_PER_UNIT) return unit;
+  if ((basis ?? "weight") === "weight" && ["kg", "lb"].includes(unit)) {
+    return unit;
+  }
   if (basis === "weight") return "kg";
   return questions.ask("costPerKg.basis", () => ({
     message: `What is ${quoteCell(cell)} under “${column.header}” the price of?`,

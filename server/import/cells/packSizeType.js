@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from "@drumside/domain/limits.js";
 import {
   getUnitKg,
   isLooseUnit,
@@ -51,6 +52,7 @@ export const isSameSize = (unit, otherUnit) =>
 
 /** Splits "Kenya AA (250g)" into `{name, unit}`. Without exactly one size, `unit` is undefined. */
 export function splitSize(text) {
+  if (text.length > MAX_NAME_LENGTH) return { name: text };
   const [unit, ...otherUnits] = [...text.matchAll(SIZE_IN_TEXT)].map(
     ([, number, measure]) =>
       !isAmbiguousNumber(number) &&

@@ -3,7 +3,11 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { MAX_CODE_LENGTH } from "@drumside/domain/limits.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
-import { hasReachedStep } from "@drumside/domain/orders/orderState.js";
+import {
+  FULFILLMENT_STEPS,
+  getStepIndex,
+  hasReachedStep,
+} from "@drumside/domain/orders/orderState.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import {
   createDateSchema,
@@ -72,11 +76,15 @@ export function mergeOrderRows(rows, { fields, sources }) {
     for (const field of ORDER_FIELDS) {
       if (values[field] === undefined) continue;
       merged[field] ??= values[field];
-      if (field !== "number" && merged[field] !== values[field]) {
+      if (field === "number" || merged[field] === values[field]) continue;
+      const stepIndexes = [merged[field], values[field]].map(getStepIndex);
+      if (stepIndexes.includes(-1)) {
         throw createRefusal(
           `${fields[field].label} differs from an earlier row of this order`,
         );
       }
+      // An order is only as far as its slowest line.
+      merged[field] = FULFILLMENT_STEPS[Math.min(...stepIndexes)];
     }
   });
   const requiredFields = [

@@ -14,44 +14,51 @@ const formatXeroAddress = (prefix) =>
     prefix,
   );
 
-export const ACCOUNTING_PRESETS = [
-  {
-    name: "Xero",
-    kind: "orders",
-    signatures: [["ContactName", "InvoiceNumber", "UnitAmount"]],
-    droppedRows: [
-      [
-        "Type",
-        /credit|payment|bill/i,
-        "A credit note, payment or bill is left out",
-      ],
-      ["UnitAmount", /^$/, "A line with only a description is left out"],
+const XERO_INVOICES = {
+  name: "Xero",
+  kind: "orders",
+  signatures: [["ContactName", "InvoiceNumber", "UnitAmount"]],
+  droppedRows: [
+    [
+      "Type",
+      /credit|payment|bill/i,
+      "A credit note, payment or bill is left out",
     ],
-    columns: {
-      number: "{InvoiceNumber}",
-      date: "{InvoiceDate}",
-      customerId: "{ContactName}",
-      productId: "{InventoryItemCode}",
-      productName: "{Description}",
-      qty: "{Quantity}",
-      unitPrice: "{UnitAmount}",
-      discount: "{Discount}",
-      lineTotal: "{LineAmount}",
-      tax: "{TaxAmount}",
-      total: "{Total}",
-      currency: "{Currency}",
-      status: "{Status}",
-      isPaid: "{Status}",
-    },
-    answers: {
-      ...INVOICE_ANSWERS,
-      "tax.repeated": "each",
-      "status:awaiting approval": "draft",
-      "status:deleted": "cancelled",
-      "isPaid:paid": "true",
-      "isPaid.all": "false",
-    },
+    ["UnitAmount", /^$/, "A line with only a description is left out"],
+  ],
+  columns: {
+    number: "{InvoiceNumber}",
+    date: "{InvoiceDate}",
+    customerId: "{ContactName}",
+    productId: "{InventoryItemCode}",
+    productName: "{Description}",
+    qty: "{Quantity}",
+    unitPrice: "{UnitAmount}",
+    discount: "{Discount}",
+    lineTotal: "{LineAmount}",
+    tax: "{TaxTotal}",
+    total: "{Total}",
+    currency: "{Currency}",
+    status: "{Status}",
+    paymentStatus: "{Status}",
   },
+  answers: {
+    ...INVOICE_ANSWERS,
+    "status:awaiting approval": "draft",
+    "status:deleted": "cancelled",
+    "paymentStatus.all": "unpaid",
+  },
+};
+
+export const ACCOUNTING_PRESETS = [
+  // Each line's own tax is exact where the rates differ.
+  {
+    ...XERO_INVOICES,
+    signatures: [[...XERO_INVOICES.signatures[0], "TaxAmount"]],
+    columns: { ...XERO_INVOICES.columns, tax: "{TaxAmount}" },
+    answers: { ...XERO_INVOICES.answers, "tax.repeated": "each" },
+  },
+  XERO_INVOICES,
   {
     name: "QuickBooks",
     kind: "orders",

@@ -24,6 +24,23 @@ const listShopAnswers = (customerName) => ({
   "amounts.repeated": "once",
 });
 
+// An export has each status as its name or as its slug, such as "wc-on-hold".
+const WOO_STATUS_ANSWERS = Object.fromEntries(
+  [
+    ["completed", "delivered"],
+    ["processing", "unfulfilled"],
+    ["on hold", "draft"],
+    ["pending", "draft"],
+    ["pending payment", "draft"],
+    ["cancelled", "cancelled"],
+    ["refunded", "cancelled"],
+    ["failed", "cancelled"],
+  ].flatMap(([name, status]) => {
+    const slug = name.replace(" ", "-");
+    return [name, slug, `wc-${slug}`].map((text) => [`status:${text}`, status]);
+  }),
+);
+
 export const SHOP_PRESETS = [
   {
     name: "Shopify",
@@ -88,11 +105,7 @@ export const SHOP_PRESETS = [
     },
     answers: {
       ...listShopAnswers("WooCommerce web shop"),
-      "status:processing": "unfulfilled",
-      "status:on hold": "draft",
-      "status:pending payment": "draft",
-      "status:refunded": "cancelled",
-      "status:failed": "cancelled",
+      ...WOO_STATUS_ANSWERS,
     },
   },
   {

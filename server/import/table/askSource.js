@@ -36,8 +36,7 @@ function buildQuestion(sources, field, rivals) {
     formatter,
   } = sources.fields[field];
   const current = sources.columns.get(field);
-  const others =
-    current && !current.isConstant ? rivals : sources.listFree(field);
+  const others = current?.matches?.[field] ? rivals : sources.listFree(field);
   const columns = sources.fileColumns.filter(
     (column) =>
       (column === current && isFilled(column)) || others.includes(column),

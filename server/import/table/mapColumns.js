@@ -17,13 +17,15 @@ function describeColumn(header, index, rows) {
     if (row.cells[index]) cells.push(row.cells[index]);
     if (cells.length === INSPECTED_CELL_COUNT) break;
   }
-  const texts = [...new Set(cells.map(getCellText))];
+  const texts = [
+    ...new Set(cells.map((cell) => truncateText(getCellText(cell)))),
+  ];
   return {
     header,
     index,
     words: splitWords(header),
     texts,
-    samples: texts.slice(0, SHOWN_SAMPLE_COUNT).map(truncateText),
+    samples: texts.slice(0, SHOWN_SAMPLE_COUNT),
     getCell: (rowCells) => rowCells[index],
   };
 }

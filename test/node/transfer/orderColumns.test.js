@@ -103,6 +103,7 @@ for (const [headers, rows, expected, answers] of [
     "2: The row is by the lb, but this product is not sold by the lb",
   ],
   ["Qty,Amount", ["3,50"], FULL],
+  ["Qty,Price,Status", ["6,5,Done", "4,5,Open"], "€50.00, open"],
   ["Qty,Total", ["3,20", "1,30"], FULL],
   ["Qty,Price", ["10,5", "1,-10"], TEN_OFF],
   ["Qty,Price", ["10,5", "1,"], "unitPrice:empty"],

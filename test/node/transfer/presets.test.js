@@ -76,7 +76,7 @@ for (const [vendor, kind, lines, expected] of [
       "900,Processing,2025-03-02 10:00,Ada,GUJI,Guji,grind: Moka,2,10,5,35",
       "900,Processing,2025-03-02 10:00,Ada,GUJI,Guji,,1,10,5,35",
       "901,On hold,2025-03-02 10:00,Bo,GUJI,Guji,,2,10,0,20",
-      "902,Failed,2025-03-02 10:00,Cy,GUJI,Guji,,2,10,0,20",
+      "902,wc-failed,2025-03-02 10:00,Cy,GUJI,Guji,,2,10,0,20",
     ],
     [
       "Ada, 2 Mar 2025: 2 × Guji Natural (Moka); 1 × Guji Natural; 1 × Shipping. €35.00, open, paid",
