@@ -40,6 +40,7 @@ const importZones = [
     target: ["index.js", "App.js", "web", "scripts"],
     from: ["dev", "test", "bench"],
   },
+  { target: ["index.js", "App.js", "web"], from: "server" },
 ];
 
 const MISSING_IN_HERMES = [

@@ -1,6 +1,6 @@
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
 import { createInitialScores } from "@drumside/domain/quality/cuppingForms.js";
-import { act, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 import { createDeviceValues } from "../../../store/deviceValues.js";
 import {
