@@ -189,3 +189,19 @@ for (const [from, fulfillment, expectedStatus] of [
     assert.equal(status, expectedStatus);
   });
 }
+
+async function addDiscountedDraft(discountAmount) {
+  const productId = (await addProduct()).id;
+  return addDraft({
+    lines: [{ productId, qty: 2, unitPrice: "12.50", discountAmount }],
+  });
+}
+
+test("a discount lowers the net total and leaves the total", async () => {
+  const { total, netTotal } = await addDiscountedDraft("2.50");
+  assert.deepEqual({ total, netTotal }, { total: "25.00", netTotal: "22.50" });
+});
+
+test("a discount of more than its line is refused", async () => {
+  await assert.rejects(addDiscountedDraft("25.01"), /more than its line/);
+});

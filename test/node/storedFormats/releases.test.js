@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { test } from "node:test";
+import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import WebSocket from "ws";
 import { createApi } from "../../../api/createApi.js";
 import { createSession } from "../../../server/auth/sessions.js";
@@ -9,6 +10,7 @@ import { connectClient } from "../../../server/database/openDatabase.js";
 import { selectRecords } from "../../../server/records/selectRecords.js";
 import { openSyncEngine } from "../../../sync/openSyncEngine.js";
 import { createMemoryStorage } from "../../support/memoryStorage.js";
+import { openTestDevice } from "../../support/testDevice.js";
 import {
   createTestDatabase,
   startTestServer,
@@ -95,6 +97,38 @@ for (const version of await readdir(RELEASES_URL)) {
       (kind) => engine.getRecords().base.list(kind),
       records,
     );
+  });
+
+  test(`a cache of release ${version} opens offline with today's fields`, async (context) => {
+    const { db, tables } = (await startServerOnDump(context, version)).database;
+    const { base } = (
+      await openStoredDevice(context, version, user)
+    ).getRecords();
+    for (const kind of Object.keys(records)) {
+      const [stored] = await selectRecords(db, tables[kind], user.roasteryId);
+      const cached = base.list(kind)[0];
+      const missingFields = Object.keys(stored ?? {}).filter(
+        (field) => !(field in cached),
+      );
+      assert.deepEqual({ [kind]: missingFields }, { [kind]: [] });
+    }
+  });
+
+  test(`a cache of release ${version} gains what a new device gets`, async (context) => {
+    const server = await startServerOnDump(context, version);
+    const session = { tokens: await createSession(server.database.db, user) };
+    const api = createApi({ apiUrl: server.url, WebSocket, session });
+    const engine = await openStoredDevice(context, version, user, api);
+
+    await engine.synchronize();
+
+    const newDevice = await openTestDevice(server, user, { hasSocket: false });
+    context.after(newDevice.close);
+    for (const kind of SYNCED_KINDS) {
+      for (const record of newDevice.engine.getRecords().list(kind)) {
+        assert.deepEqual(engine.getRecords().base.get(kind, record.id), record);
+      }
+    }
   });
 
   test(`a queue of release ${version} opens offline in its order`, async (context) => {

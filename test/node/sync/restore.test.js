@@ -1,15 +1,24 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { updateLot } from "@drumside/domain/inventory/lot.js";
-import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
+import {
+  createOrder,
+  updateOrder,
+} from "@drumside/domain/orders/draftCommands.js";
 import { createWriter } from "../../../server/changes/createWriter.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
-import { createNetworkError } from "../../support/testDevice.js";
+import {
+  createNetworkError,
+  openTestDevice,
+} from "../../support/testDevice.js";
 import {
   createTestDatabase,
   startTestServer,
 } from "../../support/testServer.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { setUpOfflineDevice, withQuantity } from "./support/offlineDevice.js";
 
 const server = await startServerForFile();
@@ -87,4 +96,62 @@ test("a change sent on reconnecting does not overtake a lost one that was never 
 
   assert.equal(device.getRecord("lots", lot.id).onHandKg, "5.000");
   assert.deepEqual(listStates(), []);
+});
+
+/** Two devices make `changes` in turn after the backup, and the second resends first. */
+async function resendInReverse(context, createChanges) {
+  const fixture = await setUpOfflineDevice(server, context);
+  const { roastery, device } = fixture;
+  const secondDevice = await openTestDevice(server, roastery.admin, {
+    hasSocket: false,
+  });
+  context.after(secondDevice.close);
+  const restoredServer = await startServerOnBackup(context);
+  const devices = [device, secondDevice];
+  for (const [index, change] of createChanges(fixture).entries()) {
+    await devices[index].setOnline(true);
+    await devices[index].engine.submitChange(...change);
+    await devices[index].engine.synchronize();
+  }
+  for (const { redirectRequests, engine } of [secondDevice, device]) {
+    redirectRequests(restoredServer.url);
+    await engine.synchronize();
+  }
+  await secondDevice.engine.synchronize();
+  await waitUntil(() => secondDevice.engine.listOpenChanges().length === 0);
+  await secondDevice.engine.synchronize();
+  return secondDevice.engine.getRecords().base;
+}
+
+test("resent orders keep their numbers", async (context) => {
+  const records = await resendInReverse(context, ({ draft: { customerId } }) =>
+    ["First", "Second"].map((note) => [createOrder, { customerId, note }]),
+  );
+  assert.deepEqual(
+    records
+      .list("orders")
+      .map(({ number, note }) => [number, note])
+      .sort(),
+    [
+      ["SO-1001", null],
+      ["SO-1002", "First"],
+      ["SO-1003", "Second"],
+    ],
+  );
+});
+
+test("resent edits apply in the order in which they were made", async (context) => {
+  const records = await resendInReverse(context, ({ lot: { id } }) =>
+    ["Peru", "Kenya"].map((origin) => [updateLot, { id, origin }]),
+  );
+  assert.equal(records.list("lots")[0].origin, "Kenya");
+});
+
+test("a resent order waits for the customer that a teammate resends", async (context) => {
+  const customerId = randomUUID();
+  const records = await resendInReverse(context, () => [
+    [createCustomer, { id: customerId, name: "Dock Café", code: "DOCK" }],
+    [createOrder, { customerId }],
+  ]);
+  assert.equal(records.findBy("orders", "customerId", customerId).length, 1);
 });
