@@ -96,10 +96,12 @@ export function createFailedChanges({ replica, createId, onQueued }) {
   /** Drops a failed creation, and points what builds on it at `existingId`. */
   function redirectDependants(clientId, existingId) {
     return runOnFailedChange(clientId, async (failed, dependants) => {
+      const failedIds = listClientIds(failed);
       await queue.moveToEnd(
-        dependants.map((other) =>
-          replaceId(other, failed.payload.id, existingId),
-        ),
+        dependants.map((other) => ({
+          ...replaceId(other, failed.payload.id, existingId),
+          after: other.after.filter((id) => !failedIds.includes(id)),
+        })),
       );
       await queue.remove([failed]);
     });

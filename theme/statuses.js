@@ -101,6 +101,7 @@ export const statuses = {
     lowStock: defineStatus("Low stock", "amber", "warning-outline"),
     replaced: defineStatus("Replaced", "amber", "swap-horizontal"),
     differs: defineStatus("Differs", "amber", "git-compare-outline"),
+    paid: defineStatus("Paid", "green", "card-outline"),
     customerPrice: defineStatus("Customer price", "green", "pricetag-outline"),
     archived: defineStatus("Archived", "slate", "archive-outline"),
   },

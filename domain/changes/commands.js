@@ -22,6 +22,7 @@ import { TEAM_COMMANDS } from "../team/commands.js";
  *   ledger then applies any `records.movements` to the batches and orders.
  *   `context` is `{records, input, actor, roastery, at, now, clientId, takeNumber}`
  * - `pickBase(record)`: optional; what a merge needs of the version that it edits
+ * - `findDuplicate(records, input)`: optional; the record that has a new one's code
  * - `describe({input, records, format})`: the change in the user's words
  */
 export const COMMANDS = [

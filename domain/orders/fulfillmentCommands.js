@@ -18,6 +18,9 @@ import {
 } from "./orderState.js";
 import { getStepChangeTime, readOrderWithStock } from "./orderStock.js";
 
+export const createUnconfirmedRefusal = () =>
+  new Refusal("order_not_confirmed", "Confirm the order first");
+
 export const advanceOrder = {
   name: "advanceOrder",
   method: "POST",
@@ -43,9 +46,7 @@ export const advanceOrder = {
     const { records, input } = context;
     const order = requireRecord(records, "orders", input.id);
     assertNotCancelled(order);
-    if (order.status === "draft") {
-      throw new Refusal("order_not_confirmed", "Confirm the order first");
-    }
+    if (order.status === "draft") throw createUnconfirmedRefusal();
     const currentIndex = getStepIndex(order.fulfillment);
     const fromIndex = getStepIndex(input.from ?? order.fulfillment);
     // A teammate already made this step; repeating it would skip one.

@@ -111,6 +111,13 @@ export const confirmOrder = {
     `Confirm ${describeOrder(records, input.id)}`,
 };
 
+/** The input that cancels `order` only if it is still as the user sees it. */
+export const getCancelFields = ({ id, fulfillment, status }) => ({
+  id,
+  from: fulfillment,
+  fromStatus: status,
+});
+
 export const cancelOrder = {
   name: "cancelOrder",
   method: "POST",

@@ -19,12 +19,15 @@ export function assertUnusedId(records, kind, id) {
 }
 
 /** `field` must have a computed key named `<field>Key`. */
-export function assertUniqueCode(records, kind, field, record) {
+export function findDuplicate(records, kind, field, record) {
   const keyName = `${field}Key`;
-  const isTaken = records
+  return records
     .findBy(kind, keyName, getIndexKey(kind, keyName, record))
-    .some((other) => other.id !== record.id);
-  if (isTaken) {
+    .find((other) => other.id !== record.id);
+}
+
+export function assertUniqueCode(records, kind, field, record) {
+  if (findDuplicate(records, kind, field, record)) {
     const message = `Another ${RECORD_NOUNS[kind]} already uses ${record[field]}`;
     throw new Refusal("duplicate_code", message, {
       fields: { [field]: message },

@@ -6,7 +6,12 @@ import {
   pickCurrentFields,
   readEditTimes,
 } from "./editTimes.js";
-import { assertUniqueCode, assertUnusedId, requireRecord } from "./guards.js";
+import {
+  assertUniqueCode,
+  assertUnusedId,
+  findDuplicate,
+  requireRecord,
+} from "./guards.js";
 import { RECORD_NOUNS } from "./kinds.js";
 
 /**
@@ -97,6 +102,8 @@ export function defineRecordCommands({
         assertUnusedId(context.records, kind, context.input.id);
         return { records: { [kind]: [buildRecord(context, undefined)] } };
       },
+      findDuplicate: (records, input) =>
+        input[codeField] && findDuplicate(records, kind, codeField, input),
       describe: (context) => describeChange("Add", context),
     },
     update: {

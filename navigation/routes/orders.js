@@ -1,4 +1,4 @@
-import OrderConflictScreen from "../../screens/orders/OrderConflictScreen.js";
+import OrderConflictScreen from "../../screens/orders/OrderConflict/OrderConflictScreen.js";
 import OrderDetailScreen from "../../screens/orders/OrderDetail/OrderDetailScreen.js";
 import OrderEditorScreen from "../../screens/orders/OrderEditor/OrderEditorScreen.js";
 

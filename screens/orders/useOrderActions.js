@@ -5,6 +5,7 @@ import {
 import {
   cancelOrder,
   confirmOrder,
+  getCancelFields,
 } from "@drumside/domain/orders/statusCommands.js";
 import { isStaleOrShort } from "@drumside/domain/packing/draws.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
@@ -95,7 +96,7 @@ export function useOrderActions(order) {
 
     async requestCancellation() {
       if (!(await askConfirmation(buildCancelPrompt(order)))) return;
-      await engine.submitChange(cancelOrder, { id, from: fulfillment });
+      await engine.submitChange(cancelOrder, getCancelFields(order));
       showToast(`${order.number ?? "The order"} is cancelled`);
     },
   };

@@ -5,11 +5,13 @@ import Pill from "../../components/Pill.js";
 import Row from "../../components/Row.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { presets, spacing, statuses } from "../../theme/index.js";
+import ChangeLines from "./ChangeLines.js";
 import ChangeTitle from "./ChangeTitle.js";
 import FailedChangeActions from "./FailedChangeActions.js";
 
 export default function ChangeCard({ item: change }) {
   const { formatTimestamp } = useFormat();
+  const isHeldBack = ["failed", "blocked"].includes(change.state);
   return (
     <Card gap={spacing.small}>
       <Row>
@@ -19,6 +21,9 @@ export default function ChangeCard({ item: change }) {
         </AppText>
       </Row>
       <ChangeTitle change={change} />
+      {isHeldBack && change.payload.lines && (
+        <ChangeLines lines={change.payload.lines} />
+      )}
       {change.payload.note && (
         <AppText variant="secondary" selectable>
           {change.payload.note}

@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { useEngine } from "../../hooks/useWorkspace.js";
+import { useEngine, useWorkspace } from "../../hooks/useWorkspace.js";
 import { useHasAdminAccess } from "../backOffice/useHasAdminAccess.js";
+import { ANSWER_BUTTONS } from "./answers/answerButtons.js";
 import { findChangeEditor } from "./editors/changeEditors.js";
 import { useDiscardChange } from "./useDiscardChange.js";
 
@@ -13,6 +14,8 @@ export default function FailedChangeActions({ change }) {
   const openSheet = useSheet();
   const discardChange = useDiscardChange();
   const isConflict = change.errorCode === "version_conflict";
+  const AnswerButton = ANSWER_BUTTONS[change.errorCode];
+  const canResend = useWorkspace(() => engine.canResend(change));
   const openEditor = findChangeEditor(change, useHasAdminAccess());
 
   function editChange() {
@@ -21,15 +24,8 @@ export default function FailedChangeActions({ change }) {
 
   return (
     <Row isWrapping>
-      {isConflict ? (
-        <Button
-          isCompact
-          label="Reload and reapply"
-          onPress={() =>
-            navigation.navigate("OrderConflict", { changeId: change.clientId })
-          }
-        />
-      ) : (
+      {AnswerButton && <AnswerButton change={change} />}
+      {canResend && !isConflict && (
         <Button
           isCompact
           label="Retry"

@@ -49,7 +49,7 @@ export default function SyncSummaryCard() {
         label={status.error ? "Retry now" : "Sync now"}
         icon="sync"
         variant="secondary"
-        onPress={engine.synchronize}
+        onPress={engine.reconnect}
       />
     </Card>
   );

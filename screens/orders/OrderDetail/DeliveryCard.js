@@ -4,6 +4,7 @@ import DividedList from "../../../components/DividedList.js";
 import ListRow from "../../../components/ListRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
 import DuePill from "../DuePill.js";
 
 export default function DeliveryCard({ order }) {
@@ -11,6 +12,7 @@ export default function DeliveryCard({ order }) {
   const { formatCalendarDate } = useFormat();
   const { id: orderId, customerId, dueDate, note, status } = order;
   const customer = useRecord("customers", customerId);
+  const shipTo = joinDetails(order.shipToName, order.shipToAddress);
   const openEditor = () => navigation.navigate("OrderEditor", { orderId });
   return (
     <Card>
@@ -21,6 +23,9 @@ export default function DeliveryCard({ order }) {
           subtitle={customer?.address ?? "Contacts and order history"}
           onPress={() => navigation.navigate("CustomerDetail", { customerId })}
         />
+        {Boolean(shipTo) && (
+          <ListRow icon="navigate-outline" title="Ships to" subtitle={shipTo} />
+        )}
         <ListRow
           icon="calendar-outline"
           title={dueDate ? `Due ${formatCalendarDate(dueDate)}` : "No due date"}

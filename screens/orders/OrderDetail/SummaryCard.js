@@ -22,6 +22,7 @@ export default function SummaryCard({ order }) {
         <AppText variant="cardTitle" role="heading" style={presets.grow}>
           {customer?.name}
         </AppText>
+        {order.isPaid && <Pill {...statuses.record.paid} />}
         <Pill {...statuses.order[order.status]} />
       </Row>
       <ProgressSteps

@@ -1,5 +1,31 @@
+import { useState } from "react";
+import { useFormContext } from "react-hook-form";
+import Button from "../../../components/Button.js";
 import DateField from "../../../components/form/DateField.js";
 import TextField from "../../../components/form/TextField.js";
+
+function ShipToFields() {
+  const { getValues } = useFormContext();
+  const [isShown, setIsShown] = useState(() =>
+    getValues(["shipToName", "shipToAddress"]).some(Boolean),
+  );
+  if (!isShown) {
+    return (
+      <Button
+        isCompact
+        label="Send it to another address"
+        variant="text"
+        onPress={() => setIsShown(true)}
+      />
+    );
+  }
+  return (
+    <>
+      <TextField name="shipToName" label="Recipient" />
+      <TextField name="shipToAddress" label="Address" multiline />
+    </>
+  );
+}
 
 export default function DeliveryFields() {
   return (
@@ -11,6 +37,7 @@ export default function DeliveryFields() {
         placeholder="Printed on the packing slip"
         multiline
       />
+      <ShipToFields />
     </>
   );
 }

@@ -40,6 +40,7 @@ function getTitle(order, original) {
 function OrderEditor({
   order,
   failedChange,
+  theirKeys,
   customerId,
   replacesOrderId,
   repeatsOrderId,
@@ -63,6 +64,7 @@ function OrderEditor({
   const form = useOrderForm({
     order,
     failedChange,
+    theirKeys,
     initialFields,
     onSaved: closeEditor,
   });
@@ -72,6 +74,7 @@ function OrderEditor({
     const { lines, dueDate, note } = form.getValues();
     form.reset(
       {
+        ...form.getValues(),
         ...fields,
         lines: [...fields.lines, ...lines],
         dueDate: dueDate ?? fields.dueDate,
@@ -122,6 +125,7 @@ export default function OrderEditorScreen({ route }) {
     <OrderEditor
       order={order}
       failedChange={failedChange}
+      theirKeys={route.params?.theirKeys?.split(",")}
       customerId={customerId}
       replacesOrderId={replacesOrderId}
       repeatsOrderId={repeatsOrderId}

@@ -2,53 +2,64 @@ import {
   createOrder,
   updateOrder,
 } from "@drumside/domain/orders/draftCommands.js";
+import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
+import { pickEditableFields } from "@drumside/domain/orders/orderEdits.js";
 import { useState } from "react";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
+import { useEngine } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
+import { collectFailedEdits } from "../OrderConflict/collectFailedEdits.js";
 
-function toFormValues({
-  customerId = null,
-  dueDate = null,
-  note = null,
-  lines = [],
-}) {
-  return {
-    customerId,
-    dueDate,
-    note,
-    lines: lines.map(({ id, productId, qty, unitPrice, grind }) => ({
-      id,
-      productId,
-      qty,
-      unitPrice,
-      grind,
-    })),
-  };
+/** Both people's edits. A clash takes the user's side, unless `theirKeys` has it. */
+function mergeFailedEdits({ versions }, theirKeys) {
+  const choices = mergeOrder(versions).clashes.map(({ key }) => [
+    key,
+    theirKeys.includes(key) ? "theirs" : "mine",
+  ]);
+  return mergeOrder(versions, Object.fromEntries(choices)).merged;
 }
 
 /** The form of a new draft (no `order`), an edit, or a failed change of either. */
-export function useOrderForm({ order, failedChange, initialFields, onSaved }) {
-  // Conflicts are detected against the version that the editor opened with.
-  const [base] = useState(order);
-  const defaultValues = toFormValues({
-    ...initialFields,
-    ...base,
-    ...failedChange?.payload,
-  });
-  const { replacesOrderId } = failedChange?.payload ?? initialFields;
+export function useOrderForm({
+  order,
+  failedChange,
+  theirKeys = [],
+  initialFields,
+  onSaved,
+}) {
+  const engine = useEngine();
+  const [failedEdits] = useState(
+    () =>
+      order && failedChange && collectFailedEdits(engine, order, failedChange),
+  );
+  const newFields = failedChange?.payload ?? initialFields;
 
-  function toFields(values) {
-    if (!base) return { ...values, replacesOrderId };
-    const fields = pickChangedFields(defaultValues, values);
-    return { id: base.id, baseVersion: base.version, ...fields };
+  function toFields(values, base) {
+    if (!base) return { ...newFields, ...values };
+    const changes = pickChangedFields(pickEditableFields(base), values);
+    return { id: base.id, ...changes };
+  }
+
+  function replaceFailedEdits(fields, { base }) {
+    const { firstEdit, absorbedIds } = failedEdits;
+    const options = { base, absorbedIds };
+    return engine.replaceChange(
+      firstEdit.clientId,
+      updateOrder,
+      fields,
+      options,
+    );
   }
 
   return useCommandForm({
-    command: base ? updateOrder : createOrder,
-    defaultValues,
+    command: order ? updateOrder : createOrder,
+    defaultValues: failedEdits
+      ? mergeFailedEdits(failedEdits, theirKeys)
+      : pickEditableFields(order ?? newFields),
     toFields,
-    base,
+    base: order,
     failedChange,
+    save: failedEdits && replaceFailedEdits,
     onSaved,
   });
 }

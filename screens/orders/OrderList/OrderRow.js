@@ -1,3 +1,4 @@
+import { createUnconfirmedRefusal } from "@drumside/domain/orders/fulfillmentCommands.js";
 import {
   canCancelOrders,
   getNextStep,
@@ -50,7 +51,7 @@ function OrderRow({ item: order }) {
   const { runAction: advanceOrShake } = useAction(() =>
     advanceFulfillment().catch((error) => {
       swipe.shakeRow();
-      throw error;
+      throw order.status === "confirmed" ? error : createUnconfirmedRefusal();
     }),
   );
   const { runAction: cancelFromRow } = useAction(() => {

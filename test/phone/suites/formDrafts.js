@@ -1,4 +1,5 @@
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
+import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { createInitialScores } from "@drumside/domain/quality/cuppingForms.js";
 import { act } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
@@ -114,6 +115,19 @@ testScreen(
     await expectOrderList();
   },
 );
+
+testScreen("OrderEditor", "restores the version it opened", async (phone) => {
+  const { id, version, lines } = await typeQuantity(phone);
+  await phone.roastery.runCommand(updateOrder, {
+    id,
+    baseVersion: version,
+    lines: [{ ...lines[0], qty: 4 }],
+  });
+  await relaunchAndSync(phone, `drumside://app/order-editor?orderId=${id}`);
+  await pressButton("Save draft");
+  await findHeading("Reload and reapply");
+  await phone.expectStoredRecord("orders", id, { lines: [{ qty: 4 }] });
+});
 
 testScreen(
   "CustomerEditor",

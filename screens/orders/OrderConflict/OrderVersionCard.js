@@ -1,20 +1,20 @@
+import isDeepEqual from "fast-deep-equal";
 import { StyleSheet, View } from "react-native";
-import DetailList from "../../components/DetailList.js";
-import Pill from "../../components/Pill.js";
-import Row from "../../components/Row.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
-import { spacing, statuses } from "../../theme/index.js";
-import LinesCard from "./LinesCard.js";
+import DetailList from "../../../components/DetailList.js";
+import Pill from "../../../components/Pill.js";
+import Row from "../../../components/Row.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import { spacing, statuses } from "../../../theme/index.js";
+import LinesCard from "../LinesCard.js";
 
-/** One side of a conflict. It marks the lines that `otherOrder`, if given, lacks. */
+/** One version of an order. It marks the lines that `otherOrder`, if given, lacks. */
 export default function OrderVersionCard({ title, order, otherOrder }) {
   const { formatDate } = useFormat();
   const customer = useRecord("customers", order.customerId);
-  const dueText = order.dueDate ? formatDate(order.dueDate) : "None";
 
   function renderMark(line) {
-    if (otherOrder.lines.some((other) => line.id === other.id)) return null;
+    if (otherOrder.lines.some((other) => isDeepEqual(line, other))) return null;
     return (
       <Row style={styles.mark}>
         <Pill {...statuses.record.differs} />
@@ -32,7 +32,10 @@ export default function OrderVersionCard({ title, order, otherOrder }) {
         <DetailList
           details={{
             Customer: customer?.name,
-            "Due date": dueText,
+            "Due date": order.dueDate && formatDate(order.dueDate),
+            "PO number": order.poNumber,
+            Recipient: order.shipToName,
+            Address: order.shipToAddress,
             Note: order.note,
           }}
         />

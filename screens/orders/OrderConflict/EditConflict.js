@@ -1,0 +1,121 @@
+import {
+  createOrder,
+  updateOrder,
+} from "@drumside/domain/orders/draftCommands.js";
+import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
+import { pickOrderChanges } from "@drumside/domain/orders/orderEdits.js";
+import { canUpdateOrder } from "@drumside/domain/orders/orderState.js";
+import {
+  buildReplacementFields,
+  canReplaceOrder,
+} from "@drumside/domain/orders/replacement.js";
+import { deriveId } from "@drumside/domain/values/ids.js";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import Button from "../../../components/Button.js";
+import Row from "../../../components/Row.js";
+import { useEngine } from "../../../hooks/useWorkspace.js";
+import { spacing } from "../../../theme/index.js";
+import ClashCard from "./ClashCard.js";
+import { collectFailedEdits } from "./collectFailedEdits.js";
+import ConflictLayout from "./ConflictLayout.js";
+import OrderVersionCard from "./OrderVersionCard.js";
+
+function getAdvice(order, { canReapply, canReplace, clashes }) {
+  if (!canReapply && !canReplace) {
+    const state = order.status === "cancelled" ? "cancelled" : "on its way";
+    return `It is ${state}, so your change can no longer be applied.`;
+  }
+  if (clashes.length > 0) {
+    return "Your changes conflict. Choose which one stays.";
+  }
+  return canReapply
+    ? "Your changes fit together, as shown."
+    : "It is confirmed now, so your version has to replace it.";
+}
+
+export default function EditConflict({ order, change }) {
+  const navigation = useNavigation();
+  const engine = useEngine();
+  const [choices, setChoices] = useState({});
+  const { firstEdit, versions, absorbedIds, followers } = collectFailedEdits(
+    engine,
+    order,
+    change,
+  );
+  const { clientId } = firstEdit;
+  const { merged, clashes } = mergeOrder(versions, choices);
+  const isAnswered = clashes.every(({ key }) => choices[key]);
+  const changes = pickOrderChanges(order, merged);
+  const canReapply = canUpdateOrder(order, changes);
+  const canReplace = !canReapply && canReplaceOrder(order);
+  const canApply = canReapply || canReplace;
+
+  async function reapplyEdits() {
+    const fields = { id: order.id, ...changes };
+    const options = { base: order, absorbedIds };
+    await engine.replaceChange(clientId, updateOrder, fields, options);
+    navigation.goBack();
+  }
+
+  async function replaceOrder() {
+    const id = deriveId(clientId, "replacement");
+    const fields = { ...buildReplacementFields({ ...order, ...merged }), id };
+    await engine.replaceChange(clientId, createOrder, fields, { absorbedIds });
+    navigation.replace("OrderDetail", { orderId: id });
+  }
+
+  const openEditor = () =>
+    navigation.replace("OrderEditor", {
+      orderId: order.id,
+      changeId: clientId,
+      theirKeys: Object.keys(choices)
+        .filter((key) => choices[key] === "theirs")
+        .join(),
+    });
+
+  const showsResult = canApply && isAnswered;
+  const myVersion = showsResult ? merged : versions.mine;
+  return (
+    <ConflictLayout
+      order={order}
+      change={firstEdit}
+      advice={getAdvice(order, { canReapply, canReplace, clashes })}
+      followers={followers}
+      onEdit={canReapply && openEditor}
+      mainButton={
+        canApply && (
+          <Button
+            label={
+              canReapply ? "Reapply my version" : "Replace with my version"
+            }
+            disabled={!isAnswered}
+            onPress={canReapply ? reapplyEdits : replaceOrder}
+          />
+        )
+      }
+    >
+      {canApply &&
+        clashes.map((clash) => (
+          <ClashCard
+            key={clash.key}
+            clash={clash}
+            choice={choices[clash.key]}
+            onChoose={(side) => setChoices({ ...choices, [clash.key]: side })}
+          />
+        ))}
+      <Row gap={spacing.gap} align="flex-start" isWrapping>
+        <OrderVersionCard
+          title={showsResult ? "Both together" : "Your version"}
+          order={myVersion}
+          otherOrder={versions.theirs}
+        />
+        <OrderVersionCard
+          title="Current version"
+          order={versions.theirs}
+          otherOrder={myVersion}
+        />
+      </Row>
+    </ConflictLayout>
+  );
+}
