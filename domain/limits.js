@@ -14,3 +14,5 @@ export const MAX_CODE_LENGTH = 64;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_CONTRACT_BAGS = 99_999;
+export const MAX_LEAD_TIME_DAYS = 365;

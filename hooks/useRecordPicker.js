@@ -1,3 +1,4 @@
+import { searchSuppliers } from "@drumside/domain/buying/supplier.js";
 import { searchCustomers } from "@drumside/domain/customers/customer.js";
 import { isExpectedLot, searchLots } from "@drumside/domain/inventory/lot.js";
 import {
@@ -14,6 +15,7 @@ import {
   PRODUCT_FORM,
   USUAL_PACK_UNITS,
 } from "../components/records/productForm.js";
+import { SUPPLIER_FORM } from "../components/records/supplierForm.js";
 import PickerSheet from "../components/sheet/PickerSheet.js";
 import { useFormat } from "./useFormat.js";
 import { useSheet } from "./useSheet.js";
@@ -41,6 +43,13 @@ const PICKERS = {
       value: formatProductPrice(product, format),
     }),
   },
+  suppliers: {
+    placeholder: "Name",
+    searchItems: searchSuppliers,
+    formDefinition: SUPPLIER_FORM,
+    getInitialFields: (name) => ({ name }),
+    describeRecord: ({ name }) => ({ title: name }),
+  },
   lots: {
     placeholder: "Code or origin",
     searchItems: searchLots,
@@ -57,7 +66,7 @@ const PICKERS = {
 };
 
 /**
- * A picker of unarchived customers, products or lots. `isEligible` narrows the
+ * A picker of unarchived records of one kind. `isEligible` narrows the
  * choice, and other options override the props of the PickerSheet. Without
  * `isEligible` or `items`, a record can also be created in the picker.
  */

@@ -73,6 +73,7 @@ export const statuses = {
     correction: defineStatus("Correction", "slate", "swap-vertical-outline"),
     roast: defineStatus("Roast", "amber", "flame-outline"),
   },
+  callOff: { late: defineStatus("Late", "amber", "time-outline") },
   interaction: {
     call: defineStatus("Call", "green", "call-outline"),
     email: defineStatus("E-mail", "sky", "mail-outline"),

@@ -5,6 +5,7 @@ const DETAIL_ROUTES = {
   products: { name: "ProductEditor", idParam: "productId" },
   roastedStock: { name: "BatchDetail", idParam: "batchId" },
   cuppings: { name: "CuppingDetail", idParam: "cuppingId" },
+  contracts: { name: "ContractDetail", idParam: "contractId" },
 };
 
 export const KINDS_WITH_DETAIL = Object.keys(DETAIL_ROUTES);

@@ -1,3 +1,4 @@
+import { BUYING_COMMANDS } from "../buying/commands.js";
 import { CUSTOMER_COMMANDS } from "../customers/commands.js";
 import { INVENTORY_COMMANDS } from "../inventory/commands.js";
 import { ORDER_COMMANDS } from "../orders/commands.js";
@@ -28,6 +29,7 @@ import { TEAM_COMMANDS } from "../team/commands.js";
 export const COMMANDS = [
   ...CUSTOMER_COMMANDS,
   ...INVENTORY_COMMANDS,
+  ...BUYING_COMMANDS,
   ...ORDER_COMMANDS,
   ...PRODUCT_COMMANDS,
   ...TEAM_COMMANDS,

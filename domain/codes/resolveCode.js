@@ -11,6 +11,7 @@ const CODE_INDEXES = [
   { type: "cust", kind: "customers", keyName: "codeKey" },
   { type: "order", kind: "orders", keyName: "numberKey" },
   { type: "batch", kind: "roastedStock", keyName: "numberKey" },
+  { type: "contract", kind: "contracts", keyName: "codeKey" },
 ];
 
 export const getCodeKind = (type) =>

@@ -13,6 +13,9 @@ const typedPriceSchema = z.object({
   price: createPriceSchema("Price").nullable(),
 });
 
+export const isValidPrice = (price) =>
+  price !== null && typedPriceSchema.safeParse({ price }).success;
+
 const getBasisKg = ({ priceBasis, bagWeightKg }) =>
   priceBasis === "bag" ? bagWeightKg : WEIGHT_UNITS[priceBasis].kgPerUnit;
 

@@ -9,11 +9,11 @@ const MAX_WINDOW_WEEKS = 4;
 const USAGE_REASONS = ["roast", "sample"];
 
 /**
- * The days that a lot's stock lasts at its mean use of the last four weeks, or
- * null without recent use. If its use began later, the mean is over fewer whole
- * weeks, because roasting follows a weekly cycle. `period` is `getCachedPeriod`'s.
+ * A lot's mean weekly use of the last four weeks, or null without recent use. If
+ * its use began later, the mean is over fewer whole weeks, because roasting
+ * follows a weekly cycle. `period` is `getCachedPeriod`'s.
  */
-export function estimateDaysOfSupply(records, lot, period) {
+export function estimateWeeklyUseKg(records, lot, period) {
   const endMs = Date.parse(period.end);
   const getAgeInWeeks = ({ createdAt }) =>
     Math.ceil((endMs - Date.parse(createdAt)) / (7 * DAY_MS));
@@ -29,11 +29,13 @@ export function estimateDaysOfSupply(records, lot, period) {
   const usedKg = sumDeltas(
     usage.filter((adjustment) => getAgeInWeeks(adjustment) <= weekCount),
   ).neg();
-  if (usedKg.lte(0)) return null;
-  return Big(lot.onHandKg)
-    .times(7 * weekCount)
-    .div(usedKg)
-    .toNumber();
+  return usedKg.gt(0) ? usedKg.div(weekCount) : null;
+}
+
+/** The days that a lot's stock lasts at that use, or null without recent use. */
+export function estimateDaysOfSupply(records, lot, period) {
+  const weeklyKg = estimateWeeklyUseKg(records, lot, period);
+  return weeklyKg && Big(lot.onHandKg).times(7).div(weeklyKg).toNumber();
 }
 
 /** Shortest supply first. Lots without recent use go last, in their given order. */

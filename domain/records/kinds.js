@@ -1,3 +1,4 @@
+import { BUYING_KINDS } from "../buying/kinds.js";
 import { CUSTOMER_KINDS } from "../customers/kinds.js";
 import { INVENTORY_KINDS } from "../inventory/kinds.js";
 import { ORDER_KINDS } from "../orders/kinds.js";
@@ -39,6 +40,7 @@ export const KINDS = {
   ...PRODUCT_KINDS,
   ...ORDER_KINDS,
   ...INVENTORY_KINDS,
+  ...BUYING_KINDS,
   ...PLANNING_KINDS,
   ...SHELF_KINDS,
   ...QUALITY_KINDS,

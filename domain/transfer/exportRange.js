@@ -8,6 +8,7 @@ export const EXPORT_DATE_FIELDS = {
   adjustments: "createdAt",
   productionOrders: "roastDate",
   roastedStock: "roastDate",
+  callOffs: "createdAt",
   lots: "arrivedAt",
   cuppings: "date",
   analyses: "date",

@@ -2,7 +2,10 @@ import { CUSTOMER_FORM } from "../../components/records/customerForm.js";
 import { LOT_FORM } from "../../components/records/lotForm.js";
 import NewRecordSheet from "../../components/records/NewRecordSheet.js";
 import { PRODUCT_FORM } from "../../components/records/productForm.js";
+import { SUPPLIER_FORM } from "../../components/records/supplierForm.js";
 import { ANALYSIS_FORM } from "../../screens/backOffice/editors/analysisForm.js";
+import CallOffSheet from "../../screens/buying/CallOffSheet.js";
+import ReceiveSheet from "../../screens/buying/ReceiveSheet.js";
 import CustomerPriceSheet from "../../screens/customers/CustomerPriceSheet.js";
 import InteractionSheet from "../../screens/customers/InteractionSheet.js";
 import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
@@ -23,6 +26,7 @@ import CountCorrectionSheet from "../../screens/sync/CountCorrectionSheet.js";
  */
 export const FORM_SHEETS = {
   AdjustSheet,
+  CallOffSheet,
   CorrectCostSheet,
   CountCorrectionSheet,
   CountSheet,
@@ -34,6 +38,7 @@ export const FORM_SHEETS = {
   OpeningStockSheet,
   PackingSheet,
   ProductionOrderSheet,
+  ReceiveSheet,
   ShelfChangeSheet,
   StateBatchesSheet,
 };
@@ -44,4 +49,5 @@ export const RECORD_FORMS = [
   CUSTOMER_FORM,
   LOT_FORM,
   PRODUCT_FORM,
+  SUPPLIER_FORM,
 ];

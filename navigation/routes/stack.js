@@ -1,4 +1,5 @@
 import { BACK_OFFICE_ROUTES } from "./backOffice.js";
+import { BUYING_ROUTES } from "./buying.js";
 import { CUSTOMER_ROUTES } from "./customers.js";
 import { INVENTORY_ROUTES } from "./inventory.js";
 import { LABEL_ROUTES } from "./labels.js";
@@ -25,6 +26,7 @@ function assignSection(sectionName, routes) {
 export const STACK_ROUTES = {
   ...assignSection("Orders", ORDER_ROUTES),
   ...assignSection("Inventory", INVENTORY_ROUTES),
+  ...assignSection("Inventory", BUYING_ROUTES),
   ...assignSection("Customers", CUSTOMER_ROUTES),
   ...assignSection("RoastDay", ROASTING_ROUTES),
   ...assignSection("Reports", REPORT_ROUTES),

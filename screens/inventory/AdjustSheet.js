@@ -1,4 +1,3 @@
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import {
   getTypedPrice,
   parseTypedPrice,
@@ -8,7 +7,6 @@ import {
   USUAL_DIRECTIONS,
 } from "@drumside/domain/inventory/adjustStock.js";
 import { predictStockKg } from "@drumside/domain/inventory/predictStockKg.js";
-import { listShortRoastTimes } from "@drumside/domain/inventory/shortfalls.js";
 import {
   Big,
   isDecimal,
@@ -31,7 +29,11 @@ import { useRecordSet } from "../../hooks/useRecords.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { statuses } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
-import ArrivalField, { LATER_ARRIVAL } from "./ArrivalField.js";
+import ArrivalField, {
+  getArrivalTime,
+  listArrivalTimes,
+  requireArrivalTime,
+} from "./ArrivalField.js";
 import ReceiptPriceFields from "./cost/ReceiptPriceFields.js";
 import { usePredictedLot } from "./cost/usePredictedLot.js";
 import StockPreview from "./StockPreview.js";
@@ -81,24 +83,17 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   const roastery = useRoastery();
   const confirmDirection = useReversalPrompt();
   const lot = records.get("lots", lotId);
-  const roastTimes = lot ? listShortRoastTimes(records, lot, roastery) : [];
-  const needsArrival = (values) => isReceipt(values) && roastTimes.length > 0;
-  const getOccurredAt = (values) =>
-    needsArrival(values) && values.arrival !== LATER_ARRIVAL
-      ? values.arrival
-      : undefined;
+  const listRoastTimes = (values) =>
+    isReceipt(values) ? listArrivalTimes(records, lot, roastery) : [];
 
   function toFields(values) {
     if (isReceipt(values)) assertValidBags(values, "deltaKg");
-    if (needsArrival(values) && !values.arrival) {
-      throw new Refusal("invalid_input", "Say when this green arrived");
-    }
     return {
       ...values,
       ...getPriceFields(values),
       lotId,
       deltaKg: getSignedKg(values),
-      occurredAt: getOccurredAt(values),
+      occurredAt: requireArrivalTime(values.arrival, listRoastTimes(values)),
     };
   }
 
@@ -114,6 +109,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
     onSaved: onClose,
   });
   const values = useWatch({ control: form.control });
+  const roastTimes = listRoastTimes(values);
   const predictedLot = usePredictedLot(adjustStock, () => toFields(values));
   const isDirectionChosen = useRef(Boolean(failedChange));
 
@@ -152,7 +148,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   function predictResultKg() {
     const deltaKg = getSignedKg(values);
     if (!isDecimal(deltaKg)) return false;
-    const occurredAt = getOccurredAt(values);
+    const occurredAt = getArrivalTime(values.arrival, roastTimes);
     return occurredAt
       ? predictStockKg(lot, deltaKg, occurredAt)
       : Big(lot.onHandKg).plus(deltaKg);
@@ -180,7 +176,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
       />
       {isReceipt(values) && <BagFields weightName="deltaKg" />}
       {lot && <StockPreview lot={lot} resultKg={predictResultKg()} />}
-      {needsArrival(values) && <ArrivalField roastTimes={roastTimes} />}
+      {roastTimes.length > 0 && <ArrivalField roastTimes={roastTimes} />}
       {isReceipt(values) && (
         <ReceiptPriceFields lot={lot} predictedLot={predictedLot} />
       )}

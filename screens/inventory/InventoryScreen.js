@@ -68,6 +68,11 @@ export default function InventoryScreen({ navigation }) {
               label="Count stock"
               onPress={() => navigation.navigate("StockCount")}
             />
+            <IconButton
+              icon="boat-outline"
+              label="Green buying"
+              onPress={() => navigation.navigate("Buying")}
+            />
           </SearchBar>
           <ChipRow
             label="Stock level"

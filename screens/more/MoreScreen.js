@@ -7,15 +7,22 @@ import { MORE_LINKS } from "./moreLinks.js";
 import ProfileCard from "./ProfileCard.js";
 import SignOutButton from "./SignOutButton.js";
 
-const { roastDay, stockCount, quality, reports, syncStatus, backOffice } =
-  MORE_LINKS;
+const {
+  roastDay,
+  stockCount,
+  buying,
+  quality,
+  reports,
+  syncStatus,
+  backOffice,
+} = MORE_LINKS;
 
 export default function MoreScreen() {
   const syncPill = <Pill {...useSyncSummary()} />;
   return (
     <StackScreen title="More">
       <ProfileCard />
-      <MenuCard links={[roastDay, stockCount, quality, reports]} />
+      <MenuCard links={[roastDay, stockCount, buying, quality, reports]} />
       <MenuCard links={[{ ...syncStatus, accessory: syncPill }, backOffice]}>
         <UsageStatisticsRow />
       </MenuCard>

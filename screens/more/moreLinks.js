@@ -10,6 +10,7 @@ export const MORE_LINKS = {
     icon: "clipboard-outline",
     routeName: "StockCount",
   },
+  buying: { title: "Green buying", icon: "boat-outline", routeName: "Buying" },
   quality: { title: "Quality", icon: "cafe-outline", routeName: "Quality" },
   reports: {
     title: "Reports",

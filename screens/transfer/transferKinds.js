@@ -27,6 +27,20 @@ export const TRANSFER_KINDS = [
       "One row for each lot, with a code, an origin and an arrival date. Give its stock as a weight, or as bags and a bag weight. A lot that you already have keeps its stock.",
   },
   {
+    kind: "suppliers",
+    title: "Suppliers",
+    icon: "business-outline",
+    importHint:
+      "One row for each importer, with a name. E-mail, phone and the lead time in days or weeks are optional.",
+  },
+  {
+    kind: "contracts",
+    title: "Contracts",
+    icon: "document-text-outline",
+    importHint:
+      "One row for each contract, with its reference, the supplier, the coffee, the bags and their weight. Price, dates, the lot and the bags drawn or left are optional.",
+  },
+  {
     kind: "cuppings",
     title: "Cuppings",
     icon: "cafe-outline",
@@ -60,6 +74,7 @@ export const TRANSFER_KINDS = [
     importHint:
       "One row for each price, with the customer's code or name, the product's SKU or name, and the price. Prices that are not in the file stay.",
   },
+  { kind: "callOffs", title: "Call-offs", icon: "boat-outline" },
   { kind: "interactions", title: "Interactions", icon: "chatbubbles-outline" },
   {
     kind: "adjustments",

@@ -1,3 +1,4 @@
+import { countBags } from "@drumside/domain/buying/contractBalance.js";
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { IMPORT_DEFINITIONS } from "../import/kinds/index.js";
 
@@ -7,6 +8,8 @@ export const REFERENCES = {
   productId: { kind: "products", field: "sku" },
   coffeeId: { kind: "products", field: "sku" },
   lotId: { kind: "lots", field: "code" },
+  supplierId: { kind: "suppliers", field: "name" },
+  contractId: { kind: "contracts", field: "code" },
   orderId: { kind: "orders", field: "number" },
   batchId: { kind: "roastedStock", field: "number" },
   userId: { kind: "users", field: "name" },
@@ -18,6 +21,7 @@ const BOOKKEEPING_FIELDS = [
   "version",
   "updatedAt",
   "openingKg",
+  "openingCostPerKg",
   "emptiedOn",
 ];
 
@@ -74,6 +78,19 @@ function listOrderRows(order, { source, currency, getDate }) {
   }));
 }
 
+/** A file has every bag that was drawn, whether before or after the contract was entered. */
+const CONTRACT_LAYOUT = {
+  loadRelated: (source, contracts) =>
+    source.loadBy(
+      "callOffs",
+      "contractId",
+      contracts.map(({ id }) => id),
+    ),
+  listRows: (contract, { source }) => [
+    { ...contract, drawnBagCount: countBags(source, contract).received },
+  ],
+};
+
 const isReadable = ({ field, dataType }) =>
   field in REFERENCES ||
   (!BOOKKEEPING_FIELDS.includes(field) &&
@@ -85,6 +102,7 @@ export const listReadableFields = ({ columns }) =>
 /**
  * The `{fields, childFields, sortFields, listRows(record, context)}` of a kind's
  * file. Fields that can be imported come first, and the table's others follow.
+ * An optional `loadRelated(source, records)` loads what `listRows` reads.
  */
 export function getExportLayout(table) {
   const storedFields = listReadableFields(table);
@@ -113,5 +131,6 @@ export function getExportLayout(table) {
     childFields,
     sortFields,
     listRows: (record) => [record],
+    ...(table.kind === "contracts" && CONTRACT_LAYOUT),
   };
 }

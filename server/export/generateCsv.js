@@ -77,9 +77,8 @@ export async function* generateCsv(
   kind,
   range = {},
 ) {
-  const { fields, childFields, sortFields, listRows } = getExportLayout(
-    tables[kind],
-  );
+  const { fields, childFields, sortFields, listRows, loadRelated } =
+    getExportLayout(tables[kind]);
   const table = narrowTable(tables[kind], childFields);
   const referenceTables = Object.fromEntries(
     RECORD_KINDS.map((name) => [name, narrowTable(tables[name], [])]),
@@ -101,6 +100,7 @@ export async function* generateCsv(
   )) {
     const source = createSource();
     await loadReferences(source, table, records);
+    await loadRelated?.(source, records);
     const rows = records.flatMap((record) =>
       listRows(record, { source, currency, getDate }),
     );

@@ -1,3 +1,5 @@
+import { createContract } from "@drumside/domain/buying/contract.js";
+import { createSupplier } from "@drumside/domain/buying/supplier.js";
 import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { createLot } from "@drumside/domain/inventory/lot.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
@@ -43,6 +45,21 @@ export function createRecordFactories(runCommand) {
       origin: "Ethiopia",
       arrivedAt: "2026-11-02",
       onHandKg: "60",
+      ...fields,
+    });
+
+  const addSupplier = (fields) =>
+    saveRecord(createSupplier, { name: createCode("Importer"), ...fields });
+
+  /** 10 bags of 60 kg at 10.60, unless `fields` say otherwise. */
+  const addContract = async (fields = {}) =>
+    saveRecord(createContract, {
+      code: createCode("P"),
+      supplierId: fields.supplierId ?? (await addSupplier()).id,
+      coffee: "Guji natural",
+      bagCount: 10,
+      bagWeightKg: "60",
+      costPerKg: "10.60",
       ...fields,
     });
 
@@ -93,6 +110,8 @@ export function createRecordFactories(runCommand) {
     addCustomer,
     addProduct,
     addLot,
+    addSupplier,
+    addContract,
     addCoffee,
     addRoast,
     addDraft,

@@ -3,31 +3,16 @@ import {
   buildPhoneUrl,
 } from "@drumside/domain/customers/contactLinks.js";
 import { useNavigation } from "@react-navigation/native";
-import { openURL } from "expo-linking";
 import { View } from "react-native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
+import ContactRow from "../../../components/ContactRow.js";
 import DividedList from "../../../components/DividedList.js";
 import ListRow from "../../../components/ListRow.js";
 import RecordPills from "../../../components/RecordPills.js";
 import Row from "../../../components/Row.js";
-import { showToast } from "../../../store/toastStore.js";
 import { presets } from "../../../theme/index.js";
-
-function ContactRow({ icon, text, actionLabel, url }) {
-  function openContact() {
-    openURL(url).catch(() => showToast("No app on this device can open this."));
-  }
-  return (
-    <ListRow
-      icon={icon}
-      title={text}
-      subtitle={url && actionLabel}
-      onPress={url ? openContact : undefined}
-    />
-  );
-}
 
 export default function ContactCard({ customer }) {
   const navigation = useNavigation();

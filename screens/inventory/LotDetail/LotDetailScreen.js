@@ -2,6 +2,7 @@ import QrCodeButton from "../../../components/QrCodeButton.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import LotSupplyCard from "../../buying/LotSupplyCard.js";
 import LotQuality from "../../quality/LotQuality.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import CostCard from "../cost/CostCard.js";
@@ -25,6 +26,7 @@ export default function LotDetailScreen({ route }) {
     >
       <FailedChanges recordId={lotId} />
       <StockCard lot={lot} />
+      <LotSupplyCard lot={lot} />
       <LotFactsCard lot={lot} />
       <CostCard lot={lot} />
       <LotQuality lotId={lotId} />

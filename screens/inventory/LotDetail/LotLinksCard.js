@@ -16,6 +16,12 @@ export default function LotLinksCard({ lot }) {
           params={{ lotId }}
         />
         <MenuRow
+          icon="boat-outline"
+          title="Contract more"
+          routeName="ContractEditor"
+          params={{ lotId }}
+        />
+        <MenuRow
           icon="create-outline"
           title="Edit lot"
           routeName="LotEditor"

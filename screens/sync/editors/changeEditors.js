@@ -1,3 +1,4 @@
+import { BUYING_EDITORS } from "./buying.js";
 import { ADMIN_EDITORS, CUSTOMER_EDITORS } from "./customers.js";
 import { INVENTORY_EDITORS } from "./inventory.js";
 import { ORDER_EDITORS } from "./orders.js";
@@ -6,6 +7,7 @@ import { ROASTING_EDITORS } from "./roasting.js";
 /** For every command, the opener of its editor, or null if it has no form. */
 export const CHANGE_EDITORS = {
   ...ADMIN_EDITORS,
+  ...BUYING_EDITORS,
   ...CUSTOMER_EDITORS,
   ...INVENTORY_EDITORS,
   ...ORDER_EDITORS,

@@ -21,7 +21,7 @@ export default function AnswerOptions({ question, onAnswer }) {
 
   async function pickCode() {
     const record = await picker.pickItem();
-    return record?.code ?? record?.sku;
+    return record?.code ?? record?.sku ?? record?.name;
   }
 
   async function enterAnswer() {

@@ -1,10 +1,12 @@
 import { analysisImport } from "./analyses.js";
+import { contractImport } from "./contracts.js";
 import { cuppingImport } from "./cuppings.js";
 import { customerPriceImport } from "./customerPrices.js";
 import { customerImport } from "./customers.js";
 import { lotImport } from "./lots.js";
 import { orderImport } from "./orders.js";
 import { productImport } from "./products.js";
+import { supplierImport } from "./suppliers.js";
 
 /**
  * Every record kind that can be imported. A definition has `planRows(plan, rows)`,
@@ -36,6 +38,8 @@ export const IMPORT_DEFINITIONS = {
   products: productImport,
   customerPrices: customerPriceImport,
   lots: lotImport,
+  suppliers: supplierImport,
+  contracts: contractImport,
   cuppings: cuppingImport,
   analyses: analysisImport,
   orders: orderImport,

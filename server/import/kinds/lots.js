@@ -4,6 +4,7 @@ import {
   sumDecimals,
   toKg,
   toMoney,
+  toUnitPrice,
 } from "@drumside/domain/values/decimal.js";
 import { isCurrency } from "../cells/currencies.js";
 import {
@@ -34,13 +35,19 @@ function prepareValues(values, existingLot, plan) {
   if (existingLot && stockKg && !Big(stockKg).eq(existingLot.onHandKg)) {
     plan.addNotice("An existing lot keeps its stock. Count it to correct it");
   }
+  const costPerKg =
+    values.costPerKg && calculateCostPerKg(values, stockKg, plan.context);
+  // An average has more decimals than a file's price, which must not replace it.
+  const isSameCost =
+    costPerKg &&
+    existingLot?.costPerKg &&
+    toUnitPrice(costPerKg) === toUnitPrice(existingLot.costPerKg);
   return {
     onHandKg: existingLot ? undefined : stockKg,
     bagWeightKg: Number(values.bagWeightKg)
       ? toKg(values.bagWeightKg)
       : undefined,
-    costPerKg:
-      values.costPerKg && calculateCostPerKg(values, stockKg, plan.context),
+    costPerKg: isSameCost ? undefined : costPerKg,
   };
 }
 

@@ -44,7 +44,7 @@ export class Catalog {
         unit,
         unitPrice,
         isCoffee,
-        code = record.sku,
+        code = record.sku ?? name,
       } = record;
       // The code and the name of a merged customer stand for the one that was kept.
       const entry = {

@@ -1,3 +1,4 @@
+import { createSupplier } from "@drumside/domain/buying/supplier.js";
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
@@ -16,7 +17,11 @@ import { Catalog, normalizeName } from "./Catalog.js";
 import { deriveRecordId } from "./deriveRecordIds.js";
 import { resolveSize } from "./productSize.js";
 
-const CREATE_COMMANDS = { customers: createCustomer, products: createProduct };
+const CREATE_COMMANDS = {
+  customers: createCustomer,
+  products: createProduct,
+  suppliers: createSupplier,
+};
 
 const NAMED_RECORD_COUNT = 5;
 

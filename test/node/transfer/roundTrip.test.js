@@ -5,6 +5,7 @@ import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
 import { createInitialScores } from "@drumside/domain/quality/cuppingForms.js";
 import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
+import { convertPriceToKg } from "@drumside/domain/values/pricePerWeight.js";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { TRANSFER_KINDS } from "../../../screens/transfer/transferKinds.js";
@@ -37,6 +38,15 @@ async function createFilledRoastery() {
     costPerKg: "7.125",
   });
   const date = "2026-03-04";
+  const supplier = await roastery.addSupplier({ leadTimeDays: 14 });
+  await roastery.addContract({
+    supplierId: supplier.id,
+    lotId,
+    drawnBagCount: 2,
+    costPerKg: convertPriceToKg("4.125", "lb"),
+    priceBasis: "lb",
+    drawBy: date,
+  });
   for (const form of ["sca", "cva"]) {
     await roastery.runCommand(createCupping, {
       lotId,

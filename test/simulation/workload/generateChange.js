@@ -1,6 +1,7 @@
 import { COMMANDS } from "@drumside/domain/changes/commands.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
+import { BUYING_GENERATORS } from "./buyingGenerators.js";
 import { CATALOG_GENERATORS } from "./catalogGenerators.js";
 import { LOT_GENERATORS } from "./lotGenerators.js";
 import { ORDER_GENERATORS } from "./orderGenerators.js";
@@ -8,6 +9,7 @@ import { ROASTING_GENERATORS } from "./roastingGenerators.js";
 
 /** By command name: `(context) => fields`, plus `base` for a versioned edit. */
 const GENERATORS = {
+  ...BUYING_GENERATORS,
   ...CATALOG_GENERATORS,
   ...LOT_GENERATORS,
   ...ORDER_GENERATORS,

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { callOffBags } from "@drumside/domain/buying/callOff.js";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
 import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
@@ -65,6 +66,15 @@ async function buildTemplate() {
     reason: "receipt",
     costPerKg: "8",
   });
+  const supplier = await roastery.addSupplier({ name: text });
+  const contract = await roastery.addContract({
+    code: `${text}-CONTRACT`,
+    coffee: text,
+    supplierId: supplier.id,
+    lotId,
+    bagCount: 200,
+  });
+  await saveRecord(callOffBags, { contractId: contract.id, bagCount: 2 });
   await roastery.addDraft(order);
   await roastery.addConfirmedOrder({ ...order, fulfillment: "packed" });
   await roastery.addConfirmedOrder({
