@@ -1,4 +1,4 @@
-import { ORDER_DEFAULTS } from "@drumside/domain/orders/draftCommands.js";
+import { ORDER_DEFAULTS } from "@drumside/domain/orders/buildOrder.js";
 import { deriveOrderCode } from "@drumside/domain/orders/orderIdentity.js";
 import { buildLines } from "@drumside/domain/orders/orderLines.js";
 import { hasReachedStep } from "@drumside/domain/orders/orderState.js";

@@ -1,3 +1,4 @@
+import { translateAxiosError } from "../../../api/ApiError.js";
 import { findHeading, pressButton, pressRadio } from "../support/actions.js";
 import {
   expectSharedFile,
@@ -53,6 +54,36 @@ testScreen(
     await findHeading("Orders imported");
     const [kind, uploadedBytes] = phone.apiMocks.importFile.mock.lastCall;
     expect([kind, new Uint8Array(uploadedBytes)]).toEqual(["orders", bytes]);
+  },
+);
+
+testScreen("Import", "shares a template", async (phone) => {
+  phone.apiMocks.fetchImports = async () => ({ imports: [] });
+  phone.apiMocks.fetchImportTemplate = mockDownload("lots-template.csv");
+  await phone.openScreen();
+  await pressButton("Green lots");
+  await pressButton("Get the template");
+  await expectSharedFile("lots-template.csv");
+});
+
+testScreen(
+  "Import",
+  "checks the file again after a failed request",
+  async (phone) => {
+    mockPickedFile("orders.csv", Uint8Array.of(78));
+    phone.apiMocks.importFile = jest
+      .fn(async (...request) => buildReport(...request))
+      .mockRejectedValueOnce(translateAxiosError({}));
+    phone.apiMocks.fetchImports = async () => ({ imports: [] });
+    phone.apiMocks.fetchImportProgress = async () => ({
+      stage: "reading",
+      fraction: 0.5,
+    });
+    await phone.openScreen();
+    await pressButton(/^Orders/);
+    await pressButton("Choose file");
+    await pressButton("Try again");
+    await findHeading("Columns");
   },
 );
 
