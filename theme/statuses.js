@@ -46,6 +46,11 @@ export const statuses = {
     rejected: defineStatus("Rejected", "red", "ban-outline"),
     usedUp: defineStatus("Used up", "slate", "file-tray-outline"),
   },
+  review: {
+    untraced: defineStatus("Untraced", "amber", "git-branch-outline"),
+    roastTime: defineStatus("Question", "sky", "help-circle-outline"),
+    difference: defineStatus("Difference", "amber", "scale-outline"),
+  },
   allocation: {
     stated: defineStatus("Chosen", "green", "checkmark-circle-outline"),
     assumed: defineStatus("Assumed", "slate", "help-circle-outline"),

@@ -12,6 +12,7 @@ import { DEMO_TEAM, EMPTY_ROASTERY_ADMIN, FORMER_EMPLOYEE } from "./people.js";
 import { addQualityRecords } from "./quality.js";
 import { addRoasts } from "./roasts.js";
 import { addSalesHistory } from "./sales.js";
+import { addShelfIncidents } from "./shelfIncidents.js";
 
 async function createDemoRoastery(database) {
   const [owner, ...staff] = DEMO_TEAM;
@@ -35,6 +36,7 @@ async function createDemoRoastery(database) {
     ...addSalesHistory(script, catalog),
   ];
   addRoasts(script, catalog, packedLines);
+  addShelfIncidents(script, catalog);
   addInteractions(script, catalog);
   addQualityRecords(script, catalog);
   await script.runSteps(createWriter(database));

@@ -3,6 +3,7 @@ import { getBatchTitle, isFresh } from "../shelf/batch.js";
 import { compareStrings, groupBy } from "../values/collections.js";
 import { isPositive } from "../values/decimal.js";
 import { sumKg } from "../values/kg.js";
+import { compareLoads } from "./equalLoads.js";
 
 const compareRoastDates = (left, right) =>
   compareStrings(left.roastDate, right.roastDate);
@@ -17,7 +18,8 @@ export function summarizeActiveOrders(productionOrders) {
       (left, right) =>
         compareRoastDates(left, right) ||
         isRoasting(right) - isRoasting(left) ||
-        compareStrings(left.productId, right.productId),
+        compareStrings(left.productId, right.productId) ||
+        compareLoads(left, right),
     );
   const groups = [...groupBy(active, ({ roastDate }) => roastDate)].map(
     ([key, records]) => ({ key, records, totalKg: sumKg(records, "targetKg") }),
@@ -27,7 +29,6 @@ export function summarizeActiveOrders(productionOrders) {
     groups,
     roastingCount,
     plannedCount: active.length - roastingCount,
-    totalKg: sumKg(active, "targetKg"),
   };
 }
 

@@ -1,3 +1,4 @@
+import { getOnHandKg } from "../inventory/lot.js";
 import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { isFresh } from "../shelf/batch.js";
 import { listRequirements } from "../shelf/orderMovements.js";
@@ -60,7 +61,8 @@ function sumMissedKg(records, productId, roastDate) {
     .findBy("productionOrders", "retentionKey", roastDate)
     .flatMap(({ batchId, targetKg }) => {
       const batch = records.get("roastedStock", batchId);
-      const isOwnRoast = batch?.productId === productId && batch.greenKg;
+      const isOwnRoast =
+        batch?.productId === productId && batch.greenKg && !batch.isRejected;
       return isOwnRoast ? getExcessKg(targetKg, batch.roastedKg) : [];
     });
   return sumDecimals(missedWeights);
@@ -127,11 +129,24 @@ export function buildPlan(records, options) {
 export const countPlanLoads = (plan) =>
   plan.reduce((sum, { loadCount }) => sum + loadCount, 0);
 
-/** The `{lot, kg, shortKg}` that plan rows and production orders need together. */
-export function listGreenNeeds(records, roasts) {
+/** What is left to roast: `unplannedKg` of the plan's new loads, and `totalKg` with the active ones. */
+export function sumKgToRoast(plan, productionOrders) {
+  const unplannedKg = toKg(
+    sumDecimals(plan.map((row) => Big(row.targetKg).times(row.loadCount))),
+  );
+  const activeLoads = productionOrders.filter(({ state }) => state !== "done");
+  return {
+    unplannedKg,
+    totalKg: addKg(unplannedKg, sumKg(activeLoads, "targetKg")),
+  };
+}
+
+/** The `{lot, kg, onHandKg, shortKg}` that plan rows and production orders need together. */
+export function listGreenNeeds(records, roasts, today) {
   const inputs = roasts.flatMap((roast) => roast.inputs);
   return sumKgBy(inputs, "lotId").map(({ lotId, kg }) => {
     const lot = records.get("lots", lotId);
-    return { lot, kg, shortKg: getExcessKg(kg, lot.onHandKg) };
+    const onHandKg = getOnHandKg(lot, today);
+    return { lot, kg, onHandKg, shortKg: getExcessKg(kg, onHandKg) };
   });
 }

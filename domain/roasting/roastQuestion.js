@@ -26,8 +26,8 @@ function isDoubtful(records, order, { batchId, isStated }, roastery) {
 }
 
 function listPacks(records, roast, roastery) {
-  const { productId, roastedAfter, roastedAt, isRejected } = roast;
-  if (isRejected || !records.get("products", productId)) return [];
+  const { productId, roastedAfter, roastedAt, isRejected, isHeld } = roast;
+  if (isRejected || isHeld || !records.get("products", productId)) return [];
   const shelfIds = listShelfIds(records, productId);
   const firstDate = roastedAfter.slice(0, 10);
   const dayCount = countDaysBetween(firstDate, roastedAt.slice(0, 10)) + 1;
@@ -48,14 +48,21 @@ function listPacks(records, roast, roastery) {
  */
 export function listDecisiveEvents(records, roast, roastery) {
   if (!roast.roastedAfter || (roast.history && isVoided(roast))) return [];
-  return [
-    ...listCounts(records, roast),
-    ...listPacks(records, roast, roastery),
-  ].sort((left, right) => compareStrings(left.at, right.at));
+  return [...listCounts(records, roast), ...listPacks(records, roast, roastery)]
+    .sort((left, right) => compareStrings(left.at, right.at))
+    .filter(({ at }, index, events) => at !== events[index - 1]?.at);
 }
 
-/** The input that says a roast came just before `events[index]`, or after all of them. */
-export function getAnswerBounds(roast, events, index) {
+/** An answer names its event, so that it lapses if the events change before it is saved. */
+export const listAnswers = (events) => [
+  ...events.map(({ at }) => `before ${at}`),
+  `after ${events.at(-1).at}`,
+];
+
+/** The input that says what `answer` does, or null if that is none of `listAnswers`. */
+export function getAnswerBounds(roast, events, answer) {
+  const index = listAnswers(events).indexOf(answer);
+  if (index === -1) return null;
   return {
     roastedAfter: events[index - 1]?.at ?? roast.roastedAfter,
     roastedBefore: events[index]?.at ?? roast.roastedBefore,

@@ -18,6 +18,10 @@ import {
 export const getStartDate = (load, roastery) =>
   load?.startedAt ? getZonedDate(load.startedAt, roastery) : null;
 
+/** The planned date of a `load` that is late and was never started, or null. */
+export const getOverdueDate = (load, today) =>
+  load && !load.startedAt && load.roastDate < today ? load.roastDate : null;
+
 /** The input's date, or else the planned date unless the roast came before that. */
 function chooseRoastDate({ roastDate, roastedAt }, load, { at, roastery }) {
   if (roastDate) return roastDate;

@@ -84,7 +84,6 @@ export function buildLotTrace(response) {
   return {
     lot,
     batches,
-    orderCount: response.records.orders.length,
     customers: groupByCustomer(deliveries, response),
     balance: buildBalance(lot, batches, response.adjustedKgByReason),
   };

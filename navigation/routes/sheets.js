@@ -14,6 +14,7 @@ import OpeningStockSheet from "../../screens/inventory/OpeningStockSheet.js";
 import CountSheet from "../../screens/inventory/StockCount/CountSheet.js";
 import PackingSheet from "../../screens/orders/packing/PackingSheet.js";
 import StateBatchesSheet from "../../screens/orders/packing/StateBatchesSheet.js";
+import EntryCorrectionSheet from "../../screens/roasting/BatchDetail/EntryCorrectionSheet.js";
 import ShelfChangeSheet from "../../screens/roasting/BatchDetail/ShelfChangeSheet.js";
 import NewCoffeeSheet from "../../screens/roasting/Coffees/NewCoffeeSheet.js";
 import OpeningBatchSheet from "../../screens/roasting/OpeningBatchSheet.js";
@@ -31,6 +32,7 @@ export const FORM_SHEETS = {
   CountCorrectionSheet,
   CountSheet,
   CustomerPriceSheet,
+  EntryCorrectionSheet,
   InteractionSheet,
   NewCoffeeSheet,
   NewRecordSheet,

@@ -8,10 +8,12 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { colors, spacing, statuses } from "../../theme/index.js";
 import LotLinkRow from "../roasting/LotLinkRow.js";
+import { useLoadPosition } from "../roasting/useLoadPosition.js";
 
 function ActiveOrderCard({ item: order }) {
   const { today, formatWeight } = useFormat();
   const product = useRecord("products", order.productId);
+  const position = useLoadPosition(order);
   return (
     <ValueCard
       title={product && getProductLabel(product)}
@@ -19,6 +21,7 @@ function ActiveOrderCard({ item: order }) {
     >
       <RecordPills record={order}>
         <Pill {...statuses.production[order.state]} />
+        {position && <Pill {...position} />}
         {order.roastDate < today && <Pill {...statuses.due.late} />}
       </RecordPills>
       {order.inputs.length > 0 && (

@@ -1,17 +1,27 @@
 import { summarizeActiveOrders } from "@drumside/domain/planning/overview.js";
+import { sumKgToRoast } from "@drumside/domain/planning/plan.js";
+import { isPositive } from "@drumside/domain/values/decimal.js";
 import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
+import { usePlan } from "../roasting/RoastDay/usePlan.js";
 import ActiveOrderCard from "./ActiveOrderCard.js";
 import GroupedList from "./GroupedList.js";
 
 export default function ActiveOrderList() {
-  const { formatDate, formatNumber, formatWeight } = useFormat();
+  const { today, formatDate, formatNumber, formatWeight } = useFormat();
   const productionOrders = useRecords("productionOrders");
-  const { groups, totalKg, roastingCount, plannedCount } = useMemo(
+  const { groups, roastingCount, plannedCount } = useMemo(
     () => summarizeActiveOrders(productionOrders),
     [productionOrders],
   );
+  const { totalKg, unplannedKg } = sumKgToRoast(
+    usePlan(today),
+    productionOrders,
+  );
+  const note = isPositive(unplannedKg)
+    ? `${formatWeight(unplannedKg)} for due orders is not planned yet.`
+    : null;
   return (
     <GroupedList
       groups={groups.map((day) => ({ ...day, title: formatDate(day.key) }))}
@@ -20,12 +30,13 @@ export default function ActiveOrderList() {
         Roasting: formatNumber(roastingCount),
         Planned: formatNumber(plannedCount),
       }}
+      note={note}
       ItemComponent={ActiveOrderCard}
       section={groups.length > 0 ? "roasts" : "plan"}
       emptyStateProps={{
         icon: "flame-outline",
         title: "No active production orders",
-        message: "Roasts appear here once they are planned.",
+        message: note ?? "Roasts appear here once they are planned.",
       }}
     />
   );

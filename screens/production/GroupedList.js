@@ -34,6 +34,7 @@ function ListEntry({ item: { Component, value } }) {
 export default function GroupedList({
   groups,
   figures,
+  note,
   ItemComponent,
   section,
   emptyStateProps,
@@ -59,6 +60,7 @@ export default function GroupedList({
   const header = (
     <Card>
       <FigureStrip figures={figures} />
+      {note && <AppText variant="secondary">{note}</AppText>}
       <Button {...roastDayAction} isCompact />
     </Card>
   );

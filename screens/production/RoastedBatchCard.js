@@ -3,12 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 import AppText from "../../components/AppText.js";
-import RecordPills from "../../components/RecordPills.js";
 import Row from "../../components/Row.js";
 import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { presets } from "../../theme/index.js";
-import FreshnessPill from "../roasting/FreshnessPill.js";
+import BatchPills from "../roasting/BatchPills.js";
 
 function RoastedBatchCard({ item: batch }) {
   const navigation = useNavigation();
@@ -21,9 +20,7 @@ function RoastedBatchCard({ item: batch }) {
     >
       <Row>
         <View style={presets.fill}>
-          <RecordPills record={batch}>
-            <FreshnessPill batch={batch} />
-          </RecordPills>
+          <BatchPills batch={batch} />
         </View>
         <AppText variant="secondary">{getBatchTitle(batch)}</AppText>
       </Row>

@@ -2,6 +2,7 @@ import { hasOwnStock } from "@drumside/domain/products/coffee.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
 import PickerField from "../../components/form/PickerField.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
+import { useRecords } from "../../hooks/useRecords.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import NewCoffeeSheet from "./Coffees/NewCoffeeSheet.js";
 
@@ -10,21 +11,27 @@ const describeItem = (product) => ({
   subtitle: product.sku,
 });
 
+/** `includesArchived` is for looking something up, so it offers no new coffee. */
 export default function CoffeeField({
   name = "productId",
   isEligible = hasOwnStock,
+  includesArchived,
   ...fieldProps
 }) {
   const openSheet = useSheet();
+  const createAction = {
+    label: "New coffee",
+    create: () => openSheet(NewCoffeeSheet),
+  };
+  const products = useRecords("products");
   const picker = useRecordPicker("products", {
     title: "Choose a coffee",
     noun: "coffees",
     isEligible,
     describeItem,
-    createAction: {
-      label: "New coffee",
-      create: () => openSheet(NewCoffeeSheet),
-    },
+    ...(includesArchived
+      ? { items: products.filter(isEligible) }
+      : { createAction }),
   });
   return (
     <PickerField

@@ -1,7 +1,9 @@
 import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
+import { StyleSheet } from "react-native";
 import ListRow from "../../components/ListRow.js";
 import Row from "../../components/Row.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { spacing } from "../../theme/index.js";
 import FreshnessPill from "./FreshnessPill.js";
 
 /** The weight to take from a batch, with the batch's age. */
@@ -13,9 +15,11 @@ export default function DrawRow({ batch, kg, detail }) {
       subtitle={detail}
       value={formatWeight(kg)}
     >
-      <Row>
+      <Row style={styles.pills}>
         <FreshnessPill batch={batch} />
       </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ pills: { marginTop: spacing.tiny } });

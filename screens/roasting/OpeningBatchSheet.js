@@ -2,6 +2,7 @@ import {
   correctOpeningBatch,
   createOpeningBatch,
 } from "@drumside/domain/shelf/openingBatch.js";
+import { useState } from "react";
 import DateField from "../../components/form/DateField.js";
 import FormSheet from "../../components/form/FormSheet.js";
 import TextField from "../../components/form/TextField.js";
@@ -9,6 +10,7 @@ import WeightField from "../../components/form/WeightField.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
+import { pickChangedFields } from "../../utils/pickChangedFields.js";
 import CoffeeField from "./CoffeeField.js";
 
 export default function OpeningBatchSheet({ batchId, failedChange, onClose }) {
@@ -18,6 +20,7 @@ export default function OpeningBatchSheet({ batchId, failedChange, onClose }) {
     roastedKg = null,
     roastDate = today,
   } = useRecord("roastedStock", batchId) ?? {};
+  const [openedFields] = useState({ roastedKg, roastDate });
   const form = useCommandForm({
     command: batchId ? correctOpeningBatch : createOpeningBatch,
     defaultValues: {
@@ -28,6 +31,10 @@ export default function OpeningBatchSheet({ batchId, failedChange, onClose }) {
       note: null,
       ...failedChange?.payload,
     },
+    toFields: (values) =>
+      batchId && !failedChange
+        ? pickChangedFields(openedFields, values)
+        : values,
     isEdit: Boolean(batchId),
     failedChange,
     onSaved: onClose,

@@ -8,6 +8,7 @@ import Button from "../../components/Button.js";
 import DateField from "../../components/form/DateField.js";
 import FormSheet from "../../components/form/FormSheet.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
+import { useConfirm } from "../../hooks/useConfirm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { useEngine } from "../../hooks/useWorkspace.js";
@@ -16,12 +17,22 @@ import { pickChangedFields } from "../../utils/pickChangedFields.js";
 import CoffeeField from "./CoffeeField.js";
 import LoadWeightFields from "./LoadWeightFields.js";
 
+const DROP_PROMPT = {
+  icon: "flame-outline",
+  title: "Drop a running load?",
+  message:
+    "Dropping it uses no green. If it went into the drum, record it instead, as Reject if it is spoilt.",
+  confirmLabel: "Yes, drop it",
+  cancelLabel: "Keep the load",
+};
+
 export default function ProductionOrderSheet({
   productionOrderId,
   failedChange,
   onClose,
 }) {
   const engine = useEngine();
+  const askConfirmation = useConfirm();
   const { today } = useFormat();
   const [base] = useState(useRecord("productionOrders", productionOrderId));
   const { productId = null, targetKg = null, roastDate = today } = base ?? {};
@@ -43,6 +54,10 @@ export default function ProductionOrderSheet({
   });
 
   async function dropLoad() {
+    // A teammate may have started it since this sheet opened.
+    const load = engine.getRecords().get("productionOrders", base.id);
+    const isRunning = load?.state === "roasting";
+    if (isRunning && !(await askConfirmation(DROP_PROMPT))) return;
     await engine.submitChange(dropProductionOrder, { id: base.id });
     onClose();
     showToast("The load is dropped");

@@ -10,6 +10,8 @@ import Column from "../../components/Column.js";
 import Notice from "../../components/Notice.js";
 import { spacing } from "../../theme/index.js";
 
+const BATCH_NUMBER = /^B-\d/i;
+
 export default function UnknownCode({ text, isLocalOnly }) {
   const navigation = useNavigation();
   const { type, code } = parseScannedText(text);
@@ -24,6 +26,14 @@ export default function UnknownCode({ text, isLocalOnly }) {
           </AppText>
         )}
       </Column>
+      {(type === "batch" || BATCH_NUMBER.test(code)) && (
+        <Button
+          label="Find a batch by roast date"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate("FindBatch")}
+        />
+      )}
       {canBeLot && (
         <Button
           label="Add as a new lot"

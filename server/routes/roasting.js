@@ -94,7 +94,10 @@ export async function registerRoastingRoutes(app, { database }) {
       database.db,
       database.tables.roastedStock,
       session.roasteryId,
-      sql`product_id = ${productId} and roast_date = ${roastDate}`,
+      sql`roast_date = ${roastDate} and product_id in (
+        select id from products
+        where roastery_id = ${session.roasteryId} and ${productId} in (id, coffee_id)
+      )`,
     );
     return { records: { roastedStock } };
   });

@@ -27,11 +27,13 @@ export default function BatchButtons({ batch }) {
   return (
     <Row isWrapping>
       <Button {...buttonProps} label="Correct" onPress={openCorrection} />
-      <Button
-        {...buttonProps}
-        label="Weigh"
-        onPress={() => openShelfChange("countBatch")}
-      />
+      {!batch.isRejected && (
+        <Button
+          {...buttonProps}
+          label="Weigh"
+          onPress={() => openShelfChange("countBatch")}
+        />
+      )}
       {isPositive(batch.onHandKg) && (
         <Button
           {...buttonProps}

@@ -4,25 +4,25 @@ import Card from "../../../components/Card.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import MenuCard from "../../../components/MenuCard.js";
 import MenuRow from "../../../components/MenuRow.js";
-import Pill from "../../../components/Pill.js";
-import RecordPills from "../../../components/RecordPills.js";
 import RowsCard from "../../../components/RowsCard.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { statuses } from "../../../theme/index.js";
 import FailedChanges from "../../sync/FailedChanges.js";
-import FreshnessPill from "../FreshnessPill.js";
+import BatchPills from "../BatchPills.js";
 import LossPill from "../LossPill.js";
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
 import { useProductLabel } from "../useProductLabel.js";
 import BatchButtons from "./BatchButtons.js";
 import BatchEventRow from "./BatchEventRow.js";
+import DifferenceCard from "./DifferenceCard.js";
+import HoldButtons from "./HoldButtons.js";
+import RoastQuestionCard from "./RoastQuestionCard.js";
 import VoidBatchButton from "./VoidBatchButton.js";
 
-function BatchSummary({ batch }) {
+function BatchSummary({ batch, isEditable }) {
   const { formatDate, formatWeight } = useFormat();
   const title = useProductLabel(batch.productId);
   return (
@@ -38,19 +38,15 @@ function BatchSummary({ batch }) {
           Roasted: formatWeight(batch.roastedKg),
         }}
       />
-      <RecordPills record={batch}>
-        {isVoided(batch) ? (
-          <Pill {...statuses.batchEvent.voided} />
-        ) : (
-          <FreshnessPill batch={batch} />
-        )}
+      <BatchPills batch={batch}>
         {batch.greenKg !== null && <LossPill roast={batch} />}
-      </RecordPills>
+      </BatchPills>
+      {isEditable && <HoldButtons batch={batch} />}
     </Card>
   );
 }
 
-function DrawRow({ draw }) {
+function PackedOrderRow({ draw }) {
   const { formatTimestampDate, formatWeight } = useFormat();
   const order = useRecord("orders", draw.orderId);
   const weight = formatWeight(draw.kg);
@@ -66,12 +62,18 @@ function DrawRow({ draw }) {
   );
 }
 
-/** Read only, unless Roast day opens it with `mode: "edit"`. */
+/** Read only, unless it is opened with `mode: "edit"`. */
 export default function BatchDetailScreen({ route }) {
   const { batchId, mode } = route.params;
   const batch = useRecord("roastedStock", batchId);
   if (!batch) return <MissingRecordScreen noun="batch" />;
   const isEditable = mode === "edit" && !isVoided(batch);
+  const traceLink = {
+    icon: "git-branch-outline",
+    title: "Trace to customers",
+    routeName: "BatchTrace",
+    params: { batchId },
+  };
   const coffeeLink = {
     icon: "flame-outline",
     title: "Coffee and recipe",
@@ -84,7 +86,9 @@ export default function BatchDetailScreen({ route }) {
       footer={isEditable && <BatchButtons batch={batch} />}
     >
       <FailedChanges recordId={batch.id} />
-      <BatchSummary batch={batch} />
+      <BatchSummary batch={batch} isEditable={isEditable} />
+      {isEditable && <RoastQuestionCard batch={batch} />}
+      <DifferenceCard batch={batch} isEditable={isEditable} />
       <RowsCard
         title="Green in"
         items={batch.inputs}
@@ -93,16 +97,21 @@ export default function BatchDetailScreen({ route }) {
       <RowsCard
         title="Packed into"
         items={batch.draws}
-        renderRow={(draw) => <DrawRow key={draw.orderId} draw={draw} />}
+        renderRow={(draw) => <PackedOrderRow key={draw.orderId} draw={draw} />}
       />
+      <MenuCard links={isEditable ? [traceLink, coffeeLink] : [traceLink]} />
       <RowsCard
         title="History"
         items={[...batch.history].reverse()}
         renderRow={(entry, index) => (
-          <BatchEventRow key={index} entry={entry} />
+          <BatchEventRow
+            key={index}
+            batchId={batch.id}
+            entry={entry}
+            isEditable={isEditable}
+          />
         )}
       />
-      {isEditable && <MenuCard links={[coffeeLink]} />}
       {isEditable && <VoidBatchButton batch={batch} />}
     </StackScreen>
   );

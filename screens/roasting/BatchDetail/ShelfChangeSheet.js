@@ -5,6 +5,8 @@ import WeightField from "../../../components/form/WeightField.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import { withSubmitCheck } from "../withSubmitCheck.js";
+import { useWeighingPrompt } from "./useWeighingPrompt.js";
 
 const TEXTS_BY_COMMAND = {
   countBatch: {
@@ -26,21 +28,28 @@ export default function ShelfChangeSheet({
   onClose,
 }) {
   const { formatWeight } = useFormat();
-  const onHandKg = useRecord("roastedStock", batchId)?.onHandKg ?? "0";
+  const batch = useRecord("roastedStock", batchId);
+  const onHandKg = batch?.onHandKg ?? "0";
+  const isWeighing = commandName === "countBatch";
   const { weightLabel, ...texts } = TEXTS_BY_COMMAND[commandName];
   const form = useCommandForm({
     command: getCommand(commandName),
     defaultValues: {
       id: batchId,
-      kg: onHandKg,
+      kg: isWeighing ? null : onHandKg,
       note: null,
       ...failedChange?.payload,
     },
     failedChange,
     onSaved: onClose,
   });
+  const confirmWeight = useWeighingPrompt(batch, { isCurrent: true });
   return (
-    <FormSheet form={form} onClose={onClose} {...texts}>
+    <FormSheet
+      form={isWeighing ? withSubmitCheck(form, confirmWeight) : form}
+      onClose={onClose}
+      {...texts}
+    >
       <WeightField
         name="kg"
         label={weightLabel}

@@ -31,6 +31,9 @@ function getDetails(product, records, { formatNumber, formatWeight }) {
     Recipe: components.join("\n") || "None yet",
     "Roast loss": roastLossPct && `${formatNumber(roastLossPct)}%`,
     "Drum load": drumLoadKg && formatWeight(drumLoadKg),
+    "Smallest load": product.usesFullLoads
+      ? "A full drum"
+      : product.minLoadKg && formatWeight(product.minLoadKg),
     Packs: packs.map(({ unit }) => getUnitLabel(unit)).join(", ") || "None yet",
   };
 }

@@ -1,6 +1,8 @@
+import { useWatch } from "react-hook-form";
 import AppText from "../../../components/AppText.js";
 import CodeTextField from "../../../components/form/CodeTextField.js";
 import NumberField from "../../../components/form/NumberField.js";
+import SegmentField from "../../../components/form/SegmentField.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
@@ -42,20 +44,44 @@ export function RecipeFields() {
   );
 }
 
+const LOAD_OPTIONS = [
+  { value: false, label: "As needed" },
+  { value: true, label: "Full loads" },
+];
+
 export function RoastingFields() {
+  const [drumLoadKg, usesFullLoads] = useWatch({
+    name: ["drumLoadKg", "usesFullLoads"],
+  });
+  const hasDrum = drumLoadKg !== null;
   return (
     <>
       <NumberField
         name="roastLossPct"
         label="Expected roast loss"
         suffix="%"
-        hint="Light 11–13%, medium 13–16%, dark 17–20%."
+        hint="Light 11–13%, medium 13–16%, dark 17–20%. If empty, the plan goes by recent roasts."
       />
       <WeightField
         name="drumLoadKg"
         label="Drum load"
         hint="The most green that goes into one roast."
       />
+      {hasDrum && (
+        <SegmentField
+          name="usesFullLoads"
+          label="Plan loads"
+          options={LOAD_OPTIONS}
+        />
+      )}
+      {!(hasDrum && usesFullLoads) && (
+        <WeightField
+          name="minLoadKg"
+          label="Smallest load"
+          placeholder="Optional"
+          hint="The least green that roasts well. If empty, a tenth of the drum."
+        />
+      )}
     </>
   );
 }

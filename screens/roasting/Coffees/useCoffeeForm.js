@@ -16,17 +16,21 @@ const NEW_COFFEE = {
   name: "",
   sku: "",
   unitPrice: null,
-  roastLossPct: "15",
 };
 
 /** Resets the fields that the chosen role does not use. */
-function getCoffeeFields({ role, coffeeId, recipe, roastLossPct, drumLoadKg }) {
+function getCoffeeFields(values) {
+  const { role, coffeeId, recipe, roastLossPct, drumLoadKg } = values;
+  // The rest stays as it is stored, in case that was a mistake.
+  if (role === "notCoffee") return { isCoffee: false, coffeeId: null };
+  const usesFullLoads = values.usesFullLoads && drumLoadKg !== null;
+  const minLoadKg = usesFullLoads ? null : values.minLoadKg;
+  const roasting = { roastLossPct, drumLoadKg, minLoadKg, usesFullLoads };
   const fieldsByRole = {
-    coffee: { recipe, roastLossPct, drumLoadKg },
+    coffee: { recipe, ...roasting },
     // The schema accepts null, but refuses an empty id with the field's message.
     pack: { coffeeId: coffeeId ?? "" },
-    standalone: { roastLossPct, drumLoadKg },
-    notCoffee: { isCoffee: false },
+    standalone: roasting,
   };
   return { ...COFFEE_DEFAULTS, ...fieldsByRole[role] };
 }

@@ -1,13 +1,13 @@
 import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import AppText from "../../../components/AppText.js";
-import RecordPills from "../../../components/RecordPills.js";
 import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import BatchPills from "../BatchPills.js";
 import { useOpenRecord } from "../useOpenRecord.js";
 import { useProductLabel } from "../useProductLabel.js";
 
-/** `children` are the batch's pills. */
+/** `children` are more pills, after that of the batch's state. */
 export default function BatchCard({ batch, kg, children }) {
   const { formatDate, formatWeight } = useFormat();
   const title = useProductLabel(batch.productId);
@@ -17,7 +17,7 @@ export default function BatchCard({ batch, kg, children }) {
       <AppText variant="secondary">
         {joinDetails(getBatchTitle(batch), formatDate(batch.roastDate))}
       </AppText>
-      <RecordPills record={batch}>{children}</RecordPills>
+      <BatchPills batch={batch}>{children}</BatchPills>
     </ValueCard>
   );
 }

@@ -1,3 +1,4 @@
+import { listCoffeeBatches } from "@drumside/domain/packing/draws.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
@@ -12,8 +13,14 @@ import { spacing, statuses } from "../../../theme/index.js";
 import WeightTable from "../WeightTable.js";
 import PlanLinks from "./PlanLinks.js";
 
-function LoadsPill({ row: { loadKg, loadCount } }) {
+const ASSUMED_LOSS_NOTES = {
+  recent: "The loss is assumed from this coffee's recent roasts.",
+  usual: "The loss is assumed. Set this coffee's own under Recipe.",
+};
+
+function LoadsPill({ row: { loadKg, loadCount, isNearMiss } }) {
   const { formatWeight } = useFormat();
+  if (isNearMiss) return <Pill {...statuses.plan.nearMiss} />;
   if (loadCount === 0) return <Pill {...statuses.plan.covered} />;
   return (
     <Pill
@@ -34,7 +41,7 @@ function listArithmetic(row, records, { formatNumber }) {
   const lossPct = formatNumber(row.profile.lossPct);
   return [
     ...supplyRows,
-    { label: "To roast", kg: row.shortKg, isTotal: true },
+    { label: "Short", kg: row.shortKg, isTotal: true },
     { label: `Green at ${lossPct}% loss`, kg: row.greenKg, isTotal: true },
     ...row.inputs.map(({ lotId, kg }) => ({
       label: records.get("lots", lotId).code,
@@ -48,6 +55,17 @@ export default function PlanCard({ row, dueBy }) {
   const records = useRecordSet();
   const { product, staleKg, productionOrders } = row;
   const title = getProductLabel(product);
+  const heldKg = sumKg(
+    listCoffeeBatches(records, product.id).filter(({ isHeld }) => isHeld),
+    "onHandKg",
+  );
+  const notes = [
+    row.loadCount > 0 && ASSUMED_LOSS_NOTES[row.profile.lossSource],
+    isPositive(staleKg) &&
+      `${format.formatWeight(staleKg)} of stale stock is not counted.`,
+    isPositive(heldKg) &&
+      `${format.formatWeight(heldKg)} on hold is not counted.`,
+  ].filter(Boolean);
   const laterKg = sumKg(
     productionOrders.filter(({ roastDate }) => roastDate > dueBy),
     "targetKg",
@@ -61,10 +79,14 @@ export default function PlanCard({ row, dueBy }) {
       gap={spacing.small}
     >
       <WeightTable rows={listArithmetic(row, records, format)} />
-      {isPositive(staleKg) && (
-        <AppText variant="secondary">
-          {format.formatWeight(staleKg)} of stale stock is not counted.
-        </AppText>
+      {notes.length > 0 && (
+        <AppText variant="secondary">{notes.join(" ")}</AppText>
+      )}
+      {row.isNearMiss && (
+        <Notice
+          tone="amber"
+          message={`Today's roasts came in ${format.formatWeight(row.shortKg)} short. That is less than the smallest load, so add one only if you need it.`}
+        />
       )}
       {isPositive(laterKg) && (
         <Notice

@@ -1,8 +1,11 @@
+import { isExpectedLot } from "@drumside/domain/inventory/lot.js";
 import { isDueBy } from "@drumside/domain/orders/orderState.js";
-import { listGreenNeeds } from "@drumside/domain/planning/plan.js";
+import {
+  listGreenNeeds,
+  sumKgToRoast,
+} from "@drumside/domain/planning/plan.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
-import { sumKg } from "@drumside/domain/values/kg.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import FigureStrip from "../../../components/FigureStrip.js";
@@ -21,23 +24,35 @@ import EmptyPlan from "./EmptyPlan.js";
 import PlanCard from "./PlanCard.js";
 import { usePlan } from "./usePlan.js";
 
+function describeShortage({ lot, shortKg }, format) {
+  const message = `${lot.code} runs ${format.formatWeight(shortKg)} short.`;
+  return isExpectedLot(lot, format.today)
+    ? `${message} It is expected on ${format.formatCalendarDate(lot.arrivedAt)}.`
+    : message;
+}
+
 function PlanSummary({ plan, greenNeeds }) {
-  const { formatWeight } = useFormat();
+  const format = useFormat();
+  const { formatWeight } = format;
+  const { totalKg, unplannedKg } = sumKgToRoast(
+    plan,
+    useRecords("productionOrders"),
+  );
   return (
     <Card>
       <FigureStrip
         figures={{
-          "To roast": formatWeight(sumKg(plan, "shortKg")),
-          Green: formatWeight(sumKg(plan, "greenKg")),
+          "To roast": formatWeight(totalKg),
+          "Not planned yet": formatWeight(unplannedKg),
         }}
       />
       {greenNeeds
         .filter(({ shortKg }) => isPositive(shortKg))
-        .map(({ lot, shortKg }) => (
+        .map((need) => (
           <Notice
-            key={lot.id}
+            key={need.lot.id}
             tone="amber"
-            message={`${lot.code} runs ${formatWeight(shortKg)} short.`}
+            message={describeShortage(need, format)}
           />
         ))}
     </Card>
@@ -55,12 +70,12 @@ function PlanFooter({ greenNeeds, dueBy }) {
         title="Green to pull"
         hint="For this plan and the roasts already planned."
         items={greenNeeds}
-        renderRow={({ lot, kg }) => (
+        renderRow={({ lot, kg, onHandKg }) => (
           <LotLinkRow
             key={lot.id}
             lotId={lot.id}
             kg={kg}
-            detail={`${formatWeight(lot.onHandKg)} on hand`}
+            detail={`${formatWeight(onHandKg)} on hand`}
           />
         )}
       />
@@ -77,11 +92,16 @@ function PlanFooter({ greenNeeds, dueBy }) {
 const PlanItem = ({ item }) => <PlanCard row={item.row} dueBy={item.dueBy} />;
 
 export default function PlanSection({ dueBy }) {
+  const { today } = useFormat();
   const plan = usePlan(dueBy);
   const activeOrders = useRecords("productionOrders").filter(
     ({ state }) => state !== "done",
   );
-  const greenNeeds = listGreenNeeds(useRecordSet(), [...plan, ...activeOrders]);
+  const greenNeeds = listGreenNeeds(
+    useRecordSet(),
+    [...plan, ...activeOrders],
+    today,
+  );
   const shortRowsFirst = [...plan].sort(
     (left, right) => Math.sign(right.loadCount) - Math.sign(left.loadCount),
   );

@@ -21,6 +21,7 @@ import FailedChanges from "../../sync/FailedChanges.js";
 import LossPill from "../LossPill.js";
 import LotLinkRow from "../LotLinkRow.js";
 import ProductionOrderSheet from "../ProductionOrderSheet.js";
+import { useLoadPosition } from "../useLoadPosition.js";
 import { useProductLabel } from "../useProductLabel.js";
 import BatchCard from "./BatchCard.js";
 
@@ -67,13 +68,13 @@ function RoastCard({ item: productionOrder }) {
   const { today, formatDate, formatWeight } = useFormat();
   const title = useProductLabel(productId);
   const batch = useRecord("roastedStock", batchId);
+  const position = useLoadPosition(productionOrder);
   const hasFailed = useWorkspace(({ failedIds }) =>
     failedIds.has(productionOrder.id),
   );
   if (batch) {
     return (
       <BatchCard batch={batch} kg={batch.roastedKg}>
-        <Pill {...statuses.production.done} />
         <LossPill roast={batch} />
       </BatchCard>
     );
@@ -115,6 +116,7 @@ function RoastCard({ item: productionOrder }) {
         </DividedList>
       )}
       <RecordPills record={productionOrder}>
+        {position && <Pill {...position} />}
         {isActive && roastDate < today && <Pill {...statuses.due.late} />}
       </RecordPills>
       {isActive && <RoastActions productionOrder={productionOrder} />}

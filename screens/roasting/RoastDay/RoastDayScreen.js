@@ -3,14 +3,15 @@ import StackScreen from "../../../components/screen/StackScreen.js";
 import Segments from "../../../components/Segments.js";
 import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { listOptions } from "../../../utils/listOptions.js";
+import NeedsALookButton from "../review/NeedsALookButton.js";
 import AcceptPlanButton from "./AcceptPlanButton.js";
 import DueDayPicker from "./DueDayPicker.js";
-import OpeningBatchButton from "./OpeningBatchButton.js";
 import PackingSlipButtons from "./PackingSlipButtons.js";
 import PackSection from "./PackSection.js";
 import PlanSection from "./PlanSection.js";
 import RoastButtons from "./RoastButtons.js";
 import RoastsSection from "./RoastsSection.js";
+import ShelfButtons from "./ShelfButtons.js";
 import ShelfSection from "./ShelfSection.js";
 import { useDueBy } from "./useDueBy.js";
 
@@ -22,7 +23,7 @@ const SECTIONS = {
     hasDueDay: true,
   },
   roasts: { label: "Roasts", Content: RoastsSection, Footer: RoastButtons },
-  shelf: { label: "Shelf", Content: ShelfSection, Footer: OpeningBatchButton },
+  shelf: { label: "Shelf", Content: ShelfSection, Footer: ShelfButtons },
   pack: {
     label: "Pack",
     Content: PackSection,
@@ -57,7 +58,11 @@ export default function RoastDayScreen({ navigation }) {
             value={sectionName}
             onChange={setSectionName}
           />
-          {hasDueDay && <DueDayPicker dueBy={dueBy} onChange={setDueBy} />}
+          {hasDueDay ? (
+            <DueDayPicker dueBy={dueBy} onChange={setDueBy} />
+          ) : (
+            <NeedsALookButton />
+          )}
         </>
       }
       footer={

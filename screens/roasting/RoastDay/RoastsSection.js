@@ -1,3 +1,4 @@
+import { compareLoads } from "@drumside/domain/planning/equalLoads.js";
 import { isVoided } from "@drumside/domain/shelf/batch.js";
 import { compareStrings } from "@drumside/domain/values/collections.js";
 import EmptyState from "../../../components/EmptyState.js";
@@ -43,7 +44,11 @@ export default function RoastsSection() {
   const productionOrders = useRecords("productionOrders")
     .filter(({ state, roastDate }) => state !== "done" || roastDate === today)
     .filter(({ batchId }) => !isBatchVoided(records, batchId))
-    .sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)));
+    .sort(
+      (left, right) =>
+        compareStrings(getSortKey(left), getSortKey(right)) ||
+        compareLoads(left, right),
+    );
   const dueOrders = productionOrders.filter(
     ({ roastDate }) => roastDate <= today,
   );

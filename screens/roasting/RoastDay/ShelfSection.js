@@ -1,4 +1,4 @@
-import { isVoided, isFresh } from "@drumside/domain/shelf/batch.js";
+import { isFresh } from "@drumside/domain/shelf/batch.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
 import { useState } from "react";
@@ -6,22 +6,16 @@ import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import EmptyState from "../../../components/EmptyState.js";
 import FigureStrip from "../../../components/FigureStrip.js";
-import Pill from "../../../components/Pill.js";
 import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
-import { statuses } from "../../../theme/index.js";
-import FreshnessPill from "../FreshnessPill.js";
 import BatchCard from "./BatchCard.js";
 
+const isHeld = (batch) => batch.isHeld;
+
 function ShelfCard({ item: batch }) {
-  return (
-    <BatchCard batch={batch} kg={batch.onHandKg}>
-      {isPositive(batch.onHandKg) && <FreshnessPill batch={batch} />}
-      {isVoided(batch) && <Pill {...statuses.batchEvent.voided} />}
-    </BatchCard>
-  );
+  return <BatchCard batch={batch} kg={batch.onHandKg} />;
 }
 
 function ShelfSummary({ batches }) {
@@ -33,10 +27,13 @@ function ShelfSummary({ batches }) {
     <Card>
       <FigureStrip
         figures={{
-          Fresh: formatTotal((batch) => isFresh(batch, today, roastery)),
-          [`Over ${roastery.freshnessDays} days`]: formatTotal(
-            (batch) => !isFresh(batch, today, roastery),
+          Fresh: formatTotal(
+            (batch) => !batch.isHeld && isFresh(batch, today, roastery),
           ),
+          [`Over ${roastery.freshnessDays} days`]: formatTotal(
+            (batch) => !batch.isHeld && !isFresh(batch, today, roastery),
+          ),
+          "On hold": batches.some(isHeld) && formatTotal(isHeld),
         }}
       />
     </Card>

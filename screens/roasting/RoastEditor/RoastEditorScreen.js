@@ -16,12 +16,14 @@ import { showToast } from "../../../store/toastStore.js";
 import CoffeeField from "../CoffeeField.js";
 import LotListField from "../LotListField.js";
 import { useProductLabel } from "../useProductLabel.js";
+import OutcomeField from "./OutcomeField.js";
 import RoastSummary from "./RoastSummary.js";
 import RoastTimeField from "./RoastTimeField.js";
 import ShortfallNotices from "./ShortfallNotices.js";
 import { useRoastForm } from "./useRoastForm.js";
 import { useShortfallPrompt } from "./useShortfallPrompt.js";
 import { useShortfalls } from "./useShortfalls.js";
+import { useUnlikelyRoastPrompt } from "./useUnlikelyRoastPrompt.js";
 
 function GreenWeightField({ itemName, style }) {
   const lot = useRecord("lots", useWatch({ name: `${itemName}.lotId` }));
@@ -46,9 +48,16 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
   const record = batch ?? productionOrder;
   const productLabel = useProductLabel(record?.productId);
 
+  function describeSave() {
+    if (batch) return "Roast corrected";
+    const isPlannedAgain =
+      productionOrder && form.getValues("outcome") === "reject";
+    return isPlannedAgain ? "Rejected, and planned again" : "Roast recorded";
+  }
+
   function handleSaved() {
     navigation.goBack();
-    showToast(batch ? "Roast corrected" : "Roast recorded");
+    showToast(describeSave());
   }
 
   const form = useRoastForm({
@@ -58,10 +67,15 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
     onSaved: handleSaved,
   });
   const shortfalls = useShortfalls(form, batch);
-  const promptingForm = useShortfallPrompt(form, shortfalls);
+  const promptingForm = useUnlikelyRoastPrompt(
+    useShortfallPrompt(form, shortfalls),
+    batch,
+  );
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const isAlreadyRecorded =
     productionOrder?.state === "done" && !isSubmitting && !isSubmitSuccessful;
+  const roastDate = useWatch({ control: form.control, name: "roastDate" });
+  const isDayOpen = Boolean(form.timing.overdueDate) && !roastDate;
 
   function fillFromRecipe({ recipe, drumLoadKg }) {
     if (recipe.length === 0) return;
@@ -96,9 +110,8 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
           }
           autoFocus={Boolean(productionOrder) && !failedChange}
         />
-        {form.timing.events.length > 0 && (
-          <RoastTimeField timing={form.timing} />
-        )}
+        <OutcomeField isCorrection={Boolean(batch)} />
+        <RoastTimeField timing={form.timing} />
       </Card>
       <Card>
         <LotListField
@@ -109,7 +122,9 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
         <ShortfallNotices shortfalls={shortfalls} />
       </Card>
       <Card>
-        <DateField name="roastDate" label="Roast date" maxDate={today} />
+        {!isDayOpen && (
+          <DateField name="roastDate" label="Roast date" maxDate={today} />
+        )}
         <TextField name="note" label="Note" placeholder="Optional" />
       </Card>
     </FormScreen>

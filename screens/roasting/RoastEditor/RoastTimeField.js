@@ -1,18 +1,32 @@
+import { useWatch } from "react-hook-form";
 import SegmentField from "../../../components/form/SegmentField.js";
 import { useFormat } from "../../../hooks/useFormat.js";
+import { describeRoastQuestion } from "../describeRoastQuestion.js";
 
-export default function RoastTimeField({ timing: { events } }) {
-  const { formatTimestamp } = useFormat();
-  const labels = events.map(({ at }) => `Before ${formatTimestamp(at)}`);
+/** Asks for the day of an overdue load, and where the roast came among `events`. */
+export default function RoastTimeField({ timing: { overdueDate, events } }) {
+  const format = useFormat();
+  const roastDate = useWatch({ name: "roastDate" });
+  const dates = new Set([overdueDate, roastDate ?? format.today, format.today]);
   return (
-    <SegmentField
-      name="answerIndex"
-      label="When was this roasted?"
-      options={[...labels, "After that"].map((label, value) => ({
-        value,
-        label,
-      }))}
-      canWrap
-    />
+    <>
+      {overdueDate && (
+        <SegmentField
+          name="roastDate"
+          label="On which day was it roasted?"
+          options={[...dates].sort().map((value) => ({
+            value,
+            label: format.formatDate(value),
+          }))}
+        />
+      )}
+      {events.length > 0 && (
+        <SegmentField
+          name="answer"
+          canWrap={events.length > 1}
+          {...describeRoastQuestion(events, format)}
+        />
+      )}
+    </>
   );
 }

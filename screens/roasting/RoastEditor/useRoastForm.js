@@ -1,23 +1,18 @@
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import {
-  getAnswerBounds,
-  listDecisiveEvents,
-} from "@drumside/domain/roasting/roastQuestion.js";
-import {
-  getCorrectedTiming,
-  getRoastTiming,
+  getOverdueDate,
   getStartDate,
 } from "@drumside/domain/roasting/roastTime.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useServices } from "../../../hooks/useServices.js";
-import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
+import { useRoastTiming } from "./useRoastTiming.js";
 
 const EMPTY_INPUTS = [{ lotId: null, kg: null }];
 
@@ -30,48 +25,27 @@ export function useRoastForm({
 }) {
   const { today } = useFormat();
   const roastery = useRoastery();
-  const records = useRecordSet();
-  const engine = useEngine();
   const [newId] = useState(useServices().createId);
   const [openedBatch] = useState({ ...batch, ...failedChange?.payload });
-  const startDate = getStartDate(productionOrder, roastery);
   const record = batch ?? productionOrder;
   // A load that a teammate has recorded can only be saved as another roast.
   const isAnotherRoast = productionOrder?.state === "done";
-
-  function getTiming({ productId, inputs, roastDate, answerIndex }) {
-    const input = {
-      roastDate: roastDate && roastDate < today ? roastDate : today,
-    };
-    const context = { roastery, at: engine.getServerTime() };
-    const load = isAnotherRoast ? undefined : productionOrder;
-    const roast = {
-      productId,
-      inputs,
-      ...(batch
-        ? getCorrectedTiming(input, batch, context)
-        : getRoastTiming(input, load, context)),
-    };
-    const events = listDecisiveEvents(records, roast, roastery);
-    const isUndecided = events.length > 0 && answerIndex === null;
-    const bounds =
-      events.length > 0 ? getAnswerBounds(roast, events, answerIndex) : {};
-    return {
-      events,
-      isUndecided,
-      bounds,
-      roastedAt: bounds.roastedAfter ?? roast.roastedAt,
-    };
-  }
+  const load = isAnotherRoast ? undefined : productionOrder;
+  const getTiming = useRoastTiming({ load, batch });
+  const usualDate = getOverdueDate(load, today) ? null : today;
 
   function toFields(values) {
-    const { isUndecided, bounds } = getTiming(values);
-    if (isUndecided) {
-      throw new Refusal("invalid_input", "Say when this was roasted");
+    const { bounds } = getTiming(values);
+    if (!bounds) {
+      throw values.roastDate
+        ? createFieldRefusal("invalid_input", "answer", "Choose an answer")
+        : createFieldRefusal("invalid_input", "roastDate", "Choose the day");
     }
     const fields = { ...values, ...bounds };
     if (batch) {
-      return { ...pickChangedFields(openedBatch, fields), id: batch.id };
+      const isRejected = values.outcome === "reject";
+      const edits = pickChangedFields(openedBatch, { ...fields, isRejected });
+      return { ...edits, id: batch.id };
     }
     return isAnotherRoast ? { ...fields, id: newId } : fields;
   }
@@ -83,9 +57,13 @@ export function useRoastForm({
       productId: record?.productId ?? null,
       targetKg: productionOrder?.targetKg,
       inputs: record?.inputs.length > 0 ? record.inputs : EMPTY_INPUTS,
-      roastedKg: batch?.roastedKg ?? productionOrder?.targetKg ?? null,
-      roastDate: batch?.roastDate ?? startDate ?? today,
-      answerIndex: null,
+      roastedKg: batch?.roastedKg ?? null,
+      roastDate:
+        batch?.roastDate ??
+        getStartDate(productionOrder, roastery) ??
+        usualDate,
+      outcome: openedBatch.isRejected ? "reject" : "good",
+      answer: null,
       note: null,
       correctedLotIds: [],
       ...failedChange?.payload,

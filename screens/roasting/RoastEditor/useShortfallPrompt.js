@@ -1,5 +1,6 @@
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
+import { withSubmitCheck } from "../withSubmitCheck.js";
 
 /**
  * Returns `form` with a `submit` that first offers to correct `shortfalls`,
@@ -24,16 +25,14 @@ export function useShortfallPrompt(form, shortfalls) {
     });
   }
 
-  async function submit() {
+  async function confirmShortfalls({ correctedLotIds }) {
     const lotIds = shortfalls.map(({ lot }) => lot.id);
-    const correctedLotIds = form.getValues("correctedLotIds");
-    if (lotIds.some((id) => !correctedLotIds.includes(id))) {
-      if (!(await confirmCorrection())) return;
-      form.setValue("correctedLotIds", lotIds);
-    }
-    await form.submit();
+    if (lotIds.every((id) => correctedLotIds.includes(id))) return true;
+    const isConfirmed = await confirmCorrection();
+    if (isConfirmed) form.setValue("correctedLotIds", lotIds);
+    return isConfirmed;
   }
 
   // A saved roast has used its green, which would read as a new shortfall.
-  return isSubmitSuccessful ? form : { ...form, submit };
+  return isSubmitSuccessful ? form : withSubmitCheck(form, confirmShortfalls);
 }

@@ -9,5 +9,5 @@ export function useShortfalls({ control, timing }, batch) {
     inputs: useValidInputs(control),
     roastedAt: timing.roastedAt,
   };
-  return timing.isUndecided ? [] : listShortfalls(records, roast, batch);
+  return timing.bounds ? listShortfalls(records, roast, batch) : [];
 }

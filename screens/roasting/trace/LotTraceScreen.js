@@ -1,32 +1,21 @@
 import { buildLotTrace } from "@drumside/domain/trace/lotTrace.js";
-import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";
-import FigureStrip from "../../../components/FigureStrip.js";
 import RecordList from "../../../components/RecordList.js";
 import RowsCard from "../../../components/RowsCard.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import LotLinkCard from "../../quality/LotLinkCard.js";
 import BatchLinkRow from "../BatchLinkRow.js";
 import BalanceCard from "./BalanceCard.js";
+import RecipientFigures from "./RecipientFigures.js";
 import TracedCustomerCard from "./TracedCustomerCard.js";
 import TraceScreen from "./TraceScreen.js";
 
-function TraceOverview({
-  trace: { lot, batches, orderCount, customers, balance },
-}) {
+function TraceOverview({ trace: { lot, batches, customers, balance } }) {
   return (
     <Column gap={10}>
       <LotLinkCard lotId={lot.id} />
-      <Card>
-        <FigureStrip
-          figures={{
-            Batches: batches.length.toLocaleString(),
-            Orders: orderCount.toLocaleString(),
-            Customers: customers.length.toLocaleString(),
-          }}
-        />
-      </Card>
+      {customers.length > 0 && <RecipientFigures customers={customers} />}
       <BalanceCard lot={lot} balance={balance} />
       <RowsCard
         title="Green used in batches"

@@ -8,6 +8,7 @@ import Notice from "../../../components/Notice.js";
 import ScrollColumn from "../../../components/screen/ScrollColumn.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
+import AllocationPill from "../AllocationPill.js";
 import BatchLinkRow from "../BatchLinkRow.js";
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
@@ -30,11 +31,13 @@ function LotShares({ lots }) {
   );
 }
 
-function AllocationCard({ row: { product, batch, kg, lots } }) {
+function AllocationCard({ row: { product, batch, kg, isStated, lots } }) {
   return (
     <Card title={getProductLabel(product)} gap={spacing.small}>
       {batch ? (
-        <BatchLinkRow batch={batch} kg={kg} />
+        <BatchLinkRow batch={batch} kg={kg}>
+          <AllocationPill isStated={isStated} />
+        </BatchLinkRow>
       ) : (
         <UntracedNotice productId={product.id} kg={kg} />
       )}

@@ -7,16 +7,17 @@ import StackScreen from "../../../components/screen/StackScreen.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
 import { useWorkspace } from "../../../hooks/useWorkspace.js";
 import { selectPendingCount } from "../../../store/selectors.js";
+import { useLiveRefetch } from "./useLiveRefetch.js";
 
-/** Fetches the trace of a lot or an order, and renders `children(trace)`. */
+/** Fetches the trace of a lot, a batch or an order, and renders `children(trace)`. */
 export default function TraceScreen({ title, kind, id, buildTrace, children }) {
   const hasPendingChanges = useWorkspace(selectPendingCount) > 0;
   const query = useServerQuery(
-    // The key changes once the queue has synced, which fetches the trace again.
-    ["trace", kind, id, hasPendingChanges],
+    ["trace", kind, id],
     (api) => api.fetchTrace(kind, id),
     { select: buildTrace, structuralSharing: false, gcTime: 0 },
   );
+  useLiveRefetch(query.refetch);
   // The server refuses a malformed `id`, as from a mistyped link, with 422.
   if (query.error?.status === 422) {
     return <MissingRecordScreen noun={RECORD_NOUNS[kind]} />;

@@ -2,22 +2,25 @@ import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import PagedList from "../../../components/PagedList.js";
+import Pill from "../../../components/Pill.js";
+import Row from "../../../components/Row.js";
 import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { spacing, statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import OrderLinkRow from "../OrderLinkRow.js";
 
-function describeDelivery({ batch, order }) {
+function describeDelivery({ batch, order, certainty }, customerCertainty) {
   return joinDetails(
     batch.number,
     statuses.fulfillment[order.fulfillment].label,
     order.status === "cancelled" && statuses.order.cancelled.label,
+    certainty !== customerCertainty && statuses.certainty[certainty].label,
   );
 }
 
 export default function TracedCustomerCard({
-  item: { customer, deliveries, kg },
+  item: { customer, deliveries, certainty, kg },
 }) {
   const navigation = useNavigation();
   const { formatWeight } = useFormat();
@@ -26,6 +29,9 @@ export default function TracedCustomerCard({
   );
   return (
     <ValueCard title={customer.name} value={formatWeight(kg)} gap={spacing.gap}>
+      <Row>
+        <Pill {...statuses.certainty[certainty]} />
+      </Row>
       <AppText variant="secondary" selectable>
         {contacts.join("\n") || "No contact details"}
       </AppText>
@@ -35,7 +41,7 @@ export default function TracedCustomerCard({
           <OrderLinkRow
             key={index}
             order={delivery.order}
-            subtitle={describeDelivery(delivery)}
+            subtitle={describeDelivery(delivery, certainty)}
             value={formatWeight(delivery.kg)}
           />
         )}

@@ -1,4 +1,5 @@
 import { COFFEE_DEFAULTS } from "@drumside/domain/products/coffee.js";
+import EntryCorrectionSheet from "../../roasting/BatchDetail/EntryCorrectionSheet.js";
 import ShelfChangeSheet from "../../roasting/BatchDetail/ShelfChangeSheet.js";
 import OpeningBatchSheet from "../../roasting/OpeningBatchSheet.js";
 import ProductionOrderSheet from "../../roasting/ProductionOrderSheet.js";
@@ -29,7 +30,7 @@ export const ROASTING_EDITORS = {
   correctOpeningBatch: createSheetOpener(OpeningBatchSheet, "batchId"),
   countBatch: createSheetOpener(ShelfChangeSheet, "batchId"),
   writeOffBatch: createSheetOpener(ShelfChangeSheet, "batchId"),
-  correctShelfChange: null,
+  correctShelfChange: createSheetOpener(EntryCorrectionSheet, "batchId"),
   holdBatch: null,
   releaseBatch: null,
   voidBatch: null,

@@ -88,3 +88,17 @@ test("the message for a very long code is truncated", () => {
     `No record for code ${"x".repeat(64)}…`,
   );
 });
+
+test("a batch is found by its number", () => {
+  const roastedStock = [{ id: "batch", number: "B-0012" }];
+  assert.equal(resolveId({ roastedStock }, "b-0012"), "batch");
+});
+
+test("a customer's code ranks above an equal batch number, unless the label says batch", () => {
+  const records = {
+    customers: [{ id: "cust", code: "B-0012" }],
+    roastedStock: [{ id: "batch", number: "B-0012" }],
+  };
+  assert.equal(resolveId(records, "B-0012"), "cust");
+  assert.equal(resolveId(records, "rc:batch:B-0012"), "batch");
+});

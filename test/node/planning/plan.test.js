@@ -154,6 +154,7 @@ test("the plan reports by how much green runs short", async () => {
   const [{ kg, shortKg }] = listGreenNeeds(
     scenario.records,
     scenario.getPlan(),
+    scenario.lot.arrivedAt,
   );
   assert.deepEqual([kg, shortKg], ["120.000", "20.000"]);
 });

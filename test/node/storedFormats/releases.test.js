@@ -1,39 +1,20 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { readdir, readFile } from "node:fs/promises";
+import { readdir } from "node:fs/promises";
 import { test } from "node:test";
 import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import WebSocket from "ws";
 import { createApi } from "../../../api/createApi.js";
 import { createSession } from "../../../server/auth/sessions.js";
-import { connectClient } from "../../../server/database/openDatabase.js";
 import { selectRecords } from "../../../server/records/selectRecords.js";
 import { openSyncEngine } from "../../../sync/openSyncEngine.js";
 import { createMemoryStorage } from "../../support/memoryStorage.js";
-import { openTestDevice } from "../../support/testDevice.js";
 import {
-  createTestDatabase,
-  startTestServer,
-} from "../../support/testServer.js";
-
-const RELEASES_URL = new URL("../../fixtures/releases/", import.meta.url);
-
-// psql's own commands, which the server does not accept.
-const META_COMMAND = /^\\.*$/gm;
-
-const readFixture = (version, fileName) =>
-  readFile(new URL(`${version}/${fileName}`, RELEASES_URL), "utf8");
-
-async function startServerOnDump(context, version) {
-  const database = await createTestDatabase();
-  const client = await connectClient(database.url);
-  const dump = await readFixture(version, "database.dump");
-  await client.query(dump.replace(META_COMMAND, ""));
-  await client.end();
-  const server = await startTestServer({ DATABASE_URL: database.url });
-  context.after(() => server.close().then(database.drop));
-  return server;
-}
+  readFixture,
+  RELEASES_URL,
+  startServerOnDump,
+} from "../../support/storedReleases.js";
+import { openTestDevice } from "../../support/testDevice.js";
 
 async function openStoredDevice(context, version, user, api) {
   const { apiUrl, entries } = JSON.parse(

@@ -208,3 +208,29 @@ test("a long note continues on the next page of the slip", async () => {
   const pages = await fetchSlipPages(client, [order]);
   assert.match(pages[1].text, /SO-1001, continued.*Last line/s);
 });
+
+test("a batch that devices no longer hold is looked up by its number", async () => {
+  const { client, batch } = await createDeliveredBlend();
+  const { body } = await client.get("/lookup?code=b-0001");
+  assert.deepEqual([body.type, body.id], ["batch", batch.id]);
+});
+
+test("a batch is found by its coffee and roast date", async () => {
+  const { client, batch } = await createDeliveredBlend();
+  async function findIds(roastDate) {
+    const query = `productId=${batch.productId}&roastDate=${roastDate}`;
+    const { body } = await client.get(`/batches?${query}`);
+    return body.records.roastedStock.map(({ id }) => id);
+  }
+  assert.deepEqual(await findIds(ROAST_DATE), [batch.id]);
+  assert.deepEqual(await findIds("2025-03-29"), []);
+});
+
+test("a batch's CSV says who probably received it", async () => {
+  const { client, batch, order } = await createDeliveredBlend();
+  const rows = await fetchCsvRows(client, `/batches/${batch.id}/trace.csv`);
+  assert.deepEqual(
+    rows.map((row) => [row.Order, row.Certainty]),
+    [[order.number, "Probably received"]],
+  );
+});

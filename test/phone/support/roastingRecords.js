@@ -1,15 +1,8 @@
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
-import {
-  DAY_MS,
-  getZonedDate,
-  shiftDate,
-} from "@drumside/domain/values/dates.js";
+import { getZonedDate, shiftDate } from "@drumside/domain/values/dates.js";
 
 export const getPastDate = (daysAgo) =>
   shiftDate(getZonedDate(Date.now(), { timeZone: "UTC" }), -daysAgo);
-
-export const getPastTime = (daysAgo) =>
-  new Date(Date.now() - daysAgo * DAY_MS).toISOString();
 
 /** Adds a coffee from a 60 kg lot, and resolves to builders of its records. */
 export async function setUpCoffee(roastery, coffeeFields) {

@@ -11,7 +11,12 @@ import {
   readOrder,
   readOrderTimes,
 } from "./recordQueries.js";
-import { readBatchTrace, readLotTrace, readOrderTrace } from "./traces.js";
+import {
+  findBatches,
+  readBatchTrace,
+  readLotTrace,
+  readOrderTrace,
+} from "./traces.js";
 
 const UNAUTHORIZED = new Refusal(
   "unauthorized",
@@ -61,6 +66,7 @@ export function createRequestHandler({ roastery, sessions, readPage }) {
     "GET /order-times": ({ query }) =>
       readOrderTimes(roastery.records, query.before),
     "GET /lots/:id/trace": ({ id }) => readLotTrace(roastery.records, id),
+    "GET /batches": ({ query }) => findBatches(roastery.records, query),
     "GET /batches/:id/trace": ({ id }) => readBatchTrace(roastery.records, id),
     "GET /orders/:id/trace": ({ id }) => readOrderTrace(roastery.records, id),
     "POST /batch": async ({ user, body }) => ({

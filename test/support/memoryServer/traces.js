@@ -1,3 +1,4 @@
+import { listCoffeeBatches } from "@drumside/domain/packing/draws.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
 import { listPossibleDeliveries } from "@drumside/domain/trace/recipients.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
@@ -37,6 +38,13 @@ function readRecipients(records, roastedStock) {
       customers: listCustomers(possibleOrders),
     },
   };
+}
+
+export function findBatches(records, { productId, roastDate }) {
+  const roastedStock = listCoffeeBatches(records, productId).filter(
+    (batch) => batch.roastDate === roastDate,
+  );
+  return { records: { roastedStock } };
 }
 
 export const readBatchTrace = (records, batchId) =>

@@ -1,0 +1,31 @@
+import {
+  exceedsBatch,
+  isFarFromBooks,
+} from "@drumside/domain/roasting/unlikelyWeights.js";
+import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
+import { useConfirm } from "../../../hooks/useConfirm.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { buildWeightPrompt } from "../withSubmitCheck.js";
+
+/**
+ * Returns `confirmWeight({kg})`, which asks about a weight of `batch` that looks
+ * mistyped. `isCurrent` compares it with the books too.
+ */
+export function useWeighingPrompt(batch, { isCurrent }) {
+  const askConfirmation = useConfirm();
+  const { formatWeight } = useFormat();
+
+  function describeDoubt(kg) {
+    if (exceedsBatch(kg, batch)) {
+      return `${formatWeight(kg)} is more than the ${formatWeight(batch.roastedKg)} that this batch began with.`;
+    }
+    if (!isCurrent || !isFarFromBooks(kg, batch)) return null;
+    return `You typed ${formatWeight(kg)}, and the books show ${formatWeight(batch.onHandKg)}.`;
+  }
+
+  return function confirmWeight(values) {
+    const { data: kg } = countBatch.input.shape.kg.safeParse(values.kg);
+    const doubt = batch && kg && describeDoubt(kg);
+    return !doubt || askConfirmation(buildWeightPrompt(doubt));
+  };
+}
