@@ -25,9 +25,9 @@ export function findCounts(records, ids) {
   for (const [counterName, series] of Object.entries(NUMBER_SERIES)) {
     for (const id of ids) {
       const number = records.get(series.kind, id)?.number;
-      if (!number) continue;
-      counts[counterName] =
-        Number(number.slice(series.prefix.length)) - series.offset;
+      const count = Number(number?.slice(series.prefix.length)) - series.offset;
+      // A number with a suffix, such as SO-1072-2, took no count.
+      if (count > 0) counts[counterName] = count;
     }
   }
   return counts;

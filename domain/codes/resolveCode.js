@@ -1,5 +1,9 @@
 import { loadCustomer, resolveCustomer } from "../customers/resolveCustomer.js";
 import { MAX_CODE_LENGTH } from "../limits.js";
+import {
+  findCurrentVersion,
+  readCurrentVersion,
+} from "../orders/orderVersions.js";
 import { createTextSchema } from "../values/schemas.js";
 import { parseScannedText } from "./labelCode.js";
 import { normalizeCode } from "./normalizeCode.js";
@@ -36,6 +40,9 @@ export function loadCodeCandidates(source, text) {
     listLookups(text).map(async ({ kind, keyName, key }) => {
       const [record] = await source.loadBy(kind, keyName, [key]);
       if (record?.mergedIntoId) await loadCustomer(source, record.id);
+      if (record?.replacedByOrderId) {
+        await readCurrentVersion(source, record.id);
+      }
     }),
   );
 }
@@ -46,6 +53,9 @@ export function resolveCode(records, text) {
     const [record] = records.findBy(kind, keyName, key);
     if (record?.mergedIntoId) {
       return { type, kind, record: resolveCustomer(records, record.id) };
+    }
+    if (record?.replacedByOrderId) {
+      return { type, kind, record: findCurrentVersion(records, record) };
     }
     if (record) return { type, kind, record };
   }

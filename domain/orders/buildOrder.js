@@ -44,7 +44,6 @@ export async function readNewOrder(source, fields, { roastery } = {}) {
 /** A new draft. `fields` has `id`, `customerId`, input `lines` and any other stored field. */
 export function buildDraftOrder(fields, context) {
   const { records, actor, at, takeNumber } = context;
-  assertUnusedId(records, "orders", fields.id);
   const draft = {
     ...ORDER_DEFAULTS,
     ...fields,
@@ -69,14 +68,19 @@ export function assertHasLines({ lines }) {
   }
 }
 
+/** Confirms a draft that the same change has built. */
 export function confirmDraft(draft, context) {
   assertHasLines(draft);
-  return reviseOrder(draft, "confirmed", { status: "confirmed" }, context);
+  // A change names itself in one history entry.
+  const history = draft.history.map((entry) => ({ ...entry, clientId: null }));
+  const changes = { status: "confirmed" };
+  return reviseOrder({ ...draft, history }, "confirmed", changes, context);
 }
 
 /** A new confirmed order, with the delivery charge that the roastery's rule adds. */
 export function buildConfirmedOrder(fields, context) {
   const { records, roastery } = context;
+  assertUnusedId(records, "orders", fields.id);
   const lines = addDeliveryCharge(records, roastery, {
     customerId: resolveCustomer(records, fields.customerId).id,
     lines: fields.lines,

@@ -1,21 +1,11 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { resolveCustomer } from "../customers/resolveCustomer.js";
-import {
-  MAX_ADDRESS_LENGTH,
-  MAX_CODE_LENGTH,
-  MAX_NOTE_LENGTH,
-} from "../limits.js";
 import { pickCurrentFields, readEditTimes } from "../records/editTimes.js";
-import { requireRecord } from "../records/guards.js";
-import {
-  createDateSchema,
-  createIdSchema,
-  createNullableTextSchema,
-  idSchema,
-  versionSchema,
-} from "../values/schemas.js";
+import { assertUnusedId, requireRecord } from "../records/guards.js";
+import { createIdSchema, idSchema, versionSchema } from "../values/schemas.js";
 import { buildDraftOrder, confirmDraft, readNewOrder } from "./buildOrder.js";
+import { DELIVERY_FIELDS, editDeliveryFields } from "./deliveryFields.js";
 import { pickEditableFields, pickOrderChanges } from "./orderEdits.js";
 import { describeOrder } from "./orderIdentity.js";
 import { buildLines, linesSchema } from "./orderLines.js";
@@ -25,41 +15,42 @@ import {
   getOrderChangeTime,
   reviseOrder,
 } from "./orderRevision.js";
-import { canUpdateOrder } from "./orderState.js";
+import { canUpdateOrder, isReplaced } from "./orderState.js";
+import {
+  findCurrentVersion,
+  readCurrentVersion,
+  readVersionNumber,
+  takeVersionNumber,
+} from "./orderVersions.js";
+import { assertNotDraft } from "./replacement.js";
 
 // The importer builds its orders on these.
 export { ORDER_DEFAULTS } from "./buildOrder.js";
 
 const customerIdSchema = createIdSchema("Choose a customer");
 
-/** The fields that can still change after confirming. */
-const DELIVERY_FIELDS = {
-  dueDate: createDateSchema("Due date").nullable().optional(),
-  note: createNullableTextSchema("Note", MAX_NOTE_LENGTH).optional(),
-  poNumber: createNullableTextSchema("PO number", MAX_CODE_LENGTH).optional(),
-  // Null is the customer's own name or address.
-  shipToName: createNullableTextSchema("Recipient").optional(),
-  shipToAddress: createNullableTextSchema(
-    "Address",
-    MAX_ADDRESS_LENGTH,
-  ).optional(),
-};
-
-function readDraft(source, input) {
-  return Promise.all([
+async function readDraft(source, input) {
+  const [original] = await Promise.all([
+    readCurrentVersion(source, input.replacesOrderId),
     readNewOrder(source, input),
-    source.load("orders", [input.replacesOrderId]),
   ]);
+  if (original) await readVersionNumber(source, original);
 }
 
 // A conflict with the original is checked on confirming, so the draft is kept.
-function assertNotDraft(original) {
-  if (original.status === "draft") {
-    throw new Refusal(
-      "order_not_confirmed",
-      "A draft needs no replacement. Edit it instead",
-    );
-  }
+function buildReplacementDraft(fields, context) {
+  const { records } = context;
+  const original = requireRecord(records, "orders", fields.replacesOrderId);
+  assertNotDraft(original);
+  const current = findCurrentVersion(records, original);
+  const numbering = takeVersionNumber(records, current);
+  return buildDraftOrder({ ...fields, ...numbering }, context);
+}
+
+function buildNewOrder({ isConfirmed, ...fields }, context) {
+  if (fields.replacesOrderId) return buildReplacementDraft(fields, context);
+  const draft = buildDraftOrder(fields, context);
+  return isConfirmed ? confirmDraft(draft, context) : draft;
 }
 
 export const createOrder = {
@@ -80,16 +71,8 @@ export const createOrder = {
   read: readDraft,
   apply(context) {
     const { records, input } = context;
-    const { isConfirmed, ...fields } = input;
-    const draft = buildDraftOrder(fields, context);
-    if (input.replacesOrderId) {
-      assertNotDraft(requireRecord(records, "orders", input.replacesOrderId));
-    }
-    const order =
-      isConfirmed && !input.replacesOrderId
-        ? confirmDraft(draft, context)
-        : draft;
-    return { records: { orders: [order] } };
+    assertUnusedId(records, "orders", input.id);
+    return { records: { orders: [buildNewOrder(input, context)] } };
   },
   describe({ input, records }) {
     const customer = records.get("customers", input.customerId);
@@ -118,16 +101,29 @@ function assertEditable(order, changes, baseVersion) {
   }
 }
 
-function editOrder(order, { lines, ...fields }, context) {
+function editDraft(draft, { lines, ...fields }, context) {
   const { records, clientId } = context;
-  const version = order.version + 1;
+  const version = draft.version + 1;
   const changes = {
     ...fields,
     ...(lines && buildLines(records, clientId, lines)),
     editedVersion: version,
-    linesVersion: lines || fields.customerId ? version : order.linesVersion,
+    linesVersion: lines || fields.customerId ? version : draft.linesVersion,
   };
-  return reviseOrder(order, "edited", changes, context);
+  const orders = [reviseOrder(draft, "edited", changes, context)];
+  if (!draft.replacesOrderId) return { orders };
+  // Confirming compares these times with those of the order that it replaces.
+  const { editTimes } = pickCurrentFields(context, draft.id, fields);
+  return { orders, editTimes: [editTimes] };
+}
+
+/** An edit that a change to the lines overtook applies to the current version. */
+function forwardEdit(order, changes, context) {
+  const current = findCurrentVersion(context.records, order);
+  const asSeen = { ...order, status: current.status, replacedByOrderId: null };
+  assertEditable(asSeen, changes, context.input.baseVersion);
+  const edited = editDeliveryFields(current, changes, context);
+  return { ...edited, orders: [...edited.orders, order] };
 }
 
 export const updateOrder = {
@@ -144,8 +140,14 @@ export const updateOrder = {
     lines: linesSchema.optional(),
     ...DELIVERY_FIELDS,
   }),
-  read: (source, input) =>
-    Promise.all([readDraft(source, input), readEditTimes(source, input.id)]),
+  async read(source, input) {
+    const [current] = await Promise.all([
+      readCurrentVersion(source, input.id),
+      readNewOrder(source, input),
+      readEditTimes(source, input.id),
+    ]);
+    await readEditTimes(source, current?.id);
+  },
   getLatestTime: getOrderChangeTime,
   pickBase: pickEditableFields,
   apply(context) {
@@ -167,14 +169,13 @@ export const updateOrder = {
       );
       return { records: { orders: [order] } };
     }
-    assertEditable(order, changes, baseVersion);
-    if (order.status === "draft") {
-      return { records: { orders: [editOrder(order, changes, context)] } };
+    if (isReplaced(order)) {
+      return { records: forwardEdit(order, changes, context) };
     }
+    assertEditable(order, changes, baseVersion);
     // An edit that follows a step has that step's version, however stale it is.
-    const { fields, editTimes } = pickCurrentFields(context, id, changes);
-    const edited = editOrder(order, fields, context);
-    return { records: { orders: [edited], editTimes: [editTimes] } };
+    const edit = order.status === "draft" ? editDraft : editDeliveryFields;
+    return { records: edit(order, changes, context) };
   },
   describe: ({ input, records }) => `Edit ${describeOrder(records, input.id)}`,
 };

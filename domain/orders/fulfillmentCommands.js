@@ -5,9 +5,9 @@ import {
   packOrder,
   readOrderStock,
   statementsSchema,
-  unpackOrder,
 } from "../shelf/orderMovements.js";
 import { idSchema } from "../values/schemas.js";
+import { assertFollowUpCancellable } from "./followUp.js";
 import { describeOrder } from "./orderIdentity.js";
 import { assertNotCancelled, reviseOrder } from "./orderRevision.js";
 import {
@@ -16,7 +16,31 @@ import {
   getPreviousStep,
   getStepIndex,
 } from "./orderState.js";
-import { getStepChangeTime, readOrderWithStock } from "./orderStock.js";
+import {
+  getStepChangeTime,
+  readOrderWithStock,
+  revertPacking,
+} from "./orderStock.js";
+import {
+  assertPackedAlike,
+  packShort,
+  readShortPacking,
+  SHORT_PACKING_FIELDS,
+} from "./shortPacking.js";
+
+/** What was packed can only be stated by the step from picking. */
+function getStartStep(order, { from, packed }) {
+  if (packed && from && from !== "picking") {
+    throw new Refusal("invalid_input", "Only packing can make a line short");
+  }
+  return packed ? "picking" : (from ?? order.fulfillment);
+}
+
+function packAsStated(advanced, context) {
+  const { order, followUps } = packShort(advanced, context);
+  const packed = packOrder(order, context.input.batches ?? [], context);
+  return { ...packed, orders: [...packed.orders, ...followUps] };
+}
 
 export const createUnconfirmedRefusal = () =>
   new Refusal("order_not_confirmed", "Confirm the order first");
@@ -32,9 +56,11 @@ export const advanceOrder = {
     from: z.enum(FULFILLMENT_STEPS).optional(),
     // When packing, the batches that the packer chose.
     batches: statementsSchema.optional(),
+    ...SHORT_PACKING_FIELDS,
   }),
   async read(source, input, { batchInputs } = {}) {
     const stored = await readOrderWithStock(source, input);
+    if (stored && input.packed) await readShortPacking(source, stored, input);
     if (!batchInputs || input.from !== "picking") return;
     // Earlier changes of the batch may be about to create the order, or to pick it.
     const order =
@@ -48,13 +74,17 @@ export const advanceOrder = {
     assertNotCancelled(order);
     if (order.status === "draft") throw createUnconfirmedRefusal();
     const currentIndex = getStepIndex(order.fulfillment);
-    const fromIndex = getStepIndex(input.from ?? order.fulfillment);
+    const from = getStartStep(order, input);
+    const fromIndex = getStepIndex(from);
     // A teammate already made this step; repeating it would skip one.
-    if (fromIndex < currentIndex) return { records: { orders: [order] } };
+    if (fromIndex < currentIndex) {
+      if (from === "picking") assertPackedAlike(order, context);
+      return { records: { orders: [order] } };
+    }
     if (fromIndex > currentIndex) {
       throw new Refusal(
         "step_not_reached",
-        `This order is ${order.fulfillment}, not ${input.from}`,
+        `This order is ${order.fulfillment}, not ${from}`,
       );
     }
     const fulfillment = getNextStep(order.fulfillment);
@@ -67,7 +97,7 @@ export const advanceOrder = {
       context,
     );
     if (fulfillment === "packed") {
-      return { records: packOrder(advanced, input.batches ?? [], context) };
+      return { records: packAsStated(advanced, context) };
     }
     return { records: { orders: [advanced] } };
   },
@@ -106,7 +136,8 @@ export const undoAdvance = {
       context,
     );
     if (order.fulfillment === "packed") {
-      return { records: unpackOrder(reverted, context) };
+      assertFollowUpCancellable(records, order);
+      return { records: revertPacking(reverted, context) };
     }
     return { records: { orders: [reverted] } };
   },

@@ -34,11 +34,14 @@ export const lineSchema = z.object({
   mark: z.enum(LINE_MARKS).nullable().optional(),
 });
 
-export const linesSchema = createListSchema(
-  lineSchema,
-  MAX_ORDER_LINES,
-  `An order can have up to ${MAX_ORDER_LINES} lines`,
-);
+export const createLinesSchema = (itemSchema) =>
+  createListSchema(
+    itemSchema,
+    MAX_ORDER_LINES,
+    `An order can have up to ${MAX_ORDER_LINES} lines`,
+  );
+
+export const linesSchema = createLinesSchema(lineSchema);
 
 const NO_DISCOUNT = "0.00";
 

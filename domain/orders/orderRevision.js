@@ -32,6 +32,12 @@ export function assertBaseVersion(order, baseVersion, requiredVersion) {
 }
 
 export function assertNotCancelled(order) {
+  if (order.replacedByOrderId) {
+    throw new Refusal(
+      "order_replaced",
+      "This order was changed in the meantime. Check the box against its new lines.",
+    );
+  }
   if (order.status === "cancelled") {
     throw new Refusal("order_cancelled", "A cancelled order cannot be changed");
   }

@@ -1,37 +1,59 @@
 import { readOrderStock, unpackOrder } from "../shelf/orderMovements.js";
 import { getShelfChangeTime } from "../shelf/shelves.js";
 import { findLatestTime } from "../values/dates.js";
+import { cancelFollowUp } from "./followUp.js";
 import { describeOrder } from "./orderIdentity.js";
+import { calculateNetTotal } from "./orderLines.js";
+import { readCurrentVersion } from "./orderVersions.js";
+import { listSubstitutes } from "./shortPacking.js";
 
 const canMoveStock = (order) =>
   ["picking", "packed"].includes(order?.fulfillment);
 
-/** Loads the order `id`, and what packing it or returning its stock reads. */
-export async function readOrderWithStock(source, { id, batches }) {
-  const [order] = await source.load("orders", [id]);
-  if (canMoveStock(order)) await readOrderStock(source, order, batches);
+/** Loads the order `input.id`, and what packing it or returning its stock reads. */
+export async function readOrderWithStock(source, input) {
+  const [order] = await source.load("orders", [input.id]);
+  await readCurrentVersion(source, order?.followUpOrderId);
+  if (canMoveStock(order)) {
+    const lines = [...order.lines, ...listSubstitutes(input)];
+    await readOrderStock(source, { ...order, lines }, input.batches);
+  }
   return order;
 }
 
-/** When the order `id`, or the shelf of any of its coffees, last changed. */
-export function getPackingChangeTime(records, { id }) {
-  const { lines = [], updatedAt, packedAt } = records.get("orders", id) ?? {};
+/** When the order `input.id`, or the shelf of any of its coffees, last changed. */
+export function getPackingChangeTime(records, input) {
+  const order = records.get("orders", input.id);
+  if (!order) return undefined;
+  const lines = [...order.lines, ...order.sentLines, ...listSubstitutes(input)];
   const productIds = lines.map(({ productId }) => productId);
   const shelfTime = getShelfChangeTime(records, productIds);
-  return findLatestTime([updatedAt, packedAt, shelfTime]);
+  return findLatestTime([order.updatedAt, order.packedAt, shelfTime]);
 }
 
 /** Like `getPackingChangeTime`, for a change that moves stock only at some steps. */
-export function getStepChangeTime(records, { id }) {
-  const order = records.get("orders", id);
+export function getStepChangeTime(records, input) {
+  const order = records.get("orders", input.id);
   return canMoveStock(order)
-    ? getPackingChangeTime(records, { id })
+    ? getPackingChangeTime(records, input)
     : order?.updatedAt;
+}
+
+/** The records that return a packed order's stock, and forget what went short. */
+export function revertPacking(order, context, note) {
+  const netTotal = calculateNetTotal(order.lines);
+  const whole = { ...order, shortLines: [], sentLines: [], netTotal };
+  const changed = unpackOrder(whole, context, note);
+  const followUps = cancelFollowUp(order, context);
+  return { ...changed, orders: [...changed.orders, ...followUps] };
 }
 
 /** The records of a newly cancelled order, with the stock that it had packed. */
 export function releaseStock(cancelled, context) {
-  if (cancelled.fulfillment !== "packed") return { orders: [cancelled] };
-  const note = `Cancelled ${describeOrder(context.records, cancelled.id)}`;
-  return unpackOrder(cancelled, context, note);
+  if (cancelled.fulfillment !== "packed") {
+    return { orders: [cancelled, ...cancelFollowUp(cancelled, context)] };
+  }
+  const verb = cancelled.replacedByOrderId ? "Changed" : "Cancelled";
+  const note = `${verb} ${describeOrder(context.records, cancelled.id)}`;
+  return revertPacking(cancelled, context, note);
 }

@@ -2,14 +2,27 @@ import { getCurrentPrice } from "../customers/customerPrices.js";
 import { compareStrings } from "../values/collections.js";
 import { countDaysBetween, getZonedDate, shiftDate } from "../values/dates.js";
 import { isPositive } from "../values/decimal.js";
+import { addDeliveryCharge } from "./deliveryCharge.js";
 
 const MIN_LEAD_DAYS = 1;
+
+/** A follow-up is the rest of an earlier order, and samples alone repeat as nothing. */
+export const isRepeatable = ({ status, followsOrderId, lines }) =>
+  status === "confirmed" && !followsOrderId && lines.some(({ mark }) => !mark);
+
+/** When the first version of `order` was taken. Release 1.0.0 dated each version anew. */
+function getOrderedAt(records, order) {
+  const earlier = records.get("orders", order.replacesOrderId);
+  return earlier ? getOrderedAt(records, earlier) : order.createdAt;
+}
 
 export function findLastConfirmedOrder(records, customerId) {
   return records
     .findBy("orders", "customerId", customerId)
-    .filter(({ status }) => status === "confirmed")
-    .sort((left, right) => compareStrings(left.createdAt, right.createdAt))
+    .filter(isRepeatable)
+    .sort((left, right) =>
+      compareStrings(getOrderedAt(records, left), getOrderedAt(records, right)),
+    )
     .at(-1);
 }
 
@@ -56,5 +69,10 @@ export function buildRepeatFields(records, order, { today, roastery }) {
     }),
   );
   const dueDate = shiftDate(today, countLeadDays(order, roastery));
-  return { customerId, lines, dueDate, note };
+  return {
+    customerId,
+    lines: addDeliveryCharge(records, roastery, { customerId, lines }),
+    dueDate,
+    note,
+  };
 }

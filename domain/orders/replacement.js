@@ -1,32 +1,156 @@
+import { Refusal } from "../changes/Refusal.js";
+import { readEditTimes } from "../records/editTimes.js";
+import { assertHasLines, readNewOrder } from "./buildOrder.js";
+import { DELIVERY_FIELD_NAMES } from "./deliveryFields.js";
+import { assertFollowUpCancellable } from "./followUp.js";
+import { mergeOrder } from "./mergeOrder.js";
 import { pickEditableFields } from "./orderEdits.js";
 import { describeOrder } from "./orderIdentity.js";
+import { buildLines, pickLineFields } from "./orderLines.js";
+import { reviseOrder } from "./orderRevision.js";
 import { isAwaitingShipment } from "./orderState.js";
+import { readOrderWithStock, releaseStock } from "./orderStock.js";
+import {
+  findCurrentVersion,
+  readCurrentVersion,
+  readVersionNumber,
+  takeVersionNumber,
+} from "./orderVersions.js";
 
 export const canReplaceOrder = (order) =>
   order.status === "confirmed" && isAwaitingShipment(order);
 
 /** The `createOrder` fields of a draft that copies `order` at its agreed prices. */
 export function buildReplacementFields(order) {
-  const { lines, ...fields } = pickEditableFields(order);
-  return {
-    ...fields,
-    replacesOrderId: order.id,
-    isPaid: order.isPaid,
-    lines: lines.map((line) => ({ ...line, id: undefined })),
-  };
+  const fields = pickEditableFields(order);
+  return { ...fields, replacesOrderId: order.id, isPaid: order.isPaid };
+}
+
+/** Loads what replacing the current version of the order `id` reads, and resolves to it. */
+export async function readReplacedOrder(source, id) {
+  const current = await readCurrentVersion(source, id);
+  if (!current) return undefined;
+  await Promise.all([
+    readNewOrder(source, current),
+    readOrderWithStock(source, { id: current.id }),
+    readVersionNumber(source, current),
+    readEditTimes(source, current.id),
+  ]);
+  return current;
+}
+
+/** The message that refuses a change to the current version of `original`, or null. */
+export function findReplacementConflict(records, original) {
+  const current = findCurrentVersion(records, original);
+  if (canReplaceOrder(current)) return null;
+  const reason =
+    current.status === "cancelled" ? "it was cancelled" : "it has shipped";
+  return `It is too late to change ${describeOrder(records, current.id)}: ${reason}.`;
+}
+
+export function assertNotDraft(original) {
+  if (original.status === "draft") {
+    throw new Refusal(
+      "order_not_confirmed",
+      "A draft needs no replacement. Edit it instead",
+    );
+  }
+}
+
+export function assertReplaceable(records, current) {
+  const conflict = findReplacementConflict(records, current);
+  if (conflict) throw new Refusal("order_not_replaceable", conflict);
+}
+
+const pickContents = ({ customerId, lines }) => ({
+  customerId,
+  lines: lines.map(pickLineFields),
+});
+
+/** The `{base, mine, theirs}` of a change that was made to the version `original`. */
+export const listContentVersions = (records, original, changed) => ({
+  base: pickContents(original),
+  mine: pickContents(changed),
+  theirs: pickContents(findCurrentVersion(records, original)),
+});
+
+/** The `{customerId, lines}` of `changed`, with what later versions of `original` changed. */
+export function mergeContents(records, original, changed) {
+  const { merged, clashes } = mergeOrder(
+    listContentVersions(records, original, changed),
+  );
+  if (clashes.length === 0) return merged;
+  const current = findCurrentVersion(records, original);
+  throw new Refusal(
+    "revision_conflict",
+    `The same lines were changed in ${describeOrder(records, current.id)} meanwhile. Check that version, and make the change again if it is still needed.`,
+    { status: 409, records: { orders: [current] } },
+  );
 }
 
 /**
- * The message that refuses to confirm a replacement of `original`, or null. In
- * either case the customer would get the coffee twice.
+ * The records that put a confirmed version in place of `current`. `next` has its
+ * identity, history, input `lines` and changed fields; the rest carries over.
  */
-export function findReplacementConflict(records, original) {
-  const orderName = describeOrder(records, original.id);
-  if (original.replacedByOrderId) {
-    return `Another order has already replaced ${orderName}. Cancel this draft, and replace that one if needed.`;
+export function replaceOrder(current, next, event, context) {
+  const { records } = context;
+  assertHasLines(next);
+  assertFollowUpCancellable(records, current);
+  const changes = { status: "cancelled", replacedByOrderId: next.id };
+  const replaced = reviseOrder(current, "replaced", changes, context);
+  const released = releaseStock(replaced, context);
+  const [unpacked] = released.orders;
+  const wasPacked = current.fulfillment === "packed";
+  const replacement = reviseOrder(
+    { ...unpacked, ...next, ...buildLines(records, next.id, next.lines) },
+    event,
+    {
+      status: "confirmed",
+      fulfillment: wasPacked ? "picking" : current.fulfillment,
+      replacesOrderId: current.id,
+      replacedByOrderId: null,
+      followUpOrderId: null,
+      allocations: [],
+    },
+    context,
+  );
+  return { ...released, orders: [replacement, ...released.orders] };
+}
+
+const getEditTimes = (records, id) => records.get("editTimes", id)?.times ?? {};
+
+/** The `{fields, times}` of the later edit of each delivery field. */
+function mergeDeliveryFields(records, current, draft) {
+  const times = { ...getEditTimes(records, current.id) };
+  const draftTimes = getEditTimes(records, draft.id);
+  const fields = {};
+  for (const field of DELIVERY_FIELD_NAMES) {
+    // A draft from `createOrder` does not say which fields its author changed.
+    const draftTime = draftTimes[field] ?? draft.createdAt;
+    if (draftTime <= (times[field] ?? "")) continue;
+    fields[field] = draft[field];
+    times[field] = draftTime;
   }
-  if (original.status === "confirmed" && !isAwaitingShipment(original)) {
-    return `It is too late to replace ${orderName}: it has shipped. Cancel this draft, or cancel that order first.`;
-  }
-  return null;
+  return { fields, times };
+}
+
+/** The records that confirm `draft`, a waiting change to the version `original`. */
+export function confirmReplacement(draft, original, context) {
+  const { records } = context;
+  const current = findCurrentVersion(records, original);
+  const { fields, times } = mergeDeliveryFields(records, current, draft);
+  const { id, code, number, revision, version, history } = draft;
+  const isLatestNumber = revision > current.revision;
+  const next = {
+    ...fields,
+    ...mergeContents(records, original, draft),
+    ...{ id, code, version, history },
+    ...(isLatestNumber || revision === 1
+      ? { number, revision }
+      : takeVersionNumber(records, current)),
+    editedVersion: draft.editedVersion,
+    linesVersion: draft.linesVersion,
+  };
+  const changed = replaceOrder(current, next, "confirmed", context);
+  return { ...changed, editTimes: [{ id, times }] };
 }

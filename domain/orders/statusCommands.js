@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import { readEditTimes } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema, versionSchema } from "../values/schemas.js";
+import { assertHasLines, readNewOrder } from "./buildOrder.js";
 import { describeOrder } from "./orderIdentity.js";
 import {
   assertBaseVersion,
@@ -20,15 +22,20 @@ import {
   readOrderWithStock,
   releaseStock,
 } from "./orderStock.js";
-import { findReplacementConflict } from "./replacement.js";
+import { findCurrentVersion } from "./orderVersions.js";
+import {
+  assertReplaceable,
+  confirmReplacement,
+  readReplacedOrder,
+} from "./replacement.js";
 
 function changeStatus(order, status, context) {
   return reviseOrder(order, status, { status }, context);
 }
 
-function assertCanCancel(actor) {
+function assertCanCancel(actor, action = "cancel orders") {
   if (!canCancelOrders(actor)) {
-    throw new Refusal("forbidden", "Only admin or sales can cancel orders", {
+    throw new Refusal("forbidden", `Only admin or sales can ${action}`, {
       status: 403,
     });
   }
@@ -50,7 +57,7 @@ function assertStateUnchanged(order, { records, input }) {
   if (order.replacedByOrderId) {
     throw new Refusal(
       "order_replaced",
-      `Another order has replaced ${orderName}, and that one was not cancelled`,
+      `${orderName} was changed in the meantime, and its new version was not cancelled`,
     );
   }
   const newState =
@@ -63,17 +70,13 @@ function assertStateUnchanged(order, { records, input }) {
   }
 }
 
-/** The records that link `original` to its replacement, and cancel it if needed. */
-function supersedeOrder(original, replacedByOrderId, context) {
-  const conflict = findReplacementConflict(context.records, original);
-  if (conflict) throw new Refusal("order_not_replaceable", conflict);
-  const changes = { status: "cancelled", replacedByOrderId };
-  const replaced = reviseOrder(original, "replaced", changes, context);
-  if (original.status === "cancelled") {
-    return { orders: [replaced] };
-  }
-  assertCanCancel(context.actor);
-  return releaseStock(replaced, context);
+function assertVersionSeen(original, { records, input }) {
+  const current = findCurrentVersion(records, original);
+  if (current.id === (input.replacesOrderId ?? original.id)) return;
+  throw new Refusal(
+    "order_replaced",
+    `Another change has already replaced ${describeOrder(records, original.id)}. Check this one against ${describeOrder(records, current.id)}, and confirm it again.`,
+  );
 }
 
 export const confirmOrder = {
@@ -82,10 +85,20 @@ export const confirmOrder = {
   path: "/orders/:id/confirm",
   entity: "orders",
   op: "action",
-  input: z.object({ id: idSchema, baseVersion: versionSchema.optional() }),
+  input: z.object({
+    id: idSchema,
+    baseVersion: versionSchema.optional(),
+    // For a waiting change, the version of the order that the user saw it replace.
+    replacesOrderId: idSchema.optional(),
+  }),
   async read(source, { id }) {
     const [order] = await source.load("orders", [id]);
-    await readOrderWithStock(source, { id: order?.replacesOrderId });
+    if (!order?.replacesOrderId) return;
+    await Promise.all([
+      readReplacedOrder(source, order.replacesOrderId),
+      readNewOrder(source, order),
+      readEditTimes(source, id),
+    ]);
   },
   getLatestTime: getOrderChangeTime,
   apply(context) {
@@ -97,15 +110,18 @@ export const confirmOrder = {
       return { records: { orders: [order] } };
     }
     assertBaseVersion(order, input.baseVersion, order.editedVersion);
-    if (order.lines.length === 0) {
-      throw new Refusal("order_empty", "An order needs at least one line");
-    }
-    const confirmed = changeStatus(order, "confirmed", context);
+    assertHasLines(order);
     // A device may have dropped an old original. The server always finds it.
     const original = records.get("orders", order.replacesOrderId);
-    if (!original) return { records: { orders: [confirmed] } };
-    const changed = supersedeOrder(original, order.id, context);
-    return { records: { ...changed, orders: [confirmed, ...changed.orders] } };
+    if (!original) {
+      return {
+        records: { orders: [changeStatus(order, "confirmed", context)] },
+      };
+    }
+    assertReplaceable(records, original);
+    assertCanCancel(context.actor, "confirm a change");
+    assertVersionSeen(original, context);
+    return { records: confirmReplacement(order, original, context) };
   },
   describe: ({ input, records }) =>
     `Confirm ${describeOrder(records, input.id)}`,

@@ -1,6 +1,9 @@
 import { z } from "zod";
 import { formatLabelCode } from "../codes/labelCode.js";
+import { isDeliveryCharge } from "../orders/deliveryCharge.js";
+import { describeShortLine } from "../orders/describeShortLine.js";
 import { getGrindLabel } from "../orders/orderLines.js";
+import { findShortLine } from "../orders/sentLines.js";
 import { formatQuantity, getProductLabel } from "../products/product.js";
 import { formatDateWithYear } from "../values/createFormat.js";
 import { createListSchema, idSchema } from "../values/schemas.js";
@@ -24,6 +27,35 @@ function listRoastDates(records, order, line) {
   return [...new Set(dates)].sort().map(formatDateWithYear);
 }
 
+function buildSlipLine(records, order, line, remark) {
+  const product = records.get("products", line.productId);
+  return {
+    quantity: formatQuantity(line.qty, product),
+    product: [getProductLabel(product), remark].filter(Boolean).join("\n"),
+    grind: product.isCoffee ? getGrindLabel(line) : "",
+    roastDates: listRoastDates(records, order, line).join("\n"),
+  };
+}
+
+/** The row of an ordered line with what was packed, and then its substitute's. */
+function listSlipLines(records, order, line) {
+  const shortLine = findShortLine(order, line);
+  if (!shortLine) {
+    const remark = line.mark === "sample" && "Sample";
+    return [buildSlipLine(records, order, line, remark)];
+  }
+  const product = records.get("products", line.productId);
+  const packed = { ...line, qty: shortLine.packedQty };
+  const remark = describeShortLine(line, shortLine, product);
+  const substituteRemark = `Instead of ${getProductLabel(product)}`;
+  return [
+    buildSlipLine(records, order, packed, remark),
+    ...order.sentLines
+      .filter(({ substitutesLineId }) => substitutesLineId === line.id)
+      .map((sent) => buildSlipLine(records, order, sent, substituteRemark)),
+  ];
+}
+
 /** The texts of an order's packing slip. Roast dates are known once it is packed. */
 export function getPackingSlipContent(records, order) {
   const { name, address, phone } = records.get("customers", order.customerId);
@@ -36,14 +68,9 @@ export function getPackingSlipContent(records, order) {
     customerName: order.shipToName ?? name,
     address: order.shipToAddress ?? ownAddress.join("\n"),
     note: order.note,
-    lines: order.lines.map((line) => {
-      const product = records.get("products", line.productId);
-      return {
-        quantity: formatQuantity(line.qty, product),
-        product: getProductLabel(product),
-        grind: product.isCoffee ? getGrindLabel(line) : "",
-        roastDates: listRoastDates(records, order, line).join("\n"),
-      };
-    }),
+    poNumber: order.poNumber,
+    lines: order.lines
+      .filter((line) => !isDeliveryCharge(line))
+      .flatMap((line) => listSlipLines(records, order, line)),
   };
 }

@@ -27,8 +27,7 @@ function updateDraw(shelf, batchId, { id: orderId, packedAt, allocations }) {
 }
 
 /** Carries changed allocations to their batches, and to a shipped order's history. */
-function recordAllocations(shelf, order, { records, actor, at, clientId }) {
-  const previous = records.get("orders", order.id).allocations;
+function recordAllocations(shelf, order, previous, { actor, at, clientId }) {
   if (isDeepEqual(previous, order.allocations)) return;
   const allocations = [...previous, ...order.allocations];
   for (const batchId of new Set(allocations.map((item) => item.batchId))) {
@@ -107,7 +106,11 @@ export function applyLedger(delta, context) {
 
   const listChanged = (kind) => shelf.toDelta().records[kind] ?? [];
   for (const order of listChanged("orders")) {
-    recordAllocations(shelf, order, context);
+    // An order that the command created is in its delta alone.
+    const previous =
+      delta.records.orders?.find(({ id }) => id === order.id) ??
+      context.records.get("orders", order.id);
+    recordAllocations(shelf, order, previous.allocations, context);
   }
   for (const batch of listChanged("roastedStock")) {
     shelf.put("roastedStock", balanceBatch(batch));

@@ -7,6 +7,7 @@ import {
   sumKg,
 } from "../values/kg.js";
 import { EMPTY_BALANCE, isVoided } from "./batch.js";
+import { getSentLines } from "./getSentLines.js";
 import { compareBatches, getAvailableRange } from "./shelves.js";
 
 // Only this module writes a batch's balance and an order's allocations. `shelf`
@@ -102,7 +103,7 @@ function allocateLines({ lines, productId }, sources) {
 function setAllocations(shelf, { orderId, productId }, ownAllocations) {
   const order = shelf.get("orders", orderId);
   const getLineIndex = ({ lineId }) =>
-    order.lines.findIndex(({ id }) => id === lineId);
+    getSentLines(order).findIndex(({ id }) => id === lineId);
   const allocations = order.allocations
     .filter((allocation) => allocation.productId !== productId)
     .concat(ownAllocations)

@@ -19,6 +19,7 @@ import {
   idSchema,
 } from "../values/schemas.js";
 import { addBatchEvent } from "./batch.js";
+import { getSentLines } from "./getSentLines.js";
 import {
   createMovement,
   listMovements,
@@ -42,7 +43,7 @@ export const statementsSchema = createListSchema(
 
 /** Loads what this module reads for `order`, which needs only `id` and `lines`. */
 export async function readOrderStock(source, order, statements = []) {
-  const { id, lines, allocations = [] } = order;
+  const { id, lines, sentLines = [], allocations = [] } = order;
   const batchIds = [...allocations, ...statements].map(
     ({ batchId }) => batchId,
   );
@@ -50,7 +51,7 @@ export async function readOrderStock(source, order, statements = []) {
     source.load("roastedStock", batchIds),
     source.loadBy("movements", "orderId", [id]),
   ]);
-  const items = [...lines, ...allocations, ...batches];
+  const items = [...lines, ...sentLines, ...allocations, ...batches];
   await readShelves(
     source,
     items.map(({ productId }) => productId),
@@ -59,7 +60,7 @@ export async function readOrderStock(source, order, statements = []) {
 
 /** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
 export function listRequirements(records, order) {
-  return order.lines.flatMap(({ id, productId, qty }) => {
+  return getSentLines(order).flatMap(({ id, productId, qty }) => {
     const product = requireRecord(records, "products", productId);
     if (!product.isCoffee) return [];
     const kg = toKg(Big(getCoffeeKg(product)).times(qty));

@@ -1,4 +1,5 @@
 import { createRecordSet } from "../records/createRecordSet.js";
+import { getSentLines } from "../shelf/getSentLines.js";
 import { splitByLot } from "./splitByLot.js";
 
 /** Follows an order back: one `{product, kg, isStated, batch, lots}` for each allocation. */
@@ -6,7 +7,7 @@ export function buildOrderTrace(response) {
   const records = createRecordSet(response.records);
   const [order] = response.records.orders;
   const rows = order.allocations.map(({ lineId, batchId, kg, isStated }) => {
-    const { productId } = order.lines.find(({ id }) => id === lineId);
+    const { productId } = getSentLines(order).find(({ id }) => id === lineId);
     const batch = records.get("roastedStock", batchId);
     const shares = batch ? splitByLot(kg, batch) : [];
     return {

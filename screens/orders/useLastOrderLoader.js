@@ -1,5 +1,8 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { findLastConfirmedOrder } from "@drumside/domain/orders/repeatOrder.js";
+import {
+  findLastConfirmedOrder,
+  isRepeatable,
+} from "@drumside/domain/orders/repeatOrder.js";
 import {
   getRetentionCutoff,
   RETENTION_DAYS,
@@ -22,9 +25,9 @@ export function useLastOrderLoader() {
       before,
     });
     await engine.cacheRecords(records);
-    const hasConfirmed = records.orders.some(
-      ({ id }) => engine.getRecords().get("orders", id)?.status === "confirmed",
-    );
+    const hasConfirmed = records.orders
+      .flatMap(({ id }) => engine.getRecords().get("orders", id) ?? [])
+      .some(isRepeatable);
     if (!hasConfirmed && nextBefore) {
       await cachePagesUntilConfirmed(parentId, nextBefore);
     }

@@ -1,4 +1,5 @@
 import { countBags } from "@drumside/domain/buying/contractBalance.js";
+import { findShortLine } from "@drumside/domain/orders/sentLines.js";
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { IMPORT_DEFINITIONS } from "../import/kinds/index.js";
 
@@ -59,7 +60,27 @@ const ORDER_FIELDS = [
   "isPaid",
   "shipToName",
   "shipToAddress",
+  "poNumber",
+  "mark",
+  "ordered",
+  "remainder",
 ];
+
+/** Rows count what was sent, so that a follow-up's lines are not counted twice. */
+function listExportedLines(order) {
+  return order.lines.flatMap((line) => {
+    const shortLine = findShortLine(order, line);
+    if (!shortLine) return line;
+    const unsent = { qty: 0, lineTotal: "0.00", discountAmount: "0.00" };
+    const sent = order.sentLines.find(({ id }) => id === line.id) ?? unsent;
+    return [
+      { ...line, ...sent, ordered: line.qty, remainder: shortLine.remainder },
+      ...order.sentLines
+        .filter(({ substitutesLineId }) => substitutesLineId === line.id)
+        .map((substitute) => ({ ...substitute, ordered: 0 })),
+    ];
+  });
+}
 
 /** An order without lines still has one row. */
 function listOrderRows(order, { source, currency, getDate }) {
@@ -71,7 +92,7 @@ function listOrderRows(order, { source, currency, getDate }) {
     currency,
   };
   if (order.lines.length === 0) return [orderCells];
-  return order.lines.map((line) => ({
+  return listExportedLines(order).map((line) => ({
     ...orderCells,
     ...line,
     productName: getPlainProductLabel(source.get("products", line.productId)),

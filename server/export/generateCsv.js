@@ -23,6 +23,7 @@ function loadReferences(source, table, records) {
   const items = records.flatMap((record) => [
     record,
     ...table.children.flatMap(({ field }) => record[field]),
+    ...(record.sentLines ?? []),
   ]);
   return Promise.all(
     Object.entries(REFERENCES).map(([field, { kind }]) =>

@@ -2,16 +2,17 @@ import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { sumDecimals, toKg, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
+import { buildSentLinesQuery } from "./sentLines.js";
 
 /** A sale is what is to pay: after discounts and refunds, and before tax. */
 function buildSalesQuery({ roasteryId, timeline }) {
   return sql`
-    select id, customer_id, net_total as total, shipped_at from orders
+    select id, customer_id, net_total as total, shipped_at, sent_lines from orders
     where roastery_id = ${roasteryId} and status = 'confirmed'
       and shipped_at >= ${timeline.startsAt} and shipped_at < ${timeline.endsBefore}`;
 }
 
-/** Sums order lines by `groupColumns`, which must include product_id. */
+/** Sums the sent lines by `groupColumns`, which must include product_id. */
 async function sumLines(scope, groupColumns) {
   const { roasteryId, selectRows } = scope;
   const products = await selectRows(sql`
@@ -19,11 +20,11 @@ async function sumLines(scope, groupColumns) {
     where roastery_id = ${roasteryId}`);
   const rows = await selectRows(sql`
     select ${groupColumns}, sum(qty) as qty,
-      sum(qty * unit_kg) as kg, sum(line_total - discount_amount) as total
+      sum(qty * unit_kg) as kg, sum(net_amount) as total
     from (${buildSalesQuery(scope)}) sale
-    join order_lines line on line.roastery_id = ${roasteryId} and line.order_id = sale.id
+    cross join ${buildSentLinesQuery(roasteryId, "sale")} line
     group by ${groupColumns}
-    order by sum(line_total - discount_amount) desc, ${groupColumns}`);
+    order by sum(net_amount) desc, ${groupColumns}`);
   const labelsById = new Map(
     products.map((product) => [
       product.id,

@@ -137,7 +137,10 @@ export function loadOrderRecords(database, roasteryId, orderIds) {
   return readSnapshot(database, roasteryId, async ({ source, selectByIds }) => {
     await source.load("orders", orderIds);
     const orders = orderIds.map((id) => requireRecord(source, "orders", id));
-    const lines = orders.flatMap((order) => order.lines);
+    const lines = orders.flatMap((order) => [
+      ...order.lines,
+      ...order.sentLines,
+    ]);
     const allocations = orders.flatMap((order) => order.allocations);
     const roastedStock = await selectByIds(
       "roastedStock",

@@ -16,6 +16,7 @@ const EVENT_LABELS = {
   created: "Created",
   edited: "Edited",
   replaced: "Replaced",
+  revised: "Changed",
   reallocated: "Batches changed",
 };
 

@@ -4,6 +4,8 @@ import { createScreenOpener, createSheetOpener } from "./openers.js";
 export const ORDER_EDITORS = {
   createOrder: createScreenOpener("OrderEditor"),
   updateOrder: createScreenOpener("OrderEditor", "orderId"),
+  reviseConfirmedOrder: null,
+  setDeliveryCharge: null,
   confirmOrder: null,
   cancelOrder: null,
   advanceOrder: null,

@@ -71,6 +71,12 @@ export const createFulfillmentParser = defineChoiceType(FULFILLMENT_CHOICES);
 
 export const createPaymentParser = defineChoiceType(PAYMENT_CHOICES);
 
+export const createLineMarkParser = defineChoiceType([
+  ["sample", "Sample"],
+  ["once", "This time only"],
+  ["deliveryCharge", "Delivery charge"],
+]);
+
 const isDate = (text) => Object.keys(getDateReadings(text)).length > 0;
 
 // 0 and 1 also mean no and yes.

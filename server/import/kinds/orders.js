@@ -2,6 +2,7 @@ import { createDateParser, createZonedDateParser } from "../cells/dateTypes.js";
 import {
   createEventParser,
   createFulfillmentParser,
+  createLineMarkParser,
   createPaymentParser,
   createStatusParser,
   createQuantityParser,
@@ -192,6 +193,12 @@ export const orderImport = {
       headers: "notes, comments",
       createParser: createTextParser,
     },
+    poNumber: defineRareField(
+      "PO number",
+      createCodeParser,
+      "purchase order, purchase order number, customer po",
+    ),
+    mark: defineRareField("Line mark", createLineMarkParser, "mark"),
     code: defineRareField("Label code", createCodeParser),
   },
   planRows: planOrders,

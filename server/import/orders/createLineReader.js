@@ -144,7 +144,7 @@ export async function createLineReader(plan, allRows) {
       throw new Refusal("missing_value", "Quantity is required");
     }
     const product = findProduct(values);
-    const line = { product, tax, qty: parseQuantity(qty) };
+    const line = { product, tax, qty: parseQuantity(qty), mark: values.mark };
     if (product) {
       assertMeasure(values.qtyMeasure, product.unit);
       assertMeasure(values.priceMeasure, product.unit);

@@ -23,6 +23,7 @@ const ORDER_FIELDS = [
     "customerId",
     "code",
     "dueDate",
+    "poNumber",
     "shipToName",
     "shipToAddress",
   ],

@@ -1,6 +1,7 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
+import { getSentLines } from "@drumside/domain/shelf/getSentLines.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { Big } from "@drumside/domain/values/decimal.js";
 import { References } from "../plan/References.js";
@@ -11,8 +12,8 @@ import { describeOrder } from "./describeOrder.js";
 import { deriveImportedOrderId, OrderNumbering } from "./OrderNumbering.js";
 import { groupOrderRows, mergeOrderRows, parseOrder } from "./parseOrder.js";
 
-const serializeLines = ({ lines }) =>
-  lines
+const serializeLines = (order) =>
+  getSentLines(order)
     .map(({ productId, qty }) => `${productId} ${qty}`)
     .sort()
     .join();

@@ -82,7 +82,8 @@ function findUnitPrice(amount, qty) {
 }
 
 /** The input of an order's line that comes to exactly `net`, with its `product`. */
-export function finishLine({ product, qty, grind, unitPrice, gross, net }) {
+export function finishLine(line) {
+  const { product, qty, grind, mark, unitPrice, gross, net } = line;
   if (net.lt(0)) {
     throw new Refusal(
       "invalid_input",
@@ -104,6 +105,7 @@ export function finishLine({ product, qty, grind, unitPrice, gross, net }) {
     productId: product.id,
     qty,
     grind,
+    mark,
     unitPrice: price,
     discountAmount,
   };

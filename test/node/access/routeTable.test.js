@@ -41,6 +41,7 @@ const PUBLIC_ROUTE_NAMES = [
 // Every role may call the routes that are not listed.
 const ROLES_BY_ROUTE_NAME = {
   "POST /orders/:id/cancel": ["admin", "sales"],
+  "POST /delivery-charge": ["admin"],
   "PATCH /roasteries/:id": ["admin"],
   "PATCH /users/:id": ["admin"],
   "POST /invitations": ["admin"],

@@ -28,8 +28,9 @@ const INVARIANTS = {
   },
 
   orders({ history }) {
-    const clientIds = new Set(history.map(({ clientId }) => clientId));
-    return clientIds.size < history.length && "history repeats a clientId";
+    const clientIds = history.flatMap(({ clientId }) => clientId ?? []);
+    const isRepeated = new Set(clientIds).size < clientIds.length;
+    return isRepeated && "history repeats a clientId";
   },
 };
 

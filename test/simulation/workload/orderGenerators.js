@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { MAX_ORDER_LINES } from "@drumside/domain/limits.js";
 import { isOrderOpen } from "@drumside/domain/orders/orderState.js";
+import { canReplaceOrder } from "@drumside/domain/orders/replacement.js";
 
 const isDraft = ({ status }) => status === "draft";
 
@@ -21,11 +22,34 @@ function drawLines({ drawList, drawBoolean, drawInteger, pickRecord }) {
   }));
 }
 
+function drawEditedLines(context, lines) {
+  const addedLines = drawLines(context).map((line) => ({
+    ...line,
+    id: randomUUID(),
+  }));
+  const keptLines = lines
+    .filter(() => context.drawBoolean(0.8))
+    .map((line) => ({ ...line, qty: context.pickItem([line.qty, 7]) }));
+  return [...keptLines, ...addedLines].slice(0, MAX_ORDER_LINES);
+}
+
+function drawShortPacking(context, { lines }) {
+  const { id: lineId, qty } = context.pickItem(lines);
+  const substitute = context.drawBoolean(0.3)
+    ? { productId: context.pickRecord("products").id }
+    : undefined;
+  return {
+    packed: [{ lineId, qty: context.drawInteger(0, qty - 1), substitute }],
+    remainder: context.pickItem(["follow", "drop"]),
+  };
+}
+
 export const ORDER_GENERATORS = {
   createOrder: (context) => ({
     customerId: context.pickRecord("customers").id,
     lines: drawLines(context),
     dueDate: context.pickItem([null, context.drawDate()]),
+    isConfirmed: context.drawBoolean(0.2),
     replacesOrderId: context.drawBoolean(0.25)
       ? context.pickRecord("orders", isInProgress).id
       : undefined,
@@ -33,14 +57,7 @@ export const ORDER_GENERATORS = {
 
   updateOrder(context) {
     const base = context.pickRecord("orders", isDraft);
-    const addedLines = drawLines(context).map((line) => ({
-      ...line,
-      id: randomUUID(),
-    }));
-    const keptLines = base.lines
-      .filter(() => context.drawBoolean(0.8))
-      .map((line) => ({ ...line, qty: context.pickItem([line.qty, 7]) }));
-    const lines = [...keptLines, ...addedLines].slice(0, MAX_ORDER_LINES);
+    const lines = drawEditedLines(context, base.lines);
     return { id: base.id, base, lines, note: context.drawText("Note") };
   },
 
@@ -54,9 +71,29 @@ export const ORDER_GENERATORS = {
     return { id, from: fulfillment, fromStatus: status };
   },
 
-  advanceOrder({ pickRecord }) {
-    const { id, fulfillment } = pickRecord("orders", isInProgress);
-    return { id, from: fulfillment };
+  reviseConfirmedOrder(context) {
+    const { id, lines } = context.pickRecord("orders", canReplaceOrder);
+    return {
+      id,
+      lines: drawEditedLines(context, lines),
+      dueDate: context.pickItem([undefined, context.drawDate()]),
+    };
+  },
+
+  setDeliveryCharge: ({ drawInteger }) => ({
+    amount: drawInteger(0, 9),
+    minimumTotal: drawInteger(0, 80),
+  }),
+
+  advanceOrder(context) {
+    const order = context.pickRecord("orders", isInProgress);
+    const { id, fulfillment } = order;
+    const isShort = fulfillment === "picking" && context.drawBoolean(0.4);
+    return {
+      id,
+      from: fulfillment,
+      ...(isShort && drawShortPacking(context, order)),
+    };
   },
 
   undoAdvance({ pickRecord }) {

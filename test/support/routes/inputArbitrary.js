@@ -28,6 +28,11 @@ const IDS_BY_KIND = {
   movements: template.records.list("movements").map(({ id }) => id),
 };
 
+const PICKING_LINE_IDS = template.records
+  .list("orders")
+  .filter(({ fulfillment }) => fulfillment === "picking")
+  .flatMap(({ lines }) => lines.map(({ id }) => id));
+
 const KINDS_BY_PATH_SEGMENT = { batches: "roastedStock" };
 
 const isAccepted = (schema, value) => schema.safeParse(value).success;
@@ -47,6 +52,7 @@ function unwrapSchema(schema) {
 /** The ids that a field can hold, judging by its name; `null` if it has no hint. */
 function listIdsByName(route, path) {
   const name = noCase(path.findLast((key) => typeof key === "string"));
+  if (path[0] === "packed" && name === "line id") return PICKING_LINE_IDS;
   if (name !== "id") {
     const kind = STORED_KINDS.find((kind) =>
       name.includes(`${KINDS[kind].noun} id`),

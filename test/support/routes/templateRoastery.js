@@ -81,6 +81,11 @@ async function buildTemplate() {
     ...order,
     lines: [{ productId, qty: 50, unitPrice: "30" }],
   });
+  await roastery.addConfirmedOrder({
+    ...order,
+    lines: [{ productId, qty: 2, unitPrice: "30" }],
+    fulfillment: "picking",
+  });
   const batch = await saveRecord(createOpeningBatch, {
     productId,
     roastedKg: "5",
