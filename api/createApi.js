@@ -1,6 +1,7 @@
 import { createAnalyticsCalls } from "./calls/analytics.js";
 import { createAuthCalls } from "./calls/auth.js";
 import { createHistoryCalls } from "./calls/history.js";
+import { createInvoiceCalls } from "./calls/invoices.js";
 import { createLabelCalls } from "./calls/labels.js";
 import { createReportCalls } from "./calls/reports.js";
 import { createRoastingCalls } from "./calls/roasting.js";
@@ -23,6 +24,7 @@ export function createApi({ apiUrl, WebSocket, session }) {
     ...createLabelCalls(http),
     ...createRoastingCalls(http),
     ...createReportCalls(http),
+    ...createInvoiceCalls(http),
     openEventSocket: (since, callbacks) =>
       openEventSocket({
         WebSocket,

@@ -16,3 +16,6 @@ export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_CONTRACT_BAGS = 99_999;
 export const MAX_LEAD_TIME_DAYS = 365;
+export const MAX_INVOICE_ORDERS = 200;
+export const MAX_INVOICE_LINES = 1000;
+export const MAX_PAYMENT_INVOICES = 1000;

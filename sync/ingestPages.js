@@ -1,3 +1,4 @@
+import { getCommand } from "@drumside/domain/changes/commands.js";
 import { findCounts } from "@drumside/domain/changes/numbering.js";
 import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
 import { findDependencies } from "./dependencies.js";
@@ -50,13 +51,16 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
   return lostChanges.size > 0;
 }
 
-/** Notes the numbers that accepted changes got, so that they keep them after a restore. */
+/** Notes the numbers and documents that accepted changes got, to keep them after a restore. */
 function noteCounts({ queue, cache }) {
   for (const change of queue.list()) {
     const isCached = change.seq <= cache.checkpoint.seq;
     if (isCached && !change.counts) {
       const counts = findCounts(cache.records, change.createdIds);
-      queue.update(change, { counts });
+      const { pickRestoreFields } = getCommand(change.command);
+      const restoreFields = pickRestoreFields?.(cache.records, change);
+      const payload = { ...change.payload, ...restoreFields };
+      queue.update(change, { counts, payload });
     }
   }
 }

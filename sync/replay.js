@@ -15,6 +15,7 @@ export function predictDelta(change, records, { roasteryId, userId }) {
     now: change.queuedAt,
     clientId: change.clientId,
     takeNumber: () => null,
+    isPrediction: true,
   };
   return applyLedger(getCommand(change.command).apply(context), context);
 }

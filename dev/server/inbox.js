@@ -12,9 +12,10 @@ export async function startInbox({ port = 0, onMessage = () => {} } = {}) {
   async function receiveMessage(stream, { envelope }) {
     // It is slow to load, and most test files send no mail.
     const { simpleParser } = await import("mailparser");
-    const { subject, text } = await simpleParser(stream);
+    const { subject, text, attachments } = await simpleParser(stream);
     const to = envelope.rcptTo[0].address;
-    const message = { to, subject, text, code: text.match(/\b\d{6}\b/)?.[0] };
+    const code = text.match(/\b\d{6}\b/)?.[0];
+    const message = { to, subject, text, code, attachments };
     messages.push(message);
     unreadByRecipient.set(to, message);
     deliveries.emit(to);

@@ -1,6 +1,7 @@
 import { BUYING_COMMANDS } from "../buying/commands.js";
 import { CUSTOMER_COMMANDS } from "../customers/commands.js";
 import { INVENTORY_COMMANDS } from "../inventory/commands.js";
+import { INVOICING_COMMANDS } from "../invoicing/commands.js";
 import { ORDER_COMMANDS } from "../orders/commands.js";
 import { PLANNING_COMMANDS } from "../planning/commands.js";
 import { PRODUCT_COMMANDS } from "../products/commands.js";
@@ -21,7 +22,10 @@ import { TEAM_COMMANDS } from "../team/commands.js";
  * - `getLatestTime(records, input)`: optional; when its subject last changed
  * - `apply(context)`: pure; returns `{records, removed}` or throws a Refusal. The
  *   ledger then applies any `records.movements` to the batches and orders.
- *   `context` is `{records, input, actor, roastery, at, now, clientId, takeNumber}`
+ *   `context` is `{records, input, actor, roastery, at, now, clientId, takeNumber}`,
+ *   and on a device also `isPrediction`
+ * - `pickRestoreFields(records, change)`: optional; what the server decided for an
+ *   accepted change, as input fields. The device adds them if it must send it again
  * - `pickBase(record)`: optional; what a merge needs of the version that it edits
  * - `findDuplicate(records, input)`: optional; the record that has a new one's code
  * - `describe({input, records, format})`: the change in the user's words
@@ -37,6 +41,7 @@ export const COMMANDS = [
   ...ROASTING_COMMANDS,
   ...SHELF_COMMANDS,
   ...QUALITY_COMMANDS,
+  ...INVOICING_COMMANDS,
 ];
 
 const commandsByName = new Map(

@@ -1,4 +1,8 @@
 import { z } from "zod";
+import {
+  CUSTOMER_BILLING_DEFAULTS,
+  CUSTOMER_BILLING_FIELDS,
+} from "../invoicing/billingFields.js";
 import { MAX_ADDRESS_LENGTH, MAX_CODE_LENGTH } from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
 import { findLatestTime } from "../values/dates.js";
@@ -9,7 +13,7 @@ import {
 } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
 
-const CONTACT_FIELDS = ["email", "phone", "address"];
+const CONTACT_FIELDS = ["email", "phone", "address", "billing", "invoiceEmail"];
 
 const { create, update } = defineRecordCommands({
   name: "Customer",
@@ -22,6 +26,7 @@ const { create, update } = defineRecordCommands({
     phone: createNullableTextSchema("Phone", MAX_CODE_LENGTH),
     address: createNullableTextSchema("Address", MAX_ADDRESS_LENGTH),
     isArchived: z.boolean(),
+    ...CUSTOMER_BILLING_FIELDS,
   },
   defaults: {
     email: null,
@@ -29,6 +34,7 @@ const { create, update } = defineRecordCommands({
     address: null,
     isArchived: false,
     mergedIntoId: null,
+    ...CUSTOMER_BILLING_DEFAULTS,
   },
   codeField: "code",
   readReferences: (source, { mergedIntoId }) =>

@@ -1,4 +1,5 @@
 import { normalizeCode } from "../codes/normalizeCode.js";
+import { CUSTOMER_BILLING_DEFAULTS } from "../invoicing/billingFields.js";
 import {
   compareIds,
   createNewestFirstComparator,
@@ -13,7 +14,11 @@ export const CUSTOMER_KINDS = {
     compare: createTextComparator("name"),
     computedKeys: { codeKey: ({ code }) => normalizeCode(code) },
     hasRoasteryId: true,
-    upgradeRecord: (customer) => ({ mergedIntoId: null, ...customer }),
+    upgradeRecord: (customer) => ({
+      mergedIntoId: null,
+      ...CUSTOMER_BILLING_DEFAULTS,
+      ...customer,
+    }),
   },
   interactions: {
     noun: "interaction",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import { CUSTOMER_ACCOUNT_KINDS } from "../invoicing/kinds.js";
 import { readEditTimes } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
 import { findLatestTime } from "../values/dates.js";
@@ -8,6 +9,9 @@ import { inheritContacts } from "./customer.js";
 import { findCustomerPrice, getPairKey } from "./customerPrices.js";
 import { derivePriceId, getPriceEditTime } from "./priceCommands.js";
 import { loadCustomer, resolveCustomer } from "./resolveCustomer.js";
+
+// Only their `customerId` changes. An invoice keeps the buyer that it shows.
+const MOVED_KINDS = ["interactions", ...CUSTOMER_ACCOUNT_KINDS];
 
 async function readPrices(source, customerId, keptId) {
   const prices = await source.loadBy("customerPrices", "customerId", [
@@ -28,7 +32,7 @@ async function readMerge(source, { id, keptCustomerId }) {
     loadCustomer(source, id),
     source.loadBy("customers", "mergedIntoId", [id]),
     source.loadBy("orders", "customerId", [id]),
-    source.loadBy("interactions", "customerId", [id]),
+    ...MOVED_KINDS.map((kind) => source.loadBy(kind, "customerId", [id])),
   ]);
   if (kept) await readPrices(source, id, kept.id);
 }
@@ -100,17 +104,19 @@ function applyMerge(context) {
         customerId,
         version: order.version + 1,
       })),
-      interactions: listOwned("interactions").map((interaction) => ({
-        ...interaction,
-        customerId,
-      })),
+      ...Object.fromEntries(
+        MOVED_KINDS.map((kind) => [
+          kind,
+          listOwned(kind).map((record) => ({ ...record, customerId })),
+        ]),
+      ),
       ...movePrices(records, prices, customerId),
     },
     removed: { customerPrices: prices.map(({ id }) => id) },
   };
 }
 
-/** Moves the orders, interactions and prices of the customer `id` to another. */
+/** Moves the orders, interactions, invoices and prices of the customer `id` to another. */
 export const mergeCustomer = {
   name: "mergeCustomer",
   method: "POST",

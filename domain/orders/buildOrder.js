@@ -14,6 +14,7 @@ export const ORDER_DEFAULTS = {
   shipToName: null,
   shipToAddress: null,
   isPaid: false,
+  invoiceId: null,
   editedVersion: 1,
   linesVersion: 1,
   packedAt: null,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import { assertNotInvoiced } from "../invoicing/invoicedOrders.js";
 import { requireRecord } from "../records/guards.js";
 import {
   packOrder,
@@ -127,6 +128,7 @@ export const undoAdvance = {
         "Cannot undo: this order has moved on since",
       );
     }
+    if (order.fulfillment !== "delivered") assertNotInvoiced(order);
     const fulfillment = getPreviousStep(order.fulfillment);
     const shippedAt = order.fulfillment === "shipped" ? null : order.shippedAt;
     const reverted = reviseOrder(

@@ -43,6 +43,7 @@ export const ORDER_KINDS = {
       shipToName: null,
       shipToAddress: null,
       isPaid: false,
+      invoiceId: null,
       poNumber: null,
       revision: 1,
       followsOrderId: null,

@@ -1,4 +1,5 @@
 import { Refusal } from "../changes/Refusal.js";
+import { assertNotInvoiced } from "../invoicing/invoicedOrders.js";
 import { readEditTimes } from "../records/editTimes.js";
 import { assertHasLines, readNewOrder } from "./buildOrder.js";
 import { DELIVERY_FIELD_NAMES } from "./deliveryFields.js";
@@ -60,6 +61,8 @@ export function assertNotDraft(original) {
 export function assertReplaceable(records, current) {
   const conflict = findReplacementConflict(records, current);
   if (conflict) throw new Refusal("order_not_replaceable", conflict);
+  const latest = findCurrentVersion(records, current);
+  if (latest.status !== "cancelled") assertNotInvoiced(latest);
 }
 
 const pickContents = ({ customerId, lines }) => ({

@@ -1,5 +1,11 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
+import {
+  cancellationCreditSchema,
+  creditCancelledOrder,
+  pickCancellationRestoreFields,
+  readOrderInvoice,
+} from "../invoicing/invoicedOrders.js";
 import { readEditTimes } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema, versionSchema } from "../values/schemas.js";
@@ -145,8 +151,13 @@ export const cancelOrder = {
     // The fulfillment and the status that the user saw.
     from: z.enum(FULFILLMENT_STEPS).optional(),
     fromStatus: z.enum(ORDER_STATUSES).exclude(["cancelled"]).optional(),
+    issued: cancellationCreditSchema,
   }),
-  read: readOrderWithStock,
+  read: (source, input, options) =>
+    Promise.all([
+      readOrderWithStock(source, input),
+      readOrderInvoice(source, input, options),
+    ]),
   getLatestTime: getStepChangeTime,
   apply(context) {
     const { records, input, actor } = context;
@@ -159,8 +170,10 @@ export const cancelOrder = {
     }
     assertNotCancelled(order);
     const cancelled = changeStatus(order, "cancelled", context);
-    return { records: releaseStock(cancelled, context) };
+    const credit = creditCancelledOrder(order, context);
+    return { records: { ...releaseStock(cancelled, context), ...credit } };
   },
+  pickRestoreFields: pickCancellationRestoreFields,
   describe: ({ input, records }) =>
     `Cancel ${describeOrder(records, input.id)}`,
 };

@@ -1,4 +1,5 @@
 import { normalizeCode } from "../codes/normalizeCode.js";
+import { PRODUCT_BILLING_DEFAULTS } from "../invoicing/billingFields.js";
 import { compareTexts } from "../records/comparators.js";
 import { getUnitKg, isLooseUnit } from "./units.js";
 
@@ -18,6 +19,7 @@ export const PRODUCT_KINDS = {
     upgradeRecord: (product) => ({
       minLoadKg: null,
       usesFullLoads: false,
+      ...PRODUCT_BILLING_DEFAULTS,
       ...product,
     }),
   },

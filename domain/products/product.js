@@ -1,4 +1,8 @@
 import { z } from "zod";
+import {
+  PRODUCT_BILLING_DEFAULTS,
+  PRODUCT_BILLING_FIELDS,
+} from "../invoicing/billingFields.js";
 import { MAX_CODE_LENGTH } from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
 import { createPriceSchema, createTextSchema } from "../values/schemas.js";
@@ -27,8 +31,13 @@ export const { create: createProduct, update: updateProduct } =
       unit: unitSchema,
       isArchived: z.boolean(),
       ...COFFEE_FIELDS,
+      ...PRODUCT_BILLING_FIELDS,
     },
-    defaults: { isArchived: false, ...COFFEE_DEFAULTS },
+    defaults: {
+      isArchived: false,
+      ...COFFEE_DEFAULTS,
+      ...PRODUCT_BILLING_DEFAULTS,
+    },
     codeField: "sku",
     readReferences: (source, product, previous) =>
       Promise.all([

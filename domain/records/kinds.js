@@ -1,6 +1,7 @@
 import { BUYING_KINDS } from "../buying/kinds.js";
 import { CUSTOMER_KINDS } from "../customers/kinds.js";
 import { INVENTORY_KINDS } from "../inventory/kinds.js";
+import { INVOICING_KINDS } from "../invoicing/kinds.js";
 import { ORDER_KINDS } from "../orders/kinds.js";
 import { PLANNING_KINDS } from "../planning/kinds.js";
 import { PRODUCT_KINDS } from "../products/kinds.js";
@@ -44,6 +45,7 @@ export const KINDS = {
   ...PLANNING_KINDS,
   ...SHELF_KINDS,
   ...QUALITY_KINDS,
+  ...INVOICING_KINDS,
   editTimes: { noun: "edit time", audience: "device", compare: compareIds },
 };
 

@@ -111,14 +111,34 @@ function setAllocations(shelf, { orderId, productId }, ownAllocations) {
   shelf.put("orders", { ...order, allocations });
 }
 
-/** Returns what the order holds of the coffee, and then draws the movement's lines. */
+/** Takes back the first of `allocations`, up to the weight of each line that stays out. */
+function keepAllocations(step, allocations) {
+  return step.movement.lines.flatMap(({ lineId, kg: lineKg }) => {
+    let missingKg = lineKg;
+    return allocations
+      .filter((allocation) => allocation.lineId === lineId)
+      .flatMap((allocation) => {
+        const kg = getMinKg(missingKg, allocation.kg);
+        if (!isPositive(kg)) return [];
+        missingKg = subtractKg(missingKg, kg);
+        addWeight(step, allocation.batchId, Big(kg).neg());
+        return { ...allocation, kg };
+      });
+  });
+}
+
+/** Returns what the order holds of the coffee, and then takes the movement's lines. */
 function replaceAllocations(step) {
   const { shelf, movement, undo } = step;
   undo.allocations = shelf
     .get("orders", movement.orderId)
     .allocations.filter(({ productId }) => productId === movement.productId);
   for (const { batchId, kg } of undo.allocations) addWeight(step, batchId, kg);
-  setAllocations(shelf, movement, allocateLines(movement, drawSources(step)));
+  const allocations =
+    movement.type === "return"
+      ? keepAllocations(step, undo.allocations)
+      : allocateLines(movement, drawSources(step));
+  setAllocations(shelf, movement, allocations);
 }
 
 const BATCH_STEPS = {

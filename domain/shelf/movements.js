@@ -6,7 +6,8 @@ import { deriveId } from "../values/ids.js";
  * - "entry", "count", "writeOff", "hold", "release": about `batchId`, with `kg`.
  *   One whose `kg` is null is void
  * - "pack", "return": about the `orderId`'s weight of `productId`. A pack has
- *   `lines`, the `statements` of its packer, and the roast date `freshFrom`
+ *   `lines`, the `statements` of its packer, and the roast date `freshFrom`.
+ *   The `lines` of a return are those that stay out, in the batches they had
  *
  * `shelfIds` are the shelves that it can touch, and `undo` is the ledger's own.
  */

@@ -69,7 +69,7 @@ export function listRequirements(records, order) {
 }
 
 /** One order's movements keep their sequence, whichever phones made them. */
-function getNextMovementTime(order, { records, at }) {
+export function getNextMovementTime(order, { records, at }) {
   const movements = listMovements(records, "orderId", order.id);
   const times = movements.map((movement) => movement.at);
   return getTimeAfter(findLatestTime([...times, order.packedAt]), at);

@@ -1,3 +1,4 @@
+import { ROASTERY_BILLING_DEFAULTS } from "../invoicing/billingFields.js";
 import { createTextComparator } from "../records/comparators.js";
 
 export const TEAM_KINDS = {
@@ -8,6 +9,7 @@ export const TEAM_KINDS = {
     upgradeRecord: (roastery) => ({
       pastTimeZones: [],
       deliveryCharge: null,
+      ...ROASTERY_BILLING_DEFAULTS,
       ...roastery,
     }),
   },

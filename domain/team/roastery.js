@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { ROASTERY_BILLING_FIELDS } from "../invoicing/billingFields.js";
 import {
   getLatestEditTime,
   pickCurrentFields,
@@ -7,7 +8,7 @@ import {
 } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
 import { hasRecords, readFirstRecord } from "../records/hasRecords.js";
-import { isTimeZone } from "../values/dates.js";
+import { getZonedDate, isTimeZone } from "../values/dates.js";
 import {
   createIntegerSchema,
   createKgSchema,
@@ -67,7 +68,10 @@ export const updateRoastery = {
   path: "/roasteries/:id",
   entity: "roasteries",
   op: "update",
-  input: roasterySettingsSchema.partial().extend({ id: idSchema }),
+  input: roasterySettingsSchema
+    .extend(ROASTERY_BILLING_FIELDS)
+    .partial()
+    .extend({ id: idSchema }),
   read: (source, { id }) =>
     Promise.all([
       source.load("roasteries", [id]),
@@ -84,6 +88,9 @@ export const updateRoastery = {
     const roastery = { ...previous, ...fields };
     assertCurrencyChangeAllowed(records, previous, roastery);
     roastery.pastTimeZones = listPastTimeZones(context, previous, roastery);
+    if (roastery.billing) {
+      roastery.invoicingFrom ??= getZonedDate(context.at, roastery);
+    }
     return { records: { roasteries: [roastery], editTimes: [editTimes] } };
   },
   describe: () => "Change the roastery's settings",

@@ -12,6 +12,9 @@ export const EXPORT_DATE_FIELDS = {
   lots: "arrivedAt",
   cuppings: "date",
   analyses: "date",
+  invoices: "date",
+  creditNotes: "date",
+  payments: "date",
 };
 
 /** Both days count, and either may be left open. */

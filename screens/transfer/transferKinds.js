@@ -87,6 +87,9 @@ export const TRANSFER_KINDS = [
     icon: "flame-outline",
   },
   { kind: "roastedStock", title: "Roasted batches", icon: "cube-outline" },
+  { kind: "invoices", title: "Invoices", icon: "document-text-outline" },
+  { kind: "creditNotes", title: "Credit notes", icon: "arrow-undo-outline" },
+  { kind: "payments", title: "Payments", icon: "cash-outline" },
   { kind: "users", title: "Team", icon: "people-outline" },
   { kind: "roasteries", title: "Settings", icon: "settings-outline" },
 ];

@@ -52,7 +52,10 @@ Restored. Nobody can sign in until they are confirmed. Confirm everyone except
 those who have left since the backup:
   npm run admin -- confirm-team --roastery ID [--except EMAIL...]
 Or confirm one admin, who confirms the others on the Team screen:
-  npm run admin -- confirm-user --email EMAIL`);
+  npm run admin -- confirm-user --email EMAIL
+
+No invoice or credit note can be issued until an admin has confirmed the next
+numbers in the app, under More > Invoices.`);
     });
 
   program

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { deleteAllSessions } from "../auth/sessions.js";
 import { markAllUsersUnconfirmed } from "../auth/unconfirmedUsers.js";
 import { connectClient, openDatabase } from "../database/openDatabase.js";
+import { lockNumberings } from "../invoicing/lockNumberings.js";
 import { SetupError } from "../SetupError.js";
 import { loadBackup } from "./loadBackup.js";
 
@@ -56,7 +57,8 @@ function reserveNumbers(db, count) {
 /**
  * Loads `filePath`, if given, into the empty database. Then migrates it, ends
  * every sign-in, locks every user out until confirmed, and skips the next
- * `reservedNumberCount` order and batch numbers of each roastery.
+ * `reservedNumberCount` order and batch numbers of each roastery. Invoice numbers
+ * may have no gap, so they wait for an admin instead.
  */
 export async function restoreDatabase(
   databaseUrl,
@@ -75,6 +77,7 @@ export async function restoreDatabase(
       await markAllUsersUnconfirmed(db);
       await deleteAllSessions(db);
       await reserveNumbers(db, reservedNumberCount);
+      await lockNumberings(db);
       await db.schema.dropTable(MARKER_TABLE).execute();
     });
   } finally {

@@ -12,6 +12,7 @@ export const REFERENCES = {
   supplierId: { kind: "suppliers", field: "name" },
   contractId: { kind: "contracts", field: "code" },
   orderId: { kind: "orders", field: "number" },
+  invoiceId: { kind: "invoices", field: "number" },
   batchId: { kind: "roastedStock", field: "number" },
   userId: { kind: "users", field: "name" },
   createdBy: { kind: "users", field: "name" },
@@ -24,6 +25,7 @@ const BOOKKEEPING_FIELDS = [
   "openingKg",
   "openingCostPerKg",
   "emptiedOn",
+  "decimalPlaces",
 ];
 
 const SORT_FIELDS = [

@@ -3,6 +3,7 @@ import path from "node:path";
 const CONTENT_TYPES = {
   ".csv": "text/csv; charset=utf-8",
   ".pdf": "application/pdf",
+  ".xml": "application/xml; charset=utf-8",
 };
 
 /** `content` is a string, a Buffer or a stream. */

@@ -12,7 +12,7 @@ export function buildSignInMessage(email, code) {
   };
 }
 
-const collapseWhitespace = (text) => text.replace(/\s+/g, " ");
+export const collapseWhitespace = (text) => text.replace(/\s+/g, " ");
 
 /** Names are users' text, so their line breaks must not start new paragraphs. */
 export function buildInvitationMessage({ user, inviter, roastery, appUrl }) {

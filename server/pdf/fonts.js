@@ -62,7 +62,7 @@ const FAMILIES = {
 // Covers nearly every other script, but is pixelated and has no bold.
 const UNIFONT = "@fontsource/unifontex/files/unifontex-latin-400-normal.woff";
 
-function readFont(fontName) {
+export function readFont(fontName) {
   if (fontName === UNIFONT) return readWoffFile(UNIFONT);
   const [familyName, weight] = fontName.split(":");
   return FAMILIES[familyName].readFile(weight === "bold");

@@ -1,4 +1,5 @@
 import { formatCsvFile } from "../csv/formatCsv.js";
+import { INVOICE_REPORTS } from "../invoicing/invoiceReports.js";
 import { createTimeline } from "./createTimeline.js";
 import { readRoasting } from "./roastingReport.js";
 import {
@@ -62,6 +63,7 @@ const REPORTS = {
       currency: "Currency",
     },
   },
+  ...INVOICE_REPORTS,
 };
 
 export const REPORT_NAMES = Object.keys(REPORTS);

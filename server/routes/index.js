@@ -1,5 +1,6 @@
 import { addAuthentication } from "../http/authentication.js";
 import { addBodyParsing } from "../http/bodyParsing.js";
+import { registerAccountingRoutes } from "./accounting.js";
 import { registerAnalyticsRoute } from "./analytics.js";
 import { registerAuthRoutes } from "./auth.js";
 import { registerChangeRoutes } from "./changes.js";
@@ -8,6 +9,8 @@ import { registerEventsRoute } from "./events.js";
 import { registerHealthRoute } from "./health.js";
 import { registerHistoryRoutes } from "./history.js";
 import { registerInvitationRoute } from "./invitations.js";
+import { registerInvoiceDocumentRoutes } from "./invoiceDocuments.js";
+import { registerInvoiceRoutes } from "./invoices.js";
 import { registerLabelRoute } from "./labels.js";
 import { registerLookupRoute } from "./lookup.js";
 import { registerOpenApiRoute } from "./openApi.js";
@@ -33,6 +36,9 @@ const ROUTE_PLUGINS = [
   registerLabelRoute,
   registerRoastingRoutes,
   registerReportRoutes,
+  registerInvoiceRoutes,
+  registerInvoiceDocumentRoutes,
+  registerAccountingRoutes,
   registerOpenApiRoute,
 ];
 

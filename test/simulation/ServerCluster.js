@@ -10,6 +10,10 @@ import { ensureDatabase } from "../../dev/server/databases.js";
 import { openDatabase } from "../../server/database/openDatabase.js";
 import { startServerProcess } from "../support/serverProcess.js";
 import { createTestDatabase } from "../support/testServer.js";
+import {
+  confirmNumbering,
+  selectDocuments,
+} from "./checks/invoiceInvariants.js";
 
 export const SERVER_INDEXES = [0, 1];
 
@@ -73,6 +77,7 @@ export class ServerCluster extends EventEmitter {
     const lostRange = await this.#restoreMutex.runExclusive(async () => {
       const { url, drop } = this.#testDatabase;
       const toSeq = await this.#selectSeq();
+      this.documentsBeforeRestore = await selectDocuments(this.#database);
       await this.#database.close();
       await drop();
       await ensureDatabase(new URL(url).pathname.slice(1));
@@ -85,6 +90,7 @@ export class ServerCluster extends EventEmitter {
       ]);
       this.#database = await openDatabase(url);
       this.backupCounts = await this.#reserveNumbers();
+      await confirmNumbering(this.#database, this.documentsBeforeRestore);
       return { fromSeq: await this.#selectSeq(), toSeq };
     });
     await this.#startServers();

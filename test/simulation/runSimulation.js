@@ -2,6 +2,7 @@ import { createTestRoastery } from "../support/testRoastery.js";
 import { auditLedger } from "./checks/auditLedger.js";
 import { ChangeLedger } from "./checks/ChangeLedger.js";
 import { waitForConvergence } from "./checks/convergence.js";
+import { listInvoiceInconsistencies } from "./checks/invoiceInvariants.js";
 import { ScreenMonitor } from "./checks/ScreenMonitor.js";
 import {
   listServerInconsistencies,
@@ -13,6 +14,7 @@ import { ServerCluster } from "./ServerCluster.js";
 import { SimulatedDevice } from "./SimulatedDevice.js";
 import { Tally } from "./Tally.js";
 import { assertEveryCommandHasGenerator } from "./workload/generateChange.js";
+import { prepareInvoicing } from "./workload/invoicingGenerators.js";
 
 const DEVICE_COUNT = 8;
 
@@ -51,6 +53,7 @@ async function setUpRoastery(simulation, database) {
     await device.network.start();
   }
   await roastery.addConfirmedOrder();
+  await prepareInvoicing(roastery);
   const { seq } = await roastery.addLot();
   return { roasteryId: roastery.id, initialSeq: seq };
 }
@@ -98,10 +101,13 @@ async function checkInvariants(simulation, { roasteryId, initialSeq }) {
   const stalledChanges = apps.flatMap((app) => app.listStalledChanges());
   auditLedger(simulation, { server, initialSeq, stalledChanges });
   screenMonitor.checkPredictions(server.receipts);
-  violations.inconsistent = listServerInconsistencies(
-    server,
-    cluster.backupCounts,
-  );
+  violations.inconsistent = [
+    ...listServerInconsistencies(server, cluster.backupCounts),
+    ...listInvoiceInconsistencies(
+      server.records,
+      cluster.documentsBeforeRestore,
+    ),
+  ];
 }
 
 /**

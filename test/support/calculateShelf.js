@@ -49,6 +49,39 @@ function takeStock(batchesById, event) {
   return taken;
 }
 
+/** Labels `taken` with the lines that it fills in turn. */
+function splitByLine(taken, { kg, lines = [{ lineId: null, kg }] }) {
+  const sources = taken.map((item) => ({ ...item }));
+  return lines.flatMap((line) =>
+    takeUnits(sources, line).map((item) => ({ ...item, lineId: line.lineId })),
+  );
+}
+
+/** Removes the weight of a line from the first of `sources`, and returns it. */
+function takeUnits(sources, { kg }) {
+  let missingUnits = toUnits(kg);
+  return sources.flatMap((source) => {
+    const units = getMin(missingUnits, source.units);
+    source.units -= units;
+    missingUnits -= units;
+    return units > 0n ? { ...source, units } : [];
+  });
+}
+
+/** What stays out after a return: the first weight of each of its lines. */
+function keepStock(batchesById, previous, { lines = [] }) {
+  const kept = lines.flatMap((line) =>
+    takeUnits(
+      previous.filter(({ lineId }) => lineId === line.lineId),
+      line,
+    ),
+  );
+  for (const { batchId, units } of kept) {
+    if (batchId) batchesById.get(batchId).units -= units;
+  }
+  return kept;
+}
+
 /** Sums `{orderId, batchId, isStated, units}` items by everything but their weight. */
 function sumAllocations(items) {
   const sums = {};
@@ -73,10 +106,14 @@ export function calculateShelf(batches, events) {
     const batch = batchesById.get(event.batchId);
     if (orderId) {
       const key = `${orderId} ${event.coffeeId}`;
-      for (const { batchId, units } of takenByPack.get(key) ?? []) {
+      const previous = takenByPack.get(key) ?? [];
+      for (const { batchId, units } of previous) {
         if (batchId) batchesById.get(batchId).units += units;
       }
-      const taken = type === "pack" ? takeStock(batchesById, event) : [];
+      const taken =
+        type === "pack"
+          ? splitByLine(takeStock(batchesById, event), event)
+          : keepStock(batchesById, previous, event);
       takenByPack.set(
         key,
         taken.map((item) => ({ ...item, orderId })),

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
+import { ROASTERY_BILLING_DEFAULTS } from "@drumside/domain/invoicing/billingFields.js";
 import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { DEFAULT_ROASTERY_SETTINGS } from "@drumside/domain/team/roastery.js";
@@ -25,6 +26,7 @@ export function createMemoryRoastery(settings = {}) {
   records.put("users", admin);
   records.put("roasteries", {
     ...DEFAULT_ROASTERY_SETTINGS,
+    ...ROASTERY_BILLING_DEFAULTS,
     id,
     seq: 0,
     name: "Test Roasters",

@@ -1,6 +1,7 @@
 import { BUYING_EDITORS } from "./buying.js";
 import { ADMIN_EDITORS, CUSTOMER_EDITORS } from "./customers.js";
 import { INVENTORY_EDITORS } from "./inventory.js";
+import { INVOICING_EDITORS } from "./invoicing.js";
 import { ORDER_EDITORS } from "./orders.js";
 import { ROASTING_EDITORS } from "./roasting.js";
 
@@ -10,6 +11,7 @@ export const CHANGE_EDITORS = {
   ...BUYING_EDITORS,
   ...CUSTOMER_EDITORS,
   ...INVENTORY_EDITORS,
+  ...INVOICING_EDITORS,
   ...ORDER_EDITORS,
   ...ROASTING_EDITORS,
 };

@@ -45,6 +45,7 @@ const ROLES_BY_ROUTE_NAME = {
   "PATCH /roasteries/:id": ["admin"],
   "PATCH /users/:id": ["admin"],
   "POST /invitations": ["admin"],
+  "POST /invoice-numbers": ["admin"],
   "GET /unconfirmed-users": ["admin"],
   "POST /users/:id/confirm": ["admin"],
 };

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { REPORT_NAMES } from "../../../server/reports/reports.js";
+import { setUpInvoicing } from "../../support/invoicing.js";
 import { createReportRoastery, MARCH } from "../../support/reportRoastery.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
@@ -12,8 +13,15 @@ await roastery.addSale("12.50", "2025-03-15T10:00:00Z", {
   customerId: customer.id,
 });
 await roastery.recordRoast("12", "10.44", "2025-03-14T10:00:00Z");
+const { invoiceOrders } = await setUpInvoicing(roastery);
+await invoiceOrders(await roastery.listRecords("orders"), { date: MARCH.to });
 
 const EXPECTED_CSV_LINES = {
+  "owed-by-age": [
+    "Customer,Customer code,Not yet due,1–30 days late,31–60 days late,61–90 days late,Over 90 days late,Owed,Currency",
+    `"'=Café, 1",C1,12.50,0.00,0.00,0.00,0.00,12.50,EUR`,
+  ],
+  "tax-by-rate": ["Rate,Before tax,Tax,Currency", "No tax,12.50,0.00,EUR"],
   "sales-by-customer": [
     "Customer,Customer code,Orders,Sales,Currency",
     `"'=Café, 1",C1,1,12.50,EUR`,

@@ -9,6 +9,7 @@ import {
   assertEveryCommandHasGenerator,
   generateChange,
 } from "../../simulation/workload/generateChange.js";
+import { prepareInvoicing } from "../../simulation/workload/invoicingGenerators.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 
 const GENERATOR_ROUND_COUNT = 100;
@@ -21,6 +22,7 @@ test("the simulation generates a valid change for every command", async () => {
     name: "Tom",
     role: "sales",
   });
+  await prepareInvoicing(roastery);
   const random = createRandom(1);
   const neverAccepted = new Set(COMMANDS.map(({ name }) => name));
 

@@ -3,6 +3,7 @@ import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { BUYING_GENERATORS } from "./buyingGenerators.js";
 import { CATALOG_GENERATORS } from "./catalogGenerators.js";
+import { INVOICING_GENERATORS } from "./invoicingGenerators.js";
 import { LOT_GENERATORS } from "./lotGenerators.js";
 import { ORDER_GENERATORS } from "./orderGenerators.js";
 import { ROASTING_GENERATORS } from "./roastingGenerators.js";
@@ -11,6 +12,7 @@ import { ROASTING_GENERATORS } from "./roastingGenerators.js";
 const GENERATORS = {
   ...BUYING_GENERATORS,
   ...CATALOG_GENERATORS,
+  ...INVOICING_GENERATORS,
   ...LOT_GENERATORS,
   ...ORDER_GENERATORS,
   ...ROASTING_GENERATORS,

@@ -13,6 +13,7 @@ import { createUser, ROLES } from "@drumside/domain/team/user.js";
 import { createMemorySource } from "../createMemorySource.js";
 import { executeRequestedChanges } from "../executeRequestedChanges.js";
 import { createMemoryRoastery } from "../memoryRoastery.js";
+import { addTemplateInvoices } from "./templateInvoices.js";
 
 /** Appears in every name, code and note. Each copy replaces it with its own. */
 export const TEMPLATE_MARKER = "TEMPLATE";
@@ -119,6 +120,7 @@ async function buildTemplate() {
     productId,
     unitPrice: "28",
   });
+  await addTemplateInvoices(roastery, order, text);
   return roastery;
 }
 

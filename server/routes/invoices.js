@@ -1,0 +1,130 @@
+import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import {
+  getNumbering,
+  readNumbering,
+} from "@drumside/domain/invoicing/numbering.js";
+import {
+  getNextNumber,
+  listMissingNumbers,
+} from "@drumside/domain/invoicing/numberSeries.js";
+import { listReadyOrders } from "@drumside/domain/invoicing/readyOrders.js";
+import { requireRecord } from "@drumside/domain/records/guards.js";
+import { getDayStart } from "@drumside/domain/reports/getDayStart.js";
+import { periodSchema } from "@drumside/domain/reports/period.js";
+import { END_OF_TIME } from "@drumside/domain/values/dates.js";
+import { idSchema, timestampSchema } from "@drumside/domain/values/schemas.js";
+import { sql } from "kysely";
+import { z } from "zod";
+import { createRecordSource } from "../records/createRecordSource.js";
+import { selectRecords } from "../records/selectRecords.js";
+
+const paramsSchema = z.object({ id: idSchema });
+
+const readyQuerySchema = z.object({
+  before: timestampSchema.optional().describe("Only those last changed before"),
+});
+
+const NUMBERS_CONFIG = {
+  summary: "Get the next numbers, and those that a restore has lost",
+  response: z.object({
+    invoiceNumber: z.string(),
+    creditNoteNumber: z.string(),
+    missingNumbers: z.array(z.string()),
+    restoredAt: z.string().nullable(),
+    isLocked: z.boolean(),
+  }),
+};
+
+export async function registerInvoiceRoutes(app, { database }) {
+  const select = ({ roasteryId }, kind, condition) =>
+    selectRecords(database.db, database.tables[kind], roasteryId, condition);
+
+  app.get(
+    "/invoice-numbers",
+    { config: NUMBERS_CONFIG },
+    async ({ session }) => {
+      const records = createRecordSource(database, session.roasteryId);
+      const roastery = { id: session.roasteryId };
+      await readNumbering(records, roastery);
+      const { invoices, creditNotes, restoredAt, isLocked } = getNumbering({
+        records,
+        roastery,
+      });
+      return {
+        invoiceNumber: getNextNumber(invoices),
+        creditNoteNumber: getNextNumber(creditNotes),
+        missingNumbers: [invoices, creditNotes].flatMap(listMissingNumbers),
+        restoredAt,
+        isLocked,
+      };
+    },
+  );
+
+  const readyConfig = {
+    summary: "List the orders that are ready to invoice",
+    query: readyQuerySchema,
+  };
+  app.get(
+    "/ready-to-invoice",
+    { config: readyConfig },
+    async ({ session, query }) => {
+      const { before = END_OF_TIME } = parseInput(readyQuerySchema, query);
+      const [roastery] = await select(session, "roasteries");
+      if (!roastery.invoicingFrom) return { records: { orders: [] } };
+      const start = getDayStart(roastery.invoicingFrom, roastery);
+      const orders = await select(
+        session,
+        "orders",
+        sql`invoice_id is null and shipped_at >= ${start} and not is_paid
+        and updated_at < ${before}`,
+      );
+      return { records: { orders: listReadyOrders(orders, roastery) } };
+    },
+  );
+
+  const listConfig = {
+    summary: "List a period's invoices",
+    query: periodSchema,
+  };
+  app.get("/invoices", { config: listConfig }, async ({ session, query }) => {
+    const { from, to } = parseInput(periodSchema, query);
+    const condition = sql`date between ${from} and ${to}`;
+    return {
+      records: { invoices: await select(session, "invoices", condition) },
+    };
+  });
+
+  const detailConfig = {
+    summary: "Get an invoice with its credit notes and payments",
+    params: paramsSchema,
+  };
+  app.get(
+    "/invoices/:id",
+    { config: detailConfig },
+    async ({ session, params }) => {
+      const { id } = parseInput(paramsSchema, params);
+      const source = createRecordSource(database, session.roasteryId);
+      const [creditNotes, payments] = await Promise.all([
+        source.loadBy("creditNotes", "invoiceId", [id]),
+        select(
+          session,
+          "payments",
+          sql`id in (
+          select payment_id from payment_allocations
+          where roastery_id = ${session.roasteryId} and invoice_id = ${id}
+        )`,
+        ),
+        source.load("invoices", [id]),
+      ]);
+      const invoice = requireRecord(source, "invoices", id);
+      // Reversing a payment changes every invoice that it covered.
+      const invoices = await source.load("invoices", [
+        invoice.id,
+        ...payments.flatMap(({ allocations }) =>
+          allocations.map(({ invoiceId }) => invoiceId),
+        ),
+      ]);
+      return { records: { invoices, creditNotes, payments } };
+    },
+  );
+}
