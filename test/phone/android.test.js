@@ -1,11 +1,15 @@
-// The suites that also run under the Android preset. app.test.js runs all of them.
-const SUITE_FILE_NAMES = [
-  "acceptance.js",
-  "dateInput.js",
-  "goingBack.js",
-  "platformDifferences.js",
-];
+import { readdirSync, readFileSync } from "node:fs";
 
-describe.each(SUITE_FILE_NAMES)("%s", (fileName) => {
+const SUITES_DIRECTORY = `${__dirname}/suites`;
+
+const readsPlatform = (fileName) =>
+  /\bPlatform\./.test(readFileSync(`${SUITES_DIRECTORY}/${fileName}`, "utf8"));
+
+// The iOS preset runs every suite, from app.test.js.
+const fileNames = readdirSync(SUITES_DIRECTORY).filter(
+  (fileName) => fileName === "acceptance.js" || readsPlatform(fileName),
+);
+
+describe.each(fileNames)("%s", (fileName) => {
   require(`./suites/${fileName}`);
 });
