@@ -23,6 +23,17 @@ export const statuses = {
     due: defineStatus("Due", "amber", "time-outline"),
     late: defineStatus("Late", "red", "alarm-outline"),
   },
+  standing: {
+    paused: defineStatus("Paused", "amber", "pause-circle-outline"),
+    skipped: defineStatus("Skipped", "slate", "play-skip-forward-outline"),
+  },
+  stop: {
+    unpacked: defineStatus("Not packed yet", "slate", "basket-outline"),
+    packed: defineStatus("Ready to load", "blue", "cube-outline"),
+    onVan: defineStatus("On the van", "amber", "car-outline"),
+    failed: defineStatus("Not delivered", "red", "arrow-undo-outline"),
+    delivered: defineStatus("Delivered", "green", "checkmark-done-outline"),
+  },
   productRole: {
     coffee: defineStatus("Coffee", "violet", "cafe-outline"),
     pack: defineStatus("Pack", "blue", "bag-outline"),

@@ -4,11 +4,12 @@ import Sheet from "../sheet/Sheet.js";
 import FormFooter from "./FormFooter.js";
 import { EnterKeyContext } from "./Input.js";
 
-/** A Sheet around a form from useAppForm. It asks before discarding input. */
+/** A Sheet around a form from useAppForm. It asks before discarding input. `footer` replaces the submit button. */
 export default function FormSheet({
   form,
   title,
   submitLabel,
+  footer,
   onClose,
   children,
 }) {
@@ -25,7 +26,7 @@ export default function FormSheet({
       <Sheet
         title={title}
         onDismiss={dismissSheet}
-        footer={<FormFooter form={form} submitLabel={submitLabel} />}
+        footer={footer ?? <FormFooter form={form} submitLabel={submitLabel} />}
       >
         <EnterKeyContext value={form.submit}>{children}</EnterKeyContext>
       </Sheet>

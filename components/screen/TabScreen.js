@@ -22,13 +22,20 @@ function LightStatusBar() {
   return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
-/** The frame of a tab. `toolbar` stays above the content; `addAction` is the + button. */
-export default function TabScreen({ title, toolbar, addAction, children }) {
+/** The frame of a tab. `toolbar` stays above the content; `addAction` is the + button. Set `isWide` for desk-width tables. */
+export default function TabScreen({
+  title,
+  toolbar,
+  addAction,
+  isWide,
+  children,
+}) {
   const navigation = useNavigation();
   const { ScreenView = View } = useServices();
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const roastery = useRoastery();
+  const columnStyle = [presets.column, isWide && presets.wideColumn];
   return (
     <ScreenView title={title} style={styles.screen}>
       <LightStatusBar />
@@ -38,7 +45,7 @@ export default function TabScreen({ title, toolbar, addAction, children }) {
         style={{ paddingTop: insets.top }}
       >
         <CornerGlow opacity={0.25} />
-        <Row style={[presets.column, styles.header]}>
+        <Row style={[columnStyle, styles.header]}>
           <View style={presets.fill}>
             <AppText
               variant="secondary"
@@ -69,7 +76,7 @@ export default function TabScreen({ title, toolbar, addAction, children }) {
       <OfflineBanner />
       <View style={styles.content}>
         {toolbar && (
-          <Column gap={10} style={presets.column}>
+          <Column gap={10} style={columnStyle}>
             {toolbar}
           </Column>
         )}

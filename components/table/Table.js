@@ -8,9 +8,19 @@ import { useTableSort } from "./useTableSort.js";
 
 /**
  * A virtualized table that sorts by any of its `columns` (see columns.js).
- * `Pills` gets a row as `record` and fills the last cell.
+ * `Pills` gets a row as `record` and fills the last cell, which is `pillsWidth` wide.
+ * `leadingCell` and `trailingCell`, each `{Component, width}`, hold a row's own controls.
  */
-export default function Table({ rows, columns, Pills, empty, onRowPress }) {
+export default function Table({
+  rows,
+  columns,
+  Pills,
+  pillsWidth = 140,
+  leadingCell,
+  trailingCell,
+  empty,
+  onRowPress,
+}) {
   const listRef = useRef(null);
   const [sort, setSort] = useTableSort(columns);
   const { column, isDescending } = sort;
@@ -18,6 +28,8 @@ export default function Table({ rows, columns, Pills, empty, onRowPress }) {
     () => (column ? sortRows(rows, column, isDescending) : rows),
     [rows, column, isDescending],
   );
+
+  const layout = { columns, pillsWidth, leadingCell, trailingCell };
 
   function changeSort(nextSort) {
     setSort(nextSort);
@@ -30,15 +42,10 @@ export default function Table({ rows, columns, Pills, empty, onRowPress }) {
         ref={listRef}
         data={sortedRows}
         renderItem={({ item }) => (
-          <TableRow
-            row={item}
-            columns={columns}
-            Pills={Pills}
-            onPress={onRowPress}
-          />
+          <TableRow {...layout} row={item} Pills={Pills} onPress={onRowPress} />
         )}
         ListHeaderComponent={
-          <TableHeader columns={columns} sort={sort} onSort={changeSort} />
+          <TableHeader {...layout} sort={sort} onSort={changeSort} />
         }
         stickyHeaderIndices={[0]}
         ListEmptyComponent={empty}

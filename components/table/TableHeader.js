@@ -32,18 +32,29 @@ function HeaderCell({ column, sort, onSort }) {
   );
 }
 
-export default function TableHeader({ columns, sort, onSort }) {
+export default function TableHeader({
+  columns,
+  pillsWidth,
+  leadingCell,
+  trailingCell,
+  sort,
+  onSort,
+}) {
   return (
     <View style={[tableStyles.row, styles.header]}>
-      {columns.map((column) => (
-        <HeaderCell
-          key={column.title}
-          column={column}
-          sort={sort}
-          onSort={onSort}
-        />
-      ))}
-      <View style={tableStyles.statusCell} />
+      {leadingCell && <View style={{ width: leadingCell.width }} />}
+      <View style={tableStyles.cells}>
+        {columns.map((column) => (
+          <HeaderCell
+            key={column.title}
+            column={column}
+            sort={sort}
+            onSort={onSort}
+          />
+        ))}
+        <View style={{ width: pillsWidth }} />
+      </View>
+      {trailingCell && <View style={{ width: trailingCell.width }} />}
     </View>
   );
 }

@@ -5,28 +5,48 @@ import AppText from "../AppText.js";
 import Touchable from "../Touchable.js";
 import { tableStyles } from "./tableStyles.js";
 
-function TableRow({ row, columns, Pills, onPress }) {
+function ControlCell({ cell: { Component, width }, row }) {
   return (
-    <Touchable
-      onPress={() => onPress(row)}
-      style={[tableStyles.row, styles.row]}
-      hoverStyle={styles.hovered}
-    >
-      {columns.map(({ title, flex, isRightAligned, getText }, index) => (
-        <AppText
-          key={title}
-          variant={index === 0 ? "strong" : "body"}
-          align={isRightAligned ? "right" : undefined}
-          numberOfLines={2}
-          style={[styles.cell, { flex }]}
-        >
-          {getText(row)}
-        </AppText>
-      ))}
-      <View style={tableStyles.statusCell}>
-        <Pills record={row} />
-      </View>
-    </Touchable>
+    <View style={{ width }}>
+      <Component record={row} />
+    </View>
+  );
+}
+
+function TableRow({
+  row,
+  columns,
+  Pills,
+  pillsWidth,
+  leadingCell,
+  trailingCell,
+  onPress,
+}) {
+  return (
+    <View style={tableStyles.row}>
+      {leadingCell && <ControlCell cell={leadingCell} row={row} />}
+      <Touchable
+        onPress={() => onPress(row)}
+        style={[tableStyles.cells, styles.row]}
+        hoverStyle={styles.hovered}
+      >
+        {columns.map(({ title, flex, isRightAligned, getText }, index) => (
+          <AppText
+            key={title}
+            variant={index === 0 ? "strong" : "body"}
+            align={isRightAligned ? "right" : undefined}
+            numberOfLines={2}
+            style={[styles.cell, { flex }]}
+          >
+            {getText(row)}
+          </AppText>
+        ))}
+        <View style={[tableStyles.statusCell, { width: pillsWidth }]}>
+          <Pills record={row} />
+        </View>
+      </Touchable>
+      {trailingCell && <ControlCell cell={trailingCell} row={row} />}
+    </View>
   );
 }
 

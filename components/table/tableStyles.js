@@ -6,10 +6,17 @@ export const tableStyles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.gap,
+    gap: spacing.small,
     paddingHorizontal: spacing.page,
     borderBottomWidth: 1,
     borderBottomColor: colors.surfaceBorder,
   },
-  statusCell: { width: 140, paddingBottom: spacing.tiny },
+  cells: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.gap,
+    minWidth: 0,
+  },
+  statusCell: { paddingBottom: spacing.tiny },
 });

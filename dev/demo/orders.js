@@ -1,3 +1,4 @@
+import { deliverOrder } from "@drumside/domain/delivery/commands.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import {
@@ -5,6 +6,7 @@ import {
   confirmOrder,
 } from "@drumside/domain/orders/statusCommands.js";
 import { getUnitKg } from "@drumside/domain/products/units.js";
+import { buildProof } from "./week.js";
 
 const ORDER_COUNT = 60;
 const DRAFT_COUNT = 3;
@@ -23,13 +25,13 @@ const NOTES = [
 ];
 
 /** Due today and larger than the shelf, so the plan has something to roast. */
-const STANDING_ORDERS = [
+const LARGE_ORDERS = [
   { "ESP-1000": 24, "GUJI-1000": 8, "HUILA-1000": 6 },
   { "ESP-1000": 12, "GUJI-250": 24 },
 ];
 
-function addStandingOrders(script, { customers, products }) {
-  STANDING_ORDERS.forEach((quantitiesBySku, index) => {
+function addLargeOrders(script, { customers, products }) {
+  LARGE_ORDERS.forEach((quantitiesBySku, index) => {
     const lines = products
       .filter(({ sku }) => sku in quantitiesBySku)
       .map(({ id, sku, unitPrice }) => ({
@@ -67,7 +69,9 @@ function buildLines(packs, orderIndex) {
 export function addFulfillment(script, products, { id, lines, daysAgo }) {
   for (const delay of STEP_DELAYS.filter((days) => days < daysAgo)) {
     const timing = { role: "warehouse", daysAgo: daysAgo - delay };
-    script.addStep(timing, advanceOrder, { id });
+    if (delay === STEP_DELAYS.at(-1)) {
+      script.addStep(timing, deliverOrder, { id, ...buildProof(lines.length) });
+    } else script.addStep(timing, advanceOrder, { id });
   }
   if (daysAgo <= PACKING_DELAY) return [];
   return lines.map(({ productId, qty }) => {
@@ -111,6 +115,6 @@ export function addOrders(script, { customers, products }) {
     }
     packedLines.push(...addFulfillment(script, packs, { id, lines, daysAgo }));
   }
-  addStandingOrders(script, { customers, products });
+  addLargeOrders(script, { customers, products });
   return packedLines;
 }

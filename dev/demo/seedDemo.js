@@ -13,6 +13,7 @@ import { addQualityRecords } from "./quality.js";
 import { addRoasts } from "./roasts.js";
 import { addSalesHistory } from "./sales.js";
 import { addShelfIncidents } from "./shelfIncidents.js";
+import { addWholesaleWeek } from "./week.js";
 
 async function createDemoRoastery(database) {
   const [owner, ...staff] = DEMO_TEAM;
@@ -37,6 +38,7 @@ async function createDemoRoastery(database) {
   ];
   addRoasts(script, catalog, packedLines);
   addShelfIncidents(script, catalog);
+  addWholesaleWeek(script, catalog);
   addInteractions(script, catalog);
   addQualityRecords(script, catalog);
   await script.runSteps(createWriter(database));

@@ -1,5 +1,6 @@
 import { BUYING_COMMANDS } from "../buying/commands.js";
 import { CUSTOMER_COMMANDS } from "../customers/commands.js";
+import { DELIVERY_COMMANDS } from "../delivery/commands.js";
 import { INVENTORY_COMMANDS } from "../inventory/commands.js";
 import { INVOICING_COMMANDS } from "../invoicing/commands.js";
 import { ORDER_COMMANDS } from "../orders/commands.js";
@@ -8,6 +9,7 @@ import { PRODUCT_COMMANDS } from "../products/commands.js";
 import { QUALITY_COMMANDS } from "../quality/commands.js";
 import { ROASTING_COMMANDS } from "../roasting/commands.js";
 import { SHELF_COMMANDS } from "../shelf/commands.js";
+import { STANDING_COMMANDS } from "../standing/commands.js";
 import { TEAM_COMMANDS } from "../team/commands.js";
 
 /**
@@ -35,6 +37,8 @@ export const COMMANDS = [
   ...INVENTORY_COMMANDS,
   ...BUYING_COMMANDS,
   ...ORDER_COMMANDS,
+  ...STANDING_COMMANDS,
+  ...DELIVERY_COMMANDS,
   ...PRODUCT_COMMANDS,
   ...TEAM_COMMANDS,
   ...PLANNING_COMMANDS,

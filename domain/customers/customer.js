@@ -3,17 +3,30 @@ import {
   CUSTOMER_BILLING_DEFAULTS,
   CUSTOMER_BILLING_FIELDS,
 } from "../invoicing/billingFields.js";
-import { MAX_ADDRESS_LENGTH, MAX_CODE_LENGTH } from "../limits.js";
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_CODE_LENGTH,
+  MAX_STOP_NUMBER,
+} from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
 import { findLatestTime } from "../values/dates.js";
 import {
+  createIntegerSchema,
   createNullableTextSchema,
   createTextSchema,
   emailSchema,
 } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
 
-const CONTACT_FIELDS = ["email", "phone", "address", "billing", "invoiceEmail"];
+const CONTACT_FIELDS = [
+  "email",
+  "phone",
+  "address",
+  "billing",
+  "invoiceEmail",
+  "round",
+  "doorNote",
+];
 
 const { create, update } = defineRecordCommands({
   name: "Customer",
@@ -25,6 +38,12 @@ const { create, update } = defineRecordCommands({
     email: createNullableTextSchema("E-mail").pipe(emailSchema.nullable()),
     phone: createNullableTextSchema("Phone", MAX_CODE_LENGTH),
     address: createNullableTextSchema("Address", MAX_ADDRESS_LENGTH),
+    round: createNullableTextSchema("Round", MAX_CODE_LENGTH),
+    stopNumber: createIntegerSchema("Stop number", {
+      min: 1,
+      max: MAX_STOP_NUMBER,
+    }).nullable(),
+    doorNote: createNullableTextSchema("Door note", MAX_ADDRESS_LENGTH),
     isArchived: z.boolean(),
     ...CUSTOMER_BILLING_FIELDS,
   },
@@ -32,6 +51,9 @@ const { create, update } = defineRecordCommands({
     email: null,
     phone: null,
     address: null,
+    round: null,
+    stopNumber: null,
+    doorNote: null,
     isArchived: false,
     mergedIntoId: null,
     ...CUSTOMER_BILLING_DEFAULTS,
@@ -55,7 +77,13 @@ export function inheritContacts(kept, duplicate, previous = {}) {
   const inherited = CONTACT_FIELDS.filter(
     (field) => kept[field] === null || kept[field] === previous[field],
   ).map((field) => [field, duplicate[field] ?? kept[field]]);
-  return { ...kept, ...Object.fromEntries(inherited) };
+  const merged = { ...kept, ...Object.fromEntries(inherited) };
+  // A stop number means something only on its own round.
+  const takesStop =
+    merged.round === duplicate.round &&
+    (merged.round !== kept.round ||
+      [null, previous.stopNumber].includes(kept.stopNumber));
+  return takesStop ? { ...merged, stopNumber: duplicate.stopNumber } : merged;
 }
 
 /** An edit that arrives after a merge has the effect that it would have had before. */

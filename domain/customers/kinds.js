@@ -17,6 +17,9 @@ export const CUSTOMER_KINDS = {
     upgradeRecord: (customer) => ({
       mergedIntoId: null,
       ...CUSTOMER_BILLING_DEFAULTS,
+      round: null,
+      stopNumber: null,
+      doorNote: null,
       ...customer,
     }),
   },

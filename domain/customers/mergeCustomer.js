@@ -11,7 +11,11 @@ import { derivePriceId, getPriceEditTime } from "./priceCommands.js";
 import { loadCustomer, resolveCustomer } from "./resolveCustomer.js";
 
 // Only their `customerId` changes. An invoice keeps the buyer that it shows.
-const MOVED_KINDS = ["interactions", ...CUSTOMER_ACCOUNT_KINDS];
+const MOVED_KINDS = [
+  "standingOrders",
+  "interactions",
+  ...CUSTOMER_ACCOUNT_KINDS,
+];
 
 async function readPrices(source, customerId, keptId) {
   const prices = await source.loadBy("customerPrices", "customerId", [
@@ -116,7 +120,7 @@ function applyMerge(context) {
   };
 }
 
-/** Moves the orders, interactions, invoices and prices of the customer `id` to another. */
+/** Moves the orders, standing orders, interactions, invoices and prices of the customer `id` to another. */
 export const mergeCustomer = {
   name: "mergeCustomer",
   method: "POST",

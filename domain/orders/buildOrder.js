@@ -27,6 +27,7 @@ export const ORDER_DEFAULTS = {
   shortLines: [],
   sentLines: [],
   allocations: [],
+  deliveryAttempts: [],
   acceptedUntracedKg: "0.000",
 };
 

@@ -50,6 +50,7 @@ export const ORDER_KINDS = {
       followUpOrderId: null,
       shortLines: [],
       sentLines: [],
+      deliveryAttempts: [],
       acceptedUntracedKg: "0.000",
       editedVersion: order.version,
       linesVersion: order.version,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { formatLabelCode } from "../codes/labelCode.js";
+import { getProofContent } from "../delivery/deliveryNote.js";
 import { isDeliveryCharge } from "../orders/deliveryCharge.js";
 import { describeShortLine } from "../orders/describeShortLine.js";
 import { getGrindLabel } from "../orders/orderLines.js";
@@ -57,7 +58,7 @@ function listSlipLines(records, order, line) {
 }
 
 /** The texts of an order's packing slip. Roast dates are known once it is packed. */
-export function getPackingSlipContent(records, order) {
+export function getPackingSlipContent(records, order, roastery) {
   const { name, address, phone } = records.get("customers", order.customerId);
   // Another recipient must not get the customer's own address.
   const ownAddress = order.shipToName ? [] : [address, phone].filter(Boolean);
@@ -72,5 +73,6 @@ export function getPackingSlipContent(records, order) {
     lines: order.lines
       .filter((line) => !isDeliveryCharge(line))
       .flatMap((line) => listSlipLines(records, order, line)),
+    proof: getProofContent(order, roastery),
   };
 }

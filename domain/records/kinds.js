@@ -7,6 +7,7 @@ import { PLANNING_KINDS } from "../planning/kinds.js";
 import { PRODUCT_KINDS } from "../products/kinds.js";
 import { QUALITY_KINDS } from "../quality/kinds.js";
 import { SHELF_KINDS } from "../shelf/kinds.js";
+import { STANDING_KINDS } from "../standing/kinds.js";
 import { TEAM_KINDS } from "../team/kinds.js";
 import { compareIds } from "./comparators.js";
 
@@ -40,6 +41,7 @@ export const KINDS = {
   ...CUSTOMER_KINDS,
   ...PRODUCT_KINDS,
   ...ORDER_KINDS,
+  ...STANDING_KINDS,
   ...INVENTORY_KINDS,
   ...BUYING_KINDS,
   ...PLANNING_KINDS,

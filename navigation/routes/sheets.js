@@ -8,6 +8,9 @@ import CallOffSheet from "../../screens/buying/CallOffSheet.js";
 import ReceiveSheet from "../../screens/buying/ReceiveSheet.js";
 import CustomerPriceSheet from "../../screens/customers/CustomerPriceSheet.js";
 import InteractionSheet from "../../screens/customers/InteractionSheet.js";
+import DeliveredSheet from "../../screens/delivery/DeliveredSheet.js";
+import RoundSheet from "../../screens/delivery/RoundSheet.js";
+import UndeliveredSheet from "../../screens/delivery/UndeliveredSheet.js";
 import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
 import CorrectCostSheet from "../../screens/inventory/cost/CorrectCostSheet.js";
 import OpeningStockSheet from "../../screens/inventory/OpeningStockSheet.js";
@@ -19,6 +22,7 @@ import ShelfChangeSheet from "../../screens/roasting/BatchDetail/ShelfChangeShee
 import NewCoffeeSheet from "../../screens/roasting/Coffees/NewCoffeeSheet.js";
 import OpeningBatchSheet from "../../screens/roasting/OpeningBatchSheet.js";
 import ProductionOrderSheet from "../../screens/roasting/ProductionOrderSheet.js";
+import DayQuantitySheet from "../../screens/standing/ThisWeek/DayQuantitySheet.js";
 import CountCorrectionSheet from "../../screens/sync/CountCorrectionSheet.js";
 
 /**
@@ -33,6 +37,8 @@ export const FORM_SHEETS = {
   CountSheet,
   CustomerPriceSheet,
   EntryCorrectionSheet,
+  DayQuantitySheet,
+  DeliveredSheet,
   InteractionSheet,
   NewCoffeeSheet,
   NewRecordSheet,
@@ -41,7 +47,9 @@ export const FORM_SHEETS = {
   PackingSheet,
   ProductionOrderSheet,
   ReceiveSheet,
+  RoundSheet,
   ShelfChangeSheet,
+  UndeliveredSheet,
   StateBatchesSheet,
 };
 

@@ -9,6 +9,7 @@ import { QUALITY_ROUTES } from "./quality.js";
 import { REPORT_ROUTES } from "./reports.js";
 import { ROASTING_ROUTES } from "./roasting.js";
 import { TRANSFER_ROUTES } from "./transfer.js";
+import { WEEK_ROUTES } from "./week.js";
 
 function assignSection(sectionName, routes) {
   return Object.fromEntries(
@@ -25,6 +26,7 @@ function assignSection(sectionName, routes) {
  */
 export const STACK_ROUTES = {
   ...assignSection("Orders", ORDER_ROUTES),
+  ...assignSection("Orders", WEEK_ROUTES),
   ...assignSection("Inventory", INVENTORY_ROUTES),
   ...assignSection("Inventory", BUYING_ROUTES),
   ...assignSection("Customers", CUSTOMER_ROUTES),

@@ -6,6 +6,7 @@ import UsageStatisticsRow from "../analytics/UsageStatisticsRow.js";
 import { MORE_LINKS } from "./moreLinks.js";
 import ProfileCard from "./ProfileCard.js";
 import SignOutButton from "./SignOutButton.js";
+import WeekLinks from "./WeekLinks.js";
 
 const {
   roastDay,
@@ -22,6 +23,7 @@ export default function MoreScreen() {
   return (
     <StackScreen title="More">
       <ProfileCard />
+      <WeekLinks />
       <MenuCard links={[roastDay, stockCount, buying, quality, reports]} />
       <MenuCard links={[{ ...syncStatus, accessory: syncPill }, backOffice]}>
         <UsageStatisticsRow />

@@ -75,6 +75,7 @@ export const TRANSFER_KINDS = [
       "One row for each price, with the customer's code or name, the product's SKU or name, and the price. Prices that are not in the file stay.",
   },
   { kind: "callOffs", title: "Call-offs", icon: "boat-outline" },
+  { kind: "standingOrders", title: "Standing orders", icon: "repeat" },
   { kind: "interactions", title: "Interactions", icon: "chatbubbles-outline" },
   {
     kind: "adjustments",

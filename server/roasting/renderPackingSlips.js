@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import { drawQrCode } from "../pdf/barcodes.js";
 import { drawText, layOutText, LINE_HEIGHT } from "../pdf/drawText.js";
 import { renderPdf } from "../pdf/renderPdf.js";
+import { drawProof, PROOF_HEIGHT } from "./drawProof.js";
 
 // All lengths are in points. The content fits both A4 and Letter.
 const MARGIN = 48;
@@ -33,9 +34,10 @@ function drawHeader(document, slip, roastery) {
     y: MARGIN,
     size: QR_SIZE,
   });
+  const title = slip.proof ? "Delivery note" : "Packing slip";
   const blocks = [
     { text: roastery.name, size: 12, gap: 0 },
-    { text: `Packing slip ${slip.number}`, size: 20, isBold: true, gap: 4 },
+    { text: `${title} ${slip.number}`, size: 20, isBold: true, gap: 4 },
     { text: slip.dueDate && `Due ${slip.dueDate}`, gap: 2 },
     { text: slip.poNumber && `Your PO ${slip.poNumber}`, gap: 2 },
     { text: slip.customerName, size: 13, isBold: true, gap: 30 },
@@ -106,7 +108,11 @@ export function renderPackingSlips(slips, roastery) {
           // Yields, so that a large file does not block other requests.
           await setImmediate();
         }
-        if (slip.note) drawNote(document, slip, y + 20);
+        if (slip.note) y = drawNote(document, slip, y + 20);
+        if (slip.proof) {
+          y = reserveHeight(document, slip, y + 20, PROOF_HEIGHT);
+          drawProof(document, slip.proof, { ...BODY, y });
+        }
       }
     },
   );

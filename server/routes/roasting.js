@@ -124,7 +124,7 @@ export async function registerRoastingRoutes(app, { database }) {
     ]);
     const recordSet = createRecordSet(records);
     const slips = records.orders.map((order) =>
-      getPackingSlipContent(recordSet, order),
+      getPackingSlipContent(recordSet, order, records.roasteries[0]),
     );
     const { renderPackingSlips } =
       await import("../roasting/renderPackingSlips.js");

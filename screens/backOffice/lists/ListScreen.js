@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo } from "react";
-import { useWindowDimensions } from "react-native";
 import Button from "../../../components/Button.js";
 import ChipRow from "../../../components/ChipRow.js";
 import DownloadButton from "../../../components/DownloadButton.js";
@@ -11,14 +10,12 @@ import RecordPills from "../../../components/RecordPills.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import SearchBar from "../../../components/SearchBar.js";
 import Table from "../../../components/table/Table.js";
+import { useIsTableWidth } from "../../../components/table/useIsTableWidth.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRoastery, useWorkspace } from "../../../hooks/useWorkspace.js";
 import RecordCards from "./RecordCards.js";
 import { useFilteredRows } from "./useFilteredRows.js";
-
-// Below this, seven columns beside the side rail break their words.
-const MIN_TABLE_WINDOW_WIDTH = 1100;
 
 const ARCHIVE_FILTERS = {
   Active: (record) => !record.isArchived,
@@ -51,7 +48,7 @@ export default function ListScreen({
   banner,
 }) {
   const navigation = useNavigation();
-  const isWide = useWindowDimensions().width >= MIN_TABLE_WINDOW_WIDTH;
+  const isWide = useIsTableWidth();
   const format = useFormat();
   const roastery = useRoastery();
   const lots = useWorkspace(({ tables }) => tables.lots);

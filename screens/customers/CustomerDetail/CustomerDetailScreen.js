@@ -14,6 +14,7 @@ import ContactCard from "./ContactCard.js";
 import InteractionTimeline from "./InteractionTimeline.js";
 import OrderHistory from "./OrderHistory.js";
 import PricesCard from "./PricesCard.js";
+import RoutineCard from "./RoutineCard.js";
 
 export default function CustomerDetailScreen({ navigation, route }) {
   const openSheet = useSheet();
@@ -68,6 +69,7 @@ export default function CustomerDetailScreen({ navigation, route }) {
       )}
       <PricesCard customerId={customerId} />
       <InteractionTimeline customerId={customerId} />
+      {!customer.isArchived && <RoutineCard customer={customer} />}
       <OrderHistory customerId={customerId} />
     </StackScreen>
   );

@@ -1,4 +1,5 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
+import { isReplaced } from "@drumside/domain/orders/orderState.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
@@ -20,7 +21,7 @@ function OrderHistoryRow({ order }) {
     <MenuRow
       title={getOrderTitle(order)}
       subtitle={formatTimestampDate(order.createdAt)}
-      value={formatMoney(order.total)}
+      value={formatMoney(order.netTotal)}
       routeName="OrderDetail"
       params={{ orderId: order.id }}
     >
@@ -41,9 +42,11 @@ export default function OrderHistory({ customerId }) {
         </AppText>
       )}
       <DividedList>
-        {history.records.map((order) => (
-          <OrderHistoryRow key={order.id} order={order} />
-        ))}
+        {history.records
+          .filter((order) => !isReplaced(order))
+          .map((order) => (
+            <OrderHistoryRow key={order.id} order={order} />
+          ))}
       </DividedList>
       <OlderRecordsFooter history={history} noun="orders" />
     </Card>

@@ -18,6 +18,8 @@ const EVENT_LABELS = {
   replaced: "Replaced",
   revised: "Changed",
   reallocated: "Batches changed",
+  signed: "Signed for",
+  undelivered: "Couldn't deliver",
 };
 
 function getEventLabel({ event, fulfillment }) {

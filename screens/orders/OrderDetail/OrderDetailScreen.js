@@ -1,6 +1,9 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
+import ProofCard from "../../delivery/ProofCard.js";
+import OrderDisagreementCard from "../../standing/OrderDisagreementCard.js";
+import StandingOrderLink from "../../standing/StandingOrderLink.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import LinesCard from "../LinesCard.js";
 import PrintSlipsButton from "../packing/PrintSlipsButton.js";
@@ -30,7 +33,9 @@ export default function OrderDetailScreen({ route }) {
     >
       <FailedChanges recordId={order.id} />
       <ReplacementCard order={order} />
+      <OrderDisagreementCard order={order} />
       <SummaryCard order={order} />
+      <ProofCard order={order} />
       <LinesCard
         title="Lines"
         lines={order.lines}
@@ -46,6 +51,7 @@ export default function OrderDetailScreen({ route }) {
           variant="secondary"
         />
       )}
+      <StandingOrderLink order={order} />
       <HistoryCard history={order.history} />
     </StackScreen>
   );

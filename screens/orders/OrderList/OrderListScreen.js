@@ -1,30 +1,57 @@
+import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
 import ChipRow from "../../../components/ChipRow.js";
+import Column from "../../../components/Column.js";
 import IconButton from "../../../components/IconButton.js";
 import NoResults from "../../../components/NoResults.js";
 import RecordList from "../../../components/RecordList.js";
 import TabScreen from "../../../components/screen/TabScreen.js";
 import SearchBar from "../../../components/SearchBar.js";
+import { useIsTableWidth } from "../../../components/table/useIsTableWidth.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
+import { presets, spacing } from "../../../theme/index.js";
+import ThisWeekLink from "../../standing/ThisWeekLink.js";
+import TodayStrip from "../../today/TodayStrip.js";
 import ShipAllButton from "../ShipAllButton.js";
 import NoOrders from "./NoOrders.js";
 import OrderFilterSheet from "./OrderFilterSheet.js";
 import OrderRow from "./OrderRow.js";
+import OrderTable from "./OrderTable.js";
+import SelectableOrderRow from "./SelectableOrderRow.js";
+import SelectionBar from "./SelectionBar.js";
 import { useOrderFilters } from "./useOrderFilters.js";
+import {
+  OrderSelectionContext,
+  useOrderSelection,
+} from "./useOrderSelection.js";
+
+function ListHeader({ filters, hasWork }) {
+  const { visibleOrders, statusFilter, filter, query } = filters;
+  return (
+    <Column gap={10}>
+      {hasWork && !query && <TodayStrip />}
+      {statusFilter.value === "draft" && <ThisWeekLink />}
+      {filter?.name === "packed" && (
+        <ShipAllButton packedOrders={visibleOrders} />
+      )}
+    </Column>
+  );
+}
 
 export default function OrderListScreen({ navigation }) {
   const openSheet = useSheet();
-  const orders = useRecords("orders");
-  const {
-    visibleOrders,
-    statusFilter,
-    setQuery,
-    filter,
-    setFilter,
-    filterKey,
-  } = useOrderFilters(orders);
-  const openEditor = () => navigation.navigate("OrderEditor");
+  const isTable = useIsTableWidth();
+  const selection = useOrderSelection();
+  const { isSelecting } = selection;
+  const hasStandingOrders = useRecords("standingOrders").length > 0;
+  const filters = useOrderFilters();
+  const { orders, visibleOrders, filter, setFilter } = filters;
+  const hasOrders = orders.length > 0;
+  const addAction = {
+    label: "New order",
+    onPress: () => navigation.navigate("OrderEditor"),
+  };
 
   function chooseFilter() {
     openSheet(OrderFilterSheet, { orders }).then((chosenFilter = filter) =>
@@ -32,51 +59,82 @@ export default function OrderListScreen({ navigation }) {
     );
   }
 
-  const empty =
-    orders.length > 0 ? (
-      <NoResults noun="orders" />
-    ) : (
-      <NoOrders onCreate={openEditor} />
-    );
+  const header = (isTable || !isSelecting) && (
+    <ListHeader filters={filters} hasWork={hasOrders || hasStandingOrders} />
+  );
+  const empty = hasOrders ? (
+    <NoResults noun="orders" />
+  ) : (
+    <NoOrders onCreate={addAction.onPress} />
+  );
+  const toolbar = (
+    <>
+      {isTable && header}
+      <SearchBar placeholder="No. or customer" onSearch={filters.setQuery}>
+        <IconButton
+          icon="funnel-outline"
+          label="Filter"
+          onPress={chooseFilter}
+        />
+        {isTable && <Button icon="add" isCompact {...addAction} />}
+        {!isTable && hasOrders && !isSelecting && (
+          <IconButton
+            icon="checkbox-outline"
+            label="Select orders"
+            onPress={() => selection.selectIds([])}
+          />
+        )}
+      </SearchBar>
+      {hasOrders && <ChipRow label="Status" {...filters.statusFilter} />}
+      {filter && (
+        <Button
+          label={`Only ${filter.label.toLowerCase()}`}
+          aria-label={`Remove the filter: ${filter.label}`}
+          icon="close"
+          variant="secondary"
+          isCompact
+          onPress={() => setFilter(null)}
+        />
+      )}
+      {!isTable && isSelecting && (
+        <SelectionBar visibleOrders={visibleOrders} />
+      )}
+    </>
+  );
 
   return (
-    <TabScreen
-      title="Orders"
-      addAction={{ label: "New order", onPress: openEditor }}
-      toolbar={
-        <>
-          <SearchBar placeholder="No. or customer" onSearch={setQuery}>
-            <IconButton
-              icon="funnel-outline"
-              label="Filter"
-              onPress={chooseFilter}
-            />
-          </SearchBar>
-          {orders.length > 0 && <ChipRow label="Status" {...statusFilter} />}
-          {filter && (
-            <Button
-              label={`Only ${filter.label.toLowerCase()}`}
-              aria-label={`Remove the filter: ${filter.label}`}
-              icon="close"
-              variant="secondary"
-              isCompact
-              onPress={() => setFilter(null)}
-            />
-          )}
-        </>
-      }
-    >
-      <RecordList
-        items={visibleOrders}
-        ItemComponent={OrderRow}
-        filterKey={filterKey}
-        header={
-          filter?.name === "packed" ? (
-            <ShipAllButton packedOrders={visibleOrders} />
-          ) : null
-        }
-        empty={empty}
-      />
-    </TabScreen>
+    <OrderSelectionContext value={selection}>
+      <TabScreen
+        title="Orders"
+        isWide={isTable}
+        addAction={isTable || isSelecting ? undefined : addAction}
+        toolbar={toolbar}
+      >
+        {isTable ? (
+          <>
+            <OrderTable orders={visibleOrders} empty={empty} />
+            {isSelecting && (
+              <Column
+                style={[presets.column, presets.wideColumn, styles.tableFooter]}
+              >
+                <SelectionBar visibleOrders={visibleOrders} />
+              </Column>
+            )}
+          </>
+        ) : (
+          <RecordList
+            items={visibleOrders}
+            ItemComponent={isSelecting ? SelectableOrderRow : OrderRow}
+            filterKey={filters.filterKey}
+            header={header || null}
+            empty={empty}
+          />
+        )}
+      </TabScreen>
+    </OrderSelectionContext>
   );
 }
+
+const styles = StyleSheet.create({
+  tableFooter: { paddingBottom: spacing.page },
+});

@@ -3,6 +3,7 @@ import {
   getDueState,
   isAtStep,
 } from "@drumside/domain/orders/orderState.js";
+import { needsPacking } from "@drumside/domain/today/workload.js";
 import { statuses } from "../../../theme/index.js";
 
 /** Each filter is a status with a `name` and `isMatch(order, today)`. */
@@ -17,6 +18,12 @@ export const ORDER_FILTERS = [
     ...statuses.due.late,
     name: "late",
     isMatch: (order, today) => getDueState(order, today) === "late",
+  },
+  {
+    ...statuses.fulfillment.picking,
+    name: "toPack",
+    label: "To pack by tomorrow",
+    isMatch: needsPacking,
   },
   ...FULFILLMENT_STEPS.map((step) => ({
     ...statuses.fulfillment[step],

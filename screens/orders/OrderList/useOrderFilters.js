@@ -1,11 +1,10 @@
 import { createOrderSearch } from "@drumside/domain/orders/createOrderSearch.js";
+import { isOrderOpen, isReplaced } from "@drumside/domain/orders/orderState.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import { useMemo, useState } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
-import { useWorkspace } from "../../../hooks/useWorkspace.js";
-import { listRecordsWhere } from "../../../store/tables.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import { ORDER_FILTERS } from "./orderFilters.js";
@@ -13,8 +12,20 @@ import { ORDER_FILTERS } from "./orderFilters.js";
 const STATUS_VALUES = ["all", ...Object.keys(statuses.order)];
 const FILTER_NAMES = [undefined, ...ORDER_FILTERS.map(({ name }) => name)];
 
-export function useOrderFilters(orders) {
-  const table = useWorkspace(({ tables }) => tables.orders);
+/** Open orders lead, and replaced versions are left out. */
+function arrangeOrders(orders) {
+  const openOrders = [];
+  const finishedOrders = [];
+  for (const order of orders) {
+    if (isOrderOpen(order)) openOrders.push(order);
+    else if (!isReplaced(order)) finishedOrders.push(order);
+  }
+  return openOrders.concat(finishedOrders);
+}
+
+export function useOrderFilters() {
+  const storedOrders = useRecords("orders");
+  const orders = useMemo(() => arrangeOrders(storedOrders), [storedOrders]);
   const customers = useRecords("customers");
   const searchOrders = useMemo(() => createOrderSearch(customers), [customers]);
   const [query, setQuery] = useState("");
@@ -24,8 +35,6 @@ export function useOrderFilters(orders) {
   const { today } = useFormat();
 
   const matchesByStatus = useMemo(() => {
-    // The table keeps its own groups, so an unfiltered list needs no scan.
-    if (!query && !filter) return null;
     const results = searchOrders(orders, query);
     const matches = filter
       ? results.filter((order) => filter.isMatch(order, today))
@@ -33,10 +42,7 @@ export function useOrderFilters(orders) {
     return groupBy(matches, (order) => order.status).set("all", matches);
   }, [orders, searchOrders, query, filter, today]);
 
-  function listOrders(value) {
-    if (matchesByStatus) return matchesByStatus.get(value) ?? [];
-    return value === "all" ? orders : listRecordsWhere(table, "status", value);
-  }
+  const listOrders = (value) => matchesByStatus.get(value) ?? [];
 
   const options = [
     { value: "all", label: "All" },
@@ -44,8 +50,10 @@ export function useOrderFilters(orders) {
   ].map((option) => ({ ...option, count: listOrders(option.value).length }));
 
   return {
+    orders,
     visibleOrders: listOrders(status),
     statusFilter: { options, value: status, onChange: setStatus },
+    query,
     setQuery,
     filter,
     setFilter: (nextFilter) => setFilterName(nextFilter?.name),

@@ -18,6 +18,7 @@ import {
   useRecordSet,
   useRecordsWhere,
 } from "../../../hooks/useRecords.js";
+import UnconfirmedWeightCard from "../../standing/UnconfirmedWeightCard.js";
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
 import EmptyPlan from "./EmptyPlan.js";
@@ -66,6 +67,7 @@ function PlanFooter({ greenNeeds, dueBy }) {
   );
   return (
     <Column>
+      <UnconfirmedWeightCard dueBy={dueBy} />
       <RowsCard
         title="Green to pull"
         hint="For this plan and the roasts already planned."

@@ -4,6 +4,7 @@ import { INVENTORY_EDITORS } from "./inventory.js";
 import { INVOICING_EDITORS } from "./invoicing.js";
 import { ORDER_EDITORS } from "./orders.js";
 import { ROASTING_EDITORS } from "./roasting.js";
+import { WEEK_EDITORS } from "./week.js";
 
 /** For every command, the opener of its editor, or null if it has no form. */
 export const CHANGE_EDITORS = {
@@ -14,6 +15,7 @@ export const CHANGE_EDITORS = {
   ...INVOICING_EDITORS,
   ...ORDER_EDITORS,
   ...ROASTING_EDITORS,
+  ...WEEK_EDITORS,
 };
 
 // A form would send an archive or a deactivation again without showing it.

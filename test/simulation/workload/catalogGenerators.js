@@ -26,7 +26,7 @@ export const CATALOG_GENERATORS = {
 
   updateCustomer: ({ pickRecord, pickItem, drawText }) => ({
     id: pickRecord("customers").id,
-    [pickItem(["name", "code", "address"])]: drawText("CUST"),
+    [pickItem(["name", "code", "address", "round"])]: drawText("CUST"),
   }),
 
   logInteraction: ({ pickRecord, pickItem, drawBoolean }) => ({

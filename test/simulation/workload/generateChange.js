@@ -7,6 +7,7 @@ import { INVOICING_GENERATORS } from "./invoicingGenerators.js";
 import { LOT_GENERATORS } from "./lotGenerators.js";
 import { ORDER_GENERATORS } from "./orderGenerators.js";
 import { ROASTING_GENERATORS } from "./roastingGenerators.js";
+import { WEEK_GENERATORS } from "./weekGenerators.js";
 
 /** By command name: `(context) => fields`, plus `base` for a versioned edit. */
 const GENERATORS = {
@@ -16,6 +17,7 @@ const GENERATORS = {
   ...LOT_GENERATORS,
   ...ORDER_GENERATORS,
   ...ROASTING_GENERATORS,
+  ...WEEK_GENERATORS,
 };
 
 // Every other command has a weight of 1.
@@ -25,6 +27,7 @@ const COMMAND_WEIGHTS = {
   updateOrder: 4,
   confirmOrder: 3,
   advanceOrder: 6,
+  confirmStandingOrder: 2,
 };
 
 // Most picks come from this many records, so that devices' changes collide.

@@ -41,6 +41,11 @@ const PICKING_LINE_IDS = template.records
 
 const KINDS_BY_PATH_SEGMENT = { batches: "roastedStock" };
 
+// "standing order id" also contains "order id".
+const KINDS_BY_NOUN_LENGTH = STORED_KINDS.toSorted(
+  (left, right) => KINDS[right].noun.length - KINDS[left].noun.length,
+);
+
 const isAccepted = (schema, value) => schema.safeParse(value).success;
 
 const omitUndefined = (object) =>
@@ -60,7 +65,7 @@ function listIdsByName(route, path) {
   const name = noCase(path.findLast((key) => typeof key === "string"));
   if (path[0] === "packed" && name === "line id") return PICKING_LINE_IDS;
   if (name !== "id") {
-    const kind = STORED_KINDS.find((kind) =>
+    const kind = KINDS_BY_NOUN_LENGTH.find((kind) =>
       name.includes(`${KINDS[kind].noun} id`),
     );
     return IDS_BY_KIND[kind] ?? null;

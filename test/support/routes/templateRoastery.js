@@ -9,6 +9,7 @@ import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
+import { createStandingOrder } from "@drumside/domain/standing/standingOrder.js";
 import { createUser, ROLES } from "@drumside/domain/team/user.js";
 import { createMemorySource } from "../createMemorySource.js";
 import { executeRequestedChanges } from "../executeRequestedChanges.js";
@@ -121,6 +122,13 @@ async function buildTemplate() {
     unitPrice: "28",
   });
   await addTemplateInvoices(roastery, order, text);
+  await saveRecord(createStandingOrder, {
+    customerId,
+    lines: [{ productId, qty: 1 }],
+    weekdays: [4],
+    startDate: PAST_DATE,
+    note: text,
+  });
   return roastery;
 }
 

@@ -1,0 +1,106 @@
+import { OPEN_DEMAND_KEY } from "../orders/orderState.js";
+import { compareStrings, groupBy } from "../values/collections.js";
+import { createZonedDateGetter, shiftDate } from "../values/dates.js";
+import { findOpenFailure } from "./attempts.js";
+import { compareStops, getRoundKey } from "./rounds.js";
+
+export const listOrdersAtStep = (records, step) =>
+  records
+    .findBy("orders", "fulfillment", step)
+    .filter(({ status }) => status === "confirmed");
+
+function listDeliveredOrders(records, date, getDate) {
+  // No time zone is a whole day from UTC.
+  const earliestTime = shiftDate(date, -1);
+  return records
+    .findBy("orders", "fulfillment", "delivered")
+    .filter(({ updatedAt }) => updatedAt >= earliestTime)
+    .filter(({ status, history }) => {
+      const step = history.findLast(({ event }) => event === "delivered");
+      return status === "confirmed" && step && getDate(step.at) === date;
+    });
+}
+
+/** Today also has what is late, on the van, or packed without a due date. */
+function listDayOrders(records, { date, today, getDate }) {
+  const unpacked = records.findBy("orders", "demandKey", OPEN_DEMAND_KEY);
+  const packed = listOrdersAtStep(records, "packed");
+  const shipped = listOrdersAtStep(records, "shipped");
+  if (date > today) {
+    return [...unpacked, ...packed, ...shipped].filter(
+      ({ dueDate }) => dueDate === date,
+    );
+  }
+  const delivered = listDeliveredOrders(records, date, getDate);
+  if (date < today) return delivered;
+  return [
+    ...unpacked.filter(({ dueDate }) => dueDate !== null && dueDate <= today),
+    ...packed.filter(
+      (order) => (order.dueDate ?? today) <= today || findOpenFailure(order),
+    ),
+    ...shipped,
+    ...delivered,
+  ];
+}
+
+/** What there is to do at a stop comes first. */
+function getStopState(orders, hasFailedToday) {
+  const hasStep = (step) =>
+    orders.some(({ fulfillment }) => fulfillment === step);
+  if (hasStep("shipped")) return "onVan";
+  if (hasFailedToday) return "failed";
+  if (hasStep("packed")) return "packed";
+  return hasStep("delivered") ? "delivered" : "unpacked";
+}
+
+function buildStop(records, [id, group], { today, getDate }) {
+  const orders = group.sort((left, right) =>
+    compareStrings(left.createdAt, right.createdAt),
+  );
+  const [{ customerId, shipToName, shipToAddress }] = orders;
+  const customer = records.get("customers", customerId);
+  // Another recipient has neither the customer's door nor their phone.
+  const own = shipToName || shipToAddress ? {} : customer;
+  const failure = orders.map(findOpenFailure).find(Boolean);
+  return {
+    id,
+    customer,
+    roundKey: customer.isArchived ? "" : getRoundKey(customer),
+    name: shipToName ?? customer.name,
+    address: shipToAddress ?? own.address,
+    phone: shipToName ? null : customer.phone,
+    doorNote: own.doorNote,
+    orders,
+    failure,
+    state: getStopState(orders, failure && getDate(failure.at) === today),
+  };
+}
+
+/**
+ * The stops of every round on `date`, in driving order. `state` is "unpacked",
+ * "packed", "onVan", "failed" or "delivered".
+ */
+export function listStops(records, { date, today, roastery }) {
+  const options = { date, today, getDate: createZonedDateGetter(roastery) };
+  const ordersByDoor = groupBy(
+    listDayOrders(records, options),
+    ({ customerId, shipToName, shipToAddress }) =>
+      JSON.stringify([customerId, shipToName, shipToAddress]),
+  );
+  return [...ordersByDoor]
+    .map((entry) => buildStop(records, entry, options))
+    .sort(
+      (left, right) =>
+        compareStops(left.customer, right.customer) ||
+        compareStrings(left.id, right.id),
+    );
+}
+
+export const pickOrdersAtStep = ({ orders }, step) =>
+  orders.filter(({ fulfillment }) => fulfillment === step);
+
+/** What loading the van ships. An order that came back today waits for another day. */
+export const listOrdersToLoad = (stops) =>
+  stops
+    .filter(({ state }) => state !== "failed")
+    .flatMap((stop) => pickOrdersAtStep(stop, "packed"));

@@ -1,0 +1,10 @@
+import { createTextComparator } from "../records/comparators.js";
+
+export const STANDING_KINDS = {
+  standingOrders: {
+    noun: "standing order",
+    audience: "user",
+    compare: createTextComparator("startDate"),
+    childTables: { lines: ["standing_order_lines", "standing_order_id"] },
+  },
+};

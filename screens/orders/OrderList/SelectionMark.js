@@ -1,0 +1,12 @@
+import Icon from "../../../components/Icon.js";
+import { colors } from "../../../theme/index.js";
+
+export default function SelectionMark({ isSelected }) {
+  return (
+    <Icon
+      name={isSelected ? "checkbox" : "square-outline"}
+      size={24}
+      color={isSelected ? colors.primary : colors.textSecondary}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { findOpenFailure } from "@drumside/domain/delivery/attempts.js";
+import Pill from "../../components/Pill.js";
+import RecordPills from "../../components/RecordPills.js";
+import { statuses } from "../../theme/index.js";
+import DuePill from "./DuePill.js";
+
+export default function OrderPills({ order, style }) {
+  return (
+    <RecordPills record={order} style={style}>
+      <Pill {...statuses.order[order.status]} />
+      <Pill {...statuses.fulfillment[order.fulfillment]} />
+      {findOpenFailure(order) && <Pill {...statuses.stop.failed} />}
+      <DuePill order={order} />
+    </RecordPills>
+  );
+}

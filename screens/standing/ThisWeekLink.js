@@ -1,0 +1,17 @@
+import { countDueDeliveries } from "@drumside/domain/today/workload.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import MenuCard from "../../components/MenuCard.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useRecordSet } from "../../hooks/useRecords.js";
+
+export default function ThisWeekLink() {
+  const count = countDueDeliveries(useRecordSet(), useFormat().today);
+  if (count === 0) return null;
+  const link = {
+    icon: "repeat",
+    title: "This week",
+    subtitle: `${formatCount(count, "standing order")} to confirm`,
+    routeName: "ThisWeek",
+  };
+  return <MenuCard links={[link]} />;
+}

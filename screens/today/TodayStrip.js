@@ -1,0 +1,138 @@
+import {
+  getWorkHorizon,
+  summarizeWorkload,
+} from "@drumside/domain/today/workload.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { useNavigation } from "@react-navigation/native";
+import { memo, useDeferredValue, useMemo } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import AppText from "../../components/AppText.js";
+import Row from "../../components/Row.js";
+import Touchable from "../../components/Touchable.js";
+import { useFormat } from "../../hooks/useFormat.js";
+import { useIsWide } from "../../hooks/useIsWide.js";
+import { useRecordSet } from "../../hooks/useRecords.js";
+import { useRoastery } from "../../hooks/useWorkspace.js";
+import { colors, radii, spacing, tones } from "../../theme/index.js";
+import { useHasRounds } from "../delivery/useHasRounds.js";
+import { listAttentionSections } from "./listAttentionSections.js";
+
+// Five fit a 320-point phone, each label on two lines. Larger text wraps the row.
+const MIN_FIGURE_WIDTH = 54;
+
+function Figure({ label, count, noun, color = colors.primary, onPress }) {
+  const isWide = useIsWide();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      aria-label={`${label}: ${formatCount(count, noun)}`}
+      onPress={onPress}
+      style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}
+    >
+      <AppText variant="title" color={count > 0 ? color : colors.textSecondary}>
+        {count.toLocaleString()}
+      </AppText>
+      <AppText variant="caption" align="center">
+        {isWide ? label : label.replace(/ (?=\S+$)/, "\n")}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function useTodayCounts(today) {
+  // A swipe is painted first, and the figures follow.
+  const records = useDeferredValue(useRecordSet());
+  const roastery = useRoastery();
+  return useMemo(() => {
+    const calendar = { today, roastery };
+    const sections = listAttentionSections(records, calendar);
+    return {
+      ...summarizeWorkload(records, calendar),
+      attentionCount: sections.reduce(
+        (sum, { items }) => sum + items.length,
+        0,
+      ),
+    };
+  }, [records, today, roastery]);
+}
+
+/** The figures above the Orders list. They set its route params or open a screen. */
+function TodayStrip() {
+  const navigation = useNavigation();
+  const { today } = useFormat();
+  const hasRounds = useHasRounds();
+  const counts = useTodayCounts(today);
+  const { draftCount, deliveryCount } = counts;
+  const filterList = (params) =>
+    navigation.setParams({ status: undefined, only: undefined, ...params });
+
+  return (
+    <Row
+      role="group"
+      aria-label="Today"
+      gap={0}
+      align="stretch"
+      isWrapping
+      style={styles.strip}
+    >
+      <Figure
+        label="To confirm"
+        count={draftCount + deliveryCount}
+        noun="order"
+        onPress={() =>
+          draftCount === 0 && deliveryCount > 0
+            ? navigation.navigate("ThisWeek")
+            : filterList({ status: "draft" })
+        }
+      />
+      <Figure
+        label="To roast"
+        count={counts.loadCount}
+        noun="load"
+        onPress={() =>
+          navigation.navigate("RoastDay", { dueBy: getWorkHorizon(today) })
+        }
+      />
+      <Figure
+        label="To pack"
+        count={counts.unpackedCount}
+        noun="order"
+        onPress={() => filterList({ only: "toPack" })}
+      />
+      <Figure
+        label="On the van"
+        count={counts.shippedCount}
+        noun="order"
+        onPress={() =>
+          hasRounds
+            ? navigation.navigate("Round")
+            : filterList({ only: "shipped" })
+        }
+      />
+      <Figure
+        label="Needs a look"
+        count={counts.attentionCount}
+        noun="item"
+        color={tones.amber.text}
+        onPress={() => navigation.navigate("Attention")}
+      />
+    </Row>
+  );
+}
+
+export default memo(TodayStrip);
+
+const styles = StyleSheet.create({
+  strip: {
+    paddingHorizontal: spacing.tiny,
+    borderWidth: 1,
+    borderColor: colors.surfaceBorder,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  figure: {
+    flexGrow: 1,
+    alignItems: "center",
+    paddingVertical: spacing.small,
+  },
+});

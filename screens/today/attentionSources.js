@@ -1,0 +1,28 @@
+import {
+  DIFFERING_QUANTITIES,
+  LATE_ORDERS,
+  MISSED_DELIVERIES,
+  RETURNED_ORDERS,
+} from "./orderSources.js";
+import {
+  LOW_GREEN,
+  QUIET_CUSTOMERS,
+  ROASTED_STOCK,
+} from "./stockAndCustomerSources.js";
+
+/**
+ * What "Needs a look" lists, in this order. Each source has:
+ *
+ * - `title`, `icon`, `tone`
+ * - `listItems(records, {today, roastery})`: runs after every change, so it must be quick
+ * - `describeItem(item, {records, format})`: the props of its MenuRow
+ */
+export const ATTENTION_SOURCES = [
+  DIFFERING_QUANTITIES,
+  RETURNED_ORDERS,
+  MISSED_DELIVERIES,
+  LATE_ORDERS,
+  ROASTED_STOCK,
+  LOW_GREEN,
+  QUIET_CUSTOMERS,
+];

@@ -1,0 +1,78 @@
+import { screen } from "@testing-library/react-native";
+import { findButton, fireAndSettle, pressButton } from "../support/actions.js";
+import { testScreen } from "../support/screenTests.js";
+
+const listShownNumbers = () =>
+  screen.getAllByText(/^SO-\d+$/).map(({ props }) => props.children);
+
+async function selectAllOrders(phone) {
+  await phone.openScreen();
+  await pressButton("Select orders");
+  await pressButton("Select all open orders");
+}
+
+const expectSteps = (phone, steps) =>
+  phone.expectStoredRecords(
+    "orders",
+    steps.map((fulfillment) => ({ fulfillment })),
+  );
+
+testScreen(
+  "Orders",
+  "lists open orders above delivered ones",
+  async (phone) => {
+    await phone.roastery.addConfirmedOrder();
+    await phone.roastery.addConfirmedOrder({ fulfillment: "delivered" });
+    await phone.openScreen();
+    expect(listShownNumbers()).toEqual(["SO-1001", "SO-1002"]);
+  },
+);
+
+testScreen("Orders", "shows the orders behind a figure", async (phone) => {
+  await phone.roastery.addConfirmedOrder();
+  await phone.roastery.addConfirmedOrder({ fulfillment: "shipped" });
+  await phone.openScreen();
+  await pressButton("To pack: 1 order");
+  expect(listShownNumbers()).toEqual(["SO-1001"]);
+});
+
+testScreen("Orders", "moves only the selected orders on", async (phone) => {
+  await phone.roastery.addConfirmedOrder();
+  await phone.roastery.addConfirmedOrder();
+  await phone.openScreen();
+  await pressButton("Select orders");
+  const checkbox = await screen.findByRole("checkbox", { name: /SO-1002/ });
+  await fireAndSettle(checkbox, "press");
+  await pressButton("Mark 1 as picking");
+  await expectSteps(phone, ["unfulfilled", "picking"]);
+});
+
+testScreen("Orders", "undoes a step of several orders", async (phone) => {
+  await phone.roastery.addConfirmedOrder({ fulfillment: "packed" });
+  await phone.roastery.addConfirmedOrder({ fulfillment: "packed" });
+  await selectAllOrders(phone);
+  await pressButton("Mark 2 as shipped");
+  await expectSteps(phone, ["shipped", "shipped"]);
+  await pressButton("Undo");
+  await expectSteps(phone, ["packed", "packed"]);
+});
+
+testScreen("Orders", "leaves an empty draft unconfirmed", async (phone) => {
+  await phone.roastery.addDraft();
+  await phone.roastery.addDraft({ lines: [] });
+  await selectAllOrders(phone);
+  await pressButton("Confirm 2");
+  await pressButton("Go on with 1 order");
+  await phone.expectStoredRecords("orders", [
+    { status: "confirmed" },
+    { status: "draft" },
+  ]);
+});
+
+testScreen("Attention", "lists late orders and low lots", async (phone) => {
+  await phone.roastery.addConfirmedOrder({ dueDate: "2026-01-05" });
+  await phone.roastery.addLot({ code: "ETH-0142", onHandKg: "1" });
+  await phone.openScreen();
+  expect(await findButton(/SO-1001 · Due Mon 5 Jan/)).toBeOnTheScreen();
+  expect(await findButton(/ETH-0142/)).toBeOnTheScreen();
+});
