@@ -17,6 +17,7 @@ import SegmentField from "../form/SegmentField.js";
 import SelectField from "../form/SelectField.js";
 import TextField from "../form/TextField.js";
 import DuplicateNotice from "./DuplicateNotice.js";
+import ProductCostFields from "./ProductCostFields.js";
 
 export const USUAL_PACK_UNITS = { kg: "bag250g", lb: "bag12oz" };
 
@@ -83,6 +84,11 @@ function ProductFields({ record }) {
         label={isLoose ? `Price per ${unit}` : "List price"}
         suffix={currency}
       />
+      <ProductCostFields
+        record={record}
+        unit={getUnit({ unit, pack, initialUnit })}
+        isCoffee={unit !== NOT_COFFEE.value}
+      />
     </>
   );
 }
@@ -106,6 +112,9 @@ export const PRODUCT_FORM = {
     unit: USUAL_PACK_UNITS.kg,
     unitPrice: null,
     isCoffee: true,
+    packagingCost: null,
+    purchaseCost: null,
+    correctsCost: false,
   },
   toValues: (fields) => ({
     ...fields,

@@ -13,6 +13,8 @@ const ADJUSTMENTS = [
   { deltaKg: "-0.5", reason: "sample", note: "For the wholesale cupping" },
 ];
 
+const PACKAGING_COSTS = { bag250g: "0.45", bag1kg: "0.60" };
+
 function readRows(fileName) {
   const text = readFileSync(new URL(fileName, import.meta.url), "utf8");
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
@@ -39,13 +41,17 @@ export function addCatalog(script) {
     unit: "kg",
     unitPrice: "6.50",
     isCoffee: false,
+    purchaseCost: "4.20",
   });
   return {
     customers: readRows("customers.csv").map((row) =>
       script.addStep(SETUP, createCustomer, row),
     ),
     products: readRows("products.csv").map((row) =>
-      script.addStep(SETUP, createProduct, row),
+      script.addStep(SETUP, createProduct, {
+        ...row,
+        packagingCost: PACKAGING_COSTS[row.unit],
+      }),
     ),
     lots: readRows("lots.csv").map((row, index) => addLot(script, row, index)),
   };

@@ -28,6 +28,8 @@ const COFFEES_BY_SKU = {
   "NYERI-KG": { roastLossPct: 12.5, parts: { "KEN-0207": 1 } },
 };
 
+const FOLLOWING_LOTS = { "BRA-0311": "BRA-0326" };
+
 const getProfile = (lossPct) => ({ lossPct, weightUnit: "kg" });
 
 const getTiming = (daysAgo) => ({ role: "production", daysAgo });
@@ -38,6 +40,7 @@ function setUpCoffee(script, { products, lots }, sku) {
   const recipe = Object.keys(parts).map((code) => ({
     lotId: lots.find((lot) => lot.code === code).id,
     parts: parts[code],
+    nextLotId: lots.find((lot) => lot.code === FOLLOWING_LOTS[code])?.id,
   }));
   const packIds = products
     .filter((product) => product.name === name && product.id !== id)

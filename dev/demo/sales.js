@@ -6,6 +6,7 @@ import { addFulfillment } from "./orders.js";
 const PRICES_BY_CUSTOMER = {
   HARBOUR: { "ESP-1000": "24.50", "ESP-250": "7.90", "GUJI-250": "11.80" },
   MERIDIAN: { "ESP-1000": "23.00", "HUILA-1000": "29.50" },
+  KONTOR: { "NYERI-250": "6.90" },
   SALT: { "ESP-1000": "25.00" },
 };
 
@@ -15,14 +16,30 @@ const LATE_CUSTOMER_ORDER_AGES = {
   GREENHOUSE: [53, 39, 25],
 };
 
+/** The largest customer by sales buys the dearest coffee, at a low price and with a discount. */
+const THIN_MARGIN_ORDER = {
+  code: "KONTOR",
+  ages: [48, 41, 34, 27, 20, 13, 6],
+  line: {
+    sku: "NYERI-250",
+    qty: 60,
+    unitPrice: "6.90",
+    discountAmount: "62.10",
+  },
+};
+
 /** Customer prices, late regulars and a replaced order. Returns the packed lines. */
 export function addSalesHistory(script, { customers, products }) {
   const getCustomerId = (code) =>
     customers.find((customer) => customer.code === code).id;
   const getProduct = (sku) => products.find((product) => product.sku === sku);
 
-  function addConfirmedOrder({ code, qty, daysAgo, replacesOrderId }) {
-    const { id: productId, sku, unitPrice } = getProduct("ESP-1000");
+  function addConfirmedOrder({ code, qty, daysAgo, replacesOrderId, line }) {
+    const {
+      id: productId,
+      sku,
+      unitPrice,
+    } = getProduct(line?.sku ?? "ESP-1000");
     const order = script.addStep({ role: "sales", daysAgo }, createOrder, {
       customerId: getCustomerId(code),
       lines: [
@@ -30,6 +47,7 @@ export function addSalesHistory(script, { customers, products }) {
           productId,
           qty,
           unitPrice: PRICES_BY_CUSTOMER[code]?.[sku] ?? unitPrice,
+          ...line,
         },
       ],
       dueDate: script.getDate(daysAgo - 4),
@@ -59,10 +77,16 @@ export function addSalesHistory(script, { customers, products }) {
     replacesOrderId: original.id,
   });
 
-  return Object.entries(LATE_CUSTOMER_ORDER_AGES).flatMap(([code, ages]) =>
-    ages.flatMap((daysAgo) => {
-      const order = addConfirmedOrder({ code, qty: 3, daysAgo });
-      return addFulfillment(script, products, { ...order, daysAgo });
-    }),
+  const lateOrders = Object.entries(LATE_CUSTOMER_ORDER_AGES).flatMap(
+    ([code, ages]) => ages.map((daysAgo) => ({ code, qty: 3, daysAgo })),
   );
+  const { ages, ...thinOrder } = THIN_MARGIN_ORDER;
+  const thinOrders = ages.map((daysAgo) => ({ ...thinOrder, daysAgo }));
+  return [...lateOrders, ...thinOrders].flatMap((fields) => {
+    const order = addConfirmedOrder(fields);
+    return addFulfillment(script, products, {
+      ...order,
+      daysAgo: fields.daysAgo,
+    });
+  });
 }

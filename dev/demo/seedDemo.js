@@ -4,6 +4,7 @@ import {
   deactivateUser,
 } from "../../server/admin/accounts.js";
 import { createWriter } from "../../server/changes/createWriter.js";
+import { addBuying } from "./buying.js";
 import { addCatalog } from "./catalog.js";
 import { DemoScript } from "./DemoScript.js";
 import { addInteractions } from "./interactions.js";
@@ -39,6 +40,7 @@ async function createDemoRoastery(database) {
   addRoasts(script, catalog, packedLines);
   addShelfIncidents(script, catalog);
   addWholesaleWeek(script, catalog);
+  addBuying(script, catalog);
   addInteractions(script, catalog);
   addQualityRecords(script, catalog);
   await script.runSteps(createWriter(database));

@@ -8,9 +8,11 @@ import {
   sumKgBy,
 } from "../values/kg.js";
 
-/** Loads the lots that `createGreenAllocator` reads for the recipes of `products`. */
-export function readFollowedLots(source, products) {
-  const components = products.flatMap(({ recipe }) => recipe);
+/** Loads the lots that `createGreenAllocator` reads for the recipes of the loaded `coffeeIds`. */
+export function readFollowedLots(source, coffeeIds) {
+  const components = coffeeIds.flatMap(
+    (id) => source.get("products", id).recipe,
+  );
   return source.load(
     "lots",
     components.filter(({ nextLotId }) => nextLotId).map(({ lotId }) => lotId),
@@ -22,7 +24,7 @@ export function readFollowedLots(source, products) {
  * a lot that has a following lot, and takes the rest from that one. `reserved`
  * are the inputs of loads that are already planned.
  */
-export function createGreenAllocator(records, { today, reserved = [] }) {
+export function createGreenAllocator(records, { date, reserved = [] }) {
   const usedKgByLotId = new Map(
     sumKgBy(reserved, "lotId").map(({ lotId, kg }) => [lotId, kg]),
   );
@@ -32,7 +34,7 @@ export function createGreenAllocator(records, { today, reserved = [] }) {
     const { lotId, kg } = input;
     const { nextLotId } = recipe.find((item) => item.lotId === lotId);
     if (!nextLotId) return [input];
-    const onHandKg = getOnHandKg(records.get("lots", lotId), today);
+    const onHandKg = getOnHandKg(records.get("lots", lotId), date);
     const ownKg = getMinKg(kg, getExcessKg(onHandKg, getUsedKg(lotId)));
     return [
       { lotId, kg: ownKg },

@@ -3,7 +3,12 @@ import { Refusal } from "../changes/Refusal.js";
 import { assertUnusedId } from "../records/guards.js";
 import { deriveId } from "../values/ids.js";
 import { createDateSchema, idSchema } from "../values/schemas.js";
-import { buildPlan, countPlanLoads, readPlan } from "./plan.js";
+import {
+  buildPlan,
+  countPlanLoads,
+  createPlanAllocator,
+  readPlan,
+} from "./plan.js";
 import { getSoleLotId } from "./productionOrder.js";
 
 const MAX_PLAN_LOADS = 1000;
@@ -45,18 +50,22 @@ export const acceptPlan = {
         deriveLoadId(input.id, product.id, 0),
       );
     }
+    const allocateGreen = createPlanAllocator(records, plan, input);
     const productionOrders = plan.flatMap((row) =>
-      Array.from({ length: row.loadCount }, (_, index) => ({
-        targetKg: row.targetKg,
-        inputs: row.loadInputs,
-        id: deriveLoadId(input.id, row.product.id, index),
-        productId: row.product.id,
-        lotId: getSoleLotId(row.loadInputs),
-        roastDate: input.roastDate,
-        state: "planned",
-        startedAt: null,
-        batchId: null,
-      })),
+      Array.from({ length: row.loadCount }, (_, index) => {
+        const inputs = allocateGreen(row.loadInputs, row.product.recipe);
+        return {
+          targetKg: row.targetKg,
+          inputs,
+          id: deriveLoadId(input.id, row.product.id, index),
+          productId: row.product.id,
+          lotId: getSoleLotId(inputs),
+          roastDate: input.roastDate,
+          state: "planned",
+          startedAt: null,
+          batchId: null,
+        };
+      }),
     );
     return { records: { productionOrders } };
   },

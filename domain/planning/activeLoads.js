@@ -1,13 +1,17 @@
+import { readFollowedLots } from "../buying/followingLots.js";
 import { listSharingProductIds, readShelves } from "../shelf/shelves.js";
 import { compareStrings } from "../values/collections.js";
 
-/** Loads what `listActiveLoads` reads, and resolves to the ids of the stock products. */
+/** Loads what `listActiveLoads` and `planInputs` read, and resolves to the ids of the stock products. */
 export async function readActiveLoads(source, productIds) {
   const coffeeIds = await readShelves(source, productIds);
   const sharingIds = coffeeIds.flatMap((id) =>
     listSharingProductIds(source, id),
   );
-  await source.loadBy("productionOrders", "activeKey", sharingIds);
+  await Promise.all([
+    source.loadBy("productionOrders", "activeKey", sharingIds),
+    readFollowedLots(source, coffeeIds),
+  ]);
   return coffeeIds;
 }
 

@@ -1,3 +1,4 @@
+import { createGreenAllocator } from "../buying/followingLots.js";
 import { getOnHandKg } from "../inventory/lot.js";
 import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { isFresh } from "../shelf/batch.js";
@@ -105,6 +106,14 @@ function planCoffee(records, product, demand, { roastDate, roastery }) {
   };
 }
 
+/** A `createGreenAllocator` for the new loads of `plan`, which follow its active ones. */
+export function createPlanAllocator(records, plan, { roastDate }) {
+  const reserved = plan
+    .flatMap(({ productionOrders }) => productionOrders)
+    .flatMap(({ inputs }) => inputs);
+  return createGreenAllocator(records, { date: roastDate, reserved });
+}
+
 /**
  * One row for each ordered coffee, by name. `options` is `{dueBy, roastDate,
  * roastery}`; stock counts if it is fresh on `roastDate` and not held.
@@ -117,13 +126,18 @@ export function buildPlan(records, options) {
       kg,
     })),
   );
-  return [...groupBy(demand, ({ productId }) => productId)]
+  const plan = [...groupBy(demand, ({ productId }) => productId)]
     .map(([productId, items]) =>
       planCoffee(records, records.get("products", productId), items, options),
     )
     .sort((left, right) =>
       compareStrings(left.product.name, right.product.name),
     );
+  const allocateGreen = createPlanAllocator(records, plan, options);
+  return plan.map((row) => ({
+    ...row,
+    inputs: allocateGreen(row.inputs, row.product.recipe),
+  }));
 }
 
 export const countPlanLoads = (plan) =>

@@ -1,4 +1,8 @@
 import { z } from "zod";
+import {
+  createGreenAllocator,
+  readFollowedLots,
+} from "../buying/followingLots.js";
 import { Refusal } from "../changes/Refusal.js";
 import { requireRecord } from "../records/guards.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
@@ -28,13 +32,18 @@ export function assertNotDone(productionOrder) {
 }
 
 /** The `{inputs, lotId}` that yield `targetKg`, from `lotId` or else the recipe. */
-export function planInputs(records, { productId, targetKg, lotId }, roastery) {
+export function planInputs(
+  records,
+  { productId, targetKg, lotId, roastDate },
+  roastery,
+) {
   const product = getStockProduct(records, productId);
   if (lotId) requireRecord(records, "lots", lotId);
   const recipe = lotId ? [{ lotId, parts: 1 }] : product.recipe;
   const profile = getRoastProfile(records, product, roastery);
   const greenKg = calculateGreenKg(targetKg, profile);
-  const inputs = splitByRecipe(greenKg, recipe, profile);
+  const allocateGreen = createGreenAllocator(records, { date: roastDate });
+  const inputs = allocateGreen(splitByRecipe(greenKg, recipe, profile), recipe);
   return { inputs, lotId: getSoleLotId(inputs) };
 }
 
@@ -75,7 +84,9 @@ export const { create: createProductionOrder, update: updateProductionOrder } =
     defaults: { lotId: null, state: "planned", startedAt: null, batchId: null },
     readReferences: (source, { productId, lotId }) =>
       Promise.all([
-        readShelves(source, [productId]),
+        readShelves(source, [productId]).then((coffeeIds) =>
+          readFollowedLots(source, coffeeIds),
+        ),
         source.load("lots", [lotId]),
       ]),
     finalizeRecord: finalizeProductionOrder,

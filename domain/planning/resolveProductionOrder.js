@@ -56,7 +56,11 @@ export function resolveProductionOrder(
     state: "planned",
     startedAt: null,
     batchId: null,
-    ...planInputs(overlay, { productId, targetKg: targetKg ?? 0 }, roastery),
+    ...planInputs(
+      overlay,
+      { productId, targetKg: targetKg ?? 0, roastDate },
+      roastery,
+    ),
   };
 }
 

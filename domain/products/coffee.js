@@ -22,7 +22,12 @@ const componentSchema = z.object({
     max: 10_000,
     decimalPlaces: 3,
   }),
+  // The lot that takes over when this one is used up.
+  nextLotId: createIdSchema("Choose a lot").nullable().default(null),
 });
+
+const listLotIds = (recipe) =>
+  recipe.flatMap(({ lotId, nextLotId }) => [lotId, nextLotId].filter(Boolean));
 
 const hasDistinctLots = (recipe) =>
   new Set(recipe.map(({ lotId }) => lotId)).size === recipe.length;
@@ -89,10 +94,7 @@ export function readCoffeeReferences(source, { id, coffeeId, recipe }) {
   return Promise.all([
     source.load("products", [coffeeId]),
     source.loadBy("products", "coffeeId", [id]),
-    source.load(
-      "lots",
-      recipe.map(({ lotId }) => lotId),
-    ),
+    source.load("lots", listLotIds(recipe)),
   ]);
 }
 
@@ -147,5 +149,14 @@ export function assertValidCoffeeFields(records, product) {
       "A lot can be in a recipe only once",
     );
   }
-  for (const { lotId } of product.recipe) requireRecord(records, "lots", lotId);
+  if (product.recipe.some(({ lotId, nextLotId }) => lotId === nextLotId)) {
+    throw createFieldRefusal(
+      "invalid_input",
+      "recipe",
+      "A lot cannot follow itself",
+    );
+  }
+  for (const lotId of listLotIds(product.recipe)) {
+    requireRecord(records, "lots", lotId);
+  }
 }

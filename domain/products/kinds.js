@@ -1,4 +1,5 @@
 import { normalizeCode } from "../codes/normalizeCode.js";
+import { PRODUCT_COST_DEFAULTS } from "../costing/productCosts.js";
 import { PRODUCT_BILLING_DEFAULTS } from "../invoicing/billingFields.js";
 import { compareTexts } from "../records/comparators.js";
 import { getUnitKg, isLooseUnit } from "./units.js";
@@ -20,7 +21,9 @@ export const PRODUCT_KINDS = {
       minLoadKg: null,
       usesFullLoads: false,
       ...PRODUCT_BILLING_DEFAULTS,
+      ...PRODUCT_COST_DEFAULTS,
       ...product,
+      recipe: product.recipe.map((item) => ({ nextLotId: null, ...item })),
     }),
   },
 };

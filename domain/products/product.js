@@ -1,5 +1,10 @@
 import { z } from "zod";
 import {
+  keepPastCosts,
+  PRODUCT_COST_DEFAULTS,
+  PRODUCT_COST_FIELDS,
+} from "../costing/productCosts.js";
+import {
   PRODUCT_BILLING_DEFAULTS,
   PRODUCT_BILLING_FIELDS,
 } from "../invoicing/billingFields.js";
@@ -32,11 +37,13 @@ export const { create: createProduct, update: updateProduct } =
       isArchived: z.boolean(),
       ...COFFEE_FIELDS,
       ...PRODUCT_BILLING_FIELDS,
+      ...PRODUCT_COST_FIELDS,
     },
     defaults: {
       isArchived: false,
       ...COFFEE_DEFAULTS,
       ...PRODUCT_BILLING_DEFAULTS,
+      ...PRODUCT_COST_DEFAULTS,
     },
     codeField: "sku",
     readReferences: (source, product, previous) =>
@@ -44,10 +51,10 @@ export const { create: createProduct, update: updateProduct } =
         readCoffeeReferences(source, product),
         readForPackSizeChange(source, product, previous),
       ]),
-    finalizeRecord(product, { records }, previous) {
+    finalizeRecord(product, { records, at }, previous) {
       assertValidCoffeeFields(records, product);
       assertPackSizeChangeAllowed(records, product, previous);
-      return product;
+      return keepPastCosts(product, previous, at);
     },
     getLabel: (product) => product.name,
   });

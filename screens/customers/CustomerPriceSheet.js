@@ -7,9 +7,11 @@ import {
   formatProductPrice,
   getProductLabel,
 } from "@drumside/domain/products/product.js";
+import { useWatch } from "react-hook-form";
 import Button from "../../components/Button.js";
 import FormSheet from "../../components/form/FormSheet.js";
 import NumberField from "../../components/form/NumberField.js";
+import MarginNotice from "../../components/records/MarginNotice.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord, useRecordSet } from "../../hooks/useRecords.js";
@@ -29,6 +31,7 @@ export default function CustomerPriceSheet({ customerId, productId, onClose }) {
     toFields: (values) => ({ ...pair, ...values }),
     onSaved: onClose,
   });
+  const unitPrice = useWatch({ control: form.control, name: "unitPrice" });
 
   async function removePrice() {
     await engine.submitChange(removeCustomerPrice, pair);
@@ -54,6 +57,7 @@ export default function CustomerPriceSheet({ customerId, productId, onClose }) {
         hint={`The list price is ${formatProductPrice(product, format)}. Saved orders keep their prices.`}
         autoFocus
       />
+      <MarginNotice product={product} price={unitPrice} />
       {price && (
         <Button
           label="Remove price"

@@ -1,5 +1,5 @@
 import { useFieldArray } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button.js";
 import PickerField from "../../components/form/PickerField.js";
 import IconButton from "../../components/IconButton.js";
@@ -10,8 +10,14 @@ import { colors, presets, spacing, tones } from "../../theme/index.js";
 /**
  * An editable list of `{lotId, ...}` items. `renderAmount(itemName, style)`
  * renders an item's other field, and `defaultItem` is its initial value.
+ * `renderFooter(itemName)` can add a line under each item.
  */
-export default function LotListField({ name, defaultItem, renderAmount }) {
+export default function LotListField({
+  name,
+  defaultItem,
+  renderAmount,
+  renderFooter,
+}) {
   const lotPicker = useRecordPicker("lots");
   const { fields, append, remove } = useFieldArray({ name });
 
@@ -49,6 +55,11 @@ export default function LotListField({ name, defaultItem, renderAmount }) {
               style={styles.remove}
             />
           </Row>
+          {renderFooter && (
+            <View style={styles.footer}>
+              {renderFooter(`${name}.${index}`)}
+            </View>
+          )}
         </Row>
       ))}
       <Button
@@ -70,6 +81,7 @@ const styles = StyleSheet.create({
   },
   lot: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
   amount: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
+  footer: { flexBasis: "100%" },
   // Centers the button on the input, below the field's label.
   remove: { marginTop: 28, marginRight: -spacing.gap },
 });

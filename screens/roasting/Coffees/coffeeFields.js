@@ -7,10 +7,16 @@ import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
+import FollowingLotField from "../../buying/FollowingLotField.js";
 import LotListField from "../LotListField.js";
+import NewCoffeeMargin from "./NewCoffeeMargin.js";
 
 const renderParts = (itemName, style) => (
   <NumberField name={`${itemName}.parts`} label="Parts" style={style} />
+);
+
+const renderFollowingLot = (itemName) => (
+  <FollowingLotField name={`${itemName}.nextLotId`} />
 );
 
 export function NewCoffeeFields() {
@@ -25,6 +31,7 @@ export function NewCoffeeFields() {
         label={`Price per ${weightUnit}`}
         suffix={currency}
       />
+      <NewCoffeeMargin />
     </>
   );
 }
@@ -37,8 +44,9 @@ export function RecipeFields() {
       </AppText>
       <LotListField
         name="recipe"
-        defaultItem={{ parts: "1" }}
+        defaultItem={{ parts: "1", nextLotId: null }}
         renderAmount={renderParts}
+        renderFooter={renderFollowingLot}
       />
     </>
   );

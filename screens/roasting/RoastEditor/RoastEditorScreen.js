@@ -1,3 +1,7 @@
+import {
+  createGreenAllocator,
+  listCurrentComponents,
+} from "@drumside/domain/buying/followingLots.js";
 import { splitByRecipe } from "@drumside/domain/planning/loadWeights.js";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
@@ -10,7 +14,7 @@ import WeightField from "../../../components/form/WeightField.js";
 import Notice from "../../../components/Notice.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecord } from "../../../hooks/useRecords.js";
+import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
 import { useOpenChange, useRoastery } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import CoffeeField from "../CoffeeField.js";
@@ -45,6 +49,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
   const navigation = useNavigation();
   const { today, formatWeight } = useFormat();
   const roastery = useRoastery();
+  const records = useRecordSet();
   const record = batch ?? productionOrder;
   const productLabel = useProductLabel(record?.productId);
 
@@ -79,9 +84,13 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
 
   function fillFromRecipe({ recipe, drumLoadKg }) {
     if (recipe.length === 0) return;
+    const allocateGreen = createGreenAllocator(records, { date: today });
     const inputs = drumLoadKg
-      ? splitByRecipe(drumLoadKg, recipe, roastery)
-      : recipe.map(({ lotId }) => ({ lotId, kg: null }));
+      ? allocateGreen(splitByRecipe(drumLoadKg, recipe, roastery), recipe)
+      : listCurrentComponents(records, recipe).map(({ lot }) => ({
+          lotId: lot.id,
+          kg: null,
+        }));
     form.setValue("inputs", inputs);
   }
 

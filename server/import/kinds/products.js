@@ -13,7 +13,11 @@ import {
   parseSizeText,
   splitSize,
 } from "../cells/packSizeType.js";
-import { assertMeasure, createPriceParser } from "../cells/priceTypes.js";
+import {
+  assertMeasure,
+  createMoneyParser,
+  createPriceParser,
+} from "../cells/priceTypes.js";
 import {
   createBooleanParser,
   createCodeParser,
@@ -102,9 +106,15 @@ function prepareValues(values, existingProduct, plan, source) {
   assertMeasure(values.priceMeasure, values.unit ?? existingProduct?.unit);
   return {
     drumLoadKg: values.drumLoadKg && toKg(values.drumLoadKg),
-    ...resolveCoffeeLinks(source, values, plan),
+    ...resolveCoffeeLinks(source, values, plan, existingProduct),
   };
 }
+
+const COST_FIELD = {
+  createParser: createMoneyParser,
+  formatter: "formatMoney",
+  isRare: true,
+};
 
 const describeProduct = (product, { format }) =>
   `${getPlainProductLabel(product)} at ${formatProductPrice(product, format)}${product.isCoffee ? "" : ", not coffee"}`;
@@ -160,6 +170,8 @@ export const productImport = {
       isRequired: true,
       formatter: "formatMoney",
     },
+    packagingCost: { ...COST_FIELD, label: "Packaging cost" },
+    purchaseCost: { ...COST_FIELD, label: "Purchase cost" },
     currency: CURRENCY_FIELD,
     isCoffee: {
       label: "Is coffee",

@@ -44,12 +44,17 @@ function resolveCoffeeId(source, sku) {
 }
 
 /** Undefined if a lot is unknown, so that products can be imported before lots. */
-function resolveRecipe(source, text, plan) {
+function resolveRecipe(source, text, plan, storedRecipe = []) {
   const recipe = parseRecipe(text).map(({ codeKey, parts }) => ({
     lotId: source.findBy("lots", "codeKey", codeKey)[0]?.id,
     parts,
   }));
-  if (recipe.every(({ lotId }) => lotId)) return recipe;
+  // A file does not name following lots, so the stored ones stay.
+  const keepFollowingLot = (item) => ({
+    ...storedRecipe.find(({ lotId }) => lotId === item.lotId),
+    ...item,
+  });
+  if (recipe.every(({ lotId }) => lotId)) return recipe.map(keepFollowingLot);
   plan.addNotice(
     "The recipe names a lot that you do not have. Import your lots, then this file again",
   );
@@ -57,9 +62,9 @@ function resolveRecipe(source, text, plan) {
 }
 
 /** The `{coffeeId, recipe}` input for a row, whose values hold a SKU and lot codes. */
-export function resolveCoffeeLinks(source, { coffeeId, recipe }, plan) {
+export function resolveCoffeeLinks(source, { coffeeId, recipe }, plan, stored) {
   return {
     coffeeId: coffeeId && resolveCoffeeId(source, coffeeId),
-    recipe: recipe && resolveRecipe(source, recipe, plan),
+    recipe: recipe && resolveRecipe(source, recipe, plan, stored?.recipe),
   };
 }

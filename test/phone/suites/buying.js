@@ -143,3 +143,47 @@ testScreen("SupplierEditor", "changes the lead time", async (phone) => {
   await pressButton("Save supplier");
   await phone.expectStoredRecord("suppliers", id, { leadTimeDays: 14 });
 });
+
+/** A 1 kg bag of 7.50 green at 16% loss. */
+async function addCostedBag({ roastery }, fields) {
+  const lot = await roastery.addLot({ costPerKg: "7.50" });
+  const coffee = await roastery.addCoffee([lot], { roastLossPct: "16" });
+  return roastery.addProduct({
+    unit: "bag1kg",
+    coffeeId: coffee.id,
+    ...fields,
+  });
+}
+
+testScreen("ProductEditor", "shows the margin of a price", async (phone) => {
+  const { id } = await addCostedBag(phone);
+  await phone.openScreen({ productId: id });
+  await fillField("List price", "23");
+  await pressButton("Add its packaging cost");
+  await fillField("Packaging cost", "0.60");
+  expect(await screen.findByText(/^Margin €13\.47 \(58\.6%\)/)).toBeVisible();
+});
+
+testScreen("ProductEditor", "corrects a mistyped cost", async (phone) => {
+  const { id } = await addCostedBag(phone, { packagingCost: "60" });
+  await phone.openScreen({ productId: id });
+  await fillField("Packaging cost", "0.60");
+  await pressRadio("It was mistyped");
+  await pressButton("Save product");
+  await phone.expectStoredRecord("products", id, {
+    packagingCost: "0.60",
+    pastCosts: [],
+  });
+});
+
+testScreen("CoffeeEditor", "names the lot that follows", async (phone) => {
+  const { coffeeId } = await addCostedBag(phone);
+  const next = await phone.roastery.addLot({ code: "ETH-0170" });
+  await phone.openScreen({ productId: coffeeId });
+  await pressButton("Name the lot that follows");
+  await pressButton(/ETH-0170/);
+  await pressButton(/^Save/);
+  await phone.expectStoredRecord("products", coffeeId, {
+    recipe: [{ nextLotId: next.id }],
+  });
+});

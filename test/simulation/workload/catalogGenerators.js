@@ -8,9 +8,15 @@ const isCoffee = (product) => getProductRole(product) === "coffee";
 
 const PRODUCT_VARIANTS = [
   () => ({ unit: "bag1kg" }),
-  ({ pickRecord }) => ({
+  ({ pickRecord, pickItem }) => ({
     unit: "kg",
-    recipe: [{ lotId: pickRecord("lots").id, parts: 1 }],
+    recipe: [
+      {
+        lotId: pickRecord("lots").id,
+        parts: 1,
+        nextLotId: pickItem([null, pickRecord("lots").id]),
+      },
+    ],
   }),
   ({ pickRecord }) => ({
     unit: "bag250g",
