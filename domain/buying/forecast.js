@@ -6,10 +6,16 @@ import { shiftDate } from "../values/dates.js";
 import { Big, isPositive, roundKg } from "../values/decimal.js";
 import { addKg, subtractKg, sumKg } from "../values/kg.js";
 import { getContractBalance } from "./contractBalance.js";
-import { listPredecessors } from "./greenDemand.js";
+import { listPredecessors } from "./followingLots.js";
+import { sumStandingGreenKg } from "./standingDemand.js";
 
 // Beyond this, a date would claim more than four weeks of use can tell.
 const MAX_FORECAST_DAYS = 730;
+
+const hasRate = ({ weeklyKg }) => weeklyKg > 0;
+
+const sumRates = (demands) =>
+  demands.reduce((sum, { weeklyKg }) => sum + weeklyKg, 0);
 
 /** The days that `kg` lasts against `demands`, each `{fromDay, weeklyKg}`. */
 function countDaysCovered(kg, demands) {
@@ -46,11 +52,12 @@ function listOpenContracts(records, lot) {
  */
 export function createForecaster(records, { today, roastery }) {
   const period = getCachedPeriod(today, roastery);
+  const standingKgByLotId = sumStandingGreenKg(records, { today, roastery });
 
   const getDate = (dayCount) =>
     dayCount > MAX_FORECAST_DAYS
       ? null
-      : shiftDate(today, Math.floor(dayCount + 1e-9));
+      : shiftDate(today, Math.round(dayCount));
 
   function getSupply(lot) {
     const contracts = listOpenContracts(records, lot);
@@ -78,6 +85,7 @@ export function createForecaster(records, { today, roastery }) {
       .filter(({ fromDay }) => Number.isFinite(fromDay));
     const weeklyKg = Math.max(
       Number(estimateWeeklyUseKg(records, lot, period) ?? 0),
+      standingKgByLotId.get(lot.id) ?? 0,
       sumRates(inherited.filter(({ fromDay }) => fromDay === 0)),
     );
     const later = inherited
@@ -115,8 +123,3 @@ export function createForecaster(records, { today, roastery }) {
     };
   };
 }
-
-const hasRate = ({ weeklyKg }) => weeklyKg > 0;
-
-const sumRates = (demands) =>
-  demands.reduce((sum, { weeklyKg }) => sum + weeklyKg, 0);

@@ -11,7 +11,7 @@ import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { selectPendingCount } from "../../store/selectors.js";
 import { listOptions } from "../../utils/listOptions.js";
 import PeriodPicker from "./PeriodPicker.js";
-import { REPORT_SECTIONS, SALES_GROUPINGS } from "./reportSections.js";
+import { REPORT_SECTIONS } from "./reportSections.js";
 import { usePeriod } from "./usePeriod.js";
 import { useReport } from "./useReport.js";
 
@@ -21,17 +21,15 @@ export default function ReportsScreen() {
     "section",
     Object.keys(REPORT_SECTIONS),
   );
+  const { label, Summary, emptyState, table, groupings } =
+    REPORT_SECTIONS[sectionKey];
   const [groupingKey, setGroupingKey] = useRouteChoice(
     "groupBy",
-    Object.keys(SALES_GROUPINGS),
+    Object.keys(groupings ?? {}),
   );
   const [period, setPeriod] = usePeriod();
 
-  const { Summary, emptyState, table } = REPORT_SECTIONS[sectionKey];
-  const isSales = sectionKey === "sales";
-  const { reportName, RowCard } = isSales
-    ? SALES_GROUPINGS[groupingKey]
-    : table;
+  const { reportName, RowCard } = table ?? groupings[groupingKey];
   const { query, summary, rows } = useReport(sectionKey, reportName, period);
 
   const header = (
@@ -39,10 +37,10 @@ export default function ReportsScreen() {
       <PeriodPicker period={period} onChange={setPeriod} />
       {hasPendingChanges && <PendingChangesNotice noun="report" />}
       {summary && <Summary {...summary} />}
-      {summary && isSales && (
+      {summary && groupings && (
         <Segments
-          label="Group sales by"
-          options={listOptions(SALES_GROUPINGS)}
+          label={`Group ${label.toLowerCase()} by`}
+          options={listOptions(groupings)}
           value={groupingKey}
           onChange={setGroupingKey}
         />

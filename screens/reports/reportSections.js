@@ -1,5 +1,7 @@
 import CoffeeRoastingCard from "./CoffeeRoastingCard.js";
 import LotBalanceCard from "./LotBalanceCard.js";
+import { CustomerMarginCard, ProductMarginCard } from "./marginCards.js";
+import MarginSummary from "./MarginSummary.js";
 import RoastingSummary from "./RoastingSummary.js";
 import {
   CustomerProductSalesCard,
@@ -9,7 +11,7 @@ import {
 import SalesSummary from "./SalesSummary.js";
 import StockSummary from "./StockSummary.js";
 
-export const SALES_GROUPINGS = {
+const SALES_GROUPINGS = {
   customer: {
     label: "Customers",
     reportName: "sales-by-customer",
@@ -27,15 +29,39 @@ export const SALES_GROUPINGS = {
   },
 };
 
-/** Sales has no `table` of its own: it takes one from SALES_GROUPINGS. */
+const MARGIN_GROUPINGS = {
+  customer: {
+    label: "Customers",
+    reportName: "margin-by-customer",
+    RowCard: CustomerMarginCard,
+  },
+  product: {
+    label: "Products",
+    reportName: "margin-by-product",
+    RowCard: ProductMarginCard,
+  },
+};
+
+/** A section has one `table`, or `groupings` of which the user chooses one. */
 export const REPORT_SECTIONS = {
   sales: {
     label: "Sales",
     Summary: SalesSummary,
+    groupings: SALES_GROUPINGS,
     emptyState: {
       icon: "receipt-outline",
       title: "No sales in this period",
       message: "An order counts on the day it ships. Try another period.",
+    },
+  },
+  margin: {
+    label: "Margin",
+    Summary: MarginSummary,
+    groupings: MARGIN_GROUPINGS,
+    emptyState: {
+      icon: "trending-up-outline",
+      title: "No sales in this period",
+      message: "Margin comes from the orders that shipped. Try another period.",
     },
   },
   roasting: {

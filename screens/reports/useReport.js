@@ -10,7 +10,7 @@ const MAX_REFETCH_DELAY_MS = 5000;
 function prepareListRows(report) {
   const rows = report.rows.map((row) => ({
     ...row,
-    id: [row.customerId, row.productId, row.lotId].join(),
+    id: [row.type, row.customerId, row.productId, row.lotId].join(),
     totals: report.totals,
   }));
   return { ...report, rows };
@@ -38,7 +38,7 @@ function useRefetchOnChange(refetch, isEnabled) {
 
 /**
  * Fetches a report, and again when records change while the screen is focused.
- * `summary` is `{totals, series}`, and stays while another report of the same
+ * `summary` is the report, and stays while another report of the same
  * `sectionKey` and `period` loads. Each row also has the report's `totals`.
  */
 export function useReport(sectionKey, reportName, period) {
@@ -68,7 +68,7 @@ export function useReport(sectionKey, reportName, period) {
       isPending: isPending || isPlaceholderData,
       refetch,
     },
-    summary: hasRows ? { totals: data.totals, series: data.series } : null,
+    summary: hasRows ? data : null,
     rows: hasRows && !isPlaceholderData ? data.rows : [],
   };
 }

@@ -1,3 +1,4 @@
+import { BUYING_ALERTS } from "../buying/buyingAlertSource.js";
 import {
   DIFFERING_QUANTITIES,
   LATE_ORDERS,
@@ -23,6 +24,7 @@ export const ATTENTION_SOURCES = [
   MISSED_DELIVERIES,
   LATE_ORDERS,
   ROASTED_STOCK,
+  BUYING_ALERTS,
   LOW_GREEN,
   QUIET_CUSTOMERS,
 ];

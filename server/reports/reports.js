@@ -1,6 +1,10 @@
 import { formatCsvFile } from "../csv/formatCsv.js";
 import { INVOICE_REPORTS } from "../invoicing/invoiceReports.js";
 import { createTimeline } from "./createTimeline.js";
+import {
+  readMarginByCustomer,
+  readMarginByProduct,
+} from "./margin/marginReport.js";
 import { readRoasting } from "./roastingReport.js";
 import {
   readSalesByCustomer,
@@ -20,6 +24,16 @@ const PRODUCT_COLUMNS = {
   kg: "Coffee kg",
 };
 const SALES_COLUMNS = { total: "Sales", currency: "Currency" };
+const MARGIN_COLUMNS = {
+  sales: "Sales",
+  cost: "Cost",
+  margin: "Margin",
+  marginPct: "Margin %",
+  uncostedSales: "Sales not in the margin",
+  untracedKg: "Untraced kg",
+  uncostedKg: "Kg without a cost",
+  currency: "Currency",
+};
 
 /** `columns` maps a row's fields to their CSV headers. */
 const REPORTS = {
@@ -34,6 +48,14 @@ const REPORTS = {
   "sales-by-customer-and-product": {
     readFigures: readSalesByCustomerAndProduct,
     columns: { ...CUSTOMER_COLUMNS, ...PRODUCT_COLUMNS, ...SALES_COLUMNS },
+  },
+  "margin-by-product": {
+    readFigures: readMarginByProduct,
+    columns: { ...PRODUCT_COLUMNS, ...MARGIN_COLUMNS },
+  },
+  "margin-by-customer": {
+    readFigures: readMarginByCustomer,
+    columns: { ...CUSTOMER_COLUMNS, kg: "Coffee kg", ...MARGIN_COLUMNS },
   },
   roasting: {
     readFigures: readRoasting,

@@ -7,13 +7,13 @@ import { sql } from "kysely";
 export function buildSentLinesQuery(roasteryId, orderAlias) {
   const order = sql.raw(orderAlias);
   return sql`lateral (
-    select id, product_id, qty, unit_kg, line_total - discount_amount as net_amount
+    select id, product_id, qty, mark, unit_kg, line_total - discount_amount as net_amount
     from order_lines
     where roastery_id = ${roasteryId} and order_id = ${order}.id and ${order}.sent_lines = '[]'
     union all
-    select id, "productId", qty, "unitKg", "lineTotal" - "discountAmount"
+    select id, "productId", qty, mark, "unitKg", "lineTotal" - "discountAmount"
     from jsonb_to_recordset(${order}.sent_lines) as sent(
-      id uuid, "productId" uuid, qty integer,
+      id uuid, "productId" uuid, qty integer, mark text,
       "unitKg" numeric, "lineTotal" numeric, "discountAmount" numeric
     )
   )`;

@@ -28,6 +28,10 @@ const REPORT_CONFIG = {
     totals: figuresSchema,
     series: z.array(figuresSchema),
     rows: z.array(figuresSchema),
+    missingCosts: z
+      .array(figuresSchema)
+      .optional()
+      .describe("In a margin report, each {type, id, name} that lacks a cost"),
   }),
 };
 

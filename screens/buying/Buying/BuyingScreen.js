@@ -7,9 +7,9 @@ import MenuCard from "../../../components/MenuCard.js";
 import RowsCard from "../../../components/RowsCard.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecords, useRecordSet } from "../../../hooks/useRecords.js";
-import BuyingAlertsCard from "../BuyingAlertsCard.js";
 import ContractRow from "../ContractRow.js";
 import ExpectedCard from "../ExpectedCard.js";
+import AlertsCard from "./AlertsCard.js";
 import ForecastsCard from "./ForecastsCard.js";
 import PositionCard from "./PositionCard.js";
 
@@ -53,7 +53,7 @@ export default function BuyingScreen({ navigation }) {
         />
       )}
       <ExpectedCard />
-      <BuyingAlertsCard title="Needs a look" />
+      <AlertsCard />
       <RowsCard
         title="Open contracts"
         items={openContracts}

@@ -21,6 +21,17 @@ const ROWS_BY_REPORT = {
     total: "50.00",
     averageTotal: "25.00",
   },
+  "margin-by-customer": {
+    type: "sales",
+    customerName: "Harbour Deli",
+    sales: "575.00",
+    cost: "200.10",
+    margin: "282.90",
+    marginPct: "58.6",
+    uncostedSales: "92.00",
+    untracedKg: "4.000",
+    uncostedKg: "0.000",
+  },
   roasting: {
     productName: "Guji Natural",
     batchCount: 1,
@@ -44,11 +55,17 @@ const ROWS_BY_REPORT = {
 
 async function fetchReport(name, period) {
   const row = ROWS_BY_REPORT[name];
-  return { rows: [row], totals: row, series: [{ ...period, ...row }] };
+  return {
+    rows: [row],
+    totals: row,
+    series: [{ ...period, ...row }],
+    missingCosts: [],
+  };
 }
 
 for (const [section, rowTitle, expectedText] of [
   ["Sales", "Harbour Deli", /€50\.00/],
+  ["Margin", "Harbour Deli", /58\.6%\smargin.*4\skg untraced/],
   ["Roasting", "Guji Natural", /15%\sloss/],
   [
     "Stock",

@@ -1,0 +1,155 @@
+import { calculateMarginPct } from "@drumside/domain/costing/unitCost.js";
+import { getPlainProductLabel } from "@drumside/domain/products/product.js";
+import { isLooseUnit } from "@drumside/domain/products/units.js";
+import { MARGIN_LINE_LABELS } from "@drumside/domain/reports/marginLines.js";
+import {
+  compareStrings,
+  groupBy,
+} from "@drumside/domain/values/collections.js";
+import { Big, sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import { sumKg } from "@drumside/domain/values/kg.js";
+import { sql } from "kysely";
+import { listLosses, priceLoss } from "./losses.js";
+import { readCostBook } from "./readCostBook.js";
+import { listSentBatchIds, sumSaleMargins } from "./saleMargins.js";
+
+/** Sales whose cost is unknown stay out of the margin, so that no cost counts as 0. */
+function summarizeSums(sums) {
+  const sumField = (field) => sumDecimals(sums.map((sum) => sum[field]));
+  const [sales, cost] = ["sales", "cost"].map(sumField);
+  const costedSales = sales.minus(sumField("uncostedSales"));
+  const margin = costedSales.minus(cost);
+  const hasCost = sums.length === 0 || sums.some((sum) => sum.hasCost);
+  return {
+    sales: toMoney(sales),
+    cost: hasCost ? toMoney(cost) : null,
+    margin: hasCost ? toMoney(margin) : null,
+    marginPct: hasCost ? calculateMarginPct(margin, costedSales) : null,
+    uncostedSales: toMoney(sales.minus(costedSales)),
+    untracedKg: sumKg(sums, "untracedKg"),
+    uncostedKg: sumKg(sums, "uncostedKg"),
+  };
+}
+
+const buildRow = (type, labels, sums) => ({
+  type,
+  ...labels,
+  kg: sumKg(sums),
+  ...summarizeSums(sums),
+});
+
+const compareRows = (left, right) =>
+  Big(right.sales).cmp(left.sales) || compareStrings(left.key, right.key);
+
+function buildRows(sums, { getLabels, getLineLabels }) {
+  const sumsByType = groupBy(sums, ({ type }) => type);
+  const salesRows = (sumsByType.get("sales") ?? [])
+    .sort(compareRows)
+    .map((sum) => buildRow("sales", getLabels(sum), [sum]));
+  const otherRows = Object.entries(MARGIN_LINE_LABELS)
+    .filter(([type]) => sumsByType.has(type))
+    .map(([type, label]) =>
+      buildRow(type, getLineLabels(label), sumsByType.get(type)),
+    );
+  return [...salesRows, ...otherRows];
+}
+
+function buildSeries({ buckets }, sums) {
+  const sumsByIndex = groupBy(sums, ({ bucketIndex }) => bucketIndex);
+  return buckets.map((bucket, index) => {
+    const { sales, cost, margin } = summarizeSums(sumsByIndex.get(index) ?? []);
+    return { ...bucket, sales, cost, margin };
+  });
+}
+
+/** Each `{type, id, name}` that lacks a cost: a "lot", "batch", "product" or "packaging". */
+function listMissingCosts({ gaps, productSums, productsById, costBook }) {
+  const distinctGaps = new Map(gaps.map((gap) => [gap.id, gap])).values();
+  const productGaps = productSums.flatMap((sum) => {
+    const { id, unit } = productsById.get(sum.productId);
+    const name = getPlainProductLabel(productsById.get(id));
+    if (sum.lacksPurchaseCost) return { type: "product", id, name };
+    const lacksPackaging = sum.lacksPackagingCost && !isLooseUnit(unit);
+    return lacksPackaging ? { type: "packaging", id, name } : [];
+  });
+  return [...distinctGaps]
+    .map((gap) => ({ ...gap, name: costBook.getName(gap) }))
+    .concat(productGaps)
+    .sort((left, right) => compareStrings(left.name, right.name));
+}
+
+async function readProducts({ roasteryId, selectRows }) {
+  const products = await selectRows(sql`
+    select id, name, sku, unit, is_coffee, packaging_cost, purchase_cost, past_costs
+    from products where roastery_id = ${roasteryId}`);
+  return new Map(products.map((product) => [product.id, product]));
+}
+
+/** `grouping` is `{keyColumn, getLabels(sum), getLineLabels(label)}`. */
+async function readMargin(scope, productsById, grouping) {
+  const sentBatchIds = await listSentBatchIds(scope);
+  const losses = await listLosses(scope);
+  const costBook = await readCostBook(scope, [
+    ...sentBatchIds,
+    ...losses.flatMap(({ batchId }) => batchId ?? []),
+  ]);
+  const batchCosts = sentBatchIds.map((id) => {
+    const { costPerKg, gaps } = costBook.getBatchCost(id);
+    return { id, gaps, costPerKg: costPerKg?.toFixed() ?? null };
+  });
+  const saleSums = await sumSaleMargins(scope, grouping.keyColumn, {
+    products: [...productsById.values()],
+    batchCosts,
+  });
+  const lossSums = losses.map((loss) => priceLoss(loss, costBook));
+  const listSumsBy = (field) =>
+    [...saleSums, ...lossSums].filter((sum) => (sum[field] ?? null) !== null);
+  return {
+    totals: summarizeSums(listSumsBy("type")),
+    series: buildSeries(scope.timeline, listSumsBy("bucketIndex")),
+    rows: buildRows(listSumsBy("type"), grouping),
+    missingCosts: listMissingCosts({
+      gaps: [...batchCosts, ...lossSums].flatMap(({ gaps }) => gaps),
+      productSums: listSumsBy("productId"),
+      productsById,
+      costBook,
+    }),
+  };
+}
+
+export async function readMarginByProduct(scope) {
+  const productsById = await readProducts(scope);
+  return readMargin(scope, productsById, {
+    keyColumn: "product_id",
+    getLabels: ({ key, qty }) => ({
+      productId: key,
+      productName: getPlainProductLabel(productsById.get(key)),
+      sku: productsById.get(key).sku,
+      qty,
+    }),
+    getLineLabels: (productName) => ({
+      productId: null,
+      productName,
+      sku: null,
+      qty: null,
+    }),
+  });
+}
+
+export async function readMarginByCustomer(scope) {
+  const customers = await scope.selectRows(sql`
+    select id as customer_id, name as customer_name, code as customer_code
+    from customers where roastery_id = ${scope.roasteryId}`);
+  const labelsById = new Map(
+    customers.map((labels) => [labels.customerId, labels]),
+  );
+  return readMargin(scope, await readProducts(scope), {
+    keyColumn: "customer_id",
+    getLabels: ({ key }) => labelsById.get(key),
+    getLineLabels: (customerName) => ({
+      customerId: null,
+      customerName,
+      customerCode: null,
+    }),
+  });
+}
