@@ -57,6 +57,7 @@ export const ORDER_KINDS = {
       ...order,
       allocations: order.allocations.map((item) => ({
         isStated: false,
+        bags: null,
         ...item,
       })),
       lines: order.lines.map((line) => ({

@@ -1,5 +1,6 @@
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { OPEN_DEMAND_KEY } from "../orders/orderState.js";
+import { getStockProductId } from "./coffee.js";
 import { getUnitKg, isLooseUnit } from "./units.js";
 
 const hasWeightChanged = (product, previous) =>
@@ -10,6 +11,7 @@ export async function readForPackSizeChange(source, product, previous) {
     await Promise.all([
       source.loadBy("orders", "packedProductId", [product.id]),
       source.loadBy("orders", "demandKey", [OPEN_DEMAND_KEY]),
+      source.loadBy("roastedStock", "baggedKey", [getStockProductId(previous)]),
       source.loadBy("customerPrices", "productId", [product.id]),
     ]);
   }
@@ -28,6 +30,12 @@ function hasAgreedTerms(records, productId) {
 function findUnitConflict(records, { id, unit }, previous) {
   if (records.findBy("orders", "packedProductId", id).length > 0) {
     return "Orders were packed in the current size, so it cannot change. Add a product for the new size";
+  }
+  const isOnShelf = records
+    .findBy("roastedStock", "baggedKey", getStockProductId(previous))
+    .some(({ bags }) => bags.some(({ productId }) => productId === id));
+  if (isOnShelf) {
+    return "Bags of the current size are on the shelf, so it cannot change. Open them first";
   }
   // A bag is still the bag that was ordered, but 10 kg would become 10 lb.
   if ([unit, previous.unit].every(isLooseUnit) && hasAgreedTerms(records, id)) {

@@ -1,8 +1,10 @@
 import { z } from "zod";
-import { Refusal } from "../changes/Refusal.js";
 import { pickCurrentFields } from "../records/editTimes.js";
-import { RecordSet } from "../records/RecordSet.js";
-import { describeBatch, requireBatch } from "../shelf/batch.js";
+import {
+  assertBatchOrigin,
+  describeBatch,
+  requireBatch,
+} from "../shelf/batch.js";
 import { correctBatch, readBatch } from "../shelf/batchEntry.js";
 import { idSchema } from "../values/schemas.js";
 import { getRoastChangeTime, logGreen, readLots } from "./greenLog.js";
@@ -44,12 +46,7 @@ export const correctRoast = {
     const { records, input } = context;
     const { id, inputs, roastedKg, isRejected } = input;
     const previous = requireBatch(records, id);
-    if (previous.greenKg === null) {
-      throw new Refusal(
-        "opening_batch",
-        "An opening batch has no green weight to correct",
-      );
-    }
+    assertBatchOrigin(previous, "roasted");
     const edit = pickCurrentFields(context, id, {
       inputs,
       roastedKg,
@@ -58,17 +55,12 @@ export const correctRoast = {
     });
     const { timing, ...fields } = edit.fields;
     const weights = buildRoastWeights({ ...previous, ...fields });
-    const { batch, movements } = correctBatch(
+    const { batch, overlay } = correctBatch(
       previous,
       { ...fields, ...timing, ...weights },
       context,
     );
-
-    const overlay = new RecordSet(records);
-    const editTimes = [edit.editTimes];
-    overlay.applyDelta({
-      records: { roastedStock: [batch], movements, editTimes },
-    });
+    overlay.put("editTimes", edit.editTimes);
     const note = `Correction of ${describeBatch(records, id)}`;
     logGreen(overlay, { previous, batch, note }, context);
     return overlay.toDelta();

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { Refusal } from "../changes/Refusal.js";
 import { RecordSet } from "../records/RecordSet.js";
 import {
   addBatchEvent,
@@ -8,6 +9,7 @@ import {
 } from "../shelf/batch.js";
 import { supersedeEntry } from "../shelf/batchEntry.js";
 import { batchNoteSchema } from "../shelf/batchSchemas.js";
+import { moveParts } from "../shelf/blendParts.js";
 import {
   findPack,
   readOrderStock,
@@ -21,6 +23,7 @@ import { logGreen } from "./greenLog.js";
 const NO_WEIGHTS = {
   ...EMPTY_BALANCE,
   inputs: [],
+  parts: [],
   greenKg: null,
   roastedKg: "0.000",
   writtenOffKg: "0.000",
@@ -38,6 +41,16 @@ function listMissingPacks(batch, context) {
       if (findPack(records, order, productId)) return [];
       return restateOrder(order, productId, [], context).movements;
     });
+}
+
+/** A blend would lose its way back to the green lots. */
+function assertNotMixed(records, { blends: [blend] }) {
+  if (blend) {
+    throw new Refusal(
+      "batch_in_blend",
+      `This batch is part of ${describeBatch(records, blend.batchId)}. Correct or void that blend first`,
+    );
+  }
 }
 
 /** Reverses a batch that was entered by mistake. It keeps its number and history. */
@@ -58,6 +71,7 @@ export const voidBatch = {
   apply(context) {
     const { records, input } = context;
     const previous = requireBatch(records, input.id);
+    assertNotMixed(records, previous);
     const { stockedAt, firstStatedAt, roastedKg } = previous;
     const batch = addBatchEvent(
       { ...previous, ...NO_WEIGHTS },
@@ -73,6 +87,7 @@ export const voidBatch = {
 
     const overlay = new RecordSet(records);
     overlay.applyDelta({ records: { roastedStock: [batch], movements } });
+    overlay.applyDelta({ records: moveParts(batch, previous.parts, context) });
     const note = `Voided ${describeBatch(records, input.id)}`;
     logGreen(overlay, { previous, batch, note }, context);
     return overlay.toDelta();

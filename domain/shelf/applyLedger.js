@@ -45,9 +45,10 @@ function recordAllocations(shelf, order, previous, { actor, at, clientId }) {
   shelf.put("orders", { ...order, history: [...order.history, entry] });
 }
 
-/** Keeps roastedKg + countDeltaKg = onHandKg + writtenOffKg + the sum of `draws`. */
+/** Keeps roastedKg + countDeltaKg = onHandKg + writtenOffKg + `draws` + `blends`. */
 function balanceBatch(batch) {
-  const removedKg = addKg(batch.writtenOffKg, sumKg(batch.draws));
+  const usedKg = sumKg([...batch.draws, ...batch.blends]);
+  const removedKg = addKg(batch.writtenOffKg, usedKg);
   const accountedKg = addKg(batch.onHandKg, removedKg);
   return { ...batch, countDeltaKg: subtractKg(accountedKg, batch.roastedKg) };
 }

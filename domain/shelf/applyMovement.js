@@ -1,104 +1,10 @@
 import { Big, isPositive } from "../values/decimal.js";
-import {
-  addKg,
-  getExcessKg,
-  getMinKg,
-  subtractKg,
-  sumKg,
-} from "../values/kg.js";
+import { getMinKg, subtractKg } from "../values/kg.js";
+import { countWholeBags, getBagCount, weighBags } from "./bags.js";
+import { addStock, findBatch, setHeld, setStock } from "./balances.js";
 import { EMPTY_BALANCE, isVoided } from "./batch.js";
+import { drawLines } from "./drawLines.js";
 import { getSentLines } from "./getSentLines.js";
-import { compareBatches, getAvailableRange } from "./shelves.js";
-
-// Only this module writes a batch's balance and an order's allocations. `shelf`
-// is an overlay of the records, and `undo` collects the values that are replaced.
-
-/** Undefined for a voided batch, and for one that a device has pruned. */
-function findBatch(shelf, batchId) {
-  const batch = shelf.get("roastedStock", batchId);
-  return batch && !isVoided(batch) ? batch : undefined;
-}
-
-function setBalance({ shelf, undo }, batch, balance) {
-  const { onHandKg, differenceKg, emptiedAt, isHeld } = batch;
-  undo.balances[batch.id] ??= { onHandKg, differenceKg, emptiedAt, isHeld };
-  shelf.put("roastedStock", { ...batch, ...balance });
-}
-
-/** A batch stops at 0, and the weight beyond that is its difference. */
-function setWeight(step, batch, kg) {
-  const wasStocked = isPositive(batch.onHandKg);
-  const emptiedAt = wasStocked ? step.movement.at : batch.emptiedAt;
-  setBalance(step, batch, {
-    onHandKg: getExcessKg(kg, 0),
-    differenceKg: getExcessKg(0, kg),
-    emptiedAt: isPositive(kg) ? null : emptiedAt,
-  });
-}
-
-function addWeight(step, batchId, kg) {
-  const batch = findBatch(step.shelf, batchId);
-  if (!batch) return;
-  const signedKg = subtractKg(batch.onHandKg, batch.differenceKg);
-  setWeight(step, batch, addKg(signedKg, kg));
-}
-
-/** The oldest batches of a range of roast dates, enough for `kg` if there are. */
-function listOldestBatches({ shelf, movement }, dates, kg) {
-  const batches = [];
-  for (const shelfId of movement.shelfIds) {
-    let missingKg = Big(kg);
-    const range = getAvailableRange(shelfId, dates);
-    const available = shelf.iterateRange("roastedStock", "availableKey", range);
-    for (const batch of available) {
-      if (batch.stockedAt > movement.at) continue;
-      batches.push(batch);
-      missingKg = missingKg.minus(batch.onHandKg);
-      if (missingKg.lte(0)) break;
-    }
-  }
-  return batches.sort(compareBatches);
-}
-
-/** Takes a pack's weight: stated batches, fresh ones, stale ones, and then none. */
-function drawSources(step) {
-  const { lines, statements, freshFrom } = step.movement;
-  const sources = [];
-  let missingKg = sumKg(lines);
-
-  function drawWeight(batchId, maxKg, isStated) {
-    const kg = getMinKg(missingKg, maxKg);
-    if (!isPositive(kg)) return;
-    sources.push({ batchId, kg, isStated });
-    missingKg = subtractKg(missingKg, kg);
-    addWeight(step, batchId, Big(kg).neg());
-  }
-
-  for (const { batchId, kg = missingKg } of statements) {
-    if (findBatch(step.shelf, batchId)) drawWeight(batchId, kg, true);
-  }
-  for (const dates of [{ from: freshFrom }, { before: freshFrom }]) {
-    if (!isPositive(missingKg)) break;
-    for (const { id, onHandKg } of listOldestBatches(step, dates, missingKg)) {
-      drawWeight(id, onHandKg, false);
-    }
-  }
-  drawWeight(null, missingKg, false);
-  return sources;
-}
-
-/** Fills `lines` in turn from `sources`, which weigh as much and are used up. */
-function allocateLines({ lines, productId }, sources) {
-  return lines.flatMap(({ lineId, kg: lineKg }) => {
-    let missingKg = lineKg;
-    return sources.flatMap((source) => {
-      const kg = getMinKg(missingKg, source.kg);
-      source.kg = subtractKg(source.kg, kg);
-      missingKg = subtractKg(missingKg, kg);
-      return isPositive(kg) ? { lineId, productId, ...source, kg } : [];
-    });
-  });
-}
 
 function setAllocations(shelf, { orderId, productId }, ownAllocations) {
   const order = shelf.get("orders", orderId);
@@ -111,6 +17,24 @@ function setAllocations(shelf, { orderId, productId }, ownAllocations) {
   shelf.put("orders", { ...order, allocations });
 }
 
+/** Puts an allocation on the shelf with a `sign` of 1, and takes it off with -1. */
+function moveAllocation(step, { batchId, kg, bags }, sign) {
+  const { qty = 0, ...bag } = bags ?? {};
+  const looseKg = Big(kg).minus(bags ? weighBags(bag, qty) : 0);
+  addStock(step, batchId, {
+    looseKg: looseKg.times(sign),
+    bag: bags && bag,
+    qty: qty * sign,
+  });
+}
+
+/** The first `kg` of `allocation`, which starts with its bags. */
+function trimAllocation(allocation, kg) {
+  const { bags } = allocation;
+  const qty = bags ? Math.min(bags.qty, countWholeBags(bags, kg)) : 0;
+  return { ...allocation, kg, bags: qty > 0 ? { ...bags, qty } : null };
+}
+
 /** Takes back the first of `allocations`, up to the weight of each line that stays out. */
 function keepAllocations(step, allocations) {
   return step.movement.lines.flatMap(({ lineId, kg: lineKg }) => {
@@ -121,8 +45,9 @@ function keepAllocations(step, allocations) {
         const kg = getMinKg(missingKg, allocation.kg);
         if (!isPositive(kg)) return [];
         missingKg = subtractKg(missingKg, kg);
-        addWeight(step, allocation.batchId, Big(kg).neg());
-        return { ...allocation, kg };
+        const kept = trimAllocation(allocation, kg);
+        moveAllocation(step, kept, -1);
+        return kept;
       });
   });
 }
@@ -133,25 +58,56 @@ function replaceAllocations(step) {
   undo.allocations = shelf
     .get("orders", movement.orderId)
     .allocations.filter(({ productId }) => productId === movement.productId);
-  for (const { batchId, kg } of undo.allocations) addWeight(step, batchId, kg);
+  for (const allocation of undo.allocations) {
+    moveAllocation(step, allocation, 1);
+  }
   const allocations =
     movement.type === "return"
       ? keepAllocations(step, undo.allocations)
-      : allocateLines(movement, drawSources(step));
+      : drawLines(step);
   setAllocations(shelf, movement, allocations);
 }
 
+const removeLoose = (step, batch, { kg }) =>
+  addStock(step, batch.id, { looseKg: Big(kg).neg() });
+
+/** How many of a movement's bags the batch has. */
+const countStockedBags = (batch, { bag, kg }) =>
+  Math.min(countWholeBags(bag, kg), getBagCount(batch.bags, bag));
+
 const BATCH_STEPS = {
   entry(step, batch, { kg, isHeld }) {
-    if (isHeld) setBalance(step, batch, { isHeld });
-    addWeight(step, batch.id, kg);
+    if (isHeld) setHeld(step, batch, true);
+    addStock(step, batch.id, { looseKg: kg });
   },
+  // What goes on the scale is the loose coffee.
   count(step, batch, { kg, at }) {
-    if (at >= batch.stockedAt) setWeight(step, batch, kg);
+    if (at >= batch.stockedAt) setStock(step, batch, { looseKg: kg });
   },
-  writeOff: (step, batch, { kg }) => addWeight(step, batch.id, Big(kg).neg()),
-  hold: (step, batch) => setBalance(step, batch, { isHeld: true }),
-  release: (step, batch) => setBalance(step, batch, { isHeld: false }),
+  writeOff: removeLoose,
+  mix: removeLoose,
+  hold: (step, batch) => setHeld(step, batch, true),
+  release: (step, batch) => setHeld(step, batch, false),
+  bag(step, batch, { bag, kg }) {
+    const qty = countWholeBags(bag, kg);
+    addStock(step, batch.id, { looseKg: Big(kg).neg(), bag, qty });
+  },
+  bagOpening(step, batch, movement) {
+    const { bag } = movement;
+    const qty = countStockedBags(batch, movement);
+    addStock(step, batch.id, { looseKg: weighBags(bag, qty), bag, qty: -qty });
+  },
+  bagCount(step, batch, { bag, kg }) {
+    const qty = countWholeBags(bag, kg) - getBagCount(batch.bags, bag);
+    addStock(step, batch.id, { bag, qty });
+  },
+  // Bags that the books lack were filled from the loose coffee.
+  bagWriteOff(step, batch, movement) {
+    const { bag, kg } = movement;
+    const qty = countStockedBags(batch, movement);
+    const looseKg = subtractKg(weighBags(bag, qty), kg);
+    addStock(step, batch.id, { looseKg, bag, qty: -qty });
+  },
 };
 
 /** Applies one movement to `shelf`, and returns what `revertMovement` needs. */

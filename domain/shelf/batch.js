@@ -8,6 +8,7 @@ import { Big } from "../values/decimal.js";
 export const EMPTY_BALANCE = {
   onHandKg: "0.000",
   differenceKg: "0.000",
+  bags: [],
   emptiedAt: null,
   isHeld: false,
 };
@@ -44,6 +45,7 @@ export function calculateLossPct({ greenKg, roastedKg }) {
 export function addBatchEvent(batch, fields, { input, actor, at }) {
   const entry = {
     greenKg: null,
+    bag: null,
     packedAt: null,
     movementId: null,
     originalKg: null,
@@ -56,12 +58,37 @@ export function addBatchEvent(batch, fields, { input, actor, at }) {
   return { ...batch, history: [...batch.history, entry] };
 }
 
-/** A batch before its entry movement. Without `greenKg` it is an opening batch. */
+/** "roasted", "mixed" from other batches, or "opened" as opening stock. */
+export function getBatchOrigin({ greenKg, parts }) {
+  if (greenKg !== null) return "roasted";
+  return parts.length > 0 ? "mixed" : "opened";
+}
+
+const ORIGIN_REFUSALS = {
+  roasted: [
+    "roasted_batch",
+    "This batch came from a roast. Correct the roast instead.",
+  ],
+  mixed: ["mixed_batch", "This batch is a blend. Correct its parts instead."],
+  opened: [
+    "opening_batch",
+    "An opening batch has no green weight or parts to correct",
+  ],
+};
+
+export function assertBatchOrigin(batch, expectedOrigin) {
+  const origin = getBatchOrigin(batch);
+  if (origin !== expectedOrigin) throw new Refusal(...ORIGIN_REFUSALS[origin]);
+}
+
+/** A batch before its entry movement. */
 export function buildBatch(fields, context) {
   const batch = {
     ...EMPTY_BALANCE,
     number: formatNumber("batches", context.takeNumber("batches")),
     inputs: [],
+    parts: [],
+    blends: [],
     greenKg: null,
     expectedLossPct: null,
     roastedAt: null,
@@ -77,6 +104,6 @@ export function buildBatch(fields, context) {
     ...fields,
   };
   const { greenKg, roastedKg } = batch;
-  const event = greenKg ? "roasted" : "opened";
+  const event = getBatchOrigin(batch);
   return addBatchEvent(batch, { event, kg: roastedKg, greenKg }, context);
 }

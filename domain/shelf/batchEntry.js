@@ -1,6 +1,8 @@
 import { readEditTimes } from "../records/editTimes.js";
+import { RecordSet } from "../records/RecordSet.js";
 import { addKg, subtractKg } from "../values/kg.js";
 import { addBatchEvent } from "./batch.js";
+import { getOldestRoastDate, listBatchIds } from "./blendParts.js";
 import {
   createMovement,
   listMovements,
@@ -12,15 +14,43 @@ const getStockedKg = (batch) => (batch.isRejected ? "0.000" : batch.roastedKg);
 
 const getRejectedKg = (batch) => (batch.isRejected ? batch.roastedKg : "0.000");
 
+/** Loads batches with what a movement of each one reads. */
+export async function readBatches(source, ids) {
+  const [batches] = await Promise.all([
+    source.load("roastedStock", ids),
+    source.loadBy("movements", "batchId", ids),
+  ]);
+  await readShelves(
+    source,
+    batches.map(({ productId }) => productId),
+  );
+  return batches;
+}
+
+/** Loads every blend that holds coffee of `batches`, with the parts that date it. */
+async function readBlends(source, batches) {
+  const ids = batches.flatMap(({ blends }) => listBatchIds(blends));
+  if (ids.length === 0) return;
+  const blends = await readBatches(source, ids);
+  const partIds = blends.flatMap(({ parts }) => listBatchIds(parts));
+  await Promise.all([
+    source.load("roastedStock", partIds),
+    readBlends(source, blends),
+  ]);
+}
+
 /** Loads what a change to the batch `id` reads, and resolves to that batch. */
 export async function readBatch(source, { id }) {
-  const [[batch]] = await Promise.all([
-    source.load("roastedStock", [id]),
-    source.loadBy("movements", "batchId", [id]),
+  const [batches] = await Promise.all([
+    readBatches(source, [id]),
     readEditTimes(source, id),
   ]);
-  await readShelves(source, [batch?.productId]);
-  return batch;
+  const partIds = batches.flatMap(({ parts }) => listBatchIds(parts));
+  await Promise.all([
+    readBlends(source, batches),
+    readBatches(source, partIds),
+  ]);
+  return batches[0];
 }
 
 export const getBatchChangeTime = (records, { id }) =>
@@ -61,7 +91,21 @@ function isWeighedOutsideLedger(records, { id, history }) {
   );
 }
 
-/** Returns `{batch, movements}` for `previous` with corrected `fields`. */
+/** Carries a new roast date to the blends of `batch`, whose shelves then replay. */
+function redateBlends(overlay, batch, context) {
+  for (const id of listBatchIds(batch.blends)) {
+    const blend = overlay.get("roastedStock", id);
+    const roastDate =
+      blend && getOldestRoastDate(overlay, blend.parts, blend.roastDate);
+    if (roastDate === blend?.roastDate) continue;
+    const redated = { ...blend, roastDate };
+    const movements = supersedeEntry(redated, {}, context);
+    overlay.applyDelta({ records: { roastedStock: [redated], movements } });
+    redateBlends(overlay, redated, context);
+  }
+}
+
+/** Returns the `batch` that `previous` becomes with `fields`, and an `overlay` with the changes. */
 export function correctBatch(previous, fields, context) {
   const { records } = context;
   const batch = { ...previous, ...fields };
@@ -75,8 +119,11 @@ export function correctBatch(previous, fields, context) {
     isWeighedOutsideLedger(records, batch) ? 0 : getChangeKg(getStockedKg),
   );
   const { roastedKg: kg, greenKg } = batch;
-  return {
-    batch: addBatchEvent(batch, { event: "corrected", kg, greenKg }, context),
-    movements: supersedeEntry(batch, { kg: enteredKg }, context),
-  };
+  const entry = { event: "corrected", kg, greenKg };
+  const corrected = addBatchEvent(batch, entry, context);
+  const movements = supersedeEntry(batch, { kg: enteredKg }, context);
+  const overlay = new RecordSet(records);
+  overlay.applyDelta({ records: { roastedStock: [corrected], movements } });
+  redateBlends(overlay, corrected, context);
+  return { batch: corrected, overlay };
 }

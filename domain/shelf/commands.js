@@ -1,3 +1,5 @@
+import { bagBatch, countBags, openBags, writeOffBags } from "./bagCommands.js";
+import { correctBlend, createBlend } from "./blendCommands.js";
 import { correctOpeningBatch, createOpeningBatch } from "./openingBatch.js";
 import {
   correctShelfChange,
@@ -15,4 +17,10 @@ export const SHELF_COMMANDS = [
   correctShelfChange,
   holdBatch,
   releaseBatch,
+  createBlend,
+  correctBlend,
+  bagBatch,
+  openBags,
+  countBags,
+  writeOffBags,
 ];

@@ -23,8 +23,12 @@ const upgradeBatch = (batch) => ({
   differenceKg: "0.000",
   isHeld: false,
   isRejected: false,
+  bags: [],
+  parts: [],
+  blends: [],
   ...batch,
   history: batch.history.map((entry) => ({
+    bag: null,
     movementId: null,
     originalKg: null,
     isRemoved: false,
@@ -43,11 +47,13 @@ export const SHELF_KINDS = {
         isPositive(batch.onHandKg) && !batch.isHeld
           ? `${batch.productId} ${getAgeKey(batch)}`
           : null,
+      baggedKey: ({ bags, productId }) => (bags.length > 0 ? productId : null),
       retentionKey: ({ onHandKg, differenceKg, roastDate }) =>
         [onHandKg, differenceKg].some(isPositive) ? END_OF_TIME : roastDate,
     },
     childTables: {
       inputs: ["batch_inputs", "batch_id"],
+      parts: ["batch_parts", "blend_id"],
       draws: ["batch_draws", "batch_id"],
       history: ["batch_events", "batch_id"],
     },

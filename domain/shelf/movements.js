@@ -5,6 +5,8 @@ import { deriveId } from "../values/ids.js";
  *
  * - "entry", "count", "writeOff", "hold", "release": about `batchId`, with `kg`.
  *   One whose `kg` is null is void
+ * - "mix": the same, for the `kg` that went into the batch `blendId`
+ * - "bag", "bagOpening", "bagCount", "bagWriteOff": the same, for `kg` in whole `bag`s
  * - "pack", "return": about the `orderId`'s weight of `productId`. A pack has
  *   `lines`, the `statements` of its packer, and the roast date `freshFrom`.
  *   The `lines` of a return are those that stay out, in the batches they had
@@ -21,6 +23,8 @@ export function createMovement(fields, { clientId, actor, at }) {
     batchId,
     orderId,
     kg: null,
+    bag: null,
+    blendId: null,
     isHeld: false,
     lines: [],
     statements: [],

@@ -1,9 +1,13 @@
 import { z } from "zod";
-import { Refusal } from "../changes/Refusal.js";
 import { pickCurrentFields } from "../records/editTimes.js";
 import { assertUnusedId } from "../records/guards.js";
 import { idSchema } from "../values/schemas.js";
-import { buildBatch, describeBatch, requireBatch } from "./batch.js";
+import {
+  assertBatchOrigin,
+  buildBatch,
+  describeBatch,
+  requireBatch,
+} from "./batch.js";
 import {
   correctBatch,
   createEntry,
@@ -80,18 +84,12 @@ export const correctOpeningBatch = {
   apply(context) {
     const { id, note, ...editedFields } = context.input;
     const previous = requireBatch(context.records, id);
-    if (previous.greenKg !== null) {
-      throw new Refusal(
-        "roasted_batch",
-        "This batch came from a roast. Correct the roast instead.",
-      );
-    }
+    assertBatchOrigin(previous, "opened");
     assertNotInFuture(editedFields.roastDate, context);
     const { fields, editTimes } = pickCurrentFields(context, id, editedFields);
-    const { batch, movements } = correctBatch(previous, fields, context);
-    return {
-      records: { roastedStock: [batch], movements, editTimes: [editTimes] },
-    };
+    const { overlay } = correctBatch(previous, fields, context);
+    overlay.put("editTimes", editTimes);
+    return overlay.toDelta();
   },
   describe: ({ input, records }) =>
     `Correct ${describeBatch(records, input.id)}`,

@@ -18,6 +18,7 @@ import {
   createListSchema,
   idSchema,
 } from "../values/schemas.js";
+import { createBag } from "./bags.js";
 import { addBatchEvent } from "./batch.js";
 import { getSentLines } from "./getSentLines.js";
 import {
@@ -58,13 +59,14 @@ export async function readOrderStock(source, order, statements = []) {
   );
 }
 
-/** The `{lineId, productId, kg}` of each coffee line; `productId` owns the stock. */
+/** The `{lineId, productId, kg, bag}` of each coffee line; `productId` owns the stock. */
 export function listRequirements(records, order) {
-  return getSentLines(order).flatMap(({ id, productId, qty }) => {
+  return getSentLines(order).flatMap(({ id, productId, qty, grind }) => {
     const product = requireRecord(records, "products", productId);
     if (!product.isCoffee) return [];
     const kg = toKg(Big(getCoffeeKg(product)).times(qty));
-    return { lineId: id, productId: getStockProductId(product), kg };
+    const bag = createBag(product, grind);
+    return { lineId: id, productId: getStockProductId(product), kg, bag };
   });
 }
 
@@ -83,7 +85,10 @@ function getPackFields(order, productId, items, { records, roastery }) {
     productId,
     shelfIds: listShelfIds(records, productId),
     at: order.packedAt,
-    lines: sumKgBy(items, "lineId"),
+    lines: sumKgBy(items, "lineId").map((line) => ({
+      ...line,
+      bag: items.find(({ lineId }) => lineId === line.lineId).bag ?? null,
+    })),
     freshFrom: shiftDate(packingDate, -roastery.freshnessDays),
   };
 }

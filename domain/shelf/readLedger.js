@@ -1,6 +1,7 @@
 import { groupBy } from "../values/collections.js";
 import { Big } from "../values/decimal.js";
 import { sumKg } from "../values/kg.js";
+import { getLooseKg } from "./bags.js";
 import { getReplayRange, planReplay } from "./planReplay.js";
 import { getAvailableRange } from "./shelves.js";
 
@@ -9,7 +10,7 @@ async function readWeight(source, range, kg, isUsable) {
   let missingKg = Big(kg);
   const batches = source.loadRange("roastedStock", "availableKey", range);
   for await (const batch of batches) {
-    if (isUsable(batch)) missingKg = missingKg.minus(batch.onHandKg);
+    if (isUsable(batch)) missingKg = missingKg.minus(getLooseKg(batch));
     if (missingKg.lte(0)) return true;
   }
   return false;
@@ -60,6 +61,11 @@ export async function readLedger(source, delta) {
   await Promise.all([
     source.load("roastedStock", [...movedIds]),
     source.load("shelves", shelfIds),
+    source.loadBy(
+      "roastedStock",
+      "baggedKey",
+      packs.flatMap((pack) => pack.shelfIds),
+    ),
     ...shelfIds.map((shelfId) => {
       const ownPacks = packs.filter((pack) => pack.shelfIds.includes(shelfId));
       return readStock(source, shelfId, ownPacks, movedIds);

@@ -6,45 +6,21 @@ import { pickCurrentFields } from "../records/editTimes.js";
 import { Big } from "../values/decimal.js";
 import { addKg, subtractKg } from "../values/kg.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
-import { addBatchEvent, describeBatch, requireBatch } from "./batch.js";
-import { getBatchChangeTime, readBatch } from "./batchEntry.js";
+import { getLooseKg } from "./bags.js";
+import { describeBatch, requireBatch } from "./batch.js";
+import { BATCH_COMMAND, isLate, logMovement } from "./batchCommand.js";
 import { batchNoteSchema } from "./batchSchemas.js";
-import {
-  createMovement,
-  listMovements,
-  supersedeMovement,
-} from "./movements.js";
-
-// A change that took longer than this to arrive was made offline.
-const MAX_LIVE_DELAY_MS = 60_000;
-
-const BATCH_COMMAND = {
-  method: "POST",
-  entity: "roastedStock",
-  op: "action",
-  read: readBatch,
-  getLatestTime: getBatchChangeTime,
-};
+import { listMovements, supersedeMovement } from "./movements.js";
 
 const inputSchema = z.object({ id: idSchema, note: batchNoteSchema });
 
 const createWeightSchema = (min) =>
   createKgSchema("Weight", { min, max: MAX_ADJUSTMENT_KG });
 
-/** The delta of one movement of `batch`, with its history entry. */
-function logMovement(batch, { type, event }, context) {
-  const { id: batchId, productId } = batch;
-  const { kg = "0.000" } = context.input;
-  const movement = createMovement({ type, batchId, productId, kg }, context);
-  const entry = { event, kg, movementId: movement.id };
-  const roastedStock = [addBatchEvent(batch, entry, context)];
-  return { records: { roastedStock, movements: [movement] } };
-}
-
 const createApply = (movement) => (context) =>
   logMovement(
     requireBatch(context.records, context.input.id),
-    movement,
+    { ...movement, kg: context.input.kg },
     context,
   );
 
@@ -78,12 +54,6 @@ export const releaseBatch = {
     `Release ${describeBatch(records, input.id)}`,
 };
 
-/** A late write-off is a fact, whatever the books have come to show since. */
-function isLate({ records, input, at, now }) {
-  const delayMs = Date.parse(now) - Date.parse(at);
-  return delayMs > MAX_LIVE_DELAY_MS || at < getBatchChangeTime(records, input);
-}
-
 export const writeOffBatch = {
   ...BATCH_COMMAND,
   name: "writeOffBatch",
@@ -92,16 +62,16 @@ export const writeOffBatch = {
   apply(context) {
     const { id, kg } = context.input;
     const batch = requireBatch(context.records, id);
-    if (Big(kg).gt(batch.onHandKg) && !isLate(context)) {
+    if (Big(kg).gt(getLooseKg(batch)) && !isLate(context, id)) {
       throw createFieldRefusal(
         "negative_stock",
         "kg",
-        "The batch does not have that much left",
+        `The batch does not have that much ${batch.bags.length > 0 ? "outside its bags" : "left"}`,
       );
     }
     return logMovement(
       { ...batch, writtenOffKg: addKg(batch.writtenOffKg, kg) },
-      { type: "writeOff", event: "writtenOff" },
+      { type: "writeOff", event: "writtenOff", kg },
       context,
     );
   },
@@ -110,10 +80,10 @@ export const writeOffBatch = {
 };
 
 export const canCorrectEvent = ({ event, movementId }) =>
-  movementId !== null && ["counted", "writtenOff"].includes(event);
+  movementId !== null && !["held", "released"].includes(event);
 
 const getWrittenOffKg = ({ event, kg, isRemoved }) =>
-  event === "writtenOff" && !isRemoved ? kg : 0;
+  ["writtenOff", "bagsWrittenOff"].includes(event) && !isRemoved ? kg : 0;
 
 /** `batch` with a new weight for its history `entry`. Null removes the entry. */
 function correctEvent(batch, entry, kg) {
@@ -136,7 +106,7 @@ function correctEvent(batch, entry, kg) {
   };
 }
 
-/** Corrects a weighing or a write-off, which keeps its time. A null `kg` voids it. */
+/** Corrects a weighing, a write-off or an entry about bags, which keeps its time. A null `kg` voids it. */
 export const correctShelfChange = {
   ...BATCH_COMMAND,
   name: "correctShelfChange",
@@ -155,6 +125,9 @@ export const correctShelfChange = {
     if (!entry) {
       const message = "This weighing or write-off could not be found";
       throw new Refusal("not_found", message, { status: 404 });
+    }
+    if (entry.bag && kg !== null && !Big(kg).mod(entry.bag.unitKg).eq(0)) {
+      throw createFieldRefusal("invalid_input", "kg", "Enter whole bags");
     }
     const { fields, editTimes } = pickCurrentFields(context, id, {
       [movementId]: kg,

@@ -14,72 +14,127 @@ const getMin = (left, right) => (left < right ? left : right);
 const sortBy = (items, getKey) =>
   [...items].sort((left, right) => (getKey(left) < getKey(right) ? -1 : 1));
 
-function listCandidates(batches, { coffeeIds, freshFrom, at }) {
+const getBagKey = ({ productId, grind }) => `${productId} ${grind}`;
+
+// A batch has loose `units`, which can be negative, and `bagUnits` by bag key.
+const getBagUnits = (batch, bag) => batch.bagUnits[getBagKey(bag)] ?? 0n;
+
+function addBagUnits(batch, bag, units) {
+  batch.bagUnits[getBagKey(bag)] = getBagUnits(batch, bag) + units;
+}
+
+const dropEmpty = (bagUnits) =>
+  Object.fromEntries(
+    Object.entries(bagUnits).filter(([, units]) => units > 0n),
+  );
+
+function listCandidates(batches, { coffeeIds, at }) {
   const usable = batches.filter(
     (batch) =>
       coffeeIds.includes(batch.coffeeId) &&
       batch.stockedAt <= at &&
-      batch.units > 0n &&
       !batch.isHeld,
   );
   return sortBy(
     usable,
-    ({ roastDate, stockedAt, id }) =>
-      `${roastDate < freshFrom ? "stale" : "fresh"} ${roastDate} ${stockedAt} ${id}`,
+    ({ roastDate, stockedAt, id }) => `${roastDate} ${stockedAt} ${id}`,
   );
 }
 
 function takeStock(batchesById, event) {
   const taken = [];
-  let missingUnits = toUnits(event.kg);
-  function takeFrom(batch, maxUnits, isStated) {
-    const units = getMin(missingUnits, maxUnits);
-    if (batch) batch.units -= units;
-    missingUnits -= units;
-    if (units > 0n) taken.push({ batchId: batch?.id ?? null, units, isStated });
+  const needs = event.lines.map((line) => ({
+    ...line,
+    units: toUnits(line.kg),
+  }));
+  const sumNeeds = () => needs.reduce((sum, { units }) => sum + units, 0n);
+
+  function takeBags(batch, maxUnits, isStated) {
+    let restUnits = maxUnits;
+    for (const need of needs.filter(({ bag }) => bag)) {
+      const { bag } = need;
+      const units = toUnits(bag.unitKg);
+      while (
+        [need.units, restUnits, getBagUnits(batch, bag)].every(
+          (other) => other >= units,
+        )
+      ) {
+        addBagUnits(batch, bag, -units);
+        need.units -= units;
+        restUnits -= units;
+        taken.push({ ...need, batchId: batch.id, units, isStated });
+      }
+    }
+    return restUnits;
   }
+
+  function takeLoose(batch, maxUnits, isStated) {
+    let restUnits = maxUnits;
+    for (const need of needs) {
+      const units = getMin(need.units, restUnits);
+      if (units <= 0n) continue;
+      if (batch) batch.units -= units;
+      need.units -= units;
+      restUnits -= units;
+      const batchId = batch?.id ?? null;
+      taken.push({ ...need, batchId, units, isStated, bag: null });
+    }
+  }
+
   for (const { batchId, kg } of event.statements) {
     const batch = batchesById.get(batchId);
-    if (batch) takeFrom(batch, kg ? toUnits(kg) : missingUnits, true);
+    const units = kg ? toUnits(kg) : sumNeeds();
+    if (batch) takeLoose(batch, takeBags(batch, units, true), true);
   }
-  for (const batch of listCandidates([...batchesById.values()], event)) {
-    takeFrom(batch, batch.units, false);
+  const candidates = listCandidates([...batchesById.values()], event);
+  for (const isFresh of [true, false]) {
+    const tier = candidates.filter(
+      ({ roastDate }) => roastDate >= event.freshFrom === isFresh,
+    );
+    for (const batch of tier) takeBags(batch, sumNeeds(), false);
+    for (const batch of tier) takeLoose(batch, batch.units, false);
   }
-  takeFrom(null, missingUnits, false);
+  takeLoose(null, sumNeeds(), false);
   return taken;
 }
 
-/** Labels `taken` with the lines that it fills in turn. */
-function splitByLine(taken, { kg, lines = [{ lineId: null, kg }] }) {
-  const sources = taken.map((item) => ({ ...item }));
-  return lines.flatMap((line) =>
-    takeUnits(sources, line).map((item) => ({ ...item, lineId: line.lineId })),
-  );
+function putBack(batchesById, { batchId, bag }, units) {
+  if (bag) addBagUnits(batchesById.get(batchId), bag, units);
+  else if (batchId) batchesById.get(batchId).units += units;
 }
 
-/** Removes the weight of a line from the first of `sources`, and returns it. */
-function takeUnits(sources, { kg }) {
-  let missingUnits = toUnits(kg);
-  return sources.flatMap((source) => {
-    const units = getMin(missingUnits, source.units);
-    source.units -= units;
-    missingUnits -= units;
-    return units > 0n ? { ...source, units } : [];
+/** What stays out after a return: the first weight of each line, batch by batch. */
+function keepStock(batchesById, previous, { lines = [] }) {
+  return lines.flatMap(({ lineId, kg }) => {
+    const items = previous.filter((item) => item.lineId === lineId);
+    const getRank = ({ batchId, isStated }) =>
+      items.findIndex(
+        (item) => item.batchId === batchId && item.isStated === isStated,
+      );
+    let missingUnits = toUnits(kg);
+    return items
+      .toSorted((left, right) => getRank(left) - getRank(right))
+      .flatMap((item) => {
+        const units = getMin(missingUnits, item.units);
+        missingUnits -= units;
+        const kept = { ...item, units, bag: units === item.units && item.bag };
+        putBack(batchesById, kept, -units);
+        return units > 0n ? kept : [];
+      });
   });
 }
 
-/** What stays out after a return: the first weight of each of its lines. */
-function keepStock(batchesById, previous, { lines = [] }) {
-  const kept = lines.flatMap((line) =>
-    takeUnits(
-      previous.filter(({ lineId }) => lineId === line.lineId),
-      line,
-    ),
-  );
-  for (const { batchId, units } of kept) {
-    if (batchId) batchesById.get(batchId).units -= units;
-  }
-  return kept;
+function moveBags(batch, { type, bag, kg }) {
+  const units = toUnits(kg);
+  const stockedUnits = getMin(units, getBagUnits(batch, bag));
+  const [bagDelta, looseDelta] = {
+    bag: [units, -units],
+    bagOpening: [-stockedUnits, stockedUnits],
+    bagCount: [units - getBagUnits(batch, bag), 0n],
+    bagWriteOff: [-stockedUnits, stockedUnits - units],
+  }[type];
+  addBagUnits(batch, bag, bagDelta);
+  batch.units += looseDelta;
 }
 
 /** Sums `{orderId, batchId, isStated, units}` items by everything but their weight. */
@@ -98,7 +153,10 @@ function sumAllocations(items) {
  */
 export function calculateShelf(batches, events) {
   const batchesById = new Map(
-    batches.map((batch) => [batch.id, { ...batch, units: 0n, isHeld: false }]),
+    batches.map((batch) => [
+      batch.id,
+      { ...batch, units: 0n, bagUnits: {}, isHeld: false },
+    ]),
   );
   const takenByPack = new Map();
   for (const event of events) {
@@ -107,12 +165,10 @@ export function calculateShelf(batches, events) {
     if (orderId) {
       const key = `${orderId} ${event.coffeeId}`;
       const previous = takenByPack.get(key) ?? [];
-      for (const { batchId, units } of previous) {
-        if (batchId) batchesById.get(batchId).units += units;
-      }
+      for (const item of previous) putBack(batchesById, item, item.units);
       const taken =
         type === "pack"
-          ? splitByLine(takeStock(batchesById, event), event)
+          ? takeStock(batchesById, event)
           : keepStock(batchesById, previous, event);
       takenByPack.set(
         key,
@@ -121,7 +177,8 @@ export function calculateShelf(batches, events) {
     }
     if (!batch) continue;
     if (type === "entry") batch.units += toUnits(event.kg);
-    if (type === "writeOff") batch.units -= toUnits(event.kg);
+    if (event.bag) moveBags(batch, event);
+    if (type === "writeOff" || type === "mix") batch.units -= toUnits(event.kg);
     if (type === "count" && at >= batch.stockedAt) {
       batch.units = toUnits(event.kg);
     }
@@ -130,13 +187,25 @@ export function calculateShelf(batches, events) {
   }
   return {
     batches: Object.fromEntries(
-      [...batchesById.values()].map(({ id, units, isHeld }) => [
-        id,
-        { units, isHeld },
-      ]),
+      [...batchesById.values()].map(
+        ({ id, units, bagUnits, isHeld, roastDate }) => [
+          id,
+          { units, bagUnits: dropEmpty(bagUnits), isHeld, roastDate },
+        ],
+      ),
     ),
     allocations: sumAllocations([...takenByPack.values()].flat()),
   };
+}
+
+function readBatch({ onHandKg, differenceKg, bags, isHeld, roastDate }) {
+  const entries = bags.map((bag) => [
+    getBagKey(bag),
+    toUnits(bag.unitKg) * BigInt(bag.qty),
+  ]);
+  const baggedUnits = entries.reduce((sum, [, units]) => sum + units, 0n);
+  const units = toUnits(onHandKg) - baggedUnits - toUnits(differenceKg);
+  return { units, bagUnits: Object.fromEntries(entries), isHeld, roastDate };
 }
 
 /** The product's stored batches and orders, in the shape that `calculateShelf` returns. */
@@ -147,10 +216,7 @@ export function readShelf(batches, orders) {
         .filter(({ history }) =>
           history.every(({ event }) => event !== "voided"),
         )
-        .map(({ id, onHandKg, differenceKg, isHeld }) => [
-          id,
-          { units: toUnits(onHandKg) - toUnits(differenceKg), isHeld },
-        ]),
+        .map((batch) => [batch.id, readBatch(batch)]),
     ),
     allocations: sumAllocations(
       orders.flatMap(({ id, allocations }) =>

@@ -34,4 +34,10 @@ export const ROASTING_EDITORS = {
   holdBatch: null,
   releaseBatch: null,
   voidBatch: null,
+  createBlend: null,
+  correctBlend: null,
+  bagBatch: null,
+  openBags: null,
+  countBags: null,
+  writeOffBags: null,
 };

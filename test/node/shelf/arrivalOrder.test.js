@@ -6,20 +6,30 @@ import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 import { generateHistory, resolveHistory } from "./support/generateHistory.js";
 
 const SEED_COUNT = Number(process.env.SHELF_SEED_COUNT ?? 25);
-const FACT_COUNT = 24;
+const FACT_COUNT = 30;
 const ORDER_COUNT = 6;
 const SHUFFLE_COUNT = 3;
 
-// These two are about a batch or a packing that no longer exists.
-const HARMLESS_REFUSALS = ["batch_voided", "order_not_packed"];
+// These depend on the order of arrival by design, and change nothing.
+const HARMLESS_REFUSALS = [
+  "batch_voided",
+  "batch_in_blend",
+  "order_not_packed",
+];
 
 async function addOrder(roastery, coffees, random) {
-  const kgByCoffeeId = {};
+  const linesByCoffeeId = {};
   const lines = Array.from({ length: random.drawInteger(1, 3) }, () => {
-    const { id } = random.pickItem(coffees);
+    const { id, bags } = random.pickItem(coffees);
+    const bag = random.pickItem([null, ...bags]);
     const qty = random.drawInteger(1, 5);
-    kgByCoffeeId[id] = (kgByCoffeeId[id] ?? 0) + qty;
-    return { productId: id, qty, unitPrice: "1" };
+    (linesByCoffeeId[id] ??= []).push({ kg: qty * (bag?.unitKg ?? 1), bag });
+    return {
+      productId: bag?.productId ?? id,
+      grind: bag?.grind,
+      qty,
+      unitPrice: "1",
+    };
   });
   const at = "2025-02-01T00:00:00Z";
   const { id } = await roastery.addConfirmedOrder({
@@ -27,15 +37,22 @@ async function addOrder(roastery, coffees, random) {
     at,
     fulfillment: "picking",
   });
-  return { id, kgByCoffeeId };
+  return { id, linesByCoffeeId };
+}
+
+async function addCoffee(roastery, lot) {
+  const { id } = await roastery.addCoffee([lot]);
+  const pack = await roastery.addProduct({ coffeeId: id, unit: "bag500g" });
+  const bag = { productId: pack.id, unitKg: "0.500" };
+  return { id, bags: [null, "Espresso"].map((grind) => ({ ...bag, grind })) };
 }
 
 async function setUpRoastery(random) {
   const roastery = createMemoryRoastery();
   const lot = await roastery.addLot({ onHandKg: "9000" });
   const coffees = [
-    await roastery.addCoffee([lot]),
-    await roastery.addCoffee([lot]),
+    await addCoffee(roastery, lot),
+    await addCoffee(roastery, lot),
   ];
   const orders = [];
   while (orders.length < ORDER_COUNT) {
@@ -44,7 +61,7 @@ async function setUpRoastery(random) {
   return {
     roastery,
     lotId: lot.id,
-    coffeeIds: coffees.map(({ id }) => id),
+    coffees,
     orders,
   };
 }
@@ -65,6 +82,8 @@ function shuffleFacts(facts, random) {
 async function sendFacts(roastery, facts) {
   const accepted = new Set();
   for (const fact of facts) {
+    // A device holds back what builds on a refused change.
+    if (fact.needs?.some((other) => !accepted.has(other))) continue;
     const fields = {
       ...fact.fields,
       ...fact.getLateFields?.(roastery.records),

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from "node:util";
-import { sumKg } from "@drumside/domain/values/kg.js";
 import { calculateShelf, readShelf } from "../../support/calculateShelf.js";
 
 const getSortKey = ({ at, type, originalId }) =>
@@ -26,7 +25,6 @@ export function findShelfDifference(records) {
       ...movement,
       coffeeId: movement.productId,
       coffeeIds: movement.shelfIds,
-      kg: movement.kg ?? sumKg(movement.lines),
     }));
   const isEqual = isDeepStrictEqual(actual, calculateShelf(batches, events));
   return !isEqual && "the shelf differs from a plain pass over its movements";

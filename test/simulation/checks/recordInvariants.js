@@ -14,12 +14,19 @@ const INVARIANTS = {
     );
   },
 
-  roastedStock({ roastedKg, countDeltaKg, onHandKg, writtenOffKg, draws }) {
+  roastedStock({
+    roastedKg,
+    countDeltaKg,
+    onHandKg,
+    writtenOffKg,
+    draws,
+    blends,
+  }) {
     const inflowKg = sumDecimals([roastedKg, countDeltaKg]);
     const accountedKg = sumDecimals([
       onHandKg,
       writtenOffKg,
-      ...draws.map(({ kg }) => kg),
+      ...[...draws, ...blends].map(({ kg }) => kg),
     ]);
     return (
       !accountedKg.eq(inflowKg) &&

@@ -1,10 +1,12 @@
+import { isLooseUnit } from "@drumside/domain/products/units.js";
+import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
 import { canCorrectEvent } from "@drumside/domain/shelf/shelfCommands.js";
 
 const hasAllocations = ({ allocations }) => allocations.length > 0;
 
 const isActive = ({ state }) => state !== "done";
 
-const isOpeningBatch = ({ greenKg }) => greenKg === null;
+const hasOrigin = (origin) => (batch) => getBatchOrigin(batch) === origin;
 
 function drawReference({ pickRecord }) {
   const { id, productId, targetKg } = pickRecord("productionOrders", isActive);
@@ -25,7 +27,47 @@ const drawShelfChange = ({ pickRecord, drawKg }) => ({
   kg: drawKg(0, 6),
 });
 
+const drawParts = ({ drawList, drawKg, pickRecord }) =>
+  drawList(1, 2, () => ({
+    batchId: pickRecord("roastedStock", ({ onHandKg }) => onHandKg > 2).id,
+    kg: drawKg(1, 2),
+  }));
+
+function drawStockedBags({ pickRecord, pickItem }) {
+  const { id, bags } = pickRecord(
+    "roastedStock",
+    (batch) => batch.bags.length > 0,
+  );
+  const { productId, grind } = pickItem(bags);
+  return { id, productId, grind, qty: pickItem([1, 2]) };
+}
+
 export const ROASTING_GENERATORS = {
+  createBlend: (context) => ({
+    productId: context.pickRecord("products").id,
+    inputs: drawParts(context),
+  }),
+
+  correctBlend: (context) => ({
+    id: context.pickRecord("roastedStock", hasOrigin("mixed")).id,
+    inputs: drawParts(context),
+  }),
+
+  bagBatch({ pickRecord, pickItem }) {
+    const pack = pickRecord("products", ({ unit }) => !isLooseUnit(unit));
+    const { id } = pickRecord(
+      "roastedStock",
+      ({ productId }) => productId === (pack.coffeeId ?? pack.id),
+    );
+    return { id, productId: pack.id, qty: pickItem([2, 5]) };
+  },
+
+  openBags: drawStockedBags,
+
+  countBags: drawStockedBags,
+
+  writeOffBags: drawStockedBags,
+
   acceptPlan: ({ drawDate }) => ({ dueBy: drawDate(), roastDate: drawDate() }),
 
   createProductionOrder: ({ pickRecord, drawKg, drawDate }) => ({
@@ -53,8 +95,7 @@ export const ROASTING_GENERATORS = {
   }),
 
   correctRoast: (context) => ({
-    id: context.pickRecord("roastedStock", (batch) => !isOpeningBatch(batch))
-      .id,
+    id: context.pickRecord("roastedStock", hasOrigin("roasted")).id,
     ...drawWeights(context),
   }),
 
@@ -65,7 +106,7 @@ export const ROASTING_GENERATORS = {
   }),
 
   correctOpeningBatch: ({ pickRecord, drawKg, drawDate }) => ({
-    id: pickRecord("roastedStock", isOpeningBatch).id,
+    id: pickRecord("roastedStock", hasOrigin("opened")).id,
     roastedKg: drawKg(1, 12),
     roastDate: drawDate(),
   }),

@@ -7,6 +7,8 @@ import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
+import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
+import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { createStandingOrder } from "@drumside/domain/standing/standingOrder.js";
@@ -94,6 +96,16 @@ async function buildTemplate() {
     roastDate: PAST_DATE,
   });
   await saveRecord(countBatch, { id: batch.id, kg: "4" });
+  const pack = await roastery.addProduct({
+    sku: `${text}-PACK`,
+    name: text,
+    coffeeId: productId,
+  });
+  await saveRecord(bagBatch, { id: batch.id, productId: pack.id, qty: 2 });
+  await saveRecord(createBlend, {
+    productId,
+    inputs: [{ batchId: batch.id, kg: "1" }],
+  });
   await saveRecord(createProductionOrder, {
     productId,
     targetKg: "10",

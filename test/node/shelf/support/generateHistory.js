@@ -9,6 +9,16 @@ import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
 import {
+  bagBatch,
+  countBags,
+  openBags,
+  writeOffBags,
+} from "@drumside/domain/shelf/bagCommands.js";
+import {
+  correctBlend,
+  createBlend,
+} from "@drumside/domain/shelf/blendCommands.js";
+import {
   correctOpeningBatch,
   createOpeningBatch,
 } from "@drumside/domain/shelf/openingBatch.js";
@@ -91,7 +101,7 @@ function createReturnFact(command) {
       fields: { id: order.id, undoOf: pack.fields.clientId },
       needs: [pack],
       record(model) {
-        for (const coffeeId of Object.keys(order.kgByCoffeeId)) {
+        for (const coffeeId of Object.keys(order.linesByCoffeeId)) {
           model.events.push({
             type: "return",
             at,
@@ -110,7 +120,73 @@ function createReturnFact(command) {
   };
 }
 
+function createBagFact(command, type) {
+  return function generateFact({ random, batches, coffees, weighings, at }) {
+    const batch = random.pickItem(batches);
+    if (!batch) return undefined;
+    const { bags } = coffees.find(({ id }) => id === batch.coffeeId);
+    const [bag, qty] = [random.pickItem(bags), random.drawInteger(1, 6)];
+    const event = { type, at, batchId: batch.id, bag, kg: qty * bag.unitKg };
+    const fact = {
+      command,
+      fields: { id: batch.id, productId: bag.productId, grind: bag.grind, qty },
+      needs: [batch.fact],
+      record: (model) => model.events.push({ ...event, fact }),
+    };
+    weighings.push({ batch, fact });
+    return fact;
+  };
+}
+
+/** Parts among `batches`, which are older than their blend, so that none contains it. */
+function drawParts({ random, drawKg }, batches) {
+  const parts = random.shuffleItems(batches).slice(0, 2);
+  return {
+    inputs: parts.map(({ id }) => ({ batchId: id, kg: drawKg(4) })),
+    needs: parts.map(({ fact }) => fact),
+  };
+}
+
 const FACT_GENERATORS = {
+  blend(world) {
+    const { inputs, needs } = drawParts(world, world.batches);
+    if (inputs.length === 0) return undefined;
+    const [id, coffeeId] = [
+      randomUUID(),
+      world.random.pickItem(world.coffeeIds),
+    ];
+    const stockedAt = world.at;
+    return addBatch(world, id, coffeeId, {
+      command: createBlend,
+      fields: { id, productId: coffeeId, inputs },
+      needs,
+      isBlend: true,
+      record: (model) =>
+        model.batches.set(id, { id, coffeeId, stockedAt, inputs }),
+    });
+  },
+
+  blendCorrection(world) {
+    const { batches, random } = world;
+    const blend = random.pickItem(batches.filter(({ fact }) => fact.isBlend));
+    if (!blend) return undefined;
+    const { inputs, needs } = drawParts(
+      world,
+      batches.slice(0, batches.indexOf(blend)),
+    );
+    return {
+      command: correctBlend,
+      fields: { id: blend.id, inputs },
+      needs: [blend.fact, ...needs],
+      record: (model) => Object.assign(model.batches.get(blend.id), { inputs }),
+    };
+  },
+
+  bag: createBagFact(bagBatch, "bag"),
+  bagOpening: createBagFact(openBags, "bagOpening"),
+  bagCount: createBagFact(countBags, "bagCount"),
+  bagWriteOff: createBagFact(writeOffBags, "bagWriteOff"),
+
   roast(world) {
     const { random, lotId } = world;
     const [id, coffeeId] = [randomUUID(), random.pickItem(world.coffeeIds)];
@@ -167,21 +243,21 @@ const FACT_GENERATORS = {
     const { at, nowMs } = world;
     const { statements, listOwn, needs } = drawStatements(
       world,
-      Object.keys(order.kgByCoffeeId),
+      Object.keys(order.linesByCoffeeId),
     );
     const fact = {
       command: advanceOrder,
       fields: { id: order.id, from: "picking", batches: statements },
       needs: [...needs, order.lastReturn].filter(Boolean),
       record(model) {
-        for (const [coffeeId, kg] of Object.entries(order.kgByCoffeeId)) {
+        for (const [coffeeId, lines] of Object.entries(order.linesByCoffeeId)) {
           const freshFrom = formatDate(nowMs - FRESHNESS_MS);
           const pack = {
             at,
             orderId: order.id,
             coffeeId,
             coffeeIds: [coffeeId],
-            kg,
+            lines,
             freshFrom,
             fact,
           };
@@ -203,7 +279,7 @@ const FACT_GENERATORS = {
     );
     if (!order) return undefined;
     const { pack } = order;
-    const productId = world.random.pickItem(Object.keys(order.kgByCoffeeId));
+    const productId = world.random.pickItem(Object.keys(order.linesByCoffeeId));
     const { statements, needs } = drawStatements(world, [productId]);
     return {
       command: stateBatches,
@@ -219,7 +295,9 @@ const FACT_GENERATORS = {
 
   batchCorrection(world) {
     const { random } = world;
-    const batch = random.pickItem(world.batches);
+    const batch = random.pickItem(
+      world.batches.filter(({ fact }) => !fact.isBlend),
+    );
     if (!batch) return undefined;
     const timeMs = drawPastTime(world) - random.pickItem([0, FRESHNESS_MS]);
     const roastDate = formatDate(timeMs);
@@ -247,7 +325,10 @@ const FACT_GENERATORS = {
   weighingCorrection(world) {
     const { batch, fact } = world.random.pickItem(world.weighings) ?? {};
     if (!batch) return undefined;
-    const kg = world.random.pickItem([null, world.drawKg(6)]);
+    const kg = world.random.pickItem([
+      null,
+      world.random.drawInteger(0, 12) / 2,
+    ]);
     return {
       command: correctShelfChange,
       fields: { id: batch.id, kg },
@@ -294,18 +375,17 @@ const WEIGHTED_NAMES = [
   "pack",
   "pack",
   "batchCorrection",
+  "bag",
+  "bag",
 ];
 
-/** `factCount` facts in order of time. `orders` are `{id, kgByCoffeeId}`, all being picked. */
-export function generateHistory(
-  random,
-  { lotId, coffeeIds, orders },
-  factCount,
-) {
+/** `factCount` facts in order of time. `orders` are `{id, linesByCoffeeId}`, all being picked. */
+export function generateHistory(random, { lotId, coffees, orders }, factCount) {
   const world = {
     random,
     lotId,
-    coffeeIds,
+    coffees,
+    coffeeIds: coffees.map(({ id }) => id),
     orders: orders.map((order) => ({ ...order })),
     batches: [],
     weighings: [],
@@ -324,6 +404,19 @@ export function generateHistory(
   return facts;
 }
 
+/** Gives a blend its weight and date, and returns what it takes from its parts. */
+function resolveBlend(batch, model) {
+  if (!batch.inputs) return [];
+  const { inputs, stockedAt: at } = batch;
+  batch.roastedKg = inputs
+    .reduce((sum, { kg }) => sum + Number(kg), 0)
+    .toFixed(1);
+  [batch.roastDate] = inputs
+    .map(({ batchId }) => model.batches.get(batchId).roastDate)
+    .sort();
+  return inputs.map((input) => ({ ...input, type: "mix", at }));
+}
+
 /** The batches and events, for `calculateShelf`, that `facts` in order of time describe. */
 export function resolveHistory(facts) {
   const model = { batches: new Map(), events: [], voidedIds: new Set() };
@@ -331,6 +424,7 @@ export function resolveHistory(facts) {
   const batches = [...model.batches.values()].filter(
     ({ id }) => !model.voidedIds.has(id),
   );
+  const mixes = batches.flatMap((batch) => resolveBlend(batch, model));
   const entries = batches.map(
     ({ id, stockedAt, roastedKg, isRejected, outcome }) => ({
       type: "entry",
@@ -340,7 +434,7 @@ export function resolveHistory(facts) {
       isHeld: outcome === "hold",
     }),
   );
-  const events = [...entries, ...model.events]
+  const events = [...entries, ...mixes, ...model.events]
     .filter(({ kg }) => kg !== null)
     .sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
   return { batches, events };
