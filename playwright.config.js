@@ -1,8 +1,4 @@
-import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
-
-// Each worker runs a server, and so takes PostgreSQL connections.
-const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   testDir: "test/browser",
@@ -10,7 +6,8 @@ export default defineConfig({
   build: { external: ["**/*.js"] },
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // Each worker starts a server and a Chromium, and other suites run beside it.
+  workers: 1,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },

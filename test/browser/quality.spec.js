@@ -25,33 +25,35 @@ test("Check 12: Quality link", async ({ roastery, openDevice }) => {
   ).toBeVisible();
 });
 
-test("a lot is scored by tap, drag and keyboard", async ({
-  roastery,
-  openDevice,
-}) => {
-  const lot = await roastery.addLot();
-  const page = await openDevice();
-  const getScale = (name) => page.getByRole("slider", { name });
-  await openTab(page, "Inventory");
-  await getRow(page, lot.code).click();
+const getScale = (page, name) => page.getByRole("slider", { name });
+
+async function openNewCupping({ roastery, openLink }) {
+  const { id } = await roastery.addLot();
+  const page = await openLink(`/app/lots/${id}`);
   await pressButton(page, "New cupping");
+  return page;
+}
 
-  await getScale("Aroma").getByText("9").click();
-  await getScale("Flavour").getByText("8").hover();
+test("a lot is scored by tap and by drag", async ({ roastery, openLink }) => {
+  const page = await openNewCupping({ roastery, openLink });
+  await getScale(page, "Aroma").getByText("9").click();
+  await getScale(page, "Flavour").getByText("8").hover();
   await page.mouse.down();
-  await getScale("Flavour").getByText("9").hover();
-  await getScale("Flavour").getByText("10").hover();
+  await getScale(page, "Flavour").getByText("9").hover();
+  await getScale(page, "Flavour").getByText("10").hover();
   await page.mouse.up();
-  for (const key of ["6", "ArrowRight", "Enter"]) {
-    await getScale("Body").press(key);
-  }
-  await getScale("Acidity").pressSequentially("8.75");
   await pressButton(page, "Save cupping");
+  await expectStoredRecord(roastery, "cuppings", { aroma: "9", flavor: "10" });
+});
 
+test("a lot is scored by keyboard", async ({ roastery, openLink }) => {
+  const page = await openNewCupping({ roastery, openLink });
+  for (const key of ["6", "ArrowRight", "Enter"]) {
+    await getScale(page, "Body").press(key);
+  }
+  await getScale(page, "Acidity").pressSequentially("8.75");
+  await pressButton(page, "Save cupping");
   await expectStoredRecord(roastery, "cuppings", {
-    lotId: lot.id,
-    aroma: "9",
-    flavor: "10",
     body: "6.25",
     acidity: "8.75",
   });

@@ -7,8 +7,16 @@ import { dismissAllToasts } from "../../../store/toastStore.js";
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// React captures a stack trace for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 10;
+// React's scheduler reads this clock; tests get the fake timers' own. The preset's
+// mock records every call, and a running clock makes React capture a stack trace
+// for every element.
+performance.now = () => 0;
+
+// Each read of these getters is a call to Jest's slow require.
+const ReactNative = require("react-native");
+for (const name of ["Platform", "Pressable", "StyleSheet", "Text", "View"]) {
+  Object.defineProperty(ReactNative, name, { value: ReactNative[name] });
+}
 
 beforeEach(async () => {
   // Fake timers advance only while a test waits, and none outlives its test.
