@@ -1,6 +1,7 @@
 import { translateAxiosError } from "../../../api/ApiError.js";
 import { findHeading, pressButton, pressRadio } from "../support/actions.js";
 import {
+  expectPrintedFile,
   expectSharedFile,
   mockDownload,
   mockPickedFile,
@@ -99,13 +100,13 @@ testScreen("Export", "shares a CSV file of a period", async (phone) => {
   });
 });
 
-testScreen("RoastDay", "shares the packing slips", async (phone) => {
+testScreen("RoastDay", "prints the packing slips", async (phone) => {
   const order = await phone.roastery.addConfirmedOrder();
   const fetchPackingSlips = mockDownload("slips.pdf", "application/pdf");
   phone.apiMocks.fetchPackingSlips = fetchPackingSlips;
   await phone.openScreen();
   await pressRadio("Pack");
   await pressButton("Print 1 slip");
-  await expectSharedFile("slips.pdf");
+  await expectPrintedFile("slips.pdf");
   expect(fetchPackingSlips).toHaveBeenCalledWith([order.id]);
 });
