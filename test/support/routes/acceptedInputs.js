@@ -12,7 +12,7 @@ import {
 import { predictStatus, TEMPLATE_MARKER } from "./templateRoastery.js";
 
 const SAMPLES_PER_SEED = 20;
-const MAX_SEED = 300;
+const MAX_SEED = 1500;
 
 const ORDINARY_VALUES = [
   1,

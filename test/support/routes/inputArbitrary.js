@@ -64,6 +64,7 @@ function unwrapSchema(schema) {
 function listIdsByName(route, path) {
   const name = noCase(path.findLast((key) => typeof key === "string"));
   if (path[0] === "packed" && name === "line id") return PICKING_LINE_IDS;
+  if (name.endsWith("user id")) return IDS_BY_KIND.users;
   if (name !== "id") {
     const kind = KINDS_BY_NOUN_LENGTH.find((kind) =>
       name.includes(`${KINDS[kind].noun} id`),

@@ -42,6 +42,7 @@ async function buildTemplate() {
     origin: text,
     onHandKg: "1000",
   });
+  await roastery.addLot({ code: `${text}-NEXT-LOT`, origin: text });
   const { id: customerId } = await roastery.addCustomer({
     code: `${text}-CUST`,
     name: text,
