@@ -34,6 +34,17 @@ export const statuses = {
     failed: defineStatus("Not delivered", "red", "arrow-undo-outline"),
     delivered: defineStatus("Delivered", "green", "checkmark-done-outline"),
   },
+  lineMark: {
+    once: defineStatus("This time only", "sky", "today-outline"),
+    sample: defineStatus("Sample", "green", "gift-outline"),
+    deliveryCharge: defineStatus("Delivery charge", "slate", "car-outline"),
+  },
+  orderMark: {
+    hasChange: defineStatus("Change waiting", "amber", "swap-horizontal"),
+    isChange: defineStatus("Change to confirm", "amber", "swap-horizontal"),
+    short: defineStatus("Short", "amber", "remove-circle-outline"),
+    followUp: defineStatus("Follow-up", "sky", "return-down-forward-outline"),
+  },
   productRole: {
     coffee: defineStatus("Coffee", "violet", "cafe-outline"),
     pack: defineStatus("Pack", "blue", "bag-outline"),

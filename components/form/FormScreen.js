@@ -5,13 +5,15 @@ import FormFooter from "./FormFooter.js";
 import { EnterKeyContext } from "./Input.js";
 
 /**
- * A StackScreen around a form from useAppForm. `summary` sits above the button.
+ * A StackScreen around a form from useAppForm. `summary` sits above the button,
+ * and `buttons` replace it.
  * Leave `submitsOnEnter` off where a half-finished form is valid, as an order is.
  */
 export default function FormScreen({
   form,
   submitLabel,
   summary,
+  buttons,
   submitsOnEnter,
   children,
   ...screenProps
@@ -24,7 +26,9 @@ export default function FormScreen({
         footer={
           <>
             {summary}
-            <FormFooter form={form} submitLabel={submitLabel} />
+            <FormFooter form={form} submitLabel={submitLabel}>
+              {buttons}
+            </FormFooter>
           </>
         }
       >

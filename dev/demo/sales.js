@@ -28,13 +28,13 @@ const THIN_MARGIN_ORDER = {
   },
 };
 
-/** Customer prices, late regulars and a replaced order. Returns the packed lines. */
+/** Customer prices and late regulars. Returns the packed lines. */
 export function addSalesHistory(script, { customers, products }) {
   const getCustomerId = (code) =>
     customers.find((customer) => customer.code === code).id;
   const getProduct = (sku) => products.find((product) => product.sku === sku);
 
-  function addConfirmedOrder({ code, qty, daysAgo, replacesOrderId, line }) {
+  function addConfirmedOrder({ code, qty, daysAgo, line }) {
     const {
       id: productId,
       sku,
@@ -51,7 +51,6 @@ export function addSalesHistory(script, { customers, products }) {
         },
       ],
       dueDate: script.getDate(daysAgo - 4),
-      replacesOrderId,
     });
     script.addStep({ role: "sales", daysAgo: daysAgo - 0.01 }, confirmOrder, {
       id: order.id,
@@ -68,14 +67,6 @@ export function addSalesHistory(script, { customers, products }) {
       });
     }
   }
-
-  const original = addConfirmedOrder({ code: "PETIT", qty: 4, daysAgo: 0.9 });
-  addConfirmedOrder({
-    code: "PETIT",
-    qty: 6,
-    daysAgo: 0.3,
-    replacesOrderId: original.id,
-  });
 
   const lateOrders = Object.entries(LATE_CUSTOMER_ORDER_AGES).flatMap(
     ([code, ages]) => ages.map((daysAgo) => ({ code, qty: 3, daysAgo })),

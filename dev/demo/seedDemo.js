@@ -8,6 +8,7 @@ import { addBuying } from "./buying.js";
 import { addCatalog } from "./catalog.js";
 import { DemoScript } from "./DemoScript.js";
 import { addInteractions } from "./interactions.js";
+import { addOrderChanges } from "./orderChanges.js";
 import { addOrders } from "./orders.js";
 import { DEMO_TEAM, EMPTY_ROASTERY_ADMIN, FORMER_EMPLOYEE } from "./people.js";
 import { addQualityRecords } from "./quality.js";
@@ -36,6 +37,7 @@ async function createDemoRoastery(database) {
   const packedLines = [
     ...addOrders(script, catalog),
     ...addSalesHistory(script, catalog),
+    ...addOrderChanges(script, catalog),
   ];
   addRoasts(script, catalog, packedLines);
   addShelfIncidents(script, catalog);

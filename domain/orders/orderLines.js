@@ -28,7 +28,7 @@ export const lineSchema = z.object({
   productId: createIdSchema("Choose a product"),
   qty: createIntegerSchema("Quantity", { min: 1, max: MAX_LINE_QUANTITY }),
   unitPrice: createPriceSchema("Unit price"),
-  discountAmount: createMoneySchema("Discount").optional(),
+  discountAmount: createMoneySchema("Discount").nullable().optional(),
   // Null is whole bean.
   grind: createNullableTextSchema("Grind", MAX_CODE_LENGTH).default(null),
   mark: z.enum(LINE_MARKS).nullable().optional(),

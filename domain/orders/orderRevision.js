@@ -35,7 +35,7 @@ export function assertNotCancelled(order) {
   if (order.replacedByOrderId) {
     throw new Refusal(
       "order_replaced",
-      "This order was changed in the meantime. Check the box against its new lines.",
+      "This order has been replaced by a changed version. Check its new lines.",
     );
   }
   if (order.status === "cancelled") {

@@ -34,6 +34,9 @@ export function listWaitingChanges(records, order) {
   return drafts;
 }
 
+export const hasWaitingChange = (records, order) =>
+  listWaitingChanges(records, order).length > 0;
+
 function formatVersionNumber({ number, revision }, nextRevision) {
   const suffixLength = revision > 1 ? `-${revision}`.length : 0;
   return `${number.slice(0, number.length - suffixLength)}-${nextRevision}`;

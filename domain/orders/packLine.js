@@ -40,13 +40,13 @@ export function getSubstitutePrice(records, order, line, productId) {
 }
 
 function buildSubstituteLine(records, order, rest, substitute) {
-  const { productId, qty = rest.qty } = substitute;
+  const { productId } = substitute;
   const { isCoffee } = requireRecord(records, "products", productId);
   const line = {
     ...rest,
     id: deriveId(rest.id, "substitute"),
     productId,
-    qty,
+    qty: substitute.qty ?? rest.qty,
     unitPrice:
       substitute.unitPrice ??
       getSubstitutePrice(records, order, rest, productId),

@@ -40,7 +40,7 @@ export function listRepeatedLines(records, { customerId, lines }) {
   });
 }
 
-/** The products of `order` that a repeat leaves out. */
+/** The archived products of `order`, which a repeat leaves out. */
 export function listArchivedProducts(records, { lines }) {
   const products = lines.map(({ productId }) =>
     records.get("products", productId),

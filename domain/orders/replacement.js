@@ -58,11 +58,10 @@ export function assertNotDraft(original) {
   }
 }
 
-export function assertReplaceable(records, current) {
-  const conflict = findReplacementConflict(records, current);
+export function assertReplaceable(records, original) {
+  const conflict = findReplacementConflict(records, original);
   if (conflict) throw new Refusal("order_not_replaceable", conflict);
-  const latest = findCurrentVersion(records, current);
-  if (latest.status !== "cancelled") assertNotInvoiced(latest);
+  assertNotInvoiced(findCurrentVersion(records, original));
 }
 
 const pickContents = ({ customerId, lines }) => ({
@@ -70,25 +69,24 @@ const pickContents = ({ customerId, lines }) => ({
   lines: lines.map(pickLineFields),
 });
 
-/** The `{base, mine, theirs}` of a change that was made to the version `original`. */
-export const listContentVersions = (records, original, changed) => ({
-  base: pickContents(original),
-  mine: pickContents(changed),
-  theirs: pickContents(findCurrentVersion(records, original)),
-});
+/** `mergeOrder` for the contents of `changed`, which was made from the version `original`. */
+export const mergeContents = (records, original, changed, choices) =>
+  mergeOrder(
+    {
+      base: pickContents(original),
+      mine: pickContents(changed),
+      theirs: pickContents(findCurrentVersion(records, original)),
+    },
+    choices,
+  );
 
-/** The `{customerId, lines}` of `changed`, with what later versions of `original` changed. */
-export function mergeContents(records, original, changed) {
-  const { merged, clashes } = mergeOrder(
-    listContentVersions(records, original, changed),
-  );
-  if (clashes.length === 0) return merged;
-  const current = findCurrentVersion(records, original);
-  throw new Refusal(
-    "revision_conflict",
-    `The same lines were changed in ${describeOrder(records, current.id)} meanwhile. Check that version, and make the change again if it is still needed.`,
-    { status: 409, records: { orders: [current] } },
-  );
+/** The message that refuses to confirm `draft` in place of `original`, or null. */
+export function findConfirmationConflict(records, original, draft) {
+  const conflict = findReplacementConflict(records, original);
+  if (conflict) return `${conflict} Cancel this draft.`;
+  if (mergeContents(records, original, draft).clashes.length === 0) return null;
+  const { id } = findCurrentVersion(records, original);
+  return `The same lines have been changed in ${describeOrder(records, id)} since. Cancel this draft, and change that order if needed.`;
 }
 
 /**
@@ -143,12 +141,13 @@ export function confirmReplacement(draft, original, context) {
   const current = findCurrentVersion(records, original);
   const { fields, times } = mergeDeliveryFields(records, current, draft);
   const { id, code, number, revision, version, history } = draft;
-  const isLatestNumber = revision > current.revision;
+  // A draft of release 1.0.0 has a number of its own.
+  const keepsNumber = revision > current.revision || revision === 1;
   const next = {
     ...fields,
-    ...mergeContents(records, original, draft),
+    ...mergeContents(records, original, draft).merged,
     ...{ id, code, version, history },
-    ...(isLatestNumber || revision === 1
+    ...(keepsNumber
       ? { number, revision }
       : takeVersionNumber(records, current)),
     editedVersion: draft.editedVersion,

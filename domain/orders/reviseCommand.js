@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { Refusal } from "../changes/Refusal.js";
 import { pickCurrentFields } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
 import { deriveId } from "../values/ids.js";
@@ -117,8 +118,15 @@ function buildOvertakenVersion({ original, contents, edits }, next, context) {
 /** Like `applyChange`, for a change to a version that has been replaced since. */
 function mergeChange(change, context) {
   const { records } = context;
-  const { original, contents } = change;
-  const merged = mergeContents(records, original, contents);
+  const { original, current, contents } = change;
+  const { merged, clashes } = mergeContents(records, original, contents);
+  if (clashes.length > 0) {
+    throw new Refusal(
+      "version_conflict",
+      `The same lines were changed in ${describeOrder(records, current.id)} meanwhile. Reload and reapply your change.`,
+      { status: 409, records: { orders: [current] } },
+    );
+  }
   const changed = applyChange({ ...change, contents: merged }, context);
   const isStored = records
     .findBy("orders", "replacesOrderId", original.id)

@@ -31,10 +31,13 @@ const packedLineSchema = z.object({
     max: MAX_LINE_QUANTITY,
   }),
   remainder: remainderSchema.optional(),
-  substitute: lineSchema
-    .pick({ productId: true, qty: true, unitPrice: true })
-    .partial({ qty: true, unitPrice: true })
-    .optional()
+  substitute: z
+    .object({
+      productId: lineSchema.shape.productId,
+      qty: lineSchema.shape.qty.nullish(),
+      unitPrice: lineSchema.shape.unitPrice.optional(),
+    })
+    .nullish()
     .describe("Sent in place of the rest, by default at the customer's price"),
 });
 

@@ -30,6 +30,7 @@ import {
 } from "./orderStock.js";
 import { findCurrentVersion } from "./orderVersions.js";
 import {
+  findConfirmationConflict,
   assertReplaceable,
   confirmReplacement,
   readReplacedOrder,
@@ -124,6 +125,8 @@ export const confirmOrder = {
         records: { orders: [changeStatus(order, "confirmed", context)] },
       };
     }
+    const conflict = findConfirmationConflict(records, original, order);
+    if (conflict) throw new Refusal("order_not_replaceable", conflict);
     assertReplaceable(records, original);
     assertCanCancel(context.actor, "confirm a change");
     assertVersionSeen(original, context);

@@ -22,6 +22,7 @@ const FILE_LINKS = [
 
 const ADMIN_LINKS = [
   defineLink("Team", "people-outline", "Team"),
+  defineLink("Delivery charge", "car-outline", "DeliveryCharge"),
   defineLink("Settings", "settings-outline", "Settings"),
 ];
 

@@ -3,6 +3,7 @@ import Pill from "../../components/Pill.js";
 import RecordPills from "../../components/RecordPills.js";
 import { statuses } from "../../theme/index.js";
 import DuePill from "./DuePill.js";
+import OrderMarks from "./OrderMarks.js";
 
 export default function OrderPills({ order, style }) {
   return (
@@ -10,6 +11,7 @@ export default function OrderPills({ order, style }) {
       <Pill {...statuses.order[order.status]} />
       <Pill {...statuses.fulfillment[order.fulfillment]} />
       {findOpenFailure(order) && <Pill {...statuses.stop.failed} />}
+      <OrderMarks order={order} />
       <DuePill order={order} />
     </RecordPills>
   );

@@ -1,5 +1,6 @@
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { isAtStep, isDueBy } from "@drumside/domain/orders/orderState.js";
+import { hasWaitingChange } from "@drumside/domain/orders/orderVersions.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Button from "../../components/Button.js";
 import { useConfirm } from "../../hooks/useConfirm.js";
@@ -10,20 +11,24 @@ import { statuses } from "../../theme/index.js";
 
 const { icon } = statuses.fulfillment.shipped;
 
+const describeLeftOut = (count, reason) =>
+  count > 0 ? ` It leaves out ${formatCount(count, "order")} ${reason}.` : "";
+
 /** Advances those of `packedOrders` that are due by `dueBy` or today, if there are several. */
 export default function ShipAllButton({ packedOrders, dueBy }) {
   const engine = useEngine();
   const askConfirmation = useConfirm();
   const { today } = useFormat();
-  const isReady = (order) =>
+  const isDue = (order) =>
     isAtStep(order, "packed") && isDueBy(order, dueBy ?? today);
+  const isReady = (order) =>
+    isDue(order) && !hasWaitingChange(engine.getRecords(), order);
   const dueOrders = packedOrders.filter(isReady);
-  const laterCount = packedOrders.length - dueOrders.length;
+  const dueCount = packedOrders.filter(isDue).length;
   const orderCountText = formatCount(dueOrders.length, "packed order");
   const laterText =
-    laterCount > 0
-      ? ` It leaves out ${formatCount(laterCount, "order")} due later.`
-      : "";
+    describeLeftOut(packedOrders.length - dueCount, "due later") +
+    describeLeftOut(dueCount - dueOrders.length, "with a change waiting");
 
   async function shipOrders() {
     const isConfirmed = await askConfirmation({

@@ -1,7 +1,13 @@
+import { findUntouchedFollowUp } from "@drumside/domain/orders/followUp.js";
 import {
   advanceOrder,
   undoAdvance,
 } from "@drumside/domain/orders/fulfillmentCommands.js";
+import { isAtStep } from "@drumside/domain/orders/orderState.js";
+import {
+  findCurrentVersion,
+  hasWaitingChange,
+} from "@drumside/domain/orders/orderVersions.js";
 import {
   cancelOrder,
   confirmOrder,
@@ -13,31 +19,21 @@ import { useRecord } from "../../hooks/useRecords.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
 import { showToast } from "../../store/toastStore.js";
+import {
+  buildCancelPrompt,
+  buildRepackPrompt,
+  buildShipPrompt,
+} from "./orderPrompts.js";
 import PackingSheet from "./packing/PackingSheet.js";
 import { predictDraws } from "./packing/predictDraws.js";
 
-function buildCancelPrompt({ number }) {
-  return {
-    icon: "close-circle-outline",
-    title: `Cancel ${number ?? "this order"}?`,
-    message: "A cancelled order is final. It cannot be edited or reopened.",
-    confirmLabel: "Yes, cancel it",
-    cancelLabel: "Keep the order",
-  };
-}
-
-function buildReplacePrompt({ number }) {
-  const prompt = buildCancelPrompt({ number: number ?? "the original order" });
-  return {
-    ...prompt,
-    message: `Confirming this replacement cancels it. ${prompt.message}`,
-    confirmLabel: "Cancel and replace it",
-  };
-}
-
-function describeNewStep({ number, fulfillment }) {
+function describeNewStep({ number, fulfillment, shortLines }) {
   const step = fulfillment === "picking" ? "being picked" : fulfillment;
-  return `${number ?? "The order"} is ${step}`;
+  const message = `${number ?? "The order"} is ${step}`;
+  if (fulfillment !== "packed" || shortLines.length === 0) return message;
+  return shortLines.some(({ remainder }) => remainder === "follow")
+    ? `${message} short. The rest follows`
+    : `${message} short`;
 }
 
 /** What the list and the detail can do to an order. Each rejects with a Refusal. */
@@ -74,6 +70,12 @@ export function useOrderActions(order) {
 
     async advanceFulfillment() {
       const fields = { id, from: fulfillment };
+      const shipsOldLines =
+        fulfillment === "packed" &&
+        hasWaitingChange(engine.getRecords(), order);
+      if (shipsOldLines && !(await askConfirmation(buildShipPrompt(order)))) {
+        return;
+      }
       const needsPacker =
         fulfillment === "picking" &&
         predictDraws({ engine, roastery }, advanceOrder, fields).some(
@@ -84,18 +86,19 @@ export function useOrderActions(order) {
     },
 
     async confirmDraft() {
-      const cancelsOriginal = original?.status === "confirmed";
-      if (
-        cancelsOriginal &&
-        !(await askConfirmation(buildReplacePrompt(original)))
-      ) {
+      const current =
+        original && findCurrentVersion(engine.getRecords(), original);
+      const unpacks = current && isAtStep(current, "packed");
+      if (unpacks && !(await askConfirmation(buildRepackPrompt(current)))) {
         return;
       }
-      await engine.submitChange(confirmOrder, { id }, { base: order });
+      const fields = { id, replacesOrderId: current?.id };
+      await engine.submitChange(confirmOrder, fields, { base: order });
     },
 
     async requestCancellation() {
-      if (!(await askConfirmation(buildCancelPrompt(order)))) return;
+      const followUp = findUntouchedFollowUp(engine.getRecords(), order);
+      if (!(await askConfirmation(buildCancelPrompt(order, followUp)))) return;
       await engine.submitChange(cancelOrder, getCancelFields(order));
       showToast(`${order.number ?? "The order"} is cancelled`);
     },

@@ -20,12 +20,12 @@ test("a double tap does not answer the dialog that it opens", async ({
   roastery,
   openLink,
 }) => {
-  const original = await roastery.addConfirmedOrder();
+  const original = await roastery.addConfirmedOrder({ fulfillment: "packed" });
   const { id } = await roastery.addDraft(buildReplacementFields(original));
   const page = await openLink(`/app/orders/${id}`);
   await doubleTap(getButton(page, "Confirm"));
-  await expect(getSheet(page)).toContainText("Cancel SO-1001?");
-  await pressButton(page, "Keep the order");
+  await expect(getSheet(page)).toContainText("SO-1001 is already packed");
+  await pressButton(page, "Not now");
   await expect(getButton(page, "Confirm")).toBeVisible();
 });
 
@@ -35,9 +35,9 @@ test("a double tap does not save the form that it opens", async ({
 }) => {
   const { id } = await roastery.addConfirmedOrder();
   const page = await openLink(`/app/orders/${id}`);
-  await doubleTap(getButton(page, "Replace order"));
+  await doubleTap(getButton(page, "Change order"));
   await getInput(page, "Quantity").fill("4");
-  await pressButton(page, "Save draft");
+  await pressButton(page, "Save");
   await expectStoredRecord(roastery, "orders", {
     replacesOrderId: id,
     total: "50.00",

@@ -4,17 +4,22 @@ import {
 } from "@drumside/domain/orders/draftCommands.js";
 import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
 import { pickOrderChanges } from "@drumside/domain/orders/orderEdits.js";
-import { canUpdateOrder } from "@drumside/domain/orders/orderState.js";
+import {
+  canCancelOrders,
+  canUpdateOrder,
+} from "@drumside/domain/orders/orderState.js";
 import {
   buildReplacementFields,
   canReplaceOrder,
 } from "@drumside/domain/orders/replacement.js";
+import { reviseConfirmedOrder } from "@drumside/domain/orders/reviseCommand.js";
+import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
-import { useEngine } from "../../../hooks/useWorkspace.js";
+import { useCurrentUser, useEngine } from "../../../hooks/useWorkspace.js";
 import { spacing } from "../../../theme/index.js";
 import ClashCard from "./ClashCard.js";
 import { collectFailedEdits } from "./collectFailedEdits.js";
@@ -31,12 +36,13 @@ function getAdvice(order, { canReapply, canReplace, clashes }) {
   }
   return canReapply
     ? "Your changes fit together, as shown."
-    : "It is confirmed now, so your version has to replace it.";
+    : `It is confirmed now, so your version has to replace it.${order.fulfillment === "packed" ? " It then goes back to picking." : ""}`;
 }
 
 export default function EditConflict({ order, change }) {
   const navigation = useNavigation();
   const engine = useEngine();
+  const user = useCurrentUser();
   const [choices, setChoices] = useState({});
   const { firstEdit, versions, absorbedIds, followers } = collectFailedEdits(
     engine,
@@ -58,12 +64,28 @@ export default function EditConflict({ order, change }) {
     navigation.goBack();
   }
 
-  async function replaceOrder() {
+  async function changeOrder() {
+    // The change confirms its own version.
+    const confirmationIds = followers
+      .filter(({ command }) => command === confirmOrder.name)
+      .map((follower) => follower.clientId);
+    await engine.replaceChange(
+      clientId,
+      reviseConfirmedOrder,
+      { id: order.id, ...changes },
+      { absorbedIds: [...absorbedIds, ...confirmationIds] },
+    );
+    navigation.goBack();
+  }
+
+  async function draftChange() {
     const id = deriveId(clientId, "replacement");
     const fields = { ...buildReplacementFields({ ...order, ...merged }), id };
     await engine.replaceChange(clientId, createOrder, fields, { absorbedIds });
     navigation.replace("OrderDetail", { orderId: id });
   }
+
+  const replaceOrder = canCancelOrders(user) ? changeOrder : draftChange;
 
   const openEditor = () =>
     navigation.replace("OrderEditor", {

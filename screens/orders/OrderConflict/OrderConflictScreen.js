@@ -1,7 +1,9 @@
+import { reviseConfirmedOrder } from "@drumside/domain/orders/reviseCommand.js";
 import EmptyState from "../../../components/EmptyState.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useOpenChange } from "../../../hooks/useWorkspace.js";
+import ChangeConflict from "./ChangeConflict.js";
 import ConfirmConflict from "./ConfirmConflict.js";
 import { CONFLICT_TITLE } from "./ConflictLayout.js";
 import EditConflict from "./EditConflict.js";
@@ -19,6 +21,9 @@ export default function OrderConflictScreen({ route }) {
         />
       </StackScreen>
     );
+  }
+  if (change.command === reviseConfirmedOrder.name) {
+    return <ChangeConflict original={order} change={change} />;
   }
   const Conflict = change.op === "update" ? EditConflict : ConfirmConflict;
   // A choice is about the version that was shown, so a new one asks again.

@@ -1,5 +1,6 @@
 import { WHOLE_BEAN } from "@drumside/domain/orders/orderLines.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
+import { statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 
 const FIELD_LABELS = {
@@ -11,6 +12,7 @@ const FIELD_LABELS = {
   customerId: "Customer",
   productId: "Product",
   discountAmount: "Discount",
+  mark: "Kind of line",
   poNumber: "PO number",
   shipToName: "Recipient",
   shipToAddress: "Address",
@@ -25,6 +27,8 @@ function formatValue(field, value, { records, format }) {
     case "unitPrice":
     case "discountAmount":
       return format.formatMoney(value);
+    case "mark":
+      return statuses.lineMark[value]?.label ?? "Regular";
     case "grind":
       return value ?? WHOLE_BEAN;
     case "customerId":

@@ -18,8 +18,8 @@ function getEditorLink(order, customer) {
   if (status === "draft") return { label: "Edit", params: { orderId: id } };
   if (canReplaceOrder(order)) {
     return {
-      label: "Replace",
-      ariaLabel: "Replace order",
+      label: "Change",
+      ariaLabel: "Change order",
       params: { replacesOrderId: id },
     };
   }

@@ -5,20 +5,23 @@ import ProofCard from "../../delivery/ProofCard.js";
 import OrderDisagreementCard from "../../standing/OrderDisagreementCard.js";
 import StandingOrderLink from "../../standing/StandingOrderLink.js";
 import FailedChanges from "../../sync/FailedChanges.js";
-import LinesCard from "../LinesCard.js";
 import PrintSlipsButton from "../packing/PrintSlipsButton.js";
 import BatchesCard from "./BatchesCard.js";
 import DeliveryCard from "./DeliveryCard.js";
 import HistoryCard from "./HistoryCard.js";
+import LinkedOrdersCard from "./LinkedOrdersCard.js";
 import OrderButtons from "./OrderButtons.js";
-import ReplacementCard from "./ReplacementCard.js";
+import OrderLinesCard from "./OrderLinesCard.js";
 import SummaryCard from "./SummaryCard.js";
 import UncachedOrderScreen from "./UncachedOrderScreen.js";
 import { useLinkedOrder } from "./useLinkedOrder.js";
 
-export default function OrderDetailScreen({ route }) {
-  const { order, query } = useLinkedOrder(route.params.orderId);
+function OrderDetail({ orderId, showsReplaced }) {
+  const { order, query } = useLinkedOrder(orderId);
   if (!order) return <UncachedOrderScreen query={query} />;
+  if (order.replacedByOrderId && !showsReplaced) {
+    return <OrderDetail orderId={order.replacedByOrderId} />;
+  }
   return (
     <StackScreen
       title={getOrderTitle(order)}
@@ -32,15 +35,14 @@ export default function OrderDetailScreen({ route }) {
       footer={!order.replacedByOrderId && <OrderButtons order={order} />}
     >
       <FailedChanges recordId={order.id} />
-      <ReplacementCard order={order} />
+      {order.status === "confirmed" && order.replacesOrderId && (
+        <FailedChanges recordId={order.replacesOrderId} />
+      )}
+      <LinkedOrdersCard order={order} />
       <OrderDisagreementCard order={order} />
       <SummaryCard order={order} />
       <ProofCard order={order} />
-      <LinesCard
-        title="Lines"
-        lines={order.lines}
-        draftId={order.status === "draft" ? order.id : null}
-      />
+      <OrderLinesCard order={order} />
       <DeliveryCard order={order} />
       <BatchesCard order={order} />
       {order.status === "confirmed" && (
@@ -54,5 +56,13 @@ export default function OrderDetailScreen({ route }) {
       <StandingOrderLink order={order} />
       <HistoryCard history={order.history} />
     </StackScreen>
+  );
+}
+
+/** A replaced order opens its current version, unless the route's `version` is "earlier". */
+export default function OrderDetailScreen({ route }) {
+  const { orderId, version } = route.params;
+  return (
+    <OrderDetail orderId={orderId} showsReplaced={version === "earlier"} />
   );
 }

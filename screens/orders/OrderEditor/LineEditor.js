@@ -19,13 +19,16 @@ import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { colors, presets, spacing } from "../../../theme/index.js";
 import CustomerPriceHint from "./CustomerPriceHint.js";
 import GrindField from "./GrindField.js";
+import LineOptions from "./LineOptions.js";
 import QuantityStepper from "./QuantityStepper.js";
 
 export default function LineEditor({ name, productId, onRemove }) {
   const { formatMoney } = useFormat();
   const { currency } = useRoastery();
   const product = useRecord("products", productId);
-  const { data: line } = lineSchema.safeParse(useWatch({ name }));
+  const values = useWatch({ name });
+  const { data: line } = lineSchema.safeParse(values);
+  const isCharge = values?.mark === "deliveryCharge";
   const productLabel = product ? getProductLabel(product) : "Unknown product";
   return (
     <Card role="group" aria-label={productLabel} gap={spacing.small}>
@@ -50,25 +53,31 @@ export default function LineEditor({ name, productId, onRemove }) {
         />
       </Row>
       <Row align="flex-start" isWrapping>
-        <NumberField
-          name={`${name}.qty`}
-          label="Quantity"
-          inputMode="numeric"
-          suffix={product && isSoldLoose(product) ? product.unit : ""}
-          accessory={<QuantityStepper name={`${name}.qty`} />}
-          style={styles.quantity}
-        />
+        {!isCharge && (
+          <NumberField
+            name={`${name}.qty`}
+            label="Quantity"
+            inputMode="numeric"
+            suffix={product && isSoldLoose(product) ? product.unit : ""}
+            accessory={<QuantityStepper name={`${name}.qty`} />}
+            style={styles.quantity}
+          />
+        )}
         <NumberField
           name={`${name}.unitPrice`}
-          label="Unit price"
+          label={isCharge ? "Charge" : "Unit price"}
+          hint={
+            isCharge ? "Added to small orders. You can remove it." : undefined
+          }
           suffix={currency}
           style={styles.price}
         />
       </Row>
-      {product && (
+      {product && values?.mark !== "sample" && (
         <CustomerPriceHint name={`${name}.unitPrice`} product={product} />
       )}
       {product?.isCoffee && <GrindField name={`${name}.grind`} />}
+      {!isCharge && <LineOptions name={name} productId={productId} />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { findCustomerPrice } from "@drumside/domain/customers/customerPrices.js";
+import { isDeliveryCharge } from "@drumside/domain/orders/deliveryCharge.js";
 import {
   formatProductPrice,
   getProductLabel,
@@ -12,6 +13,7 @@ import { useEngine } from "../../../hooks/useWorkspace.js";
 import { statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import LineEditor from "./LineEditor.js";
+import { useDeliveryCharge } from "./useDeliveryCharge.js";
 
 export default function LineList() {
   const { createId } = useServices();
@@ -35,19 +37,21 @@ export default function LineList() {
   }
 
   const productPicker = useRecordPicker("products", { describeItem });
-  const { fields, append, remove } = useFieldArray({
-    name: "lines",
-    keyName: "key",
-  });
+  const lineArray = useFieldArray({ name: "lines", keyName: "key" });
+  const { fields, insert, remove } = lineArray;
+  useDeliveryCharge(lineArray);
 
   async function addLine() {
     const product = await productPicker.pickItem();
     if (!product) return;
-    append({
+    const chargeIndex = fields.findIndex(isDeliveryCharge);
+    insert(chargeIndex < 0 ? fields.length : chargeIndex, {
       id: createId(),
       productId: product.id,
       qty: 1,
       grind: null,
+      mark: null,
+      discountAmount: null,
       unitPrice: (findPrice(product) ?? product).unitPrice,
     });
   }

@@ -1,11 +1,7 @@
-import { lineSchema } from "@drumside/domain/orders/orderLines.js";
 import { buildRepeatFields } from "@drumside/domain/orders/repeatOrder.js";
-import { buildReplacementFields } from "@drumside/domain/orders/replacement.js";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
 import FormScreen from "../../../components/form/FormScreen.js";
-import Notice from "../../../components/Notice.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
@@ -14,51 +10,38 @@ import {
   useOpenChange,
   useRoastery,
 } from "../../../hooks/useWorkspace.js";
-import OrderTotal from "../OrderTotal.js";
+import ChangeEditor from "./ChangeEditor.js";
 import CustomerField from "./CustomerField.js";
 import DeliveryFields from "./DeliveryFields.js";
 import LineList from "./LineList.js";
 import RepeatButton from "./RepeatButton.js";
 import RepeatNotice from "./RepeatNotice.js";
+import RunningTotal from "./RunningTotal.js";
+import SaveButtons from "./SaveButtons.js";
 import { useCloseEditor } from "./useCloseEditor.js";
 import { useOrderForm } from "./useOrderForm.js";
-
-function RunningTotal() {
-  const lines = useWatch({ name: "lines" });
-  return (
-    <OrderTotal
-      lines={lines.flatMap((line) => lineSchema.safeParse(line).data ?? [])}
-    />
-  );
-}
-
-function getTitle(order, original) {
-  if (order) return `Edit ${order.number ?? "order"}`;
-  return original ? `Replace ${original.number ?? "order"}` : "New order";
-}
 
 function OrderEditor({
   order,
   failedChange,
   theirKeys,
   customerId,
-  replacesOrderId,
   repeatsOrderId,
 }) {
   const engine = useEngine();
   const { today } = useFormat();
   const roastery = useRoastery();
-  const original = useRecord("orders", replacesOrderId);
   const [repeatedId, setRepeatedId] = useState(repeatsOrderId);
   const repeatedOrder = useRecord("orders", repeatedId);
   const getRepeatFields = (lastOrder) =>
     buildRepeatFields(engine.getRecords(), lastOrder, { today, roastery });
-  const [initialFields] = useState(() => {
-    if (original) return buildReplacementFields(original);
-    return repeatedOrder ? getRepeatFields(repeatedOrder) : { customerId };
-  });
+  const [initialFields] = useState(() =>
+    repeatedOrder ? getRepeatFields(repeatedOrder) : { customerId },
+  );
   // Typed lines must stay in view if a teammate confirms the order meanwhile.
   const [isDraft] = useState(!order || order.status === "draft");
+
+  const isNew = !order && !failedChange?.payload.replacesOrderId;
 
   const closeEditor = useCloseEditor(isDraft);
   const form = useOrderForm({
@@ -88,24 +71,19 @@ function OrderEditor({
   return (
     <FormScreen
       form={form}
-      title={getTitle(order, original)}
+      title={order ? `Edit ${order.number ?? "order"}` : "New order"}
+      buttons={isNew ? <SaveButtons form={form} /> : undefined}
       summary={isDraft && <RunningTotal />}
       submitLabel={isDraft ? "Save draft" : "Save"}
     >
       {isDraft && (
         <>
-          {original && (
-            <Notice
-              icon="swap-horizontal"
-              message="The original is cancelled only when this draft is confirmed."
-            />
-          )}
           {repeatedOrder && <RepeatNotice order={repeatedOrder} />}
           <Card>
             <CustomerField />
           </Card>
           <LineList />
-          {!order && !original && <RepeatButton onRepeat={repeatOrder} />}
+          {!order && <RepeatButton onRepeat={repeatOrder} />}
         </>
       )}
       <Card>
@@ -120,14 +98,19 @@ export default function OrderEditorScreen({ route }) {
     route.params ?? {};
   const order = useRecord("orders", orderId);
   const failedChange = useOpenChange(changeId);
-  if (orderId && !order) return <MissingRecordScreen noun="order" />;
+  const original = useRecord("orders", replacesOrderId);
+  if ((orderId && !order) || (replacesOrderId && !original)) {
+    return <MissingRecordScreen noun="order" />;
+  }
+  if (original) {
+    return <ChangeEditor original={original} failedChange={failedChange} />;
+  }
   return (
     <OrderEditor
       order={order}
       failedChange={failedChange}
       theirKeys={route.params?.theirKeys?.split(",")}
       customerId={customerId}
-      replacesOrderId={replacesOrderId}
       repeatsOrderId={repeatsOrderId}
     />
   );

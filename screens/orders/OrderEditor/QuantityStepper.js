@@ -6,15 +6,16 @@ import Row from "../../../components/Row.js";
 import { colors, spacing } from "../../../theme/index.js";
 
 /** Minus and plus, for the end of the quantity input `name`. */
-export default function QuantityStepper({ name }) {
+export default function QuantityStepper({
+  name,
+  min = 1,
+  max = MAX_LINE_QUANTITY,
+}) {
   const { setValue } = useFormContext();
   const quantity = Math.round(useWatch({ name })) || 0;
 
   function stepQuantity(step) {
-    const nextQuantity = Math.min(
-      MAX_LINE_QUANTITY,
-      Math.max(1, quantity + step),
-    );
+    const nextQuantity = Math.min(max, Math.max(min, quantity + step));
     setValue(name, String(nextQuantity), {
       shouldDirty: true,
       shouldValidate: true,
@@ -29,7 +30,7 @@ export default function QuantityStepper({ name }) {
         icon="remove"
         label="One less"
         color={colors.primaryPressed}
-        disabled={quantity <= 1}
+        disabled={quantity <= min}
         onPress={() => stepQuantity(-1)}
       />
       <IconButton
@@ -38,7 +39,7 @@ export default function QuantityStepper({ name }) {
         icon="add"
         label="One more"
         color={colors.primaryPressed}
-        disabled={quantity >= MAX_LINE_QUANTITY}
+        disabled={quantity >= max}
         onPress={() => stepQuantity(1)}
       />
     </Row>

@@ -40,7 +40,9 @@ export function useCloseEditor(isDraft) {
       return;
     }
     navigation.goBack();
-    if (op === "create" && payload.lines.length > 0) offerConfirmation(payload);
-    else showToast(isDraft ? "Draft saved" : "Order saved");
+    if (payload.isConfirmed) showToast("Order confirmed");
+    else if (op === "create" && payload.lines.length > 0) {
+      offerConfirmation(payload);
+    } else showToast(isDraft ? "Draft saved" : "Order saved");
   };
 }

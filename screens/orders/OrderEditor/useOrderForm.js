@@ -4,7 +4,7 @@ import {
 } from "@drumside/domain/orders/draftCommands.js";
 import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
 import { pickEditableFields } from "@drumside/domain/orders/orderEdits.js";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
@@ -32,10 +32,13 @@ export function useOrderForm({
     () =>
       order && failedChange && collectFailedEdits(engine, order, failedChange),
   );
+  const isConfirmedRef = useRef(false);
   const newFields = failedChange?.payload ?? initialFields;
 
   function toFields(values, base) {
-    if (!base) return { ...newFields, ...values };
+    if (!base) {
+      return { ...newFields, ...values, isConfirmed: isConfirmedRef.current };
+    }
     const changes = pickChangedFields(pickEditableFields(base), values);
     return { id: base.id, ...changes };
   }
@@ -51,7 +54,7 @@ export function useOrderForm({
     );
   }
 
-  return useCommandForm({
+  const form = useCommandForm({
     command: order ? updateOrder : createOrder,
     defaultValues: failedEdits
       ? mergeFailedEdits(failedEdits, theirKeys)
@@ -62,4 +65,12 @@ export function useOrderForm({
     save: failedEdits && replaceFailedEdits,
     onSaved,
   });
+
+  async function submitConfirmed() {
+    isConfirmedRef.current = true;
+    await form.submit();
+    isConfirmedRef.current = false;
+  }
+
+  return { ...form, submitConfirmed };
 }

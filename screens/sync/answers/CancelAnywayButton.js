@@ -1,4 +1,5 @@
 import { describeOrder } from "@drumside/domain/orders/orderIdentity.js";
+import { findCurrentVersion } from "@drumside/domain/orders/orderVersions.js";
 import {
   cancelOrder,
   getCancelFields,
@@ -7,18 +8,12 @@ import Button from "../../../components/Button.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 
-function findCurrentOrder(records, id) {
-  const order = records.get("orders", id);
-  return order?.replacedByOrderId
-    ? findCurrentOrder(records, order.replacedByOrderId)
-    : order;
-}
-
 /** Answers the cancellation of an order that has since moved on or been replaced. */
 export default function CancelAnywayButton({ change }) {
   const engine = useEngine();
   const records = useRecordSet();
-  const order = findCurrentOrder(records, change.payload.id);
+  const named = records.get("orders", change.payload.id);
+  const order = named && findCurrentVersion(records, named);
   const isCancellation = change.command === cancelOrder.name;
   if (!isCancellation || !order || order.status === "cancelled") return null;
 

@@ -1,11 +1,15 @@
 import CancelAnywayButton from "./CancelAnywayButton.js";
+import CurrentOrderButton from "./CurrentOrderButton.js";
 import ReapplyButton from "./ReapplyButton.js";
 import UseExistingButton from "./UseExistingButton.js";
 
 /** By error code, the button that answers a refusal which is a question. */
 export const ANSWER_BUTTONS = {
   duplicate_code: UseExistingButton,
-  order_replaced: CancelAnywayButton,
+  follow_up_started: CurrentOrderButton,
+  order_not_replaceable: CurrentOrderButton,
+  order_replaced: CurrentOrderButton,
+  packed_differently: CurrentOrderButton,
   order_state_changed: CancelAnywayButton,
   version_conflict: ReapplyButton,
 };

@@ -4,8 +4,8 @@ import { createScreenOpener, createSheetOpener } from "./openers.js";
 export const ORDER_EDITORS = {
   createOrder: createScreenOpener("OrderEditor"),
   updateOrder: createScreenOpener("OrderEditor", "orderId"),
-  reviseConfirmedOrder: null,
-  setDeliveryCharge: null,
+  reviseConfirmedOrder: createScreenOpener("OrderEditor", "replacesOrderId"),
+  setDeliveryCharge: createScreenOpener("DeliveryCharge"),
   confirmOrder: null,
   cancelOrder: null,
   advanceOrder: null,

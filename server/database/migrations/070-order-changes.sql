@@ -14,7 +14,8 @@ alter table orders
   -- A substitute can cost more than the line that it replaces.
   drop constraint orders_check2,
   add check (net_total >= 0 and (net_total <= total or sent_lines <> '[]'));
-create index on orders (roastery_id, replaces_order_id) where replaces_order_id is not null;
+create index on orders (roastery_id, follows_order_id) where follows_order_id is not null;
+create index on orders (roastery_id, follow_up_order_id) where follow_up_order_id is not null;
 
 alter table order_lines
   add mark text check (mark in ('sample', 'once', 'deliveryCharge'));

@@ -162,8 +162,12 @@ test("saves that a confirmation overtook make one replacement with all of them",
   await pressButton("Replace with my version");
   await waitForRetries();
   await phone.expectStoredRecords("orders", [
-    { id, status: "confirmed" },
-    { replacesOrderId: id, lines: [{ qty: 5 }, { qty: 1 }] },
+    { id, status: "cancelled" },
+    {
+      replacesOrderId: id,
+      status: "confirmed",
+      lines: [{ qty: 5 }, { qty: 1 }],
+    },
   ]);
 });
 

@@ -1,0 +1,30 @@
+export function buildCancelPrompt({ number }, followUp) {
+  const followUpText = followUp
+    ? ` Its follow-up, ${followUp.number ?? "which has no number yet"}, is cancelled with it.`
+    : "";
+  return {
+    icon: "close-circle-outline",
+    title: `Cancel ${number ?? "this order"}?`,
+    message: `A cancelled order is final. It cannot be edited or reopened.${followUpText}`,
+    confirmLabel: "Yes, cancel it",
+    cancelLabel: "Keep the order",
+  };
+}
+
+export const buildRepackPrompt = ({ number }) => ({
+  icon: "cube-outline",
+  title: `${number ?? "The order"} is already packed`,
+  message: "With this change it goes back to picking, to be packed again.",
+  confirmLabel: "Confirm the change",
+  cancelLabel: "Not now",
+  isDestructive: false,
+});
+
+export const buildShipPrompt = ({ number }) => ({
+  icon: "swap-horizontal",
+  title: `A change to ${number ?? "this order"} is waiting`,
+  message:
+    "Admin or sales has not confirmed it yet. If the order ships as it is, the change can no longer be made.",
+  confirmLabel: "Ship it as it is",
+  cancelLabel: "Wait",
+});
