@@ -1,4 +1,5 @@
 import { getGrindLabel } from "../orders/orderLines.js";
+import { getStockProductId } from "../products/coffee.js";
 import { getProductLabel } from "../products/product.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { applyMovement } from "../shelf/applyMovement.js";
@@ -43,21 +44,31 @@ export function buildPickList(records, orders) {
     );
 }
 
-/** The `summarizeDraws` rows of packing all of `orders` at the time `at`. */
-export function previewDraws(records, orders, { at, roastery }) {
-  if (orders.length === 0) return [];
+/** The allocations that packing `order` at the time `at` would give it. */
+function previewAllocations(records, order, { at, roastery }) {
+  const context = { records, roastery, at, clientId: order.id, actor: {} };
+  const { orders, movements } = packOrder(order, [], context);
+  const shelf = new RecordSet(records);
+  shelf.put("orders", orders[0]);
+  for (const movement of movements) applyMovement(shelf, movement);
+  return shelf.get("orders", order.id).allocations;
+}
+
+/** The `summarizeDraws` rows of packing all of `orders`. `options` is `{at, roastery}`. */
+export function previewDraws(records, orders, options) {
   const lines = groupLinesByProduct(orders).map(([productId, items]) => ({
     id: productId,
     productId,
     qty: sumQuantities(items),
   }));
-  const { id } = orders[0];
-  const context = { records, roastery, at, clientId: id, actor: {} };
-  const packed = packOrder({ ...orders[0], lines }, [], context);
-  const shelf = new RecordSet(records);
-  shelf.put("orders", packed.orders[0]);
-  for (const movement of packed.movements) applyMovement(shelf, movement);
-  return summarizeDraws(records, shelf.get("orders", id).allocations, {
+  const linesByCoffee = groupBy(lines, ({ productId }) =>
+    getStockProductId(records.get("products", productId)),
+  );
+  const allocations = [...linesByCoffee.values()].flatMap((coffeeLines) =>
+    previewAllocations(records, { ...orders[0], lines: coffeeLines }, options),
+  );
+  const { at, roastery } = options;
+  return summarizeDraws(records, allocations, {
     date: getZonedDate(at, roastery),
     roastery,
   }).sort((left, right) =>

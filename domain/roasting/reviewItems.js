@@ -3,20 +3,14 @@ import { keepsRoastedStock } from "../packing/draws.js";
 import { compareStrings } from "../values/collections.js";
 import { isPositive } from "../values/decimal.js";
 import { sumKg } from "../values/kg.js";
-import { listDecisiveEvents } from "./roastQuestion.js";
+import { listCandidateOrders, listDecisiveEvents } from "./roastQuestion.js";
 
-function listUntracedItems(records) {
-  const stockedIds = new Set(
-    records
-      .list("products")
-      .map(({ id }) => id)
-      .filter((id) => keepsRoastedStock(records, id)),
-  );
-  const isOpen = (item) => isUntraced(item) && stockedIds.has(item.productId);
-  return records
-    .list("orders")
-    .filter((order) => order.allocations.some(isOpen))
+function listUntracedItems(records, orders) {
+  const isOpen = (item) =>
+    isUntraced(item) && keepsRoastedStock(records, item.productId);
+  return orders
     .filter(hasOpenUntracedWeight)
+    .filter((order) => order.allocations.some(isOpen))
     .map((order) => ({
       type: "untraced",
       id: `untraced:${order.id}`,
@@ -26,7 +20,7 @@ function listUntracedItems(records) {
     }));
 }
 
-function listBatchItems(records, batch, roastery) {
+function listBatchItems(batch, events) {
   const createItem = (type, fields) => ({
     type,
     id: `${type}:${batch.id}`,
@@ -34,7 +28,6 @@ function listBatchItems(records, batch, roastery) {
     batch,
     ...fields,
   });
-  const events = listDecisiveEvents(records, batch, roastery);
   return [
     events.length > 0 && createItem("roastTime", { events }),
     isPositive(batch.differenceKg) &&
@@ -50,9 +43,15 @@ function listBatchItems(records, batch, roastery) {
  * - "untraced": `{order, kg}`, packed weight that nobody has explained or accepted
  */
 export function listReviewItems(records, roastery) {
+  const orders = listCandidateOrders(records, roastery);
   return records
     .list("roastedStock")
-    .flatMap((batch) => listBatchItems(records, batch, roastery))
-    .concat(listUntracedItems(records))
+    .flatMap((batch) =>
+      listBatchItems(
+        batch,
+        listDecisiveEvents(records, batch, roastery, orders),
+      ),
+    )
+    .concat(listUntracedItems(records, orders))
     .sort((left, right) => compareStrings(right.at, left.at));
 }

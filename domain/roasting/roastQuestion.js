@@ -4,6 +4,7 @@ import { listShelfIds } from "../shelf/shelves.js";
 import { compareStrings } from "../values/collections.js";
 import {
   countDaysBetween,
+  DAY_MS,
   getZonedDate,
   listUtcDates,
 } from "../values/dates.js";
@@ -25,15 +26,24 @@ function isDoubtful(records, order, { batchId, isStated }, roastery) {
   return !isFresh(batch, getZonedDate(order.packedAt, roastery), roastery);
 }
 
-function listPacks(records, roast, roastery) {
-  const { productId, roastedAfter, roastedAt, isRejected, isHeld } = roast;
-  if (isRejected || isHeld || !records.get("products", productId)) return [];
-  const shelfIds = listShelfIds(records, productId);
+/** The orders packed on the UTC dates on which `roast` can have happened. */
+function listNearbyOrders(records, { roastedAfter, roastedAt }) {
   const firstDate = roastedAfter.slice(0, 10);
   const dayCount = countDaysBetween(firstDate, roastedAt.slice(0, 10)) + 1;
-  return listUtcDates(Date.parse(firstDate), dayCount)
-    .flatMap((date) => records.findBy("orders", "packedUtcDate", date))
-    .filter(({ packedAt }) => packedAt > roastedAfter && packedAt < roastedAt)
+  return listUtcDates(Date.parse(firstDate), dayCount).flatMap((date) =>
+    records.findBy("orders", "packedUtcDate", date),
+  );
+}
+
+function listPacks(records, roast, roastery, candidateOrders) {
+  const { productId, roastedAfter, roastedAt, isRejected, isHeld } = roast;
+  if (isRejected || isHeld || !records.get("products", productId)) return [];
+  const orders = (candidateOrders ?? listNearbyOrders(records, roast)).filter(
+    ({ packedAt }) => packedAt > roastedAfter && packedAt < roastedAt,
+  );
+  if (orders.length === 0) return [];
+  const shelfIds = listShelfIds(records, productId);
+  return orders
     .filter((order) =>
       order.allocations
         .filter((item) => shelfIds.includes(item.productId))
@@ -42,13 +52,32 @@ function listPacks(records, roast, roastery) {
     .map((order) => ({ order, at: order.packedAt }));
 }
 
+/** Every order that can be a decisive event, and a few more: a zone's offset is ignored. */
+export function listCandidateOrders(records, { freshnessDays }) {
+  const staleOrders = records.list("roastedStock").flatMap((batch) => {
+    const staleFromMs = Date.parse(batch.roastDate) + freshnessDays * DAY_MS;
+    const isLate = ({ packedAt }) => Date.parse(packedAt) >= staleFromMs;
+    // Draws are in order of time.
+    if (batch.draws.length === 0 || !isLate(batch.draws.at(-1))) return [];
+    return batch.draws
+      .filter(isLate)
+      .flatMap(({ orderId }) => records.get("orders", orderId) ?? []);
+  });
+  const untracedOrders = records.list("orders").filter(hasOpenUntracedWeight);
+  return [...new Set([...staleOrders, ...untracedOrders])];
+}
+
 /**
  * The counts, `{lot, at}`, and the packings, `{order, at}`, for which it matters
  * whether an assumed roast came first, earliest first. The user is asked if any.
+ * `candidateOrders`, from `listCandidateOrders`, is faster for many roasts.
  */
-export function listDecisiveEvents(records, roast, roastery) {
+export function listDecisiveEvents(records, roast, roastery, candidateOrders) {
   if (!roast.roastedAfter || (roast.history && isVoided(roast))) return [];
-  return [...listCounts(records, roast), ...listPacks(records, roast, roastery)]
+  return [
+    ...listCounts(records, roast),
+    ...listPacks(records, roast, roastery, candidateOrders),
+  ]
     .sort((left, right) => compareStrings(left.at, right.at))
     .filter(({ at }, index, events) => at !== events[index - 1]?.at);
 }

@@ -168,6 +168,14 @@ for (const [answer, index, expectedKg, expectedTypes] of [
   });
 }
 
+test("a packing from stale stock before an unstarted roast was recorded raises the question", async () => {
+  const scenario = await createRoastingScenario();
+  await scenario.addOpeningBatch("8", 1);
+  await shipOrder(scenario, "Café A", 5, "10:05");
+  await recordLoad(scenario, await planLoad(scenario), "16:00");
+  assert.deepEqual(listItemTypes(scenario), ["roastTime"]);
+});
+
 test("a count that syncs after an unstarted roast leaves 88 kg once it is answered", async () => {
   const scenario = await createRoastingScenario();
   await recordLoad(scenario, await planLoad(scenario), "10:15");
