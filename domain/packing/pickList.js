@@ -1,3 +1,4 @@
+import { isDeliveryCharge } from "../orders/deliveryCharge.js";
 import { getGrindLabel } from "../orders/orderLines.js";
 import { getStockProductId } from "../products/coffee.js";
 import { getProductLabel } from "../products/product.js";
@@ -12,7 +13,9 @@ const sumQuantities = (lines) => lines.reduce((sum, { qty }) => sum + qty, 0);
 
 function groupLinesByProduct(orders) {
   const lines = orders.flatMap((order) =>
-    order.lines.map((line) => ({ ...line, orderId: order.id })),
+    order.lines
+      .filter((line) => !isDeliveryCharge(line))
+      .map((line) => ({ ...line, orderId: order.id })),
   );
   return [...groupBy(lines, ({ productId }) => productId)];
 }

@@ -35,6 +35,13 @@ test("the pick list has what is not coffee, after the coffee", async () => {
   );
 });
 
+test("the pick list leaves out a delivery charge", async () => {
+  const scenario = await createRoastingScenario();
+  const { id: productId } = await scenario.addProduct({ isCoffee: false });
+  const lines = [{ productId, qty: 1, mark: "deliveryCharge" }];
+  assert.deepEqual(buildPickList(scenario.records, [{ lines }]), []);
+});
+
 test("the pick list takes fresh batches, then stale ones, and names the shortage", async () => {
   const scenario = await createRoastingScenario();
   await scenario.addOpeningBatch("2", 1);
