@@ -51,7 +51,8 @@ export function createFailedChanges({ replica, createId, onQueued }) {
    */
   function resendChange(clientId, editedFields) {
     return runOnFailedChange(clientId, (failed, dependants) => {
-      const { error, errorCode, ...unchanged } = failed;
+      // A second refusal is the user's to settle, restore or not.
+      const { error, errorCode, followsRestore, ...unchanged } = failed;
       if (!editedFields) {
         const change = { ...unchanged, clientId: createId() };
         const retry = { ...change, state: "queued", isAttempted: false };

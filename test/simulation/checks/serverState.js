@@ -59,6 +59,8 @@ export function findDifference(kind, list, expected) {
 function findNumberGap({ kind, offset }, records, backupCount) {
   const counts = records
     .list(kind)
+    // A changed order keeps its number, with a suffix.
+    .filter(({ revision = 1 }) => revision === 1)
     .map(({ number }) => Number(number.match(/\d+/)[0]) - offset)
     .filter(
       (count) =>

@@ -3,6 +3,7 @@ import { getCommand } from "@drumside/domain/changes/commands.js";
 import { collectEdits } from "@drumside/domain/orders/collectEdits.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
+import { listClientIds } from "../../../sync/dependencies.js";
 import { isExpectedError } from "../../../utils/isExpectedError.js";
 import { findLatestSeenTime } from "../checks/changeTimes.js";
 import { generateChange, pickCommand } from "./generateChange.js";
@@ -86,7 +87,7 @@ async function discardChange({ app: { engine }, simulation }, failed) {
     await engine.discardChange(failed.clientId);
   } finally {
     // A kill can interrupt the removal.
-    const openIds = engine.listOpenChanges().map(({ clientId }) => clientId);
+    const openIds = engine.listOpenChanges().flatMap(listClientIds);
     for (const { clientId } of namedChanges) {
       if (!openIds.includes(clientId)) {
         simulation.ledger.recordRemoval(clientId);
