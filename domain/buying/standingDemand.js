@@ -1,4 +1,5 @@
 import { getRoastProfile } from "../planning/loadWeights.js";
+import { isBlend } from "../products/blendRecipe.js";
 import { listStandingWeights } from "../standing/demand.js";
 import { shiftDate } from "../values/dates.js";
 import { sumDecimals } from "../values/decimal.js";
@@ -33,6 +34,12 @@ const getShare = (item, items) =>
 /** The `{lotId, kg}` of green that `roastedKg` of the coffee `productId` take. */
 function listGreenWeights(records, productId, roastedKg, roastery) {
   const coffee = records.get("products", productId);
+  if (isBlend(coffee)) {
+    return coffee.blendOf.flatMap((item) => {
+      const kg = roastedKg * getShare(item, coffee.blendOf);
+      return listGreenWeights(records, item.coffeeId, kg, roastery);
+    });
+  }
   const { lossPct } = getRoastProfile(records, coffee, roastery);
   const greenKg = (100 * roastedKg) / (100 - lossPct);
   return listCurrentComponents(records, coffee.recipe).map((item) => ({

@@ -1,5 +1,6 @@
 import { listCurrentComponents } from "../buying/followingLots.js";
 import { getRoastProfile } from "../planning/loadWeights.js";
+import { isBlend } from "../products/blendRecipe.js";
 import { getCoffeeKg, getStockProductId } from "../products/coffee.js";
 import { Big, isPositive, sumDecimals, toMoney } from "../values/decimal.js";
 import { combineCosts, toLotCost } from "./batchCost.js";
@@ -17,8 +18,21 @@ function listComponents(records, coffee) {
   }));
 }
 
+function estimateMixedCost(records, { blendOf }, roastery) {
+  const costs = blendOf.map(({ coffeeId, parts }) => ({
+    kg: parts,
+    ...estimateRoastedCost(
+      records,
+      records.get("products", coffeeId),
+      roastery,
+    ),
+  }));
+  return combineCosts(costs, sumDecimals(blendOf.map(({ parts }) => parts)));
+}
+
 /** What a kg of the coffee would cost if it were roasted today. See batchCost.js. */
 function estimateRoastedCost(records, coffee, roastery) {
+  if (isBlend(coffee)) return estimateMixedCost(records, coffee, roastery);
   const components = listComponents(records, coffee);
   if (components.length === 0) {
     return { costPerKg: null, gaps: [{ type: "recipe", id: coffee.id }] };

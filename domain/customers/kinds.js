@@ -27,6 +27,7 @@ export const CUSTOMER_KINDS = {
     noun: "interaction",
     audience: "user",
     compare: createNewestFirstComparator("occurredAt"),
+    upgradeRecord: (interaction) => ({ batchId: null, ...interaction }),
   },
   customerPrices: {
     noun: "customer price",

@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { MAX_NOTE_LENGTH } from "../limits.js";
-import { assertUnusedId } from "../records/guards.js";
+import { assertUnusedId, requireRecord } from "../records/guards.js";
 import { assertNotFutureDate } from "../values/assertNotFutureDate.js";
 import { getZonedDate } from "../values/dates.js";
 import {
+  createIdSchema,
   createTextSchema,
   idSchema,
   timestampSchema,
@@ -30,21 +31,27 @@ export const logInteraction = {
   op: "create",
   input: z.object({
     id: idSchema.optional(),
-    customerId: idSchema,
+    customerId: createIdSchema("Choose a customer"),
+    // Makes it a complaint about that batch.
+    batchId: createIdSchema("Choose a batch").nullish(),
     ...INTERACTION_FIELDS,
   }),
-  read: (source, { id, customerId }) =>
+  read: (source, { id, customerId, batchId }) =>
     Promise.all([
       loadCustomer(source, customerId),
       source.load("interactions", [id]),
+      source.load("roastedStock", [batchId]),
     ]),
   apply(context) {
     const { records, input, actor, at } = context;
     const { id: customerId } = resolveCustomer(records, input.customerId);
     assertUnusedId(records, "interactions", input.id);
     assertHasOccurred(input, context);
+    const batchId = input.batchId ?? null;
+    if (batchId) requireRecord(records, "roastedStock", batchId);
     const interaction = {
       ...input,
+      batchId,
       customerId,
       userId: actor.id,
       createdAt: at,
@@ -53,6 +60,7 @@ export const logInteraction = {
   },
   describe({ input, records }) {
     const customer = records.get("customers", input.customerId);
-    return `Log ${input.type} for ${customer?.name ?? "a new customer"}`;
+    const noun = input.batchId ? "complaint" : input.type;
+    return `Log ${noun} for ${customer?.name ?? "a new customer"}`;
   },
 };

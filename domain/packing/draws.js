@@ -12,10 +12,12 @@ export const listCoffeeBatches = (records, productId) =>
 
 /** False for a product that was never roasted or planned here, whose shelf is always short. */
 export function keepsRoastedStock(records, productId) {
+  const product = records.get("products", productId);
   const hasRecords = (kind) =>
     records.findBy(kind, "productId", productId).length > 0;
   return (
-    records.get("products", productId)?.recipe.length > 0 ||
+    product?.recipe.length > 0 ||
+    product?.blendOf.length > 0 ||
     records.get("shelves", productId)?.recentRoasts.length > 0 ||
     hasRecords("productionOrders") ||
     hasRecords("roastedStock")

@@ -13,15 +13,19 @@ import { getUnitKg, isLooseUnit } from "./units.js";
 
 export const MAX_BLEND_LOTS = 20;
 
+const MAX_BLEND_COFFEES = 20;
+
 export const MAX_ROAST_LOSS_PCT = 50;
+
+const partsSchema = createDecimalSchema("Parts", {
+  min: 0.001,
+  max: 10_000,
+  decimalPlaces: 3,
+});
 
 const componentSchema = z.object({
   lotId: createIdSchema("Choose a lot"),
-  parts: createDecimalSchema("Parts", {
-    min: 0.001,
-    max: 10_000,
-    decimalPlaces: 3,
-  }),
+  parts: partsSchema,
   // The lot that takes over when this one is used up.
   nextLotId: createIdSchema("Choose a lot").nullable().default(null),
 });
@@ -39,6 +43,14 @@ export const COFFEE_FIELDS = {
     componentSchema,
     MAX_BLEND_LOTS,
     `A recipe can have up to ${MAX_BLEND_LOTS} lots`,
+  ),
+  blendOf: createListSchema(
+    z.object({
+      coffeeId: createIdSchema("Choose a coffee"),
+      parts: partsSchema,
+    }),
+    MAX_BLEND_COFFEES,
+    `A recipe can have up to ${MAX_BLEND_COFFEES} coffees`,
   ),
   roastLossPct: createDecimalSchema("Roast loss", {
     min: 0,
@@ -61,6 +73,7 @@ export const COFFEE_DEFAULTS = {
   isCoffee: true,
   coffeeId: null,
   recipe: [],
+  blendOf: [],
   roastLossPct: null,
   drumLoadKg: null,
   minLoadKg: null,
@@ -74,10 +87,12 @@ export function getProductRole({ isCoffee, coffeeId, unit }) {
   return isLooseUnit(unit) ? "coffee" : "standalone";
 }
 
-/** The share of `lotId` in `recipe`, to one decimal. */
-export function calculateSharePct(recipe, lotId) {
+/** The share of the lot or coffee `id` in a `recipe` or a `blendOf`, to one decimal. */
+export function calculateSharePct(recipe, id) {
   const totalParts = sumDecimals(recipe.map(({ parts }) => parts));
-  const { parts } = recipe.find((component) => component.lotId === lotId);
+  const { parts } = recipe.find(
+    ({ lotId, coffeeId }) => (lotId ?? coffeeId) === id,
+  );
   return Big(parts).times(100).div(totalParts).round(1).toFixed();
 }
 

@@ -2,6 +2,7 @@ import { normalizeCode } from "../codes/normalizeCode.js";
 import { PRODUCT_COST_DEFAULTS } from "../costing/productCosts.js";
 import { PRODUCT_BILLING_DEFAULTS } from "../invoicing/billingFields.js";
 import { compareTexts } from "../records/comparators.js";
+import { BLEND_KEY } from "./blendRecipe.js";
 import { getUnitKg, isLooseUnit } from "./units.js";
 
 // The packs of one coffee share its name, and the loose coffee follows them.
@@ -15,9 +16,16 @@ export const PRODUCT_KINDS = {
     noun: "product",
     audience: "user",
     compare: compareProducts,
-    computedKeys: { skuKey: ({ sku }) => normalizeCode(sku) },
-    childTables: { recipe: ["recipe_components", "product_id"] },
+    computedKeys: {
+      skuKey: ({ sku }) => normalizeCode(sku),
+      blendKey: ({ blendOf }) => (blendOf.length > 0 ? BLEND_KEY : null),
+    },
+    childTables: {
+      recipe: ["recipe_components", "product_id"],
+      blendOf: ["blend_components", "product_id"],
+    },
     upgradeRecord: (product) => ({
+      blendOf: [],
       minLoadKg: null,
       usesFullLoads: false,
       ...PRODUCT_BILLING_DEFAULTS,

@@ -12,6 +12,7 @@ import { MAX_CODE_LENGTH } from "../limits.js";
 import { defineRecordCommands } from "../records/recordCommands.js";
 import { createPriceSchema, createTextSchema } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
+import { assertValidBlendRecipe, readBlendReferences } from "./blendRules.js";
 import {
   assertValidCoffeeFields,
   COFFEE_DEFAULTS,
@@ -49,10 +50,12 @@ export const { create: createProduct, update: updateProduct } =
     readReferences: (source, product, previous) =>
       Promise.all([
         readCoffeeReferences(source, product),
+        readBlendReferences(source, product, previous),
         readForPackSizeChange(source, product, previous),
       ]),
     finalizeRecord(product, { records, at }, previous) {
       assertValidCoffeeFields(records, product);
+      assertValidBlendRecipe(records, product, previous);
       assertPackSizeChangeAllowed(records, product, previous);
       return keepPastCosts(product, previous, at);
     },

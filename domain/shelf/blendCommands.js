@@ -124,8 +124,10 @@ export const createBlend = {
 
 function assertNoCycle(blend, { records, input }) {
   const ownIds = [blend.id, ...listDescendantIds(records, blend)];
+  const partIds = listBatchIds(blend.parts);
   for (const batchId of listBatchIds(input.inputs)) {
-    requireBatch(records, batchId);
+    // A device may have pruned a part that the blend already has.
+    if (!partIds.includes(batchId)) requireBatch(records, batchId);
     if (ownIds.includes(batchId)) {
       const message = "A blend cannot be made of itself";
       refuseInput(input, batchId, "invalid_input", message);

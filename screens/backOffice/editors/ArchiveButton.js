@@ -7,14 +7,16 @@ import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 
-/** The active products with the lot `id` in their recipe, or packs of the coffee `id`. */
+/** The active products with the lot `id` in their recipe, or packs and blends of the coffee `id`. */
 function listDependentProducts(records, id) {
   return records
     .list("products")
     .filter(({ isArchived }) => !isArchived)
     .filter(
-      ({ coffeeId, recipe }) =>
-        coffeeId === id || recipe.some(({ lotId }) => lotId === id),
+      ({ coffeeId, recipe, blendOf }) =>
+        coffeeId === id ||
+        recipe.some(({ lotId }) => lotId === id) ||
+        blendOf.some((item) => item.coffeeId === id),
     );
 }
 

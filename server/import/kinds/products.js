@@ -6,7 +6,6 @@ import {
   updateProduct,
 } from "@drumside/domain/products/product.js";
 import { toKg } from "@drumside/domain/values/decimal.js";
-import { createPercentageParser } from "../cells/numberTypes.js";
 import {
   createPackSizeParser,
   EACH,
@@ -18,12 +17,7 @@ import {
   createMoneyParser,
   createPriceParser,
 } from "../cells/priceTypes.js";
-import {
-  createBooleanParser,
-  createCodeParser,
-  createTextParser,
-} from "../cells/textTypes.js";
-import { createWeightParser } from "../cells/weightTypes.js";
+import { createBooleanParser, createTextParser } from "../cells/textTypes.js";
 import {
   loadCoffeeLinks,
   resolveCoffeeLinks,
@@ -32,6 +26,7 @@ import {
 import { createIdentifier } from "../plan/createIdentifier.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import { getSizeFields, resolveSize } from "../plan/productSize.js";
+import { COFFEE_IMPORT_FIELDS } from "./coffeeFields.js";
 import {
   ARCHIVED_FIELD,
   CODE_FIELD,
@@ -178,31 +173,7 @@ export const productImport = {
       createParser: createBooleanParser,
       isRare: true,
     },
-    coffeeId: {
-      label: "Pack of",
-      headers: "coffee sku",
-      createParser: createCodeParser,
-      isRare: true,
-      formatter: "formatCoffeeLink",
-    },
-    recipe: {
-      label: "Recipe",
-      createParser: createTextParser,
-      isRare: true,
-      formatter: "formatRecipe",
-    },
-    roastLossPct: {
-      label: "Roast loss",
-      createParser: createPercentageParser,
-      isRare: true,
-      formatter: "formatPercent",
-    },
-    drumLoadKg: {
-      label: "Drum load",
-      createParser: createWeightParser,
-      isRare: true,
-      formatter: "formatWeight",
-    },
+    ...COFFEE_IMPORT_FIELDS,
     isArchived: ARCHIVED_FIELD,
   },
   planRows: definePlanByKey({

@@ -10,6 +10,7 @@ export function createPreviewFormat(options) {
     formatPackSize: getUnitLabel,
     formatCoffeeLink: () => "a coffee",
     formatRecipe: (recipe) => formatCount(recipe.length, "lot"),
+    formatBlendRecipe: (blendOf) => formatCount(blendOf.length, "coffee"),
     formatPercent: (value) => `${format.formatNumber(value)}%`,
     formatDensity: (value) => `${format.formatNumber(value)}\u00a0g/L`,
   };

@@ -1,0 +1,110 @@
+import { expandBlends, isBlend } from "../products/blendRecipe.js";
+import { isFresh } from "../shelf/batch.js";
+import { listAvailableBatches } from "../shelf/shelves.js";
+import { groupBy } from "../values/collections.js";
+import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
+import { addKg, getExcessKg, subtractKg, sumKg } from "../values/kg.js";
+import { listActiveLoads } from "./activeLoads.js";
+import {
+  calculateRoastedKg,
+  getRoastProfile,
+  planLoads,
+  splitByRecipe,
+} from "./loadWeights.js";
+import { splitByBlendRecipe, sumLooseKg } from "./mixing.js";
+
+/** The weight by which a coffee's roasts of `roastDate` came in under their targets. */
+function sumMissedKg(records, productId, roastDate) {
+  const missedWeights = records
+    .findBy("productionOrders", "retentionKey", roastDate)
+    .flatMap(({ batchId, targetKg }) => {
+      const batch = records.get("roastedStock", batchId);
+      const isOwnRoast =
+        batch?.productId === productId && batch.greenKg && !batch.isRejected;
+      return isOwnRoast ? getExcessKg(targetKg, batch.roastedKg) : [];
+    });
+  return sumDecimals(missedWeights);
+}
+
+function planCoffee(
+  records,
+  product,
+  { demand, blendDemand },
+  { roastDate, roastery },
+) {
+  const profile = getRoastProfile(records, product, roastery);
+  const batches = listAvailableBatches(records, product.id);
+  const productionOrders = listActiveLoads(records, product.id);
+  const orderedKg = sumKg(demand);
+  const freshBatches = batches.filter((batch) =>
+    isFresh(batch, roastDate, roastery),
+  );
+  const freshKg = sumKg(freshBatches, "onHandKg");
+  const plannedKg = sumKg(productionOrders, "targetKg");
+  const blendKg = sumKg(blendDemand);
+  // Bags can fill the coffee's own orders, but no blend.
+  const spareBaggedKg = isPositive(blendKg)
+    ? getExcessKg(subtractKg(freshKg, sumLooseKg(freshBatches)), orderedKg)
+    : "0.000";
+  const usableKg = subtractKg(freshKg, spareBaggedKg);
+  const shortKg = getExcessKg(
+    addKg(orderedKg, blendKg),
+    addKg(usableKg, plannedKg),
+  );
+  const mixKg = isBlend(product) ? shortKg : "0.000";
+  // Whether that is worth another load is the roaster's decision.
+  const isNearMiss =
+    !isBlend(product) &&
+    isPositive(shortKg) &&
+    sumMissedKg(records, product.id, roastDate).gte(shortKg) &&
+    Big(shortKg).lt(calculateRoastedKg(profile.minLoadKg, profile));
+  const loads = planLoads(
+    isNearMiss || isBlend(product) ? 0 : shortKg,
+    profile,
+  );
+  const loadInputs = splitByRecipe(loads.loadKg, product.recipe, profile);
+  const multiplyKg = (kg) => toKg(Big(kg).times(loads.loadCount));
+  return {
+    product,
+    profile,
+    demand,
+    blendDemand,
+    productionOrders,
+    orderedKg,
+    freshKg: usableKg,
+    spareBaggedKg,
+    staleKg: subtractKg(sumKg(batches, "onHandKg"), freshKg),
+    plannedKg,
+    shortKg,
+    isNearMiss,
+    mixKg,
+    components: isPositive(mixKg)
+      ? splitByBlendRecipe(mixKg, product, roastery)
+      : [],
+    ...loads,
+    loadInputs,
+    greenKg: multiplyKg(loads.loadKg),
+    inputs: loadInputs.map(({ lotId, kg }) => ({ lotId, kg: multiplyKg(kg) })),
+  };
+}
+
+/** Plans each blend first, because what it is short of adds to its components' `blendDemand`. */
+export function planCoffees(records, demand, options) {
+  const demandById = groupBy(demand, ({ productId }) => productId);
+  const mixInputs = [];
+  return expandBlends(records, [...demandById.keys()]).flatMap((id) => {
+    const needs = {
+      demand: demandById.get(id) ?? [],
+      blendDemand: mixInputs.filter(({ coffeeId }) => coffeeId === id),
+    };
+    if (needs.demand.length + needs.blendDemand.length === 0) return [];
+    const row = planCoffee(
+      records,
+      records.get("products", id),
+      needs,
+      options,
+    );
+    mixInputs.push(...row.components.map((item) => ({ ...item, blendId: id })));
+    return row;
+  });
+}

@@ -1,0 +1,73 @@
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { requireRecord } from "../records/guards.js";
+import {
+  expandBlends,
+  isBlend,
+  listBlendProducts,
+  listComponentIds,
+  readBlendProducts,
+} from "./blendRecipe.js";
+import { getProductRole } from "./coffee.js";
+
+const isLooseCoffee = (product) => getProductRole(product) === "coffee";
+
+const isRoleLost = (product, previous) =>
+  Boolean(previous) && isLooseCoffee(previous) && !isLooseCoffee(product);
+
+export async function readBlendReferences(source, product, previous) {
+  if (product.blendOf.length > 0 || isRoleLost(product, previous)) {
+    await Promise.all([
+      readBlendProducts(source),
+      source.load("products", listComponentIds(product)),
+    ]);
+  }
+}
+
+function refuseRecipe(message, code = "invalid_input") {
+  throw createFieldRefusal(code, "blendOf", message);
+}
+
+function assertNotComponent(records, { id }) {
+  const blend = listBlendProducts(records).find((other) =>
+    listComponentIds(other).includes(id),
+  );
+  if (blend) {
+    throw createFieldRefusal(
+      "coffee_in_blend",
+      "unit",
+      `${blend.name} is mixed from this coffee, so it must stay a coffee sold loose`,
+    );
+  }
+}
+
+function assertValidComponent(records, product, coffeeId) {
+  if (coffeeId === product.id) {
+    refuseRecipe("A blend cannot contain itself", "recipe_cycle");
+  }
+  const coffee = requireRecord(records, "products", coffeeId);
+  if (!isLooseCoffee(coffee)) {
+    refuseRecipe(`${coffee.name} (${coffee.sku}) is not a coffee sold loose`);
+  }
+  if (expandBlends(records, [coffeeId]).includes(product.id)) {
+    refuseRecipe(
+      `A blend cannot contain itself, and ${coffee.name} contains ${product.name}`,
+      "recipe_cycle",
+    );
+  }
+}
+
+export function assertValidBlendRecipe(records, product, previous) {
+  if (isRoleLost(product, previous)) assertNotComponent(records, product);
+  if (!isBlend(product)) return;
+  if (!isLooseCoffee(product)) {
+    refuseRecipe("Only a coffee that is sold loose can be a blend of coffees");
+  }
+  if (product.recipe.length > 0) {
+    refuseRecipe("A recipe has either green lots or roasted coffees, not both");
+  }
+  const coffeeIds = listComponentIds(product);
+  if (new Set(coffeeIds).size < coffeeIds.length) {
+    refuseRecipe("A coffee can be in a recipe only once");
+  }
+  for (const id of coffeeIds) assertValidComponent(records, product, id);
+}
