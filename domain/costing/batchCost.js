@@ -32,7 +32,7 @@ export function createBatchCoster({ getBatch, getLotCost }) {
       })),
       ...parts.map(({ batchId: partId, kg }) => ({
         kg,
-        ...(partId ? getBatchCost(partId) : createGap("batch", batchId)),
+        ...getBatchCost(partId),
       })),
     ];
     // An opening batch was made before the books began.

@@ -6,10 +6,12 @@ const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum):?$/i;
 /** A customer named "Total" has every required cell, and more than that label. */
 function hasTotalLabel({ cells }, columns) {
   if (!TOTAL_LABEL.test(getCellText(cells.find(Boolean)))) return false;
+  const mayBeSum = ({ isRequired, createParser }) =>
+    !isRequired && createParser.isAmount;
   const isFilled = ({ getCell }) => Boolean(getCell(cells));
   return (
-    columns.filter(isFilled).length <= 1 ||
-    !columns.filter(({ isRequired }) => isRequired).every(isFilled)
+    columns.filter((column) => isFilled(column) && !mayBeSum(column)).length <=
+      1 || !columns.filter(({ isRequired }) => isRequired).every(isFilled)
   );
 }
 

@@ -15,8 +15,8 @@ export function listLosses({ roasteryId, period, timeline, selectRows }) {
     union all
     select 'writeOffs', batch_id, null, at, kg, ${timeline.getTimestampIndex("at")}
     from batch_events event
-    where roastery_id = ${roasteryId} and event = 'writtenOff' and not is_removed
-      and ${isInPeriod("at")} and not exists (
+    where roastery_id = ${roasteryId} and event in ('writtenOff', 'bagsWrittenOff')
+      and not is_removed and ${isInPeriod("at")} and not exists (
         select from batch_events
         where roastery_id = ${roasteryId} and batch_id = event.batch_id and event = 'voided'
       )

@@ -4,19 +4,29 @@ import { groupBy } from "@drumside/domain/values/collections.js";
 import { sql } from "kysely";
 import { readLotCosts } from "../readLotCosts.js";
 
-async function readBatches({ roasteryId, selectRows }, batchIds) {
+/** The batches `batchIds`, and all those that were mixed into them. */
+async function readBatches(scope, batchIds) {
+  const { roasteryId, selectRows } = scope;
   const isListed = (column) =>
     sql`roastery_id = ${roasteryId} and ${sql.ref(column)} = any(${batchIds}::uuid[])`;
   const batches = await selectRows(sql`
     select id, number, roasted_at, roasted_kg from roasted_stock where ${isListed("id")}`);
   const inputs = await selectRows(sql`
     select batch_id, lot_id, kg from batch_inputs where ${isListed("batch_id")}`);
+  const parts = await selectRows(sql`
+    select blend_id, batch_id, kg from batch_parts where ${isListed("blend_id")}`);
+  const partIds = parts.map(({ batchId }) => batchId);
+  const partsByBlendId = groupBy(parts, ({ blendId }) => blendId);
   const inputsByBatchId = groupBy(inputs, ({ batchId }) => batchId);
-  return batches.map((batch) => ({
+  const ownBatches = batches.map((batch) => ({
     ...batch,
     roastedAt: batch.roastedAt?.toISOString(),
     inputs: inputsByBatchId.get(batch.id),
+    parts: partsByBlendId.get(batch.id),
   }));
+  return partIds.length > 0
+    ? ownBatches.concat(await readBatches(scope, partIds))
+    : ownBatches;
 }
 
 /**

@@ -102,3 +102,8 @@ test("a lead time without a unit is asked about", () => {
   const [question] = parseTestFile("suppliers", file).questions;
   assert.equal(question.id, "leadTimeDays.unit");
 });
+
+test("a totals row is not a supplier", () => {
+  const file = ["Supplier,Lead time (days)", "Nordkai,10", "Total,10"];
+  assert.equal(parseTestFile("suppliers", file).rows.length, 1);
+});

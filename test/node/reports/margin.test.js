@@ -6,6 +6,7 @@ import { updateLot } from "@drumside/domain/inventory/lot.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
+import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { writeOffBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { setUpInvoicing } from "../../support/invoicing.js";
@@ -150,6 +151,22 @@ for (const [purchaseCost, expectedTotals] of [
     assert.deepEqual(await roastery.fetchTotals(), expectedTotals);
   });
 }
+
+test("a mixed batch costs its parts, also when one of them is mixed", async () => {
+  const roastery = await createMarginRoastery();
+  const mix = async (...inputs) =>
+    roastery.saveRecord(createBlend, {
+      productId: (await roastery.addCoffee([])).id,
+      inputs: inputs.map(([{ id }, kg]) => ({ batchId: id, kg })),
+      at: "2025-03-04T09:00:00Z",
+    });
+  const dark = await roastery.recordRoast("20", "15", ROASTED_AT);
+  const inner = await mix([roastery.batch, "2.1"], [dark, "0.9"]);
+  const { productId } = await mix([inner, "3"], [dark, "1"]);
+  await roastery.sell(4, { productId });
+  // 2.1 kg at 7.50 ÷ 0.84, and 1.9 kg at 7.50 ÷ 0.75.
+  assert.deepEqual(await roastery.fetchTotals(), ["92.00", "37.75", "54.25"]);
+});
 
 test("a short delivery counts what was sent", async () => {
   const roastery = await createMarginRoastery();
