@@ -49,9 +49,7 @@ function DeliveryChargeForm({ failedChange }) {
         />
       </Card>
       <AppText variant="secondary">
-        New orders under the minimum get the charge as a line, which anyone can
-        remove. To exempt a customer, give them a price of 0 for the product
-        Delivery.
+        {`New orders under the minimum get the charge as a line, which anyone can remove. To exempt a customer, give them a price of 0 for the product ${product?.name ?? "Delivery"}.`}
       </AppText>
     </FormScreen>
   );

@@ -1,4 +1,14 @@
-export function buildCancelPrompt({ number }, followUp) {
+const CANCEL_CHANGE_PROMPT = {
+  icon: "close-circle-outline",
+  title: "Cancel this change?",
+  message: "The order itself stays as it is.",
+  confirmLabel: "Yes, cancel it",
+  cancelLabel: "Keep the change",
+};
+
+export function buildCancelPrompt(order, followUp) {
+  const { number, status, replacesOrderId } = order;
+  if (status === "draft" && replacesOrderId) return CANCEL_CHANGE_PROMPT;
   const followUpText = followUp
     ? ` Its follow-up, ${followUp.number ?? "which has no number yet"}, is cancelled with it.`
     : "";

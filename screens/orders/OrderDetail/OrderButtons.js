@@ -36,6 +36,7 @@ export default function OrderButtons({ order }) {
   const canCancel =
     canCancelOrders(useCurrentUser()) && order.status !== "cancelled";
   const { requestCancellation } = useOrderActions(order);
+  const isWaitingChange = order.status === "draft" && order.replacesOrderId;
   const link = getEditorLink(order, useRecord("customers", order.customerId));
   return (
     <>
@@ -52,7 +53,7 @@ export default function OrderButtons({ order }) {
         )}
         {canCancel && (
           <Button
-            label="Cancel order"
+            label={isWaitingChange ? "Cancel change" : "Cancel order"}
             variant="danger"
             onPress={requestCancellation}
             style={presets.grow}

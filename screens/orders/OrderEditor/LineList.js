@@ -9,11 +9,11 @@ import Button from "../../../components/Button.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
 import { useServices } from "../../../hooks/useServices.js";
-import { useEngine } from "../../../hooks/useWorkspace.js";
+import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import DeliveryChargeRule from "./DeliveryChargeRule.js";
 import LineEditor from "./LineEditor.js";
-import { useDeliveryCharge } from "./useDeliveryCharge.js";
 
 export default function LineList() {
   const { createId } = useServices();
@@ -37,9 +37,11 @@ export default function LineList() {
   }
 
   const productPicker = useRecordPicker("products", { describeItem });
-  const lineArray = useFieldArray({ name: "lines", keyName: "key" });
-  const { fields, insert, remove } = lineArray;
-  useDeliveryCharge(lineArray);
+  const { fields, append, insert, remove } = useFieldArray({
+    name: "lines",
+    keyName: "key",
+  });
+  const { deliveryCharge } = useRoastery();
 
   async function addLine() {
     const product = await productPicker.pickItem();
@@ -66,6 +68,7 @@ export default function LineList() {
           onRemove={() => remove(index)}
         />
       ))}
+      {deliveryCharge && <DeliveryChargeRule append={append} remove={remove} />}
       <Button
         label="Add a line"
         icon="add"

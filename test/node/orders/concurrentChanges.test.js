@@ -114,3 +114,65 @@ for (const [name, command] of [
     );
   });
 }
+
+const listPermutations = (items) =>
+  items.length === 0
+    ? [[]]
+    : items.flatMap((item, index) =>
+        listPermutations(items.toSpliced(index, 1)).map((rest) => [
+          item,
+          ...rest,
+        ]),
+      );
+
+/** Five people's changes to one order that is being picked, none aware of another. */
+function listRivalChanges({ id, lines }) {
+  const revise = (index, qty) => ({
+    command: reviseConfirmedOrder,
+    fields: { id, lines: lines.with(index, { ...lines[index], qty }) },
+  });
+  const packed = [{ lineId: lines[0].id, qty: 3 }];
+  return {
+    moreBags: revise(0, 10),
+    moreKilos: revise(1, 3),
+    pack: {
+      command: advanceOrder,
+      fields: { id, packed, remainder: "follow" },
+    },
+    ship: { command: advanceOrder, fields: { id, from: "packed" } },
+    cancel: { command: cancelOrder, fields: { id, from: "picking" } },
+  };
+}
+
+test("in any order of arrival, the orders and the shelf show exactly the accepted changes", async () => {
+  const { order, batch, createCopy } = await createOrderScenario("picking");
+  const changes = listRivalChanges(order);
+  for (const names of listPermutations(Object.keys(changes))) {
+    const { runChanges, records } = createCopy();
+    const responses = await runChanges(names.map((name) => changes[name]));
+    const isAccepted = (name) => responses[names.indexOf(name)].status === 200;
+    const isChanged = isAccepted("moreBags") || isAccepted("moreKilos");
+    const isPacked = isAccepted("pack") && !isChanged;
+    const changedOrder = [
+      isAccepted("moreBags") ? 10 : 8,
+      isAccepted("moreKilos") ? 3 : 2,
+    ];
+    const openOrders = isPacked ? [[8, 2], [5]] : [changedOrder];
+
+    const confirmed = records
+      .list("orders")
+      .filter(({ status }) => status === "confirmed");
+    assert.deepEqual(
+      [
+        names,
+        confirmed.map(listQuantities),
+        records.get("roastedStock", batch.id).onHandKg,
+      ],
+      [
+        names,
+        isAccepted("cancel") ? [] : openOrders,
+        isPacked ? "7.250" : "10.000",
+      ],
+    );
+  }
+});

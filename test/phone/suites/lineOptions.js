@@ -2,6 +2,7 @@ import { setDeliveryCharge } from "@drumside/domain/orders/setDeliveryCharge.js"
 import {
   expectFieldText,
   expectNoText,
+  expectText,
   fillField,
   fillFields,
   findButton,
@@ -77,6 +78,7 @@ testScreen(
   "adds the delivery charge under the minimum",
   async (phone) => {
     await startChargedOrder(phone);
+    await expectText("€18.50");
     await expectSavedOrder(phone, { total: "18.50" });
   },
 );

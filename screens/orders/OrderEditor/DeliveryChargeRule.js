@@ -4,7 +4,7 @@ import {
 } from "@drumside/domain/orders/deliveryCharge.js";
 import { linesSchema } from "@drumside/domain/orders/orderLines.js";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { useFormContext } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { useServices } from "../../../hooks/useServices.js";
 import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 
@@ -12,11 +12,12 @@ import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
  * Adds or removes the charge when the form's lines cross the roastery's minimum.
  * Between crossings it does nothing, so a charge that the user removed stays away.
  */
-export function useDeliveryCharge({ append, remove }) {
+export default function DeliveryChargeRule({ append, remove }) {
   const engine = useEngine();
   const roastery = useRoastery();
   const { createId } = useServices();
-  const { getValues, subscribe } = useFormContext();
+  const { getValues } = useFormContext();
+  const watchedValues = useWatch({ name: ["customerId", "lines"] });
   const wasDueRef = useRef(undefined);
 
   const applyRule = useEffectEvent(() => {
@@ -34,13 +35,9 @@ export function useDeliveryCharge({ append, remove }) {
     } else if (!charge && index >= 0) remove(index);
   });
 
-  const hasRule = Boolean(roastery.deliveryCharge);
   useEffect(() => {
-    if (!hasRule) return undefined;
     applyRule();
-    return subscribe({
-      formState: { values: true },
-      callback: () => applyRule(),
-    });
-  }, [hasRule, subscribe]);
+  }, [watchedValues]);
+
+  return null;
 }
