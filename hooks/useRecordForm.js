@@ -6,7 +6,7 @@ const keepValues = (values) => values;
 
 /**
  * The form of a new record (no `record`), an edit, or a failed change of either.
- * `definition` holds:
+ * `mustSave` also submits an untouched edit. `definition` holds:
  *
  * - `create`, `update`: the commands
  * - `emptyFields`: every field of the form, with its value on a new record
@@ -15,7 +15,7 @@ const keepValues = (values) => values;
  */
 export function useRecordForm(
   definition,
-  { record, failedChange, initialFields, onSaved },
+  { record, failedChange, initialFields, mustSave, onSaved },
 ) {
   const { toValues = keepValues, toFields = keepValues } = definition;
   // Kept from the first render, so a teammate's later edit is not sent back as ours.
@@ -43,6 +43,6 @@ export function useRecordForm(
     onSaved: (change) => onSaved(change?.payload.id),
   });
 
-  const isUnchanged = record && !failedChange && !form.isDirty;
+  const isUnchanged = record && !failedChange && !mustSave && !form.isDirty;
   return isUnchanged ? { ...form, submit: () => onSaved(record.id) } : form;
 }

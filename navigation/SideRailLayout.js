@@ -1,8 +1,10 @@
+import { isInvoicingSetUp } from "@drumside/domain/invoicing/billingFields.js";
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Row from "../components/Row.js";
 import { useIsWide } from "../hooks/useIsWide.js";
+import { useRoastery } from "../hooks/useWorkspace.js";
 import { MORE_LINKS } from "../screens/more/moreLinks.js";
 import { colors, presets, shadows, sizes, spacing } from "../theme/index.js";
 import NavigationItem from "./NavigationItem.js";
@@ -14,6 +16,7 @@ const [INITIAL_TAB_NAME] = Object.keys(TAB_ROUTES);
 
 const RAIL_LINKS = [
   MORE_LINKS.roastDay,
+  MORE_LINKS.invoices,
   MORE_LINKS.reports,
   MORE_LINKS.backOffice,
 ];
@@ -36,6 +39,10 @@ function getSelectedName({ routes }) {
 function SideRail({ state, navigation }) {
   const insets = useSafeAreaInsets();
   const selectedName = getSelectedName(state);
+  const hasInvoices = isInvoicingSetUp(useRoastery());
+  const links = RAIL_LINKS.filter(
+    (link) => link !== MORE_LINKS.invoices || hasInvoices,
+  );
   return (
     <ScrollView
       role="navigation"
@@ -53,7 +60,7 @@ function SideRail({ state, navigation }) {
         onSelect={(screen) => navigation.popTo("Tabs", { screen, merge: true })}
       />
       <View style={styles.links}>
-        {RAIL_LINKS.map(({ routeName, title, icon }) => (
+        {links.map(({ routeName, title, icon }) => (
           <NavigationItem
             key={routeName}
             role="link"

@@ -45,6 +45,20 @@ export const statuses = {
     short: defineStatus("Short", "amber", "remove-circle-outline"),
     followUp: defineStatus("Follow-up", "sky", "return-down-forward-outline"),
   },
+  invoice: {
+    unpaid: defineStatus("Unpaid", "amber", "time-outline"),
+    partPaid: defineStatus("Part paid", "sky", "pie-chart-outline"),
+    overdue: defineStatus("Overdue", "red", "alarm-outline"),
+    paid: defineStatus("Paid", "green", "checkmark-done-outline"),
+    credited: defineStatus("Credited", "slate", "arrow-undo-outline"),
+    inCredit: defineStatus("In credit", "blue", "wallet-outline"),
+  },
+  paymentMethod: {
+    transfer: defineStatus("Transfer", "green", "business-outline"),
+    cash: defineStatus("Cash", "green", "cash-outline"),
+    card: defineStatus("Card", "green", "card-outline"),
+    other: defineStatus("Other", "green", "wallet-outline"),
+  },
   productRole: {
     coffee: defineStatus("Coffee", "violet", "cafe-outline"),
     pack: defineStatus("Pack", "blue", "bag-outline"),
@@ -136,6 +150,8 @@ export const statuses = {
     differs: defineStatus("Differs", "amber", "git-compare-outline"),
     paid: defineStatus("Paid", "green", "card-outline"),
     customerPrice: defineStatus("Customer price", "green", "pricetag-outline"),
+    reversed: defineStatus("Reversed", "slate", "close-circle-outline"),
+    mailFailed: defineStatus("Mail failed", "red", "mail-unread-outline"),
     archived: defineStatus("Archived", "slate", "archive-outline"),
   },
 };

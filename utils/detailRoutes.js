@@ -4,6 +4,8 @@ const DETAIL_ROUTES = {
   customers: { name: "CustomerDetail", idParam: "customerId" },
   products: { name: "ProductEditor", idParam: "productId" },
   roastedStock: { name: "BatchDetail", idParam: "batchId" },
+  invoices: { name: "InvoiceDetail", idParam: "invoiceId" },
+  creditNotes: { name: "CreditNoteDetail", idParam: "creditNoteId" },
   cuppings: { name: "CuppingDetail", idParam: "cuppingId" },
   contracts: { name: "ContractDetail", idParam: "contractId" },
 };

@@ -1,3 +1,4 @@
+import { PRODUCT_BILLING_DEFAULTS } from "@drumside/domain/invoicing/billingFields.js";
 import {
   createProduct,
   updateProduct,
@@ -18,6 +19,7 @@ import SelectField from "../form/SelectField.js";
 import TextField from "../form/TextField.js";
 import DuplicateNotice from "./DuplicateNotice.js";
 import ProductCostFields from "./ProductCostFields.js";
+import ProductTaxFields from "./ProductTaxFields.js";
 
 export const USUAL_PACK_UNITS = { kg: "bag250g", lb: "bag12oz" };
 
@@ -84,6 +86,7 @@ function ProductFields({ record }) {
         label={isLoose ? `Price per ${unit}` : "List price"}
         suffix={currency}
       />
+      <ProductTaxFields />
       <ProductCostFields
         record={record}
         unit={getUnit({ unit, pack, initialUnit })}
@@ -115,6 +118,7 @@ export const PRODUCT_FORM = {
     packagingCost: null,
     purchaseCost: null,
     correctsCost: false,
+    ...PRODUCT_BILLING_DEFAULTS,
   },
   toValues: (fields) => ({
     ...fields,

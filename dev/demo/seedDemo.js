@@ -8,6 +8,7 @@ import { addBuying } from "./buying.js";
 import { addCatalog } from "./catalog.js";
 import { DemoScript } from "./DemoScript.js";
 import { addInteractions } from "./interactions.js";
+import { addInvoices } from "./invoices.js";
 import { addOrderChanges } from "./orderChanges.js";
 import { addOrders } from "./orders.js";
 import { DEMO_TEAM, EMPTY_ROASTERY_ADMIN, FORMER_EMPLOYEE } from "./people.js";
@@ -46,6 +47,7 @@ async function createDemoRoastery(database) {
   addInteractions(script, catalog);
   addQualityRecords(script, catalog);
   await script.runSteps(createWriter(database));
+  await addInvoices(database, script, catalog);
 }
 
 /** Adds the demo roastery and an empty one, unless they are there already. */

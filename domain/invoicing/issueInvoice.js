@@ -22,7 +22,11 @@ import {
   reclaimNumber,
   takeNextNumber,
 } from "./numbering.js";
-import { compareShipTimes, findBillingObstacle } from "./readyOrders.js";
+import {
+  compareShipTimes,
+  findBillingObstacle,
+  findShipment,
+} from "./readyOrders.js";
 
 const listOrderIds = ({ orderIds, issued }) =>
   issued?.orders.map(({ id }) => id) ?? [...new Set(orderIds)];
@@ -77,7 +81,7 @@ function issueNew(orders, context) {
 /** Whether the lost invoice `issued` is the latest one for `order`. */
 function isLatestInvoice(order, issued, context) {
   // The change that shipped it may still be on a teammate's device.
-  if (!order.history.some(({ event }) => event === "shipped")) {
+  if (!findShipment(order)) {
     throw new Refusal("not_shipped", `${order.number} has not shipped yet`);
   }
   const other = context.records.get("invoices", order.invoiceId);

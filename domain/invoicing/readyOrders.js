@@ -7,9 +7,12 @@ import { compareStrings, groupBy } from "../values/collections.js";
 import { createZonedDateGetter } from "../values/dates.js";
 import { isPositive } from "../values/decimal.js";
 
+/** The history entry in which `order` first left the roastery, if it has. */
+export const findShipment = ({ history }) =>
+  history.find((entry) => hasReachedStep(entry, "shipped"));
+
 /** An import writes history that names no user. */
-const wasShippedInApp = ({ history }) =>
-  history.some(({ event, userId }) => event === "shipped" && userId);
+const wasShippedInApp = (order) => Boolean(findShipment(order)?.userId);
 
 /** Why `order` cannot be invoiced, as a `{code, message}`, or null. */
 export function findBillingObstacle(order) {

@@ -15,6 +15,7 @@ import AdjustSheet from "../../screens/inventory/AdjustSheet.js";
 import CorrectCostSheet from "../../screens/inventory/cost/CorrectCostSheet.js";
 import OpeningStockSheet from "../../screens/inventory/OpeningStockSheet.js";
 import CountSheet from "../../screens/inventory/StockCount/CountSheet.js";
+import PaymentSheet from "../../screens/invoices/PaymentSheet.js";
 import PackingSheet from "../../screens/orders/packing/PackingSheet.js";
 import StateBatchesSheet from "../../screens/orders/packing/StateBatchesSheet.js";
 import EntryCorrectionSheet from "../../screens/roasting/BatchDetail/EntryCorrectionSheet.js";
@@ -45,6 +46,7 @@ export const FORM_SHEETS = {
   OpeningBatchSheet,
   OpeningStockSheet,
   PackingSheet,
+  PaymentSheet,
   ProductionOrderSheet,
   ReceiveSheet,
   RoundSheet,

@@ -2,6 +2,7 @@ import { BACK_OFFICE_ROUTES } from "./backOffice.js";
 import { BUYING_ROUTES } from "./buying.js";
 import { CUSTOMER_ROUTES } from "./customers.js";
 import { INVENTORY_ROUTES } from "./inventory.js";
+import { INVOICE_ROUTES } from "./invoices.js";
 import { LABEL_ROUTES } from "./labels.js";
 import { MORE_ROUTES } from "./more.js";
 import { ORDER_ROUTES } from "./orders.js";
@@ -35,6 +36,7 @@ export const STACK_ROUTES = {
   ...assignSection("BackOffice", BACK_OFFICE_ROUTES),
   ...assignSection("BackOffice", TRANSFER_ROUTES),
   ...assignSection("BackOffice", LABEL_ROUTES),
+  ...assignSection("Invoices", INVOICE_ROUTES),
   ...MORE_ROUTES,
   ...QUALITY_ROUTES,
 };

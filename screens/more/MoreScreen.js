@@ -12,6 +12,7 @@ const {
   roastDay,
   stockCount,
   buying,
+  invoices,
   quality,
   reports,
   syncStatus,
@@ -24,7 +25,9 @@ export default function MoreScreen() {
     <StackScreen title="More">
       <ProfileCard />
       <WeekLinks />
-      <MenuCard links={[roastDay, stockCount, buying, quality, reports]} />
+      <MenuCard
+        links={[roastDay, stockCount, buying, invoices, quality, reports]}
+      />
       <MenuCard links={[{ ...syncStatus, accessory: syncPill }, backOffice]}>
         <UsageStatisticsRow />
       </MenuCard>

@@ -11,6 +11,11 @@ export const MORE_LINKS = {
     routeName: "StockCount",
   },
   buying: { title: "Green buying", icon: "boat-outline", routeName: "Buying" },
+  invoices: {
+    title: "Invoices",
+    icon: "document-text-outline",
+    routeName: "Invoices",
+  },
   quality: { title: "Quality", icon: "cafe-outline", routeName: "Quality" },
   reports: {
     title: "Reports",

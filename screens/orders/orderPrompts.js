@@ -15,7 +15,7 @@ export function buildCancelPrompt(order, followUp) {
   return {
     icon: "close-circle-outline",
     title: `Cancel ${number ?? "this order"}?`,
-    message: `A cancelled order is final. It cannot be edited or reopened.${followUpText}`,
+    message: `A cancelled order is final. It cannot be edited or reopened.${followUpText}${creditText}`,
     confirmLabel: "Yes, cancel it",
     cancelLabel: "Keep the order",
   };

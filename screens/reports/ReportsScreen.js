@@ -1,3 +1,4 @@
+import { isInvoicingSetUp } from "@drumside/domain/invoicing/billingFields.js";
 import Column from "../../components/Column.js";
 import DownloadButton from "../../components/DownloadButton.js";
 import EmptyState from "../../components/EmptyState.js";
@@ -7,9 +8,10 @@ import RecordList from "../../components/RecordList.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import Segments from "../../components/Segments.js";
 import { useRouteChoice } from "../../hooks/useRouteChoice.js";
-import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
 import { selectPendingCount } from "../../store/selectors.js";
 import { listOptions } from "../../utils/listOptions.js";
+import { INVOICE_REPORT_SECTIONS } from "../invoices/reportSections.js";
 import PeriodPicker from "./PeriodPicker.js";
 import { REPORT_SECTIONS } from "./reportSections.js";
 import { usePeriod } from "./usePeriod.js";
@@ -17,12 +19,16 @@ import { useReport } from "./useReport.js";
 
 export default function ReportsScreen() {
   const hasPendingChanges = useWorkspace(selectPendingCount) > 0;
+  const hasInvoices = isInvoicingSetUp(useRoastery());
+  const sections = {
+    ...REPORT_SECTIONS,
+    ...(hasInvoices && INVOICE_REPORT_SECTIONS),
+  };
   const [sectionKey, setSectionKey] = useRouteChoice(
     "section",
-    Object.keys(REPORT_SECTIONS),
+    Object.keys(sections),
   );
-  const { label, Summary, emptyState, table, groupings } =
-    REPORT_SECTIONS[sectionKey];
+  const { label, Summary, emptyState, table, groupings } = sections[sectionKey];
   const [groupingKey, setGroupingKey] = useRouteChoice(
     "groupBy",
     Object.keys(groupings ?? {}),
@@ -60,7 +66,8 @@ export default function ReportsScreen() {
       toolbar={
         <Segments
           label="Report"
-          options={listOptions(REPORT_SECTIONS)}
+          options={listOptions(sections)}
+          canWrap={hasInvoices}
           value={sectionKey}
           onChange={setSectionKey}
         />

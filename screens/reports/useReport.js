@@ -10,7 +10,7 @@ const MAX_REFETCH_DELAY_MS = 5000;
 function prepareListRows(report) {
   const rows = report.rows.map((row) => ({
     ...row,
-    id: [row.type, row.customerId, row.productId, row.lotId].join(),
+    id: [row.type, row.customerId, row.productId, row.lotId, row.label].join(),
     totals: report.totals,
   }));
   return { ...report, rows };

@@ -1,22 +1,40 @@
-// The layout and XML libraries are slow to load, so each is imported on first use.
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import { Mutex } from "async-mutex";
+
+const mutex = new Mutex();
+let worker = null;
+
+/** Resolves to a Buffer. Layout is synchronous, and would hold up every other request. */
+function renderInWorker(name, ...args) {
+  return mutex.runExclusive(async () => {
+    worker ??= new Worker(new URL("./documentWorker.js", import.meta.url));
+    worker.ref();
+    worker.postMessage({ name, args });
+    try {
+      const [content] = await once(worker, "message");
+      worker.unref();
+      return Buffer.from(content);
+    } catch (error) {
+      // The error has ended the thread.
+      worker = null;
+      throw error;
+    }
+  });
+}
 
 /** Resolves to the `{filename, content}` of a document as "pdf" or "xml". */
 export async function createDocumentFile(kind, document, extension) {
-  const formatDocument =
-    extension === "pdf"
-      ? (await import("./renderDocument.js")).renderDocument
-      : (await import("./formatUbl.js")).formatUbl;
   return {
     filename: `${document.number.replaceAll("/", "-")}.${extension}`,
-    content: await formatDocument(kind, document),
+    content: await renderInWorker(extension, kind, document),
   };
 }
 
 export async function createStatementFile(statement) {
-  const { renderStatement } = await import("./renderStatement.js");
   const code = statement.customer.code.replace(/[^\w.-]+/g, "-");
   return {
     filename: `statement-${code}-${statement.period.to}.pdf`,
-    content: await renderStatement(statement),
+    content: await renderInWorker("statement", statement),
   };
 }

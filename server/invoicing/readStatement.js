@@ -49,14 +49,15 @@ async function buildStatement(database, roasteryId, { id, from, to }) {
   if (!isInvoicingSetUp(roastery)) {
     throw new Refusal("invoicing_not_set_up", "Invoicing is not set up yet");
   }
-  const period = { from, to };
+  const today = getZonedDate(Date.now(), roastery);
+  const period = { from, to: from <= today ? getEarlierTime(to, today) : to };
   const entries = await selectEntries(
     database,
     roasteryId,
     customer.id,
     period,
   );
-  const query = buildBalancesQuery(roasteryId, to, customer.id);
+  const query = buildBalancesQuery(roasteryId, period.to, customer.id);
   const { rows: balances } = await query.execute(database.db);
   const closingBalance = sumAmounts(balances, "balance");
   const openingBalance = subtractAmounts(
@@ -64,7 +65,6 @@ async function buildStatement(database, roasteryId, { id, from, to }) {
     sumAmounts(entries, "amount"),
   );
   let balance = openingBalance;
-  const today = getZonedDate(Date.now(), roastery);
   return {
     customer,
     period,
@@ -74,7 +74,8 @@ async function buildStatement(database, roasteryId, { id, from, to }) {
     decimalPlaces: getDecimalPlaces(roastery.currency),
     openingBalance,
     closingBalance,
-    ages: sumByAge(balances, getEarlierTime(to, today)),
+    openInvoices: balances,
+    ages: sumByAge(balances, period.to),
     rows: entries.map(({ date, title, amount, record }) => {
       balance = addAmounts(balance, amount);
       return { date, title, dueDate: record.dueDate, amount, balance };

@@ -56,6 +56,14 @@ export function renderStatement(statement) {
   return renderLetter(letter, (text) => [
     buildTable(text, columns, [openingRow, ...statement.rows]),
     { ...buildTotals(text, totals), unbreakable: true },
+    buildSection(
+      text,
+      "Open invoices",
+      statement.openInvoices.map(
+        ({ number, dueDate, balance }) =>
+          `${number}, due ${formatDate(dueDate)}: ${formatMoney(balance)}`,
+      ),
+    ),
     buildSection(text, "Payment", listPaymentLines(seller)),
   ]);
 }

@@ -1,12 +1,12 @@
 import { sql } from "kysely";
 
 /**
- * A query for the `{customerId, dueDate, balance}` of what was open at the end of
+ * A query for the `{customerId, number, dueDate, balance}` of what was open at the end of
  * `date`. A payment that is dated before its invoice counts as credit until then.
  */
 export function buildBalancesQuery(roasteryId, date, customerId = null) {
   return sql`
-    select invoice.customer_id as "customerId", invoice.due_date::text as "dueDate",
+    select invoice.customer_id as "customerId", invoice.number, invoice.due_date::text as "dueDate",
       sum(entry.amount)::text as balance
     from (
       select id as invoice_id, date, gross_total as amount
@@ -23,7 +23,8 @@ export function buildBalancesQuery(roasteryId, date, customerId = null) {
     join invoices invoice on invoice.roastery_id = ${roasteryId} and invoice.id = entry.invoice_id
     where entry.date <= ${date}
       and (${customerId}::uuid is null or invoice.customer_id = ${customerId})
-    group by invoice.id, invoice.customer_id, invoice.due_date
+    group by invoice.id, invoice.customer_id, invoice.number, invoice.due_date
     having sum(entry.amount) <> 0
+    order by invoice.due_date, invoice.number
   `;
 }

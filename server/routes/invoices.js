@@ -1,12 +1,4 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
-import {
-  getNumbering,
-  readNumbering,
-} from "@drumside/domain/invoicing/numbering.js";
-import {
-  getNextNumber,
-  listMissingNumbers,
-} from "@drumside/domain/invoicing/numberSeries.js";
 import { listReadyOrders } from "@drumside/domain/invoicing/readyOrders.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
 import { getDayStart } from "@drumside/domain/reports/getDayStart.js";
@@ -15,6 +7,7 @@ import { END_OF_TIME } from "@drumside/domain/values/dates.js";
 import { idSchema, timestampSchema } from "@drumside/domain/values/schemas.js";
 import { sql } from "kysely";
 import { z } from "zod";
+import { readInvoiceNumbers } from "../invoicing/readInvoiceNumbers.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { selectRecords } from "../records/selectRecords.js";
 
@@ -42,22 +35,8 @@ export async function registerInvoiceRoutes(app, { database }) {
   app.get(
     "/invoice-numbers",
     { config: NUMBERS_CONFIG },
-    async ({ session }) => {
-      const records = createRecordSource(database, session.roasteryId);
-      const roastery = { id: session.roasteryId };
-      await readNumbering(records, roastery);
-      const { invoices, creditNotes, restoredAt, isLocked } = getNumbering({
-        records,
-        roastery,
-      });
-      return {
-        invoiceNumber: getNextNumber(invoices),
-        creditNoteNumber: getNextNumber(creditNotes),
-        missingNumbers: [invoices, creditNotes].flatMap(listMissingNumbers),
-        restoredAt,
-        isLocked,
-      };
-    },
+    ({ session: { roasteryId } }) =>
+      readInvoiceNumbers(createRecordSource(database, roasteryId), roasteryId),
   );
 
   const readyConfig = {

@@ -39,11 +39,13 @@ async function loadRouteParams({ db, tables }) {
   return {
     batchId: await findId("roastedStock", ({ onHandKg }) => onHandKg > 0),
     changeId: "settled",
+    creditNoteId: await findId("creditNotes"),
     cuppingId: await findId("cuppings"),
     customerId: await findId(
       "customers",
       ({ name }) => name === "Harbour Deli",
     ),
+    invoiceId: await findId("invoices"),
     lotId: await findId("lots", ({ code }) => code === "ETH-0142"),
     orderId: await findId(
       "orders",

@@ -2,6 +2,7 @@ import { translateAxiosError } from "../../api/ApiError.js";
 import { createAnalyticsCalls } from "../../api/calls/analytics.js";
 import { createAuthCalls } from "../../api/calls/auth.js";
 import { createHistoryCalls } from "../../api/calls/history.js";
+import { createInvoiceCalls } from "../../api/calls/invoices.js";
 import { createRoastingCalls } from "../../api/calls/roasting.js";
 import { createSyncCalls } from "../../api/calls/sync.js";
 import { createMemoryRoastery } from "./memoryRoastery.js";
@@ -76,6 +77,7 @@ export function createMemoryApi(roastery = createMemoryRoastery()) {
       ...createHistoryCalls(http),
       ...createAnalyticsCalls(http),
       ...createRoastingCalls(http),
+      ...createInvoiceCalls(http),
       openEventSocket(cursor, callbacks) {
         const socket = { ...callbacks, cursor, token: session.tokens.token };
         sockets.add(socket);

@@ -7,6 +7,7 @@ import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { spacing } from "../../../theme/index.js";
+import CustomerAccountCard from "../../invoices/CustomerAccountCard.js";
 import { useLastOrderLoader } from "../../orders/useLastOrderLoader.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import InteractionSheet from "../InteractionSheet.js";
@@ -59,6 +60,7 @@ export default function CustomerDetailScreen({ navigation, route }) {
     >
       <FailedChanges recordId={customerId} />
       <ContactCard customer={customer} />
+      <CustomerAccountCard customerId={customerId} />
       {!customer.isArchived && (
         <Button
           label="Repeat last order"

@@ -2,6 +2,7 @@ import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import ProofCard from "../../delivery/ProofCard.js";
+import OrderInvoiceCard from "../../invoices/OrderInvoiceCard.js";
 import OrderDisagreementCard from "../../standing/OrderDisagreementCard.js";
 import StandingOrderLink from "../../standing/StandingOrderLink.js";
 import FailedChanges from "../../sync/FailedChanges.js";
@@ -41,6 +42,7 @@ function OrderDetail({ orderId, showsReplaced }) {
       <LinkedOrdersCard order={order} />
       <OrderDisagreementCard order={order} />
       <SummaryCard order={order} />
+      <OrderInvoiceCard order={order} />
       <ProofCard order={order} />
       <OrderLinesCard order={order} />
       <DeliveryCard order={order} />

@@ -5,6 +5,7 @@ import PickerField from "../../../components/form/PickerField.js";
 import { useRecordPicker } from "../../../hooks/useRecordPicker.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
+import CustomerDebtNotice from "../../invoices/CustomerDebtNotice.js";
 
 export default function CustomerField() {
   const engine = useEngine();
@@ -28,12 +29,15 @@ export default function CustomerField() {
   }
 
   return (
-    <PickerField
-      name="customerId"
-      label="Customer"
-      placeholder="Choose a customer"
-      picker={useRecordPicker("customers")}
-      onPicked={repriceLines}
-    />
+    <>
+      <PickerField
+        name="customerId"
+        label="Customer"
+        placeholder="Choose a customer"
+        picker={useRecordPicker("customers")}
+        onPicked={repriceLines}
+      />
+      <CustomerDebtNotice customerId={previousCustomerId} />
+    </>
   );
 }

@@ -1,9 +1,18 @@
+import {
+  CUSTOMER_BILLING_FIELDS,
+  ROASTERY_BILLING_FIELDS,
+} from "@drumside/domain/invoicing/billingFields.js";
 import InteractionSheet from "../../customers/InteractionSheet.js";
+import { createBillingAwareOpener } from "./invoicing.js";
 import { createScreenOpener, createSheetOpener } from "./openers.js";
 
 export const CUSTOMER_EDITORS = {
   createCustomer: createScreenOpener("CustomerEditor"),
-  updateCustomer: createScreenOpener("CustomerEditor", "customerId"),
+  updateCustomer: createBillingAwareOpener(
+    createScreenOpener("CustomerEditor", "customerId"),
+    CUSTOMER_BILLING_FIELDS,
+    createScreenOpener("CustomerBilling", "customerId"),
+  ),
   logInteraction: createSheetOpener(InteractionSheet, "customerId"),
   updateInteraction: createSheetOpener(InteractionSheet, "interactionId"),
   removeInteraction: null,
@@ -14,5 +23,9 @@ export const CUSTOMER_EDITORS = {
 
 export const ADMIN_EDITORS = {
   updateUser: createScreenOpener("MemberEditor", "userId"),
-  updateRoastery: createScreenOpener("Settings"),
+  updateRoastery: createBillingAwareOpener(
+    createScreenOpener("Settings"),
+    ROASTERY_BILLING_FIELDS,
+    createScreenOpener("InvoiceSettings"),
+  ),
 };

@@ -18,7 +18,10 @@ async function readText(document) {
 }
 
 const listElementTexts = (xml, name) =>
-  Array.from(xml.matchAll(`<${name}[^>]*>([^<]*)<`), ([, text]) => text);
+  Array.from(
+    String(xml).matchAll(`<${name}[^>]*>([^<]*)<`),
+    ([, text]) => text,
+  );
 
 test("a PDF has the PO number, the tax of each rate and the total", async () => {
   const roastery = await openRoastery();

@@ -8,7 +8,10 @@ import {
   groupReadyOrders,
   listReadyOrders,
 } from "@drumside/domain/invoicing/readyOrders.js";
-import { undoAdvance } from "@drumside/domain/orders/fulfillmentCommands.js";
+import {
+  advanceOrder,
+  undoAdvance,
+} from "@drumside/domain/orders/fulfillmentCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
 import { updateRoastery } from "@drumside/domain/team/roastery.js";
 import {
@@ -54,6 +57,22 @@ test("tax is on the amount after a discount", async () => {
   });
 
   assert.deepEqual(getTotals(invoice), ["80.00", "8.00", "88.00"]);
+});
+
+test("an order that was packed short is billed as it was packed", async () => {
+  const roastery = await openRoastery();
+  const { id: productId } = await roastery.addProduct();
+  const order = await roastery.addConfirmedOrder({
+    lines: [{ productId, qty: 4, unitPrice: "10", discountAmount: "4" }],
+    fulfillment: "picking",
+  });
+  const packed = [{ lineId: order.lines[0].id, qty: 3, remainder: "drop" }];
+  await roastery.runCommand(advanceOrder, { id: order.id, packed });
+  await roastery.runCommand(advanceOrder, { id: order.id });
+
+  const { lines, netTotal } = await roastery.invoiceOrders([order]);
+
+  assert.deepEqual([lines[0].qty, netTotal], [3, "27.00"]);
 });
 
 test("with no rates there is no tax to show", async () => {

@@ -164,6 +164,7 @@ test("a statement brings the balance forward, and leaves out a reversed payment"
       "€156.85",
     ],
     ...["€86.85", "€70.00", "€156.85"],
+    ...["€70.00", "€86.85"],
   ]);
 });
 

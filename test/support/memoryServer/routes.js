@@ -5,6 +5,8 @@ import {
   codeVerificationSchema,
 } from "@drumside/domain/team/signIn.js";
 import { matchChange } from "../../../server/changes/matchChange.js";
+import { readInvoiceNumbers } from "../../../server/invoicing/readInvoiceNumbers.js";
+import { createMemorySource } from "../createMemorySource.js";
 import {
   lookUpCode,
   readHistoryPage,
@@ -69,6 +71,8 @@ export function createRequestHandler({ roastery, sessions, readPage }) {
     "GET /batches": ({ query }) => findBatches(roastery.records, query),
     "GET /batches/:id/trace": ({ id }) => readBatchTrace(roastery.records, id),
     "GET /orders/:id/trace": ({ id }) => readOrderTrace(roastery.records, id),
+    "GET /invoice-numbers": () =>
+      readInvoiceNumbers(createMemorySource(roastery.records), roastery.id),
     "POST /batch": async ({ user, body }) => ({
       results: await Promise.all(
         body.changes.map((request) => runChange(request, user)),

@@ -1,0 +1,133 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { sumAmounts } from "@drumside/domain/invoicing/amounts.js";
+import { groupReadyOrders } from "@drumside/domain/invoicing/readyOrders.js";
+import { getCalendarPeriod } from "@drumside/domain/reports/period.js";
+import { getZonedDate } from "@drumside/domain/values/dates.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { useMemo, useState } from "react";
+import Card from "../../../components/Card.js";
+import Column from "../../../components/Column.js";
+import EmptyState from "../../../components/EmptyState.js";
+import DateField from "../../../components/form/DateField.js";
+import FormScreen from "../../../components/form/FormScreen.js";
+import RecordList from "../../../components/RecordList.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { showToast } from "../../../store/toastStore.js";
+import ConnectionNotice from "../../transfer/ConnectionNotice.js";
+import RestoreNotice from "../Overview/RestoreNotice.js";
+import TotalRow from "../TotalRow.js";
+import { useInvoiceNumbers, useReadyOrders } from "../useInvoiceQueries.js";
+import RunRow from "./RunRow.js";
+import { useIssueForm } from "./useIssueForm.js";
+
+/** Why a group is left out unless the user ticks it, or null. */
+function findReasonToWait({ month, orders }, date, roastery, numbers) {
+  if (
+    numbers?.missingNumbers.length > 0 &&
+    orders[0].shippedAt < numbers.restoredAt
+  ) {
+    return "May be on an invoice that is missing";
+  }
+  if (month && getCalendarPeriod("month", `${month}-01`).to > date) {
+    return "The month is not over";
+  }
+  const shipDate = getZonedDate(orders.at(-1).shippedAt, roastery);
+  return shipDate > date ? "Shipped after the invoice date" : null;
+}
+
+export default function InvoiceRunScreen({ navigation }) {
+  const records = useRecordSet();
+  const roastery = useRoastery();
+  const { today } = useFormat();
+  const readyOrders = useReadyOrders();
+  const { data: numbers } = useInvoiceNumbers();
+  const [choicesById, setChoicesById] = useState({});
+  const { form, date, previewInvoice } = useIssueForm({
+    getOrderLists,
+    onIssued(ids) {
+      navigation.goBack();
+      showToast(`${formatCount(ids.length, "invoice")} issued`);
+    },
+  });
+
+  const previews = useMemo(
+    () =>
+      groupReadyOrders({ records, roastery }, readyOrders).map((group) => ({
+        ...group,
+        ...previewInvoice(group.orders),
+        id: group.orders[0].id,
+        reasonToWait: findReasonToWait(group, date, roastery, numbers),
+      })),
+    [records, roastery, readyOrders, previewInvoice, date, numbers],
+  );
+  const items = previews.map((preview) => {
+    const isChosen =
+      !preview.problem && (choicesById[preview.id] ?? !preview.reasonToWait);
+    const onToggle = () =>
+      setChoicesById({ ...choicesById, [preview.id]: !isChosen });
+    return { ...preview, isChosen, onToggle };
+  });
+  const chosenItems = items.filter(({ isChosen }) => isChosen);
+  const isIssuing = form.formState.isSubmitting;
+
+  function getOrderLists() {
+    if (chosenItems.length === 0) {
+      throw new Refusal("nothing_chosen", "Tick at least one invoice");
+    }
+    return chosenItems.map(({ orders }) => orders);
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title="Ready to invoice"
+      hasOwnScroll
+      summary={
+        !isIssuing && (
+          <TotalRow
+            label="Total"
+            amount={sumAmounts(
+              chosenItems.map(({ draft }) => draft),
+              "grossTotal",
+            )}
+          />
+        )
+      }
+      submitLabel={
+        isIssuing
+          ? "Issuing"
+          : `Issue ${formatCount(chosenItems.length, "invoice")}`
+      }
+    >
+      <RecordList
+        items={items}
+        ItemComponent={RunRow}
+        header={
+          <Column gap={10}>
+            <ConnectionNotice activity="Issuing" />
+            <RestoreNotice />
+            <Card>
+              <DateField
+                name="date"
+                label="Invoice date"
+                hint="An issued invoice cannot be changed, only credited."
+                maxDate={today}
+              />
+            </Card>
+          </Column>
+        }
+        empty={
+          !isIssuing && (
+            <EmptyState
+              icon="checkmark-done-outline"
+              title="Nothing to invoice"
+              message="An order is listed here once it has shipped."
+            />
+          )
+        }
+      />
+    </FormScreen>
+  );
+}

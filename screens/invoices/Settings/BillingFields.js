@@ -1,0 +1,56 @@
+import {
+  COUNTRY_NAMES,
+  listCountries,
+} from "@drumside/domain/invoicing/countries.js";
+import { createSearch } from "@drumside/domain/values/search.js";
+import CodeTextField from "../../../components/form/CodeTextField.js";
+import PickerField from "../../../components/form/PickerField.js";
+import TextField from "../../../components/form/TextField.js";
+import PickerSheet from "../../../components/sheet/PickerSheet.js";
+import { useSheet } from "../../../hooks/useSheet.js";
+
+const searchCountries = createSearch(({ id, name }) => [name, id]);
+
+/** The form's `billing`. `hints` has optional hints by field. */
+export default function BillingFields({ hints }) {
+  const openSheet = useSheet();
+  const pickItem = () =>
+    openSheet(PickerSheet, {
+      title: "Choose a country",
+      noun: "countries",
+      placeholder: "Country",
+      items: listCountries(),
+      searchItems: searchCountries,
+      describeItem: ({ name }) => ({ title: name }),
+    });
+  return (
+    <>
+      <TextField
+        name="billing.legalName"
+        label="Legal name"
+        hint={hints.legalName}
+        autoCapitalize="words"
+      />
+      <TextField
+        name="billing.street"
+        label="Street"
+        hint={hints.street}
+        autoCapitalize="words"
+      />
+      <CodeTextField name="billing.postcode" label="Postcode" />
+      <TextField name="billing.city" label="City" autoCapitalize="words" />
+      <PickerField
+        name="billing.countryCode"
+        label="Country"
+        hint={hints.countryCode}
+        placeholder="Choose a country"
+        picker={{ pickItem, getLabel: (code) => COUNTRY_NAMES[code] }}
+      />
+      <CodeTextField
+        name="billing.taxId"
+        label="Tax number"
+        hint={hints.taxId}
+      />
+    </>
+  );
+}
