@@ -169,7 +169,9 @@ export const cancelOrder = {
     assertStateUnchanged(order, context);
     // A teammate has already done what the user asked for.
     if (input.fromStatus && order.status === "cancelled") {
-      return { records: { orders: [order] } };
+      // After a restore, their cancellation can return before the one that credited it.
+      const credit = input.issued && creditCancelledOrder(order, context);
+      return { records: { orders: [order], ...credit } };
     }
     assertNotCancelled(order);
     const cancelled = changeStatus(order, "cancelled", context);

@@ -3,7 +3,10 @@ import { test } from "node:test";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { findShelfDifference } from "../../simulation/checks/findShelfDifference.js";
-import { setUpInvoicing } from "../../support/invoicing.js";
+import {
+  pickDocumentContent,
+  setUpInvoicing,
+} from "../../support/invoicing.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 
 const openRoastery = () => setUpInvoicing(createMemoryRoastery());
@@ -119,6 +122,27 @@ test("cancelling an order credits what is left of that order alone", async () =>
   assert.deepEqual(
     [creditNotes[0].grossTotal, invoices[0].balance],
     ["50.00", "100.00"],
+  );
+});
+
+test("after a restore, a cancellation's credit note returns even if the order is cancelled", async () => {
+  const roastery = await openRoastery();
+  const { orders } = await roastery.addInvoice();
+  const restored = roastery.createCopy();
+  const fields = { id: orders[0].id, fromStatus: "confirmed" };
+  const { creditNotes } = await roastery.runCommand(cancelOrder, fields);
+  restored.records.put("numberings", {
+    ...restored.records.get("numberings", roastery.id),
+    restoredAt: new Date().toISOString(),
+    isLocked: true,
+  });
+
+  await restored.runCommand(cancelOrder, { ...fields, issued: null });
+  await restored.runCommand(cancelOrder, { ...fields, issued: creditNotes[0] });
+
+  assert.deepEqual(
+    restored.records.list("creditNotes").map(pickDocumentContent),
+    creditNotes.map(pickDocumentContent),
   );
 });
 
