@@ -12,6 +12,9 @@ export function buildCancelPrompt(order, followUp) {
   const followUpText = followUp
     ? ` Its follow-up, ${followUp.number ?? "which has no number yet"}, is cancelled with it.`
     : "";
+  const creditText = order.invoiceId
+    ? " It has been invoiced, so a credit note is issued for it."
+    : "";
   return {
     icon: "close-circle-outline",
     title: `Cancel ${number ?? "this order"}?`,
