@@ -109,6 +109,7 @@ function buildOvertakenVersion({ original, contents, edits }, next, context) {
     ...buildLines(context.records, identity.id, contents.lines),
     customerId: contents.customerId,
     number: original.number && `${original.number}-${identity.code}`,
+    revision: original.revision + 1,
     replacesOrderId: original.id,
     replacedByOrderId: next.id,
   };
