@@ -59,6 +59,17 @@ export function createCostLookup(lot) {
   };
 }
 
+/** Each `{from, until, costPerKg}` of the lot, for all time. An open bound is null. */
+export function listLotCostPeriods(lot) {
+  const steps = listCostSteps(lot);
+  const opening = { costPerKg: getOpeningCost(lot) };
+  return [opening, ...steps].map(({ event, costPerKg }, index) => ({
+    from: event?.at ?? null,
+    until: steps[index]?.event.at ?? null,
+    costPerKg,
+  }));
+}
+
 /** `lot` with `fields`, and the current cost that follows from them. */
 export function updateCosts(lot, fields) {
   const updated = { ...lot, ...fields };

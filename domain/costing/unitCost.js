@@ -3,7 +3,7 @@ import { getRoastProfile } from "../planning/loadWeights.js";
 import { isBlend } from "../products/blendRecipe.js";
 import { getCoffeeKg, getStockProductId } from "../products/coffee.js";
 import { Big, isPositive, sumDecimals, toMoney } from "../values/decimal.js";
-import { combineCosts, toLotCost } from "./batchCost.js";
+import { combineCosts, toLotCost } from "./combineCosts.js";
 
 /** The `{lot, parts}` of the coffee's recipe, or else of its latest roast. */
 function listComponents(records, coffee) {
@@ -30,7 +30,7 @@ function estimateMixedCost(records, { blendOf }, roastery) {
   return combineCosts(costs, sumDecimals(blendOf.map(({ parts }) => parts)));
 }
 
-/** What a kg of the coffee would cost if it were roasted today. See batchCost.js. */
+/** What a kg of the coffee would cost if it were roasted today. See combineCosts.js. */
 function estimateRoastedCost(records, coffee, roastery) {
   if (isBlend(coffee)) return estimateMixedCost(records, coffee, roastery);
   const components = listComponents(records, coffee);

@@ -18,3 +18,20 @@ export function buildSentLinesQuery(roasteryId, orderAlias) {
     )
   )`;
 }
+
+/**
+ * The same lines for a large `ordersQuery`, as one join: each has its order's
+ * columns, `line_id`, and the other columns of `buildSentLinesQuery`.
+ */
+export function buildSentLinesJoin(roasteryId, ordersQuery) {
+  return sql`
+    select sale.*, line.id as line_id, product_id, qty, mark, unit_kg,
+      line_total - discount_amount as net_amount
+    from (${ordersQuery}) sale
+    join order_lines line on line.roastery_id = ${roasteryId} and order_id = sale.id
+    where sent_lines = '[]'
+    union all
+    select sale.*, line.*
+    from (${ordersQuery}) sale cross join ${buildSentLinesQuery(roasteryId, "sale")} line
+    where sent_lines <> '[]'`;
+}

@@ -6,11 +6,13 @@ import {
   compareStrings,
   groupBy,
 } from "@drumside/domain/values/collections.js";
-import { Big, sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
 import { sql } from "kysely";
-import { listLosses, priceLoss } from "./losses.js";
-import { readCostBook } from "./readCostBook.js";
+import { readLotCosts } from "../readLotCosts.js";
+import { readBatchCosts } from "./batchCosts.js";
+import { listBatchLosses, priceBatchLoss, sumGreenLosses } from "./losses.js";
+import { createLotCostJoin } from "./lotCostJoin.js";
 import { listSentBatchIds, sumSaleMargins } from "./saleMargins.js";
 
 /** Sales whose cost is unknown stay out of the margin, so that no cost counts as 0. */
@@ -39,7 +41,7 @@ const buildRow = (type, labels, sums) => ({
 });
 
 const compareRows = (left, right) =>
-  Big(right.sales).cmp(left.sales) || compareStrings(left.key, right.key);
+  right.sales - left.sales || compareStrings(left.key, right.key);
 
 function buildRows(sums, { getLabels, getLineLabels }) {
   const sumsByType = groupBy(sums, ({ type }) => type);
@@ -62,20 +64,27 @@ function buildSeries({ buckets }, sums) {
   });
 }
 
-/** Each `{type, id, name}` that lacks a cost: a "lot", "batch", "product" or "packaging". */
-function listMissingCosts({ gaps, productSums, productsById, costBook }) {
-  const distinctGaps = new Map(gaps.map((gap) => [gap.id, gap])).values();
-  const productGaps = productSums.flatMap((sum) => {
-    const { id, unit } = productsById.get(sum.productId);
-    const name = getPlainProductLabel(productsById.get(id));
-    if (sum.lacksPurchaseCost) return { type: "product", id, name };
-    const lacksPackaging = sum.lacksPackagingCost && !isLooseUnit(unit);
-    return lacksPackaging ? { type: "packaging", id, name } : [];
-  });
-  return [...distinctGaps]
-    .map((gap) => ({ ...gap, name: costBook.getName(gap) }))
-    .concat(productGaps)
-    .sort((left, right) => compareStrings(left.name, right.name));
+/** Loose coffee needs no packaging. */
+function listProductGaps(sums, productsById) {
+  const ids = new Set(sums.flatMap((sum) => sum.uncostedProductId ?? []));
+  return [...ids]
+    .map((id) => productsById.get(id))
+    .filter(({ isCoffee, unit }) => !isCoffee || !isLooseUnit(unit))
+    .map((product) => ({
+      type: product.isCoffee ? "packaging" : "product",
+      id: product.id,
+      name: getPlainProductLabel(product),
+    }));
+}
+
+/** Each of the lots and batches in `gaps` once, with its `name`. */
+function nameGaps({ roasteryId, selectRows }, gaps) {
+  const ids = [...new Set(gaps.map(({ id }) => id))];
+  const isListed = sql`roastery_id = ${roasteryId} and id = any(${ids}::uuid[])`;
+  return selectRows(sql`
+    select 'lot' as type, id, code as name from lots where ${isListed}
+    union all select 'batch', id, number from roasted_stock where ${isListed}
+    order by type desc, name`);
 }
 
 async function readProducts({ roasteryId, selectRows }) {
@@ -87,33 +96,36 @@ async function readProducts({ roasteryId, selectRows }) {
 
 /** `grouping` is `{keyColumn, getLabels(sum), getLineLabels(label)}`. */
 async function readMargin(scope, productsById, grouping) {
-  const sentBatchIds = await listSentBatchIds(scope);
-  const losses = await listLosses(scope);
-  const costBook = await readCostBook(scope, [
-    ...sentBatchIds,
-    ...losses.flatMap(({ batchId }) => batchId ?? []),
+  const joinLotCost = createLotCostJoin([
+    ...(await readLotCosts(scope)).values(),
   ]);
-  const batchCosts = sentBatchIds.map((id) => {
-    const { costPerKg, gaps } = costBook.getBatchCost(id);
-    return { id, gaps, costPerKg: costPerKg?.toFixed() ?? null };
-  });
+  const sentBatchIds = await listSentBatchIds(scope);
+  const batchLosses = await listBatchLosses(scope);
+  const getBatchCost = await readBatchCosts(
+    scope,
+    [...sentBatchIds, ...batchLosses.map(({ batchId }) => batchId)],
+    joinLotCost,
+  );
+  const batchCosts = sentBatchIds.map((id) => ({ id, ...getBatchCost(id) }));
   const saleSums = await sumSaleMargins(scope, grouping.keyColumn, {
     products: [...productsById.values()],
     batchCosts,
   });
-  const lossSums = losses.map((loss) => priceLoss(loss, costBook));
+  const lossSums = [
+    ...batchLosses.map((loss) => priceBatchLoss(loss, getBatchCost)),
+    ...(await sumGreenLosses(scope, joinLotCost)),
+  ];
+  const gaps = [...batchCosts, ...lossSums].flatMap((cost) => cost.gaps);
   const listSumsBy = (field) =>
     [...saleSums, ...lossSums].filter((sum) => (sum[field] ?? null) !== null);
   return {
     totals: summarizeSums(listSumsBy("type")),
     series: buildSeries(scope.timeline, listSumsBy("bucketIndex")),
     rows: buildRows(listSumsBy("type"), grouping),
-    missingCosts: listMissingCosts({
-      gaps: [...batchCosts, ...lossSums].flatMap(({ gaps }) => gaps),
-      productSums: listSumsBy("productId"),
-      productsById,
-      costBook,
-    }),
+    missingCosts: [
+      ...(await nameGaps(scope, gaps)),
+      ...listProductGaps(saleSums, productsById),
+    ],
   };
 }
 

@@ -71,6 +71,16 @@ for (const name of ["margin-by-product", "margin-by-customer"]) {
   });
 }
 
+test("a cost of exactly half a cent rounds up", async () => {
+  const roastery = await createMarginRoastery();
+  const mug = await roastery.addProduct({
+    isCoffee: false,
+    purchaseCost: "3.885",
+  });
+  await roastery.sell(5, { productId: mug.id });
+  assert.equal((await roastery.fetchMargin()).totals.cost, "19.43");
+});
+
 test("a discount lowers sales, and leaves the cost", async () => {
   const roastery = await createMarginRoastery();
   await roastery.sell(10, { discountAmount: "23" });
