@@ -1,3 +1,4 @@
+import { listCurrentComponents } from "../buying/followingLots.js";
 import { listLateCustomers } from "../customers/orderingRhythm.js";
 import { findOpenFailure } from "../delivery/attempts.js";
 import { listOrdersAtStep } from "../delivery/stops.js";
@@ -22,13 +23,14 @@ export function listLateOrders(records, { today }) {
     .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
 }
 
-/** A lot that is used up matters only while a recipe names it. */
+/** A lot that is used up matters only while a recipe names it, and no lot follows. */
 export function listLowLots(records, { today, roastery }) {
   const recipeLotIds = new Set(
     records
       .list("products")
       .filter(({ isArchived }) => !isArchived)
-      .flatMap(({ recipe }) => recipe.map(({ lotId }) => lotId)),
+      .flatMap(({ recipe }) => listCurrentComponents(records, recipe))
+      .map(({ lot }) => lot.id),
   );
   return records
     .list("lots")
