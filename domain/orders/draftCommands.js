@@ -24,9 +24,6 @@ import {
 } from "./orderVersions.js";
 import { assertNotDraft } from "./replacement.js";
 
-// The importer builds its orders on these.
-export { ORDER_DEFAULTS } from "./buildOrder.js";
-
 const customerIdSchema = createIdSchema("Choose a customer");
 
 async function readDraft(source, input) {
