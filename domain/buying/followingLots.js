@@ -1,4 +1,5 @@
 import { getOnHandKg } from "../inventory/lot.js";
+import { groupBy } from "../values/collections.js";
 import { isPositive } from "../values/decimal.js";
 import {
   addKg,
@@ -60,21 +61,23 @@ export function listCurrentComponents(records, recipe) {
   });
 }
 
-const listRecipes = (records) =>
-  records
+/**
+ * By the id of a following lot, each `{lot, share}` that it follows. `share` is
+ * the part of the recipes with `lot` that name it.
+ */
+export function groupPredecessors(records) {
+  const components = records
     .findBy("products", "isArchived", false)
-    .filter(({ isCoffee, recipe }) => isCoffee && recipe.length > 0);
-
-/** The `{lot, share}` that `lotId` follows; `share` is of the recipes that use `lot`. */
-export function listPredecessors(records, lotId) {
-  const components = listRecipes(records).flatMap(({ recipe }) => recipe);
-  const followed = components.filter(({ nextLotId }) => nextLotId === lotId);
-  return [...new Set(followed.map((item) => item.lotId))].map((previousId) => {
-    const isOfLot = (item) => item.lotId === previousId;
-    return {
-      lot: records.get("lots", previousId),
-      share:
-        followed.filter(isOfLot).length / components.filter(isOfLot).length,
-    };
-  });
+    .flatMap(({ isCoffee, recipe }) => (isCoffee ? recipe : []));
+  const links = [...groupBy(components, ({ lotId }) => lotId)].flatMap(
+    ([lotId, items]) =>
+      [...groupBy(items, ({ nextLotId }) => nextLotId)].map(
+        ([nextLotId, { length }]) => ({
+          nextLotId,
+          lot: records.get("lots", lotId),
+          share: length / items.length,
+        }),
+      ),
+  );
+  return groupBy(links, ({ nextLotId }) => nextLotId);
 }

@@ -6,7 +6,7 @@ import { shiftDate } from "../values/dates.js";
 import { Big, isPositive, roundKg } from "../values/decimal.js";
 import { addKg, subtractKg, sumKg } from "../values/kg.js";
 import { getContractBalance } from "./contractBalance.js";
-import { listPredecessors } from "./followingLots.js";
+import { groupPredecessors } from "./followingLots.js";
 import { sumStandingGreenKg } from "./standingDemand.js";
 
 // Beyond this, a date would claim more than four weeks of use can tell.
@@ -52,6 +52,7 @@ function listOpenContracts(records, lot) {
  */
 export function createForecaster(records, { today, roastery }) {
   const period = getCachedPeriod(today, roastery);
+  const predecessorsByLotId = groupPredecessors(records);
   const standingKgByLotId = sumStandingGreenKg(records, { today, roastery });
 
   const getDate = (dayCount) =>
@@ -72,7 +73,7 @@ export function createForecaster(records, { today, roastery }) {
 
   /** Earliest first. `path` holds the lots that follow this one, to end a cycle. */
   function listDemands(lot, path = []) {
-    const inherited = listPredecessors(records, lot.id)
+    const inherited = (predecessorsByLotId.get(lot.id) ?? [])
       .filter(({ lot: { id } }) => !path.includes(id))
       .map(({ lot: previous, share }) => {
         const demands = listDemands(previous, [...path, lot.id]);
