@@ -6,7 +6,7 @@ import { addFulfillment } from "./orders.js";
 const PRICES_BY_CUSTOMER = {
   HARBOUR: { "ESP-1000": "24.50", "ESP-250": "7.90", "GUJI-250": "11.80" },
   MERIDIAN: { "ESP-1000": "23.00", "HUILA-1000": "29.50" },
-  KONTOR: { "NYERI-250": "6.90" },
+  MOKKA: { "NYERI-250": "6.50" },
   SALT: { "ESP-1000": "25.00" },
 };
 
@@ -18,13 +18,13 @@ const LATE_CUSTOMER_ORDER_AGES = {
 
 /** The largest customer by sales buys the dearest coffee, at a low price and with a discount. */
 const THIN_MARGIN_ORDER = {
-  code: "KONTOR",
+  code: "MOKKA",
   ages: [48, 41, 34, 27, 20, 13, 6],
   line: {
     sku: "NYERI-250",
-    qty: 60,
-    unitPrice: "6.90",
-    discountAmount: "62.10",
+    qty: 80,
+    unitPrice: "6.50",
+    discountAmount: "78.00",
   },
 };
 

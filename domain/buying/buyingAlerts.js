@@ -14,6 +14,7 @@ function listDueCallOffs(records, contracts, options) {
   return [...lotIds]
     .map((lotId) => forecastLot(records.get("lots", lotId)))
     .filter(({ callOff }) => callOff && callOff.date <= lastDate)
+    .filter(({ callOff }) => callOff.date !== callOff.contract.drawBy)
     .map((forecast) => ({ type: "callOff", ...forecast.callOff, forecast }));
 }
 

@@ -2,7 +2,7 @@ import { estimateWeeklyUseKg } from "../inventory/daysOfSupply.js";
 import { getOnHandKg } from "../inventory/lot.js";
 import { getCachedPeriod } from "../inventory/stockHistory.js";
 import { compareStrings } from "../values/collections.js";
-import { shiftDate } from "../values/dates.js";
+import { getEarlierTime, shiftDate } from "../values/dates.js";
 import { Big, isPositive, roundKg } from "../values/decimal.js";
 import { addKg, subtractKg, sumKg } from "../values/kg.js";
 import { getContractBalance } from "./contractBalance.js";
@@ -12,7 +12,10 @@ import { sumStandingGreenKg } from "./standingDemand.js";
 // Beyond this, a date would claim more than four weeks of use can tell.
 const MAX_FORECAST_DAYS = 730;
 
-const hasRate = ({ weeklyKg }) => weeklyKg > 0;
+const findMainDemand = (demands) =>
+  demands.reduce((main, other) =>
+    other.weeklyKg > main.weeklyKg ? other : main,
+  );
 
 const sumRates = (demands) =>
   demands.reduce((sum, { weeklyKg }) => sum + weeklyKg, 0);
@@ -47,6 +50,7 @@ function listOpenContracts(records, lot) {
  * - `onHandKg`, `contractedKg`: what is here, and what is expected or undrawn
  * - `weeklyKg`: the larger of recent use and what standing orders need, which
  *   is part of that use. A following lot takes over the use of the lot before it
+ * - `startDate`: when the main part of that use begins
  * - `hereUntil`, `outDate`: when the stock that is here, and everything, runs out
  * - `callOff`: `{contract, date}`, the last day to call off in time, or null
  */
@@ -104,7 +108,8 @@ export function createForecaster(records, { today, roastery }) {
       countDaysCovered(addKg(onHandKg, expectedKg), demands),
     );
     if (leadTimeDays === null || !neededBy) return null;
-    return { contract, date: shiftDate(neededBy, -leadTimeDays) };
+    const date = shiftDate(neededBy, -leadTimeDays);
+    return { contract, date: getEarlierTime(date, contract.drawBy ?? date) };
   }
 
   return function forecastLot(lot) {
@@ -117,7 +122,7 @@ export function createForecaster(records, { today, roastery }) {
       onHandKg,
       contractedKg,
       weeklyKg: roundKg(Big(sumRates(demands))),
-      startDate: getDate(demands.find(hasRate)?.fromDay ?? Infinity),
+      startDate: getDate(findMainDemand(demands).fromDay),
       hereUntil: getDate(countDaysCovered(onHandKg, demands)),
       outDate: getDate(countDaysCovered(totalKg, demands)),
       callOff: findCallOff(supply, demands),

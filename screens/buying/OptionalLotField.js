@@ -1,9 +1,10 @@
 import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import PickerField from "../../components/form/PickerField.js";
 import IconButton from "../../components/IconButton.js";
 import Row from "../../components/Row.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
-import { presets } from "../../theme/index.js";
+import { presets, sizes } from "../../theme/index.js";
 
 /** A lot's id, or null, which `placeholder` explains. */
 export default function OptionalLotField({ name, label, ...fieldProps }) {
@@ -24,8 +25,14 @@ export default function OptionalLotField({ name, label, ...fieldProps }) {
           icon="close"
           label={`${label}: remove the lot`}
           onPress={() => field.onChange(null)}
+          style={styles.remove}
         />
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centers the button on the input.
+  remove: { marginBottom: (sizes.control - sizes.touchTarget) / 2 },
+});

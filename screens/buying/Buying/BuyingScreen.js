@@ -3,6 +3,7 @@ import {
   isOpenBalance,
 } from "@drumside/domain/buying/contractBalance.js";
 import EmptyState from "../../../components/EmptyState.js";
+import IconButton from "../../../components/IconButton.js";
 import MenuCard from "../../../components/MenuCard.js";
 import RowsCard from "../../../components/RowsCard.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
@@ -30,13 +31,14 @@ export default function BuyingScreen({ navigation }) {
   );
   const addAction = {
     label: "New contract",
+    icon: "add",
     onPress: () => navigation.navigate("ContractEditor"),
   };
   const hasContracts = contracts.length > 0;
   return (
     <StackScreen
       title="Green buying"
-      addAction={hasContracts ? addAction : undefined}
+      headerAction={hasContracts && <IconButton {...addAction} />}
     >
       {hasContracts ? (
         <PositionCard contracts={openContracts} />
@@ -45,7 +47,7 @@ export default function BuyingScreen({ navigation }) {
           icon="boat-outline"
           title="No contracts yet"
           message="Add what you have contracted, to see what is on its way, what it commits you to, and when to call off."
-          action={{ ...addAction, icon: "add" }}
+          action={addAction}
           secondaryAction={{
             label: "Import contracts",
             onPress: () => navigation.navigate("Import", { kind: "contracts" }),

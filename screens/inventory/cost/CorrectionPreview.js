@@ -1,7 +1,9 @@
 import { compareCosts } from "@drumside/domain/costing/compareCosts.js";
+import { getZonedDate } from "@drumside/domain/values/dates.js";
 import DetailList from "../../../components/DetailList.js";
 import Notice from "../../../components/Notice.js";
 import { useFormat } from "../../../hooks/useFormat.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 
 function formatChange([before, after], formatValue) {
   const texts = [before, after].map((value) =>
@@ -12,10 +14,11 @@ function formatChange([before, after], formatValue) {
 
 export default function CorrectionPreview({ lot, predictedLot }) {
   const format = useFormat();
+  const roastery = useRoastery();
   const { costPerKg, value, from } = compareCosts(lot, predictedLot ?? lot);
   const weights = [lot.onHandKg, (predictedLot ?? lot).onHandKg];
   const start = from
-    ? `from ${format.formatTimestamp(from)} on`
+    ? `from ${format.formatCalendarDate(getZonedDate(from, roastery))} on`
     : `since ${lot.code} arrived`;
   return (
     <>

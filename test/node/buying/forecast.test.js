@@ -88,6 +88,15 @@ test("the call-off is due one lead time before the stock here ends", async () =>
   assert.equal(roastery.forecast().callOff.date, "2026-01-22");
 });
 
+test("the call-off is never due after the contract's end", async () => {
+  const roastery = await createUsedLot(155);
+  await roastery.addContract({ drawBy: "2026-01-15" });
+  assert.deepEqual(
+    [roastery.forecast().callOff.date, roastery.listAlerts()],
+    ["2026-01-15", [["drawBy", "2026-01-15"]]],
+  );
+});
+
 test("a call-off needs a look in the week before it is due", async () => {
   const roastery = await createUsedLot(155);
   await roastery.addContract({ leadTimeDays: 24 });
