@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import {
   executeChanges,
   listReceiptIds,
@@ -10,6 +11,19 @@ import { runWithCounterLock } from "./changeCounter.js";
 import { hasUnknownCursor, UNKNOWN_CURSOR_REFUSAL } from "./cursorCheck.js";
 import { persistCommit } from "./persistCommit.js";
 import { selectReceipts } from "./receipts.js";
+
+const CHANGES_PER_SLICE = 10;
+
+/** Yields between slices, so that a large batch does not hold up other requests. */
+async function executeInSlices(commit, changes) {
+  const responses = [];
+  for (let start = 0; start < changes.length; start += CHANGES_PER_SLICE) {
+    if (start > 0) await setImmediate();
+    const slice = changes.slice(start, start + CHANGES_PER_SLICE);
+    responses.push(...(await executeChanges(commit, slice)));
+  }
+  return responses;
+}
 
 async function attemptCommit(database, { author, changes, hubId }) {
   const { roasteryId } = author;
@@ -34,7 +48,7 @@ async function attemptCommit(database, { author, changes, hubId }) {
   }
   commit.receipts = receipts;
   return {
-    responses: await executeChanges(commit, changes),
+    responses: await executeInSlices(commit, changes),
     summary: await persistCommit(database, commit, { previous, hubId }),
   };
 }
