@@ -1,4 +1,5 @@
 import { PRODUCT_BILLING_DEFAULTS } from "@drumside/domain/invoicing/billingFields.js";
+import { PRODUCT_BAG_DEFAULTS } from "@drumside/domain/bagging/productFields.js";
 import {
   createProduct,
   updateProduct,
@@ -18,6 +19,7 @@ import SegmentField from "../form/SegmentField.js";
 import SelectField from "../form/SelectField.js";
 import TextField from "../form/TextField.js";
 import DuplicateNotice from "./DuplicateNotice.js";
+import ProductBagFields from "./ProductBagFields.js";
 import ProductCostFields from "./ProductCostFields.js";
 import ProductTaxFields from "./ProductTaxFields.js";
 
@@ -92,6 +94,11 @@ function ProductFields({ record }) {
         unit={getUnit({ unit, pack, initialUnit })}
         isCoffee={unit !== NOT_COFFEE.value}
       />
+      <ProductBagFields
+        record={record}
+        unit={getUnit({ unit, pack, initialUnit })}
+        isCoffee={unit !== NOT_COFFEE.value}
+      />
     </>
   );
 }
@@ -119,6 +126,7 @@ export const PRODUCT_FORM = {
     purchaseCost: null,
     correctsCost: false,
     ...PRODUCT_BILLING_DEFAULTS,
+    ...PRODUCT_BAG_DEFAULTS,
   },
   toValues: (fields) => ({
     ...fields,

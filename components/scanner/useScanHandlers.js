@@ -1,3 +1,4 @@
+import { isEan } from "@drumside/domain/codes/ean.js";
 import { RepeatFilter } from "@drumside/domain/codes/RepeatFilter.js";
 import { useNavigation } from "@react-navigation/native";
 import { impactAsync } from "expo-haptics";
@@ -5,6 +6,9 @@ import { use, useEffect, useRef, useState } from "react";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
 import { IsSheetOpenContext } from "../../hooks/useSheet.js";
 import { showToast } from "../../store/toastStore.js";
+
+// On a bag's label the QR code says more than the EAN, so it gets time to be read first.
+const EAN_DELAY_MS = 300;
 
 /** Turns camera frames and typed codes into one `onScan(text)` call at a time. */
 export function useScanHandlers(onScan) {
@@ -17,6 +21,8 @@ export function useScanHandlers(onScan) {
   const isBusyRef = useRef(false);
   const isCoveredRef = useRef(false);
   const onScanRef = useRef(onScan);
+  const eanTimerRef = useRef(null);
+  useEffect(() => () => clearTimeout(eanTimerRef.current), []);
   useEffect(() => {
     isCoveredRef.current = isSheetOpen;
     onScanRef.current = onScan;
@@ -38,13 +44,22 @@ export function useScanHandlers(onScan) {
     }
   }
 
-  function handleCameraRead({ data: text }) {
-    if (!navigation.isFocused() || !text?.trim()) return;
+  function submitCameraRead(text) {
+    if (!navigation.isFocused()) return;
     if (repeatFilter.checkRepeat(text, Date.now())) return;
     if (isBusyRef.current || isCoveredRef.current) return;
     repeatFilter.markScanned(text, Date.now());
     impactAsync();
     submitCode(text);
+  }
+
+  function handleCameraRead({ data: text }) {
+    if (!text?.trim()) return;
+    if (!isEan(text)) return submitCameraRead(text);
+    eanTimerRef.current ??= setTimeout(() => {
+      eanTimerRef.current = null;
+      submitCameraRead(text);
+    }, EAN_DELAY_MS);
   }
 
   return {

@@ -1,10 +1,16 @@
+import { isEan } from "./ean.js";
 import { parseScannedText } from "./labelCode.js";
 import { normalizeCode } from "./normalizeCode.js";
 
 export const REPEAT_WINDOW_MS = 2000;
 
-// A label's QR code and its barcode have the same key.
-const getKey = (text) => normalizeCode(parseScannedText(text).code);
+const BAG_KEY_PREFIX = "bag ";
+
+// A label's QR code and its Code128 have the same key.
+function getKey(text) {
+  const { code, bag } = parseScannedText(text);
+  return bag ? BAG_KEY_PREFIX + bag.serial : normalizeCode(code);
+}
 
 /** A camera reports a code in every frame. This reduces that to one scan. */
 export class RepeatFilter {
@@ -19,9 +25,17 @@ export class RepeatFilter {
     for (const [key, { seenAtMs }] of this.#entries) {
       if (nowMs - seenAtMs > REPEAT_WINDOW_MS) this.#entries.delete(key);
     }
+    // An EAN that is seen with a bag's QR code is part of the same label.
+    if (isEan(text) && this.#hasRecentBag()) this.markScanned(text, nowMs);
     const entry = this.#entries.get(getKey(text));
     if (entry?.isRenewable) entry.seenAtMs = nowMs;
     return entry !== undefined;
+  }
+
+  #hasRecentBag() {
+    return [...this.#entries].some(
+      ([key, { isRenewable }]) => isRenewable && key.startsWith(BAG_KEY_PREFIX),
+    );
   }
 
   /**

@@ -15,6 +15,8 @@ const CODE_INDEXES = [
   { type: "cust", kind: "customers", keyName: "codeKey" },
   { type: "order", kind: "orders", keyName: "numberKey" },
   { type: "batch", kind: "roastedStock", keyName: "numberKey" },
+  { type: "product", kind: "products", keyName: "eanKey" },
+  { type: "product", kind: "products", keyName: "skuKey" },
   { type: "contract", kind: "contracts", keyName: "codeKey" },
 ];
 

@@ -1,3 +1,4 @@
+import { PRODUCT_BAG_DEFAULTS, PRODUCT_BAG_KEYS } from "../bagging/productFields.js";
 import { normalizeCode } from "../codes/normalizeCode.js";
 import { PRODUCT_COST_DEFAULTS } from "../costing/productCosts.js";
 import { PRODUCT_BILLING_DEFAULTS } from "../invoicing/billingFields.js";
@@ -19,6 +20,7 @@ export const PRODUCT_KINDS = {
     computedKeys: {
       skuKey: ({ sku }) => normalizeCode(sku),
       blendKey: ({ blendOf }) => (blendOf.length > 0 ? BLEND_KEY : null),
+      ...PRODUCT_BAG_KEYS,
     },
     childTables: {
       recipe: ["recipe_components", "product_id"],
@@ -30,6 +32,7 @@ export const PRODUCT_KINDS = {
       usesFullLoads: false,
       ...PRODUCT_BILLING_DEFAULTS,
       ...PRODUCT_COST_DEFAULTS,
+      ...PRODUCT_BAG_DEFAULTS,
       ...product,
       recipe: product.recipe.map((item) => ({ nextLotId: null, ...item })),
     }),

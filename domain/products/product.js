@@ -1,5 +1,11 @@
 import { z } from "zod";
 import {
+  assertUniqueEan,
+  PRODUCT_BAG_DEFAULTS,
+  PRODUCT_BAG_FIELDS,
+  readProductsWithEan,
+} from "../bagging/productFields.js";
+import {
   keepPastCosts,
   PRODUCT_COST_DEFAULTS,
   PRODUCT_COST_FIELDS,
@@ -39,12 +45,14 @@ export const { create: createProduct, update: updateProduct } =
       ...COFFEE_FIELDS,
       ...PRODUCT_BILLING_FIELDS,
       ...PRODUCT_COST_FIELDS,
+      ...PRODUCT_BAG_FIELDS,
     },
     defaults: {
       isArchived: false,
       ...COFFEE_DEFAULTS,
       ...PRODUCT_BILLING_DEFAULTS,
       ...PRODUCT_COST_DEFAULTS,
+      ...PRODUCT_BAG_DEFAULTS,
     },
     codeField: "sku",
     readReferences: (source, product, previous) =>
@@ -52,11 +60,13 @@ export const { create: createProduct, update: updateProduct } =
         readCoffeeReferences(source, product),
         readBlendReferences(source, product, previous),
         readForPackSizeChange(source, product, previous),
+        readProductsWithEan(source, product),
       ]),
     finalizeRecord(product, { records, at }, previous) {
       assertValidCoffeeFields(records, product);
       assertValidBlendRecipe(records, product, previous);
       assertPackSizeChangeAllowed(records, product, previous);
+      assertUniqueEan(records, product);
       return keepPastCosts(product, previous, at);
     },
     getLabel: (product) => product.name,
@@ -94,4 +104,5 @@ export function formatProductPrice(product, { formatMoney }) {
 export const searchProducts = createSearch((product) => [
   getPlainProductLabel(product),
   product.sku,
+  product.ean,
 ]);

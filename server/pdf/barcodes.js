@@ -1,6 +1,8 @@
 import bwipjs from "bwip-js";
 
 const CODE128_QUIET_ZONE_MODULES = 10;
+const EAN_QUIET_ZONE_MODULES = 11;
+const EAN_SYMBOLOGIES = { 8: "ean8", 12: "upca", 13: "ean13" };
 const PRINTABLE_ASCII = /^[ -~]+$/;
 
 // Whole dots of a 203 dpi thermal printer keep the bar widths exact.
@@ -25,16 +27,13 @@ export function drawQrCode(document, text, { x, y, size }) {
   document.fill("black").restore();
 }
 
-/**
- * Draws a Code128 with its quiet zones, centered in the box. Draws nothing if
- * `text` is not printable ASCII, or too long for bars that a scanner can read.
- */
-export function drawCode128(document, text, { x, y, width, height }) {
-  if (!PRINTABLE_ASCII.test(text)) return;
+/** Draws a symbol with its quiet zones, centered in `box`, unless its bars would be too thin. */
+function drawBars(document, symbol, quietZoneModules, box) {
+  const { x, y, width, height } = box;
   // The widths alternate between a bar and a space.
-  const [{ sbs: widths }] = bwipjs.raw({ bcid: "code128", text });
+  const [{ sbs: widths }] = bwipjs.raw(symbol);
   const moduleCount = widths.reduce((sum, barWidth) => sum + barWidth);
-  const maxModuleWidth = width / (moduleCount + 2 * CODE128_QUIET_ZONE_MODULES);
+  const maxModuleWidth = width / (moduleCount + 2 * quietZoneModules);
   const moduleWidth = MODULE_WIDTHS.find((points) => points <= maxModuleWidth);
   if (!moduleWidth) return;
 
@@ -46,4 +45,20 @@ export function drawCode128(document, text, { x, y, width, height }) {
     offset += barWidth;
   });
   document.fill("black").restore();
+}
+
+/** Draws nothing if `text` is not printable ASCII, or too long for `box`. */
+export function drawCode128(document, text, box) {
+  if (!PRINTABLE_ASCII.test(text)) return;
+  drawBars(
+    document,
+    { bcid: "code128", text },
+    CODE128_QUIET_ZONE_MODULES,
+    box,
+  );
+}
+
+export function drawEan(document, ean, box) {
+  const symbol = { bcid: EAN_SYMBOLOGIES[ean.length], text: ean };
+  drawBars(document, symbol, EAN_QUIET_ZONE_MODULES, box);
 }

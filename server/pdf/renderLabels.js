@@ -35,9 +35,8 @@ function drawDescription(document, content, { text, textBottom, fontScale }) {
   });
 }
 
-function drawLabel(document, content, box) {
-  const layout = getLabelLayout(box);
-  document.save().translate(box.x, box.y);
+function drawRecordLabel(document, content, format) {
+  const layout = getLabelLayout(format.label);
   drawQrCode(document, content.barcodeText, layout.qrCode);
   drawDescription(document, content, layout);
   drawCode128(document, content.barcodeText, layout.barcode);
@@ -48,18 +47,26 @@ function drawLabel(document, content, box) {
     maxLines: 1,
     align: "center",
   });
-  document.restore();
 }
 
 /** Resolves to a PDF with one label for each of `contents`. */
-export function renderLabels(contents, { format, startPosition, roastery }) {
+export function renderLabels(contents, options) {
+  const {
+    format,
+    startPosition,
+    roastery,
+    drawLabel = drawRecordLabel,
+  } = options;
   const size = [format.page.width, format.page.height];
   return renderPdf({ title: "Labels", size, roastery }, async (document) => {
     for (const [index, content] of contents.entries()) {
       const slotIndex =
         (startPosition - 1 + index) % countLabelsPerPage(format);
       if (index === 0 || slotIndex === 0) document.addPage();
-      drawLabel(document, content, getLabelBox(format, slotIndex));
+      const { x, y } = getLabelBox(format, slotIndex);
+      document.save().translate(x, y);
+      drawLabel(document, content, format);
+      document.restore();
       // Yields, so that a large file does not block other requests.
       await setImmediate();
     }

@@ -3,6 +3,7 @@ import { addBodyParsing } from "../http/bodyParsing.js";
 import { registerAccountingRoutes } from "./accounting.js";
 import { registerAnalyticsRoute } from "./analytics.js";
 import { registerAuthRoutes } from "./auth.js";
+import { registerBagLabelRoute } from "./bagLabels.js";
 import { registerChangeRoutes } from "./changes.js";
 import { registerConfirmationRoutes } from "./confirmations.js";
 import { registerEventsRoute } from "./events.js";
@@ -34,6 +35,7 @@ const ROUTE_PLUGINS = [
   registerConfirmationRoutes,
   registerTransferRoutes,
   registerLabelRoute,
+  registerBagLabelRoute,
   registerRoastingRoutes,
   registerReportRoutes,
   registerInvoiceRoutes,

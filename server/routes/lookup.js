@@ -14,7 +14,7 @@ const querySchema = z.object({
 
 const config = {
   summary:
-    "Find the lot, order, customer, batch or contract with a scanned or typed code",
+    "Find the lot, order, customer, batch, product or contract with a scanned or typed code",
   query: querySchema,
 };
 

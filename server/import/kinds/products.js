@@ -26,6 +26,7 @@ import {
 import { createIdentifier } from "../plan/createIdentifier.js";
 import { definePlanByKey } from "../plan/planByKey.js";
 import { getSizeFields, resolveSize } from "../plan/productSize.js";
+import { BAG_IMPORT_FIELDS } from "./bagFields.js";
 import { COFFEE_IMPORT_FIELDS } from "./coffeeFields.js";
 import {
   ARCHIVED_FIELD,
@@ -174,6 +175,7 @@ export const productImport = {
       isRare: true,
     },
     ...COFFEE_IMPORT_FIELDS,
+    ...BAG_IMPORT_FIELDS,
     isArchived: ARCHIVED_FIELD,
   },
   planRows: definePlanByKey({
