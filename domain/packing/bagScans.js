@@ -13,9 +13,13 @@ import { sumKg } from "../values/kg.js";
 // A scan is `{lineId, productId, batchId, serial, atMs}`: one bag that is ticked off.
 // That of a product's barcode has a null `batchId` and `serial`.
 
+const isScannable = (product) =>
+  product.isCoffee ? isSoldInBags(product) : product.ean !== null;
+
+/** The lines of bags, and of other goods that have a barcode. */
 export const listBagLines = (records, lines) =>
   lines.filter(({ productId }) =>
-    isSoldInBags(records.get("products", productId)),
+    isScannable(records.get("products", productId)),
   );
 
 const isScanOf = (scan, line) =>
@@ -62,7 +66,10 @@ function findCoffeeProblem(records, lines, { product, batch, bag }) {
       getStockProductId(records.get("products", productId)) ===
       getStockProductId(product),
   );
-  if (!isOrdered) return `Wrong coffee: ${product.name} is not on this order`;
+  if (!isOrdered) {
+    const noun = product.isCoffee ? "coffee" : "product";
+    return `Wrong ${noun}: ${product.name} is not on this order`;
+  }
   if (!batch) return null;
   if (isVoided(batch)) return `${batch.number} was voided`;
   if (batch.isRejected) return `${batch.number} was rejected`;
@@ -73,6 +80,7 @@ function findCoffeeProblem(records, lines, { product, batch, bag }) {
 /** The `{line}` that the bag fills, or a `problem`. */
 function findOpenLine(lines, scans, { product, bag }) {
   const label = getProductLabel(product);
+  if (!isScannable(product)) return { problem: "That is not a bag's label" };
   const sized = lines.filter(({ productId }) => productId === product.id);
   if (sized.length === 0) {
     return { problem: `Wrong size: ${label} is not on this order` };
@@ -115,8 +123,7 @@ export function addScan(records, { lines, scans, text, atMs }) {
     return { isRepeat: true };
   }
   const earlierScans = dropPairedBarcode(scans, scanned, atMs);
-  const bagLines = listBagLines(records, lines);
-  const { line, problem } = findOpenLine(bagLines, earlierScans, scanned);
+  const { line, problem } = findOpenLine(lines, earlierScans, scanned);
   if (problem) return { problem };
   const scan = {
     lineId: line.id,

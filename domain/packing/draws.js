@@ -1,3 +1,4 @@
+import { sumBags } from "../bagging/bagDemand.js";
 import { isFresh, isVoided } from "../shelf/batch.js";
 import { compareBatches, listSharingProductIds } from "../shelf/shelves.js";
 import { groupBy } from "../values/collections.js";
@@ -42,7 +43,12 @@ function summarizeCoffee(records, productId, allocations, { date, roastery }) {
     ({ batchId, kg }) => {
       const batch = records.get("roastedStock", batchId);
       if (!batch) return [];
-      return { batch, kg, isStale: !isFresh(batch, date, roastery) };
+      const bags = sumBags(
+        unstated
+          .filter((item) => item.batchId === batchId && item.bags)
+          .map((item) => ({ bags: [item.bags] })),
+      );
+      return { batch, kg, bags, isStale: !isFresh(batch, date, roastery) };
     },
   );
   return {

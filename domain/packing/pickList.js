@@ -9,33 +9,54 @@ import { compareStrings, groupBy } from "../values/collections.js";
 import { getZonedDate } from "../values/dates.js";
 import { summarizeDraws } from "./draws.js";
 
-const sumQuantities = (lines) => lines.reduce((sum, { qty }) => sum + qty, 0);
+/** A grind is free text, so its case does not count. */
+const getPickKey = ({ productId, grind }) =>
+  `${productId} ${grind?.toLowerCase() ?? ""}`;
 
-function groupLinesByProduct(orders) {
+/** The lines of `orders`, merged by product and grind, with their `orderCount`. */
+function mergeLines(records, orders) {
   const lines = orders.flatMap((order) =>
     order.lines
       .filter((line) => !isDeliveryCharge(line))
-      .map((line) => ({ ...line, orderId: order.id })),
+      .map(({ productId, qty, grind }) => ({
+        productId,
+        qty,
+        grind: records.get("products", productId).isCoffee ? grind : null,
+        orderId: order.id,
+      })),
   );
-  return [...groupBy(lines, ({ productId }) => productId)];
+  return [...groupBy(lines, getPickKey)].map(([id, items]) => ({
+    id,
+    productId: items[0].productId,
+    grind: items[0].grind,
+    qty: items.reduce((sum, { qty }) => sum + qty, 0),
+    orderCount: new Set(items.map(({ orderId }) => orderId)).size,
+  }));
 }
 
-function sumByGrind(lines, { isCoffee }) {
-  return [...groupBy(lines, (line) => (isCoffee ? getGrindLabel(line) : null))]
-    .map(([grind, grindLines]) => ({
-      grind,
-      qty: sumQuantities(grindLines),
-      orderCount: new Set(grindLines.map(({ orderId }) => orderId)).size,
-    }))
-    .sort((left, right) => right.qty - left.qty);
-}
-
-/** One `{product, grinds: [{grind, qty, orderCount}]}` for each product, coffee first. */
-export function buildPickList(records, orders) {
-  return groupLinesByProduct(orders)
+/**
+ * One `{product, grinds: [{grind, qty, readyQty, orderCount}]}` for each product,
+ * coffee first. `readyQty` are the bags that the `allocations` of `previewPacking` take ready.
+ */
+export function buildPickList(records, orders, allocations = []) {
+  const allocationsByLine = groupBy(allocations, ({ lineId }) => lineId);
+  const countReadyBags = (lineId) =>
+    (allocationsByLine.get(lineId) ?? []).reduce(
+      (sum, { bags }) => sum + (bags?.qty ?? 0),
+      0,
+    );
+  return [...groupBy(mergeLines(records, orders), ({ productId }) => productId)]
     .map(([productId, lines]) => {
       const product = records.get("products", productId);
-      return { product, grinds: sumByGrind(lines, product) };
+      const grinds = lines
+        .map((line) => ({
+          grind: product.isCoffee ? getGrindLabel(line) : null,
+          qty: line.qty,
+          readyQty: countReadyBags(line.id),
+          orderCount: line.orderCount,
+        }))
+        .sort((left, right) => right.qty - left.qty);
+      return { product, grinds };
     })
     .sort(
       (left, right) =>
@@ -57,24 +78,29 @@ function previewAllocations(records, order, { at, roastery }) {
   return shelf.get("orders", order.id).allocations;
 }
 
-/** The `summarizeDraws` rows of packing all of `orders`. `options` is `{at, roastery}`. */
-export function previewDraws(records, orders, options) {
-  const lines = groupLinesByProduct(orders).map(([productId, items]) => ({
-    id: productId,
-    productId,
-    qty: sumQuantities(items),
-  }));
+/** The `{lines, sentLines, allocations}` of packing `orders` as one. `options` is `{at, roastery}`. */
+export function previewPacking(records, orders, options) {
+  const lines = mergeLines(records, orders);
   const linesByCoffee = groupBy(lines, ({ productId }) =>
     getStockProductId(records.get("products", productId)),
   );
   const allocations = [...linesByCoffee.values()].flatMap((coffeeLines) =>
     previewAllocations(records, { ...orders[0], lines: coffeeLines }, options),
   );
-  const { at, roastery } = options;
+  return { lines, sentLines: [], allocations };
+}
+
+/** The `summarizeDraws` rows of the `allocations` of `previewPacking`, by name. */
+export function summarizePreview(records, allocations, { at, roastery }) {
   return summarizeDraws(records, allocations, {
     date: getZonedDate(at, roastery),
     roastery,
   }).sort((left, right) =>
     compareStrings(left.product.name, right.product.name),
   );
+}
+
+export function previewDraws(records, orders, options) {
+  const { allocations } = previewPacking(records, orders, options);
+  return summarizePreview(records, allocations, options);
 }

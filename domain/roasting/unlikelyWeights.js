@@ -1,3 +1,4 @@
+import { getLooseKg } from "../shelf/bags.js";
 import { Big } from "../values/decimal.js";
 
 // A drum is overfilled a little at times, and scales disagree a little.
@@ -14,6 +15,6 @@ export const exceedsDrum = (greenKg, { drumLoadKg }) =>
 export const exceedsBatch = (kg, { roastedKg }) =>
   Big(roastedKg).times(MAX_ROASTED_SHARE).lt(kg);
 
-/** Whether a weighing of `kg` differs from the books by over half of `batch`. */
-export const isFarFromBooks = (kg, { roastedKg, onHandKg }) =>
-  Big(kg).minus(onHandKg).abs().gt(Big(roastedKg).times(MAX_DEVIATION_SHARE));
+/** Whether a weighing of `kg` differs from the loose weight by over half of `batch`. */
+export const isFarFromBooks = (kg, batch) =>
+  Big(kg).minus(getLooseKg(batch)).abs().gt(Big(batch.roastedKg).times(MAX_DEVIATION_SHARE));

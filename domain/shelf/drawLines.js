@@ -99,10 +99,12 @@ export function drawLines(step) {
   const getMissingKg = () => sumKg(needs, "missingKg");
   const assume = (batchId) => ({ batchId, isStated: false });
 
-  for (const { batchId, kg = getMissingKg() } of statements) {
+  for (const { batchId, lineId, kg = getMissingKg() } of statements) {
     if (!findBatch(step.shelf, batchId)) continue;
     const source = { batchId, isStated: true };
-    drawLoose(step, needs, source, drawBags(step, needs, source, kg));
+    const line = needs.find((need) => need.lineId === lineId);
+    const filled = line ? [line] : needs;
+    drawLoose(step, filled, source, drawBags(step, filled, source, kg));
   }
   for (const dates of [{ from: freshFrom }, { before: freshFrom }]) {
     if (!isPositive(getMissingKg())) break;

@@ -30,10 +30,14 @@ import { getStockProduct, listShelfIds, readShelves } from "./shelves.js";
 
 const MAX_STATEMENTS = 200;
 
-/** The batches that a packer chose. One without `kg` fills the rest of its coffee. */
+/**
+ * The batches that a packer chose. One without `kg` fills the rest of its coffee,
+ * and one with a `lineId` fills only that line.
+ */
 export const statementsSchema = createListSchema(
   z.object({
     batchId: idSchema,
+    lineId: idSchema.optional(),
     kg: createKgSchema("Weight", {
       min: 0.001,
       max: MAX_ADJUSTMENT_KG,

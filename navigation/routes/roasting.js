@@ -1,3 +1,4 @@
+import ProductStockScreen from "../../screens/bagging/ProductStockScreen.js";
 import BatchDetailScreen from "../../screens/roasting/BatchDetail/BatchDetailScreen.js";
 import CoffeeEditorScreen from "../../screens/roasting/Coffees/CoffeeEditorScreen.js";
 import CoffeesScreen from "../../screens/roasting/Coffees/CoffeesScreen.js";
@@ -15,6 +16,7 @@ export const ROASTING_ROUTES = {
   Coffees: { component: CoffeesScreen, path: "coffees" },
   CoffeeEditor: { component: CoffeeEditorScreen, path: "coffee-editor" },
   BatchDetail: { component: BatchDetailScreen, path: "batches/:batchId" },
+  ProductStock: { component: ProductStockScreen, path: "products/:productId/stock" },
   NeedsALook: { component: NeedsALookScreen, path: "needs-a-look" },
   FindBatch: { component: FindBatchScreen, path: "find-batch" },
   BatchTrace: { component: BatchTraceScreen, path: "batches/:batchId/trace" },

@@ -4,6 +4,8 @@ import NewRecordSheet from "../../components/records/NewRecordSheet.js";
 import { PRODUCT_FORM } from "../../components/records/productForm.js";
 import { SUPPLIER_FORM } from "../../components/records/supplierForm.js";
 import { ANALYSIS_FORM } from "../../screens/backOffice/editors/analysisForm.js";
+import BagSheet from "../../screens/bagging/BagSheet.js";
+import ShelfLifeSheet from "../../screens/bagging/ShelfLifeSheet.js";
 import CallOffSheet from "../../screens/buying/CallOffSheet.js";
 import ReceiveSheet from "../../screens/buying/ReceiveSheet.js";
 import CustomerPriceSheet from "../../screens/customers/CustomerPriceSheet.js";
@@ -32,6 +34,7 @@ import CountCorrectionSheet from "../../screens/sync/CountCorrectionSheet.js";
  */
 export const FORM_SHEETS = {
   AdjustSheet,
+  BagSheet,
   CallOffSheet,
   CorrectCostSheet,
   CountCorrectionSheet,
@@ -51,6 +54,7 @@ export const FORM_SHEETS = {
   ReceiveSheet,
   RoundSheet,
   ShelfChangeSheet,
+  ShelfLifeSheet,
   UndeliveredSheet,
   StateBatchesSheet,
 };

@@ -60,13 +60,14 @@ export function useOrderActions(order) {
     });
   }
 
-  async function packInSheet() {
-    const change = await openSheet(PackingSheet, { orderId: id });
+  async function openPackingSheet(sheetProps) {
+    const change = await openSheet(PackingSheet, { orderId: id, ...sheetProps });
     if (change) offerUndo(change);
   }
 
   return {
-    packInSheet,
+    packInSheet: () => openPackingSheet(),
+    scanBags: () => openPackingSheet({ startsScanning: true }),
 
     async advanceFulfillment() {
       const fields = { id, from: fulfillment };
@@ -81,7 +82,7 @@ export function useOrderActions(order) {
         predictDraws({ engine, roastery }, advanceOrder, fields).some(
           isStaleOrShort,
         );
-      if (needsPacker) await packInSheet();
+      if (needsPacker) await openPackingSheet();
       else offerUndo(await engine.submitChange(advanceOrder, fields));
     },
 

@@ -7,6 +7,7 @@ import Row from "../../components/Row.js";
 import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { presets } from "../../theme/index.js";
+import BagSummary from "../bagging/BagSummary.js";
 import BatchPills from "../roasting/BatchPills.js";
 
 function RoastedBatchCard({ item: batch }) {
@@ -18,6 +19,7 @@ function RoastedBatchCard({ item: batch }) {
       value={formatWeight(batch.onHandKg)}
       onPress={() => navigation.navigate("BatchDetail", { batchId: batch.id })}
     >
+      <BagSummary kg={batch.onHandKg} bags={batch.bags} />
       <Row>
         <View style={presets.fill}>
           <BatchPills batch={batch} />

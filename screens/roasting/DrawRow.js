@@ -4,10 +4,11 @@ import ListRow from "../../components/ListRow.js";
 import Row from "../../components/Row.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { spacing } from "../../theme/index.js";
+import BagSummary from "../bagging/BagSummary.js";
 import FreshnessPill from "./FreshnessPill.js";
 
 /** The weight to take from a batch, with the batch's age. */
-export default function DrawRow({ batch, kg, detail }) {
+export default function DrawRow({ batch, kg, bags, detail }) {
   const { formatWeight } = useFormat();
   return (
     <ListRow
@@ -15,6 +16,7 @@ export default function DrawRow({ batch, kg, detail }) {
       subtitle={detail}
       value={formatWeight(kg)}
     >
+      <BagSummary kg={kg} bags={bags} />
       <Row style={styles.pills}>
         <FreshnessPill batch={batch} />
       </Row>

@@ -9,6 +9,15 @@ import { getDetailRoute } from "../../utils/detailRoutes.js";
 import UnknownCode from "./UnknownCode.js";
 import { useCodeLookup } from "./useCodeLookup.js";
 
+function getScanRoute({ type, id }) {
+  if (type === "product") {
+    return { name: "ProductStock", params: { productId: id } };
+  }
+  const { name, params } = getDetailRoute(getCodeKind(type), id);
+  const mode = type === "batch" ? "edit" : undefined;
+  return { name, params: { ...params, mode } };
+}
+
 export default function ScanScreen({ navigation }) {
   const lookUpCode = useCodeLookup();
   const [unknownCode, setUnknownCode] = useState(null);
@@ -25,9 +34,8 @@ export default function ScanScreen({ navigation }) {
       setUnknownCode({ text, isLocalOnly });
       return false;
     }
-    const { name, params } = getDetailRoute(getCodeKind(match.type), match.id);
-    const mode = match.type === "batch" ? "edit" : undefined;
-    navigation.navigate(name, { ...params, mode });
+    const { name, params } = getScanRoute(match);
+    navigation.navigate(name, params);
     return true;
   }
 
@@ -39,7 +47,7 @@ export default function ScanScreen({ navigation }) {
         contentContainerStyle={styles.content}
       >
         <CodeScanner
-          hint="Lot, order, customer or batch. Works offline."
+          hint="Lot, order, customer or bag. Works offline."
           onScan={openRecord}
           style={[presets.column, styles.scanner]}
         >

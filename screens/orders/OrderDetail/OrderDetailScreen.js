@@ -1,6 +1,7 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
+import OrderBagLabelsButton from "../../bagging/OrderBagLabelsButton.js";
 import ProofCard from "../../delivery/ProofCard.js";
 import OrderInvoiceCard from "../../invoices/OrderInvoiceCard.js";
 import OrderDisagreementCard from "../../standing/OrderDisagreementCard.js";
@@ -55,6 +56,7 @@ function OrderDetail({ orderId, showsReplaced }) {
           variant="secondary"
         />
       )}
+      <OrderBagLabelsButton order={order} />
       <StandingOrderLink order={order} />
       <HistoryCard history={order.history} />
     </StackScreen>

@@ -21,8 +21,11 @@ function getAvailableKg({ onHandKg, draws }, orderId) {
   );
 }
 
-/** Edits the form's `batches`, coffee by coffee. `draws` is from usePredictedDraws. */
-export default function BatchFields({ orderId, draws }) {
+/**
+ * Edits the form's `batches`, coffee by coffee. `draws` is from usePredictedDraws,
+ * and `scanned` are the statements that bag labels have made.
+ */
+export default function BatchFields({ orderId, draws, scanned = [] }) {
   const records = useRecordSet();
   const { fields, replace, remove } = useFieldArray({ name: "batches" });
   const statements = useWatch({ name: "batches" });
@@ -38,12 +41,16 @@ export default function BatchFields({ orderId, draws }) {
   const sumStatedKg = (items, row) =>
     sumKg(items.filter((item) => isOfCoffee(item, row) && isDecimal(item.kg)));
 
+  const getUnscannedKg = (row) => getExcessKg(row.kg, sumStatedKg(scanned, row));
+
+  const isOpen = (row) => isPositive(getUnscannedKg(row));
+
   /** Adds `batch` for the weight that is not stated yet, or else in place of the others. */
   function addBatch(row, batch) {
     const others = statements.filter(({ batchId }) => batchId !== batch.id);
-    const unstatedKg = getExcessKg(row.kg, sumStatedKg(others, row));
+    const unstatedKg = getExcessKg(getUnscannedKg(row), sumStatedKg(others, row));
     const isReplacing = !isPositive(unstatedKg);
-    const neededKg = isReplacing ? row.kg : unstatedKg;
+    const neededKg = isReplacing ? getUnscannedKg(row) : unstatedKg;
     const availableKg = getAvailableKg(batch, orderId);
     const kg = isPositive(availableKg)
       ? getMinKg(neededKg, availableKg)
@@ -69,18 +76,18 @@ export default function BatchFields({ orderId, draws }) {
 
   return (
     <Column gap={spacing.page}>
-      {draws.map((row) => (
+      {draws.filter(isOpen).map((row) => (
         <CoffeeBatches
           key={row.product.id}
           row={row}
-          excessKg={getExcessKg(sumStatedKg(statements, row), row.kg)}
+          excessKg={getExcessKg(sumStatedKg(statements, row), getUnscannedKg(row))}
           onChoose={(batch) => addBatch(row, batch)}
         >
           {renderStatements((field) => isOfCoffee(field, row))}
         </CoffeeBatches>
       ))}
       {renderStatements(
-        (field) => !draws.some((row) => isOfCoffee(field, row)),
+        (field) => !draws.filter(isOpen).some((row) => isOfCoffee(field, row)),
       )}
     </Column>
   );

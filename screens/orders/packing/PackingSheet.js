@@ -1,30 +1,53 @@
 import { isDeliveryCharge } from "@drumside/domain/orders/deliveryCharge.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
+import { listScanStatements } from "@drumside/domain/packing/bagScans.js";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import FormSheet from "../../../components/form/FormSheet.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
-import { useRecord } from "../../../hooks/useRecords.js";
+import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
+import BagScanner from "./BagScanner.js";
 import BatchFields from "./BatchFields.js";
 import PackedLines from "./PackedLines.js";
+import ScanBagsButton from "./ScanBagsButton.js";
+import { useLinePredictor } from "./useLinePredictor.js";
 import { usePredictedDraws } from "./usePredictedDraws.js";
 
 /** Packs an order that is being picked, and closes with the queued change. */
-export default function PackingSheet({ orderId, onClose }) {
+export default function PackingSheet({ orderId, startsScanning, onClose }) {
+  const records = useRecordSet();
   const order = useRecord("orders", orderId);
+  const predictLines = useLinePredictor(order);
+
+  function listScanned({ scans, ...fields }) {
+    if (scans.length === 0) return [];
+    return listScanStatements(records, predictLines(fields), scans);
+  }
+
+  function toFields({ scans, ...fields }) {
+    const scanned = listScanned({ ...fields, scans });
+    return { ...fields, batches: [...scanned, ...fields.batches] };
+  }
+
   const form = useCommandForm({
     command: advanceOrder,
     defaultValues: {
       id: orderId,
       from: "picking",
       batches: [],
+      scans: [],
       packed: (order?.lines ?? [])
         .filter((line) => !isDeliveryCharge(line))
         .map(({ id, qty }) => ({ lineId: id, qty, remainder: "follow" })),
     },
+    toFields,
     onSaved: onClose,
   });
-  const fields = useWatch({ control: form.control });
-  const draws = usePredictedDraws(advanceOrder, fields);
+  const values = useWatch({ control: form.control });
+  const draws = usePredictedDraws(advanceOrder, toFields(values));
+  const [isScanning, setIsScanning] = useState(
+    startsScanning || values.scans.length > 0,
+  );
   return (
     <FormSheet
       form={form}
@@ -32,8 +55,13 @@ export default function PackingSheet({ orderId, onClose }) {
       submitLabel="Mark as packed"
       onClose={onClose}
     >
+      {isScanning ? (
+        <BagScanner lines={predictLines(values)} />
+      ) : (
+        <ScanBagsButton order={order} onPress={() => setIsScanning(true)} />
+      )}
       {order && <PackedLines order={order} />}
-      <BatchFields orderId={orderId} draws={draws} />
+      <BatchFields orderId={orderId} draws={draws} scanned={listScanned(values)} />
     </FormSheet>
   );
 }

@@ -28,7 +28,8 @@ function ScanSource({ batchId, count }) {
 
 /** An order's line with its `scans`. `onRemove(scan)` takes the last one back. */
 export default function ScannedLine({ line, scans, onRemove }) {
-  const label = getProductLabel(useRecord("products", line.productId));
+  const product = useRecord("products", line.productId);
+  const label = getProductLabel(product);
   const isComplete = scans.length === line.qty;
   return (
     <ListRow
@@ -36,7 +37,7 @@ export default function ScannedLine({ line, scans, onRemove }) {
       tone={isComplete ? "green" : "slate"}
       title={label}
       subtitle={joinDetails(
-        getGrindLabel(line),
+        product.isCoffee && getGrindLabel(line),
         `${scans.length}\u00a0of\u00a0${line.qty}`,
       )}
       accessory={

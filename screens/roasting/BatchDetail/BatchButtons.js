@@ -1,3 +1,4 @@
+import { getLooseKg } from "@drumside/domain/shelf/bags.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
@@ -34,7 +35,7 @@ export default function BatchButtons({ batch }) {
           onPress={() => openShelfChange("countBatch")}
         />
       )}
-      {isPositive(batch.onHandKg) && (
+      {isPositive(getLooseKg(batch)) && (
         <Button
           {...buttonProps}
           label="Write off"

@@ -9,6 +9,7 @@ import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import BagsCard from "../../bagging/BagsCard.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import BatchPills from "../BatchPills.js";
 import LossPill from "../LossPill.js";
@@ -89,6 +90,7 @@ export default function BatchDetailScreen({ route }) {
       <BatchSummary batch={batch} isEditable={isEditable} />
       {isEditable && <RoastQuestionCard batch={batch} />}
       <DifferenceCard batch={batch} isEditable={isEditable} />
+      <BagsCard batch={batch} isEditable={isEditable} />
       <RowsCard
         title="Green in"
         items={batch.inputs}

@@ -1,30 +1,37 @@
+import { describeBags } from "@drumside/domain/bagging/packs.js";
+import { countWholeBags } from "@drumside/domain/shelf/bags.js";
 import { canCorrectEvent } from "@drumside/domain/shelf/shelfCommands.js";
 import AppText from "../../../components/AppText.js";
 import ListRow from "../../../components/ListRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useUserName } from "../../../hooks/useRecords.js";
+import { useRecordSet, useUserName } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { statuses } from "../../../theme/index.js";
 import EntryCorrectionSheet from "./EntryCorrectionSheet.js";
 
 const WEIGHTLESS_EVENTS = ["held", "released"];
 
-function describeDetail({ greenKg, originalKg, kg, isRemoved }, format) {
-  if (isRemoved) return `Removed. It was ${format.formatWeight(kg)}`;
+function describeDetail({ greenKg, originalKg, kg, isRemoved }, formatAmount) {
+  if (isRemoved) return `Removed. It was ${formatAmount(kg)}`;
   if (originalKg && originalKg !== kg) {
-    return `Corrected from ${format.formatWeight(originalKg)}`;
+    return `Corrected from ${formatAmount(originalKg)}`;
   }
-  return greenKg && `From ${format.formatWeight(greenKg)} green`;
+  return greenKg && `From ${formatAmount(greenKg)} green`;
 }
 
 export default function BatchEventRow({ batchId, entry, isEditable }) {
   const format = useFormat();
+  const records = useRecordSet();
   const openSheet = useSheet();
   const userName = useUserName(entry.userId);
-  const { event, movementId, isRemoved } = entry;
+  const { event, bag, movementId, isRemoved } = entry;
   const { label, icon, tone } = statuses.batchEvent[event];
   const hasWeight = !isRemoved && !WEIGHTLESS_EVENTS.includes(event);
-  const detail = describeDetail(entry, format);
+  const formatAmount = (kg) =>
+    bag
+      ? describeBags(records, { ...bag, qty: countWholeBags(bag, kg) })
+      : format.formatWeight(kg);
+  const detail = describeDetail(entry, formatAmount);
   const openCorrection = () =>
     openSheet(EntryCorrectionSheet, { batchId, movementId });
   return (
@@ -33,7 +40,7 @@ export default function BatchEventRow({ batchId, entry, isEditable }) {
       tone={isRemoved ? "slate" : tone}
       title={label}
       subtitle={`${userName}, ${format.formatTimestamp(entry.at)}`}
-      value={hasWeight ? format.formatWeight(entry.kg) : undefined}
+      value={hasWeight ? formatAmount(entry.kg) : undefined}
       onPress={
         isEditable && canCorrectEvent(entry) ? openCorrection : undefined
       }

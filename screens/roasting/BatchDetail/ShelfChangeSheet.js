@@ -1,4 +1,5 @@
 import { getCommand } from "@drumside/domain/changes/commands.js";
+import { getLooseKg } from "@drumside/domain/shelf/bags.js";
 import FormSheet from "../../../components/form/FormSheet.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
@@ -12,11 +13,13 @@ const TEXTS_BY_COMMAND = {
   countBatch: {
     title: "Weigh the batch",
     weightLabel: "Weight left",
+    looseWeightLabel: "Loose weight left",
     submitLabel: "Save weight",
   },
   writeOffBatch: {
     title: "Write off",
     weightLabel: "Weight to write off",
+    looseWeightLabel: "Loose weight to write off",
     submitLabel: "Save write-off",
   },
 };
@@ -29,14 +32,15 @@ export default function ShelfChangeSheet({
 }) {
   const { formatWeight } = useFormat();
   const batch = useRecord("roastedStock", batchId);
-  const onHandKg = batch?.onHandKg ?? "0";
+  const looseKg = batch ? getLooseKg(batch) : "0";
+  const hasBags = batch?.bags.length > 0;
   const isWeighing = commandName === "countBatch";
-  const { weightLabel, ...texts } = TEXTS_BY_COMMAND[commandName];
+  const { weightLabel, looseWeightLabel, ...texts } = TEXTS_BY_COMMAND[commandName];
   const form = useCommandForm({
     command: getCommand(commandName),
     defaultValues: {
       id: batchId,
-      kg: isWeighing ? null : onHandKg,
+      kg: isWeighing ? null : looseKg,
       note: null,
       ...failedChange?.payload,
     },
@@ -52,10 +56,10 @@ export default function ShelfChangeSheet({
     >
       <WeightField
         name="kg"
-        label={weightLabel}
-        stockKg={onHandKg}
+        label={hasBags ? looseWeightLabel : weightLabel}
+        stockKg={looseKg}
         autoFocus
-        hint={`The books show ${formatWeight(onHandKg)}.`}
+        hint={hasBags ? `Leave out its bags. The books show ${formatWeight(looseKg)} loose.` : `The books show ${formatWeight(looseKg)}.`}
       />
       <TextField name="note" label="Note" placeholder="Optional" />
     </FormSheet>

@@ -3,12 +3,13 @@ import AppText from "../../../components/AppText.js";
 import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import BagSummary from "../../bagging/BagSummary.js";
 import BatchPills from "../BatchPills.js";
 import { useOpenRecord } from "../useOpenRecord.js";
 import { useProductLabel } from "../useProductLabel.js";
 
 /** `children` are more pills, after that of the batch's state. */
-export default function BatchCard({ batch, kg, children }) {
+export default function BatchCard({ batch, kg, showsBags, children }) {
   const { formatDate, formatWeight } = useFormat();
   const title = useProductLabel(batch.productId);
   const openBatch = useOpenRecord("roastedStock", batch, { mode: "edit" });
@@ -17,6 +18,7 @@ export default function BatchCard({ batch, kg, children }) {
       <AppText variant="secondary">
         {joinDetails(getBatchTitle(batch), formatDate(batch.roastDate))}
       </AppText>
+      {showsBags && <BagSummary kg={kg} bags={batch.bags} />}
       <BatchPills batch={batch}>{children}</BatchPills>
     </ValueCard>
   );

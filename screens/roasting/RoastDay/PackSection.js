@@ -1,11 +1,12 @@
+import { isSoldInBags } from "@drumside/domain/bagging/productFields.js";
 import {
   buildPickList,
-  previewDraws,
+  previewPacking,
+  summarizePreview,
 } from "@drumside/domain/packing/pickList.js";
 import {
   formatQuantity,
   getProductLabel,
-  isSoldLoose,
 } from "@drumside/domain/products/product.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useState } from "react";
@@ -26,36 +27,46 @@ import ShipAllButton from "../../orders/ShipAllButton.js";
 import DrawList from "../DrawList.js";
 import { usePackingOrders } from "./usePackingOrders.js";
 
-function PickRow({ product, grind, qty, orderCount }) {
+function describePick(qty, readyQty) {
+  if (readyQty === 0) return `Fill ${qty}`;
+  if (readyQty === qty) return `Take ${qty} from the shelf`;
+  return `Take ${readyQty} from the shelf, fill ${qty - readyQty}`;
+}
+
+function PickRow({ product, grind, qty, readyQty, orderCount, showsSplit }) {
   return (
     <ListRow
       title={getProductLabel(product)}
       subtitle={joinDetails(grind, formatCount(orderCount, "order"))}
       value={
-        product.isCoffee && !isSoldLoose(product)
+        isSoldInBags(product)
           ? formatCount(qty, "bag")
           : formatQuantity(qty, product)
       }
-    />
+    >
+      {showsSplit && isSoldInBags(product) && (
+        <AppText>{describePick(qty, readyQty)}</AppText>
+      )}
+    </ListRow>
   );
 }
 
 function PickList({ orders }) {
   const records = useRecordSet();
-  const rows = buildPickList(records, orders).flatMap(({ product, grinds }) =>
+  const options = { at: useEngine().getServerTime(), roastery: useRoastery() };
+  const { allocations } = previewPacking(records, orders, options);
+  const rows = buildPickList(records, orders, allocations).flatMap(({ product, grinds }) =>
     grinds.map((row) => ({ ...row, product })),
   );
-  const draws = previewDraws(records, orders, {
-    at: useEngine().getServerTime(),
-    roastery: useRoastery(),
-  });
+  const draws = summarizePreview(records, allocations, options);
+  const showsSplit = rows.some(({ readyQty }) => readyQty > 0);
   return (
     <Column>
       <PagedList
         items={rows}
         initialRowCount={20}
         renderRow={(row) => (
-          <PickRow key={row.product.id + row.grind} {...row} />
+          <PickRow key={row.product.id + row.grind} {...row} showsSplit={showsSplit} />
         )}
       />
       {draws.length > 0 && <AppText variant="overline">Take from</AppText>}

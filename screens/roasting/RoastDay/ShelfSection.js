@@ -1,21 +1,26 @@
+import { getLooseKg, sumBaggedKg } from "@drumside/domain/shelf/bags.js";
 import { isFresh } from "@drumside/domain/shelf/batch.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
 import { useState } from "react";
+import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
+import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
+import BaggingListCard, { useBaggingList } from "../../bagging/BaggingListCard.js";
 import BatchCard from "./BatchCard.js";
 
 const isHeld = (batch) => batch.isHeld;
 
 function ShelfCard({ item: batch }) {
-  return <BatchCard batch={batch} kg={batch.onHandKg} />;
+  return <BatchCard batch={batch} kg={batch.onHandKg} showsBags />;
 }
 
 function ShelfSummary({ batches }) {
@@ -23,6 +28,9 @@ function ShelfSummary({ batches }) {
   const roastery = useRoastery();
   const formatTotal = (isIncluded) =>
     formatWeight(sumKg(batches.filter(isIncluded), "onHandKg"));
+  const bags = batches.flatMap((batch) => batch.bags);
+  const bagCount = bags.reduce((sum, { qty }) => sum + qty, 0);
+  const looseKg = getLooseKg({ onHandKg: sumKg(batches, "onHandKg"), bags });
   return (
     <Card>
       <FigureStrip
@@ -36,11 +44,17 @@ function ShelfSummary({ batches }) {
           "On hold": batches.some(isHeld) && formatTotal(isHeld),
         }}
       />
+      {bags.length > 0 && (
+        <AppText variant="secondary">
+          {`${formatWeight(sumBaggedKg(bags))} in ${formatCount(bagCount, "bag")}, and ${formatWeight(looseKg)} loose.`}
+        </AppText>
+      )}
     </Card>
   );
 }
 
-export default function ShelfSection() {
+export default function ShelfSection({ dueBy }) {
+  const baggingRows = useBaggingList(dueBy);
   const batches = useRecords("roastedStock");
   const [showsEmptyBatches, setShowsEmptyBatches] = useState(false);
   const stockedBatches = batches
@@ -57,8 +71,11 @@ export default function ShelfSection() {
       }
       ItemComponent={ShelfCard}
       header={
-        stockedBatches.length > 0 ? (
-          <ShelfSummary batches={stockedBatches} />
+        stockedBatches.length + baggingRows.length > 0 ? (
+          <Column>
+            {stockedBatches.length > 0 && <ShelfSummary batches={stockedBatches} />}
+            <BaggingListCard rows={baggingRows} />
+          </Column>
         ) : null
       }
       footer={

@@ -1,4 +1,5 @@
 import { COFFEE_DEFAULTS } from "@drumside/domain/products/coffee.js";
+import BagSheet from "../../bagging/BagSheet.js";
 import EntryCorrectionSheet from "../../roasting/BatchDetail/EntryCorrectionSheet.js";
 import ShelfChangeSheet from "../../roasting/BatchDetail/ShelfChangeSheet.js";
 import OpeningBatchSheet from "../../roasting/OpeningBatchSheet.js";
@@ -36,8 +37,8 @@ export const ROASTING_EDITORS = {
   voidBatch: null,
   createBlend: null,
   correctBlend: null,
-  bagBatch: null,
-  openBags: null,
-  countBags: null,
-  writeOffBags: null,
+  bagBatch: createSheetOpener(BagSheet, "batchId"),
+  openBags: createSheetOpener(BagSheet, "batchId"),
+  countBags: createSheetOpener(BagSheet, "batchId"),
+  writeOffBags: createSheetOpener(BagSheet, "batchId"),
 };

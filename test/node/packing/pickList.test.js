@@ -29,8 +29,8 @@ test("the pick list has what is not coffee, after the coffee", async () => {
   assert.deepEqual(
     buildPickList(scenario.records, orders).map(({ grinds }) => grinds),
     [
-      [{ grind: "Whole bean", qty: 5, orderCount: 1 }],
-      [{ grind: null, qty: 3, orderCount: 1 }],
+      [{ grind: "Whole bean", qty: 5, readyQty: 0, orderCount: 1 }],
+      [{ grind: null, qty: 3, readyQty: 0, orderCount: 1 }],
     ],
   );
 });

@@ -207,7 +207,7 @@ test("the pick list sums by product and grind", async () => {
   await addDraft({ lines: [createLine(2, "Filter"), createLine(1, null)] });
   await addDraft({ lines: [createLine(3, "Filter")] });
   assert.deepEqual(buildPickList(records, records.list("orders"))[0].grinds, [
-    { grind: "Filter", qty: 5, orderCount: 2 },
-    { grind: "Whole bean", qty: 1, orderCount: 1 },
+    { grind: "Filter", qty: 5, readyQty: 0, orderCount: 2 },
+    { grind: "Whole bean", qty: 1, readyQty: 0, orderCount: 1 },
   ]);
 });

@@ -7,7 +7,7 @@ import {
   isFarFromBooks,
 } from "@drumside/domain/roasting/unlikelyWeights.js";
 
-const BATCH = { roastedKg: "10.200", onHandKg: "10.200" };
+const BATCH = { bags: [], roastedKg: "10.200", onHandKg: "10.200" };
 
 test("of 12 kg of green, 1.02 and 12 kg out are unlikely, and 10.2 is not", () => {
   const results = ["1.02", "12", "10.2"].map((roastedKg) =>
