@@ -4,6 +4,7 @@ import {
   deactivateUser,
 } from "../../server/admin/accounts.js";
 import { createWriter } from "../../server/changes/createWriter.js";
+import { addBaggedStock } from "./bags.js";
 import { addBuying } from "./buying.js";
 import { addCatalog } from "./catalog.js";
 import { DemoScript } from "./DemoScript.js";
@@ -42,6 +43,7 @@ async function createDemoRoastery(database) {
   ];
   addRoasts(script, catalog, packedLines);
   addShelfIncidents(script, catalog);
+  addBaggedStock(script, catalog);
   addWholesaleWeek(script, catalog);
   addBuying(script, catalog);
   addInteractions(script, catalog);

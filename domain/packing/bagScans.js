@@ -33,7 +33,9 @@ export const listLineScans = (scans, line) =>
 export function listScanStatements(records, lines, scans) {
   return lines.flatMap((line) => {
     const kg = getCoffeeKg(records.get("products", line.productId));
-    const labelled = listLineScans(scans, line).filter(({ batchId }) => batchId);
+    const labelled = listLineScans(scans, line).filter(
+      ({ batchId }) => batchId,
+    );
     return [...groupBy(labelled, ({ batchId }) => batchId)].map(
       ([batchId, items]) => ({
         batchId,

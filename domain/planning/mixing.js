@@ -5,8 +5,7 @@ import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
 import { getMinKg, splitKg, subtractKg, sumKg } from "../values/kg.js";
 import { WEIGHT_UNITS } from "../values/weight.js";
 
-export const sumLooseKg = (batches) =>
-  toKg(sumDecimals(batches.map(getLooseKg)));
+const sumLooseKg = (batches) => toKg(sumDecimals(batches.map(getLooseKg)));
 
 function getScaleStepKg({ weightUnit }) {
   const { kgPerUnit, decimalPlaces } = WEIGHT_UNITS[weightUnit];

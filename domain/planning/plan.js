@@ -1,3 +1,4 @@
+import { readMinimums } from "../bagging/bagDemand.js";
 import { createGreenAllocator } from "../buying/followingLots.js";
 import { getOnHandKg } from "../inventory/lot.js";
 import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
@@ -23,13 +24,17 @@ export function listDueOrders(records, dueBy) {
 
 /** Loads what `buildPlan` reads, and resolves to the ids of the planned coffees. */
 export async function readPlan(source, roastDate) {
-  const [orders, doneLoads] = await Promise.all([
+  const [orders, doneLoads, keptProducts] = await Promise.all([
     source.loadBy("orders", "demandKey", [OPEN_DEMAND_KEY]),
     source.loadBy("productionOrders", "retentionKey", [roastDate]),
+    readMinimums(source),
     readBlendProducts(source),
   ]);
   const lines = orders.flatMap((order) => order.lines);
-  const productIds = lines.map(({ productId }) => productId);
+  const productIds = [
+    ...lines.map(({ productId }) => productId),
+    ...keptProducts.map(({ id }) => id),
+  ];
   const coffeeIds = expandBlends(source, await readShelves(source, productIds));
   await readActiveLoads(source, coffeeIds);
   const ranges = coffeeIds
@@ -56,15 +61,16 @@ export function createPlanAllocator(records, plan, { roastDate }) {
 }
 
 /**
- * One row for each coffee that orders or their blends need, by name. `options` is
+ * One row for each coffee that orders, minimums or blends need, by name. `options` is
  * `{dueBy, roastDate, roastery}`; stock counts if it is fresh on `roastDate` and not held.
  */
 export function buildPlan(records, options) {
   const demand = listDueOrders(records, options.dueBy).flatMap((order) =>
-    listRequirements(records, order).map(({ productId, kg }) => ({
+    listRequirements(records, order).map(({ productId, kg, bag }) => ({
       orderId: order.id,
       productId,
       kg,
+      bag,
     })),
   );
   const plan = planCoffees(records, demand, options).sort((left, right) =>

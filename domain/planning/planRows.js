@@ -1,3 +1,4 @@
+import { listMinimumNeeds, sumSpareBagKg } from "../bagging/bagDemand.js";
 import { expandBlends, isBlend } from "../products/blendRecipe.js";
 import { isFresh } from "../shelf/batch.js";
 import { listAvailableBatches } from "../shelf/shelves.js";
@@ -11,7 +12,7 @@ import {
   planLoads,
   splitByRecipe,
 } from "./loadWeights.js";
-import { splitByBlendRecipe, sumLooseKg } from "./mixing.js";
+import { splitByBlendRecipe } from "./mixing.js";
 
 /** The weight by which a coffee's roasts of `roastDate` came in under their targets. */
 function sumMissedKg(records, productId, roastDate) {
@@ -29,7 +30,7 @@ function sumMissedKg(records, productId, roastDate) {
 function planCoffee(
   records,
   product,
-  { demand, blendDemand },
+  { demand, minimums, blendDemand },
   { roastDate, roastery },
 ) {
   const profile = getRoastProfile(records, product, roastery);
@@ -42,13 +43,12 @@ function planCoffee(
   const freshKg = sumKg(freshBatches, "onHandKg");
   const plannedKg = sumKg(productionOrders, "targetKg");
   const blendKg = sumKg(blendDemand);
-  // Bags can fill the coffee's own orders, but no blend.
-  const spareBaggedKg = isPositive(blendKg)
-    ? getExcessKg(subtractKg(freshKg, sumLooseKg(freshBatches)), orderedKg)
-    : "0.000";
+  const minimumKg = sumKg(minimums);
+  // A bag fills only an order or a minimum of its size and grind, and no blend.
+  const spareBaggedKg = sumSpareBagKg(freshBatches, [...demand, ...minimums]);
   const usableKg = subtractKg(freshKg, spareBaggedKg);
   const shortKg = getExcessKg(
-    addKg(orderedKg, blendKg),
+    addKg(addKg(orderedKg, minimumKg), blendKg),
     addKg(usableKg, plannedKg),
   );
   const mixKg = isBlend(product) ? shortKg : "0.000";
@@ -71,6 +71,7 @@ function planCoffee(
     blendDemand,
     productionOrders,
     orderedKg,
+    minimumKg,
     freshKg: usableKg,
     spareBaggedKg,
     staleKg: subtractKg(sumKg(batches, "onHandKg"), freshKg),
@@ -91,13 +92,19 @@ function planCoffee(
 /** Plans each blend first, because what it is short of adds to its components' `blendDemand`. */
 export function planCoffees(records, demand, options) {
   const demandById = groupBy(demand, ({ productId }) => productId);
+  const minimumsById = groupBy(
+    listMinimumNeeds(records),
+    ({ productId }) => productId,
+  );
+  const neededIds = new Set([...demandById.keys(), ...minimumsById.keys()]);
   const mixInputs = [];
-  return expandBlends(records, [...demandById.keys()]).flatMap((id) => {
+  return expandBlends(records, [...neededIds]).flatMap((id) => {
     const needs = {
       demand: demandById.get(id) ?? [],
+      minimums: minimumsById.get(id) ?? [],
       blendDemand: mixInputs.filter(({ coffeeId }) => coffeeId === id),
     };
-    if (needs.demand.length + needs.blendDemand.length === 0) return [];
+    if (!neededIds.has(id) && needs.blendDemand.length === 0) return [];
     const row = planCoffee(
       records,
       records.get("products", id),

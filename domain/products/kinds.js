@@ -1,4 +1,7 @@
-import { PRODUCT_BAG_DEFAULTS, PRODUCT_BAG_KEYS } from "../bagging/productFields.js";
+import {
+  PRODUCT_BAG_DEFAULTS,
+  PRODUCT_BAG_KEYS,
+} from "../bagging/productFields.js";
 import { normalizeCode } from "../codes/normalizeCode.js";
 import { PRODUCT_COST_DEFAULTS } from "../costing/productCosts.js";
 import { PRODUCT_BILLING_DEFAULTS } from "../invoicing/billingFields.js";

@@ -17,4 +17,7 @@ export const exceedsBatch = (kg, { roastedKg }) =>
 
 /** Whether a weighing of `kg` differs from the loose weight by over half of `batch`. */
 export const isFarFromBooks = (kg, batch) =>
-  Big(kg).minus(getLooseKg(batch)).abs().gt(Big(batch.roastedKg).times(MAX_DEVIATION_SHARE));
+  Big(kg)
+    .minus(getLooseKg(batch))
+    .abs()
+    .gt(Big(batch.roastedKg).times(MAX_DEVIATION_SHARE));

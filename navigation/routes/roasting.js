@@ -16,7 +16,10 @@ export const ROASTING_ROUTES = {
   Coffees: { component: CoffeesScreen, path: "coffees" },
   CoffeeEditor: { component: CoffeeEditorScreen, path: "coffee-editor" },
   BatchDetail: { component: BatchDetailScreen, path: "batches/:batchId" },
-  ProductStock: { component: ProductStockScreen, path: "products/:productId/stock" },
+  ProductStock: {
+    component: ProductStockScreen,
+    path: "products/:productId/stock",
+  },
   NeedsALook: { component: NeedsALookScreen, path: "needs-a-look" },
   FindBatch: { component: FindBatchScreen, path: "find-batch" },
   BatchTrace: { component: BatchTraceScreen, path: "batches/:batchId/trace" },

@@ -1,7 +1,7 @@
 import { listPacks } from "@drumside/domain/bagging/packs.js";
 import { getCommand } from "@drumside/domain/changes/commands.js";
-import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import { getLooseKg } from "@drumside/domain/shelf/bags.js";
+import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import { useWatch } from "react-hook-form";
 import AppText from "../../components/AppText.js";
 import FailureNotice from "../../components/form/FailureNotice.js";
@@ -114,7 +114,9 @@ export default function BagSheet({
         </AppText>
       )}
       {batchIds.length > 1 && <BatchField batchIds={batchIds} />}
-      {batch?.isHeld && <Notice tone="amber" message="This batch is on hold." />}
+      {batch?.isHeld && (
+        <Notice tone="amber" message="This batch is on hold." />
+      )}
       <PackFields packs={packs} />
       <NumberField name="qty" label={qtyLabel} inputMode="numeric" autoFocus />
       {batch && (

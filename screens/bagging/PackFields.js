@@ -9,7 +9,9 @@ export default function PackFields({ packs }) {
   const isSizeShared = (size) => sizes.indexOf(size) < sizes.lastIndexOf(size);
   const options = packs.map(({ id, sku }, index) => ({
     value: id,
-    label: isSizeShared(sizes[index]) ? `${sizes[index]}, ${sku}` : sizes[index],
+    label: isSizeShared(sizes[index])
+      ? `${sizes[index]}, ${sku}`
+      : sizes[index],
   }));
   return (
     <>

@@ -82,7 +82,8 @@ export default function ProductStockScreen({ route }) {
             SKU: product.sku,
             Barcode: product.ean,
             Price: formatProductPrice(product, format),
-            Keep: hasMinimum(product) && formatCount(product.minBagCount, "bag"),
+            Keep:
+              hasMinimum(product) && formatCount(product.minBagCount, "bag"),
             "Shelf life": shelfLifeDays && formatCount(shelfLifeDays, "day"),
           }}
         />

@@ -61,7 +61,10 @@ export function useOrderActions(order) {
   }
 
   async function openPackingSheet(sheetProps) {
-    const change = await openSheet(PackingSheet, { orderId: id, ...sheetProps });
+    const change = await openSheet(PackingSheet, {
+      orderId: id,
+      ...sheetProps,
+    });
     if (change) offerUndo(change);
   }
 

@@ -1,4 +1,5 @@
 import bwipjs from "bwip-js";
+import QRCode from "qrcode";
 
 const CODE128_QUIET_ZONE_MODULES = 10;
 const EAN_QUIET_ZONE_MODULES = 11;
@@ -11,10 +12,8 @@ const MODULE_WIDTHS = [4, 3, 2].map((dots) => dots * PRINTER_DOT_POINTS);
 
 /** Draws a QR code of `size` points. The caller leaves the quiet zone around it. */
 export function drawQrCode(document, text, { x, y, size }) {
-  const [{ pixs: modules, pixx: columnCount }] = bwipjs.raw({
-    bcid: "qrcode",
-    text,
-  });
+  // Each bag has its own code, and bwip-js takes six times as long to encode one.
+  const { data: modules, size: columnCount } = QRCode.create(text).modules;
   document
     .save()
     .translate(x, y)

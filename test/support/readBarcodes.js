@@ -13,7 +13,7 @@ prepareZXingModule({
   },
 });
 
-/** Resolves to the sorted texts of a PNG's "QRCode" or "Code128" symbols. */
+/** Resolves to the sorted texts of a PNG's "QRCode", "Code128" or "EAN13" symbols. */
 export async function readBarcodeTexts(pngBytes, format) {
   const results = await readBarcodes(pngBytes, { formats: [format] });
   return results.map(({ text }) => text).sort();

@@ -16,7 +16,9 @@ import { useCodeLookup } from "../../scan/useCodeLookup.js";
 import ScannedLine from "./ScannedLine.js";
 
 function describeProgress(lines, scans) {
-  const scannedCount = lines.flatMap((line) => listLineScans(scans, line)).length;
+  const scannedCount = lines.flatMap((line) =>
+    listLineScans(scans, line),
+  ).length;
   const totalCount = lines.reduce((sum, { qty }) => sum + qty, 0);
   return scannedCount === totalCount
     ? "Every bag is ticked off"

@@ -41,14 +41,18 @@ export default function BatchFields({ orderId, draws, scanned = [] }) {
   const sumStatedKg = (items, row) =>
     sumKg(items.filter((item) => isOfCoffee(item, row) && isDecimal(item.kg)));
 
-  const getUnscannedKg = (row) => getExcessKg(row.kg, sumStatedKg(scanned, row));
+  const getUnscannedKg = (row) =>
+    getExcessKg(row.kg, sumStatedKg(scanned, row));
 
   const isOpen = (row) => isPositive(getUnscannedKg(row));
 
   /** Adds `batch` for the weight that is not stated yet, or else in place of the others. */
   function addBatch(row, batch) {
     const others = statements.filter(({ batchId }) => batchId !== batch.id);
-    const unstatedKg = getExcessKg(getUnscannedKg(row), sumStatedKg(others, row));
+    const unstatedKg = getExcessKg(
+      getUnscannedKg(row),
+      sumStatedKg(others, row),
+    );
     const isReplacing = !isPositive(unstatedKg);
     const neededKg = isReplacing ? getUnscannedKg(row) : unstatedKg;
     const availableKg = getAvailableKg(batch, orderId);
@@ -80,7 +84,10 @@ export default function BatchFields({ orderId, draws, scanned = [] }) {
         <CoffeeBatches
           key={row.product.id}
           row={row}
-          excessKg={getExcessKg(sumStatedKg(statements, row), getUnscannedKg(row))}
+          excessKg={getExcessKg(
+            sumStatedKg(statements, row),
+            getUnscannedKg(row),
+          )}
           onChoose={(batch) => addBatch(row, batch)}
         >
           {renderStatements((field) => isOfCoffee(field, row))}

@@ -18,10 +18,7 @@ export default function PackingCard({ order }) {
   return (
     <Card role="group" aria-label="Take from" title="Take from">
       <DrawList draws={draws} />
-      <ScanBagsButton
-        order={order}
-        onPress={scanBags}
-      />
+      <ScanBagsButton order={order} onPress={scanBags} />
       <Button
         label="Pack from other batches"
         variant="secondary"

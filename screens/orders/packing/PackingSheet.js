@@ -61,7 +61,11 @@ export default function PackingSheet({ orderId, startsScanning, onClose }) {
         <ScanBagsButton order={order} onPress={() => setIsScanning(true)} />
       )}
       {order && <PackedLines order={order} />}
-      <BatchFields orderId={orderId} draws={draws} scanned={listScanned(values)} />
+      <BatchFields
+        orderId={orderId}
+        draws={draws}
+        scanned={listScanned(values)}
+      />
     </FormSheet>
   );
 }

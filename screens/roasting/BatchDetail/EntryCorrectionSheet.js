@@ -29,7 +29,7 @@ function BagCountField({ bag }) {
   return (
     <NumberField
       name="kg"
-      label="Bags"
+      label="Number of bags"
       hint={REPLAY_HINT}
       inputMode="numeric"
       toStored={(qty) => weighBags(bag, qty)}
@@ -53,7 +53,9 @@ export default function EntryCorrectionSheet({
   const isWriteOff = entry?.event === "writtenOff";
   const noun = NOUNS_BY_EVENT[entry?.event] ?? "entry";
   const weighingLabel =
-    batch && wasBagged(batch) ? "Loose weight at that time" : "Weight at that time";
+    batch && wasBagged(batch)
+      ? "Loose weight at that time"
+      : "Weight at that time";
   const reference = { id: batchId, movementId };
   const form = useCommandForm({
     command: correctShelfChange,

@@ -35,7 +35,8 @@ export default function ShelfChangeSheet({
   const looseKg = batch ? getLooseKg(batch) : "0";
   const hasBags = batch?.bags.length > 0;
   const isWeighing = commandName === "countBatch";
-  const { weightLabel, looseWeightLabel, ...texts } = TEXTS_BY_COMMAND[commandName];
+  const { weightLabel, looseWeightLabel, ...texts } =
+    TEXTS_BY_COMMAND[commandName];
   const form = useCommandForm({
     command: getCommand(commandName),
     defaultValues: {
@@ -59,7 +60,11 @@ export default function ShelfChangeSheet({
         label={hasBags ? looseWeightLabel : weightLabel}
         stockKg={looseKg}
         autoFocus
-        hint={hasBags ? `Leave out its bags. The books show ${formatWeight(looseKg)} loose.` : `The books show ${formatWeight(looseKg)}.`}
+        hint={
+          hasBags
+            ? `Leave out its bags. The books show ${formatWeight(looseKg)} loose.`
+            : `The books show ${formatWeight(looseKg)}.`
+        }
       />
       <TextField name="note" label="Note" placeholder="Optional" />
     </FormSheet>

@@ -55,8 +55,8 @@ function PickList({ orders }) {
   const records = useRecordSet();
   const options = { at: useEngine().getServerTime(), roastery: useRoastery() };
   const { allocations } = previewPacking(records, orders, options);
-  const rows = buildPickList(records, orders, allocations).flatMap(({ product, grinds }) =>
-    grinds.map((row) => ({ ...row, product })),
+  const rows = buildPickList(records, orders, allocations).flatMap(
+    ({ product, grinds }) => grinds.map((row) => ({ ...row, product })),
   );
   const draws = summarizePreview(records, allocations, options);
   const showsSplit = rows.some(({ readyQty }) => readyQty > 0);
@@ -66,7 +66,11 @@ function PickList({ orders }) {
         items={rows}
         initialRowCount={20}
         renderRow={(row) => (
-          <PickRow key={row.product.id + row.grind} {...row} showsSplit={showsSplit} />
+          <PickRow
+            key={row.product.id + row.grind}
+            {...row}
+            showsSplit={showsSplit}
+          />
         )}
       />
       {draws.length > 0 && <AppText variant="overline">Take from</AppText>}

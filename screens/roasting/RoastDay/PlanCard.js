@@ -34,6 +34,7 @@ function listArithmetic(row, records, { formatNumber }) {
   const orderCount = sumKgBy(row.demand, "orderId").length;
   const supplyRows = [
     { label: formatCount(orderCount, "order"), kg: row.orderedKg },
+    { label: "Bags to keep", kg: row.minimumKg },
     { label: "Less fresh stock", kg: row.freshKg },
     { label: "Less already planned", kg: row.plannedKg },
   ].filter(({ kg }) => isPositive(kg));
@@ -63,6 +64,8 @@ export default function PlanCard({ row, dueBy }) {
     row.loadCount > 0 && ASSUMED_LOSS_NOTES[row.profile.lossSource],
     isPositive(staleKg) &&
       `${format.formatWeight(staleKg)} of stale stock is not counted.`,
+    isPositive(row.spareBaggedKg) &&
+      `${format.formatWeight(row.spareBaggedKg)} in bags that nothing here needs is not counted.`,
     isPositive(heldKg) &&
       `${format.formatWeight(heldKg)} on hold is not counted.`,
   ].filter(Boolean);

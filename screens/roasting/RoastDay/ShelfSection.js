@@ -14,7 +14,9 @@ import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
-import BaggingListCard, { useBaggingList } from "../../bagging/BaggingListCard.js";
+import BaggingListCard, {
+  useBaggingList,
+} from "../../bagging/BaggingListCard.js";
 import BatchCard from "./BatchCard.js";
 
 const isHeld = (batch) => batch.isHeld;
@@ -73,7 +75,9 @@ export default function ShelfSection({ dueBy }) {
       header={
         stockedBatches.length + baggingRows.length > 0 ? (
           <Column>
-            {stockedBatches.length > 0 && <ShelfSummary batches={stockedBatches} />}
+            {stockedBatches.length > 0 && (
+              <ShelfSummary batches={stockedBatches} />
+            )}
             <BaggingListCard rows={baggingRows} />
           </Column>
         ) : null

@@ -26,6 +26,9 @@ async function createFilledRoastery() {
   const product = await roastery.addProduct({
     unit: "bag12oz",
     unitPrice: "3.885",
+    ean: "036000291452",
+    minBagCount: 24,
+    shelfLifeDays: 180,
   });
   await roastery.runCommand(setCustomerPrice, {
     customerId: customer.id,
