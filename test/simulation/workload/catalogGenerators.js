@@ -20,6 +20,7 @@ const PRODUCT_VARIANTS = [
   }),
   ({ pickRecord }) => ({
     unit: "bag250g",
+    minBagCount: 24,
     coffeeId: pickRecord("products", isCoffee).id,
   }),
 ];
