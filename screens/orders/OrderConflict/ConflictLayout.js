@@ -66,9 +66,8 @@ export default function ConflictLayout({
       }
     >
       <ConflictNotice order={order} advice={advice} />
-      {children}
       {mainButton && followers.length > 0 && (
-        <Card title="Then these go too">
+        <Card title="Sent after this">
           {followers.map((follower) => (
             <AppText key={follower.clientId}>
               {describeChange(follower)}
@@ -76,6 +75,7 @@ export default function ConflictLayout({
           ))}
         </Card>
       )}
+      {children}
     </StackScreen>
   );
 }

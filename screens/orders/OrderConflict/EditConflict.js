@@ -32,10 +32,10 @@ function getAdvice(order, { canReapply, canReplace, clashes }) {
     return `It is ${state}, so your change can no longer be applied.`;
   }
   if (clashes.length > 0) {
-    return "Your changes conflict. Choose which one stays.";
+    return "The two changes conflict. Choose what stays.";
   }
   return canReapply
-    ? "Your changes fit together, as shown."
+    ? "The two changes fit together, as shown."
     : `It is confirmed now, so your version has to replace it.${order.fulfillment === "packed" ? " It then goes back to picking." : ""}`;
 }
 

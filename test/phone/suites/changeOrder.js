@@ -123,7 +123,7 @@ testScreen("OrderConflict", "asks which quantity stays", async (phone) => {
   await act(() => setQuantity(phone, order, 9));
   await phone.setOnline(true);
   await pressButton("Reload and reapply");
-  await pressRadio("Mine: 4");
+  await pressRadio("Keep mine");
   await pressButton("Reapply my version");
   await phone.expectStoredRecords("orders", [
     { status: "cancelled" },

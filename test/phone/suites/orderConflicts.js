@@ -133,14 +133,26 @@ test("a clash cannot be reapplied until it is answered", async () => {
 });
 
 test.each([
-  ["Mine: 5", 5],
-  ["Theirs: 9", 9],
+  ["Keep mine", 5],
+  ["Keep theirs", 9],
 ])("the answer “%s” settles a clash", async (answer, qty) => {
   const { expectQuantities } = await openClash();
   await pressRadio(answer);
   await pressButton("Reapply my version");
   await waitForRetries();
   await expectQuantities([qty]);
+});
+
+test("a note can be reapplied to an order that was confirmed meanwhile", async () => {
+  const { phone, runAsTeammate, expectQuantities } = await openDraftOffline();
+  await pressButton("Edit");
+  await fillField("Note", "Back door");
+  await pressButton("Save draft");
+  await runAsTeammate(updateOrder, { dueDate: "2027-03-01" });
+  await runAsTeammate(confirmOrder);
+  await openConflict(phone);
+  await pressButton("Reapply my version");
+  await expectQuantities([2], { note: "Back door", dueDate: "2027-03-01" });
 });
 
 test("a teammate's edit during Edit mine opens the merge again, with the typing", async () => {
