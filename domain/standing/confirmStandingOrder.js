@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { getCurrentPrice, getPairKey } from "../customers/customerPrices.js";
-import { MAX_STANDING_LINES } from "../limits.js";
+import { MAX_LINE_QUANTITY, MAX_STANDING_LINES } from "../limits.js";
 import { buildConfirmedOrder, readNewOrder } from "../orders/buildOrder.js";
 import { requireRecord } from "../records/guards.js";
 import { deriveId } from "../values/ids.js";
-import { createListSchema } from "../values/schemas.js";
+import { createListSchema, idSchema } from "../values/schemas.js";
 import {
   daySchema,
   defineDayCommand,
@@ -23,6 +23,13 @@ import {
   updateDay,
 } from "./standingDay.js";
 import { usualLineSchema } from "./standingOrder.js";
+
+// Nobody types this `qty`, so it skips the slower parsing of typed numbers.
+const shownLineSchema = z.object({
+  productId: idSchema,
+  qty: z.int().min(1).max(MAX_LINE_QUANTITY),
+  grind: usualLineSchema.shape.grind,
+});
 
 async function readConfirmation(source, input, options) {
   const standingOrder = await readDay(source, input);
@@ -108,7 +115,7 @@ export const confirmStandingOrder = defineDayCommand({
   pathSegment: "confirm",
   verb: "Confirm",
   input: daySchema.extend({
-    shownLines: createListSchema(usualLineSchema, MAX_STANDING_LINES)
+    shownLines: createListSchema(shownLineSchema, MAX_STANDING_LINES)
       .optional()
       .describe(
         "What the user was shown. It does not decide the order's lines",

@@ -39,7 +39,10 @@ export const getLineKey = ({ productId, grind }) =>
 /** The quantity in `lines` of the product and grind of `line`. */
 export const sumLineQuantity = (lines, line) =>
   lines
-    .filter((other) => getLineKey(other) === getLineKey(line))
+    .filter(
+      ({ productId, grind }) =>
+        productId === line.productId && grind === line.grind,
+    )
     .reduce((sum, { qty }) => sum + qty, 0);
 
 /**
