@@ -50,19 +50,23 @@ async function readConfirmation(source, input, options) {
   ]);
 }
 
-function assertDue(standingOrder, { records, input: { date } }) {
+/** Why the date should not be confirmed, or null. */
+function findObstacle(standingOrder, { records, input: { date } }) {
   const { skippedBy } = getDay(standingOrder, date);
   if (skippedBy) {
-    const { name } = records.get("users", skippedBy);
-    throw new Refusal("skipped", `${name} has skipped this delivery`);
+    return `${records.get("users", skippedBy).name} has skipped this delivery`;
   }
   if (records.get("customers", standingOrder.customerId).isArchived) {
-    throw new Refusal("not_due", "This customer is archived");
+    return "This customer is archived";
   }
-  if (!isScheduledOn(standingOrder, date)) {
-    const state = findPause(standingOrder, date) ? "paused" : "not due";
-    throw new Refusal("not_due", `This standing order is ${state} that day`);
-  }
+  if (isScheduledOn(standingOrder, date)) return null;
+  const state = findPause(standingOrder, date) ? "paused" : "not due";
+  return `This standing order is ${state} that day`;
+}
+
+function assertDue(standingOrder, context) {
+  const obstacle = findObstacle(standingOrder, context);
+  if (obstacle) throw new Refusal("delivery_not_due", obstacle);
 }
 
 function buildOrder(standingOrder, id, context) {

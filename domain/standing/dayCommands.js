@@ -138,7 +138,10 @@ export const skipStandingOrder = defineDayCommand({
     const { skippedBy } = getDay(standingOrder, input.date);
     if (order || skippedBy) return toDelta(standingOrder);
     if (!isScheduledOn(standingOrder, input.date)) {
-      throw new Refusal("not_due", "This standing order is not due that day");
+      throw new Refusal(
+        "nothing_to_skip",
+        "This standing order is not due that day",
+      );
     }
     return changeDay(standingOrder, { skippedBy: actor.id }, context);
   },

@@ -1,5 +1,5 @@
 import { describeOrder } from "@drumside/domain/orders/orderIdentity.js";
-import { listWaitingChanges } from "@drumside/domain/orders/orderVersions.js";
+import { hasWaitingChange } from "@drumside/domain/orders/orderVersions.js";
 
 function findReason(records, order) {
   const { status, fulfillment, lines, replacesOrderId } = order;
@@ -9,7 +9,7 @@ function findReason(records, order) {
   }
   return (
     fulfillment === "packed" &&
-    listWaitingChanges(records, order).length > 0 &&
+    hasWaitingChange(records, order) &&
     "a change to it is waiting"
   );
 }

@@ -1,4 +1,5 @@
 import CancelAnywayButton from "./CancelAnywayButton.js";
+import ConfirmAnywayButton from "./ConfirmAnywayButton.js";
 import CurrentOrderButton from "./CurrentOrderButton.js";
 import ReapplyButton from "./ReapplyButton.js";
 import UseExistingButton from "./UseExistingButton.js";
@@ -12,4 +13,5 @@ export const ANSWER_BUTTONS = {
   packed_differently: CurrentOrderButton,
   order_state_changed: CancelAnywayButton,
   version_conflict: ReapplyButton,
+  delivery_not_due: ConfirmAnywayButton,
 };

@@ -1,6 +1,5 @@
 import DeliveredSheet from "../../delivery/DeliveredSheet.js";
 import UndeliveredSheet from "../../delivery/UndeliveredSheet.js";
-import ForceConfirmationSheet from "../../standing/ForceConfirmationSheet.js";
 import { createScreenOpener, createSheetOpener } from "./openers.js";
 
 export const WEEK_EDITORS = {
@@ -9,7 +8,7 @@ export const WEEK_EDITORS = {
     "StandingOrderEditor",
     "standingOrderId",
   ),
-  confirmStandingOrder: createSheetOpener(ForceConfirmationSheet),
+  confirmStandingOrder: null,
   skipStandingOrder: null,
   unskipStandingOrder: null,
   adjustStandingOrder: null,

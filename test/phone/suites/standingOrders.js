@@ -104,7 +104,7 @@ testScreen(
     await phone.setOnline(true);
     await pressButton("Back");
     await pressButton(/^Sync status/);
-    await pressButton("Edit");
+    await pressButton("Confirm anyway");
     await pressButton("Make the order");
     await phone.expectStoredRecords("orders", [{ status: "confirmed" }]);
   },
