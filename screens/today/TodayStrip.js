@@ -1,21 +1,16 @@
-import {
-  getWorkHorizon,
-  summarizeWorkload,
-} from "@drumside/domain/today/workload.js";
+import { getWorkHorizon } from "@drumside/domain/today/workload.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue, useMemo } from "react";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import AppText from "../../components/AppText.js";
 import Row from "../../components/Row.js";
 import Touchable from "../../components/Touchable.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
-import { useRecordSet } from "../../hooks/useRecords.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
 import { colors, radii, spacing, tones } from "../../theme/index.js";
 import { useHasRounds } from "../delivery/useHasRounds.js";
-import { listAttentionSections } from "./listAttentionSections.js";
+import { useTodayCounts } from "./useTodayCounts.js";
 
 // Five fit a 320-point phone, each label on two lines. Larger text wraps the row.
 const MIN_FIGURE_WIDTH = 54;
@@ -37,23 +32,6 @@ function Figure({ label, count, noun, color = colors.primary, onPress }) {
       </AppText>
     </Touchable>
   );
-}
-
-function useTodayCounts(today) {
-  // A swipe is painted first, and the figures follow.
-  const records = useDeferredValue(useRecordSet());
-  const roastery = useRoastery();
-  return useMemo(() => {
-    const calendar = { today, roastery };
-    const sections = listAttentionSections(records, calendar);
-    return {
-      ...summarizeWorkload(records, calendar),
-      attentionCount: sections.reduce(
-        (sum, { items }) => sum + items.length,
-        0,
-      ),
-    };
-  }, [records, today, roastery]);
 }
 
 /** The figures above the Orders list. They set its route params or open a screen. */
