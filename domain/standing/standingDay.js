@@ -67,11 +67,11 @@ export function listDayLines(standingOrder, date) {
   return [...linesByKey.values()];
 }
 
-/** Those of a day's `lines` that its order gets. */
+/** Those of a day's `lines` that its order gets. Undoing an import can remove a requested product. */
 export const pickOrderedLines = (records, lines) =>
   lines.filter(
     ({ productId, qty }) =>
-      qty > 0 && !records.get("products", productId).isArchived,
+      qty > 0 && records.get("products", productId)?.isArchived === false,
   );
 
 /** Those of `requests` that `lines` do not fulfil. */

@@ -3,7 +3,7 @@ import {
   buildReorderInputs,
   listRounds,
 } from "@drumside/domain/delivery/rounds.js";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
@@ -13,7 +13,7 @@ import MissingRecordScreen from "../../components/screen/MissingRecordScreen.js"
 import StackScreen from "../../components/screen/StackScreen.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useEngine } from "../../hooks/useWorkspace.js";
-import { colors, presets } from "../../theme/index.js";
+import { colors, presets, spacing } from "../../theme/index.js";
 
 function StopRow({ customers, index }) {
   const engine = useEngine();
@@ -25,7 +25,7 @@ function StopRow({ customers, index }) {
     );
   return (
     <Row gap={0}>
-      <View style={presets.fill}>
+      <View style={[presets.fill, styles.text]}>
         <AppText variant="strong">
           {index + 1}. {name}
         </AppText>
@@ -72,3 +72,7 @@ export default function RoundOrderScreen({ route }) {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { paddingVertical: spacing.small },
+});

@@ -1,5 +1,4 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
-import { formatDayOfWeek } from "@drumside/domain/standing/schedule.js";
 import AppText from "../../components/AppText.js";
 import Icon from "../../components/Icon.js";
 import Row from "../../components/Row.js";
@@ -7,13 +6,8 @@ import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import { colors, presets } from "../../theme/index.js";
+import { describeOrderDay } from "./describeOrderDay.js";
 import OrderPills from "./OrderPills.js";
-
-/** The delivery day, or without one the day on which the order was taken. */
-function describeDay({ dueDate, createdAt }, format) {
-  if (!dueDate) return format.formatTimestampDate(createdAt);
-  return `For ${dueDate === format.today ? "today" : formatDayOfWeek(dueDate, format)}`;
-}
 
 export default function OrderCard({ order, pillsStyle, ...cardProps }) {
   const format = useFormat();
@@ -29,7 +23,7 @@ export default function OrderCard({ order, pillsStyle, ...cardProps }) {
         <AppText variant="secondary" numberOfLines={1} style={presets.fill}>
           {customer?.name}
         </AppText>
-        <AppText variant="secondary">{describeDay(order, format)}</AppText>
+        <AppText variant="secondary">{describeOrderDay(order, format)}</AppText>
       </Row>
       <OrderPills order={order} style={pillsStyle} />
     </ValueCard>

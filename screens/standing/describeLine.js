@@ -8,7 +8,7 @@ import { joinDetails } from "../../utils/joinDetails.js";
 export function describeLine(records, { productId, grind, qty }) {
   const product = records.get("products", productId);
   return joinDetails(
-    `${formatQuantity(qty, product)} × ${getProductLabel(product)}`,
+    `${formatQuantity(qty, product)} × ${product ? getProductLabel(product) : "Unknown product"}`,
     grind,
   );
 }

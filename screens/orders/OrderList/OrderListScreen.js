@@ -26,11 +26,11 @@ import {
   useOrderSelection,
 } from "./useOrderSelection.js";
 
-function ListHeader({ filters, hasWork }) {
-  const { visibleOrders, statusFilter, filter, query } = filters;
+function ListHeader({ filters, showsToday }) {
+  const { visibleOrders, statusFilter, filter } = filters;
   return (
     <Column gap={10}>
-      {hasWork && !query && <TodayStrip />}
+      {showsToday && <TodayStrip />}
       {statusFilter.value === "draft" && <ThisWeekLink />}
       {filter?.name === "packed" && (
         <ShipAllButton packedOrders={visibleOrders} />
@@ -60,7 +60,12 @@ export default function OrderListScreen({ navigation }) {
   }
 
   const header = (isTable || !isSelecting) && (
-    <ListHeader filters={filters} hasWork={hasOrders || hasStandingOrders} />
+    <ListHeader
+      filters={filters}
+      showsToday={
+        (hasOrders || hasStandingOrders) && (isTable || !filters.query)
+      }
+    />
   );
   const empty = hasOrders ? (
     <NoResults noun="orders" />

@@ -1,6 +1,5 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import { isOrderOpen } from "@drumside/domain/orders/orderState.js";
-import { formatDayOfWeek } from "@drumside/domain/standing/schedule.js";
 import { useNavigation } from "@react-navigation/native";
 import { use, useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
@@ -13,6 +12,7 @@ import Touchable from "../../../components/Touchable.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useWorkspace } from "../../../hooks/useWorkspace.js";
 import { sizes } from "../../../theme/index.js";
+import { describeOrderDay } from "../describeOrderDay.js";
 import NextStepButton from "../NextStepButton.js";
 import OrderPills from "../OrderPills.js";
 import SelectionMark from "./SelectionMark.js";
@@ -44,25 +44,22 @@ function NextStepCell({ record: order }) {
 const PillsCell = ({ record }) => <OrderPills order={record} />;
 
 const LAYOUT = {
-  pillsWidth: 236,
+  pillsWidth: 222,
   leadingCell: { Component: SelectionCell, width: sizes.touchTarget },
-  trailingCell: { Component: NextStepCell, width: 204 },
+  trailingCell: { Component: NextStepCell, width: 196 },
 };
 
 function createColumns(format, customers) {
   return [
-    defineColumn("Number", getOrderTitle),
+    defineColumn("Number", getOrderTitle, { flex: 1.3 }),
     defineColumn(
       "Customer",
       ({ customerId }) => customers.byId.get(customerId)?.name ?? null,
       { flex: 2 },
     ),
-    defineColumn("Ordered", ({ createdAt }) => createdAt, {
-      formatValue: format.formatTimestampDate,
-    }),
-    defineColumn("Due", ({ dueDate }) => dueDate, {
-      flex: 1.1,
-      formatValue: (date) => formatDayOfWeek(date, format),
+    defineColumn("Date", ({ dueDate, createdAt }) => dueDate ?? createdAt, {
+      flex: 1.7,
+      formatValue: (_, order) => describeOrderDay(order, format),
     }),
     defineNumberColumn("Total", ({ netTotal }) => netTotal, format.formatMoney),
   ];

@@ -10,7 +10,7 @@ import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
-import { presets, sizes, spacing, statuses } from "../../../theme/index.js";
+import { presets, sizes, spacing } from "../../../theme/index.js";
 import { useBulkSteps } from "./useBulkSteps.js";
 import { OrderSelectionContext } from "./useOrderSelection.js";
 
@@ -20,7 +20,6 @@ function listActions(orders, { advanceOrders, confirmOrders }) {
   const confirmation = {
     orders: drafts,
     label: `Confirm ${drafts.length}`,
-    icon: statuses.order.confirmed.icon,
     moveOrders: confirmOrders,
   };
   const advances = FULFILLMENT_STEPS.filter(getNextStep).map((step) => {
@@ -31,7 +30,6 @@ function listActions(orders, { advanceOrders, confirmOrders }) {
     return {
       orders: group,
       label: `Mark ${group.length} as ${getNextStep(step)}`,
-      icon: statuses.fulfillment[getNextStep(step)].icon,
       moveOrders: advanceOrders,
     };
   });
@@ -72,12 +70,15 @@ export default function SelectionBar({ visibleOrders }) {
         />
       </Row>
       {/* Its height is constant, so that no row moves under a finger. */}
-      <ScrollView horizontal contentContainerStyle={styles.actions}>
-        {actions.map(({ orders, label, icon, moveOrders }) => (
+      <ScrollView
+        horizontal
+        style={styles.scroller}
+        contentContainerStyle={styles.actions}
+      >
+        {actions.map(({ orders, label, moveOrders }) => (
           <Button
-            key={icon}
+            key={orders[0].id}
             label={label}
-            icon={icon}
             isCompact
             onPress={() => moveOrders(orders)}
           />
@@ -92,7 +93,10 @@ export default function SelectionBar({ visibleOrders }) {
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: spacing.tiny },
+  scroller: { marginHorizontal: -spacing.card },
   actions: {
+    paddingHorizontal: spacing.card,
+
     alignItems: "center",
     gap: spacing.small,
     minHeight: sizes.control,

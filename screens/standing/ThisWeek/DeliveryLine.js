@@ -22,6 +22,7 @@ export default function DeliveryLine({ day, line }) {
   const openSheet = useSheet();
   const { productId, grind, qty, usualQty } = line;
   const product = useRecord("products", productId);
+  if (!product) return null;
   const label = getProductLabel(product);
   if (product.isArchived) {
     return (
