@@ -1,5 +1,4 @@
 import { getWorkHorizon } from "@drumside/domain/today/workload.js";
-import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
@@ -15,12 +14,11 @@ import { useTodayCounts } from "./useTodayCounts.js";
 // Five fit a 320-point phone, each label on two lines. Larger text wraps the row.
 const MIN_FIGURE_WIDTH = 54;
 
-function Figure({ label, count, noun, color = colors.primary, onPress }) {
+function Figure({ label, count, color = colors.primary, onPress }) {
   const isWide = useIsWide();
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
-      aria-label={`${label}: ${formatCount(count, noun)}`}
       onPress={onPress}
       style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}
     >
@@ -56,7 +54,6 @@ function TodayStrip() {
       <Figure
         label="To confirm"
         count={draftCount + deliveryCount}
-        noun="order"
         onPress={() =>
           draftCount === 0 && deliveryCount > 0
             ? navigation.navigate("ThisWeek")
@@ -66,7 +63,6 @@ function TodayStrip() {
       <Figure
         label="To roast"
         count={counts.loadCount}
-        noun="load"
         onPress={() =>
           navigation.navigate("RoastDay", { dueBy: getWorkHorizon(today) })
         }
@@ -74,13 +70,11 @@ function TodayStrip() {
       <Figure
         label="To pack"
         count={counts.unpackedCount}
-        noun="order"
         onPress={() => filterList({ only: "toPack" })}
       />
       <Figure
         label="On the van"
         count={counts.shippedCount}
-        noun="order"
         onPress={() =>
           hasRounds
             ? navigation.navigate("Round")
@@ -90,7 +84,6 @@ function TodayStrip() {
       <Figure
         label="Needs a look"
         count={counts.attentionCount}
-        noun="item"
         color={tones.amber.text}
         onPress={() => navigation.navigate("Attention")}
       />

@@ -63,7 +63,7 @@ export default function DeliveryLine({ day, line }) {
           onPress={() => stepQuantity(-1)}
         />
         <Touchable
-          aria-label={`Quantity: ${qty}`}
+          aria-label={`Quantity: ${formatQuantity(qty, product)}`}
           onPress={typeQuantity}
           style={styles.quantity}
         >

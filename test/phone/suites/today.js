@@ -32,7 +32,7 @@ testScreen("Orders", "shows the orders behind a figure", async (phone) => {
   await phone.roastery.addConfirmedOrder();
   await phone.roastery.addConfirmedOrder({ fulfillment: "shipped" });
   await phone.openScreen();
-  await pressButton("To pack: 1 order");
+  await pressButton(/1\s*To\spack/);
   expect(listShownNumbers()).toEqual(["SO-1001"]);
 });
 
