@@ -1,5 +1,6 @@
 /** The first heading of each screen on the demo data, by its route's path. */
 export const SCREEN_TITLES = {
+  attention: "Needs a look",
   "analysis-editor": "New analysis",
   "back-office": "Back office",
   "back-office/analyses": "Analyses",
@@ -50,9 +51,14 @@ export const SCREEN_TITLES = {
   "roast-editor": "Record a roast",
   scan: "Scan",
   settings: "Settings",
+  "standing-order-editor": "New standing order",
+  "standing-orders": "Standing orders",
   "stock-count": "Stock count",
   "stock-count/review": "Review count",
   sync: "Sync status",
   team: "Team",
   "team/:userId": "Edit team member",
+  "this-week": "This week",
+  van: "The van",
+  "van/stops": "Not found",
 };
