@@ -36,7 +36,7 @@ testScreen("Orders", "confirms the week offline in 3 taps", async (phone) => {
   await phone.roastery.addDraft();
   await phone.openScreen();
   await phone.setOnline(false);
-  await pressButton(/3\s*To\sconfirm/);
+  await pressButton("To confirm");
   await pressButton(/2 standing orders to confirm/);
   await pressButton("Confirm 2 orders");
   await phone.setOnline(true);

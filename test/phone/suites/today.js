@@ -32,7 +32,8 @@ testScreen("Orders", "shows the orders behind a figure", async (phone) => {
   await phone.roastery.addConfirmedOrder();
   await phone.roastery.addConfirmedOrder({ fulfillment: "shipped" });
   await phone.openScreen();
-  await pressButton(/1\s*To\spack/);
+  expect(await findButton("To pack")).toHaveTextContent(/^1/);
+  await pressButton("To pack");
   expect(listShownNumbers()).toEqual(["SO-1001"]);
 });
 
