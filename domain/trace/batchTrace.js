@@ -1,16 +1,61 @@
 import { createRecordSet } from "../records/createRecordSet.js";
+import { listLinkedBatches, listOrigins } from "./lineage.js";
 import {
   groupByCustomer,
   listDeliveries,
+  listPossibleDeliveries,
   listUnprovenDeliveries,
 } from "./recipients.js";
 
-/** Follows a batch forward. `response` is what `GET /batches/:id/trace` answers. */
+/**
+ * Follows a batch forward, and a blend also back to its `origins`. `response` is what
+ * `GET /batches/:id/trace` answers: the batch comes first, and its blends follow.
+ */
 export function buildBatchTrace(response) {
-  const [batch] = response.records.roastedStock;
+  const { roastedStock } = response.records;
+  const [batch, ...blends] = roastedStock;
+  const records = createRecordSet(response.records);
+  records.applyDelta({ records: { roastedStock: response.parts } });
   const deliveries = [
-    ...listDeliveries(createRecordSet(response.records), batch),
+    ...roastedStock.flatMap((item) => listDeliveries(records, item)),
     ...listUnprovenDeliveries(response),
   ];
-  return { batch, customers: groupByCustomer(deliveries, response) };
+  return {
+    batch,
+    blends,
+    origins:
+      batch.parts.length > 0
+        ? listOrigins(records, batch, batch.roastedKg)
+        : [],
+    customers: groupByCustomer(deliveries, response),
+  };
+}
+
+/** The trace of `batch` as far as a device's `records` reach. */
+export function buildCachedBatchTrace(records, batch) {
+  const findOrder = ({ orderId }) => records.get("orders", orderId);
+  const linkedBatches = [batch, ...listLinkedBatches(records, batch, "blends")];
+  const products = records.list("products");
+  const packedOrders = records
+    .list("orders")
+    .filter(({ packedAt }) => packedAt);
+  const possible = listPossibleDeliveries(
+    linkedBatches,
+    packedOrders,
+    products,
+  );
+  const roastedStock = linkedBatches.map((item) => ({
+    ...item,
+    draws: item.draws.filter(findOrder),
+  }));
+  return buildBatchTrace({
+    records: {
+      roastedStock,
+      products,
+      orders: roastedStock.flatMap(({ draws }) => draws.map(findOrder)),
+      customers: records.list("customers"),
+    },
+    parts: listLinkedBatches(records, batch, "parts"),
+    possible: { orders: possible.map(({ order }) => order), customers: [] },
+  });
 }

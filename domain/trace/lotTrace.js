@@ -1,17 +1,18 @@
 import { createRecordSet } from "../records/createRecordSet.js";
+import { getBatchOrigin } from "../shelf/batch.js";
 import { compareStrings } from "../values/collections.js";
 import { Big, toKg } from "../values/decimal.js";
 import { subtractKg, sumKg } from "../values/kg.js";
+import { createLotAttributor } from "./lineage.js";
 import {
   groupByCustomer,
   listDeliveries,
   listUnprovenDeliveries,
 } from "./recipients.js";
-import { splitByLot } from "./splitByLot.js";
 
-function traceBatch(records, batch, lotId) {
-  const isOfLot = (item) => item.lotId === lotId;
-  const getShareKg = (kg) => splitByLot(kg, batch).find(isOfLot).kg;
+/** What went into a blend counts where the blend went, so it is no destination of its own. */
+function traceBatch(records, batch, { lotId, getLotKg }) {
+  const getShareKg = (kg) => getLotKg(batch, kg);
   const deliveries = listDeliveries(records, batch).map((delivery) => ({
     ...delivery,
     lotKg: getShareKg(delivery.kg),
@@ -19,7 +20,8 @@ function traceBatch(records, batch, lotId) {
   return {
     batch,
     deliveries,
-    greenKg: batch.inputs.find(isOfLot).kg,
+    greenKg: sumKg(batch.inputs.filter((input) => input.lotId === lotId)),
+    lotKg: getShareKg(batch.roastedKg),
     packedKg: sumKg(deliveries, "lotKg"),
     shelfKg: getShareKg(batch.onHandKg),
     writtenOffKg: getShareKg(
@@ -64,10 +66,13 @@ function buildBalance(lot, batches, adjustedKgByReason) {
   };
 }
 
+const isMixed = ({ batch }) => getBatchOrigin(batch) === "mixed";
+
 /** Follows a lot forward. `response` is what `GET /lots/:id/trace` answers. */
 export function buildLotTrace(response) {
   const records = createRecordSet(response.records);
   const [lot] = response.records.lots;
+  const getLotKg = createLotAttributor(records, lot.id);
   const batches = records
     .list("roastedStock")
     .sort((left, right) =>
@@ -76,14 +81,15 @@ export function buildLotTrace(response) {
         left.roastDate + left.number,
       ),
     )
-    .map((batch) => traceBatch(records, batch, lot.id));
+    .map((batch) => traceBatch(records, batch, { lotId: lot.id, getLotKg }));
   const deliveries = [
     ...batches.flatMap((row) => row.deliveries),
     ...listUnprovenDeliveries(response),
   ];
   return {
     lot,
-    batches,
+    batches: batches.filter((row) => !isMixed(row)),
+    blends: batches.filter(isMixed),
     customers: groupByCustomer(deliveries, response),
     balance: buildBalance(lot, batches, response.adjustedKgByReason),
   };

@@ -1,3 +1,8 @@
+import { listContainingBlends } from "../products/blendRecipe.js";
+import { getStockProductId } from "../products/coffee.js";
+import { createRecordSet } from "../records/createRecordSet.js";
+import { getSentLines } from "../shelf/getSentLines.js";
+import { listSharingProductIds } from "../shelf/shelves.js";
 import { compareStrings, groupBy } from "../values/collections.js";
 import { END_OF_TIME, findLatestTime } from "../values/dates.js";
 import { Big, isPositive } from "../values/decimal.js";
@@ -17,9 +22,14 @@ export function getShelfPeriod(batch) {
   return to && { from: batch.roastedAfter ?? batch.stockedAt, to };
 }
 
-/** The order's weight of `productIds` for which nobody has stated a batch. */
-function getUnstatedKg({ lines, allocations }, productIds) {
-  const ownLines = lines.filter(
+const isUnstated = ({ isStated }) => !isStated;
+
+const isUntraced = ({ batchId }) => batchId === null;
+
+/** The order's weight of `productIds` whose allocation `isInDoubt`. */
+function getDoubtfulKg(order, { productIds, isInDoubt }) {
+  const { allocations } = order;
+  const ownLines = getSentLines(order).filter(
     ({ productId, unitKg }) => unitKg && productIds.includes(productId),
   );
   // An order that was imported as packed has no allocations.
@@ -30,52 +40,59 @@ function getUnstatedKg({ lines, allocations }, productIds) {
   }
   return sumKg(
     allocations.filter(
-      ({ lineId, isStated }) =>
-        !isStated && ownLines.some(({ id }) => id === lineId),
+      (item) =>
+        isInDoubt(item) && ownLines.some(({ id }) => id === item.lineId),
     ),
   );
 }
 
-/** The ids of `products` that are filled from the same stock as `batch`. */
-function listSharingIds(products, batch) {
-  const { coffeeId, id } = products.find(
-    (product) => product.id === batch.productId,
+/**
+ * The `{productIds, isInDoubt}` rules by which an order may hold the coffee of
+ * `productId`. Untraced weight of a blend means a mix that nobody recorded.
+ */
+function listDoubtRules(catalog, productId) {
+  const coffeeId = getStockProductId(catalog.get("products", productId));
+  const blendProductIds = listContainingBlends(catalog, [coffeeId]).flatMap(
+    ({ id }) => listSharingProductIds(catalog, id),
   );
-  return products
-    .filter((product) => (product.coffeeId ?? product.id) === (coffeeId ?? id))
-    .map((product) => product.id);
+  return [
+    {
+      productIds: listSharingProductIds(catalog, coffeeId),
+      isInDoubt: isUnstated,
+    },
+    { productIds: blendProductIds, isInDoubt: isUntraced },
+  ].filter(({ productIds }) => productIds.length > 0);
 }
 
 /**
- * A `{batch, order, kg}` for each of `orders` that drew on none of `batches`, but
- * was packed with unstated weight of a batch's coffee while that was on the shelf.
+ * A `{batch, order, kg}` for each of `orders` that drew on none of `batches`, but was
+ * packed with doubtful weight of a batch's coffee while that was on the shelf.
  */
 export function listPossibleDeliveries(batches, orders, products) {
+  const catalog = createRecordSet({ products });
   const drawnIds = new Set(
     batches.flatMap(({ draws }) => draws.map(({ orderId }) => orderId)),
   );
   const spans = batches
-    .map((batch) => ({
-      batch,
-      ...getShelfPeriod(batch),
-      productIds: listSharingIds(products, batch),
-    }))
+    .flatMap((batch) =>
+      listDoubtRules(catalog, batch.productId).map((rule) => ({
+        batch,
+        ...getShelfPeriod(batch),
+        ...rule,
+      })),
+    )
     .filter(({ to }) => to);
   return orders
     .filter(({ id }) => !drawnIds.has(id))
     .flatMap((order) => {
       const span = spans.find(
-        ({ from, to, productIds }) =>
-          from <= order.packedAt &&
-          order.packedAt <= to &&
-          isPositive(getUnstatedKg(order, productIds)),
+        (item) =>
+          item.from <= order.packedAt &&
+          order.packedAt <= item.to &&
+          isPositive(getDoubtfulKg(order, item)),
       );
       return span
-        ? {
-            batch: span.batch,
-            order,
-            kg: getUnstatedKg(order, span.productIds),
-          }
+        ? { batch: span.batch, order, kg: getDoubtfulKg(order, span) }
         : [];
     });
 }

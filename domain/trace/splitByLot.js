@@ -1,15 +1,19 @@
 import { Big, toKg } from "../values/decimal.js";
 import { splitKg } from "../values/kg.js";
 
-/** Attributes `kg` of a batch to its lots, in proportion to their green weight. */
+/** `splitKg` for a `kg` that may be negative. */
+export function splitSignedKg(kg, ratios) {
+  const sign = Big(kg).lt(0) ? -1 : 1;
+  return splitKg(Big(kg).abs(), ratios).map((share) =>
+    toKg(Big(share).times(sign)),
+  );
+}
+
+/** Attributes `kg` of a roasted batch to its lots, in proportion to their green weight. */
 export function splitByLot(kg, { inputs }) {
-  const shares = splitKg(
-    Big(kg).abs(),
+  const shares = splitSignedKg(
+    kg,
     inputs.map((input) => input.kg),
   );
-  const sign = Big(kg).lt(0) ? -1 : 1;
-  return inputs.map(({ lotId }, index) => ({
-    lotId,
-    kg: toKg(Big(shares[index]).times(sign)),
-  }));
+  return inputs.map(({ lotId }, index) => ({ lotId, kg: shares[index] }));
 }

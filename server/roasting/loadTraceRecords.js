@@ -1,4 +1,9 @@
+import {
+  listContainingBlends,
+  readBlendProducts,
+} from "@drumside/domain/products/blendRecipe.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
+import { listBatchIds } from "@drumside/domain/shelf/blendParts.js";
 import {
   readShelves,
   listSharingProductIds,
@@ -44,6 +49,37 @@ async function sumAdjustmentsByReason(db, roasteryId, lotId) {
   return Object.fromEntries(rows.map(({ reason, kg }) => [reason, toKg(kg)]));
 }
 
+/** The batches that `batches` lead to through `linkField`, "parts" or "blends", at any depth. */
+async function selectLinkedBatches({ selectByIds }, batches, linkField) {
+  const seenIds = new Set(listValues(batches, "id"));
+  const linkedBatches = [];
+  let level = batches;
+  while (true) {
+    const links = level.flatMap((batch) => batch[linkField]);
+    const ids = [...new Set(listBatchIds(links))].filter(
+      (id) => !seenIds.has(id),
+    );
+    if (ids.length === 0) return linkedBatches;
+    for (const id of ids) seenIds.add(id);
+    level = await selectByIds("roastedStock", ids);
+    linkedBatches.push(...level);
+  }
+}
+
+/** The coffees of `batches` and the blends whose recipes hold them, with their packs. */
+async function loadTracedProducts(source, batches) {
+  const [coffeeIds] = await Promise.all([
+    readShelves(source, listValues(batches, "productId")),
+    readBlendProducts(source),
+  ]);
+  const blends = listContainingBlends(source, coffeeIds);
+  const blendIds = await readShelves(source, listValues(blends, "id"));
+  const ids = [...coffeeIds, ...blendIds].flatMap((id) =>
+    listSharingProductIds(source, id),
+  );
+  return source.load("products", [...new Set(ids)]);
+}
+
 /** The orders of `productIds` that were packed while any of `batches` was on the shelf. */
 function selectCandidateOrders({ selectWhere }, batches, productIds) {
   const periods = batches.map(getShelfPeriod).filter(Boolean);
@@ -51,33 +87,28 @@ function selectCandidateOrders({ selectWhere }, batches, productIds) {
   const times = periods.flatMap(({ from, to }) => [from, to]).sort();
   return selectWhere(
     "orders",
-    sql`packed_at between ${times[0]} and ${times.at(-1)} and exists (
+    sql`packed_at between ${times[0]} and ${times.at(-1)} and (exists (
       select from order_lines line
       where line.roastery_id = record.roastery_id and line.order_id = record.id
         and line.product_id = any(${productIds}::uuid[])
-    )`,
+    ) or sent_lines <> '[]')`,
   );
 }
 
-/** Resolves to `{records, possible}`: whom `roastedStock` reached, and whom it may have. */
-async function loadRecipients(snapshot, roasteryId, roastedStock) {
+/** Resolves to `{records, possible}`: whom `batches` and their blends reached, and whom they may have. */
+async function loadRecipients(snapshot, roasteryId, batches) {
   const { source, selectByIds } = snapshot;
   const selectCustomers = (orders) =>
     selectByIds("customers", listValues(orders, "customerId"));
-  const coffeeIds = await readShelves(
-    source,
-    listValues(roastedStock, "productId"),
-  );
-  const productIds = coffeeIds.flatMap((id) =>
-    listSharingProductIds(source, id),
-  );
-  const products = await source.load("products", productIds);
+  const blends = await selectLinkedBatches(snapshot, batches, "blends");
+  const roastedStock = [...batches, ...blends];
+  const products = await loadTracedProducts(source, roastedStock);
   const draws = roastedStock.flatMap((batch) => batch.draws);
   const orders = await selectByIds("orders", listValues(draws, "orderId"));
   const candidates = await selectCandidateOrders(
     snapshot,
     roastedStock,
-    productIds,
+    listValues(products, "id"),
   );
   const possibleOrders = listPossibleDeliveries(
     roastedStock,
@@ -124,17 +155,22 @@ export function loadLotRecords(database, roasteryId, lotId) {
   });
 }
 
+/** Resolves to `{records, possible, parts}`. `parts` are the batches that it was mixed from, at any depth. */
 export function loadBatchRecords(database, roasteryId, batchId) {
   return readSnapshot(database, roasteryId, async (snapshot) => {
     await snapshot.source.load("roastedStock", [batchId]);
     const batch = requireRecord(snapshot.source, "roastedStock", batchId);
-    return loadRecipients(snapshot, roasteryId, [batch]);
+    return {
+      ...(await loadRecipients(snapshot, roasteryId, [batch])),
+      parts: await selectLinkedBatches(snapshot, [batch], "parts"),
+    };
   });
 }
 
 /** Resolves to `{records}`: orders with their customers, products, batches and lots. */
 export function loadOrderRecords(database, roasteryId, orderIds) {
-  return readSnapshot(database, roasteryId, async ({ source, selectByIds }) => {
+  return readSnapshot(database, roasteryId, async (snapshot) => {
+    const { source, selectByIds } = snapshot;
     await source.load("orders", orderIds);
     const orders = orderIds.map((id) => requireRecord(source, "orders", id));
     const lines = orders.flatMap((order) => [
@@ -142,10 +178,12 @@ export function loadOrderRecords(database, roasteryId, orderIds) {
       ...order.sentLines,
     ]);
     const allocations = orders.flatMap((order) => order.allocations);
-    const roastedStock = await selectByIds(
+    const batches = await selectByIds(
       "roastedStock",
       listValues(allocations, "batchId").filter(Boolean),
     );
+    const parts = await selectLinkedBatches(snapshot, batches, "parts");
+    const roastedStock = [...batches, ...parts];
     const inputs = roastedStock.flatMap((batch) => batch.inputs);
     return {
       records: {

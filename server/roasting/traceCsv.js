@@ -1,4 +1,5 @@
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
+import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { formatCsvFile } from "../csv/formatCsv.js";
 
@@ -32,6 +33,7 @@ const ORDER_TRACE_COLUMNS = [
   "Producer",
   "Roasted kg",
   "Certainty",
+  "Mixed from",
 ];
 
 const CERTAINTY_LABELS = {
@@ -93,7 +95,7 @@ const getBalanceCells = (section, items) =>
 
 /** One table; its Section column separates orders, batches and the balance. */
 export function formatLotTraceCsv(
-  { lot, batches, customers, balance },
+  { lot, batches, blends, customers, balance },
   records,
 ) {
   const rows = [
@@ -102,6 +104,12 @@ export function formatLotTraceCsv(
       ...getBatchCells(row.batch, records),
       Section: "Batch",
       "Lot kg": row.greenKg,
+      "Coffee kg": row.batch.roastedKg,
+    })),
+    ...blends.map((row) => ({
+      ...getBatchCells(row.batch, records),
+      Section: "Blend",
+      "Lot kg": row.lotKg,
       "Coffee kg": row.batch.roastedKg,
     })),
     ...getBalanceCells("Green balance", balance.green),
@@ -115,8 +123,8 @@ export function formatLotTraceCsv(
 }
 
 function getLotCells({ batch, lots, kg }) {
-  if (lots.length === 0) {
-    return [{ Lot: batch && "Opening stock", "Roasted kg": kg }];
+  if (getBatchOrigin(batch) === "opened") {
+    return [{ Lot: "Opening stock", "Roasted kg": kg }];
   }
   return lots.map((share) => ({
     Lot: share.lot.code,
@@ -126,9 +134,20 @@ function getLotCells({ batch, lots, kg }) {
   }));
 }
 
+function getOriginCells({ batch, origins, kg }) {
+  if (!batch) return [{ "Roasted kg": kg }];
+  const isMixed = getBatchOrigin(batch) === "mixed";
+  return origins.flatMap((origin) =>
+    getLotCells(origin).map((cells) => ({
+      ...cells,
+      "Mixed from": isMixed ? origin.batch.number : "",
+    })),
+  );
+}
+
 export function formatOrderTraceCsv({ order, customer, rows }) {
   const tableRows = rows.flatMap((row) =>
-    getLotCells(row).map((lotCells) => ({
+    getOriginCells(row).map((lotCells) => ({
       ...lotCells,
       Order: order.number,
       Customer: customer.name,
