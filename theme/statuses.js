@@ -68,7 +68,12 @@ export const statuses = {
   plan: {
     short: defineStatus("To roast", "violet", "flame-outline"),
     covered: defineStatus("Covered", "green", "checkmark-done-outline"),
+    mix: defineStatus("To mix", "sky", "git-merge-outline"),
     nearMiss: defineStatus("Nearly covered", "amber", "remove-circle-outline"),
+  },
+  mix: {
+    ready: defineStatus("Ready to mix", "green", "checkmark-circle-outline"),
+    waiting: defineStatus("Waiting", "amber", "time-outline"),
   },
   loss: {
     usual: defineStatus("Usual loss", "slate", "trending-down-outline"),
@@ -145,6 +150,7 @@ export const statuses = {
     offline: defineStatus("Offline", "amber", "cloud-offline-outline"),
   },
   record: {
+    complaint: defineStatus("Complaint", "red", "sad-outline"),
     lowStock: defineStatus("Low stock", "amber", "warning-outline"),
     replaced: defineStatus("Replaced", "amber", "swap-horizontal"),
     differs: defineStatus("Differs", "amber", "git-compare-outline"),

@@ -5,6 +5,7 @@ import {
 } from "../../server/admin/accounts.js";
 import { createWriter } from "../../server/changes/createWriter.js";
 import { addBaggedStock } from "./bags.js";
+import { addBlend } from "./blend.js";
 import { addBuying } from "./buying.js";
 import { addCatalog } from "./catalog.js";
 import { DemoScript } from "./DemoScript.js";
@@ -44,6 +45,7 @@ async function createDemoRoastery(database) {
   addRoasts(script, catalog, packedLines);
   addShelfIncidents(script, catalog);
   addBaggedStock(script, catalog);
+  addBlend(script, catalog);
   addWholesaleWeek(script, catalog);
   addBuying(script, catalog);
   addInteractions(script, catalog);

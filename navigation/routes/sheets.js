@@ -22,6 +22,7 @@ import PackingSheet from "../../screens/orders/packing/PackingSheet.js";
 import StateBatchesSheet from "../../screens/orders/packing/StateBatchesSheet.js";
 import EntryCorrectionSheet from "../../screens/roasting/BatchDetail/EntryCorrectionSheet.js";
 import ShelfChangeSheet from "../../screens/roasting/BatchDetail/ShelfChangeSheet.js";
+import MixSheet from "../../screens/roasting/blends/MixSheet.js";
 import NewCoffeeSheet from "../../screens/roasting/Coffees/NewCoffeeSheet.js";
 import OpeningBatchSheet from "../../screens/roasting/OpeningBatchSheet.js";
 import ProductionOrderSheet from "../../screens/roasting/ProductionOrderSheet.js";
@@ -44,6 +45,7 @@ export const FORM_SHEETS = {
   DayQuantitySheet,
   DeliveredSheet,
   InteractionSheet,
+  MixSheet,
   NewCoffeeSheet,
   NewRecordSheet,
   OpeningBatchSheet,

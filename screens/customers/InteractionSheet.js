@@ -17,28 +17,33 @@ import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
 import { statuses } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
 import { pickChangedFields } from "../../utils/pickChangedFields.js";
+import ComplainantField from "../roasting/complaints/ComplainantField.js";
 import RemoveInteractionButton from "./RemoveInteractionButton.js";
 
 /** Has no `maxLength`, which would silently truncate pasted text. */
-function NoteField() {
+function NoteField({ placeholder }) {
   const { formatNumber } = useFormat();
   const { length } = useWatch({ name: "note" }).trim();
   return (
     <TextField
       name="note"
       label="Note"
-      placeholder="What was said or agreed?"
+      placeholder={placeholder}
       hint={`${formatNumber(length)} of ${formatNumber(MAX_NOTE_LENGTH)} characters`}
       multiline
     />
   );
 }
 
-/** Logs an interaction with `customerId`, or corrects the one with `interactionId`. */
+/**
+ * Logs an interaction with `customerId`, or corrects the one with `interactionId`.
+ * With a `batchId` it logs a complaint, whose customer can still be chosen.
+ */
 export default function InteractionSheet({
   customerId,
   interactionId,
   failedChange,
+  batchId = failedChange?.payload.batchId,
   onClose,
 }) {
   const { getServerTime } = useEngine();
@@ -54,6 +59,7 @@ export default function InteractionSheet({
     type,
     note,
     date: getZonedDate(occurredAt, roastery),
+    ...(batchId && { customerId, batchId }),
   });
 
   /** A correction holds only what differs from `openedValues`. */
@@ -80,20 +86,28 @@ export default function InteractionSheet({
     onSaved: onClose,
   });
 
+  const noun = batchId || interaction?.batchId ? "complaint" : "interaction";
   return (
     <FormSheet
       form={form}
-      title={interactionId ? "Correct interaction" : "Log interaction"}
-      submitLabel="Save interaction"
+      title={`${interactionId ? "Correct" : "Log"} ${noun}`}
+      submitLabel={`Save ${noun}`}
       onClose={onClose}
     >
       <FailureNotice change={failedChange} />
+      {batchId && <ComplainantField batchId={batchId} />}
       <SelectField
         name="type"
         label="Type"
         options={listOptions(statuses.interaction)}
       />
-      <NoteField />
+      <NoteField
+        placeholder={
+          batchId
+            ? "What was wrong with the coffee?"
+            : "What was said or agreed?"
+        }
+      />
       <DateField
         name="date"
         label="Date"

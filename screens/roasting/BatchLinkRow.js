@@ -5,15 +5,22 @@ import { joinDetails } from "../../utils/joinDetails.js";
 import { useOpenRecord } from "./useOpenRecord.js";
 import { useProductLabel } from "./useProductLabel.js";
 
-export default function BatchLinkRow({ batch, kg, children }) {
+/** `mode` and `customerId` are params of the batch's screen. */
+export default function BatchLinkRow({
+  batch,
+  kg,
+  mode = "edit",
+  customerId,
+  children,
+}) {
   const { formatDate, formatWeight } = useFormat();
   const productLabel = useProductLabel(batch.productId);
-  const openBatch = useOpenRecord("roastedStock", batch, { mode: "edit" });
+  const openBatch = useOpenRecord("roastedStock", batch, { mode, customerId });
   return (
     <ListRow
       title={getBatchTitle(batch)}
       subtitle={joinDetails(productLabel, formatDate(batch.roastDate))}
-      value={formatWeight(kg)}
+      value={kg && formatWeight(kg)}
       onPress={openBatch}
     >
       {children}

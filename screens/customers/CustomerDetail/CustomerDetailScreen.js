@@ -9,6 +9,7 @@ import { useSheet } from "../../../hooks/useSheet.js";
 import { spacing } from "../../../theme/index.js";
 import CustomerAccountCard from "../../invoices/CustomerAccountCard.js";
 import { useLastOrderLoader } from "../../orders/useLastOrderLoader.js";
+import ComplaintLink from "../../roasting/complaints/ComplaintLink.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import InteractionSheet from "../InteractionSheet.js";
 import ContactCard from "./ContactCard.js";
@@ -71,6 +72,7 @@ export default function CustomerDetailScreen({ navigation, route }) {
       )}
       <PricesCard customerId={customerId} />
       <InteractionTimeline customerId={customerId} />
+      <ComplaintLink customerId={customerId} />
       {!customer.isArchived && <RoutineCard customer={customer} />}
       <OrderHistory customerId={customerId} />
     </StackScreen>

@@ -9,13 +9,16 @@ import { useUserName } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { colors, presets, spacing, statuses } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import ComplaintBatchRow from "../../roasting/complaints/ComplaintBatchRow.js";
 import InteractionSheet from "../InteractionSheet.js";
 
 export default function TimelineEntry({ interaction, isLast }) {
   const { formatTimestampDate } = useFormat();
   const openSheet = useSheet();
   const userName = useUserName(interaction.userId);
-  const { label, tone, icon } = statuses.interaction[interaction.type];
+  const { batchId } = interaction;
+  const type = statuses.interaction[interaction.type];
+  const { label, tone, icon } = batchId ? statuses.record.complaint : type;
   const date = formatTimestampDate(interaction.occurredAt);
 
   function openEditor() {
@@ -32,7 +35,9 @@ export default function TimelineEntry({ interaction, isLast }) {
         <Row>
           <View style={presets.fill}>
             <AppText variant="strong">{label}</AppText>
-            <AppText variant="secondary">{joinDetails(date, userName)}</AppText>
+            <AppText variant="secondary">
+              {joinDetails(batchId && type.label, date, userName)}
+            </AppText>
           </View>
           <IconButton
             isFlat
@@ -43,6 +48,7 @@ export default function TimelineEntry({ interaction, isLast }) {
           />
         </Row>
         <AppText selectable>{interaction.note}</AppText>
+        {batchId && <ComplaintBatchRow batchId={batchId} />}
         <RecordPills record={interaction} />
       </View>
     </Row>

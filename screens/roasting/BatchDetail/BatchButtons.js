@@ -1,10 +1,12 @@
 import { getLooseKg } from "@drumside/domain/shelf/bags.js";
+import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { presets } from "../../../theme/index.js";
+import MixSheet from "../blends/MixSheet.js";
 import OpeningBatchSheet from "../OpeningBatchSheet.js";
 import ShelfChangeSheet from "./ShelfChangeSheet.js";
 
@@ -18,10 +20,11 @@ export default function BatchButtons({ batch }) {
     style: presets.grow,
   };
 
-  const openCorrection = () =>
-    batch.greenKg
-      ? navigation.navigate("RoastEditor", { batchId })
-      : openSheet(OpeningBatchSheet, { batchId });
+  const openCorrection = {
+    roasted: () => navigation.navigate("RoastEditor", { batchId }),
+    mixed: () => openSheet(MixSheet, { batchId }),
+    opened: () => openSheet(OpeningBatchSheet, { batchId }),
+  }[getBatchOrigin(batch)];
   const openShelfChange = (commandName) =>
     openSheet(ShelfChangeSheet, { commandName, batchId });
 

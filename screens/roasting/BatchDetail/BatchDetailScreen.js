@@ -1,4 +1,8 @@
-import { getBatchTitle, isVoided } from "@drumside/domain/shelf/batch.js";
+import {
+  getBatchOrigin,
+  getBatchTitle,
+  isVoided,
+} from "@drumside/domain/shelf/batch.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import FigureStrip from "../../../components/FigureStrip.js";
@@ -12,6 +16,9 @@ import { useRecord } from "../../../hooks/useRecords.js";
 import BagsCard from "../../bagging/BagsCard.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import BatchPills from "../BatchPills.js";
+import LineageCards from "../blends/LineageCards.js";
+import ComplaintsCard from "../complaints/ComplaintsCard.js";
+import LogComplaintRow from "../complaints/LogComplaintRow.js";
 import LossPill from "../LossPill.js";
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
@@ -26,6 +33,7 @@ import VoidBatchButton from "./VoidBatchButton.js";
 function BatchSummary({ batch, isEditable }) {
   const { formatDate, formatWeight } = useFormat();
   const title = useProductLabel(batch.productId);
+  const origin = getBatchOrigin(batch);
   return (
     <Card
       title={title}
@@ -36,11 +44,13 @@ function BatchSummary({ batch, isEditable }) {
       <FigureStrip
         figures={{
           "On the shelf": formatWeight(batch.onHandKg),
-          Roasted: formatWeight(batch.roastedKg),
+          [origin === "mixed" ? "Mixed" : "Roasted"]: formatWeight(
+            batch.roastedKg,
+          ),
         }}
       />
       <BatchPills batch={batch}>
-        {batch.greenKg !== null && <LossPill roast={batch} />}
+        {origin === "roasted" && <LossPill roast={batch} />}
       </BatchPills>
       {isEditable && <HoldButtons batch={batch} />}
     </Card>
@@ -65,7 +75,7 @@ function PackedOrderRow({ draw }) {
 
 /** Read only, unless it is opened with `mode: "edit"`. */
 export default function BatchDetailScreen({ route }) {
-  const { batchId, mode } = route.params;
+  const { batchId, mode, customerId } = route.params;
   const batch = useRecord("roastedStock", batchId);
   if (!batch) return <MissingRecordScreen noun="batch" />;
   const isEditable = mode === "edit" && !isVoided(batch);
@@ -88,6 +98,7 @@ export default function BatchDetailScreen({ route }) {
     >
       <FailedChanges recordId={batch.id} />
       <BatchSummary batch={batch} isEditable={isEditable} />
+      <ComplaintsCard batch={batch} />
       {isEditable && <RoastQuestionCard batch={batch} />}
       <DifferenceCard batch={batch} isEditable={isEditable} />
       <BagsCard batch={batch} isEditable={isEditable} />
@@ -96,12 +107,17 @@ export default function BatchDetailScreen({ route }) {
         items={batch.inputs}
         renderRow={(input) => <LotLinkRow key={input.lotId} {...input} />}
       />
+      <LineageCards batch={batch} mode={mode ?? "view"} />
       <RowsCard
         title="Packed into"
         items={batch.draws}
         renderRow={(draw) => <PackedOrderRow key={draw.orderId} draw={draw} />}
       />
-      <MenuCard links={isEditable ? [traceLink, coffeeLink] : [traceLink]} />
+      <MenuCard links={isEditable ? [traceLink, coffeeLink] : [traceLink]}>
+        {isEditable && (
+          <LogComplaintRow batch={batch} customerId={customerId} />
+        )}
+      </MenuCard>
       <RowsCard
         title="History"
         items={[...batch.history].reverse()}

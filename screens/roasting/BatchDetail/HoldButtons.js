@@ -1,4 +1,5 @@
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
+import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
 import {
   holdBatch,
   releaseBatch,
@@ -16,10 +17,13 @@ const { held, released } = statuses.batchEvent;
 export default function HoldButtons({ batch }) {
   const engine = useEngine();
   const askConfirmation = useConfirm();
-  const { id, isHeld, isRejected, greenKg, draws } = batch;
-  // Rejecting would take orders that it has filled out of its trace.
+  const { id, isHeld, isRejected, blends, draws } = batch;
+  // Rejecting would take the orders and blends that it has filled out of its trace.
   const canReject =
-    greenKg !== null && draws.length === 0 && !isPositive(batch.writtenOffKg);
+    getBatchOrigin(batch) === "roasted" &&
+    draws.length === 0 &&
+    blends.length === 0 &&
+    !isPositive(batch.writtenOffKg);
 
   async function requestRejection() {
     const isConfirmed = await askConfirmation({

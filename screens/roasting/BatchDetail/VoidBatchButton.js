@@ -1,4 +1,5 @@
 import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
+import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
 import Button from "../../../components/Button.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
@@ -9,11 +10,14 @@ export default function VoidBatchButton({ batch }) {
   const askConfirmation = useConfirm();
 
   async function requestVoid() {
+    const outcome =
+      getBatchOrigin(batch) === "mixed"
+        ? "Its parts go back to their batches"
+        : "Any green goes back to its lots";
     const isConfirmed = await askConfirmation({
       icon: statuses.batchEvent.voided.icon,
       title: `Void ${batch.number ?? "this batch"}?`,
-      message:
-        "Do this if it was entered twice or under the wrong coffee. Any green goes back to its lots, and its orders draw on other batches. This cannot be undone.",
+      message: `Do this if it was entered twice or under the wrong coffee. ${outcome}, and its orders draw on other batches. This cannot be undone.`,
       confirmLabel: "Yes, void it",
       cancelLabel: "Keep the batch",
     });

@@ -14,21 +14,27 @@ import { useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
 
 function getDetails(product, records, { formatNumber, formatWeight }) {
-  const { id, sku, coffeeId, recipe, roastLossPct, drumLoadKg } = product;
+  const { id, sku, coffeeId, recipe, blendOf, roastLossPct, drumLoadKg } =
+    product;
   if (getProductRole(product) !== "coffee") {
     return { SKU: sku, Coffee: records.get("products", coffeeId)?.name };
   }
-  const components = recipe.map(({ lotId }) => {
-    const { code, isArchived } = records.get("lots", lotId);
-    const text = `${formatNumber(calculateSharePct(recipe, lotId))}% ${code}`;
-    return isArchived ? `${text} (archived)` : text;
+  const items = [...recipe, ...blendOf];
+  const components = items.map((item) => {
+    const record = item.lotId
+      ? records.get("lots", item.lotId)
+      : records.get("products", item.coffeeId);
+    const sharePct = formatNumber(calculateSharePct(items, record.id));
+    const text = `${sharePct}% ${item.lotId ? record.code : record.name}`;
+    return record.isArchived ? `${text} (archived)` : text;
   });
   const packs = records
     .findBy("products", "coffeeId", id)
     .filter(({ isArchived }) => !isArchived)
     .sort((left, right) => getUnitKg(left.unit).cmp(getUnitKg(right.unit)));
   return {
-    Recipe: components.join("\n") || "None yet",
+    [blendOf.length > 0 ? "Mixed from" : "Recipe"]:
+      components.join("\n") || "None yet",
     "Roast loss": roastLossPct && `${formatNumber(roastLossPct)}%`,
     "Drum load": drumLoadKg && formatWeight(drumLoadKg),
     "Smallest load": product.usesFullLoads

@@ -66,7 +66,10 @@ function CoffeeEditor({ product, failedChange }) {
     failedChange,
     onSaved: closeEditor,
   });
-  const role = useWatch({ control: form.control, name: "role" });
+  const [role, isMixed] = useWatch({
+    control: form.control,
+    name: ["role", "isMixed"],
+  });
   const isOtherCoffee = (other) =>
     other.id !== product.id && getProductRole(other) === "coffee";
   return (
@@ -91,7 +94,7 @@ function CoffeeEditor({ product, failedChange }) {
           <RecipeFields />
         </Card>
       )}
-      {(role === "coffee" || role === "standalone") && (
+      {((role === "coffee" && !isMixed) || role === "standalone") && (
         <Card title="Roasting">
           <RoastingFields />
         </Card>

@@ -1,3 +1,4 @@
+import { useWatch } from "react-hook-form";
 import AppText from "../../../components/AppText.js";
 import FormSheet from "../../../components/form/FormSheet.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
@@ -15,6 +16,7 @@ export default function NewCoffeeSheet({ onClose }) {
     onSaved: ({ payload }) =>
       onClose(engine.getRecords().get("products", payload.id)),
   });
+  const isMixed = useWatch({ control: form.control, name: "isMixed" });
   return (
     <FormSheet
       form={form}
@@ -27,7 +29,7 @@ export default function NewCoffeeSheet({ onClose }) {
         Recipe
       </AppText>
       <RecipeFields />
-      <RoastingFields />
+      {!isMixed && <RoastingFields />}
     </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { useWatch } from "react-hook-form";
 import AppText from "../../../components/AppText.js";
 import CodeTextField from "../../../components/form/CodeTextField.js";
@@ -5,10 +6,12 @@ import NumberField from "../../../components/form/NumberField.js";
 import SegmentField from "../../../components/form/SegmentField.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
+import { useRecords } from "../../../hooks/useRecords.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import FollowingLotField from "../../buying/FollowingLotField.js";
 import LotListField from "../LotListField.js";
+import BlendOfField from "./BlendOfField.js";
 import NewCoffeeMargin from "./NewCoffeeMargin.js";
 
 const renderParts = (itemName, style) => (
@@ -36,7 +39,7 @@ export function NewCoffeeFields() {
   );
 }
 
-export function RecipeFields() {
+function GreenRecipeFields() {
   return (
     <>
       <AppText variant="secondary">
@@ -48,6 +51,42 @@ export function RecipeFields() {
         renderAmount={renderParts}
         renderFooter={renderFollowingLot}
       />
+    </>
+  );
+}
+
+function MixedRecipeFields() {
+  return (
+    <>
+      <AppText variant="secondary">
+        Coffees that are roasted apart and then mixed, in parts of roasted
+        weight, such as 60 and 40.
+      </AppText>
+      <BlendOfField renderAmount={renderParts} />
+    </>
+  );
+}
+
+const SOURCE_OPTIONS = [
+  { value: false, label: "Green lots" },
+  { value: true, label: "Other coffees" },
+];
+
+export function RecipeFields() {
+  const [ownId, isMixed] = useWatch({ name: ["id", "isMixed"] });
+  const hasOtherCoffees = useRecords("products").some(
+    (product) => product.id !== ownId && getProductRole(product) === "coffee",
+  );
+  return (
+    <>
+      {hasOtherCoffees && (
+        <SegmentField
+          name="isMixed"
+          label="Made from"
+          options={SOURCE_OPTIONS}
+        />
+      )}
+      {isMixed ? <MixedRecipeFields /> : <GreenRecipeFields />}
     </>
   );
 }

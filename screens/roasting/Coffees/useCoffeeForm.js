@@ -1,3 +1,4 @@
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import {
   COFFEE_DEFAULTS,
   getProductRole,
@@ -20,19 +21,27 @@ const NEW_COFFEE = {
 
 /** Resets the fields that the chosen role does not use. */
 function getCoffeeFields(values) {
-  const { role, coffeeId, recipe, roastLossPct, drumLoadKg } = values;
+  const { role, coffeeId, recipe, blendOf, isMixed, roastLossPct, drumLoadKg } =
+    values;
   // The rest stays as it is stored, in case that was a mistake.
   if (role === "notCoffee") return { isCoffee: false, coffeeId: null };
   const usesFullLoads = values.usesFullLoads && drumLoadKg !== null;
   const minLoadKg = usesFullLoads ? null : values.minLoadKg;
   const roasting = { roastLossPct, drumLoadKg, minLoadKg, usesFullLoads };
   const fieldsByRole = {
-    coffee: { recipe, ...roasting },
+    coffee: isMixed ? { blendOf } : { recipe, ...roasting },
     // The schema accepts null, but refuses an empty id with the field's message.
     pack: { coffeeId: coffeeId ?? "" },
     standalone: roasting,
   };
   return { ...COFFEE_DEFAULTS, ...fieldsByRole[role] };
+}
+
+/** A blend without coffees would be stored as a coffee that has lost its lots. */
+function assertHasComponents({ role, isMixed, blendOf }) {
+  if (role === "coffee" && isMixed && blendOf.length === 0) {
+    throw new Refusal("invalid_input", "Add the coffees of this blend");
+  }
 }
 
 export function useCoffeeForm({ product, failedChange, onSaved }) {
@@ -43,6 +52,7 @@ export function useCoffeeForm({ product, failedChange, onSaved }) {
   const { unit, ...initialValues } = initialProduct;
 
   function toFields(values) {
+    assertHasComponents(values);
     const fields = getCoffeeFields(values);
     if (!base) return { ...values, ...fields, unit };
     return { id: base.id, ...pickChangedFields(initialProduct, fields) };
@@ -53,6 +63,7 @@ export function useCoffeeForm({ product, failedChange, onSaved }) {
     defaultValues: {
       ...initialValues,
       role: getProductRole(initialProduct),
+      isMixed: initialProduct.blendOf.length > 0,
     },
     toFields,
     failedChange,

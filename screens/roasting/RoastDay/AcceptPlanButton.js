@@ -9,7 +9,9 @@ import { usePlan } from "./usePlan.js";
 export default function AcceptPlanButton({ dueBy, onShowRoasts }) {
   const engine = useEngine();
   const { today } = useFormat();
-  const loadCount = countPlanLoads(usePlan(dueBy));
+  const plan = usePlan(dueBy);
+  const loadCount = countPlanLoads(plan);
+  const hasMixes = plan.some(({ components }) => components.length > 0);
 
   async function submitPlan() {
     await engine.submitChange(acceptPlan, { dueBy, roastDate: today });
@@ -19,7 +21,7 @@ export default function AcceptPlanButton({ dueBy, onShowRoasts }) {
   if (loadCount === 0) {
     return (
       <Button
-        label="See the roasts"
+        label={hasMixes ? "See the roasts and mixes" : "See the roasts"}
         variant="secondary"
         onPress={onShowRoasts}
       />

@@ -18,8 +18,11 @@ const ASSUMED_LOSS_NOTES = {
   usual: "The loss is assumed. Set this coffee's own under Recipe.",
 };
 
-function LoadsPill({ row: { loadKg, loadCount, isNearMiss } }) {
+function LoadsPill({ row: { loadKg, loadCount, isNearMiss, mixKg } }) {
   const { formatWeight } = useFormat();
+  if (isPositive(mixKg)) {
+    return <Pill {...statuses.plan.mix} label={`Mix ${formatWeight(mixKg)}`} />;
+  }
   if (isNearMiss) return <Pill {...statuses.plan.nearMiss} />;
   if (loadCount === 0) return <Pill {...statuses.plan.covered} />;
   return (
@@ -32,12 +35,27 @@ function LoadsPill({ row: { loadKg, loadCount, isNearMiss } }) {
 
 function listArithmetic(row, records, { formatNumber }) {
   const orderCount = sumKgBy(row.demand, "orderId").length;
+  const getName = (id) => records.get("products", id).name;
   const supplyRows = [
     { label: formatCount(orderCount, "order"), kg: row.orderedKg },
     { label: "Bags to keep", kg: row.minimumKg },
+    ...row.blendDemand.map(({ blendId, kg }) => ({
+      label: `For ${getName(blendId)}`,
+      kg,
+    })),
     { label: "Less fresh stock", kg: row.freshKg },
     { label: "Less already planned", kg: row.plannedKg },
   ].filter(({ kg }) => isPositive(kg));
+  if (isPositive(row.mixKg)) {
+    return [
+      ...supplyRows,
+      { label: "To mix", kg: row.mixKg, isTotal: true },
+      ...row.components.map(({ coffeeId, kg }) => ({
+        label: getName(coffeeId),
+        kg,
+      })),
+    ];
+  }
   if (row.loadCount === 0) return supplyRows;
   const lossPct = formatNumber(row.profile.lossPct);
   return [

@@ -20,13 +20,15 @@ export default function PlanLinks({ product, demand }) {
   return (
     <>
       <Row gap={0} style={styles.buttons}>
-        <Button
-          {...buttonProps}
-          label="Orders"
-          icon={isExpanded ? "chevron-up" : "chevron-down"}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        {demand.length > 0 && (
+          <Button
+            {...buttonProps}
+            label="Orders"
+            icon={isExpanded ? "chevron-up" : "chevron-down"}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
         <Button
           {...buttonProps}
           label="Recipe"

@@ -91,6 +91,12 @@ function PlanFooter({ greenNeeds, dueBy }) {
   );
 }
 
+/** Roasting comes before mixing, and a covered coffee last. */
+function getWorkRank({ loadCount, mixKg }) {
+  if (loadCount > 0) return 2;
+  return isPositive(mixKg) ? 1 : 0;
+}
+
 const PlanItem = ({ item }) => <PlanCard row={item.row} dueBy={item.dueBy} />;
 
 export default function PlanSection({ dueBy }) {
@@ -105,7 +111,7 @@ export default function PlanSection({ dueBy }) {
     today,
   );
   const shortRowsFirst = [...plan].sort(
-    (left, right) => Math.sign(right.loadCount) - Math.sign(left.loadCount),
+    (left, right) => getWorkRank(right) - getWorkRank(left),
   );
   return (
     <RecordList

@@ -8,6 +8,8 @@ import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords, useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
+import MixStep from "../blends/MixStep.js";
+import { usePlanMixes } from "../blends/usePlanMixes.js";
 import RoastCard from "./RoastCard.js";
 
 const STATE_RANKS = { roasting: 0, planned: 1, done: 2 };
@@ -38,7 +40,8 @@ function DayProgress({ productionOrders }) {
   );
 }
 
-export default function RoastsSection() {
+export default function RoastsSection({ dueBy }) {
+  const mixes = usePlanMixes(dueBy);
   const { today } = useFormat();
   const records = useRecordSet();
   const productionOrders = useRecords("productionOrders")
@@ -61,12 +64,15 @@ export default function RoastsSection() {
           <DayProgress productionOrders={dueOrders} />
         ) : null
       }
+      footer={mixes.length > 0 ? <MixStep rows={mixes} /> : null}
       empty={
-        <EmptyState
-          icon="flame-outline"
-          title="No roasts planned"
-          message="Start from your orders under Plan, or add a load by hand."
-        />
+        mixes.length > 0 ? null : (
+          <EmptyState
+            icon="flame-outline"
+            title="No roasts planned"
+            message="Start from your orders under Plan, or add a load by hand."
+          />
+        )
       }
     />
   );

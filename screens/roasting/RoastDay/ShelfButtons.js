@@ -4,6 +4,7 @@ import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { presets } from "../../../theme/index.js";
+import MixButton from "../blends/MixButton.js";
 import OpeningBatchSheet from "../OpeningBatchSheet.js";
 
 export default function ShelfButtons() {
@@ -19,6 +20,7 @@ export default function ShelfButtons() {
         onPress={() => openSheet(OpeningBatchSheet)}
         style={presets.fill}
       />
+      <MixButton />
       <IconButton
         icon="search-outline"
         label="Find a batch"

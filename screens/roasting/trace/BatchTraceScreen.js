@@ -1,10 +1,14 @@
-import { buildBatchTrace } from "@drumside/domain/trace/batchTrace.js";
+import {
+  buildBatchTrace,
+  buildCachedBatchTrace,
+} from "@drumside/domain/trace/batchTrace.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import DividedList from "../../../components/DividedList.js";
 import EmptyState from "../../../components/EmptyState.js";
 import RecordList from "../../../components/RecordList.js";
-import { useRecord } from "../../../hooks/useRecords.js";
+import RowsCard from "../../../components/RowsCard.js";
+import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
 import BatchLinkRow from "../BatchLinkRow.js";
 import RecipientFigures from "./RecipientFigures.js";
 import TracedCustomerCard from "./TracedCustomerCard.js";
@@ -12,15 +16,20 @@ import TraceScreen from "./TraceScreen.js";
 
 export default function BatchTraceScreen({ route }) {
   const { batchId } = route.params;
-  const number = useRecord("roastedStock", batchId)?.number ?? "a batch";
+  const records = useRecordSet();
+  const cachedBatch = useRecord("roastedStock", batchId);
+  const number = cachedBatch?.number ?? "a batch";
   return (
     <TraceScreen
       title={`Trace ${number}`}
       kind="roastedStock"
       id={batchId}
       buildTrace={buildBatchTrace}
+      buildCachedTrace={
+        cachedBatch && (() => buildCachedBatchTrace(records, cachedBatch))
+      }
     >
-      {({ batch, customers }) => (
+      {({ batch, blends, origins, customers }) => (
         <RecordList
           items={customers}
           ItemComponent={TracedCustomerCard}
@@ -31,6 +40,29 @@ export default function BatchTraceScreen({ route }) {
                   <BatchLinkRow batch={batch} kg={batch.roastedKg} />
                 </DividedList>
               </Card>
+              <RowsCard
+                title="Mixed from"
+                items={origins.filter((origin) => origin.batch)}
+                renderRow={(origin) => (
+                  <BatchLinkRow
+                    key={origin.batchId}
+                    batch={origin.batch}
+                    kg={origin.kg}
+                  />
+                )}
+              />
+              <RowsCard
+                title="Mixed into"
+                hint="Their customers are included."
+                items={blends}
+                renderRow={(blend) => (
+                  <BatchLinkRow
+                    key={blend.id}
+                    batch={blend}
+                    kg={blend.roastedKg}
+                  />
+                )}
+              />
               {customers.length > 0 && (
                 <RecipientFigures customers={customers} />
               )}

@@ -14,10 +14,11 @@ import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
 import { colors } from "../../../theme/index.js";
 import CoffeeField from "../CoffeeField.js";
+import ReceivedBatchesCard from "../complaints/ReceivedBatchesCard.js";
 import BatchCard from "../RoastDay/BatchCard.js";
 
 /** The device's batches at once, and then those that only the server still has. */
-function FoundBatches({ productId, roastDate }) {
+function FoundBatches({ productId, roastDate, customerId }) {
   const records = useRecordSet();
   const query = useServerQuery(["batches", productId, roastDate], (api) =>
     api.findBatches({ productId, roastDate }),
@@ -30,7 +31,12 @@ function FoundBatches({ productId, roastDate }) {
   return (
     <>
       {batches.map((batch) => (
-        <BatchCard key={batch.id} batch={batch} kg={batch.roastedKg} />
+        <BatchCard
+          key={batch.id}
+          batch={batch}
+          kg={batch.roastedKg}
+          customerId={customerId}
+        />
       ))}
       {query.isPending && (
         <ActivityIndicator color={colors.primary} aria-label="Loading" />
@@ -55,6 +61,7 @@ function FoundBatches({ productId, roastDate }) {
 export default function FindBatchScreen({ navigation, route }) {
   const { today } = useFormat();
   const records = useRecordSet();
+  const customerId = records.get("customers", route.params?.customerId)?.id;
   const form = useForm({
     defaultValues: {
       productId: route.params?.productId ?? null,
@@ -82,7 +89,14 @@ export default function FindBatchScreen({ navigation, route }) {
           />
         </Card>
         {isComplete && (
-          <FoundBatches productId={productId} roastDate={roastDate} />
+          <FoundBatches
+            productId={productId}
+            roastDate={roastDate}
+            customerId={customerId}
+          />
+        )}
+        {customerId && (
+          <ReceivedBatchesCard customerId={customerId} productId={productId} />
         )}
       </StackScreen>
     </FormProvider>

@@ -11,7 +11,9 @@ import RecipientFigures from "./RecipientFigures.js";
 import TracedCustomerCard from "./TracedCustomerCard.js";
 import TraceScreen from "./TraceScreen.js";
 
-function TraceOverview({ trace: { lot, batches, customers, balance } }) {
+function TraceOverview({
+  trace: { lot, batches, blends, customers, balance },
+}) {
   return (
     <Column gap={10}>
       <LotLinkCard lotId={lot.id} />
@@ -22,6 +24,14 @@ function TraceOverview({ trace: { lot, batches, customers, balance } }) {
         items={batches}
         renderRow={({ batch, greenKg }) => (
           <BatchLinkRow key={batch.id} batch={batch} kg={greenKg} />
+        )}
+      />
+      <RowsCard
+        title="Mixed into blends"
+        hint="The lot's share, by roasted weight."
+        items={blends}
+        renderRow={({ batch, lotKg }) => (
+          <BatchLinkRow key={batch.id} batch={batch} kg={lotKg} />
         )}
       />
     </Column>

@@ -1,4 +1,5 @@
 import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
 import { buildOrderTrace } from "@drumside/domain/trace/orderTrace.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
@@ -31,7 +32,26 @@ function LotShares({ lots }) {
   );
 }
 
-function AllocationCard({ row: { product, batch, kg, isStated, lots } }) {
+function BlendOrigins({ origins }) {
+  return (
+    <>
+      <AppText variant="overline">Mixed from</AppText>
+      <DividedList>
+        {origins.map(({ batch, kg, lots }) => (
+          <BatchLinkRow key={batch.id} batch={batch} kg={kg}>
+            <AppText variant="secondary">
+              {lots.map(({ lot }) => lot.code).join(", ") || "Opening stock"}
+            </AppText>
+          </BatchLinkRow>
+        ))}
+      </DividedList>
+    </>
+  );
+}
+
+function AllocationCard({
+  row: { product, batch, kg, isStated, origins, lots },
+}) {
   return (
     <Card title={getProductLabel(product)} gap={spacing.small}>
       {batch ? (
@@ -40,6 +60,9 @@ function AllocationCard({ row: { product, batch, kg, isStated, lots } }) {
         </BatchLinkRow>
       ) : (
         <UntracedNotice productId={product.id} kg={kg} />
+      )}
+      {batch && getBatchOrigin(batch) === "mixed" && (
+        <BlendOrigins origins={origins} />
       )}
       {batch && <LotShares lots={lots} />}
     </Card>

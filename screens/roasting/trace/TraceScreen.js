@@ -1,16 +1,28 @@
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
 import DownloadButton from "../../../components/DownloadButton.js";
+import Notice from "../../../components/Notice.js";
 import PendingChangesNotice from "../../../components/PendingChangesNotice.js";
 import QueryResult from "../../../components/QueryResult.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
-import { useWorkspace } from "../../../hooks/useWorkspace.js";
+import { useIsOffline, useWorkspace } from "../../../hooks/useWorkspace.js";
 import { selectPendingCount } from "../../../store/selectors.js";
 import { useLiveRefetch } from "./useLiveRefetch.js";
 
-/** Fetches the trace of a lot, a batch or an order, and renders `children(trace)`. */
-export default function TraceScreen({ title, kind, id, buildTrace, children }) {
+/**
+ * Fetches the trace of a lot, a batch or an order, and renders `children(trace)`.
+ * Offline, the trace is `buildCachedTrace()` if that is given.
+ */
+export default function TraceScreen({
+  title,
+  kind,
+  id,
+  buildTrace,
+  buildCachedTrace,
+  children,
+}) {
+  const isCached = useIsOffline() && Boolean(buildCachedTrace);
   const hasPendingChanges = useWorkspace(selectPendingCount) > 0;
   const query = useServerQuery(
     ["trace", kind, id],
@@ -29,9 +41,22 @@ export default function TraceScreen({ title, kind, id, buildTrace, children }) {
       headerAction={
         <DownloadButton fetchFile={(api) => api.fetchTraceFile(kind, id)} />
       }
-      toolbar={hasPendingChanges && <PendingChangesNotice noun="trace" />}
+      toolbar={
+        isCached ? (
+          <Notice
+            tone="amber"
+            message="This is what this device has: the last 90 days, up to its last sync."
+          />
+        ) : (
+          hasPendingChanges && <PendingChangesNotice noun="trace" />
+        )
+      }
     >
-      <QueryResult query={query}>{children}</QueryResult>
+      {isCached ? (
+        children(buildCachedTrace())
+      ) : (
+        <QueryResult query={query}>{children}</QueryResult>
+      )}
     </StackScreen>
   );
 }

@@ -2,6 +2,7 @@ import { COFFEE_DEFAULTS } from "@drumside/domain/products/coffee.js";
 import BagSheet from "../../bagging/BagSheet.js";
 import EntryCorrectionSheet from "../../roasting/BatchDetail/EntryCorrectionSheet.js";
 import ShelfChangeSheet from "../../roasting/BatchDetail/ShelfChangeSheet.js";
+import MixSheet from "../../roasting/blends/MixSheet.js";
 import OpeningBatchSheet from "../../roasting/OpeningBatchSheet.js";
 import ProductionOrderSheet from "../../roasting/ProductionOrderSheet.js";
 import { createScreenOpener, createSheetOpener } from "./openers.js";
@@ -35,10 +36,10 @@ export const ROASTING_EDITORS = {
   holdBatch: null,
   releaseBatch: null,
   voidBatch: null,
-  createBlend: null,
-  correctBlend: null,
   bagBatch: createSheetOpener(BagSheet, "batchId"),
   openBags: createSheetOpener(BagSheet, "batchId"),
   countBags: createSheetOpener(BagSheet, "batchId"),
   writeOffBags: createSheetOpener(BagSheet, "batchId"),
+  createBlend: createSheetOpener(MixSheet),
+  correctBlend: createSheetOpener(MixSheet, "batchId"),
 };

@@ -1,5 +1,6 @@
 import { listCoffeeBatches } from "@drumside/domain/packing/draws.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
+import { listLinkedBatches } from "@drumside/domain/trace/lineage.js";
 import { listPossibleDeliveries } from "@drumside/domain/trace/recipients.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
@@ -11,7 +12,16 @@ function listReferenced(records, kind, items, idField) {
   ];
 }
 
-function readRecipients(records, roastedStock) {
+/** `batches`, and then those that they lead to through `linkField`. */
+const addLinkedBatches = (records, batches, linkField) => [
+  ...new Set([
+    ...batches,
+    ...batches.flatMap((batch) => listLinkedBatches(records, batch, linkField)),
+  ]),
+];
+
+function readRecipients(records, batches) {
+  const roastedStock = addLinkedBatches(records, batches, "blends");
   const listCustomers = (orders) =>
     listReferenced(records, "customers", orders, "customerId");
   const draws = roastedStock.flatMap((batch) => batch.draws);
@@ -47,8 +57,13 @@ export function findBatches(records, { productId, roastDate }) {
   return { records: { roastedStock } };
 }
 
-export const readBatchTrace = (records, batchId) =>
-  readRecipients(records, [requireRecord(records, "roastedStock", batchId)]);
+export function readBatchTrace(records, batchId) {
+  const batch = requireRecord(records, "roastedStock", batchId);
+  return {
+    ...readRecipients(records, [batch]),
+    parts: listLinkedBatches(records, batch, "parts"),
+  };
+}
 
 export function readLotTrace(records, lotId) {
   const lots = [requireRecord(records, "lots", lotId)];
@@ -74,12 +89,13 @@ export function readLotTrace(records, lotId) {
 
 export function readOrderTrace(records, orderId) {
   const order = requireRecord(records, "orders", orderId);
-  const roastedStock = listReferenced(
+  const batches = listReferenced(
     records,
     "roastedStock",
     order.allocations,
     "batchId",
   );
+  const roastedStock = addLinkedBatches(records, batches, "parts");
   const inputs = roastedStock.flatMap((batch) => batch.inputs);
   return {
     records: {

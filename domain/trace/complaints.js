@@ -1,0 +1,35 @@
+import { compareInteractions } from "../customers/interactionTime.js";
+import { compareStrings } from "../values/collections.js";
+import { sumKgBy } from "../values/kg.js";
+import { listLinkedIds } from "./lineage.js";
+
+/** The interactions about `batch` and the blends that hold it, newest first. */
+export function listComplaints(records, batch) {
+  return [batch.id, ...listLinkedIds(records, batch, "blends")]
+    .flatMap((id) => records.findBy("interactions", "batchId", id))
+    .sort(compareInteractions);
+}
+
+/** The ids of the customers whose orders in `records` drew on `batch`. */
+export function listRecipientIds(records, batch) {
+  const orders = batch.draws.flatMap(
+    ({ orderId }) => records.get("orders", orderId) ?? [],
+  );
+  return [...new Set(orders.map(({ customerId }) => customerId))];
+}
+
+/** The `{batch, kg}` that a customer's orders in `records` drew on, newest roast first. */
+export function listReceivedBatches(records, customerId) {
+  const allocations = records
+    .findBy("orders", "customerId", customerId)
+    .flatMap((order) => order.allocations);
+  return sumKgBy(allocations, "batchId")
+    .map(({ batchId, kg }) => ({
+      batch: records.get("roastedStock", batchId),
+      kg,
+    }))
+    .filter(({ batch }) => batch)
+    .sort((left, right) =>
+      compareStrings(right.batch.roastDate, left.batch.roastDate),
+    );
+}

@@ -1,0 +1,81 @@
+import { getLooseKg } from "@drumside/domain/shelf/bags.js";
+import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
+import { useFieldArray } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import Button from "../../../components/Button.js";
+import WeightField from "../../../components/form/WeightField.js";
+import IconButton from "../../../components/IconButton.js";
+import Row from "../../../components/Row.js";
+import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+import { colors, presets, spacing } from "../../../theme/index.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
+import { useProductLabel } from "../useProductLabel.js";
+import { usePartPicker } from "./usePartPicker.js";
+
+function InputRow({ name, batchId, onRemove }) {
+  const { formatDate, formatWeight } = useFormat();
+  const batch = useRecord("roastedStock", batchId);
+  const coffeeName = useProductLabel(batch?.productId);
+  const label = batch
+    ? `${getBatchTitle(batch)}, ${coffeeName}`
+    : "An older batch";
+  return (
+    <Row gap={0} align="center">
+      <WeightField
+        name={`${name}.kg`}
+        label={label}
+        hint={
+          batch &&
+          joinDetails(
+            `Roasted ${formatDate(batch.roastDate)}`,
+            `${formatWeight(getLooseKg(batch))} loose`,
+          )
+        }
+        stockKg={batch && getLooseKg(batch)}
+        style={presets.fill}
+      />
+      <IconButton
+        isFlat
+        icon="trash-outline"
+        label={`Remove ${label}`}
+        color={colors.danger}
+        onPress={onRemove}
+        style={styles.remove}
+      />
+    </Row>
+  );
+}
+
+/** The form's `inputs`. `blendBatch` is the batch that is being corrected, if any. */
+export default function MixInputsField({ blendBatch }) {
+  const { fields, append, remove } = useFieldArray({ name: "inputs" });
+  const pickBatch = usePartPicker(blendBatch);
+
+  async function addBatch() {
+    const batch = await pickBatch();
+    if (batch) append({ batchId: batch.id, kg: null });
+  }
+
+  return (
+    <>
+      {fields.map(({ id, batchId }, index) => (
+        <InputRow
+          key={id}
+          name={`inputs.${index}`}
+          batchId={batchId}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      <Button
+        label="Add a batch"
+        icon="add"
+        variant="secondary"
+        isCompact
+        onPress={addBatch}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ remove: { marginRight: -spacing.small } });

@@ -1,0 +1,90 @@
+import {
+  isBlend,
+  listBlendProducts,
+} from "@drumside/domain/products/blendRecipe.js";
+import {
+  correctBlend,
+  createBlend,
+} from "@drumside/domain/shelf/blendCommands.js";
+import { useState } from "react";
+import FailureNotice from "../../../components/form/FailureNotice.js";
+import FormSheet from "../../../components/form/FormSheet.js";
+import TextField from "../../../components/form/TextField.js";
+import { useCommandForm } from "../../../hooks/useCommandForm.js";
+import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
+import { showToast } from "../../../store/toastStore.js";
+import CoffeeField from "../CoffeeField.js";
+import { withSubmitCheck } from "../withSubmitCheck.js";
+import MixInputsField from "./MixInputsField.js";
+import MixSummary from "./MixSummary.js";
+import MixWeightField from "./MixWeightField.js";
+import { useMixProposal } from "./useMixProposal.js";
+import { useOffRecipePrompt } from "./useOffRecipePrompt.js";
+
+function getSoleBlendId(records) {
+  const blends = listBlendProducts(records).filter(
+    ({ isArchived }) => !isArchived,
+  );
+  return blends.length === 1 ? blends[0].id : null;
+}
+
+/** Mixes up to `kg` of the blend `productId`, or corrects the parts of `batchId`. */
+export default function MixSheet({
+  productId,
+  kg,
+  batchId,
+  failedChange,
+  onClose,
+}) {
+  const records = useRecordSet();
+  const batch = useRecord("roastedStock", batchId);
+  const { proposeStart } = useMixProposal();
+  const isProposal = !batchId && !failedChange;
+  const [defaultValues] = useState(() => {
+    const blendId = batch?.productId ?? productId ?? getSoleBlendId(records);
+    return {
+      productId: blendId,
+      note: null,
+      ...(isProposal
+        ? proposeStart(blendId, kg)
+        : { inputs: batch?.parts ?? [] }),
+      ...failedChange?.payload,
+    };
+  });
+
+  function closeSheet() {
+    onClose();
+    showToast(batchId ? "Blend corrected" : "The blend is on the shelf");
+  }
+
+  const form = useCommandForm({
+    command: batchId ? correctBlend : createBlend,
+    defaultValues,
+    toFields: ({ id, productId: blendId, inputs, note }) =>
+      batchId
+        ? { id: batchId, inputs, note }
+        : { id, productId: blendId, inputs, note },
+    isEdit: Boolean(batchId),
+    failedChange,
+    onSaved: closeSheet,
+  });
+  const confirmShares = useOffRecipePrompt();
+  const name = records.get("products", productId)?.name ?? "a blend";
+  return (
+    <FormSheet
+      form={withSubmitCheck(form, confirmShares)}
+      title={batchId ? "Correct the blend" : `Mix ${name}`}
+      submitLabel={batchId ? "Save correction" : "Confirm the mix"}
+      onClose={onClose}
+    >
+      <FailureNotice change={failedChange} />
+      {isProposal && !productId && (
+        <CoffeeField label="Blend" isEligible={isBlend} />
+      )}
+      {isProposal && <MixWeightField neededKg={kg} />}
+      <MixInputsField blendBatch={batch} />
+      <MixSummary />
+      <TextField name="note" label="Note" placeholder="Optional" />
+    </FormSheet>
+  );
+}
