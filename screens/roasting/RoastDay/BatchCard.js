@@ -9,7 +9,13 @@ import { useOpenRecord } from "../useOpenRecord.js";
 import { useProductLabel } from "../useProductLabel.js";
 
 /** `children` are more pills, after that of the batch's state. */
-export default function BatchCard({ batch, kg, showsBags, customerId, children }) {
+export default function BatchCard({
+  batch,
+  kg,
+  showsBags,
+  customerId,
+  children,
+}) {
   const { formatDate, formatWeight } = useFormat();
   const title = useProductLabel(batch.productId);
   const openBatch = useOpenRecord("roastedStock", batch, {
