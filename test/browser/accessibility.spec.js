@@ -39,6 +39,7 @@ async function loadRouteParams({ db, tables }) {
   return {
     batchId: await findId("roastedStock", ({ onHandKg }) => onHandKg > 0),
     changeId: "settled",
+    contractId: await findId("contracts", ({ code }) => code === "NK-2058"),
     creditNoteId: await findId("creditNotes"),
     cuppingId: await findId("cuppings"),
     customerId: await findId(
