@@ -36,8 +36,8 @@ function BaggingRow({ product, stockedQty, orderedQty, missingQty, batches }) {
       title={getProductLabel(product)}
       subtitle={joinDetails(
         `Keep ${product.minBagCount}`,
-        `${stockedQty} fresh`,
-        orderedQty > 0 && `${orderedQty} ordered`,
+        `${stockedQty}\u00a0fresh`,
+        orderedQty > 0 && `${orderedQty}\u00a0of\u00a0them ordered`,
       )}
       value={formatCount(missingQty, "bag")}
       onPress={batches.length > 0 ? openBagSheet : undefined}

@@ -3,6 +3,7 @@ import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { listScanStatements } from "@drumside/domain/packing/bagScans.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import AppText from "../../../components/AppText.js";
 import FormSheet from "../../../components/form/FormSheet.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
@@ -60,6 +61,7 @@ export default function PackingSheet({ orderId, startsScanning, onClose }) {
       ) : (
         <ScanBagsButton order={order} onPress={() => setIsScanning(true)} />
       )}
+      {isScanning && <AppText variant="overline">If a line is short</AppText>}
       {order && <PackedLines order={order} />}
       <BatchFields
         orderId={orderId}

@@ -1,4 +1,5 @@
 import { formatBagCode } from "@drumside/domain/codes/bagCode.js";
+import { updateProduct } from "@drumside/domain/products/product.js";
 import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
 import { screen } from "@testing-library/react-native";
 import {
@@ -208,3 +209,26 @@ testScreen(
     expect(queryButton(/Scan bags|Bag labels/)).toBeNull();
   },
 );
+
+testScreen("SyncStatus", "corrects bags that were refused", async (phone) => {
+  const { batch, pack } = await setUpBags(phone, 0);
+  await phone.openWorkspace();
+  await phone.setOnline(false);
+  await phone.openLink(`drumside://app/batches/${batch.id}?mode=edit`);
+  await pressButton("Bag");
+  await fillField("Bags filled", "40");
+  await pressButton("Save bags");
+  const { roastery } = phone;
+  const coffeeId = batch.productId;
+  const other = await roastery.addProduct({ coffeeId, unit: "bag1kg" });
+  await roastery.runCommand(updateProduct, { id: pack.id, coffeeId: null });
+  await phone.setOnline(true);
+  await phone.openLink("drumside://app/sync");
+  await pressButton("Edit");
+  await pressRadio(/^1\skg/);
+  await fillField("Bags filled", "10");
+  await pressButton("Save bags");
+  await phone.expectStoredRecord("roastedStock", batch.id, {
+    bags: [{ productId: other.id, qty: 10 }],
+  });
+});
