@@ -4,6 +4,7 @@ import { countWholeBags, getBagCount, getLooseKg } from "../shelf/bags.js";
 import { isFresh } from "../shelf/batch.js";
 import { listRequirements } from "../shelf/orderMovements.js";
 import { listAvailableBatches } from "../shelf/shelves.js";
+import { groupBy } from "../values/collections.js";
 import { countNeededBags, listMinimumNeeds, sumBags } from "./bagDemand.js";
 
 /**
@@ -14,8 +15,11 @@ import { countNeededBags, listMinimumNeeds, sumBags } from "./bagDemand.js";
 export function listMinimums(records, { dueBy, date, roastery }) {
   const minimums = listMinimumNeeds(records);
   if (minimums.length === 0) return [];
-  const orderNeeds = listDueOrders(records, dueBy).flatMap((order) =>
-    listRequirements(records, order),
+  const needsByCoffee = groupBy(
+    listDueOrders(records, dueBy).flatMap((order) =>
+      listRequirements(records, order),
+    ),
+    ({ productId }) => productId,
   );
   const compareProducts = getComparator("products");
   return minimums
@@ -25,6 +29,7 @@ export function listMinimums(records, { dueBy, date, roastery }) {
         (batch) => isFresh(batch, date, roastery),
       );
       const stockedQty = getBagCount(sumBags(freshBatches), bag);
+      const orderNeeds = needsByCoffee.get(productId) ?? [];
       const orderedQty = Math.min(stockedQty, countNeededBags(orderNeeds, bag));
       return {
         product,

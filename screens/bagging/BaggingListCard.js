@@ -6,6 +6,7 @@ import {
   getLooseKg,
 } from "@drumside/domain/shelf/bags.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { useMemo } from "react";
 import AppText from "../../components/AppText.js";
 import ListRow from "../../components/ListRow.js";
 import RowsCard from "../../components/RowsCard.js";
@@ -54,9 +55,14 @@ function BaggingRow({ product, stockedQty, orderedQty, missingQty, batches }) {
 /** The `listMinimums` rows that are short of bags. */
 export function useBaggingList(dueBy) {
   const { today: date } = useFormat();
-  const options = { dueBy: dueBy ?? date, date, roastery: useRoastery() };
-  return listMinimums(useRecordSet(), options).filter(
-    ({ missingQty }) => missingQty > 0,
+  const records = useRecordSet();
+  const roastery = useRoastery();
+  return useMemo(
+    () =>
+      listMinimums(records, { dueBy: dueBy ?? date, date, roastery }).filter(
+        ({ missingQty }) => missingQty > 0,
+      ),
+    [records, dueBy, date, roastery],
   );
 }
 
