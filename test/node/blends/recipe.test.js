@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { sumStandingGreenKg } from "@drumside/domain/buying/standingDemand.js";
 import { estimateUnitCost } from "@drumside/domain/costing/unitCost.js";
 import { keepsRoastedStock } from "@drumside/domain/packing/draws.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
+import { createStandingOrder } from "@drumside/domain/standing/standingOrder.js";
 import { setUpBlend } from "../../support/blendScenario.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 
@@ -78,4 +80,23 @@ test("a blend costs the weighted mean of its roasted components", async () => {
   const { cost } = estimateUnitCost(records, house, { weightUnit: "kg" });
   // At 15% loss they cost 10 and 20 a kg.
   assert.equal(cost.toFixed(2), "14.00");
+});
+
+test("a standing order of a blend uses up its components' lots", async () => {
+  const { records, house, guji, ...roastery } = await createScenario();
+  const today = "2026-01-12";
+  await roastery.runCommand(createStandingOrder, {
+    customerId: (await roastery.addCustomer()).id,
+    lines: [{ productId: house.id, qty: 17 }],
+    weekdays: [2],
+    intervalWeeks: 1,
+    startDate: today,
+    at: `${today}T08:00:00Z`,
+  });
+  const kgByLotId = sumStandingGreenKg(records, {
+    today,
+    roastery: records.get("roasteries", roastery.id),
+  });
+  // 40% of 17 kg, at 15% loss.
+  assert.equal(kgByLotId.get(guji.lot.id).toFixed(3), "8.000");
 });

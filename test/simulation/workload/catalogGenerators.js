@@ -19,6 +19,11 @@ const PRODUCT_VARIANTS = [
     ],
   }),
   ({ pickRecord }) => ({
+    unit: "kg",
+    recipe: [],
+    blendOf: [{ coffeeId: pickRecord("products", isCoffee).id, parts: 1 }],
+  }),
+  ({ pickRecord }) => ({
     unit: "bag250g",
     minBagCount: 24,
     coffeeId: pickRecord("products", isCoffee).id,
@@ -38,6 +43,7 @@ export const CATALOG_GENERATORS = {
 
   logInteraction: ({ pickRecord, pickItem, drawBoolean }) => ({
     customerId: pickRecord("customers").id,
+    batchId: drawBoolean(0.2) ? pickRecord("roastedStock").id : null,
     type: pickItem(INTERACTION_TYPES),
     note: "珈".repeat(drawBoolean(0.05) ? MAX_NOTE_LENGTH : 20),
     occurredAt: new Date().toISOString(),
