@@ -24,7 +24,7 @@ import { useAddPack } from "./useAddPack.js";
 import { useCoffeeForm } from "./useCoffeeForm.js";
 
 const ROLE_HINTS = {
-  coffee: "It is roasted to a recipe, and its packs share its stock.",
+  coffee: "It is made to a recipe, and its packs share its stock.",
   pack: "It is filled from a coffee's roasted stock.",
   standalone:
     "It is roasted and counted on its own. For a recipe, make it a pack of a coffee.",

@@ -1,6 +1,18 @@
-import { listPlanMixes } from "@drumside/domain/planning/plan.js";
+import { buildPlan, listPlanMixes } from "@drumside/domain/planning/plan.js";
+import { listBlendProducts } from "@drumside/domain/products/blendRecipe.js";
+import { useMemo } from "react";
+import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
-import { usePlan } from "../RoastDay/usePlan.js";
+import { useRoastery } from "../../../hooks/useWorkspace.js";
 
-export const usePlanMixes = (dueBy) =>
-  listPlanMixes(useRecordSet(), usePlan(dueBy));
+/** The blends to mix for the orders that are due by `dueBy`. Without a blend, no plan is built. */
+export function usePlanMixes(dueBy) {
+  const records = useRecordSet();
+  const roastery = useRoastery();
+  const { today } = useFormat();
+  return useMemo(() => {
+    if (listBlendProducts(records).length === 0) return [];
+    const plan = buildPlan(records, { dueBy, roastDate: today, roastery });
+    return listPlanMixes(records, plan);
+  }, [records, dueBy, today, roastery]);
+}

@@ -53,7 +53,7 @@ export default function BatchTraceScreen({ route }) {
               />
               <RowsCard
                 title="Mixed into"
-                hint="Their customers are included."
+                hint="With their whole weight. Their customers are included."
                 items={blends}
                 renderRow={(blend) => (
                   <BatchLinkRow
