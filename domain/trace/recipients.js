@@ -73,9 +73,13 @@ export function listPossibleDeliveries(batches, orders, products) {
   const drawnIds = new Set(
     batches.flatMap(({ draws }) => draws.map(({ orderId }) => orderId)),
   );
+  const productIds = new Set(batches.map(({ productId }) => productId));
+  const rulesByProductId = new Map(
+    [...productIds].map((id) => [id, listDoubtRules(catalog, id)]),
+  );
   const spans = batches
     .flatMap((batch) =>
-      listDoubtRules(catalog, batch.productId).map((rule) => ({
+      rulesByProductId.get(batch.productId).map((rule) => ({
         batch,
         ...getShelfPeriod(batch),
         ...rule,
