@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { stateBatches } from "@drumside/domain/orders/batchCommands.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { correctBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { buildBatchTrace } from "@drumside/domain/trace/batchTrace.js";
@@ -221,4 +222,18 @@ test("a corrected weight of one part ends as if it had been right", async () => 
   });
   // Packed: 25% of 10. On the shelf: 14, and 25% of 38.
   assert.deepEqual(listBalanceKg(await traceLot(guji.lot)), [2.5, 23.5, 0, 4]);
+});
+
+test("a mix that is recorded late can be chosen for an earlier order", async () => {
+  const { guji, house, gujiBatch, ...scenario } = await createRoasts();
+  const { id, customerId } = await scenario.packOrder(house, 5, 25);
+  const mixed = await scenario.mixBatches([[gujiBatch, 20]]);
+  await scenario.runCommand(stateBatches, {
+    id,
+    productId: house.id,
+    batches: [{ batchId: mixed.id }],
+  });
+  assert.deepEqual(listRecipients(await scenario.traceLot(guji.lot)), [
+    [customerId, "stated"],
+  ]);
 });
