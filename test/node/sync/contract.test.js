@@ -307,6 +307,7 @@ for (const [name, createBackend] of Object.entries(BACKEND_FACTORIES)) {
       });
       assert.deepEqual(await api.fetchTrace("lots", lot.id), {
         ...(await api.fetchTrace("orders", order.id)),
+        possible: { orders: [], customers: [] },
         adjustedKgByReason: { roast: "-10.000" },
       });
     });
