@@ -1,5 +1,5 @@
-import { PRODUCT_BILLING_DEFAULTS } from "@drumside/domain/invoicing/billingFields.js";
 import { PRODUCT_BAG_DEFAULTS } from "@drumside/domain/bagging/productFields.js";
+import { PRODUCT_BILLING_DEFAULTS } from "@drumside/domain/invoicing/billingFields.js";
 import {
   createProduct,
   updateProduct,

@@ -53,6 +53,10 @@ async function loadRouteParams({ db, tables }) {
       ({ status, fulfillment }) =>
         status === "confirmed" && fulfillment === "packed",
     ),
+    productId: await findId(
+      "products",
+      ({ name, coffeeId }) => name === "House Espresso" && coffeeId,
+    ),
     userId: admin.id,
   };
 }

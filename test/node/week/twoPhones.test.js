@@ -44,8 +44,10 @@ async function openOfflinePhone(context, user, { day, buildAdjustment }) {
           .map(buildConfirmationFields),
       ),
     skipTuesday: () => engine.submitChange(skipStandingOrder, day),
-    typeQuantity: (qty, fromQty = 6) =>
-      engine.submitChange(adjustStandingOrder, buildAdjustment(qty, fromQty)),
+    typeQuantity: (qty, fromQty = 6, at = undefined) =>
+      engine.submitChange(adjustStandingOrder, buildAdjustment(qty, fromQty), {
+        at,
+      }),
     async shipTuesday() {
       for (const from of ["unfulfilled", "picking", "packed"]) {
         await engine.submitChange(advanceOrder, {
@@ -196,7 +198,8 @@ test("a quantity that arrives after the confirmation is shown to both", async (c
 
 test("of two quantities for an unconfirmed date, the earlier one is shown", async (context) => {
   const { first, second } = await setUp(context);
-  await first.typeQuantity(8);
+  // Each phone's estimate of the server's clock is off by its latency.
+  await first.typeQuantity(8, 6, new Date(Date.now() - 60_000).toISOString());
   await second.typeQuantity(9);
   await reconnectInOrder(second, first);
 
