@@ -1,4 +1,5 @@
 import { isInvoicingSetUp } from "@drumside/domain/invoicing/billingFields.js";
+import ChipRow from "../../components/ChipRow.js";
 import Column from "../../components/Column.js";
 import DownloadButton from "../../components/DownloadButton.js";
 import EmptyState from "../../components/EmptyState.js";
@@ -64,10 +65,9 @@ export default function ReportsScreen() {
         />
       }
       toolbar={
-        <Segments
+        <ChipRow
           label="Report"
           options={listOptions(sections)}
-          canWrap={hasInvoices}
           value={sectionKey}
           onChange={setSectionKey}
         />
