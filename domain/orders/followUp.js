@@ -4,7 +4,7 @@ import { buildDraftOrder, confirmDraft } from "./buildOrder.js";
 import { describeOrder } from "./orderIdentity.js";
 import { reviseOrder } from "./orderRevision.js";
 import { isAwaitingPacking } from "./orderState.js";
-import { findCurrentVersion } from "./orderVersions.js";
+import { findCurrentVersion, readCurrentVersion } from "./orderVersions.js";
 
 // `followUpOrderId` stays when packing is undone, so that the next id differs.
 
@@ -35,10 +35,24 @@ export function buildFollowUp(order, lines, context) {
 }
 
 /** The current version of the order that carries the rest of `order`, if there is one. */
-export function findFollowUp(records, { shortLines, followUpOrderId }) {
+function findFollowUp(records, { shortLines, followUpOrderId }) {
   const hasRest = shortLines.some(({ remainder }) => remainder === "follow");
   const followUp = hasRest && records.get("orders", followUpOrderId);
   return followUp ? findCurrentVersion(records, followUp) : undefined;
+}
+
+/** Loads what `listFollowUps` reads. */
+export async function readFollowUps(source, order) {
+  const followUp = await readCurrentVersion(source, order?.followUpOrderId);
+  if (followUp) await readFollowUps(source, followUp);
+}
+
+/** The current versions of the follow-up of `order` and of its own, cancelled or not. */
+export function listFollowUps(records, { followUpOrderId }) {
+  const first = records.get("orders", followUpOrderId);
+  if (!first) return [];
+  const followUp = findCurrentVersion(records, first);
+  return [followUp, ...listFollowUps(records, followUp)];
 }
 
 /** The follow-up of `order`, unless it has been packed, changed or cancelled. */
@@ -59,9 +73,10 @@ export function cancelFollowUp(order, context) {
 
 /** Packing `order` again would send the lines of a follow-up that stays twice. */
 export function assertFollowUpCancellable(records, order) {
-  const followUp = findFollowUp(records, order);
-  if (followUp?.status !== "confirmed") return;
-  if (findUntouchedFollowUp(records, order)) return;
+  const followUp = listFollowUps(records, order).find(
+    ({ status }) => status === "confirmed",
+  );
+  if (!followUp || findUntouchedFollowUp(records, order)) return;
   throw new Refusal(
     "follow_up_started",
     `The rest of this order, ${describeOrder(records, followUp.id)}, has been packed or changed since. Cancel that first, or change that one instead.`,

@@ -1,10 +1,9 @@
 import { readOrderStock, unpackOrder } from "../shelf/orderMovements.js";
 import { getShelfChangeTime } from "../shelf/shelves.js";
 import { findLatestTime } from "../values/dates.js";
-import { cancelFollowUp } from "./followUp.js";
+import { cancelFollowUp, readFollowUps } from "./followUp.js";
 import { describeOrder } from "./orderIdentity.js";
 import { calculateNetTotal } from "./orderLines.js";
-import { readCurrentVersion } from "./orderVersions.js";
 import { listSubstitutes } from "./shortPacking.js";
 
 const canMoveStock = (order) =>
@@ -13,7 +12,7 @@ const canMoveStock = (order) =>
 /** Loads the order `input.id`, and what packing it or returning its stock reads. */
 export async function readOrderWithStock(source, input) {
   const [order] = await source.load("orders", [input.id]);
-  await readCurrentVersion(source, order?.followUpOrderId);
+  await readFollowUps(source, order);
   if (canMoveStock(order)) {
     const lines = [...order.lines, ...listSubstitutes(input)];
     await readOrderStock(source, { ...order, lines }, input.batches);

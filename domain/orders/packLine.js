@@ -1,4 +1,5 @@
 import { getCurrentPrice } from "../customers/customerPrices.js";
+import { getDecimalPlaces, roundAmount } from "../invoicing/amounts.js";
 import { requireRecord } from "../records/guards.js";
 import { Big, isPositive, toMoney } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
@@ -8,14 +9,17 @@ import {
   pickLineFields,
 } from "./orderLines.js";
 
-/** `qty` of `line`, with its share of the discount. */
-function takeLineShare(line, qty) {
+/** `qty` of `line`, with its share of the discount, rounded as `currency` is. */
+function takeLineShare(line, qty, currency) {
   const share = { ...pickLineFields(line), qty };
-  if (!isPositive(line.discountAmount)) return share;
+  if (qty === line.qty || !isPositive(line.discountAmount)) return share;
   const discount = Big(line.discountAmount)
     .times(calculateLineTotal(share))
     .div(line.lineTotal);
-  return { ...share, discountAmount: toMoney(discount) };
+  const rounded = roundAmount(discount, getDecimalPlaces(currency));
+  // An imported discount can have a fraction that `currency` lacks.
+  const isTooLarge = Big(rounded).gt(line.discountAmount);
+  return capDiscount(share, isTooLarge ? line.discountAmount : rounded);
 }
 
 function capDiscount(line, discount) {
@@ -25,8 +29,8 @@ function capDiscount(line, discount) {
 }
 
 /** The `{sent, rest}` of a line. Their discounts add up to the line's. */
-function splitLine(line, packedQty) {
-  const sent = takeLineShare(line, packedQty);
+function splitLine(line, packedQty, currency) {
+  const sent = takeLineShare(line, packedQty, currency);
   const rest = { ...pickLineFields(line), qty: line.qty - packedQty };
   const discount = Big(line.discountAmount).minus(sent.discountAmount);
   return { sent, rest: capDiscount(rest, discount) };
@@ -59,8 +63,9 @@ function buildSubstituteLine(records, order, rest, substitute) {
 }
 
 /** The `{sentLines, owedLines}` of one ordered line. */
-export function packLine(order, line, shortLine, { records, input }) {
-  const { sent, rest } = splitLine(line, shortLine?.packedQty ?? line.qty);
+export function packLine(order, line, shortLine, { records, input, roastery }) {
+  const packedQty = shortLine?.packedQty ?? line.qty;
+  const { sent, rest } = splitLine(line, packedQty, roastery.currency);
   const sentLines =
     sent.qty > 0 ? buildLines(records, order.id, [sent]).lines : [];
   if (shortLine?.substitute) {

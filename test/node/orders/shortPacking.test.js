@@ -10,6 +10,7 @@ import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { getPackingSlipContent } from "@drumside/domain/packing/packingSlip.js";
 import { findShelfDifference } from "../../simulation/checks/findShelfDifference.js";
 import { createRandom } from "../../simulation/createRandom.js";
+import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 import {
   createOrderScenario,
   listQuantities,
@@ -161,6 +162,18 @@ test("changing a short order cancels its follow-up", async () => {
   assert.deepEqual(listConfirmedOrders().map(listQuantities), [[10, 2]]);
 });
 
+test("a change is refused while the follow-up of a cancelled follow-up is packed", async () => {
+  const { order, packBags, revise, runCommand } = await createScenario();
+  const [, first] = await packBags(3, FOLLOW);
+  await runCommand(advanceOrder, { id: first.id });
+  const packed = [{ lineId: first.lines[0].id, qty: 2, ...FOLLOW }];
+  const { orders } = await runCommand(advanceOrder, { id: first.id, packed });
+  await runCommand(advanceOrder, { id: orders[1].id });
+  await runCommand(advanceOrder, { id: orders[1].id });
+  await runCommand(cancelOrder, { id: first.id });
+  await assert.rejects(revise(order, [9, 2]), /The rest .* SO-1003/);
+});
+
 test("cancelling a short order cancels its follow-up", async () => {
   const { order, packBags, runCommand, listConfirmedOrders } =
     await createScenario();
@@ -221,4 +234,19 @@ test("a discounted order that is sent in parts adds up to its quantity and its c
     }
     assert.deepEqual(sent, { qty, cents: qty * priceCents - discountCents });
   }
+});
+
+test("in a currency without cents, a discount is shared in whole units", async () => {
+  const roastery = createMemoryRoastery({ currency: "JPY" });
+  const { id: productId } = await roastery.addProduct();
+  const { id, lines } = await roastery.addConfirmedOrder({
+    lines: [{ productId, qty: 2, unitPrice: "1000", discountAmount: "101" }],
+    fulfillment: "picking",
+  });
+  const packed = [{ lineId: lines[0].id, qty: 1, ...FOLLOW }];
+  const { orders } = await roastery.runCommand(advanceOrder, { id, packed });
+  assert.deepEqual(
+    orders.map(({ netTotal }) => netTotal),
+    ["949.00", "950.00"],
+  );
 });
