@@ -1,3 +1,4 @@
+import isDeepEqual from "fast-deep-equal";
 import { z } from "zod";
 import {
   CUSTOMER_BILLING_DEFAULTS,
@@ -24,9 +25,13 @@ const CONTACT_FIELDS = [
   "address",
   "billing",
   "invoiceEmail",
+  "paymentTermsDays",
+  "billingCycle",
   "round",
   "doorNote",
 ];
+
+const EXEMPTION_FIELDS = ["taxExemption", "taxExemptionNote"];
 
 const { create, update } = defineRecordCommands({
   name: "Customer",
@@ -74,9 +79,16 @@ export const createCustomer = create;
 
 /** `kept` takes those contact details of `duplicate` that it lacks or took from `previous`. */
 export function inheritContacts(kept, duplicate, previous = {}) {
-  const inherited = CONTACT_FIELDS.filter(
-    (field) => kept[field] === null || kept[field] === previous[field],
-  ).map((field) => [field, duplicate[field] ?? kept[field]]);
+  const canInherit = (field) =>
+    kept[field] === null || isDeepEqual(kept[field], previous[field]);
+  // An exemption holds only for the billing details that it was given with.
+  const takesExemption = canInherit("billing") && canInherit("taxExemption");
+  const inherited = [
+    ...CONTACT_FIELDS,
+    ...(takesExemption ? EXEMPTION_FIELDS : []),
+  ]
+    .filter(canInherit)
+    .map((field) => [field, duplicate[field] ?? kept[field]]);
   const merged = { ...kept, ...Object.fromEntries(inherited) };
   // A stop number means something only on its own round.
   const takesStop =

@@ -266,6 +266,36 @@ test("a merge moves invoices, credit notes and payments to the kept customer", a
   }
 });
 
+const DUTCH_CUSTOMER = {
+  billing: { legalName: "Kade BV", countryCode: "NL", taxId: "NL123456789B01" },
+  taxExemption: "reverseCharge",
+  paymentTermsDays: 30,
+  billingCycle: "month",
+};
+
+/** The customer with `keptFields`, after DUTCH_CUSTOMER was merged into it. */
+async function mergeDutchCustomer(keptFields) {
+  const { addCustomer, saveRecord } = createMemoryRoastery();
+  const { id: keptCustomerId } = await addCustomer(keptFields);
+  const { id } = await addCustomer(DUTCH_CUSTOMER);
+  return saveRecord(mergeCustomer, { id, keptCustomerId });
+}
+
+test("a merge carries terms and an exemption along with the billing details", async () => {
+  const kept = await mergeDutchCustomer({});
+
+  assert.deepEqual(
+    [kept.taxExemption, kept.paymentTermsDays, kept.billingCycle],
+    ["reverseCharge", 30, "month"],
+  );
+});
+
+test("a customer with billing details of its own takes no exemption in a merge", async () => {
+  const kept = await mergeDutchCustomer({ billing: { countryCode: "DE" } });
+
+  assert.equal(kept.taxExemption, null);
+});
+
 test("numbers continue from the one that an admin gives", async () => {
   const roastery = await openRoastery();
   await roastery.runCommand(setNextNumbers, { invoiceNumber: "2026/099" });
