@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
+import { Refusal } from "../changes/Refusal.js";
 import {
   MAX_INVOICE_LINES,
   MAX_LINE_QUANTITY,
   MAX_NOTE_LENGTH,
 } from "../limits.js";
+import { isAtStep } from "../orders/orderState.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
 import { assertNotFutureDate } from "../values/assertNotFutureDate.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
@@ -15,6 +17,7 @@ import {
   createNullableTextSchema,
   idSchema,
 } from "../values/schemas.js";
+import { getCreditableQty } from "./balances.js";
 import {
   applyCreditNote,
   draftCreditNote,
@@ -87,6 +90,23 @@ function assertCanBillAgain(invoice, { lines }, { returnsToShelf }) {
   }
 }
 
+/** An order that came back is loaded again, so it must keep some of its coffee. */
+function assertNoPackedOrderEmptied(invoice, creditNote, records) {
+  const isCredited = ({ id }) =>
+    invoice.lines
+      .filter(({ orderId }) => orderId === id)
+      .every((line) => getCreditableQty(invoice, line) === 0);
+  const order = creditNote.orders
+    .flatMap(({ id }) => records.get("orders", id) ?? [])
+    .find((item) => isAtStep(item, "packed") && isCredited(item));
+  if (order) {
+    throw new Refusal(
+      "order_still_packed",
+      `${order.number} came back and is packed to go out again. Cancel the order instead: that credits it and puts its coffee back on the shelf.`,
+    );
+  }
+}
+
 const releaseOrders = (invoice, records) =>
   invoice.orders
     .flatMap(({ id }) => records.get("orders", id) ?? [])
@@ -146,6 +166,9 @@ export const creditInvoice = {
     if (billsAgain) {
       assertCanBillAgain(invoice, creditNote, input);
       changed.orders = releaseOrders(invoice, records);
+    }
+    if (returnsToShelf && !input.issued) {
+      assertNoPackedOrderEmptied(changed.invoices[0], creditNote, records);
     }
     const stock = returnsToShelf && returnCreditedStock(creditNote, context);
     return { records: { ...changed, ...stock } };

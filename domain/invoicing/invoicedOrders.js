@@ -12,7 +12,7 @@ export function assertNotInvoiced(order) {
   if (order.invoiceId) {
     throw new Refusal(
       "order_invoiced",
-      `${order.number} has been invoiced. Credit its invoice instead.`,
+      `${order.number} has been invoiced. To change it, credit its invoice and choose to issue a corrected one.`,
     );
   }
 }

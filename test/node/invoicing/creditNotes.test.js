@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { failDelivery } from "@drumside/domain/delivery/commands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { findShelfDifference } from "../../simulation/checks/findShelfDifference.js";
@@ -103,6 +104,19 @@ test("a return takes nothing from the shelf for weight that was never traced", a
   assert.equal(
     roastery.records.get("roastedStock", batch.id).onHandKg,
     expectedKg,
+  );
+});
+
+test("an order that is packed to go out again cannot return all of its coffee", async () => {
+  const roastery = await openRoastery();
+  const { invoice } = await invoiceTwoBatches(roastery);
+  const [{ id }] = invoice.orders;
+  await roastery.runCommand(failDelivery, { id, reason: "Closed" });
+  await creditUnits(roastery, invoice, 1, { returnsToShelf: true });
+
+  await assert.rejects(
+    creditUnits(roastery, invoice, 4, { returnsToShelf: true }),
+    { code: "order_still_packed" },
   );
 });
 
