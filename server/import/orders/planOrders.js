@@ -1,6 +1,5 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
-import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { getSentLines } from "@drumside/domain/shelf/getSentLines.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { Big } from "@drumside/domain/values/decimal.js";
@@ -11,6 +10,12 @@ import { createStateReader } from "./createStateReader.js";
 import { describeOrder } from "./describeOrder.js";
 import { deriveImportedOrderId, OrderNumbering } from "./OrderNumbering.js";
 import { groupOrderRows, mergeOrderRows, parseOrder } from "./parseOrder.js";
+import {
+  listCancellations,
+  listLinkedOrders,
+  planPayments,
+  readLinkedOrders,
+} from "./shopUpdates.js";
 
 const serializeLines = (order) =>
   getSentLines(order)
@@ -131,29 +136,23 @@ export async function planOrders(plan, rows) {
     );
   }
 
-  /** A shop's later file cancels an order, or replaces its untouched draft once that is paid. */
-  function planShopUpdate(item, state, stored) {
+  /** A shop's later file cancels an order, marks it as paid, or replaces its untouched draft. */
+  function planShopUpdate(source, item, state, stored) {
     const { row } = item;
     const { id, number, code, status, version } = stored;
-    if (state.status === "cancelled" && status !== "cancelled") {
-      const previous = { id };
-      const describe = () => "Cancelled in the shop";
-      return cancellations.push({
-        row,
-        command: cancelOrder,
-        input: { id },
-        previous,
-        describe,
-      });
+    const orders = listLinkedOrders(source, stored);
+    if (state.status === "cancelled" && orders.length > 0) {
+      return cancellations.push(...listCancellations(row, orders));
     }
+    const paidOrders = state.isPaid ? orders : [];
     if (state.status !== "confirmed" || status !== "draft") {
-      return plan.addOutcome("unchanged", row);
+      return planPayments(plan, row, paidOrders);
     }
     if (version > 1) {
       plan.addNotice(
         "The order is paid now, but its draft was edited here. Confirm it under Orders",
       );
-      return plan.addOutcome("unchanged", row);
+      return planPayments(plan, row, paidOrders);
     }
     const read = readOrder({ ...item, id }, state);
     const order = buildOrder(read.lines, { ...read.input, number, code });
@@ -169,7 +168,9 @@ export async function planOrders(plan, rows) {
   function planOrder(source, item) {
     const state = readState(item.values);
     const stored = findStoredOrder(source, item);
-    if (stored && preset?.isShop) return planShopUpdate(item, state, stored);
+    if (stored && preset?.isShop) {
+      return planShopUpdate(source, item, state, stored);
+    }
     const read = readOrder(item, state);
     const order = buildOrder(read.lines, read.input);
     if (stored) {
@@ -192,7 +193,7 @@ export async function planOrders(plan, rows) {
       );
     });
     const source = plan.createSource();
-    await Promise.all([
+    const loaded = await Promise.all([
       source.load(
         "orders",
         items.map(({ id }) => id),
@@ -202,6 +203,7 @@ export async function planOrders(plan, rows) {
         items.map(({ values }) => values),
       ),
     ]);
+    if (preset?.isShop) await readLinkedOrders(source, loaded.flat(2));
     for (const item of items) {
       plan.checkRow(item.row, () => planOrder(source, item));
     }

@@ -3,7 +3,11 @@ import { test } from "node:test";
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { isAwaitingPacking } from "@drumside/domain/orders/orderState.js";
-import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
+import { reviseConfirmedOrder } from "@drumside/domain/orders/reviseCommand.js";
+import {
+  cancelOrder,
+  confirmOrder,
+} from "@drumside/domain/orders/statusCommands.js";
 import fc from "fast-check";
 import { formatCsvFile } from "../../../server/csv/formatCsv.js";
 import { listQuestionIds } from "../../support/imports.js";
@@ -236,6 +240,49 @@ test("an order that waited for its payment is confirmed by a later file", async 
     [order.status, status, isPaid],
     ["draft", "confirmed", true],
   );
+});
+
+const REFUNDED_EXPORT = buildExport({ "Financial Status": "refunded" });
+
+const listOrderField = async (roastery, field) =>
+  (await roastery.listRecords("orders")).map((order) => order[field]);
+
+/** Packs one unit of `order`, and resolves to the follow-up with the rest. */
+async function packOneUnit({ runCommand }, { id, lines }) {
+  await runCommand(advanceOrder, { id });
+  const packed = [{ lineId: lines[0].id, qty: 1, remainder: "follow" }];
+  return (await runCommand(advanceOrder, { id, packed })).orders[1];
+}
+
+test("the shop's cancellation reaches an order that was changed here", async () => {
+  const { roastery, order } = await importExport({});
+  const lines = [{ ...order.lines[0], grind: "Filter" }];
+  await roastery.runCommand(reviseConfirmedOrder, { id: order.id, lines });
+  await roastery.importFile("orders", REFUNDED_EXPORT);
+  assert.deepEqual(
+    await listOrderField(roastery, "status"),
+    Array(2).fill("cancelled"),
+  );
+});
+
+test("the shop's cancellation reaches follow-ups, packed or not", async () => {
+  const { roastery, order } = await importExport({});
+  await packOneUnit(roastery, await packOneUnit(roastery, order));
+  await roastery.importFile("orders", REFUNDED_EXPORT);
+  assert.deepEqual(
+    await listOrderField(roastery, "status"),
+    Array(3).fill("cancelled"),
+  );
+});
+
+test("the shop's payment reaches an order that was confirmed here, and its follow-up", async () => {
+  const { roastery, order } = await importExport({
+    "Financial Status": "pending",
+  });
+  await roastery.runCommand(confirmOrder, { id: order.id });
+  await packOneUnit(roastery, order);
+  await roastery.importFile("orders", buildExport({}));
+  assert.deepEqual(await listOrderField(roastery, "isPaid"), [true, true]);
 });
 
 test("the shop keeps its customer when that is renamed", async () => {
