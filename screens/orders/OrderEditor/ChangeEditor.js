@@ -63,6 +63,8 @@ export default function ChangeEditor({ original, failedChange }) {
   const engine = useEngine();
   const canApply = canCancelOrders(useCurrentUser());
   const warnings = listWarnings(useRecordSet(), original, canApply);
+  // Delivery was settled with the first order, or in the web shop.
+  const canChargeDelivery = !original.followsOrderId && !original.isPaid;
 
   function saveChange(fields, { clientId }) {
     return failedChange
@@ -112,7 +114,7 @@ export default function ChangeEditor({ original, failedChange }) {
       {warnings.length > 0 && (
         <Notice tone="amber" message={warnings.join(" ")} />
       )}
-      <LineList />
+      <LineList canChargeDelivery={canChargeDelivery} />
       <Card>
         <CustomerField />
         <DeliveryFields />

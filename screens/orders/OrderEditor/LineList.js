@@ -15,7 +15,7 @@ import { joinDetails } from "../../../utils/joinDetails.js";
 import DeliveryChargeRule from "./DeliveryChargeRule.js";
 import LineEditor from "./LineEditor.js";
 
-export default function LineList() {
+export default function LineList({ canChargeDelivery = true }) {
   const { createId } = useServices();
   const engine = useEngine();
   const format = useFormat();
@@ -68,7 +68,9 @@ export default function LineList() {
           onRemove={() => remove(index)}
         />
       ))}
-      {deliveryCharge && <DeliveryChargeRule append={append} remove={remove} />}
+      {deliveryCharge && canChargeDelivery && (
+        <DeliveryChargeRule append={append} remove={remove} />
+      )}
       <Button
         label="Add a line"
         icon="add"

@@ -1,3 +1,4 @@
+import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { setDeliveryCharge } from "@drumside/domain/orders/setDeliveryCharge.js";
 import {
   expectFieldText,
@@ -99,6 +100,26 @@ testScreen("OrderEditor", "leaves a removed charge off", async (phone) => {
   await pressButton("Remove Delivery");
   await fillField("Quantity", "2");
   await expectSavedOrder(phone, { total: "25.00" });
+});
+
+testScreen("OrderEditor", "adds no charge to a follow-up", async (phone) => {
+  const { addConfirmedOrder, addProduct, runCommand } = phone.roastery;
+  await runCommand(setDeliveryCharge, { amount: 6, minimumTotal: 50 });
+  const { id: productId } = await addProduct();
+  const { id, lines } = await addConfirmedOrder({
+    lines: [{ productId, qty: 8, unitPrice: "12.50" }],
+    fulfillment: "picking",
+  });
+  const packed = [{ lineId: lines[0].id, qty: 4, remainder: "follow" }];
+  const { orders } = await runCommand(advanceOrder, { id, packed });
+  await phone.openScreen({ replacesOrderId: orders[1].id });
+  await fillField("Quantity", "3");
+  await pressButton("Save");
+  await phone.expectStoredRecords("orders", [
+    { number: "SO-1001" },
+    { number: "SO-1002" },
+    { number: "SO-1002-2", total: "37.50" },
+  ]);
 });
 
 testScreen("DeliveryCharge", "sets the rule", async (phone) => {
