@@ -86,10 +86,11 @@ export function reclaimNumber(context, kind, number) {
   return storeNumber(numbering, kind, number);
 }
 
-function assertCanContinueAt(series, number, { field, canSkip }) {
+function assertCanContinueAt(series, number, { field, canSkip, canRestart }) {
   const { count } = parseNumber(number);
-  if (series.first === null || count === series.next) return;
-  if (count > series.next && canSkip) return;
+  const isUnused = series.first === null;
+  if (count === series.next || (isUnused && canRestart)) return;
+  if (count > series.next && (isUnused || canSkip)) return;
   const reason =
     count < series.next ? "A number is used only once" : "Numbers have no gaps";
   throw createFieldRefusal(
@@ -111,10 +112,16 @@ function assertDistinctPrefixes({ invoices, creditNotes }) {
 
 function applyNumbers(numbering, input, kinds, canSkip) {
   const updated = { ...numbering };
+  // After a restore, the numbers below a confirmed one are on paper.
+  const canRestart = numbering.restoredAt === null || numbering.isLocked;
   for (const kind of kinds) {
     const field = FIELDS_BY_KIND[kind];
     if (!input[field]) continue;
-    assertCanContinueAt(numbering[kind], input[field], { field, canSkip });
+    assertCanContinueAt(numbering[kind], input[field], {
+      field,
+      canSkip,
+      canRestart,
+    });
     updated[kind] = continueAt(numbering[kind], input[field]);
   }
   assertDistinctPrefixes(updated);

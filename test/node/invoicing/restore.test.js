@@ -2,7 +2,10 @@ import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 import { creditInvoice } from "@drumside/domain/invoicing/creditInvoice.js";
 import { issueInvoice } from "@drumside/domain/invoicing/issueInvoice.js";
-import { setNextNumbers } from "@drumside/domain/invoicing/numbering.js";
+import {
+  INITIAL_NUMBERING,
+  setNextNumbers,
+} from "@drumside/domain/invoicing/numbering.js";
 import { payInvoice } from "@drumside/domain/invoicing/payments.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
@@ -12,6 +15,7 @@ import {
   pickDocumentContent,
   setUpInvoicing,
 } from "../../support/invoicing.js";
+import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 import { startRestorableServer } from "../../support/restorableServer.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -150,4 +154,27 @@ describe("after a restore that lost invoices", () => {
 
     assert.equal(body.code, "number_in_use");
   });
+});
+
+test("confirmed numbers cannot go back, although the backup had no invoice", async () => {
+  const { id, records, runCommand } = createMemoryRoastery();
+  const restoredAt = "2026-01-01T00:00:00.000Z";
+  records.put("numberings", {
+    ...INITIAL_NUMBERING,
+    id,
+    restoredAt,
+    isLocked: true,
+  });
+  await runCommand(setNextNumbers, {
+    invoiceNumber: "INV-0020",
+    creditNoteNumber: "CN-0001",
+    restoredAt,
+  });
+
+  await assert.rejects(
+    runCommand(setNextNumbers, { invoiceNumber: "INV-0001" }),
+    {
+      code: "number_out_of_sequence",
+    },
+  );
 });

@@ -48,17 +48,19 @@ function listNumberProblems(kind, documents, earlierDocuments) {
   ]);
   const hasGap =
     counts.size > 0 && Math.max(...counts) - Math.min(...counts) >= counts.size;
-  const isChanged = (document) =>
-    earlierByCount.has(getCount(document)) &&
-    !isDeepStrictEqual(
-      pickDocumentContent(document),
-      pickDocumentContent(earlierByCount.get(getCount(document))),
+  function describeChange(document) {
+    const earlier = earlierByCount.get(getCount(document)) ?? document;
+    const changes = Object.entries(pickDocumentContent(earlier))
+      .filter(([field, value]) => !isDeepStrictEqual(value, document[field]))
+      .map(([field, value]) => [field, value, document[field]]);
+    return (
+      changes.length > 0 &&
+      `${document.number} names two documents: ${JSON.stringify(changes)}`
     );
+  }
   return [
     hasGap && `${kind} numbers have a gap`,
-    ...documents
-      .filter(isChanged)
-      .map(({ number }) => `${number} names two documents`),
+    ...documents.map(describeChange),
   ];
 }
 
