@@ -1,13 +1,14 @@
 import { Refusal } from "../changes/Refusal.js";
 import { assertNotInvoiced } from "../invoicing/invoicedOrders.js";
 import { readEditTimes } from "../records/editTimes.js";
+import { Big } from "../values/decimal.js";
 import { assertHasLines, readNewOrder } from "./buildOrder.js";
 import { DELIVERY_FIELD_NAMES } from "./deliveryFields.js";
 import { assertFollowUpCancellable } from "./followUp.js";
 import { mergeOrder } from "./mergeOrder.js";
 import { pickEditableFields } from "./orderEdits.js";
 import { describeOrder } from "./orderIdentity.js";
-import { buildLines, pickLineFields } from "./orderLines.js";
+import { buildLines, calculateNetTotal, pickLineFields } from "./orderLines.js";
 import { reviseOrder } from "./orderRevision.js";
 import { isAwaitingShipment } from "./orderState.js";
 import { readOrderWithStock, releaseStock } from "./orderStock.js";
@@ -89,6 +90,17 @@ export function findConfirmationConflict(records, original, draft) {
   return `The same lines have been changed in ${describeOrder(records, id)} since. Cancel this draft, and change that order if needed.`;
 }
 
+/** A paid order is never invoiced, so nothing would bill an increase. */
+function assertStillPaid(current, replacement) {
+  const paidTotal = calculateNetTotal(current.lines);
+  if (current.isPaid && Big(replacement.netTotal).gt(paidTotal)) {
+    throw new Refusal(
+      "order_paid",
+      "This order is paid, so it cannot come to more. Put the extra on a new order.",
+    );
+  }
+}
+
 /**
  * The records that put a confirmed version in place of `current`. `next` has its
  * identity, history, input `lines` and changed fields; the rest carries over.
@@ -115,6 +127,7 @@ export function replaceOrder(current, next, event, context) {
     },
     context,
   );
+  assertStillPaid(current, replacement);
   return { ...released, orders: [replacement, ...released.orders] };
 }
 

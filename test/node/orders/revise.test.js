@@ -61,7 +61,7 @@ test("a line without a price keeps the agreed one, and a new line takes the cust
 test("fields that a change leaves out carry over", async () => {
   const fields = { poNumber: "PO-7", note: "Back door", isPaid: true };
   const { order, revise } = await createOrderScenario("unfulfilled", fields);
-  const { poNumber, note, isPaid } = await revise(order, [10, 2]);
+  const { poNumber, note, isPaid } = await revise(order, [1, 2]);
   assert.deepEqual({ poNumber, note, isPaid }, fields);
 });
 
@@ -115,4 +115,11 @@ test("changing an older order does not make it the one to repeat", async () => {
   const latest = await addOrder(1, { customerId, at: getMarchTime(25) });
   await revise(order, [10, 2]);
   assert.equal(findLastConfirmedOrder(records, customerId).id, latest.id);
+});
+
+test("a paid order cannot come to more, because the extra would never be billed", async () => {
+  const { order, revise } = await createOrderScenario("unfulfilled", {
+    isPaid: true,
+  });
+  await assert.rejects(revise(order, [99, 2]), { code: "order_paid" });
 });
