@@ -58,6 +58,11 @@ function assertValidComponent(records, product, coffeeId) {
 
 export function assertValidBlendRecipe(records, product, previous) {
   if (isRoleLost(product, previous)) assertNotComponent(records, product);
+  const coffeeIds = listComponentIds(product);
+  // A product that is marked "not coffee" still stores its recipe.
+  for (const id of coffeeIds) {
+    if (id !== product.id) requireRecord(records, "products", id);
+  }
   if (!isBlend(product)) return;
   if (!isLooseCoffee(product)) {
     refuseRecipe("Only a coffee that is sold loose can be a blend of coffees");
@@ -65,7 +70,6 @@ export function assertValidBlendRecipe(records, product, previous) {
   if (product.recipe.length > 0) {
     refuseRecipe("A recipe has either green lots or roasted coffees, not both");
   }
-  const coffeeIds = listComponentIds(product);
   if (new Set(coffeeIds).size < coffeeIds.length) {
     refuseRecipe("A coffee can be in a recipe only once");
   }

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { sumStandingGreenKg } from "@drumside/domain/buying/standingDemand.js";
 import { estimateUnitCost } from "@drumside/domain/costing/unitCost.js";
@@ -99,4 +100,12 @@ test("a standing order of a blend uses up its components' lots", async () => {
   });
   // 40% of 17 kg, at 15% loss.
   assert.equal(kgByLotId.get(guji.lot.id).toFixed(3), "8.000");
+});
+
+test("a product that is not coffee cannot keep an unknown component", async () => {
+  const blendOf = [{ coffeeId: randomUUID(), parts: 1 }];
+  await assert.rejects(
+    createMemoryRoastery().addProduct({ isCoffee: false, blendOf }),
+    { code: "not_found" },
+  );
 });
