@@ -8,6 +8,7 @@ import {
   reviseOrder,
 } from "../orders/orderRevision.js";
 import { hasReachedStep } from "../orders/orderState.js";
+import { listSentLines } from "../orders/sentLines.js";
 import { requireRecord } from "../records/guards.js";
 import { createTextSchema, idSchema } from "../values/schemas.js";
 import { countUndoneSteps, listProofs } from "./attempts.js";
@@ -77,6 +78,17 @@ export const deliverOrder = {
 };
 
 /** The order is packed again, so that it can be loaded, changed or cancelled. */
+/** An order that came back is loaded again, so it must still hold coffee. */
+function assertNotEmptied(order) {
+  const hadCoffee = listSentLines(order).some(({ unitKg }) => unitKg);
+  if (order.invoiceId && hadCoffee && order.allocations.length === 0) {
+    throw new Refusal(
+      "order_emptied",
+      "This order's coffee is credited and back on the shelf. Cancel the order instead.",
+    );
+  }
+}
+
 export const failDelivery = {
   ...ORDER_ACTION,
   name: "failDelivery",
@@ -94,6 +106,7 @@ export const failDelivery = {
         "This order is already marked as delivered",
       );
     }
+    if (!hasMovedSince) assertNotEmptied(order);
     const { reason } = context.input;
     const changes = {
       ...(!hasMovedSince && { fulfillment: "packed", shippedAt: null }),

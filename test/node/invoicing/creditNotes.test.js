@@ -192,3 +192,15 @@ test("an invoice that is credited in part cannot be issued again", async () => {
     },
   );
 });
+
+test("an order whose coffee has all been returned is not packed to go out again", async () => {
+  const roastery = await openRoastery();
+  const { invoice } = await invoiceTwoBatches(roastery);
+  const [{ id }] = invoice.orders;
+  await creditUnits(roastery, invoice, 5, { returnsToShelf: true });
+
+  await assert.rejects(
+    roastery.runCommand(failDelivery, { id, reason: "Closed" }),
+    { code: "order_emptied" },
+  );
+});
