@@ -1,12 +1,8 @@
-import {
-  buildEmailUrl,
-  buildPhoneUrl,
-} from "@drumside/domain/customers/contactLinks.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
-import ContactRow from "../../../components/ContactRow.js";
 import DividedList from "../../../components/DividedList.js";
+import { listContactRows } from "../../../components/listContactRows.js";
 import MenuRow from "../../../components/MenuRow.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
@@ -17,7 +13,7 @@ export default function ContractLinksCard({ contract }) {
   const forecastLot = useForecaster();
   const lot = useRecord("lots", contract.lotId);
   const supplier = useRecord("suppliers", contract.supplierId);
-  const { id: supplierId, name, phone, email, leadTimeDays } = supplier;
+  const { id: supplierId, name, leadTimeDays } = supplier;
   return (
     <Card>
       <DividedList>
@@ -44,22 +40,7 @@ export default function ContractLinksCard({ contract }) {
           routeName="SupplierEditor"
           params={{ supplierId }}
         />
-        {phone && (
-          <ContactRow
-            icon="call-outline"
-            text={phone}
-            actionLabel="Call"
-            url={buildPhoneUrl(phone)}
-          />
-        )}
-        {email && (
-          <ContactRow
-            icon="mail-outline"
-            text={email}
-            actionLabel="Send an e-mail"
-            url={buildEmailUrl(email)}
-          />
-        )}
+        {listContactRows(supplier)}
       </DividedList>
     </Card>
   );

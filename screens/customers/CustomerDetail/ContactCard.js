@@ -1,14 +1,10 @@
-import {
-  buildEmailUrl,
-  buildPhoneUrl,
-} from "@drumside/domain/customers/contactLinks.js";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
-import ContactRow from "../../../components/ContactRow.js";
 import DividedList from "../../../components/DividedList.js";
+import { listContactRows } from "../../../components/listContactRows.js";
 import ListRow from "../../../components/ListRow.js";
 import RecordPills from "../../../components/RecordPills.js";
 import Row from "../../../components/Row.js";
@@ -37,22 +33,7 @@ export default function ContactCard({ customer }) {
       </Row>
       {phone || email || address ? (
         <DividedList>
-          {phone && (
-            <ContactRow
-              icon="call-outline"
-              text={phone}
-              actionLabel="Call"
-              url={buildPhoneUrl(phone)}
-            />
-          )}
-          {email && (
-            <ContactRow
-              icon="mail-outline"
-              text={email}
-              actionLabel="Send an e-mail"
-              url={buildEmailUrl(email)}
-            />
-          )}
+          {listContactRows(customer)}
           {address && <ListRow icon="location-outline" title={address} />}
         </DividedList>
       ) : (
