@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { sql } from "kysely";
+import { executeSql } from "../database/executeSql.js";
 import { buildNotification } from "../database/notifications.js";
-import { executePrepared } from "../database/preparedStatements.js";
 import { withDeadline } from "../database/withDeadline.js";
 import { createToken, hashSecret } from "./secrets.js";
 
@@ -59,7 +59,7 @@ export function findSessions(db, tokenHashes) {
     ${FROM_ACTIVE_TOKENS}
       and token_hash = any(array(select unnest(${tokenHashes}::text[]))) and session_tokens.expires_at > now()
   `;
-  return executePrepared(db, query);
+  return executeSql(db, query);
 }
 
 /** Returns the token's session, or null if it is unknown, expired or revoked. */

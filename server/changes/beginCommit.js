@@ -9,8 +9,8 @@ const SYSTEM_ACTOR = { id: null, role: "admin", isActive: true };
 
 /**
  * Resolves to an empty `commit`, the counter row `previous` that it follows, and
- * `preloaded`, the result of `preload(records, selectRows)`. The first reads
- * share one statement, so no record is older than the counter.
+ * `preloaded`, the result of `preload(records, selectRows)`. These reads share
+ * one statement.
  */
 export async function beginCommit(database, { roasteryId, userId }, preload) {
   const selectRows = createBatchedSelect(database.db);

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { executeSql } from "../database/executeSql.js";
 
 /** Resolves to `{seq, commitId, numbers}`. */
 export async function selectCounter(selectRows, roasteryId) {
@@ -12,26 +13,18 @@ export async function selectCounter(selectRows, roasteryId) {
 /** Runs `work(database)` in a transaction that no other writer can overlap. */
 export function runWithCounterLock(database, roasteryId, work) {
   return database.db.transaction().execute(async (db) => {
-    await sql`
-      select from change_counters where roastery_id = ${roasteryId} for update
-    `.execute(db);
+    await executeSql(
+      db,
+      sql`select from change_counters where roastery_id = ${roasteryId} for update`,
+    );
     return work({ ...database, db });
   });
 }
 
-/**
- * A compare-and-swap of the counter row. If its commit is no longer `previous`,
- * commit_id becomes null, and that column's constraint fails the whole statement.
- */
-export function buildCounterSwap(roasteryId, previous, next) {
+export function buildCounterUpdate(roasteryId, { seq, commitId, numbers }) {
   return sql`
     update change_counters
-    set seq = ${next.seq}, numbers = ${JSON.stringify(next.numbers)},
-      commit_id = case when commit_id = ${previous.commitId} then ${next.commitId}::uuid end
+    set seq = ${seq}, commit_id = ${commitId}, numbers = ${JSON.stringify(numbers)}
     where roastery_id = ${roasteryId}
   `;
 }
-
-/** Fails its statement unless the counter row is still `expected`. */
-export const buildCounterCheck = (roasteryId, expected) =>
-  buildCounterSwap(roasteryId, expected, expected);

@@ -4,8 +4,6 @@ import {
   listReceiptIds,
   prefetchRecords,
 } from "@drumside/domain/changes/executeChanges.js";
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { translateDatabaseError } from "../database/databaseErrors.js";
 import { beginCommit } from "./beginCommit.js";
 import { runWithCounterLock } from "./changeCounter.js";
 import { hasUnknownCursor, UNKNOWN_CURSOR_REFUSAL } from "./cursorCheck.js";
@@ -25,7 +23,7 @@ async function executeInSlices(commit, changes) {
   return responses;
 }
 
-async function attemptCommit(database, { author, changes, hubId }) {
+async function runCommit(database, { author, changes, hubId }) {
   const { roasteryId } = author;
   const preload = (records, selectRows) =>
     Promise.all([
@@ -53,21 +51,11 @@ async function attemptCommit(database, { author, changes, hubId }) {
   };
 }
 
-/**
- * Commits `request`, `{author, changes, hubId}`, and resolves to `{responses,
- * summary}`. The first attempt is optimistic: it has no transaction, and fails
- * without effect if another process commits meanwhile. The second holds the lock.
- */
-export async function commitChanges(database, request) {
-  try {
-    return await attemptCommit(database, request);
-  } catch (error) {
-    // Reads that span another commit can cause any other error.
-    const isUnavailable = translateDatabaseError(error)?.status === 503;
-    if (isUnavailable || error instanceof Refusal) throw error;
-    const { roasteryId } = request.author;
-    return runWithCounterLock(database, roasteryId, (transaction) =>
-      attemptCommit(transaction, request),
-    );
-  }
+/** Commits `request`, `{author, changes, hubId}`. Resolves to `{responses, summary}`. */
+export function commitChanges(database, request) {
+  return runWithCounterLock(
+    { ...database, db: database.preparedDb },
+    request.author.roasteryId,
+    (transaction) => runCommit(transaction, request),
+  );
 }

@@ -7,7 +7,7 @@ import {
   buildRecordDeletes,
   buildRecordWrites,
 } from "../records/writeRecords.js";
-import { buildCounterCheck, buildCounterSwap } from "./changeCounter.js";
+import { buildCounterUpdate } from "./changeCounter.js";
 import { buildReceiptInsert } from "./receipts.js";
 
 // Bounds the JSON parameters of one statement during a large import.
@@ -47,7 +47,7 @@ function buildCommitInsert(commitRange, kinds, hubId) {
 }
 
 /**
- * Stores a Commit, or throws if `previous` is no longer the roastery's counter.
+ * Stores a Commit, in the transaction that holds the roastery's counter lock.
  * Returns the summary for the event hub, or null if no change was accepted.
  */
 export async function persistCommit(
@@ -57,12 +57,8 @@ export async function persistCommit(
 ) {
   const { roasteryId, seq, numbers, actor, newReceipts } = commit;
   if (seq === previous.seq) {
-    // A refusal holds only for the state that it was decided on.
     if (newReceipts.length > 0) {
-      await executeWrites(db, [
-        buildCounterCheck(roasteryId, previous),
-        buildReceiptInsert(commit),
-      ]);
+      await executeWrites(db, [buildReceiptInsert(commit)]);
     }
     return null;
   }
@@ -71,15 +67,12 @@ export async function persistCommit(
   const storedRecords = commit.records.base;
   const buildWrites = (kind, list) =>
     buildRecordWrites(tables[kind], roasteryId, list, storedRecords);
-  // Outside a transaction, only a single statement is atomic.
-  const remainingRecords = db.isTransaction
-    ? await writeFullChunks(db, records, buildWrites)
-    : records;
+  const remainingRecords = await writeFullChunks(db, records, buildWrites);
 
   const head = { seq, commitId: randomUUID() };
   const commitRange = { roasteryId, userId: actor.id, previous, head };
   await executeWrites(db, [
-    buildCounterSwap(roasteryId, previous, { ...head, numbers }),
+    buildCounterUpdate(roasteryId, { ...head, numbers }),
     ...Object.entries(remainingRecords).flatMap(([kind, list]) =>
       buildWrites(kind, list),
     ),

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { buildKeyLookup } from "../database/buildKeyLookup.js";
-import { executePrepared } from "../database/preparedStatements.js";
+import { executeSql } from "../database/executeSql.js";
 
 // One day longer than a device keeps its accepted changes.
 const SNAPSHOT_APPLIED_WINDOW = sql`interval '15 days'`;
@@ -26,7 +26,7 @@ export async function selectAcceptedBodies(db, { roasteryId, previous, head }) {
     )
     order by seq
   `;
-  return (await executePrepared(db, query)).map(({ body }) => body);
+  return (await executeSql(db, query)).map(({ body }) => body);
 }
 
 export function buildReceiptInsert({ roasteryId, actor, newReceipts }) {

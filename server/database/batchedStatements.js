@@ -1,6 +1,6 @@
 import DataLoader from "dataloader";
 import { sql } from "kysely";
-import { executePrepared } from "./preparedStatements.js";
+import { executeSql } from "./executeSql.js";
 
 // A round trip costs both ends more than a small query does.
 
@@ -14,7 +14,7 @@ export function createBatchedSelect(db) {
       (query) =>
         sql`(select coalesce(json_agg(result), '[]') from (${query}) result)`,
     );
-    const [row] = await executePrepared(
+    const [row] = await executeSql(
       db,
       sql`select to_json(array[${sql.join(results)}]) as results`,
     );
@@ -27,15 +27,11 @@ export function createBatchedSelect(db) {
   return (query) => loader.load(query);
 }
 
-/**
- * Runs writes as one atomic statement. No two of them may change the same row.
- * `firstStatement` is the main query, which PostgreSQL's executor runs before
- * unreferenced CTEs. Only the lock order relies on that.
- */
+/** Runs writes as one statement. No two of them may change the same row. */
 export function executeWrites(db, [firstStatement, ...statements]) {
-  if (statements.length === 0) return executePrepared(db, firstStatement);
+  if (statements.length === 0) return executeSql(db, firstStatement);
   const steps = statements.map(
     (statement, index) => sql`${sql.raw(`step_${index}`)} as (${statement})`,
   );
-  return executePrepared(db, sql`with ${sql.join(steps)} ${firstStatement}`);
+  return executeSql(db, sql`with ${sql.join(steps)} ${firstStatement}`);
 }

@@ -3,15 +3,21 @@ import { userInfo } from "node:os";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import { describeRecordTables } from "../records/recordTables.js";
+import { DEFAULT_POOL_SIZE } from "../settings.js";
 import { SetupError } from "../SetupError.js";
+import { createFairQueue } from "./createFairQueue.js";
 import { migrateDatabase } from "./migrate.js";
-import { PreparingClient } from "./preparedStatements.js";
+import { createPreparingPool } from "./preparedStatements.js";
 
 export const LOCK_TIMEOUT_MS = 3000;
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 // For imports and the admin command, which no phone is waiting on.
 const BULK_TIMEOUT_SECONDS = 300;
+
+const HEAVY_POOL_SHARE = 1 / 3;
+// The wait is below the app's 60 s timeout for files and pages.
+const HEAVY_READ_LIMITS = { concurrency: 2, maxWaitMs: 45_000 };
 
 // pg falls back on $USER, which a service manager may leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -90,9 +96,15 @@ async function assertUtf8Database(databaseUrl) {
   }
 }
 
+function createQueryBuilder(pool) {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
 function openPool(databaseUrl, options) {
   const pool = new pg.Pool({
-    Client: PreparingClient,
     ...getConnectionOptions(databaseUrl),
     ...options,
   });
@@ -101,31 +113,52 @@ function openPool(databaseUrl, options) {
   pool.on("error", ignoreError);
   pool.on("connect", (client) => client.on("error", ignoreError));
 
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { pool, db, close: () => pool.end() };
+  return {
+    pool,
+    db: createQueryBuilder(pool),
+    preparedDb: createQueryBuilder(createPreparingPool(pool)),
+  };
 }
 
 /**
- * Connects and migrates. `tables` describes the table of each record kind.
- * Migrations are exempt from `timeoutSeconds`.
+ * Connects and migrates. Migrations are exempt from `timeoutSeconds`. Resolves to:
+ *
+ * - `tables`: the description of each record kind's table
+ * - `db`, and `preparedDb` for frequent queries whose best plan suits any values
+ * - `runHeavyRead(roasteryId, task)`: queues `task(database)`, whose connections
+ *   are apart from those that writes need
  */
 export async function openDatabase(
   url,
-  { timeoutSeconds = BULK_TIMEOUT_SECONDS, poolSize } = {},
+  { timeoutSeconds = BULK_TIMEOUT_SECONDS, poolSize = DEFAULT_POOL_SIZE } = {},
 ) {
   await assertUtf8Database(url);
   const setup = openPool(url);
   const tables = await migrateDatabase(setup.db)
     .then(() => describeRecordTables(setup.db))
-    .finally(setup.close);
-  const options = {
-    ...getTimeoutOptions(timeoutSeconds * 1000),
-    max: poolSize,
+    .finally(() => setup.pool.end());
+
+  const timeoutMs = timeoutSeconds * 1000;
+  const heavyPoolSize = Math.max(1, Math.floor(poolSize * HEAVY_POOL_SHARE));
+  const regular = openPool(url, {
+    ...getTimeoutOptions(timeoutMs),
+    max: Math.max(1, poolSize - heavyPoolSize),
+  });
+  const heavy = openPool(url, {
+    ...getTimeoutOptions(timeoutMs),
+    max: heavyPoolSize,
+    // pg counts the wait for a busy connection toward this timeout.
+    connectionTimeoutMillis: timeoutMs,
+  });
+  const runInTurn = createFairQueue(HEAVY_READ_LIMITS);
+  return {
+    url,
+    tables,
+    ...regular,
+    runHeavyRead: (roasteryId, task) =>
+      runInTurn(roasteryId, () => task({ url, tables, ...heavy })),
+    close: () => Promise.all([regular.pool.end(), heavy.pool.end()]),
   };
-  return { url, tables, ...openPool(url, options) };
 }
 
 export function openServerDatabase(settings) {

@@ -1,9 +1,3 @@
-import { sql } from "kysely";
-import pg from "pg";
-
-// Kysely hands pg only a statement's text and values, so the text is marked.
-const PREPARED_MARKER = "/* prepared */";
-
 // Bounds a connection's memory: batches combine queries in many ways.
 export const MAX_PREPARED_STATEMENTS = 200;
 
@@ -14,33 +8,36 @@ export const MAX_PREPARED_LIST_LENGTH = 50;
 const isLongList = (value) =>
   Array.isArray(value) && value.length > MAX_PREPARED_LIST_LENGTH;
 
-/** Names each marked statement, so that its connection parses and plans it once. */
-export class PreparingClient extends pg.Client {
-  #namesByText = new Map();
-
-  query(text, values, callback) {
-    const isMarked =
-      typeof text === "string" && text.startsWith(PREPARED_MARKER);
-    const name = isMarked && !values.some(isLongList) && this.#assignName(text);
-    return super.query(name ? { name, text } : text, values, callback);
+/** Returns undefined for a statement that is not to be prepared. */
+function getStatementName(namesByText, text, values) {
+  if (values.some(isLongList)) return undefined;
+  if (!namesByText.has(text) && namesByText.size < MAX_PREPARED_STATEMENTS) {
+    namesByText.set(text, `statement_${namesByText.size}`);
   }
-
-  /** Returns undefined for a new statement once the connection is full. */
-  #assignName(text) {
-    const names = this.#namesByText;
-    if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) {
-      names.set(text, `statement_${names.size}`);
-    }
-    return names.get(text);
-  }
+  return namesByText.get(text);
 }
 
 /**
- * Resolves to the rows of a frequent query whose best plan suits any values.
- * Its identifiers are snake_case: CamelCasePlugin would copy the whole query.
+ * Adapts `pool` for Kysely, which has no prepared statements. pg parses and
+ * plans a named statement once for each connection.
  */
-export async function executePrepared(db, query) {
-  const marked = sql`${sql.raw(PREPARED_MARKER)} ${query}`;
-  const { rows } = await db.executeQuery(marked.compile(db.withoutPlugins()));
-  return rows;
+export function createPreparingPool(pool) {
+  const namesByClient = new WeakMap();
+  pool.on("connect", (client) => namesByClient.set(client, new Map()));
+  return {
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query(text, values) {
+          const name = getStatementName(
+            namesByClient.get(client),
+            text,
+            values,
+          );
+          return client.query({ name, text, values });
+        },
+        release: () => client.release(),
+      };
+    },
+  };
 }

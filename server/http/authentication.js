@@ -20,7 +20,9 @@ export function addAuthentication(app, { database, settings }) {
   app.addHook("onRequest", async (request) => {
     const { isPublic, isAdminOnly } = request.routeOptions.config;
     const token = !isPublic && parseBearerToken(request);
-    const session = token ? await findSession(database.db, token) : null;
+    const session = token
+      ? await findSession(database.preparedDb, token)
+      : null;
     await requestLimit.consume(session ? getUserKey(session) : request.ip);
     if (isPublic) return;
     if (!session) throw createUnauthorizedRefusal();

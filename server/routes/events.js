@@ -48,7 +48,7 @@ export async function registerEventsRoute(
       socket.close(SOCKET_CLOSE_POLICY_VIOLATION, "Expected {token, since}");
       return;
     }
-    const session = await findSession(database.db, handshake.token);
+    const session = await findSession(database.preparedDb, handshake.token);
     if (socket.readyState !== socket.OPEN) return;
     if (!session) {
       socket.close(SOCKET_CLOSE_UNAUTHORIZED, "Session is not valid");

@@ -45,7 +45,7 @@ export class RoasteryChannel {
   async relayCommit(commitRange) {
     try {
       const acceptedBodies = await selectAcceptedBodies(
-        this.database.db,
+        this.database.preparedDb,
         commitRange,
       );
       this.publishCommit({ ...commitRange, acceptedBodies });

@@ -2,7 +2,7 @@ import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import { sql } from "kysely";
 import { selectApplied } from "../changes/receipts.js";
 import { createBatchedSelect } from "../database/batchedStatements.js";
-import { executePrepared } from "../database/preparedStatements.js";
+import { executeSql } from "../database/executeSql.js";
 import { decodeCursor, encodeCursor } from "./cursor.js";
 import { selectChangedRows } from "./selectChangedRows.js";
 
@@ -21,7 +21,7 @@ async function selectHead(db, roasteryId, cursor) {
       ) as changed_kinds
     from change_counters where roastery_id = ${roasteryId}
   `;
-  const [head] = await executePrepared(db, query);
+  const [head] = await executeSql(db, query);
   return head;
 }
 

@@ -4,7 +4,7 @@ import {
 } from "@drumside/domain/records/retention.js";
 import { snakeCase } from "change-case";
 import { sql } from "kysely";
-import { executePrepared } from "../database/preparedStatements.js";
+import { executeSql } from "../database/executeSql.js";
 import { renderRecordJson } from "../records/selectRecords.js";
 
 function buildScope(kind, fromSeq) {
@@ -43,7 +43,7 @@ export async function selectChangedRows(db, table, query) {
     order by record.${sortColumn}, id
     limit ${pageSize}
   `;
-  const rows = await executePrepared(db, selectPage);
+  const rows = await executeSql(db, selectPage);
 
   const { seq, retentionKey, id } = rows.at(-1) ?? {};
   return {

@@ -7,7 +7,6 @@ import { runLockedCommit } from "../../../server/changes/runLockedCommit.js";
 import { createBatchedSelect } from "../../../server/database/batchedStatements.js";
 import { openDatabase } from "../../../server/database/openDatabase.js";
 import {
-  executePrepared,
   MAX_PREPARED_LIST_LENGTH,
   MAX_PREPARED_STATEMENTS,
 } from "../../../server/database/preparedStatements.js";
@@ -18,9 +17,9 @@ const server = await startServerForFile();
 
 /** Runs `queries` in sequence on a new connection, and counts what it prepared. */
 async function countPreparedStatements(queries, context) {
-  const { db, close } = await openDatabase(server.database.url);
+  const { db, preparedDb, close } = await openDatabase(server.database.url);
   context.after(close);
-  for (const query of queries) await executePrepared(db, query);
+  for (const query of queries) await query.execute(preparedDb);
   const { rows } = await sql`select from pg_prepared_statements`.execute(db);
   return rows.length;
 }
