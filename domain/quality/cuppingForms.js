@@ -76,6 +76,7 @@ export const CUPPING_FORMS = {
     },
     storedRange: { min: 1, max: 9 },
     penalties: { nonUniformCups: 2, defectiveCups: 4 },
+    // The formula has not been checked against the text of the SCA's standard.
     computeTotal: (sum, penalty) =>
       roundToQuarter(sum.times("0.65625").plus("52.75").minus(penalty)),
   },

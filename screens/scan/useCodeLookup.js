@@ -8,6 +8,7 @@ import { useApi, useEngine, useIsOffline } from "../../hooks/useWorkspace.js";
 /**
  * Returns `lookUpCode(text)`, which searches the cache and then the server. It
  * resolves to `{match: {type, id}}`, or to `{isLocalOnly}` without a match.
+ * A cached match ends the search, even if an uncached order has the same plain code.
  */
 export function useCodeLookup() {
   const api = useApi();

@@ -16,6 +16,7 @@ import { selectImports } from "../import/undo/history.js";
 import { undoImport } from "../import/undo/undoImport.js";
 import { SetupError } from "../SetupError.js";
 import { assertRoasteryExists } from "./accounts.js";
+import { formatImportHelp } from "./importHelp.js";
 import { printImportReport, printUndoReport } from "./printImportReport.js";
 import { withDatabase } from "./withDatabase.js";
 
@@ -95,14 +96,16 @@ export function addTransferCommands(program) {
   program
     .command("import")
     .description("import a CSV, .xlsx or .xls file: all of it, or nothing")
-    .addArgument(new Argument("<kind>").choices(IMPORT_KINDS))
+    .addArgument(
+      new Argument("<kind>", "what the file holds").choices(IMPORT_KINDS),
+    )
     .argument("<file>")
     .requiredOption("--roastery <id>")
     .option("--dry-run", "show what would happen, and save nothing")
     .option("--skip-invalid", "import the good rows of a file with bad ones")
     .option(
       "--map <header=field>",
-      "read a column as a field; repeatable",
+      "read a column as a field, or leave it out with HEADER=; repeatable",
       collectPair,
     )
     .option(
@@ -110,6 +113,7 @@ export function addTransferCommands(program) {
       "answer a question about the file; repeatable",
       collectPair,
     )
+    .addHelpText("after", formatImportHelp)
     .action(withDatabase(importRecords));
 
   program
@@ -125,7 +129,7 @@ export function addTransferCommands(program) {
   program
     .command("export")
     .description("write the records of one kind to standard output as CSV")
-    .addArgument(new Argument("<kind>").choices(RECORD_KINDS))
+    .addArgument(new Argument("<kind>", "what to export").choices(RECORD_KINDS))
     .requiredOption("--roastery <id>")
     .option("--from <date>", "the first day, as YYYY-MM-DD")
     .option("--to <date>", "the last day, as YYYY-MM-DD")

@@ -10,9 +10,15 @@ import {
 
 const { version } = createRequire(import.meta.url)("../package.json");
 
-const DESCRIPTION = `Decimals are strings in responses; requests may also send numbers.
+const DESCRIPTION = `Decimals are strings in responses; requests may also send numbers. Weights are in kg, and they and costs per kg take up to 16 decimals, so that pounds (0.45359237 kg) are exact.
 
-Every write accepts \`clientId\` (a replay returns the first response), \`after\` (the clientIds that it builds on) and \`at\` (when the user made it).`;
+Every write accepts \`clientId\` (a replay returns the first response), \`after\` (the clientIds that it builds on) and \`at\` (when the user made it). Writes with the same \`at\` apply as they arrive.
+
+A lot's \`openingKg\` plus every \`deltaKg\` equals its \`onHandKg\`. A count is true at its \`at\`: its correction has \`countedKg\`, and an earlier change that arrives later is cancelled by a row with \`offsetOfId\`. Those rows depend on the order of arrival, but their sums by reason and \`createdAt\` do not. Only the current stock is checked, so of two writes that together overdraw a lot, the second gets \`negative_stock\`.
+
+A label's code is \`rc:<type>:<code>\`, with the type lot, order, cust or batch. A plain code is tried as a lot, an order and a customer, then as the number of an order or a batch, a product's barcode or SKU, and a contract's reference.
+
+A report counts an order on the day it shipped, a roast on its roast date, an adjustment on the day it was made, and a lot's opening stock on its arrival. Days are the roastery's, and a period includes both ends.`;
 
 const REFUSAL_DESCRIPTION =
   "400 unreadable, 401 no session, 403 role, 404 unknown, 409 version, 413 too large, 422 rule or field, 424 waits for a change in `after`, 429 rate limit, 503 try again";

@@ -58,6 +58,11 @@ test("the admin command fails with the flags that would settle a file", async ()
   });
 });
 
+test("the admin command's help lists each kind's fields", async () => {
+  const { stdout } = await runAdmin({ id: "unused" }, ["import", "--help"]);
+  assert.match(stdout, /suppliers: name\*, email/);
+});
+
 test("the admin command undoes the latest import", async () => {
   const roastery = await createTransferRoastery(server);
   await roastery.importFile("customers", "Name\nAlba");
