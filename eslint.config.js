@@ -186,6 +186,11 @@ export default [
       ],
     },
   },
+  {
+    // Metro provides `require`, which runs a screen's modules on first use.
+    files: ["navigation/routes/**"],
+    languageOptions: { globals: { require: "readonly" } },
+  },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
   { files: ["test/phone/**"], languageOptions: { globals: globals.jest } },
   {

@@ -33,8 +33,8 @@ export default function TabNavigator() {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
     >
-      {Object.entries(TAB_ROUTES).map(([name, { component }]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {Object.entries(TAB_ROUTES).map(([name, { getComponent }]) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );

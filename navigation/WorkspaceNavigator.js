@@ -65,8 +65,8 @@ function ScreenNavigator({ navigationRef, resumedDraft }) {
           screenLayout={renderScreenLayout}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(STACK_ROUTES).map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {Object.entries(STACK_ROUTES).map(([name, { getComponent }]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
         <FailureNotifier />

@@ -1,18 +1,33 @@
-import BuyingScreen from "../../screens/buying/Buying/BuyingScreen.js";
-import ContractDetailScreen from "../../screens/buying/ContractDetail/ContractDetailScreen.js";
-import ContractEditorScreen from "../../screens/buying/ContractEditorScreen.js";
-import ContractTableScreen from "../../screens/buying/ContractTableScreen.js";
-import SupplierEditorScreen from "../../screens/buying/SupplierEditorScreen.js";
-import SupplierTableScreen from "../../screens/buying/SupplierTableScreen.js";
-
 export const BUYING_ROUTES = {
-  Buying: { component: BuyingScreen, path: "buying" },
-  ContractTable: { component: ContractTableScreen, path: "contracts" },
+  Buying: {
+    getComponent: () =>
+      require("../../screens/buying/Buying/BuyingScreen.js").default,
+    path: "buying",
+  },
+  ContractTable: {
+    getComponent: () =>
+      require("../../screens/buying/ContractTableScreen.js").default,
+    path: "contracts",
+  },
   ContractDetail: {
-    component: ContractDetailScreen,
+    getComponent: () =>
+      require("../../screens/buying/ContractDetail/ContractDetailScreen.js")
+        .default,
     path: "contracts/:contractId",
   },
-  ContractEditor: { component: ContractEditorScreen, path: "contract-editor" },
-  SupplierTable: { component: SupplierTableScreen, path: "suppliers" },
-  SupplierEditor: { component: SupplierEditorScreen, path: "supplier-editor" },
+  ContractEditor: {
+    getComponent: () =>
+      require("../../screens/buying/ContractEditorScreen.js").default,
+    path: "contract-editor",
+  },
+  SupplierTable: {
+    getComponent: () =>
+      require("../../screens/buying/SupplierTableScreen.js").default,
+    path: "suppliers",
+  },
+  SupplierEditor: {
+    getComponent: () =>
+      require("../../screens/buying/SupplierEditorScreen.js").default,
+    path: "supplier-editor",
+  },
 };

@@ -1,8 +1,8 @@
-import CustomerDetailScreen from "../../screens/customers/CustomerDetail/CustomerDetailScreen.js";
-
 export const CUSTOMER_ROUTES = {
   CustomerDetail: {
-    component: CustomerDetailScreen,
+    getComponent: () =>
+      require("../../screens/customers/CustomerDetail/CustomerDetailScreen.js")
+        .default,
     path: "customers/:customerId",
   },
 };

@@ -1,12 +1,18 @@
-import LotDetailScreen from "../../screens/inventory/LotDetail/LotDetailScreen.js";
-import CountReviewScreen from "../../screens/inventory/StockCount/CountReviewScreen.js";
-import StockCountScreen from "../../screens/inventory/StockCount/StockCountScreen.js";
-
 export const INVENTORY_ROUTES = {
-  LotDetail: { component: LotDetailScreen, path: "lots/:lotId" },
-  StockCount: { component: StockCountScreen, path: "stock-count" },
+  LotDetail: {
+    getComponent: () =>
+      require("../../screens/inventory/LotDetail/LotDetailScreen.js").default,
+    path: "lots/:lotId",
+  },
+  StockCount: {
+    getComponent: () =>
+      require("../../screens/inventory/StockCount/StockCountScreen.js").default,
+    path: "stock-count",
+  },
   StockCountReview: {
-    component: CountReviewScreen,
+    getComponent: () =>
+      require("../../screens/inventory/StockCount/CountReviewScreen.js")
+        .default,
     path: "stock-count/review",
   },
 };

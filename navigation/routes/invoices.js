@@ -1,49 +1,63 @@
-import CustomerAccountScreen from "../../screens/invoices/Account/CustomerAccountScreen.js";
-import AccountingExportScreen from "../../screens/invoices/Accounting/AccountingExportScreen.js";
-import CreditNoteDetailScreen from "../../screens/invoices/Detail/CreditNoteDetailScreen.js";
-import CreditNoteEditorScreen from "../../screens/invoices/Detail/CreditNoteEditorScreen.js";
-import InvoiceDetailScreen from "../../screens/invoices/Detail/InvoiceDetailScreen.js";
-import InvoiceListScreen from "../../screens/invoices/InvoiceListScreen.js";
-import InvoicesScreen from "../../screens/invoices/Overview/InvoicesScreen.js";
-import InvoiceOrderScreen from "../../screens/invoices/Run/InvoiceOrderScreen.js";
-import InvoiceRunScreen from "../../screens/invoices/Run/InvoiceRunScreen.js";
-import CustomerBillingScreen from "../../screens/invoices/Settings/CustomerBillingScreen.js";
-import InvoiceSettingsScreen from "../../screens/invoices/Settings/InvoiceSettingsScreen.js";
-
 export const INVOICE_ROUTES = {
-  Invoices: { component: InvoicesScreen, path: "invoices" },
-  InvoiceList: { component: InvoiceListScreen, path: "invoices/all" },
-  InvoiceRun: { component: InvoiceRunScreen, path: "invoices/ready" },
+  Invoices: {
+    getComponent: () =>
+      require("../../screens/invoices/Overview/InvoicesScreen.js").default,
+    path: "invoices",
+  },
+  InvoiceList: {
+    getComponent: () =>
+      require("../../screens/invoices/InvoiceListScreen.js").default,
+    path: "invoices/all",
+  },
+  InvoiceRun: {
+    getComponent: () =>
+      require("../../screens/invoices/Run/InvoiceRunScreen.js").default,
+    path: "invoices/ready",
+  },
   InvoiceSettings: {
-    component: InvoiceSettingsScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Settings/InvoiceSettingsScreen.js")
+        .default,
     path: "invoices/settings",
   },
   AccountingExport: {
-    component: AccountingExportScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Accounting/AccountingExportScreen.js")
+        .default,
     path: "invoices/export",
   },
   InvoiceDetail: {
-    component: InvoiceDetailScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Detail/InvoiceDetailScreen.js").default,
     path: "invoices/:invoiceId",
   },
   CreditNoteEditor: {
-    component: CreditNoteEditorScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Detail/CreditNoteEditorScreen.js")
+        .default,
     path: "invoices/:invoiceId/credit",
   },
   CreditNoteDetail: {
-    component: CreditNoteDetailScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Detail/CreditNoteDetailScreen.js")
+        .default,
     path: "credit-notes/:creditNoteId",
   },
   InvoiceOrder: {
-    component: InvoiceOrderScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Run/InvoiceOrderScreen.js").default,
     path: "orders/:orderId/invoice",
   },
   CustomerAccount: {
-    component: CustomerAccountScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Account/CustomerAccountScreen.js")
+        .default,
     path: "customers/:customerId/account",
   },
   CustomerBilling: {
-    component: CustomerBillingScreen,
+    getComponent: () =>
+      require("../../screens/invoices/Settings/CustomerBillingScreen.js")
+        .default,
     path: "customers/:customerId/billing",
   },
 };

@@ -1,5 +1,6 @@
-import LabelsScreen from "../../screens/labels/LabelsScreen.js";
-
 export const LABEL_ROUTES = {
-  Labels: { component: LabelsScreen, path: "labels" },
+  Labels: {
+    getComponent: () => require("../../screens/labels/LabelsScreen.js").default,
+    path: "labels",
+  },
 };

@@ -1,7 +1,11 @@
-import MoreScreen from "../../screens/more/MoreScreen.js";
-import SyncStatusScreen from "../../screens/sync/SyncStatusScreen.js";
-
 export const MORE_ROUTES = {
-  More: { component: MoreScreen, path: "more" },
-  SyncStatus: { component: SyncStatusScreen, path: "sync" },
+  More: {
+    getComponent: () => require("../../screens/more/MoreScreen.js").default,
+    path: "more",
+  },
+  SyncStatus: {
+    getComponent: () =>
+      require("../../screens/sync/SyncStatusScreen.js").default,
+    path: "sync",
+  },
 };

@@ -1,14 +1,23 @@
-import DeliveryChargeScreen from "../../screens/orders/DeliveryChargeScreen.js";
-import OrderConflictScreen from "../../screens/orders/OrderConflict/OrderConflictScreen.js";
-import OrderDetailScreen from "../../screens/orders/OrderDetail/OrderDetailScreen.js";
-import OrderEditorScreen from "../../screens/orders/OrderEditor/OrderEditorScreen.js";
-
 export const ORDER_ROUTES = {
-  OrderDetail: { component: OrderDetailScreen, path: "orders/:orderId" },
-  OrderEditor: { component: OrderEditorScreen, path: "order-editor" },
-  DeliveryCharge: { component: DeliveryChargeScreen, path: "delivery-charge" },
+  OrderDetail: {
+    getComponent: () =>
+      require("../../screens/orders/OrderDetail/OrderDetailScreen.js").default,
+    path: "orders/:orderId",
+  },
+  OrderEditor: {
+    getComponent: () =>
+      require("../../screens/orders/OrderEditor/OrderEditorScreen.js").default,
+    path: "order-editor",
+  },
+  DeliveryCharge: {
+    getComponent: () =>
+      require("../../screens/orders/DeliveryChargeScreen.js").default,
+    path: "delivery-charge",
+  },
   OrderConflict: {
-    component: OrderConflictScreen,
+    getComponent: () =>
+      require("../../screens/orders/OrderConflict/OrderConflictScreen.js")
+        .default,
     path: "conflicts/:changeId",
   },
 };

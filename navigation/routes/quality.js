@@ -1,10 +1,12 @@
-import CuppingDetailScreen from "../../screens/quality/CuppingDetailScreen.js";
-import QualityScreen from "../../screens/quality/QualityScreen.js";
-
 export const QUALITY_ROUTES = {
-  Quality: { component: QualityScreen, path: "quality" },
+  Quality: {
+    getComponent: () =>
+      require("../../screens/quality/QualityScreen.js").default,
+    path: "quality",
+  },
   CuppingDetail: {
-    component: CuppingDetailScreen,
+    getComponent: () =>
+      require("../../screens/quality/CuppingDetailScreen.js").default,
     path: "cuppings/:cuppingId",
   },
 };

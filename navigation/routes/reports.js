@@ -1,5 +1,7 @@
-import ReportsScreen from "../../screens/reports/ReportsScreen.js";
-
 export const REPORT_ROUTES = {
-  Reports: { component: ReportsScreen, path: "reports" },
+  Reports: {
+    getComponent: () =>
+      require("../../screens/reports/ReportsScreen.js").default,
+    path: "reports",
+  },
 };

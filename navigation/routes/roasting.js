@@ -1,28 +1,59 @@
-import ProductStockScreen from "../../screens/bagging/ProductStockScreen.js";
-import BatchDetailScreen from "../../screens/roasting/BatchDetail/BatchDetailScreen.js";
-import CoffeeEditorScreen from "../../screens/roasting/Coffees/CoffeeEditorScreen.js";
-import CoffeesScreen from "../../screens/roasting/Coffees/CoffeesScreen.js";
-import NeedsALookScreen from "../../screens/roasting/review/NeedsALookScreen.js";
-import RoastDayScreen from "../../screens/roasting/RoastDay/RoastDayScreen.js";
-import RoastEditorScreen from "../../screens/roasting/RoastEditor/RoastEditorScreen.js";
-import BatchTraceScreen from "../../screens/roasting/trace/BatchTraceScreen.js";
-import FindBatchScreen from "../../screens/roasting/trace/FindBatchScreen.js";
-import LotTraceScreen from "../../screens/roasting/trace/LotTraceScreen.js";
-import OrderTraceScreen from "../../screens/roasting/trace/OrderTraceScreen.js";
-
 export const ROASTING_ROUTES = {
-  RoastDay: { component: RoastDayScreen, path: "roast-day" },
-  RoastEditor: { component: RoastEditorScreen, path: "roast-editor" },
-  Coffees: { component: CoffeesScreen, path: "coffees" },
-  CoffeeEditor: { component: CoffeeEditorScreen, path: "coffee-editor" },
-  BatchDetail: { component: BatchDetailScreen, path: "batches/:batchId" },
+  RoastDay: {
+    getComponent: () =>
+      require("../../screens/roasting/RoastDay/RoastDayScreen.js").default,
+    path: "roast-day",
+  },
+  RoastEditor: {
+    getComponent: () =>
+      require("../../screens/roasting/RoastEditor/RoastEditorScreen.js")
+        .default,
+    path: "roast-editor",
+  },
+  Coffees: {
+    getComponent: () =>
+      require("../../screens/roasting/Coffees/CoffeesScreen.js").default,
+    path: "coffees",
+  },
+  CoffeeEditor: {
+    getComponent: () =>
+      require("../../screens/roasting/Coffees/CoffeeEditorScreen.js").default,
+    path: "coffee-editor",
+  },
+  BatchDetail: {
+    getComponent: () =>
+      require("../../screens/roasting/BatchDetail/BatchDetailScreen.js")
+        .default,
+    path: "batches/:batchId",
+  },
   ProductStock: {
-    component: ProductStockScreen,
+    getComponent: () =>
+      require("../../screens/bagging/ProductStockScreen.js").default,
     path: "products/:productId/stock",
   },
-  NeedsALook: { component: NeedsALookScreen, path: "needs-a-look" },
-  FindBatch: { component: FindBatchScreen, path: "find-batch" },
-  BatchTrace: { component: BatchTraceScreen, path: "batches/:batchId/trace" },
-  LotTrace: { component: LotTraceScreen, path: "lots/:lotId/trace" },
-  OrderTrace: { component: OrderTraceScreen, path: "orders/:orderId/trace" },
+  NeedsALook: {
+    getComponent: () =>
+      require("../../screens/roasting/review/NeedsALookScreen.js").default,
+    path: "needs-a-look",
+  },
+  FindBatch: {
+    getComponent: () =>
+      require("../../screens/roasting/trace/FindBatchScreen.js").default,
+    path: "find-batch",
+  },
+  BatchTrace: {
+    getComponent: () =>
+      require("../../screens/roasting/trace/BatchTraceScreen.js").default,
+    path: "batches/:batchId/trace",
+  },
+  LotTrace: {
+    getComponent: () =>
+      require("../../screens/roasting/trace/LotTraceScreen.js").default,
+    path: "lots/:lotId/trace",
+  },
+  OrderTrace: {
+    getComponent: () =>
+      require("../../screens/roasting/trace/OrderTraceScreen.js").default,
+    path: "orders/:orderId/trace",
+  },
 };

@@ -22,7 +22,8 @@ function assignSection(sectionName, routes) {
 }
 
 /**
- * Every pushed screen, by route name: `{component, path, sectionName}`.
+ * Every pushed screen, by route name: `{getComponent, path, sectionName}`.
+ * `getComponent` requires the screen, so that its modules are not run at start.
  * `sectionName` is the side rail's item that the screen belongs to, if any.
  */
 export const STACK_ROUTES = {

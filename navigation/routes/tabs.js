@@ -1,24 +1,31 @@
-import CustomerListScreen from "../../screens/customers/CustomerListScreen.js";
-import InventoryScreen from "../../screens/inventory/InventoryScreen.js";
-import OrderListScreen from "../../screens/orders/OrderList/OrderListScreen.js";
-import ProductionScreen from "../../screens/production/ProductionScreen.js";
-import ScanScreen from "../../screens/scan/ScanScreen.js";
-
 export const TAB_ROUTES = {
   Orders: {
-    component: OrderListScreen,
+    getComponent: () =>
+      require("../../screens/orders/OrderList/OrderListScreen.js").default,
     path: "orders",
     icon: "receipt-outline",
   },
-  Inventory: { component: InventoryScreen, path: "lots", icon: "leaf-outline" },
-  Scan: { component: ScanScreen, path: "scan", icon: "scan", isRaised: true },
+  Inventory: {
+    getComponent: () =>
+      require("../../screens/inventory/InventoryScreen.js").default,
+    path: "lots",
+    icon: "leaf-outline",
+  },
+  Scan: {
+    getComponent: () => require("../../screens/scan/ScanScreen.js").default,
+    path: "scan",
+    icon: "scan",
+    isRaised: true,
+  },
   Production: {
-    component: ProductionScreen,
+    getComponent: () =>
+      require("../../screens/production/ProductionScreen.js").default,
     path: "production",
     icon: "flame-outline",
   },
   Customers: {
-    component: CustomerListScreen,
+    getComponent: () =>
+      require("../../screens/customers/CustomerListScreen.js").default,
     path: "customers",
     icon: "people-outline",
   },

@@ -1,7 +1,12 @@
-import ExportScreen from "../../screens/transfer/ExportScreen.js";
-import ImportScreen from "../../screens/transfer/Import/ImportScreen.js";
-
 export const TRANSFER_ROUTES = {
-  Import: { component: ImportScreen, path: "import" },
-  Export: { component: ExportScreen, path: "export" },
+  Import: {
+    getComponent: () =>
+      require("../../screens/transfer/Import/ImportScreen.js").default,
+    path: "import",
+  },
+  Export: {
+    getComponent: () =>
+      require("../../screens/transfer/ExportScreen.js").default,
+    path: "export",
+  },
 };

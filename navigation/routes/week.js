@@ -1,21 +1,32 @@
-import RoundOrderScreen from "../../screens/delivery/RoundOrderScreen.js";
-import RoundScreen from "../../screens/delivery/RoundScreen.js";
-import StandingOrderEditorScreen from "../../screens/standing/StandingOrderEditorScreen.js";
-import StandingOrderListScreen from "../../screens/standing/StandingOrderListScreen.js";
-import ThisWeekScreen from "../../screens/standing/ThisWeek/ThisWeekScreen.js";
-import AttentionScreen from "../../screens/today/AttentionScreen.js";
-
 export const WEEK_ROUTES = {
-  ThisWeek: { component: ThisWeekScreen, path: "this-week" },
+  ThisWeek: {
+    getComponent: () =>
+      require("../../screens/standing/ThisWeek/ThisWeekScreen.js").default,
+    path: "this-week",
+  },
   StandingOrders: {
-    component: StandingOrderListScreen,
+    getComponent: () =>
+      require("../../screens/standing/StandingOrderListScreen.js").default,
     path: "standing-orders",
   },
   StandingOrderEditor: {
-    component: StandingOrderEditorScreen,
+    getComponent: () =>
+      require("../../screens/standing/StandingOrderEditorScreen.js").default,
     path: "standing-order-editor",
   },
-  Round: { component: RoundScreen, path: "van" },
-  RoundOrder: { component: RoundOrderScreen, path: "van/stops" },
-  Attention: { component: AttentionScreen, path: "attention" },
+  Round: {
+    getComponent: () =>
+      require("../../screens/delivery/RoundScreen.js").default,
+    path: "van",
+  },
+  RoundOrder: {
+    getComponent: () =>
+      require("../../screens/delivery/RoundOrderScreen.js").default,
+    path: "van/stops",
+  },
+  Attention: {
+    getComponent: () =>
+      require("../../screens/today/AttentionScreen.js").default,
+    path: "attention",
+  },
 };
