@@ -2,9 +2,9 @@ import { useFieldArray } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button.js";
 import PickerField from "../../components/form/PickerField.js";
-import IconButton from "../../components/IconButton.js";
+import RemoveButton from "../../components/RemoveButton.js";
 import Row from "../../components/Row.js";
-import { colors, presets, spacing, tones } from "../../theme/index.js";
+import { presets, spacing, tones } from "../../theme/index.js";
 
 /**
  * An editable list of items whose `idField` is chosen with `picker`.
@@ -48,11 +48,8 @@ export default function ComponentListField({
           />
           <Row gap={0} align="flex-start" style={styles.amount}>
             {renderAmount(`${name}.${index}`, presets.fill)}
-            <IconButton
-              isFlat
-              icon="trash-outline"
-              label={`Remove ${noun} ${index + 1}`}
-              color={colors.danger}
+            <RemoveButton
+              itemLabel={`${noun} ${index + 1}`}
               onPress={() => remove(index)}
               style={styles.remove}
             />

@@ -1,48 +1,24 @@
-import {
-  getProductLabel,
-  isSoldLoose,
-} from "@drumside/domain/products/product.js";
 import { useFieldArray } from "react-hook-form";
-import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
-import Card from "../../components/Card.js";
-import NumberField from "../../components/form/NumberField.js";
-import IconButton from "../../components/IconButton.js";
 import RecordPills from "../../components/RecordPills.js";
-import Row from "../../components/Row.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
 import { useRecord } from "../../hooks/useRecords.js";
-import { colors, presets, spacing } from "../../theme/index.js";
 import GrindField from "../orders/OrderEditor/GrindField.js";
-import QuantityStepper from "../orders/OrderEditor/QuantityStepper.js";
+import LineCard from "../orders/OrderEditor/LineCard.js";
+import QuantityField from "../orders/OrderEditor/QuantityField.js";
 
 function UsualLine({ name, productId, onRemove }) {
   const product = useRecord("products", productId);
-  const productLabel = product ? getProductLabel(product) : "Unknown product";
   return (
-    <Card role="group" aria-label={productLabel} gap={spacing.small}>
-      <Row>
-        <AppText variant="strong" style={presets.fill}>
-          {productLabel}
-        </AppText>
-        <IconButton
-          isFlat
-          icon="trash-outline"
-          label={`Remove ${productLabel}`}
-          color={colors.danger}
-          onPress={onRemove}
-        />
-      </Row>
+    <LineCard product={product} onRemove={onRemove}>
       {product && <RecordPills record={product} />}
-      <NumberField
+      <QuantityField
         name={`${name}.qty`}
         label="Usual quantity"
-        inputMode="numeric"
-        suffix={product && isSoldLoose(product) ? product.unit : ""}
-        accessory={<QuantityStepper name={`${name}.qty`} />}
+        product={product}
       />
       {product?.isCoffee && <GrindField name={`${name}.grind`} />}
-    </Card>
+    </LineCard>
   );
 }
 

@@ -9,7 +9,7 @@ import { useState } from "react";
 import Button from "../../../components/Button.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
-import ClashCard from "./ClashCard.js";
+import ClashCards from "./ClashCards.js";
 import ConflictLayout from "./ConflictLayout.js";
 import OrderVersionCard from "./OrderVersionCard.js";
 
@@ -44,15 +44,9 @@ function ClashChoices({ original, current, change }) {
         )
       }
     >
-      {!blocker &&
-        clashes.map((clash) => (
-          <ClashCard
-            key={clash.key}
-            clash={clash}
-            choice={choices[clash.key]}
-            onChoose={(side) => setChoices({ ...choices, [clash.key]: side })}
-          />
-        ))}
+      {!blocker && (
+        <ClashCards clashes={clashes} choices={choices} onChange={setChoices} />
+      )}
       <OrderVersionCard title="Current version" order={current} />
     </ConflictLayout>
   );

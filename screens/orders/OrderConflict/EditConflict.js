@@ -21,7 +21,7 @@ import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
 import { useCurrentUser, useEngine } from "../../../hooks/useWorkspace.js";
 import { spacing } from "../../../theme/index.js";
-import ClashCard from "./ClashCard.js";
+import ClashCards from "./ClashCards.js";
 import { collectFailedEdits } from "./collectFailedEdits.js";
 import ConflictLayout from "./ConflictLayout.js";
 import OrderVersionCard from "./OrderVersionCard.js";
@@ -117,15 +117,9 @@ export default function EditConflict({ order, change }) {
         )
       }
     >
-      {canApply &&
-        clashes.map((clash) => (
-          <ClashCard
-            key={clash.key}
-            clash={clash}
-            choice={choices[clash.key]}
-            onChoose={(side) => setChoices({ ...choices, [clash.key]: side })}
-          />
-        ))}
+      {canApply && (
+        <ClashCards clashes={clashes} choices={choices} onChange={setChoices} />
+      )}
       <Row gap={spacing.gap} align="flex-start" isWrapping>
         <OrderVersionCard
           title={showsResult ? "Both together" : "Your version"}

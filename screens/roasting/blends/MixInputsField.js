@@ -1,15 +1,11 @@
 import { getLooseKg } from "@drumside/domain/shelf/bags.js";
 import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import { useFieldArray } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
-import WeightField from "../../../components/form/WeightField.js";
-import IconButton from "../../../components/IconButton.js";
-import Row from "../../../components/Row.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { colors, presets, spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import BatchWeightRow from "../BatchWeightRow.js";
 import { useProductLabel } from "../useProductLabel.js";
 import { usePartPicker } from "./usePartPicker.js";
 
@@ -21,29 +17,19 @@ function InputRow({ name, batchId, onRemove }) {
     ? `${getBatchTitle(batch)}, ${coffeeName}`
     : "An older batch";
   return (
-    <Row gap={0} align="center">
-      <WeightField
-        name={`${name}.kg`}
-        label={label}
-        hint={
-          batch &&
-          joinDetails(
-            `Roasted ${formatDate(batch.roastDate)}`,
-            `${formatWeight(getLooseKg(batch))} loose`,
-          )
-        }
-        stockKg={batch && getLooseKg(batch)}
-        style={presets.fill}
-      />
-      <IconButton
-        isFlat
-        icon="trash-outline"
-        label={`Remove ${label}`}
-        color={colors.danger}
-        onPress={onRemove}
-        style={styles.remove}
-      />
-    </Row>
+    <BatchWeightRow
+      name={`${name}.kg`}
+      batchLabel={label}
+      hint={
+        batch &&
+        joinDetails(
+          `Roasted ${formatDate(batch.roastDate)}`,
+          `${formatWeight(getLooseKg(batch))} loose`,
+        )
+      }
+      stockKg={batch && getLooseKg(batch)}
+      onRemove={onRemove}
+    />
   );
 }
 
@@ -77,5 +63,3 @@ export default function MixInputsField({ blendBatch }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ remove: { marginRight: -spacing.small } });

@@ -10,7 +10,7 @@ const SIDES = [
   { value: "theirs", label: "Keep theirs" },
 ];
 
-export default function ClashCard({ clash, choice, onChoose }) {
+function ClashCard({ clash, choice, onChoose }) {
   const records = useRecordSet();
   const format = useFormat();
   const { title, mine, theirs } = describeClash(clash, { records, format });
@@ -25,4 +25,16 @@ export default function ClashCard({ clash, choice, onChoose }) {
       />
     </Card>
   );
+}
+
+/** `choices` maps the key of each answered clash to "mine" or "theirs". */
+export default function ClashCards({ clashes, choices, onChange }) {
+  return clashes.map((clash) => (
+    <ClashCard
+      key={clash.key}
+      clash={clash}
+      choice={choices[clash.key]}
+      onChoose={(side) => onChange({ ...choices, [clash.key]: side })}
+    />
+  ));
 }
