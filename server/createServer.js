@@ -4,6 +4,7 @@ import websocket from "@fastify/websocket";
 import Fastify from "fastify";
 import { addExpiredRowCleanup } from "./auth/expiredRows.js";
 import { createWriter } from "./changes/createWriter.js";
+import { createHeavyReader } from "./heavyReads/createHeavyReader.js";
 import {
   addConnectionDrain,
   createTimeoutOptions,
@@ -30,6 +31,7 @@ export function createServer({ settings, database, mailer }) {
   });
   const eventHub = createEventHub(database, app.log);
   const writer = createWriter(database, eventHub);
+  const heavyReader = createHeavyReader(database);
 
   app.decorate("apiRoutes", []);
   app.setErrorHandler(sendError);
@@ -43,7 +45,14 @@ export function createServer({ settings, database, mailer }) {
 
   app.register(compress, { globalDecompression: false });
   app.register(websocket, { options: SOCKET_OPTIONS });
-  app.register(registerApi, { settings, database, writer, eventHub, mailer });
+  app.register(registerApi, {
+    settings,
+    database,
+    writer,
+    heavyReader,
+    eventHub,
+    mailer,
+  });
   app.register(registerWebApp, { root: settings.WEB_ROOT });
   return app;
 }

@@ -19,6 +19,8 @@ const HEAVY_POOL_SHARE = 1 / 3;
 // The wait is below the app's 60 s timeout for files and pages.
 const HEAVY_READ_LIMITS = { concurrency: 2, maxWaitMs: 45_000 };
 
+const WORKER_IDLE_TIMEOUT_MS = 5000;
+
 // pg falls back on $USER, which a service manager may leave unset.
 pg.defaults.user ??= userInfo().username;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -120,6 +122,19 @@ function openPool(databaseUrl, options) {
   };
 }
 
+/** The one connection of a thread that runs heavy reads, open only while it has work. */
+export function openWorkerPool(url, timeoutMs) {
+  const options = getTimeoutOptions(timeoutMs);
+  return openPool(url, {
+    ...options,
+    max: 1,
+    idleTimeoutMillis: Math.min(
+      options.idleTimeoutMillis,
+      WORKER_IDLE_TIMEOUT_MS,
+    ),
+  });
+}
+
 /**
  * Connects and migrates. Migrations are exempt from `timeoutSeconds`. Resolves to:
  *
@@ -154,6 +169,7 @@ export async function openDatabase(
   return {
     url,
     tables,
+    timeoutMs,
     ...regular,
     runHeavyRead: (roasteryId, task) =>
       runInTurn(roasteryId, () => task({ url, tables, ...heavy })),

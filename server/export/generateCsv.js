@@ -8,12 +8,14 @@ import {
 import { sql } from "kysely";
 import { formatCsvFile, formatCsvRows } from "../csv/formatCsv.js";
 import { createRecordSource } from "../records/createRecordSource.js";
-import { readRecordPages } from "../records/readRecordPages.js";
+import { selectIdPages, selectRecordPage } from "../records/readRecordPages.js";
 import {
   getExportLayout,
   listReadableFields,
   REFERENCES,
 } from "./exportLayouts.js";
+
+const RECORDS_PER_PAGE = 2000;
 
 // An import reads a column named "coffee" as the product's name.
 const getHeader = (field) =>
@@ -71,44 +73,65 @@ function buildRangeCondition({ kind, columns }, roastery, { from, to }) {
   return sql`${sql.ref(column.name)} >= ${start} and ${sql.ref(column.name)} < ${end}`;
 }
 
-/** Yields a roastery's records of one kind as CSV text, a page at a time. `range` is `{from, to}`. */
-export async function* generateCsv(
+async function loadRoastery(source, roasteryId) {
+  const [roastery] = await source.load("roasteries", [roasteryId]);
+  return roastery;
+}
+
+/** The header row as `content`, and the `idPages` of one kind. `range` is `{from, to}`. */
+export async function planExport(database, roasteryId, { kind, range = {} }) {
+  const table = database.tables[kind];
+  const { fields, sortFields } = getExportLayout(table);
+  const source = createRecordSource(database, roasteryId);
+  const roastery = await loadRoastery(source, roasteryId);
+  return {
+    content: formatCsvFile([fields.map(getHeader)]),
+    idPages: await selectIdPages(database.db, table, roasteryId, {
+      sortFields,
+      condition: buildRangeCondition(table, roastery, range),
+      pageSize: RECORDS_PER_PAGE,
+    }),
+  };
+}
+
+/** The rows of one of those pages, as `content`. */
+export async function formatExportPage(
   { db, tables },
   roasteryId,
-  kind,
-  range = {},
+  { kind, idPage },
 ) {
-  const { fields, childFields, sortFields, listRows, loadRelated } =
-    getExportLayout(tables[kind]);
+  const { fields, childFields, listRows, loadRelated } = getExportLayout(
+    tables[kind],
+  );
   const table = narrowTable(tables[kind], childFields);
   const referenceTables = Object.fromEntries(
     RECORD_KINDS.map((name) => [name, narrowTable(tables[name], [])]),
   );
-  const createSource = () =>
-    createRecordSource({ db, tables: referenceTables }, roasteryId);
-  const [roastery] = await createSource().load("roasteries", [roasteryId]);
-  const { currency } = roastery;
-  const getDate = createZonedDateGetter(roastery);
-  const condition = buildRangeCondition(table, roastery, range);
-  yield formatCsvFile([fields.map(getHeader)]);
-
-  for await (const records of readRecordPages(
-    db,
-    table,
+  const source = createRecordSource(
+    { db, tables: referenceTables },
     roasteryId,
-    sortFields,
-    condition,
-  )) {
-    const source = createSource();
-    await loadReferences(source, table, records);
-    await loadRelated?.(source, records);
-    const rows = records.flatMap((record) =>
-      listRows(record, { source, currency, getDate }),
-    );
-    yield formatCsvRows(
-      rows.map((row) =>
-        fields.map((field) => formatCell(source, table, row, field)),
-      ),
-    );
+  );
+  const roastery = await loadRoastery(source, roasteryId);
+  const records = await selectRecordPage(db, table, roasteryId, idPage);
+  await loadReferences(source, table, records);
+  await loadRelated?.(source, records);
+  const context = {
+    source,
+    currency: roastery.currency,
+    getDate: createZonedDateGetter(roastery),
+  };
+  const rows = records
+    .flatMap((record) => listRows(record, context))
+    .map((row) => fields.map((field) => formatCell(source, table, row, field)));
+  return { content: formatCsvRows(rows) };
+}
+
+/** Yields a roastery's records of one kind as CSV text, a page at a time. */
+export async function* generateCsv(database, roasteryId, kind, range) {
+  const plan = await planExport(database, roasteryId, { kind, range });
+  yield plan.content;
+  for (const idPage of plan.idPages) {
+    const page = await formatExportPage(database, roasteryId, { kind, idPage });
+    yield page.content;
   }
 }

@@ -1,40 +1,37 @@
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
-import { Mutex } from "async-mutex";
+import { requireRecord } from "@drumside/domain/records/guards.js";
+import { createRecordSource } from "../records/createRecordSource.js";
+import { formatUbl } from "./formatUbl.js";
+import { readStatement } from "./readStatement.js";
+import { renderDocument } from "./renderDocument.js";
+import { renderStatement } from "./renderStatement.js";
 
-const mutex = new Mutex();
-let worker = null;
+const RENDERERS = { pdf: renderDocument, xml: formatUbl };
 
-/** Resolves to a Buffer. Layout is synchronous, and would hold up every other request. */
-function renderInWorker(name, ...args) {
-  return mutex.runExclusive(async () => {
-    worker ??= new Worker(new URL("./documentWorker.js", import.meta.url));
-    worker.ref();
-    worker.postMessage({ name, args });
-    try {
-      const [content] = await once(worker, "message");
-      worker.unref();
-      return Buffer.from(content);
-    } catch (error) {
-      // The error has ended the thread.
-      worker = null;
-      throw error;
-    }
-  });
-}
-
-/** Resolves to the `{filename, content}` of a document as "pdf" or "xml". */
+/** Resolves to the `{fileName, content}` of a document as "pdf" or "xml". */
 export async function createDocumentFile(kind, document, extension) {
   return {
-    filename: `${document.number.replaceAll("/", "-")}.${extension}`,
-    content: await renderInWorker(extension, kind, document),
+    fileName: `${document.number.replaceAll("/", "-")}.${extension}`,
+    content: Buffer.from(await RENDERERS[extension](kind, document)),
   };
 }
 
-export async function createStatementFile(statement) {
+export async function readDocumentFile(
+  database,
+  roasteryId,
+  { kind, id, extension },
+) {
+  const source = createRecordSource(database, roasteryId);
+  await source.load(kind, [id]);
+  return createDocumentFile(kind, requireRecord(source, kind, id), extension);
+}
+
+/** Resolves to `{fileName, content, statement}`. `request` is that of `readStatement`. */
+export async function readStatementFile(database, roasteryId, request) {
+  const statement = await readStatement(database, roasteryId, request);
   const code = statement.customer.code.replace(/[^\w.-]+/g, "-");
   return {
-    filename: `statement-${code}-${statement.period.to}.pdf`,
-    content: await renderInWorker("statement", statement),
+    fileName: `statement-${code}-${statement.period.to}.pdf`,
+    content: await renderStatement(statement),
+    statement,
   };
 }

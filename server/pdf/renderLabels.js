@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import {
   countLabelsPerPage,
   getLabelBox,
@@ -58,7 +57,7 @@ export function renderLabels(contents, options) {
     drawLabel = drawRecordLabel,
   } = options;
   const size = [format.page.width, format.page.height];
-  return renderPdf({ title: "Labels", size, roastery }, async (document) => {
+  return renderPdf({ title: "Labels", size, roastery }, (document) => {
     for (const [index, content] of contents.entries()) {
       const slotIndex =
         (startPosition - 1 + index) % countLabelsPerPage(format);
@@ -67,8 +66,6 @@ export function renderLabels(contents, options) {
       document.save().translate(x, y);
       drawLabel(document, content, format);
       document.restore();
-      // Yields, so that a large file does not block other requests.
-      await setImmediate();
     }
   });
 }

@@ -5,7 +5,7 @@ import PDFDocument from "pdfkit";
  * Resolves to the bytes of the PDF that `drawPages(document)` draws. The document
  * starts with no page and has no margins. `size` is a paper name or points.
  */
-export async function renderPdf({ title, size, roastery }, drawPages) {
+export function renderPdf({ title, size, roastery }, drawPages) {
   const document = new PDFDocument({
     size,
     // Han characters have national forms, and only the time zone names a country.
@@ -14,7 +14,7 @@ export async function renderPdf({ title, size, roastery }, drawPages) {
     autoFirstPage: false,
     info: { Title: title, Creator: "Drumside" },
   });
-  await drawPages(document);
+  drawPages(document);
   document.end();
   return buffer(document);
 }

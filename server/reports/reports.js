@@ -91,7 +91,8 @@ const REPORTS = {
 export const REPORT_NAMES = Object.keys(REPORTS);
 
 /** Reads from one snapshot, so the totals, the series and the rows agree. */
-export function readReport({ db }, roasteryId, name, period) {
+export function readReport({ db }, roasteryId, { name, from, to, limit }) {
+  const period = { from, to };
   return db
     .transaction()
     .setIsolationLevel("repeatable read")
@@ -104,6 +105,7 @@ export function readReport({ db }, roasteryId, name, period) {
       const figures = await REPORTS[name].readFigures({
         roasteryId,
         period,
+        limit,
         roastery,
         timeline: createTimeline(period, roastery),
         selectRows: async (query) => (await query.execute(transaction)).rows,
@@ -113,11 +115,15 @@ export function readReport({ db }, roasteryId, name, period) {
     });
 }
 
-export function formatReportCsv({ name, currency, rows }) {
+export async function createReportFile(database, roasteryId, request) {
+  const { name, from, to } = request;
+  const { currency, rows } = await readReport(database, roasteryId, request);
   const { columns } = REPORTS[name];
-  const getCells = (row) => Object.keys(columns).map((field) => row[field]);
-  return formatCsvFile([
-    Object.values(columns),
-    ...rows.map((row) => getCells({ ...row, currency })),
-  ]);
+  const fields = Object.keys(columns);
+  const getCells = (row) =>
+    fields.map((field) => (field === "currency" ? currency : row[field]));
+  return {
+    fileName: `${name}-${from}-to-${to}.csv`,
+    content: formatCsvFile([Object.values(columns), ...rows.map(getCells)]),
+  };
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { drawQrCode } from "../pdf/barcodes.js";
 import { drawText, layOutText, LINE_HEIGHT } from "../pdf/drawText.js";
 import { renderPdf } from "../pdf/renderPdf.js";
@@ -96,24 +95,19 @@ function drawNote(document, slip, top) {
 /** Resolves to one PDF in which each of `slips` starts a page. */
 export function renderPackingSlips(slips, roastery) {
   const size = roastery.weightUnit === "lb" ? "LETTER" : "A4";
-  return renderPdf(
-    { title: "Packing slips", size, roastery },
-    async (document) => {
-      for (const slip of slips) {
-        document.addPage();
-        let y = drawHeader(document, slip, roastery);
-        y = drawRow(document, slip, COLUMN_TITLES, { y, isBold: true });
-        for (const line of slip.lines) {
-          y = drawRow(document, slip, line, { y });
-          // Yields, so that a large file does not block other requests.
-          await setImmediate();
-        }
-        if (slip.note) y = drawNote(document, slip, y + 20);
-        if (slip.proof) {
-          y = reserveHeight(document, slip, y + 20, PROOF_HEIGHT);
-          drawProof(document, slip.proof, { ...BODY, y });
-        }
+  return renderPdf({ title: "Packing slips", size, roastery }, (document) => {
+    for (const slip of slips) {
+      document.addPage();
+      let y = drawHeader(document, slip, roastery);
+      y = drawRow(document, slip, COLUMN_TITLES, { y, isBold: true });
+      for (const line of slip.lines) {
+        y = drawRow(document, slip, line, { y });
       }
-    },
-  );
+      if (slip.note) y = drawNote(document, slip, y + 20);
+      if (slip.proof) {
+        y = reserveHeight(document, slip, y + 20, PROOF_HEIGHT);
+        drawProof(document, slip.proof, { ...BODY, y });
+      }
+    }
+  });
 }

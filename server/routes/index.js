@@ -44,7 +44,7 @@ const ROUTE_PLUGINS = [
   registerOpenApiRoute,
 ];
 
-/** `dependencies` is `{settings, database, writer, eventHub, mailer}`. */
+/** `dependencies` is `{settings, database, writer, heavyReader, eventHub, mailer}`. */
 export async function registerApi(app, dependencies) {
   app.addHook("onRoute", ({ method, url, config = {} }) => {
     if (method !== "HEAD") app.apiRoutes.push({ ...config, method, url });

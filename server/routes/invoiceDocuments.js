@@ -8,16 +8,10 @@ import { periodSchema } from "@drumside/domain/reports/period.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { z } from "zod";
 import { createSharedLimit } from "../auth/rateLimits.js";
-import { sendDownload } from "../http/sendDownload.js";
-import {
-  createDocumentFile,
-  createStatementFile,
-} from "../invoicing/documentFiles.js";
 import {
   buildDocumentMessage,
   buildStatementMessage,
 } from "../invoicing/messages.js";
-import { readStatement } from "../invoicing/readStatement.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 
 const MAX_MAILS_PER_WINDOW = 1500;
@@ -43,11 +37,15 @@ async function loadDocument(database, kind, { session, params }) {
   return { source, document: requireRecord(source, kind, id) };
 }
 
-const loadStatement = (database, { session, params }, period) =>
-  readStatement(database, session.roasteryId, {
-    ...parseInput(paramsSchema, params),
-    ...parseInput(periodSchema, period ?? {}),
-  });
+const parseStatementRequest = (params, period) => ({
+  ...parseInput(paramsSchema, params),
+  ...parseInput(periodSchema, period ?? {}),
+});
+
+const toAttachment = ({ fileName, content }) => ({
+  filename: fileName,
+  content,
+});
 
 /** Returns `(request, customer, buildMessage) => {to, error}`. Replies go to the user. */
 function createCustomerMailer({ database, mailer }) {
@@ -78,7 +76,8 @@ function createCustomerMailer({ database, mailer }) {
   };
 }
 
-function addDocumentRoutes(app, kind, { database, writer, mailCustomer }) {
+function addDocumentRoutes(app, kind, context) {
+  const { database, writer, heavyReader, mailCustomer } = context;
   const path = `${PATHS_BY_KIND[kind]}/:id`;
   const noun = RECORD_NOUNS[kind];
   for (const [extension, { produces, description }] of Object.entries(
@@ -89,11 +88,13 @@ function addDocumentRoutes(app, kind, { database, writer, mailCustomer }) {
       params: paramsSchema,
       produces,
     };
-    app.get(`${path}.${extension}`, { config }, async (request, reply) => {
-      const { document } = await loadDocument(database, kind, request);
-      const file = await createDocumentFile(kind, document, extension);
-      return sendDownload(reply, file.filename, file.content);
-    });
+    app.get(`${path}.${extension}`, { config }, ({ params }, reply) =>
+      heavyReader.sendFile(reply, "readDocumentFile", {
+        ...parseInput(paramsSchema, params),
+        kind,
+        extension,
+      }),
+    );
   }
 
   const config = {
@@ -108,7 +109,13 @@ function addDocumentRoutes(app, kind, { database, writer, mailCustomer }) {
       ...buildDocumentMessage(kind, document),
       attachments: await Promise.all(
         Object.keys(FILE_TYPES).map((extension) =>
-          createDocumentFile(kind, document, extension),
+          heavyReader
+            .runTask(request, "readDocumentFile", {
+              kind,
+              id: document.id,
+              extension,
+            })
+            .then(toAttachment),
         ),
       ),
     }));
@@ -119,7 +126,7 @@ function addDocumentRoutes(app, kind, { database, writer, mailCustomer }) {
   });
 }
 
-function addStatementRoutes(app, { database, mailCustomer }) {
+function addStatementRoutes(app, { heavyReader, mailCustomer }) {
   const fileConfig = {
     summary: "Download a customer's statement for a period",
     params: paramsSchema,
@@ -129,11 +136,12 @@ function addStatementRoutes(app, { database, mailCustomer }) {
   app.get(
     "/customers/:id/statement.pdf",
     { config: fileConfig },
-    async (request, reply) => {
-      const statement = await loadStatement(database, request, request.query);
-      const { filename, content } = await createStatementFile(statement);
-      return sendDownload(reply, filename, content);
-    },
+    ({ params, query }, reply) =>
+      heavyReader.sendFile(
+        reply,
+        "readStatementFile",
+        parseStatementRequest(params, query),
+      ),
   );
 
   const mailConfig = {
@@ -146,10 +154,14 @@ function addStatementRoutes(app, { database, mailCustomer }) {
     "/customers/:id/statement/mail",
     { config: mailConfig },
     async (request) => {
-      const statement = await loadStatement(database, request, request.body);
+      const { statement, ...file } = await heavyReader.runTask(
+        request,
+        "readStatementFile",
+        parseStatementRequest(request.params, request.body),
+      );
       return mailCustomer(request, statement.customer, async () => ({
         ...buildStatementMessage(statement),
-        attachments: [await createStatementFile(statement)],
+        attachments: [toAttachment(file)],
       }));
     },
   );

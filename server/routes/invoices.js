@@ -1,9 +1,6 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
-import { listReadyOrders } from "@drumside/domain/invoicing/readyOrders.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
-import { getDayStart } from "@drumside/domain/reports/getDayStart.js";
 import { periodSchema } from "@drumside/domain/reports/period.js";
-import { END_OF_TIME } from "@drumside/domain/values/dates.js";
 import { idSchema, timestampSchema } from "@drumside/domain/values/schemas.js";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -28,7 +25,7 @@ const NUMBERS_CONFIG = {
   }),
 };
 
-export async function registerInvoiceRoutes(app, { database }) {
+export async function registerInvoiceRoutes(app, { database, heavyReader }) {
   const select = ({ roasteryId }, kind, condition) =>
     selectRecords(database.db, database.tables[kind], roasteryId, condition);
 
@@ -43,35 +40,25 @@ export async function registerInvoiceRoutes(app, { database }) {
     summary: "List the orders that are ready to invoice",
     query: readyQuerySchema,
   };
-  app.get(
-    "/ready-to-invoice",
-    { config: readyConfig },
-    async ({ session, query }) => {
-      const { before = END_OF_TIME } = parseInput(readyQuerySchema, query);
-      const [roastery] = await select(session, "roasteries");
-      if (!roastery.invoicingFrom) return { records: { orders: [] } };
-      const start = getDayStart(roastery.invoicingFrom, roastery);
-      const orders = await select(
-        session,
-        "orders",
-        sql`invoice_id is null and shipped_at >= ${start} and not is_paid
-        and updated_at < ${before}`,
-      );
-      return { records: { orders: listReadyOrders(orders, roastery) } };
-    },
+  app.get("/ready-to-invoice", { config: readyConfig }, ({ query }, reply) =>
+    heavyReader.sendJson(
+      reply,
+      "readReadyOrders",
+      parseInput(readyQuerySchema, query),
+    ),
   );
 
   const listConfig = {
     summary: "List a period's invoices",
     query: periodSchema,
   };
-  app.get("/invoices", { config: listConfig }, async ({ session, query }) => {
-    const { from, to } = parseInput(periodSchema, query);
-    const condition = sql`date between ${from} and ${to}`;
-    return {
-      records: { invoices: await select(session, "invoices", condition) },
-    };
-  });
+  app.get("/invoices", { config: listConfig }, ({ query }, reply) =>
+    heavyReader.sendJson(
+      reply,
+      "readPeriodInvoices",
+      parseInput(periodSchema, query),
+    ),
+  );
 
   const detailConfig = {
     summary: "Get an invoice with its credit notes and payments",

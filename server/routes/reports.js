@@ -1,15 +1,22 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { periodSchema } from "@drumside/domain/reports/period.js";
 import { z } from "zod";
-import { sendDownload } from "../http/sendDownload.js";
-import {
-  formatReportCsv,
-  readReport,
-  REPORT_NAMES,
-} from "../reports/reports.js";
+import { SYNC_COMPRESSION } from "../http/compression.js";
+import { REPORT_NAMES } from "../reports/reports.js";
 
 const paramsSchema = z.object({
   name: z.enum(REPORT_NAMES, `Choose a report: ${REPORT_NAMES.join(", ")}`),
+});
+
+const reportQuerySchema = periodSchema.safeExtend({
+  limit: z.coerce
+    .number("limit must be a whole number")
+    .int("limit must be a whole number")
+    .min(1, "limit must be at least 1")
+    .optional()
+    .describe(
+      "The most rows of sales-by-customer-and-product. Totals cover all",
+    ),
 });
 
 const figuresSchema = z.record(
@@ -20,7 +27,7 @@ const figuresSchema = z.record(
 const REPORT_CONFIG = {
   summary: "Get a report for a period in the roastery's time zone",
   params: paramsSchema,
-  query: periodSchema,
+  query: reportQuerySchema,
   response: paramsSchema.extend({
     period: periodSchema,
     timeZone: z.string(),
@@ -28,6 +35,7 @@ const REPORT_CONFIG = {
     totals: figuresSchema,
     series: z.array(figuresSchema),
     rows: z.array(figuresSchema),
+    omittedRowCount: z.int().optional().describe("The rows past `limit`"),
     missingCosts: z
       .array(figuresSchema)
       .optional()
@@ -42,25 +50,30 @@ const CSV_CONFIG = {
   produces: "text/csv",
 };
 
-export async function registerReportRoutes(app, { database }) {
-  const getReport = async ({ session, params, query }) =>
-    readReport(
-      database,
-      session.roasteryId,
-      parseInput(paramsSchema, params).name,
-      parseInput(periodSchema, query),
-    );
+const parseRequest = ({ params, query }, querySchema) => ({
+  ...parseInput(paramsSchema, params),
+  ...parseInput(querySchema, query),
+});
 
-  app.get("/reports/:name", { config: REPORT_CONFIG }, getReport);
-
+export async function registerReportRoutes(app, { heavyReader }) {
+  app.get(
+    "/reports/:name",
+    { config: REPORT_CONFIG, compress: SYNC_COMPRESSION },
+    (request, reply) =>
+      heavyReader.sendJson(
+        reply,
+        "readReport",
+        parseRequest(request, reportQuerySchema),
+      ),
+  );
   app.get(
     "/reports/:name/csv",
-    { config: CSV_CONFIG },
-    async (request, reply) => {
-      const report = await getReport(request);
-      const { from, to } = report.period;
-      const fileName = `${report.name}-${from}-to-${to}.csv`;
-      return sendDownload(reply, fileName, formatReportCsv(report));
-    },
+    { config: CSV_CONFIG, compress: SYNC_COMPRESSION },
+    (request, reply) =>
+      heavyReader.sendFile(
+        reply,
+        "createReportFile",
+        parseRequest(request, periodSchema),
+      ),
   );
 }

@@ -9,7 +9,7 @@ import {
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { kebabCase } from "change-case";
 import { z } from "zod";
-import { generateCsv } from "../export/generateCsv.js";
+import { SYNC_COMPRESSION } from "../http/compression.js";
 import { sendDownload } from "../http/sendDownload.js";
 import { createImportQueue } from "../import/createImportQueue.js";
 import { formatTemplate } from "../import/formatTemplate.js";
@@ -120,7 +120,23 @@ async function registerUploadRoute(app, { enqueueImport }) {
   );
 }
 
-export async function registerTransferRoutes(app, { database }) {
+/** Each page takes a turn of its own, so a slow download holds none. */
+async function* generateExportPages(
+  heavyReader,
+  request,
+  { kind, content, idPages },
+) {
+  yield content;
+  for (const idPage of idPages) {
+    const page = await heavyReader.runTask(request, "formatExportPage", {
+      kind,
+      idPage,
+    });
+    yield page.content;
+  }
+}
+
+export async function registerTransferRoutes(app, { database, heavyReader }) {
   const { enqueueImport, stopIdleProcesses } = createImportQueue(database);
   app.addHook("onClose", async () => stopIdleProcesses());
   await app.register(registerUploadRoute, { enqueueImport });
@@ -167,11 +183,18 @@ export async function registerTransferRoutes(app, { database }) {
 
   app.get(
     "/exports/:kind",
-    { config: EXPORT_CONFIG },
-    async ({ session, params, query }, reply) => {
-      const { kind } = parseInput(exportParamsSchema, params);
-      const range = parseInput(exportRangeSchema, query);
-      const pages = generateCsv(database, session.roasteryId, kind, range);
+    { config: EXPORT_CONFIG, compress: SYNC_COMPRESSION },
+    async (request, reply) => {
+      const { kind } = parseInput(exportParamsSchema, request.params);
+      const range = parseInput(exportRangeSchema, request.query);
+      const plan = await heavyReader.runTask(request, "planExport", {
+        kind,
+        range,
+      });
+      const pages = generateExportPages(heavyReader, request, {
+        kind,
+        ...plan,
+      });
       const stream = Readable.from(pages, { objectMode: false });
       const name = [kebabCase(kind), ...Object.entries(range).flat()].join("-");
       return sendDownload(reply, `${name}.csv`, stream);

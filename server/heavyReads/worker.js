@@ -1,0 +1,36 @@
+import { parentPort } from "node:worker_threads";
+import { openWorkerPool } from "../database/openDatabase.js";
+import { serializeError } from "./errorTransfer.js";
+import { FILE_TASKS, JSON_TASKS } from "./tasks.js";
+
+const poolsByUrl = new Map();
+
+function getDatabase({ url, tables, timeoutMs }) {
+  if (!poolsByUrl.has(url)) poolsByUrl.set(url, openWorkerPool(url, timeoutMs));
+  return { ...poolsByUrl.get(url), tables };
+}
+
+async function runTask({ name, database, roasteryId, input }) {
+  const importModule = JSON_TASKS[name] ?? FILE_TASKS[name];
+  const { [name]: task } = await importModule();
+  const result = await task(getDatabase(database), roasteryId, input);
+  return name in JSON_TASKS ? { content: JSON.stringify(result) } : result;
+}
+
+// A Buffer can share its memory with others, so it is copied before the transfer.
+const toOwnBytes = (content) =>
+  typeof content === "string"
+    ? new TextEncoder().encode(content)
+    : new Uint8Array(content);
+
+parentPort.on("message", async (request) => {
+  try {
+    const result = await runTask(request);
+    const content = toOwnBytes(result.content);
+    parentPort.postMessage({ result: { ...result, content } }, [
+      content.buffer,
+    ]);
+  } catch (error) {
+    parentPort.postMessage({ error: serializeError(error) });
+  }
+});

@@ -1,0 +1,81 @@
+import { randomInt } from "node:crypto";
+import { formatBagCode } from "@drumside/domain/codes/bagCode.js";
+import { getBagLabelContent } from "@drumside/domain/labels/bagLabels.js";
+import { getLabelContent } from "@drumside/domain/labels/labelContent.js";
+import {
+  BAG_LABEL_FORMATS,
+  LABEL_FORMATS,
+} from "@drumside/domain/labels/labelFormats.js";
+import { requireRecord } from "@drumside/domain/records/guards.js";
+import { readShelves } from "@drumside/domain/shelf/shelves.js";
+import { createRecordSource } from "../records/createRecordSource.js";
+import { drawBagLabel } from "./drawBagLabel.js";
+import { renderLabels } from "./renderLabels.js";
+
+const SERIAL_RADIX = 36;
+const SERIAL_LIMIT = SERIAL_RADIX ** 6;
+
+async function loadLabelContents(source, { kind, ids }) {
+  const labelledRecords = await source.load(kind, ids);
+  await source.load(
+    "customers",
+    labelledRecords.map(({ customerId }) => customerId),
+  );
+  return ids.map((id) =>
+    getLabelContent(kind, requireRecord(source, kind, id), source),
+  );
+}
+
+export async function createLabelFile(database, roasteryId, input) {
+  const source = createRecordSource(database, roasteryId);
+  const contents = await loadLabelContents(source, input);
+  const [roastery] = await source.load("roasteries", [roasteryId]);
+  const content = await renderLabels(
+    contents.flatMap((label) => Array(input.copyCount).fill(label)),
+    {
+      format: LABEL_FORMATS[input.format],
+      startPosition: input.startPosition,
+      roastery,
+    },
+  );
+  const baseName =
+    contents.length === 1
+      ? `label-${contents[0].title}`
+      : `labels-${input.kind}`;
+  return { fileName: `${baseName}.pdf`, content };
+}
+
+async function loadBagLabelContents(source, bags) {
+  const batches = await source.load(
+    "roastedStock",
+    bags.map(({ batchId }) => batchId),
+  );
+  await readShelves(
+    source,
+    [...bags, ...batches].map(({ productId }) => productId),
+  );
+  // Serials are not stored. They need only differ among the bags of one order.
+  let serialNumber = randomInt(SERIAL_LIMIT);
+  return bags.flatMap((item) => {
+    const content = getBagLabelContent(source, item);
+    const { batchNumber } = content;
+    return Array.from({ length: item.qty }, () => {
+      const serial = (serialNumber++).toString(SERIAL_RADIX);
+      const barcodeText = formatBagCode({ ...item, batchNumber, serial });
+      return { ...content, barcodeText };
+    });
+  });
+}
+
+export async function createBagLabelFile(database, roasteryId, input) {
+  const source = createRecordSource(database, roasteryId);
+  const contents = await loadBagLabelContents(source, input.bags);
+  const [roastery] = await source.load("roasteries", [roasteryId]);
+  const content = await renderLabels(contents, {
+    format: BAG_LABEL_FORMATS[input.format],
+    startPosition: input.startPosition,
+    roastery,
+    drawLabel: drawBagLabel,
+  });
+  return { fileName: "bag-labels.pdf", content };
+}
