@@ -1,10 +1,9 @@
-import { isInvoicingSetUp } from "@drumside/domain/invoicing/billingFields.js";
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Row from "../components/Row.js";
+import { useAvailableItems } from "../hooks/useFeatures.js";
 import { useIsWide } from "../hooks/useIsWide.js";
-import { useRoastery } from "../hooks/useWorkspace.js";
 import { MORE_LINKS } from "../screens/more/moreLinks.js";
 import { colors, presets, shadows, sizes, spacing } from "../theme/index.js";
 import NavigationItem from "./NavigationItem.js";
@@ -39,10 +38,7 @@ function getSelectedName({ routes }) {
 function SideRail({ state, navigation }) {
   const insets = useSafeAreaInsets();
   const selectedName = getSelectedName(state);
-  const hasInvoices = isInvoicingSetUp(useRoastery());
-  const links = RAIL_LINKS.filter(
-    (link) => link !== MORE_LINKS.invoices || hasInvoices,
-  );
+  const links = useAvailableItems(RAIL_LINKS);
   return (
     <ScrollView
       role="navigation"

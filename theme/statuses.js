@@ -31,7 +31,7 @@ export const statuses = {
     unpacked: defineStatus("Not packed yet", "slate", "basket-outline"),
     packed: defineStatus("Ready to load", "blue", "cube-outline"),
     onVan: defineStatus("On the van", "amber", "car-outline"),
-    failed: defineStatus("Not delivered", "red", "arrow-undo-outline"),
+    failed: defineStatus("Couldn't deliver", "red", "arrow-undo-outline"),
     delivered: defineStatus("Delivered", "green", "checkmark-done-outline"),
   },
   lineMark: {
@@ -41,7 +41,7 @@ export const statuses = {
   },
   orderMark: {
     hasChange: defineStatus("Change waiting", "amber", "swap-horizontal"),
-    isChange: defineStatus("Change to confirm", "amber", "swap-horizontal"),
+    isChange: defineStatus("Change waiting", "amber", "swap-horizontal"),
     short: defineStatus("Short", "amber", "remove-circle-outline"),
     followUp: defineStatus("Follow-up", "sky", "return-down-forward-outline"),
   },
@@ -61,7 +61,7 @@ export const statuses = {
   },
   productRole: {
     coffee: defineStatus("Coffee", "violet", "cafe-outline"),
-    pack: defineStatus("Pack", "blue", "bag-outline"),
+    pack: defineStatus("Pack size", "blue", "bag-outline"),
     standalone: defineStatus("Own stock", "sky", "cube-outline"),
     notCoffee: defineStatus("Not coffee", "slate", "pricetag-outline"),
   },
@@ -103,7 +103,7 @@ export const statuses = {
   },
   batchEvent: {
     roasted: defineStatus("Roasted", "amber", "flame-outline"),
-    opened: defineStatus("Opening stock", "green", "download-outline"),
+    opened: defineStatus("Opening batch", "green", "download-outline"),
     corrected: defineStatus("Corrected", "slate", "create-outline"),
     counted: defineStatus("Weighed", "sky", "scale-outline"),
     writtenOff: defineStatus("Written off", "red", "trash-outline"),
@@ -143,6 +143,10 @@ export const statuses = {
     blocked: defineStatus("Held back", "slate", "pause-circle-outline"),
     failed: defineStatus("Sync failed", "red", "alert-circle-outline"),
   },
+  feature: {
+    on: defineStatus("On", "green", "checkmark-circle-outline"),
+    inUse: defineStatus("In use", "green", "checkmark-done-outline"),
+  },
   connection: {
     live: defineStatus("Live", "green", "radio-button-on"),
     polling: defineStatus("Synced", "green", "cloud-done-outline"),
@@ -156,8 +160,8 @@ export const statuses = {
     differs: defineStatus("Differs", "amber", "git-compare-outline"),
     paid: defineStatus("Paid", "green", "card-outline"),
     customerPrice: defineStatus("Customer price", "green", "pricetag-outline"),
-    reversed: defineStatus("Reversed", "slate", "close-circle-outline"),
-    mailFailed: defineStatus("Mail failed", "red", "mail-unread-outline"),
+    reversed: defineStatus("Voided", "slate", "close-circle-outline"),
+    mailFailed: defineStatus("E-mail failed", "red", "mail-unread-outline"),
     archived: defineStatus("Archived", "slate", "archive-outline"),
   },
 };

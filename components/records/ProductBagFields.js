@@ -1,6 +1,7 @@
 import { isSoldInBags } from "@drumside/domain/bagging/productFields.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import { useHasFeature } from "../../hooks/useFeatures.js";
 import { useRecord } from "../../hooks/useRecords.js";
 import Button from "../Button.js";
 import CodeTextField from "../form/CodeTextField.js";
@@ -9,7 +10,7 @@ import NumberField from "../form/NumberField.js";
 function getRequestLabel({ isCoffee, unit }) {
   if (!isCoffee) return "Add its barcode";
   return isSoldInBags({ isCoffee, unit })
-    ? "Add a barcode, minimum or shelf life"
+    ? "Add a barcode, bags to keep or shelf life"
     : "Add its shelf life";
 }
 
@@ -36,7 +37,9 @@ export default function ProductBagFields({ record, unit, isCoffee }) {
   const coffee = useRecord("products", record?.coffeeId);
   const [isRequested, setIsRequested] = useState(values.some(Boolean));
   const isBag = isSoldInBags({ isCoffee, unit });
+  const hasBags = useHasFeature("bags");
   if (!isRequested) {
+    if (!hasBags) return null;
     return (
       <Button
         isCompact
@@ -60,10 +63,10 @@ export default function ProductBagFields({ record, unit, isCoffee }) {
       {isBag && (
         <NumberField
           name="minBagCount"
-          label="Keep"
+          label="Bags to keep"
           suffix="bags"
           inputMode="numeric"
-          hint="Whole-bean bags to keep on the shelf. Roast day plans for them."
+          hint="Whole-bean bags that should always be on the shelf. Roast day plans for them."
         />
       )}
       {isCoffee && <ShelfLifeField coffee={coffee} />}

@@ -1,10 +1,9 @@
 import { getGrindLabel } from "../orders/orderLines.js";
-import { listCoffeeBatches } from "../packing/draws.js";
 import { getUnitLabel } from "../products/units.js";
 import { getComparator } from "../records/kinds.js";
 import { getSentLines } from "../shelf/getSentLines.js";
 import { listSharingProductIds } from "../shelf/shelves.js";
-import { getShelfLifeDays, isSoldInBags } from "./productFields.js";
+import { isSoldInBags } from "./productFields.js";
 
 /** The products in whose bags the coffee `productId` is sold. */
 export const listPacks = (records, productId) =>
@@ -26,13 +25,7 @@ export function describeBags(records, bags) {
 
 export const wasBagged = ({ history }) => history.some(({ bag }) => bag);
 
-const isLabelled = (records, product) =>
-  product.ean !== null ||
-  getShelfLifeDays(records, product) !== null ||
-  listCoffeeBatches(records, product.id).some(wasBagged);
-
-/** Whether the roastery has started to bag or label a pack of `order`. */
-export const hasLabelledPacks = (records, order) =>
-  getSentLines(order)
-    .map(({ productId }) => records.get("products", productId))
-    .some((product) => isSoldInBags(product) && isLabelled(records, product));
+export const hasPacks = (records, order) =>
+  getSentLines(order).some(({ productId }) =>
+    isSoldInBags(records.get("products", productId)),
+  );

@@ -10,7 +10,7 @@ const MAX_SHELF_LIFE_DAYS = 3650;
 export const PRODUCT_BAG_FIELDS = {
   ean: eanSchema,
   // Whole-bean bags to keep on the shelf.
-  minBagCount: createIntegerSchema("Minimum", {
+  minBagCount: createIntegerSchema("Bags to keep", {
     min: 0,
     max: MAX_LINE_QUANTITY,
   }).nullable(),

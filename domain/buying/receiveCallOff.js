@@ -188,5 +188,5 @@ export const undoReceiveCallOff = {
     overlay.put("callOffs", { ...callOff, ...reopened });
     return { records: overlay.toDelta().records };
   },
-  describe: (context) => `Take back the receipt of ${describeCallOff(context)}`,
+  describe: (context) => `Void the receipt of ${describeCallOff(context)}`,
 };

@@ -212,7 +212,7 @@ export const reversePayment = {
   describe({ input, records, format }) {
     const payment = records.get("payments", input.id);
     return payment
-      ? `Reverse the payment of ${format.formatMoney(payment.amount)}`
-      : "Reverse a payment";
+      ? `Void the payment of ${format.formatMoney(payment.amount)}`
+      : "Void a payment";
   },
 };

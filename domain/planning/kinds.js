@@ -3,7 +3,7 @@ import { END_OF_TIME } from "../values/dates.js";
 
 export const PLANNING_KINDS = {
   productionOrders: {
-    noun: "production order",
+    noun: "load",
     audience: "user",
     compare: createNewestFirstComparator("roastDate"),
     computedKeys: {

@@ -9,6 +9,7 @@ export const TEAM_KINDS = {
     upgradeRecord: (roastery) => ({
       pastTimeZones: [],
       deliveryCharge: null,
+      features: [],
       ...ROASTERY_BILLING_DEFAULTS,
       ...roastery,
     }),

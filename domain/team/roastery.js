@@ -16,6 +16,7 @@ import {
   idSchema,
 } from "../values/schemas.js";
 import { WEIGHT_UNITS } from "../values/weight.js";
+import { featuresSchema } from "./features.js";
 import { assertAdmin } from "./user.js";
 
 export const roasterySettingsSchema = z.object({
@@ -69,7 +70,7 @@ export const updateRoastery = {
   entity: "roasteries",
   op: "update",
   input: roasterySettingsSchema
-    .extend(ROASTERY_BILLING_FIELDS)
+    .extend({ ...ROASTERY_BILLING_FIELDS, features: featuresSchema })
     .partial()
     .extend({ id: idSchema }),
   read: (source, { id }) =>

@@ -3,6 +3,10 @@ export const MORE_ROUTES = {
     getComponent: () => require("../../screens/more/MoreScreen.js").default,
     path: "more",
   },
+  Features: {
+    getComponent: () => require("../../screens/more/FeaturesScreen.js").default,
+    path: "features",
+  },
   SyncStatus: {
     getComponent: () =>
       require("../../screens/sync/SyncStatusScreen.js").default,

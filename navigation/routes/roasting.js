@@ -31,11 +31,6 @@ export const ROASTING_ROUTES = {
       require("../../screens/bagging/ProductStockScreen.js").default,
     path: "products/:productId/stock",
   },
-  NeedsALook: {
-    getComponent: () =>
-      require("../../screens/roasting/review/NeedsALookScreen.js").default,
-    path: "needs-a-look",
-  },
   FindBatch: {
     getComponent: () =>
       require("../../screens/roasting/trace/FindBatchScreen.js").default,

@@ -24,9 +24,9 @@ export const WEEK_ROUTES = {
       require("../../screens/delivery/RoundOrderScreen.js").default,
     path: "van/stops",
   },
-  Attention: {
+  NeedsALook: {
     getComponent: () =>
-      require("../../screens/today/AttentionScreen.js").default,
-    path: "attention",
+      require("../../screens/today/NeedsALookScreen.js").default,
+    path: "needs-a-look",
   },
 };

@@ -9,7 +9,7 @@ const RECORD_LINKS = [
   defineLink("Customers", "storefront-outline", "CustomerTable"),
   defineLink("Products", "pricetag-outline", "ProductTable"),
   defineLink("Green lots", "leaf-outline", "LotTable"),
-  defineLink("Coffees and recipes", "flame-outline", "Coffees"),
+  defineLink("Coffees", "flame-outline", "Coffees"),
   defineLink("Cuppings", "cafe-outline", "CuppingTable"),
   defineLink("Analyses", "flask-outline", "AnalysisTable"),
 ];

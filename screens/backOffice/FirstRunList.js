@@ -32,7 +32,7 @@ const RECORD_STEPS = [
 ];
 
 const TEAM_STEP = {
-  title: "Invite a colleague",
+  title: "Invite a teammate",
   icon: "person-add-outline",
   routeName: "Invitation",
   isDone: ({ users }) => users.list.length > 1,

@@ -12,6 +12,7 @@ import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import DividedList from "../../components/DividedList.js";
 import ListRow from "../../components/ListRow.js";
+import { useHasFeature } from "../../hooks/useFeatures.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordSet } from "../../hooks/useRecords.js";
 import { useSheet } from "../../hooks/useSheet.js";
@@ -51,10 +52,13 @@ export default function BagsCard({ batch, isEditable }) {
   const { formatWeight } = useFormat();
   const openSheet = useSheet();
   const looseKg = getLooseKg(batch);
+  const hasBags = useHasFeature("bags");
   const canEdit =
     listPacks(useRecordSet(), batch.productId).some(
       ({ isArchived }) => !isArchived,
-    ) && isEditable;
+    ) &&
+    isEditable &&
+    hasBags;
 
   const renderButton = (commandName, buttonProps) => (
     <Button

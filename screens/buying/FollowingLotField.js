@@ -1,6 +1,7 @@
 import { useController } from "react-hook-form";
 import Button from "../../components/Button.js";
 import Row from "../../components/Row.js";
+import { useHasFeature } from "../../hooks/useFeatures.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
 import OptionalLotField from "./OptionalLotField.js";
 
@@ -8,6 +9,7 @@ import OptionalLotField from "./OptionalLotField.js";
 export default function FollowingLotField({ name }) {
   const picker = useRecordPicker("lots", { title: "Which lot follows?" });
   const { field } = useController({ name });
+  const hasBuying = useHasFeature("buying");
 
   async function pickLot() {
     const lot = await picker.pickItem();
@@ -19,6 +21,7 @@ export default function FollowingLotField({ name }) {
       <OptionalLotField name={name} label="Followed by" placeholder="Choose" />
     );
   }
+  if (!hasBuying) return null;
   return (
     <Row>
       <Button

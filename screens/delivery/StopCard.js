@@ -136,7 +136,7 @@ export default function StopCard({ item: stop }) {
         </View>
       </Row>
       {failure && (
-        <Notice tone="red" message={`Came back: ${failure.reason}`} />
+        <Notice tone="red" message={`Couldn't deliver: ${failure.reason}`} />
       )}
       {isOpen && Boolean(doorNote) && (
         <Notice icon="key-outline" message={doorNote} />

@@ -6,6 +6,7 @@ import IconButton from "../../components/IconButton.js";
 import RecordList from "../../components/RecordList.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
+import { useHasFeature } from "../../hooks/useFeatures.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../hooks/useRecords.js";
 import { useRouteChoice } from "../../hooks/useRouteChoice.js";
@@ -28,6 +29,7 @@ function useSortedLots(isSortedBySupply) {
 
 export default function InventoryScreen({ navigation }) {
   const roastery = useRoastery();
+  const hasBuying = useHasFeature("buying");
   const { today } = useFormat();
   const [sort, setSort] = useRouteChoice("sort", ["code", "supply"]);
   const isSortedBySupply = sort === "supply";
@@ -65,14 +67,16 @@ export default function InventoryScreen({ navigation }) {
           <SearchBar placeholder="Code or origin" onSearch={setQuery}>
             <IconButton
               icon="clipboard-outline"
-              label="Count stock"
+              label="Stock count"
               onPress={() => navigation.navigate("StockCount")}
             />
-            <IconButton
-              icon="boat-outline"
-              label="Green buying"
-              onPress={() => navigation.navigate("Buying")}
-            />
+            {hasBuying && (
+              <IconButton
+                icon="boat-outline"
+                label="Green buying"
+                onPress={() => navigation.navigate("Buying")}
+              />
+            )}
           </SearchBar>
           <ChipRow
             label="Stock level"

@@ -55,7 +55,7 @@ function createLayout({ formatMoney, formatCalendarDate, today }, customers) {
       All: () => true,
       Open: isInvoiceOpen,
       Overdue: (invoice) => isOverdue(invoice, today),
-      "Mail failed": hasFailedMail,
+      "E-mail failed": hasFailedMail,
     },
   };
 }

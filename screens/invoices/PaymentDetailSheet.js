@@ -36,7 +36,7 @@ export default function PaymentDetailSheet({ paymentId, onClose }) {
   async function reverse() {
     await engine.submitChange(reversePayment, { id: paymentId });
     onClose();
-    showToast("Reversed");
+    showToast("Voided");
   }
 
   return (
@@ -47,7 +47,7 @@ export default function PaymentDetailSheet({ paymentId, onClose }) {
       onDismiss={onClose}
       footer={
         !reversedAt && (
-          <Button label="Reverse it" variant="danger" onPress={reverse} />
+          <Button label="Void it" variant="danger" onPress={reverse} />
         )
       }
     >
@@ -64,7 +64,7 @@ export default function PaymentDetailSheet({ paymentId, onClose }) {
       />
       {!reversedAt && (
         <AppText variant="secondary">
-          If this is wrong, reverse it and record the right one. It stays in the
+          If this is wrong, void it and record the right one. It stays in the
           list, and no longer counts.
         </AppText>
       )}

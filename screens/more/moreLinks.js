@@ -1,35 +1,37 @@
-/** The screens under More, as MenuRow's props. */
+const defineLink = (title, icon, routeName, feature) => ({
+  title,
+  icon,
+  routeName,
+  feature,
+});
+
+/** The screens under More, as MenuRow's props and the `feature` that each needs. */
 export const MORE_LINKS = {
-  roastDay: {
-    title: "Roast day",
-    icon: "today-outline",
-    routeName: "RoastDay",
-  },
-  stockCount: {
-    title: "Stock count",
-    icon: "clipboard-outline",
-    routeName: "StockCount",
-  },
-  buying: { title: "Green buying", icon: "boat-outline", routeName: "Buying" },
-  invoices: {
-    title: "Invoices",
-    icon: "document-text-outline",
-    routeName: "Invoices",
-  },
-  quality: { title: "Quality", icon: "cafe-outline", routeName: "Quality" },
-  reports: {
-    title: "Reports",
-    icon: "stats-chart-outline",
-    routeName: "Reports",
-  },
-  syncStatus: {
-    title: "Sync status",
-    icon: "sync-outline",
-    routeName: "SyncStatus",
-  },
-  backOffice: {
-    title: "Back office",
-    icon: "briefcase-outline",
-    routeName: "BackOffice",
-  },
+  thisWeek: defineLink(
+    "This week",
+    "calendar-outline",
+    "ThisWeek",
+    "standingOrders",
+  ),
+  standingOrders: defineLink(
+    "Standing orders",
+    "repeat",
+    "StandingOrders",
+    "standingOrders",
+  ),
+  van: defineLink("The van", "car-outline", "Round", "rounds"),
+  invoices: defineLink(
+    "Invoices",
+    "document-text-outline",
+    "Invoices",
+    "invoices",
+  ),
+  roastDay: defineLink("Roast day", "today-outline", "RoastDay"),
+  buying: defineLink("Green buying", "boat-outline", "Buying", "buying"),
+  stockCount: defineLink("Stock count", "clipboard-outline", "StockCount"),
+  quality: defineLink("Quality", "cafe-outline", "Quality"),
+  reports: defineLink("Reports", "stats-chart-outline", "Reports"),
+  backOffice: defineLink("Back office", "briefcase-outline", "BackOffice"),
+  features: defineLink("Features", "toggle-outline", "Features"),
+  syncStatus: defineLink("Sync status", "sync-outline", "SyncStatus"),
 };

@@ -35,8 +35,8 @@ export default function ActiveOrderList() {
       section={groups.length > 0 ? "roasts" : "plan"}
       emptyStateProps={{
         icon: "flame-outline",
-        title: "No active production orders",
-        message: note ?? "Roasts appear here once they are planned.",
+        title: "No active loads",
+        message: note ?? "Loads appear here once they are planned.",
       }}
     />
   );

@@ -9,7 +9,7 @@ import ActiveOrderList from "./ActiveOrderList.js";
 import RoastedStockList from "./RoastedStockList.js";
 
 const SEGMENTS = [
-  { value: "orders", label: "Active orders" },
+  { value: "orders", label: "Active loads" },
   { value: "stock", label: "Roasted stock" },
 ];
 

@@ -19,7 +19,7 @@ export default function RoastedStockList() {
     <GroupedList
       groups={groups}
       figures={{
-        "On hand": formatWeight(totalKg),
+        "On the shelf": formatWeight(totalKg),
         Stale: formatWeight(staleKg),
         Batches: formatNumber(batchCount),
       }}

@@ -75,7 +75,7 @@ export const REPORT_SECTIONS = {
     },
   },
   stock: {
-    label: "Stock",
+    label: "Green stock",
     Summary: StockSummary,
     table: { reportName: "green-stock", RowCard: LotBalanceCard },
     emptyState: {

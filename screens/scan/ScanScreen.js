@@ -47,7 +47,7 @@ export default function ScanScreen({ navigation }) {
         contentContainerStyle={styles.content}
       >
         <CodeScanner
-          hint="Lot, order, customer or bag. Works offline."
+          hint="Lot, order, customer or batch. Works offline."
           onScan={openRecord}
           style={[presets.column, styles.scanner]}
         >

@@ -1,6 +1,7 @@
 import { findDayOrder } from "@drumside/domain/standing/findDayOrder.js";
 import { describeSchedule } from "@drumside/domain/standing/schedule.js";
 import MenuCard from "../../components/MenuCard.js";
+import { useHasFeature } from "../../hooks/useFeatures.js";
 import {
   useRecord,
   useRecordSet,
@@ -10,6 +11,7 @@ import {
 /** Opens the standing order that made `order`, or makes one from it. */
 export default function StandingOrderLink({ order }) {
   const records = useRecordSet();
+  const hasStandingOrders = useHasFeature("standingOrders");
   const customer = useRecord("customers", order.customerId);
   const source = useRecordsWhere(
     "standingOrders",
@@ -20,9 +22,9 @@ export default function StandingOrderLink({ order }) {
       ({ orderId }) => findDayOrder(records, orderId)?.id === order.id,
     ),
   );
-  if (!source && (order.lines.length === 0 || customer?.isArchived)) {
-    return null;
-  }
+  const canCreate =
+    hasStandingOrders && order.lines.length > 0 && !customer?.isArchived;
+  if (!source && !canCreate) return null;
   const link = source
     ? {
         title: "From a standing order",

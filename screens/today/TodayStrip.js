@@ -5,10 +5,10 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import AppText from "../../components/AppText.js";
 import Row from "../../components/Row.js";
 import Touchable from "../../components/Touchable.js";
+import { useHasFeature } from "../../hooks/useFeatures.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useIsWide } from "../../hooks/useIsWide.js";
 import { colors, radii, spacing, tones } from "../../theme/index.js";
-import { useHasRounds } from "../delivery/useHasRounds.js";
 import { useTodayCounts } from "./useTodayCounts.js";
 
 // Five fit a 320-point phone, each label on two lines. Larger text wraps the row.
@@ -36,7 +36,7 @@ function Figure({ label, count, color = colors.primary, onPress }) {
 function TodayStrip() {
   const navigation = useNavigation();
   const { today } = useFormat();
-  const hasRounds = useHasRounds();
+  const hasRounds = useHasFeature("rounds");
   const counts = useTodayCounts(today);
   const { draftCount, deliveryCount } = counts;
   const filterList = (params) =>
@@ -73,7 +73,7 @@ function TodayStrip() {
         onPress={() => filterList({ only: "toPack" })}
       />
       <Figure
-        label="On the van"
+        label={hasRounds ? "On the van" : "Shipped"}
         count={counts.shippedCount}
         onPress={() =>
           hasRounds
@@ -85,7 +85,7 @@ function TodayStrip() {
         label="Needs a look"
         count={counts.attentionCount}
         color={tones.amber.text}
-        onPress={() => navigation.navigate("Attention")}
+        onPress={() => navigation.navigate("NeedsALook")}
       />
     </Row>
   );

@@ -17,6 +17,7 @@ import {
  * - `title`, `icon`, `tone`
  * - `listItems(records, {today, roastery})`: runs after every change, so it must be quick
  * - `describeItem(item, {records, format})`: the props of its MenuRow
+ * - optionally a `name` for links, and an `Action` component that takes the `items`
  */
 export const ATTENTION_SOURCES = [
   DIFFERING_QUANTITIES,

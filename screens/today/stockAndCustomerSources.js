@@ -7,18 +7,43 @@ import {
   listQuietCustomers,
 } from "@drumside/domain/today/attention.js";
 import { statuses } from "../../theme/index.js";
+import { joinDetails } from "../../utils/joinDetails.js";
+import { describeRoastQuestion } from "../roasting/describeRoastQuestion.js";
+import AcceptUntracedButton from "./AcceptUntracedButton.js";
+
+function describeUntracedOrder({ order, kg }, { records, format }) {
+  const customer = records.get("customers", order.customerId);
+  return {
+    title: joinDetails(getOrderTitle(order), customer?.name),
+    subtitle: `${format.formatWeight(kg)} is untraced. Choose its batch, or accept it.`,
+    routeName: "OrderDetail",
+    params: { orderId: order.id },
+  };
+}
+
+function describeBatchItem({ type, batch, kg, events }, { records, format }) {
+  const product = records.get("products", batch.productId);
+  return {
+    title: joinDetails(getBatchTitle(batch), product?.name),
+    subtitle:
+      type === "roastTime"
+        ? describeRoastQuestion(events, format).label
+        : `It gave ${format.formatWeight(kg)} more than the books had. Weigh what is left.`,
+    routeName: "BatchDetail",
+    params: { batchId: batch.id, mode: "edit" },
+  };
+}
 
 export const ROASTED_STOCK = {
   ...statuses.review.untraced,
+  name: "roastedStock",
   title: "Roasted stock",
   listItems: (records, { roastery }) => listReviewItems(records, roastery),
-  describeItem: ({ type, order, batch, kg }, { format }) => ({
-    title: order ? getOrderTitle(order) : getBatchTitle(batch),
-    subtitle: statuses.review[type].label,
-    value: kg && format.formatWeight(kg),
-    routeName: order ? "OrderDetail" : "NeedsALook",
-    params: order && { orderId: order.id },
-  }),
+  describeItem: (item, context) =>
+    item.order
+      ? describeUntracedOrder(item, context)
+      : describeBatchItem(item, context),
+  Action: AcceptUntracedButton,
 };
 
 export const LOW_GREEN = {

@@ -9,6 +9,7 @@ import DownloadButton from "../../components/DownloadButton.js";
 import ListRow from "../../components/ListRow.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import Segments from "../../components/Segments.js";
+import { useAvailableItems } from "../../hooks/useFeatures.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import PeriodPicker from "../reports/PeriodPicker.js";
 import ConnectionNotice from "./ConnectionNotice.js";
@@ -27,10 +28,11 @@ const UNDATED_KINDS = TRANSFER_KINDS.filter(
 );
 
 function ExportCard({ title, items, period }) {
+  const offeredItems = useAvailableItems(items);
   return (
     <Card title={title}>
       <DividedList>
-        {items.map(({ kind, title, icon, exportHint }) => (
+        {offeredItems.map(({ kind, title, icon, exportHint }) => (
           <ListRow
             key={kind}
             icon={icon}

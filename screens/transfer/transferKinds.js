@@ -28,6 +28,7 @@ export const TRANSFER_KINDS = [
   },
   {
     kind: "suppliers",
+    feature: "buying",
     title: "Suppliers",
     icon: "business-outline",
     importHint:
@@ -35,6 +36,7 @@ export const TRANSFER_KINDS = [
   },
   {
     kind: "contracts",
+    feature: "buying",
     title: "Contracts",
     icon: "document-text-outline",
     importHint:
@@ -74,8 +76,18 @@ export const TRANSFER_KINDS = [
     importHint:
       "One row for each price, with the customer's code or name, the product's SKU or name, and the price. Prices that are not in the file stay.",
   },
-  { kind: "callOffs", title: "Call-offs", icon: "boat-outline" },
-  { kind: "standingOrders", title: "Standing orders", icon: "repeat" },
+  {
+    kind: "callOffs",
+    feature: "buying",
+    title: "Call-offs",
+    icon: "boat-outline",
+  },
+  {
+    kind: "standingOrders",
+    feature: "standingOrders",
+    title: "Standing orders",
+    icon: "repeat",
+  },
   { kind: "interactions", title: "Interactions", icon: "chatbubbles-outline" },
   {
     kind: "adjustments",
@@ -84,13 +96,28 @@ export const TRANSFER_KINDS = [
   },
   {
     kind: "productionOrders",
-    title: "Production orders",
+    title: "Loads",
     icon: "flame-outline",
   },
-  { kind: "roastedStock", title: "Roasted batches", icon: "cube-outline" },
-  { kind: "invoices", title: "Invoices", icon: "document-text-outline" },
-  { kind: "creditNotes", title: "Credit notes", icon: "arrow-undo-outline" },
-  { kind: "payments", title: "Payments", icon: "cash-outline" },
+  { kind: "roastedStock", title: "Batches", icon: "cube-outline" },
+  {
+    kind: "invoices",
+    feature: "invoices",
+    title: "Invoices",
+    icon: "document-text-outline",
+  },
+  {
+    kind: "creditNotes",
+    feature: "invoices",
+    title: "Credit notes",
+    icon: "arrow-undo-outline",
+  },
+  {
+    kind: "payments",
+    feature: "invoices",
+    title: "Payments",
+    icon: "cash-outline",
+  },
   { kind: "users", title: "Team", icon: "people-outline" },
   { kind: "roasteries", title: "Settings", icon: "settings-outline" },
 ];

@@ -110,6 +110,7 @@ export async function createRoastery(database, settings, { email, name }) {
     id: roasteryId,
     pastTimeZones: [],
     deliveryCharge: null,
+    features: [],
     seq: 0,
   };
   const admin = {

@@ -20,7 +20,7 @@ const SPREADSHEETS = {
 };
 
 async function inviteColleague(page, email) {
-  await pressButton(page, "Invite a colleague");
+  await pressButton(page, "Invite a teammate");
   await fillInputs(page, { "E-mail": email, Name: "Ines Invitee" });
   await pressButton(page, "Send invitation");
   await expect(getButton(page, "Send invitation")).toBeHidden();

@@ -11,7 +11,7 @@ import { expect, test } from "./support/fixtures.js";
 
 async function openStockCount(page) {
   await openTab(page, "Inventory");
-  await pressButton(page, "Count stock");
+  await pressButton(page, "Stock count");
 }
 
 function expectStoredStock(roastery, expectedKgByCode) {

@@ -3,7 +3,8 @@ import { Commit } from "@drumside/domain/changes/Commit.js";
 import { ROASTERY_BILLING_DEFAULTS } from "@drumside/domain/invoicing/billingFields.js";
 import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
-import { DEFAULT_ROASTERY_SETTINGS } from "@drumside/domain/team/roastery.js";
+import { FEATURE_NAMES } from "@drumside/domain/team/features.js";
+import { DEFAULT_ROASTERY_SETTINGS, updateRoastery } from "@drumside/domain/team/roastery.js";
 import { Mutex } from "async-mutex";
 import { createMemorySource } from "./createMemorySource.js";
 import { executeRequestedChanges } from "./executeRequestedChanges.js";
@@ -33,6 +34,7 @@ export function createMemoryRoastery(settings = {}) {
     currency: "EUR",
     pastTimeZones: [],
     deliveryCharge: null,
+    features: FEATURE_NAMES,
     ...settings,
   });
   return openRoastery({ id, admin, records, counter: { seq: 0, numbers: {} } });
@@ -80,6 +82,7 @@ function openRoastery({ id, admin, records, counter }) {
         records: createRecordSet(records.toDelta().records),
         counter: { ...counter },
       }),
+    turnOffFeatures: () => runCommand(updateRoastery, { id, features: [] }),
     subscribe: (listener) => commitListeners.add(listener),
     ...createRecordFactories(runCommand),
   };

@@ -32,9 +32,9 @@ function ReceivedRow({ callOff }) {
   async function undoReceipt() {
     const isConfirmed = await askConfirmation({
       icon: "arrow-undo-outline",
-      title: "Take back this receipt?",
+      title: "Void this receipt?",
       message: `${format.formatWeight(kg)} leave ${code} as if they had never come, and the bags are on their way again.`,
-      confirmLabel: "Take back",
+      confirmLabel: "Yes, void it",
     });
     if (isConfirmed) await engine.submitChange(undoReceiveCallOff, { id });
   }
@@ -59,7 +59,7 @@ function ReceivedRow({ callOff }) {
       <IconButton
         isFlat
         icon="arrow-undo-outline"
-        label={`Take back ${title}`}
+        label={`Void ${title}`}
         onPress={undoReceipt}
       />
     </Row>

@@ -2,6 +2,7 @@ import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
 import ListRow from "../../../components/ListRow.js";
 import MenuRow from "../../../components/MenuRow.js";
+import { useHasFeature } from "../../../hooks/useFeatures.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
@@ -17,6 +18,9 @@ export default function RoutineCard({ customer }) {
     "customerId",
     customerId,
   );
+  const hasStandingOrders = useHasFeature("standingOrders");
+  const hasRounds = useHasFeature("rounds");
+  if (!hasStandingOrders && !hasRounds) return null;
 
   function editRound() {
     openSheet(RoundSheet, { customerId });
@@ -31,22 +35,26 @@ export default function RoutineCard({ customer }) {
             standingOrder={standingOrder}
           />
         ))}
-        <MenuRow
-          icon="repeat"
-          title="Add a standing order"
-          routeName="StandingOrderEditor"
-          params={{ customerId }}
-        />
-        <ListRow
-          icon="car-outline"
-          title={
-            round
-              ? joinDetails(round, stopNumber && `Stop ${stopNumber}`)
-              : "Put on a round"
-          }
-          subtitle={doorNote}
-          onPress={editRound}
-        />
+        {hasStandingOrders && (
+          <MenuRow
+            icon="repeat"
+            title="Add a standing order"
+            routeName="StandingOrderEditor"
+            params={{ customerId }}
+          />
+        )}
+        {hasRounds && (
+          <ListRow
+            icon="car-outline"
+            title={
+              round
+                ? joinDetails(round, stopNumber && `Stop ${stopNumber}`)
+                : "Put on a round"
+            }
+            subtitle={doorNote}
+            onPress={editRound}
+          />
+        )}
       </DividedList>
     </Card>
   );

@@ -1,10 +1,12 @@
 import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
 import MenuRow from "../../../components/MenuRow.js";
+import { useHasFeature } from "../../../hooks/useFeatures.js";
 import OpeningStockRow from "./OpeningStockRow.js";
 
 export default function LotLinksCard({ lot }) {
   const lotId = lot.id;
+  const hasBuying = useHasFeature("buying");
   return (
     <Card>
       <DividedList>
@@ -15,12 +17,14 @@ export default function LotLinksCard({ lot }) {
           routeName="LotTrace"
           params={{ lotId }}
         />
-        <MenuRow
-          icon="boat-outline"
-          title="Contract more"
-          routeName="ContractEditor"
-          params={{ lotId }}
-        />
+        {hasBuying && (
+          <MenuRow
+            icon="boat-outline"
+            title="Contract more"
+            routeName="ContractEditor"
+            params={{ lotId }}
+          />
+        )}
         <MenuRow
           icon="create-outline"
           title="Edit lot"

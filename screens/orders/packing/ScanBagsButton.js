@@ -1,10 +1,12 @@
-import { hasLabelledPacks } from "@drumside/domain/bagging/packs.js";
+import { hasPacks } from "@drumside/domain/bagging/packs.js";
 import Button from "../../../components/Button.js";
+import { useHasFeature } from "../../../hooks/useFeatures.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 
 export default function ScanBagsButton({ order, onPress }) {
   const records = useRecordSet();
-  if (!order || !hasLabelledPacks(records, order)) return null;
+  const hasBags = useHasFeature("bags");
+  if (!hasBags || !order || !hasPacks(records, order)) return null;
   return (
     <Button
       label="Scan bags"

@@ -38,7 +38,7 @@ export default function RoastQuestionCard({ batch }) {
   }
 
   return (
-    <Card title="Needs a look">
+    <Card title="Question">
       <AppText>{label}</AppText>
       <Row isWrapping>
         {options.map((option) => (

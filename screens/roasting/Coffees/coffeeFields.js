@@ -6,6 +6,7 @@ import NumberField from "../../../components/form/NumberField.js";
 import SegmentField from "../../../components/form/SegmentField.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
+import { useHasFeature } from "../../../hooks/useFeatures.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
@@ -74,12 +75,13 @@ const SOURCE_OPTIONS = [
 
 export function RecipeFields() {
   const [ownId, isMixed] = useWatch({ name: ["id", "isMixed"] });
+  const hasBlends = useHasFeature("blends");
   const hasOtherCoffees = useRecords("products").some(
     (product) => product.id !== ownId && getProductRole(product) === "coffee",
   );
   return (
     <>
-      {hasOtherCoffees && (
+      {hasBlends && hasOtherCoffees && (
         <SegmentField
           name="isMixed"
           label="Made from"

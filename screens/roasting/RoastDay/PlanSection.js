@@ -70,7 +70,7 @@ function PlanFooter({ greenNeeds, dueBy }) {
       <UnconfirmedWeightCard dueBy={dueBy} />
       <RowsCard
         title="Green to pull"
-        hint="For this plan and the roasts already planned."
+        hint="For this plan and the loads already planned."
         items={greenNeeds}
         renderRow={({ lot, kg, onHandKg }) => (
           <LotLinkRow

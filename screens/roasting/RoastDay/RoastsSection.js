@@ -69,7 +69,7 @@ export default function RoastsSection({ dueBy }) {
         mixes.length > 0 ? null : (
           <EmptyState
             icon="flame-outline"
-            title="No roasts planned"
+            title="No loads planned"
             message="Start from your orders under Plan, or add a load by hand."
           />
         )

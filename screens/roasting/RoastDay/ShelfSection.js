@@ -40,7 +40,7 @@ function ShelfSummary({ batches }) {
           Fresh: formatTotal(
             (batch) => !batch.isHeld && isFresh(batch, today, roastery),
           ),
-          [`Over ${roastery.freshnessDays} days`]: formatTotal(
+          Stale: formatTotal(
             (batch) => !batch.isHeld && !isFresh(batch, today, roastery),
           ),
           "On hold": batches.some(isHeld) && formatTotal(isHeld),

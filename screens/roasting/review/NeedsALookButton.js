@@ -13,7 +13,9 @@ export default function NeedsALookButton() {
       icon="eye-outline"
       variant="secondary"
       isCompact
-      onPress={() => navigation.navigate("NeedsALook")}
+      onPress={() =>
+        navigation.navigate("NeedsALook", { first: "roastedStock" })
+      }
     />
   );
 }

@@ -40,7 +40,7 @@ function BlendOrigins({ origins }) {
         {origins.map(({ batch, kg, lots }) => (
           <BatchLinkRow key={batch.id} batch={batch} kg={kg}>
             <AppText variant="secondary">
-              {lots.map(({ lot }) => lot.code).join(", ") || "Opening stock"}
+              {lots.map(({ lot }) => lot.code).join(", ") || "Opening batch"}
             </AppText>
           </BatchLinkRow>
         ))}

@@ -3,6 +3,7 @@ import Card from "../../../components/Card.js";
 import DividedList from "../../../components/DividedList.js";
 import ListRow from "../../../components/ListRow.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
+import { useAvailableItems } from "../../../hooks/useFeatures.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
 import ConnectionNotice from "../ConnectionNotice.js";
 import HistoryCard from "./HistoryCard.js";
@@ -12,6 +13,7 @@ export default function KindStep({ items, onChoose, onRepeat }) {
   const { data } = useServerQuery(HISTORY_QUERY_KEY, (api) =>
     api.fetchImports(),
   );
+  const offeredItems = useAvailableItems(items);
   const imports = data?.imports ?? [];
   const latest = items.find(({ kind }) => kind === imports[0]?.kind);
   return (
@@ -30,7 +32,7 @@ export default function KindStep({ items, onChoose, onRepeat }) {
       <ConnectionNotice activity="Importing" />
       <Card title="What is in your file?">
         <DividedList>
-          {items.map(({ kind, title, icon, subtitle }) => (
+          {offeredItems.map(({ kind, title, icon, subtitle }) => (
             <ListRow
               key={kind}
               icon={icon}

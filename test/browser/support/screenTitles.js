@@ -1,6 +1,5 @@
 /** The first heading of each screen on the demo data, by its route's path. */
 export const SCREEN_TITLES = {
-  attention: "Needs a look",
   "analysis-editor": "New analysis",
   "back-office": "Back office",
   "back-office/analyses": "Analyses",
@@ -29,6 +28,7 @@ export const SCREEN_TITLES = {
   "customers/:customerId/billing": "Billing details",
   "delivery-charge": "Delivery charge",
   export: "Export",
+  features: "Features",
   "find-batch": "Find a batch",
   import: "Import",
   invitation: "Invite someone",

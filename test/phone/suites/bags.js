@@ -129,8 +129,8 @@ testScreen("RoastDay", "says which bags to take and to fill", async (phone) => {
 testScreen("ProductEditor", "saves a minimum", async (phone) => {
   const { id } = await phone.roastery.addProduct();
   await phone.openScreen({ productId: id });
-  await pressButton("Add a barcode, minimum or shelf life");
-  await fillField("Keep", "24");
+  await pressButton("Add a barcode, bags to keep or shelf life");
+  await fillField("Bags to keep", "24");
   await pressButton(/^Save/);
   await phone.expectStoredRecord("products", id, { minBagCount: 24 });
 });
@@ -201,9 +201,10 @@ testScreen(
 
 testScreen(
   "OrderDetail",
-  "has nothing about bags before any bagging",
+  "has nothing about bags while that feature is off",
   async (phone) => {
     const { addOrder } = await setUpBags(phone, 0);
+    await phone.roastery.turnOffFeatures();
     await phone.openScreen({ orderId: (await addOrder(12)).id });
     await findButton("Pack from other batches");
     expect(queryButton(/Scan bags|Bag labels/)).toBeNull();

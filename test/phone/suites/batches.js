@@ -131,7 +131,7 @@ testScreen("NeedsALook", "accepts every untraced order", async (phone) => {
   await phone.openScreen();
   await pressButton("Accept 2 untraced orders");
   await pressButton("Accept them");
-  expect(await findHeading("It all adds up")).toBeVisible();
+  expect(await findHeading("Nothing needs a look")).toBeVisible();
 });
 
 testScreen("Scan", "opens a batch by its number", async (phone) => {

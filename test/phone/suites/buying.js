@@ -119,8 +119,8 @@ testScreen("ContractDetail", "takes back a receipt", async (phone) => {
   const { id, contractId } = await addCallOff(phone);
   await phone.roastery.runCommand(receiveCallOff, { id, kg: "240" });
   await phone.openScreen({ contractId });
-  await pressButton(/^Take back 4 bags/);
-  await pressButton("Take back");
+  await pressButton(/^Void 4 bags/);
+  await pressButton("Yes, void it");
   await phone.expectStoredRecord("callOffs", id, { state: "expected" });
 });
 

@@ -144,9 +144,9 @@ test("the warehouse's change waits, and offers them no Confirm", async () => {
   expect(queryButton("Confirm")).toBeNull();
 });
 
-test("the list marks an order with a waiting change", async () => {
+test("the list marks an order and its waiting change", async () => {
   await openWaitingChange();
-  await expectText("Change waiting");
+  expect(await screen.findAllByText("Change waiting")).toHaveLength(2);
 });
 
 test("shipping an order with a waiting change asks first", async () => {

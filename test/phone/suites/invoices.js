@@ -248,7 +248,7 @@ testScreen("InvoiceDetail", "reverses a wrong payment", async (phone) => {
   });
   await phone.openScreen({ invoiceId: invoice.id });
   await pressButton(/^Payment/);
-  await pressButton("Reverse it");
+  await pressButton("Void it");
 
   await phone.expectStoredRecord("invoices", invoice.id, { balance: "100.00" });
 });

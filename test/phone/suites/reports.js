@@ -68,7 +68,7 @@ for (const [section, rowTitle, expectedText] of [
   ["Margin", "Harbour Deli", /58\.6%\smargin.*4\skg untraced/],
   ["Roasting", "Guji Natural", /15%\sloss/],
   [
-    "Stock",
+    "Green stock",
     "ETH-0142",
     /€375\.00.*Opening60\skg.*Roasted−10\skg.*Closing50\skg/,
   ],
@@ -147,7 +147,7 @@ testScreen("Reports", "loads once the connection returns", async (phone) => {
   const fetchMock = await openReports(phone);
   await phone.setOnline(false);
   fetchMock.mockRejectedValueOnce(translateAxiosError({}));
-  await pressRadio("Stock");
+  await pressRadio("Green stock");
   await expectText("This needs a connection");
   await phone.setOnline(true);
   expect(await findButton("ETH-0142")).toBeVisible();

@@ -156,7 +156,7 @@ testScreen("CoffeeEditor", "links a pack to its coffee", async (phone) => {
   const coffee = await phone.roastery.addCoffee([], { name: "House" });
   const { id } = await phone.roastery.addProduct();
   await phone.openScreen({ productId: id });
-  await pressRadio("Pack");
+  await pressRadio("Pack size");
   await pressButton(/^Coffee:/);
   await pressButton(/^House/);
   await pressButton("Save");

@@ -54,7 +54,7 @@ testScreen("SyncStatus", "weighs a refused count again", async (phone) => {
   await phone.openWorkspace();
   await phone.setOnline(false);
   await openTab(/Inventory/);
-  await pressButton("Count stock");
+  await pressButton("Stock count");
   await scanCode(`rc:lot:${lot.code}`);
   await fillField("Weight", "5.8");
   await pressButton("Next");

@@ -70,7 +70,7 @@ testScreen("Orders", "leaves an empty draft unconfirmed", async (phone) => {
   ]);
 });
 
-testScreen("Attention", "lists late orders and low lots", async (phone) => {
+testScreen("NeedsALook", "lists late orders and low lots", async (phone) => {
   await phone.roastery.addConfirmedOrder({ dueDate: "2026-01-05" });
   await phone.roastery.addLot({ code: "ETH-0142", onHandKg: "1" });
   await phone.openScreen();

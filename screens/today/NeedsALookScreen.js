@@ -9,18 +9,22 @@ import { useRecordSet } from "../../hooks/useRecords.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { listAttentionSections } from "./listAttentionSections.js";
 
-export default function AttentionScreen() {
+/** The route's `first` names the source that is listed at the top. */
+export default function NeedsALookScreen({ route }) {
   const records = useRecordSet();
   const roastery = useRoastery();
   const format = useFormat();
   const { today } = format;
-  const sections = useMemo(
-    () => listAttentionSections(records, { today, roastery }),
-    [records, today, roastery],
-  );
+  const firstName = route.params?.first;
+  const sections = useMemo(() => {
+    const isFirst = ({ name }) => Boolean(name) && name === firstName;
+    return listAttentionSections(records, { today, roastery }).sort(
+      (left, right) => isFirst(right) - isFirst(left),
+    );
+  }, [records, today, roastery, firstName]);
   return (
     <StackScreen title="Needs a look">
-      {sections.map(({ title, icon, tone, items, describeItem }) => (
+      {sections.map(({ title, icon, tone, items, describeItem, Action }) => (
         <RowsCard
           key={title}
           title={title}
@@ -35,7 +39,9 @@ export default function AttentionScreen() {
           renderRow={(item, index) => (
             <MenuRow key={index} {...describeItem(item, { records, format })} />
           )}
-        />
+        >
+          {Action && <Action items={items} />}
+        </RowsCard>
       ))}
       {sections.length === 0 && (
         <EmptyState
