@@ -83,9 +83,6 @@ export function confirmDraft(draft, context) {
 export function buildConfirmedOrder(fields, context) {
   const { records, roastery } = context;
   assertUnusedId(records, "orders", fields.id);
-  const lines = addDeliveryCharge(records, roastery, {
-    customerId: resolveCustomer(records, fields.customerId).id,
-    lines: fields.lines,
-  });
+  const lines = addDeliveryCharge(records, roastery, fields);
   return confirmDraft(buildDraftOrder({ ...fields, lines }, context), context);
 }

@@ -1,4 +1,5 @@
 import { getCurrentPrice, getPairKey } from "../customers/customerPrices.js";
+import { resolveCustomer } from "../customers/resolveCustomer.js";
 import { Big, isPositive } from "../values/decimal.js";
 import { calculateNetTotal } from "./orderLines.js";
 
@@ -38,6 +39,7 @@ export function findDeliveryCharge(records, roastery, { customerId, lines }) {
 export function addDeliveryCharge(records, roastery, fields) {
   const { lines } = fields;
   if (lines.some(isDeliveryCharge)) return lines;
-  const charge = findDeliveryCharge(records, roastery, fields);
+  const customerId = resolveCustomer(records, fields.customerId).id;
+  const charge = findDeliveryCharge(records, roastery, { customerId, lines });
   return charge ? [...lines, charge] : lines;
 }

@@ -8,6 +8,7 @@ import {
   createDateSchema,
   createNullableTextSchema,
 } from "../values/schemas.js";
+import { editFollowUps } from "./followUp.js";
 import { reviseOrder } from "./orderRevision.js";
 
 /** The fields that can still change after confirming. The later edit of each wins. */
@@ -30,5 +31,6 @@ export function editDeliveryFields(order, changes, context) {
   const { fields, editTimes } = pickCurrentFields(context, order.id, changes);
   const edits = { ...fields, editedVersion: order.version + 1 };
   const edited = reviseOrder(order, "edited", edits, context);
-  return { orders: [edited], editTimes: [editTimes] };
+  const followUps = editFollowUps(order, fields, context);
+  return { orders: [edited, ...followUps], editTimes: [editTimes] };
 }

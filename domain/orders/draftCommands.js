@@ -5,7 +5,9 @@ import { pickCurrentFields, readEditTimes } from "../records/editTimes.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
 import { createIdSchema, idSchema, versionSchema } from "../values/schemas.js";
 import { buildDraftOrder, confirmDraft, readNewOrder } from "./buildOrder.js";
+import { addDeliveryCharge } from "./deliveryCharge.js";
 import { DELIVERY_FIELDS, editDeliveryFields } from "./deliveryFields.js";
+import { readFollowUps } from "./followUp.js";
 import { pickEditableFields, pickOrderChanges } from "./orderEdits.js";
 import { describeOrder } from "./orderIdentity.js";
 import { buildLines, linesSchema } from "./orderLines.js";
@@ -26,10 +28,10 @@ import { assertNotDraft } from "./replacement.js";
 
 const customerIdSchema = createIdSchema("Choose a customer");
 
-async function readDraft(source, input) {
+async function readDraft(source, input, options) {
   const [original] = await Promise.all([
     readCurrentVersion(source, input.replacesOrderId),
-    readNewOrder(source, input),
+    readNewOrder(source, input, input.hasFinalLines ? {} : options),
   ]);
   if (original) await readVersionNumber(source, original);
 }
@@ -44,9 +46,13 @@ function buildReplacementDraft(fields, context) {
   return buildDraftOrder({ ...fields, ...numbering }, context);
 }
 
-function buildNewOrder({ isConfirmed, ...fields }, context) {
+function buildNewOrder({ isConfirmed, hasFinalLines, ...fields }, context) {
   if (fields.replacesOrderId) return buildReplacementDraft(fields, context);
-  const draft = buildDraftOrder(fields, context);
+  const lines =
+    hasFinalLines || fields.isPaid
+      ? fields.lines
+      : addDeliveryCharge(context.records, context.roastery, fields);
+  const draft = buildDraftOrder({ ...fields, lines }, context);
   return isConfirmed ? confirmDraft(draft, context) : draft;
 }
 
@@ -63,6 +69,12 @@ export const createOrder = {
     replacesOrderId: idSchema.optional(),
     isPaid: z.boolean().optional(),
     isConfirmed: z.boolean().optional(),
+    hasFinalLines: z
+      .boolean()
+      .optional()
+      .describe(
+        "Without it, an unpaid order under the roastery's minimum gets its delivery charge",
+      ),
     ...DELIVERY_FIELDS,
   }),
   read: readDraft,
@@ -143,7 +155,10 @@ export const updateOrder = {
       readNewOrder(source, input),
       readEditTimes(source, input.id),
     ]);
-    await readEditTimes(source, current?.id);
+    await Promise.all([
+      readEditTimes(source, current?.id),
+      readFollowUps(source, current),
+    ]);
   },
   getLatestTime: getOrderChangeTime,
   pickBase: pickEditableFields,

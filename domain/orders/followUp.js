@@ -2,9 +2,18 @@ import { Refusal } from "../changes/Refusal.js";
 import { deriveId } from "../values/ids.js";
 import { buildDraftOrder, confirmDraft } from "./buildOrder.js";
 import { describeOrder } from "./orderIdentity.js";
-import { reviseOrder } from "./orderRevision.js";
-import { isAwaitingPacking } from "./orderState.js";
-import { findCurrentVersion, readCurrentVersion } from "./orderVersions.js";
+import {
+  cancelLinkedOrder,
+  omitClientId,
+  reviseOrder,
+} from "./orderRevision.js";
+import { isAwaitingPacking, isAwaitingShipment } from "./orderState.js";
+import {
+  cancelWaitingChanges,
+  findCurrentVersion,
+  readCurrentVersion,
+  readWaitingChanges,
+} from "./orderVersions.js";
 
 // `followUpOrderId` stays when packing is undone, so that the next id differs.
 
@@ -12,16 +21,17 @@ import { findCurrentVersion, readCurrentVersion } from "./orderVersions.js";
 export const deriveFollowUpId = ({ id, followUpOrderId }) =>
   deriveId(id, `follow-up:${followUpOrderId}`);
 
-/** A change names itself only in the history of the order that it is about. */
-const omitClientId = (context) => ({ ...context, clientId: null });
+/** The delivery fields that a follow-up shares with its order. */
+const SHARED_FIELD_NAMES = ["note", "poNumber", "shipToName", "shipToAddress"];
 
 /** The confirmed order for the input `lines` that `order` still owes. */
 export function buildFollowUp(order, lines, context) {
-  const { customerId, note, poNumber, shipToName, shipToAddress } = order;
-  const fields = { customerId, note, poNumber, shipToName, shipToAddress };
   const draft = buildDraftOrder(
     {
-      ...fields,
+      ...Object.fromEntries(
+        SHARED_FIELD_NAMES.map((name) => [name, order[name]]),
+      ),
+      customerId: order.customerId,
       id: deriveFollowUpId(order),
       followsOrderId: order.id,
       isPaid: order.isPaid,
@@ -41,10 +51,14 @@ function findFollowUp(records, { shortLines, followUpOrderId }) {
   return followUp ? findCurrentVersion(records, followUp) : undefined;
 }
 
-/** Loads what `listFollowUps` reads. */
+/** Loads what `listFollowUps` and `cancelFollowUp` read. */
 export async function readFollowUps(source, order) {
   const followUp = await readCurrentVersion(source, order?.followUpOrderId);
-  if (followUp) await readFollowUps(source, followUp);
+  if (!followUp) return;
+  await Promise.all([
+    readFollowUps(source, followUp),
+    readWaitingChanges(source, followUp),
+  ]);
 }
 
 /** The current versions of the follow-up of `order` and of its own, cancelled or not. */
@@ -63,12 +77,31 @@ export function findUntouchedFollowUp(records, order) {
   return isUntouched ? followUp : undefined;
 }
 
-/** The follow-ups that are cancelled along with `order` or its packing. */
+/** The follow-up and its waiting changes, cancelled along with `order` or its packing. */
 export function cancelFollowUp(order, context) {
   const followUp = findUntouchedFollowUp(context.records, order);
   if (!followUp) return [];
-  const changes = { status: "cancelled" };
-  return [reviseOrder(followUp, "cancelled", changes, omitClientId(context))];
+  return [
+    cancelLinkedOrder(followUp, context),
+    ...cancelWaitingChanges(followUp, context),
+  ];
+}
+
+/**
+ * The unshipped follow-ups of `order`, with the `edits` of its shared fields.
+ * A field that was given its own value on a follow-up keeps it.
+ */
+export function editFollowUps(order, edits, context) {
+  return listFollowUps(context.records, order)
+    .filter(isAwaitingShipment)
+    .flatMap((followUp) => {
+      const entries = SHARED_FIELD_NAMES.filter(
+        (name) => name in edits && followUp[name] === order[name],
+      ).map((name) => [name, edits[name]]);
+      if (entries.length === 0) return [];
+      const changes = Object.fromEntries(entries);
+      return reviseOrder(followUp, "edited", changes, omitClientId(context));
+    });
 }
 
 /** Packing `order` again would send the lines of a follow-up that stays twice. */

@@ -16,6 +16,18 @@ export function reviseOrder(order, event, changes, { actor, at, clientId }) {
   };
 }
 
+/** A change names itself only in the history of the order that it is about. */
+export const omitClientId = (context) => ({ ...context, clientId: null });
+
+/** Cancels `order` as the consequence of a change to another order. */
+export const cancelLinkedOrder = (order, context) =>
+  reviseOrder(
+    order,
+    "cancelled",
+    { status: "cancelled" },
+    omitClientId(context),
+  );
+
 export const getOrderChangeTime = (records, { id }) =>
   records.get("orders", id)?.updatedAt;
 

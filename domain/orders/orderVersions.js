@@ -1,4 +1,5 @@
 import { normalizeCode } from "../codes/normalizeCode.js";
+import { cancelLinkedOrder } from "./orderRevision.js";
 
 // A change to a confirmed order's lines makes a new order, its next version.
 // `replacedByOrderId` leads forward, and `replacesOrderId` back.
@@ -17,6 +18,16 @@ export function findCurrentVersion(records, order) {
   return next ? findCurrentVersion(records, next) : order;
 }
 
+/** Loads what `listWaitingChanges` reads. */
+export async function readWaitingChanges(source, order) {
+  if (!order) return;
+  const [[earlier]] = await Promise.all([
+    source.load("orders", [order.replacesOrderId]),
+    source.loadBy("orders", "replacesOrderId", [order.id]),
+  ]);
+  await readWaitingChanges(source, earlier);
+}
+
 /** The drafts that would replace `order` or one of its earlier versions. */
 export function listWaitingChanges(records, order) {
   if (order.status !== "confirmed") return [];
@@ -33,6 +44,12 @@ export function listWaitingChanges(records, order) {
   }
   return drafts;
 }
+
+/** The waiting changes of `order`, cancelled because it is about to be. */
+export const cancelWaitingChanges = (order, context) =>
+  listWaitingChanges(context.records, order).map((draft) =>
+    cancelLinkedOrder(draft, context),
+  );
 
 export const hasWaitingChange = (records, order) =>
   listWaitingChanges(records, order).length > 0;

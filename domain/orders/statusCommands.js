@@ -28,7 +28,11 @@ import {
   readOrderWithStock,
   releaseStock,
 } from "./orderStock.js";
-import { findCurrentVersion } from "./orderVersions.js";
+import {
+  cancelWaitingChanges,
+  findCurrentVersion,
+  readWaitingChanges,
+} from "./orderVersions.js";
 import {
   findConfirmationConflict,
   assertReplaceable,
@@ -158,7 +162,9 @@ export const cancelOrder = {
   }),
   read: (source, input, options) =>
     Promise.all([
-      readOrderWithStock(source, input),
+      readOrderWithStock(source, input).then((order) =>
+        readWaitingChanges(source, order),
+      ),
       readOrderInvoice(source, input, options),
     ]),
   getLatestTime: getStepChangeTime,
@@ -176,7 +182,12 @@ export const cancelOrder = {
     assertNotCancelled(order);
     const cancelled = changeStatus(order, "cancelled", context);
     const credit = creditCancelledOrder(order, context);
-    return { records: { ...releaseStock(cancelled, context), ...credit } };
+    const released = releaseStock(cancelled, context);
+    const orders = [
+      ...released.orders,
+      ...cancelWaitingChanges(order, context),
+    ];
+    return { records: { ...released, orders, ...credit } };
   },
   pickRestoreFields: pickCancellationRestoreFields,
   describe: ({ input, records }) =>

@@ -6,11 +6,14 @@ const CANCEL_CHANGE_PROMPT = {
   cancelLabel: "Keep the change",
 };
 
-export function buildCancelPrompt(order, followUp) {
+export function buildCancelPrompt(order, { followUp, hasChange }) {
   const { number, status, replacesOrderId } = order;
   if (status === "draft" && replacesOrderId) return CANCEL_CHANGE_PROMPT;
   const followUpText = followUp
     ? ` Its follow-up, ${followUp.number ?? "which has no number yet"}, is cancelled with it.`
+    : "";
+  const changeText = hasChange
+    ? " The change that is waiting for it is cancelled too."
     : "";
   const creditText = order.invoiceId
     ? " It has been invoiced, so a credit note is issued for it."
@@ -18,7 +21,7 @@ export function buildCancelPrompt(order, followUp) {
   return {
     icon: "close-circle-outline",
     title: `Cancel ${number ?? "this order"}?`,
-    message: `A cancelled order is final. It cannot be edited or reopened.${followUpText}${creditText}`,
+    message: `A cancelled order is final. It cannot be edited or reopened.${followUpText}${changeText}${creditText}`,
     confirmLabel: "Yes, cancel it",
     cancelLabel: "Keep the order",
   };

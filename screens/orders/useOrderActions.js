@@ -101,8 +101,12 @@ export function useOrderActions(order) {
     },
 
     async requestCancellation() {
-      const followUp = findUntouchedFollowUp(engine.getRecords(), order);
-      if (!(await askConfirmation(buildCancelPrompt(order, followUp)))) return;
+      const records = engine.getRecords();
+      const prompt = buildCancelPrompt(order, {
+        followUp: findUntouchedFollowUp(records, order),
+        hasChange: hasWaitingChange(records, order),
+      });
+      if (!(await askConfirmation(prompt))) return;
       await engine.submitChange(cancelOrder, getCancelFields(order));
       showToast(`${order.number ?? "The order"} is cancelled`);
     },

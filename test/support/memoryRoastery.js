@@ -4,7 +4,10 @@ import { ROASTERY_BILLING_DEFAULTS } from "@drumside/domain/invoicing/billingFie
 import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { FEATURE_NAMES } from "@drumside/domain/team/features.js";
-import { DEFAULT_ROASTERY_SETTINGS, updateRoastery } from "@drumside/domain/team/roastery.js";
+import {
+  DEFAULT_ROASTERY_SETTINGS,
+  updateRoastery,
+} from "@drumside/domain/team/roastery.js";
 import { Mutex } from "async-mutex";
 import { createMemorySource } from "./createMemorySource.js";
 import { executeRequestedChanges } from "./executeRequestedChanges.js";

@@ -1,5 +1,6 @@
 import { findBillingObstacle } from "@drumside/domain/invoicing/readyOrders.js";
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
+import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import DateField from "../../../components/form/DateField.js";
 import FormScreen from "../../../components/form/FormScreen.js";
@@ -30,6 +31,9 @@ function OrderPreview({ order, navigation }) {
       form={form}
       title={`Invoice ${getOrderTitle(order)}`}
       submitLabel="Issue invoice"
+      buttons={
+        preview.problem ? <Button label="Issue invoice" disabled /> : undefined
+      }
     >
       <ConnectionNotice activity="Issuing" />
       <PreviewNotices preview={preview} />

@@ -37,7 +37,13 @@ export function useOrderForm({
 
   function toFields(values, base) {
     if (!base) {
-      return { ...newFields, ...values, isConfirmed: isConfirmedRef.current };
+      // The form has applied the delivery charge, and the user may have removed it.
+      return {
+        ...newFields,
+        ...values,
+        hasFinalLines: true,
+        isConfirmed: isConfirmedRef.current,
+      };
     }
     const changes = pickChangedFields(pickEditableFields(base), values);
     return { id: base.id, ...changes };

@@ -24,7 +24,12 @@ async function createScenario() {
     ...fields,
   });
   const addOrder = (...lines) =>
-    roastery.addDraft({ customerId, lines, isConfirmed: true });
+    roastery.addDraft({
+      customerId,
+      lines,
+      isConfirmed: true,
+      hasFinalLines: true,
+    });
   return {
     ...roastery,
     customerId,
@@ -89,6 +94,22 @@ test("the charge applies under the minimum, after discounts", async () => {
   assert.equal(findCharge(createLine(4)), null);
   assert.equal(findCharge(discounted).unitPrice, "6.00");
 });
+
+for (const [title, fields, expectedTotal] of [
+  ["a new order gets the charge by default", {}, "18.50"],
+  [
+    "an order with final lines gets no charge",
+    { hasFinalLines: true },
+    "12.50",
+  ],
+  ["an order that is already paid gets no charge", { isPaid: true }, "12.50"],
+]) {
+  test(title, async () => {
+    const { addDraft, createLine } = await createScenario();
+    const { total } = await addDraft({ lines: [createLine(1)], ...fields });
+    assert.equal(total, expectedTotal);
+  });
+}
 
 test("samples alone are delivered free", async () => {
   const { findCharge, createLine } = await createScenario();

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import {
   advanceOrder,
   undoAdvance,
@@ -180,6 +181,25 @@ test("cancelling a short order cancels its follow-up", async () => {
   await packBags(3, FOLLOW);
   await runCommand(cancelOrder, { id: order.id });
   assert.deepEqual(listConfirmedOrders(), []);
+});
+
+test("a change that waits for a follow-up is cancelled with it", async () => {
+  const scenario = await createScenario();
+  const [packed, followUp] = await scenario.packBags(3, FOLLOW);
+  const draft = await scenario.revise(followUp, [9], { role: "warehouse" });
+  await undoPacking(scenario, packed);
+  assert.equal(scenario.getOrder(draft).status, "cancelled");
+});
+
+test("a follow-up takes its order's new address, and keeps a PO number of its own", async () => {
+  const { packBags, runCommand, getOrder } = await createScenario();
+  const [packed, followUp] = await packBags(3, FOLLOW);
+  const editOrder = ({ id, version }, fields) =>
+    runCommand(updateOrder, { id, baseVersion: version, ...fields });
+  await editOrder(followUp, { poNumber: "REST-1" });
+  await editOrder(packed, { poNumber: "PO-7", shipToAddress: "2 Quay Road" });
+  const { poNumber, shipToAddress } = getOrder(followUp);
+  assert.deepEqual([poNumber, shipToAddress], ["REST-1", "2 Quay Road"]);
 });
 
 test("a follow-up is not the order to repeat", async () => {

@@ -1,6 +1,6 @@
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { reviseConfirmedOrder } from "@drumside/domain/orders/reviseCommand.js";
-import { act } from "@testing-library/react-native";
+import { screen, act } from "@testing-library/react-native";
 import {
   expectText,
   fillField,

@@ -115,6 +115,14 @@ testScreen(
   },
 );
 
+testScreen("InvoiceOrder", "cannot issue an unshipped order", async (phone) => {
+  await openInvoicing(phone);
+  const { id: orderId } = await phone.roastery.addConfirmedOrder();
+  await phone.openScreen({ orderId });
+  await expectText("SO-1001 has not shipped yet");
+  expect(await findButton("Issue invoice")).toBeDisabled();
+});
+
 testScreen(
   "InvoiceOrder",
   "queues nothing without a connection",
