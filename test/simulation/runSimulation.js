@@ -8,6 +8,7 @@ import {
   listServerInconsistencies,
   selectServerState,
 } from "./checks/serverState.js";
+import { TimeMonitor } from "./checks/TimeMonitor.js";
 import { createRandom } from "./createRandom.js";
 import { planServerFaults, SERVER_FAULTS } from "./faults/serverFaults.js";
 import { ServerCluster } from "./ServerCluster.js";
@@ -34,6 +35,7 @@ function createSimulation(seed) {
     devices: [],
     ledger: new ChangeLedger(),
     screenMonitor: new ScreenMonitor(violations),
+    timeMonitor: new TimeMonitor(violations),
     violations,
     faultCounts: new Tally(),
     outcomeCounts: new Tally(),
@@ -101,6 +103,7 @@ async function checkInvariants(simulation, { roasteryId, initialSeq }) {
   const stalledChanges = apps.flatMap((app) => app.listStalledChanges());
   auditLedger(simulation, { server, initialSeq, stalledChanges });
   screenMonitor.checkPredictions(server.receipts);
+  simulation.timeMonitor.checkServerTimes(server.records);
   violations.inconsistent = [
     ...listServerInconsistencies(server, cluster.backupCounts),
     ...listInvoiceInconsistencies(

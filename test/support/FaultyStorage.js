@@ -12,6 +12,8 @@ export class FaultyStorage {
   /** How many more characters fit. */
   freeLength = Infinity;
   isKilled = false;
+  /** Gets the pairs of each write, before it waits for the disk. */
+  onWrite = null;
   #writesUntilKill = Infinity;
   #onKill;
 
@@ -45,6 +47,7 @@ export class FaultyStorage {
   }
 
   async multiSet(pairs) {
+    this.onWrite?.(pairs);
     const writes =
       this.platform === "android" ? [pairs] : pairs.map((pair) => [pair]);
     for (const write of writes) {

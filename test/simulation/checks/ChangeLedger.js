@@ -18,9 +18,14 @@ export class ChangeLedger {
       entry.clientIds.push(clientId);
       this.#entriesByClientId.set(clientId, entry);
       for (const other of formerClientIds.map((id) => this.getEntry(id))) {
-        if (other && other !== entry) other.isMerged = true;
+        if (other && other !== entry) other.isAbsorbed = true;
       }
     }
+  }
+
+  /** The user combined the change with a teammate's edit of the same order. */
+  recordMerge(clientId) {
+    this.getEntry(clientId).isMerged = true;
   }
 
   /** The user discarded or withdrew the change. */

@@ -45,13 +45,16 @@ export function auditLedger(
       ...Array(appliedCount).fill("applied"),
       ...Array(stalledCounts.get(entry) ?? 0).fill("failed"),
       ...(entry.isRemoved ? ["discarded"] : []),
-      ...(entry.isMerged ? ["merged"] : []),
+      ...(entry.isAbsorbed ? ["absorbed"] : []),
     ];
     if (outcomes.length === 0) violations.lost.push(label);
     else if (outcomes.length > 1) {
       violations.doubled.push(`${label}: ${outcomes}`);
     } else outcomeCounts.increment(outcomes[0]);
     if (appliedCount > 0) appliedCounts.increment(entry.command);
+    if (appliedCount > 0 && entry.isMerged) {
+      outcomeCounts.increment("of the applied merged with a teammate's");
+    }
     expectedSeq += receiptCount;
   }
 

@@ -1,33 +1,35 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { getCommand } from "@drumside/domain/changes/commands.js";
-import { collectEdits } from "@drumside/domain/orders/collectEdits.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
+import { pickOrderChanges } from "@drumside/domain/orders/orderEdits.js";
+import { collectFailedEdits } from "../../../screens/orders/OrderConflict/collectFailedEdits.js";
 import { listClientIds } from "../../../sync/dependencies.js";
 import { isExpectedError } from "../../../utils/isExpectedError.js";
-import { findLatestSeenTime } from "../checks/changeTimes.js";
+import { findMergeLoss } from "../checks/findMergeLoss.js";
 import { generateChange, pickCommand } from "./generateChange.js";
 
 const EDITING_TIME_MS = 20;
 
 const getTables = ({ app }) => app.store.getState().tables;
 
-async function saveChange(device, command = pickCommand(device.random)) {
+const isDraft = ({ status }) => status === "draft";
+
+async function saveChange(
+  device,
+  command = pickCommand(device.random),
+  tables = getTables(device),
+) {
   const { app, random, simulation } = device;
-  const { base, ...fields } = generateChange(
-    command,
-    getTables(device),
-    random,
-  );
+  const { base, ...fields } = generateChange(command, tables, random);
   // A teammate's change can arrive while the editor is open.
   if (base && random.drawBoolean(0.25)) await sleep(EDITING_TIME_MS);
-  const seenTime = findLatestSeenTime(app.engine.getRecords(), command, fields);
-  const change = await app.engine.submitChange(command, fields, { base });
-  if (change.queuedAt <= seenTime) {
-    simulation.violations.mistimed.push(
-      `${command.name} is timed ${change.queuedAt}, after seeing ${seenTime}`,
-    );
-  }
+  const change = await simulation.timeMonitor.submitChange(
+    { engine: app.engine, storage: device.storage },
+    command,
+    fields,
+    { base },
+  );
   simulation.ledger.recordSave(change);
   device.savedCount += 1;
   return change;
@@ -40,9 +42,23 @@ async function swipeAndWithdraw(device) {
   }
 }
 
-function mergeEdits({ app: { engine }, random }, failed, order) {
-  const dependants = engine.listDependants([failed]);
-  const { versions, absorbedIds } = collectEdits(order, failed, dependants);
+/** Saves the oldest draft up to three times. Every device picks the same one. */
+async function editSharedDraft(device) {
+  const saveCount = device.random.drawInteger(1, 3);
+  for (let index = 0; index < saveCount; index++) {
+    const tables = getTables(device);
+    const list = tables.orders.list.filter(isDraft).slice(-1);
+    await saveChange(device, updateOrder, { ...tables, orders: { list } });
+  }
+}
+
+async function mergeEdits({ app, random, simulation }, failed, order) {
+  const { engine } = app;
+  const { firstEdit, versions, absorbedIds } = collectFailedEdits(
+    engine,
+    order,
+    failed,
+  );
   const choices = Object.fromEntries(
     mergeOrder(versions).clashes.map(({ key }) => [
       key,
@@ -50,12 +66,30 @@ function mergeEdits({ app: { engine }, random }, failed, order) {
     ]),
   );
   const { merged } = mergeOrder(versions, choices);
-  return engine.replaceChange(
-    failed.clientId,
+  const loss = versions.base && findMergeLoss(versions, merged);
+  if (loss) simulation.violations.lost.push(`In a merge, ${loss}`);
+  const successor = await engine.replaceChange(
+    firstEdit.clientId,
     updateOrder,
-    { id: order.id, ...merged },
+    { id: order.id, ...pickOrderChanges(order, merged) },
     { base: order, absorbedIds },
   );
+  if (successor) simulation.ledger.recordMerge(firstEdit.clientId);
+}
+
+async function mergeDraftConflict(device) {
+  const { engine } = device.app;
+  const getOrder = ({ payload }) =>
+    engine.getRecords().get("orders", payload.id);
+  const failed = engine
+    .listOpenChanges()
+    .find(
+      (change) =>
+        change.command === updateOrder.name &&
+        change.errorCode === "version_conflict" &&
+        getOrder(change)?.status === "draft",
+    );
+  if (failed) await mergeEdits(device, failed, getOrder(failed));
 }
 
 function retryOrReapplyChange(device, failed) {
@@ -119,8 +153,10 @@ async function loadHistory({ app: { api, engine }, random }) {
 }
 
 const WEIGHTED_ACTIONS = [
-  ...Array(78).fill(saveChange),
-  ...Array(18).fill(resolveFailedChange),
+  ...Array(71).fill(saveChange),
+  ...Array(3).fill(editSharedDraft),
+  ...Array(8).fill(mergeDraftConflict),
+  ...Array(14).fill(resolveFailedChange),
   ...Array(3).fill(swipeAndWithdraw),
   loadHistory,
 ];
