@@ -11,6 +11,7 @@ const keepValues = (values) => values;
  * - `create`, `update`: the commands
  * - `emptyFields`: every field of the form, with its value on a new record
  * - `toValues(fields)`, `toFields(values, openedFields)`: if their shapes differ
+ * - `keepsOpenedFields`: a restored edit keeps the `openedFields` that it began with
  * - `Fields`: the component with the inputs; it gets `record`
  */
 export function useRecordForm(
@@ -32,13 +33,11 @@ export function useRecordForm(
   const form = useCommandForm({
     command: record ? definition.update : definition.create,
     defaultValues: toValues(openedFields),
-    toFields: (values) =>
+    base: record && definition.keepsOpenedFields ? openedFields : undefined,
+    toFields: (values, base = openedFields) =>
       record
-        ? {
-            id: record.id,
-            ...pickChangedFields(openedFields, toFields(values, openedFields)),
-          }
-        : toFields(values, openedFields),
+        ? { id: record.id, ...pickChangedFields(base, toFields(values, base)) }
+        : toFields(values, base),
     failedChange,
     onSaved: (change) => onSaved(change?.payload.id),
   });

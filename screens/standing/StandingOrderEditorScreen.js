@@ -42,7 +42,16 @@ const STANDING_ORDER_FORM = {
     pauses: [],
     poNumber: "",
     note: "",
+    // Only a failed change has these, and its correction keeps them.
+    baseLines: null,
+    basePauses: null,
   },
+  keepsOpenedFields: true,
+  toFields: (values, opened) => ({
+    ...values,
+    baseLines: opened.baseLines ?? opened.lines,
+    basePauses: opened.basePauses ?? opened.pauses,
+  }),
 };
 
 const INTERVAL_OPTIONS = Array.from(

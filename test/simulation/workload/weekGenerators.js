@@ -32,14 +32,18 @@ export const WEEK_GENERATORS = {
     startDate: START_DATE,
   }),
 
-  updateStandingOrder: (context) => ({
-    id: context.pickRecord("standingOrders").id,
-    ...context.pickItem([
-      { lines: drawLines(context) },
-      { pauses: [{ from: DATES[1], to: DATES[1] }] },
-      { pauses: [] },
-    ]),
-  }),
+  updateStandingOrder(context) {
+    const { id, lines, pauses } = context.pickRecord("standingOrders");
+    const keptLines = lines.filter(() => context.drawBoolean(0.7));
+    return {
+      id,
+      ...context.pickItem([
+        { lines: [...keptLines, ...drawLines(context)], baseLines: lines },
+        { pauses: [{ from: DATES[1], to: DATES[1] }], basePauses: pauses },
+        { pauses: [], basePauses: pauses },
+      ]),
+    };
+  },
 
   confirmStandingOrder(context) {
     const { fields, lines } = drawDay(context);
