@@ -1,10 +1,16 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { CUSTOMER_ACCOUNT_KINDS } from "../invoicing/kinds.js";
-import { readEditTimes } from "../records/editTimes.js";
+import { MAX_BATCH_SIZE } from "../limits.js";
+import { pickCurrentFields, readEditTimes } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
+import { RecordSet } from "../records/RecordSet.js";
 import { findLatestTime } from "../values/dates.js";
-import { createIdSchema, idSchema } from "../values/schemas.js";
+import {
+  createIdSchema,
+  createListSchema,
+  idSchema,
+} from "../values/schemas.js";
 import { inheritContacts } from "./customer.js";
 import { findCustomerPrice, getPairKey } from "./customerPrices.js";
 import { derivePriceId, getPriceEditTime } from "./priceCommands.js";
@@ -30,12 +36,15 @@ async function readPrices(source, customerId, keptId) {
   ]);
 }
 
-async function readMerge(source, { id, keptCustomerId }) {
+async function readMerge(source, input) {
+  const { id, keptCustomerId, archivedStandingOrderIds } = input;
   const [kept] = await Promise.all([
     loadCustomer(source, keptCustomerId),
     loadCustomer(source, id),
     source.loadBy("customers", "mergedIntoId", [id]),
     source.loadBy("orders", "customerId", [id]),
+    source.load("standingOrders", archivedStandingOrderIds),
+    source.load("editTimes", archivedStandingOrderIds),
     ...MOVED_KINDS.map((kind) => source.loadBy(kind, "customerId", [id])),
   ]);
   if (kept) await readPrices(source, id, kept.id);
@@ -82,6 +91,15 @@ function mergeProfiles({ records, at }, duplicate, kept) {
   }));
 }
 
+function archiveStandingOrders(overlay, context) {
+  for (const id of context.input.archivedStandingOrderIds) {
+    const standingOrder = requireRecord(overlay, "standingOrders", id);
+    const edit = pickCurrentFields(context, id, { isArchived: true });
+    overlay.put("standingOrders", { ...standingOrder, ...edit.fields });
+    overlay.put("editTimes", edit.editTimes);
+  }
+}
+
 function applyMerge(context) {
   const { records, input } = context;
   const duplicate = requireRecord(records, "customers", input.id);
@@ -99,7 +117,8 @@ function applyMerge(context) {
   const listOwned = (kind) => records.findBy(kind, "customerId", duplicate.id);
   const customerId = kept.id;
   const prices = listOwned("customerPrices");
-  return {
+  const overlay = new RecordSet(records);
+  overlay.applyDelta({
     records: {
       customers: mergeProfiles(context, duplicate, kept),
       // `updatedAt` stays, or old orders would return to every device for 90 days.
@@ -117,7 +136,9 @@ function applyMerge(context) {
       ...movePrices(records, prices, customerId),
     },
     removed: { customerPrices: prices.map(({ id }) => id) },
-  };
+  });
+  archiveStandingOrders(overlay, context);
+  return overlay.toDelta();
 }
 
 /** Moves the orders, standing orders, interactions, invoices and prices of the customer `id` to another. */
@@ -130,6 +151,9 @@ export const mergeCustomer = {
   input: z.object({
     id: idSchema,
     keptCustomerId: createIdSchema("Choose the customer to keep"),
+    archivedStandingOrderIds: createListSchema(idSchema, MAX_BATCH_SIZE)
+      .default([])
+      .describe("Standing orders that would double the customer's deliveries"),
   }),
   read: readMerge,
   apply: applyMerge,

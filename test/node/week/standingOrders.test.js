@@ -238,3 +238,37 @@ test("after a merge, the order goes to the kept customer", async () => {
   assert.equal((await confirmDay()).customerId, kept.id);
   assert.equal(listDeliveries(roastery.records, WEEK)[0].customer.id, kept.id);
 });
+
+/** Two customers with a standing order each, and the merge that archives `archived`'s. */
+async function setUpDuplicates() {
+  const roastery = createMemoryRoastery();
+  const kept = await addStandingOrder(roastery);
+  const duplicate = await addStandingOrder(roastery);
+  const mergeAndArchive = (archived) =>
+    roastery.runCommand(mergeCustomer, {
+      id: duplicate.customer.id,
+      keptCustomerId: kept.customer.id,
+      archivedStandingOrderIds: [archived.standingOrder.id],
+    });
+  return { roastery, kept, duplicate, mergeAndArchive };
+}
+
+const listDueIds = ({ records }) =>
+  listDeliveries(records, { from: TUESDAY, to: TUESDAY }).map(
+    ({ standingOrder }) => standingOrder.id,
+  );
+
+test("a merge of customers archives the standing order that it names", async () => {
+  const { roastery, kept, duplicate, mergeAndArchive } =
+    await setUpDuplicates();
+  await mergeAndArchive(kept);
+  assert.deepEqual(listDueIds(roastery), [duplicate.standingOrder.id]);
+});
+
+test("a teammate's repeat of a merge does not archive the other standing order", async () => {
+  const { roastery, kept, duplicate, mergeAndArchive } =
+    await setUpDuplicates();
+  await mergeAndArchive(duplicate);
+  await mergeAndArchive(kept);
+  assert.deepEqual(listDueIds(roastery), [kept.standingOrder.id]);
+});

@@ -1,9 +1,12 @@
 import { confirmStandingOrder } from "@drumside/domain/standing/confirmStandingOrder.js";
 import { skipStandingOrder } from "@drumside/domain/standing/dayCommands.js";
 import { getWeekday } from "@drumside/domain/standing/schedule.js";
-import { createStandingOrder } from "@drumside/domain/standing/standingOrder.js";
+import {
+  createStandingOrder,
+  updateStandingOrder,
+} from "@drumside/domain/standing/standingOrder.js";
 import { getZonedDate, shiftDate } from "@drumside/domain/values/dates.js";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   fillField,
   findButton,
@@ -154,6 +157,49 @@ testScreen("StandingOrders", "leads to adding a pause", async (phone) => {
   await pressButton("Save standing order");
   expect(await screen.findByText(/Paused until/)).toBeOnTheScreen();
 });
+
+testScreen(
+  "StandingOrderEditor",
+  "keeps a line that a teammate added before a restored edit",
+  async (phone) => {
+    const { standingOrderId: id } = await addStandingOrder(phone);
+    await phone.openScreen({ standingOrderId: id });
+    await fillField("Usual quantity", "8");
+    const { roastery } = phone;
+    const addedLine = { productId: (await roastery.addProduct()).id, qty: 1 };
+    await roastery.runCommand(updateStandingOrder, {
+      id,
+      lines: [...roastery.records.get("standingOrders", id).lines, addedLine],
+    });
+    await act(() => phone.backend.setOnline(true));
+    phone.relaunchApp();
+    await screen.findByDisplayValue("8");
+    await pressButton("Save standing order");
+    await phone.expectStoredRecord("standingOrders", id, {
+      lines: [{ qty: 8 }, { qty: 1 }],
+    });
+  },
+);
+
+testScreen(
+  "CustomerEditor",
+  "asks which standing order goes on after a merge",
+  async (phone) => {
+    const kept = await phone.roastery.addCustomer({ code: "KEPT" });
+    const { id: customerId } = await phone.roastery.addCustomer();
+    await addStandingOrder(phone, { customerId: kept.id });
+    const { standingOrderId } = await addStandingOrder(phone, { customerId });
+    await phone.openScreen({ customerId });
+    await pressButton("Merge with a duplicate");
+    await pressButton(/KEPT/);
+    await pressButton(/Only that of KEPT/);
+    await pressButton("Merge customers");
+    await phone.expectStoredRecord("standingOrders", standingOrderId, {
+      customerId: kept.id,
+      isArchived: true,
+    });
+  },
+);
 
 testScreen("RoastDay", "shows the unconfirmed weight", async (phone) => {
   await addStandingOrder(phone);

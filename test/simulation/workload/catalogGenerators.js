@@ -49,10 +49,14 @@ export const CATALOG_GENERATORS = {
     occurredAt: new Date().toISOString(),
   }),
 
-  mergeCustomer: ({ pickRecord }) => ({
-    id: pickRecord("customers").id,
-    keptCustomerId: pickRecord("customers").id,
-  }),
+  mergeCustomer({ pickRecord, drawBoolean }) {
+    const standingOrder = drawBoolean(0.3) && pickRecord("standingOrders");
+    return {
+      id: standingOrder ? standingOrder.customerId : pickRecord("customers").id,
+      keptCustomerId: pickRecord("customers").id,
+      archivedStandingOrderIds: standingOrder ? [standingOrder.id] : [],
+    };
+  },
 
   updateInteraction: ({ pickRecord, pickItem, drawText }) => ({
     id: pickRecord("interactions").id,
