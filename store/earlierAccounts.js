@@ -3,7 +3,10 @@ import {
   listStoredAccounts,
   StoredAccount,
 } from "../sync/storage/StoredAccount.js";
+import { createDeviceValues } from "./deviceValues.js";
 import { eraseValuesExceptDrafts, listDraftNouns } from "./unsavedWork.js";
+
+const STATUS_KEY_NAME = "statusKey";
 
 /** What remains on the device of users whose sessions ended without a sign-out. */
 export function createEarlierAccounts(storage) {
@@ -22,6 +25,15 @@ export function createEarlierAccounts(storage) {
   return {
     listAccounts,
     eraseSyncedData,
+
+    readStatusKey: (identity) =>
+      createDeviceValues(storage, identity).readValue(STATUS_KEY_NAME),
+
+    /** Full storage must not keep a session from ending. */
+    saveStatusKey: (identity, statusKey) =>
+      createDeviceValues(storage, identity)
+        .writeValue(STATUS_KEY_NAME, statusKey)
+        .catch(() => {}),
 
     /** Resolves to a `{userId, changeCount, draftNouns}` for each who has any. */
     async listUnsentWork(currentIdentity) {

@@ -58,29 +58,45 @@ export function createSessionStore(services) {
     /** The queue stays for when its owner signs in again. */
     async function handleSessionEnded() {
       const { engine, identity } = getWorkspace();
+      const { statusKey } = currentTokens;
       set({ workspace: null, endedSession: { identity } });
-      await storageMutex.runExclusive(() =>
-        Promise.all([savedSession.remove(), engine.close()]),
-      );
+      await storageMutex.runExclusive(async () => {
+        await earlierAccounts.saveStatusKey(identity, statusKey);
+        await Promise.all([savedSession.remove(), engine.close()]);
+      });
       await cleanUpEndedSessions();
     }
 
     async function checkEarlierAccount(account) {
       const { identity } = account;
-      const { isDeactivated, isDatabaseRestored } =
-        await publicApi.fetchAccountStatus({
-          ...identity,
-          cursor: await account.readCursor(),
-        });
+      // The mutex waits for the key of a session that is just ending.
+      const statusKey = await storageMutex.runExclusive(() =>
+        earlierAccounts.readStatusKey(identity),
+      );
+      const status = await publicApi.fetchAccountStatus({
+        ...identity,
+        statusKey,
+        cursor: await account.readCursor(),
+      });
+      const { isDeactivated, isDatabaseRestored } = status;
+      // A session of release 1.0.0 has no key, so its user may be deactivated.
+      const mayBeDeactivated = !statusKey && !isDatabaseRestored;
       await storageMutex.runExclusive(async () => {
         const isReopened = shallow(getWorkspace()?.identity, identity);
         if (isReopened || !(await account.hasData())) return;
         if (isDatabaseRestored) await account.markRestored();
-        if (isDeactivated) await earlierAccounts.eraseSyncedData(account);
+        if (isDeactivated || mayBeDeactivated) {
+          await earlierAccounts.eraseSyncedData(account);
+        }
       });
       if (isDeactivated && !get().workspace) files.deleteSavedFiles?.();
-      if (shallow(get().endedSession?.identity, identity)) {
-        set({ endedSession: { identity, isDeactivated, isDatabaseRestored } });
+      // Erasing removes the key, so a later response knows less.
+      const { endedSession } = get();
+      if (
+        shallow(endedSession?.identity, identity) &&
+        !endedSession.isDeactivated
+      ) {
+        set({ endedSession: { identity, ...status } });
       }
     }
 
@@ -140,14 +156,16 @@ export function createSessionStore(services) {
       discardSentCode: () => setSentCode(null),
 
       async signIn(email, code) {
-        const { user, roastery, token, refreshToken } =
-          await publicApi.verifySignInCode(email, code);
+        const { user, roastery, ...tokens } = await publicApi.verifySignInCode(
+          email,
+          code,
+        );
         if (!roastery) {
           cleanUpEndedSessions();
           throw new Refusal("no_workspace", "No active roastery account");
         }
         const identity = { apiUrl, roasteryId: roastery.id, userId: user.id };
-        const session = { ...identity, tokens: { token, refreshToken } };
+        const session = { ...identity, tokens };
         await storageMutex.runExclusive(async () => {
           await earlierAccounts.adoptFormerAccount(identity, user.email);
           await new StoredAccount(storage, identity).clearRestoredMark();

@@ -9,10 +9,10 @@ export const createAuthCalls = ({ post }) => ({
     ),
 
   /** Resolves to `{isDeactivated, isDatabaseRestored}`. It needs no session. */
-  fetchAccountStatus: ({ roasteryId, userId, cursor }) =>
+  fetchAccountStatus: ({ roasteryId, userId, statusKey, cursor }) =>
     post(
       "/auth/status",
-      { roasteryId, userId, cursor },
+      { roasteryId, userId, statusKey, cursor },
       { isExpectedBody: (body) => "isDeactivated" in body },
     ),
 

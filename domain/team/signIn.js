@@ -20,6 +20,7 @@ export const codeVerificationSchema = z.object({
 export const accountStatusRequestSchema = z.object({
   roasteryId: idSchema,
   userId: idSchema,
+  statusKey: z.string().optional(),
   cursor: z.string().nullish(),
 });
 

@@ -5,6 +5,7 @@ import { executeSql } from "../database/executeSql.js";
 import { buildNotification } from "../database/notifications.js";
 import { withDeadline } from "../database/withDeadline.js";
 import { createToken, hashSecret } from "./secrets.js";
+import { createStatusKey } from "./statusKeys.js";
 
 const TOKEN_EXPIRY = sql`now() + interval '1 hour'`;
 const SESSION_EXPIRY = sql`now() + interval '60 days'`;
@@ -15,7 +16,7 @@ export function createUnauthorizedRefusal() {
   });
 }
 
-async function issueTokens(db, sessionId, generation) {
+async function issueTokens(db, { sessionId, ...account }, generation) {
   const tokens = { token: createToken(), refreshToken: createToken() };
   await db
     .insertInto("sessionTokens")
@@ -28,7 +29,7 @@ async function issueTokens(db, sessionId, generation) {
       refreshExpiresAt: SESSION_EXPIRY,
     })
     .execute();
-  return tokens;
+  return { ...tokens, statusKey: await createStatusKey(db, account) };
 }
 
 const FROM_ACTIVE_TOKENS = sql`
@@ -39,17 +40,13 @@ const FROM_ACTIVE_TOKENS = sql`
 `;
 
 export async function createSession(db, user) {
-  const id = randomUUID();
+  const sessionId = randomUUID();
+  const account = { roasteryId: user.roasteryId, userId: user.id };
   await db
     .insertInto("sessions")
-    .values({
-      id,
-      roasteryId: user.roasteryId,
-      userId: user.id,
-      expiresAt: SESSION_EXPIRY,
-    })
+    .values({ id: sessionId, ...account, expiresAt: SESSION_EXPIRY })
     .execute();
-  return issueTokens(db, id, 1);
+  return issueTokens(db, { sessionId, ...account }, 1);
 }
 
 // The subselect hides the list's length, so that PostgreSQL keeps one plan.
@@ -75,7 +72,7 @@ export async function findSession(db, token) {
 export function refreshSession(database, refreshToken) {
   return database.transaction().execute(async (db) => {
     const { rows } = await sql`
-      select session_id, generation
+      select session_id, generation, sessions.roastery_id, user_id
       ${FROM_ACTIVE_TOKENS}
         and refresh_token_hash = ${hashSecret(refreshToken)} and refresh_expires_at > now()
       for update of sessions
@@ -94,7 +91,7 @@ export function refreshSession(database, refreshToken) {
       .set({ expiresAt: SESSION_EXPIRY })
       .where("id", "=", sessionId)
       .execute();
-    return issueTokens(db, sessionId, generation + 1);
+    return issueTokens(db, current, generation + 1);
   });
 }
 

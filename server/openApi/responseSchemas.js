@@ -62,6 +62,9 @@ export const pageSchema = z.object({
 export const tokensSchema = z.object({
   token: z.string(),
   refreshToken: z.string(),
+  statusKey: z
+    .string()
+    .describe("For /auth/status, once the session has ended"),
 });
 
 export const signInSchema = tokensSchema.partial().extend({

@@ -15,6 +15,7 @@ import {
 } from "../auth/sessions.js";
 import { consumeSignInCode, issueSignInCode } from "../auth/signInCodes.js";
 import { createSignInLimits } from "../auth/signInLimits.js";
+import { hasValidStatusKey } from "../auth/statusKeys.js";
 import { assertUserConfirmed } from "../auth/unconfirmedUsers.js";
 import { hasUnknownCursor } from "../changes/cursorCheck.js";
 import { createBatchedSelect } from "../database/batchedStatements.js";
@@ -49,7 +50,9 @@ const STATUS_CONFIG = {
   isPublic: true,
   body: accountStatusRequestSchema,
   response: z.object({
-    isDeactivated: z.boolean(),
+    isDeactivated: z
+      .boolean()
+      .describe("Always false without the user's statusKey"),
     isDatabaseRestored: z
       .boolean()
       .describe("A restore has removed the cursor's commit"),
@@ -67,8 +70,10 @@ function findAccount(db, email) {
     .executeTakeFirst();
 }
 
-/** An active user and an unknown one get the same response. */
-async function readAccountStatus(db, { roasteryId, userId, cursor }) {
+/** An active user, an unknown one and a wrong `statusKey` get the same response. */
+async function readAccountStatus(db, account) {
+  const { roasteryId, userId, cursor } = account;
+  const isOwnDevice = await hasValidStatusKey(db, account);
   const user = await db
     .selectFrom("users")
     .select("isActive")
@@ -77,7 +82,7 @@ async function readAccountStatus(db, { roasteryId, userId, cursor }) {
     .executeTakeFirst();
   const selectRows = createBatchedSelect(db);
   return {
-    isDeactivated: user?.isActive === false,
+    isDeactivated: isOwnDevice && user?.isActive === false,
     isDatabaseRestored: await hasUnknownCursor(selectRows, roasteryId, [
       { cursor },
     ]),

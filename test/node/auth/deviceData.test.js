@@ -4,6 +4,7 @@ import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { addUser, deactivateUser } from "../../../server/admin/accounts.js";
 import { deleteAllSessions } from "../../../server/auth/sessions.js";
 import { createDeviceValues } from "../../../store/deviceValues.js";
+import { createTestClient } from "../../support/httpClient.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { launchTestApp } from "../../support/testApp.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
@@ -162,4 +163,42 @@ test("an offline sign-out ends the server's session later, though its token has 
 
   await waitUntil(() => app.secureStorage.entries.size === 0);
   assert.equal(await countSessions(user), 0);
+});
+
+test("a session that ends without a status key, as in release 1.0.0, leaves only unsent changes", async (context) => {
+  const { app } = await signInTeammate(context);
+  await app.setOnline(false);
+  await addCustomer(app, "UNSENT");
+  const { entries } = app.secureStorage;
+  const session = JSON.parse(entries.get("drumside.session"));
+  delete session.tokens.statusKey;
+  entries.set("drumside.session", JSON.stringify(session));
+  await app.relaunch();
+  await deleteAllSessions(db);
+
+  await app.waitForSessionEnd();
+
+  assert.deepEqual(listStoredNames(app), ["UNSENT"]);
+});
+
+test("only a user's own status key reveals their deactivation", async () => {
+  const roastery = await createTestRoastery(server);
+  const user = await roastery.addUser("sales");
+  const own = await roastery.createClient(user);
+  const teammate = await roastery.createClient();
+  const { body: refreshed } = await own.post("/auth/refresh", own.tokens);
+  await deactivateUser(server.database, user.email);
+
+  const isRevealed = async ({ statusKey }) => {
+    const account = { roasteryId: roastery.id, userId: user.id, statusKey };
+    const client = createTestClient(server.url);
+    return (await client.post("/auth/status", account)).body.isDeactivated;
+  };
+
+  assert.deepEqual(
+    await Promise.all(
+      [own.tokens, refreshed, teammate.tokens, {}].map(isRevealed),
+    ),
+    [true, true, false, false],
+  );
 });

@@ -8,7 +8,11 @@ export function createMemorySessions({ id, records }) {
   const userIdsByToken = new Map();
 
   function createTokens(user) {
-    const tokens = { token: randomUUID(), refreshToken: randomUUID() };
+    const tokens = {
+      token: randomUUID(),
+      refreshToken: randomUUID(),
+      statusKey: `key-${user.id}`,
+    };
     userIdsByToken.set(tokens.token, user.id);
     return tokens;
   }
