@@ -153,10 +153,10 @@ async function loadHistory({ app: { api, engine }, random }) {
 }
 
 const WEIGHTED_ACTIONS = [
-  ...Array(71).fill(saveChange),
-  ...Array(3).fill(editSharedDraft),
-  ...Array(8).fill(mergeDraftConflict),
-  ...Array(14).fill(resolveFailedChange),
+  ...Array(62).fill(saveChange),
+  ...Array(7).fill(editSharedDraft),
+  ...Array(15).fill(mergeDraftConflict),
+  ...Array(12).fill(resolveFailedChange),
   ...Array(3).fill(swipeAndWithdraw),
   loadHistory,
 ];
