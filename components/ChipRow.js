@@ -1,9 +1,23 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { colors, spacing } from "../theme/index.js";
 import RadioPills from "./RadioPills.js";
+import Row from "./Row.js";
 
-/** RadioPills in a row that scrolls across `inset`, the parent's padding. */
-export default function ChipRow({ label, inset = spacing.page, ...pillProps }) {
+/** RadioPills in a row that scrolls across `inset`, the parent's padding, or wraps. */
+export default function ChipRow({
+  label,
+  inset = spacing.page,
+  canWrap,
+  ...pillProps
+}) {
+  const pills = <RadioPills {...pillProps} style={styles.chip} />;
+  if (canWrap) {
+    return (
+      <Row isWrapping role="radiogroup" aria-label={label}>
+        {pills}
+      </Row>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -14,7 +28,7 @@ export default function ChipRow({ label, inset = spacing.page, ...pillProps }) {
       style={[styles.scroller, { marginHorizontal: -inset }]}
       contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
     >
-      <RadioPills {...pillProps} style={styles.chip} />
+      {pills}
     </ScrollView>
   );
 }

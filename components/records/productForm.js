@@ -88,12 +88,12 @@ function ProductFields({ record }) {
         label={isLoose ? `Price per ${unit}` : "List price"}
         suffix={currency}
       />
-      <ProductTaxFields />
       <ProductCostFields
         record={record}
         unit={getUnit({ unit, pack, initialUnit })}
         isCoffee={unit !== NOT_COFFEE.value}
       />
+      <ProductTaxFields />
       <ProductBagFields
         record={record}
         unit={getUnit({ unit, pack, initialUnit })}

@@ -23,7 +23,7 @@ function describeEnd({ onHandKg, contractedKg, outDate }, format) {
     : "enough for over two years";
 }
 
-/** Such as "155 kg here and 600 contracted, at 35 a week: out in June." */
+/** Such as "155 kg on hand and 600 contracted, at 35 a week: out in June." */
 export function describeForecast(forecast, format, { weightUnit }) {
   const { onHandKg, contractedKg, weeklyKg, startDate } = forecast;
   const formatAmount = (kg) => {
@@ -33,7 +33,7 @@ export function describeForecast(forecast, format, { weightUnit }) {
     );
   };
   const supply = [
-    `${formatAmount(onHandKg)}\u00a0${weightUnit} here`,
+    `${formatAmount(onHandKg)}\u00a0${weightUnit} on hand`,
     ...(isPositive(contractedKg)
       ? [`${formatAmount(contractedKg)} contracted`]
       : []),

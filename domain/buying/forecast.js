@@ -51,6 +51,7 @@ function listOpenContracts(records, lot) {
  * - `weeklyKg`: the larger of recent use and what standing orders need, which
  *   is part of that use. A following lot takes over the use of the lot before it
  * - `startDate`: when the main part of that use begins
+ * - `hereDayCount`: the days that the stock which is here lasts, or Infinity
  * - `hereUntil`, `outDate`: when the stock that is here, and everything, runs out
  * - `callOff`: `{contract, date}`, the last day to call off in time, or null
  */
@@ -117,13 +118,15 @@ export function createForecaster(records, { today, roastery }) {
     const { onHandKg, contractedKg } = supply;
     const demands = listDemands(lot);
     const totalKg = addKg(onHandKg, contractedKg);
+    const hereDayCount = countDaysCovered(onHandKg, demands);
     return {
       lot,
       onHandKg,
       contractedKg,
       weeklyKg: roundKg(Big(sumRates(demands))),
       startDate: getDate(findMainDemand(demands).fromDay),
-      hereUntil: getDate(countDaysCovered(onHandKg, demands)),
+      hereDayCount,
+      hereUntil: getDate(hereDayCount),
       outDate: getDate(countDaysCovered(totalKg, demands)),
       callOff: findCallOff(supply, demands),
     };

@@ -1,5 +1,4 @@
 import { DAY_MS } from "../values/dates.js";
-import { Big } from "../values/decimal.js";
 import { formatCount } from "../values/formatCount.js";
 import { listAdjustmentsAfter, sumDeltas } from "./stockHistory.js";
 
@@ -32,18 +31,12 @@ export function estimateWeeklyUseKg(records, lot, period) {
   return usedKg.gt(0) ? usedKg.div(weekCount) : null;
 }
 
-/** The days that a lot's stock lasts at that use, or null without recent use. */
-export function estimateDaysOfSupply(records, lot, period) {
-  const weeklyKg = estimateWeeklyUseKg(records, lot, period);
-  return weeklyKg && Big(lot.onHandKg).times(7).div(weeklyKg).toNumber();
-}
-
-/** Shortest supply first. Lots without recent use go last, in their given order. */
-export function sortByDaysOfSupply(records, lots, period) {
+/** Shortest supply first. Lots that are not in use go last, in their given order. */
+export function sortByDaysOfSupply(lots, forecastLot) {
   return lots
     .map((lot) => ({
       lot,
-      dayCount: estimateDaysOfSupply(records, lot, period) ?? Number.MAX_VALUE,
+      dayCount: Math.min(forecastLot(lot).hereDayCount, Number.MAX_VALUE),
     }))
     .sort((left, right) => left.dayCount - right.dayCount)
     .map(({ lot }) => lot);

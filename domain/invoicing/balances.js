@@ -19,7 +19,7 @@ export function updateBalance(invoice, changes, at) {
 export const isInvoiceOpen = ({ balance }) => !isZero(balance);
 
 export const isOverdue = ({ balance, dueDate }, today) =>
-  isPositive(balance) && dueDate < today;
+  dueDate < today && isPositive(balance);
 
 export const getCreditableQty = (invoice, line) =>
   line.qty - (invoice.creditedLines[line.id]?.qty ?? 0);

@@ -99,15 +99,14 @@ export function listOtherOrders(records, { customer, date }) {
       ),
     )
     .map((orderId) => findDayOrder(records, orderId)?.id);
-  return records
-    .findBy("orders", "customerId", customer.id)
-    .filter(
-      ({ id, status, dueDate }) =>
-        status !== "cancelled" &&
-        dueDate >= week.from &&
-        dueDate <= week.to &&
-        !scheduledOrderIds.includes(id),
-    );
+  return records.findBy("orders", "customerId", customer.id).filter(
+    ({ id, status, dueDate, replacesOrderId }) =>
+      // A waiting change is not an order of its own.
+      (status === "confirmed" || (status === "draft" && !replacesOrderId)) &&
+      dueDate >= week.from &&
+      dueDate <= week.to &&
+      !scheduledOrderIds.includes(id),
+  );
 }
 
 /** Whether the user packed `order` while their device still showed other quantities. */

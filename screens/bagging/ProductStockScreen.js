@@ -82,7 +82,7 @@ export default function ProductStockScreen({ route }) {
             SKU: product.sku,
             Barcode: product.ean,
             Price: formatProductPrice(product, format),
-            Keep:
+            "Bags to keep":
               hasMinimum(product) && formatCount(product.minBagCount, "bag"),
             "Shelf life": shelfLifeDays && formatCount(shelfLifeDays, "day"),
           }}

@@ -65,7 +65,7 @@ export default function CallOffSheet({
   async function cancel() {
     await engine.submitChange(cancelCallOff, { id: callOffId });
     onClose();
-    showToast("The bags are back at the importer", {
+    showToast("The bags are back at the supplier", {
       kind: "undo",
       label: "Undo",
       onPress: () =>
@@ -78,7 +78,7 @@ export default function CallOffSheet({
 
   function describeStock() {
     const bagsLeft = formatCount(countBags(records, contract).undrawn, "bag");
-    const left = `Still at the importer: ${bagsLeft}.`;
+    const left = `Still at the supplier: ${bagsLeft}.`;
     return isDecimal(bagCount)
       ? `${formatWeight(getBagsKg(contract, bagCount))}. ${left}`
       : left;

@@ -8,8 +8,8 @@ const DESCRIBERS = {
     title: describeCallOffDate({ date }, format),
     remark:
       hereUntil > format.today
-        ? `What is here lasts until ${format.formatCalendarDate(hereUntil)}`
-        : "What is here runs out today",
+        ? `What is on hand lasts until ${format.formatCalendarDate(hereUntil)}`
+        : "What is on hand runs out today",
   }),
   drawBy: ({ date }, { formatCalendarDate, today }) => ({
     title: `${date < today ? "Was to be drawn" : "Draw the rest"} by ${formatCalendarDate(date)}`,

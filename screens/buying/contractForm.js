@@ -71,7 +71,7 @@ function ContractFields({ record }) {
       <CodeTextField
         name="code"
         label="Reference"
-        hint="The importer's number. Scanning it opens this contract."
+        hint="The supplier's number. Scanning it opens this contract."
       />
       <OptionalLotField
         name="lotId"

@@ -1,15 +1,22 @@
 import { createForecaster } from "@drumside/domain/buying/forecast.js";
-import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useRecordSet } from "../../hooks/useRecords.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { selectRoastery } from "../../store/selectors.js";
+
+const entriesByRecordSet = new WeakMap();
+
+/** Every lot's row shares one forecaster until a record or the date changes. */
+export function selectForecaster(state, today) {
+  const { records } = state;
+  if (entriesByRecordSet.get(records)?.today !== today) {
+    const calendar = { today, roastery: selectRoastery(state) };
+    const forecastLot = createForecaster(records, calendar);
+    entriesByRecordSet.set(records, { today, forecastLot });
+  }
+  return entriesByRecordSet.get(records).forecastLot;
+}
 
 export function useForecaster() {
-  const records = useRecordSet();
-  const roastery = useRoastery();
   const { today } = useFormat();
-  return useMemo(
-    () => createForecaster(records, { today, roastery }),
-    [records, today, roastery],
-  );
+  return useWorkspace((state) => selectForecaster(state, today));
 }

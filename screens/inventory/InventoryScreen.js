@@ -11,19 +11,21 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../hooks/useRecords.js";
 import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
+import { selectForecaster } from "../buying/useForecaster.js";
 import InventoryHeader from "./InventoryHeader.js";
 import LotCard from "./LotCard.js";
 import NoLots from "./NoLots.js";
-import { useCachedPeriod } from "./useStockHistory.js";
 
 function useSortedLots(isSortedBySupply) {
   const lots = useRecordsWhere("lots", "isArchived", false);
-  const period = useCachedPeriod();
+  const { today } = useFormat();
   // Sorted by code, the list need not render when another kind changes.
-  const records = useWorkspace((state) => isSortedBySupply && state.records);
+  const forecastLot = useWorkspace(
+    (state) => isSortedBySupply && selectForecaster(state, today),
+  );
   return useMemo(
-    () => (records ? sortByDaysOfSupply(records, lots, period) : lots),
-    [records, lots, period],
+    () => (forecastLot ? sortByDaysOfSupply(lots, forecastLot) : lots),
+    [lots, forecastLot],
   );
 }
 

@@ -1,11 +1,9 @@
-import {
-  describeDaysOfSupply,
-  estimateDaysOfSupply,
-} from "@drumside/domain/inventory/daysOfSupply.js";
+import { describeDaysOfSupply } from "@drumside/domain/inventory/daysOfSupply.js";
 import { getCachedPeriod } from "@drumside/domain/inventory/stockHistory.js";
 import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
+import { selectForecaster } from "../buying/useForecaster.js";
 
 export function useCachedPeriod() {
   const { today } = useFormat();
@@ -15,9 +13,10 @@ export function useCachedPeriod() {
 
 /** How long the lot lasts, as `{label, duration}`, or null if it is empty or unused. */
 export function useSupplyEstimate(lot) {
-  const period = useCachedPeriod();
-  const dayCount = useWorkspace(({ records }) =>
-    estimateDaysOfSupply(records, lot, period),
+  const { today } = useFormat();
+  const dayCount = useWorkspace(
+    (state) => selectForecaster(state, today)(lot).hereDayCount,
   );
-  return dayCount ? describeDaysOfSupply(dayCount) : null;
+  const isEstimated = dayCount > 0 && Number.isFinite(dayCount);
+  return isEstimated ? describeDaysOfSupply(dayCount) : null;
 }

@@ -66,6 +66,7 @@ export default function ReportsScreen() {
       }
       toolbar={
         <ChipRow
+          canWrap
           label="Report"
           options={listOptions(sections)}
           value={sectionKey}

@@ -23,7 +23,7 @@ export default function StandingOrderLink({ order }) {
     ),
   );
   const canCreate =
-    hasStandingOrders && order.lines.length > 0 && !customer?.isArchived;
+    hasStandingOrders && order.status === "confirmed" && !customer?.isArchived;
   if (!source && !canCreate) return null;
   const link = source
     ? {

@@ -1,6 +1,7 @@
 import { searchCustomers } from "@drumside/domain/customers/customer.js";
 import { memo, useMemo, useState } from "react";
 import Card from "../../components/Card.js";
+import DividedList from "../../components/DividedList.js";
 import NoResults from "../../components/NoResults.js";
 import RecordList from "../../components/RecordList.js";
 import StackScreen from "../../components/screen/StackScreen.js";
@@ -15,7 +16,9 @@ const StandingOrderCard = memo(function StandingOrderCard({ item }) {
   const customer = useRecord("customers", item.customerId);
   return (
     <Card>
-      <StandingOrderRow standingOrder={item} customerName={customer?.name} />
+      <DividedList>
+        <StandingOrderRow standingOrder={item} customerName={customer?.name} />
+      </DividedList>
     </Card>
   );
 });

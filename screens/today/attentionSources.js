@@ -1,4 +1,5 @@
 import { BUYING_ALERTS } from "../buying/buyingAlertSource.js";
+import { OVERDUE_INVOICES } from "../invoices/overdueSource.js";
 import {
   DIFFERING_QUANTITIES,
   LATE_ORDERS,
@@ -25,6 +26,7 @@ export const ATTENTION_SOURCES = [
   MISSED_DELIVERIES,
   LATE_ORDERS,
   ROASTED_STOCK,
+  OVERDUE_INVOICES,
   BUYING_ALERTS,
   LOW_GREEN,
   QUIET_CUSTOMERS,

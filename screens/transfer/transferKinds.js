@@ -32,7 +32,7 @@ export const TRANSFER_KINDS = [
     title: "Suppliers",
     icon: "business-outline",
     importHint:
-      "One row for each importer, with a name. E-mail, phone and the lead time in days or weeks are optional.",
+      "One row for each supplier, with a name. E-mail, phone and the lead time in days or weeks are optional.",
   },
   {
     kind: "contracts",

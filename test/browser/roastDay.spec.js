@@ -30,7 +30,7 @@ async function addOrderedCoffee(roastery) {
 async function roastOffline(page) {
   await openFromMore(page, "Roast day");
   await setOffline(page, true);
-  await pressButton(page, "Plan 1 roast");
+  await pressButton(page, "Plan 1 load");
   await pressButton(page, "Start");
   await pressButton(page, "Record");
   await getInput(page, "Roasted out").fill("7.1");

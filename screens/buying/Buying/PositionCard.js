@@ -18,9 +18,9 @@ export default function PositionCard({ contracts }) {
     <Card>
       <FigureStrip
         figures={{
-          Here: formatWeight(onHandKg),
+          "On hand": formatWeight(onHandKg),
           "On its way": formatWeight(expectedKg),
-          "At the importer": formatWeight(undrawnKg),
+          "At the supplier": formatWeight(undrawnKg),
           Committed: formatMoney(committed),
         }}
       />

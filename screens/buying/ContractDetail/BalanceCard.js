@@ -27,7 +27,7 @@ export default function BalanceCard({ contract, balance }) {
         figures={{
           Received: formatBags(bags.received),
           "On its way": formatBags(bags.expected),
-          "At the importer": formatBags(bags.undrawn),
+          "At the supplier": formatBags(bags.undrawn),
           Committed: committed && formatMoney(committed),
         }}
       />

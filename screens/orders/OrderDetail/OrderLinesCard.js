@@ -18,6 +18,7 @@ import { useRecord } from "../../../hooks/useRecords.js";
 import { presets, tones } from "../../../theme/index.js";
 import LinesCard from "../LinesCard.js";
 import { useOrderActions } from "../useOrderActions.js";
+import { ChangedLineText, RemovedLines } from "./LineChanges.js";
 
 function ShortLineText({ order, line }) {
   const { formatMoney } = useFormat();
@@ -80,9 +81,15 @@ export default function OrderLinesCard({ order }) {
       onLinePress={
         params ? () => navigation.navigate("OrderEditor", params) : undefined
       }
-      renderMark={(line) => <ShortLineText order={order} line={line} />}
+      renderMark={(line) => (
+        <>
+          <ShortLineText order={order} line={line} />
+          <ChangedLineText order={order} line={line} />
+        </>
+      )}
       footer={
         <>
+          <RemovedLines order={order} />
           {isPackedShort(order) && <SentTotal order={order} />}
           {isAtStep(order, "picking") && <PackShortButton order={order} />}
         </>

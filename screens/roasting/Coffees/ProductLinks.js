@@ -8,6 +8,7 @@ import MenuRow from "../../../components/MenuRow.js";
 import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
+import LinkPacksOffer from "./LinkPacksOffer.js";
 import { useAddPack } from "./useAddPack.js";
 
 /** Links to the name and price of `product` and of each of its packs. */
@@ -30,6 +31,7 @@ export default function ProductLinks({ product }) {
         />
       )}
     >
+      <LinkPacksOffer product={product} />
       {getProductRole(product) === "coffee" && (
         <Button
           label="Add a pack size"

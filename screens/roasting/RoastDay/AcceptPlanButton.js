@@ -29,7 +29,7 @@ export default function AcceptPlanButton({ dueBy, onShowRoasts }) {
   }
   return (
     <Button
-      label={`Plan ${formatCount(loadCount, "roast")}`}
+      label={`Plan ${formatCount(loadCount, "load")}`}
       icon="flame-outline"
       onPress={submitPlan}
     />

@@ -1,3 +1,4 @@
+import { getProductRole } from "@drumside/domain/products/coffee.js";
 import { sumKgBy } from "@drumside/domain/values/kg.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -8,6 +9,7 @@ import Row from "../../../components/Row.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { presets, spacing } from "../../../theme/index.js";
+import LinkPacksOffer from "../Coffees/LinkPacksOffer.js";
 import OrderLinkRow from "../OrderLinkRow.js";
 
 /** Leads from a plan row to its orders, which are collapsed at first, and its recipe. */
@@ -19,6 +21,9 @@ export default function PlanLinks({ product, demand }) {
   const buttonProps = { variant: "text", isCompact: true, style: presets.grow };
   return (
     <>
+      {getProductRole(product) === "standalone" && (
+        <LinkPacksOffer product={product} />
+      )}
       <Row gap={0} style={styles.buttons}>
         {demand.length > 0 && (
           <Button

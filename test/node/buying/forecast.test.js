@@ -65,12 +65,12 @@ async function createUsedLot(onHandKg, settings) {
   };
 }
 
-test("155 kg here and 600 contracted, at 35 a week, are out in June", async () => {
+test("155 kg on hand and 600 contracted, at 35 a week, are out in June", async () => {
   const roastery = await createUsedLot(155);
   await roastery.addContract();
   assert.equal(
     roastery.describe(),
-    "155 kg here and 600 contracted, at 35 a week: out in June.",
+    "155 kg on hand and 600 contracted, at 35 a week: out in June.",
   );
 });
 
@@ -78,11 +78,11 @@ test("a roastery that weighs in pounds reads pounds", async () => {
   const roastery = await createUsedLot(155, { weightUnit: "lb" });
   assert.equal(
     roastery.describe(),
-    "342 lb here, at 77 a week: out on 12 Feb.",
+    "342 lb on hand, at 77 a week: out on 12 Feb.",
   );
 });
 
-test("the call-off is due one lead time before the stock here ends", async () => {
+test("the call-off is due one lead time before the stock on hand ends", async () => {
   const roastery = await createUsedLot(155);
   await roastery.addContract({ leadTimeDays: 21 });
   assert.equal(roastery.forecast().callOff.date, "2026-01-22");
@@ -152,7 +152,7 @@ test("a following lot is used from the day on which the first runs out", async (
   });
   assert.equal(
     roastery.describe(next.id),
-    "140 kg here, at 35 a week starting on 26 Jan: out on 23 Feb.",
+    "140 kg on hand, at 35 a week starting on 26 Jan: out on 23 Feb.",
   );
 });
 

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
 import { mergeCustomer } from "@drumside/domain/customers/mergeCustomer.js";
 import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
+import { buildReplacementFields } from "@drumside/domain/orders/replacement.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
 import { unskipStandingOrder } from "@drumside/domain/standing/dayCommands.js";
@@ -163,6 +164,18 @@ test("after a change of weekday, the new day names the order of the old one", as
     id: standingOrder.id,
     weekdays: [3],
   });
+  const [delivery] = listDeliveries(roastery.records, WEEK);
+  assert.deepEqual(listOtherOrders(roastery.records, delivery), [order]);
+});
+
+test("a waiting change is not another order of that week", async () => {
+  const { roastery, standingOrder } = await setUp();
+  const { customerId } = standingOrder;
+  const order = await roastery.addConfirmedOrder({
+    customerId,
+    dueDate: FRIDAY,
+  });
+  await roastery.addDraft(buildReplacementFields(order));
   const [delivery] = listDeliveries(roastery.records, WEEK);
   assert.deepEqual(listOtherOrders(roastery.records, delivery), [order]);
 });

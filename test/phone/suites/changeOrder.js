@@ -144,6 +144,12 @@ test("the warehouse's change waits, and offers them no Confirm", async () => {
   expect(queryButton("Confirm")).toBeNull();
 });
 
+test("a waiting change shows what it changes", async () => {
+  await openWaitingChange();
+  await pressButton(/SO-1001-2/);
+  await expectText("Was 2 × €12.50");
+});
+
 test("the list marks an order and its waiting change", async () => {
   await openWaitingChange();
   expect(await screen.findAllByText("Change waiting")).toHaveLength(2);

@@ -32,6 +32,13 @@ async function openInvoice(phone, fields) {
   return invoice;
 }
 
+testScreen("NeedsALook", "leads to an overdue account", async (phone) => {
+  await (await openInvoicing(phone)).addInvoice({ date: OLD_DATE });
+  await phone.openScreen();
+  await pressButton(/1 invoice, since/);
+  await findHeading("Invoices and payments");
+});
+
 testScreen(
   "InvoiceSettings",
   "turns invoicing on from today",

@@ -56,7 +56,7 @@ testScreen("RoastDay", "plans a roast for an order", async (phone) => {
   const { productId, addOrder } = await setUpCoffee(phone.roastery);
   await addOrder();
   await phone.openScreen();
-  await pressButton("Plan 1 roast");
+  await pressButton("Plan 1 load");
   await phone.expectStoredRecords("productionOrders", [
     { productId, state: "planned", targetKg: "5.010" },
   ]);
@@ -151,6 +151,20 @@ testScreen("CoffeeEditor", "sets full loads", async (phone) => {
     usesFullLoads: true,
   });
 });
+
+testScreen(
+  "RoastDay",
+  "links bags to the coffee of their name",
+  async (phone) => {
+    const coffee = await phone.roastery.addCoffee([]);
+    const [{ productId }] = (await phone.roastery.addConfirmedOrder()).lines;
+    await phone.openScreen();
+    await pressButton("Make it a pack size");
+    await phone.expectStoredRecord("products", productId, {
+      coffeeId: coffee.id,
+    });
+  },
+);
 
 testScreen("CoffeeEditor", "links a pack to its coffee", async (phone) => {
   const coffee = await phone.roastery.addCoffee([], { name: "House" });
