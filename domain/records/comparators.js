@@ -1,8 +1,27 @@
 import { compareStrings } from "../values/collections.js";
+import { normalizeSearchText } from "../values/search.js";
 
-const collator = new Intl.Collator(undefined, { numeric: true });
+const NUMBER_WIDTH = 12;
 
-export const compareTexts = collator.compare;
+const sortKeysByText = new Map();
+
+function getSortKey(text) {
+  if (!sortKeysByText.has(text)) {
+    const key = normalizeSearchText(text).replace(/\d+/g, (digits) =>
+      digits.padStart(NUMBER_WIDTH, "0"),
+    );
+    sortKeysByText.set(text, key);
+  }
+  return sortKeysByText.get(text);
+}
+
+/**
+ * Ignores case and accents, and reads digits as numbers. On Android, each
+ * comparison by Intl.Collator would be a call into Java.
+ */
+export const compareTexts = (left, right) =>
+  compareStrings(getSortKey(left), getSortKey(right)) ||
+  compareStrings(left, right);
 
 export const createTextComparator = (field) => (left, right) =>
   compareTexts(left[field], right[field]);
