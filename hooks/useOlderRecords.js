@@ -43,8 +43,8 @@ function useHistoryPages(kind, parentId, pageCount) {
 }
 
 /**
- * A customer's "orders" or a lot's "adjustments", newest first, including those
- * past the cache's retention. Pass the result to OlderRecordsFooter.
+ * The records of a kind in HISTORY_PARENTS that belong to `parentId`, newest
+ * first, including those past the cache's retention. Pass the result to OlderRecordsFooter.
  */
 export function useOlderRecords(kind, parentId) {
   const { parentField } = HISTORY_PARENTS[kind];

@@ -34,8 +34,10 @@ export function useStoredDrafts(navigationRef) {
     drafts
       .loadDrafts(engine.listOpenChanges())
       .catch(crashReporter.reportError)
-      .then(() => {
+      .then(async () => {
         const resumedDraft = findResumedDraft(drafts);
+        // The form may be about a record that is not current.
+        if (resumedDraft) await engine.loadHistory();
         setStoredDrafts({ drafts, getLocation, resumedDraft });
       });
     return drafts.close;

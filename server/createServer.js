@@ -15,6 +15,7 @@ import { addSecurityHeaders } from "./http/securityHeaders.js";
 import { SOCKET_OPTIONS } from "./http/socketLimits.js";
 import { registerWebApp } from "./http/webApp.js";
 import { registerApi } from "./routes/index.js";
+import { addSnapshotRefresh } from "./snapshots/refreshSnapshots.js";
 import { createEventHub } from "./sync/createEventHub.js";
 
 /**
@@ -42,6 +43,7 @@ export function createServer({ settings, database, mailer }) {
   addSecurityHeaders(app);
   addConnectionDrain(app);
   addExpiredRowCleanup(app, database.db);
+  addSnapshotRefresh(app, database);
 
   app.register(compress, { globalDecompression: false });
   app.register(websocket, { options: SOCKET_OPTIONS });

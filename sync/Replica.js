@@ -29,7 +29,8 @@ function collectIds(deltas) {
 export class Replica {
   storageError = null;
   #storage;
-  #mutex = new Mutex();
+  #queueMutex = new Mutex();
+  #flushMutex = new Mutex();
   #isClosed = false;
   #skippedChanges;
 
@@ -40,6 +41,7 @@ export class Replica {
     this.cache = new RecordCache(storage);
   }
 
+  /** Loads the queue and the current records. */
   async load() {
     const storedKeys = await this.#storage.listKeys();
     // In sequence: AsyncStorage merges concurrent reads, and with them failures.
@@ -101,6 +103,11 @@ export class Replica {
     this.onChange(collectIds([delta]));
   }
 
+  /** Shows changes to cached records that no prediction has read. */
+  showCacheChanges(cacheDeltas) {
+    this.onChange(collectIds(cacheDeltas));
+  }
+
   /** Replays the queue. `cacheDeltas` is null if the cache was replaced. */
   refreshView(cacheDeltas = []) {
     const previousView = this.view;
@@ -115,9 +122,9 @@ export class Replica {
     );
   }
 
-  /** Storage writes run one at a time, so their order survives a kill. */
+  /** Writes to the queue run one at a time, so their order survives a kill. */
   runExclusive(task) {
-    return this.#mutex.runExclusive(() => {
+    return this.#queueMutex.runExclusive(() => {
       if (this.#isClosed) throw new Error("The replica is closed");
       return task();
     });
@@ -130,14 +137,7 @@ export class Replica {
   async flush() {
     const previousError = this.storageError;
     try {
-      await this.runExclusive(async () => {
-        const writeChanges = this.queue.prepareFlush();
-        const cacheFlush = this.cache.prepareFlush();
-        await cacheFlush.removeStaleRecords();
-        await writeChanges();
-        await cacheFlush.writeRecords();
-        await cacheFlush.writeCheckpoint();
-      });
+      await this.#flushMutex.runExclusive(() => this.#writeState());
       this.storageError = null;
     } catch (error) {
       this.storageError = error.message;
@@ -146,23 +146,38 @@ export class Replica {
   }
 
   /** Waits for writes in progress and allows no more. */
-  close({ eraseData }) {
-    return this.#mutex.runExclusive(async () => {
-      this.#isClosed = true;
-      if (eraseData) {
-        await this.#storage.removeKeys(await this.#storage.listKeys());
-      }
+  async close({ eraseData }) {
+    await this.#flushMutex.runExclusive(() =>
+      this.#queueMutex.runExclusive(() => {
+        this.#isClosed = true;
+      }),
+    );
+    if (eraseData) {
+      await this.#storage.removeKeys(await this.#storage.listKeys());
+    }
+  }
+
+  async #writeState() {
+    const { writeCache } = await this.runExclusive(async () => {
+      const writeChanges = this.queue.prepareFlush();
+      const cacheFlush = this.cache.prepareFlush();
+      await cacheFlush.removeStaleRecords();
+      await writeChanges();
+      return cacheFlush;
     });
+    // A first sync's records take long to write, and the user may save meanwhile.
+    await writeCache();
   }
 
   #replay() {
     const changes = this.listUnsettledChanges();
-    const { view, skipped } = replayChanges(
+    const { view, skipped, reads } = replayChanges(
       changes,
       this.cache.records,
       this.identity,
     );
     this.view = view;
+    this.reads = reads;
     this.#skippedChanges = skipped;
   }
 }

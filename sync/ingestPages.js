@@ -92,12 +92,29 @@ export function ingestPages(replica, pages, acceptedEarlier = new Set()) {
       schemaVersion,
       isSnapshot ? SCHEMA_VERSION : previous.schemaVersion,
     ),
+    lacksHistory: isSnapshot
+      ? Boolean(pages[0].lacksHistory)
+      : previous.lacksHistory,
   };
+  const needsReplay =
+    isSnapshot ||
+    hasLostChanges ||
+    pages.some(
+      (page) => page.applied.length > 0 || replica.reads.overlaps(page),
+    );
   for (const page of pages) cache.applyDelta(page);
   noteCounts(replica);
 
-  if (isSnapshot || hasLostChanges || cursor !== previous.cursor) {
-    replica.refreshView(isSnapshot ? null : pages);
-  }
+  if (needsReplay) replica.refreshView(isSnapshot ? null : pages);
+  else if (cursor !== previous.cursor) replica.showCacheChanges(pages);
+  replica.flush();
+}
+
+/** Adds the history of a first sync. A record that has changed since is kept. */
+export function ingestHistory(replica, records) {
+  const { cache } = replica;
+  cache.applyDelta({ records });
+  cache.checkpoint = { ...cache.checkpoint, lacksHistory: false };
+  replica.refreshView(null);
   replica.flush();
 }

@@ -1,7 +1,7 @@
 import { listDependants } from "./dependencies.js";
 import { createFailedChanges } from "./failedChanges.js";
 import { pickHistoryRecords } from "./pickHistoryRecords.js";
-import { pruneReplica } from "./pruneReplica.js";
+import { pruneAcceptedChanges, pruneRecords } from "./pruneReplica.js";
 import { Replica } from "./Replica.js";
 import { createScopedStorage } from "./storage/scopedStorage.js";
 import { createSyncLoop } from "./syncLoop.js";
@@ -15,7 +15,8 @@ const SYSTEM_CLOCK = {
 
 /**
  * Opens the cache and queue of `identity`, `{apiUrl, roasteryId, userId}`.
- * Nothing is sent until the first `synchronize()` or `submitChange()`.
+ * It opens with the current records. The first `synchronize()` or
+ * `submitChange()` loads history from storage, and nothing is sent before that.
  */
 export async function openSyncEngine({
   identity,
@@ -37,7 +38,24 @@ export async function openSyncEngine({
     onChange: notifyListeners,
   });
   await replica.load();
-  await pruneReplica(replica);
+  await pruneAcceptedChanges(replica);
+
+  let historyLoad;
+  function loadHistory() {
+    const { hasUnloadedHistory } = replica.cache;
+    historyLoad ??= replica.cache.loadHistory().then(() => {
+      pruneRecords(replica);
+      if (hasUnloadedHistory) replica.refreshView(null);
+    });
+    return historyLoad;
+  }
+
+  // A queued change that shows no effect may need a record from history.
+  const isEveryChangeShown =
+    replica.listShownChanges().length === replica.listUnsettledChanges().length;
+  if (!replica.cache.hasUnloadedHistory || !isEveryChangeShown) {
+    await loadHistory();
+  }
 
   const loopStatus = {
     isLive: false,
@@ -50,6 +68,7 @@ export async function openSyncEngine({
     replica,
     api,
     clock,
+    loadHistory,
     onStatus(fields) {
       Object.assign(loopStatus, fields);
       notifyListeners({});
@@ -64,6 +83,7 @@ export async function openSyncEngine({
 
   /** Adds records that were fetched on demand, such as orders past retention. */
   async function cacheRecords(fetchedRecords) {
+    await loadHistory();
     // A newer record could hold a pending change, so only a pull may bring it.
     if (Object.values(fetchedRecords).flat().some(isAheadOfCursor)) {
       await loop.synchronize();
@@ -81,6 +101,7 @@ export async function openSyncEngine({
     ...createUserChanges(queueOptions),
     ...failedChanges,
     cacheRecords,
+    loadHistory,
     synchronize: loop.synchronize,
     reconnect: loop.reconnect,
     getServerTime: () => replica.getServerTime(),
@@ -97,6 +118,9 @@ export async function openSyncEngine({
     getStatus: () => ({
       ...loopStatus,
       hasRecords: replica.cache.checkpoint.syncedAt !== null,
+      isLoadingHistory: replica.cache.hasUnloadedHistory,
+      lacksHistory: replica.cache.checkpoint.lacksHistory,
+      wasCacheUnreadable: replica.cache.wasUnreadable,
       storageError: replica.storageError,
       unreadableChangeCount: replica.queue.unreadableCount,
     }),

@@ -14,9 +14,9 @@ const createConflictOutcome = (error) => ({
 });
 
 /** A version conflict is kept as a failed change, so that it can be reapplied. */
-function predictOutcome(change, { view, identity, queue }, base) {
+function predictOutcome(change, { view, reads, identity, queue }, base) {
   try {
-    const delta = predictDelta(change, view, identity);
+    const delta = predictDelta(change, reads.trackReads(view), identity);
     // The predicted version of a discarded change can equal a teammate's.
     const isBaseDiscarded =
       base?.pendingChangeId &&

@@ -9,8 +9,10 @@ const ACCEPTED_CHANGE_LIFETIME_MS = 14 * DAY_MS;
 
 // Both cutoffs count from the last sync, so a wrong device clock drops nothing.
 
-function pruneRecords(replica, syncedAtMs) {
-  const cutoff = getRetentionCutoff(syncedAtMs);
+export function pruneRecords(replica) {
+  const { syncedAt } = replica.cache.checkpoint;
+  if (syncedAt === null) return;
+  const cutoff = getRetentionCutoff(Date.parse(syncedAt));
   const pendingIds = new Set(
     replica.listUnsettledChanges().map(({ payload }) => payload.id),
   );
@@ -27,7 +29,9 @@ function pruneRecords(replica, syncedAtMs) {
   replica.cache.applyDelta({ removed });
 }
 
-function pruneAcceptedChanges(replica, syncedAtMs) {
+export async function pruneAcceptedChanges(replica) {
+  const { syncedAt } = replica.cache.checkpoint;
+  if (syncedAt === null) return;
   const unsettled = replica.listUnsettledChanges();
   const requiredIds = new Set(
     unsettled.flatMap(({ clientId, after }) => [clientId, ...after]),
@@ -36,20 +40,12 @@ function pruneAcceptedChanges(replica, syncedAtMs) {
     .list()
     .filter(
       (change) =>
-        syncedAtMs - Date.parse(change.acceptedAt) >
+        Date.parse(syncedAt) - Date.parse(change.acceptedAt) >
         ACCEPTED_CHANGE_LIFETIME_MS,
     )
     .filter(
       (change) => !listClientIds(change).some((id) => requiredIds.has(id)),
     );
   // If storage refuses the removal, the next start repeats it.
-  return replica.queue.remove(expired).catch(() => {});
-}
-
-/** Drops old records and old accepted changes. Runs once, at start. */
-export async function pruneReplica(replica) {
-  const { syncedAt } = replica.cache.checkpoint;
-  if (syncedAt === null) return;
-  pruneRecords(replica, Date.parse(syncedAt));
-  await pruneAcceptedChanges(replica, Date.parse(syncedAt));
+  await replica.queue.remove(expired).catch(() => {});
 }

@@ -3,6 +3,7 @@ import { mapRecords } from "@drumside/domain/records/mapRecords.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import { applyLedger } from "@drumside/domain/shelf/applyLedger.js";
 import { DependencyTracker, listClientIds } from "./dependencies.js";
+import { ReadSet } from "./ReadSet.js";
 
 /** Runs a change's command as the device predicts it. Throws its Refusal. */
 export function predictDelta(change, records, { roasteryId, userId }) {
@@ -29,7 +30,7 @@ export function applyPrediction(view, change, { records = {}, removed }) {
   view.applyDelta({ records: mapRecords(records, markRecord), removed });
 }
 
-/** True after a kill between the writes of the records and of the cursor. */
+/** True if 1.0.0 was killed between the writes of the records and of the cursor. */
 function isAlreadyCached(change, { records = {} }, serverRecords) {
   return Object.entries(records).some(([kind, list]) =>
     list.some(({ id }) => serverRecords.get(kind, id)?.seq >= change.seq),
@@ -50,10 +51,12 @@ function resolveBaseVersion(change, view, shownById) {
 /**
  * Returns `view`, the records that screens show: `changes` replayed over
  * `serverRecords`. `skipped` tracks the changes that show no effect: those that
- * failed or refuse, and those that build on them.
+ * failed or refuse, and those that build on them. `reads` is what they read.
  */
 export function replayChanges(changes, serverRecords, identity) {
   const view = new RecordSet(serverRecords);
+  const reads = new ReadSet();
+  const trackedView = reads.trackReads(view);
   const skipped = new DependencyTracker();
   const shownById = new Map();
   for (const change of changes) {
@@ -62,8 +65,8 @@ export function replayChanges(changes, serverRecords, identity) {
       continue;
     }
     try {
-      const resolved = resolveBaseVersion(change, view, shownById);
-      const delta = predictDelta(resolved, view, identity);
+      const resolved = resolveBaseVersion(change, trackedView, shownById);
+      const delta = predictDelta(resolved, trackedView, identity);
       for (const id of listClientIds(change)) shownById.set(id, change);
       if (!isAlreadyCached(change, delta, serverRecords)) {
         applyPrediction(view, change, delta);
@@ -74,5 +77,5 @@ export function replayChanges(changes, serverRecords, identity) {
       if (change.state !== "accepted") skipped.add(change);
     }
   }
-  return { view, skipped };
+  return { view, skipped, reads };
 }

@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 60_000;
  * Decides when to pull, push and reconnect. One request runs at a time, and a
  * retry starts with a pull. `onStatus` gets the changed status fields.
  */
-export function createSyncLoop({ replica, api, clock, onStatus }) {
+export function createSyncLoop({ replica, api, clock, loadHistory, onStatus }) {
   const pusher = createPusher({ replica, api });
   const puller = createPuller({
     replica,
@@ -36,7 +36,8 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
   let roundController = null;
 
   const hasWork = () =>
-    !isStopped && (isPullNeeded || pusher.hasSendableChanges());
+    !isStopped &&
+    (isPullNeeded || pusher.hasSendableChanges() || puller.hasHistoryToPull());
 
   function handleSocketMessage(message) {
     isLive = true;
@@ -86,11 +87,15 @@ export function createSyncLoop({ replica, api, clock, onStatus }) {
       live.connect();
     }
     await pushIfNeeded(signal);
+    if (!isStopped && puller.hasHistoryToPull()) {
+      await puller.pullHistory(signal);
+    }
   }
 
   async function runUntilIdle() {
     clock.clearTimeout(nextRunTimer);
     onStatus({ isSyncing: true });
+    await loadHistory();
     let error = null;
     while (hasWork() && (error === null || isRetryRequested)) {
       isRetryRequested = false;

@@ -18,7 +18,7 @@ export function createHistoryCalls({ get }) {
         { isExpectedBody: ({ orderTimes }) => Boolean(orderTimes) },
       ),
 
-    /** Resolves to `{records, nextBefore}`. `kind` is "orders" or "adjustments". */
+    /** Resolves to `{records, nextBefore}`. `kind` is a key of HISTORY_PARENTS. */
     fetchHistoryPage({ kind, parentId, before }) {
       const path = `/${HISTORY_PARENTS[kind].parentKind}/${parentId}/${kind}`;
       return get(path, { before }, EXPECT_RECORDS);

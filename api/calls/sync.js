@@ -25,13 +25,21 @@ export function createSyncCalls({ sendRequest, get, post }) {
 
   return {
     fetchChanges: (since, signal) =>
+      get("/sync", since ? { since } : { acceptsSnapshot: true }, {
+        timeout: BULK_TIMEOUT_MS,
+        signal,
+        isExpectedBody: isPageAfter(since),
+      }),
+
+    /** Resolves to `{blocks: [{kind, packed}]}`. */
+    fetchSnapshotPart: (id, position, signal) =>
       get(
-        "/sync",
-        { since },
+        `/snapshots/${id}/parts/${position}`,
+        {},
         {
           timeout: BULK_TIMEOUT_MS,
           signal,
-          isExpectedBody: isPageAfter(since),
+          isExpectedBody: ({ blocks }) => Array.isArray(blocks),
         },
       ),
 

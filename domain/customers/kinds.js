@@ -5,6 +5,7 @@ import {
   createNewestFirstComparator,
   createTextComparator,
 } from "../records/comparators.js";
+import { END_OF_TIME, findLatestTime } from "../values/dates.js";
 import { getPairKey } from "./customerPrices.js";
 
 export const CUSTOMER_KINDS = {
@@ -27,6 +28,9 @@ export const CUSTOMER_KINDS = {
     noun: "interaction",
     audience: "user",
     compare: createNewestFirstComparator("occurredAt"),
+    // A trace lists the complaints about a batch, whatever their age.
+    getRetentionKey: ({ batchId, occurredAt, createdAt }) =>
+      batchId ? END_OF_TIME : findLatestTime([occurredAt, createdAt]),
     upgradeRecord: (interaction) => ({ batchId: null, ...interaction }),
   },
   customerPrices: {

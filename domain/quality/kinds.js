@@ -1,8 +1,12 @@
 import { createNewestFirstComparator } from "../records/comparators.js";
 
-const compare = createNewestFirstComparator("date");
+const DATED_KIND = {
+  audience: "user",
+  compare: createNewestFirstComparator("date"),
+  getActivityKey: ({ date }) => date,
+};
 
 export const QUALITY_KINDS = {
-  cuppings: { noun: "cupping", audience: "user", compare },
-  analyses: { noun: "analysis", audience: "user", compare },
+  cuppings: { ...DATED_KIND, noun: "cupping" },
+  analyses: { ...DATED_KIND, noun: "analysis" },
 };

@@ -6,6 +6,7 @@ export const HISTORY_PAGE_SIZE = 20;
 /** Kinds that are paged at `GET /<parentKind>/:id/<kind>?before=`. */
 export const HISTORY_PARENTS = {
   orders: { parentKind: "customers", parentField: "customerId" },
+  interactions: { parentKind: "customers", parentField: "customerId" },
   adjustments: { parentKind: "lots", parentField: "lotId" },
 };
 

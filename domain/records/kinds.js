@@ -30,6 +30,8 @@ export const SCHEMA_VERSION = 2;
  * - `computedKeys`: lookup keys by name. The server stores each one in an indexed
  *   column, so a lookup rule is never repeated in SQL. A null key is not indexed.
  *   A device keeps a record while its `retentionKey` is at or after the cutoff
+ * - `getRetentionKey(record)`: the same, for a kind that /sync sends whole
+ * - `getActivityKey(record)`: when it becomes history, for a kind that is kept whole
  * - `multiEntryKeys`: keys of which a record has several. They have no column,
  *   and the server loads at most one record for each
  * - `childTables`: the `[table, parentColumn]` of each array field that has rows

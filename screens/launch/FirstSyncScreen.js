@@ -8,7 +8,9 @@ import LaunchScreen from "./LaunchScreen.js";
 
 export default function FirstSyncScreen() {
   const engine = useEngine();
-  const { error, loadedRecordCount } = useWorkspace((state) => state.status);
+  const { error, loadedRecordCount, wasCacheUnreadable } = useWorkspace(
+    (state) => state.status,
+  );
   if (error) {
     return (
       <LaunchScreen
@@ -24,10 +26,13 @@ export default function FirstSyncScreen() {
       </LaunchScreen>
     );
   }
+  const introduction = wasCacheUnreadable
+    ? "The copy on this device could not be read. Your unsent changes are safe."
+    : "After this, Drumside also works offline.";
   const message =
     loadedRecordCount > 0
       ? `${formatCount(loadedRecordCount, "record")} so far`
-      : "After this, Drumside also works offline.";
+      : introduction;
   return (
     <LaunchScreen title="Loading your roastery" message={message}>
       <ActivityIndicator color={colors.onPrimary} aria-label="Loading" />

@@ -57,6 +57,10 @@ export const pageSchema = z.object({
   applied: z
     .array(z.object({ clientId: idSchema, seq: seqSchema }))
     .describe("The caller's own accepted changes"),
+  snapshot: z
+    .object({ id: idSchema, currentPartCount: z.int(), partCount: z.int() })
+    .optional()
+    .describe("Holds this page's records; only with `acceptsSnapshot`"),
 });
 
 export const tokensSchema = z.object({

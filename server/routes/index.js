@@ -18,7 +18,7 @@ import { registerOpenApiRoute } from "./openApi.js";
 import { registerReportRoutes } from "./reports.js";
 import { registerRoastingRoutes } from "./roasting.js";
 import { registerSalesRoutes } from "./sales.js";
-import { registerSyncRoute } from "./sync.js";
+import { registerSyncRoutes } from "./sync.js";
 import { registerTransferRoutes } from "./transfer.js";
 
 const ROUTE_PLUGINS = [
@@ -26,7 +26,7 @@ const ROUTE_PLUGINS = [
   registerChangeRoutes,
   registerEventsRoute,
   registerHealthRoute,
-  registerSyncRoute,
+  registerSyncRoutes,
   registerLookupRoute,
   registerHistoryRoutes,
   registerSalesRoutes,

@@ -1,33 +1,87 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
+import { idSchema } from "@drumside/domain/values/schemas.js";
 import { z } from "zod";
+import { createFairQueue } from "../database/createFairQueue.js";
 import { SYNC_COMPRESSION } from "../http/compression.js";
+import { createNotFoundRefusal } from "../http/errors.js";
 import { pageSchema } from "../openApi/responseSchemas.js";
+import {
+  readSnapshotPage,
+  readSnapshotPart,
+} from "../snapshots/readSnapshot.js";
 import { createPageSerializer } from "../sync/createPageSerializer.js";
+import { decodeCursor } from "../sync/cursor.js";
 import { readPage } from "../sync/readPage.js";
 
-const PAGE_SIZE = 5000;
+export const PAGE_SIZE = 2000;
 
-const querySchema = z.object({
-  since: z.string().optional().describe("The `cursor` of the previous page"),
-});
+// Parts are quick to read, so they do not wait behind reports.
+const PART_READ_LIMITS = { concurrency: 2, maxWaitMs: 45_000 };
 
-const config = {
+const SYNC_CONFIG = {
   summary: "Get the records changed since a cursor, or all without one",
-  query: querySchema,
+  query: z.object({
+    since: z.string().optional().describe("The `cursor` of the previous page"),
+    acceptsSnapshot: z
+      .stringbool()
+      .optional()
+      .describe("Without `since`, the page may name a `snapshot` to download"),
+  }),
   response: pageSchema,
 };
 
-export async function registerSyncRoute(app, { database }) {
-  const options = { config, compress: SYNC_COMPRESSION };
-  app.get("/sync", options, async ({ session, query }, reply) => {
-    const page = await readPage(database, {
-      roasteryId: session.roasteryId,
-      userIds: [session.userId],
-      since: parseInput(querySchema, query).since,
-      pageSize: PAGE_SIZE,
-    });
-    return reply
-      .type("application/json")
-      .send(createPageSerializer(page)(session.userId));
-  });
+const PART_CONFIG = {
+  summary:
+    "Get a part of a snapshot, always gzipped, in the app's own packed format",
+  params: z.object({
+    id: idSchema,
+    position: z.coerce.number().int().min(0).max(1e6),
+  }),
+  response: z.object({ blocks: z.array(z.looseObject({ kind: z.string() })) }),
+};
+
+async function readSyncPage(database, session, { since, acceptsSnapshot }) {
+  const { roasteryId, userId } = session;
+  const request = { roasteryId, userIds: [userId], since, pageSize: PAGE_SIZE };
+  const snapshotPage =
+    !since && acceptsSnapshot && (await readSnapshotPage(database, request));
+  if (snapshotPage) return snapshotPage;
+  const isCatchUp = since && !decodeCursor(since)?.range;
+  return isCatchUp
+    ? readPage({ ...database, db: database.preparedDb }, request)
+    : database.runHeavyRead(roasteryId, (heavy) => readPage(heavy, request));
+}
+
+export async function registerSyncRoutes(app, { database }) {
+  const runPartRead = createFairQueue(PART_READ_LIMITS);
+
+  app.get(
+    "/sync",
+    { config: SYNC_CONFIG, compress: SYNC_COMPRESSION },
+    async ({ session, query }, reply) => {
+      const input = parseInput(SYNC_CONFIG.query, query);
+      const page = await readSyncPage(database, session, input);
+      return reply
+        .type("application/json")
+        .send(createPageSerializer(page)(session.userId));
+    },
+  );
+
+  app.get(
+    "/snapshots/:id/parts/:position",
+    { config: PART_CONFIG, compress: false },
+    async ({ session: { roasteryId }, params }, reply) => {
+      const { data: partKey } = PART_CONFIG.params.safeParse(params);
+      const part =
+        partKey &&
+        (await runPartRead(roasteryId, () =>
+          readSnapshotPart(database, roasteryId, partKey),
+        ));
+      if (!part) throw createNotFoundRefusal();
+      return reply
+        .type("application/json")
+        .header("content-encoding", "gzip")
+        .send(part);
+    },
+  );
 }

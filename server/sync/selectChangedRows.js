@@ -1,7 +1,5 @@
-import {
-  getRetentionCutoff,
-  RETENTION_KEYS,
-} from "@drumside/domain/records/retention.js";
+import { KINDS } from "@drumside/domain/records/kinds.js";
+import { getRetentionCutoff } from "@drumside/domain/records/retention.js";
 import { snakeCase } from "change-case";
 import { sql } from "kysely";
 import { executeSql } from "../database/executeSql.js";
@@ -10,8 +8,8 @@ import { renderRecordJson } from "../records/selectRecords.js";
 function buildScope(kind, fromSeq) {
   const isRetained = sql`retention_key >= ${getRetentionCutoff(Date.now())}`;
   if (fromSeq === null) {
-    // Sorting by the retention key lets a snapshot skip history in the index.
-    return kind in RETENTION_KEYS
+    // Sorting by the retention key lets a first sync skip history in the index.
+    return KINDS[kind].computedKeys?.retentionKey
       ? { sortField: "retentionKey", condition: isRetained }
       : { sortField: "seq", condition: sql`true` };
   }

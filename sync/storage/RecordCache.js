@@ -4,10 +4,9 @@ import {
   SYNCED_KINDS,
 } from "@drumside/domain/records/kinds.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
-import { BucketLayout, isBucketKey, parseBucketKey } from "./BucketLayout.js";
-import { encodeValue } from "./scopedStorage.js";
-
-const CHECKPOINT_KEY = "checkpoint";
+import { getCurrentCutoff } from "@drumside/domain/records/retention.js";
+import { BucketLayout } from "./BucketLayout.js";
+import { CacheStorage } from "./CacheStorage.js";
 
 const EMPTY_CHECKPOINT = {
   cursor: null,
@@ -15,11 +14,21 @@ const EMPTY_CHECKPOINT = {
   syncedAt: null,
   clockOffsetMs: 0,
   schemaVersion: SCHEMA_VERSION,
+  // True until a first sync has also downloaded history.
+  lacksHistory: false,
 };
 
 function upgradeRecord(kind, record, { schemaVersion }) {
   if (schemaVersion >= SCHEMA_VERSION) return record;
   return KINDS[kind].upgradeRecord?.(record) ?? record;
+}
+
+/** A cursor that has passed records which are not stored cannot be continued. */
+function restoreCheckpoint(stored) {
+  const checkpoint = { schemaVersion: 1, lacksHistory: false, ...stored };
+  const isComplete =
+    checkpoint.schemaVersion >= SCHEMA_VERSION && !checkpoint.lacksHistory;
+  return isComplete ? checkpoint : { ...checkpoint, cursor: null };
 }
 
 /**
@@ -28,43 +37,56 @@ function upgradeRecord(kind, record, { schemaVersion }) {
  */
 export class RecordCache {
   checkpoint = EMPTY_CHECKPOINT;
+  wasUnreadable = false;
   #storage;
   #layouts;
+  #historyEntries = [];
   // Storage holds another generation's buckets until the next flush.
   #generation = 0;
   #storedGeneration = null;
-  #storedCheckpointText = null;
 
   constructor(storage) {
-    this.#storage = storage;
+    this.#storage = new CacheStorage(storage);
     this.clear();
   }
 
-  /** A damaged cache loads as empty; the next pull then takes a snapshot. */
-  async load(storedKeys) {
-    const bucketKeys = storedKeys
-      .filter(isBucketKey)
-      .filter((key) => SYNCED_KINDS.includes(parseBucketKey(key).kind));
-    const [stored, ...buckets] = await this.#storage
-      .readValues([CHECKPOINT_KEY, ...bucketKeys])
-      .catch(() => []);
-    const availableKeys = new Set(bucketKeys);
-    const isComplete = stored?.bucketKeys.every((key) =>
-      availableKeys.has(key),
-    );
-    if (!isComplete || !buckets.every((bucket) => bucket?.records)) return;
+  get hasUnloadedHistory() {
+    return this.#historyEntries.length > 0;
+  }
 
-    const { schemaVersion = 1, cursor } = stored.checkpoint;
-    this.checkpoint = {
-      ...stored.checkpoint,
-      schemaVersion,
-      // Its cursor has passed records and fields that it did not store.
-      cursor: schemaVersion < SCHEMA_VERSION ? null : cursor,
-    };
-    this.#storedGeneration = this.#generation;
-    bucketKeys.forEach((key, index) =>
-      this.#restoreBucket(key, buckets[index]),
-    );
+  /** Loads the current records. An unreadable cache loads as empty. */
+  async load(storedKeys) {
+    try {
+      const manifest = await this.#storage.readManifest(storedKeys);
+      if (!manifest) return;
+      this.checkpoint = restoreCheckpoint(manifest.checkpoint);
+      const cutoff = getCurrentCutoff(Date.parse(this.checkpoint.syncedAt));
+      const isCurrent = ({ activityKey }) => activityKey >= cutoff;
+      await this.#loadEntries(manifest.entries.filter(isCurrent));
+      this.#historyEntries = manifest.entries.filter(
+        (entry) => !isCurrent(entry),
+      );
+      this.#storedGeneration = this.#generation;
+    } catch {
+      this.wasUnreadable = true;
+      this.checkpoint = EMPTY_CHECKPOINT;
+      this.clear();
+    }
+  }
+
+  /** Loads the rest. The cache must not be changed or flushed before this. */
+  async loadHistory() {
+    try {
+      await this.#loadEntries(this.#historyEntries);
+    } catch {
+      this.wasUnreadable = true;
+      this.checkpoint = {
+        ...this.checkpoint,
+        cursor: null,
+        lacksHistory: true,
+      };
+    }
+    this.#historyEntries = [];
   }
 
   clear() {
@@ -83,65 +105,60 @@ export class RecordCache {
         this.#layouts[kind].markRemoved(id);
       }
       for (const record of records[kind] ?? []) {
-        if (this.records.get(kind, record.id)?.seq >= record.seq) continue;
-        this.records.put(kind, upgradeRecord(kind, record, this.checkpoint));
-        this.#layouts[kind].markChanged(record.id);
+        if (this.#putIfNewer(kind, record)) {
+          this.#layouts[kind].markChanged(record.id);
+        }
       }
     }
   }
 
   /** Captures the current state and returns the steps that store it. */
   prepareFlush() {
-    const storage = this.#storage;
     const generation = this.#generation;
     const { checkpoint } = this;
-    const layouts = Object.values(this.#layouts);
-    const writes = layouts.flatMap((layout) =>
-      layout.prepareWrites(this.records, checkpoint.seq),
+    const buckets = Object.values(this.#layouts).flatMap(
+      (layout) => layout.buckets,
     );
-    const bucketKeys = layouts.flatMap((layout) => layout.listKeys());
-
-    async function writeBuckets(selectedWrites) {
-      await storage.writeEntries(selectedWrites.map(({ entry }) => entry));
-      for (const write of selectedWrites) write.markWritten();
+    for (const bucket of buckets.filter(({ isDirty }) => isDirty)) {
+      bucket.isDirty = false;
+      bucket.unwrittenRecords = [...bucket.ids].map((id) =>
+        this.records.get(bucket.kind, id),
+      );
     }
 
     return {
       removeStaleRecords: async () => {
         if (this.#storedGeneration === generation) return;
-        this.#storedCheckpointText = null;
-        await storage.removeKeys([CHECKPOINT_KEY]);
-        await storage.removeKeys(
-          (await storage.listKeys()).filter(isBucketKey),
-        );
+        await this.#storage.clear();
         this.#storedGeneration = generation;
       },
-      async writeRecords() {
-        await writeBuckets(writes.filter((write) => write.isSplitTarget));
-        await writeBuckets(writes.filter((write) => !write.isSplitTarget));
-      },
-      writeCheckpoint: async () => {
-        const text = encodeValue({ checkpoint, bucketKeys });
-        if (text === this.#storedCheckpointText) return;
-        await storage.writeEntries([[CHECKPOINT_KEY, text]]);
-        this.#storedCheckpointText = text;
+      writeCache: async () => {
+        for (const bucket of buckets) {
+          const { kind, unwrittenRecords } = bucket;
+          if (!unwrittenRecords) continue;
+          bucket.entries = await this.#storage.writeRecords(
+            kind,
+            unwrittenRecords,
+          );
+          bucket.unwrittenRecords = null;
+        }
+        const entries = buckets.flatMap((bucket) => bucket.entries);
+        await this.#storage.writeManifest({ checkpoint, entries });
       },
     };
   }
 
-  #restoreBucket(key, { seq, records }) {
-    const { kind, index } = parseBucketKey(key);
-    this.#layouts[kind].restoreBucket(
-      index,
-      records.map(({ id }) => id),
-    );
-    for (const record of records) {
-      this.records.put(kind, upgradeRecord(kind, record, this.checkpoint));
-    }
-    // The app was killed before it wrote the cursor. No cursor covers this
-    // bucket, so a restored database could not be detected: resync.
-    if (seq > this.checkpoint.seq) {
-      this.checkpoint = { ...this.checkpoint, cursor: null };
-    }
+  #putIfNewer(kind, record) {
+    if (this.records.get(kind, record.id)?.seq >= record.seq) return false;
+    this.records.put(kind, upgradeRecord(kind, record, this.checkpoint));
+    return true;
+  }
+
+  #loadEntries(entries) {
+    return this.#storage.readRecords(entries, (kind, entry, records) => {
+      const ids = records.map(({ id }) => id);
+      this.#layouts[kind].restoreBucket(entry, ids);
+      for (const record of records) this.#putIfNewer(kind, record);
+    });
   }
 }

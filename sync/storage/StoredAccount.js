@@ -1,14 +1,13 @@
 import { listClientIds } from "../dependencies.js";
-import { isBucketKey } from "./BucketLayout.js";
+import { isBucketKey, MANIFEST_KEY } from "./CacheStorage.js";
 import { ChangeQueue } from "./ChangeQueue.js";
 import { RecordCache } from "./RecordCache.js";
 import { createScopedStorage, encodeValue } from "./scopedStorage.js";
 
 const SCOPE_PATTERN = /^drumside:([^:]+):([^:]+):([^:]+):/;
-const CHECKPOINT_KEY = "checkpoint";
 const RESTORED_KEY = "isDatabaseRestored";
 
-const isCacheKey = (key) => key === CHECKPOINT_KEY || isBucketKey(key);
+const isCacheKey = (key) => key === MANIFEST_KEY || isBucketKey(key);
 
 /** What the device holds for one identity whose sync engine is not open. */
 export class StoredAccount {
@@ -24,7 +23,7 @@ export class StoredAccount {
   }
 
   async readCursor() {
-    const [stored] = await this.#storage.readValues([CHECKPOINT_KEY]);
+    const [stored] = await this.#storage.readValues([MANIFEST_KEY]);
     return stored?.checkpoint.cursor ?? null;
   }
 

@@ -20,6 +20,7 @@ function addNetworkSwitch(api, network) {
   return {
     ...api,
     fetchChanges: requireNetwork(api.fetchChanges),
+    fetchSnapshotPart: requireNetwork(api.fetchSnapshotPart),
     sendChanges: requireNetwork(api.sendChanges),
     openEventSocket: (since, callbacks) =>
       network.isOnline && network.hasSocket
@@ -64,6 +65,7 @@ export async function openTestDevice(server, user, options = {}) {
     async restart() {
       await device.engine.close();
       device.engine = await openEngine();
+      await device.engine.loadHistory();
     },
     close: () => device.engine.close(),
   };

@@ -5,21 +5,17 @@ import { View } from "react-native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
-import { useRecordsWhere } from "../../../hooks/useRecords.js";
+import OlderRecordsFooter from "../../../components/OlderRecordsFooter.js";
+import { useOlderRecords } from "../../../hooks/useOlderRecords.js";
 import TimelineEntry from "./TimelineEntry.js";
 
 // Short at first, so the order history below stays within reach.
 const INITIAL_COUNT = 4;
-const PAGE_SIZE = 20;
 
 export default function InteractionTimeline({ customerId }) {
-  const interactions = useRecordsWhere(
-    "interactions",
-    "customerId",
-    customerId,
-  );
-  const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
-  if (interactions.length === 0) {
+  const history = useOlderRecords("interactions", customerId);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (history.isEmpty) {
     return (
       <Card title="Interactions">
         <AppText variant="secondary">
@@ -30,16 +26,20 @@ export default function InteractionTimeline({ customerId }) {
     );
   }
 
-  const entries = [...interactions]
-    .sort(compareInteractions)
-    .slice(0, visibleCount);
+  const interactions = [...history.records].sort(compareInteractions);
+  const entries = isExpanded
+    ? interactions
+    : interactions.slice(0, INITIAL_COUNT);
   return (
     <Card
       title="Interactions"
       accessory={
-        <AppText variant="secondary">
-          {formatCount(interactions.length, "entry", "entries")}
-        </AppText>
+        interactions.length > 0 &&
+        !history.hasOlder && (
+          <AppText variant="secondary">
+            {formatCount(interactions.length, "entry", "entries")}
+          </AppText>
+        )
       }
     >
       <View role="list" aria-label="Interactions">
@@ -51,13 +51,15 @@ export default function InteractionTimeline({ customerId }) {
           />
         ))}
       </View>
-      {interactions.length > visibleCount && (
+      {interactions.length > entries.length ? (
         <Button
-          label="Show earlier"
+          label="Show older"
           variant="text"
           isCompact
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={() => setIsExpanded(true)}
         />
+      ) : (
+        <OlderRecordsFooter history={history} noun="interactions" />
       )}
     </Card>
   );

@@ -11,6 +11,8 @@ const descriptionSchema = z.strictObject({
   audience: z.enum(["user", "device", "server"]),
   compare: functionSchema,
   computedKeys: keysSchema,
+  getRetentionKey: functionSchema.optional(),
+  getActivityKey: functionSchema.optional(),
   multiEntryKeys: keysSchema,
   childTables: z.record(z.string(), z.array(z.string()).length(2)).optional(),
   hasRoasteryId: z.boolean().optional(),

@@ -183,6 +183,7 @@ test("another user on the same device neither sees nor sends the queue", async (
 test("a damaged cache is replaced and the queue is kept", async (context) => {
   const { lot, device, adjustLot } = await setUpOfflineDevice(server, context);
   await adjustLot(-5);
+  await device.close();
   const { entries } = device.storage;
   entries.set(
     [...entries.keys()].find((key) => key.includes("records:lots")),
@@ -201,6 +202,7 @@ test("the app starts with a damaged cache and a change that needs the roastery",
     name: "Dock Café",
     code: "DOCK",
   });
+  await device.close();
   const { entries } = device.storage;
   entries.delete(
     [...entries.keys()].find((key) => key.includes("records:roasteries")),

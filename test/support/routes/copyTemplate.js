@@ -1,3 +1,4 @@
+import { gzipSync } from "node:zlib";
 import { STORED_KINDS } from "@drumside/domain/records/kinds.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
 import { sql } from "kysely";
@@ -7,6 +8,7 @@ import {
   template,
   TEMPLATE_IMPORT_ID,
   TEMPLATE_MARKER,
+  TEMPLATE_SNAPSHOT_ID,
 } from "./templateRoastery.js";
 
 export const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -47,6 +49,15 @@ export async function copyTemplate(server, marker = "CALLER") {
   await sql`
     insert into imports (roastery_id, id, seq, kind, added_count, changed_count, journal)
     values (${roastery.id}, ${translate(TEMPLATE_IMPORT_ID)}, 0, 'lots', 0, 0, '{"added": {}, "previous": []}')
+  `.execute(server.database.db);
+  await sql`
+    with snapshot as (
+      insert into snapshots
+      values (${translate(TEMPLATE_SNAPSHOT_ID)}, ${roastery.id}, 0, 0, gen_random_uuid(), 1, 2)
+      returning id
+    )
+    insert into snapshot_parts
+    select id, 1, ${gzipSync(JSON.stringify({ blocks: [{ kind: marker }] }))} from snapshot
   `.execute(server.database.db);
   return {
     ...roastery,

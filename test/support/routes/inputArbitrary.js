@@ -7,7 +7,11 @@ import { camelCase, noCase } from "change-case";
 import fc from "fast-check";
 import { z } from "zod";
 import { getRouteCommand, getRouteFields } from "./routeRequests.js";
-import { template, TEMPLATE_IMPORT_ID } from "./templateRoastery.js";
+import {
+  template,
+  TEMPLATE_IMPORT_ID,
+  TEMPLATE_SNAPSHOT_ID,
+} from "./templateRoastery.js";
 
 export const NEW_ID = "00000000-0000-4000-8000-000000000000";
 
@@ -28,6 +32,7 @@ const IDS_BY_KIND = {
     .list("invoices")
     .map(({ lines }) => lines[0].id),
   imports: [TEMPLATE_IMPORT_ID],
+  snapshots: [TEMPLATE_SNAPSHOT_ID],
   changes: template.records
     .list("orders")
     .map(({ history }) => history.at(-1).clientId),

@@ -23,6 +23,7 @@ export const TEMPLATE_MARKER = "TEMPLATE";
 
 /** An import is no record, so each copy inserts its own. */
 export const TEMPLATE_IMPORT_ID = "11111111-1111-4111-8111-111111111111";
+export const TEMPLATE_SNAPSHOT_ID = "00000000-0000-4000-8000-0000000000aa";
 
 const PAST_DATE = "2026-01-15";
 

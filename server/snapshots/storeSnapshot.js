@@ -1,0 +1,110 @@
+import { randomUUID } from "node:crypto";
+import {
+  SCHEMA_VERSION,
+  SYNCED_KINDS,
+} from "@drumside/domain/records/kinds.js";
+import {
+  getActivityKey,
+  getCurrentCutoff,
+  getRetentionCutoff,
+  isRetained,
+} from "@drumside/domain/records/retention.js";
+import { sql } from "kysely";
+import { selectChangedRows } from "../sync/selectChangedRows.js";
+import { PartWriter } from "./PartWriter.js";
+
+// Packing this many orders holds the event loop for about 20 ms.
+const BLOCK_SIZE = 500;
+
+// A device may still be downloading the one before the latest.
+const KEPT_SNAPSHOT_COUNT = 2;
+
+async function* readBlocks({ db, tables }, { roasteryId, seq }, kind) {
+  const query = { roasteryId, fromSeq: null, toSeq: seq, pageSize: BLOCK_SIZE };
+  let position;
+  do {
+    const page = await selectChangedRows(db, tables[kind], {
+      ...query,
+      position,
+    });
+    yield page.jsonTexts.map((text) => JSON.parse(text));
+    position = page.nextPosition;
+  } while (position);
+}
+
+async function buildParts(database, head) {
+  const retentionCutoff = getRetentionCutoff(Date.now());
+  const currentCutoff = getCurrentCutoff(Date.now());
+  const current = new PartWriter();
+  const history = new PartWriter();
+  for (const kind of SYNCED_KINDS) {
+    const isCurrent = (record) => getActivityKey(kind, record) >= currentCutoff;
+    const isHistory = (record) =>
+      !isCurrent(record) && isRetained(kind, record, retentionCutoff);
+    for await (const records of readBlocks(database, head, kind)) {
+      await current.addRecords(kind, records.filter(isCurrent));
+      await history.addRecords(kind, records.filter(isHistory));
+    }
+  }
+  return [await current.listParts(), await history.listParts()];
+}
+
+async function insertSnapshot(db, head, [currentParts, historyParts]) {
+  const id = randomUUID();
+  const parts = [...currentParts, ...historyParts];
+  const inserted = await db
+    .insertInto("snapshots")
+    .values({
+      ...head,
+      id,
+      schemaVersion: SCHEMA_VERSION,
+      currentPartCount: currentParts.length,
+      partCount: parts.length,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!inserted) return;
+  for (const [position, gzippedJson] of parts.entries()) {
+    await db
+      .insertInto("snapshotParts")
+      .values({ snapshotId: id, position, gzippedJson })
+      .execute();
+  }
+}
+
+function deleteOldSnapshots(db, roasteryId) {
+  const oldIds = db
+    .selectFrom("snapshots")
+    .select("id")
+    .where("roasteryId", "=", roasteryId)
+    .orderBy("seq", "desc")
+    .offset(KEPT_SNAPSHOT_COUNT);
+  return db.deleteFrom("snapshots").where("id", "in", oldIds).execute();
+}
+
+/** Stores the roastery's records as of its latest commit. Writes go on meanwhile. */
+export function storeSnapshot(database, roasteryId) {
+  return database.db
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute(async (db) => {
+      // Another process that is storing one already holds this lock.
+      const { isLocked } = await db
+        .selectNoFrom(
+          sql`pg_try_advisory_xact_lock(hashtext(${roasteryId}))`.as(
+            "isLocked",
+          ),
+        )
+        .executeTakeFirst();
+      if (!isLocked) return;
+      const head = await db
+        .selectFrom("changeCounters")
+        .select(["roasteryId", "seq", "commitId"])
+        .where("roasteryId", "=", roasteryId)
+        .executeTakeFirst();
+      const parts = await buildParts({ ...database, db }, head);
+      await insertSnapshot(db, head, parts);
+      await deleteOldSnapshots(db, roasteryId);
+    });
+}
