@@ -1,6 +1,11 @@
 import { getStockProductId } from "../products/coffee.js";
-import { createBag, getBagKey, sumBaggedKg, weighBags } from "../shelf/bags.js";
-import { groupBy } from "../values/collections.js";
+import {
+  createBag,
+  getBagKey,
+  mergeBags,
+  sumBaggedKg,
+  weighBags,
+} from "../shelf/bags.js";
 import { sumDecimals } from "../values/decimal.js";
 import { MINIMUM_KEY } from "./productFields.js";
 
@@ -22,13 +27,8 @@ export function listMinimumNeeds(records) {
 }
 
 /** The bags of `batches` together, with one item for each pack and grind. */
-export function sumBags(batches) {
-  const items = batches.flatMap(({ bags }) => bags);
-  return [...groupBy(items, getBagKey).values()].map((group) => ({
-    ...group[0],
-    qty: group.reduce((sum, { qty }) => sum + qty, 0),
-  }));
-}
+export const sumBags = (batches) =>
+  mergeBags(batches.flatMap(({ bags }) => bags));
 
 /** How many of `bag` the `needs` ask for. */
 export function countNeededBags(needs, bag) {

@@ -1,7 +1,7 @@
 import { getPackingChangeTime } from "../orders/orderStock.js";
 import { listSentLines } from "../orders/sentLines.js";
-import { readOrderStock } from "../shelf/orderMovements.js";
-import { returnOrderLines } from "../shelf/returnOrderLines.js";
+import { RecordSet } from "../records/RecordSet.js";
+import { readOrderStock, returnLines } from "../shelf/orderMovements.js";
 import { findLatestTime } from "../values/dates.js";
 import { Big, toKg } from "../values/decimal.js";
 
@@ -27,13 +27,16 @@ function listReturnedWeights(order, creditedLines) {
 
 /** The records that put the coffee of `creditNote` back in the batches it came from. */
 export function returnCreditedStock(creditNote, context) {
-  // A device may have dropped an old order. The server always finds it.
-  const returns = creditNote.orders
-    .flatMap(({ id }) => context.records.get("orders", id) ?? [])
-    .map((order) => ({
-      order,
-      items: listReturnedWeights(order, creditNote.lines),
-    }));
+  const records = new RecordSet(context.records);
   const note = `Credited on ${creditNote.invoiceNumber}`;
-  return returnOrderLines(returns, context, note);
+  for (const { id } of creditNote.orders) {
+    // A device may have dropped an old order. The server always finds it.
+    const order = records.get("orders", id);
+    if (!order) continue;
+    const items = listReturnedWeights(order, creditNote.lines);
+    records.applyDelta({
+      records: returnLines(order, items, { ...context, records }, note),
+    });
+  }
+  return records.toDelta().records;
 }

@@ -26,6 +26,9 @@ export const ORDER_KINDS = {
         isOrderOpen(order) ? END_OF_TIME : order.updatedAt,
     },
     multiEntryKeys: {
+      batchId: ({ allocations }) => [
+        ...new Set(allocations.flatMap(({ batchId }) => batchId ?? [])),
+      ],
       packedUtcDate: ({ packedAt }) =>
         packedAt ? [packedAt.slice(0, 10)] : [],
       packedProductId: ({ packedAt, lines }) =>

@@ -1,4 +1,4 @@
-import { readOrderStock, unpackOrder } from "../shelf/orderMovements.js";
+import { readOrderStock, returnLines } from "../shelf/orderMovements.js";
 import { getShelfChangeTime } from "../shelf/shelves.js";
 import { findLatestTime } from "../values/dates.js";
 import { cancelFollowUp, readFollowUps } from "./followUp.js";
@@ -41,10 +41,18 @@ export function getStepChangeTime(records, input) {
 /** The records that return a packed order's stock, and forget what went short. */
 export function revertPacking(order, context, note) {
   const netTotal = calculateNetTotal(order.lines);
-  const whole = { ...order, shortLines: [], sentLines: [], netTotal };
-  const changed = unpackOrder(whole, context, note);
-  const followUps = cancelFollowUp(order, context);
-  return { ...changed, orders: [...changed.orders, ...followUps] };
+  const unpacked = {
+    ...order,
+    packedAt: null,
+    acceptedUntracedKg: "0.000",
+    shortLines: [],
+    sentLines: [],
+    netTotal,
+  };
+  return {
+    ...returnLines(order, order.allocations, context, note),
+    orders: [unpacked, ...cancelFollowUp(order, context)],
+  };
 }
 
 /** The records of a newly cancelled order, with the stock that it had packed. */

@@ -1,4 +1,4 @@
-import { sumBags } from "../bagging/bagDemand.js";
+import { mergeBags } from "../shelf/bags.js";
 import { isFresh, isVoided } from "../shelf/batch.js";
 import { compareBatches, listSharingProductIds } from "../shelf/shelves.js";
 import { groupBy } from "../values/collections.js";
@@ -43,10 +43,10 @@ function summarizeCoffee(records, productId, allocations, { date, roastery }) {
     ({ batchId, kg }) => {
       const batch = records.get("roastedStock", batchId);
       if (!batch) return [];
-      const bags = sumBags(
+      const bags = mergeBags(
         unstated
           .filter((item) => item.batchId === batchId && item.bags)
-          .map((item) => ({ bags: [item.bags] })),
+          .map((item) => item.bags),
       );
       return { batch, kg, bags, isStale: !isFresh(batch, date, roastery) };
     },

@@ -4,11 +4,7 @@ import { getOnHandKg } from "../inventory/lot.js";
 import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { expandBlends, readBlendProducts } from "../products/blendRecipe.js";
 import { listRequirements } from "../shelf/orderMovements.js";
-import {
-  getAvailableRange,
-  listShelfIds,
-  readShelves,
-} from "../shelf/shelves.js";
+import { getStockRanges, listShelfIds, readShelves } from "../shelf/shelves.js";
 import { compareStrings } from "../values/collections.js";
 import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
 import { addKg, getExcessKg, sumKg, sumKgBy } from "../values/kg.js";
@@ -39,14 +35,14 @@ export async function readPlan(source, roastDate) {
   await readActiveLoads(source, coffeeIds);
   const ranges = coffeeIds
     .flatMap((id) => listShelfIds(source, id))
-    .map((id) => getAvailableRange(id));
+    .map((id) => getStockRanges(id).fresh);
   await Promise.all([
     source.load(
       "roastedStock",
       doneLoads.map(({ batchId }) => batchId),
     ),
     ...ranges.map((range) =>
-      source.loadWholeRange("roastedStock", "availableKey", range),
+      source.loadWholeRange("roastedStock", "stockKey", range),
     ),
   ]);
   return coffeeIds;

@@ -33,7 +33,7 @@ export const SCHEMA_VERSION = 2;
  * - `getRetentionKey(record)`: the same, for a kind that /sync sends whole
  * - `getActivityKey(record)`: when it becomes history, for a kind that is kept whole
  * - `multiEntryKeys`: keys of which a record has several. They have no column,
- *   and the server loads at most one record for each
+ *   so the server needs a query for each one that it loads by
  * - `childTables`: the `[table, parentColumn]` of each array field that has rows
  * - `hasRoasteryId`: whether its records show their `roasteryId`
  * - `upgradeRecord(record)`: adds the fields that an older cache lacks

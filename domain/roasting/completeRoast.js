@@ -7,8 +7,8 @@ import {
   resolveProductionOrder,
 } from "../planning/resolveProductionOrder.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { buildBatch } from "../shelf/batch.js";
-import { createEntry } from "../shelf/batchEntry.js";
+import { addBatchEvent, buildBatch } from "../shelf/batch.js";
+import { saveBatch } from "../shelf/saveBatch.js";
 import { getStockProduct } from "../shelf/shelves.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
 import { deriveId } from "../values/ids.js";
@@ -76,11 +76,10 @@ export const completeRoast = {
     );
     const note = [batch.number, product.name].filter(Boolean).join(", ");
     logGreen(overlay, { batch, note }, context);
-    overlay.put("roastedStock", batch);
-    overlay.put(
-      "movements",
-      createEntry(batch, context, input.outcome === "hold"),
-    );
+    const hold = { event: "held", kg: "0.000", note: null };
+    const stocked =
+      input.outcome === "hold" ? addBatchEvent(batch, hold, context) : batch;
+    overlay.applyDelta(saveBatch(stocked, null, context).toDelta());
     overlay.put("productionOrders", {
       ...load,
       productId,

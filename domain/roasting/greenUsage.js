@@ -1,16 +1,11 @@
 import { findNextCountTime } from "../inventory/stockHistory.js";
 import { requireRecord } from "../records/guards.js";
 import { isPositive } from "../values/decimal.js";
-import { getExcessKg, subtractKg, sumKgBy } from "../values/kg.js";
+import { getExcessKg, subtractKgBy } from "../values/kg.js";
 
 /** The signed `{lotId, kg}` that `inputs` use beyond `previousInputs`. */
-export function calculateUsage(inputs, previousInputs = []) {
-  const reversals = previousInputs.map(({ lotId, kg }) => ({
-    lotId,
-    kg: subtractKg(0, kg),
-  }));
-  return sumKgBy([...inputs, ...reversals], "lotId");
-}
+export const calculateUsage = (inputs, previousInputs = []) =>
+  subtractKgBy(inputs, previousInputs, "lotId");
 
 function listUncountedInputs(records, { inputs, roastedAt }) {
   return inputs.filter(

@@ -7,6 +7,7 @@ import {
   DAY_MS,
   getZonedDate,
   listUtcDates,
+  shiftTime,
 } from "../values/dates.js";
 
 // A `roast` is a batch, or the `{productId, inputs}` and timing of one in a form.
@@ -54,17 +55,19 @@ function listPacks(records, roast, roastery, candidateOrders) {
 
 /** Every order that can be a decisive event, and a few more: a zone's offset is ignored. */
 export function listCandidateOrders(records, { freshnessDays }) {
-  const staleOrders = records.list("roastedStock").flatMap((batch) => {
-    const staleFromMs = Date.parse(batch.roastDate) + freshnessDays * DAY_MS;
-    const isLate = ({ packedAt }) => Date.parse(packedAt) >= staleFromMs;
-    // Draws are in order of time.
-    if (batch.draws.length === 0 || !isLate(batch.draws.at(-1))) return [];
-    return batch.draws
-      .filter(isLate)
-      .flatMap(({ orderId }) => records.get("orders", orderId) ?? []);
-  });
-  const untracedOrders = records.list("orders").filter(hasOpenUntracedWeight);
-  return [...new Set([...staleOrders, ...untracedOrders])];
+  const staleTimesById = new Map(
+    records
+      .list("roastedStock")
+      .map(({ id, roastDate }) => [
+        id,
+        shiftTime(roastDate, freshnessDays * DAY_MS),
+      ]),
+  );
+  const hasStaleBatch = ({ allocations, packedAt }) =>
+    allocations.some(({ batchId }) => staleTimesById.get(batchId) <= packedAt);
+  return records
+    .list("orders")
+    .filter((order) => hasStaleBatch(order) || hasOpenUntracedWeight(order));
 }
 
 /**

@@ -1,14 +1,11 @@
-import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_CODE_LENGTH, MAX_LINE_QUANTITY } from "../limits.js";
 import { getProductLabel } from "../products/product.js";
 import { requireRecord } from "../records/guards.js";
-import { addKg } from "../values/kg.js";
 import {
   createIdSchema,
   createIntegerSchema,
   createNullableTextSchema,
-  idSchema,
 } from "../values/schemas.js";
 import {
   countWholeBags,
@@ -18,9 +15,7 @@ import {
   weighBags,
 } from "./bags.js";
 import { describeBatch, requireBatch } from "./batch.js";
-import { BATCH_COMMAND, isLate, logMovement } from "./batchCommand.js";
-import { readBatch } from "./batchEntry.js";
-import { batchNoteSchema } from "./batchSchemas.js";
+import { defineBatchCommand, isLate, logMovement } from "./batchCommand.js";
 import { listSharingProductIds } from "./shelves.js";
 
 /** The bag that `input` names. Stocked bags count even if their product has changed. */
@@ -47,49 +42,33 @@ function defineBagCommand({
   limit,
   ...movement
 }) {
-  return {
-    ...BATCH_COMMAND,
+  return defineBatchCommand({
     name,
-    path: `/batches/:id/${path}`,
-    input: z.object({
-      id: idSchema,
+    path,
+    fields: {
       productId: createIdSchema("Choose a pack size"),
       qty: createIntegerSchema("Bags", { min: minQty, max: MAX_LINE_QUANTITY }),
       // Null is whole bean.
       grind: createNullableTextSchema("Grind", MAX_CODE_LENGTH).default(null),
-      note: batchNoteSchema,
-    }),
-    read: (source, input) =>
-      Promise.all([
-        readBatch(source, input),
-        source.load("products", [input.productId]),
-      ]),
+    },
     apply(context) {
       const { records, input } = context;
       const batch = requireBatch(records, input.id);
       const bag = requireBag(records, batch, input);
       const maxQty = limit?.getMaxQty(batch, bag) ?? Infinity;
       if (input.qty > maxQty && !isLate(context, batch.id)) {
-        throw createFieldRefusal(
-          "negative_stock",
-          "qty",
-          limit.describe(maxQty),
-        );
+        const message = limit.describe(maxQty);
+        throw createFieldRefusal("negative_stock", "qty", message);
       }
       const kg = weighBags(bag, input.qty);
-      const lostKg = movement.type === "bagWriteOff" ? kg : 0;
-      return logMovement(
-        { ...batch, writtenOffKg: addKg(batch.writtenOffKg, lostKg) },
-        { ...movement, kg, bag },
-        context,
-      );
+      return logMovement({ ...movement, kg, bag }, context);
     },
     describe({ input, records }) {
       const product = records.get("products", input.productId);
       const label = product ? getProductLabel(product) : "coffee";
       return `${verb} ${input.qty} × ${label} of ${describeBatch(records, input.id)}`;
     },
-  };
+  });
 }
 
 const LOOSE_LIMIT = {
@@ -134,7 +113,7 @@ export const writeOffBags = defineBagCommand({
   name: "writeOffBags",
   path: "bag-write-offs",
   verb: "Write off",
-  type: "bagWriteOff",
+  type: "writeOff",
   event: "bagsWrittenOff",
   limit: STOCKED_LIMIT,
 });

@@ -1,6 +1,6 @@
 import { getCoffeeKg } from "../products/coffee.js";
 import { isLooseUnit } from "../products/units.js";
-import { compareStrings } from "../values/collections.js";
+import { compareStrings, groupBy } from "../values/collections.js";
 import { Big, sumDecimals, toKg } from "../values/decimal.js";
 import { subtractKg } from "../values/kg.js";
 
@@ -16,10 +16,8 @@ export function createBag(product, grind) {
 export const getBagKey = ({ productId, grind, unitKg }) =>
   `${productId} ${unitKg} ${grind?.toLowerCase() ?? ""}`;
 
-const findBags = (bags, bag) =>
-  bags.find((other) => getBagKey(other) === getBagKey(bag));
-
-export const getBagCount = (bags, bag) => findBags(bags, bag)?.qty ?? 0;
+export const getBagCount = (bags, bag) =>
+  bags.find((other) => getBagKey(other) === getBagKey(bag))?.qty ?? 0;
 
 export const weighBags = ({ unitKg }, qty) => toKg(Big(unitKg).times(qty));
 
@@ -33,11 +31,12 @@ export const sumBaggedKg = (bags) =>
 export const getLooseKg = ({ onHandKg, bags }) =>
   subtractKg(onHandKg, sumBaggedKg(bags));
 
-/** `bags` with `qty` of `bag`. */
-export function setBagCount(bags, bag, qty) {
-  const stored = findBags(bags, bag);
-  return bags
-    .filter((other) => other !== stored)
-    .concat(qty > 0 ? { ...(stored ?? bag), qty } : [])
-    .sort((left, right) => compareStrings(getBagKey(left), getBagKey(right)));
-}
+/** One item for each kind of bag in `items`, without those that sum to none or less. */
+export const mergeBags = (items) =>
+  [...groupBy(items, getBagKey)]
+    .sort(([leftKey], [rightKey]) => compareStrings(leftKey, rightKey))
+    .map(([, group]) => ({
+      ...group[0],
+      qty: group.reduce((sum, { qty }) => sum + qty, 0),
+    }))
+    .filter(({ qty }) => qty > 0);

@@ -1,6 +1,6 @@
-import { isPositive } from "../values/decimal.js";
+import { Big, isPositive } from "../values/decimal.js";
 import { addKg, getExcessKg, subtractKg } from "../values/kg.js";
-import { getBagCount, getLooseKg, setBagCount, sumBaggedKg } from "./bags.js";
+import { getLooseKg, sumBaggedKg, mergeBags } from "./bags.js";
 import { isVoided } from "./batch.js";
 
 // Only this module changes a batch's balance. A `step` is `{shelf, movement, undo}`:
@@ -12,41 +12,49 @@ export function findBatch(shelf, batchId) {
   return batch && !isVoided(batch) ? batch : undefined;
 }
 
-function setBalance({ shelf, undo }, batch, balance) {
-  const { onHandKg, differenceKg, bags, emptiedAt, isHeld } = batch;
-  undo.balances[batch.id] ??= {
+/** Negative if the batch gave more than it held. */
+export const getSignedLooseKg = (batch) =>
+  subtractKg(getLooseKg(batch), batch.differenceKg);
+
+/**
+ * Adds `kg` to a batch, of which `qty` of `bag`. Either can be negative. Bags stop at
+ * 0, and loose coffee makes up the rest. What that lacks is the batch's difference.
+ */
+export function addStock(step, batchId, { kg = 0, bag, qty, isCount }) {
+  const { shelf, movement, undo } = step;
+  const batch = findBatch(shelf, batchId);
+  if (!batch) return;
+  const { onHandKg, differenceKg, bags, countedAt, emptiedAt } = batch;
+  // A later weighing that no replay repeats, as 1.0.0 stored it, includes this change.
+  if (!bag && movement.at < countedAt) return;
+  undo.balances[batchId] ??= {
     onHandKg,
     differenceKg,
     bags,
+    countedAt,
     emptiedAt,
-    isHeld,
   };
-  shelf.put("roastedStock", { ...batch, ...balance });
-}
+  // The margin report reads what a count found.
+  if (isCount) undo.foundKg = kg;
 
-export const setHeld = (step, batch, isHeld) =>
-  setBalance(step, batch, { isHeld });
-
-/** Loose weight stops at 0, and the weight beyond that is the batch's difference. */
-export function setStock(step, batch, { looseKg, bags = batch.bags }) {
-  const onHandKg = addKg(sumBaggedKg(bags), getExcessKg(looseKg, 0));
-  const wasStocked = isPositive(batch.onHandKg);
-  const emptiedAt = wasStocked ? step.movement.at : batch.emptiedAt;
-  setBalance(step, batch, {
-    onHandKg,
-    bags,
-    differenceKg: getExcessKg(0, looseKg),
-    emptiedAt: isPositive(onHandKg) ? null : emptiedAt,
+  const newBags = bag ? mergeBags([...bags, { ...bag, qty }]) : bags;
+  const totalKg = addKg(subtractKg(onHandKg, differenceKg), kg);
+  const newDifferenceKg = getExcessKg(sumBaggedKg(newBags), totalKg);
+  const newOnHandKg = addKg(totalKg, newDifferenceKg);
+  const wasUsed = isPositive(onHandKg) || Big(kg).lt(0);
+  const lastUsedAt = wasUsed ? movement.at : emptiedAt;
+  shelf.put("roastedStock", {
+    ...batch,
+    onHandKg: newOnHandKg,
+    differenceKg: newDifferenceKg,
+    bags: newBags,
+    countedAt: isCount && !bag ? movement.at : countedAt,
+    emptiedAt: isPositive(newOnHandKg) ? null : lastUsedAt,
   });
 }
 
-/** Adds `looseKg` and `qty` of `bag` to a batch. Either can be negative. */
-export function addStock(step, batchId, { looseKg = 0, bag, qty }) {
-  const batch = findBatch(step.shelf, batchId);
-  if (!batch) return;
-  const signedKg = subtractKg(getLooseKg(batch), batch.differenceKg);
-  const bags = bag
-    ? setBagCount(batch.bags, bag, getBagCount(batch.bags, bag) + qty)
-    : batch.bags;
-  setStock(step, batch, { looseKg: addKg(signedKg, looseKg), bags });
+/** Puts an allocation on the shelf with a `sign` of 1, and takes it off with -1. */
+export function moveAllocation(step, { batchId, kg, bags }, sign) {
+  const change = { bag: bags, qty: sign * (bags?.qty ?? 0) };
+  addStock(step, batchId, { ...change, kg: Big(kg).times(sign) });
 }

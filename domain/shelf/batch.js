@@ -1,7 +1,7 @@
 import { formatNumber } from "../changes/numbering.js";
 import { Refusal } from "../changes/Refusal.js";
 import { requireRecord } from "../records/guards.js";
-import { countDaysBetween } from "../values/dates.js";
+import { countDaysBetween, END_OF_TIME } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
 
 /** The ledger's output for a batch that holds no coffee. */
@@ -9,8 +9,8 @@ export const EMPTY_BALANCE = {
   onHandKg: "0.000",
   differenceKg: "0.000",
   bags: [],
+  countedAt: null,
   emptiedAt: null,
-  isHeld: false,
 };
 
 export const getBatchTitle = (batch) => batch.number ?? "New batch";
@@ -22,14 +22,60 @@ export function describeBatch(records, batchId) {
 export const isVoided = ({ history }) =>
   history.some(({ event }) => event === "voided");
 
-/** The batch, if it exists and can still change. */
-export function requireBatch(records, batchId) {
+/** "roasted", "mixed" from other batches, or "opened" as opening stock. */
+export function getBatchOrigin({ greenKg, parts }) {
+  if (greenKg !== null) return "roasted";
+  return parts.length > 0 ? "mixed" : "opened";
+}
+
+const ORIGIN_REFUSALS = {
+  roasted: [
+    "roasted_batch",
+    "This batch came from a roast. Correct the roast instead.",
+  ],
+  mixed: ["mixed_batch", "This batch is a blend. Correct its parts instead."],
+  opened: [
+    "opening_batch",
+    "An opening batch has no green weight or parts to correct",
+  ],
+};
+
+/** The batch, if it exists, can still change, and has `expectedOrigin` if that is given. */
+export function requireBatch(records, batchId, expectedOrigin) {
   const batch = requireRecord(records, "roastedStock", batchId);
   if (isVoided(batch)) {
     throw new Refusal("batch_voided", "This batch was voided");
   }
+  const origin = getBatchOrigin(batch);
+  if (expectedOrigin && origin !== expectedOrigin) {
+    throw new Refusal(...ORIGIN_REFUSALS[origin]);
+  }
   return batch;
 }
+
+export const listBatchIds = (items) => items.map(({ batchId }) => batchId);
+
+/** The ids of the batch, and of its parts at any depth, that are on hold. */
+export const listHeldIds = ({ holds }) => [
+  ...new Set(listBatchIds(holds.filter(({ to }) => to === END_OF_TIME))),
+];
+
+/** The blends that have the batch as a part. */
+export const listBlends = (records, batchId) =>
+  records.findBy("roastedStock", "partId", batchId);
+
+/** `batches`, and then every blend that holds their coffee, at any depth. */
+export function addBlends(records, batches) {
+  const all = new Set(batches);
+  // A Set also iterates over the blends that are added to it meanwhile.
+  for (const { id } of all) {
+    for (const blend of listBlends(records, id)) all.add(blend);
+  }
+  return [...all];
+}
+
+export const listDrawingOrders = (records, batchId) =>
+  records.findBy("orders", "batchId", batchId);
 
 export function isFresh(batch, date, { freshnessDays }) {
   return countDaysBetween(batch.roastDate, date) <= freshnessDays;
@@ -58,37 +104,15 @@ export function addBatchEvent(batch, fields, { input, actor, at }) {
   return { ...batch, history: [...batch.history, entry] };
 }
 
-/** "roasted", "mixed" from other batches, or "opened" as opening stock. */
-export function getBatchOrigin({ greenKg, parts }) {
-  if (greenKg !== null) return "roasted";
-  return parts.length > 0 ? "mixed" : "opened";
-}
-
-const ORIGIN_REFUSALS = {
-  roasted: [
-    "roasted_batch",
-    "This batch came from a roast. Correct the roast instead.",
-  ],
-  mixed: ["mixed_batch", "This batch is a blend. Correct its parts instead."],
-  opened: [
-    "opening_batch",
-    "An opening batch has no green weight or parts to correct",
-  ],
-};
-
-export function assertBatchOrigin(batch, expectedOrigin) {
-  const origin = getBatchOrigin(batch);
-  if (origin !== expectedOrigin) throw new Refusal(...ORIGIN_REFUSALS[origin]);
-}
-
-/** A batch before its entry movement. */
+/** A new batch, before `saveBatch` puts it on the shelf. */
 export function buildBatch(fields, context) {
   const batch = {
     ...EMPTY_BALANCE,
     number: formatNumber("batches", context.takeNumber("batches")),
     inputs: [],
     parts: [],
-    blends: [],
+    holds: [],
+    isHeld: false,
     greenKg: null,
     expectedLossPct: null,
     roastedAt: null,
@@ -97,9 +121,6 @@ export function buildBatch(fields, context) {
     stockedAt: fields.roastedAt ?? context.at,
     firstStatedAt: null,
     isRejected: false,
-    writtenOffKg: fields.isRejected ? fields.roastedKg : "0.000",
-    countDeltaKg: "0.000",
-    draws: [],
     history: [],
     ...fields,
   };

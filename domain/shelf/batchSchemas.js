@@ -12,10 +12,12 @@ export const coffeeIdSchema = createIdSchema("Choose a coffee");
 
 export const roastDateSchema = createDateSchema("Roast date");
 
-export const roastedKgSchema = createKgSchema("Roasted weight", {
-  min: 0.001,
-  max: MAX_ADJUSTMENT_KG,
-});
+export const createWeightSchema = (label, min = 0.001) =>
+  createKgSchema(label, { min, max: MAX_ADJUSTMENT_KG });
+
+export const batchWeightSchema = createWeightSchema("Weight");
+
+export const roastedKgSchema = createWeightSchema("Roasted weight");
 
 export const batchNoteSchema = createNullableTextSchema(
   "Note",

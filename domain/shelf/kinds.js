@@ -3,7 +3,7 @@ import {
   compareIds,
   createNewestFirstComparator,
 } from "../records/comparators.js";
-import { END_OF_TIME } from "../values/dates.js";
+import { END_OF_TIME, findLatestTime } from "../values/dates.js";
 import { isPositive } from "../values/decimal.js";
 
 /** Sorts the batches of a coffee from the oldest. */
@@ -14,27 +14,23 @@ export const getAgeKey = ({ roastDate, stockedAt, id }) =>
 export const getTimeKey = ({ at, type, originalId }) =>
   `${at} ${type === "entry" ? 0 : 1} ${originalId}`;
 
-const upgradeBatch = (batch) => ({
+const upgradeBatch = ({ draws, ...batch }) => ({
   stockedAt: batch.roastedAt ?? batch.history[0].at,
   roastedAfter: null,
   roastedBefore: null,
   firstStatedAt: null,
-  emptiedAt: null,
+  countedAt: batch.history.findLast(isCount)?.at ?? null,
+  emptiedAt: findLatestTime(draws.map(({ packedAt }) => packedAt)),
   differenceKg: "0.000",
   isHeld: false,
   isRejected: false,
   bags: [],
+  holds: [],
   parts: [],
-  blends: [],
   ...batch,
-  history: batch.history.map((entry) => ({
-    bag: null,
-    movementId: null,
-    originalKg: null,
-    isRemoved: false,
-    ...entry,
-  })),
 });
+
+const isCount = ({ event }) => event === "counted";
 
 export const SHELF_KINDS = {
   roastedStock: {
@@ -43,18 +39,22 @@ export const SHELF_KINDS = {
     compare: createNewestFirstComparator("roastDate"),
     computedKeys: {
       numberKey: ({ number }) => number && normalizeCode(number),
-      availableKey: (batch) =>
-        isPositive(batch.onHandKg) && !batch.isHeld
+      stockKey: (batch) =>
+        isPositive(batch.onHandKg)
           ? `${batch.productId} ${getAgeKey(batch)}`
           : null,
       baggedKey: ({ bags, productId }) => (bags.length > 0 ? productId : null),
-      retentionKey: ({ onHandKg, differenceKg, roastDate }) =>
-        [onHandKg, differenceKg].some(isPositive) ? END_OF_TIME : roastDate,
+      retentionKey: ({ onHandKg, differenceKg, isHeld, roastDate }) =>
+        isHeld || [onHandKg, differenceKg].some(isPositive)
+          ? END_OF_TIME
+          : roastDate,
+    },
+    multiEntryKeys: {
+      partId: ({ parts }) => parts.map(({ batchId }) => batchId),
     },
     childTables: {
       inputs: ["batch_inputs", "batch_id"],
       parts: ["batch_parts", "blend_id"],
-      draws: ["batch_draws", "batch_id"],
       history: ["batch_events", "batch_id"],
     },
     upgradeRecord: upgradeBatch,

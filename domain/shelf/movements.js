@@ -1,31 +1,27 @@
+import { compareStrings } from "../values/collections.js";
 import { deriveId } from "../values/ids.js";
 
 /**
- * A command changes the shelf only by adding movements to its delta.
+ * A command changes the shelf only by adding movements to its delta. `ownerId` is the
+ * order or batch that the command is about, and `shelfIds` are the shelves it can touch.
  *
- * - "entry", "count", "writeOff", "hold", "release": about `batchId`, with `kg`.
- *   One whose `kg` is null is void
- * - "mix": the same, for the `kg` that went into the batch `blendId`
- * - "bag", "bagOpening", "bagCount", "bagWriteOff": the same, for `kg` in whole `bag`s
- * - "pack", "return": about the `orderId`'s weight of `productId`. A pack has
- *   `lines`, the `statements` of its packer, and the roast date `freshFrom`.
- *   The `lines` of a return are those that stay out, in the batches they had
- *
- * `shelfIds` are the shelves that it can touch, and `undo` is the ledger's own.
+ * - "pack": `orderId` takes `lines` of `productId`, by `statements` and `freshFrom`
+ * - "return": `orderId` gives back all of `productId` but the weight of `lines`
+ * - The others are about `batchId`, with `kg` and, for whole bags, their `bag`. An
+ *   "entry" is negative for a part of a blend. A null `kg` voids the movement
  */
 export function createMovement(fields, { clientId, actor, at }) {
   const { type, batchId = null, orderId = null, productId } = fields;
   const id = deriveId(clientId, `${type}:${batchId ?? orderId}:${productId}`);
   return {
     originalId: id,
+    ownerId: batchId ?? orderId,
     shelfIds: [productId],
     at,
     batchId,
     orderId,
     kg: null,
     bag: null,
-    blendId: null,
-    isHeld: false,
     lines: [],
     statements: [],
     freshFrom: null,
@@ -46,8 +42,9 @@ export function supersedeMovement(previous, fields, context) {
     : [movement];
 }
 
-/** `keyName` is "batchId" or "orderId". */
-export const listMovements = (records, keyName, id) =>
+/** In order of time. A device has only those that have not synced. */
+export const listMovements = (records, ownerId) =>
   records
-    .findBy("movements", keyName, id)
-    .filter(({ isSuperseded }) => !isSuperseded);
+    .findBy("movements", "ownerId", ownerId)
+    .filter(({ isSuperseded }) => !isSuperseded)
+    .sort((left, right) => compareStrings(left.at, right.at));

@@ -1,9 +1,8 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { getCoffeeKg, getStockProductId } from "../products/coffee.js";
 import { requireRecord } from "../records/guards.js";
-import { compareStrings, groupBy } from "../values/collections.js";
+import { groupBy } from "../values/collections.js";
 import {
   findLatestTime,
   getEarlierTime,
@@ -11,24 +10,24 @@ import {
   getZonedDate,
   shiftDate,
 } from "../values/dates.js";
-import { Big, toKg } from "../values/decimal.js";
-import { sumKgBy } from "../values/kg.js";
-import {
-  createKgSchema,
-  createListSchema,
-  idSchema,
-} from "../values/schemas.js";
+import { Big, isPositive, toKg } from "../values/decimal.js";
+import { subtractKgBy, sumKgBy } from "../values/kg.js";
+import { createListSchema, idSchema } from "../values/schemas.js";
+import { keepAllocations } from "./allocations.js";
 import { createBag } from "./bags.js";
-import { addBatchEvent } from "./batch.js";
+import { addBatchEvent, listBatchIds } from "./batch.js";
+import { batchWeightSchema } from "./batchSchemas.js";
 import { getSentLines } from "./getSentLines.js";
 import {
   createMovement,
   listMovements,
   supersedeMovement,
 } from "./movements.js";
-import { getStockProduct, listShelfIds, readShelves } from "./shelves.js";
+import { listShelfIds, readShelves } from "./shelves.js";
 
 const MAX_STATEMENTS = 200;
+
+const hasWeight = ({ kg }) => isPositive(kg);
 
 /**
  * The batches that a packer chose. One without `kg` fills the rest of its coffee,
@@ -38,10 +37,7 @@ export const statementsSchema = createListSchema(
   z.object({
     batchId: idSchema,
     lineId: idSchema.optional(),
-    kg: createKgSchema("Weight", {
-      min: 0.001,
-      max: MAX_ADJUSTMENT_KG,
-    }).optional(),
+    kg: batchWeightSchema.optional(),
   }),
   MAX_STATEMENTS,
 );
@@ -49,12 +45,9 @@ export const statementsSchema = createListSchema(
 /** Loads what this module reads for `order`, which needs only `id` and `lines`. */
 export async function readOrderStock(source, order, statements = []) {
   const { id, lines, sentLines = [], allocations = [] } = order;
-  const batchIds = [...allocations, ...statements].map(
-    ({ batchId }) => batchId,
-  );
   const [batches] = await Promise.all([
-    source.load("roastedStock", batchIds),
-    source.loadBy("movements", "orderId", [id]),
+    source.load("roastedStock", listBatchIds([...allocations, ...statements])),
+    source.loadBy("movements", "ownerId", [id]),
   ]);
   const items = [...lines, ...sentLines, ...allocations, ...batches];
   await readShelves(
@@ -75,13 +68,14 @@ export function listRequirements(records, order) {
 }
 
 /** One order's movements keep their sequence, whichever phones made them. */
-export function getNextMovementTime(order, { records, at }) {
-  const movements = listMovements(records, "orderId", order.id);
-  const times = movements.map((movement) => movement.at);
-  return getTimeAfter(findLatestTime([...times, order.packedAt]), at);
+function getNextMovementTime({ id, packedAt }, { records, at }) {
+  const latestAt = listMovements(records, id).at(-1)?.at;
+  return getTimeAfter(findLatestTime([latestAt, packedAt]), at);
 }
 
-function getPackFields(order, productId, items, { records, roastery }) {
+/** The fields of the movement that packs `items`, which are requirements or allocations. */
+function getPackFields(order, items, { records, roastery }) {
+  const [{ productId }] = items;
   const packingDate = getZonedDate(order.packedAt, roastery);
   return {
     type: "pack",
@@ -97,11 +91,11 @@ function getPackFields(order, productId, items, { records, roastery }) {
   };
 }
 
-/** The stated batches, each with the earliest packing that names it. */
-function markStatedBatches(records, statements, { packedAt }, coffeeIds) {
+/** The stated batches, each with the earliest packing that names it, for `voidBatch`. */
+function markStatedBatches(records, statements, { packedAt }, shelfIds) {
   return statements.map(({ batchId }) => {
     const batch = requireRecord(records, "roastedStock", batchId);
-    if (!coffeeIds.includes(getStockProduct(records, batch.productId).id)) {
+    if (!shelfIds.includes(batch.productId)) {
       const message = `${batch.number ?? "This batch"} is another coffee`;
       throw new Refusal("wrong_coffee", message);
     }
@@ -122,70 +116,67 @@ export function packOrder(unpacked, statements, context) {
   });
   const packedAt = getNextMovementTime(unpacked, context);
   const order = { ...unpacked, lines, packedAt };
-  const itemsByCoffee = groupBy(
-    listRequirements(records, order),
-    ({ productId }) => productId,
-  );
-  const coffeeIds = [...itemsByCoffee.keys()];
-  const batches = markStatedBatches(records, statements, order, coffeeIds);
-  const movements = [...itemsByCoffee].map(([productId, items]) => {
-    const fields = getPackFields(order, productId, items, context);
-    fields.statements = statements.filter((_, index) =>
-      fields.shelfIds.includes(batches[index].productId),
+  const packs = [
+    ...groupBy(
+      listRequirements(records, order),
+      (item) => item.productId,
+    ).values(),
+  ].map((items) => getPackFields(order, items, context));
+  const shelfIds = packs.flatMap((pack) => pack.shelfIds);
+  const batches = markStatedBatches(records, statements, order, shelfIds);
+  const movements = packs.map((pack) => {
+    const isOwn = (_, index) =>
+      pack.shelfIds.includes(batches[index].productId);
+    return createMovement(
+      { ...pack, statements: statements.filter(isOwn) },
+      context,
     );
-    return createMovement(fields, context);
   });
   return { orders: [order], roastedStock: batches, movements };
 }
 
-/** The records that return what a packed `order` holds. `note` logs it on the batches. */
-export function unpackOrder(order, context, note) {
-  const { records } = context;
-  const { id: orderId, allocations, packedAt } = order;
-  const at = getNextMovementTime(order, context);
-  const movements = sumKgBy(allocations, "productId").map(({ productId }) => {
-    const shelfIds = listShelfIds(records, productId);
-    const fields = { type: "return", orderId, productId, shelfIds, at };
-    return createMovement(fields, context);
-  });
-  const roastedStock = sumKgBy(allocations, "batchId").flatMap(
-    ({ batchId, kg }) => {
-      const batch = note && records.get("roastedStock", batchId);
-      const entry = { event: "returned", kg, note, packedAt };
-      return batch ? addBatchEvent(batch, entry, context) : [];
-    },
-  );
-  const unpacked = { ...order, packedAt: null, acceptedUntracedKg: "0.000" };
-  return { orders: [unpacked], roastedStock, movements };
-}
-
-/** The movement that packed `order` last. One that is older than the ledger has none. */
-export const findPack = (records, order, productId) =>
-  listMovements(records, "orderId", order.id)
-    .filter(({ type }) => type === "pack")
-    .filter((movement) => movement.productId === productId)
-    .sort((left, right) => compareStrings(left.at, right.at))
-    .at(-1);
-
 /** The records that draw a packed order's weight of a coffee again, by `statements`. */
 export function restateOrder(order, productId, statements, context) {
   const { records } = context;
-  const items = order.allocations.filter(
-    (item) => item.productId === productId,
-  );
-  const previous = findPack(records, order, productId);
-  const fields = previous ?? getPackFields(order, productId, items, context);
-  const coffeeIds = [getStockProduct(records, productId).id];
+  const isOwn = (item) => item.productId === productId;
+  const movements = listMovements(records, order.id).filter(isOwn);
+  const previous = movements.findLast(({ type }) => type === "pack");
+  // Without its pack, the order took what it held before any return.
+  const items =
+    movements[0]?.undo.allocations ?? order.allocations.filter(isOwn);
+  const pack = previous ?? getPackFields(order, items, context);
   // The coffee may have gained a pack's shelf since.
   const shelfIds = [
-    ...new Set([...fields.shelfIds, ...listShelfIds(records, productId)]),
+    ...new Set([...pack.shelfIds, ...listShelfIds(records, productId)]),
   ];
   return {
-    roastedStock: markStatedBatches(records, statements, order, coffeeIds),
+    roastedStock: markStatedBatches(records, statements, order, shelfIds),
     movements: supersedeMovement(
       previous,
-      { ...fields, shelfIds, statements },
+      { ...pack, shelfIds, statements },
       context,
     ),
   };
+}
+
+/** The records that put `items`, `{lineId, kg}` of `order`, back. `note` logs it on the batches. */
+export function returnLines(order, items, context, note) {
+  const { records } = context;
+  const { id: orderId, allocations, packedAt } = order;
+  const lines = subtractKgBy(allocations, items, "lineId").filter(hasWeight);
+  const kept = keepAllocations(allocations, lines);
+  const sumReturned = (field) =>
+    subtractKgBy(allocations, kept, field).filter(hasWeight);
+  const at = getNextMovementTime(order, context);
+  const movements = sumReturned("productId").map(({ productId }) => {
+    const shelfIds = listShelfIds(records, productId);
+    const fields = { type: "return", orderId, productId, shelfIds, at, lines };
+    return createMovement(fields, context);
+  });
+  const roastedStock = sumReturned("batchId").flatMap(({ batchId, kg }) => {
+    const batch = note && records.get("roastedStock", batchId);
+    const entry = { event: "returned", kg, note, packedAt };
+    return batch ? addBatchEvent(batch, entry, context) : [];
+  });
+  return { roastedStock, movements };
 }

@@ -25,19 +25,19 @@ function collectShelfIds(movements, laterMovements) {
 /**
  * What a command's `delta` asks of the ledger: `reverted` are the stored movements
  * from its earliest one on, and `applied` those that now stand there, each in
- * order of time. `shelf` is an overlay of `records` with the delta.
+ * order of time. `result` is an overlay of `records` with the delta.
  */
 export function planReplay(records, delta) {
-  const shelf = new RecordSet(records);
-  shelf.applyDelta(delta);
+  const result = new RecordSet(records);
+  result.applyDelta(delta);
   const range = getReplayRange(delta.records.movements);
-  const [stored, current] = [records, shelf].map((recordSet) => [
+  const [stored, current] = [records, result].map((recordSet) => [
     ...recordSet.iterateRange("movements", "timeKey", range),
   ]);
   const shelfIds = collectShelfIds(delta.records.movements, stored);
   const isAffected = (movement) => shelfIds.has(movement.shelfIds[0]);
   return {
-    shelf,
+    result,
     reverted: stored.filter(isAffected),
     applied: current.filter(isAffected),
   };

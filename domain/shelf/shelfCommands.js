@@ -1,128 +1,81 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { Refusal } from "../changes/Refusal.js";
-import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { pickCurrentFields } from "../records/editTimes.js";
 import { Big } from "../values/decimal.js";
-import { addKg, subtractKg } from "../values/kg.js";
-import { createKgSchema, idSchema } from "../values/schemas.js";
+import { idSchema } from "../values/schemas.js";
 import { getLooseKg } from "./bags.js";
 import { describeBatch, requireBatch } from "./batch.js";
-import { BATCH_COMMAND, isLate, logMovement } from "./batchCommand.js";
-import { batchNoteSchema } from "./batchSchemas.js";
+import { defineBatchCommand, isLate, logMovement } from "./batchCommand.js";
+import { batchWeightSchema, createWeightSchema } from "./batchSchemas.js";
 import { listMovements, supersedeMovement } from "./movements.js";
 
-const inputSchema = z.object({ id: idSchema, note: batchNoteSchema });
+const countedKgSchema = createWeightSchema("Weight", 0);
 
-const createWeightSchema = (min) =>
-  createKgSchema("Weight", { min, max: MAX_ADJUSTMENT_KG });
-
-const createApply = (movement) => (context) =>
-  logMovement(
-    requireBatch(context.records, context.input.id),
-    { ...movement, kg: context.input.kg },
-    context,
-  );
-
-export const countBatch = {
-  ...BATCH_COMMAND,
+export const countBatch = defineBatchCommand({
   name: "countBatch",
-  path: "/batches/:id/counts",
-  input: inputSchema.extend({ kg: createWeightSchema(0) }),
-  apply: createApply({ type: "count", event: "counted" }),
+  path: "counts",
+  fields: { kg: countedKgSchema },
+  apply: (context) =>
+    logMovement(
+      { type: "count", event: "counted", kg: context.input.kg },
+      context,
+    ),
   describe: ({ input, records, format }) =>
     `Set ${describeBatch(records, input.id)} to ${format.formatWeight(input.kg)}`,
-};
+});
 
-export const holdBatch = {
-  ...BATCH_COMMAND,
+export const holdBatch = defineBatchCommand({
   name: "holdBatch",
-  path: "/batches/:id/hold",
-  input: inputSchema,
-  apply: createApply({ type: "hold", event: "held" }),
+  path: "hold",
+  apply: (context) => logMovement({ type: "hold", event: "held" }, context),
   describe: ({ input, records }) =>
     `Put ${describeBatch(records, input.id)} on hold`,
-};
+});
 
-export const releaseBatch = {
-  ...BATCH_COMMAND,
+export const releaseBatch = defineBatchCommand({
   name: "releaseBatch",
-  path: "/batches/:id/release",
-  input: inputSchema,
-  apply: createApply({ type: "release", event: "released" }),
+  path: "release",
+  apply: (context) =>
+    logMovement({ type: "release", event: "released" }, context),
   describe: ({ input, records }) =>
     `Release ${describeBatch(records, input.id)}`,
-};
+});
 
-export const writeOffBatch = {
-  ...BATCH_COMMAND,
+export const writeOffBatch = defineBatchCommand({
   name: "writeOffBatch",
-  path: "/batches/:id/write-offs",
-  input: inputSchema.extend({ kg: createWeightSchema(0.001) }),
+  path: "write-offs",
+  fields: { kg: batchWeightSchema },
   apply(context) {
     const { id, kg } = context.input;
     const batch = requireBatch(context.records, id);
     if (Big(kg).gt(getLooseKg(batch)) && !isLate(context, id)) {
-      throw createFieldRefusal(
-        "negative_stock",
-        "kg",
-        `The batch does not have that much ${batch.bags.length > 0 ? "outside its bags" : "left"}`,
-      );
+      const message = `The batch does not have that much ${batch.bags.length > 0 ? "outside its bags" : "left"}`;
+      throw createFieldRefusal("negative_stock", "kg", message);
     }
-    return logMovement(
-      { ...batch, writtenOffKg: addKg(batch.writtenOffKg, kg) },
-      { type: "writeOff", event: "writtenOff", kg },
-      context,
-    );
+    return logMovement({ type: "writeOff", event: "writtenOff", kg }, context);
   },
   describe: ({ input, records, format }) =>
     `Write off ${format.formatWeight(input.kg)} of ${describeBatch(records, input.id)}`,
-};
+});
 
 export const canCorrectEvent = ({ event, movementId }) =>
-  movementId !== null && !["held", "released"].includes(event);
-
-const getWrittenOffKg = ({ event, kg, isRemoved }) =>
-  ["writtenOff", "bagsWrittenOff"].includes(event) && !isRemoved ? kg : 0;
-
-/** `batch` with a new weight for its history `entry`. Null removes the entry. */
-function correctEvent(batch, entry, kg) {
-  const corrected = {
-    ...entry,
-    kg: kg ?? entry.kg,
-    originalKg: entry.originalKg ?? entry.kg,
-    isRemoved: kg === null,
-  };
-  const deltaKg = subtractKg(
-    getWrittenOffKg(corrected),
-    getWrittenOffKg(entry),
-  );
-  return {
-    ...batch,
-    writtenOffKg: addKg(batch.writtenOffKg, deltaKg),
-    history: batch.history.map((other) =>
-      other === entry ? corrected : other,
-    ),
-  };
-}
+  Boolean(movementId) && !["held", "released"].includes(event);
 
 /** Corrects a weighing, a write-off or an entry about bags, which keeps its time. A null `kg` voids it. */
-export const correctShelfChange = {
-  ...BATCH_COMMAND,
+export const correctShelfChange = defineBatchCommand({
   name: "correctShelfChange",
-  path: "/batches/:id/correct-movement",
+  path: "correct-movement",
   input: z.object({
     id: idSchema,
     movementId: idSchema,
-    kg: createWeightSchema(0).nullable(),
+    kg: countedKgSchema.nullable(),
   }),
   apply(context) {
     const { id, movementId, kg } = context.input;
     const batch = requireBatch(context.records, id);
-    const entry = batch.history
-      .filter(canCorrectEvent)
-      .find((other) => other.movementId === movementId);
-    if (!entry) {
+    const entry = batch.history.find((item) => item.movementId === movementId);
+    if (!entry || !canCorrectEvent(entry)) {
       const message = "This weighing or write-off could not be found";
       throw new Refusal("not_found", message, { status: 404 });
     }
@@ -133,13 +86,21 @@ export const correctShelfChange = {
       [movementId]: kg,
     });
     if (!(movementId in fields)) return { records: { roastedStock: [batch] } };
-    // A device has only the movements that have not synced.
-    const movements = listMovements(context.records, "batchId", id)
+    const corrected = {
+      ...entry,
+      kg: kg ?? entry.kg,
+      originalKg: entry.originalKg ?? entry.kg,
+      isRemoved: kg === null,
+    };
+    const history = batch.history.map((item) =>
+      item === entry ? corrected : item,
+    );
+    const movements = listMovements(context.records, id)
       .filter(({ originalId }) => originalId === movementId)
       .flatMap((previous) => supersedeMovement(previous, { kg }, context));
-    const roastedStock = [correctEvent(batch, entry, kg)];
+    const roastedStock = [{ ...batch, history }];
     return { records: { roastedStock, movements, editTimes: [editTimes] } };
   },
   describe: ({ input, records }) =>
     `${input.kg === null ? "Remove" : "Correct"} an entry of ${describeBatch(records, input.id)}`,
-};
+});

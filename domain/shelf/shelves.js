@@ -58,11 +58,18 @@ export function getShelfChangeTime(records, productIds) {
   );
 }
 
-/** The `availableKey` range of a shelf's batches with a roast date in `[from, before)`. */
-export function getAvailableRange(shelfId, dates = {}) {
-  const { from = "", before = END_OF_TIME } = dates;
-  return { from: `${shelfId} ${from}`, before: `${shelfId} ${before}` };
-}
+/** The `stockKey` ranges of a shelf's batches from the roast date `freshFrom`, and before it. */
+export const getStockRanges = (shelfId, freshFrom = "") => ({
+  fresh: {
+    from: `${shelfId} ${freshFrom}`,
+    before: `${shelfId} ${END_OF_TIME}`,
+  },
+  stale: { from: shelfId, before: `${shelfId} ${freshFrom}` },
+});
+
+/** Whether a pack at the time `at` can be assumed to take from a batch. */
+export const isDrawable = ({ stockedAt, holds }, at) =>
+  stockedAt <= at && !holds.some(({ from, to }) => from <= at && at < to);
 
 export const compareBatches = (left, right) =>
   compareStrings(getAgeKey(left), getAgeKey(right));
@@ -70,9 +77,10 @@ export const compareBatches = (left, right) =>
 /** The batches of a coffee that have stock and are not held, oldest first. */
 export function listAvailableBatches(records, productId) {
   return listShelfIds(records, productId)
-    .map((shelfId) => getAvailableRange(shelfId))
+    .map((shelfId) => getStockRanges(shelfId).fresh)
     .flatMap((range) => [
-      ...records.iterateRange("roastedStock", "availableKey", range),
+      ...records.iterateRange("roastedStock", "stockKey", range),
     ])
+    .filter(({ isHeld }) => !isHeld)
     .sort(compareBatches);
 }

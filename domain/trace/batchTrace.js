@@ -1,5 +1,6 @@
 import { createRecordSet } from "../records/createRecordSet.js";
-import { listLinkedBatches, listOrigins } from "./lineage.js";
+import { addBlends, listDrawingOrders } from "../shelf/batch.js";
+import { listOrigins, listPartBatches } from "./lineage.js";
 import {
   groupByCustomer,
   listDeliveries,
@@ -33,29 +34,20 @@ export function buildBatchTrace(response) {
 
 /** The trace of `batch` as far as a device's `records` reach. */
 export function buildCachedBatchTrace(records, batch) {
-  const findOrder = ({ orderId }) => records.get("orders", orderId);
-  const linkedBatches = [batch, ...listLinkedBatches(records, batch, "blends")];
+  const roastedStock = addBlends(records, [batch]);
   const products = records.list("products");
   const packedOrders = records
     .list("orders")
     .filter(({ packedAt }) => packedAt);
-  const possible = listPossibleDeliveries(
-    linkedBatches,
-    packedOrders,
-    products,
-  );
-  const roastedStock = linkedBatches.map((item) => ({
-    ...item,
-    draws: item.draws.filter(findOrder),
-  }));
+  const possible = listPossibleDeliveries(roastedStock, packedOrders, products);
   return buildBatchTrace({
     records: {
       roastedStock,
       products,
-      orders: roastedStock.flatMap(({ draws }) => draws.map(findOrder)),
+      orders: roastedStock.flatMap(({ id }) => listDrawingOrders(records, id)),
       customers: records.list("customers"),
     },
-    parts: listLinkedBatches(records, batch, "parts"),
+    parts: listPartBatches(records, batch),
     possible: { orders: possible.map(({ order }) => order), customers: [] },
   });
 }

@@ -1,20 +1,18 @@
 import { compareInteractions } from "../customers/interactionTime.js";
+import { addBlends, listDrawingOrders } from "../shelf/batch.js";
 import { compareStrings } from "../values/collections.js";
 import { sumKgBy } from "../values/kg.js";
-import { listLinkedIds } from "./lineage.js";
 
 /** The interactions about `batch` and the blends that hold it, newest first. */
 export function listComplaints(records, batch) {
-  return [batch.id, ...listLinkedIds(records, batch, "blends")]
-    .flatMap((id) => records.findBy("interactions", "batchId", id))
+  return addBlends(records, [batch])
+    .flatMap(({ id }) => records.findBy("interactions", "batchId", id))
     .sort(compareInteractions);
 }
 
 /** The ids of the customers whose orders in `records` drew on `batch`. */
 export function listRecipientIds(records, batch) {
-  const orders = batch.draws.flatMap(
-    ({ orderId }) => records.get("orders", orderId) ?? [],
-  );
+  const orders = listDrawingOrders(records, batch.id);
   return [...new Set(orders.map(({ customerId }) => customerId))];
 }
 

@@ -1,23 +1,31 @@
-import { listBatchIds } from "../shelf/blendParts.js";
+import { listBatchIds, listBlends } from "../shelf/batch.js";
+import { compareBatches } from "../shelf/shelves.js";
 import { subtractKg, sumKg, sumKgBy } from "../values/kg.js";
 import { splitByLot, splitSignedKg } from "./splitByLot.js";
 
-// A `linkField` is "parts", towards the roasts, or "blends", towards the customers.
-
-/** The ids of the batches that `batch` leads to at any depth, also those that `records` lack. */
-export function listLinkedIds(records, batch, linkField) {
-  const ids = new Set(listBatchIds(batch[linkField]));
+/** The ids of the batches that `batch` was mixed from at any depth, also those that `records` lack. */
+export function listPartIds(records, batch) {
+  const ids = new Set(listBatchIds(batch.parts));
   for (const id of ids) {
-    const links = records.get("roastedStock", id)?.[linkField] ?? [];
-    for (const { batchId } of links) ids.add(batchId);
+    const parts = records.get("roastedStock", id)?.parts ?? [];
+    for (const { batchId } of parts) ids.add(batchId);
   }
   return [...ids];
 }
 
-export const listLinkedBatches = (records, batch, linkField) =>
-  listLinkedIds(records, batch, linkField).flatMap(
+export const listPartBatches = (records, batch) =>
+  listPartIds(records, batch).flatMap(
     (id) => records.get("roastedStock", id) ?? [],
   );
+
+/** The `{batchId, kg}` of each blend that took from the batch. */
+export const listMixes = (records, batchId) =>
+  listBlends(records, batchId)
+    .sort(compareBatches)
+    .map(({ id, parts }) => ({
+      batchId: id,
+      kg: parts.find((part) => part.batchId === batchId).kg,
+    }));
 
 function splitByOrigin(records, batchId, kg) {
   const { parts = [] } = records.get("roastedStock", batchId) ?? {};

@@ -2,8 +2,8 @@ import { createRecordSet } from "../records/createRecordSet.js";
 import { getBatchOrigin } from "../shelf/batch.js";
 import { compareStrings } from "../values/collections.js";
 import { Big, toKg } from "../values/decimal.js";
-import { subtractKg, sumKg } from "../values/kg.js";
-import { createLotAttributor } from "./lineage.js";
+import { addKg, subtractKg, sumKg } from "../values/kg.js";
+import { createLotAttributor, listMixes } from "./lineage.js";
 import {
   groupByCustomer,
   listDeliveries,
@@ -17,6 +17,7 @@ function traceBatch(records, batch, { lotId, getLotKg }) {
     ...delivery,
     lotKg: getShareKg(delivery.kg),
   }));
+  const usedKg = sumKg([...deliveries, ...listMixes(records, batch.id)]);
   return {
     batch,
     deliveries,
@@ -25,7 +26,7 @@ function traceBatch(records, batch, { lotId, getLotKg }) {
     packedKg: sumKg(deliveries, "lotKg"),
     shelfKg: getShareKg(batch.onHandKg),
     writtenOffKg: getShareKg(
-      subtractKg(batch.writtenOffKg, batch.countDeltaKg),
+      subtractKg(batch.roastedKg, addKg(batch.onHandKg, usedKg)),
     ),
   };
 }

@@ -1,10 +1,11 @@
 import { listContainingBlends } from "../products/blendRecipe.js";
 import { getStockProductId } from "../products/coffee.js";
 import { createRecordSet } from "../records/createRecordSet.js";
+import { listDrawingOrders } from "../shelf/batch.js";
 import { getSentLines } from "../shelf/getSentLines.js";
 import { listSharingProductIds } from "../shelf/shelves.js";
 import { compareStrings, groupBy } from "../values/collections.js";
-import { END_OF_TIME, findLatestTime } from "../values/dates.js";
+import { END_OF_TIME } from "../values/dates.js";
 import { Big, isPositive } from "../values/decimal.js";
 import { sumKg } from "../values/kg.js";
 
@@ -13,12 +14,7 @@ export const CERTAINTIES = ["stated", "assumed", "possible"];
 
 /** The `{from, to}` in which a packer can have taken from `batch`, or null. */
 export function getShelfPeriod(batch) {
-  const to = isPositive(batch.onHandKg)
-    ? END_OF_TIME
-    : findLatestTime([
-        batch.emptiedAt,
-        ...batch.draws.map(({ packedAt }) => packedAt),
-      ]);
+  const to = isPositive(batch.onHandKg) ? END_OF_TIME : batch.emptiedAt;
   return to && { from: batch.roastedAfter ?? batch.stockedAt, to };
 }
 
@@ -70,9 +66,8 @@ function listDoubtRules(catalog, productId) {
  */
 export function listPossibleDeliveries(batches, orders, products) {
   const catalog = createRecordSet({ products });
-  const drawnIds = new Set(
-    batches.flatMap(({ draws }) => draws.map(({ orderId }) => orderId)),
-  );
+  const batchIds = new Set(batches.map(({ id }) => id));
+  const isDrawn = ({ batchId }) => batchIds.has(batchId);
   const productIds = new Set(batches.map(({ productId }) => productId));
   const rulesByProductId = new Map(
     [...productIds].map((id) => [id, listDoubtRules(catalog, id)]),
@@ -87,7 +82,7 @@ export function listPossibleDeliveries(batches, orders, products) {
     )
     .filter(({ to }) => to);
   return orders
-    .filter(({ id }) => !drawnIds.has(id))
+    .filter(({ allocations }) => !allocations.some(isDrawn))
     .flatMap((order) => {
       const span = spans.find(
         (item) =>
@@ -101,15 +96,21 @@ export function listPossibleDeliveries(batches, orders, products) {
     });
 }
 
-/** The `{batch, order, kg, certainty}` of each order that drew on `batch`. */
+const comparePackings = (left, right) =>
+  compareStrings(left.packedAt, right.packedAt) ||
+  compareStrings(left.id, right.id);
+
+/** The `{batch, order, kg, certainty}` of each order in `records` that drew on `batch`. */
 export function listDeliveries(records, batch) {
-  return batch.draws.map(({ orderId, kg }) => {
-    const order = records.get("orders", orderId);
-    const isStated = order.allocations.some(
-      (item) => item.batchId === batch.id && item.isStated,
-    );
-    return { batch, order, kg, certainty: isStated ? "stated" : "assumed" };
-  });
+  return listDrawingOrders(records, batch.id)
+    .sort(comparePackings)
+    .map((order) => {
+      const items = order.allocations.filter(
+        ({ batchId }) => batchId === batch.id,
+      );
+      const certainty = items.every(isUnstated) ? "assumed" : "stated";
+      return { batch, order, kg: sumKg(items), certainty };
+    });
 }
 
 /** The possible deliveries of a trace `response`, whose orders stand apart from its records. */

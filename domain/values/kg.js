@@ -27,6 +27,15 @@ export function sumKgBy(items, keyField) {
   }));
 }
 
+/** The signed `{[keyField], kg}` by which `items` exceed `removedItems`. */
+export function subtractKgBy(items, removedItems, keyField) {
+  const reversals = removedItems.map((item) => ({
+    ...item,
+    kg: subtractKg(0, item.kg),
+  }));
+  return sumKgBy([...items, ...reversals], keyField);
+}
+
 /**
  * Splits `totalKg` in proportion to `ratios`, in whole steps of `stepKg`, by the
  * largest remainder method. The parts add up exactly.

@@ -75,15 +75,33 @@ function buildSelectByPackedProduct(table, roasteryId, productIds) {
   `;
 }
 
+const BATCH_COLUMN = { name: "batch_id", dataType: "uuid" };
+
+/** A query for the records whose child table `field` names any of `batchIds`. */
+const createSelectByBatch = (field) => (table, roasteryId, batchIds) => {
+  const child = table.children.find((other) => other.field === field);
+  return sql`
+    select ${renderRecordFields(table)} from ${sql.raw(table.name)} record
+    where roastery_id = ${roasteryId} and id = any(array(
+      select ${sql.raw(child.parentColumn)}
+      from ${buildKeyLookup(child.name, roasteryId, BATCH_COLUMN, batchIds)}
+    ))
+  `;
+};
+
 // A multi-entry key has no column, so each has a query of its own.
-const MULTI_ENTRY_QUERIES = { packedProductId: buildSelectByPackedProduct };
+const MULTI_ENTRY_QUERIES = {
+  "orders.packedProductId": buildSelectByPackedProduct,
+  "orders.batchId": createSelectByBatch("allocations"),
+  "roastedStock.partId": createSelectByBatch("parts"),
+};
 
 const findColumn = ({ columns, keyColumns }, keyName) =>
   [...columns, ...keyColumns].find(({ field }) => field === keyName);
 
 /** A query for the records whose field or computed key `keyName` is in `keys`. */
 export function buildSelectByKey(table, roasteryId, keyName, keys) {
-  const buildQuery = MULTI_ENTRY_QUERIES[keyName];
+  const buildQuery = MULTI_ENTRY_QUERIES[`${table.kind}.${keyName}`];
   if (buildQuery) return buildQuery(table, roasteryId, keys);
   const column = findColumn(table, keyName);
   return sql`

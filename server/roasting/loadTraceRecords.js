@@ -3,7 +3,7 @@ import {
   readBlendProducts,
 } from "@drumside/domain/products/blendRecipe.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
-import { listBatchIds } from "@drumside/domain/shelf/blendParts.js";
+import { listBatchIds } from "@drumside/domain/shelf/batch.js";
 import {
   readShelves,
   listSharingProductIds,
@@ -49,22 +49,29 @@ async function sumAdjustmentsByReason(db, roasteryId, lotId) {
   return Object.fromEntries(rows.map(({ reason, kg }) => [reason, toKg(kg)]));
 }
 
-/** The batches that `batches` lead to through `linkField`, "parts" or "blends", at any depth. */
-async function selectLinkedBatches({ selectByIds }, batches, linkField) {
-  const seenIds = new Set(listValues(batches, "id"));
-  const linkedBatches = [];
+/** The batches that `loadLevel(batches)` leads to from `batches`, at any depth. */
+async function loadLinkedBatches(batches, loadLevel) {
+  const batchesById = new Map();
   let level = batches;
-  while (true) {
-    const links = level.flatMap((batch) => batch[linkField]);
-    const ids = [...new Set(listBatchIds(links))].filter(
-      (id) => !seenIds.has(id),
-    );
-    if (ids.length === 0) return linkedBatches;
-    for (const id of ids) seenIds.add(id);
-    level = await selectByIds("roastedStock", ids);
-    linkedBatches.push(...level);
+  while (level.length > 0) {
+    for (const batch of level) batchesById.set(batch.id, batch);
+    level = (await loadLevel(level)).filter(({ id }) => !batchesById.has(id));
   }
+  return [...batchesById.values()].slice(batches.length);
 }
+
+const loadParts = (source, batches) =>
+  loadLinkedBatches(batches, (level) =>
+    source.load(
+      "roastedStock",
+      listBatchIds(level.flatMap(({ parts }) => parts)),
+    ),
+  );
+
+const loadBlends = (source, batches) =>
+  loadLinkedBatches(batches, (level) =>
+    source.loadBy("roastedStock", "partId", listValues(level, "id")),
+  );
 
 /** The coffees of `batches` and the blends whose recipes hold them, with their packs. */
 async function loadTracedProducts(source, batches) {
@@ -100,11 +107,13 @@ async function loadRecipients(snapshot, roasteryId, batches) {
   const { source, selectByIds } = snapshot;
   const selectCustomers = (orders) =>
     selectByIds("customers", listValues(orders, "customerId"));
-  const blends = await selectLinkedBatches(snapshot, batches, "blends");
+  const blends = await loadBlends(source, batches);
   const roastedStock = [...batches, ...blends];
   const products = await loadTracedProducts(source, roastedStock);
-  const draws = roastedStock.flatMap((batch) => batch.draws);
-  const orders = await selectByIds("orders", listValues(draws, "orderId"));
+  const batchIds = listValues(roastedStock, "id");
+  const orders = [
+    ...new Set(await source.loadBy("orders", "batchId", batchIds)),
+  ];
   const candidates = await selectCandidateOrders(
     snapshot,
     roastedStock,
@@ -162,7 +171,7 @@ export function loadBatchRecords(database, roasteryId, batchId) {
     const batch = requireRecord(snapshot.source, "roastedStock", batchId);
     return {
       ...(await loadRecipients(snapshot, roasteryId, [batch])),
-      parts: await selectLinkedBatches(snapshot, [batch], "parts"),
+      parts: await loadParts(snapshot.source, [batch]),
     };
   });
 }
@@ -182,7 +191,7 @@ export function loadOrderRecords(database, roasteryId, orderIds) {
       "roastedStock",
       listValues(allocations, "batchId").filter(Boolean),
     );
-    const parts = await selectLinkedBatches(snapshot, batches, "parts");
+    const parts = await loadParts(source, batches);
     const roastedStock = [...batches, ...parts];
     const inputs = roastedStock.flatMap((batch) => batch.inputs);
     return {

@@ -28,12 +28,15 @@ const dropEmpty = (bagUnits) =>
     Object.entries(bagUnits).filter(([, units]) => units > 0n),
   );
 
-function listCandidates(batches, { coffeeIds, at }) {
-  const usable = batches.filter(
+const isHeld = (batchesById, { hasOwnHold, partIds = [] }) =>
+  hasOwnHold || partIds.some((id) => isHeld(batchesById, batchesById.get(id)));
+
+function listCandidates(batchesById, { coffeeIds, at }) {
+  const usable = [...batchesById.values()].filter(
     (batch) =>
       coffeeIds.includes(batch.coffeeId) &&
       batch.stockedAt <= at &&
-      !batch.isHeld,
+      !isHeld(batchesById, batch),
   );
   return sortBy(
     usable,
@@ -49,9 +52,9 @@ function takeStock(batchesById, event) {
   }));
   const sumNeeds = () => needs.reduce((sum, { units }) => sum + units, 0n);
 
-  function takeBags(batch, maxUnits, isStated) {
+  function takeBags(batch, maxUnits, isStated, ownNeeds = needs) {
     let restUnits = maxUnits;
-    for (const need of needs.filter(({ bag }) => bag)) {
+    for (const need of ownNeeds.filter(({ bag }) => bag)) {
       const { bag } = need;
       const units = toUnits(bag.unitKg);
       while (
@@ -68,9 +71,9 @@ function takeStock(batchesById, event) {
     return restUnits;
   }
 
-  function takeLoose(batch, maxUnits, isStated) {
+  function takeLoose(batch, maxUnits, isStated, ownNeeds = needs) {
     let restUnits = maxUnits;
-    for (const need of needs) {
+    for (const need of ownNeeds) {
       const units = getMin(need.units, restUnits);
       if (units <= 0n) continue;
       if (batch) batch.units -= units;
@@ -81,12 +84,15 @@ function takeStock(batchesById, event) {
     }
   }
 
-  for (const { batchId, kg } of event.statements) {
+  for (const { batchId, lineId, kg } of event.statements) {
     const batch = batchesById.get(batchId);
     const units = kg ? toUnits(kg) : sumNeeds();
-    if (batch) takeLoose(batch, takeBags(batch, units, true), true);
+    const named = needs.filter((need) => need.lineId === lineId);
+    const ownNeeds = named.length > 0 ? named : needs;
+    if (!batch) continue;
+    takeLoose(batch, takeBags(batch, units, true, ownNeeds), true, ownNeeds);
   }
-  const candidates = listCandidates([...batchesById.values()], event);
+  const candidates = listCandidates(batchesById, event);
   for (const isFresh of [true, false]) {
     const tier = candidates.filter(
       ({ roastDate }) => roastDate >= event.freshFrom === isFresh,
@@ -137,25 +143,25 @@ function moveBags(batch, { type, bag, kg }) {
   batch.units += looseDelta;
 }
 
-/** Sums `{orderId, batchId, isStated, units}` items by everything but their weight. */
+/** Sums `{orderId, lineId, batchId, isStated, units}` items by everything but their weight. */
 function sumAllocations(items) {
   const sums = {};
-  for (const { orderId, batchId, isStated, units } of items) {
-    const key = `${orderId} ${batchId} ${isStated ? "stated" : "assumed"}`;
+  for (const { orderId, lineId, batchId, isStated, units } of items) {
+    const key = `${orderId} ${lineId} ${batchId} ${isStated ? "stated" : "assumed"}`;
     sums[key] = (sums[key] ?? 0n) + units;
   }
   return sums;
 }
 
 /**
- * `batches` are the `{id, coffeeId, roastDate, stockedAt}` that are not void, and
- * `events` what happened, with corrections already applied, in order of time.
+ * `batches` are the `{id, coffeeId, roastDate, stockedAt, partIds, hasOwnHold}` that are
+ * not void, and `events` what happened, with corrections already applied, in order of time.
  */
 export function calculateShelf(batches, events) {
   const batchesById = new Map(
     batches.map((batch) => [
       batch.id,
-      { ...batch, units: 0n, bagUnits: {}, isHeld: false },
+      { hasOwnHold: false, ...batch, units: 0n, bagUnits: {} },
     ]),
   );
   const takenByPack = new Map();
@@ -182,17 +188,20 @@ export function calculateShelf(batches, events) {
     if (type === "count" && at >= batch.stockedAt) {
       batch.units = toUnits(event.kg);
     }
-    if (type === "hold" || event.isHeld) batch.isHeld = true;
-    if (type === "release") batch.isHeld = false;
+    if (type === "hold") batch.hasOwnHold = true;
+    if (type === "release") batch.hasOwnHold = false;
   }
   return {
     batches: Object.fromEntries(
-      [...batchesById.values()].map(
-        ({ id, units, bagUnits, isHeld, roastDate }) => [
-          id,
-          { units, bagUnits: dropEmpty(bagUnits), isHeld, roastDate },
-        ],
-      ),
+      [...batchesById.values()].map((batch) => [
+        batch.id,
+        {
+          units: batch.units,
+          bagUnits: dropEmpty(batch.bagUnits),
+          isHeld: isHeld(batchesById, batch),
+          roastDate: batch.roastDate,
+        },
+      ]),
     ),
     allocations: sumAllocations([...takenByPack.values()].flat()),
   };

@@ -14,10 +14,10 @@ import CoffeeBatches from "./CoffeeBatches.js";
 import StatementField from "./StatementField.js";
 
 /** What the books say that `batch` has for the order, with what the order already holds. */
-function getAvailableKg({ onHandKg, draws }, orderId) {
+function getAvailableKg({ id, onHandKg }, { allocations }) {
   return addKg(
     onHandKg,
-    sumKg(draws.filter((draw) => draw.orderId === orderId)),
+    sumKg(allocations.filter(({ batchId }) => batchId === id)),
   );
 }
 
@@ -55,7 +55,7 @@ export default function BatchFields({ orderId, draws, scanned = [] }) {
     );
     const isReplacing = !isPositive(unstatedKg);
     const neededKg = isReplacing ? getUnscannedKg(row) : unstatedKg;
-    const availableKg = getAvailableKg(batch, orderId);
+    const availableKg = getAvailableKg(batch, records.get("orders", orderId));
     const kg = isPositive(availableKg)
       ? getMinKg(neededKg, availableKg)
       : neededKg;

@@ -1,18 +1,20 @@
+import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
 import {
   getBatchOrigin,
   getBatchTitle,
   isVoided,
 } from "@drumside/domain/shelf/batch.js";
+import { listDeliveries } from "@drumside/domain/trace/recipients.js";
+import { countDaysBetween } from "@drumside/domain/values/dates.js";
 import AppText from "../../../components/AppText.js";
 import Card from "../../../components/Card.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import MenuCard from "../../../components/MenuCard.js";
-import MenuRow from "../../../components/MenuRow.js";
 import RowsCard from "../../../components/RowsCard.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecord } from "../../../hooks/useRecords.js";
+import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
 import BagsCard from "../../bagging/BagsCard.js";
 import FailedChanges from "../../sync/FailedChanges.js";
 import BatchPills from "../BatchPills.js";
@@ -27,6 +29,7 @@ import BatchButtons from "./BatchButtons.js";
 import BatchEventRow from "./BatchEventRow.js";
 import DifferenceCard from "./DifferenceCard.js";
 import HoldButtons from "./HoldButtons.js";
+import PartHoldNotice from "./PartHoldNotice.js";
 import RoastQuestionCard from "./RoastQuestionCard.js";
 import VoidBatchButton from "./VoidBatchButton.js";
 
@@ -53,22 +56,23 @@ function BatchSummary({ batch, isEditable }) {
         {origin === "roasted" && <LossPill roast={batch} />}
       </BatchPills>
       {isEditable && <HoldButtons batch={batch} />}
+      <PartHoldNotice batch={batch} />
     </Card>
   );
 }
 
-function PackedOrderRow({ draw }) {
-  const { formatTimestampDate, formatWeight } = useFormat();
-  const order = useRecord("orders", draw.orderId);
-  const weight = formatWeight(draw.kg);
-  if (order) return <OrderLinkRow order={order} value={weight} />;
+function PackedIntoCard({ batch }) {
+  const { formatWeight, today } = useFormat();
+  const deliveries = listDeliveries(useRecordSet(), batch);
+  const isOld = countDaysBetween(batch.roastDate, today) >= RETENTION_DAYS;
   return (
-    <MenuRow
-      title="An older order"
-      subtitle={`Packed ${formatTimestampDate(draw.packedAt)}`}
-      value={weight}
-      routeName="OrderDetail"
-      params={{ orderId: draw.orderId }}
+    <RowsCard
+      title="Packed into"
+      hint={isOld && "The trace also has its older orders."}
+      items={deliveries}
+      renderRow={({ order, kg }) => (
+        <OrderLinkRow key={order.id} order={order} value={formatWeight(kg)} />
+      )}
     />
   );
 }
@@ -108,11 +112,7 @@ export default function BatchDetailScreen({ route }) {
         renderRow={(input) => <LotLinkRow key={input.lotId} {...input} />}
       />
       <LineageCards batch={batch} mode={mode ?? "view"} />
-      <RowsCard
-        title="Packed into"
-        items={batch.draws}
-        renderRow={(draw) => <PackedOrderRow key={draw.orderId} draw={draw} />}
-      />
+      <PackedIntoCard batch={batch} />
       <MenuCard links={isEditable ? [traceLink, coffeeLink] : [traceLink]}>
         {isEditable && (
           <LogComplaintRow batch={batch} customerId={customerId} />

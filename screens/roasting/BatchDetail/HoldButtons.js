@@ -1,5 +1,11 @@
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
-import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
+import {
+  addBlends,
+  getBatchOrigin,
+  getBatchTitle,
+  listDrawingOrders,
+  listHeldIds,
+} from "@drumside/domain/shelf/batch.js";
 import {
   holdBatch,
   releaseBatch,
@@ -9,21 +15,37 @@ import Button from "../../../components/Button.js";
 import Notice from "../../../components/Notice.js";
 import Row from "../../../components/Row.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 import { presets, statuses } from "../../../theme/index.js";
 
 const { held, released } = statuses.batchEvent;
 
+const hasStock = ({ onHandKg }) => isPositive(onHandKg);
+
+const isWriteOff = ({ event, isRemoved }) =>
+  ["writtenOff", "bagsWrittenOff"].includes(event) && !isRemoved;
+
+function describeHold(blends) {
+  const message = "It fills no order while it is on hold.";
+  if (blends.length === 0) return message;
+  return `${message} Neither does what was mixed from it: ${blends.map(getBatchTitle).join(", ")}.`;
+}
+
 export default function HoldButtons({ batch }) {
   const engine = useEngine();
   const askConfirmation = useConfirm();
-  const { id, isHeld, isRejected, blends, draws } = batch;
+  const records = useRecordSet();
+  const { id, isRejected } = batch;
+  const isHeld = listHeldIds(batch).includes(id);
+  const blends = addBlends(records, [batch]).slice(1);
+  const stockedBlends = blends.filter(hasStock);
   // Rejecting would take the orders and blends that it has filled out of its trace.
   const canReject =
     getBatchOrigin(batch) === "roasted" &&
-    draws.length === 0 &&
     blends.length === 0 &&
-    !isPositive(batch.writtenOffKg);
+    listDrawingOrders(records, id).length === 0 &&
+    !batch.history.some(isWriteOff);
 
   async function requestRejection() {
     const isConfirmed = await askConfirmation({
@@ -36,11 +58,16 @@ export default function HoldButtons({ batch }) {
     await engine.submitChange(correctRoast, { id, isRejected: true });
   }
 
-  if (isRejected || (!isHeld && !isPositive(batch.onHandKg))) return null;
+  const isOnShelf = hasStock(batch) || stockedBlends.length > 0;
+  if (isRejected || (!isHeld && !isOnShelf)) return null;
   if (!isHeld) {
     return (
       <Button
-        label="Put on hold"
+        label={
+          stockedBlends.length > 0
+            ? "Put on hold, with its blends"
+            : "Put on hold"
+        }
         icon={held.icon}
         variant="secondary"
         isCompact
@@ -50,7 +77,7 @@ export default function HoldButtons({ batch }) {
   }
   return (
     <>
-      <Notice tone="amber" message="It fills no order while it is on hold." />
+      <Notice tone="amber" message={describeHold(stockedBlends)} />
       <Row isWrapping>
         <Button
           label="Release"

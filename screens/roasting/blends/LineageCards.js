@@ -1,4 +1,8 @@
-import { listOrigins, sumOriginLots } from "@drumside/domain/trace/lineage.js";
+import {
+  listMixes,
+  listOrigins,
+  sumOriginLots,
+} from "@drumside/domain/trace/lineage.js";
 import { StyleSheet, View } from "react-native";
 import ListRow from "../../../components/ListRow.js";
 import RowsCard from "../../../components/RowsCard.js";
@@ -61,11 +65,7 @@ export default function LineageCards({ batch, mode }) {
       />
       <RowsCard
         title="Mixed into"
-        hint={
-          batch.isHeld &&
-          "The hold does not reach these blends. Open one to hold it too."
-        }
-        items={batch.blends}
+        items={listMixes(records, batch.id)}
         renderRow={renderLink}
       />
     </>

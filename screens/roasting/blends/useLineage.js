@@ -1,5 +1,5 @@
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
-import { listLinkedIds } from "@drumside/domain/trace/lineage.js";
+import { listPartIds } from "@drumside/domain/trace/lineage.js";
 import { useMemo } from "react";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useServerQuery } from "../../../hooks/useServerQuery.js";
@@ -8,9 +8,7 @@ function isComplete(records, batchId) {
   const batch = records.get("roastedStock", batchId);
   return (
     Boolean(batch) &&
-    ["parts", "blends"]
-      .flatMap((linkField) => listLinkedIds(records, batch, linkField))
-      .every((id) => records.get("roastedStock", id))
+    listPartIds(records, batch).every((id) => records.get("roastedStock", id))
   );
 }
 

@@ -12,10 +12,11 @@ create table movements (
   at timestamptz not null,
   product_id uuid not null,
   shelf_ids jsonb not null,
+  -- The order or batch that the command was about.
+  owner_id uuid not null,
   batch_id uuid,
   order_id uuid,
   kg numeric,
-  is_held boolean not null,
   lines jsonb not null,
   statements jsonb not null,
   fresh_from date,
@@ -30,28 +31,38 @@ create table movements (
   foreign key (roastery_id, order_id) references orders initially deferred
 );
 create index on movements (roastery_id, time_key) where time_key is not null;
+create index on movements (roastery_id, owner_id);
 create index on movements (roastery_id, batch_id) where batch_id is not null;
 create index on movements (roastery_id, order_id) where order_id is not null;
 
 alter table roasted_stock
   drop emptied_on,
   drop stock_key,
+  drop count_delta_kg,
+  drop written_off_kg,
   add stocked_at timestamptz,
   -- The bounds of a roasted_at that is assumed.
   add roasted_after timestamptz,
   add roasted_before timestamptz,
   add first_stated_at timestamptz,
+  add counted_at timestamptz,
   add emptied_at timestamptz,
   add difference_kg numeric not null default 0.000 check (difference_kg >= 0),
+  -- The {batchId, from, to} of its own holds and of its parts'.
+  add holds jsonb not null default '[]',
   add is_held boolean not null default false,
   add is_rejected boolean not null default false,
-  add available_key text collate "C";
+  add stock_key text collate "C";
 
 update roasted_stock batch set
   stocked_at = coalesce(roasted_at, (
     select at from batch_events
     where roastery_id = batch.roastery_id and batch_id = batch.id and position = 0
   )),
+  counted_at = (
+    select max(at) from batch_events
+    where roastery_id = batch.roastery_id and batch_id = batch.id and event = 'counted'
+  ),
   emptied_at = case when on_hand_kg = 0 then greatest(
     (
       select max(packed_at) from batch_draws
@@ -64,14 +75,17 @@ update roasted_stock batch set
     )
   ) end;
 update roasted_stock
-set available_key = concat_ws(
+set stock_key = concat_ws(
   ' ', product_id, to_char(roast_date, 'YYYY-MM-DD'),
   to_char(stocked_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), id
 )
 where on_hand_kg > 0;
 alter table roasted_stock alter stocked_at set not null;
-create index on roasted_stock (roastery_id, available_key) where available_key is not null;
+create index on roasted_stock (roastery_id, stock_key) where stock_key is not null;
 create index on roasted_stock (roastery_id, product_id, roast_date);
+
+-- order_allocations has the same weights.
+drop table batch_draws;
 
 alter table batch_events
   drop constraint batch_events_event_check,
@@ -81,6 +95,7 @@ alter table batch_events
   add is_removed boolean not null default false;
 
 alter table order_allocations add is_stated boolean not null default false;
+create index on order_allocations (roastery_id, batch_id) where batch_id is not null;
 
 alter table orders
   drop untraced_key,

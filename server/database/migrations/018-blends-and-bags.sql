@@ -2,9 +2,7 @@
 alter table roasted_stock
   -- Bags with a qty each. on_hand_kg includes them.
   add bags jsonb not null default '[]',
-  add bagged_key uuid,
-  -- The {batchId, kg} of each blend that has it as a part.
-  add blends jsonb not null default '[]';
+  add bagged_key uuid;
 create index on roasted_stock (roastery_id, bagged_key) where bagged_key is not null;
 
 create table batch_parts (
@@ -24,4 +22,4 @@ alter table batch_events add bag jsonb;
 -- The bag and qty of the part of kg that was taken ready bagged.
 alter table order_allocations add bags jsonb;
 
-alter table movements add bag jsonb, add blend_id uuid;
+alter table movements add bag jsonb;

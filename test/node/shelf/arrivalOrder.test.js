@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createRandom } from "../../simulation/createRandom.js";
 import { calculateShelf, readShelf } from "../../support/calculateShelf.js";
@@ -23,8 +24,10 @@ async function addOrder(roastery, coffees, random) {
     const { id, bags } = random.pickItem(coffees);
     const bag = random.pickItem([null, ...bags]);
     const qty = random.drawInteger(1, 5);
-    (linesByCoffeeId[id] ??= []).push({ kg: qty * (bag?.unitKg ?? 1), bag });
+    const line = { lineId: randomUUID(), kg: qty * (bag?.unitKg ?? 1), bag };
+    (linesByCoffeeId[id] ??= []).push(line);
     return {
+      id: line.lineId,
       productId: bag?.productId ?? id,
       grind: bag?.grind,
       qty,
@@ -68,19 +71,21 @@ async function setUpRoastery(random) {
 
 /** A random order of arrival in which each fact follows those that it needs. */
 function shuffleFacts(facts, random) {
-  const arrived = new Set();
-  while (arrived.size < facts.length) {
-    const isReady = (fact) =>
-      !arrived.has(fact) &&
-      (fact.needs ?? []).every((other) => arrived.has(other));
-    arrived.add(random.pickItem(facts.filter(isReady)));
-  }
-  return [...arrived];
+  const waiting = new Set(facts);
+  const isReady = ({ needs = [] }) => !needs.some((need) => waiting.has(need));
+  return facts.map(() => {
+    const fact = random.pickItem([...waiting].filter(isReady));
+    waiting.delete(fact);
+    return fact;
+  });
 }
 
+const readStoredShelf = ({ records }) =>
+  readShelf(records.list("roastedStock"), records.list("orders"));
+
 /** Resolves to the facts that `roastery` accepts. */
-async function sendFacts(roastery, facts) {
-  const accepted = new Set();
+async function sendFacts(roastery, facts, acceptedBefore = []) {
+  const accepted = new Set(acceptedBefore);
   for (const fact of facts) {
     // A device holds back what builds on a refused change.
     if (fact.needs?.some((other) => !accepted.has(other))) continue;
@@ -113,13 +118,43 @@ for (let seed = 1; seed <= SEED_COUNT; seed++) {
       const { batches, events } = resolveHistory(
         facts.filter((fact) => accepted.has(fact)),
       );
-      assert.deepEqual(
-        readShelf(
-          copy.records.list("roastedStock"),
-          copy.records.list("orders"),
-        ),
-        calculateShelf(batches, events),
-      );
+      assert.deepEqual(readStoredShelf(copy), calculateShelf(batches, events));
     }
+  });
+}
+
+/** Sends most of the earlier `facts`, and keeps only their result, as 1.0.0 did. */
+async function sendBeforeCutover(roastery, facts, random) {
+  const sent = facts
+    .slice(0, FACT_COUNT / 2)
+    .filter(() => random.drawBoolean(0.85));
+  const accepted = await sendFacts(roastery, sent);
+  for (const { id } of roastery.records.list("movements")) {
+    roastery.records.remove("movements", id);
+  }
+  return accepted;
+}
+
+for (let seed = 1; seed <= SEED_COUNT / 2; seed++) {
+  test(`history ${seed} gives one shelf in every order of arrival after a cutover`, async () => {
+    const random = createRandom(seed);
+    const { roastery, ...catalog } = await setUpRoastery(random);
+    const facts = generateHistory(random, catalog, FACT_COUNT);
+    const stored = await sendBeforeCutover(roastery, facts, random);
+    const queued = facts.filter((fact) => !stored.has(fact));
+    const [shuffled, ordered] = [roastery.createCopy(), roastery.createCopy()];
+
+    const accepted = await sendFacts(
+      shuffled,
+      shuffleFacts(queued, random),
+      stored,
+    );
+    await sendFacts(
+      ordered,
+      queued.filter((fact) => accepted.has(fact)),
+      stored,
+    );
+
+    assert.deepEqual(readStoredShelf(shuffled), readStoredShelf(ordered));
   });
 }

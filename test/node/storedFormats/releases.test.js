@@ -31,7 +31,7 @@ async function openStoredDevice(context, version, user, api) {
 }
 
 // Derived values that a migration has replaced with others.
-const REPLACED_FIELDS = ["emptiedOn"];
+const REPLACED_FIELDS = ["emptiedOn", "draws", "countDeltaKg", "writtenOffKg"];
 
 /** A later release may add fields, so only the stored ones are compared. */
 function pickStoredFields(actual, stored) {

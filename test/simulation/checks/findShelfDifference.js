@@ -1,8 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
 import { calculateShelf, readShelf } from "../../support/calculateShelf.js";
 
+// At one instant, batches enter, are held and are released before anything else.
+const RANKS = { entry: 0, hold: 1, release: 2 };
+
 const getSortKey = ({ at, type, originalId }) =>
-  `${at} ${type !== "entry"} ${originalId}`;
+  `${at} ${RANKS[type] ?? 3} ${originalId}`;
 
 /** Holds the server's batches and allocations against a plain pass over its movements. */
 export function findShelfDifference(records) {
@@ -13,7 +16,15 @@ export function findShelfDifference(records) {
   const batches = records
     .list("roastedStock")
     .filter(({ id }) => id in actual.batches)
-    .map((batch) => ({ ...batch, coffeeId: batch.productId }));
+    .map((batch) => ({
+      ...batch,
+      coffeeId: batch.productId,
+      partIds: batch.parts.map(({ batchId }) => batchId),
+      // A hold that was recorded with the roast has no movement.
+      hasOwnHold: batch.history.some(
+        ({ event, movementId }) => event === "held" && !movementId,
+      ),
+    }));
   const events = records
     .list("movements")
     .filter(
@@ -23,6 +34,10 @@ export function findShelfDifference(records) {
     .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1))
     .map((movement) => ({
       ...movement,
+      type:
+        movement.bag && movement.type === "writeOff"
+          ? "bagWriteOff"
+          : movement.type,
       coffeeId: movement.productId,
       coffeeIds: movement.shelfIds,
     }));

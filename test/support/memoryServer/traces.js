@@ -1,6 +1,7 @@
 import { listCoffeeBatches } from "@drumside/domain/packing/draws.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
-import { listLinkedBatches } from "@drumside/domain/trace/lineage.js";
+import { addBlends, listDrawingOrders } from "@drumside/domain/shelf/batch.js";
+import { listPartBatches } from "@drumside/domain/trace/lineage.js";
 import { listPossibleDeliveries } from "@drumside/domain/trace/recipients.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
@@ -12,20 +13,15 @@ function listReferenced(records, kind, items, idField) {
   ];
 }
 
-/** `batches`, and then those that they lead to through `linkField`. */
-const addLinkedBatches = (records, batches, linkField) => [
-  ...new Set([
-    ...batches,
-    ...batches.flatMap((batch) => listLinkedBatches(records, batch, linkField)),
-  ]),
-];
-
 function readRecipients(records, batches) {
-  const roastedStock = addLinkedBatches(records, batches, "blends");
+  const roastedStock = addBlends(records, batches);
   const listCustomers = (orders) =>
     listReferenced(records, "customers", orders, "customerId");
-  const draws = roastedStock.flatMap((batch) => batch.draws);
-  const orders = listReferenced(records, "orders", draws, "orderId");
+  const orders = [
+    ...new Set(
+      roastedStock.flatMap(({ id }) => listDrawingOrders(records, id)),
+    ),
+  ];
   const products = records.list("products");
   const packedOrders = records
     .list("orders")
@@ -61,7 +57,7 @@ export function readBatchTrace(records, batchId) {
   const batch = requireRecord(records, "roastedStock", batchId);
   return {
     ...readRecipients(records, [batch]),
-    parts: listLinkedBatches(records, batch, "parts"),
+    parts: listPartBatches(records, batch),
   };
 }
 
@@ -95,7 +91,12 @@ export function readOrderTrace(records, orderId) {
     order.allocations,
     "batchId",
   );
-  const roastedStock = addLinkedBatches(records, batches, "parts");
+  const roastedStock = [
+    ...new Set([
+      ...batches,
+      ...batches.flatMap((batch) => listPartBatches(records, batch)),
+    ]),
+  ];
   const inputs = roastedStock.flatMap((batch) => batch.inputs);
   return {
     records: {

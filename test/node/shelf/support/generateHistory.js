@@ -55,7 +55,11 @@ function addBatch(world, id, coffeeId, fact) {
 const drawPastTime = ({ random, nowMs }) =>
   nowMs - random.drawInteger(0, 72) * HOUR_MS - 500;
 
-function drawStatements({ random, batches, drawKg }, coffeeIds) {
+const drawMixTime = (world) =>
+  world.random.pickItem([undefined, formatTime(drawPastTime(world))]);
+
+function drawStatements({ random, batches, drawKg }, order, coffeeIds) {
+  const lines = Object.values(order.linesByCoffeeId).flat();
   const stated = random
     .shuffleItems(
       batches.filter(({ coffeeId }) => coffeeIds.includes(coffeeId)),
@@ -63,6 +67,7 @@ function drawStatements({ random, batches, drawKg }, coffeeIds) {
     .slice(0, random.drawInteger(0, 2));
   const statements = stated.map(({ id }) => ({
     batchId: id,
+    lineId: random.pickItem([undefined, random.pickItem(lines).lineId]),
     kg: random.pickItem([undefined, drawKg(3)]),
   }));
   const listOwn = (coffeeId) =>
@@ -155,10 +160,11 @@ const FACT_GENERATORS = {
       randomUUID(),
       world.random.pickItem(world.coffeeIds),
     ];
-    const stockedAt = world.at;
+    const mixedAt = drawMixTime(world);
+    const stockedAt = mixedAt ?? world.at;
     return addBatch(world, id, coffeeId, {
       command: createBlend,
-      fields: { id, productId: coffeeId, inputs },
+      fields: { id, productId: coffeeId, inputs, mixedAt },
       needs,
       isBlend: true,
       record: (model) =>
@@ -174,11 +180,17 @@ const FACT_GENERATORS = {
       world,
       batches.slice(0, batches.indexOf(blend)),
     );
+    const mixedAt = drawMixTime(world);
     return {
       command: correctBlend,
-      fields: { id: blend.id, inputs },
+      fields: { id: blend.id, inputs, mixedAt },
       needs: [blend.fact, ...needs],
-      record: (model) => Object.assign(model.batches.get(blend.id), { inputs }),
+      record: (model) =>
+        Object.assign(
+          model.batches.get(blend.id),
+          { inputs },
+          mixedAt && { stockedAt: mixedAt },
+        ),
     };
   },
 
@@ -208,6 +220,7 @@ const FACT_GENERATORS = {
         model.batches.set(batch.id, {
           ...batch,
           isRejected: outcome === "reject",
+          hasOwnHold: outcome === "hold",
           stockedAt: roastedAt,
           roastDate: formatDate(timeMs),
         }),
@@ -243,6 +256,7 @@ const FACT_GENERATORS = {
     const { at, nowMs } = world;
     const { statements, listOwn, needs } = drawStatements(
       world,
+      order,
       Object.keys(order.linesByCoffeeId),
     );
     const fact = {
@@ -280,7 +294,7 @@ const FACT_GENERATORS = {
     if (!order) return undefined;
     const { pack } = order;
     const productId = world.random.pickItem(Object.keys(order.linesByCoffeeId));
-    const { statements, needs } = drawStatements(world, [productId]);
+    const { statements, needs } = drawStatements(world, order, [productId]);
     return {
       command: stateBatches,
       fields: { id: order.id, productId, batches: statements },
@@ -411,6 +425,7 @@ function resolveBlend(batch, model) {
   batch.roastedKg = inputs
     .reduce((sum, { kg }) => sum + Number(kg), 0)
     .toFixed(1);
+  batch.partIds = inputs.map(({ batchId }) => batchId);
   [batch.roastDate] = inputs
     .map(({ batchId }) => model.batches.get(batchId).roastDate)
     .sort();
@@ -425,15 +440,12 @@ export function resolveHistory(facts) {
     ({ id }) => !model.voidedIds.has(id),
   );
   const mixes = batches.flatMap((batch) => resolveBlend(batch, model));
-  const entries = batches.map(
-    ({ id, stockedAt, roastedKg, isRejected, outcome }) => ({
-      type: "entry",
-      at: stockedAt,
-      batchId: id,
-      kg: isRejected ? "0" : roastedKg,
-      isHeld: outcome === "hold",
-    }),
-  );
+  const entries = batches.map(({ id, stockedAt, roastedKg, isRejected }) => ({
+    type: "entry",
+    at: stockedAt,
+    batchId: id,
+    kg: isRejected ? "0" : roastedKg,
+  }));
   const events = [...entries, ...mixes, ...model.events]
     .filter(({ kg }) => kg !== null)
     .sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
