@@ -60,7 +60,7 @@ async function assertRecordsWhole(listRecords, expectedByKind) {
 }
 
 for (const version of await readdir(RELEASES_URL)) {
-  const { user, records, changes } = JSON.parse(
+  const { user, records, changes, stalledChanges } = JSON.parse(
     await readFixture(version, "expected.json"),
   );
 
@@ -128,10 +128,12 @@ for (const version of await readdir(RELEASES_URL)) {
 
     await engine.synchronize();
 
-    const failedChanges = changes.filter(({ state }) => state === "failed");
+    // In the fixture of 1.0.0, the server refuses nothing that is queued.
+    const expected =
+      stalledChanges ?? changes.filter(({ state }) => state === "failed");
     assert.deepEqual(
-      pickStoredFields(engine.listOpenChanges(), failedChanges),
-      failedChanges,
+      pickStoredFields(engine.listOpenChanges(), expected),
+      expected,
     );
   });
 }
