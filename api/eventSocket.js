@@ -1,4 +1,5 @@
 import { SOCKET_CLOSE_UNAUTHORIZED } from "@drumside/domain/changes/protocol.js";
+import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
 
 function parseMessage(text) {
   try {
@@ -19,7 +20,10 @@ export function openEventSocket({
 }) {
   const socket = new WebSocket(`${apiUrl.replace(/^http/, "ws")}/events`);
 
-  socket.onopen = () => socket.send(JSON.stringify({ token, since }));
+  socket.onopen = () =>
+    socket.send(
+      JSON.stringify({ token, since, schemaVersion: SCHEMA_VERSION }),
+    );
   socket.onmessage = ({ data }) => {
     const message = parseMessage(data);
     if (message) onMessage(message);

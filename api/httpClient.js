@@ -1,3 +1,5 @@
+import { SCHEMA_VERSION_HEADER } from "@drumside/domain/changes/protocol.js";
+import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
 import axios from "axios";
 import { createForeignResponseError, translateAxiosError } from "./ApiError.js";
 
@@ -25,6 +27,7 @@ export function createHttpClient(apiUrl, session) {
   const client = axios.create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    headers: { [SCHEMA_VERSION_HEADER]: SCHEMA_VERSION },
     transitional: { clarifyTimeoutError: true },
   });
   let tokens = session?.tokens;

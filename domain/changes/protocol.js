@@ -1,5 +1,8 @@
 export const HEARTBEAT_INTERVAL_MS = 15_000;
 
+/** The request header in which an app names the `SCHEMA_VERSION` that it knows. */
+export const SCHEMA_VERSION_HEADER = "drumside-schema-version";
+
 export const SOCKET_CLOSE_TRY_AGAIN = 1013;
 export const SOCKET_CLOSE_UNAUTHORIZED = 4401;
 

@@ -5,6 +5,7 @@ import {
 import { z } from "zod";
 import { findSession, getUserKey } from "../auth/sessions.js";
 import { createSocketQuota, superviseSocket } from "../http/socketLimits.js";
+import { isLegacyClient, LegacySubscriber } from "../legacy/legacyClients.js";
 import { pageSchema } from "../openApi/responseSchemas.js";
 import { Subscriber } from "../sync/Subscriber.js";
 
@@ -14,12 +15,13 @@ const SOCKET_CLOSE_POLICY_VIOLATION = 1008;
 const handshakeSchema = z.object({
   token: z.string(),
   since: z.string().nullish(),
+  schemaVersion: z.int().optional(),
 });
 
 // The token arrives in the first message: a browser cannot set the header.
 const config = {
   summary:
-    "WebSocket: send {token, since}, then receive pages like those of /sync, and heartbeats",
+    "WebSocket: send {token, since, schemaVersion}, then receive pages like those of /sync, and heartbeats",
   isPublic: true,
   status: 101,
   response: pageSchema,
@@ -48,14 +50,18 @@ export async function registerEventsRoute(
       socket.close(SOCKET_CLOSE_POLICY_VIOLATION, "Expected {token, since}");
       return;
     }
-    const session = await findSession(database.preparedDb, handshake.token);
+    const db = database.preparedDb;
+    const session = await findSession(db, handshake.token);
+    const isLegacy =
+      session && (await isLegacyClient(db, session, handshake.schemaVersion));
     if (socket.readyState !== socket.OPEN) return;
     if (!session) {
       socket.close(SOCKET_CLOSE_UNAUTHORIZED, "Session is not valid");
     } else if (!quota.acquire(getUserKey(session), socket)) {
       refuseOverQuota(socket);
     } else {
-      const subscriber = new Subscriber(
+      const SubscriberClass = isLegacy ? LegacySubscriber : Subscriber;
+      const subscriber = new SubscriberClass(
         socket,
         session,
         handshake.since ?? null,

@@ -1,5 +1,6 @@
 import { addAuthentication } from "../http/authentication.js";
 import { addBodyParsing } from "../http/bodyParsing.js";
+import { addLegacyResponses } from "../legacy/legacyClients.js";
 import { registerAccountingRoutes } from "./accounting.js";
 import { registerAnalyticsRoute } from "./analytics.js";
 import { registerAuthRoutes } from "./auth.js";
@@ -54,5 +55,6 @@ export async function registerApi(app, dependencies) {
   });
   addAuthentication(app, dependencies);
   addBodyParsing(app);
+  addLegacyResponses(app, dependencies);
   for (const plugin of ROUTE_PLUGINS) await app.register(plugin, dependencies);
 }

@@ -1,0 +1,58 @@
+import { SCHEMA_VERSION_HEADER } from "@drumside/domain/changes/protocol.js";
+import { Subscriber } from "../sync/Subscriber.js";
+import { DOWNGRADED_KINDS, downgradeRecords } from "./downgradeRecords.js";
+
+/** Whether a client that names `schemaVersion`, or none, gets the records of 1.0.0. */
+export async function isLegacyClient(db, { roasteryId }, schemaVersion) {
+  if (schemaVersion !== undefined) return false;
+  const row = await db
+    .selectFrom("legacyRoasteries")
+    .select("roasteryId")
+    .where("roasteryId", "=", roasteryId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+const isPlainJson = (reply) =>
+  reply.statusCode === 200 &&
+  !reply.hasHeader("content-encoding") &&
+  /^application\/json/.test(reply.getHeader("content-type"));
+
+/** Downgrades the `records` of every read. A device takes none from a write's response. */
+export function addLegacyResponses(app, { database }) {
+  app.addHook("onSend", async (request, reply, payload) => {
+    const { method, session, headers } = request;
+    if (method !== "GET" || !session || !isPlainJson(reply)) return payload;
+    const db = database.preparedDb;
+    if (!(await isLegacyClient(db, session, headers[SCHEMA_VERSION_HEADER]))) {
+      return payload;
+    }
+    const body = JSON.parse(payload);
+    if (!body.records) return payload;
+    const records = await downgradeRecords(
+      db,
+      session.roasteryId,
+      body.records,
+    );
+    return JSON.stringify({ ...body, records });
+  });
+}
+
+/** Announces a page that needs downgrading, so that the client pulls it. */
+export class LegacySubscriber extends Subscriber {
+  sendPage(json, nextCursor) {
+    const page = JSON.parse(json);
+    if (!DOWNGRADED_KINDS.some((kind) => page.records[kind]?.length > 0)) {
+      super.sendPage(json, nextCursor);
+      return;
+    }
+    const content = { records: {}, removed: {}, applied: [] };
+    const announcement = {
+      ...page,
+      ...content,
+      cursor: page.since,
+      more: true,
+    };
+    super.sendPage(JSON.stringify(announcement), nextCursor);
+  }
+}
