@@ -33,7 +33,7 @@ async function withMaintenanceClient(task) {
 }
 
 /** Creates the database if it is missing, and returns its URL. */
-export async function ensureDatabase(name) {
+export async function ensureDatabase(name, template = "template0") {
   await withMaintenanceClient(async (client) => {
     const { rowCount } = await client.query(
       "select from pg_database where datname = $1",
@@ -42,7 +42,7 @@ export async function ensureDatabase(name) {
     if (rowCount > 0) return;
     const identifier = client.escapeIdentifier(name);
     await client.query(
-      `create database ${identifier} template template0 encoding 'UTF8'`,
+      `create database ${identifier} template ${client.escapeIdentifier(template)} encoding 'UTF8'`,
     );
   });
   return getDatabaseUrl(name);

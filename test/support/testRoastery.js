@@ -10,13 +10,19 @@ import { unwrapResponse } from "./unwrapResponse.js";
 const createEmail = () => `${randomUUID()}@roastery.test`;
 
 /** A new roastery on a test server. Tests that share a server stay isolated. */
-export async function createTestRoastery({ database, url }, settings = {}) {
-  const { roastery, admin } = await createRoastery(
-    database,
+export async function createTestRoastery(server, settings = {}) {
+  const { admin } = await createRoastery(
+    server.database,
     { name: "Test Roasters", currency: "EUR", lowStockKg: "30", ...settings },
     { email: createEmail(), name: "Ada Admin" },
   );
-  const author = { roasteryId: roastery.id, userId: admin.id };
+  return openTestRoastery(server, admin);
+}
+
+/** The helpers of `createTestRoastery`, for the existing roastery of `admin`. */
+export function openTestRoastery({ database, url }, admin) {
+  const { roasteryId } = admin;
+  const author = { roasteryId, userId: admin.id };
   const writer = createWriter(database);
 
   async function runCommand(command, fields) {
@@ -26,17 +32,17 @@ export async function createTestRoastery({ database, url }, settings = {}) {
   }
 
   const listRecords = (kind) =>
-    selectRecords(database.db, database.tables[kind], roastery.id);
+    selectRecords(database.db, database.tables[kind], roasteryId);
 
   return {
-    id: roastery.id,
+    id: roasteryId,
     admin,
     ...createRecordFactories(runCommand),
     listRecords,
     getRecord: async (kind, id) =>
       (await listRecords(kind)).find((record) => record.id === id),
     addUser: (role, name = "Tom Teammate") =>
-      addUser(database, roastery.id, { email: createEmail(), name, role }),
+      addUser(database, roasteryId, { email: createEmail(), name, role }),
 
     /** An HTTP client with a new session of `user`. */
     async createClient(user = admin) {
