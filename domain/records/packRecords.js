@@ -1,10 +1,12 @@
+import { encodeIndexes, lookUpIndexes } from "./indexText.js";
+
 // A list of records as columns: about a third of their JSON, and quicker to read.
 // Each distinct value is stored once, in `values`. A column is one of:
 //
-// - an array of indexes into `values`
+// - a text of indexes into `values`
 // - `{lengths, items}` for arrays: the column of their lengths and that of their items
 // - `{template, columns}` for objects with the same fields: `template` holds the
-//   fields that are equal in all of them, and `columns` the others
+//   fields that are equal in all of them, and `columns` has a `[field, column]` for each other one
 
 const isObject = (value) =>
   typeof value === "object" && value !== null && !Array.isArray(value);
@@ -19,8 +21,10 @@ function haveSameFields(items) {
   );
 }
 
-const isConstantColumn = (column) =>
-  Array.isArray(column) && column.every((index) => index === column[0]);
+const isEmptyArray = (value) => Array.isArray(value) && value.length === 0;
+
+const isSameValue = (left, right) =>
+  left === right || (isEmptyArray(left) && isEmptyArray(right));
 
 /** `records` holds JSON values only. */
 export function packRecords(records) {
@@ -37,32 +41,26 @@ export function packRecords(records) {
   }
 
   function packObjects(objects) {
-    const entries = Object.keys(objects[0]).map((field) => [
-      field,
-      packColumn(objects.map((object) => object[field])),
-    ]);
-    return {
-      template: Object.fromEntries(
-        entries.map(([field, column]) => [
-          field,
-          isConstantColumn(column) ? values[column[0]] : null,
-        ]),
-      ),
-      columns: Object.fromEntries(
-        entries.filter(([, column]) => !isConstantColumn(column)),
-      ),
-    };
+    const template = { ...objects[0] };
+    const columns = [];
+    for (const [field, first] of Object.entries(template)) {
+      const items = objects.map((object) => object[field]);
+      if (items.every((item) => isSameValue(item, first))) continue;
+      template[field] = null;
+      columns.push([field, packColumn(items)]);
+    }
+    return { template, columns };
   }
 
   function packColumn(items) {
     if (haveSameFields(items)) return packObjects(items);
-    if (items.every(Array.isArray) && items.some(({ length }) => length > 0)) {
+    if (items.length > 0 && items.every(Array.isArray)) {
       return {
         lengths: packColumn(items.map(({ length }) => length)),
         items: packColumn(items.flat()),
       };
     }
-    return items.map(addValue);
+    return encodeIndexes(items.map(addValue));
   }
 
   return { count: records.length, column: packColumn(records), values };
@@ -71,7 +69,7 @@ export function packRecords(records) {
 function unpackObjects({ template, columns }, count, values) {
   const objects = [];
   for (let index = 0; index < count; index++) objects.push({ ...template });
-  for (const [field, column] of Object.entries(columns)) {
+  for (const [field, column] of columns) {
     const items = unpackColumn(column, count, values);
     for (let index = 0; index < count; index++) {
       objects[index][field] = items[index];
@@ -92,7 +90,7 @@ function unpackArrays(column, count, values) {
 }
 
 function unpackColumn(column, count, values) {
-  if (Array.isArray(column)) return column.map((index) => values[index]);
+  if (typeof column === "string") return lookUpIndexes(column, count, values);
   const unpack = column.template ? unpackObjects : unpackArrays;
   return unpack(column, count, values);
 }

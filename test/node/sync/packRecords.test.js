@@ -37,6 +37,11 @@ test("records with any fields unpack as they were", () => {
   assertRoundTrip(fc.dictionary(field, fc.jsonValue({ maxDepth: 2 })));
 });
 
+test("a list with many distinct values unpacks as it was", () => {
+  const records = Array.from({ length: 10_000 }, (_, id) => ({ id }));
+  assert.deepEqual(unpackRecords(copyAsJson(packRecords(records))), records);
+});
+
 test("a value that many records have is stored once", () => {
   const records = ["a", "b", "c"].map((id) => ({
     id,
