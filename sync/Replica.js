@@ -65,7 +65,8 @@ export class Replica {
   /** Like `getServerTime`, but never before the time of an unsent change. */
   getClockTime() {
     const lastChange = this.queue.list().at(-1);
-    const unsentTime = lastChange?.state === "queued" && lastChange.clockTime;
+    const isUnsent = ["queued", "sending"].includes(lastChange?.state);
+    const unsentTime = isUnsent && lastChange.clockTime;
     return findLatestTime([this.getServerTime(), unsentTime]);
   }
 

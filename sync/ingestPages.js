@@ -25,19 +25,20 @@ function requeueChanges(queue, lostChanges) {
  * Returns whether there was such a change.
  */
 function reconcileQueue(queue, pages, isExpectedInPages) {
-  const seqByClientId = new Map(
+  const appliedByClientId = new Map(
     pages.flatMap(({ applied }) =>
-      applied.map(({ clientId, seq }) => [clientId, seq]),
+      applied.map((entry) => [entry.clientId, entry]),
     ),
   );
   const lostChanges = new Set();
   for (const change of queue.list()) {
-    const seq = seqByClientId.get(change.clientId);
+    const { seq, loweredAt } = appliedByClientId.get(change.clientId) ?? {};
     if (seq !== undefined) {
       if (change.seq !== seq) {
         queue.update(change, {
           state: "accepted",
           seq,
+          queuedAt: loweredAt ?? change.queuedAt,
           acceptedAt: pages[0].serverTime,
         });
       }

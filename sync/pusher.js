@@ -87,6 +87,8 @@ export function createPusher({ replica, api }) {
       ? {
           state: "accepted",
           seq: body.seq,
+          // After a restore, a time that is still in the future would be lowered less.
+          queuedAt: body.loweredAt ?? change.queuedAt,
           acceptedAt: replica.getServerTime(),
         }
       : {

@@ -23,6 +23,7 @@ export class Commit {
   /**
    * Loads a command's reads and applies it. `now` is the server's clock time,
    * `at` the author's if given, and `counts` name numbers to keep if still free.
+   * The result has `loweredAt` if `at` was in the future.
    */
   async runCommand(command, { input, clientId, now, at, counts = {} }) {
     const { records } = this;
@@ -38,7 +39,8 @@ export class Commit {
     });
     const delta = command.apply(context);
     await readLedger(records, delta);
-    return this.#finishCommand(applyLedger(delta, context), numbers);
+    const result = this.#finishCommand(applyLedger(delta, context), numbers);
+    return at > context.at ? { ...result, loweredAt: context.at } : result;
   }
 
   /** Applies a command that moves no roasted stock, and whose reads are loaded. */

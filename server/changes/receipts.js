@@ -33,12 +33,13 @@ export function buildReceiptInsert({ roasteryId, actor, newReceipts }) {
   const rows = newReceipts.map((receipt) => ({
     ...receipt,
     seq: receipt.body.seq,
+    loweredAt: receipt.body.loweredAt,
   }));
   return sql`
-    insert into receipts (roastery_id, user_id, client_id, seq, status, body)
+    insert into receipts (roastery_id, user_id, client_id, seq, status, body, lowered_at)
     select ${roasteryId}, ${actor.id}, *
     from json_to_recordset(${JSON.stringify(rows)})
-      as input("clientId" uuid, seq bigint, status smallint, body json)
+      as input("clientId" uuid, seq bigint, status smallint, body json, "loweredAt" timestamptz)
   `;
 }
 
@@ -50,7 +51,8 @@ export function selectApplied(selectRows, query) {
       ? sql`created_at > now() - ${SNAPSHOT_APPLIED_WINDOW}`
       : sql`seq > ${fromSeq}`;
   return selectRows(sql`
-    select user_id as "userId", client_id as "clientId", seq from receipts
+    select user_id as "userId", client_id as "clientId", seq, lowered_at as "loweredAt"
+    from receipts
     where roastery_id = ${roasteryId} and user_id = any(${userIds})
       and ${isAfterStart} and seq <= ${toSeq}
   `);

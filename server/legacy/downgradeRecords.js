@@ -22,7 +22,11 @@ const BATCH_EVENTS = new Set([
   ...["writtenOff", "returned", "voided"],
 ]);
 
-const EQUIVALENT_EVENTS = { undelivered: "reverted", mixed: "opened" };
+const EQUIVALENT_EVENTS = {
+  revised: "confirmed",
+  undelivered: "reverted",
+  mixed: "opened",
+};
 
 const downgradeHistory = (history, knownEvents) =>
   history

@@ -12,6 +12,11 @@ const createListsByKindSchema = (itemSchema) =>
 const recordsSchema = createListsByKindSchema(recordSchema);
 const removedSchema = createListsByKindSchema(idSchema);
 
+const loweredAtSchema = z.iso
+  .datetime()
+  .optional()
+  .describe("The time that the change got, if its `at` was in the future");
+
 export const emptySchema = z.object({});
 
 export const errorSchema = z.object({
@@ -32,6 +37,7 @@ export const changeResultSchema = z.object({
   clientId: idSchema,
   seq: seqSchema,
   baseVersion: z.int().optional().describe("The version that it built on"),
+  loweredAt: loweredAtSchema,
   records: recordsSchema,
   removed: removedSchema.optional(),
 });
@@ -55,7 +61,13 @@ export const pageSchema = z.object({
   records: recordsSchema,
   removed: removedSchema,
   applied: z
-    .array(z.object({ clientId: idSchema, seq: seqSchema }))
+    .array(
+      z.object({
+        clientId: idSchema,
+        seq: seqSchema,
+        loweredAt: loweredAtSchema,
+      }),
+    )
     .describe("The caller's own accepted changes"),
   snapshot: z
     .object({ id: idSchema, currentPartCount: z.int(), partCount: z.int() })

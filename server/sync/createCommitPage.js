@@ -25,10 +25,11 @@ export function createCommitPage({ previous, head, userId, acceptedBodies }) {
     seq: head.seq,
     more: false,
     reset: false,
-    applied: acceptedBodies.map(({ clientId, seq }) => ({
+    applied: acceptedBodies.map(({ clientId, seq, loweredAt }) => ({
       userId,
       clientId,
       seq,
+      loweredAt,
     })),
   };
 }

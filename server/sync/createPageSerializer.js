@@ -10,7 +10,11 @@ export function createPageSerializer({ recordsJson, applied, ...page }) {
       ...page,
       schemaVersion: SCHEMA_VERSION,
       serverTime: new Date().toISOString(),
-      applied: ownEntries.map(({ clientId, seq }) => ({ clientId, seq })),
+      applied: ownEntries.map(({ clientId, seq, loweredAt }) => ({
+        clientId,
+        seq,
+        ...(loweredAt && { loweredAt }),
+      })),
     });
     return Buffer.from(`{"records":${recordsJson},${envelope.slice(1)}`);
   }

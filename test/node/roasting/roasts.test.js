@@ -51,10 +51,9 @@ test("a blend with one short lot changes no lot", async () => {
   const scenario = await createRoastingScenario();
   const lots = [scenario.lot, await scenario.addLot({ onHandKg: "4" })];
   const inputs = lots.map(({ id }) => ({ lotId: id, kg: "5" }));
-  await assert.rejects(
-    scenario.recordRoast("10", "8", { inputs }),
-    /stock negative/,
-  );
+  await assert.rejects(scenario.recordRoast("10", "8", { inputs }), {
+    message: `Adjustment would make stock negative: ${lots[1].code} is 1 kg short`,
+  });
   assert.deepEqual(listLog(scenario), []);
 });
 

@@ -6,6 +6,7 @@ import { countStock } from "@drumside/domain/inventory/countStock.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { openMemoryDevice } from "./support/memoryDevice.js";
 
 const HOUR_MS = DAY_MS / 24;
@@ -108,4 +109,21 @@ test("of two prices for a customer the later one wins", async (context) => {
   );
 
   assert.equal(roastery.records.list("customerPrices")[0].unitPrice, "9.50");
+});
+
+test("a change follows one that is being sent although the clock was set back between them", async (context) => {
+  const { device, count, productId } = await setUpDevice(context);
+  device.api.sendChanges = () => new Promise(() => {});
+  const sending = await device.submit(...count);
+  const isSending = () =>
+    device.engine.listOpenChanges()[0].state === "sending";
+  await waitUntil(isSending);
+  device.clockOffsetMs = -HOUR_MS;
+
+  const edit = await device.submit(updateProduct, {
+    id: productId,
+    name: "Guji",
+  });
+
+  assert.equal(edit.queuedAt, sending.queuedAt);
 });

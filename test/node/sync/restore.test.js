@@ -8,6 +8,7 @@ import {
   createOrder,
   updateOrder,
 } from "@drumside/domain/orders/draftCommands.js";
+import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { createWriter } from "../../../server/changes/createWriter.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import {
@@ -144,6 +145,15 @@ test("resent edits apply in the order in which they were made", async (context) 
   const records = await resendInReverse(context, ({ lot: { id } }) =>
     ["Peru", "Kenya"].map((origin) => [updateLot, { id, origin }]),
   );
+  assert.equal(records.list("lots")[0].origin, "Kenya");
+});
+
+test("a resent edit from a fast clock keeps the time that the server gave it", async (context) => {
+  const at = new Date(Date.now() + DAY_MS).toISOString();
+  const records = await resendInReverse(context, ({ lot: { id } }) => [
+    [updateLot, { id, origin: "Peru" }, { at }],
+    [updateLot, { id, origin: "Kenya" }],
+  ]);
   assert.equal(records.list("lots")[0].origin, "Kenya");
 });
 

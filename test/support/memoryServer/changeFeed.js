@@ -59,7 +59,11 @@ export function createChangeFeed(roastery) {
       ),
       applied: changes
         .filter(({ userId }) => userId === user.id)
-        .map((change) => ({ clientId: change.clientId, seq: change.seq })),
+        .map((change) => ({
+          clientId: change.clientId,
+          seq: change.seq,
+          loweredAt: change.loweredAt,
+        })),
     };
   };
 }
