@@ -65,9 +65,15 @@ export function estimateUnitCost(records, product, roastery) {
   return { cost: cost ?? null, gaps };
 }
 
+// It divides to one decimal, which is far cheaper than the default of 20.
+const Percentage = Big();
+Percentage.DP = 1;
+
 /** The margin as a share of `sales`, to one decimal, or null without sales. */
 export const calculateMarginPct = (margin, sales) =>
-  isPositive(sales) ? Big(margin).times(100).div(sales).toFixed(1) : null;
+  isPositive(sales)
+    ? Percentage(margin).times(100).div(sales).toFixed(1)
+    : null;
 
 /** `{cost, margin, marginPct}` of one unit that sells for `price`. */
 export function calculateUnitMargin(price, cost) {

@@ -4,5 +4,7 @@ export const MARGIN_LINE_LABELS = {
   cancelled: "Sent, then cancelled",
   rejects: "Rejected roasts",
   writeOffs: "Write-offs",
+  shelfCounts: "Roasted stock count differences",
   greenLosses: "Green losses and samples",
+  greenCounts: "Green stock count differences",
 };

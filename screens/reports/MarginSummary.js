@@ -1,3 +1,4 @@
+import { isPositive } from "@drumside/domain/values/decimal.js";
 import Card from "../../components/Card.js";
 import FigureStrip from "../../components/FigureStrip.js";
 import MenuRow from "../../components/MenuRow.js";
@@ -39,14 +40,18 @@ export default function MarginSummary({ totals, series, missingCosts }) {
   const format = useFormat();
   const { formatMoney, formatNumber } = format;
   const { sales, cost, margin, marginPct } = totals;
+  const marginLabel = isPositive(totals.salesBeforePackaging)
+    ? "Margin before packaging"
+    : "Margin";
   const uncosted = describeUncosted(totals, format);
   return (
     <>
       <Card>
         <FigureStrip
           figures={{
-            [marginPct ? `Margin, ${formatNumber(marginPct)}%` : "Margin"]:
-              margin ? formatMoney(margin) : "No cost",
+            [marginPct
+              ? `${marginLabel}, ${formatNumber(marginPct)}%`
+              : marginLabel]: margin ? formatMoney(margin) : "No cost",
             "Net sales": formatMoney(sales),
             Cost: cost && formatMoney(cost),
           }}

@@ -1,8 +1,10 @@
 import { isInvoicingSetUp } from "@drumside/domain/invoicing/billingFields.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
 import ChipRow from "../../components/ChipRow.js";
 import Column from "../../components/Column.js";
 import DownloadButton from "../../components/DownloadButton.js";
 import EmptyState from "../../components/EmptyState.js";
+import Notice from "../../components/Notice.js";
 import PendingChangesNotice from "../../components/PendingChangesNotice.js";
 import QueryResult from "../../components/QueryResult.js";
 import RecordList from "../../components/RecordList.js";
@@ -50,6 +52,12 @@ export default function ReportsScreen() {
           options={listOptions(groupings)}
           value={groupingKey}
           onChange={setGroupingKey}
+        />
+      )}
+      {summary?.hasMoreRows && rows.length > 0 && (
+        <Notice
+          tone="slate"
+          message={`These are the largest ${formatCount(rows.length, "row")}. The download has them all.`}
         />
       )}
     </Column>

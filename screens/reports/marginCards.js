@@ -1,4 +1,4 @@
-import { isPositive } from "@drumside/domain/values/decimal.js";
+import { Big, isPositive } from "@drumside/domain/values/decimal.js";
 import { memo } from "react";
 import AppText from "../../components/AppText.js";
 import Pill from "../../components/Pill.js";
@@ -12,6 +12,8 @@ import ReportRowCard from "./ReportRowCard.js";
 
 // In percentage points under the margin of all sales.
 const NOTABLE_SHORTFALL_PCT = 10;
+
+const COUNT_LINE_TYPES = ["shelfCounts", "greenCounts"];
 
 const formatMargin = ({ margin }, { formatMoney }) =>
   margin === null ? "No cost" : formatMoney(margin);
@@ -41,14 +43,20 @@ function MarginPills({ row }) {
   );
 }
 
-/** Samples, rejects and write-offs, which open no record. */
+function describeWeight({ type, kg }, { formatWeight }) {
+  if (!COUNT_LINE_TYPES.includes(type)) return formatWeight(kg);
+  const weight = formatWeight(Big(kg).abs().toFixed());
+  return `${weight} ${Big(kg).lt(0) ? "more" : "less"} than the books had`;
+}
+
+/** Samples, rejects, write-offs and count differences, which open no record. */
 function OwnLineCard({ row, title }) {
   const format = useFormat();
   return (
     <ValueCard title={title} value={formatMargin(row, format)}>
       <AppText variant="secondary">
         {joinDetails(
-          format.formatWeight(row.kg),
+          describeWeight(row, format),
           isPositive(row.sales) && `${format.formatMoney(row.sales)} sales`,
         )}
       </AppText>

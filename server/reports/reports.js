@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { formatCsvFile } from "../csv/formatCsv.js";
 import { INVOICE_REPORTS } from "../invoicing/invoiceReports.js";
 import { createTimeline } from "./createTimeline.js";
@@ -30,6 +31,7 @@ const MARGIN_COLUMNS = {
   margin: "Margin",
   marginPct: "Margin %",
   uncostedSales: "Sales not in the margin",
+  salesBeforePackaging: "Sales without a packaging cost",
   untracedKg: "Untraced kg",
   uncostedKg: "Kg without a cost",
   currency: "Currency",
@@ -90,6 +92,9 @@ const REPORTS = {
 
 export const REPORT_NAMES = Object.keys(REPORTS);
 
+// With less, a quarter's order lines are joined and summed on disk.
+const WORK_MEMORY = "48MB";
+
 /** Reads from one snapshot, so the totals, the series and the rows agree. */
 export function readReport({ db }, roasteryId, { name, from, to, limit }) {
   const period = { from, to };
@@ -97,6 +102,9 @@ export function readReport({ db }, roasteryId, { name, from, to, limit }) {
     .transaction()
     .setIsolationLevel("repeatable read")
     .execute(async (transaction) => {
+      await sql`select set_config('work_mem', ${WORK_MEMORY}, true)`.execute(
+        transaction,
+      );
       const roastery = await transaction
         .selectFrom("roasteries")
         .select(["timeZone", "pastTimeZones", "currency"])

@@ -1,51 +1,38 @@
-import { getPlainProductLabel } from "@drumside/domain/products/product.js";
-import { sumDecimals, toKg, toMoney } from "@drumside/domain/values/decimal.js";
+import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
-import { buildSentLinesQuery } from "./sentLines.js";
+import { readCustomerLabels, readProductLabels } from "./rowLabels.js";
+import {
+  buildCreditsQuery,
+  buildSoldLinesQuery,
+  formatKg,
+} from "./sentLines.js";
 
-/** A sale is what is to pay: after discounts and refunds, and before tax. */
-function buildSalesQuery({ roasteryId, timeline }) {
+function buildOrdersQuery({ roasteryId, timeline }) {
   return sql`
-    select id, customer_id, net_total as total, shipped_at, sent_lines from orders
+    select id, customer_id, net_total, shipped_at, sent_lines from orders
     where roastery_id = ${roasteryId} and status = 'confirmed'
       and shipped_at >= ${timeline.startsAt} and shipped_at < ${timeline.endsBefore}`;
 }
 
-/** Sums the sent lines by `groupColumns`, which must include product_id. */
-async function sumLines(scope, groupColumns) {
-  const { roasteryId, selectRows } = scope;
-  const products = await selectRows(sql`
-    select id, name, sku, unit, is_coffee from products
-    where roastery_id = ${roasteryId}`);
-  const rows = await selectRows(sql`
-    select ${groupColumns}, sum(qty) as qty,
-      sum(qty * unit_kg) as kg, sum(net_amount) as total
-    from (${buildSalesQuery(scope)}) sale
-    cross join ${buildSentLinesQuery(roasteryId, "sale")} line
-    group by ${groupColumns}
-    order by sum(net_amount) desc, ${groupColumns}`);
-  const labelsById = new Map(
-    products.map((product) => [
-      product.id,
-      { productName: getPlainProductLabel(product), sku: product.sku },
-    ]),
-  );
-  return rows.map((row) => ({
-    ...row,
-    kg: row.kg && toKg(row.kg),
-    ...labelsById.get(row.productId),
-  }));
+/** A sale is what is to pay: after discounts, refunds and credit notes, and before tax. */
+function buildSalesQuery(scope) {
+  return sql`
+    select customer_id, shipped_at, coalesce(net_total - amount, net_total) as total
+    from (${buildOrdersQuery(scope)}) sale
+    left join (
+      select order_id, sum(amount) as amount
+      from (${buildCreditsQuery(scope.roasteryId)}) credit group by order_id
+    ) credit on order_id = sale.id`;
 }
 
-async function addCustomerLabels({ roasteryId, selectRows }, rows) {
-  const customers = await selectRows(sql`
-    select id, name as customer_name, code as customer_code from customers
-    where roastery_id = ${roasteryId}`);
-  const labelsById = new Map(
-    customers.map(({ id, ...labels }) => [id, labels]),
-  );
-  return rows.map((row) => ({ ...row, ...labelsById.get(row.customerId) }));
+/** Sums the sent lines by `groupColumns`. */
+function buildLineSumsQuery(scope, groupColumns) {
+  return sql`
+    select ${groupColumns}, sum(kept_qty) as qty,
+      ${formatKg(sql`sum(kept_qty * unit_kg)`)} as kg, sum(sales) as total
+    from (${buildSoldLinesQuery(scope.roasteryId, buildOrdersQuery(scope))}) line
+    group by ${groupColumns}`;
 }
 
 async function summarizeSales(scope) {
@@ -73,17 +60,48 @@ export async function readSalesByCustomer(scope) {
     from (${buildSalesQuery(scope)}) sale
     group by customer_id
     order by sum(total) desc, customer_id`);
-  const rows = await addCustomerLabels(scope, sums);
+  const customers = await readCustomerLabels(scope);
+  const rows = sums.map((sum) =>
+    Object.assign(sum, customers.get(sum.customerId)),
+  );
   return { ...(await summarizeSales(scope)), rows };
 }
 
 export async function readSalesByProduct(scope) {
-  const rows = await sumLines(scope, sql`product_id`);
+  const sums = await scope.selectRows(sql`
+    ${buildLineSumsQuery(scope, sql`product_id`)} order by total desc, product_id`);
+  const products = await readProductLabels(scope);
+  const rows = sums.map((sum) =>
+    Object.assign(sum, products.get(sum.productId)),
+  );
   return { ...(await summarizeSales(scope)), rows };
 }
 
 export async function readSalesByCustomerAndProduct(scope) {
-  const sums = await sumLines(scope, sql`customer_id, product_id`);
-  const rows = await addCustomerLabels(scope, sums);
-  return { ...(await summarizeSales(scope)), rows };
+  const { limit, selectRows } = scope;
+  // One extra row tells whether there are more.
+  const sums = await selectRows(sql`
+    ${buildLineSumsQuery(scope, sql`customer_id, product_id`)}
+    order by total desc, customer_id, product_id limit ${limit ? limit + 1 : null}`);
+  const customers = await readCustomerLabels(scope);
+  const products = await readProductLabels(scope);
+  const rows = sums
+    .slice(0, limit)
+    .map(({ customerId, productId, qty, kg, total }) => {
+      const { customerName, customerCode } = customers.get(customerId);
+      const { productName, sku } = products.get(productId);
+      return {
+        customerId,
+        customerName,
+        customerCode,
+        productId,
+        productName,
+        sku,
+        qty,
+        kg,
+        total,
+      };
+    });
+  const hasMoreRows = sums.length > rows.length;
+  return { ...(await summarizeSales(scope)), rows, hasMoreRows };
 }

@@ -35,7 +35,10 @@ const REPORT_CONFIG = {
     totals: figuresSchema,
     series: z.array(figuresSchema),
     rows: z.array(figuresSchema),
-    omittedRowCount: z.int().optional().describe("The rows past `limit`"),
+    hasMoreRows: z
+      .boolean()
+      .optional()
+      .describe("Whether `limit` left any out"),
     missingCosts: z
       .array(figuresSchema)
       .optional()

@@ -2,13 +2,13 @@ import { Big, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { toLotGaps, UNCOSTED_LOT_IDS } from "./lotCostJoin.js";
 
-// A loss is given the sums that a group of sent lines has, and the `gaps` in its cost.
-const NO_SALES = { sales: 0, uncostedSales: 0, untracedKg: 0 };
-
 const isInPeriod = ({ startsAt, endsBefore }, column) =>
   sql`${sql.ref(column)} >= ${startsAt} and ${sql.ref(column)} < ${endsBefore}`;
 
-/** Each `{type, batchId, kg, bucketIndex}` of roasted coffee that was thrown away. */
+/**
+ * Each `{type, batchId, kg, bucketIndex}` of roasted coffee that was thrown away,
+ * or that a count found missing. The `kg` of a surplus is negative.
+ */
 export function listBatchLosses({ roasteryId, period, timeline, selectRows }) {
   return selectRows(sql`
     select 'rejects' as type, id as batch_id, roasted_kg as kg,
@@ -23,7 +23,12 @@ export function listBatchLosses({ roasteryId, period, timeline, selectRows }) {
       and not is_removed and ${isInPeriod(timeline, "at")} and not exists (
         select from batch_events
         where roastery_id = ${roasteryId} and batch_id = event.batch_id and event = 'voided'
-      )`);
+      )
+    union all
+    select 'shelfCounts', batch_id, -(undo ->> 'foundKg')::numeric, ${timeline.getTimestampIndex("at")}
+    from movements
+    where roastery_id = ${roasteryId} and type in ('count', 'bagCount') and not is_superseded
+      and ${isInPeriod(timeline, "at")} and (undo ->> 'foundKg')::numeric <> 0`);
 }
 
 export function priceBatchLoss({ batchId, ...loss }, getBatchCost) {
@@ -31,31 +36,38 @@ export function priceBatchLoss({ batchId, ...loss }, getBatchCost) {
   const hasCost = costPerKg !== null;
   return {
     ...loss,
-    ...NO_SALES,
     gaps,
     hasCost,
     cost: hasCost ? toMoney(Big(loss.kg).times(costPerKg)) : 0,
-    uncostedKg: hasCost ? 0 : loss.kg,
+    uncostedKg: hasCost ? 0 : Big(loss.kg).abs(),
   };
 }
 
-/** Green that was lost or taken as samples, by bucket. */
+// A count logs its difference as a correction, and a change that syncs after it
+// offsets that difference at the same time. Other corrections only mend the books.
+const isCountDifference = (
+  roasteryId,
+) => sql`reason = 'correction' and (lot_id, created_at) in (
+  select id, jsonb_array_elements_text(count_times)::timestamptz from lots
+  where roastery_id = ${roasteryId}
+)`;
+
+/** Green that was lost, taken as samples or found missing by a count, by type and bucket. */
 export async function sumGreenLosses(scope, joinLotCost) {
   const { roasteryId, timeline, selectRows } = scope;
   const sums = await selectRows(sql`
-    select ${timeline.getTimestampIndex("created_at")} as bucket_index,
+    select case reason when 'correction' then 'greenCounts' else 'greenLosses' end as type,
+      ${timeline.getTimestampIndex("created_at")} as bucket_index,
       -sum(delta_kg) as kg, count(lot_cost.cost_per_kg) > 0 as has_cost,
       -coalesce(sum(round(delta_kg * lot_cost.cost_per_kg, 2)), 0) as cost,
-      -coalesce(sum(delta_kg) filter (where lot_cost.cost_per_kg is null), 0) as uncosted_kg,
+      abs(coalesce(sum(delta_kg) filter (where lot_cost.cost_per_kg is null), 0)) as uncosted_kg,
       ${UNCOSTED_LOT_IDS} as lot_ids
     from adjustments ${joinLotCost("created_at")}
-    where roastery_id = ${roasteryId} and reason in ('loss', 'sample')
-      and ${isInPeriod(timeline, "created_at")}
-    group by bucket_index`);
+    where roastery_id = ${roasteryId} and ${isInPeriod(timeline, "created_at")}
+      and (reason in ('loss', 'sample') or ${isCountDifference(roasteryId)})
+    group by type, bucket_index`);
   return sums.map(({ lotIds, ...sum }) => ({
     ...sum,
-    ...NO_SALES,
-    type: "greenLosses",
     gaps: toLotGaps(lotIds),
   }));
 }

@@ -1,43 +1,63 @@
 import { calculateMarginPct } from "@drumside/domain/costing/unitCost.js";
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
-import { isLooseUnit } from "@drumside/domain/products/units.js";
 import { MARGIN_LINE_LABELS } from "@drumside/domain/reports/marginLines.js";
 import {
   compareStrings,
   groupBy,
 } from "@drumside/domain/values/collections.js";
-import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
-import { sumKg } from "@drumside/domain/values/kg.js";
+import {
+  Big,
+  sumDecimals,
+  toKg,
+  toMoney,
+} from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { readLotCosts } from "../readLotCosts.js";
+import { readCustomerLabels } from "../rowLabels.js";
 import { readBatchCosts } from "./batchCosts.js";
 import { listBatchLosses, priceBatchLoss, sumGreenLosses } from "./losses.js";
 import { createLotCostJoin } from "./lotCostJoin.js";
 import { listSentBatchIds, sumSaleMargins } from "./saleMargins.js";
 
-/** Sales whose cost is unknown stay out of the margin, so that no cost counts as 0. */
-function summarizeSums(sums) {
-  const sumField = (field) => sumDecimals(sums.map((sum) => sum[field]));
-  const [sales, cost] = ["sales", "cost"].map(sumField);
-  const costedSales = sales.minus(sumField("uncostedSales"));
-  const margin = costedSales.minus(cost);
-  const hasCost = sums.length === 0 || sums.some((sum) => sum.hasCost);
+const MONEY_FIELDS = ["sales", "cost", "uncostedSales", "salesBeforePackaging"];
+const WEIGHT_FIELDS = ["kg", "untracedKg", "uncostedKg"];
+
+/** One sum of `sums`, in which a field may be missing. */
+function addSums(sums) {
+  const addField = (field) => sumDecimals(sums.map((sum) => sum[field] ?? 0));
   return {
-    sales: toMoney(sales),
-    cost: hasCost ? toMoney(cost) : null,
-    margin: hasCost ? toMoney(margin) : null,
-    marginPct: hasCost ? calculateMarginPct(margin, costedSales) : null,
-    uncostedSales: toMoney(sales.minus(costedSales)),
-    untracedKg: sumKg(sums, "untracedKg"),
-    uncostedKg: sumKg(sums, "uncostedKg"),
+    ...Object.fromEntries(
+      MONEY_FIELDS.map((field) => [field, toMoney(addField(field))]),
+    ),
+    ...Object.fromEntries(
+      WEIGHT_FIELDS.map((field) => [field, toKg(addField(field))]),
+    ),
+    hasCost: sums.length === 0 || sums.some((sum) => sum.hasCost),
   };
 }
 
-const buildRow = (type, labels, sums) => ({
+/** Sales whose cost is unknown stay out of the margin, so that no cost counts as 0. */
+function calculateFigures(sum) {
+  const { sales, cost, hasCost, uncostedSales } = sum;
+  const costedSales = Big(sales).minus(uncostedSales);
+  const margin = costedSales.minus(cost);
+  return {
+    sales,
+    cost: hasCost ? cost : null,
+    margin: hasCost ? margin.toFixed(2) : null,
+    marginPct: hasCost ? calculateMarginPct(margin, costedSales) : null,
+    uncostedSales,
+    salesBeforePackaging: sum.salesBeforePackaging,
+    untracedKg: sum.untracedKg,
+    uncostedKg: sum.uncostedKg,
+  };
+}
+
+const buildRow = (type, labels, sum) => ({
   type,
   ...labels,
-  kg: sumKg(sums),
-  ...summarizeSums(sums),
+  kg: sum.kg,
+  ...calculateFigures(sum),
 });
 
 const compareRows = (left, right) =>
@@ -47,11 +67,11 @@ function buildRows(sums, { getLabels, getLineLabels }) {
   const sumsByType = groupBy(sums, ({ type }) => type);
   const salesRows = (sumsByType.get("sales") ?? [])
     .sort(compareRows)
-    .map((sum) => buildRow("sales", getLabels(sum), [sum]));
+    .map((sum) => buildRow("sales", getLabels(sum), sum));
   const otherRows = Object.entries(MARGIN_LINE_LABELS)
     .filter(([type]) => sumsByType.has(type))
     .map(([type, label]) =>
-      buildRow(type, getLineLabels(label), sumsByType.get(type)),
+      buildRow(type, getLineLabels(label), addSums(sumsByType.get(type))),
     );
   return [...salesRows, ...otherRows];
 }
@@ -59,17 +79,17 @@ function buildRows(sums, { getLabels, getLineLabels }) {
 function buildSeries({ buckets }, sums) {
   const sumsByIndex = groupBy(sums, ({ bucketIndex }) => bucketIndex);
   return buckets.map((bucket, index) => {
-    const { sales, cost, margin } = summarizeSums(sumsByIndex.get(index) ?? []);
+    const { sales, cost, margin } = calculateFigures(
+      addSums(sumsByIndex.get(index) ?? []),
+    );
     return { ...bucket, sales, cost, margin };
   });
 }
 
-/** Loose coffee needs no packaging. */
 function listProductGaps(sums, productsById) {
   const ids = new Set(sums.flatMap((sum) => sum.uncostedProductId ?? []));
   return [...ids]
     .map((id) => productsById.get(id))
-    .filter(({ isCoffee, unit }) => !isCoffee || !isLooseUnit(unit))
     .map((product) => ({
       type: product.isCoffee ? "packaging" : "product",
       id: product.id,
@@ -119,7 +139,7 @@ async function readMargin(scope, productsById, grouping) {
   const listSumsBy = (field) =>
     [...saleSums, ...lossSums].filter((sum) => (sum[field] ?? null) !== null);
   return {
-    totals: summarizeSums(listSumsBy("type")),
+    totals: calculateFigures(addSums(listSumsBy("bucketIndex"))),
     series: buildSeries(scope.timeline, listSumsBy("bucketIndex")),
     rows: buildRows(listSumsBy("type"), grouping),
     missingCosts: [
@@ -149,12 +169,7 @@ export async function readMarginByProduct(scope) {
 }
 
 export async function readMarginByCustomer(scope) {
-  const customers = await scope.selectRows(sql`
-    select id as customer_id, name as customer_name, code as customer_code
-    from customers where roastery_id = ${scope.roasteryId}`);
-  const labelsById = new Map(
-    customers.map((labels) => [labels.customerId, labels]),
-  );
+  const labelsById = await readCustomerLabels(scope);
   return readMargin(scope, await readProducts(scope), {
     keyColumn: "customer_id",
     getLabels: ({ key }) => labelsById.get(key),

@@ -2,13 +2,19 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { correctCost } from "@drumside/domain/inventory/correctCost.js";
+import { countStock } from "@drumside/domain/inventory/countStock.js";
 import { updateLot } from "@drumside/domain/inventory/lot.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
+import { bagBatch, countBags } from "@drumside/domain/shelf/bagCommands.js";
 import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
-import { writeOffBatch } from "@drumside/domain/shelf/shelfCommands.js";
+import {
+  correctShelfChange,
+  countBatch,
+  writeOffBatch,
+} from "@drumside/domain/shelf/shelfCommands.js";
 import { setUpInvoicing } from "../../support/invoicing.js";
 import {
   APRIL,
@@ -117,6 +123,7 @@ test("untraced weight is named, and its sales stay out of the margin", async () 
     margin: "282.90",
     marginPct: "58.6",
     uncostedSales: "92.00",
+    salesBeforePackaging: "0.00",
     untracedKg: "4.000",
     uncostedKg: "0.000",
   });
@@ -134,6 +141,36 @@ test("a lot without a cost is named, and gives no margin", async () => {
     [totals.cost, totals.margin, missingCosts.map(({ name }) => name)],
     [null, null, ["ETH-1"]],
   );
+});
+
+test("a pack without a packaging cost is named in its row, the totals and the missing costs", async () => {
+  const roastery = await createMarginRoastery();
+  const { id } = await roastery.addProduct({
+    unit: "bag1kg",
+    coffeeId: roastery.coffee.id,
+  });
+  await roastery.sell(2);
+  await roastery.sell(1, { productId: id });
+  const { rows, totals, missingCosts } = await roastery.fetchMargin();
+  assert.deepEqual(
+    {
+      rows: rows.map((row) => row.salesBeforePackaging),
+      total: totals.salesBeforePackaging,
+      missingCosts: missingCosts.map((item) => [item.type, item.id]),
+    },
+    {
+      rows: ["0.00", "23.00"],
+      total: "23.00",
+      missingCosts: [["packaging", id]],
+    },
+  );
+});
+
+test("loose coffee lacks no packaging cost", async () => {
+  const roastery = await createMarginRoastery();
+  await roastery.sell(1, { productId: roastery.coffee.id });
+  const { totals, missingCosts } = await roastery.fetchMargin();
+  assert.deepEqual([totals.salesBeforePackaging, missingCosts], ["0.00", []]);
 });
 
 test("an opening batch is named as having no cost", async () => {
@@ -243,6 +280,22 @@ const OWN_LINES = {
         at: SOLD_AT,
       }),
   ],
+  "Green stock count differences": [
+    "-22.50",
+    async ({ runCommand, getRecord, lot }) => {
+      const { onHandKg } = await getRecord("lots", lot.id);
+      await runCommand(countStock, {
+        lotId: lot.id,
+        countedKg: onHandKg - 3,
+        at: SOLD_AT,
+      });
+    },
+  ],
+  "Roasted stock count differences": [
+    "-18.75",
+    ({ runCommand, batch }) =>
+      runCommand(countBatch, { id: batch.id, kg: "18.9", at: SOLD_AT }),
+  ],
 };
 
 for (const [label, [margin, addEvent]] of Object.entries(OWN_LINES)) {
@@ -252,6 +305,82 @@ for (const [label, [margin, addEvent]] of Object.entries(OWN_LINES)) {
     assert.deepEqual(await roastery.fetchLines(), [[label, margin]]);
   });
 }
+
+const COUNTED_AT = "2025-03-20T09:00:00Z";
+
+test("a sale that syncs after a weighing takes its weight out of the difference", async () => {
+  const roastery = await createMarginRoastery();
+  await roastery.runCommand(countBatch, {
+    id: roastery.batch.id,
+    kg: "16.9",
+    at: COUNTED_AT,
+  });
+  await roastery.sell(2);
+  assert.deepEqual((await roastery.fetchLines()).at(-1), [
+    "Roasted stock count differences",
+    "-18.75",
+  ]);
+});
+
+test("each weighing's difference stays in its own period, and a surplus is a gain", async () => {
+  const roastery = await createMarginRoastery();
+  const { id } = roastery.batch;
+  await roastery.runCommand(countBatch, { id, kg: "16.8", at: COUNTED_AT });
+  await roastery.runCommand(countBatch, {
+    id,
+    kg: "18.9",
+    at: "2025-04-02T09:00:00Z",
+  });
+  const margins = [
+    await roastery.fetchTotals(MARCH),
+    await roastery.fetchTotals(APRIL),
+  ].map((totals) => totals.at(-1));
+  assert.deepEqual(margins, ["-37.50", "18.75"]);
+});
+
+test("a weighing that is removed leaves no difference", async () => {
+  const roastery = await createMarginRoastery();
+  const { id } = roastery.batch;
+  await roastery.runCommand(countBatch, { id, kg: "1", at: COUNTED_AT });
+  const { movementId } = (
+    await roastery.getRecord("roastedStock", id)
+  ).history.at(-1);
+  await roastery.runCommand(correctShelfChange, { id, movementId, kg: null });
+  assert.deepEqual(await roastery.fetchLines(), []);
+});
+
+test("bags that a count finds missing cost their coffee", async () => {
+  const roastery = await createMarginRoastery();
+  const bags = { id: roastery.batch.id, productId: roastery.bag.id };
+  await roastery.runCommand(bagBatch, { ...bags, qty: 5, at: SOLD_AT });
+  await roastery.runCommand(countBags, { ...bags, qty: 4, at: COUNTED_AT });
+  assert.deepEqual(await roastery.fetchLines(), [
+    ["Roasted stock count differences", "-8.93"],
+  ]);
+});
+
+test("a green loss that syncs after the count that found it is a cost once", async () => {
+  const roastery = await createMarginRoastery();
+  const { id: lotId, onHandKg } = await roastery.getRecord(
+    "lots",
+    roastery.lot.id,
+  );
+  await roastery.runCommand(countStock, {
+    lotId,
+    countedKg: onHandKg - 2,
+    at: COUNTED_AT,
+  });
+  await roastery.runCommand(adjustStock, {
+    lotId,
+    deltaKg: "-2",
+    reason: "loss",
+    at: SOLD_AT,
+  });
+  assert.deepEqual(await roastery.fetchLines(), [
+    ["Green losses and samples", "-15.00"],
+    ["Green stock count differences", "0.00"],
+  ]);
+});
 
 test("a period without sales has no rows and a margin of 0", async () => {
   const roastery = await createMarginRoastery();

@@ -201,17 +201,18 @@ for (const { unit, seed, roastery, lotId, history } of scenarios) {
       assertClose(row.usedValue, used, 0.0151);
     }));
 
-  test(`the cost of sales and losses in ${unit} is that of their green`, () =>
+  test(`the cost of sales, losses and count differences in ${unit} is that of their green`, () =>
     checkRandomPeriods(async (period, { within }) => {
       const { totals } = await roastery.fetchReport(
         "margin-by-product",
         period,
       );
-      const [roasts, losses] = ["roast", "loss"].map((type) =>
-        within.filter((step) => step.type === type),
+      const roasts = within.filter(({ type }) => type === "roast");
+      const losses = within.filter(({ type }) =>
+        ["loss", "count"].includes(type),
       );
       const cost = (sumBy(roasts, "used") * 3) / 4 + sumBy(losses, "used");
       assertClose(totals.sales, roasts.length * 3 * SALE_PRICE, 0);
-      assertClose(totals.cost, cost, 0.0051 * (roasts.length + losses.length));
+      assertClose(totals.cost, cost, 0.0051 * (within.length + history.length));
     }));
 }

@@ -35,12 +35,12 @@ const EXPECTED_CSV_LINES = {
     `"'=Café, 1",C1,Guji Natural,GUJI,1,1.000,12.50,EUR`,
   ],
   "margin-by-product": [
-    "Product,SKU,Quantity,Coffee kg,Sales,Cost,Margin,Margin %,Sales not in the margin,Untraced kg,Kg without a cost,Currency",
-    "Guji Natural,GUJI,1,1.000,12.50,8.62,3.88,31.0,0.00,0.000,0.000,EUR",
+    "Product,SKU,Quantity,Coffee kg,Sales,Cost,Margin,Margin %,Sales not in the margin,Sales without a packaging cost,Untraced kg,Kg without a cost,Currency",
+    "Guji Natural,GUJI,1,1.000,12.50,8.62,3.88,31.0,0.00,0.00,0.000,0.000,EUR",
   ],
   "margin-by-customer": [
-    "Customer,Customer code,Coffee kg,Sales,Cost,Margin,Margin %,Sales not in the margin,Untraced kg,Kg without a cost,Currency",
-    `"'=Café, 1",C1,1.000,12.50,8.62,3.88,31.0,0.00,0.000,0.000,EUR`,
+    "Customer,Customer code,Coffee kg,Sales,Cost,Margin,Margin %,Sales not in the margin,Sales without a packaging cost,Untraced kg,Kg without a cost,Currency",
+    `"'=Café, 1",C1,1.000,12.50,8.62,3.88,31.0,0.00,0.00,0.000,0.000,EUR`,
   ],
   roasting: [
     "Coffee,SKU,Batches,Green kg,Roasted kg,Loss kg,Loss %",

@@ -5,6 +5,8 @@ import {
   undoAdvance,
 } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
+import { REPORT_NAMES } from "../../../server/reports/reports.js";
+import { setUpInvoicing } from "../../support/invoicing.js";
 import {
   APRIL,
   createReportRoastery,
@@ -135,6 +137,69 @@ test("every report counts a sale after its discounts", async () => {
     const { totals, rows } = await roastery.fetchReport(name, MARCH);
     assert.deepEqual([totals.total, rows[0].total], ["75.99", "75.99"], name);
   }
+});
+
+async function createCreditedSale(creditFields) {
+  const roastery = await setUpInvoicing(await createReportRoastery(server), {
+    invoicingFrom: MARCH.from,
+  });
+  const line = { productId: roastery.coffee.id, qty: 4, unitPrice: "10" };
+  const order = await roastery.addSale(null, MID_MARCH, { lines: [line] });
+  const invoice = await roastery.invoiceOrders([order]);
+  const lines = [{ lineId: invoice.lines[0].id, qty: 1 }];
+  await roastery.addCreditNote(invoice, { lines, ...creditFields });
+  return roastery;
+}
+
+for (const [title, creditFields, expectedSales] of [
+  ["after its credit notes", {}, "30.00"],
+  [
+    "whole if a corrected invoice will bill it again",
+    { billsAgain: true, lines: undefined },
+    "40.00",
+  ],
+]) {
+  test(`sales and margin reports all count a sale ${title}`, async () => {
+    const roastery = await createCreditedSale(creditFields);
+    for (const name of REPORT_NAMES.filter((other) =>
+      /^(sales|margin)/.test(other),
+    )) {
+      const { totals, series, rows } = await roastery.fetchReport(name, MARCH);
+      const day = series.find(
+        ({ from, to }) => from <= "2025-03-15" && to >= "2025-03-15",
+      );
+      assert.deepEqual(
+        [totals, day, rows[0]].map(({ total, sales }) => total ?? sales),
+        Array(3).fill(expectedSales),
+        name,
+      );
+    }
+  });
+}
+
+test("coffee that came back to the shelf was not sold", async () => {
+  const roastery = await createCreditedSale({ returnsToShelf: true });
+  assert.deepEqual(
+    await roastery.fetchRows("sales-by-product", MARCH, ["qty", "kg"]),
+    [[3, "3.000"]],
+  );
+});
+
+test("a limit keeps the largest rows of customers and products, and all of the totals", async () => {
+  const roastery = await createReportRoastery(server);
+  const mug = await roastery.addProduct({ isCoffee: false });
+  await roastery.addSale("5", MID_MARCH);
+  await roastery.addSale(null, MID_MARCH, {
+    lines: [{ productId: mug.id, qty: 1, unitPrice: "9" }],
+  });
+  const { totals, rows, hasMoreRows } = await roastery.fetchReport(
+    "sales-by-customer-and-product",
+    { ...MARCH, limit: 1 },
+  );
+  assert.deepEqual(
+    [totals.total, rows.map(({ total }) => total), hasMoreRows],
+    ["14.00", ["9.00"], true],
+  );
 });
 
 test("the average order is rounded to a cent", async () => {

@@ -29,6 +29,7 @@ const ROWS_BY_REPORT = {
     margin: "282.90",
     marginPct: "58.6",
     uncostedSales: "92.00",
+    salesBeforePackaging: "0.00",
     untracedKg: "4.000",
     uncostedKg: "0.000",
   },
