@@ -7,9 +7,8 @@ import { createLot } from "../inventory/lot.js";
 import {
   bookReceipt,
   PRICE_FIELDS,
-  readStockLog,
 } from "../inventory/receipts.js";
-import { getStockChangeTime } from "../inventory/stockHistory.js";
+import { getStockChangeTime, readStockLog } from "../inventory/stockHistory.js";
 import { MAX_ADJUSTMENT_KG, MAX_CODE_LENGTH } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
@@ -104,13 +103,13 @@ export const receiveCallOff = {
     // When it arrived, if that was before the write.
     occurredAt: timestampSchema.optional(),
   }),
-  async read(source, input) {
+  async read(source, input, { earliestAt }) {
     const { callOff, contract } = await readCallOff(source, input);
     if (!contract) return;
     const { lotId, code } = resolveTarget(contract, input);
     await Promise.all([
       source.load("lots", [lotId, callOff.lotId]),
-      readStockLog(source, lotId),
+      readStockLog(source, lotId, [earliestAt, input.occurredAt]),
       code && createLot.read(source, { id: lotId, code }),
     ]);
   },

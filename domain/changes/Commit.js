@@ -28,7 +28,8 @@ export class Commit {
   async runCommand(command, { input, clientId, now, at, counts = {} }) {
     const { records } = this;
     const roastery = records.get("roasteries", this.roasteryId);
-    await command.read(records, input, { roastery });
+    const earliestAt = getEarlierTime(at ?? now, now);
+    await command.read(records, input, { roastery, earliestAt });
     const currentTime = getCurrentTime(command, { records, input, now });
     const { context, numbers } = this.#createContext({
       input,

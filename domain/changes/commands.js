@@ -19,8 +19,9 @@ import { TEAM_COMMANDS } from "../team/commands.js";
  * - `method`, `path`: the HTTP route; path parameters are fields of the input
  * - `entity`, `op`: the record kind, and "create", "update" or "action"
  * - `input`: the zod schema; it must accept its own output
- * - `read(source, input, {roastery})`: loads every record that `apply` reads. When
- *   the server prefetches for a batch, the third argument is `{batchInputs}`
+ * - `read(source, input, {roastery, earliestAt})`: loads every record that `apply`
+ *   reads, whose `at` is not before `earliestAt`. When the server prefetches for a
+ *   batch, `batchInputs` takes the place of `roastery`
  * - `getLatestTime(records, input)`: optional; when its subject last changed
  * - `apply(context)`: pure; returns `{records, removed}` or throws a Refusal. The
  *   ledger then applies any `records.movements` to the batches and orders.

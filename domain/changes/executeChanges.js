@@ -1,3 +1,4 @@
+import { getEarlierTime } from "../values/dates.js";
 import { FAILED_DEPENDENCY_STATUS, isFinalStatus } from "./protocol.js";
 import { Refusal } from "./Refusal.js";
 
@@ -16,8 +17,8 @@ export function prefetchRecords(source, changes) {
   const validChanges = changes.filter(({ refusal }) => !refusal);
   const batchInputs = validChanges.map(({ input }) => input);
   return Promise.allSettled(
-    validChanges.map(async ({ command, input }) =>
-      command.read(source, input, { batchInputs }),
+    validChanges.map(async ({ command, input, at, now }) =>
+      command.read(source, input, { batchInputs, earliestAt: getEarlierTime(at ?? now, now) }),
     ),
   );
 }

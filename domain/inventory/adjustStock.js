@@ -11,9 +11,9 @@ import {
   idSchema,
   timestampSchema,
 } from "../values/schemas.js";
-import { bookReceipt, PRICE_FIELDS, readStockLog } from "./receipts.js";
+import { bookReceipt, PRICE_FIELDS } from "./receipts.js";
 import { bookAdjustment } from "./shortfalls.js";
-import { getStockChangeTime } from "./stockHistory.js";
+import { getStockChangeTime, readStockLog } from "./stockHistory.js";
 
 export const ADJUSTMENT_REASONS = [
   "receipt",
@@ -64,11 +64,11 @@ export const adjustStock = {
     occurredAt: timestampSchema.optional(),
     ...PRICE_FIELDS,
   }),
-  read: (source, { id, lotId, ...price }) =>
+  read: (source, { id, lotId, occurredAt, ...price }, { earliestAt }) =>
     Promise.all([
       source.load("lots", [lotId]),
       source.load("adjustments", [id]),
-      hasPrice(price) && readStockLog(source, lotId),
+      hasPrice(price) && readStockLog(source, lotId, [earliestAt, occurredAt]),
     ]),
   getLatestTime: getStockChangeTime,
   apply(context) {

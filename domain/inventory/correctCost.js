@@ -22,9 +22,9 @@ import {
   addCostEvent,
   assertFreightHasPrice,
   PRICE_FIELDS,
-  readStockLog,
 } from "./receipts.js";
 import { bookAdjustment } from "./shortfalls.js";
+import { readStockLog } from "./stockHistory.js";
 
 /** Whether `adjustment` is a delivery, and not a row that corrects one. */
 export const isCorrectableReceipt = ({ reason, deltaKg, correctsId }) =>
@@ -128,13 +128,14 @@ export const correctCost = {
     ...PRICE_FIELDS,
     kg: createKgSchema("Weight", { max: MAX_ADJUSTMENT_KG }).optional(),
   }),
-  read: (source, { lotId, eventId }) =>
-    Promise.all([
-      source.load("lots", [lotId]),
+  async read(source, { lotId, eventId }) {
+    const [[receipt]] = await Promise.all([
       source.load("adjustments", [eventId]),
+      source.load("lots", [lotId]),
       readEditTimes(source, lotId),
-      eventId && readStockLog(source, lotId),
-    ]),
+    ]);
+    if (receipt) await readStockLog(source, lotId, [receipt.createdAt]);
+  },
   getLatestTime: (records, { lotId }) => getLatestEditTime(records, lotId),
   apply(context) {
     const { records, input, actor, at } = context;

@@ -10,6 +10,7 @@ import {
   findNextCountTime,
   getStockAt,
   getStockChangeTime,
+  readStockLog,
 } from "./stockHistory.js";
 
 /** A later count fixes the stock, so only the latest one can make it negative. */
@@ -44,11 +45,10 @@ export const countStock = {
     lotId: idSchema,
     countedKg: createKgSchema("Weight"),
   }),
-  read: (source, { id, lotId }) =>
+  read: (source, { id, lotId }, { earliestAt }) =>
     Promise.all([
-      source.load("lots", [lotId]),
       source.load("adjustments", [id]),
-      source.loadBy("adjustments", "lotId", [lotId]),
+      readStockLog(source, lotId, [earliestAt]),
     ]),
   getLatestTime: getStockChangeTime,
   apply(context) {

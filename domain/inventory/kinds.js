@@ -3,6 +3,7 @@ import {
   createNewestFirstComparator,
   createTextComparator,
 } from "../records/comparators.js";
+import { getLotMonthKey } from "./stockHistory.js";
 
 export const INVENTORY_KINDS = {
   lots: {
@@ -23,7 +24,7 @@ export const INVENTORY_KINDS = {
     noun: "adjustment",
     audience: "user",
     compare: createNewestFirstComparator("createdAt"),
-    computedKeys: { retentionKey: ({ createdAt }) => createdAt },
+    computedKeys: { retentionKey: ({ createdAt }) => createdAt, lotMonthKey: ({ lotId, createdAt }) => getLotMonthKey(lotId, createdAt) },
     upgradeRecord: (adjustment) => ({
       costPerKg: null,
       freight: null,

@@ -13,7 +13,8 @@ import {
   createTextSchema,
 } from "../values/schemas.js";
 import { createSearch } from "../values/search.js";
-import { addCostEvent, readStockLog } from "./receipts.js";
+import { addCostEvent } from "./receipts.js";
+import { readStockLog } from "./stockHistory.js";
 
 const { create, update } = defineRecordCommands({
   name: "Lot",
@@ -77,10 +78,10 @@ function revalueLot(lot, costPerKg, { records, at, clientId, roastery }) {
 /** A new `costPerKg` holds from the time of the edit. `correctCost` changes the past. */
 export const updateLot = {
   ...update,
-  read: (source, input) =>
+  read: (source, input, { earliestAt }) =>
     Promise.all([
       update.read(source, input),
-      input.costPerKg !== undefined && readStockLog(source, input.id),
+      input.costPerKg !== undefined && readStockLog(source, input.id, [earliestAt]),
     ]),
   getLatestTime(records, input) {
     const lot = records.get("lots", input.id);

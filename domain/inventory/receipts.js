@@ -1,5 +1,6 @@
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { putCostEvent } from "../costing/lotCost.js";
+import { requireRecord } from "../records/guards.js";
 import { shiftTime } from "../values/dates.js";
 import { isPositive } from "../values/decimal.js";
 import { createPricePerKgSchema } from "../values/pricePerWeight.js";
@@ -13,10 +14,6 @@ export const PRICE_FIELDS = {
   freight: createMoneySchema("Freight").nullish(),
 };
 
-/** Loads what `addCostEvent` reads besides the lot. */
-export const readStockLog = (source, lotId) =>
-  source.loadBy("adjustments", "lotId", [lotId]);
-
 export function assertFreightHasPrice({ costPerKg, freight }) {
   if (!costPerKg && isPositive(freight ?? 0)) {
     throw createFieldRefusal(
@@ -27,18 +24,26 @@ export function assertFreightHasPrice({ costPerKg, freight }) {
   }
 }
 
-/** `lot` with a new cost event. `records` must hold its log from the time `at`. */
+const buildCostEvent = (
+  { id, type, at, kg, costPerKg = null, freight = null },
+  stockKg,
+) => ({ id, type, at, kg, costPerKg, freight, stockKg });
+
+const getStockBefore = (records, lot, at) => getStockAt(records, lot, shiftTime(at, -1));
+
+/** `lot` with a new cost event. `readStockLog` loads what it reads. */
 export function addCostEvent(records, lot, fields) {
-  const { id, type, at, kg, costPerKg = null, freight = null } = fields;
-  const stockKg = getStockAt(records, lot, shiftTime(at, -1));
-  return putCostEvent(lot, { id, type, at, kg, costPerKg, freight, stockKg });
+  const stockKg = getStockBefore(records, lot, fields.at);
+  return putCostEvent(lot, buildCostEvent(fields, stockKg));
 }
 
 /** Like `bookAdjustment`, for a receipt whose price enters the lot's average. */
 export function bookReceipt(overlay, entry, context) {
   assertFreightHasPrice(entry);
+  const previous = requireRecord(overlay, "lots", entry.lotId);
+  const stockKg = getStockBefore(overlay, previous, entry.at);
   bookAdjustment(overlay, { ...entry, reason: "receipt" }, context);
+  const fields = { ...entry, type: "receipt", kg: entry.deltaKg };
   const lot = overlay.get("lots", entry.lotId);
-  const event = { ...entry, type: "receipt", kg: entry.deltaKg };
-  overlay.put("lots", addCostEvent(overlay, lot, event));
+  overlay.put("lots", putCostEvent(lot, buildCostEvent(fields, stockKg)));
 }

@@ -1,6 +1,6 @@
 import { RETENTION_DAYS } from "../records/retention.js";
 import { compareStrings, groupBy } from "../values/collections.js";
-import { DAY_MS, getZonedNoon } from "../values/dates.js";
+import { DAY_MS, getZonedNoon, shiftTime } from "../values/dates.js";
 import { Big, sumDecimals, toKg } from "../values/decimal.js";
 
 export function sumDeltas(adjustments) {
@@ -22,10 +22,39 @@ export function listAdjustmentsAfter(records, lot, timestamp) {
     .filter(({ createdAt }) => createdAt > timestamp);
 }
 
+export const getLotMonthKey = (lotId, timestamp) =>
+  `${lotId} ${timestamp.slice(0, 7)}`;
+
+/** The keys of the lot's log from the month of `timestamp` to its latest change. */
+function listMonthKeys({ id, stockChangedAt }, timestamp) {
+  if (stockChangedAt === null || stockChangedAt <= timestamp) return [];
+  const keys = [];
+  const month = new Date(`${timestamp.slice(0, 7)}-01`);
+  while (month.toISOString() <= stockChangedAt) {
+    keys.push(getLotMonthKey(id, month.toISOString()));
+    month.setUTCMonth(month.getUTCMonth() + 1);
+  }
+  return keys;
+}
+
+/**
+ * Loads the lot, and as much of its log as `getStockAt` reads for a change that is
+ * not before the earliest of `times`.
+ */
+export async function readStockLog(source, lotId, times) {
+  const [lot] = await source.load("lots", [lotId]);
+  if (!lot) return;
+  const [since] = times.filter(Boolean).sort();
+  const keys = listMonthKeys(lot, shiftTime(since, -1));
+  await source.loadBy("adjustments", "lotMonthKey", keys);
+}
+
 /** The lot's stock on the books at `timestamp`, adjustments at that instant included. */
 export function getStockAt(records, lot, timestamp) {
-  const laterKg = sumDeltas(listAdjustmentsAfter(records, lot, timestamp));
-  return toKg(Big(lot.onHandKg).minus(laterKg));
+  const later = listMonthKeys(lot, timestamp)
+    .flatMap((key) => records.findBy("adjustments", "lotMonthKey", key))
+    .filter(({ createdAt }) => createdAt > timestamp);
+  return toKg(Big(lot.onHandKg).minus(sumDeltas(later)));
 }
 
 /** The `{start, end}` timestamps, up to the end of `today`, that every device caches. */
@@ -43,7 +72,7 @@ export function listStockSteps(records, lot, start) {
     (left, right) => compareStrings(left.createdAt, right.createdAt),
   );
   const steps = [];
-  let beforeKg = getStockAt(records, lot, start);
+  let beforeKg = toKg(Big(lot.onHandKg).minus(sumDeltas(adjustments)));
   for (const [at, group] of groupBy(
     adjustments,
     ({ createdAt }) => createdAt,

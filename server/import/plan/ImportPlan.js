@@ -109,7 +109,7 @@ export class ImportPlan {
     await Promise.all([
       source.load("roasteries", [roastery.id]),
       ...changes.map(({ command, input }) =>
-        command.read(source, input, { roastery }),
+        command.read(source, input, { roastery, earliestAt: now }),
       ),
     ]);
     const { seq, numbers } = this;

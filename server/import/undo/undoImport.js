@@ -42,8 +42,9 @@ async function revertChanges(database, commit, { seq, kind, journal }, keep) {
   keep(kind, changedIds, "changed");
   const revertedIds = new Set(untouchedIds);
   const inputs = journal.previous.filter(({ id }) => revertedIds.has(id));
+  const options = { earliestAt: new Date().toISOString() };
   await Promise.all(
-    inputs.map((input) => update.read(commit.records, input, {})),
+    inputs.map((input) => update.read(commit.records, input, options)),
   );
   for (const input of inputs) {
     try {
