@@ -4,10 +4,7 @@ import { normalizeCode } from "../codes/normalizeCode.js";
 import { findCostEvent } from "../costing/lotCost.js";
 import { changeReceiptWeight } from "../inventory/correctCost.js";
 import { createLot } from "../inventory/lot.js";
-import {
-  bookReceipt,
-  PRICE_FIELDS,
-} from "../inventory/receipts.js";
+import { bookReceipt, PRICE_FIELDS } from "../inventory/receipts.js";
 import { getStockChangeTime, readStockLog } from "../inventory/stockHistory.js";
 import { MAX_ADJUSTMENT_KG, MAX_CODE_LENGTH } from "../limits.js";
 import { requireRecord } from "../records/guards.js";

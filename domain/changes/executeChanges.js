@@ -18,7 +18,10 @@ export function prefetchRecords(source, changes) {
   const batchInputs = validChanges.map(({ input }) => input);
   return Promise.allSettled(
     validChanges.map(async ({ command, input, at, now }) =>
-      command.read(source, input, { batchInputs, earliestAt: getEarlierTime(at ?? now, now) }),
+      command.read(source, input, {
+        batchInputs,
+        earliestAt: getEarlierTime(at ?? now, now),
+      }),
     ),
   );
 }

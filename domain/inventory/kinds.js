@@ -24,7 +24,10 @@ export const INVENTORY_KINDS = {
     noun: "adjustment",
     audience: "user",
     compare: createNewestFirstComparator("createdAt"),
-    computedKeys: { retentionKey: ({ createdAt }) => createdAt, lotMonthKey: ({ lotId, createdAt }) => getLotMonthKey(lotId, createdAt) },
+    computedKeys: {
+      retentionKey: ({ createdAt }) => createdAt,
+      lotMonthKey: ({ lotId, createdAt }) => getLotMonthKey(lotId, createdAt),
+    },
     upgradeRecord: (adjustment) => ({
       costPerKg: null,
       freight: null,

@@ -81,7 +81,8 @@ export const updateLot = {
   read: (source, input, { earliestAt }) =>
     Promise.all([
       update.read(source, input),
-      input.costPerKg !== undefined && readStockLog(source, input.id, [earliestAt]),
+      input.costPerKg !== undefined &&
+        readStockLog(source, input.id, [earliestAt]),
     ]),
   getLatestTime(records, input) {
     const lot = records.get("lots", input.id);

@@ -29,7 +29,8 @@ const buildCostEvent = (
   stockKg,
 ) => ({ id, type, at, kg, costPerKg, freight, stockKg });
 
-const getStockBefore = (records, lot, at) => getStockAt(records, lot, shiftTime(at, -1));
+const getStockBefore = (records, lot, at) =>
+  getStockAt(records, lot, shiftTime(at, -1));
 
 /** `lot` with a new cost event. `readStockLog` loads what it reads. */
 export function addCostEvent(records, lot, fields) {
