@@ -3,7 +3,7 @@ import {
   createNewestFirstComparator,
   createTextComparator,
 } from "../records/comparators.js";
-import { getLotMonthKey } from "./stockHistory.js";
+import { getLotMonthKey } from "./getLotMonthKey.js";
 
 export const INVENTORY_KINDS = {
   lots: {

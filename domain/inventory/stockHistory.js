@@ -2,6 +2,7 @@ import { RETENTION_DAYS } from "../records/retention.js";
 import { compareStrings, groupBy } from "../values/collections.js";
 import { DAY_MS, getZonedNoon, shiftTime } from "../values/dates.js";
 import { Big, sumDecimals, toKg } from "../values/decimal.js";
+import { getLotMonthKey } from "./getLotMonthKey.js";
 
 export function sumDeltas(adjustments) {
   return sumDecimals(adjustments.map(({ deltaKg }) => deltaKg));
@@ -21,9 +22,6 @@ export function listAdjustmentsAfter(records, lot, timestamp) {
     .findBy("adjustments", "lotId", lot.id)
     .filter(({ createdAt }) => createdAt > timestamp);
 }
-
-export const getLotMonthKey = (lotId, timestamp) =>
-  `${lotId} ${timestamp.slice(0, 7)}`;
 
 /** The keys of the lot's log from the month of `timestamp` to its latest change. */
 function listMonthKeys({ id, stockChangedAt }, timestamp) {

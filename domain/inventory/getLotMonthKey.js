@@ -1,0 +1,2 @@
+export const getLotMonthKey = (lotId, timestamp) =>
+  `${lotId} ${timestamp.slice(0, 7)}`;
