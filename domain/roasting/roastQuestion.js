@@ -11,12 +11,26 @@ import {
 } from "../values/dates.js";
 
 // A `roast` is a batch, or the `{productId, inputs}` and timing of one in a form.
+// A blend has `parts` in place of `inputs`, and only `stockedAt` for its time.
+
+const getAssumedTime = ({ roastedAt, stockedAt }) => roastedAt ?? stockedAt;
 
 function listCounts(records, { inputs, roastedAfter, roastedBefore }) {
   return [...new Set(inputs.map(({ lotId }) => lotId))]
     .flatMap((lotId) => records.get("lots", lotId) ?? [])
     .flatMap((lot) => lot.countTimes.map((at) => ({ lot, at })))
     .filter(({ at }) => at > roastedAfter && at < roastedBefore);
+}
+
+function listWeighings(records, { parts = [], roastedAfter, stockedAt }) {
+  return parts
+    .flatMap(({ batchId }) => records.get("roastedStock", batchId) ?? [])
+    .flatMap((batch) =>
+      batch.history
+        .filter(({ event, isRemoved }) => event === "counted" && !isRemoved)
+        .map(({ at }) => ({ batch, at })),
+    )
+    .filter(({ at }) => at > roastedAfter && at < stockedAt);
 }
 
 /** Whether an allocation is untraced or from a stale batch, and nobody has said so. */
@@ -28,7 +42,7 @@ function isDoubtful(records, order, { batchId, isStated }, roastery) {
 }
 
 /** The orders packed on the UTC dates on which `roast` can have happened. */
-function listNearbyOrders(records, { roastedAfter, roastedAt }) {
+function listNearbyOrders(records, roastedAfter, roastedAt) {
   const firstDate = roastedAfter.slice(0, 10);
   const dayCount = countDaysBetween(firstDate, roastedAt.slice(0, 10)) + 1;
   return listUtcDates(Date.parse(firstDate), dayCount).flatMap((date) =>
@@ -37,11 +51,12 @@ function listNearbyOrders(records, { roastedAfter, roastedAt }) {
 }
 
 function listPacks(records, roast, roastery, candidateOrders) {
-  const { productId, roastedAfter, roastedAt, isRejected, isHeld } = roast;
+  const { productId, roastedAfter, isRejected, isHeld } = roast;
+  const roastedAt = getAssumedTime(roast);
   if (isRejected || isHeld || !records.get("products", productId)) return [];
-  const orders = (candidateOrders ?? listNearbyOrders(records, roast)).filter(
-    ({ packedAt }) => packedAt > roastedAfter && packedAt < roastedAt,
-  );
+  const orders = (
+    candidateOrders ?? listNearbyOrders(records, roastedAfter, roastedAt)
+  ).filter(({ packedAt }) => packedAt > roastedAfter && packedAt < roastedAt);
   if (orders.length === 0) return [];
   const shelfIds = listShelfIds(records, productId);
   return orders
@@ -71,14 +86,15 @@ export function listCandidateOrders(records, { freshnessDays }) {
 }
 
 /**
- * The counts, `{lot, at}`, and the packings, `{order, at}`, for which it matters
- * whether an assumed roast came first, earliest first. The user is asked if any.
+ * The counts, `{lot, at}`, weighings, `{batch, at}`, and packings, `{order, at}`, for which
+ * it matters whether an assumed roast came first, earliest first. The user is asked if any.
  * `candidateOrders`, from `listCandidateOrders`, is faster for many roasts.
  */
 export function listDecisiveEvents(records, roast, roastery, candidateOrders) {
   if (!roast.roastedAfter || (roast.history && isVoided(roast))) return [];
   return [
     ...listCounts(records, roast),
+    ...listWeighings(records, roast),
     ...listPacks(records, roast, roastery, candidateOrders),
   ]
     .sort((left, right) => compareStrings(left.at, right.at))

@@ -27,16 +27,18 @@ import { correctBatch } from "./saveBatch.js";
 
 const MAX_BLEND_BATCHES = 100;
 
-const BLEND_FIELDS = {
-  inputs: createListSchema(
-    z.object({
-      batchId: createIdSchema("Choose a batch"),
-      kg: batchWeightSchema,
-    }),
-    MAX_BLEND_BATCHES,
-  ).refine((inputs) => inputs.length > 0, "A blend needs at least one batch"),
-  // When it was mixed, if that was before it was recorded.
+const inputsSchema = createListSchema(
+  z.object({
+    batchId: createIdSchema("Choose a batch"),
+    kg: batchWeightSchema,
+  }),
+  MAX_BLEND_BATCHES,
+).refine((inputs) => inputs.length > 0, "A blend needs at least one batch");
+
+// When it was mixed. With `mixedAfter`, that is only the latest that it can have been.
+const TIME_FIELDS = {
   mixedAt: timestampSchema.optional(),
+  mixedAfter: timestampSchema.optional(),
 };
 
 function refuseInput({ inputs }, batchId, code, message) {
@@ -58,24 +60,31 @@ function assertUsable({ batchId, kg }, context) {
   }
 }
 
-const getWeights = (inputs) => ({
-  parts: sumKgBy(inputs, "batchId"),
-  roastedKg: sumKg(inputs),
-});
+/** The fields of a blend that the input states. The others are undefined. */
+function getBlendFields({ input: { inputs, mixedAt, mixedAfter }, at }) {
+  return {
+    parts: inputs && sumKgBy(inputs, "batchId"),
+    roastedKg: inputs && sumKg(inputs),
+    stockedAt: mixedAt && getEarlierTime(mixedAt, at),
+    roastedAfter: mixedAfter,
+  };
+}
 
 /** Mixes loose coffee of roasted batches into a new batch. */
 export const createBlend = defineNewBatchCommand({
   name: "createBlend",
   path: "/blends",
-  fields: BLEND_FIELDS,
+  fields: { inputs: inputsSchema, ...TIME_FIELDS },
   apply(context) {
-    const { inputs, mixedAt = context.at } = context.input;
-    const stockedAt = getEarlierTime(mixedAt, context.at);
-    const weights = getWeights(inputs);
+    const {
+      stockedAt = context.at,
+      roastedAfter = null,
+      ...weights
+    } = getBlendFields(context);
     for (const part of weights.parts) {
       assertUsable(part, { ...context, at: stockedAt });
     }
-    return addBatch({ ...weights, stockedAt }, context);
+    return addBatch({ ...weights, stockedAt, roastedAfter }, context);
   },
   describe({ input, records, format }) {
     const name = records.get("products", input.productId)?.name ?? "a blend";
@@ -96,22 +105,21 @@ function assertNoCycle(blend, { records, input }) {
   }
 }
 
-/** States what a blend was really mixed from, and when if `mixedAt` is given. */
+/** States what a blend was really mixed from, or when. Fields that are left out stay. */
 export const correctBlend = defineBatchCommand({
   name: "correctBlend",
   path: "correct-blend",
-  fields: BLEND_FIELDS,
+  fields: { inputs: inputsSchema.optional(), ...TIME_FIELDS },
   apply(context) {
-    const { id, inputs, mixedAt } = context.input;
-    const previous = requireBatch(context.records, id, "mixed");
-    const stockedAt = mixedAt && getEarlierTime(mixedAt, context.at);
-    const edit = pickCurrentFields(context, id, {
-      ...getWeights(inputs),
-      stockedAt,
-    });
+    const previous = requireBatch(context.records, context.input.id, "mixed");
+    const edit = pickCurrentFields(
+      context,
+      previous.id,
+      getBlendFields(context),
+    );
     if (edit.fields.parts) assertNoCycle(previous, context);
     return correctBatch(previous, edit, context).toDelta();
   },
   describe: ({ input, records }) =>
-    `Correct the parts of ${describeBatch(records, input.id)}`,
+    `Correct the mix of ${describeBatch(records, input.id)}`,
 });

@@ -27,7 +27,7 @@ function describeBatchItem({ type, batch, kg, events }, { records, format }) {
     title: joinDetails(getBatchTitle(batch), product?.name),
     subtitle:
       type === "roastTime"
-        ? describeRoastQuestion(events, format).label
+        ? describeRoastQuestion(events, format, batch.parts.length > 0).label
         : `It gave ${format.formatWeight(kg)} more than the books had. Weigh what is left.`,
     routeName: "BatchDetail",
     params: { batchId: batch.id, mode: "edit" },

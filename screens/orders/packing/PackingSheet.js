@@ -4,6 +4,7 @@ import { listScanStatements } from "@drumside/domain/packing/bagScans.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import AppText from "../../../components/AppText.js";
+import FailureNotice from "../../../components/form/FailureNotice.js";
 import FormSheet from "../../../components/form/FormSheet.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
@@ -14,8 +15,25 @@ import ScanBagsButton from "./ScanBagsButton.js";
 import { useLinePredictor } from "./useLinePredictor.js";
 import { usePredictedDraws } from "./usePredictedDraws.js";
 
+/** Each line in full, unless the payload of a failed packing says otherwise. */
+function listPackedLines(order, { packed = [], remainder = "follow" } = {}) {
+  return (order?.lines ?? [])
+    .filter((line) => !isDeliveryCharge(line))
+    .map(({ id, qty }) => ({
+      lineId: id,
+      qty,
+      remainder,
+      ...packed.find(({ lineId }) => lineId === id),
+    }));
+}
+
 /** Packs an order that is being picked, and closes with the queued change. */
-export default function PackingSheet({ orderId, startsScanning, onClose }) {
+export default function PackingSheet({
+  orderId,
+  startsScanning,
+  failedChange,
+  onClose,
+}) {
   const records = useRecordSet();
   const order = useRecord("orders", orderId);
   const predictLines = useLinePredictor(order);
@@ -35,13 +53,12 @@ export default function PackingSheet({ orderId, startsScanning, onClose }) {
     defaultValues: {
       id: orderId,
       from: "picking",
-      batches: [],
+      batches: failedChange?.payload.batches ?? [],
       scans: [],
-      packed: (order?.lines ?? [])
-        .filter((line) => !isDeliveryCharge(line))
-        .map(({ id, qty }) => ({ lineId: id, qty, remainder: "follow" })),
+      packed: listPackedLines(order, failedChange?.payload),
     },
     toFields,
+    failedChange,
     onSaved: onClose,
   });
   const values = useWatch({ control: form.control });
@@ -56,6 +73,7 @@ export default function PackingSheet({ orderId, startsScanning, onClose }) {
       submitLabel="Mark as packed"
       onClose={onClose}
     >
+      <FailureNotice change={failedChange} />
       {isScanning ? (
         <BagScanner lines={predictLines(values)} />
       ) : (

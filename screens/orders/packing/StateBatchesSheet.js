@@ -5,6 +5,7 @@ import FailureNotice from "../../../components/form/FailureNotice.js";
 import FormSheet from "../../../components/form/FormSheet.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
+import { useEngine } from "../../../hooks/useWorkspace.js";
 import BatchFields from "./BatchFields.js";
 import { usePredictedDraws } from "./usePredictedDraws.js";
 
@@ -15,6 +16,7 @@ export default function StateBatchesSheet({
   failedChange,
   onClose,
 }) {
+  const engine = useEngine();
   const { number, allocations = [] } = useRecord("orders", orderId) ?? {};
   const stated = allocations.filter(
     (item) => item.isStated && item.productId === productId,
@@ -29,6 +31,11 @@ export default function StateBatchesSheet({
     },
     isEdit: true,
     failedChange,
+    // An edited statement is about the order as it is packed now, so it takes a new time.
+    save:
+      failedChange &&
+      ((values) =>
+        engine.replaceChange(failedChange.clientId, stateBatches, values)),
     onSaved: onClose,
   });
   const fields = useWatch({ control: form.control });

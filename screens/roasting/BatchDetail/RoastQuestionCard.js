@@ -1,8 +1,11 @@
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
+import { toMixBounds } from "@drumside/domain/roasting/mixTime.js";
 import {
   getAnswerBounds,
   listDecisiveEvents,
 } from "@drumside/domain/roasting/roastQuestion.js";
+import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
+import { correctBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
@@ -15,19 +18,23 @@ import { showToast } from "../../../store/toastStore.js";
 import { presets } from "../../../theme/index.js";
 import { describeRoastQuestion } from "../describeRoastQuestion.js";
 
-/** The question about a roast's time that came up after it was recorded. */
+/** The question about the time of a roast or a mix that came up after it was recorded. */
 export default function RoastQuestionCard({ batch }) {
   const navigation = useNavigation();
   const engine = useEngine();
   const format = useFormat();
   const events = listDecisiveEvents(useRecordSet(), batch, useRoastery());
   if (events.length === 0) return null;
-  const { label, options } = describeRoastQuestion(events, format);
+  const isMix = getBatchOrigin(batch) === "mixed";
+  const { label, options } = describeRoastQuestion(events, format, isMix);
 
   async function submitAnswer(answer) {
     const bounds = getAnswerBounds(batch, events, answer);
     try {
-      await engine.submitChange(correctRoast, { id: batch.id, ...bounds });
+      await engine.submitChange(isMix ? correctBlend : correctRoast, {
+        id: batch.id,
+        ...(isMix ? toMixBounds(bounds) : bounds),
+      });
       showToast("Answer saved");
     } catch (error) {
       if (error.code !== "negative_stock") throw error;

@@ -7,18 +7,24 @@ import {
   createBlend,
 } from "@drumside/domain/shelf/blendCommands.js";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import DateField from "../../../components/form/DateField.js";
 import FailureNotice from "../../../components/form/FailureNotice.js";
 import FormSheet from "../../../components/form/FormSheet.js";
+import SegmentField from "../../../components/form/SegmentField.js";
 import TextField from "../../../components/form/TextField.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
+import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
 import { showToast } from "../../../store/toastStore.js";
 import CoffeeField from "../CoffeeField.js";
+import { describeRoastQuestion } from "../describeRoastQuestion.js";
 import { withSubmitCheck } from "../withSubmitCheck.js";
 import MixInputsField from "./MixInputsField.js";
 import MixSummary from "./MixSummary.js";
 import MixWeightField from "./MixWeightField.js";
 import { useMixProposal } from "./useMixProposal.js";
+import { useMixTiming } from "./useMixTiming.js";
 import { useOffRecipePrompt } from "./useOffRecipePrompt.js";
 
 function getSoleBlendId(records) {
@@ -40,10 +46,16 @@ export default function MixSheet({
   const batch = useRecord("roastedStock", batchId);
   const { proposeStart } = useMixProposal();
   const isProposal = !batchId && !failedChange;
+  const format = useFormat();
+  const timing = useMixTiming(
+    failedChange?.payload.mixedAt ?? batch?.stockedAt ?? failedChange?.queuedAt,
+  );
   const [defaultValues] = useState(() => {
     const blendId = batch?.productId ?? productId ?? getSoleBlendId(records);
     return {
       productId: blendId,
+      mixDate: timing.keptDate ?? format.today,
+      answer: null,
       note: null,
       ...(isProposal
         ? proposeStart(blendId, kg)
@@ -57,17 +69,23 @@ export default function MixSheet({
     showToast(batchId ? "Blend corrected" : "The blend is on the shelf");
   }
 
+  function toFields(values) {
+    const { id, productId: blendId, inputs, note } = values;
+    const fields = { inputs, note, ...timing.getTimeFields(values) };
+    return batchId
+      ? { ...fields, id: batchId }
+      : { ...fields, id, productId: blendId };
+  }
+
   const form = useCommandForm({
     command: batchId ? correctBlend : createBlend,
     defaultValues,
-    toFields: ({ id, productId: blendId, inputs, note }) =>
-      batchId
-        ? { id: batchId, inputs, note }
-        : { id, productId: blendId, inputs, note },
+    toFields,
     isEdit: Boolean(batchId),
     failedChange,
     onSaved: closeSheet,
   });
+  const events = timing.listEvents(useWatch({ control: form.control }));
   const confirmShares = useOffRecipePrompt();
   const name = records.get("products", productId)?.name ?? "a blend";
   return (
@@ -84,6 +102,14 @@ export default function MixSheet({
       {isProposal && <MixWeightField neededKg={kg} />}
       <MixInputsField blendBatch={batch} />
       <MixSummary />
+      <DateField name="mixDate" label="Mixed on" maxDate={format.today} />
+      {events.length > 0 && (
+        <SegmentField
+          name="answer"
+          canWrap={events.length > 1}
+          {...describeRoastQuestion(events, format, true)}
+        />
+      )}
       <TextField name="note" label="Note" placeholder="Optional" />
     </FormSheet>
   );

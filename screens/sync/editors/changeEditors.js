@@ -22,9 +22,13 @@ export const CHANGE_EDITORS = {
 const isToggleChange = ({ op, payload }) =>
   op === "update" && ("isArchived" in payload || "isActive" in payload);
 
+// Of an order's steps, only packing has a form.
+const isPlainStep = ({ command, payload }) =>
+  command === "advanceOrder" && payload.from !== "picking";
+
 /** The opener of a failed change's editor, or null. */
 export function findChangeEditor(change, hasAdminAccess) {
   const isForbidden = change.command in ADMIN_EDITORS && !hasAdminAccess;
-  if (isForbidden || isToggleChange(change)) return null;
+  if (isForbidden || isToggleChange(change) || isPlainStep(change)) return null;
   return CHANGE_EDITORS[change.command];
 }

@@ -1,3 +1,4 @@
+import PackingSheet from "../../orders/packing/PackingSheet.js";
 import StateBatchesSheet from "../../orders/packing/StateBatchesSheet.js";
 import { createScreenOpener, createSheetOpener } from "./openers.js";
 
@@ -8,7 +9,7 @@ export const ORDER_EDITORS = {
   setDeliveryCharge: createScreenOpener("DeliveryCharge"),
   confirmOrder: null,
   cancelOrder: null,
-  advanceOrder: null,
+  advanceOrder: createSheetOpener(PackingSheet, "orderId"),
   undoAdvance: null,
   stateBatches: createSheetOpener(StateBatchesSheet, "orderId"),
   acceptUntraced: null,

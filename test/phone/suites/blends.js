@@ -170,3 +170,48 @@ testScreen("OrderTrace", "names the parts of a blend", async (phone) => {
   await phone.openScreen({ orderId: order.id });
   expect(await findButton(/^B-0002/)).toHaveTextContent(/GUJI-LOT2\skg/);
 });
+
+testScreen(
+  "RoastDay",
+  "asks whether an untraced order got the mix",
+  async (phone) => {
+    const { house, orderCoffee } = await addRoasts(phone, 2);
+    await orderCoffee(house, 4, { fulfillment: "shipped" });
+    await phone.openScreen({ section: "shelf" });
+    await pressButton("Mix a blend");
+    await fillField("Weight to mix", "10");
+    await expectText(/^Did SO-1001 .* get coffee from this mix\?/);
+    await pressRadio("Yes");
+    await pressButton("Confirm the mix");
+    await expectShelfKg(phone, { "B-0001": 36, "B-0002": 22, "B-0003": 6 });
+  },
+);
+
+testScreen(
+  "BatchDetail",
+  "asks about a packing that synced after the mix",
+  async (phone) => {
+    const { house, gujiBatch, mixBatches, orderCoffee } = await addRoasts(
+      phone,
+      3,
+    );
+    const { id } = await mixBatches([[gujiBatch, 10]], {
+      mixedAfter: getPastTime(2),
+    });
+    await orderCoffee(house, 4, { fulfillment: "shipped", at: getPastTime(1) });
+    await phone.openScreen({ batchId: id, mode: "edit" });
+    await pressButton("Yes");
+    await expectShelfKg(phone, { "B-0001": 42, "B-0002": 16, "B-0003": 6 });
+  },
+);
+
+testScreen(
+  "BatchDetail",
+  "holds the blends of an empty batch",
+  async (phone) => {
+    const { gujiBatch, mixed } = await addMixedBatch(phone);
+    await phone.openScreen({ batchId: gujiBatch.id, mode: "edit" });
+    await pressButton("Put on hold, with its blends");
+    await phone.expectStoredRecord("roastedStock", mixed.id, { isHeld: true });
+  },
+);

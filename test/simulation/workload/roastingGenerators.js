@@ -46,11 +46,13 @@ export const ROASTING_GENERATORS = {
   createBlend: (context) => ({
     productId: context.pickRecord("products").id,
     inputs: drawParts(context),
+    mixedAt: context.pickItem([undefined, `${context.drawDate()}T12:00:00Z`]),
   }),
 
   correctBlend: (context) => ({
     id: context.pickRecord("roastedStock", hasOrigin("mixed")).id,
     inputs: drawParts(context),
+    mixedAt: context.pickItem([undefined, `${context.drawDate()}T12:00:00Z`]),
   }),
 
   bagBatch({ pickRecord, pickItem }) {
@@ -129,13 +131,18 @@ export const ROASTING_GENERATORS = {
 
   stateBatches({ pickRecord, pickItem, drawKg }) {
     const { id, allocations } = pickRecord("orders", hasAllocations);
-    const { productId } = pickItem(allocations);
+    const { productId, lineId } = pickItem(allocations);
     const batch = pickRecord(
       "roastedStock",
       (other) => other.productId === productId,
     );
     const kg = pickItem([undefined, drawKg(1, 3)]);
-    return { id, productId, batches: [{ batchId: batch.id, kg }] };
+    const statement = {
+      batchId: batch.id,
+      kg,
+      lineId: pickItem([undefined, lineId]),
+    };
+    return { id, productId, batches: [statement] };
   },
 
   acceptUntraced: ({ pickRecord }) => ({
