@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import {
   executeChanges,
   listReceiptIds,
@@ -7,21 +6,9 @@ import {
 import { beginCommit } from "./beginCommit.js";
 import { runWithCounterLock } from "./changeCounter.js";
 import { hasUnknownCursor, UNKNOWN_CURSOR_REFUSAL } from "./cursorCheck.js";
+import { mapInSlices } from "./mapInSlices.js";
 import { persistCommit } from "./persistCommit.js";
 import { selectReceipts } from "./receipts.js";
-
-const CHANGES_PER_SLICE = 10;
-
-/** Yields between slices, so that a large batch does not hold up other requests. */
-async function executeInSlices(commit, changes) {
-  const responses = [];
-  for (let start = 0; start < changes.length; start += CHANGES_PER_SLICE) {
-    if (start > 0) await setImmediate();
-    const slice = changes.slice(start, start + CHANGES_PER_SLICE);
-    responses.push(...(await executeChanges(commit, slice)));
-  }
-  return responses;
-}
 
 async function runCommit(database, { author, changes, hubId }) {
   const { roasteryId } = author;
@@ -45,8 +32,11 @@ async function runCommit(database, { author, changes, hubId }) {
     };
   }
   commit.receipts = receipts;
+  const responses = await mapInSlices(changes, (change) =>
+    executeChanges(commit, [change]),
+  );
   return {
-    responses: await executeInSlices(commit, changes),
+    responses: responses.flat(),
     summary: await persistCommit(database, commit, { previous, hubId }),
   };
 }

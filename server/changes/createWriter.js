@@ -8,6 +8,7 @@ import {
 } from "../database/databaseErrors.js";
 import { LOCK_TIMEOUT_MS } from "../database/openDatabase.js";
 import { commitChanges } from "./commitChanges.js";
+import { mapInSlices } from "./mapInSlices.js";
 
 /**
  * A server passes its `eventHub`, which gets each commit directly. Other hubs
@@ -44,7 +45,7 @@ export function createWriter(database, eventHub) {
    */
   async function runChanges(author, requestedChanges) {
     const context = { now: new Date().toISOString(), createId: randomUUID };
-    const changes = requestedChanges.map((change) =>
+    const changes = await mapInSlices(requestedChanges, (change) =>
       parseChange(change, context),
     );
     try {

@@ -8,23 +8,62 @@ import {
   buildRecordWrites,
 } from "../records/writeRecords.js";
 import { buildCounterUpdate } from "./changeCounter.js";
-import { buildReceiptInsert } from "./receipts.js";
+import { mapInSlices } from "./mapInSlices.js";
+import { buildReceiptInsert, serializeReceipt } from "./receipts.js";
 
-// Bounds the JSON parameters of one statement during a large import.
-const RECORDS_PER_STATEMENT = 2000;
+// These bound the JSON of one statement, and so how long it holds the event loop.
+const ROWS_PER_STATEMENT = 3000;
+const RECEIPT_LENGTH_PER_STATEMENT = 1024 * 1024;
 
-/** Stores each full chunk of `records`, and returns the records that remain. */
-async function writeFullChunks(db, records, buildWrites) {
-  const remainingRecords = {};
-  for (const [kind, list] of Object.entries(records)) {
-    const chunkedCount = list.length - (list.length % RECORDS_PER_STATEMENT);
-    for (let start = 0; start < chunkedCount; start += RECORDS_PER_STATEMENT) {
-      const chunk = list.slice(start, start + RECORDS_PER_STATEMENT);
-      await executeWrites(db, buildWrites(kind, chunk));
-    }
-    remainingRecords[kind] = list.slice(chunkedCount);
+/** Passes each chunk of `items` that reaches `maxSize` to `write`, and returns the items that remain. */
+async function writeFullChunks(items, { getSize, maxSize }, write) {
+  let chunk = [];
+  let size = 0;
+  for (const item of items) {
+    chunk.push(item);
+    size += getSize(item);
+    if (size < maxSize) continue;
+    await write(chunk);
+    chunk = [];
+    size = 0;
   }
-  return remainingRecords;
+  return chunk;
+}
+
+/** Stores the records of a large commit in part. Resolves to the statements for the rest. */
+async function writeRecords({ db, tables }, commit, records) {
+  const {
+    roasteryId,
+    records: { base: storedRecords },
+  } = commit;
+  const statements = [];
+  for (const [kind, list] of Object.entries(records)) {
+    const table = tables[kind];
+    const buildWrites = (chunk) =>
+      buildRecordWrites(table, roasteryId, chunk, storedRecords);
+    const countRows = (record) =>
+      table.children.reduce(
+        (count, { field }) => count + record[field].length,
+        1,
+      );
+    const remaining = await writeFullChunks(
+      list,
+      { getSize: countRows, maxSize: ROWS_PER_STATEMENT },
+      (chunk) => executeWrites(db, buildWrites(chunk)),
+    );
+    if (remaining.length > 0) statements.push(...buildWrites(remaining));
+  }
+  return statements;
+}
+
+/** Like `writeRecords`, for the commit's new receipts. Resolves to one statement. */
+async function writeReceipts(db, commit) {
+  const remaining = await writeFullChunks(
+    await mapInSlices(commit.newReceipts, serializeReceipt),
+    { getSize: ({ length }) => length, maxSize: RECEIPT_LENGTH_PER_STATEMENT },
+    (chunk) => executeWrites(db, [buildReceiptInsert(commit, chunk)]),
+  );
+  return buildReceiptInsert(commit, remaining);
 }
 
 // Reactivation counts too: a sign-in can have overlapped the deactivation.
@@ -58,30 +97,26 @@ export async function persistCommit(
   const { roasteryId, seq, numbers, actor, newReceipts } = commit;
   if (seq === previous.seq) {
     if (newReceipts.length > 0) {
-      await executeWrites(db, [buildReceiptInsert(commit)]);
+      await executeWrites(db, [await writeReceipts(db, commit)]);
     }
     return null;
   }
 
   const { records, removed } = commit.records.toDelta();
-  const storedRecords = commit.records.base;
-  const buildWrites = (kind, list) =>
-    buildRecordWrites(tables[kind], roasteryId, list, storedRecords);
-  const remainingRecords = await writeFullChunks(db, records, buildWrites);
+  const recordWrites = await writeRecords({ db, tables }, commit, records);
+  const receiptInsert = await writeReceipts(db, commit);
 
   const head = { seq, commitId: randomUUID() };
   const commitRange = { roasteryId, userId: actor.id, previous, head };
   await executeWrites(db, [
     buildCounterUpdate(roasteryId, { ...head, numbers }),
-    ...Object.entries(remainingRecords).flatMap(([kind, list]) =>
-      buildWrites(kind, list),
-    ),
+    ...recordWrites,
     ...Object.entries(removed).flatMap(([kind, ids]) =>
       buildRecordDeletes(tables[kind], roasteryId, ids, seq),
     ),
-    ...buildSessionDeletes(records.users ?? [], storedRecords),
+    ...buildSessionDeletes(records.users ?? [], commit.records.base),
     buildCommitInsert(commitRange, Object.keys(records), hubId),
-    buildReceiptInsert(commit),
+    receiptInsert,
   ]);
   const acceptedBodies = newReceipts
     .filter(({ status }) => status === 200)

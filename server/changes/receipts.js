@@ -29,16 +29,20 @@ export async function selectAcceptedBodies(db, { roasteryId, previous, head }) {
   return (await executeSql(db, query)).map(({ body }) => body);
 }
 
-export function buildReceiptInsert({ roasteryId, actor, newReceipts }) {
-  const rows = newReceipts.map((receipt) => ({
+/** The JSON of a new receipt's row. */
+export const serializeReceipt = (receipt) =>
+  JSON.stringify({
     ...receipt,
     seq: receipt.body.seq,
     loweredAt: receipt.body.loweredAt,
-  }));
+  });
+
+/** `rowTexts` are results of `serializeReceipt`. */
+export function buildReceiptInsert({ roasteryId, actor }, rowTexts) {
   return sql`
     insert into receipts (roastery_id, user_id, client_id, seq, status, body, lowered_at)
     select ${roasteryId}, ${actor.id}, *
-    from json_to_recordset(${JSON.stringify(rows)})
+    from json_to_recordset(${`[${rowTexts.join()}]`})
       as input("clientId" uuid, seq bigint, status smallint, body json, "loweredAt" timestamptz)
   `;
 }

@@ -3,6 +3,7 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { MAX_BATCH_SIZE } from "@drumside/domain/limits.js";
 import { z } from "zod";
+import { mapInSlices } from "../changes/mapInSlices.js";
 import { createChange, matchChange } from "../changes/matchChange.js";
 import { SYNC_COMPRESSION, WRITE_COMPRESSION } from "../http/compression.js";
 import {
@@ -46,6 +47,18 @@ const omitRecords = ({ status, body }) => ({
   body: status === 200 ? { ...body, records: {} } : body,
 });
 
+/** The JSON of `{results}`, which can run to tens of megabytes with their records. */
+async function serializeResults(results) {
+  const parts = await mapInSlices(results.entries(), ([index, result]) =>
+    Buffer.from(`${index > 0 ? "," : ""}${JSON.stringify(result)}`),
+  );
+  return Buffer.concat([
+    Buffer.from('{"results":['),
+    ...parts,
+    Buffer.from("]}"),
+  ]);
+}
+
 export async function registerChangeRoutes(app, { writer }) {
   for (const command of COMMANDS) {
     app.route({
@@ -63,7 +76,7 @@ export async function registerChangeRoutes(app, { writer }) {
   }
 
   const batchOptions = { config: BATCH_CONFIG, compress: SYNC_COMPRESSION };
-  app.post("/batch", batchOptions, async (request) => {
+  app.post("/batch", batchOptions, async (request, reply) => {
     if (request.body?.changes?.length > MAX_BATCH_SIZE) {
       const message = `A batch can have up to ${MAX_BATCH_SIZE} changes`;
       throw new Refusal("too_large", message, { status: 413 });
@@ -87,6 +100,9 @@ export async function registerChangeRoutes(app, { writer }) {
         : createUnreadableRefusal();
       return refusal.toResponse(getClientId(body));
     });
-    return { results: omitsRecords ? results.map(omitRecords) : results };
+    const body = await serializeResults(
+      omitsRecords ? results.map(omitRecords) : results,
+    );
+    return reply.type("application/json; charset=utf-8").send(body);
   });
 }

@@ -1,0 +1,85 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { translateDatabaseError } from "../../../server/database/databaseErrors.js";
+import {
+  deserializeError,
+  serializeError,
+} from "../../../server/heavyReads/errorTransfer.js";
+import { FILE_TASKS, JSON_TASKS } from "../../../server/heavyReads/tasks.js";
+import { MARCH } from "../../support/reportRoastery.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
+import { createTestRoastery } from "../../support/testRoastery.js";
+
+const server = await startServerForFile({ REQUEST_TIMEOUT_SECONDS: "1" });
+const REPORT_PATH = `/reports/roasting?${new URLSearchParams(MARCH)}`;
+
+const transferError = (error) =>
+  deserializeError(structuredClone(serializeError(error)));
+
+/** Occupies the roastery's turn until the returned function is called. */
+function holdTurn({ id }) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  server.database.runHeavyRead(id, () => released);
+  return release;
+}
+
+test("every task is an export of its module", async () => {
+  for (const [name, importModule] of Object.entries({
+    ...JSON_TASKS,
+    ...FILE_TASKS,
+  })) {
+    assert.equal(typeof (await importModule())[name], "function", name);
+  }
+});
+
+test("a refusal from a worker keeps its response", () => {
+  const refusal = new Refusal("gone", "It is gone", {
+    status: 404,
+    fields: { id: "Unknown" },
+  });
+  assert.deepEqual(transferError(refusal).toResponse(), refusal.toResponse());
+});
+
+test("a database error from a worker keeps its meaning", async () => {
+  const error = await server.database.pool
+    .query("select 'x'::uuid")
+    .catch((caught) => caught);
+  assert.equal(
+    translateDatabaseError(transferError(error)).code,
+    "unstorable_value",
+  );
+});
+
+test("a roastery's heavy read holds up neither its writes nor another roastery's report", async () => {
+  const [busy, other] = [
+    await createTestRoastery(server),
+    await createTestRoastery(server),
+  ];
+  const release = holdTurn(busy);
+  const responses = [
+    await (
+      await busy.createClient()
+    ).post("/customers", { name: "Deli", code: "DELI" }),
+    await (await other.createClient()).get(REPORT_PATH),
+  ];
+  release();
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 200],
+  );
+});
+
+test("a report waits for its turn past the timeout of an idle socket", async () => {
+  const roastery = await createTestRoastery(server);
+  const client = await roastery.createClient();
+  const release = holdTurn(roastery);
+  const events = [];
+  setTimeout(() => {
+    events.push("released");
+    release();
+  }, 1200);
+  events.push((await client.get(REPORT_PATH)).status);
+  assert.deepEqual(events, ["released", 200]);
+});
