@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import { countStock } from "@drumside/domain/inventory/countStock.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
@@ -72,4 +73,25 @@ test("the response to a count equals the stored records", async () => {
     lots: await roastery.listRecords("lots"),
     adjustments: await roastery.listRecords("adjustments"),
   });
+});
+
+test("a late count keeps the adjustments of every month after it", async () => {
+  const roastery = await createTestRoastery(server);
+  const { id: lotId } = await roastery.addLot({
+    arrivedAt: "2024-01-01",
+    onHandKg: "100",
+  });
+  for (const at of ["2024-11-10", "2024-11-30", "2025-01-31", "2025-03-01"]) {
+    const fields = { lotId, deltaKg: "-1", reason: "sample" };
+    await roastery.runCommand(adjustStock, {
+      ...fields,
+      at: `${at}T00:00:00Z`,
+    });
+  }
+  await roastery.runCommand(countStock, {
+    lotId,
+    countedKg: "50",
+    at: "2024-11-20T00:00:00Z",
+  });
+  assert.equal((await roastery.getRecord("lots", lotId)).onHandKg, "47.000");
 });
