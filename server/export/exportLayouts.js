@@ -18,6 +18,16 @@ export const REFERENCES = {
   createdBy: { kind: "users", field: "name" },
 };
 
+/** By kind, the fields that a file reads of a record that it refers to. Other kinds are read whole. */
+export const REFERENCE_READ_FIELDS = {
+  customers: ["id", "code", "name"],
+  products: ["id", "sku", "name", "unit", "isCoffee"],
+  orders: ["id", "number"],
+  invoices: ["id", "number"],
+  roastedStock: ["id", "number"],
+  lots: ["id", "code"],
+};
+
 const BOOKKEEPING_FIELDS = [
   "seq",
   "version",
@@ -84,21 +94,31 @@ function listExportedLines(order) {
   });
 }
 
+// Reading only these halves the query. A line has the other columns of a row.
+const ORDER_READ_FIELDS = [
+  ...ORDER_FIELDS,
+  "id",
+  "createdAt",
+  "shippedAt",
+  "shortLines",
+  "sentLines",
+];
+
 /** An order without lines still has one row. */
 function listOrderRows(order, { source, currency, getDate }) {
   const orderCells = {
-    ...order,
     date: getDate(order.createdAt),
     shipDate: order.shippedAt && getDate(order.shippedAt),
     customerName: source.get("customers", order.customerId).name,
     currency,
   };
-  if (order.lines.length === 0) return [orderCells];
-  return listExportedLines(order).map((line) => ({
-    ...orderCells,
-    ...line,
-    productName: getPlainProductLabel(source.get("products", line.productId)),
-  }));
+  if (order.lines.length === 0) return [[orderCells, order]];
+  return listExportedLines(order).map((line) => {
+    const productName = getPlainProductLabel(
+      source.get("products", line.productId),
+    );
+    return [line, { productName }, orderCells, order];
+  });
 }
 
 /** A file has every bag that was drawn, whether before or after the contract was entered. */
@@ -110,7 +130,7 @@ const CONTRACT_LAYOUT = {
       contracts.map(({ id }) => id),
     ),
   listRows: (contract, { source }) => [
-    { ...contract, drawnBagCount: countBags(source, contract).received },
+    [{ drawnBagCount: countBags(source, contract).received }, contract],
   ],
 };
 
@@ -125,7 +145,9 @@ export const listReadableFields = ({ columns }) =>
 /**
  * The `{fields, childFields, sortFields, listRows(record, context)}` of a kind's
  * file. Fields that can be imported come first, and the table's others follow.
- * An optional `loadRelated(source, records)` loads what `listRows` reads.
+ * A row is a list of objects, and a cell comes from the first that has its field.
+ * An optional `loadRelated(source, records)` loads what `listRows` reads, and
+ * `readFields` are the only columns that it needs.
  */
 export function getExportLayout(table) {
   const storedFields = listReadableFields(table);
@@ -136,6 +158,7 @@ export function getExportLayout(table) {
     return {
       fields: ORDER_FIELDS,
       childFields: ["lines"],
+      readFields: ORDER_READ_FIELDS,
       sortFields,
       listRows: listOrderRows,
     };
@@ -153,7 +176,7 @@ export function getExportLayout(table) {
     fields: [...fields],
     childFields,
     sortFields,
-    listRows: (record) => [record],
+    listRows: (record) => [[record]],
     ...(table.kind === "contracts" && CONTRACT_LAYOUT),
   };
 }

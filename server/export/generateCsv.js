@@ -12,6 +12,7 @@ import { selectIdPages, selectRecordPage } from "../records/readRecordPages.js";
 import {
   getExportLayout,
   listReadableFields,
+  REFERENCE_READ_FIELDS,
   REFERENCES,
 } from "./exportLayouts.js";
 
@@ -21,43 +22,70 @@ const RECORDS_PER_PAGE = 2000;
 const getHeader = (field) =>
   field === "coffeeId" ? "packOf" : field.replace(/Id$/, "");
 
+const listReferenceFields = ({ columns }) =>
+  columns.map(({ field }) => field).filter((field) => field in REFERENCES);
+
 function loadReferences(source, table, records) {
-  const items = records.flatMap((record) => [
-    record,
-    ...table.children.flatMap(({ field }) => record[field]),
-    ...(record.sentLines ?? []),
-  ]);
-  return Promise.all(
-    Object.entries(REFERENCES).map(([field, { kind }]) =>
+  const loadFields = (itemTable, items) =>
+    listReferenceFields(itemTable).map((field) =>
       source.load(
-        kind,
+        REFERENCES[field].kind,
         items.map((item) => item[field]),
       ),
+    );
+  const sentLines = records.flatMap((record) => record.sentLines ?? []);
+  return Promise.all([
+    ...loadFields(table, records),
+    ...table.children.flatMap((child) =>
+      loadFields(
+        child,
+        records.flatMap((record) => record[child.field]),
+      ),
     ),
-  );
+    source.load(
+      "products",
+      sentLines.map(({ productId }) => productId),
+    ),
+  ]);
 }
 
-function formatCell(source, table, row, field) {
-  const value = row[field] ?? "";
-  if (field in REFERENCES && value) {
-    const reference = REFERENCES[field];
-    return source.get(reference.kind, value)?.[reference.field] ?? "";
+/** Returns `formatValue(value)` for the cells of `field`. */
+function createFormatter(source, table, field) {
+  if (field in REFERENCES) {
+    const { kind, field: nameField } = REFERENCES[field];
+    return (id) => (id && source.get(kind, id)?.[nameField]) ?? "";
   }
   const child = table.children.find((candidate) => candidate.field === field);
-  if (!child) return value;
+  if (!child) return (value) => value ?? "";
   // A list, such as a recipe, becomes "ETH-0142 60; BRA-0310 40".
+  const formatters = listReadableFields(child).map((name) => [
+    name,
+    createFormatter(source, table, name),
+  ]);
   const formatItem = (item) =>
-    listReadableFields(child)
-      .map((childField) => formatCell(source, table, item, childField))
+    formatters
+      .map(([name, formatValue]) => formatValue(item[name]))
       .filter((text) => text !== "")
       .join(" ");
-  return value.map(formatItem).join("; ");
+  return (items) => items.map(formatItem).join("; ");
 }
 
-/** Describes `table` with only the child tables in `fields`, so no other is read. */
-function narrowTable(table, fields) {
-  const children = table.children.filter(({ field }) => fields.includes(field));
-  return { ...table, children };
+function findValue(row, field) {
+  for (const part of row) {
+    if (part[field] !== undefined) return part[field];
+  }
+  return null;
+}
+
+/** Describes `table` with only `childFields`, and with only `readFields` if given, so no other is read. */
+function narrowTable(table, childFields, readFields) {
+  return {
+    ...table,
+    columns: table.columns.filter(
+      ({ field }) => readFields?.includes(field) ?? true,
+    ),
+    children: table.children.filter(({ field }) => childFields.includes(field)),
+  };
 }
 
 /** An SQL condition for the records whose day, in the roastery's zone, is in the range. */
@@ -100,12 +128,14 @@ export async function formatExportPage(
   roasteryId,
   { kind, idPage },
 ) {
-  const { fields, childFields, listRows, loadRelated } = getExportLayout(
-    tables[kind],
-  );
-  const table = narrowTable(tables[kind], childFields);
+  const { fields, childFields, readFields, listRows, loadRelated } =
+    getExportLayout(tables[kind]);
+  const table = narrowTable(tables[kind], childFields, readFields);
   const referenceTables = Object.fromEntries(
-    RECORD_KINDS.map((name) => [name, narrowTable(tables[name], [])]),
+    RECORD_KINDS.map((name) => [
+      name,
+      narrowTable(tables[name], [], REFERENCE_READ_FIELDS[name]),
+    ]),
   );
   const source = createRecordSource(
     { db, tables: referenceTables },
@@ -120,9 +150,14 @@ export async function formatExportPage(
     currency: roastery.currency,
     getDate: createZonedDateGetter(roastery),
   };
+  const formatters = fields.map((field) =>
+    createFormatter(source, table, field),
+  );
   const rows = records
     .flatMap((record) => listRows(record, context))
-    .map((row) => fields.map((field) => formatCell(source, table, row, field)));
+    .map((row) =>
+      fields.map((field, index) => formatters[index](findValue(row, field))),
+    );
   return { content: formatCsvRows(rows) };
 }
 
