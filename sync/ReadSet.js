@@ -12,7 +12,10 @@ const createKindReads = () => ({
   ranges: [],
 });
 
-function matchesLookup(kind, { keysByName, ranges }, record) {
+function isFoundByLookup({ keysByName, ranges }, records, kind, id) {
+  const hasLookups = keysByName.size > 0 || ranges.length > 0;
+  const record = hasLookups && records.get(kind, id);
+  if (!record) return false;
   const hasKey = (keyName, isMatch) =>
     listIndexKeys(kind, keyName, record).some(isMatch);
   return (
@@ -26,8 +29,8 @@ function matchesLookup(kind, { keysByName, ranges }, record) {
 }
 
 /**
- * What the queue's predictions have read. Commands are pure, so a change to
- * other records leaves every prediction as it is.
+ * What predictions have read. Commands are pure, so a change to other records
+ * leaves those predictions as they are.
  */
 export class ReadSet {
   #readsByKind = new Map();
@@ -63,16 +66,17 @@ export class ReadSet {
     };
   }
 
-  /** Whether the delta changes a record that was read, or one that a lookup would now find. */
-  overlaps({ records, removed }) {
-    return [...this.#readsByKind].some(([kind, reads]) => {
-      const isRead = (id) => reads.isListed || reads.ids.has(id);
-      return (
-        removed[kind]?.some(isRead) ||
-        records[kind]?.some(
-          (record) => isRead(record.id) || matchesLookup(kind, reads, record),
-        )
-      );
-    });
+  /**
+   * Whether one of `changedIds`, a Set by kind, was read, or would now be found
+   * by a lookup in `records`.
+   */
+  overlaps(changedIds, records) {
+    for (const [kind, reads] of this.#readsByKind) {
+      for (const id of changedIds[kind]) {
+        if (reads.isListed || reads.ids.has(id)) return true;
+        if (isFoundByLookup(reads, records, kind, id)) return true;
+      }
+    }
+    return false;
   }
 }

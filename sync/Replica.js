@@ -1,25 +1,12 @@
 import { getCurrentTime } from "@drumside/domain/changes/getCurrentTime.js";
-import { RECORD_KINDS } from "@drumside/domain/records/kinds.js";
 import { DAY_MS, findLatestTime } from "@drumside/domain/values/dates.js";
 import { Mutex } from "async-mutex";
-import { applyPrediction, replayChanges } from "./replay.js";
+import { collectIds } from "./collectIds.js";
+import { QueueView } from "./QueueView.js";
 import { ChangeQueue } from "./storage/ChangeQueue.js";
 import { RecordCache } from "./storage/RecordCache.js";
 
 const MAX_TIME_SINCE_SYNC_MS = 365 * DAY_MS;
-
-function collectIds(deltas) {
-  return Object.fromEntries(
-    RECORD_KINDS.map((kind) => {
-      const ids = deltas.flatMap(({ records, removed }) =>
-        (records?.[kind] ?? [])
-          .map(({ id }) => id)
-          .concat(removed?.[kind] ?? []),
-      );
-      return [kind, new Set(ids)];
-    }),
-  );
-}
 
 /**
  * A device's state: the cache, the queue, and `view`, which is the queue
@@ -32,13 +19,17 @@ export class Replica {
   #queueMutex = new Mutex();
   #flushMutex = new Mutex();
   #isClosed = false;
-  #skippedChanges;
 
   constructor({ storage, identity, getNow, onChange }) {
     Object.assign(this, { identity, getNow, onChange });
     this.#storage = storage;
     this.queue = new ChangeQueue(storage);
     this.cache = new RecordCache(storage);
+    this.queueView = new QueueView(identity);
+  }
+
+  get view() {
+    return this.queueView.records;
   }
 
   /** Loads the queue and the current records. */
@@ -47,7 +38,7 @@ export class Replica {
     // In sequence: AsyncStorage merges concurrent reads, and with them failures.
     await this.queue.load(storedKeys);
     await this.cache.load(storedKeys);
-    this.#replay();
+    this.#replay(null);
   }
 
   /**
@@ -87,40 +78,35 @@ export class Replica {
   /** The unsettled changes whose effect is in `view`. */
   listShownChanges() {
     return this.listUnsettledChanges().filter(
-      (change) => !this.#skippedChanges.has(change),
+      (change) => !this.queueView.skipped.has(change),
     );
   }
 
   /** Shows a change that was appended to the queue, without a full replay. */
-  showPrediction(change, delta) {
+  showPrediction(change, prediction) {
     if (
       change.state === "failed" ||
-      this.#skippedChanges.hasDependencyOf(change)
+      this.queueView.skipped.hasDependencyOf(change)
     ) {
       this.refreshView();
       return;
     }
-    applyPrediction(this.view, change, delta);
-    this.onChange(collectIds([delta]));
+    this.queueView.appendChange(change, prediction);
+    this.onChange(collectIds([prediction.delta]));
   }
 
-  /** Shows changes to cached records that no prediction has read. */
+  /** Shows changes to the cache that have settled no change of the queue. */
   showCacheChanges(cacheDeltas) {
-    this.onChange(collectIds(cacheDeltas));
+    const changedIds = collectIds(cacheDeltas);
+    if (this.queueView.dependsOn(changedIds)) this.#replay(changedIds);
+    this.onChange(changedIds);
   }
 
   /** Replays the queue. `cacheDeltas` is null if the cache was replaced. */
   refreshView(cacheDeltas = []) {
-    const previousView = this.view;
-    this.#replay();
-    this.onChange(
-      cacheDeltas &&
-        collectIds([
-          ...cacheDeltas,
-          previousView.toDelta(),
-          this.view.toDelta(),
-        ]),
-    );
+    const changedIds = cacheDeltas && collectIds(cacheDeltas);
+    this.#replay(changedIds);
+    this.onChange(changedIds);
   }
 
   /** Writes to the queue run one at a time, so their order survives a kill. */
@@ -170,15 +156,8 @@ export class Replica {
     await writeCache();
   }
 
-  #replay() {
+  #replay(changedIds) {
     const changes = this.listUnsettledChanges();
-    const { view, skipped, reads } = replayChanges(
-      changes,
-      this.cache.records,
-      this.identity,
-    );
-    this.view = view;
-    this.reads = reads;
-    this.#skippedChanges = skipped;
+    this.queueView.replay(changes, this.cache.records, changedIds);
   }
 }

@@ -1,7 +1,7 @@
 import { getCommand } from "@drumside/domain/changes/commands.js";
 import { listClientIds, listDependants } from "./dependencies.js";
+import { predictDelta } from "./predictDelta.js";
 import { prepareChange } from "./prepareChange.js";
-import { predictDelta } from "./replay.js";
 
 /** `change` with `newId` wherever its payload names `oldId`. */
 function replaceId(change, oldId, newId) {

@@ -97,17 +97,13 @@ export function ingestPages(replica, pages, acceptedEarlier = new Set()) {
       ? Boolean(pages[0].lacksHistory)
       : previous.lacksHistory,
   };
-  const needsReplay =
-    isSnapshot ||
-    hasLostChanges ||
-    pages.some(
-      (page) => page.applied.length > 0 || replica.reads.overlaps(page),
-    );
   for (const page of pages) cache.applyDelta(page);
   noteCounts(replica);
 
-  if (needsReplay) replica.refreshView(isSnapshot ? null : pages);
-  else if (cursor !== previous.cursor) replica.showCacheChanges(pages);
+  if (isSnapshot) replica.refreshView(null);
+  else if (hasLostChanges || pages.some(({ applied }) => applied.length > 0)) {
+    replica.refreshView(pages);
+  } else if (cursor !== previous.cursor) replica.showCacheChanges(pages);
   replica.flush();
 }
 

@@ -4,19 +4,18 @@ import {
   listClientIds,
   listCreatedIds,
 } from "./dependencies.js";
-import { predictDelta } from "./replay.js";
 
 const createConflictOutcome = (error) => ({
   state: "failed",
-  delta: {},
+  prediction: { delta: {} },
   error,
   errorCode: "version_conflict",
 });
 
 /** A version conflict is kept as a failed change, so that it can be reapplied. */
-function predictOutcome(change, { view, reads, identity, queue }, base) {
+function predictOutcome(change, { queueView, queue }, base) {
   try {
-    const delta = predictDelta(change, reads.trackReads(view), identity);
+    const prediction = queueView.predict(change);
     // The predicted version of a discarded change can equal a teammate's.
     const isBaseDiscarded =
       base?.pendingChangeId &&
@@ -25,7 +24,7 @@ function predictOutcome(change, { view, reads, identity, queue }, base) {
       ? createConflictOutcome(
           "This builds on a change that was discarded. Reload and reapply it.",
         )
-      : { state: "queued", delta };
+      : { state: "queued", prediction };
   } catch (error) {
     if (error.code !== "version_conflict") throw error;
     return createConflictOutcome(error.message);
@@ -33,8 +32,8 @@ function predictOutcome(change, { view, reads, identity, queue }, base) {
 }
 
 /**
- * Returns the queue item of a change, without a position, and its predicted
- * `delta`. Throws a Refusal if the shown records refuse it.
+ * Returns the queue item of a change, without a position, and its
+ * `prediction`. Throws a Refusal if the shown records refuse it.
  */
 export function prepareChange(replica, command, fields, options) {
   const { clientId, base, at, createId } = options;
@@ -47,7 +46,7 @@ export function prepareChange(replica, command, fields, options) {
   const queuedAt = at ?? replica.getChangeTime(command, payload);
   const draft = { clientId, command: name, entity, op, payload, queuedAt };
 
-  const { delta, ...outcome } = predictOutcome(draft, replica, base);
+  const { prediction, ...outcome } = predictOutcome(draft, replica, base);
   const after = findDependencies(draft, replica.listShownChanges());
   const change = {
     ...draft,
@@ -55,10 +54,10 @@ export function prepareChange(replica, command, fields, options) {
     clockTime: replica.getClockTime(),
     base: base && command.pickBase?.(base),
     after: [...new Set(after.concat(base?.pendingChangeId ?? []))],
-    createdIds: listCreatedIds(delta, replica.view),
+    createdIds: listCreatedIds(prediction.delta, replica.view),
     formerClientIds: [],
     // Reserves the space, so that full storage does not prevent sending.
     isAttempted: false,
   };
-  return { change, delta };
+  return { change, prediction };
 }

@@ -7,11 +7,14 @@ export function createUserChanges({ replica, createId, onQueued }) {
   const { queue } = replica;
 
   function prepareNewChange(command, fields, options) {
-    const { change, delta } = prepareChange(replica, command, fields, {
+    const { change, prediction } = prepareChange(replica, command, fields, {
       ...options,
       createId,
     });
-    return { change: { ...change, position: queue.takePosition() }, delta };
+    return {
+      change: { ...change, position: queue.takePosition() },
+      prediction,
+    };
   }
 
   /**
@@ -29,14 +32,14 @@ export function createUserChanges({ replica, createId, onQueued }) {
       if (duplicate) return duplicate;
 
       const { view } = replica;
-      const { change, delta } = prepareNewChange(command, fields, {
+      const { change, prediction } = prepareNewChange(command, fields, {
         ...options,
         clientId,
       });
       await queue.save([change]);
 
-      // An event during the write replaces the view and outdates the delta.
-      if (replica.view === view) replica.showPrediction(change, delta);
+      // An event during the write replaces the view and outdates the prediction.
+      if (replica.view === view) replica.showPrediction(change, prediction);
       else replica.refreshView();
       onQueued();
       return change;
@@ -79,7 +82,7 @@ export function createUserChanges({ replica, createId, onQueued }) {
   /** The delta that `submitChange` would show. Throws its Refusal. */
   const predictChange = (command, fields) =>
     prepareChange(replica, command, fields, { clientId: createId(), createId })
-      .delta;
+      .prediction.delta;
 
   return { submitChange, submitChanges, withdrawChange, predictChange };
 }

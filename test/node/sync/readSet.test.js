@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import fc from "fast-check";
+import { collectIds } from "../../../sync/collectIds.js";
 import { ReadSet } from "../../../sync/ReadSet.js";
 
 const IDS = ["a", "b", "c", "d"];
@@ -32,8 +33,8 @@ test("a delta that overlaps no read leaves the query's result as it is", () => {
       const records = createRecordSet({ lots });
       const reads = new ReadSet();
       const result = runQuery(reads.trackReads(records));
-      fc.pre(!reads.overlaps(delta));
       records.applyDelta(delta);
+      fc.pre(!reads.overlaps(collectIds([delta]), records));
       assert.deepEqual(runQuery(records), result);
     }),
     { seed: 1, numRuns: 500 },
@@ -42,7 +43,8 @@ test("a delta that overlaps no read leaves the query's result as it is", () => {
 
 test("a change to a record that was not read does not overlap", () => {
   const reads = new ReadSet();
-  reads.trackReads(new RecordSet()).get("lots", "a");
+  const records = new RecordSet();
+  reads.trackReads(records).get("lots", "a");
   const delta = { records: { lots: [{ id: "b" }] }, removed: {} };
-  assert.equal(reads.overlaps(delta), false);
+  assert.equal(reads.overlaps(collectIds([delta]), records), false);
 });
