@@ -2,6 +2,7 @@ import { fork } from "node:child_process";
 import { on } from "node:events";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { assertImportSize } from "@drumside/domain/transfer/importLimits.js";
+import { deserializeError } from "../heavyReads/errorTransfer.js";
 
 const PROCESS_URL = new URL("importProcess.js", import.meta.url);
 const PROCESS_OPTIONS = {
@@ -12,11 +13,6 @@ const PROCESS_OPTIONS = {
 const IMPORT_TIMEOUT_MS = 10 * 60 * 1000;
 // Each answer about a file previews it again, and a new process takes a second.
 const IDLE_TIMEOUT_MS = 60_000;
-
-function deserializeError({ name, code, message, status, stack }) {
-  if (name === "Refusal") return new Refusal(code, message, { status });
-  return Object.assign(new Error(message), { name, code, stack });
-}
 
 function createExitError({ exitCode, signalCode, killed }) {
   // V8 aborts when the heap is full.

@@ -1,26 +1,49 @@
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import _ from "lodash";
+import { fillTemplate, truncateText } from "./cells/cellText.js";
+import TEMPLATES from "./questions.json" with { type: "json" };
+import { SKIPPED_CODE, throwRefusal } from "./refusals.js";
 
 const MAX_OPEN_QUESTIONS = 100;
-
-export const SKIPPED_CODE = "skipped";
-
-/** `{value: label}` as a question's options. */
-export const listOptions = (labels) =>
-  Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const normalizeId = (id) => id.toLowerCase().replace(/[\s_]+/g, " ");
 
 const indexAnswers = (answers) =>
   new Map(Object.entries(answers).map(([id, text]) => [normalizeId(id), text]));
 
+/** `options` is `{value: label}`, or already a list of `{value, label}`. */
+const listOptions = (options) =>
+  _.isArray(options)
+    ? options
+    : _.map(options, (label, value) => ({ value, label }));
+
+function buildQuestion(id, template, parameters, { options, ...properties }) {
+  const fill = (text) =>
+    fillTemplate(text, (name) => truncateText(`${_.get(parameters, name)}`));
+  const problem = template.problem && fill(template.problem);
+  const labels = _.mapValues(template.options, fill);
+  if (problem) labels.skip = "Skip its rows";
+  return {
+    id,
+    message: fill(template.message),
+    options: [...listOptions(options), ...listOptions(labels)],
+    ...(problem && { problem, group: id.split(":")[0] }),
+    ..._.pick(template, ["answer", "input"]),
+    ...properties,
+  };
+}
+
 /**
- * What one file leaves open. A question is `{message, options}`, and may have:
+ * What one file leaves open. A template in questions.json has a `message`, and may have:
  *
- * - `answer`: its default, which the user can change
+ * - `id`, if that is not its name, and a `columnId` whose answer overrides that of `id`
+ * - `options` as `{value: label}`, and a default `answer`
  * - `input`: `{label, id, kind}`, if the answer may be typed, or be a record of `kind`
- * - `group`: the prefix of the id `GROUP.all`, which answers every question of the group
+ * - `problem`: it is about one value, and refuses that value's rows while it is open.
+ *   Its id is `GROUP:TEXT`, and `GROUP.all` answers the whole group
  */
 export class Questions {
+  /** The header of each field's column, which a template names as `{headers.FIELD}`. */
+  headers = {};
   #questionsById = new Map();
   #openCount = 0;
   #defaults = new Map();
@@ -43,53 +66,36 @@ export class Questions {
     return [...this.answers.values(), ...this.#defaults.values()];
   }
 
-  /** A choice for the whole file, which an answer under `columnId` overrides. */
-  askForFile(id, columnId, buildQuestion) {
-    return this.ask(this.findAnswer(columnId) ? columnId : id, buildQuestion);
+  /** Returns the answer, if any. `parameters` fill the template, and `properties` extend it. */
+  ask(name, parameters = {}, properties = {}) {
+    const template = { id: name, ...TEMPLATES[name] };
+    const fillId = (text = "") => fillTemplate(text, (key) => parameters[key]);
+    const ownId = fillId(template.columnId);
+    const id = this.findAnswer(ownId) ? ownId : fillId(template.id);
+    const about = { headers: this.headers, ...parameters };
+    const { answer, problem } =
+      this.#questionsById.get(normalizeId(id)) ??
+      this.#addQuestion(buildQuestion(id, template, about, properties));
+    if (!problem || (answer !== undefined && answer !== "skip")) return answer;
+    return throwRefusal(problem, answer ? SKIPPED_CODE : "unanswered");
   }
 
-  /** Returns the answer, or undefined. `buildQuestion()` runs once for each id. */
-  ask(id, buildQuestion) {
-    const key = normalizeId(id);
-    if (this.#questionsById.has(key)) {
-      return this.#questionsById.get(key).answer;
-    }
-    const question = { ...buildQuestion(), id };
-    const answer = this.#resolveAnswer(question);
-    if (answer !== undefined || ++this.#openCount <= MAX_OPEN_QUESTIONS) {
-      this.#questionsById.set(key, { ...question, answer });
-    }
-    return answer;
-  }
-
-  /**
-   * Asks about a value that only some rows have. Throws a Refusal for the row
-   * unless there is an answer other than "skip".
-   */
-  askAboutValue(group, text, buildQuestion) {
-    const id = `${group}:${text}`;
-    const answer = this.ask(id, () => {
-      const { options, skipLabel = "Skip its rows", ...rest } = buildQuestion();
-      const skip = { value: "skip", label: skipLabel };
-      return { ...rest, group, options: [...options, skip] };
-    });
-    if (answer !== undefined && answer !== "skip") return answer;
-    const { problem } =
-      this.#questionsById.get(normalizeId(id)) ?? buildQuestion();
-    throw new Refusal(answer ? SKIPPED_CODE : "unanswered", problem);
-  }
-
-  #resolveAnswer({ id, options, input, group, answer }) {
-    const values = options.map(({ value }) => value);
+  #addQuestion(question) {
+    const { id, options, input, group, answer } = question;
+    const values = _.map(options, "value");
     const isValid = (value) =>
       value !== undefined && (values.includes(value) || (input && !input.id));
     const givenAnswer = this.answers.get(normalizeId(id));
     if (givenAnswer !== undefined && !isValid(givenAnswer)) {
       const message = `The answer to ${id} must be one of: ${values.join(", ")}.`;
-      throw new Refusal("invalid_answer", message);
+      throwRefusal(message, "invalid_answer");
     }
     const groupAnswer = group && this.findAnswer(`${group}.all`);
-    return [this.findAnswer(id), answer, groupAnswer].find(isValid);
+    question.answer = [this.findAnswer(id), answer, groupAnswer].find(isValid);
+    if (question.answer || ++this.#openCount <= MAX_OPEN_QUESTIONS) {
+      this.#questionsById.set(normalizeId(id), question);
+    }
+    return question;
   }
 
   listQuestions() {

@@ -1,4 +1,6 @@
+import { createFormat } from "@drumside/domain/values/createFormat.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
+import _ from "lodash";
 import { selectCounter } from "../changes/changeCounter.js";
 import { runLockedCommit } from "../changes/runLockedCommit.js";
 import { createBatchedSelect } from "../database/batchedStatements.js";
@@ -6,7 +8,6 @@ import { createRecordSource } from "../records/createRecordSource.js";
 import { IMPORT_DEFINITIONS } from "./kinds/index.js";
 import { saveLayout, selectLayouts } from "./layouts.js";
 import { parseFile } from "./parseFile.js";
-import { createPreviewFormat } from "./plan/createPreviewFormat.js";
 import { ImportPlan } from "./plan/ImportPlan.js";
 import { Questions } from "./Questions.js";
 import { insertImport } from "./undo/history.js";
@@ -14,23 +15,22 @@ import { insertImport } from "./undo/history.js";
 const CHUNK_SIZE = 1000;
 
 async function createContext(database, request, onProgress) {
-  const { roasteryId, userId } = request.author;
-  const source = createRecordSource(database, roasteryId);
-  const [roastery] = await source.load("roasteries", [roasteryId]);
-  const [user] = await source.load("users", [userId]);
+  const { author, kind, answers, languageTag } = request;
+  const source = createRecordSource(database, author.roasteryId);
+  const [roastery] = await source.load("roasteries", [author.roasteryId]);
+  const [user] = await source.load("users", [author.userId]);
   const now = new Date().toISOString();
-  const { languageTag } = request;
   const today = getZonedDate(now, roastery);
   return {
     ...request,
-    ...IMPORT_DEFINITIONS[request.kind],
+    ...IMPORT_DEFINITIONS[kind],
     database,
     roastery,
     actor: user ?? { id: null, role: "admin" },
     now,
-    format: createPreviewFormat({ roastery, languageTag, today }),
-    questions: new Questions(request.answers),
-    *iterateChunks(items, stage) {
+    format: createFormat({ roastery, languageTag, today }),
+    questions: new Questions(answers),
+    *iterateChunks(items, stage = "checking") {
       for (let start = 0; start < items.length; start += CHUNK_SIZE) {
         onProgress({ stage, fraction: start / items.length });
         yield items.slice(start, start + CHUNK_SIZE);
@@ -39,20 +39,21 @@ async function createContext(database, request, onProgress) {
   };
 }
 
-async function planFile(context, { rows, sources, preset, notices }) {
-  const selectRows = createBatchedSelect(context.database.db);
-  const counter = await selectCounter(selectRows, context.roastery.id);
-  const plan = new ImportPlan({ ...context, sources, preset }, counter);
-  for (const message of notices) plan.addNotice(message);
+async function planFile(context, { rows, notices }) {
+  const { database, roastery, requiredFields, sources } = context;
+  const selectRows = createBatchedSelect(database.db);
+  const counter = await selectCounter(selectRows, roastery.id);
+  const plan = new ImportPlan(context, counter);
+  for (const notice of notices) plan.addNotice(...notice);
   await context.planRows(plan, rows);
   // A file that only updates records may lack columns that a new record needs.
   const { added, changed, unchanged } = plan.counts;
   if (plan.lacksValues && added + changed + unchanged === 0) {
-    for (const [field, { isRequired }] of Object.entries(context.fields)) {
-      if (isRequired) sources.isDerived(field);
-    }
+    for (const field of requiredFields) sources.isDerived(field);
   }
-  if (added > 0) plan.total = context.describeTotal?.(plan);
+  const getRecord = (id) => plan.writes.get(plan.kind, id);
+  const records = plan.journal.added[plan.kind]?.map(getRecord);
+  plan.total = records && context.describeTotal?.(records, plan);
   return plan;
 }
 
@@ -71,9 +72,7 @@ function findObstacle({ questions, skipsInvalid }, plan) {
 export async function importFile(database, request, onProgress = () => {}) {
   const context = await createContext(database, request, onProgress);
   const file = parseFile(context, await selectLayouts(context));
-  const isReadable = context.questions
-    .listUnanswered()
-    .every(({ group }) => group);
+  const isReadable = _.every(context.questions.listUnanswered(), "group");
   let plan = isReadable ? await planFile(context, file) : null;
   let importId;
 
@@ -86,11 +85,11 @@ export async function importFile(database, request, onProgress = () => {}) {
       plan = await planFile(lockedContext, file);
     }
     if (findObstacle(context, plan)) return;
-    await saveLayout(lockedContext, file.layout);
-    if (!plan.hasWrites()) return;
+    await saveLayout(lockedContext, file);
+    if (plan.counts.added + plan.counts.changed === 0) return;
     onProgress({ stage: "saving", fraction: 0 });
     file.rows = null;
-    importId = await insertImport(lockedContext, plan, commit.seq + 1);
+    importId = await insertImport(db, plan, commit.seq + 1);
     commit.numbers = plan.numbers;
     commit.applyDelta(plan.takeDelta());
   }
@@ -103,10 +102,7 @@ export async function importFile(database, request, onProgress = () => {}) {
   return {
     status,
     importId,
-    fields: Object.entries(context.fields).map(([field, { label }]) => ({
-      field,
-      label,
-    })),
+    fields: _.map(context.fields, ({ label }, field) => ({ field, label })),
     columns: file?.columns ?? [],
     questions: context.questions.listQuestions(),
     ...(status !== "incomplete" && plan.getSummary()),

@@ -1,10 +1,11 @@
 import { on } from "node:events";
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
+
 import {
   createUnavailableRefusal,
   translateDatabaseError,
 } from "../database/databaseErrors.js";
 import { openDatabase } from "../database/openDatabase.js";
+import { serializeError } from "../heavyReads/errorTransfer.js";
 import { SetupError } from "../SetupError.js";
 import { importFile } from "./importFile.js";
 import { undoImport } from "./undo/undoImport.js";
@@ -25,20 +26,15 @@ async function runRequest({ databaseUrl, request }) {
   }
 }
 
-function serializeError(error) {
-  const refusal =
-    error instanceof Refusal ? error : translateDatabaseError(error);
-  const { name, code, message, status, stack } = refusal ?? error;
-  return { name, code, message, status, stack };
-}
-
 // If the parent dies, exiting rolls back an open transaction.
 process.on("disconnect", () => process.exit());
 
 for await (const [message] of on(process, "message")) {
   const result = await runRequest(message).then(
     (report) => ({ report }),
-    (error) => ({ error: serializeError(error) }),
+    (error) => ({
+      error: serializeError(translateDatabaseError(error) ?? error),
+    }),
   );
   process.send(result);
 }

@@ -1,46 +1,35 @@
 import { hash } from "node:crypto";
-import { normalizeHeader } from "./table/headerNames.js";
+import { sql } from "kysely";
+import _ from "lodash";
 
 // These hold for one file only: "all of them", a date for every row, and starting over.
 const ONE_OFF_ANSWER = /\.all$|(date|At)\.value$|^remembered$/i;
 
 /** Files of one kind with the same headers have the same layout. */
-export const getLayoutKey = (headers) =>
-  hash("sha256", JSON.stringify(headers.map(normalizeHeader)));
+export const getLayoutKey = ({ fileColumns }) =>
+  hash("sha256", JSON.stringify(_.map(fileColumns, "key")));
 
-/** Resolves to the `{layoutKey, choices}` that the roastery's imports of `kind` left. */
-export function selectLayouts({ database, roastery, kind }) {
-  return database.db
-    .selectFrom("importLayouts")
-    .select(["layoutKey", (query) => query.cast("choices", "text").as("json")])
-    .where("roasteryId", "=", roastery.id)
-    .where("kind", "=", kind)
-    .execute()
-    .then((rows) =>
-      rows.map(({ layoutKey, json }) => ({
-        layoutKey,
-        choices: JSON.parse(json),
-      })),
-    );
+/** Resolves to the `{mapping, answers}` of the roastery's imports of `kind`, by layout key. */
+export async function selectLayouts({ database, roastery, kind }) {
+  const { rows } = await sql`
+    select layout_key, choices::text from import_layouts
+    where roastery_id = ${roastery.id} and kind = ${kind}
+  `.execute(database.db);
+  return _.mapValues(_.keyBy(rows, "layoutKey"), (row) =>
+    JSON.parse(row.choices),
+  );
 }
 
-export function saveLayout({ database, roastery, kind }, layout) {
-  const { mapping, answers } = layout.choices;
-  const lastingAnswers = Object.entries(answers).filter(
-    ([id]) => !ONE_OFF_ANSWER.test(id),
+export function saveLayout(
+  { database, roastery, kind },
+  { layoutKey, choices },
+) {
+  const answers = _.omitBy(choices.answers, (text, id) =>
+    ONE_OFF_ANSWER.test(id),
   );
-  const choices = JSON.stringify({
-    mapping,
-    answers: Object.fromEntries(lastingAnswers),
-  });
-  const { layoutKey } = layout;
-  return database.db
-    .insertInto("importLayouts")
-    .values({ roasteryId: roastery.id, kind, layoutKey, choices })
-    .onConflict((conflict) =>
-      conflict
-        .columns(["roasteryId", "kind", "layoutKey"])
-        .doUpdateSet({ choices }),
-    )
-    .execute();
+  return sql`
+    insert into import_layouts (roastery_id, kind, layout_key, choices)
+    values (${roastery.id}, ${kind}, ${layoutKey}, ${JSON.stringify({ ...choices, answers })})
+    on conflict (roastery_id, kind, layout_key) do update set choices = excluded.choices
+  `.execute(database.db);
 }

@@ -1,24 +1,23 @@
 import { mergeChoices } from "@drumside/domain/transfer/mergeChoices.js";
+import _ from "lodash";
 import { getLayoutKey } from "./layouts.js";
 import { parseRows } from "./parseRows.js";
 import { applyRowRules, findPreset } from "./presets/index.js";
-import { listOptions, Questions } from "./Questions.js";
-import { mapColumns } from "./table/mapColumns.js";
-import { readTable } from "./table/readTable.js";
+import { Questions } from "./Questions.js";
+import { FieldSources } from "./table/FieldSources.js";
+import { Table } from "./table/Table.js";
 
 /** The headers are unknown without the sheet or encoding, so each remembered one is tried. */
 function openTable(context, layouts) {
-  const table = readTable(context);
+  const table = Table.read(context);
   if (table || context.answers.remembered === "no") return table;
   const [{ id, options }] = context.questions.listUnanswered();
   for (const { value } of options) {
-    const layoutKeys = layouts
-      .filter(({ choices }) => choices.answers[id] === value)
-      .map(({ layoutKey }) => layoutKey);
-    if (layoutKeys.length === 0) continue;
+    const hasValue = (choices) => choices?.answers[id] === value;
+    if (!_.some(layouts, hasValue)) continue;
     const questions = new Questions({ ...context.answers, [id]: value });
-    const candidate = readTable({ ...context, questions });
-    if (candidate && layoutKeys.includes(getLayoutKey(candidate.headers))) {
+    const candidate = Table.read({ ...context, questions });
+    if (hasValue(layouts[getLayoutKey(candidate)])) {
       context.questions = questions;
       return candidate;
     }
@@ -26,51 +25,34 @@ function openTable(context, layouts) {
   return null;
 }
 
-function recallChoices({ questions, mapping, answers }, layout) {
-  const hasChoices =
-    layout &&
-    layout.choices.mapping.length + Object.keys(layout.choices.answers).length;
+function recallChoices({ questions, mapping, answers }, remembered) {
   const isRecalled =
-    hasChoices &&
-    questions.ask("remembered", () => ({
-      message: "You have imported a file with these headers before.",
-      options: listOptions({ yes: "Choose as last time", no: "Choose again" }),
-      answer: "yes",
-    })) === "yes";
+    !_.every(remembered, _.isEmpty) && questions.ask("remembered") === "yes";
   const choices = { mapping, answers };
-  return isRecalled ? mergeChoices(layout.choices, choices) : choices;
+  return isRecalled ? mergeChoices(remembered, choices) : choices;
 }
 
 /**
- * Reads `context.bytes` into typed rows, under the given, remembered and preset
- * choices. Returns null while the sheet or the encoding is open.
+ * Reads `context.bytes` into typed rows, under the given, remembered and preset choices,
+ * and sets `context.preset` and `context.sources`. Null while the sheet or encoding is open.
  */
 export function parseFile(context, layouts) {
   const table = openTable(context, layouts);
   if (!table) return null;
-  const { questions } = context;
-  const layoutKey = getLayoutKey(table.headers);
-  const choices = recallChoices(
-    context,
-    layouts.find((layout) => layout.layoutKey === layoutKey),
+  const layoutKey = getLayoutKey(table);
+  const choices = recallChoices(context, layouts[layoutKey]);
+  context.questions.setDefaults(choices.answers);
+  context.preset = findPreset(context, table);
+  if (context.preset) {
+    const { answers = {} } = context.preset;
+    const merged = mergeChoices({ mapping: [], answers }, choices);
+    context.questions.setDefaults(merged.answers);
+    applyRowRules(context.preset, table);
+  }
+  context.sources = new FieldSources(table, { ...context, ...choices });
+  const columns = table.fileColumns.map(
+    ({ header, samples, field = null }) => ({ header, samples, field }),
   );
-  questions.setDefaults(choices.answers);
-  const preset = findPreset(context, table.headers);
-  const presetChoices = { mapping: [], answers: preset?.answers ?? {} };
-  questions.setDefaults(mergeChoices(presetChoices, choices).answers);
-  if (preset) applyRowRules(preset, table);
-
-  const { columns, sources } = mapColumns(table, {
-    ...context,
-    mapping: choices.mapping,
-    preset,
-  });
-  return {
-    layout: { layoutKey, choices },
-    columns,
-    preset,
-    sources,
-    rows: parseRows(table, { ...context, sources }),
-    notices: table.notices,
-  };
+  const rows = parseRows(table, context);
+  return { layoutKey, choices, columns, rows, notices: table.notices };
 }

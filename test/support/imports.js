@@ -25,7 +25,7 @@ export function parseTestFile(kind, content, options = {}) {
     questions: new Questions(answers),
     iterateChunks: (rows) => [rows],
   };
-  const file = parseFile(context, []);
+  const file = parseFile(context, {});
   return { ...file, questions: context.questions.listUnanswered() };
 }
 

@@ -1,110 +1,64 @@
-import { PRICE_BASES } from "@drumside/domain/costing/typedPrice.js";
-import { createCountParser } from "../cells/numberTypes.js";
-import { createTextParser, defineChoiceType } from "../cells/textTypes.js";
-import { planContracts } from "../plan/planContracts.js";
 import {
-  ARCHIVED_FIELD,
-  CODE_FIELD,
-  DATE_FIELD,
-  LOT_FIELD,
-  NUMBER_PATTERN,
-} from "./commonFields.js";
-import { lotImport } from "./lots.js";
-import { SUPPLIER_HEADERS } from "./suppliers.js";
+  createContract,
+  readContract,
+  updateContract,
+} from "@drumside/domain/buying/contract.js";
+import {
+  countBags,
+  getBagsKg,
+} from "@drumside/domain/buying/contractBalance.js";
+import {
+  formatTypedPrice,
+  PRICE_BASES,
+} from "@drumside/domain/costing/typedPrice.js";
+import { Big, toKg, toMoney } from "@drumside/domain/values/decimal.js";
+import { formatCount } from "@drumside/domain/values/formatCount.js";
+import { dividePrice } from "@drumside/domain/values/pricePerWeight.js";
+import { KG_PER_UNIT } from "../cells/units.js";
 
-const { bagWeightKg, weightUnit, costUnit, costPerKg, currency } =
-  lotImport.fields;
+function calculatePrice(values, existing, plan) {
+  const { amount, basis } = values.costPerKg;
+  const { bagWeightKg = existing?.bagWeightKg, bagCount = existing?.bagCount } =
+    values;
+  const paidBagCount =
+    basis === "lot" ? (bagCount ?? plan.refuseMissing("bagCount")) : 1;
+  const paidKg =
+    KG_PER_UNIT[basis] ?? Big(bagWeightKg ?? 0).times(paidBagCount);
+  if (Big(paidKg).lte(0)) plan.refuseMissing("bagWeightKg");
+  const typedBasis = PRICE_BASES.includes(basis) ? basis : "kg";
+  const priceBasis = values.priceBasis ?? typedBasis;
+  return { costPerKg: dividePrice(amount, paidKg), priceBasis };
+}
 
-const BAG_COUNT_FIELD = {
-  cellPattern: NUMBER_PATTERN,
-  createParser: createCountParser,
-};
+/** A file counts all bags drawn, of which a stored contract has some as call-offs. */
+function calculateDrawnBagCount(values, existing, plan, source) {
+  const { drawnBagCount, leftBagCount, bagCount = existing?.bagCount } = values;
+  if ((drawnBagCount ?? leftBagCount) === undefined) return undefined;
+  const bags = existing && countBags(source, { ...existing, drawnBagCount: 0 });
+  const { received = 0, expected = 0 } = bags ?? {};
+  const count =
+    (drawnBagCount ?? bagCount - leftBagCount - expected) - received;
+  if (count >= 0 || !existing) return count;
+  plan.addNotice("Bags that were called off here stay drawn");
+  return 0;
+}
 
-const OPTIONAL_DATE_FIELD = { ...DATE_FIELD, isRequired: false };
-
-export const contractImport = {
-  fields: {
-    code: {
-      ...CODE_FIELD,
-      label: "Reference",
-      headers:
-        "contract, contract number, contract no, contract reference, contract ref, contract id, ref, po number",
-      vagueHeaders: "id, number",
-    },
-    supplierId: {
-      label: "Supplier",
-      headers: SUPPLIER_HEADERS,
-      createParser: createTextParser,
-      referenceKind: "suppliers",
-      isRequired: true,
-    },
-    coffee: {
-      label: "Coffee",
-      headers: "coffee name, description, product",
-      vagueHeaders: "name, origin, country",
-      cellPattern: /\p{L}/u,
-      createParser: createTextParser,
-      isRequired: true,
-    },
-    lotId: {
-      ...LOT_FIELD,
-      headers: "green lot, lot code",
-      isRequired: false,
-      isTitle: false,
-    },
-    weightUnit,
-    bagCount: {
-      ...BAG_COUNT_FIELD,
-      label: "Bags",
-      headers:
-        "bags contracted, contracted bags, total bags, bags total, number of bags, bags booked, sacks",
-      vagueHeaders: "quantity, qty, contracted",
-      isRequired: true,
-    },
-    drawnBagCount: {
-      ...BAG_COUNT_FIELD,
-      label: "Bags drawn",
-      headers:
-        "drawn, bags received, received, bags delivered, delivered, bags released, released, called off",
-    },
-    leftBagCount: {
-      ...BAG_COUNT_FIELD,
-      label: "Bags left",
-      headers: "bags remaining, remaining bags, remaining, left, balance",
-      isRare: true,
-    },
-    bagWeightKg: { ...bagWeightKg, isRequired: true },
-    costUnit,
-    costPerKg: {
-      ...costPerKg,
-      label: "Price",
-      headers: `cost, contract price, ${costPerKg.headers}`,
-    },
-    priceBasis: {
-      label: "Price shown per",
-      createParser: defineChoiceType(
-        PRICE_BASES.map((basis) => [basis, basis]),
-      ),
-      isRare: true,
-    },
-    currency,
-    availableFrom: {
-      ...OPTIONAL_DATE_FIELD,
-      label: "Available from",
-      acceptsMonth: true,
-      headers: "available, eta, arrival, start date, from",
-    },
-    drawBy: {
-      ...OPTIONAL_DATE_FIELD,
-      label: "Draw by",
-      headers: "drawn by, draw down by, release by, end date, expiry, until",
-    },
-    note: {
-      label: "Note",
-      headers: "notes, comment",
-      createParser: createTextParser,
-    },
-    isArchived: ARCHIVED_FIELD,
+export const contractRules = {
+  create: createContract,
+  update: updateContract,
+  loadRelated: (source, rows, stored) =>
+    Promise.all(stored.map(({ id }) => readContract(source, id))),
+  prepareValues: ({ values }, existing, plan, source) => ({
+    bagWeightKg: values.bagWeightKg && toKg(values.bagWeightKg),
+    drawnBagCount: calculateDrawnBagCount(values, existing, plan, source),
+    ...(values.costPerKg && calculatePrice(values, existing, plan)),
+  }),
+  describeRecord(contract, { format }) {
+    const { bagCount, bagWeightKg, coffee, costPerKg, drawnBagCount } =
+      contract;
+    const price = costPerKg
+      ? ` at ${formatTypedPrice(contract, format)}, worth ${format.formatMoney(toMoney(Big(getBagsKg(contract, bagCount)).times(costPerKg)))}`
+      : "";
+    return `${coffee}: ${formatCount(bagCount, "bag")} of ${format.formatWeight(bagWeightKg)}${price}. ${bagCount - drawnBagCount} still to draw`;
   },
-  planRows: planContracts,
 };

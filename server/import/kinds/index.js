@@ -1,48 +1,72 @@
-import { analysisImport } from "./analyses.js";
-import { contractImport } from "./contracts.js";
-import { cuppingImport } from "./cuppings.js";
-import { customerPriceImport } from "./customerPrices.js";
-import { customerImport } from "./customers.js";
-import { lotImport } from "./lots.js";
-import { orderImport } from "./orders.js";
-import { productImport } from "./products.js";
-import { supplierImport } from "./suppliers.js";
+import { createRequire } from "node:module";
+import {
+  createSupplier,
+  updateSupplier,
+} from "@drumside/domain/buying/supplier.js";
+import { createAnalysis } from "@drumside/domain/quality/analysis.js";
+import _ from "lodash";
+import * as numberParsers from "../cells/numberParsers.js";
+import { parsePackSize } from "../cells/packSizes.js";
+import * as textParsers from "../cells/textParsers.js";
+import TYPES from "../cells/types.json" with { type: "json" };
+import * as weightParsers from "../cells/weightParsers.js";
+import { orderRules } from "../orders/planOrders.js";
+import { planRecords } from "../plan/planRecords.js";
+import { contractRules } from "./contracts.js";
+import { cuppingRules } from "./cuppings.js";
+import { customerPriceRules } from "./customerPrices.js";
+import { customerRules } from "./customers.js";
+import { lotRules } from "./lots.js";
+import { productRules } from "./products.js";
 
-/**
- * Every record kind that can be imported. A definition has `planRows(plan, rows)`,
- * which fills an ImportPlan, and `fields`. It may have `describeTotal(plan)`, and
- * `refineMatches(columns)` for headers that depend on their neighbours. Each field has:
- *
- * - `label`: its name for users, which is also a header
- * - `headers`: further headers, comma-separated, the best match first
- * - `isOwnHeader(words)`: a header of these words also matches, with the last rank
- * - `vagueHeaders`: headers that count only if no other column could be the field
- * - `hints`: a pattern for the headers of other columns that could as well hold it
- * - `cellPattern`: what some cell of such a column must match
- * - `isWrongUnit(word)`: a header with this word does not match
- * - `createParser(column, context)`: returns the parser of the column's filled cells
- * - `acceptsMonth`: a date without a day is the first of its month
- * - `isRequired`: a new record needs it
- * - `isExpected(sources)`: without a column, it is asked for although it is optional
- * - `derivation`, `noneLabel`: the option that stands in for a missing column
- * - `derivedFrom`: the fields of which `derivation` needs one
- * - `referenceKind`: the kind of record that it names
- * - `isKey`: it identifies a record, so that a file of updates needs no other
- * - `isTitle`: it names a row in the preview
- * - `isSummable`: a totals row without a label may hold its sum
- * - `formatter`: the `createPreviewFormat` function that shows it
- * - `isRare`: the template leaves it out
- */
-export const IMPORT_DEFINITIONS = {
-  customers: customerImport,
-  products: productImport,
-  customerPrices: customerPriceImport,
-  lots: lotImport,
-  suppliers: supplierImport,
-  contracts: contractImport,
-  cuppings: cuppingImport,
-  analyses: analysisImport,
-  orders: orderImport,
+const PARSERS = {
+  ...textParsers,
+  ...numberParsers,
+  ...weightParsers,
+  parsePackSize,
 };
+
+// What a kind's JSON file cannot say. README.md describes both.
+const RULES = {
+  customers: customerRules,
+  products: productRules,
+  customerPrices: customerPriceRules,
+  lots: lotRules,
+  suppliers: { create: createSupplier, update: updateSupplier },
+  contracts: contractRules,
+  cuppings: cuppingRules,
+  analyses: { create: createAnalysis },
+  orders: orderRules,
+};
+
+const resolveType = (name) =>
+  name && { ...resolveType(TYPES[name].extends), ...TYPES[name] };
+
+const compilePattern = (source) => source && new RegExp(source, "iu");
+
+function defineKind({ fieldRules, ...rules }, kind) {
+  const data = createRequire(import.meta.url)(`./${kind}.json`);
+  const { keyFields = [], requiredFields, titleFields = keyFields } = data;
+  function defineField(properties, field) {
+    const typed = { ...resolveType(properties.type ?? "text"), ...properties };
+    return {
+      parse: PARSERS[typed.parser],
+      label: _.upperFirst(_.lowerCase(field)),
+      headers: data.headers[field],
+      vagueHeaders: data.vagueHeaders?.[field],
+      ...typed,
+      hints: compilePattern(data.hints?.[field]),
+      cellPattern: compilePattern(typed.cellPattern),
+      unitPattern: compilePattern(typed.unitPattern),
+      isKey: keyFields.includes(field),
+      isRequired: requiredFields.includes(field),
+      isTitle: titleFields.includes(field),
+    };
+  }
+  const fields = _.mapValues(_.merge({}, data.fields, fieldRules), defineField);
+  return { planRows: planRecords, ...data, ...rules, fields };
+}
+
+export const IMPORT_DEFINITIONS = _.mapValues(RULES, defineKind);
 
 export const IMPORT_KINDS = Object.keys(IMPORT_DEFINITIONS);

@@ -1,4 +1,5 @@
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
+
 import {
   createProduct,
   formatProductPrice,
@@ -6,34 +7,18 @@ import {
   updateProduct,
 } from "@drumside/domain/products/product.js";
 import { toKg } from "@drumside/domain/values/decimal.js";
-import {
-  createPackSizeParser,
-  EACH,
-  parseSizeText,
-  splitSize,
-} from "../cells/packSizeType.js";
+import _ from "lodash";
+import { quoteCell } from "../cells/cellText.js";
 import {
   assertMeasure,
-  createMoneyParser,
-  createPriceParser,
-} from "../cells/priceTypes.js";
-import { createBooleanParser, createTextParser } from "../cells/textTypes.js";
-import {
-  loadCoffeeLinks,
-  resolveCoffeeLinks,
-  splitCoffeesFromPacks,
-} from "../plan/coffeeLinks.js";
-import { createIdentifier } from "../plan/createIdentifier.js";
-import { definePlanByKey } from "../plan/planByKey.js";
-import { getSizeFields, resolveSize } from "../plan/productSize.js";
-import { BAG_IMPORT_FIELDS } from "./bagFields.js";
-import { COFFEE_IMPORT_FIELDS } from "./coffeeFields.js";
-import {
-  ARCHIVED_FIELD,
-  CODE_FIELD,
-  CURRENCY_FIELD,
-  NUMBER_PATTERN,
-} from "./commonFields.js";
+  EACH,
+  getSizeFields,
+  parseSizeText,
+  resolveSize,
+  splitSize,
+} from "../cells/packSizes.js";
+
+import { throwRefusal } from "../refusals.js";
 
 const ONLY_VARIANT = /^(default title|regular)$/i;
 
@@ -47,145 +32,99 @@ function getName({ name, variant = "", attributes = "" }) {
 }
 
 function completeValues(values, entry, { sources, questions }) {
-  const fullName = getName(values);
+  const name = getName(values);
   const size = values.unit ?? parseSizeText(values.sizeUnit ?? "");
-  if (entry) {
-    const { name, unit } = splitSize(size ? "" : (fullName ?? ""));
-    const isSizeInName = unit === entry.unit && fullName !== entry.name;
-    const sizeFields = size && getSizeFields(size);
-    // A stored product that is not coffee keeps its unit.
-    if (sizeFields?.isCoffee === false) {
-      return { ...values, name: fullName, unit: undefined, isCoffee: false };
-    }
-    return {
-      ...values,
-      name: (isSizeInName && name) || fullName,
-      ...sizeFields,
-    };
-  }
-  if (!fullName) throw new Refusal("missing_value", "Name is required");
-  if (!size && !sources.hasValues("unit") && !sources.isDerived("unit")) {
-    throw new Refusal("missing_value", "Pack size is required");
-  }
   // Beside a size of its own, a name is kept as it is written.
-  const fields = size
-    ? { name: fullName, ...getSizeFields(size) }
-    : resolveSize(
-        fullName,
-        values.isCoffee === false ? EACH : undefined,
-        questions,
-      );
-  return Object.assign({}, values, fields);
+  Object.assign(values, { name }, size && getSizeFields(size));
+  // A stored product that is not coffee keeps its unit.
+  if (entry && size === EACH) values.unit = undefined;
+  if (size || !name || name === entry?.name) return;
+  if (entry) {
+    const found = splitSize(name);
+    if (found.unit === entry.unit) values.name = found.name || name;
+  } else if (sources.hasValues("unit") || sources.isDerived("unit")) {
+    const knownSize = values.isCoffee === false ? EACH : undefined;
+    Object.assign(values, resolveSize(name, knownSize, questions));
+  }
 }
+
+const listCoffeeKeys = ({ values: { coffeeId, blendOf } }) =>
+  _.compact([coffeeId, ..._.map(blendOf, "code")]).map(normalizeCode);
 
 /** A shop may give one SKU to several variants. The later ones then go by their names. */
-async function createResolver(plan, rows) {
-  const identifyRow = await createIdentifier(plan, rows, {
-    codeField: "sku",
-    getName,
-    completeValues,
-  });
-  const seenSkus = new Set();
-  return ({ values }) => {
-    const isShared =
-      plan.context.preset && values.sku && seenSkus.has(values.sku);
-    if (plan.context.preset) seenSkus.add(values.sku);
-    const notice =
-      "The variant shares its SKU with another, so it goes by its name";
-    return identifyRow({
-      values: isShared ? { ...values, sku: undefined, notice } : values,
-    });
-  };
+function omitSharedSkus(rows) {
+  const firstRows = new Set(_.uniqBy(rows, "values.sku"));
+  const notice =
+    "The variant shares its SKU with another, so it goes by its name";
+  return rows.map((row) =>
+    firstRows.has(row) || !row.values.sku
+      ? row
+      : { ...row, values: { ...row.values, sku: undefined, notice } },
+  );
 }
 
-function prepareValues(values, existingProduct, plan, source) {
-  assertMeasure(values.priceMeasure, values.unit ?? existingProduct?.unit);
+/** Blends and packs follow their coffees, which may be new in the same file. */
+function* splitStages(rows, { preset }) {
+  let pending = preset ? omitSharedSkus(rows) : rows;
+  while (pending.length > 0) {
+    const keys = new Set(
+      _.compact(_.map(pending, "values.sku")).map(normalizeCode),
+    );
+    const isBlocked = (row) => listCoffeeKeys(row).some((key) => keys.has(key));
+    const [blocked, ready] = _.partition(pending, isBlocked);
+    // Rows that are all blocked form a cycle, which the product's own rules refuse.
+    yield ready.length > 0 ? ready : blocked;
+    pending = ready.length > 0 ? blocked : [];
+  }
+}
+
+async function loadRelated(source, rows) {
+  const lotCodes = rows.flatMap(({ values }) => _.map(values.recipe, "code"));
+  await source.loadBy("products", "skuKey", rows.flatMap(listCoffeeKeys));
+  await source.loadBy("lots", "codeKey", lotCodes.map(normalizeCode));
+}
+
+/** Undefined if a lot is unknown, so that products can be imported before lots. */
+function resolveRecipe(components, existing, plan, source) {
+  const recipe = components.map(({ code, parts }) => {
+    const lotId = source.findBy("lots", "codeKey", normalizeCode(code))[0]?.id;
+    // A file does not name following lots, so the stored ones stay.
+    return { ..._.find(existing?.recipe, { lotId }), lotId, parts };
+  });
+  if (_.every(recipe, "lotId")) return recipe;
+  return plan.addNotice(
+    "The recipe names a lot that you do not have. Import your lots, then this file again",
+  );
+}
+
+function prepareValues({ values }, existing, plan, source) {
+  assertMeasure(values.priceMeasure, values.unit ?? existing?.unit);
+  const resolveCoffee = (sku) =>
+    source.findBy("products", "skuKey", normalizeCode(sku))[0]?.id ??
+    throwRefusal(`No coffee has the SKU ${quoteCell(sku)}`);
+  const recipe =
+    values.recipe && resolveRecipe(values.recipe, existing, plan, source);
+  const blendOf = values.blendOf?.map(({ code, parts }) => ({
+    coffeeId: resolveCoffee(code),
+    parts,
+  }));
   return {
     drumLoadKg: values.drumLoadKg && toKg(values.drumLoadKg),
-    ...resolveCoffeeLinks(source, values, plan, existingProduct),
+    coffeeId: values.coffeeId && resolveCoffee(values.coffeeId),
+    // One kind of recipe replaces a stored one of the other kind.
+    recipe: recipe ?? (blendOf && []),
+    blendOf: blendOf ?? (recipe && []),
   };
 }
 
-const COST_FIELD = {
-  createParser: createMoneyParser,
-  formatter: "formatMoney",
-  isRare: true,
-};
-
-const describeProduct = (product, { format }) =>
-  `${getPlainProductLabel(product)} at ${formatProductPrice(product, format)}${product.isCoffee ? "" : ", not coffee"}`;
-
-export const productImport = {
-  fields: {
-    sku: {
-      ...CODE_FIELD,
-      isRequired: false,
-      label: "SKU",
-      headers:
-        "product code, item code, code, variant sku, item number, article number, product id, id",
-    },
-    name: {
-      label: "Name",
-      headers: "product name, product, item name, item, title, coffee",
-      vagueHeaders: "description",
-      hints: /\b(name|title)\b/,
-      cellPattern: /\p{L}/u,
-      createParser: createTextParser,
-      isRequired: true,
-    },
-    variant: { label: "Variant", createParser: createTextParser, isRare: true },
-    attributes: {
-      label: "Attributes",
-      createParser: createTextParser,
-      isRare: true,
-    },
-    sizeUnit: {
-      label: "Size unit",
-      headers: "unit, uom, unit of measure",
-      createParser: createTextParser,
-      isRare: true,
-    },
-    unit: {
-      label: "Pack size",
-      headers:
-        "size, bag size, pack, package, net weight, unit, uom, unit of measure",
-      hints: /\b(size|weight|grams)\b/,
-      cellPattern: /^(bag|per )?\W?\d|^(per )?(kg|lb|each|bulk|loose)/i,
-      createParser: createPackSizeParser,
-      isRequired: true,
-      derivation: "The size in the name",
-      formatter: "formatPackSize",
-    },
-    unitPrice: {
-      label: "Unit price",
-      headers:
-        "price, wholesale price, sales price, selling price, list price, variant price",
-      hints: /price|wholesale|retail|rrp/,
-      cellPattern: NUMBER_PATTERN,
-      createParser: createPriceParser,
-      isRequired: true,
-      formatter: "formatMoney",
-    },
-    packagingCost: { ...COST_FIELD, label: "Packaging cost" },
-    purchaseCost: { ...COST_FIELD, label: "Purchase cost" },
-    currency: CURRENCY_FIELD,
-    isCoffee: {
-      label: "Is coffee",
-      createParser: createBooleanParser,
-      isRare: true,
-    },
-    ...COFFEE_IMPORT_FIELDS,
-    ...BAG_IMPORT_FIELDS,
-    isArchived: ARCHIVED_FIELD,
-  },
-  planRows: definePlanByKey({
-    keyName: "skuKey",
-    create: createProduct,
-    update: updateProduct,
-    splitStages: splitCoffeesFromPacks,
-    loadReferences: loadCoffeeLinks,
-    createResolver,
-    prepareValues,
-    describe: describeProduct,
-  }),
+export const productRules = {
+  create: createProduct,
+  update: updateProduct,
+  getName,
+  completeValues,
+  splitStages,
+  loadRelated,
+  prepareValues,
+  describeRecord: (product, { format }) =>
+    `${getPlainProductLabel(product)} at ${formatProductPrice(product, format)}${product.isCoffee ? "" : ", not coffee"}`,
 };

@@ -1,65 +1,52 @@
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { formatNumber } from "@drumside/domain/changes/numbering.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
-import { takeOrderNumber } from "@drumside/domain/orders/orderIdentity.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
+import _ from "lodash";
+import { throwRefusal } from "../refusals.js";
 
 const RENAMED_SUFFIX = "-OLD";
-
-const formatIssuedNumber = (count) => takeOrderNumber(() => count);
 
 const getTrailingNumber = (text) => Number(text.match(/\d{1,12}$/)?.[0]);
 
 /** The counter value at which the server issues `number`, or 0 if it never does. */
 function getCounterValue(number) {
   const count =
-    getTrailingNumber(number) - getTrailingNumber(formatIssuedNumber(0));
-  return count > 0 && formatIssuedNumber(count) === normalizeCode(number)
-    ? count
-    : 0;
+    getTrailingNumber(number) - getTrailingNumber(formatNumber("orders", 0));
+  return formatNumber("orders", count) === normalizeCode(number) ? count : 0;
 }
 
-const isStored = (source, field, value) =>
-  source.findBy("orders", `${field}Key`, normalizeCode(value)).length > 0;
+export const findOrderBy = (source, field, value) =>
+  source.findBy("orders", `${field}Key`, normalizeCode(value))[0];
+
+function assertUnused(source, field, value) {
+  if (!findOrderBy(source, field, value)) return;
+  throwRefusal(`Another order already has the ${field} ${value}`);
+}
 
 /** The same number always gives the same id, also if the order was renamed. */
-export function deriveImportedOrderId(roasteryId, number) {
-  return deriveId(roasteryId, `order:${normalizeCode(number)}`);
-}
+export const deriveOrderId = (roastery, number) =>
+  deriveId(roastery.id, `order:${normalizeCode(number)}`);
 
 /** Keeps imported numbers apart from those that the server is yet to issue. */
 export class OrderNumbering {
-  #claimedKeys = { number: new Set(), code: new Set() };
-
-  static async load(plan) {
-    const latestNumber = formatIssuedNumber(plan.numbers.orders ?? 0);
-    const [latest] = await plan
-      .createSource()
-      .loadBy("orders", "numberKey", [normalizeCode(latestNumber)]);
-    const importedId = deriveImportedOrderId(
-      plan.context.roastery.id,
-      latestNumber,
-    );
-    return new OrderNumbering(
-      plan,
-      Boolean(latest) && latest.id !== importedId,
-    );
+  constructor(plan) {
+    this.plan = plan;
+    this.firstCount = plan.numbers.orders ?? 0;
   }
 
-  constructor(plan, hasIssuedNumbers) {
-    Object.assign(this, { plan, hasIssuedNumbers });
-  }
-
-  /** Loads what `claimNumber` reads for orders with these `{number, code}`. */
-  loadNamesakes(source, orders) {
-    const numbers = orders.flatMap(({ number }) => [
-      number,
-      number + RENAMED_SUFFIX,
-    ]);
-    const codes = orders.flatMap(({ code }) => code ?? []);
-    return Promise.all([
-      source.loadBy("orders", "numberKey", numbers.map(normalizeCode)),
-      source.loadBy("orders", "codeKey", codes.map(normalizeCode)),
-    ]);
+  /** Loads what `claimNumber` reads for orders with these `{number, code}`, and resolves to their namesakes. */
+  async loadNamesakes(source, orders) {
+    const latestNumber = formatNumber("orders", this.firstCount);
+    const numbers = [latestNumber, ..._.map(orders, "number")];
+    const renamed = numbers.map((number) => number + RENAMED_SUFFIX);
+    const keys = [...numbers, ...renamed].map(normalizeCode);
+    const codes = _.compact(_.map(orders, "code"));
+    const namesakes = await source.loadBy("orders", "numberKey", keys);
+    await source.loadBy("orders", "codeKey", codes.map(normalizeCode));
+    const latest = findOrderBy(source, "number", latestNumber);
+    const importedId = deriveOrderId(this.plan.roastery, latestNumber);
+    this.hasIssuedNumbers ??= Boolean(latest) && latest.id !== importedId;
+    return namesakes;
   }
 
   /** The number that a new order gets. The first issued number then follows it. */
@@ -68,29 +55,19 @@ export class OrderNumbering {
     const isAhead = getCounterValue(number) > (plan.numbers.orders ?? 0);
     // Once a number has been issued, moving the counter would leave a gap.
     const isTaken =
-      (isAhead && this.hasIssuedNumbers) || isStored(source, "number", number);
+      (isAhead && this.hasIssuedNumbers) ||
+      findOrderBy(source, "number", number);
     const freeNumber = isTaken ? number + RENAMED_SUFFIX : number;
-    if (code) this.#claimValue(source, "code", code);
-    this.#claimValue(source, "number", freeNumber);
+    if (code) assertUnused(source, "code", code);
+    if (isTaken) assertUnused(source, "number", freeNumber);
     if (isTaken) {
       plan.addNotice(
         `The number belongs to another order, or will, so it gets “${RENAMED_SUFFIX}” added`,
       );
     } else if (isAhead) {
-      plan.journal.orderCount ??= plan.numbers.orders ?? 0;
+      plan.journal.orderCount = this.firstCount;
       plan.numbers.orders = getCounterValue(number);
     }
     return freeNumber;
-  }
-
-  #claimValue(source, field, value) {
-    const key = normalizeCode(value);
-    if (this.#claimedKeys[field].has(key) || isStored(source, field, value)) {
-      throw new Refusal(
-        "duplicate_code",
-        `Another order already has the ${field} ${value}`,
-      );
-    }
-    this.#claimedKeys[field].add(key);
   }
 }

@@ -1,7 +1,5 @@
-import { quoteCell } from "../cells/cellText.js";
-import { splitSize } from "../cells/packSizeType.js";
+import { splitSize } from "../cells/packSizes.js";
 import { normalizeName } from "../plan/Catalog.js";
-import { listOptions } from "../Questions.js";
 
 const WHOLE_BEAN = /^(whole ?beans?|beans?|whole|unground)$/i;
 
@@ -32,13 +30,9 @@ export function removeGrind(lineName) {
 }
 
 /** The grind among the options of a shop's line. One that may be a grind is asked about. */
-export function findGrind(
-  { productName = "", variant = "" },
-  product,
-  questions,
-) {
+export function findGrind({ productName = "", variant }, product, questions) {
   // WooCommerce writes "size: 250g | grind: Filter".
-  const labelledGrind = variant.match(/grind[^:|]*: ?([^|]+)/i)?.[1].trim();
+  const labelledGrind = variant?.match(/grind[^:|]*: ?([^|]+)/i)?.[1].trim();
   if (labelledGrind) return labelledGrind;
   if (!product.isCoffee || productName === product.name) return undefined;
   const options = splitVariant(productName)
@@ -46,10 +40,6 @@ export function findGrind(
     .filter((option) => /\p{L}{3}/u.test(option) && !/^bags?$/i.test(option));
   const isAnsweredAsGrind = (option) =>
     !normalizeName(product.name).includes(normalizeName(option)) &&
-    questions.askAboutValue("grind", option, () => ({
-      message: `Is ${quoteCell(option)} in ${quoteCell(productName)} a grind?`,
-      problem: `${quoteCell(option)} may be a grind`,
-      options: listOptions({ yes: "Yes, print it on the slip", no: "No" }),
-    })) === "yes";
+    questions.ask("grind", { option, productName }) === "yes";
   return options.find(isGrind) ?? options.find(isAnsweredAsGrind);
 }

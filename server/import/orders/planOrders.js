@@ -1,15 +1,20 @@
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { getSentLines } from "@drumside/domain/shelf/getSentLines.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
-import { Big } from "@drumside/domain/values/decimal.js";
+import { Big, sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import _ from "lodash";
+import { describeEntry } from "../plan/Catalog.js";
 import { References } from "../plan/References.js";
-import { createLineReader, readEach } from "./createLineReader.js";
-import { createOrderBuilder } from "./createOrderBuilder.js";
+import { readEach, throwRefusal } from "../refusals.js";
+import { createOrderBuilder, saveOrder } from "./buildOrder.js";
+import { createLineReader } from "./createLineReader.js";
 import { createStateReader } from "./createStateReader.js";
-import { describeOrder } from "./describeOrder.js";
-import { deriveImportedOrderId, OrderNumbering } from "./OrderNumbering.js";
-import { groupOrderRows, mergeOrderRows, parseOrder } from "./parseOrder.js";
+import { groupOrderRows, mergeOrderRows } from "./groupOrderRows.js";
+import {
+  deriveOrderId,
+  findOrderBy,
+  OrderNumbering,
+} from "./OrderNumbering.js";
+import { hasGrossPrices } from "./OrderPricing.js";
 import {
   listCancellations,
   listLinkedOrders,
@@ -17,44 +22,48 @@ import {
   readLinkedOrders,
 } from "./shopUpdates.js";
 
-const serializeLines = (order) =>
-  getSentLines(order)
-    .map(({ productId, qty }) => `${productId} ${qty}`)
-    .sort()
-    .join();
+const DESCRIBED_LINE_COUNT = 3;
+const STATE_LABELS = { unfulfilled: "open", draft: "a draft" };
 
-/** 1.0.0 took a discount off the unit price, which can differ by half a cent a unit. */
-function hasSameAmount(stored, order) {
-  const unitCount = order.lines.reduce((count, { qty }) => count + qty, 0);
-  const tolerance = order.total === order.netTotal ? 0 : unitCount / 200;
-  return Big(stored.netTotal).minus(order.netTotal).abs().lte(tolerance);
+const describeLine = ({ qty, product, grind }) =>
+  `${qty} × ${describeEntry(product)}${grind ? ` (${grind})` : ""}`;
+
+function describeOrder(order, customer, lines, { format }) {
+  const items = lines.slice(0, DESCRIBED_LINE_COUNT).map(describeLine);
+  const moreCount = lines.length - items.length;
+  const discount = Big(order.total).minus(order.netTotal);
+  const state = order.status === "confirmed" ? order.fulfillment : order.status;
+  return [
+    `${order.shipToName ?? customer.name}, ${format.formatTimestampDate(order.createdAt)}: ${items.join("; ") || "no lines"}`,
+    moreCount > 0 ? ` and ${moreCount} more` : "",
+    `. ${format.formatMoney(order.netTotal)}`,
+    discount.gt(0) ? ` after ${format.formatMoney(toMoney(discount))} off` : "",
+    `, ${STATE_LABELS[state] ?? state}${order.isPaid ? ", paid" : ""}`,
+  ].join("");
 }
 
 function assertSameOrder(stored, order, plan) {
-  const { sources, roastery } = plan.context;
-  const hasPrices = ["unitPrice", "lineTotal"].some((field) =>
-    sources.hasValues(field),
-  );
-  const [storedDate, date] = [stored, order].map(({ createdAt }) =>
-    getZonedDate(createdAt, roastery),
-  );
-  if (
-    stored.customerId !== order.customerId ||
-    storedDate !== date ||
-    serializeLines(stored) !== serializeLines(order) ||
-    (hasPrices && !hasSameAmount(stored, order))
-  ) {
+  const { sources, roastery } = plan;
+  const getIdentity = (record) => [
+    record.customerId,
+    getZonedDate(record.createdAt, roastery),
+    getSentLines(record)
+      .map((line) => `${line.productId} ${line.qty}`)
+      .sort(),
+  ];
+  // 1.0.0 took a discount off the unit price, which can differ by half a cent a unit.
+  const tolerance =
+    order.total === order.netTotal ? 0 : _.sumBy(order.lines, "qty") / 200;
+  const hasOtherAmount =
+    (sources.hasValues("unitPrice") || sources.hasValues("lineTotal")) &&
+    Big(stored.netTotal).minus(order.netTotal).abs().gt(tolerance);
+  if (hasOtherAmount || !_.isEqual(getIdentity(stored), getIdentity(order))) {
     const message = `${stored.number} already exists with another date, customer or lines. An import does not change it`;
-    throw new Refusal("order_exists", message);
+    throwRefusal(message);
   }
-  const isFieldChanged = (field) =>
-    order[field] && order[field] !== stored[field];
-  const isGrindNew = ({ grind }) =>
-    grind && stored.lines.every((line) => line.grind !== grind);
-  if (
-    ["status", "fulfillment", "dueDate", "note"].some(isFieldChanged) ||
-    order.lines.some(isGrindNew)
-  ) {
+  const listDetails = ({ status, fulfillment, dueDate, note, lines }) =>
+    _.compact([status, fulfillment, dueDate, note, ..._.map(lines, "grind")]);
+  if (_.difference(listDetails(order), listDetails(stored)).length > 0) {
     plan.addNotice(
       "An existing order keeps its status, due date, grind and note. Change them under Orders",
     );
@@ -62,154 +71,117 @@ function assertSameOrder(stored, order, plan) {
 }
 
 /** Plans whole orders: one bad line refuses its order, and the counts are of orders. */
-export async function planOrders(plan, rows) {
-  const { context } = plan;
-  const { roastery, preset, format } = context;
-  const numbering = await OrderNumbering.load(plan);
-  const customers = await References.load(
-    plan,
-    "customerId",
-    rows.map(({ values }) => values.customerId),
-  );
-  const { products, readLines } = await createLineReader(plan, rows);
-  const readState = createStateReader(context, rows);
-  const buildOrder = createOrderBuilder(context);
+async function planOrders(plan, allRows) {
+  const { roastery, preset = {} } = plan;
+  const numbering = new OrderNumbering(plan);
+  const customers = await new References(plan, "customerId").loadNamed(allRows);
+  const { products, readLines } = await createLineReader(plan, allRows);
+  const readState = createStateReader(plan, allRows);
+  const buildOrder = createOrderBuilder(plan);
   const cancellations = [];
 
   /** Without a number, the customer and the day identify an order. */
-  function identifyOrder(group) {
-    const values = mergeOrderRows(group, context);
-    if (values.number) {
-      const key = preset?.isShop
-        ? `${preset.name}:${values.number}`
-        : values.number;
-      return { values, id: deriveImportedOrderId(roastery.id, key) };
+  function identifyOrder({ rowNumber, title, rows }) {
+    const values = mergeOrderRows(rows, plan);
+    let key = preset.isShop ? `${preset.name}:${values.number}` : values.number;
+    if (!values.number) {
+      const { id, code } = customers.resolveEntry(values.customerId);
+      values.number = `${code.slice(0, 40)}-${values.date.replaceAll("-", "").slice(2)}`;
+      key = `${id}:${values.date}`;
     }
-    const { id, code } = customers.resolve(values.customerId);
-    const number = `${code.slice(0, 40)}-${values.date.replaceAll("-", "").slice(2)}`;
-    return {
-      values: { ...values, number },
-      id: deriveImportedOrderId(roastery.id, `${id}:${values.date}`),
-    };
+    values.id = deriveOrderId(roastery, key);
+    return { rowNumber, title, rows, values };
   }
 
   /** An order that merely shares its number with one issued here is another order. */
-  function findStoredOrder(source, { id, values }) {
-    const [namesake] = source.findBy(
-      "orders",
-      "numberKey",
-      normalizeCode(values.number),
-    );
+  function findStoredOrder(source, { id, number, date, customerId }) {
+    const namesake = findOrderBy(source, "number", number);
     const isSame =
       namesake &&
-      getZonedDate(namesake.createdAt, roastery) === values.date &&
-      (preset?.isShop ||
-        namesake.customerId === customers.resolve(values.customerId).id);
+      getZonedDate(namesake.createdAt, roastery) === date &&
+      (preset.isShop ||
+        namesake.customerId === customers.resolveEntry(customerId).id);
     return isSame ? namesake : source.get("orders", id);
   }
 
-  function readOrder({ group, id, values }, state) {
-    let customer = {};
-    const [, lines] = readEach(
-      [
-        () => (customer = customers.resolve(values.customerId)),
-        () => readLines(group, customer, state.status === "cancelled"),
-      ],
-      (read) => read(),
-    );
-    const input = parseOrder(
-      { ...values, id, customerId: customer.id, lines },
-      state,
-      format.today,
-    );
-    return { customer, lines, input };
+  /** Returns `[order, describe]`. */
+  function readOrder({ rows, values }, state) {
+    let customer, lines;
+    const steps = [
+      () => (customer = customers.resolveEntry(values.customerId)),
+      () => (lines = readLines(rows, customer, state.status === "cancelled")),
+    ];
+    readEach(steps, (runStep) => runStep());
+    Object.assign(values, { customerId: customer.id, lines });
+    const order = buildOrder(values, state);
+    // A new product's list price is that of its first line.
+    for (const { product, unitPrice } of lines) product.unitPrice ??= unitPrice;
+    return [order, () => describeOrder(order, customer, lines, plan)];
   }
 
-  function saveOrder(row, { customer, lines }, order, outcome) {
-    customers.markUsed(customer);
-    for (const { product, unitPrice } of lines) {
-      products.markUsed(product, unitPrice);
-    }
-    plan.putRecord("orders", order, outcome === "added");
-    plan.addOutcome(outcome, { ...row, title: order.number }, () =>
-      describeOrder(order, customer, lines, context),
-    );
-  }
-
-  /** A shop's later file cancels an order, marks it as paid, or replaces its untouched draft. */
+  /** A shop's later file cancels, pays or refunds an order, or replaces its untouched draft. */
   function planShopUpdate(source, item, state, stored) {
-    const { row } = item;
-    const { id, number, code, status, version } = stored;
     const orders = listLinkedOrders(source, stored);
     if (state.status === "cancelled" && orders.length > 0) {
-      return cancellations.push(...listCancellations(row, orders));
+      return cancellations.push(...listCancellations(item, orders));
     }
-    const paidOrders = state.isPaid ? orders : [];
-    if (state.status !== "confirmed" || status !== "draft") {
-      return planPayments(plan, row, paidOrders);
-    }
-    if (version > 1) {
+    if (state.status === "confirmed" && stored.status === "draft") {
+      if (stored.version === 1) return replaceDraft(item, state, stored);
       plan.addNotice(
         "The order is paid now, but its draft was edited here. Confirm it under Orders",
       );
-      return planPayments(plan, row, paidOrders);
     }
-    const read = readOrder({ ...item, id }, state);
-    const order = buildOrder(read.lines, { ...read.input, number, code });
-    plan.journal.previous.push({ id });
-    return saveOrder(
-      row,
-      read,
-      { ...order, version: 2, editedVersion: 2, linesVersion: 2 },
-      "changed",
-    );
+    return planPayments(plan, item, orders, state.isPaid);
+  }
+
+  function replaceDraft(item, state, { id, number, code, seq }) {
+    Object.assign(item.values, { id, number, code });
+    const [order, describe] = readOrder(item, state);
+    const versions = { seq, version: 2, editedVersion: 2, linesVersion: 2 };
+    saveOrder(plan, item, { ...order, ...versions }, describe);
   }
 
   function planOrder(source, item) {
     const state = readState(item.values);
-    const stored = findStoredOrder(source, item);
-    if (stored && preset?.isShop) {
+    const stored = findStoredOrder(source, item.values);
+    if (stored?.seq === 0) {
+      throwRefusal(`${stored.number} is in the file twice`);
+    }
+    if (stored && preset.isShop) {
       return planShopUpdate(source, item, state, stored);
     }
-    const read = readOrder(item, state);
-    const order = buildOrder(read.lines, read.input);
+    const [order, describe] = readOrder(item, state);
     if (stored) {
       assertSameOrder(stored, order, plan);
-      return plan.addOutcome("unchanged", item.row);
+      return plan.addOutcome("unchanged", item);
     }
-    order.number = numbering.claimNumber(source, read.input);
-    return saveOrder(item.row, read, order, "added");
+    order.number = numbering.claimNumber(source, item.values);
+    return saveOrder(plan, item, order, describe);
   }
 
-  for (const chunk of context.iterateChunks(
-    groupOrderRows(rows, context),
-    "checking",
-  )) {
-    const items = chunk.flatMap((group) => {
-      const row = { rowNumber: group[0].rowNumber, title: group[0].title };
-      return (
-        plan.checkRow(row, () => ({ row, group, ...identifyOrder(group) })) ??
-        []
-      );
-    });
+  for (const chunk of plan.iterateChunks(groupOrderRows(allRows, plan))) {
+    const groups = chunk.map((rows) => ({ ...rows[0], error: null, rows }));
+    const items = plan.checkRows(groups, identifyOrder);
     const source = plan.createSource();
-    const loaded = await Promise.all([
-      source.load(
-        "orders",
-        items.map(({ id }) => id),
-      ),
-      numbering.loadNamesakes(
-        source,
-        items.map(({ values }) => values),
-      ),
-    ]);
-    if (preset?.isShop) await readLinkedOrders(source, loaded.flat(2));
-    for (const item of items) {
-      plan.checkRow(item.row, () => planOrder(source, item));
-    }
+    const orders = _.map(items, "values");
+    const byId = await source.load("orders", _.map(orders, "id"));
+    const namesakes = await numbering.loadNamesakes(source, orders);
+    const stored = preset.isShop ? [...byId, ...namesakes] : [];
+    await Promise.all(stored.map((order) => readLinkedOrders(source, order)));
+    plan.checkRows(items, (item) => planOrder(source, item));
   }
   // One source for all, because cancelled orders may return stock to the same batches.
-  await plan.runChanges(plan.createSource(), cancellations);
-  await customers.createUsedRecords();
-  await products.createUsedRecords();
+  await plan.runChanges(cancellations);
+  const orders = plan.writes.list("orders");
+  await customers.createUsedRecords(orders);
+  await products.createUsedRecords(_.flatMap(orders, "lines"));
 }
+
+export const orderRules = {
+  planRows: planOrders,
+  fieldRules: { tax: { isExpected: hasGrossPrices } },
+  describeTotal(orders, { format }) {
+    const totals = _.map(_.filter(orders, { status: "confirmed" }), "netTotal");
+    return `${format.formatMoney(toMoney(sumDecimals(totals)))} in confirmed orders, before tax`;
+  },
+};

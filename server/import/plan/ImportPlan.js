@@ -1,16 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { RecordSet } from "@drumside/domain/records/RecordSet.js";
+import _ from "lodash";
 import { createRecordSource } from "../../records/createRecordSource.js";
+import { readRecords } from "../../records/readRecordPages.js";
 import { truncateText } from "../cells/cellText.js";
-import { SKIPPED_CODE } from "../Questions.js";
+import { catchRefusal, SKIPPED_CODE, throwRefusal } from "../refusals.js";
 
 const MAX_LISTED_ROWS = 1000;
-
-const OUTCOMES = ["added", "changed", "unchanged", "skipped", "refused"];
-
-const mapOutcomes = (getValue) =>
-  Object.fromEntries(OUTCOMES.map((outcome) => [outcome, getValue(outcome)]));
 
 /**
  * A copy that takes less memory. V8 gives an object that was built by spreading
@@ -18,167 +16,137 @@ const mapOutcomes = (getValue) =>
  */
 export const compactRecord = (record) => JSON.parse(JSON.stringify(record));
 
-/** What an import would write, and the outcome of each row. It writes nothing. */
+/** An import's context, what it would write, and the outcome of each row. It writes nothing. */
 export class ImportPlan {
-  counts = mapOutcomes(() => 0);
+  counts = { added: 0, changed: 0, unchanged: 0, skipped: 0, refused: 0 };
   /** For an undo: `added` ids by kind, and the `previous` fields of changed records. */
   journal = { added: {}, previous: [] };
-  #records = {};
-  #removed = {};
-  #entries = mapOutcomes(() => []);
-  #noticeCounts = new Map();
+  writes = new RecordSet(new RecordSet());
+  #entries = _.mapValues(this.counts, () => []);
+  #notices = new Map();
 
-  /** `counter` is the roastery's `{seq, numbers}` before any record is read. */
-  constructor(context, counter) {
-    this.context = context;
-    this.seq = counter.seq;
-    this.numbers = { ...counter.numbers };
+  /** `seq` and `numbers` are the roastery's counters before any record is read. */
+  constructor(context, { seq, numbers }) {
+    Object.assign(this, context, { seq, numbers: { ...numbers } });
   }
 
-  /** A source for one chunk of rows, so that loaded records can be collected. */
+  /** A source for one chunk of rows, so that loaded records can be collected. It sees the writes. */
   createSource() {
-    return createRecordSource(this.context.database, this.context.roastery.id);
+    const source = createRecordSource(this.database, this.roastery.id);
+    source.base = new RecordSet(this.writes);
+    return source;
   }
 
-  listRecords(kind) {
-    return [...(this.#records[kind]?.values() ?? [])];
-  }
-
-  putRecord(kind, record, isNew) {
-    (this.#records[kind] ??= new Map()).set(record.id, record);
-    if (isNew) (this.journal.added[kind] ??= []).push(record.id);
-  }
-
-  hasWrites() {
-    return Object.keys(this.#records).length > 0;
+  readStored(kind) {
+    return readRecords(this.database, this.roastery.id, kind);
   }
 
   /** Hands over the writes and forgets them, which lowers peak memory. */
   takeDelta() {
-    const kinds = Object.keys(this.#records);
-    const entries = kinds.map((kind) => [kind, this.listRecords(kind)]);
-    this.#records = {};
-    return { records: Object.fromEntries(entries), removed: this.#removed };
+    const delta = this.writes.toDelta();
+    this.writes = null;
+    return delta;
   }
 
   /** `describe()` gives the row's detail, and runs only if the row is listed. */
   addOutcome(outcome, { rowNumber, title }, describe) {
-    const { maxListedRefusals = MAX_LISTED_ROWS } = this.context;
-    const limit = outcome === "refused" ? maxListedRefusals : MAX_LISTED_ROWS;
-    this.counts[outcome] += 1;
-    if (this.counts[outcome] > limit) return;
-    this.#entries[outcome].push({
-      rowNumber,
-      title: truncateText(title),
-      detail: describe?.(),
-    });
+    const limit =
+      (outcome === "refused" && this.maxListedRefusals) || MAX_LISTED_ROWS;
+    if (++this.counts[outcome] > limit) return;
+    const [name, detail] = [truncateText(title), describe?.()];
+    this.#entries[outcome].push({ rowNumber, title: name, detail });
   }
 
-  /** Counts a row that `message` applies to. With a null `rowCount` it is about the file. */
+  /** Notes for the undo and the preview that `record` is new, or had the `previous` fields. */
+  addWrite(kind, record, { row, previous, describe }) {
+    if (previous) this.journal.previous.push(previous);
+    else (this.journal.added[kind] ??= []).push(record.id);
+    const outcome = previous ? "changed" : "added";
+    if (row) this.addOutcome(outcome, row, () => describe(record, this));
+  }
+
+  /** Counts rows that `message` applies to. With a null `rowCount` it is about the file. */
   addNotice(message, rowCount = 1) {
-    this.#noticeCounts.set(
-      message,
-      rowCount && (this.#noticeCounts.get(message) ?? 0) + rowCount,
-    );
+    const total = (this.#notices.get(message)?.rowCount ?? 0) + rowCount;
+    this.#notices.set(message, { message, rowCount: rowCount && total });
   }
 
-  /** Returns `check()`, or undefined if it throws a Refusal, which rejects `row`. */
-  checkRow(row, check) {
-    try {
-      return row.error ? this.#rejectRow(row, row.error) : check();
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      return this.#rejectRow(row, error);
-    }
+  /** Throws unless `values` has each of `fieldNames`. */
+  assertRequired(values, fieldNames = this.requiredFields) {
+    const field = fieldNames.find((name) => values[name] === undefined);
+    if (field) this.refuseMissing(field);
+  }
+
+  refuseMissing(field) {
+    this.lacksValues = true;
+    throwRefusal(`${this.fields[field].label} is required`);
+  }
+
+  /** The defined results of `check(row)`. A row with an `error`, or a Refusal, is rejected. */
+  checkRows(rows, check) {
+    return rows.flatMap((row) => {
+      const reject = (error) => this.#rejectRow(row, error);
+      if (row.error) return reject(row.error);
+      return catchRefusal(() => check(row), reject) ?? [];
+    });
   }
 
   #rejectRow(row, { code, message, details }) {
     const rowNumber = details?.rowNumber ?? row.rowNumber;
     const outcome = code === SKIPPED_CODE ? "skipped" : "refused";
-    this.lacksValues ||= code === "missing_value";
-    this.addOutcome(outcome, { ...row, rowNumber }, () => message);
+    this.addOutcome(outcome, { rowNumber, title: row.title }, () => message);
+    return [];
   }
 
   /**
-   * Runs `{row, command, input, describe, previous}` changes on `source`, in memory.
+   * Runs `{command, input, row, previous, describe}` changes on `source`, in memory.
    * One without a `row` has no outcome, and its Refusal refuses the file. A row
    * is unchanged if `matchStored(record)` is true for its result.
    */
-  async runChanges(source, changes, matchStored = () => false) {
-    const { roastery, actor, now } = this.context;
+  async runChanges(changes, source = this.createSource(), matchStored) {
+    const { roastery, actor, now, seq, numbers } = this;
     await Promise.all([
       source.load("roasteries", [roastery.id]),
       ...changes.map(({ command, input }) =>
         command.read(source, input, { roastery, earliestAt: now }),
       ),
     ]);
-    const { seq, numbers } = this;
-    const commit = new Commit({
-      records: source,
-      roasteryId: roastery.id,
-      actor,
-      seq,
-      numbers,
-    });
+    const state = { roasteryId: roastery.id, actor, seq, numbers };
+    const commit = new Commit({ ...state, records: source });
+
     const matchedIds = new Set();
     for (const change of changes) {
+      const { command, input, row } = change;
+      const clientId = randomUUID();
       try {
-        const { command, input } = change;
-        const clientId = randomUUID();
         // The reads of a new record are loaded, and it has no earlier edit to follow.
-        const delta =
-          command.op === "create" && !command.getLatestTime
+        const { records } =
+          command.op === "create"
             ? commit.applyCommand(command, { input, clientId, at: now })
             : await commit.runCommand(command, { input, clientId, now });
-        const [record] = delta.records[command.entity];
-        if (matchStored(record)) {
-          this.addOutcome("unchanged", change.row);
+        const [record] = records[command.entity];
+        if (matchStored?.(record)) {
           matchedIds.add(record.id);
+          this.addOutcome("unchanged", row);
         } else {
-          this.#addChange(change, record);
+          this.addWrite(command.entity, record, change);
         }
       } catch (error) {
-        if (!(error instanceof Refusal) || !change.row) throw error;
-        this.#rejectRow(change.row, error);
+        if (!(error instanceof Refusal) || !row) throw error;
+        this.#rejectRow(row, error);
       }
     }
     this.numbers = commit.numbers;
     // A command's own result lacks the kinds that do not sync, such as stock movements.
-    const { records, removed } = source.toDelta();
-    for (const [kind, ids] of Object.entries(removed)) {
-      (this.#removed[kind] ??= []).push(...ids);
-    }
-    for (const [kind, list] of Object.entries(records)) {
-      for (const record of list) {
-        if (!matchedIds.has(record.id)) {
-          this.putRecord(kind, compactRecord(record));
-        }
-      }
-    }
-  }
-
-  #addChange({ row, command, describe, previous }, record) {
-    const isNew = command.op === "create";
-    if (isNew) (this.journal.added[command.entity] ??= []).push(record.id);
-    if (previous) this.journal.previous.push(previous);
-    if (row) {
-      this.addOutcome(isNew ? "added" : "changed", row, () => describe(record));
-    }
+    const delta = source.toDelta();
+    _.remove(delta.records[this.kind], ({ id }) => matchedIds.has(id));
+    this.writes.applyDelta(compactRecord(delta));
   }
 
   getSummary() {
-    return {
-      counts: this.counts,
-      total: this.total,
-      rows: mapOutcomes((outcome) =>
-        this.#entries[outcome].sort(
-          (left, right) => left.rowNumber - right.rowNumber,
-        ),
-      ),
-      notices: [...this.#noticeCounts].map(([message, rowCount]) => ({
-        message,
-        rowCount,
-      })),
-    };
+    const sortEntries = (entries) => _.sortBy(entries, "rowNumber");
+    const rows = _.mapValues(this.#entries, sortEntries);
+    const notices = [...this.#notices.values()];
+    return { counts: this.counts, total: this.total, rows, notices };
   }
 }

@@ -1,21 +1,22 @@
 import { createSupplier } from "@drumside/domain/buying/supplier.js";
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { MAX_NAME_LENGTH } from "@drumside/domain/limits.js";
-import {
-  createProduct,
-  getPlainProductLabel,
-} from "@drumside/domain/products/product.js";
+import { createProduct } from "@drumside/domain/products/product.js";
 import { getUnitLabel } from "@drumside/domain/products/units.js";
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
+import _ from "lodash";
 import { quoteCell } from "../cells/cellText.js";
-import { EACH, isSameSize } from "../cells/packSizeType.js";
-import { Catalog, normalizeName } from "./Catalog.js";
-import { deriveRecordId } from "./deriveRecordIds.js";
-import { resolveSize } from "./productSize.js";
+import { EACH, isSameSize, resolveSize } from "../cells/packSizes.js";
+import { throwRefusal } from "../refusals.js";
+import {
+  Catalog,
+  deriveRecordId,
+  describeEntry,
+  normalizeName,
+} from "./Catalog.js";
 
 const CREATE_COMMANDS = {
   customers: createCustomer,
@@ -29,161 +30,107 @@ const NAMED_RECORD_COUNT = 5;
 const CHARGE_NAME =
   /^(shipping|delivery|freight|postage|carriage|courier|other)( (and|&) \w+| (fee|charge|cost)s?)?$/i;
 
-export const describeEntry = (entry) =>
-  entry.unit ? getPlainProductLabel(entry) : (entry.name ?? entry.code);
+const createOption = (entry) => ({
+  value: entry.code,
+  label: `${entry.code}, ${describeEntry(entry)}`,
+});
 
-/** Finds the record that a cell names, or asks whether to match, create or skip it. */
-export class References {
-  #entriesByKey = new Map();
-  #newEntries = new Map();
-  #usedEntries = new Set();
+/** Finds the record that a cell of `field` names, or asks whether to match, create or skip it. */
+export class References extends Catalog {
+  newEntries = new Map();
 
-  /** `texts` are all that `resolve` may get for `field`. */
-  static async load(plan, field, texts, { canCreate = true } = {}) {
-    const { fields, questions, roastery } = plan.context;
-    const kind = fields[field].referenceKind;
-    const distinctTexts = [...new Set(texts)].filter(Boolean);
-    const references = Object.assign(new References(), {
-      plan,
-      field,
-      kind,
-      canCreate,
-    });
-    references.deriveId = (text) =>
-      deriveRecordId(roastery.id, kind, normalizeCode(text));
-    references.catalog = await Catalog.load(plan.context, kind, [
-      ...distinctTexts,
-      ...distinctTexts.map(references.deriveId),
-      ...questions.listAnswerValues(),
-    ]);
-    return references;
+  constructor(plan, field) {
+    super(plan.fields[field].referenceKind);
+    Object.assign(this, { plan, field, noun: RECORD_NOUNS[this.kind] });
   }
 
-  /** `text` is a code or a name. A product that is created takes `name` and `size`. */
-  resolve(text, { name, size } = {}) {
-    const key = `${size} ${text}`;
-    if (!this.#entriesByKey.has(key)) {
-      this.#entriesByKey.set(key, this.#findEntry(text, name, size));
-    }
-    return this.#entriesByKey.get(key);
+  /** `resolveEntry` may get the field's cells in `rows`, and `otherTexts`. */
+  loadNamed(rows, otherTexts = []) {
+    const cells = rows.map(({ values }) => values[this.field]);
+    const texts = _.compact(_.union(cells, otherTexts));
+    const ids = texts.map((text) => this.#deriveId(text));
+    const answers = this.plan.questions.listAnswerValues();
+    return this.loadEntries(this.plan, [...texts, ...ids, ...answers]);
   }
 
-  #findEntry(text, name, size) {
-    const { catalog, field, kind } = this;
-    const { questions, fields } = this.plan.context;
-    const coded = catalog.findByCode(text);
+  #deriveId(text) {
+    return deriveRecordId(this.plan.roastery, this.kind, normalizeCode(text));
+  }
+
+  /** `text` is a code or a name. A product that is created takes `size` and `name`. */
+  resolveEntry = _.memoize(this.#findEntry, (text, size) => `${size} ${text}`);
+
+  #findEntry(text, size, name) {
+    const { field, kind, noun, plan } = this;
+    const coded = this.findByCode(text);
     const isSized = size && size !== EACH;
     // A shop may give one SKU to every size of a coffee.
     const hasOtherSize =
       coded?.isCoffee && isSized && !isSameSize(coded.unit, size);
-    const matches =
-      coded && !hasOtherSize
-        ? [coded]
-        : catalog.findByName(coded ? (name ?? coded.name) : text, size);
+    if (coded && !hasOtherSize) return coded;
+    const matches = this.findByName(coded ? (name ?? coded.name) : text, size);
     if (matches.length === 1) return matches[0];
 
-    const label = isSized ? `${text} ${getUnitLabel(size)}` : text;
-    const canCreate =
-      this.canCreate && kind in CREATE_COMMANDS && matches.length === 0;
+    const { label, isCreatable } = plan.fields[field];
+    const canCreate = isCreatable && matches.length === 0;
     const isCharge = kind === "products" && CHARGE_NAME.test(name ?? text);
-    const problem =
+    const title = isSized ? `${text} ${getUnitLabel(size)}` : text;
+    const fault =
       matches.length > 0
         ? `is the name of several ${kind}`
         : `is not among your ${kind}`;
-    const answer = questions.askAboutValue(field, label, () => ({
-      message: `${fields[field].label} ${quoteCell(label)}${name ? ` (${name})` : ""} ${problem}.`,
-      problem: `${fields[field].label} ${quoteCell(label)} ${problem}`,
-      options: [
-        ...matches.map((entry) => ({
-          value: entry.code,
-          label: `${entry.code}, ${describeEntry(entry)}`,
-        })),
-        ...(canCreate
-          ? [
-              {
-                value: "create",
-                label: `Add it as a new ${RECORD_NOUNS[kind]}`,
-              },
-            ]
-          : []),
-      ],
-      input: { label: `Match it to a ${RECORD_NOUNS[kind]}`, kind },
-      answer: canCreate && isCharge ? "create" : undefined,
-    }));
-    const entry =
-      canCreate && answer === "create"
-        ? this.#buildEntry(label, text, name, isCharge ? EACH : size)
-        : catalog.findByCode(answer);
-    if (entry) return entry;
-    throw new Refusal(
-      "invalid_cell",
-      `No ${RECORD_NOUNS[kind]} has the code ${quoteCell(answer)}`,
+    const options = canCreate
+      ? { create: `Add it as a new ${noun}` }
+      : matches.map(createOption);
+    const input = { label: `Match it to a ${noun}`, kind };
+    const answer = plan.questions.ask(
+      "reference",
+      { field, label, text: title, fault, note: name ? ` (${name})` : "" },
+      { options, input, answer: canCreate && isCharge ? "create" : undefined },
     );
+    if (canCreate && answer === "create") {
+      return this.#buildEntry(title, text, isCharge ? EACH : size, name);
+    }
+    const message = `No ${noun} has the code ${quoteCell(answer)}`;
+    return this.findByCode(answer) ?? throwRefusal(message);
   }
 
-  /** A record that an earlier import created from `label` is found again, even if renamed. */
-  #buildEntry(label, text, name, size) {
-    const id = this.deriveId(label);
-    const known = this.catalog.findByCode(id) ?? this.#newEntries.get(id);
+  /** A record that an earlier import created for `title` is found again, even if renamed. */
+  #buildEntry(title, text, size, name = text) {
+    const id = this.#deriveId(title);
+    const known = this.findByCode(id) ?? this.newEntries.get(id);
     if (known) return known;
     // An invoice's description can be a paragraph.
-    const fullName = (name ?? text)
-      .split("\n")[0]
-      .slice(0, MAX_NAME_LENGTH)
-      .toWellFormed();
-    const isProduct = this.kind === "products";
-    const fields = isProduct
-      ? resolveSize(fullName, size, this.plan.context.questions)
-      : { name: fullName };
-    const hasCode =
-      name &&
+    const line = name.split("\n")[0].slice(0, MAX_NAME_LENGTH).toWellFormed();
+    const fields =
+      this.kind === "products"
+        ? resolveSize(line, size, this.plan.questions)
+        : { name: line };
+    const isCode =
       normalizeName(name) !== normalizeName(text) &&
-      !this.catalog.isCodeTaken(text);
-    const code = hasCode ? text : this.catalog.generateCode(fields.name);
-    const entry = { isCoffee: true, ...fields, id, code, isNew: true };
-    // Checked now, so that a name that is too long refuses only its rows.
-    this.#buildInput({ ...entry, unitPrice: 0 });
-    this.catalog.reserveCode(code);
-    this.#newEntries.set(id, entry);
+      !this.takenCodes.has(normalizeCode(text));
+    const code = isCode ? text : this.generateCode(fields.name);
+    const entry = { isCoffee: true, ...fields, id, code, sku: code };
+    // Checked now, so that a code that is too long refuses only its rows.
+    parseInput(CREATE_COMMANDS[this.kind].input, { ...entry, unitPrice: 0 });
+    this.takenCodes.add(normalizeCode(code));
+    this.newEntries.set(id, entry);
     return entry;
   }
 
-  #buildInput(entry) {
-    return parseInput(CREATE_COMMANDS[this.kind].input, {
-      ...entry,
-      sku: entry.code,
-    });
-  }
-
-  /** Only a new record that an accepted row names is saved. A product's list price is its first. */
-  markUsed(entry, unitPrice) {
-    if (!entry.isNew) return;
-    entry.unitPrice ??= unitPrice;
-    this.#usedEntries.add(entry);
-  }
-
-  async createUsedRecords() {
-    const { plan, kind } = this;
-    const command = CREATE_COMMANDS[kind];
-    for (const chunk of plan.context.iterateChunks(
-      [...this.#usedEntries],
-      "checking",
-    )) {
-      const changes = chunk.map((entry) => ({
-        command,
-        input: this.#buildInput(entry),
-      }));
-      await plan.runChanges(plan.createSource(), changes);
+  /** Plans the new records that one of the planned `referrers` names. */
+  async createUsedRecords(referrers) {
+    const ids = _.uniq(_.map(referrers, this.field));
+    const entries = ids.flatMap((id) => this.newEntries.get(id) ?? []);
+    if (entries.length === 0) return;
+    const command = CREATE_COMMANDS[this.kind];
+    for (const chunk of this.plan.iterateChunks(entries)) {
+      const inputs = chunk.map((entry) => parseInput(command.input, entry));
+      await this.plan.runChanges(inputs.map((input) => ({ command, input })));
     }
-    const names = [...this.#usedEntries]
-      .slice(0, NAMED_RECORD_COUNT)
-      .map(describeEntry);
-    if (names.length === 0) return;
-    const count = formatCount(
-      this.#usedEntries.size,
-      `new ${RECORD_NOUNS[kind]}`,
-    );
-    const rest = names.length < this.#usedEntries.size ? " and more" : "";
-    plan.addNotice(`With ${count}: ${names.join("; ")}${rest}`, null);
+    const names = entries.slice(0, NAMED_RECORD_COUNT).map(describeEntry);
+    const count = formatCount(entries.length, `new ${this.noun}`);
+    const rest = names.length < entries.length ? " and more" : "";
+    this.plan.addNotice(`With ${count}: ${names.join("; ")}${rest}`, null);
   }
 }

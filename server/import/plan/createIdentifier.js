@@ -1,101 +1,75 @@
-import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
+import { getUnitKg } from "@drumside/domain/products/units.js";
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
-import { quoteCell } from "../cells/cellText.js";
-import { Catalog, getNaturalKey } from "./Catalog.js";
-import { describeEntry } from "./References.js";
+import _ from "lodash";
+import { throwRefusal } from "../refusals.js";
+import { Catalog, describeEntry, normalizeName } from "./Catalog.js";
+
+const MAX_OFFERED_ENTRIES = 5;
+
+/** What identifies a record without a code. A generated code depends on the other records. */
+const getNaturalKey = ({ name, unit, email = "" }) =>
+  `name:${normalizeName(name)}:${unit ? getUnitKg(unit) : ""}:${email.toLowerCase()}`;
+
+function askDuplicate({ questions, kind }, code, name, entries) {
+  const options = entries.slice(0, MAX_OFFERED_ENTRIES).map((entry) => ({
+    value: entries.length === 1 ? "same" : entry.code,
+    label: `Yes, it is ${entry.code}, ${describeEntry(entry)}`,
+  }));
+  const title = _.compact([code, name]).join(", ");
+  const row = { text: code ?? name, name: name ?? code, title };
+  const about = { ...row, noun: RECORD_NOUNS[kind], code: entries[0].code };
+  const answer = questions.ask("duplicate", about, { options });
+  return answer === "same" ? entries[0] : _.find(entries, { code: answer });
+}
 
 /**
- * Returns `row => values` with the code of the customer or product that the row is:
- * its own, a stored record's, or a generated one. `completeValues(values, entry, context)`
- * derives what the row lacks; `entry` is the stored record, or undefined for a new one.
+ * Resolves to a function that gives a customer's or product's `values` their code: the
+ * row's own, a stored record's, or a generated one. The kind has `getName(values)`, and
+ * `completeValues(values, entry, plan)`, whose `entry` is the stored record, if any.
  */
-export async function createIdentifier(
-  plan,
-  rows,
-  { codeField, getName, completeValues },
-) {
-  const { context } = plan;
-  const { kind, fields, questions } = context;
-  const catalog = await Catalog.load(context, kind);
-  const listKeys = (field, normalize) =>
-    new Set(
-      rows.flatMap(({ values }) =>
-        values[field] ? normalize(values[field]) : [],
-      ),
-    );
-  const fileCodes = listKeys(codeField, normalizeCode);
-  const generatedCodes = new Map();
-  let fileEmails;
-  for (const code of fileCodes) catalog.reserveCode(code);
+export async function createIdentifier(plan, rows) {
+  const [codeField] = plan.keyFields;
+  const catalog = await new Catalog(plan.kind).loadEntries(plan);
+  const collectKeys = (field, normalize) =>
+    new Set(_.compact(rows.map(({ values }) => values[field])).map(normalize));
+  const fileCodes = collectKeys(codeField, normalizeCode);
+  const getFileEmails = _.once(() => collectKeys("email", _.toLower));
+  const generateCode = _.memoize((key, name) => catalog.generateCode(name));
+  for (const code of fileCodes) catalog.takenCodes.add(code);
 
-  /** The stored records that no other row of the file is sure to be. */
-  function listSimilar(values, name, code) {
-    const namesakes = name ? catalog.findByName(name, values.unit) : [];
-    const sameEmail = catalog.findByEmail(values.email);
-    const certain = namesakes.filter((entry) => sameEmail.includes(entry));
+  function findEntry({ unit, email }, code, name) {
+    const coded = code && catalog.findByCode(code);
+    if (coded || catalog.isEmpty) return coded;
+    const namesakes = name ? catalog.findByName(name, unit) : [];
+    const sameEmail = catalog.findByEmail(email);
+    const certain = _.intersection(namesakes, sameEmail);
+    const isCertain = certain.length > 0;
+    // Another row of the file is sure to be that record.
     const isInFile = (entry) =>
       fileCodes.has(normalizeCode(entry.code)) ||
-      (!code &&
-        !certain.includes(entry) &&
-        (fileEmails ??= listKeys("email", (email) => email.toLowerCase())).has(
-          entry.email?.toLowerCase(),
-        ));
-    const entries = certain.length > 0 ? certain : [...namesakes, ...sameEmail];
-    return { namesakes, entries: entries.filter((entry) => !isInFile(entry)) };
-  }
-
-  function findEntry(values, name) {
-    const code = values[codeField];
-    const coded = code && catalog.findByCode(code);
-    if (coded) return coded;
-    const { namesakes, entries } = listSimilar(values, name, code);
+      (!code && !isCertain && getFileEmails().has(entry.email?.toLowerCase()));
+    const similar = isCertain ? certain : [...namesakes, ...sameEmail];
+    const entries = _.reject(similar, isInFile);
     if (entries.length === 0) return undefined;
-    if (!code && entries.length === 1 && namesakes.includes(entries[0])) {
-      return entries[0];
-    }
-    const answer = questions.askAboutValue("duplicate", code ?? name, () => ({
-      message: `Is ${quoteCell([code, name].filter(Boolean).join(", "))} a ${RECORD_NOUNS[kind]} that you already have?`,
-      problem: `${quoteCell(name ?? code)} may be a duplicate of ${entries[0].code}`,
-      options: [
-        ...entries.slice(0, 5).map((entry) => ({
-          value: entries.length === 1 ? "same" : entry.code,
-          label: `Yes, it is ${entry.code}, ${describeEntry(entry)}`,
-        })),
-        { value: "new", label: "No, add it" },
-      ],
-    }));
-    return answer === "same"
-      ? entries[0]
-      : entries.find((entry) => entry.code === answer);
+    const isEvident =
+      !code && entries.length === 1 && namesakes.includes(entries[0]);
+    return isEvident ? entries[0] : askDuplicate(plan, code, name, entries);
   }
 
-  return function identifyRow({ values }) {
-    const name = getName(values, context);
-    if (!name && !values[codeField]) {
-      throw new Refusal("missing_value", "Name is required");
+  return function identifyValues(values) {
+    const [code, name] = [values[codeField], plan.getName(values)];
+    if (!code && !name) plan.refuseMissing("name");
+    if (!code && fileCodes.size > 0 && _.size(values) === 1) {
+      throwRefusal(
+        `The row has only a name, so it may be a heading. Give it a ${plan.fields[codeField].label}, or remove it`,
+      );
     }
-    if (
-      !values[codeField] &&
-      fileCodes.size > 0 &&
-      Object.keys(values).length === 1
-    ) {
-      const message = `The row has only a name, so it may be a heading. Give it a ${fields[codeField].label}, or remove it`;
-      throw new Refusal("invalid_input", message);
-    }
-    const entry = findEntry(values, name);
-    const completed = completeValues(values, entry, context);
-    const code = entry?.code ?? values[codeField];
-    if (code === values[codeField] && code) return completed;
-    if (code) return { ...completed, [codeField]: code };
-    const naturalKey = getNaturalKey(completed);
-    if (!generatedCodes.has(naturalKey)) {
-      generatedCodes.set(naturalKey, catalog.generateCode(completed.name));
-    }
-    return {
-      ...completed,
-      naturalKey,
-      [codeField]: generatedCodes.get(naturalKey),
-    };
+    const entry = findEntry(values, code, name);
+    plan.completeValues(values, entry, plan);
+    if (!entry) plan.assertRequired(values);
+    if (!entry && !code) values.naturalKey = getNaturalKey(values);
+    values[codeField] =
+      entry?.code ?? code ?? generateCode(values.naturalKey, values.name);
   };
 }

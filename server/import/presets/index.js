@@ -1,8 +1,8 @@
-import { getCellText } from "../cells/cellText.js";
-import { listOptions } from "../Questions.js";
-import { listHeaderNames, normalizeHeader } from "../table/headerNames.js";
-import { ACCOUNTING_PRESETS } from "./accounting.js";
-import { SHOP_PRESETS } from "./shops.js";
+import { readdirSync } from "node:fs";
+import { createRequire } from "node:module";
+import _ from "lodash";
+import { fillTemplate, getCellText } from "../cells/cellText.js";
+import { findColumn } from "../table/headerNames.js";
 
 /**
  * The exports that are read without questions about their columns. A preset has:
@@ -16,113 +16,78 @@ import { SHOP_PRESETS } from "./shops.js";
  * - `droppedRows`: `[header, pattern, notice]` for rows that hold no record
  * - `isShop`: its orders are paid to the shop, and come again in later files
  */
-export const PRESETS = [...SHOP_PRESETS, ...ACCOUNTING_PRESETS];
-
-const PLACEHOLDER = /\{(.+?)\}/g;
-
-const listPresets = (kind) => PRESETS.filter((preset) => preset.kind === kind);
+const PRESETS = readdirSync(import.meta.dirname)
+  .filter((name) => name.endsWith(".json"))
+  .flatMap((name) => createRequire(import.meta.url)(`./${name}`));
 
 export const listPresetHeaders = (kind) =>
-  listPresets(kind).flatMap(({ signatures }) =>
-    signatures.flat().map(normalizeHeader),
-  );
+  _.flatMapDeep(_.filter(PRESETS, { kind }), "signatures");
 
-/** A header with a unit, as "Price (CAD)", counts only if none matches without. */
-function findHeaderIndex(headers, name) {
-  const names = headers.map(listHeaderNames);
-  const [exactIndex, looseIndex] = [0, 1].map((form) =>
-    names.findIndex((forms) => forms[form] === normalizeHeader(name)),
-  );
-  return exactIndex >= 0 ? exactIndex : looseIndex;
-}
-
-export function findPreset({ kind, questions }, headers) {
-  const hasHeader = (name) => findHeaderIndex(headers, name) >= 0;
-  const preset = listPresets(kind).find(({ signatures }) =>
+export function findPreset({ kind, questions }, { fileColumns }) {
+  const hasHeader = (name) => findColumn(fileColumns, name);
+  const preset = _.filter(PRESETS, { kind }).find(({ signatures }) =>
     signatures.some((names) => names.every(hasHeader)),
   );
-  if (!preset) return undefined;
-  const answer = questions.ask("preset", () => ({
-    message: `This looks like an export of ${preset.name}.`,
-    options: listOptions({
-      yes: `Read it as ${preset.name} writes it`,
-      no: "Read it as any other file",
-    }),
-    answer: "yes",
-  }));
-  return answer === "yes" ? preset : undefined;
+  return preset && questions.ask("preset", preset) === "yes"
+    ? preset
+    : undefined;
 }
 
 export function applyRowRules(
   { repeatedHeaders = [], droppedRows = [] },
   table,
 ) {
-  const handleIndex = table.headers.findIndex((header) =>
-    /handle$/i.test(header),
-  );
-  const getHandle = (cells) => getCellText(cells[handleIndex] ?? "");
+  const { fileColumns, rows } = table;
+  const handle = fileColumns.find(({ key }) => key.endsWith("handle"));
+  const getHandle = (row) => getCellText(handle.getCell(row.cells));
   for (const header of repeatedHeaders) {
-    const index = findHeaderIndex(table.headers, header);
-    if (index < 0) continue;
-    table.rows.forEach(({ cells }, rowIndex) => {
-      const above = table.rows[rowIndex - 1]?.cells ?? [];
-      if (getHandle(cells) === getHandle(above)) cells[index] ||= above[index];
-    });
+    const { index } = findColumn(fileColumns, header) ?? {};
+    if (index === undefined) continue;
+    for (const [row, above] of _.zip(_.tail(rows), _.initial(rows))) {
+      if (getHandle(row) === getHandle(above)) {
+        row.cells[index] ||= above.cells[index];
+      }
+    }
   }
   for (const [header, pattern, notice] of droppedRows) {
-    const index = findHeaderIndex(table.headers, header);
-    if (index < 0) continue;
-    table.dropRows(notice, ({ cells }) =>
-      pattern.test(getCellText(cells[index] ?? "")),
-    );
+    const column = findColumn(fileColumns, header);
+    const matcher = new RegExp(pattern, "i");
+    const isDropped = (row) =>
+      matcher.test(getCellText(column.getCell(row.cells)));
+    if (column) table.dropRows(notice, isDropped);
   }
 }
 
 const tidyLines = (text) =>
-  text
-    .split("\n")
-    .map((line) => line.replace(/\s+/g, " ").trim())
-    .filter(Boolean)
-    .join("\n");
+  _.compact(
+    text.split("\n").map((line) => line.replace(/\s+/g, " ").trim()),
+  ).join("\n");
 
 function compileTemplate(template, columns) {
-  const headers = columns.map(({ header }) => header);
-  const names = [...template.matchAll(PLACEHOLDER)].map(([, name]) => name);
-  const columnsByName = new Map(
-    names.map((name) => [name, columns[findHeaderIndex(headers, name)]]),
+  const names = template.match(/(?<=\{).+?(?=\})/g) ?? [];
+  const columnsByName = _.zipObject(
+    names,
+    names.map((name) => findColumn(columns, name)),
   );
-  const parts = [...columnsByName.values()].filter(Boolean);
-  // A spreadsheet guard, as in '04101, is no part of a joined text.
-  const getText = (cells, name) =>
-    getCellText(columnsByName.get(name)?.getCell(cells) ?? "").replace(
-      /^'(?=\d)/,
-      "",
-    );
+  const parts = _.compact(Object.values(columnsByName));
   function getCell(cells) {
     if (template === `{${names[0]}}`) return parts[0]?.getCell(cells);
-    const isEmpty =
-      names.length > 0 && !parts.some((part) => part.getCell(cells));
-    return isEmpty
-      ? undefined
-      : tidyLines(
-          template.replace(PLACEHOLDER, (_, name) => getText(cells, name)),
-        );
+    // A spreadsheet guard, as in '04101, is no part of a joined text.
+    const getText = (name) =>
+      getCellText(columnsByName[name]?.getCell(cells)).replace(/^'(?=\d)/, "");
+    return tidyLines(fillTemplate(template, getText));
   }
   return { parts, getCell };
 }
 
 /** A column that joins `columns` by `templates`, or undefined if it would use none. */
-export function createTemplateColumn(templates, columns) {
+export function createTemplateColumn(templates = [], columns) {
   const alternatives = [templates]
     .flat()
-    .map((template) => compileTemplate(template, columns));
-  const parts = alternatives.flatMap((alternative) => alternative.parts);
+    .map((item) => compileTemplate(item, columns));
+  const parts = _.flatMap(alternatives, "parts");
   if (parts.length === 0) return undefined;
-  return {
-    ...parts[0],
-    parts,
-    texts: parts.flatMap(({ texts }) => texts),
-    getCell: (cells) =>
-      alternatives.map(({ getCell }) => getCell(cells)).find(Boolean),
-  };
+  const getCell = (cells) =>
+    alternatives.map((item) => item.getCell(cells)).find(Boolean);
+  return { ...parts[0], parts, texts: _.flatMap(parts, "texts"), getCell };
 }

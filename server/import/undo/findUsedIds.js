@@ -23,21 +23,21 @@ async function listForeignKeys(db, tableName) {
 
 /** Those of `ids` that a row refers to, unless that row's record is among `removedIds`. */
 export async function findUsedIds(
-  { db, tables },
-  roasteryId,
+  { database, roastery },
   kind,
   ids,
   removedIds,
 ) {
+  const { db, tables } = database;
   const usedIds = new Set();
   for (const key of await listForeignKeys(db, tables[kind].name)) {
     const [column, owner] = [key.columnName, key.ownerColumn].map(sql.ref);
     const { rows } = await sql`
       select distinct ${column} as id from ${sql.table(key.tableName)}
-      where roastery_id = ${roasteryId} and ${column} = any(${ids}::uuid[])
+      where roastery_id = ${roastery.id} and ${column} = any(${ids}::uuid[])
         and ${owner} <> all(${removedIds}::uuid[])
     `.execute(db);
     for (const { id } of rows) usedIds.add(id);
   }
-  return usedIds;
+  return [...usedIds];
 }

@@ -146,6 +146,14 @@ test("a bare weight among kilograms and pounds is refused", () => {
   assert.match(errors[0], /has no unit/);
 });
 
+test("a recipe's components may be separated by commas", () => {
+  const { values } = parseColumn("products", "Recipe", ["BRA-01 3, ETH-02 1"]);
+  assert.deepEqual(values[0], [
+    { code: "BRA-01", parts: "3" },
+    { code: "ETH-02", parts: "1" },
+  ]);
+});
+
 test("a unit column gives the unit of its row's weight", () => {
   const { rows } = parseTestFile("lots", "Quantity,Unit\n100,lbs");
   assert.equal(rows[0].values.onHandKg, "45.359237");

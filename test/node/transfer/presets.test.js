@@ -85,6 +85,24 @@ for (const [vendor, kind, lines, expected] of [
     ],
   ],
   [
+    "WooCommerce",
+    "orders",
+    [
+      "Order Number,Order Status,Order Date,Full Name (Shipping),Order Refund Amount,Order Total Amount,Order Total Tax Amount,SKU,Item Name,Quantity (- Refund),Item Cost,Discount Amount",
+      "903,Completed,2025-03-02 10:00,Di,12,48,8,GUJI,Guji,3,10,5",
+    ],
+    ["Di, 2 Mar 2025: 3 × Guji Natural. €30.00, delivered, paid"],
+  ],
+  [
+    "QuickBooks",
+    "orders",
+    [
+      "Invoice No.,*Customer,*Invoice Date,Memo,*Product/Service,Qty,*Amount",
+      "502,Harbour Deli,3/22/2025,,Guji Natural,4,40",
+    ],
+    ["Harbour Deli, 22 Mar 2025: 4 × Guji Natural. €40.00, delivered"],
+  ],
+  [
     "Xero",
     "orders",
     [
@@ -110,7 +128,7 @@ for (const [vendor, kind, lines, expected] of [
     ],
   ],
 ]) {
-  test(`${vendor}'s ${kind} need no answer`, async () => {
+  test(`${vendor}'s ${kind} under ${lines[0].slice(0, 60)} need no answer`, async () => {
     const report = await roastery.importFile(kind, lines, { isDryRun: true });
     assert.equal(report.status, "ready", JSON.stringify(report.questions));
     assert.deepEqual(

@@ -285,6 +285,61 @@ test("the shop's payment reaches an order that was confirmed here, and its follo
   assert.deepEqual(await listOrderField(roastery, "isPaid"), [true, true]);
 });
 
+const buildRefundExport = (amount) =>
+  buildExport({
+    "Financial Status": "partially_refunded",
+    Taxes: "8",
+    Total: "48",
+    "Refunded Amount": amount,
+  });
+
+const sumNetTotals = async (roastery) =>
+  (await roastery.listRecords("orders"))
+    .filter(({ status }) => status === "confirmed")
+    .reduce((sum, { netTotal }) => sum + Number(netTotal), 0);
+
+test("a later part refund becomes a discount, without its tax", async () => {
+  const { roastery, order } = await importExport({ Taxes: "8", Total: "48" });
+  const { rows } = await roastery.importFile("orders", buildRefundExport("12"));
+  const { lines, netTotal } = await roastery.getRecord("orders", order.id);
+  assert.deepEqual(
+    [lines[0].discountAmount, netTotal, rows.changed[0].detail],
+    ["10.00", "30.00", "Refunded in the shop: €10.00 before tax"],
+  );
+});
+
+for (const [title, amounts, expected] of [
+  ["a refund that comes again counts once", ["12", "12"], 30],
+  ["a second refund adds to the first", ["12", "18"], 25],
+  ["an older file does not take a refund back", ["18", "12"], 25],
+]) {
+  test(title, async () => {
+    const { roastery } = await importExport({});
+    for (const amount of amounts) {
+      await roastery.importFile("orders", buildRefundExport(amount));
+    }
+    assert.equal(await sumNetTotals(roastery), expected);
+  });
+}
+
+test("a refund is shared between an order and its follow-up", async () => {
+  const { roastery, order } = await importExport({});
+  await packOneUnit(roastery, order);
+  await roastery.importFile("orders", buildRefundExport("12"));
+  const netTotals = await listOrderField(roastery, "netTotal");
+  assert.deepEqual(netTotals.sort(), ["22.50", "7.50"]);
+});
+
+test("the refund for a bag that was not sent changes nothing", async () => {
+  const { roastery, order } = await importExport({});
+  const { id, lines } = order;
+  await roastery.runCommand(advanceOrder, { id });
+  const packed = [{ lineId: lines[0].id, qty: 3, remainder: "drop" }];
+  await roastery.runCommand(advanceOrder, { id, packed });
+  await roastery.importFile("orders", buildRefundExport("12"));
+  assert.equal(await sumNetTotals(roastery), 30);
+});
+
 test("the shop keeps its customer when that is renamed", async () => {
   const { roastery, order } = await importExport({});
   await roastery.runCommand(updateCustomer, {
