@@ -8,12 +8,15 @@ import { writeServiceWorker } from "./writeServiceWorker.js";
 const STATIC_DIRECTORY = path.join(PROJECT_DIRECTORY, "web/static");
 
 /** Exports the browser build of an Expo root, and returns its directory. */
-export async function exportWebBuild(rootDirectory, exportArguments = []) {
-  const outputDirectory = path.join(PROJECT_DIRECTORY, rootDirectory, "dist");
+export async function exportWebBuild(
+  rootDirectory,
+  exportArguments = [],
+  outputDirectory = path.join(PROJECT_DIRECTORY, rootDirectory, "dist"),
+) {
   await runExpo(rootDirectory, [
     "export",
-    "--platform",
-    "web",
+    "--platform=web",
+    `--output-dir=${outputDirectory}`,
     ...exportArguments,
   ]);
   await cp(STATIC_DIRECTORY, outputDirectory, { recursive: true });

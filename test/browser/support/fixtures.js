@@ -7,6 +7,7 @@ import { storeSession } from "./browserStorage.js";
 import { cameraFixtures, getCameraArguments } from "./camera.js";
 import { PagePool } from "./PagePool.js";
 import { resizePage } from "./viewports.js";
+import { WEB_ROOT } from "./webRoot.js";
 
 // A page lives for seconds, which is too short to repay optimizing its code.
 const V8_ARGUMENT = "--js-flags=--no-maglev --no-turbofan";
@@ -42,7 +43,7 @@ export const test = baseTest.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern.
     async ({}, provide) => {
-      const server = await startTestServer();
+      const server = await startTestServer({ WEB_ROOT });
       await provide(server);
       await server.close();
     },
