@@ -28,6 +28,9 @@ const SHEET_TITLES = {
   more: { "Sign out": /^Sign out/ },
 };
 
+/** By route path: the query without which its screen has no record to show. */
+const QUERY_STRINGS = { "van/stops": "?round=harbour" };
+
 async function loadRouteParams({ db, tables }) {
   const admin = await db
     .selectFrom("users")
@@ -92,10 +95,8 @@ test("axe finds nothing serious on any screen or main sheet", async ({
   await injectAxe(page);
 
   for (const [path, title] of Object.entries(SCREEN_TITLES)) {
-    await openPath(
-      page,
-      path.replace(/:(\w+)/, (_, name) => params[name]),
-    );
+    const filledPath = path.replace(/:(\w+)/, (_, name) => params[name]);
+    await openPath(page, filledPath + (QUERY_STRINGS[path] ?? ""));
     await expect(page.getByRole("heading").first()).toHaveText(title);
     await expectNoViolations(page, path);
     await auditSheets(page, SHEET_TITLES[path]);

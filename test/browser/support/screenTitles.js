@@ -71,5 +71,5 @@ export const SCREEN_TITLES = {
   "team/:userId": "Edit team member",
   "this-week": "This week",
   van: "The van",
-  "van/stops": "Not found",
+  "van/stops": "Harbour",
 };
