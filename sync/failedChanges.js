@@ -133,10 +133,8 @@ export function createFailedChanges({ replica, createId, onQueued }) {
   function resendLostChanges() {
     const { seq } = replica.cache.checkpoint;
     const changes = queue
-      .list()
-      .filter(
-        ({ state, followsRestore }) => state === "failed" && followsRestore,
-      )
+      .listInState("failed")
+      .filter(({ followsRestore }) => followsRestore)
       .filter((change) => change.seqAtSend < seq && canResend(change));
     // If storage refuses the write, the next sync repeats it.
     return Promise.allSettled(

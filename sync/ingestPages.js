@@ -31,7 +31,9 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
     ),
   );
   const lostChanges = new Set();
-  for (const change of queue.list()) {
+  const changes =
+    appliedByClientId.size > 0 ? queue.list() : queue.listInState("accepted");
+  for (const change of changes) {
     const { seq, loweredAt } = appliedByClientId.get(change.clientId) ?? {};
     if (seq !== undefined) {
       if (change.seq !== seq) {
@@ -54,7 +56,7 @@ function reconcileQueue(queue, pages, isExpectedInPages) {
 
 /** Notes the numbers and documents that accepted changes got, to keep them after a restore. */
 function noteCounts({ queue, cache }) {
-  for (const change of queue.list()) {
+  for (const change of queue.listInState("accepted")) {
     const isCached = change.seq <= cache.checkpoint.seq;
     if (isCached && !change.counts) {
       const counts = findCounts(cache.records, change.createdIds);

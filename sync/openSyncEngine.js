@@ -108,9 +108,7 @@ export async function openSyncEngine({
     getChangeTime: (command, input) => replica.getChangeTime(command, input),
     getRecords: () => replica.view,
 
-    /** The changes that are queued, being sent or failed. */
-    listOpenChanges: () =>
-      replica.queue.list().filter(({ state }) => state !== "accepted"),
+    listOpenChanges: () => replica.queue.listOpen(),
 
     listDependants: (changes) =>
       listDependants(replica.listUnsettledChanges(), changes),

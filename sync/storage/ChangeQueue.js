@@ -1,4 +1,5 @@
 import { getCommand } from "@drumside/domain/changes/commands.js";
+import { groupBy } from "@drumside/domain/values/collections.js";
 import { encodeValue } from "./scopedStorage.js";
 
 const KEY_PREFIX = "queue:";
@@ -22,6 +23,8 @@ export class ChangeQueue {
   #changesByPosition = new Map();
   #dirtyPositions = new Set();
   #nextPosition = 0;
+  // Null after a change. Every event reads these, and a queue can be long.
+  #lists = null;
 
   constructor(storage) {
     this.#storage = storage;
@@ -38,7 +41,7 @@ export class ChangeQueue {
     );
     // A newer release may have stored a command that this one does not have.
     for (const change of values.filter((value) => getCommand(value?.command))) {
-      this.#changesByPosition.set(change.position, resetSendingState(change));
+      this.#put(resetSendingState(change));
     }
     this.unreadableCount = positions.length - this.#changesByPosition.size;
     this.#sortChanges();
@@ -49,7 +52,16 @@ export class ChangeQueue {
   }
 
   list() {
-    return [...this.#changesByPosition.values()];
+    return this.#getLists().all;
+  }
+
+  listInState(state) {
+    return this.#getLists().byState.get(state) ?? [];
+  }
+
+  /** The changes that are queued, being sent or failed. */
+  listOpen() {
+    return this.#getLists().open;
   }
 
   find(clientId) {
@@ -63,9 +75,7 @@ export class ChangeQueue {
   /** Adds or replaces changes, in storage first and then in memory. */
   async save(changes) {
     await this.#storage.writeEntries(changes.map(toEntry));
-    for (const change of changes) {
-      this.#changesByPosition.set(change.position, change);
-    }
+    for (const change of changes) this.#put(change);
   }
 
   /** Saves `changes` at the end of the queue, in their order. */
@@ -103,7 +113,7 @@ export class ChangeQueue {
   /** Updates a change in memory; storage follows with the next flush. */
   update({ position }, fields) {
     const current = this.#changesByPosition.get(position);
-    this.#changesByPosition.set(position, { ...current, ...fields });
+    this.#put({ ...current, ...fields });
     this.#dirtyPositions.add(position);
   }
 
@@ -122,7 +132,22 @@ export class ChangeQueue {
     };
   }
 
+  #getLists() {
+    if (!this.#lists) {
+      const all = [...this.#changesByPosition.values()];
+      const open = all.filter(({ state }) => state !== "accepted");
+      this.#lists = { all, open, byState: groupBy(all, ({ state }) => state) };
+    }
+    return this.#lists;
+  }
+
+  #put(change) {
+    this.#changesByPosition.set(change.position, change);
+    this.#lists = null;
+  }
+
   #forget(changes) {
+    this.#lists = null;
     for (const { position } of changes) {
       this.#changesByPosition.delete(position);
       this.#dirtyPositions.delete(position);
@@ -130,11 +155,12 @@ export class ChangeQueue {
   }
 
   #sortChanges() {
-    const changes = this.list().sort(
+    const changes = [...this.list()].sort(
       (left, right) => getSendPosition(left) - getSendPosition(right),
     );
     this.#changesByPosition = new Map(
       changes.map((change) => [change.position, change]),
     );
+    this.#lists = null;
   }
 }
