@@ -100,6 +100,31 @@ testScreen(
   },
 );
 
+/** `fetchReport` with `changes` to its row and totals, and with `fields`. */
+const createChangedReport = (changes, fields) => async (name, period) => {
+  const report = await fetchReport(name, period);
+  const row = { ...report.totals, ...changes };
+  return { ...report, rows: [row], totals: row, ...fields };
+};
+
+testScreen(
+  "Reports",
+  "says that a margin is before packaging",
+  async (phone) => {
+    const report = createChangedReport({ salesBeforePackaging: "46.00" });
+    await openReports(phone, { section: "margin" }, report);
+    await expectText(/Margin before packaging/);
+    expect(await findButton("Harbour Deli")).toHaveTextContent(
+      /packaging of €46\.00 of sales/,
+    );
+  },
+);
+
+testScreen("Reports", "says that the file has more rows", async (phone) => {
+  await openReports(phone, {}, createChangedReport({}, { hasMoreRows: true }));
+  await expectText(/The download has them all/);
+});
+
 testScreen("Reports", "opens the lot of a row", async (phone) => {
   const { id: lotId, code } = await phone.roastery.addLot({ code: "ETH-0142" });
   await openReports(phone, { section: "stock" }, async (name, period) => {
