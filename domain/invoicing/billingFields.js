@@ -9,6 +9,7 @@ import {
   emailSchema,
 } from "../values/schemas.js";
 import { COUNTRY_NAMES } from "./countries.js";
+import { isMistypedIban } from "./iban.js";
 
 // What roasteries, customers and products store for invoicing. Null is "not set".
 
@@ -79,6 +80,10 @@ export const PAYMENT_DETAIL_FIELDS = {
 export const ROASTERY_BILLING_FIELDS = {
   billing: sellerBillingSchema,
   ...PAYMENT_DETAIL_FIELDS,
+  bankAccount: PAYMENT_DETAIL_FIELDS.bankAccount.refine(
+    (text) => !text || !isMistypedIban(text),
+    "This IBAN has a typing error: its check digits do not fit",
+  ),
   paymentTermsDays: termsSchema.nullable(),
   accountCode: accountCodeSchema,
   // Orders that shipped before this day are not offered for invoicing.

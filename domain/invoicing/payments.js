@@ -23,6 +23,7 @@ import {
 } from "./amounts.js";
 import { compareOldestFirst, updateBalance } from "./balances.js";
 import { describeInvoice } from "./kinds.js";
+import { assertNotRepeated, seenPaidTotalSchema } from "./repeatedPayment.js";
 
 // Money that changed hands is a fact, so more than is owed is kept as credit. A
 // payment's `allocations` add up to its `amount`, which is negative for a refund.
@@ -35,6 +36,7 @@ const PAYMENT_FIELDS = {
   date: createDateSchema("Date").optional(),
   method: z.enum(PAYMENT_METHODS, "Choose how it was paid").nullish(),
   note: createNullableTextSchema("Note").optional(),
+  seenPaidTotal: seenPaidTotalSchema,
 };
 
 const createAmountRefusal = (message) =>
@@ -116,6 +118,7 @@ export const payInvoice = {
   apply(context) {
     const { invoiceId, amount } = context.input;
     const invoice = requireRecord(context.records, "invoices", invoiceId);
+    assertNotRepeated([invoice], context.input);
     return savePayment(invoice, allocatePayment([invoice], amount), context);
   },
   describe: ({ input, records, format }) =>
@@ -173,6 +176,7 @@ export const payInvoices = {
         `A payment from ${customer.name} can only cover their own invoices`,
       );
     }
+    assertNotRepeated(invoices, input);
     const allocations = allocatePayment(invoices, input.amount);
     return savePayment(invoices[0], allocations, context);
   },

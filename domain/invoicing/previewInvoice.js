@@ -1,4 +1,5 @@
 import { Refusal } from "../changes/Refusal.js";
+import { hasRecords } from "../records/hasRecords.js";
 import { draftInvoice } from "./draftInvoice.js";
 
 function listWarnings({ buyer, lines, exemption }, { records }, usesRates) {
@@ -12,6 +13,10 @@ function listWarnings({ buyer, lines, exemption }, { records }, usesRates) {
       !exemption &&
       unratedNames.length > 0 &&
       `No tax rate for ${[...new Set(unratedNames)].join(", ")}, so no tax is charged on it.`,
+    !usesRates &&
+      !exemption &&
+      !hasRecords(records, "invoices") &&
+      "No tax is charged. If it should be, set Tax rates in Invoice settings first.",
     !buyer.street && !buyer.city && "This customer has no address.",
   ].filter(Boolean);
 }

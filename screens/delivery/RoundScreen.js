@@ -11,9 +11,34 @@ import IconButton from "../../components/IconButton.js";
 import RecordList from "../../components/RecordList.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useRecordPicker } from "../../hooks/useRecordPicker.js";
+import { useSheet } from "../../hooks/useSheet.js";
 import { useBulkSteps } from "../orders/OrderList/useBulkSteps.js";
+import RoundSheet from "./RoundSheet.js";
 import StopCard from "./StopCard.js";
 import { useRoundDay } from "./useRoundDay.js";
+
+function NoStops() {
+  const openSheet = useSheet();
+  const picker = useRecordPicker("customers");
+
+  async function addCustomer() {
+    const customer = await picker.pickItem();
+    if (customer) openSheet(RoundSheet, { customerId: customer.id });
+  }
+
+  return (
+    <EmptyState
+      icon="car-outline"
+      title="No stops on this day"
+      message="A confirmed order becomes a stop on its due date."
+      secondaryAction={{
+        label: "Put a customer on a round",
+        onPress: addCustomer,
+      }}
+    />
+  );
+}
 
 export default function RoundScreen({ navigation }) {
   const format = useFormat();
@@ -81,13 +106,7 @@ export default function RoundScreen({ navigation }) {
         ItemComponent={StopCard}
         filterKey={`${date} ${round.key}`}
         header={header}
-        empty={
-          <EmptyState
-            icon="car-outline"
-            title="No stops on this day"
-            message="A confirmed order becomes a stop on its due date. Put a customer on a round from their page."
-          />
-        }
+        empty={<NoStops />}
       />
     </StackScreen>
   );

@@ -135,9 +135,7 @@ export default function StopCard({ item: stop }) {
           <Pill {...statuses.stop[state]} />
         </View>
       </Row>
-      {failure && (
-        <Notice tone="red" message={`Couldn't deliver: ${failure.reason}`} />
-      )}
+      {failure && <Notice tone="red" message={`Reason: ${failure.reason}`} />}
       {isOpen && Boolean(doorNote) && (
         <Notice icon="key-outline" message={doorNote} />
       )}

@@ -14,7 +14,7 @@ import {
 } from "@drumside/domain/invoicing/payments.js";
 import { getLatestAllowedDate } from "@drumside/domain/values/assertNotFutureDate.js";
 import { Big, isDecimal, isPositive } from "@drumside/domain/values/decimal.js";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import DateField from "../../components/form/DateField.js";
 import FailureNotice from "../../components/form/FailureNotice.js";
@@ -32,12 +32,15 @@ import { listOptions } from "../../utils/listOptions.js";
 import InvoiceChoices from "./InvoiceChoices.js";
 
 /** The invoices that the sheet offers, from the oldest. */
-function listInvoices(records, { invoiceId, customerId }) {
+function listInvoices(records, { invoiceId, customerId, failedChange }) {
+  const chosenIds = failedChange?.payload.invoiceIds ?? [];
   const invoices = invoiceId
     ? records.findBy("invoices", "id", invoiceId)
     : records
         .findBy("invoices", "customerId", customerId)
-        .filter(isInvoiceOpen);
+        .filter(
+          (invoice) => isInvoiceOpen(invoice) || chosenIds.includes(invoice.id),
+        );
   return invoices.sort(compareOldestFirst);
 }
 
@@ -70,13 +73,28 @@ export default function PaymentSheet({
   const { currency } = useRoastery();
   const { today } = useFormat();
   const [invoices] = useState(() =>
-    listInvoices(engine.getRecords(), { invoiceId, customerId }),
+    listInvoices(engine.getRecords(), { invoiceId, customerId, failedChange }),
   );
   const isRefund = commandName === refundInvoice.name;
   const invoiceCommand = isRefund ? refundInvoice : payInvoice;
   const noun = isRefund ? "refund" : "payment";
   const balance = sumAmounts(invoices, "balance");
   const fullAmount = isRefund ? negateAmount(balance) : balance;
+
+  const seenInvoicesRef = useRef(invoices);
+
+  function toFields(values) {
+    const chosen = seenInvoicesRef.current.filter(({ id }) =>
+      values.invoiceIds.includes(id),
+    );
+    // A refusal tells the user of a teammate's payment, so the next try has seen it.
+    const records = engine.getRecords();
+    seenInvoicesRef.current = invoices.map(
+      (invoice) => records.get("invoices", invoice.id) ?? invoice,
+    );
+    const seenPaidTotal = sumAmounts(chosen, "paidTotal");
+    return { ...values, invoiceId, customerId, seenPaidTotal };
+  }
 
   const form = useCommandForm({
     command: invoiceId ? invoiceCommand : payInvoices,
@@ -88,7 +106,7 @@ export default function PaymentSheet({
       invoiceIds: invoices.map(({ id }) => id),
       ...failedChange?.payload,
     },
-    toFields: (values) => ({ ...values, invoiceId, customerId }),
+    toFields,
     failedChange,
     onSaved() {
       onClose();

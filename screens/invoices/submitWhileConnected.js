@@ -1,4 +1,5 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { dismissToast } from "../../store/toastStore.js";
 
 export const WAITING_MESSAGE =
   "The connection dropped. This is finished when you are back online.";
@@ -40,6 +41,7 @@ export async function submitWhileConnected(
     await engine.discardChange(clientId);
   }
   if (failedChanges.length > 0) {
+    dismissToast();
     throw new Refusal(failedChanges[0].errorCode, failedChanges[0].error);
   }
   return openChanges.length === 0;

@@ -15,6 +15,7 @@ import { useHasAdminAccess } from "../../backOffice/useHasAdminAccess.js";
 import BalanceCard from "../BalanceCard.js";
 import InvoiceRow from "../InvoiceRow.js";
 import { useReadyOrders } from "../useInvoiceQueries.js";
+import EarlierOrdersNotice from "./EarlierOrdersNotice.js";
 import RestoreNotice from "./RestoreNotice.js";
 import UnsentInvoicesCard from "./UnsentInvoicesCard.js";
 
@@ -67,6 +68,7 @@ function Overview({ navigation }) {
     >
       <RestoreNotice />
       <BalanceCard label="Owed to you" invoices={openInvoices} />
+      <EarlierOrdersNotice readyCount={readyCount} />
       <UnsentInvoicesCard invoices={openInvoices} />
       <MenuCard links={hasAdminAccess ? [...LINKS, SETTINGS_LINK] : LINKS} />
       <RowsCard

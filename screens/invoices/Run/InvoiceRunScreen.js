@@ -11,6 +11,7 @@ import EmptyState from "../../../components/EmptyState.js";
 import DateField from "../../../components/form/DateField.js";
 import FormScreen from "../../../components/form/FormScreen.js";
 import RecordList from "../../../components/RecordList.js";
+import StackScreen from "../../../components/screen/StackScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
@@ -79,6 +80,18 @@ export default function InvoiceRunScreen({ navigation }) {
     return chosenItems.map(({ orders }) => orders);
   }
 
+  if (items.length === 0 && !isIssuing) {
+    return (
+      <StackScreen title="Ready to invoice">
+        <EmptyState
+          icon="checkmark-done-outline"
+          title="Nothing to invoice"
+          message="Every shipped order has its invoice. The next one is listed here once it has shipped."
+        />
+      </StackScreen>
+    );
+  }
+
   return (
     <FormScreen
       form={form}
@@ -117,15 +130,6 @@ export default function InvoiceRunScreen({ navigation }) {
               />
             </Card>
           </Column>
-        }
-        empty={
-          !isIssuing && (
-            <EmptyState
-              icon="checkmark-done-outline"
-              title="Nothing to invoice"
-              message="An order is listed here once it has shipped."
-            />
-          )
         }
       />
     </FormScreen>

@@ -10,12 +10,19 @@ import { useRoastery } from "../../../hooks/useWorkspace.js";
 export function useAddPack() {
   const openSheet = useSheet();
   const unit = USUAL_PACK_UNITS[useRoastery().weightUnit];
-  return ({ id, name }) =>
+  return ({ id, name, taxRatePct, accountCode }) =>
     openSheet(NewRecordSheet, {
       noun: "pack size",
       definition: {
         ...PRODUCT_FORM,
-        emptyFields: { ...PRODUCT_FORM.emptyFields, name, unit, coffeeId: id },
+        emptyFields: {
+          ...PRODUCT_FORM.emptyFields,
+          name,
+          unit,
+          coffeeId: id,
+          taxRatePct,
+          accountCode,
+        },
       },
     });
 }

@@ -47,6 +47,34 @@ test("more than is owed is kept as credit", async () => {
   assert.deepEqual(listBalances(), ["0.00", "-30.00"]);
 });
 
+for (const [title, amount, expectedBalance] of [
+  ["repeats an unseen one is refused", "40", "60.00"],
+  ["an unseen one makes too large is refused", "100", "60.00"],
+  ["fits beside an unseen one is kept", "25", "35.00"],
+]) {
+  test(`a payment that ${title}`, async () => {
+    const { roastery, invoices, listBalances } = await openAccount();
+    const pay = (paid) =>
+      roastery.addPayment(invoices[0], paid, { seenPaidTotal: "0" });
+    await pay("40");
+
+    await pay(amount).catch(({ message }) => assert.match(message, /teammate/));
+
+    assert.equal(listBalances()[0], expectedBalance);
+  });
+}
+
+test("an IBAN with a wrong digit is refused", async () => {
+  const saveAccount = (bankAccount) =>
+    setUpInvoicing(createMemoryRoastery(), { bankAccount });
+  await saveAccount("DE89 3704 0044 0532 0130 00");
+  await saveAccount("Routing 021000021, account 1234567");
+  await assert.rejects(
+    saveAccount("DE89 3704 0044 0532 0130 01"),
+    /typing error/,
+  );
+});
+
 test("credit on one invoice pays another", async () => {
   const { roastery, invoices, payBoth, listBalances } = await openAccount();
   await roastery.addPayment(invoices[1], "140");

@@ -1,6 +1,7 @@
 import { INITIAL_NUMBERING } from "@drumside/domain/invoicing/numbering.js";
 import { payInvoice } from "@drumside/domain/invoicing/payments.js";
-import { screen, waitFor } from "@testing-library/react-native";
+import { DAY_MS } from "@drumside/domain/values/dates.js";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { setUpInvoicing } from "../../support/invoicing.js";
 import {
   expectNoText,
@@ -31,6 +32,36 @@ async function openInvoice(phone, fields) {
   await phone.openScreen({ invoiceId: invoice.id });
   return invoice;
 }
+
+testScreen(
+  "InvoiceDetail",
+  "asks before repeating a teammate's payment",
+  async (phone) => {
+    const { id: invoiceId } = await openInvoice(phone);
+    await pressButton("Record payment");
+    await act(() =>
+      phone.roastery.runCommand(payInvoice, { invoiceId, amount: 100 }),
+    );
+    await pressButton("Save payment");
+    await expectText(/A teammate recorded a payment/);
+    await pressButton("Save payment");
+    await phone.expectStoredRecord("invoices", invoiceId, {
+      balance: "-100.00",
+    });
+  },
+);
+
+testScreen(
+  "Invoices",
+  "names shipped orders from before invoicing began",
+  async (phone) => {
+    const roastery = await openInvoicing(phone);
+    const at = new Date(Date.now() - 3 * DAY_MS).toISOString();
+    await roastery.addShippedOrder({ at });
+    await phone.openScreen();
+    await expectText(/^This leaves out 1 order/);
+  },
+);
 
 testScreen("NeedsALook", "leads to an overdue account", async (phone) => {
   await (await openInvoicing(phone)).addInvoice({ date: OLD_DATE });

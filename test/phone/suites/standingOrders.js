@@ -113,7 +113,7 @@ testScreen(
   },
 );
 
-testScreen("ThisWeek", "shows a quantity that came too late", async (phone) => {
+async function askForOneMoreTooLate(phone) {
   const day = await addStandingOrder(phone);
   await phone.openScreen();
   await phone.setOnline(false);
@@ -121,9 +121,19 @@ testScreen("ThisWeek", "shows a quantity that came too late", async (phone) => {
   await phone.roastery.runCommand(confirmStandingOrder, day);
   await phone.setOnline(true);
   await screen.findByText(/asked for 7 × Guji.*the order has 6/);
-  await pressButton("Keep it as it is");
-  expect(screen.queryByText(/asked for/)).toBeNull();
-});
+}
+
+for (const answer of ["Keep it as it is", "Make it 7"]) {
+  testScreen(
+    "ThisWeek",
+    `answers a late quantity: ${answer}`,
+    async (phone) => {
+      await askForOneMoreTooLate(phone);
+      await pressButton(answer);
+      expect(screen.queryByText(/asked for/)).toBeNull();
+    },
+  );
+}
 
 testScreen("OrderDetail", "makes a standing order of it", async (phone) => {
   const dueDate = getToday(phone);
