@@ -1,14 +1,18 @@
 import { StyleSheet } from "react-native";
+import { useIsNarrow } from "../hooks/useIsNarrow.js";
 import { colors, sizes } from "../theme/index.js";
 import Input from "./form/Input.js";
 import IconButton from "./IconButton.js";
 
-export default function SearchInput({ style, ...inputProps }) {
-  const { placeholder, value, onChangeText } = inputProps;
+export default function SearchInput({ placeholder, style, ...inputProps }) {
+  const { value, onChangeText } = inputProps;
+  // A narrow field would cut a placeholder that names what it searches.
+  const shownPlaceholder = useIsNarrow() ? "Search" : placeholder;
   return (
     <Input
       role="searchbox"
       label={`Search: ${placeholder}`}
+      placeholder={shownPlaceholder}
       icon="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -6,7 +6,7 @@ import { MAX_PAYMENT_INVOICES } from "../limits.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
 import { assertNotFutureDate } from "../values/assertNotFutureDate.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
-import { Big, isPositive, toMoney } from "../values/decimal.js";
+import { Big } from "../values/decimal.js";
 import {
   createDateSchema,
   createListSchema,
@@ -14,14 +14,14 @@ import {
   createNullableTextSchema,
   idSchema,
 } from "../values/schemas.js";
+import { allocatePayment } from "./allocatePayment.js";
 import {
   addAmounts,
-  isZero,
   negateAmount,
   subtractAmounts,
   sumAmounts,
 } from "./amounts.js";
-import { compareOldestFirst, updateBalance } from "./balances.js";
+import { updateBalance } from "./balances.js";
 import { describeInvoice } from "./kinds.js";
 import { assertNotRepeated, seenPaidTotalSchema } from "./repeatedPayment.js";
 
@@ -41,25 +41,6 @@ const PAYMENT_FIELDS = {
 
 const createAmountRefusal = (message) =>
   createFieldRefusal("invalid_amount", "amount", message);
-
-/**
- * Divides `amount` and any credit on `invoices` among those that are owed, from
- * the oldest. The newest invoice takes what is left over.
- */
-export function allocatePayment(invoices, amount) {
-  const sorted = [...invoices].sort(compareOldestFirst);
-  const credits = sorted.filter(({ balance }) => Big(balance).lt(0));
-  let remainder = Big(amount).minus(sumAmounts(credits, "balance"));
-  const allocations = sorted.map(({ id, balance }) => {
-    if (!isPositive(balance)) return { invoiceId: id, amount: balance };
-    const share = toMoney(remainder.lt(balance) ? remainder : balance);
-    remainder = remainder.minus(share);
-    return { invoiceId: id, amount: share };
-  });
-  const last = allocations.at(-1);
-  last.amount = addAmounts(last.amount, remainder);
-  return allocations.filter((allocation) => !isZero(allocation.amount));
-}
 
 function applyAllocations(allocations, combineAmounts, { records, at }) {
   return allocations.map(({ invoiceId, amount }) => {
