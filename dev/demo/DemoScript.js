@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { getDayStart } from "@drumside/domain/reports/getDayStart.js";
 import { compareStrings } from "@drumside/domain/values/collections.js";
 import {
   DAY_MS,
@@ -6,10 +7,15 @@ import {
   shiftDate,
 } from "@drumside/domain/values/dates.js";
 
+const HOUR_MS = DAY_MS / 24;
+const OPENING_MS = 7 * HOUR_MS;
+const CLOSING_MS = 17 * HOUR_MS;
+
 /** The demo roastery's past as a list of real commands, run in time order. */
 export class DemoScript {
   #steps = [];
   #nowMs = Date.now();
+  #dayStartsByDate = new Map();
 
   constructor(roastery, usersByRole) {
     Object.assign(this, { roastery, usersByRole });
@@ -20,8 +26,27 @@ export class DemoScript {
     return shiftDate(this.today, -Math.round(daysAgo));
   }
 
+  #getDayStartMs(timeMs) {
+    const date = getZonedDate(timeMs, this.roastery);
+    if (!this.#dayStartsByDate.has(date)) {
+      this.#dayStartsByDate.set(
+        date,
+        Date.parse(getDayStart(date, this.roastery)),
+      );
+    }
+    return this.#dayStartsByDate.get(date);
+  }
+
+  /** Each day is scaled to its working hours, which keeps every date and the order of steps. */
   getTimestamp(daysAgo) {
-    return new Date(this.#nowMs - daysAgo * DAY_MS).toISOString();
+    const timeMs = this.#nowMs - daysAgo * DAY_MS;
+    const startMs = this.#getDayStartMs(timeMs);
+    const lengthMs = Math.min(this.#nowMs - startMs + 1, DAY_MS);
+    const fraction = (timeMs - startMs) / lengthMs;
+    const closingMs = Math.min(CLOSING_MS, lengthMs);
+    const openingMs = Math.min(OPENING_MS, closingMs / 2);
+    const offsetMs = openingMs + fraction * (closingMs - openingMs);
+    return new Date(startMs + offsetMs).toISOString();
   }
 
   /** Schedules a command and returns its fields, with an id if it creates a record. */

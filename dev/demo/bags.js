@@ -22,19 +22,19 @@ export function addBaggedStock(script, { products, lots }) {
   const roastId = randomUUID();
   const batchId = deriveId(roastId, "batch");
   const lotId = lots.find(({ code }) => code === "ETH-0142").id;
-  addStep(0.025, completeRoast, {
+  addStep(0.005, completeRoast, {
     id: roastId,
     productId: getProductId("GUJI-KG"),
     inputs: [{ lotId, kg: "12" }],
     roastedKg: "10.3",
   });
   const bags = { id: batchId, productId: getProductId("GUJI-250") };
-  addStep(0.02, bagBatch, { ...bags, qty: 17 });
-  addStep(0.019, bagBatch, { ...bags, qty: 4, grind: "Filter" });
-  addStep(0.018, bagBatch, {
+  addStep(0.004, bagBatch, { ...bags, qty: 17 });
+  addStep(0.003, bagBatch, { ...bags, qty: 4, grind: "Filter" });
+  addStep(0.002, bagBatch, {
     ...bags,
     productId: getProductId("GUJI-1000"),
     qty: 2,
   });
-  addStep(0.01, writeOffBags, { ...bags, qty: 1, note: "The seal was open" });
+  addStep(0.001, writeOffBags, { ...bags, qty: 1, note: "The seal was open" });
 }

@@ -80,6 +80,7 @@ export function addBlend(script, catalog) {
     unit: "bag1kg",
     unitPrice: "35.00",
     coffeeId: coffee.id,
+    packagingCost: "0.60",
   });
   const batch = script.addStep(getTiming(5.19), createBlend, {
     productId: coffee.id,

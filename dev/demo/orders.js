@@ -6,7 +6,8 @@ import {
   confirmOrder,
 } from "@drumside/domain/orders/statusCommands.js";
 import { getUnitKg } from "@drumside/domain/products/units.js";
-import { buildProof } from "./week.js";
+import { getDemoPrice } from "./prices.js";
+import { buildProof, isOnRound } from "./week.js";
 
 const ORDER_COUNT = 60;
 const DRAFT_COUNT = 3;
@@ -32,18 +33,19 @@ const LARGE_ORDERS = [
 
 function addLargeOrders(script, { customers, products }) {
   LARGE_ORDERS.forEach((quantitiesBySku, index) => {
+    const customer = customers[3 - index];
     const lines = products
       .filter(({ sku }) => sku in quantitiesBySku)
-      .map(({ id, sku, unitPrice }) => ({
-        productId: id,
-        unitPrice,
-        qty: quantitiesBySku[sku],
+      .map((product) => ({
+        productId: product.id,
+        unitPrice: getDemoPrice(customer, product),
+        qty: quantitiesBySku[product.sku],
       }));
     const { id } = script.addStep(
       { role: "sales", daysAgo: 0.04 - 0.001 * index },
       createOrder,
       {
-        customerId: customers[3 - index].id,
+        customerId: customer.id,
         dueDate: script.today,
         lines,
       },
@@ -52,13 +54,12 @@ function addLargeOrders(script, { customers, products }) {
   });
 }
 
-function buildLines(packs, orderIndex) {
+function buildLines(packs, customer, orderIndex) {
   return Array.from({ length: 1 + (orderIndex % 3) }, (_, lineIndex) => {
-    const { id, unitPrice } =
-      packs[(orderIndex * 5 + lineIndex * 3) % packs.length];
+    const product = packs[(orderIndex * 5 + lineIndex * 3) % packs.length];
     return {
-      productId: id,
-      unitPrice,
+      productId: product.id,
+      unitPrice: getDemoPrice(customer, product),
       grind: GRINDS[(orderIndex + lineIndex) % GRINDS.length],
       qty: 4 + 2 * ((orderIndex * 3 + lineIndex) % 7),
     };
@@ -66,10 +67,11 @@ function buildLines(packs, orderIndex) {
 }
 
 /** Advances an order as far as its age allows, and returns its packed lines. */
-export function addFulfillment(script, products, { id, lines, daysAgo }) {
+export function addFulfillment(script, products, order) {
+  const { id, lines, customer, daysAgo } = order;
   for (const delay of STEP_DELAYS.filter((days) => days < daysAgo)) {
     const timing = { role: "warehouse", daysAgo: daysAgo - delay };
-    if (delay === STEP_DELAYS.at(-1)) {
+    if (delay === STEP_DELAYS.at(-1) && isOnRound(customer)) {
       script.addStep(timing, deliverOrder, { id, ...buildProof(lines.length) });
     } else script.addStep(timing, advanceOrder, { id });
   }
@@ -97,7 +99,7 @@ export function addOrders(script, { customers, products }) {
       createOrder,
       {
         customerId: customer.id,
-        lines: buildLines(packs, index),
+        lines: buildLines(packs, customer, index),
         dueDate:
           index % 6 === 5 ? null : script.getDate(daysAgo - 1 - (index % 3)),
         note: NOTES[index % NOTES.length],
@@ -113,7 +115,9 @@ export function addOrders(script, { customers, products }) {
       });
       continue;
     }
-    packedLines.push(...addFulfillment(script, packs, { id, lines, daysAgo }));
+    packedLines.push(
+      ...addFulfillment(script, packs, { id, lines, customer, daysAgo }),
+    );
   }
   addLargeOrders(script, { customers, products });
   return packedLines;

@@ -2,13 +2,7 @@ import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
 import { addFulfillment } from "./orders.js";
-
-const PRICES_BY_CUSTOMER = {
-  HARBOUR: { "ESP-1000": "24.50", "ESP-250": "7.90", "GUJI-250": "11.80" },
-  MERIDIAN: { "ESP-1000": "23.00", "HUILA-1000": "29.50" },
-  MOKKA: { "NYERI-250": "6.50" },
-  SALT: { "ESP-1000": "25.00" },
-};
+import { getDemoPrice, PRICES_BY_CUSTOMER } from "./prices.js";
 
 /** The ages in days of the orders of regulars who have fallen silent. */
 const LATE_CUSTOMER_ORDER_AGES = {
@@ -35,21 +29,11 @@ export function addSalesHistory(script, { customers, products }) {
   const getProduct = (sku) => products.find((product) => product.sku === sku);
 
   function addConfirmedOrder({ code, qty, daysAgo, line }) {
-    const {
-      id: productId,
-      sku,
-      unitPrice,
-    } = getProduct(line?.sku ?? "ESP-1000");
+    const product = getProduct(line?.sku ?? "ESP-1000");
+    const unitPrice = getDemoPrice({ code }, product);
     const order = script.addStep({ role: "sales", daysAgo }, createOrder, {
       customerId: getCustomerId(code),
-      lines: [
-        {
-          productId,
-          qty,
-          unitPrice: PRICES_BY_CUSTOMER[code]?.[sku] ?? unitPrice,
-          ...line,
-        },
-      ],
+      lines: [{ productId: product.id, qty, unitPrice, ...line }],
       dueDate: script.getDate(daysAgo - 4),
     });
     script.addStep({ role: "sales", daysAgo: daysAgo - 0.01 }, confirmOrder, {
@@ -77,6 +61,7 @@ export function addSalesHistory(script, { customers, products }) {
     const order = addConfirmedOrder(fields);
     return addFulfillment(script, products, {
       ...order,
+      customer: { code: fields.code },
       daysAgo: fields.daysAgo,
     });
   });

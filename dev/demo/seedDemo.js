@@ -18,6 +18,7 @@ import { addQualityRecords } from "./quality.js";
 import { addRoasts } from "./roasts.js";
 import { addSalesHistory } from "./sales.js";
 import { addShelfIncidents } from "./shelfIncidents.js";
+import { addTodaysSale } from "./todaysSale.js";
 import { addWholesaleWeek } from "./week.js";
 
 async function createDemoRoastery(database) {
@@ -41,6 +42,7 @@ async function createDemoRoastery(database) {
     ...addOrders(script, catalog),
     ...addSalesHistory(script, catalog),
     ...addOrderChanges(script, catalog),
+    ...addTodaysSale(script, catalog),
   ];
   addRoasts(script, catalog, packedLines);
   addShelfIncidents(script, catalog);
@@ -51,7 +53,7 @@ async function createDemoRoastery(database) {
   addInteractions(script, catalog);
   addQualityRecords(script, catalog);
   await script.runSteps(createWriter(database));
-  await addInvoices(database, script, catalog);
+  await addInvoices(database, script);
 }
 
 /** Adds the demo roastery and an empty one, unless they are there already. */

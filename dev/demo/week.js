@@ -1,6 +1,5 @@
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
 import { addStroke } from "@drumside/domain/delivery/signature.js";
-import { getWeekday } from "@drumside/domain/standing/schedule.js";
 import { createStandingOrder } from "@drumside/domain/standing/standingOrder.js";
 
 const CUSTOMER_CODES_BY_ROUND = {
@@ -13,8 +12,20 @@ const CUSTOMER_CODES_BY_ROUND = {
     "PAPER",
     "KINO",
   ],
-  Alster: ["MERIDIAN", "OLMUHLE", "UNI", "GREENHOUSE", "SALT", "MORGEN"],
+  Alster: [
+    "MERIDIAN",
+    "OLMUHLE",
+    "UNI",
+    "GREENHOUSE",
+    "SALT",
+    "MORGEN",
+    "MOKKA",
+    "FEINKOST",
+  ],
 };
+
+export const isOnRound = ({ code }) =>
+  Object.values(CUSTOMER_CODES_BY_ROUND).flat().includes(code);
 
 const DOOR_NOTES = {
   HARBOUR: "Side door on the quay. Code 4471.",
@@ -23,38 +34,38 @@ const DOOR_NOTES = {
   FERRY: "Park on the pontoon road, not on the bridge.",
 };
 
-/** `dayOffsets` count from today, so that some are always due. */
+/** Monday is 1. From Friday on, This week includes the next, so some are always due. */
 const STANDING_ORDERS = [
   {
     code: "HARBOUR",
-    dayOffsets: [2, 5],
+    weekdays: [2, 5],
     lines: { "ESP-1000": 6, "GUJI-250": 8 },
   },
   {
     code: "MERIDIAN",
-    dayOffsets: [3],
+    weekdays: [4],
     lines: { "ESP-1000": 14, "DECAF-250": 6 },
   },
-  { code: "KINO", dayOffsets: [1], lines: { "ESP-1000": 4 } },
+  { code: "KINO", weekdays: [5], lines: { "ESP-1000": 4 } },
   {
     code: "UNI",
-    dayOffsets: [0, 3],
+    weekdays: [1, 4],
     lines: { "ESP-1000": 8, "HUILA-1000": 2 },
   },
   {
     code: "MORGEN",
-    dayOffsets: [1],
+    weekdays: [1],
     lines: { "HUILA-1000": 3 },
     intervalWeeks: 2,
   },
   {
     code: "FEINKOST",
-    dayOffsets: [2],
+    weekdays: [3],
     lines: { "GUJI-250": 12, "NYERI-250": 6 },
   },
   {
     code: "TIDE",
-    dayOffsets: [2],
+    weekdays: [2],
     lines: { "ESP-1000": 5 },
     pauseDayCount: 45,
   },
@@ -97,7 +108,7 @@ export function addWholesaleWeek(script, { customers, products }) {
   }
 
   for (const standingOrder of STANDING_ORDERS) {
-    const { code, dayOffsets, lines, intervalWeeks, pauseDayCount } =
+    const { code, weekdays, lines, intervalWeeks, pauseDayCount } =
       standingOrder;
     script.addStep(timing, createStandingOrder, {
       customerId: getCustomerId(code),
@@ -105,7 +116,7 @@ export function addWholesaleWeek(script, { customers, products }) {
         productId: products.find((product) => product.sku === sku).id,
         qty,
       })),
-      weekdays: dayOffsets.map((offset) => getWeekday(script.getDate(-offset))),
+      weekdays,
       intervalWeeks,
       startDate: script.today,
       pauses: pauseDayCount && [

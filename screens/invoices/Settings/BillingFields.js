@@ -9,7 +9,16 @@ import TextField from "../../../components/form/TextField.js";
 import PickerSheet from "../../../components/sheet/PickerSheet.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 
-const searchCountries = createSearch(({ id, name }) => [name, id]);
+const OTHER_NAMES = {
+  GB: "UK Britain England Scotland Wales",
+  US: "USA America",
+};
+
+const searchCountries = createSearch(({ id, name }) => [
+  name,
+  id,
+  OTHER_NAMES[id],
+]);
 
 /** The form's `billing`. `hints` has optional hints by field. */
 export default function BillingFields({ hints }) {
