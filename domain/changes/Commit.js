@@ -1,21 +1,31 @@
 import { SYNCED_KINDS } from "../records/kinds.js";
 import { mapRecords } from "../records/mapRecords.js";
-import { applyLedger } from "../shelf/applyLedger.js";
+import { beginLedger } from "../shelf/applyLedger.js";
 import { readLedger } from "../shelf/readLedger.js";
 import { getEarlierTime } from "../values/dates.js";
 import { getCurrentTime } from "./getCurrentTime.js";
 import { pickUnusedCounts } from "./numbering.js";
+
+const runAtOnce = (steps) => steps.forEach((runStep) => runStep());
 
 /**
  * One atomic group of writes to a roastery, collected in memory.
  *
  * - `records`: a RecordSet overlay that also has `load` and `loadBy`
  * - `seq`, `numbers`: the change counter and the gapless number counters
+ * - `runSteps(steps)`: calls each function in turn, and may pause between them
  * - `receipts`: stored responses by clientId
  */
 export class Commit {
-  constructor({ records, roasteryId, actor, seq, numbers }) {
-    Object.assign(this, { records, roasteryId, actor, seq, numbers });
+  constructor({
+    records,
+    roasteryId,
+    actor,
+    seq,
+    numbers,
+    runSteps = runAtOnce,
+  }) {
+    Object.assign(this, { records, roasteryId, actor, seq, numbers, runSteps });
     this.receipts = new Map();
     this.newReceipts = [];
   }
@@ -40,7 +50,9 @@ export class Commit {
     });
     const delta = command.apply(context);
     await readLedger(records, delta);
-    const result = this.#finishCommand(applyLedger(delta, context), numbers);
+    const { steps, finish } = beginLedger(delta, context);
+    await this.runSteps(steps);
+    const result = this.#finishCommand(finish(), numbers);
     return at > context.at ? { ...result, loweredAt: context.at } : result;
   }
 

@@ -46,23 +46,8 @@ function logReallocation(order, { actor, at, clientId }) {
   return shippedAt ? { ...order, history: [...history, entry] } : order;
 }
 
-/**
- * Completes a command's `delta` with the effect of its movements. One that comes
- * last costs one step; an earlier one replays those that follow it.
- */
-export function applyLedger(delta, context) {
-  if (!delta.records?.movements) return delta;
-  const { result, reverted, applied } = planReplay(context.records, delta);
-  const shelf = new RecordSet(result);
-  for (const movement of reverted.reverse()) revertMovement(shelf, movement);
-  for (const movement of applied) {
-    shelf.put("movements", {
-      ...movement,
-      undo: applyMovement(shelf, movement),
-    });
-  }
-
-  // A replay leaves most records as they were, and those are not written again.
+/** Copies to `result` what a replay on its overlay `shelf` did not leave as it was. */
+function keepChanges(result, shelf, context) {
   for (const [kind, list] of Object.entries(shelf.toDelta().records)) {
     for (const record of list) {
       if (isDeepEqual(record, result.get(kind, record.id))) continue;
@@ -72,8 +57,38 @@ export function applyLedger(delta, context) {
       );
     }
   }
-  for (const movement of delta.records.movements) {
-    updateShelfRecord(result, movement, context);
+}
+
+/**
+ * Returns the `steps` that apply the movements of a command's `delta`, and `finish()`,
+ * which then returns the delta with their effect. A movement that comes last costs
+ * one step; an earlier one replays those that follow it.
+ */
+export function beginLedger(delta, context) {
+  if (!delta.records?.movements) return { steps: [], finish: () => delta };
+  const { result, reverted, applied } = planReplay(context.records, delta);
+  const shelf = new RecordSet(result);
+  const revert = (movement) => () => revertMovement(shelf, movement);
+  const apply = (movement) => () =>
+    shelf.put("movements", {
+      ...movement,
+      undo: applyMovement(shelf, movement),
+    });
+
+  function finish() {
+    keepChanges(result, shelf, context);
+    for (const movement of delta.records.movements) {
+      updateShelfRecord(result, movement, context);
+    }
+    return result.toDelta();
   }
-  return result.toDelta();
+
+  const steps = [...reverted.reverse().map(revert), ...applied.map(apply)];
+  return { steps, finish };
+}
+
+export function applyLedger(delta, context) {
+  const { steps, finish } = beginLedger(delta, context);
+  for (const runStep of steps) runStep();
+  return finish();
 }

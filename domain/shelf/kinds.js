@@ -14,12 +14,16 @@ export const getAgeKey = ({ roastDate, stockedAt, id }) =>
 export const getTimeKey = ({ at, type, originalId }) =>
   `${at} ${type === "entry" ? 0 : 1} ${originalId}`;
 
+/** Each shelf has a list of movements. This one has those that touch several shelves. */
+export const SHARED_LIST = "shared";
+
 const upgradeBatch = ({ draws, ...batch }) => ({
   stockedAt: batch.roastedAt ?? batch.history[0].at,
   roastedAfter: null,
   roastedBefore: null,
   firstStatedAt: null,
-  countedAt: batch.history.findLast(isCount)?.at ?? null,
+  countedAt:
+    batch.history.findLast(({ event }) => event === "counted")?.at ?? null,
   emptiedAt: findLatestTime(draws.map(({ packedAt }) => packedAt)),
   differenceKg: "0.000",
   isHeld: false,
@@ -29,8 +33,6 @@ const upgradeBatch = ({ draws, ...batch }) => ({
   parts: [],
   ...batch,
 });
-
-const isCount = ({ event }) => event === "counted";
 
 export const SHELF_KINDS = {
   roastedStock: {
@@ -65,8 +67,11 @@ export const SHELF_KINDS = {
     audience: "server",
     compare: compareIds,
     computedKeys: {
-      timeKey: (movement) =>
-        movement.isSuperseded ? null : getTimeKey(movement),
+      listKey(movement) {
+        const { shelfIds, isSuperseded } = movement;
+        const listId = shelfIds.length > 1 ? SHARED_LIST : shelfIds[0];
+        return isSuperseded ? null : `${listId} ${getTimeKey(movement)}`;
+      },
     },
   },
 };

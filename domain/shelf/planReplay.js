@@ -1,25 +1,32 @@
 import { RecordSet } from "../records/RecordSet.js";
+import { compareStrings } from "../values/collections.js";
 import { END_OF_TIME } from "../values/dates.js";
-import { getTimeKey } from "./kinds.js";
+import { getTimeKey, SHARED_LIST } from "./kinds.js";
 
-/** The `timeKey` range from the earliest of `movements`, superseded or not. */
-export function getReplayRange(movements) {
+/** The `listKey` range of a list of movements from the earliest of `movements`. */
+export function getReplayRange(listId, movements) {
   const [from = END_OF_TIME] = movements.map(getTimeKey).sort();
-  return { from, before: END_OF_TIME };
+  return { from: `${listId} ${from}`, before: `${listId} ${END_OF_TIME}` };
 }
 
-/** The shelves of `movements`, and those that `laterMovements` link to them. */
-function collectShelfIds(movements, laterMovements) {
+const listLater = (records, listId, movements) => [
+  ...records.iterateRange(
+    "movements",
+    "listKey",
+    getReplayRange(listId, movements),
+  ),
+];
+
+/** The shelves of `movements`, and those that later packs share with them. */
+export function listReplayedShelves(records, movements) {
   const shelfIds = new Set(movements.flatMap((movement) => movement.shelfIds));
-  const links = laterMovements
-    .map((movement) => movement.shelfIds)
-    .filter((ids) => ids.length > 1);
+  const shared = listLater(records, SHARED_LIST, movements);
   // A Set also iterates over the ids that are added to it meanwhile.
   for (const shelfId of shelfIds) {
-    const linkedIds = links.filter((ids) => ids.includes(shelfId)).flat();
-    for (const linkedId of linkedIds) shelfIds.add(linkedId);
+    const links = shared.filter((item) => item.shelfIds.includes(shelfId));
+    for (const id of links.flatMap((item) => item.shelfIds)) shelfIds.add(id);
   }
-  return shelfIds;
+  return [...shelfIds];
 }
 
 /**
@@ -28,17 +35,17 @@ function collectShelfIds(movements, laterMovements) {
  * order of time. `result` is an overlay of `records` with the delta.
  */
 export function planReplay(records, delta) {
+  const { movements } = delta.records;
   const result = new RecordSet(records);
   result.applyDelta(delta);
-  const range = getReplayRange(delta.records.movements);
-  const [stored, current] = [records, result].map((recordSet) => [
-    ...recordSet.iterateRange("movements", "timeKey", range),
-  ]);
-  const shelfIds = collectShelfIds(delta.records.movements, stored);
-  const isAffected = (movement) => shelfIds.has(movement.shelfIds[0]);
-  return {
-    result,
-    reverted: stored.filter(isAffected),
-    applied: current.filter(isAffected),
-  };
+  const shelfIds = listReplayedShelves(records, movements);
+  const [reverted, applied] = [records, result].map((recordSet) =>
+    [SHARED_LIST, ...shelfIds]
+      .flatMap((listId) => listLater(recordSet, listId, movements))
+      .filter((item) => shelfIds.includes(item.shelfIds[0]))
+      .sort((left, right) =>
+        compareStrings(getTimeKey(left), getTimeKey(right)),
+      ),
+  );
+  return { result, reverted, applied };
 }

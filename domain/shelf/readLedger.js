@@ -3,7 +3,12 @@ import { Big } from "../values/decimal.js";
 import { sumKg } from "../values/kg.js";
 import { getLooseKg } from "./bags.js";
 import { listBatchIds } from "./batch.js";
-import { getReplayRange, planReplay } from "./planReplay.js";
+import { SHARED_LIST } from "./kinds.js";
+import {
+  getReplayRange,
+  listReplayedShelves,
+  planReplay,
+} from "./planReplay.js";
 import { getStockRanges } from "./shelves.js";
 
 /**
@@ -33,8 +38,16 @@ async function readStock(source, shelfId, [firstPack], kg, movedIds) {
 /** Loads what `applyLedger` reads for `delta`: no more than its movements draw. */
 export async function readLedger(source, delta) {
   if (!delta.records?.movements) return;
-  const range = getReplayRange(delta.records.movements);
-  await source.loadWholeRange("movements", "timeKey", range);
+  const { movements } = delta.records;
+  const loadList = (listId) =>
+    source.loadWholeRange(
+      "movements",
+      "listKey",
+      getReplayRange(listId, movements),
+    );
+  const ownIds = movements.flatMap((movement) => movement.shelfIds);
+  await Promise.all([SHARED_LIST, ...ownIds].map(loadList));
+  await Promise.all(listReplayedShelves(source, movements).map(loadList));
   const { reverted, applied } = planReplay(source, delta);
   const listOfType = (type) => applied.filter((item) => item.type === type);
   const [orders] = await Promise.all([

@@ -3,6 +3,10 @@ import { createUnauthorizedRefusal } from "../auth/sessions.js";
 import { createBatchedSelect } from "../database/batchedStatements.js";
 import { createRecordSource } from "../records/createRecordSource.js";
 import { selectCounter } from "./changeCounter.js";
+import { mapInSlices } from "./mapInSlices.js";
+
+// A long replay of the ledger must not hold up other requests.
+const runSteps = (steps) => mapInSlices(steps, (runStep) => runStep());
 
 // Writes without a userId come from the admin command.
 const SYSTEM_ACTOR = { id: null, role: "admin", isActive: true };
@@ -24,6 +28,13 @@ export async function beginCommit(database, { roasteryId, userId }, preload) {
   // The user may have been deactivated while this request was waiting.
   if (!actor.isActive) throw createUnauthorizedRefusal();
   const { seq, numbers } = previous;
-  const commit = new Commit({ records, roasteryId, actor, seq, numbers });
+  const commit = new Commit({
+    records,
+    roasteryId,
+    actor,
+    seq,
+    numbers,
+    runSteps,
+  });
   return { commit, previous, preloaded };
 }

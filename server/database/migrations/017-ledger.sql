@@ -24,13 +24,13 @@ create table movements (
   undo jsonb,
   user_id uuid,
   client_id uuid not null,
-  time_key text collate "C",
+  list_key text collate "C",
   primary key (roastery_id, id),
   foreign key (roastery_id, product_id) references products initially deferred,
   foreign key (roastery_id, batch_id) references roasted_stock initially deferred,
   foreign key (roastery_id, order_id) references orders initially deferred
 );
-create index on movements (roastery_id, time_key) where time_key is not null;
+create index on movements (roastery_id, list_key) where list_key is not null;
 create index on movements (roastery_id, owner_id);
 create index on movements (roastery_id, batch_id) where batch_id is not null;
 create index on movements (roastery_id, order_id) where order_id is not null;
