@@ -1,6 +1,6 @@
 import { Big, isPositive } from "../values/decimal.js";
 import { addKg, getExcessKg, subtractKg } from "../values/kg.js";
-import { getLooseKg, sumBaggedKg, mergeBags } from "./bags.js";
+import { getLooseKg, mergeBags, sumBaggedKg } from "./bags.js";
 import { isVoided } from "./batch.js";
 
 // Only this module changes a batch's balance. A `step` is `{shelf, movement, undo}`:

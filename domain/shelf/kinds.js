@@ -46,10 +46,12 @@ export const SHELF_KINDS = {
           ? `${batch.productId} ${getAgeKey(batch)}`
           : null,
       baggedKey: ({ bags, productId }) => (bags.length > 0 ? productId : null),
-      retentionKey: ({ onHandKg, differenceKg, isHeld, roastDate }) =>
-        isHeld || [onHandKg, differenceKg].some(isPositive)
-          ? END_OF_TIME
-          : roastDate,
+      // An empty batch that is held can still be holding its blends.
+      retentionKey({ onHandKg, differenceKg, isHeld, isRejected, roastDate }) {
+        const isOpen =
+          [onHandKg, differenceKg].some(isPositive) || (isHeld && !isRejected);
+        return isOpen ? END_OF_TIME : roastDate;
+      },
     },
     multiEntryKeys: {
       partId: ({ parts }) => parts.map(({ batchId }) => batchId),

@@ -2,7 +2,7 @@ import isDeepEqual from "fast-deep-equal";
 import { RecordSet } from "../records/RecordSet.js";
 import { END_OF_TIME } from "../values/dates.js";
 import { addKg, subtractKgBy } from "../values/kg.js";
-import { addBatchEvent, listBlends, listHeldIds } from "./batch.js";
+import { addBatchEvent, isVoided, listBlends, listHeldIds } from "./batch.js";
 import {
   createMovement,
   listMovements,
@@ -35,7 +35,7 @@ function addDerivedFields(records, batch) {
     .map((part) => part.roastDate)
     .sort();
   const holds = [
-    ...listOwnHolds(batch),
+    ...(isVoided(batch) ? [] : listOwnHolds(batch)),
     ...parts.flatMap((part) => part.holds),
   ];
   const isHeld = listHeldIds({ holds }).length > 0;

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
 import {
   holdBatch,
   releaseBatch,
@@ -55,4 +56,11 @@ test("releasing a part leaves a blend's own hold", async () => {
   await runOn(13, holdBatch, part);
   await runOn(14, releaseBatch, part);
   assert.equal(isHeld(blend), true);
+});
+
+test("a voided batch is no longer held", async () => {
+  const { part, runOn, isHeld } = await createScenario();
+  await runOn(12, holdBatch, part);
+  await runOn(13, voidBatch, part);
+  assert.equal(isHeld(part), false);
 });
