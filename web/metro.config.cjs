@@ -1,3 +1,3 @@
-const createMetroConfig = require("./metro.base.config.cjs");
+const createMetroConfig = require("../metro.base.config.cjs");
 
 module.exports = createMetroConfig(__dirname);

@@ -1,7 +1,7 @@
 const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
+const createMetroConfig = require("../../metro.base.config.cjs");
 
 module.exports = {
-  ...getDefaultConfig(__dirname),
+  ...createMetroConfig(__dirname),
   watchFolders: [path.resolve(__dirname, "../..")],
 };
