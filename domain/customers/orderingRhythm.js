@@ -1,5 +1,5 @@
 import { groupBy } from "../values/collections.js";
-import { countDaysBetween, createZonedDateGetter } from "../values/dates.js";
+import { createZonedDayNumberGetter, toDayNumber } from "../values/dates.js";
 
 /** How many of a customer's latest orders the rhythm is computed from. */
 export const RHYTHM_ORDER_COUNT = 12;
@@ -27,19 +27,17 @@ function listOrderTimes(orders) {
  */
 export function calculateRhythm(
   orderTimes,
-  { today, roastery, getDate = createZonedDateGetter(roastery) },
+  { today, roastery, getDayNumber = createZonedDayNumberGetter(roastery) },
 ) {
   const latestTimes = [...new Set(orderTimes)]
     .sort()
     .slice(-RHYTHM_ORDER_COUNT);
-  const dates = [...new Set(latestTimes.map(getDate))];
-  if (dates.length < MIN_ORDER_DATE_COUNT) return null;
-  const intervals = dates
-    .slice(1)
-    .map((date, index) => countDaysBetween(dates[index], date));
+  const days = [...new Set(latestTimes.map(getDayNumber))];
+  if (days.length < MIN_ORDER_DATE_COUNT) return null;
+  const intervals = days.slice(1).map((day, index) => day - days[index]);
   // The median ignores one holiday or one top-up order.
   const intervalDays = Math.round(calculateMedian(intervals));
-  const daysSinceOrder = countDaysBetween(dates.at(-1), today);
+  const daysSinceOrder = toDayNumber(today) - days.at(-1);
   const toleranceDays = Math.max(
     MIN_TOLERANCE_DAYS,
     intervalDays * TOLERANCE_RATIO,
@@ -61,14 +59,14 @@ export function listLateCustomers(
   calendar,
 ) {
   const ordersByCustomer = groupBy(orders, ({ customerId }) => customerId);
-  const getDate = createZonedDateGetter(calendar.roastery);
+  const getDayNumber = createZonedDayNumberGetter(calendar.roastery);
   return customers
     .flatMap((customer) => {
       const orderTimes = [
         ...listOrderTimes(ordersByCustomer.get(customer.id) ?? []),
         ...(olderOrderTimes?.[customer.id] ?? []),
       ];
-      const rhythm = calculateRhythm(orderTimes, { ...calendar, getDate });
+      const rhythm = calculateRhythm(orderTimes, { ...calendar, getDayNumber });
       return rhythm?.isLate ? { ...customer, rhythm } : [];
     })
     .sort((left, right) => countDaysLate(left) - countDaysLate(right));

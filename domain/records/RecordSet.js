@@ -34,6 +34,7 @@ export class RecordSet {
   list(kind) {
     const entries = this.entries[kind];
     if (!this.base) return [...entries.values()];
+    if (entries.size === 0) return this.base.list(kind);
     return this.base
       .list(kind)
       .filter((record) => !entries.has(record.id))

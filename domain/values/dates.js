@@ -1,15 +1,21 @@
-import { addDays } from "date-fns/addDays";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
 // A "date" is a YYYY-MM-DD string and has no time zone.
 // A "timestamp" is an ISO 8601 string in UTC with milliseconds.
+// A "day number" counts the days from 1970-01-01 to a date.
 // A "calendar" is a roastery, or its `{timeZone, pastTimeZones}`.
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Sorts after every date and timestamp. */
 export const END_OF_TIME = "9999-12-31";
+
+// A date parses as UTC midnight, so every day has the same length.
+export const toDayNumber = (date) => Date.parse(date) / DAY_MS;
+
+const fromDayNumber = (dayNumber) =>
+  new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
 const formattersByTimeZone = new Map();
 
@@ -60,8 +66,8 @@ function getOffsetMs(timeMs, calendar) {
   return Date.parse(`${date}T${time}:00Z`) - timeMs;
 }
 
-/** A `getZonedDate` for many timestamps, which calls Intl about once for each day. */
-export function createZonedDateGetter(calendar) {
+/** Returns `getDayNumber(timestamp)`, which calls Intl about once for each day. */
+export function createZonedDayNumberGetter(calendar) {
   const offsetsByMidnight = new Map();
 
   function getCachedOffsetMs(midnightMs) {
@@ -71,15 +77,22 @@ export function createZonedDateGetter(calendar) {
     return offsetsByMidnight.get(midnightMs);
   }
 
-  return function getDate(timestamp) {
-    const midnightMs = Date.parse(timestamp.slice(0, 10));
+  return function getDayNumber(timestamp) {
+    const timeMs = Date.parse(timestamp);
+    const midnightMs = Math.floor(timeMs / DAY_MS) * DAY_MS;
     const offsetMs = getCachedOffsetMs(midnightMs);
     const isOffsetConstant =
       offsetMs === getCachedOffsetMs(midnightMs + DAY_MS);
     return isOffsetConstant
-      ? new Date(Date.parse(timestamp) + offsetMs).toISOString().slice(0, 10)
-      : getZonedDate(timestamp, calendar);
+      ? Math.floor((timeMs + offsetMs) / DAY_MS)
+      : toDayNumber(getZonedDate(timestamp, calendar));
   };
+}
+
+/** A `getZonedDate` for many timestamps. */
+export function createZonedDateGetter(calendar) {
+  const getDayNumber = createZonedDayNumberGetter(calendar);
+  return (timestamp) => fromDayNumber(getDayNumber(timestamp));
 }
 
 /** The timestamp of noon on `date`, for an event known only by day. */
@@ -97,7 +110,7 @@ export const fromLocalDate = (localDate) =>
   lightFormat(localDate, "yyyy-MM-dd");
 
 export function shiftDate(date, dayCount) {
-  return fromLocalDate(addDays(toLocalDate(date), dayCount));
+  return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 export function listUtcDates(startMs, dayCount) {
@@ -107,8 +120,7 @@ export function listUtcDates(startMs, dayCount) {
 }
 
 export function countDaysBetween(startDate, endDate) {
-  // A date parses as UTC midnight, so every day has the same length.
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
 export function isTimeZone(name) {

@@ -21,7 +21,8 @@ export const toUnitPrice = (value) =>
     .toFixed(4)
     .replace(/0{1,2}$/, "");
 
-export const isPositive = (value) => Big(value).gt(0);
+// The sign survives the conversion, which costs far less than parsing a Big.
+export const isPositive = (value) => Number(value) > 0;
 
 export function sumDecimals(values) {
   return values.reduce((sum, value) => sum.plus(value), Big(0));
