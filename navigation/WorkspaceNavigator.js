@@ -24,6 +24,7 @@ import SideRailLayout from "./SideRailLayout.js";
 import { ResumedSheets, serializeSheet } from "./storedSheets.js";
 import TabNavigator from "./TabNavigator.js";
 import { useStoredDrafts } from "./useStoredDrafts.js";
+import { useWorkAfterStart } from "./useWorkAfterStart.js";
 
 const Stack = createNativeStackNavigator();
 
@@ -45,6 +46,7 @@ const DOCUMENT_TITLE = { enabled: false };
 const renderLayout = (props) => <SideRailLayout {...props} />;
 
 function ScreenNavigator({ navigationRef, resumedDraft }) {
+  useWorkAfterStart();
   const trackScreen = useScreenTracker();
   const trackCurrentScreen = () =>
     trackScreen(navigationRef.getCurrentRoute().name);

@@ -52,7 +52,8 @@ export function createSessionStore(services) {
         endedSession: null,
         sentCode: null,
       });
-      engine.synchronize();
+      // Loading history would delay the first screen, which starts that sync.
+      if (!engine.getStatus().isLoadingHistory) engine.synchronize();
     }
 
     /** The queue stays for when its owner signs in again. */

@@ -2,6 +2,7 @@ import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import isDeepEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
+import { createDeriver } from "./createDeriver.js";
 import { getChangeSubjectId, selectFailedChanges } from "./selectors.js";
 import { updateTables } from "./tables.js";
 
@@ -36,6 +37,8 @@ export function createWorkspaceStore({ identity, engine, api }) {
     identity,
     engine,
     api,
+    // It subscribes first, so it has dropped stale results when screens render.
+    derive: createDeriver(engine),
     ...readEngineState(engine, {}, null),
   }));
   engine.subscribe((changedIds) => {

@@ -10,17 +10,17 @@ export const getWorkHorizon = (today) => shiftDate(today, 1);
 export const needsPacking = (order, today) =>
   isAwaitingPacking(order) && isDueBy(order, getWorkHorizon(today));
 
-export const countDueDeliveries = (records, today) =>
+export const countDueDeliveries = (records, { today }) =>
   listDeliveries(records, getOpenRange(today)).filter(isDue).length;
 
 /** The loads on today's list, and those that the plan would add. */
-function countLoads(records, { today, roastery }) {
+function countLoads(records, { today, roastery }, derive) {
   const listedLoads = ["planned", "roasting"]
     .flatMap((state) => records.findBy("productionOrders", "state", state))
     .filter(
       ({ state, roastDate }) => state === "roasting" || roastDate <= today,
     );
-  const plan = buildPlan(records, {
+  const plan = derive(buildPlan, {
     dueBy: getWorkHorizon(today),
     roastDate: today,
     roastery,
@@ -28,12 +28,17 @@ function countLoads(records, { today, roastery }) {
   return listedLoads.length + countPlanLoads(plan);
 }
 
-/** The work that is waiting on the date `today`. */
-export function summarizeWorkload(records, { today, roastery }) {
+/** The work that is waiting on the date `today`. `derive` may cache the costly parts. */
+export function summarizeWorkload(
+  records,
+  calendar,
+  derive = (compute, options) => compute(records, options),
+) {
+  const { today } = calendar;
   return {
     draftCount: records.findBy("orders", "status", "draft").length,
-    deliveryCount: countDueDeliveries(records, today),
-    loadCount: countLoads(records, { today, roastery }),
+    deliveryCount: derive(countDueDeliveries, calendar),
+    loadCount: countLoads(records, calendar, derive),
     unpackedCount: listDueOrders(records, getWorkHorizon(today)).length,
     shippedCount: listOrdersAtStep(records, "shipped").length,
   };

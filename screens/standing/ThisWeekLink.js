@@ -1,11 +1,11 @@
 import { countDueDeliveries } from "@drumside/domain/today/workload.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import MenuCard from "../../components/MenuCard.js";
-import { useFormat } from "../../hooks/useFormat.js";
-import { useRecordSet } from "../../hooks/useRecords.js";
+import { useCalendar } from "../../hooks/useCalendar.js";
+import { useDerivedValue } from "../../hooks/useDerivedValue.js";
 
 export default function ThisWeekLink() {
-  const count = countDueDeliveries(useRecordSet(), useFormat().today);
+  const count = useDerivedValue(countDueDeliveries, useCalendar());
   if (count === 0) return null;
   const link = {
     icon: "repeat",

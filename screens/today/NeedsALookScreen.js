@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import EmptyState from "../../components/EmptyState.js";
 import MenuRow from "../../components/MenuRow.js";
 import Pill from "../../components/Pill.js";
@@ -6,22 +5,21 @@ import RowsCard from "../../components/RowsCard.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordSet } from "../../hooks/useRecords.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
+import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
 import { listAttentionSections } from "./listAttentionSections.js";
 
 /** The route's `first` names the source that is listed at the top. */
 export default function NeedsALookScreen({ route }) {
   const records = useRecordSet();
+  const derive = useWorkspace((state) => state.derive);
   const roastery = useRoastery();
   const format = useFormat();
   const { today } = format;
   const firstName = route.params?.first;
-  const sections = useMemo(() => {
-    const isFirst = ({ name }) => Boolean(name) && name === firstName;
-    return listAttentionSections(records, { today, roastery }).sort(
-      (left, right) => isFirst(right) - isFirst(left),
-    );
-  }, [records, today, roastery, firstName]);
+  const isFirst = ({ name }) => Boolean(name) && name === firstName;
+  const sections = listAttentionSections(derive, { today, roastery }).sort(
+    (left, right) => isFirst(right) - isFirst(left),
+  );
   return (
     <StackScreen title="Needs a look">
       {sections.map(({ title, icon, tone, items, describeItem, Action }) => (

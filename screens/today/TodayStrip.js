@@ -14,6 +14,9 @@ import { useTodayCounts } from "./useTodayCounts.js";
 // Five fit a 320-point phone, each label on two lines. Larger text wraps the row.
 const MIN_FIGURE_WIDTH = 54;
 
+// It keeps the line's height until the count arrives.
+const BLANK_COUNT = "\u00a0";
+
 function Figure({ label, count, color = colors.primary, onPress }) {
   const isWide = useIsWide();
   const { fontScale } = useWindowDimensions();
@@ -23,7 +26,7 @@ function Figure({ label, count, color = colors.primary, onPress }) {
       style={[styles.figure, { flexBasis: MIN_FIGURE_WIDTH * fontScale }]}
     >
       <AppText variant="title" color={count > 0 ? color : colors.textSecondary}>
-        {count.toLocaleString()}
+        {count?.toLocaleString() ?? BLANK_COUNT}
       </AppText>
       <AppText variant="caption" align="center">
         {isWide ? label : label.replace(/ (?=\S+$)/, "\n")}
@@ -32,12 +35,10 @@ function Figure({ label, count, color = colors.primary, onPress }) {
   );
 }
 
-/** The figures above the Orders list. They set its route params or open a screen. */
-function TodayStrip() {
+const Figures = memo(function Figures({ counts }) {
   const navigation = useNavigation();
   const { today } = useFormat();
   const hasRounds = useHasFeature("rounds");
-  const counts = useTodayCounts(today);
   const { draftCount, deliveryCount } = counts;
   const filterList = (params) =>
     navigation.setParams({ status: undefined, only: undefined, ...params });
@@ -53,7 +54,9 @@ function TodayStrip() {
     >
       <Figure
         label="To confirm"
-        count={draftCount + deliveryCount}
+        count={
+          draftCount === undefined ? undefined : draftCount + deliveryCount
+        }
         onPress={() =>
           draftCount === 0 && deliveryCount > 0
             ? navigation.navigate("ThisWeek")
@@ -89,9 +92,12 @@ function TodayStrip() {
       />
     </Row>
   );
-}
+});
 
-export default memo(TodayStrip);
+/** The figures above the Orders list. They set its route params or open a screen. */
+export default function TodayStrip() {
+  return <Figures counts={useTodayCounts()} />;
+}
 
 const styles = StyleSheet.create({
   strip: {

@@ -16,7 +16,7 @@ import {
  * What "Needs a look" lists, in this order. Each source has:
  *
  * - `title`, `icon`, `tone`
- * - `listItems(records, {today, roastery})`: runs after every change, so it must be quick
+ * - `listItems(records, {today, roastery})`: pure; runs again when a record that it read changes
  * - `describeItem(item, {records, format})`: the props of its MenuRow
  * - optionally a `name` for links, and an `Action` component that takes the `items`
  */

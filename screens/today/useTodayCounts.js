@@ -1,38 +1,72 @@
 import { summarizeWorkload } from "@drumside/domain/today/workload.js";
-import { useEffect, useMemo, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
+import { shallow } from "zustand/shallow";
+import { useCalendar } from "../../hooks/useCalendar.js";
 import { useRecordSet } from "../../hooks/useRecords.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
-import { listAttentionSections } from "./listAttentionSections.js";
+import { useServices } from "../../hooks/useServices.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { waitForPaint } from "../../utils/waitForPaint.js";
+import { ATTENTION_SOURCES } from "./attentionSources.js";
 
-// Counting reads every order, so it follows a swipe's animation and its sync.
+// A recount follows a swipe's animation and its sync.
 const RECOUNT_DELAY_MS = 400;
 
-function useDebouncedRecords() {
-  const records = useRecordSet();
-  const [debouncedRecords, setDebouncedRecords] = useState(records);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDebouncedRecords(records),
-      RECOUNT_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [records]);
-  return debouncedRecords;
+/** Leaves a frame for taps before each step, and passes on what is known so far. */
+async function countInSteps(
+  { records, derive, calendar, sources },
+  signal,
+  onCounts,
+) {
+  await waitForPaint();
+  if (signal.aborted) return;
+  onCounts(summarizeWorkload(records, calendar, derive));
+  let attentionCount;
+  for (const { listItems } of sources) {
+    await waitForPaint();
+    if (signal.aborted) return;
+    attentionCount = (attentionCount ?? 0) + derive(listItems, calendar).length;
+  }
+  onCounts({ attentionCount });
 }
 
-/** The result of `summarizeWorkload`, with `attentionCount`. */
-export function useTodayCounts(today) {
-  const records = useDebouncedRecords();
-  const roastery = useRoastery();
-  return useMemo(() => {
-    const calendar = { today, roastery };
-    const sections = listAttentionSections(records, calendar);
-    return {
-      ...summarizeWorkload(records, calendar),
-      attentionCount: sections.reduce(
-        (sum, { items }) => sum + items.length,
-        0,
-      ),
+/**
+ * The result of `summarizeWorkload`, with `attentionCount`. Each count is absent
+ * until it is first known, and none is updated while the screen is covered.
+ */
+export function useTodayCounts() {
+  const { crashReporter } = useServices();
+  const records = useRecordSet();
+  const derive = useWorkspace((state) => state.derive);
+  const isLoading = useWorkspace(({ status }) => status.isLoadingHistory);
+  const calendar = useCalendar();
+  const isFocused = useIsFocused();
+  const [counts, setCounts] = useState({});
+  const delayMs = useRef(0);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    // What needs a look also depends on history.
+    const sources = isLoading ? [] : ATTENTION_SOURCES;
+    const controller = new AbortController();
+    function mergeCounts(newCounts) {
+      delayMs.current = RECOUNT_DELAY_MS;
+      setCounts((previous) => {
+        const next = { ...previous, ...newCounts };
+        return shallow(previous, next) ? previous : next;
+      });
+    }
+    const timer = setTimeout(() => {
+      const inputs = { records, derive, calendar, sources };
+      countInSteps(inputs, controller.signal, mergeCounts).catch(
+        crashReporter.reportError,
+      );
+    }, delayMs.current);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
     };
-  }, [records, today, roastery]);
+  }, [isFocused, isLoading, records, derive, calendar, crashReporter]);
+
+  return counts;
 }

@@ -1,19 +1,18 @@
 import MenuRow from "../../../components/MenuRow.js";
 import RowsCard from "../../../components/RowsCard.js";
+import { useCalendar } from "../../../hooks/useCalendar.js";
+import { useDerivedValue } from "../../../hooks/useDerivedValue.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecordSet } from "../../../hooks/useRecords.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { BUYING_ALERTS } from "../buyingAlertSource.js";
 
 export default function AlertsCard() {
   const format = useFormat();
-  const records = useRecordSet();
-  const roastery = useRoastery();
   const { listItems, describeItem } = BUYING_ALERTS;
+  const alerts = useDerivedValue(listItems, useCalendar());
   return (
     <RowsCard
       title="Needs a look"
-      items={listItems(records, { today: format.today, roastery })}
+      items={alerts}
       renderRow={(alert) => (
         <MenuRow key={alert.id} {...describeItem(alert, { format })} />
       )}

@@ -3,16 +3,17 @@ import { listBlendProducts } from "@drumside/domain/products/blendRecipe.js";
 import { useMemo } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { useRoastery, useWorkspace } from "../../../hooks/useWorkspace.js";
 
 /** The blends to mix for the orders that are due by `dueBy`. Without a blend, no plan is built. */
 export function usePlanMixes(dueBy) {
   const records = useRecordSet();
+  const derive = useWorkspace((state) => state.derive);
   const roastery = useRoastery();
   const { today } = useFormat();
   return useMemo(() => {
     if (listBlendProducts(records).length === 0) return [];
-    const plan = buildPlan(records, { dueBy, roastDate: today, roastery });
+    const plan = derive(buildPlan, { dueBy, roastDate: today, roastery });
     return listPlanMixes(records, plan);
-  }, [records, dueBy, today, roastery]);
+  }, [records, derive, dueBy, today, roastery]);
 }

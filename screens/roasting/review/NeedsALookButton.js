@@ -1,11 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/Button.js";
-import { useReviewItems } from "./useReviewItems.js";
+import { useCalendar } from "../../../hooks/useCalendar.js";
+import { useDerivedValue } from "../../../hooks/useDerivedValue.js";
+import { ROASTED_STOCK } from "../../today/stockAndCustomerSources.js";
 
 /** Absent while nothing needs a look. */
 export default function NeedsALookButton() {
   const navigation = useNavigation();
-  const itemCount = useReviewItems().length;
+  const itemCount = useDerivedValue(
+    ROASTED_STOCK.listItems,
+    useCalendar(),
+  ).length;
   if (itemCount === 0) return null;
   return (
     <Button

@@ -1,5 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { findButton, fireAndSettle, pressButton } from "../support/actions.js";
+import {
+  expectRows,
+  findButton,
+  fireAndSettle,
+  pressButton,
+} from "../support/actions.js";
 import { testScreen } from "../support/screenTests.js";
 
 const listShownNumbers = () =>
@@ -32,7 +37,7 @@ testScreen("Orders", "shows the orders behind a figure", async (phone) => {
   await phone.roastery.addConfirmedOrder();
   await phone.roastery.addConfirmedOrder({ fulfillment: "shipped" });
   await phone.openScreen();
-  expect(await findButton("To pack")).toHaveTextContent(/^1/);
+  await expectRows("To pack", [/^1/]);
   await pressButton("To pack");
   expect(listShownNumbers()).toEqual(["SO-1001"]);
 });
