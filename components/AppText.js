@@ -1,9 +1,16 @@
 import { Platform, Text } from "react-native";
-import { MAX_FONT_SCALE, textStyles } from "../theme/index.js";
+import {
+  createStyleGetter,
+  MAX_FONT_SCALE,
+  textStyles,
+} from "../theme/index.js";
 
 // iOS shrinks the font but not its line height, so a frame that is rounded below
 // that height fits no font size, and the text falls to 4 points.
 const FITTED_STYLE = Platform.select({ ios: { lineHeight: undefined } });
+
+const getColorStyle = createStyleGetter((color) => ({ color }));
+const getAlignStyle = createStyleGetter((textAlign) => ({ textAlign }));
 
 export default function AppText({
   variant = "body",
@@ -18,8 +25,8 @@ export default function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         textStyles[variant],
-        color && { color },
-        { textAlign: align },
+        color && getColorStyle(color),
+        getAlignStyle(align),
         style,
         textProps.adjustsFontSizeToFit && FITTED_STYLE,
       ]}

@@ -1,5 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { colors, presets, radii, spacing } from "../theme/index.js";
+import {
+  colors,
+  getGapStyle,
+  presets,
+  radii,
+  spacing,
+} from "../theme/index.js";
 import AppText from "./AppText.js";
 import Row from "./Row.js";
 import Touchable from "./Touchable.js";
@@ -16,7 +22,10 @@ export default function Card({
   const isButton = containerProps.onPress !== undefined;
   const Container = isButton ? Touchable : View;
   return (
-    <Container style={[styles.card, { gap }, style]} {...containerProps}>
+    <Container
+      style={[styles.card, getGapStyle(gap), style]}
+      {...containerProps}
+    >
       {title !== undefined && (
         <Row>
           <AppText

@@ -1,17 +1,25 @@
 import { StyleSheet } from "react-native";
-import { presets, radii, spacing, tones } from "../theme/index.js";
+import {
+  createStyleGetter,
+  presets,
+  radii,
+  spacing,
+  tones,
+} from "../theme/index.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 import Row from "./Row.js";
 
+const getToneStyle = createStyleGetter((tone) => ({
+  backgroundColor: tones[tone].fill,
+  borderColor: tones[tone].border,
+}));
+
 /** Usually spread from the theme: `<Pill {...statuses.order.draft} />`. */
 export default function Pill({ label, tone, icon }) {
-  const { text, fill, border } = tones[tone];
+  const { text } = tones[tone];
   return (
-    <Row
-      gap={5}
-      style={[styles.pill, { backgroundColor: fill, borderColor: border }]}
-    >
+    <Row gap={5} style={[styles.pill, getToneStyle(tone)]}>
       <Icon name={icon} size={14} color={text} />
       <AppText variant="pill" color={text} style={presets.shrink}>
         {label}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { colors, presets, radii, sizes } from "../theme/index.js";
 import AppText from "./AppText.js";
@@ -7,7 +8,9 @@ import Touchable from "./Touchable.js";
 // A browser's radio group is one Tab stop; web/keyboard.js adds the arrow keys.
 const SKIPPED_TAB_INDEX = Platform.select({ web: -1 });
 
-function RadioPill({
+const RadioPill = memo(function RadioPill({
+  value,
+  onChange,
   label,
   icon,
   count,
@@ -22,6 +25,7 @@ function RadioPill({
     <Touchable
       role="radio"
       aria-checked={isSelected}
+      onPress={() => onChange(value)}
       style={[
         styles.pill,
         style,
@@ -48,7 +52,7 @@ function RadioPill({
       )}
     </Touchable>
   );
-}
+});
 
 /**
  * The pills of a radio group. `options` are `{value, label, icon, count}`.
@@ -60,12 +64,13 @@ export default function RadioPills({ options, value, onChange, ...pillProps }) {
   return options.map((option, index) => (
     <RadioPill
       key={option.value}
+      value={option.value}
       label={option.label}
       icon={option.icon}
       count={option.count}
       isSelected={index === selectedIndex}
       tabIndex={index === tabStopIndex ? undefined : SKIPPED_TAB_INDEX}
-      onPress={() => onChange(option.value)}
+      onChange={onChange}
       {...pillProps}
     />
   ));

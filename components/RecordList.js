@@ -1,5 +1,6 @@
 import {
   createElement,
+  memo,
   useCallback,
   useDeferredValue,
   useLayoutEffect,
@@ -15,12 +16,13 @@ import {
 import { useAction } from "../hooks/useAction.js";
 import { useEngine } from "../hooks/useWorkspace.js";
 import { colors, presets } from "../theme/index.js";
+import DeferredContent from "./DeferredContent.js";
 
 const INITIAL_ROW_COUNT = 7;
 
 const getId = (item) => item.id;
 
-const ListSeparator = () => <View style={styles.separator} />;
+const ListSeparator = memo(() => <View style={styles.separator} />);
 
 /**
  * A virtualized list with pull to refresh. `ItemComponent` gets `item`; memoize it.
@@ -60,7 +62,9 @@ export default function RecordList({
       ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={footer}
+      ListFooterComponent={
+        footer && <DeferredContent>{footer}</DeferredContent>
+      }
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={empty}
       refreshControl={

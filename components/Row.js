@@ -1,5 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../theme/index.js";
+import { createStyleGetter, getGapStyle, spacing } from "../theme/index.js";
+
+const getAlignStyle = createStyleGetter((alignItems) => ({ alignItems }));
 
 export default function Row({
   gap = spacing.small,
@@ -12,7 +14,8 @@ export default function Row({
     <View
       style={[
         styles.row,
-        { gap, alignItems: align },
+        getGapStyle(gap),
+        getAlignStyle(align),
         isWrapping && styles.wrapping,
         style,
       ]}

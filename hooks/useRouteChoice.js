@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { useCallback } from "react";
 
 /**
  * Returns `[value, setValue]` for the route param `name`, so that a reload or a
@@ -7,8 +8,9 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 export function useRouteChoice(name, values) {
   const navigation = useNavigation();
   const param = useRoute().params?.[name];
-  return [
-    values.includes(param) ? param : values[0],
+  const setValue = useCallback(
     (value) => navigation.setParams({ [name]: value }),
-  ];
+    [navigation, name],
+  );
+  return [values.includes(param) ? param : values[0], setValue];
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors } from "./colors.js";
+import { createStyleGetter } from "./createStyleGetter.js";
 import { sizes, spacing } from "./metrics.js";
 import { fonts } from "./typography.js";
 
@@ -27,3 +28,5 @@ export const presets = StyleSheet.create({
   // For the input inside an InputBox, which shows the focus instead.
   noOutline: { outlineStyle: "solid", outlineWidth: 0 },
 });
+
+export const getGapStyle = createStyleGetter((gap) => ({ gap }));

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { use } from "react";
+import { memo, use } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
@@ -12,7 +12,7 @@ import Touchable from "../Touchable.js";
 import ToastStack from "./ToastStack.js";
 
 /** The toasts and the + button, side by side so that neither covers the other. */
-export default function BottomOverlay({ addAction, bottom }) {
+function BottomOverlay({ addAction, bottom }) {
   const isFocused = useIsFocused();
   const isSheetOpen = use(IsSheetOpenContext);
   const hasToast = useStore(
@@ -42,6 +42,8 @@ export default function BottomOverlay({ addAction, bottom }) {
     </Row>
   );
 }
+
+export default memo(BottomOverlay);
 
 const styles = StyleSheet.create({
   overlay: {

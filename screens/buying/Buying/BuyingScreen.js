@@ -2,6 +2,7 @@ import {
   getContractBalance,
   isOpenBalance,
 } from "@drumside/domain/buying/contractBalance.js";
+import DeferredContent from "../../../components/DeferredContent.js";
 import EmptyState from "../../../components/EmptyState.js";
 import IconButton from "../../../components/IconButton.js";
 import MenuCard from "../../../components/MenuCard.js";
@@ -55,16 +56,18 @@ export default function BuyingScreen({ navigation }) {
         />
       )}
       <ExpectedCard />
-      <AlertsCard />
-      <RowsCard
-        title="Open contracts"
-        items={openContracts}
-        renderRow={(contract) => (
-          <ContractRow key={contract.id} contract={contract} />
-        )}
-      />
-      <ForecastsCard />
-      <MenuCard links={LINKS} />
+      <DeferredContent>
+        <AlertsCard />
+        <RowsCard
+          title="Open contracts"
+          items={openContracts}
+          renderRow={(contract) => (
+            <ContractRow key={contract.id} contract={contract} />
+          )}
+        />
+        <ForecastsCard />
+        <MenuCard links={LINKS} />
+      </DeferredContent>
     </StackScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
+import DeferredContent from "../../../components/DeferredContent.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
 import Row from "../../../components/Row.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
@@ -71,10 +72,12 @@ export default function CustomerDetailScreen({ navigation, route }) {
         />
       )}
       <PricesCard customerId={customerId} />
-      <InteractionTimeline customerId={customerId} />
-      <ComplaintLink customerId={customerId} />
-      {!customer.isArchived && <RoutineCard customer={customer} />}
-      <OrderHistory customerId={customerId} />
+      <DeferredContent>
+        <InteractionTimeline customerId={customerId} />
+        <ComplaintLink customerId={customerId} />
+        {!customer.isArchived && <RoutineCard customer={customer} />}
+        <OrderHistory customerId={customerId} />
+      </DeferredContent>
     </StackScreen>
   );
 }

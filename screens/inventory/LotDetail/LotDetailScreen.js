@@ -1,3 +1,4 @@
+import DeferredContent from "../../../components/DeferredContent.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
@@ -28,11 +29,13 @@ export default function LotDetailScreen({ route }) {
       <StockCard lot={lot} />
       <LotSupplyCard lot={lot} />
       <LotFactsCard lot={lot} />
-      <CostCard lot={lot} />
-      <LotQuality lotId={lotId} />
-      <LotUsageCard lotId={lotId} />
-      <LotLinksCard lot={lot} />
-      <AdjustmentLog lotId={lotId} />
+      <DeferredContent>
+        <CostCard lot={lot} />
+        <LotQuality lotId={lotId} />
+        <LotUsageCard lotId={lotId} />
+        <LotLinksCard lot={lot} />
+        <AdjustmentLog lotId={lotId} />
+      </DeferredContent>
     </StackScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
+import DeferredContent from "../../../components/DeferredContent.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import OrderBagLabelsButton from "../../bagging/OrderBagLabelsButton.js";
@@ -46,19 +47,21 @@ function OrderDetail({ orderId, showsReplaced }) {
       <OrderInvoiceCard order={order} />
       <ProofCard order={order} />
       <OrderLinesCard order={order} />
-      <DeliveryCard order={order} />
-      <BatchesCard order={order} />
-      {order.status === "confirmed" && (
-        <PrintSlipsButton
-          orders={[order]}
-          label="Print packing slip"
-          shareLabel="Share packing slip"
-          variant="secondary"
-        />
-      )}
-      <OrderBagLabelsButton order={order} />
-      <StandingOrderLink order={order} />
-      <HistoryCard history={order.history} />
+      <DeferredContent>
+        <DeliveryCard order={order} />
+        <BatchesCard order={order} />
+        {order.status === "confirmed" && (
+          <PrintSlipsButton
+            orders={[order]}
+            label="Print packing slip"
+            shareLabel="Share packing slip"
+            variant="secondary"
+          />
+        )}
+        <OrderBagLabelsButton order={order} />
+        <StandingOrderLink order={order} />
+        <HistoryCard history={order.history} />
+      </DeferredContent>
     </StackScreen>
   );
 }

@@ -2,10 +2,12 @@ import DividedList from "../../../components/DividedList.js";
 import ListRow from "../../../components/ListRow.js";
 import Sheet from "../../../components/sheet/Sheet.js";
 import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecords } from "../../../hooks/useRecords.js";
 import { ORDER_FILTERS } from "./orderFilters.js";
 
 /** Closes with the chosen entry of ORDER_FILTERS. */
-export default function OrderFilterSheet({ orders, onClose }) {
+export default function OrderFilterSheet({ onClose }) {
+  const orders = useRecords("orders");
   const { today } = useFormat();
   return (
     <Sheet title="Show only" onDismiss={onClose}>

@@ -1,22 +1,20 @@
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Button from "../../../components/Button.js";
 import ChipRow from "../../../components/ChipRow.js";
 import Column from "../../../components/Column.js";
-import IconButton from "../../../components/IconButton.js";
 import NoResults from "../../../components/NoResults.js";
 import RecordList from "../../../components/RecordList.js";
 import TabScreen from "../../../components/screen/TabScreen.js";
-import SearchBar from "../../../components/SearchBar.js";
 import { useIsTableWidth } from "../../../components/table/useIsTableWidth.js";
 import { useRecords } from "../../../hooks/useRecords.js";
-import { useSheet } from "../../../hooks/useSheet.js";
 import { presets, spacing } from "../../../theme/index.js";
 import ThisWeekLink from "../../standing/ThisWeekLink.js";
 import TodayStrip from "../../today/TodayStrip.js";
 import ShipAllButton from "../ShipAllButton.js";
 import NoOrders from "./NoOrders.js";
-import OrderFilterSheet from "./OrderFilterSheet.js";
 import OrderRow from "./OrderRow.js";
+import OrderSearchBar from "./OrderSearchBar.js";
 import OrderTable from "./OrderTable.js";
 import SelectableOrderRow from "./SelectableOrderRow.js";
 import SelectionBar from "./SelectionBar.js";
@@ -40,7 +38,6 @@ function ListHeader({ filters, showsToday }) {
 }
 
 export default function OrderListScreen({ navigation }) {
-  const openSheet = useSheet();
   const isTable = useIsTableWidth();
   const selection = useOrderSelection();
   const { isSelecting } = selection;
@@ -48,16 +45,13 @@ export default function OrderListScreen({ navigation }) {
   const filters = useOrderFilters();
   const { orders, visibleOrders, filter, setFilter } = filters;
   const hasOrders = orders.length > 0;
-  const addAction = {
-    label: "New order",
-    onPress: () => navigation.navigate("OrderEditor"),
-  };
-
-  function chooseFilter() {
-    openSheet(OrderFilterSheet, { orders }).then((chosenFilter = filter) =>
-      setFilter(chosenFilter),
-    );
-  }
+  const addAction = useMemo(
+    () => ({
+      label: "New order",
+      onPress: () => navigation.navigate("OrderEditor"),
+    }),
+    [navigation],
+  );
 
   const header = (isTable || !isSelecting) && (
     <ListHeader
@@ -75,21 +69,12 @@ export default function OrderListScreen({ navigation }) {
   const toolbar = (
     <>
       {isTable && header}
-      <SearchBar placeholder="No. or customer" onSearch={filters.setQuery}>
-        <IconButton
-          icon="funnel-outline"
-          label="Filter"
-          onPress={chooseFilter}
-        />
-        {isTable && <Button icon="add" isCompact {...addAction} />}
-        {!isTable && hasOrders && !isSelecting && (
-          <IconButton
-            icon="checkbox-outline"
-            label="Select orders"
-            onPress={() => selection.selectIds([])}
-          />
-        )}
-      </SearchBar>
+      <OrderSearchBar
+        onSearch={filters.setQuery}
+        onFilter={setFilter}
+        addAction={isTable ? addAction : undefined}
+        canSelect={!isTable && hasOrders && !isSelecting}
+      />
       {hasOrders && <ChipRow label="Status" {...filters.statusFilter} />}
       {filter && (
         <Button

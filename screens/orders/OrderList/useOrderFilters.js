@@ -1,7 +1,7 @@
 import { createOrderSearch } from "@drumside/domain/orders/createOrderSearch.js";
 import { isOrderOpen, isReplaced } from "@drumside/domain/orders/orderState.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
@@ -32,6 +32,10 @@ export function useOrderFilters() {
   const [status, setStatus] = useRouteChoice("status", STATUS_VALUES);
   const [filterName, setFilterName] = useRouteChoice("only", FILTER_NAMES);
   const filter = ORDER_FILTERS.find(({ name }) => name === filterName);
+  const setFilter = useCallback(
+    (nextFilter) => setFilterName(nextFilter?.name),
+    [setFilterName],
+  );
   const { today } = useFormat();
 
   const matchesByStatus = useMemo(() => {
@@ -56,7 +60,7 @@ export function useOrderFilters() {
     query,
     setQuery,
     filter,
-    setFilter: (nextFilter) => setFilterName(nextFilter?.name),
+    setFilter,
     filterKey: [status, filterName, query].join(),
   };
 }
