@@ -7,6 +7,11 @@ const PATH_PREFIX = "app/";
 
 export const isScreenLink = (url) => Boolean(url?.includes(`/${PATH_PREFIX}`));
 
+export const isTabLink = (url) =>
+  Object.values(TAB_ROUTES).some(({ path }) =>
+    url.split("?")[0].endsWith(`/${PATH_PREFIX}${path}`),
+  );
+
 function mapPaths(routes) {
   return Object.fromEntries(
     Object.entries(routes).map(([name, { path }]) => [

@@ -4,7 +4,7 @@ import { useServices } from "../hooks/useServices.js";
 import { useEngine, useWorkspace } from "../hooks/useWorkspace.js";
 import { createDeviceValues } from "../store/deviceValues.js";
 import { createFormDrafts } from "../store/formDrafts.js";
-import { isScreenLink } from "./linking.js";
+import { isScreenLink, isTabLink } from "./linking.js";
 
 /** A new link comes first. Android repeats the old one when it restarts the app. */
 function findResumedDraft(drafts) {
@@ -12,6 +12,11 @@ function findResumedDraft(drafts) {
   if (!draft) return undefined;
   const link = getLinkingURL();
   return isScreenLink(link) && link !== draft.link ? undefined : draft;
+}
+
+function isLaunchedOnStackScreen() {
+  const link = getLinkingURL();
+  return isScreenLink(link) && !isTabLink(link);
 }
 
 /**
@@ -36,8 +41,9 @@ export function useStoredDrafts(navigationRef) {
       .catch(crashReporter.reportError)
       .then(async () => {
         const resumedDraft = findResumedDraft(drafts);
-        // The form may be about a record that is not current.
-        if (resumedDraft) await engine.loadHistory();
+        // A form reads its starting values once, so it needs every record.
+        if (resumedDraft || isLaunchedOnStackScreen())
+          await engine.loadHistory();
         setStoredDrafts({ drafts, getLocation, resumedDraft });
       });
     return drafts.close;

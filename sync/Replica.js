@@ -32,7 +32,7 @@ export class Replica {
     return this.queueView.records;
   }
 
-  /** Loads the queue and the current records. */
+  /** Loads the queue and the cache's first stage. */
   async load() {
     const storedKeys = await this.#storage.listKeys();
     // In sequence: AsyncStorage merges concurrent reads, and with them failures.

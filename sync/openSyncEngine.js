@@ -1,7 +1,7 @@
 import { listDependants } from "./dependencies.js";
 import { createFailedChanges } from "./failedChanges.js";
 import { pickHistoryRecords } from "./pickHistoryRecords.js";
-import { pruneAcceptedChanges, pruneRecords } from "./pruneReplica.js";
+import { listExpiredIds, pruneAcceptedChanges } from "./pruneReplica.js";
 import { Replica } from "./Replica.js";
 import { createScopedStorage } from "./storage/scopedStorage.js";
 import { createSyncLoop } from "./syncLoop.js";
@@ -15,8 +15,8 @@ const SYSTEM_CLOCK = {
 
 /**
  * Opens the cache and queue of `identity`, `{apiUrl, roasteryId, userId}`.
- * It opens with the current records. The first `synchronize()` or
- * `submitChange()` loads history from storage, and nothing is sent before that.
+ * It opens with what the tabs need. The first `synchronize()` or
+ * `submitChange()` loads the rest from storage, and nothing is sent before that.
  */
 export async function openSyncEngine({
   identity,
@@ -40,15 +40,18 @@ export async function openSyncEngine({
   await replica.load();
   await pruneAcceptedChanges(replica);
 
-  let historyLoad;
-  function loadHistory() {
-    const { hasUnloadedHistory } = replica.cache;
-    historyLoad ??= replica.cache.loadHistory().then(() => {
-      pruneRecords(replica);
-      if (hasUnloadedHistory) replica.refreshView(null);
-    });
-    return historyLoad;
+  async function loadRemainingStages() {
+    while (replica.cache.hasUnloadedHistory) {
+      await replica.cache.loadNextStage();
+      replica.refreshView(null);
+    }
+    const removed = listExpiredIds(replica);
+    replica.cache.applyDelta({ removed });
+    replica.showCacheChanges([{ removed }]);
   }
+
+  let historyLoad;
+  const loadHistory = () => (historyLoad ??= loadRemainingStages());
 
   // A queued change that shows no effect may need a record from history.
   const isEveryChangeShown =

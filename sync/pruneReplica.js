@@ -9,9 +9,10 @@ const ACCEPTED_CHANGE_LIFETIME_MS = 14 * DAY_MS;
 
 // Both cutoffs count from the last sync, so a wrong device clock drops nothing.
 
-export function pruneRecords(replica) {
+/** The ids, by kind, of the cached records that are past retention. */
+export function listExpiredIds(replica) {
   const { syncedAt } = replica.cache.checkpoint;
-  if (syncedAt === null) return;
+  if (syncedAt === null) return {};
   const cutoff = getRetentionCutoff(Date.parse(syncedAt));
   const pendingIds = new Set(
     replica.listUnsettledChanges().map(({ payload }) => payload.id),
@@ -26,7 +27,7 @@ export function pruneRecords(replica) {
       )
       .map(({ id }) => id);
   }
-  replica.cache.applyDelta({ removed });
+  return removed;
 }
 
 export async function pruneAcceptedChanges(replica) {

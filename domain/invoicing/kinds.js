@@ -17,6 +17,7 @@ export const INVOICING_KINDS = {
   invoices: {
     noun: "invoice",
     audience: "user",
+    loadsAfterStart: true,
     compare: compareNewestFirst,
     computedKeys: {
       retentionKey: (invoice) =>
@@ -27,6 +28,7 @@ export const INVOICING_KINDS = {
   creditNotes: {
     noun: "credit note",
     audience: "user",
+    loadsAfterStart: true,
     compare: compareNewestFirst,
     computedKeys: { retentionKey: ({ updatedAt }) => updatedAt },
     childTables: { lines: ["credit_note_lines", "credit_note_id"] },
@@ -34,6 +36,7 @@ export const INVOICING_KINDS = {
   payments: {
     noun: "payment",
     audience: "user",
+    loadsAfterStart: true,
     compare: (left, right) =>
       compareStrings(right.date, left.date) ||
       compareStrings(right.createdAt, left.createdAt),

@@ -32,6 +32,7 @@ export const SCHEMA_VERSION = 2;
  *   A device keeps a record while its `retentionKey` is at or after the cutoff
  * - `getRetentionKey(record)`: the same, for a kind that /sync sends whole
  * - `getActivityKey(record)`: when it becomes history, for a kind that is kept whole
+ * - `loadsAfterStart`: whether the app opens before it has read this kind
  * - `multiEntryKeys`: keys of which a record has several. They have no column,
  *   so the server needs a query for each one that it loads by
  * - `childTables`: the `[table, parentColumn]` of each array field that has rows

@@ -16,7 +16,7 @@ const VALUES_PER_READ = 5;
 
 export const isBucketKey = (key) => key.startsWith("records:");
 
-function parseBucketKey(key) {
+export function parseBucketKey(key) {
   const [, kind, number] = key.split(":");
   return { kind, number: Number(number) };
 }

@@ -4,9 +4,9 @@ import {
   SYNCED_KINDS,
 } from "@drumside/domain/records/kinds.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
-import { getCurrentCutoff } from "@drumside/domain/records/retention.js";
 import { BucketLayout } from "./BucketLayout.js";
 import { CacheStorage } from "./CacheStorage.js";
+import { planLoadStages } from "./planLoadStages.js";
 
 const EMPTY_CHECKPOINT = {
   cursor: null,
@@ -40,7 +40,7 @@ export class RecordCache {
   wasUnreadable = false;
   #storage;
   #layouts;
-  #historyEntries = [];
+  #unloadedStages = [];
   // Storage holds another generation's buckets until the next flush.
   #generation = 0;
   #storedGeneration = null;
@@ -51,21 +51,18 @@ export class RecordCache {
   }
 
   get hasUnloadedHistory() {
-    return this.#historyEntries.length > 0;
+    return this.#unloadedStages.length > 0;
   }
 
-  /** Loads the current records. An unreadable cache loads as empty. */
+  /** Loads the first stage. An unreadable cache loads as empty. */
   async load(storedKeys) {
     try {
       const manifest = await this.#storage.readManifest(storedKeys);
       if (!manifest) return;
       this.checkpoint = restoreCheckpoint(manifest.checkpoint);
-      const cutoff = getCurrentCutoff(Date.parse(this.checkpoint.syncedAt));
-      const isCurrent = ({ activityKey }) => activityKey >= cutoff;
-      await this.#loadEntries(manifest.entries.filter(isCurrent));
-      this.#historyEntries = manifest.entries.filter(
-        (entry) => !isCurrent(entry),
-      );
+      const [firstStage, ...stages] = planLoadStages(manifest);
+      await this.#loadEntries(firstStage);
+      this.#unloadedStages = stages.filter(({ length }) => length > 0);
       this.#storedGeneration = this.#generation;
     } catch {
       this.wasUnreadable = true;
@@ -74,10 +71,10 @@ export class RecordCache {
     }
   }
 
-  /** Loads the rest. The cache must not be changed or flushed before this. */
-  async loadHistory() {
+  /** The cache must not be changed or flushed before its last stage is loaded. */
+  async loadNextStage() {
     try {
-      await this.#loadEntries(this.#historyEntries);
+      await this.#loadEntries(this.#unloadedStages[0]);
     } catch {
       this.wasUnreadable = true;
       this.checkpoint = {
@@ -86,7 +83,7 @@ export class RecordCache {
         lacksHistory: true,
       };
     }
-    this.#historyEntries = [];
+    this.#unloadedStages.shift();
   }
 
   clear() {

@@ -13,6 +13,7 @@ const descriptionSchema = z.strictObject({
   computedKeys: keysSchema,
   getRetentionKey: functionSchema.optional(),
   getActivityKey: functionSchema.optional(),
+  loadsAfterStart: z.boolean().optional(),
   multiEntryKeys: keysSchema,
   childTables: z.record(z.string(), z.array(z.string()).length(2)).optional(),
   hasRoasteryId: z.boolean().optional(),

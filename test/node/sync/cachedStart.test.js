@@ -41,7 +41,7 @@ async function damageHistory(device) {
   entries.set([...entries.keys()].find(isHistoryKey), "{");
 }
 
-test("the app opens with the current records only", async (context) => {
+test("the app opens without history", async (context) => {
   const { lot, device, launchApp, getInteraction } = await setUpCache(context);
   await launchApp();
   assert.deepEqual(
