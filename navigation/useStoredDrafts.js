@@ -42,8 +42,9 @@ export function useStoredDrafts(navigationRef) {
       .then(async () => {
         const resumedDraft = findResumedDraft(drafts);
         // A form reads its starting values once, so it needs every record.
-        if (resumedDraft || isLaunchedOnStackScreen())
+        if (resumedDraft || isLaunchedOnStackScreen()) {
           await engine.loadHistory();
+        }
         setStoredDrafts({ drafts, getLocation, resumedDraft });
       });
     return drafts.close;

@@ -1,15 +1,5 @@
 import { ReadSet } from "../sync/ReadSet.js";
 
-function buildDelta(records, changedIds) {
-  const delta = { records: {}, removed: {} };
-  for (const [kind, idSet] of Object.entries(changedIds)) {
-    const ids = [...idSet];
-    delta.records[kind] = ids.flatMap((id) => records.get(kind, id) ?? []);
-    delta.removed[kind] = ids.filter((id) => !records.get(kind, id));
-  }
-  return delta;
-}
-
 /**
  * Returns `derive(compute, options)`, which is `compute(records, options)` on the
  * shown records. Screens share the result until a record that it read changes.
@@ -20,9 +10,11 @@ export function createDeriver(engine) {
   const entries = new Set();
 
   engine.subscribe((changedIds) => {
-    const delta = changedIds && buildDelta(engine.getRecords(), changedIds);
+    const records = engine.getRecords();
     for (const entry of entries) {
-      if (!delta || entry.readSet.overlaps(delta)) entries.delete(entry);
+      const isStale =
+        !changedIds || entry.readSet.overlaps(changedIds, records);
+      if (isStale) entries.delete(entry);
     }
   });
 

@@ -29,8 +29,8 @@ function isFoundByLookup({ keysByName, ranges }, records, kind, id) {
 }
 
 /**
- * What predictions have read. Commands are pure, so a change to other records
- * leaves those predictions as they are.
+ * What a pure function has read, such as a command. A change to other records
+ * leaves its result as it is.
  */
 export class ReadSet {
   #readsByKind = new Map();
@@ -72,7 +72,7 @@ export class ReadSet {
    */
   overlaps(changedIds, records) {
     for (const [kind, reads] of this.#readsByKind) {
-      for (const id of changedIds[kind]) {
+      for (const id of changedIds[kind] ?? []) {
         if (reads.isListed || reads.ids.has(id)) return true;
         if (isFoundByLookup(reads, records, kind, id)) return true;
       }
