@@ -7,6 +7,7 @@ const QUESTIONS = `Questions for --answer. An answer holds for every row:
   decimal              point, comma
   unit                 kg, lb: the unit of a bare weight
   unit.unit            g, kg, oz, lb: the unit of a bare pack size
+  leadTimeDays.unit    days, weeks
   FIELD.order, FIELD.decimal, FIELD.unit
                        as dateOrder, decimal and unit, for one column
   FIELD.column         a column's number, derived, none
