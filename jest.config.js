@@ -36,8 +36,8 @@ export default {
     createProject("ios", { testPathIgnorePatterns: [ANDROID_TEST_FILE] }),
     createProject("android", { testMatch: [ANDROID_TEST_FILE] }),
   ],
-  // The platforms share their transforms only within one process.
+  // Other suites run beside this one.
   maxWorkers: 1,
-  // The first render transforms most of React Native.
+  // The first render loads most of React Native.
   testTimeout: 300_000,
 };
