@@ -40,7 +40,7 @@ testScreen(
     await phone.openWorkspace();
     await phone.setOnline(false);
     await phone.openLink(`drumside://app/customers/${id}`);
-    await expectText(/may be partial/);
+    await expectText(/may be partial: orders/);
     await phone.setOnline(true);
     await expectOrderCount(1);
     await expectNoText(/may be partial/);

@@ -5,6 +5,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { dismissAllToasts } from "../../../store/toastStore.js";
 
+// A Wednesday, so that no test depends on the day or hour at which it runs.
+const START_TIME = new Date("2027-01-13T10:00:00Z");
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // React's scheduler reads this clock; tests get the fake timers' own. The preset's
@@ -21,6 +24,7 @@ for (const name of ["Platform", "Pressable", "StyleSheet", "Text", "View"]) {
 beforeEach(async () => {
   // Fake timers advance only while a test waits, and none outlives its test.
   jest.useFakeTimers({
+    now: START_TIME,
     doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
   });
   jest.clearAllMocks();
