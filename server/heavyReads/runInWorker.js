@@ -10,6 +10,9 @@ const RESOURCE_LIMITS = {
   maxYoungGenerationSizeMb: 24,
 };
 
+// A thread keeps the memory of its largest task, so after a large one it is replaced.
+const MAX_IDLE_HEAP_BYTES = 100 * 1024 * 1024;
+
 const idleWorkers = new Set();
 
 function startWorker() {
@@ -24,9 +27,10 @@ export async function runInWorker(request) {
   idleWorkers.delete(worker);
   worker.ref();
   worker.postMessage(request);
-  const [{ result, error }] = await once(worker, "message");
+  const [{ result, error, heapBytes }] = await once(worker, "message");
   worker.unref();
-  idleWorkers.add(worker);
+  if (heapBytes > MAX_IDLE_HEAP_BYTES) await worker.terminate();
+  else idleWorkers.add(worker);
   if (error) throw deserializeError(error);
   return { ...result, content: Buffer.from(result.content.buffer) };
 }

@@ -92,8 +92,12 @@ const REPORTS = {
 
 export const REPORT_NAMES = Object.keys(REPORTS);
 
-// With less, a quarter's order lines are joined and summed on disk.
-const WORK_MEMORY = "48MB";
+// With less memory, a quarter's order lines are joined and summed on disk. One helper
+// process leaves cores for writes, and a shared hash could outgrow a container's /dev/shm.
+const PLANNER_SETTINGS = sql`
+  set local work_mem = '48MB';
+  set local max_parallel_workers_per_gather = 1;
+  set local enable_parallel_hash = off`;
 
 /** Reads from one snapshot, so the totals, the series and the rows agree. */
 export function readReport({ db }, roasteryId, { name, from, to, limit }) {
@@ -102,9 +106,7 @@ export function readReport({ db }, roasteryId, { name, from, to, limit }) {
     .transaction()
     .setIsolationLevel("repeatable read")
     .execute(async (transaction) => {
-      await sql`select set_config('work_mem', ${WORK_MEMORY}, true)`.execute(
-        transaction,
-      );
+      await PLANNER_SETTINGS.execute(transaction);
       const roastery = await transaction
         .selectFrom("roasteries")
         .select(["timeZone", "pastTimeZones", "currency"])

@@ -59,15 +59,12 @@ const parseRequest = ({ params, query }, querySchema) => ({
 });
 
 export async function registerReportRoutes(app, { heavyReader }) {
-  app.get(
-    "/reports/:name",
-    { config: REPORT_CONFIG, compress: SYNC_COMPRESSION },
-    (request, reply) =>
-      heavyReader.sendJson(
-        reply,
-        "readReport",
-        parseRequest(request, reportQuerySchema),
-      ),
+  app.get("/reports/:name", { config: REPORT_CONFIG }, (request, reply) =>
+    heavyReader.sendJson(
+      reply,
+      "readReport",
+      parseRequest(request, reportQuerySchema),
+    ),
   );
   app.get(
     "/reports/:name/csv",

@@ -7,7 +7,6 @@ import {
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { sql } from "kysely";
 import { z } from "zod";
-import { SYNC_COMPRESSION } from "../http/compression.js";
 import { selectRecords } from "../records/selectRecords.js";
 
 const paramsSchema = z.object({ id: idSchema });
@@ -50,7 +49,7 @@ function addTraceRoutes(app, heavyReader, trace) {
   };
   const parseParams = (params) => toInput(parseInput(paramsSchema, params).id);
 
-  app.get(path, { config, compress: SYNC_COMPRESSION }, ({ params }, reply) =>
+  app.get(path, { config }, ({ params }, reply) =>
     heavyReader.sendJson(reply, jsonTask, parseParams(params)),
   );
   app.get(`${path}.csv`, { config: fileConfig }, ({ params }, reply) =>

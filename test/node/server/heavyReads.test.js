@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { translateDatabaseError } from "../../../server/database/databaseErrors.js";
 import {
   deserializeError,
   serializeError,
 } from "../../../server/heavyReads/errorTransfer.js";
+import { gzipJson } from "../../../server/heavyReads/gzipJson.js";
 import { FILE_TASKS, JSON_TASKS } from "../../../server/heavyReads/tasks.js";
 import { MARCH } from "../../support/reportRoastery.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
@@ -32,6 +34,33 @@ test("every task is an export of its module", async () => {
   })) {
     assert.equal(typeof (await importModule())[name], "function", name);
   }
+});
+
+test("gzipped JSON is the text of JSON.stringify", async () => {
+  const rows = Array.from({ length: 1501 }, (_, index) => ({
+    index,
+    name: "Café ☕".repeat(20),
+  }));
+  const value = {
+    skipped: undefined,
+    records: { rows, empty: [] },
+    at: new Date(0),
+    none: null,
+    nested: {},
+  };
+  assert.equal(
+    gunzipSync(await gzipJson(value)).toString(),
+    JSON.stringify(value),
+  );
+});
+
+test("a client that does not accept gzip gets the same report", async () => {
+  const client = await (await createTestRoastery(server)).createClient();
+  const fetchReport = (encoding) =>
+    client.sendRawRequest("GET", REPORT_PATH, {
+      headers: { "accept-encoding": encoding },
+    });
+  assert.deepEqual(await fetchReport("identity"), await fetchReport("gzip"));
 });
 
 test("a refusal from a worker keeps its response", () => {
