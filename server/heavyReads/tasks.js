@@ -1,7 +1,7 @@
 // A task is the export of that name: `task(database, roasteryId, input)`. Its
 // module loads on first use, so a worker holds only the libraries that it needs.
 
-/** Tasks that resolve to the body of a JSON response. */
+/** Tasks that resolve to a JSON value, such as the body of a response. */
 export const JSON_TASKS = {
   readReport: () => import("../reports/reports.js"),
   loadLotRecords: () => import("../roasting/loadTraceRecords.js"),
@@ -10,6 +10,7 @@ export const JSON_TASKS = {
   readOrderTimes: () => import("../reports/readOrderTimes.js"),
   readReadyOrders: () => import("../invoicing/invoiceLists.js"),
   readPeriodInvoices: () => import("../invoicing/invoiceLists.js"),
+  storeSnapshot: () => import("../snapshots/storeSnapshot.js"),
   planAccountingExport: () => import("../invoicing/planAccountingExport.js"),
 };
 

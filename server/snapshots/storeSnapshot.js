@@ -13,7 +13,7 @@ import { sql } from "kysely";
 import { selectChangedRows } from "../sync/selectChangedRows.js";
 import { PartWriter } from "./PartWriter.js";
 
-// Packing this many orders holds the event loop for about 20 ms.
+// The records of a block share their values, and a block is never split.
 const BLOCK_SIZE = 500;
 
 // A device may still be downloading the one before the latest.
@@ -83,13 +83,15 @@ function deleteOldSnapshots(db, roasteryId) {
   return db.deleteFrom("snapshots").where("id", "in", oldIds).execute();
 }
 
-/** Stores the roastery's records as of its latest commit. Writes go on meanwhile. */
+/**
+ * Stores the roastery's records as of its latest commit, while writes go on.
+ * Resolves to false if another process is storing them already.
+ */
 export function storeSnapshot(database, roasteryId) {
   return database.db
     .transaction()
     .setIsolationLevel("repeatable read")
     .execute(async (db) => {
-      // Another process that is storing one already holds this lock.
       const { isLocked } = await db
         .selectNoFrom(
           sql`pg_try_advisory_xact_lock(hashtext(${roasteryId}))`.as(
@@ -97,7 +99,7 @@ export function storeSnapshot(database, roasteryId) {
           ),
         )
         .executeTakeFirst();
-      if (!isLocked) return;
+      if (!isLocked) return false;
       const head = await db
         .selectFrom("changeCounters")
         .select(["roasteryId", "seq", "commitId"])
@@ -106,5 +108,6 @@ export function storeSnapshot(database, roasteryId) {
       const parts = await buildParts({ ...database, db }, head);
       await insertSnapshot(db, head, parts);
       await deleteOldSnapshots(db, roasteryId);
+      return true;
     });
 }
