@@ -64,7 +64,7 @@ export class Commit {
   }
 
   /** `numbers` is a copy of the counters, so a Refusal uses none up. */
-  #createContext({ counts = {}, ...change }) {
+  #createContext({ input, clientId, now, at, counts = {} }) {
     const { records, actor } = this;
     const numbers = { ...this.numbers };
     function takeNumber(counterName) {
@@ -74,7 +74,16 @@ export class Commit {
       return count;
     }
     const roastery = records.get("roasteries", this.roasteryId);
-    const context = { ...change, records, actor, roastery, takeNumber };
+    const context = {
+      input,
+      clientId,
+      now,
+      at,
+      records,
+      actor,
+      roastery,
+      takeNumber,
+    };
     return { context, numbers };
   }
 
@@ -94,7 +103,8 @@ export class Commit {
     const stamped = mapRecords(records, (record, kind) => {
       const isUnchanged = this.records.includes(kind, record);
       if (isUnchanged) return record;
-      const changed = { ...record, seq };
+      // A spread takes several times as long, which a large import notices.
+      const changed = Object.assign({}, record, { seq });
       this.records.put(kind, changed);
       return changed;
     });

@@ -1,4 +1,4 @@
-/** A multimap from a key to the records that have it. */
+/** A multimap from a key to the records that have it. A lone record needs no Set. */
 export class RecordIndex {
   constructor(listKeys) {
     this.listKeys = listKeys;
@@ -6,19 +6,26 @@ export class RecordIndex {
   }
 
   get(key) {
-    return [...(this.recordsByKey.get(key) ?? [])];
+    const entry = this.recordsByKey.get(key);
+    if (!entry) return [];
+    return entry instanceof Set ? [...entry] : [entry];
   }
 
   add(record) {
     for (const key of this.listKeys(record)) {
-      if (!this.recordsByKey.has(key)) this.recordsByKey.set(key, new Set());
-      this.recordsByKey.get(key).add(record);
+      const entry = this.recordsByKey.get(key);
+      if (entry instanceof Set) entry.add(record);
+      else {
+        this.recordsByKey.set(key, entry ? new Set([entry, record]) : record);
+      }
     }
   }
 
   delete(record) {
     for (const key of this.listKeys(record)) {
-      this.recordsByKey.get(key).delete(record);
+      const entry = this.recordsByKey.get(key);
+      if (entry instanceof Set) entry.delete(record);
+      else if (entry === record) this.recordsByKey.delete(key);
     }
   }
 }

@@ -39,6 +39,10 @@ export function defineRecordCommands({
   finalizeRecord = (record) => record,
   getLabel,
 }) {
+  // Three spreads take three times as long, which an import of 100,000 rows notices.
+  const mergeFields = (previous, input) =>
+    Object.assign({}, defaults, previous, input);
+
   async function read(source, input) {
     const [previous] = await source.load(kind, [input.id]);
     if (input[codeField]) {
@@ -47,7 +51,7 @@ export function defineRecordCommands({
     }
     // A later edit may keep any of the stored references in force.
     await Promise.all([
-      readReferences(source, { ...defaults, ...previous, ...input }, previous),
+      readReferences(source, mergeFields(previous, input), previous),
       previous && readReferences(source, previous, previous),
     ]);
   }
@@ -55,8 +59,7 @@ export function defineRecordCommands({
   function buildRecord(context, previous) {
     const { records, input } = context;
     if (input[codeField]) assertUniqueCode(records, kind, codeField, input);
-    const merged = { ...defaults, ...previous, ...input };
-    return finalizeRecord(merged, context, previous);
+    return finalizeRecord(mergeFields(previous, input), context, previous);
   }
 
   function applyUpdate(context) {

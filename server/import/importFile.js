@@ -12,7 +12,7 @@ import { ImportPlan } from "./plan/ImportPlan.js";
 import { Questions } from "./Questions.js";
 import { insertImport } from "./undo/history.js";
 
-const CHUNK_SIZE = 1000;
+const CHUNK_SIZE = 500;
 
 async function createContext(database, request, onProgress) {
   const { author, kind, answers, languageTag } = request;

@@ -11,7 +11,7 @@ import { RangeLoader } from "./RangeLoader.js";
 export class RecordSource extends RecordSet {
   #fetchRecords;
   #fetchRange;
-  #loaders = new Map();
+  #loadersByKind = {};
   #rangeLoaders = new Map();
 
   constructor(fetchRecords, fetchRange) {
@@ -83,22 +83,24 @@ export class RecordSource extends RecordSet {
     );
     const { loader, loadedKeys } = this.#getLoader(kind, keyName);
     const missingKeys = distinctKeys.filter((key) => !loadedKeys.has(key));
-    await Promise.all(missingKeys.map((key) => loader.load(key)));
+    if (missingKeys.length > 0) {
+      await Promise.all(missingKeys.map((key) => loader.load(key)));
+    }
     return distinctKeys;
   }
 
   #getLoader(kind, keyName) {
-    const loaderName = `${kind}.${keyName}`;
-    if (!this.#loaders.has(loaderName)) {
+    const loaders = (this.#loadersByKind[kind] ??= new Map());
+    if (!loaders.has(keyName)) {
       const loadedKeys = new Set();
       const loader = new DataLoader(async (keys) => {
         this.#addStored(kind, await this.#fetchRecords(kind, keyName, keys));
         for (const key of keys) loadedKeys.add(key);
         return keys;
       });
-      this.#loaders.set(loaderName, { loader, loadedKeys });
+      loaders.set(keyName, { loader, loadedKeys });
     }
-    return this.#loaders.get(loaderName);
+    return loaders.get(keyName);
   }
 
   #getRangeLoader(kind, keyName) {

@@ -19,14 +19,13 @@ function buildUpsert({ name, columns, primaryKey }, roasteryId, rows) {
 
 function buildParentUpsert(table, roasteryId, records) {
   const columns = [...table.columns, ...table.keyColumns];
-  const rows = records.map((record) =>
-    Object.fromEntries(
-      columns.map(({ field }) => [
-        field,
-        getIndexKey(table.kind, field, record),
-      ]),
-    ),
-  );
+  const rows = records.map((record) => {
+    const row = {};
+    for (const { field } of columns) {
+      row[field] = getIndexKey(table.kind, field, record);
+    }
+    return row;
+  });
   const target = { name: table.name, columns, primaryKey: "id" };
   return buildUpsert(target, roasteryId, rows);
 }
@@ -35,7 +34,9 @@ function buildParentUpsert(table, roasteryId, records) {
 function buildChildUpserts(child, roasteryId, lists) {
   const rows = lists.flatMap(({ parentId, items, storedItems }) =>
     items.flatMap((item, position) =>
-      item === storedItems?.[position] ? [] : { ...item, parentId, position },
+      item === storedItems?.[position]
+        ? []
+        : Object.assign({}, item, { parentId, position }),
     ),
   );
   if (rows.length === 0) return [];

@@ -11,7 +11,8 @@ export class Column {
     Object.assign(this, { field, table, sources, questions, roastery });
     this.headerUnit = findHeaderUnit(this.words);
     const parseCell = (cell, values) => this.parse(cell, this, values);
-    this.parseCell = this.usesRow ? parseCell : memoizeByCell(parseCell);
+    const isCached = !this.usesRow && (this.notation ?? this.choices);
+    this.parseCell = isCached ? memoizeByCell(parseCell) : parseCell;
   }
 
   /** The distinct truthy results of `mapCell` for the column's cells. */

@@ -78,9 +78,14 @@ function* splitStages(rows, { preset }) {
   }
 }
 
-async function loadRelated(source, rows) {
+async function loadRelated(source, rows, stored, plan) {
+  const skuKeys = rows.flatMap(listCoffeeKeys);
+  // A coffee, or the holder of a barcode, may be in an earlier chunk.
+  if (skuKeys.length > 0 || plan.sources.hasValues("ean")) {
+    plan.showWrites(source);
+  }
   const lotCodes = rows.flatMap(({ values }) => _.map(values.recipe, "code"));
-  await source.loadBy("products", "skuKey", rows.flatMap(listCoffeeKeys));
+  await source.loadBy("products", "skuKey", skuKeys);
   await source.loadBy("lots", "codeKey", lotCodes.map(normalizeCode));
 }
 

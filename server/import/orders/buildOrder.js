@@ -74,12 +74,14 @@ export function createOrderBuilder(plan) {
     if (state.status === "confirmed") assertHasLines(input);
     const getProduct = (kind, id) =>
       values.lines.find((line) => line.productId === id).product;
-    const lines = buildLines({ get: getProduct }, input.id, input.lines);
+    const priced = buildLines({ get: getProduct }, input.id, input.lines);
     input.code ??= deriveOrderCode(input.id);
-    Object.assign(input, state, lines, { version: 1, seq: 0 });
-    const order = { ...ORDER_DEFAULTS, ...input, createdBy: plan.actor.id };
+
+    priced.lines = priced.lines.map(compactRecord);
     const timeline = getTimeline({ date, shipDate, ...state });
-    return Object.assign(compactRecord(order), timeline);
+    const origin = { createdBy: plan.actor.id, version: 1, seq: 0 };
+    const parts = [ORDER_DEFAULTS, input, state, priced, timeline, origin];
+    return Object.assign({}, ...parts);
   };
 }
 

@@ -34,8 +34,8 @@ export async function createLineReader(plan, allRows) {
   }
 
   function resolveProduct({ productId, productName, packSize, variant = "" }) {
-    const label = isShop ? `${productName} ${variant}` : "";
-    const size = packSize ?? splitSize(label).unit;
+    const label = `${productName} ${variant}`;
+    const size = packSize ?? (isShop ? splitSize(label).unit : undefined);
     if (productId) return products.resolveEntry(productId, size, productName);
     if (!productName) plan.refuseMissing("productId");
     const isUnknown =

@@ -163,6 +163,7 @@ async function planOrders(plan, allRows) {
     const groups = chunk.map((rows) => ({ ...rows[0], error: null, rows }));
     const items = plan.checkRows(groups, identifyOrder);
     const source = plan.createSource();
+    plan.showWrites(source);
     const orders = _.map(items, "values");
     const byId = await source.load("orders", _.map(orders, "id"));
     const namesakes = await numbering.loadNamesakes(source, orders);

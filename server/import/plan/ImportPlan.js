@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
+import { mapRecords } from "@drumside/domain/records/mapRecords.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import _ from "lodash";
 import { createRecordSource } from "../../records/createRecordSource.js";
@@ -12,9 +13,9 @@ const MAX_LISTED_ROWS = 1000;
 
 /**
  * A copy that takes less memory. V8 gives an object that was built by spreading
- * its own hidden class, while parsed objects share one.
+ * its own hidden class, while these copies share one.
  */
-export const compactRecord = (record) => JSON.parse(JSON.stringify(record));
+export const compactRecord = (record) => Object.assign({}, record);
 
 /** An import's context, what it would write, and the outcome of each row. It writes nothing. */
 export class ImportPlan {
@@ -30,11 +31,14 @@ export class ImportPlan {
     Object.assign(this, context, { seq, numbers: { ...numbers } });
   }
 
-  /** A source for one chunk of rows, so that loaded records can be collected. It sees the writes. */
+  /** A source for one chunk of rows, so that loaded records can be collected. */
   createSource() {
-    const source = createRecordSource(this.database, this.roastery.id);
-    source.base = new RecordSet(this.writes);
-    return source;
+    return createRecordSource(this.database, this.roastery.id);
+  }
+
+  /** Lets `source` find the planned records too, which costs an index over all of them. */
+  showWrites(source) {
+    source.base.base = this.writes;
   }
 
   readStored(kind) {
@@ -138,9 +142,12 @@ export class ImportPlan {
     }
     this.numbers = commit.numbers;
     // A command's own result lacks the kinds that do not sync, such as stock movements.
-    const delta = source.toDelta();
-    _.remove(delta.records[this.kind], ({ id }) => matchedIds.has(id));
-    this.writes.applyDelta(compactRecord(delta));
+    const { records, removed } = source.toDelta();
+    _.remove(records[this.kind], ({ id }) => matchedIds.has(id));
+    this.writes.applyDelta({
+      records: mapRecords(records, compactRecord),
+      removed,
+    });
   }
 
   getSummary() {

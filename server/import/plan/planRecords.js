@@ -144,7 +144,7 @@ export async function planRecords(plan, rows) {
       }
       const stored =
         keyName && (await source.loadBy(kind, keyName, _.map(resolved, "key")));
-      await plan.loadRelated?.(source, resolved, stored);
+      await plan.loadRelated?.(source, resolved, stored, plan);
       const changes = plan.checkRows(resolved, (row) => planRow(row, source));
       await assignIds(plan, source, changes);
       await plan.runChanges(changes, source, matchStored);
