@@ -42,50 +42,47 @@ test("a higher opening stock replaces the correction of a short roast", async ()
   assert.equal(lot.getOnHandKg(), "48.000");
 });
 
-test("any order of arrival gives the books of a lot that opened with the last correction", () => {
-  const createEvent = (type, min, max) =>
-    fc.record({ type: fc.constant(type), kg: fc.integer({ min, max }) });
-  const arrivalOrders = fc
-    .array(
-      fc.oneof(
-        createEvent("opening", 500, 900),
-        createEvent("count", 500, 900),
-        createEvent("sample", -50, -1),
-      ),
-      { minLength: 3, maxLength: 7 },
-    )
-    .map((events) => events.map((event, hour) => ({ ...event, hour })))
-    .chain((events) =>
-      fc.shuffledSubarray(events, { minLength: events.length }),
-    );
+const createEvent = (type, min, max) =>
+  fc.record({ type: fc.constant(type), kg: fc.integer({ min, max }) });
+const arrivalOrders = fc
+  .array(
+    fc.oneof(
+      createEvent("opening", 500, 900),
+      createEvent("count", 500, 900),
+      createEvent("sample", -50, -1),
+    ),
+    { minLength: 3, maxLength: 7 },
+  )
+  .map((events) => events.map((event, hour) => ({ ...event, hour })))
+  .chain((events) => fc.shuffledSubarray(events, { minLength: events.length }));
 
-  async function checkArrivals(arrivals) {
-    const lot = await createTestLot("700");
-    const senders = {
-      opening: lot.correctOpeningTo,
-      count: lot.countAs,
-      sample: lot.adjustBy,
-    };
-    for (const { type, kg, hour } of arrivals) {
-      await senders[type](kg, { at: getHourTime(hour) });
-    }
-
-    const events = arrivals.toSorted((left, right) => left.hour - right.hour);
-    let expectedKg =
-      events.findLast(({ type }) => type === "opening")?.kg ?? 700;
-    for (const { type, kg, hour } of events) {
-      if (type === "count") expectedKg = kg;
-      if (type === "sample") expectedKg += kg;
-      const deltas = lot
-        .listAdjustments()
-        .filter(({ createdAt }) => createdAt <= getHourTime(hour))
-        .map(({ deltaKg }) => deltaKg);
-      const loggedKg = sumDecimals([lot.getRecord().openingKg, ...deltas]);
-      assert.equal(loggedKg.toNumber(), expectedKg);
-    }
-    assert.equal(Number(lot.getOnHandKg()), expectedKg);
+async function checkArrivals(arrivals) {
+  const lot = await createTestLot("700");
+  const senders = {
+    opening: lot.correctOpeningTo,
+    count: lot.countAs,
+    sample: lot.adjustBy,
+  };
+  for (const { type, kg, hour } of arrivals) {
+    await senders[type](kg, { at: getHourTime(hour) });
   }
 
+  const events = arrivals.toSorted((left, right) => left.hour - right.hour);
+  let expectedKg = events.findLast(({ type }) => type === "opening")?.kg ?? 700;
+  for (const { type, kg, hour } of events) {
+    if (type === "count") expectedKg = kg;
+    if (type === "sample") expectedKg += kg;
+    const deltas = lot
+      .listAdjustments()
+      .filter(({ createdAt }) => createdAt <= getHourTime(hour))
+      .map(({ deltaKg }) => deltaKg);
+    const loggedKg = sumDecimals([lot.getRecord().openingKg, ...deltas]);
+    assert.equal(loggedKg.toNumber(), expectedKg);
+  }
+  assert.equal(Number(lot.getOnHandKg()), expectedKg);
+}
+
+test("any order of arrival gives the books of a lot that opened with the last correction", () => {
   return fc.assert(fc.asyncProperty(arrivalOrders, checkArrivals), {
     seed: 1,
     numRuns: 60,
