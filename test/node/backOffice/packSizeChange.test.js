@@ -5,10 +5,10 @@ import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
 import { createTransferRoastery, listRefusals } from "../../support/imports.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 /** Adds a 1 kg bag with one order for it. */
 async function addOrderedProduct(roastery, fulfillment, productFields) {

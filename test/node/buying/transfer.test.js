@@ -8,9 +8,9 @@ import {
   listQuestionIds,
   parseTestFile,
 } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const SHEET = [
   "Contract no,Importer,Coffee,Bags,Bag size,Price per bag,Bags left,Draw by",

@@ -4,10 +4,10 @@ import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { HISTORY_PAGE_SIZE } from "@drumside/domain/records/historyPages.js";
 import { getComparator } from "@drumside/domain/records/kinds.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const roastery = await createTestRoastery(server);
 const client = await roastery.createClient();
 

@@ -9,13 +9,13 @@ import {
 } from "@drumside/domain/customers/priceCommands.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
 const EARLIER = "2026-01-15T09:00:00Z";
 const LATER = "2026-01-15T10:00:00Z";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function createDuplicates() {
   const roastery = await createTestRoastery(server);

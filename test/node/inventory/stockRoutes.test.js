@@ -3,10 +3,10 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function setUpLot(onHandKg) {
   const roastery = await createTestRoastery(server);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readPdfPages, renderPdfPage } from "../../support/pdf.js";
 import { readBarcodeTexts } from "../../support/readBarcodes.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
 // In points, from the stationery's published dimensions.
@@ -22,7 +22,7 @@ const PAPERS = {
 };
 const LAST_LETTER_LABEL = { left: 313, top: 612, right: 601, bottom: 756 };
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const roastery = await createTestRoastery(server);
 const client = await roastery.createClient();
 const lot = await roastery.addLot({ code: "ETH-0142", producer: "Shakiso" });

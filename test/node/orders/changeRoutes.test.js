@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createTransferRoastery } from "../../support/imports.js";
 import { createReportRoastery, MARCH } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const at = "2025-03-15T10:00:00Z";
 
 /** Of 8 kg, 3 are sent and 5 follow. A dearer decaf replaces both bags. */

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { SCA_EIGHTS } from "../../support/cuppingScores.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const roastery = await createTestRoastery(await startServerForFile());
+const roastery = await createTestRoastery(await getSharedServer());
 const client = await roastery.createClient();
 const lot = await roastery.addLot();
 

@@ -12,9 +12,9 @@ import {
   FEBRUARY,
   MARCH,
 } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 /** The lot's [opening, received, roasted, other, closing], or undefined without a row. */
 async function fetchBalance(roastery, period, lot = roastery.lot) {

@@ -21,9 +21,9 @@ import {
   createReportRoastery,
   MARCH,
 } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const ROASTED_AT = "2025-03-03T09:00:00Z";
 const SOLD_AT = "2025-03-05T09:00:00Z";

@@ -11,7 +11,7 @@ import fc from "fast-check";
 import { calculateLotHistory } from "../../support/calculateCosts.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 import { createReportRoastery } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
 // Amounts and prices are typed in `unit`, and events sync in the order in which
 // they were generated, which is not that of their times.
@@ -144,7 +144,7 @@ function getPeriod(firstDay, lastDay) {
   return { from: getDate(firstDay), to: getDate(lastDay) };
 }
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function createScenario(unit, seed) {
   const roastery = await createReportRoastery(server, "UTC");

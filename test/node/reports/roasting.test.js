@@ -8,9 +8,9 @@ import {
   createReportRoastery,
   MARCH,
 } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const fetchCoffees = (roastery, period) =>
   roastery.fetchRows("roasting", period, [

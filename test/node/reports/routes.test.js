@@ -3,10 +3,10 @@ import { test } from "node:test";
 import { REPORT_NAMES } from "../../../server/reports/reports.js";
 import { setUpInvoicing } from "../../support/invoicing.js";
 import { createReportRoastery, MARCH } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const roastery = await createReportRoastery(server);
 const customer = await roastery.addCustomer({ name: "=Café, 1", code: "C1" });
 await roastery.addSale("12.50", "2025-03-15T10:00:00Z", {

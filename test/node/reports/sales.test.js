@@ -13,9 +13,9 @@ import {
   FEBRUARY,
   MARCH,
 } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const MID_MARCH = "2025-03-15T10:00:00Z";
 
 async function fetchTotals(roastery, periods) {

@@ -5,9 +5,9 @@ import {
   setCustomerPrice,
 } from "@drumside/domain/customers/priceCommands.js";
 import { createTransferRoastery, listRefusals } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function createScenario() {
   const roastery = await createTransferRoastery(server);

@@ -4,11 +4,11 @@ import { test } from "node:test";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { createWriter } from "../../../server/changes/createWriter.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const isBucketKey = (key) => key.includes(":records:");
 

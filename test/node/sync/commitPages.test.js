@@ -10,12 +10,12 @@ import { createCommitPage } from "../../../server/sync/createCommitPage.js";
 import { updateTables } from "../../../store/tables.js";
 import { createRandom } from "../../simulation/createRandom.js";
 import { generateChange } from "../../simulation/workload/generateChange.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
 const BATCH_COUNT = 12;
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 /** A change for each command that the records allow, in a random order. */
 function generateBatch(records, random) {

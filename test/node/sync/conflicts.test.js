@@ -2,14 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import {
   setUpConflict,
   setUpOfflineDevice,
   withQuantity,
 } from "./support/offlineDevice.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 test("a conflict fails the edit and blocks what builds on it", async (context) => {
   const { listStates } = await setUpConflict(server, context);

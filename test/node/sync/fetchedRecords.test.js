@@ -5,11 +5,11 @@ import {
   setCustomerPrice,
 } from "@drumside/domain/customers/priceCommands.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function openDevice(context, { admin }) {
   const device = await openTestDevice(server, admin, { hasSocket: false });

@@ -10,7 +10,7 @@ import {
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
 import { createForeignResponseError } from "../../../api/ApiError.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import {
   createNetworkError,
   openTestDevice,
@@ -21,7 +21,7 @@ import {
   withQuantity,
 } from "./support/offlineDevice.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 test("an order created, edited twice, confirmed and advanced offline across restarts arrives once", async (context) => {
   const { roastery, draft, device } = await setUpOfflineDevice(server, context);

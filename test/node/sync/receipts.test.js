@@ -4,10 +4,10 @@ import { test } from "node:test";
 import { createCustomer } from "@drumside/domain/customers/customer.js";
 import { updateUser } from "@drumside/domain/team/user.js";
 import { addUser, deactivateUser } from "../../../server/admin/accounts.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 test("a change that a database constraint refused stays refused on replay", async () => {
   const roastery = await createTestRoastery(server);

@@ -4,13 +4,13 @@ import { MAX_ORDER_LINES } from "@drumside/domain/limits.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { createWriter } from "../../../server/changes/createWriter.js";
 import { FaultyStorage } from "../../support/FaultyStorage.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { setUpOfflineDevice } from "./support/offlineDevice.js";
 
 // More than the storage writes of one pull, one push and the pull after it.
 const KILL_POINT_COUNT = 12;
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function setUpPhone(context, platform) {
   const storage = new FaultyStorage(platform);

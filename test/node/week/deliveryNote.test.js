@@ -3,10 +3,10 @@ import { test } from "node:test";
 import { deliverOrder } from "@drumside/domain/delivery/commands.js";
 import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { readPdfPages, renderPdfPage } from "../../support/pdf.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function fetchDeliveryNote(signature) {
   const roastery = await createTestRoastery(server);

@@ -16,7 +16,7 @@ import {
   listDeliveries,
   listDisagreements,
 } from "@drumside/domain/standing/deliveries.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import {
@@ -26,7 +26,7 @@ import {
   WEEK,
 } from "./support/standingScenario.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function openOfflinePhone(context, user, { day, buildAdjustment }) {
   const device = await openTestDevice(server, user, { hasSocket: false });

@@ -27,7 +27,7 @@ export async function copyTemplate(server, marker = "CALLER") {
       JSON.stringify(value)
         .replace(
           UUID_PATTERN,
-          (id) => knownIds[id] ?? deriveId(id, roastery.id),
+          (id) => (knownIds[id] ??= deriveId(id, roastery.id)),
         )
         .replaceAll(template.admin.email, roastery.admin.email)
         .replaceAll(TEMPLATE_MARKER, marker),
