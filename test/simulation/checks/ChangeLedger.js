@@ -1,21 +1,32 @@
 /** What users were told, kept apart from the queues that are under test. */
 export class ChangeLedger {
-  /** `{command, clientIds, isRemoved}`; a resent change has several clientIds. */
+  /**
+   * `{command, payload, time, clientIds, isRemoved}`. A resent change has several
+   * clientIds. `time` is null if it was resent, or if the server may lower it.
+   */
   entries = [];
   #entriesByClientId = new Map();
 
-  recordSave({ clientId, command }) {
-    const entry = { command, clientIds: [clientId], isRemoved: false };
+  recordSave({ clientId, command, payload, queuedAt }) {
+    const time = Date.parse(queuedAt) <= Date.now() ? queuedAt : null;
+    const entry = {
+      command,
+      payload,
+      time,
+      clientIds: [clientId],
+      isRemoved: false,
+    };
     this.entries.push(entry);
     this.#entriesByClientId.set(clientId, entry);
   }
 
   /** Notes the changes that were sent again, and those that they absorbed. */
   recordResends(openChanges) {
-    for (const { clientId, formerClientIds } of openChanges) {
+    for (const { clientId, formerClientIds, payload } of openChanges) {
       const entry = this.getEntry(formerClientIds[0]);
       if (!entry || this.getEntry(clientId)) continue;
       entry.clientIds.push(clientId);
+      Object.assign(entry, { payload, time: null });
       this.#entriesByClientId.set(clientId, entry);
       for (const other of formerClientIds.map((id) => this.getEntry(id))) {
         if (other && other !== entry) other.isAbsorbed = true;

@@ -1,4 +1,5 @@
 import { Tally } from "../Tally.js";
+import { listLostEdits } from "./listLostEdits.js";
 
 // Confirming a replacement also logs "replaced" on the original, and any
 // movement can log "reallocated" on a shipped order.
@@ -57,6 +58,11 @@ export function auditLedger(
     }
     expectedSeq += receiptCount;
   }
+
+  const appliedEntries = ledger.entries.filter((entry) =>
+    receiptCounts.has(entry),
+  );
+  violations.lost.push(...listLostEdits(appliedEntries, server.records));
 
   // Each application raises the counter by one, with or without a receipt.
   if (server.seq !== expectedSeq) {
