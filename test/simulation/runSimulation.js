@@ -1,3 +1,4 @@
+import { storeSnapshot } from "../../server/snapshots/storeSnapshot.js";
 import { createTestRoastery } from "../support/testRoastery.js";
 import { auditLedger } from "./checks/auditLedger.js";
 import { ChangeLedger } from "./checks/ChangeLedger.js";
@@ -14,6 +15,7 @@ import { planServerFaults, SERVER_FAULTS } from "./faults/serverFaults.js";
 import { ServerCluster } from "./ServerCluster.js";
 import { SimulatedDevice } from "./SimulatedDevice.js";
 import { Tally } from "./Tally.js";
+import { addHistory } from "./workload/addHistory.js";
 import { assertEveryCommandHasGenerator } from "./workload/generateChange.js";
 import { prepareInvoicing } from "./workload/invoicingGenerators.js";
 
@@ -54,9 +56,11 @@ async function setUpRoastery(simulation, database) {
     simulation.devices.push(device);
     await device.network.start();
   }
+  await addHistory(database, roastery);
   await roastery.addConfirmedOrder();
   await prepareInvoicing(roastery);
   const { seq } = await roastery.addLot();
+  await storeSnapshot(database, roastery.id);
   return { roasteryId: roastery.id, initialSeq: seq };
 }
 
@@ -74,11 +78,8 @@ async function runWorkload(simulation, changeCount) {
     const workload = awaitAll(
       simulation.devices.map((device) => device.runUntilSaved(targetCount)),
     );
-    if (faultName) simulation.faultCounts.increment(faultName);
-    await awaitAll([
-      workload,
-      SERVER_FAULTS[faultName]?.(simulation, workload),
-    ]);
+    simulation.faultCounts.increment(faultName);
+    await awaitAll([workload, SERVER_FAULTS[faultName](simulation, workload)]);
   }
 }
 

@@ -19,15 +19,12 @@ export class ScreenMonitor {
   }
 
   watchApp({ engine, store }) {
-    const syncTimeAtLaunch = engine.getStatus().lastSyncAt;
-
     const inspectState = (changedIds) => {
       const { tables, records, status } = store.getState();
       if (status.error && !isExpectedError(status.error)) {
         this.#violations.defects.push(status.error.stack);
       }
-      // A kill can leave buckets of two commits, until the next pull.
-      const hasSynced = status.lastSyncAt !== syncTimeAtLaunch;
+      const hasHistory = !status.isLoadingHistory && !status.lacksHistory;
       for (const kind of RECORD_KINDS) {
         const { byId } = tables[kind];
         for (const id of changedIds ? (changedIds[kind] ?? []) : byId.keys()) {
@@ -35,7 +32,7 @@ export class ScreenMonitor {
           if (!record) continue;
           this.#recordPrediction(record);
           const problem =
-            hasSynced && findRecordInconsistency(kind, record, records);
+            hasHistory && findRecordInconsistency(kind, record, records);
           if (problem) this.#violations.miscounted.push(problem);
         }
       }

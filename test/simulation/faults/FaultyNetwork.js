@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer, request as createRequest } from "node:http";
-import { text as readText } from "node:stream/consumers";
+import { buffer as readBuffer, text as readText } from "node:stream/consumers";
+import { gunzipSync } from "node:zlib";
 import { SERVER_INDEXES } from "../ServerCluster.js";
 import { REQUEST_FAULTS } from "./requestFaults.js";
 
@@ -103,7 +104,10 @@ export class FaultyNetwork {
         .on("error", reject)
         .end(requestBody);
     });
-    const body = await readText(response);
+    // The parts of a snapshot are always gzipped.
+    const isGzipped = response.headers["content-encoding"] === "gzip";
+    const bytes = await readBuffer(response);
+    const body = String(isGzipped ? gunzipSync(bytes) : bytes);
     if (body.includes('"code":"internal_error"')) {
       violations.defects.push(`${method} ${path} answered internal_error`);
     }

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { hashSecret } from "../../../server/auth/secrets.js";
 import { buildUserSessionsDelete } from "../../../server/auth/sessions.js";
+import { MANIFEST_KEY } from "../../../sync/storage/CacheStorage.js";
 
 const YEAR_MS = 365 * DAY_MS;
 const CLOCK_ERRORS_MS = [-56 * YEAR_MS, -DAY_MS, 0, 90_000, 300 * YEAR_MS];
@@ -46,6 +47,16 @@ export const DEVICE_FAULTS = {
       key.includes(`${app.user.id}:records:`),
     );
     if (keys.length > 0) storage.entries.set(random.pickItem(keys), "{");
+  },
+
+  async cacheLost({ storage, app }, runActions) {
+    await runActions();
+    await app.close();
+    for (const key of storage.entries.keys()) {
+      if (key.endsWith(`${app.user.id}:${MANIFEST_KEY}`)) {
+        storage.entries.delete(key);
+      }
+    }
   },
 
   async clockWrong(device, runActions) {

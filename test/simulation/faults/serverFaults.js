@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
+import { storeSnapshot } from "../../../server/snapshots/storeSnapshot.js";
 
 const MAX_WRITE_DURATION_MS = 30;
 
@@ -25,6 +26,14 @@ export const SERVER_FAULTS = {
     await simulation.cluster.cutServerConnections();
   },
 
+  async snapshotStored(simulation, workload) {
+    const { roasteryId } = simulation.devices[0].app.user;
+    await waitForWrite(simulation, workload);
+    await simulation.cluster.useDatabase((database) =>
+      storeSnapshot(database, roasteryId),
+    );
+  },
+
   databaseBackedUp: ({ cluster }) => cluster.createBackup(),
 
   async databaseRestored({ cluster, screenMonitor }) {
@@ -32,13 +41,21 @@ export const SERVER_FAULTS = {
   },
 };
 
-/** One entry for each round: a key of SERVER_FAULTS, or null for no fault. */
+/** One entry for each round: a key of SERVER_FAULTS. */
 export function planServerFaults(random) {
   return [
     ...random.shuffleItems(["databaseConnectionsCut", "databaseBackedUp"]),
-    null,
+    "snapshotStored",
     "databaseRestored",
-    ...random.shuffleItems(["serverKilled", "databaseConnectionsCut", null]),
-    ...random.shuffleItems(["serverKilled", "databaseConnectionsCut", null]),
+    ...random.shuffleItems([
+      "serverKilled",
+      "databaseConnectionsCut",
+      "snapshotStored",
+    ]),
+    ...random.shuffleItems([
+      "serverKilled",
+      "databaseConnectionsCut",
+      "snapshotStored",
+    ]),
   ];
 }
