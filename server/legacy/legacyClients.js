@@ -1,4 +1,5 @@
 import { SCHEMA_VERSION_HEADER } from "@drumside/domain/changes/protocol.js";
+import { Refusal } from "@drumside/domain/changes/Refusal.js";
 import { Subscriber } from "../sync/Subscriber.js";
 import { DOWNGRADED_KINDS, downgradeRecords } from "./downgradeRecords.js";
 
@@ -18,6 +19,17 @@ const isPlainJson = (reply) =>
   !reply.hasHeader("content-encoding") &&
   /^application\/json/.test(reply.getHeader("content-type"));
 
+/** 1.0.0 cannot follow coffee through a blend, and a recall must not get part of a trace. */
+function assertTraceable({ routeOptions }, { roastedStock = [] }) {
+  const hasBlend = roastedStock.some(({ parts }) => parts.length > 0);
+  if (hasBlend && routeOptions.url.endsWith("/trace")) {
+    throw new Refusal(
+      "update_required",
+      "This coffee went through a blend. Update Drumside to trace it.",
+    );
+  }
+}
+
 /** Downgrades the `records` of every read. A device takes none from a write's response. */
 export function addLegacyResponses(app, { database }) {
   app.addHook("onSend", async (request, reply, payload) => {
@@ -29,6 +41,7 @@ export function addLegacyResponses(app, { database }) {
     }
     const body = JSON.parse(payload);
     if (!body.records) return payload;
+    assertTraceable(request, body.records);
     const records = await downgradeRecords(
       db,
       session.roasteryId,

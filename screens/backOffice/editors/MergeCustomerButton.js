@@ -30,7 +30,7 @@ const buildPrompt = (duplicate, kept, standingText) => ({
   icon: "git-merge-outline",
   title: `Merge into ${kept.name}?`,
   message: [
-    `The orders, invoices, interactions and prices of ${getLabel(duplicate)} move to ${getLabel(kept)}, and the old code and label open it.`,
+    `The orders, interactions and prices of ${getLabel(duplicate)} move to ${getLabel(kept)}, and the old code and label open it.`,
     standingText,
     `Where both have a price or a contact detail, that of ${kept.code} stays. This cannot be undone.`,
   ]

@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { SCHEMA_VERSION_HEADER } from "@drumside/domain/changes/protocol.js";
 import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
+import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
+import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { createSession } from "../../../server/auth/sessions.js";
 import { subscribeToEvents } from "../../support/eventSocket.js";
 import { createTestClient } from "../../support/httpClient.js";
@@ -85,6 +87,35 @@ test("an app of 1.0.0 is told to pull an event that it could not show", async (c
   await waitUntil(() => connection.messages.length > 1);
   const { more, cursor, records } = connection.messages[1];
   assert.deepEqual([more, cursor, records], [true, since, {}]);
+});
+
+test("an app of 1.0.0 is told to update for a trace through a blend", async () => {
+  const postRecord = async (path, kind, fields) =>
+    (await currentClient.post(path, fields)).body.records[kind][0];
+  const createCoffee = (sku, fields) =>
+    postRecord("/products", "products", {
+      name: sku,
+      sku,
+      unit: "kg",
+      unitPrice: "20",
+      ...fields,
+    });
+  const part = await createCoffee("PART");
+  const blendOf = [{ coffeeId: part.id, parts: 1 }];
+  const blend = await createCoffee("BLEND", { blendOf });
+  const batch = await postRecord(createOpeningBatch.path, "roastedStock", {
+    productId: part.id,
+    roastedKg: "9",
+    roastDate: packedBatch.roastDate,
+  });
+  await postRecord(createBlend.path, "roastedStock", {
+    productId: blend.id,
+    inputs: [{ batchId: batch.id, kg: "5" }],
+  });
+
+  const { body } = await legacyClient.get(`/batches/${batch.id}/trace`);
+
+  assert.equal(body.code, "update_required");
 });
 
 test("today's app gets every event", async (context) => {
