@@ -2,7 +2,8 @@
 -- These rows are a cache: the server stores them again if they are deleted.
 create table snapshots (
   id uuid primary key,
-  roastery_id uuid not null references roasteries on delete cascade,
+  -- No foreign key: its check fails if the settings change while a snapshot is read.
+  roastery_id uuid not null,
   schema_version integer not null,
   seq bigint not null,
   commit_id uuid not null,
