@@ -17,7 +17,7 @@ export const getTimeKey = ({ at, type, originalId }) =>
 /** Each shelf has a list of movements. This one has those that touch several shelves. */
 export const SHARED_LIST = "shared";
 
-const upgradeBatch = ({ draws, ...batch }) => ({
+const upgradeBatch = ({ draws = [], ...batch }) => ({
   stockedAt: batch.roastedAt ?? batch.history[0].at,
   roastedAfter: null,
   roastedBefore: null,
