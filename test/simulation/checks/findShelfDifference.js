@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from "node:util";
+import { inspect, isDeepStrictEqual } from "node:util";
 import { calculateShelf, readShelf } from "../../support/calculateShelf.js";
 
 // At one instant, batches enter, are held and are released before anything else.
@@ -6,6 +6,18 @@ const RANKS = { entry: 0, hold: 1, release: 2 };
 
 const getSortKey = ({ at, type, originalId }) =>
   `${at} ${RANKS[type] ?? 3} ${originalId}`;
+
+function describeDifference(actual, expected) {
+  for (const part of ["batches", "allocations"]) {
+    const key = Object.keys({ ...actual[part], ...expected[part] }).find(
+      (name) => !isDeepStrictEqual(actual[part][name], expected[part][name]),
+    );
+    if (key) {
+      return `the shelf has ${inspect(actual[part][key])} for ${key}, and a plain pass over its movements ${inspect(expected[part][key])}`;
+    }
+  }
+  return false;
+}
 
 /** Holds the server's batches and allocations against a plain pass over its movements. */
 export function findShelfDifference(records) {
@@ -41,6 +53,5 @@ export function findShelfDifference(records) {
       coffeeId: movement.productId,
       coffeeIds: movement.shelfIds,
     }));
-  const isEqual = isDeepStrictEqual(actual, calculateShelf(batches, events));
-  return !isEqual && "the shelf differs from a plain pass over its movements";
+  return describeDifference(actual, calculateShelf(batches, events));
 }
