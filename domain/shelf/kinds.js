@@ -10,9 +10,9 @@ import { isPositive } from "../values/decimal.js";
 export const getAgeKey = ({ roastDate, stockedAt, id }) =>
   `${roastDate} ${stockedAt} ${id}`;
 
-/** Sorts movements by time. At one instant, a batch enters before it is used. */
+/** Sorts movements by time. At one instant, a batch enters or is voided before it is used. */
 export const getTimeKey = ({ at, type, originalId }) =>
-  `${at} ${type === "entry" ? 0 : 1} ${originalId}`;
+  `${at} ${["entry", "void"].includes(type) ? 0 : 1} ${originalId}`;
 
 /** Each shelf has a list of movements. This one has those that touch several shelves. */
 export const SHARED_LIST = "shared";

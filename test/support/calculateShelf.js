@@ -14,7 +14,8 @@ const getMin = (left, right) => (left < right ? left : right);
 const sortBy = (items, getKey) =>
   [...items].sort((left, right) => (getKey(left) < getKey(right) ? -1 : 1));
 
-const getBagKey = ({ productId, grind }) => `${productId} ${grind}`;
+const getBagKey = ({ productId, grind, unitKg }) =>
+  `${productId} ${grind} ${unitKg}`;
 
 // A batch has loose `units`, which can be negative, and `bagUnits` by bag key.
 const getBagUnits = (batch, bag) => batch.bagUnits[getBagKey(bag)] ?? 0n;

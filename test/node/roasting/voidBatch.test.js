@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { stateBatches } from "@drumside/domain/orders/batchCommands.js";
 import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
 import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import {
@@ -53,4 +54,28 @@ test("an order of a voided duplicate moves to the batch that was weighed as empt
   await scenario.runCommand(countBatch, { id, kg: "0", at: getMarchTime(31) });
   await scenario.runCommand(voidBatch, { id: duplicate.id });
   assert.deepEqual(scenario.listAllocations(order), [[id, "9.000"]]);
+});
+
+test("orders that named a batch before it was entered take other stock once it is voided", async () => {
+  const scenario = await createRoastingScenario();
+  const older = await scenario.addOpeningBatch("20", 1);
+  const named = await scenario.addOpeningBatch("20", 9);
+  // Movements of one instant are ordered by random ids, so several share it.
+  const orders = [];
+  for (let index = 0; index < 8; index++) {
+    const order = await scenario.addPackedOrder(1, 5);
+    await scenario.runCommand(stateBatches, {
+      id: order.id,
+      productId: scenario.coffee.id,
+      batches: [{ batchId: named.id }],
+    });
+    orders.push(order);
+  }
+
+  await scenario.runCommand(voidBatch, { id: named.id });
+
+  assert.deepEqual(
+    orders.map(scenario.listAllocations),
+    orders.map(() => [[older.id, "1.000"]]),
+  );
 });
