@@ -42,16 +42,18 @@ function addDerivedFields(records, batch) {
   return { ...batch, roastDate, holds, isHeld };
 }
 
-/** Carries a change of the batch `partId` to its blends, whose shelves then replay. */
+/** A movement without weight, which makes a batch's shelf replay from when it was stocked. */
+const createRevision = ({ id: batchId, productId, stockedAt: at }, context) =>
+  createMovement({ type: "revision", batchId, productId, at }, context);
+
+/** Carries a change of the batch `partId` to its blends. */
 export function updateBlends(overlay, partId, context) {
   for (const blend of listBlends(overlay, partId)) {
     const updated = addDerivedFields(overlay, blend);
     if (isDeepEqual(updated, blend)) continue;
-    const { id: batchId, productId, stockedAt: at } = blend;
-    const fields = { type: "partChange", batchId, productId, at };
     overlay.put("roastedStock", updated);
-    overlay.put("movements", createMovement(fields, context));
-    updateBlends(overlay, batchId, context);
+    overlay.put("movements", createRevision(blend, context));
+    updateBlends(overlay, blend.id, context);
   }
 }
 
@@ -116,6 +118,8 @@ export function correctBatch(previous, { fields, editTimes }, context) {
     previous,
     context,
   );
+  // A batch of 1.0.0 has no entry that would start the replay at its former time.
+  overlay.put("movements", createRevision(previous, context));
   overlay.put("editTimes", editTimes);
   return overlay;
 }

@@ -135,6 +135,18 @@ async function sendBeforeCutover(roastery, facts, random) {
   return accepted;
 }
 
+/** A copy of `roastery` for each of `sequences`, with the facts that all of them accept. */
+async function sendInEachOrder(roastery, sequences, stored) {
+  const copies = sequences.map(() => roastery.createCopy());
+  const acceptedSets = await Promise.all(
+    sequences.map((facts, index) => sendFacts(copies[index], facts, stored)),
+  );
+  const isAccepted = (fact) => acceptedSets.every((set) => set.has(fact));
+  if (sequences[0].every(isAccepted)) return copies;
+  const remaining = sequences.map((facts) => facts.filter(isAccepted));
+  return sendInEachOrder(roastery, remaining, stored);
+}
+
 for (let seed = 1; seed <= SEED_COUNT / 2; seed++) {
   test(`history ${seed} gives one shelf in every order of arrival after a cutover`, async () => {
     const random = createRandom(seed);
@@ -142,16 +154,10 @@ for (let seed = 1; seed <= SEED_COUNT / 2; seed++) {
     const facts = generateHistory(random, catalog, FACT_COUNT);
     const stored = await sendBeforeCutover(roastery, facts, random);
     const queued = facts.filter((fact) => !stored.has(fact));
-    const [shuffled, ordered] = [roastery.createCopy(), roastery.createCopy()];
 
-    const accepted = await sendFacts(
-      shuffled,
-      shuffleFacts(queued, random),
-      stored,
-    );
-    await sendFacts(
-      ordered,
-      queued.filter((fact) => accepted.has(fact)),
+    const [ordered, shuffled] = await sendInEachOrder(
+      roastery,
+      [queued, shuffleFacts(queued, random)],
       stored,
     );
 

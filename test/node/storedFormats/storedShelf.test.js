@@ -135,6 +135,18 @@ const CASES = {
     ],
     expected: { onHandKg: "12.401", first: [] },
   },
+  "fills no packing from before its corrected time": {
+    changes: [
+      createChange(advanceOrder, nextOrder.id, getLaterTime(25), {
+        from: "picking",
+      }),
+      cancellation,
+      createChange(correctRoast, batch.id, getLaterTime(40), {
+        roastedAt: getLaterTime(35),
+      }),
+    ],
+    expected: { onHandKg: "10.901", first: [], next: ["untraced 30.000"] },
+  },
   "fills a packing from a queued weighing, and not from a later return": {
     changes: [
       createChange(countBatch, batch.id, getEarlierTime(950), { kg: "2" }),
