@@ -9,7 +9,7 @@ export function describeUncosted(figures, { formatMoney, formatWeight }) {
     isPositive(untracedKg) && `${formatWeight(untracedKg)} untraced`,
     isPositive(uncostedKg) && `${formatWeight(uncostedKg)} without a cost`,
     isPositive(salesBeforePackaging) &&
-      `the packaging of ${formatMoney(salesBeforePackaging)} of sales, which has no cost`,
+      `the packaging of ${formatMoney(salesBeforePackaging)} of sales, whose cost is missing`,
   ].filter(Boolean);
   return parts.length > 0 ? `Not in the margin: ${parts.join(", ")}.` : null;
 }

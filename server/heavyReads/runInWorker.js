@@ -13,12 +13,32 @@ const RESOURCE_LIMITS = {
 // A thread keeps the memory of its largest task, so after a large one it is replaced.
 const MAX_IDLE_HEAP_BYTES = 100 * 1024 * 1024;
 
+const SPARE_WORKER_TIMEOUT_MS = 2000;
+
 const idleWorkers = new Set();
+let spareWorkerTimer;
 
 function startWorker() {
   const worker = new Worker(WORKER_URL, { resourceLimits: RESOURCE_LIMITS });
   // An error ends the thread, so the next request starts another.
   return worker.on("error", () => idleWorkers.delete(worker));
+}
+
+/** One thread stays, so that a lone request does not wait for one to start. */
+function stopSpareWorkers() {
+  for (const worker of [...idleWorkers].slice(1)) {
+    idleWorkers.delete(worker);
+    worker.terminate();
+  }
+}
+
+function keepWorker(worker) {
+  idleWorkers.add(worker);
+  clearTimeout(spareWorkerTimer);
+  spareWorkerTimer = setTimeout(
+    stopSpareWorkers,
+    SPARE_WORKER_TIMEOUT_MS,
+  ).unref();
 }
 
 /** Runs a `request` of worker.js on a thread of its own. The caller bounds how many run. */
@@ -30,7 +50,7 @@ export async function runInWorker(request) {
   const [{ result, error, heapBytes }] = await once(worker, "message");
   worker.unref();
   if (heapBytes > MAX_IDLE_HEAP_BYTES) await worker.terminate();
-  else idleWorkers.add(worker);
+  else keepWorker(worker);
   if (error) throw deserializeError(error);
   return { ...result, content: Buffer.from(result.content.buffer) };
 }

@@ -13,7 +13,8 @@ import { createPageSerializer } from "../sync/createPageSerializer.js";
 import { decodeCursor } from "../sync/cursor.js";
 import { readPage } from "../sync/readPage.js";
 
-export const PAGE_SIZE = 2000;
+// Of each kind. A full page is about 4 MB, which the event loop joins and sends.
+export const PAGE_SIZE = 500;
 
 // Parts are quick to read, so they do not wait behind reports.
 const PART_READ_LIMITS = { concurrency: 2, maxWaitMs: 45_000 };
