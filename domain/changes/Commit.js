@@ -103,8 +103,7 @@ export class Commit {
     const stamped = mapRecords(records, (record, kind) => {
       const isUnchanged = this.records.includes(kind, record);
       if (isUnchanged) return record;
-      // A spread takes several times as long, which a large import notices.
-      const changed = Object.assign({}, record, { seq });
+      const changed = { ...record, seq };
       this.records.put(kind, changed);
       return changed;
     });

@@ -14,6 +14,7 @@ import {
   createTextSchema,
 } from "@drumside/domain/values/schemas.js";
 import _ from "lodash";
+
 import { compactRecord } from "../plan/ImportPlan.js";
 import { throwRefusal } from "../refusals.js";
 
@@ -77,18 +78,17 @@ export function createOrderBuilder(plan) {
     const priced = buildLines({ get: getProduct }, input.id, input.lines);
     input.code ??= deriveOrderCode(input.id);
 
-    priced.lines = priced.lines.map(compactRecord);
     const timeline = getTimeline({ date, shipDate, ...state });
     const origin = { createdBy: plan.actor.id, version: 1, seq: 0 };
-    const parts = [ORDER_DEFAULTS, input, state, priced, timeline, origin];
-    return Object.assign({}, ...parts);
+    const parts = [ORDER_DEFAULTS, input, state, priced, origin];
+    return Object.assign(compactRecord(Object.assign({}, ...parts)), timeline);
   };
 }
 
-/** Plans the write of `order`. One with a `seq` replaces a stored order. */
-export function saveOrder(plan, { rowNumber }, order, describe) {
+/** Plans the write of `order`, which replaces a stored one unless it `isNew`. */
+export function saveOrder(plan, { rowNumber }, order, describe, isNew) {
   const row = { rowNumber, title: order.number };
-  const previous = order.seq > 0 && { id: order.id };
+  const previous = isNew ? undefined : { id: order.id };
   plan.writes.put("orders", order);
   plan.addWrite("orders", order, { row, previous, describe });
 }

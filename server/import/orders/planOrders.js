@@ -134,17 +134,17 @@ async function planOrders(plan, allRows) {
     return planPayments(plan, item, orders, state.isPaid);
   }
 
-  function replaceDraft(item, state, { id, number, code, seq }) {
+  function replaceDraft(item, state, { id, number, code }) {
     Object.assign(item.values, { id, number, code });
     const [order, describe] = readOrder(item, state);
-    const versions = { seq, version: 2, editedVersion: 2, linesVersion: 2 };
+    const versions = { version: 2, editedVersion: 2, linesVersion: 2 };
     saveOrder(plan, item, { ...order, ...versions }, describe);
   }
 
   function planOrder(source, item) {
     const state = readState(item.values);
     const stored = findStoredOrder(source, item.values);
-    if (stored?.seq === 0) {
+    if (stored && plan.writes.includes("orders", stored)) {
       throwRefusal(`${stored.number} is in the file twice`);
     }
     if (stored && preset.isShop) {
@@ -156,7 +156,7 @@ async function planOrders(plan, allRows) {
       return plan.addOutcome("unchanged", item);
     }
     order.number = numbering.claimNumber(source, item.values);
-    return saveOrder(plan, item, order, describe);
+    return saveOrder(plan, item, order, describe, true);
   }
 
   for (const chunk of plan.iterateChunks(groupOrderRows(allRows, plan))) {

@@ -44,8 +44,9 @@ export const listCancellations = ({ rowNumber }, orders) =>
  * that is already applied, or that pays back a line dropped here, counts only once.
  */
 function listRefunds(plan, rows, orders) {
-  if (!rows.some(({ values }) => Number(values.refund))) return [];
-  const createLine = ({ qty = 1 }) => ({ qty: Number(qty) });
+  const hasRefund = rows.some(({ values }) => Number(values.refund));
+  if (!hasRefund || orders.length === 0) return [];
+  const createLine = ({ qty = 1 }) => ({ qty: Number(qty), unitPrice: "0" });
   const shopNet = sumNet(new OrderPricing(rows, plan).listLines(createLine));
   const netTotals = _.map(orders, "netTotal");
   const excess = sumDecimals(netTotals).minus(shopNet);

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { mapRecords } from "@drumside/domain/records/mapRecords.js";
+
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import _ from "lodash";
 import { createRecordSource } from "../../records/createRecordSource.js";
@@ -12,10 +12,10 @@ import { catchRefusal, SKIPPED_CODE, throwRefusal } from "../refusals.js";
 const MAX_LISTED_ROWS = 1000;
 
 /**
- * A copy that takes less memory. V8 gives an object that was built by spreading
- * its own hidden class, while these copies share one.
+ * A copy that takes a fraction of the memory. V8 gives an object that was built
+ * by spreading or assigning its own hidden class, while parsed objects share one.
  */
-export const compactRecord = (record) => Object.assign({}, record);
+export const compactRecord = (record) => JSON.parse(JSON.stringify(record));
 
 /** An import's context, what it would write, and the outcome of each row. It writes nothing. */
 export class ImportPlan {
@@ -142,12 +142,9 @@ export class ImportPlan {
     }
     this.numbers = commit.numbers;
     // A command's own result lacks the kinds that do not sync, such as stock movements.
-    const { records, removed } = source.toDelta();
-    _.remove(records[this.kind], ({ id }) => matchedIds.has(id));
-    this.writes.applyDelta({
-      records: mapRecords(records, compactRecord),
-      removed,
-    });
+    const delta = source.toDelta();
+    _.remove(delta.records[this.kind], ({ id }) => matchedIds.has(id));
+    this.writes.applyDelta(compactRecord(delta));
   }
 
   getSummary() {

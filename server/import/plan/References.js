@@ -25,6 +25,7 @@ const CREATE_COMMANDS = {
 };
 
 const NAMED_RECORD_COUNT = 5;
+const MAX_NOTE_LENGTH = 50;
 
 // Such a line needs no question: it is a product that is not coffee.
 const CHARGE_NAME =
@@ -82,10 +83,13 @@ export class References extends Catalog {
     const options = canCreate
       ? { create: `Add it as a new ${noun}` }
       : matches.map(createOption);
+    const note = name
+      ? ` (${_.truncate(name, { length: MAX_NOTE_LENGTH })})`
+      : "";
     const input = { label: `Match it to a ${noun}`, kind };
     const answer = plan.questions.ask(
       "reference",
-      { field, label, text: title, fault, note: name ? ` (${name})` : "" },
+      { field, label, text: title, fault, note },
       { options, input, answer: canCreate && isCharge ? "create" : undefined },
     );
     if (canCreate && answer === "create") {

@@ -205,6 +205,18 @@ test("rows without numbers and prices are one order a day, at the customer's pri
   );
 });
 
+test("two spellings of a customer on one day do not give two orders one number", async () => {
+  const file = [
+    "Date,Customer,Product,Qty",
+    "2025-03-30,DELI,GUJI,1",
+    "2025-03-30,Harbour Deli,GUJI,1",
+  ];
+  assert.match(
+    await previewOrders(file),
+    /3: DELI-250330 is in the file twice/,
+  );
+});
+
 test("the code and the name of a merged customer find the one that was kept", async () => {
   const roastery = await createReportRoastery(server);
   const { id } = await roastery.addCustomer({
