@@ -67,11 +67,7 @@ function listGoals(route, idPaths) {
   ]);
 }
 
-/**
- * Searches for inputs that the route accepts from the template's admin, so that
- * tests reach its rules and do not stop at validation.
- */
-export async function findAcceptedInputs(route, callRoute) {
+async function searchInputs(route, callRoute) {
   const { arbitrary, idPaths } = createInputArbitrary(route, ORDINARY_VALUES);
   const command = getRouteCommand(route);
   const goals = listGoals(route, idPaths);
@@ -102,4 +98,19 @@ export async function findAcceptedInputs(route, callRoute) {
   throw new Error(
     `${getRouteName(route)} accepted no input for: ${[...goals.keys()].join(", ")}. Extend the template or ORDINARY_VALUES.`,
   );
+}
+
+// Inputs name the template's records, so they hold for every server.
+const resultsByRouteName = new Map();
+
+/**
+ * Searches for inputs that the route accepts from the template's admin, so that
+ * tests reach its rules and do not stop at validation.
+ */
+export async function findAcceptedInputs(route, callRoute) {
+  const routeName = getRouteName(route);
+  if (!resultsByRouteName.has(routeName)) {
+    resultsByRouteName.set(routeName, await searchInputs(route, callRoute));
+  }
+  return resultsByRouteName.get(routeName);
 }
