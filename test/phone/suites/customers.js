@@ -15,6 +15,24 @@ testScreen("Customers", "opens a customer", async (phone) => {
   expect(await findHeading(name)).toBeVisible();
 });
 
+testScreen(
+  "CustomerDetail",
+  "fetches interactions older than 90 days",
+  async (phone) => {
+    const { id: customerId } = await phone.roastery.addCustomer();
+    const at = "2025-01-15T09:00:00.000Z";
+    await phone.roastery.runCommand(logInteraction, {
+      customerId,
+      type: "visit",
+      note: "Tasted the Kenya",
+      occurredAt: at,
+      at,
+    });
+    await phone.openScreen({ customerId });
+    expect(await screen.findByText("Tasted the Kenya")).toBeVisible();
+  },
+);
+
 async function openLoggedCall(phone) {
   const { id: customerId } = await phone.roastery.addCustomer();
   await phone.roastery.runCommand(logInteraction, {

@@ -1,3 +1,4 @@
+import { packRecords } from "@drumside/domain/records/packRecords.js";
 import { inviteUser } from "@drumside/domain/team/inviteUser.js";
 import { updateUser } from "@drumside/domain/team/user.js";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -62,6 +63,31 @@ test.each([
   phone.relaunchApp();
   await pressButton(label);
   expect(await findHeading(title)).toBeVisible();
+});
+
+test("a first sync says that older records are still to come", async () => {
+  const phone = createTestPhone();
+  const { backend, roastery } = phone;
+  const api = backend.createApi({
+    tokens: backend.createTokens(roastery.admin),
+  });
+  const { records, ...page } = await api.fetchChanges(null);
+  const blocks = Object.entries(records).map(([kind, list]) => ({
+    kind,
+    packed: packRecords(list),
+  }));
+  const snapshot = { id: "snapshot", currentPartCount: 1, partCount: 2 };
+  phone.apiMocks.fetchChanges = async () => ({
+    ...page,
+    records: {},
+    snapshot,
+  });
+  phone.apiMocks.fetchSnapshotPart = (id, position) =>
+    position === 0 ? Promise.resolve({ blocks }) : new Promise(() => {});
+
+  await phone.openWorkspace();
+
+  await expectText("Records older than a week are still to come");
 });
 
 test("a roastery that never loads can be signed out of", async () => {
