@@ -2,6 +2,8 @@ import { clearInitialURL, getLinkingURL } from "expo-linking";
 import { findHeading, pressButton } from "../support/actions.js";
 import { createTestPhone } from "../support/phone.js";
 
+afterEach(() => getLinkingURL.mockReset());
+
 test("a link opens its record while the app is running", async () => {
   const phone = createTestPhone();
   const lot = await phone.roastery.addLot();
@@ -15,7 +17,7 @@ test("a link that arrives at Sign-in opens its record afterwards", async () => {
   const order = await phone.roastery.addDraft();
   phone.launchApp();
   await findHeading("Sign in");
-  getLinkingURL.mockReturnValueOnce(`drumside://app/orders/${order.id}`);
+  getLinkingURL.mockReturnValue(`drumside://app/orders/${order.id}`);
   await phone.signIn();
   expect(await findHeading(order.number)).toBeVisible();
 });

@@ -23,9 +23,9 @@ export function testScreen(routeName, title, runTest) {
     const phone = createTestPhone();
     const events = [];
     phone.apiMocks.sendAnalyticsEvent = async (event) => events.push(event);
-    function openScreen(params) {
-      getLinkingURL.mockReturnValueOnce(buildLink(routeName, params));
-      return phone.openWorkspace();
+    async function openScreen(params) {
+      getLinkingURL.mockReturnValue(buildLink(routeName, params));
+      await phone.openWorkspace().finally(() => getLinkingURL.mockReset());
     }
     await runTest({ ...phone, openScreen });
     expect(events).toContain(`screen:${routeName}`);
