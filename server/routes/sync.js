@@ -1,23 +1,17 @@
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { idSchema } from "@drumside/domain/values/schemas.js";
 import { z } from "zod";
-import { createFairQueue } from "../database/createFairQueue.js";
 import { SYNC_COMPRESSION } from "../http/compression.js";
 import { createNotFoundRefusal } from "../http/errors.js";
 import { pageSchema } from "../openApi/responseSchemas.js";
-import {
-  readSnapshotPage,
-  readSnapshotPart,
-} from "../snapshots/readSnapshot.js";
+import { createPartReader } from "../snapshots/createPartReader.js";
+import { readSnapshotPage } from "../snapshots/readSnapshotPage.js";
 import { createPageSerializer } from "../sync/createPageSerializer.js";
 import { decodeCursor } from "../sync/cursor.js";
 import { readPage } from "../sync/readPage.js";
 
 // Of each kind. A full page is about 4 MB, which the event loop joins and sends.
 export const PAGE_SIZE = 500;
-
-// Parts are quick to read, so they do not wait behind reports.
-const PART_READ_LIMITS = { concurrency: 2, maxWaitMs: 45_000 };
 
 const SYNC_CONFIG = {
   summary: "Get the records changed since a cursor, or all without one",
@@ -54,7 +48,7 @@ async function readSyncPage(database, session, { since, acceptsSnapshot }) {
 }
 
 export async function registerSyncRoutes(app, { database }) {
-  const runPartRead = createFairQueue(PART_READ_LIMITS);
+  const readPart = createPartReader(database);
 
   app.get(
     "/sync",
@@ -73,11 +67,7 @@ export async function registerSyncRoutes(app, { database }) {
     { config: PART_CONFIG, compress: false },
     async ({ session: { roasteryId }, params }, reply) => {
       const { data: partKey } = PART_CONFIG.params.safeParse(params);
-      const part =
-        partKey &&
-        (await runPartRead(roasteryId, () =>
-          readSnapshotPart(database, roasteryId, partKey),
-        ));
+      const part = partKey && (await readPart({ ...partKey, roasteryId }));
       if (!part) throw createNotFoundRefusal();
       return reply
         .type("application/json")

@@ -62,6 +62,8 @@ export function createRequestHandler({ roastery, sessions, readPage }) {
     "GET /lookup": ({ query }) => lookUpCode(roastery.records, query.code),
     "GET /customers/:id/orders": (request) =>
       readHistoryPage(roastery.records, "orders", request),
+    "GET /customers/:id/interactions": (request) =>
+      readHistoryPage(roastery.records, "interactions", request),
     "GET /lots/:id/adjustments": (request) =>
       readHistoryPage(roastery.records, "adjustments", request),
     "GET /orders/:id": ({ id }) => readOrder(roastery.records, id),

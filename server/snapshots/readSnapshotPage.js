@@ -36,16 +36,3 @@ export async function readSnapshotPage({ db }, { roasteryId, userIds }) {
     snapshot: { id, currentPartCount, partCount },
   };
 }
-
-/** Resolves to the part's gzipped JSON, or undefined. */
-export async function readSnapshotPart({ db }, roasteryId, { id, position }) {
-  const part = await db
-    .selectFrom("snapshotParts")
-    .innerJoin("snapshots", "snapshots.id", "snapshotId")
-    .select("gzippedJson")
-    .where("roasteryId", "=", roasteryId)
-    .where("snapshotId", "=", id)
-    .where("position", "=", position)
-    .executeTakeFirst();
-  return part?.gzippedJson;
-}

@@ -1,0 +1,36 @@
+import { LRUCache } from "lru-cache";
+import { createFairQueue } from "../database/createFairQueue.js";
+
+// Parts are quick to read, so they do not wait behind reports.
+const READ_LIMITS = { concurrency: 1, maxWaitMs: 45_000 };
+
+// A team that signs in together shares the reads of its parts.
+const CACHE_LIMITS = { maxSize: 32_000_000, ttl: 60_000, ttlAutopurge: true };
+
+async function selectPart(db, { roasteryId, id, position }) {
+  const part = await db
+    .selectFrom("snapshotParts")
+    .innerJoin("snapshots", "snapshots.id", "snapshotId")
+    .select("gzippedJson")
+    .where("roasteryId", "=", roasteryId)
+    .where("snapshotId", "=", id)
+    .where("position", "=", position)
+    .executeTakeFirst();
+  return part?.gzippedJson;
+}
+
+/** Returns `readPart({roasteryId, id, position})`: its gzipped JSON, or undefined. */
+export function createPartReader({ db }) {
+  const runInTurn = createFairQueue(READ_LIMITS);
+  const cache = new LRUCache({
+    ...CACHE_LIMITS,
+    sizeCalculation: ({ length }) => length,
+    ignoreFetchAbort: true,
+    fetchMethod: (key, staleValue, { context: part }) =>
+      runInTurn(part.roasteryId, () => selectPart(db, part)),
+  });
+  return (part) =>
+    cache.fetch(`${part.roasteryId}/${part.id}/${part.position}`, {
+      context: part,
+    });
+}
