@@ -6,9 +6,10 @@ const STOCK_COMMAND_NAMES = ["adjustStock", "countStock"];
 // A log entry is `{key, at}`. Its key names the record and the change that made it.
 const getEntryKey = (id, clientId) => `${id} ${clientId}`;
 
+// An offset takes the time of the next count, which a restore can make another.
 const listAdjustmentEntries = (adjustments) =>
-  adjustments.map(({ id, clientId, createdAt }) => ({
-    key: getEntryKey(id, clientId),
+  adjustments.map(({ id, clientId, createdAt, offsetOfId }) => ({
+    key: offsetOfId ? undefined : getEntryKey(id, clientId),
     at: createdAt,
   }));
 
