@@ -41,13 +41,13 @@ async function setUpSnapshot(context) {
   const fixture = await createAgedRoastery(server, { ageDays: 30 });
   const { roastery, lot, interactions } = fixture;
   await roastery.addConfirmedOrder();
-  await storeSnapshot(server.database, roastery.id);
   const device = await openTestDevice(server, roastery.admin, {
     hasSocket: false,
   });
   context.after(device.close);
   await device.engine.close({ eraseData: true });
   await device.restart();
+  await storeSnapshot(server.database, roastery.id);
   const adjustment = { lotId: lot.id, deltaKg: -5, reason: "sample" };
   return { ...fixture, device, adjustment, interaction: interactions[0] };
 }
