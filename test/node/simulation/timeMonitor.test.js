@@ -74,9 +74,10 @@ test("a change that is timed before a pending one on its lot is mistimed", async
 
 test("a change that the server times before what its author saw is mistimed", async (context) => {
   const fixture = await setUpFastDevice(context);
-  const { roastery, fastChange, monitor, mistimed } = fixture;
-  const laterChange = await fixture.submitReceipt();
-  for (const { payload, clientId, queuedAt } of [laterChange, fastChange]) {
+  const { roastery, monitor, mistimed } = fixture;
+  const earlier = await fixture.submitReceipt();
+  const later = await fixture.submitReceipt();
+  for (const { payload, clientId, queuedAt } of [later, earlier]) {
     const fields = { ...payload, clientId, at: queuedAt };
     await roastery.runCommand(adjustStock, fields);
   }

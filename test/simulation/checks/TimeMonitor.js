@@ -6,10 +6,9 @@ const STOCK_COMMAND_NAMES = ["adjustStock", "countStock"];
 // A log entry is `{key, at}`. Its key names the record and the change that made it.
 const getEntryKey = (id, clientId) => `${id} ${clientId}`;
 
-// An offset takes the time of the next count, which a restore can make another.
 const listAdjustmentEntries = (adjustments) =>
-  adjustments.map(({ id, clientId, createdAt, offsetOfId }) => ({
-    key: offsetOfId ? undefined : getEntryKey(id, clientId),
+  adjustments.map(({ id, clientId, createdAt }) => ({
+    key: getEntryKey(id, clientId),
     at: createdAt,
   }));
 
@@ -76,9 +75,11 @@ export class TimeMonitor {
       ...listAdjustmentEntries(records.list("adjustments")),
       ...records.list("orders").flatMap(listOrderEntries),
     ];
+    // A derived entry can take the time of a count, which a restore can make another.
+    const submittedKeys = new Set(this.#observations.map(({ key }) => key));
     const timesByKey = new Map(entries.map(({ key, at }) => [key, at]));
     for (const { name, key, seenKey } of this.#observations) {
-      if (!seenKey || !timesByKey.has(key)) continue;
+      if (!submittedKeys.has(seenKey) || !timesByKey.has(key)) continue;
       this.#compareTimes(
         `On the server, ${name}`,
         timesByKey.get(key),
