@@ -120,6 +120,12 @@ testScreen(
   },
 );
 
+testScreen("Reports", "shows the surplus that a count found", async (phone) => {
+  const report = createChangedReport({ type: "shelfCounts", kg: "-2.100" });
+  await openReports(phone, { section: "margin" }, report);
+  await expectText(/2\.1\skg more than the books had/);
+});
+
 testScreen("Reports", "says that the file has more rows", async (phone) => {
   await openReports(phone, {}, createChangedReport({}, { hasMoreRows: true }));
   await expectText(/The download has them all/);
