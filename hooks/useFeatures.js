@@ -5,16 +5,18 @@ import { useShallow } from "zustand/react/shallow";
 import { selectRoastery } from "../store/selectors.js";
 import { useWorkspace } from "./useWorkspace.js";
 
-/** Selects whether an unarchived record of `kind` matches. A list is scanned once. */
+/** Selects whether an unarchived record of `kind` matches. A table is scanned once. */
 function createUsageSelector(kind, isMatch = () => true) {
-  const resultsByList = new WeakMap();
+  const resultsByTable = new WeakMap();
   return ({ tables }) => {
-    const { list } = tables[kind];
-    if (!resultsByList.has(list)) {
-      const isUsed = list.some((item) => !item.isArchived && isMatch(item));
-      resultsByList.set(list, isUsed);
+    const table = tables[kind];
+    if (!resultsByTable.has(table)) {
+      const isUsed = [...table.byId.values()].some(
+        (item) => !item.isArchived && isMatch(item),
+      );
+      resultsByTable.set(table, isUsed);
     }
-    return resultsByList.get(list);
+    return resultsByTable.get(table);
   };
 }
 

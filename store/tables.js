@@ -11,11 +11,23 @@ const NO_RECORDS = [];
 // Past this many changed records, sorting again beats splicing each one.
 const MAX_INCREMENTAL_CHANGE_COUNT = 1000;
 
+/** Without a `sortedList`, the first read of `list` sorts. A start reads few kinds. */
+function createTable(kind, { byId, groupsByField }, sortedList) {
+  return {
+    byId,
+    groupsByField,
+    isSorted: () => sortedList !== undefined,
+    get list() {
+      sortedList ??= [...byId.values()].sort(getComparator(kind));
+      return sortedList;
+    },
+  };
+}
+
 function buildTable(kind, records) {
-  const list = records.list(kind).sort(getComparator(kind));
   const byId = new Map();
-  for (const record of list) byId.set(record.id, record);
-  return { list, byId, groupsByField: new Map() };
+  for (const record of records.list(kind)) byId.set(record.id, record);
+  return createTable(kind, { byId, groupsByField: new Map() });
 }
 
 function findSortedIndex(list, record, compare) {
@@ -76,7 +88,10 @@ function updateTable(kind, table, records, ids) {
   for (const [field, groups] of groupsByField) {
     updateGroups(groups, field, replacement);
   }
-  return { ...table, list: replaceRecords(table.list, replacement) };
+  const sortedList = table.isSorted()
+    ? replaceRecords(table.list, replacement)
+    : undefined;
+  return createTable(kind, table, sortedList);
 }
 
 /** The same array until one of its records changes. `field` is indexed on first use. */

@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState } from "react";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
+import { useWorkspace } from "../../../hooks/useWorkspace.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import { ORDER_FILTERS } from "./orderFilters.js";
@@ -26,8 +27,12 @@ function arrangeOrders(orders) {
 export function useOrderFilters() {
   const storedOrders = useRecords("orders");
   const orders = useMemo(() => arrangeOrders(storedOrders), [storedOrders]);
-  const customers = useRecords("customers");
-  const searchOrders = useMemo(() => createOrderSearch(customers), [customers]);
+  // The table spares the start from sorting the customers.
+  const customers = useWorkspace(({ tables }) => tables.customers);
+  const searchOrders = useMemo(
+    () => createOrderSearch([...customers.byId.values()]),
+    [customers],
+  );
   const [query, setQuery] = useState("");
   const [status, setStatus] = useRouteChoice("status", STATUS_VALUES);
   const [filterName, setFilterName] = useRouteChoice("only", FILTER_NAMES);

@@ -179,3 +179,14 @@ test("a change of thousands of orders replaces the groups", () => {
   state.applyChange({ orders });
   assert.deepEqual(listGroups(state.tables.orders), [[], orders, []]);
 });
+
+test("a table that changes before its list is read sorts the new records", () => {
+  const records = createRecordSet({ lots: [{ id: "1", code: "B" }] });
+  const tables = updateTables(undefined, records, null);
+  records.put("lots", { id: "2", code: "A" });
+  const { lots } = updateTables(tables, records, { lots: new Set(["2"]) });
+  assert.deepEqual(
+    lots.list.map(({ code }) => code),
+    ["A", "B"],
+  );
+});
