@@ -1,7 +1,6 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from "@drumside/domain/team/signIn.js";
 
 const STORAGE_KEY = "drumside:sentCode";
-const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * 60_000;
 
 /** Keeps `{email, sentAtMs}`: a phone may kill the app while its user reads mail. */
 export function createSignInProgress(storage) {
@@ -14,7 +13,11 @@ export function createSignInProgress(storage) {
       const [[, text]] = await storage.multiGet([STORAGE_KEY]);
       if (!text) return null;
       const sentCode = JSON.parse(text);
-      if (Date.now() - sentCode.sentAtMs < CODE_LIFETIME_MS) return sentCode;
+      if (
+        Date.now() - sentCode.sentAtMs <
+        SIGN_IN_CODE_LIFETIME_MINUTES * 60_000
+      )
+        return sentCode;
       await removeSentCode();
       return null;
     },

@@ -2,9 +2,9 @@ import { z } from "zod";
 import {
   assertUniqueEan,
   PRODUCT_BAG_DEFAULTS,
-  PRODUCT_BAG_FIELDS,
   readProductsWithEan,
 } from "../bagging/productFields.js";
+import { PRODUCT_BAG_FIELDS } from "../bagging/productSchemas.js";
 import {
   keepPastCosts,
   PRODUCT_COST_DEFAULTS,
