@@ -16,8 +16,9 @@ export function createSignInProgress(storage) {
       if (
         Date.now() - sentCode.sentAtMs <
         SIGN_IN_CODE_LIFETIME_MINUTES * 60_000
-      )
+      ) {
         return sentCode;
+      }
       await removeSentCode();
       return null;
     },

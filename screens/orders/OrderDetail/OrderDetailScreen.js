@@ -2,6 +2,7 @@ import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import DeferredContent from "../../../components/DeferredContent.js";
 import QrCodeButton from "../../../components/QrCodeButton.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
+import { useRecord } from "../../../hooks/useRecords.js";
 import OrderBagLabelsButton from "../../bagging/OrderBagLabelsButton.js";
 import ProofCard from "../../delivery/ProofCard.js";
 import OrderInvoiceCard from "../../invoices/OrderInvoiceCard.js";
@@ -17,11 +18,10 @@ import OrderButtons from "./OrderButtons.js";
 import OrderLinesCard from "./OrderLinesCard.js";
 import SummaryCard from "./SummaryCard.js";
 import UncachedOrderScreen from "./UncachedOrderScreen.js";
-import { useLinkedOrder } from "./useLinkedOrder.js";
 
 function OrderDetail({ orderId, showsReplaced }) {
-  const { order, query } = useLinkedOrder(orderId);
-  if (!order) return <UncachedOrderScreen query={query} />;
+  const order = useRecord("orders", orderId);
+  if (!order) return <UncachedOrderScreen orderId={orderId} />;
   if (order.replacedByOrderId && !showsReplaced) {
     return <OrderDetail orderId={order.replacedByOrderId} />;
   }

@@ -1,6 +1,7 @@
 import EmptyState from "../../../components/EmptyState.js";
 import QueryResult from "../../../components/QueryResult.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
+import { useLinkedOrder } from "./useLinkedOrder.js";
 
 const renderNotFound = () => (
   <EmptyState
@@ -10,8 +11,9 @@ const renderNotFound = () => (
   />
 );
 
-/** `query` is the request for an order that this device does not hold. */
-export default function UncachedOrderScreen({ query }) {
+/** Fetches an order that this device does not hold. */
+export default function UncachedOrderScreen({ orderId }) {
+  const { query } = useLinkedOrder(orderId);
   const isNotFound = [404, 422].includes(query.error?.status);
   return (
     <StackScreen title="Order">
