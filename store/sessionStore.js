@@ -53,7 +53,8 @@ export function createSessionStore(services) {
         sentCode: null,
       });
       // Loading history would delay the first screen, which starts that sync.
-      if (!engine.getStatus().isLoadingHistory) engine.synchronize();
+      const { hasRecords, isLoadingHistory } = engine.getStatus();
+      if (!hasRecords || !isLoadingHistory) engine.synchronize();
     }
 
     /** The queue stays for when its owner signs in again. */
