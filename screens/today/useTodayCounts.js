@@ -13,19 +13,15 @@ import { ATTENTION_SOURCES } from "./attentionSources.js";
 const RECOUNT_DELAY_MS = 400;
 
 /** Leaves a frame for taps before each step, and passes on what is known so far. */
-async function countInSteps(
-  { records, derive, calendar, sources },
-  signal,
-  onCounts,
-) {
+async function countInSteps({ records, derive, calendar }, signal, onCounts) {
   await waitForPaint();
   if (signal.aborted) return;
   onCounts(summarizeWorkload(records, calendar, derive));
-  let attentionCount;
-  for (const { listItems } of sources) {
+  let attentionCount = 0;
+  for (const { listItems } of ATTENTION_SOURCES) {
     await waitForPaint();
     if (signal.aborted) return;
-    attentionCount = (attentionCount ?? 0) + derive(listItems, calendar).length;
+    attentionCount += derive(listItems, calendar).length;
   }
   onCounts({ attentionCount });
 }
@@ -45,9 +41,8 @@ export function useTodayCounts() {
   const delayMs = useRef(0);
 
   useEffect(() => {
-    if (!isFocused) return undefined;
-    // What needs a look also depends on history.
-    const sources = isLoading ? [] : ATTENTION_SOURCES;
+    // A start lacks standing orders and history, so a count would be too low.
+    if (!isFocused || isLoading) return undefined;
     const controller = new AbortController();
     function mergeCounts(newCounts) {
       delayMs.current = RECOUNT_DELAY_MS;
@@ -57,7 +52,7 @@ export function useTodayCounts() {
       });
     }
     const timer = setTimeout(() => {
-      const inputs = { records, derive, calendar, sources };
+      const inputs = { records, derive, calendar };
       countInSteps(inputs, controller.signal, mergeCounts).catch(
         crashReporter.reportError,
       );
