@@ -44,9 +44,13 @@ export function summarizeBalances(invoices, today) {
   };
 }
 
+/** The server will number pending documents after the others, in the order of issue. */
 export const compareOldestFirst = (left, right) =>
   compareStrings(left.date, right.date) ||
-  compareTexts(left.number ?? "", right.number ?? "");
+  Number(!left.number) - Number(!right.number) ||
+  (left.number
+    ? compareTexts(left.number, right.number)
+    : compareStrings(left.issuedAt, right.issuedAt));
 
 /** By days past the due date. */
 export const AGE_BANDS = [
