@@ -41,7 +41,7 @@ export default function OrderButtons({ order }) {
   return (
     <>
       {isOrderOpen(order) && <NextStep order={order} />}
-      <Row gap={10}>
+      <Row gap={10} isWrapping>
         {link && (
           <Button
             label={link.label}
