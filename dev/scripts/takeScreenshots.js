@@ -7,8 +7,7 @@ import { PROJECT_DIRECTORY } from "../../scripts/runExpo.js";
 import { runProgram } from "../../server/runProgram.js";
 import {
   getRow,
-  openFromMore,
-  openTab,
+  getVisibleText,
   pressButton,
   signIn,
   waitUntilLive,
@@ -23,23 +22,22 @@ const VIEWPORT = { width: 390, height: 800 };
 const SCALE = 1.5;
 const GAP = 20;
 const CORNER_RADIUS = 28;
-const ANIMATION_DELAY_MS = 500;
+const ANIMATION_DELAY_MS = 1500;
 
-/** Each step leads from the previous screen to the next one in the picture. */
-const NAVIGATION_STEPS = [
-  waitUntilLive,
-  (page) => getRow(page, "Confirmed").first().click(),
-  async (page) => {
-    await pressButton(page, "Back");
-    await openFromMore(page, "Roast day");
-  },
-  async (page) => {
-    await page.goto("/");
-    await openTab(page, "Inventory");
-    await page.getByRole("searchbox").fill("ETH");
-    await getRow(page, "ETH-0142").click();
-  },
+/** Each screen under More, and the text that shows it has loaded. */
+const MORE_SCREENS = [
+  ["Roast day", "Not planned yet"],
+  ["The van", "Directions"],
+  ["Invoices", "Open invoices"],
+  ["Green buying", "Open contracts"],
 ];
+
+async function captureScreen(page, loadedText) {
+  await getVisibleText(page, loadedText).first().waitFor();
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
+  return loadImage(await page.screenshot());
+}
 
 async function captureScreens(server) {
   const browser = await chromium.launch(getLaunchOptions());
@@ -52,11 +50,13 @@ async function captureScreens(server) {
     });
     await page.goto("/");
     await signIn(page, server.inbox, DEMO_TEAM[0].email);
-    const images = [];
-    for (const navigate of NAVIGATION_STEPS) {
-      await navigate(page);
-      await page.waitForTimeout(ANIMATION_DELAY_MS);
-      images.push(await loadImage(await page.screenshot()));
+    await waitUntilLive(page);
+    const images = [await captureScreen(page, "Needs a")];
+    await pressButton(page, "More");
+    for (const [title, loadedText] of MORE_SCREENS) {
+      await getRow(page, title).click();
+      images.push(await captureScreen(page, loadedText));
+      await pressButton(page, "Back");
     }
     return images;
   } finally {

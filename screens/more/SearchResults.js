@@ -5,13 +5,18 @@ import MenuRow from "../../components/MenuRow.js";
 import RowsCard from "../../components/RowsCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { useHasAdminAccess } from "../backOffice/useHasAdminAccess.js";
 import { createRecordSearch } from "./createRecordSearch.js";
 
 /** The device's records of every kind that match `query`. */
 export default function SearchResults({ query }) {
   const format = useFormat();
   const tables = useWorkspace((state) => state.tables);
-  const searchRecords = useMemo(() => createRecordSearch(tables), [tables]);
+  const hasAdminAccess = useHasAdminAccess();
+  const searchRecords = useMemo(
+    () => createRecordSearch(tables, { hasAdminAccess }),
+    [tables, hasAdminAccess],
+  );
   const sections = searchRecords(query);
   if (sections.length === 0) {
     return (

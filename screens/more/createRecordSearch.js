@@ -99,6 +99,7 @@ const SOURCES = [
   {
     kind: "users",
     title: "Team",
+    isForAdmins: true,
     listTexts: ({ name, email }) => [name, email],
     getRoute: (userId) => ({ name: "MemberEditor", params: { userId } }),
   },
@@ -121,8 +122,11 @@ function describeRow(source, record, { tables, format }) {
 }
 
 /** Returns `query => [{title, records, describeRow}]`, for the kinds with a match. */
-export function createRecordSearch(tables) {
-  const searches = SOURCES.map((source) => {
+export function createRecordSearch(tables, { hasAdminAccess }) {
+  const sources = SOURCES.filter(
+    ({ isForAdmins }) => hasAdminAccess || !isForAdmins,
+  );
+  const searches = sources.map((source) => {
     const { kind, title, listTexts, isListed = () => true } = source;
     const search = createSearch((record) => listTexts(record, tables));
     return (query) => ({

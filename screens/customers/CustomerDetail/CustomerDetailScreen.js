@@ -5,7 +5,7 @@ import QrCodeButton from "../../../components/QrCodeButton.js";
 import Row from "../../../components/Row.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
-import { useRecord } from "../../../hooks/useRecords.js";
+import { useRecord, useRecordsWhere } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { spacing } from "../../../theme/index.js";
 import CustomerAccountCard from "../../invoices/CustomerAccountCard.js";
@@ -25,6 +25,9 @@ export default function CustomerDetailScreen({ navigation, route }) {
   const linked = useRecord("customers", route.params.customerId);
   const customerId = linked?.mergedIntoId ?? route.params.customerId;
   const customer = useRecord("customers", customerId);
+  // OrderHistory adds the older ones to the cache.
+  const hasOrders =
+    useRecordsWhere("orders", "customerId", customerId).length > 0;
   if (!customer) return <MissingRecordScreen noun="customer" />;
 
   async function repeatLastOrder() {
@@ -63,7 +66,7 @@ export default function CustomerDetailScreen({ navigation, route }) {
       <FailedChanges recordId={customerId} />
       <ContactCard customer={customer} />
       <CustomerAccountCard customerId={customerId} />
-      {!customer.isArchived && (
+      {hasOrders && !customer.isArchived && (
         <Button
           label="Repeat last order"
           icon="repeat"
