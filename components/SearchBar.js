@@ -7,7 +7,7 @@ import SearchField from "./SearchField.js";
 export default function SearchBar({ children, ...searchProps }) {
   return (
     <Row>
-      <SearchField {...searchProps} style={presets.fill} />
+      <SearchField {...searchProps} sharesRow style={presets.fill} />
       {children}
       <RefreshButton />
     </Row>

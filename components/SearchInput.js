@@ -4,10 +4,15 @@ import { colors, sizes } from "../theme/index.js";
 import Input from "./form/Input.js";
 import IconButton from "./IconButton.js";
 
-export default function SearchInput({ placeholder, style, ...inputProps }) {
+export default function SearchInput({
+  placeholder,
+  sharesRow,
+  style,
+  ...inputProps
+}) {
   const { value, onChangeText } = inputProps;
   // A narrow field would cut a placeholder that names what it searches.
-  const shownPlaceholder = useIsNarrow() ? "Search" : placeholder;
+  const shownPlaceholder = useIsNarrow() && sharesRow ? "Search" : placeholder;
   return (
     <Input
       role="searchbox"

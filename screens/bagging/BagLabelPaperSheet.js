@@ -43,7 +43,7 @@ function ShelfLifePrompt({ productId }) {
       />
       <Button
         label="Set its shelf life"
-        aria-label={`Set the shelf life of ${name}`}
+        aria-label={`Set its shelf life: ${name}`}
         variant="secondary"
         isCompact
         onPress={() => {

@@ -2,6 +2,7 @@ import { formatPeriod } from "@drumside/domain/reports/formatPeriod.js";
 import { getCalendarPeriod } from "@drumside/domain/reports/period.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
@@ -13,7 +14,7 @@ import Sheet from "../../../components/sheet/Sheet.js";
 import Touchable from "../../../components/Touchable.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useSheet } from "../../../hooks/useSheet.js";
-import { colors, presets, spacing } from "../../../theme/index.js";
+import { colors, presets, sizes, spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import InvoicePreview from "./InvoicePreview.js";
 import PreviewNotices from "./PreviewNotices.js";
@@ -51,7 +52,7 @@ export default function RunRow({ item }) {
           aria-checked={isChosen}
           disabled={!draft}
           onPress={onToggle}
-          style={presets.fill}
+          style={[presets.fill, styles.toggle]}
         >
           <Row gap={spacing.gap}>
             <Icon
@@ -102,3 +103,7 @@ export default function RunRow({ item }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  toggle: { justifyContent: "center", minHeight: sizes.touchTarget },
+});

@@ -54,9 +54,10 @@ function RemainderFields({ name, order, line, missingQty }) {
   const { setValue } = useFormContext();
   const { remainder, substitute } = useWatch({ name });
   const product = useRecord("products", line.productId);
+  const chargeProductId = useRoastery().deliveryCharge?.productId;
   const productPicker = useRecordPicker("products", {
     title: "Send instead",
-    isEligible: ({ id }) => id !== line.productId,
+    isEligible: ({ id }) => id !== line.productId && id !== chargeProductId,
   });
   const setField = (field, value) =>
     setValue(`${name}.${field}`, value, { shouldDirty: true });

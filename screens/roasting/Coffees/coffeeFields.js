@@ -44,7 +44,7 @@ function GreenRecipeFields() {
   return (
     <>
       <AppText variant="secondary">
-        One lot, or a blend in parts of green weight, such as 3 and 1.
+        One lot, or several in parts of green weight, such as 3 and 1.
       </AppText>
       <LotListField
         name="recipe"

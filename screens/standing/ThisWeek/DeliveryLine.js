@@ -12,7 +12,7 @@ import Touchable from "../../../components/Touchable.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
-import { colors, presets, radii, sizes } from "../../../theme/index.js";
+import { colors, radii, sizes } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import DayQuantitySheet from "./DayQuantitySheet.js";
 
@@ -49,8 +49,8 @@ export default function DeliveryLine({ day, line }) {
     color: colors.primaryPressed,
   };
   return (
-    <Row role="group" aria-label={label}>
-      <View style={presets.fill}>
+    <Row role="group" aria-label={label} isWrapping>
+      <View style={styles.text}>
         <AppText style={qty === 0 && styles.omitted}>{label}</AppText>
         {Boolean(details) && <AppText variant="secondary">{details}</AppText>}
       </View>
@@ -85,7 +85,13 @@ export default function DeliveryLine({ day, line }) {
 
 const styles = StyleSheet.create({
   omitted: { textDecorationLine: "line-through" },
-  stepper: { borderRadius: radii.round, backgroundColor: colors.surfaceTint },
+  // On a narrow screen the stepper wraps, so that a long name keeps its words whole.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  stepper: {
+    marginLeft: "auto",
+    borderRadius: radii.round,
+    backgroundColor: colors.surfaceTint,
+  },
   quantity: {
     justifyContent: "center",
     minWidth: sizes.touchTarget,
