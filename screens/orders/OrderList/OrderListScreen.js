@@ -79,7 +79,7 @@ export default function OrderListScreen({ navigation }) {
       {filter && (
         <Button
           label={`Only ${filter.label.toLowerCase()}`}
-          aria-label={`Remove the filter: ${filter.label}`}
+          aria-label={`Only ${filter.label.toLowerCase()}: remove the filter`}
           icon="close"
           variant="secondary"
           isCompact

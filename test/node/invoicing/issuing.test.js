@@ -4,6 +4,7 @@ import { updateCustomer } from "@drumside/domain/customers/customer.js";
 import { mergeCustomer } from "@drumside/domain/customers/mergeCustomer.js";
 import { issueInvoice } from "@drumside/domain/invoicing/issueInvoice.js";
 import { setNextNumbers } from "@drumside/domain/invoicing/numbering.js";
+import { createInvoicePreviewer } from "@drumside/domain/invoicing/previewInvoice.js";
 import {
   groupReadyOrders,
   listReadyOrders,
@@ -334,4 +335,25 @@ test("without a restore, nobody can supply an invoice's content", async () => {
       code: "not_restored",
     },
   );
+});
+
+test("only the first invoice warns that no tax rate is set", async () => {
+  const roastery = await setUpInvoicing(createMemoryRoastery());
+  const { records } = roastery;
+  const order = await roastery.addShippedOrder();
+  function listWarnings() {
+    const context = {
+      records,
+      roastery: records.get("roasteries", roastery.id),
+    };
+    return createInvoicePreviewer(context)(
+      [order],
+      order.shippedAt.slice(0, 10),
+    ).warnings.join();
+  }
+  assert.match(listWarnings(), /No tax is charged/);
+
+  await roastery.addInvoice();
+
+  assert.doesNotMatch(listWarnings(), /No tax is charged/);
 });

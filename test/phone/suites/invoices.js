@@ -411,3 +411,10 @@ testScreen(
     ]);
   },
 );
+
+testScreen("InvoiceRun", "has no button without orders", async (phone) => {
+  await openInvoicing(phone);
+  await phone.openScreen();
+  await findHeading("Nothing to invoice");
+  expect(queryButton(/^Issue/)).toBeNull();
+});

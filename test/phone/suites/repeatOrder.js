@@ -5,6 +5,7 @@ import {
   expectNoText,
   expectText,
   pressButton,
+  queryButton,
 } from "../support/actions.js";
 import { chooseCustomer, getPastTime } from "../support/orderActions.js";
 import { testScreen } from "../support/screenTests.js";
@@ -82,5 +83,16 @@ testScreen(
     await expectNoText(/Last synced/);
     await pressButton("Repeat last order");
     await expectFieldText("Quantity", "2");
+  },
+);
+
+testScreen(
+  "CustomerDetail",
+  "offers no repeat before a first order",
+  async (phone) => {
+    const { id: customerId } = await phone.roastery.addCustomer();
+    await phone.openScreen({ customerId });
+    await expectText("This customer has not ordered yet.");
+    expect(queryButton("Repeat last order")).toBeNull();
   },
 );

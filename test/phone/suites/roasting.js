@@ -196,3 +196,17 @@ testScreen("Coffees", "keeps the recipe through Not coffee", async (phone) => {
     drumLoadKg: "15.000",
   });
 });
+
+testScreen(
+  "CoffeeEditor",
+  "gives a new pack size its coffee's tax rate",
+  async (phone) => {
+    const { id } = await phone.roastery.addCoffee([], { taxRatePct: 7 });
+    await phone.openScreen({ productId: id });
+    await pressButton("Add a pack size");
+    await fillField("List price", "14");
+    await pressButton("Save pack size");
+    const { taxRatePct } = phone.roastery.records.get("products", id);
+    await phone.expectStoredRecords("products", [{ id }, { taxRatePct }]);
+  },
+);

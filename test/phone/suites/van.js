@@ -138,3 +138,13 @@ testScreen("OrderDetail", "shows the signature", async (phone) => {
   await phone.openScreen({ orderId: id });
   expect(await screen.findByLabelText("Signature of Kim")).toBeOnTheScreen();
 });
+
+testScreen("Round", "puts a first customer on a round", async (phone) => {
+  const { id } = await phone.roastery.addCustomer();
+  await phone.openScreen();
+  await pressButton("Put a customer on a round");
+  await pressButton(/^Harbour Deli/);
+  await fillField("Round", "North");
+  await pressButton("Save round");
+  await phone.expectStoredRecord("customers", id, { round: "North" });
+});
