@@ -29,7 +29,7 @@ export const describeDisagreement = (records, disagreement) =>
     .join("\n");
 
 /** Gives an unpacked order the one quantity that was asked for. */
-function UseRequestButton({ order, requests }) {
+function ApplyRequestButton({ order, requests }) {
   const engine = useEngine();
   const canChange = canCancelOrders(useCurrentUser());
   const [request] = requests;
@@ -72,7 +72,7 @@ export default function DisagreementNotice({ disagreement }) {
         tone="amber"
         message={describeDisagreement(records, disagreement)}
       />
-      {order && <UseRequestButton order={order} requests={requests} />}
+      {order && <ApplyRequestButton order={order} requests={requests} />}
       <Button
         label="Keep it as it is"
         variant="secondary"

@@ -86,7 +86,7 @@ export default function InvoiceRunScreen({ navigation }) {
         <EmptyState
           icon="checkmark-done-outline"
           title="Nothing to invoice"
-          message="Every shipped order has its invoice. The next one is listed here once it has shipped."
+          message="An order is listed here from when it ships until someone invoices it."
         />
       </StackScreen>
     );
