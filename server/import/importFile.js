@@ -91,7 +91,7 @@ export async function importFile(database, request, onProgress = () => {}) {
     file.rows = null;
     importId = await insertImport(db, plan, commit.seq + 1);
     commit.numbers = plan.numbers;
-    commit.applyDelta(plan.takeDelta());
+    plan.moveWrites(commit);
   }
 
   if (plan && !request.isDryRun && !findObstacle(context, plan)) {

@@ -1,9 +1,10 @@
+import { hash } from "node:crypto";
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { formatSuggestedCode } from "@drumside/domain/customers/suggestCode.js";
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { getUnitKg } from "@drumside/domain/products/units.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
-import { deriveId } from "@drumside/domain/values/ids.js";
+
 import { normalizeSearchText } from "@drumside/domain/values/search.js";
 import _ from "lodash";
 import { EACH, splitSize } from "../cells/packSizes.js";
@@ -14,9 +15,15 @@ export const normalizeName = (name) =>
 export const describeEntry = (entry) =>
   entry.unit ? getPlainProductLabel(entry) : (entry.name ?? entry.code);
 
-/** The same import gives the same id after a restore, so that resent changes find the record. */
+/**
+ * The same import gives the same id after a restore, so that resent changes find the
+ * record. It is a name-based UUID of version 8, which takes far less time than `deriveId`.
+ */
 export const deriveRecordId = (roastery, kind, naturalKey, attempt = 1) =>
-  deriveId(roastery.id, `${kind}:${attempt}:${naturalKey}`);
+  hash("sha256", `${roastery.id}:${kind}:${attempt}:${naturalKey}`).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    "$1-$2-8$3-8$4-$5",
+  );
 
 /** The code and the name of a merged customer stand for the one that was kept. */
 function createEntry(record) {
@@ -89,10 +96,12 @@ export class Catalog {
   }
 
   /** Resumes each stem's numbering, so that many similar names take linear time. */
-  generateCode(name) {
+  generateCode(name, otherCodes) {
+    const isTaken = (code) =>
+      this.takenCodes.has(code) || otherCodes?.has(code);
     const stem = formatSuggestedCode(name, 1);
     let number = this.#numbersByStem.get(stem) ?? 1;
-    while (this.takenCodes.has(formatSuggestedCode(name, number))) number++;
+    while (isTaken(formatSuggestedCode(name, number))) number++;
     const code = formatSuggestedCode(name, number);
     this.#numbersByStem.set(stem, number);
     this.takenCodes.add(code);

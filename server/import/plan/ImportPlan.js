@@ -45,11 +45,13 @@ export class ImportPlan {
     return readRecords(this.database, this.roastery.id, kind);
   }
 
-  /** Hands over the writes and forgets them, which lowers peak memory. */
-  takeDelta() {
+  /** Hands the writes to `commit` as one change. Its `applyDelta` would copy each record. */
+  moveWrites(commit) {
     const delta = this.writes.toDelta();
     this.writes = null;
-    return delta;
+    const seq = ++commit.seq;
+    for (const record of Object.values(delta.records).flat()) record.seq = seq;
+    commit.records.applyDelta(delta);
   }
 
   /** `describe()` gives the row's detail, and runs only if the row is listed. */

@@ -33,10 +33,11 @@ export async function createIdentifier(plan, rows) {
   const catalog = await new Catalog(plan.kind).loadEntries(plan);
   const collectKeys = (field, normalize) =>
     new Set(_.compact(rows.map(({ values }) => values[field])).map(normalize));
-  const fileCodes = collectKeys(codeField, normalizeCode);
+  const getFileCodes = _.once(() => collectKeys(codeField, normalizeCode));
   const getFileEmails = _.once(() => collectKeys("email", _.toLower));
-  const generateCode = _.memoize((key, name) => catalog.generateCode(name));
-  for (const code of fileCodes) catalog.takenCodes.add(code);
+  const generateCode = _.memoize((key, name) =>
+    catalog.generateCode(name, getFileCodes()),
+  );
 
   function findEntry({ unit, email }, code, name) {
     const coded = code && catalog.findByCode(code);
@@ -47,7 +48,7 @@ export async function createIdentifier(plan, rows) {
     const isCertain = certain.length > 0;
     // Another row of the file is sure to be that record.
     const isInFile = (entry) =>
-      fileCodes.has(normalizeCode(entry.code)) ||
+      getFileCodes().has(normalizeCode(entry.code)) ||
       (!code && !isCertain && getFileEmails().has(entry.email?.toLowerCase()));
     const similar = isCertain ? certain : [...namesakes, ...sameEmail];
     const entries = _.reject(similar, isInFile);
@@ -60,7 +61,7 @@ export async function createIdentifier(plan, rows) {
   return function identifyValues(values) {
     const [code, name] = [values[codeField], plan.getName(values)];
     if (!code && !name) plan.refuseMissing("name");
-    if (!code && fileCodes.size > 0 && _.size(values) === 1) {
+    if (!code && getFileCodes().size > 0 && _.size(values) === 1) {
       throwRefusal(
         `The row has only a name, so it may be a heading. Give it a ${plan.fields[codeField].label}, or remove it`,
       );

@@ -118,7 +118,7 @@ async function runUndo(database, commit, { author, importId, isDryRun }) {
   };
   if (isDryRun) return report;
 
-  if (revertedIds.length > 0) commit.applyDelta(plan.takeDelta());
+  if (revertedIds.length > 0) plan.moveWrites(commit);
   if (report.removedCount > 0) commit.applyDelta({ removed });
   const isComplete = report.keptCount === 0;
   if (
