@@ -55,8 +55,8 @@ function BatchSummary({ batch, isEditable }) {
       <BatchPills batch={batch}>
         {origin === "roasted" && <LossPill roast={batch} />}
       </BatchPills>
-      {isEditable && <HoldButtons batch={batch} />}
       <PartHoldNotice batch={batch} />
+      {isEditable && <HoldButtons batch={batch} />}
     </Card>
   );
 }

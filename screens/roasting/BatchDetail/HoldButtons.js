@@ -26,6 +26,11 @@ const hasStock = ({ onHandKg }) => isPositive(onHandKg);
 const isWriteOff = ({ event, isRemoved }) =>
   ["writtenOff", "bagsWrittenOff"].includes(event) && !isRemoved;
 
+function getHoldLabel(batch, blends) {
+  if (batch.isHeld) return "Hold this blend itself too";
+  return blends.length > 0 ? "Put on hold, with its blends" : "Put on hold";
+}
+
 function describeHold(blends) {
   const message = "It fills no order while it is on hold.";
   if (blends.length === 0) return message;
@@ -63,11 +68,7 @@ export default function HoldButtons({ batch }) {
   if (!isHeld) {
     return (
       <Button
-        label={
-          stockedBlends.length > 0
-            ? "Put on hold, with its blends"
-            : "Put on hold"
-        }
+        label={getHoldLabel(batch, stockedBlends)}
         icon={held.icon}
         variant="secondary"
         isCompact
