@@ -26,6 +26,8 @@ function assertTraceable({ routeOptions }, { roastedStock = [] }) {
     throw new Refusal(
       "update_required",
       "This coffee went through a blend. Update Drumside to trace it.",
+      // That app shows a 422 as a missing lot, without its message.
+      { status: 409 },
     );
   }
 }

@@ -113,9 +113,9 @@ test("an app of 1.0.0 is told to update for a trace through a blend", async () =
     inputs: [{ batchId: batch.id, kg: "5" }],
   });
 
-  const { body } = await legacyClient.get(`/batches/${batch.id}/trace`);
+  const { status, body } = await legacyClient.get(`/batches/${batch.id}/trace`);
 
-  assert.equal(body.code, "update_required");
+  assert.deepEqual([status, body.code], [409, "update_required"]);
 });
 
 test("today's app gets every event", async (context) => {
