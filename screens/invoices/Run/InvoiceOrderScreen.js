@@ -2,20 +2,18 @@ import { findBillingObstacle } from "@drumside/domain/invoicing/readyOrders.js";
 import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
-import DateField from "../../../components/form/DateField.js";
 import FormScreen from "../../../components/form/FormScreen.js";
 import MenuCard from "../../../components/MenuCard.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
-import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import ConnectionNotice from "../../transfer/ConnectionNotice.js";
 import { getBillingLink } from "../Settings/getBillingLink.js";
+import InvoiceDateCard from "./InvoiceDateCard.js";
 import InvoicePreview from "./InvoicePreview.js";
 import PreviewNotices from "./PreviewNotices.js";
 import { useIssueForm } from "./useIssueForm.js";
 
 function OrderPreview({ order, navigation }) {
-  const { today } = useFormat();
   const { form, previewInvoice } = useIssueForm({
     getOrderLists: () => [[order]],
     onIssued: ([invoiceId]) =>
@@ -42,14 +40,7 @@ function OrderPreview({ order, navigation }) {
           <InvoicePreview draft={preview.draft} />
         </Card>
       )}
-      <Card>
-        <DateField
-          name="date"
-          label="Invoice date"
-          hint="An issued invoice cannot be changed, only credited."
-          maxDate={today}
-        />
-      </Card>
+      <InvoiceDateCard />
       <MenuCard links={[getBillingLink(order.customerId)]} />
     </FormScreen>
   );

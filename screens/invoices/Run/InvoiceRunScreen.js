@@ -5,14 +5,11 @@ import { getCalendarPeriod } from "@drumside/domain/reports/period.js";
 import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useMemo, useState } from "react";
-import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";
-import DateField from "../../../components/form/DateField.js";
 import FormScreen from "../../../components/form/FormScreen.js";
 import RecordList from "../../../components/RecordList.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
-import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
@@ -20,6 +17,7 @@ import ConnectionNotice from "../../transfer/ConnectionNotice.js";
 import RestoreNotice from "../Overview/RestoreNotice.js";
 import TotalRow from "../TotalRow.js";
 import { useInvoiceNumbers, useReadyOrders } from "../useInvoiceQueries.js";
+import InvoiceDateCard from "./InvoiceDateCard.js";
 import RunRow from "./RunRow.js";
 import { useIssueForm } from "./useIssueForm.js";
 
@@ -41,7 +39,6 @@ function findReasonToWait({ month, orders }, date, roastery, numbers) {
 export default function InvoiceRunScreen({ navigation }) {
   const records = useRecordSet();
   const roastery = useRoastery();
-  const { today } = useFormat();
   const readyOrders = useReadyOrders();
   const { data: numbers } = useInvoiceNumbers();
   const [choicesById, setChoicesById] = useState({});
@@ -121,14 +118,7 @@ export default function InvoiceRunScreen({ navigation }) {
           <Column gap={10}>
             <ConnectionNotice activity="Issuing" />
             <RestoreNotice />
-            <Card>
-              <DateField
-                name="date"
-                label="Invoice date"
-                hint="An issued invoice cannot be changed, only credited."
-                maxDate={today}
-              />
-            </Card>
+            <InvoiceDateCard />
           </Column>
         }
       />
