@@ -1,9 +1,11 @@
+import { sumNumbers } from "../values/collections.js";
 import { Big, sumDecimals, toKg, toMoney } from "../values/decimal.js";
 
 const sumBags = (callOffs, state) =>
-  callOffs
-    .filter((callOff) => callOff.state === state)
-    .reduce((sum, { bagCount }) => sum + bagCount, 0);
+  sumNumbers(
+    callOffs.filter((callOff) => callOff.state === state),
+    "bagCount",
+  );
 
 export const listCallOffs = (records, contractId) =>
   records.findBy("callOffs", "contractId", contractId);

@@ -1,7 +1,7 @@
 import { estimateWeeklyUseKg } from "../inventory/daysOfSupply.js";
 import { getOnHandKg } from "../inventory/lot.js";
 import { getCachedPeriod } from "../inventory/stockHistory.js";
-import { compareStrings } from "../values/collections.js";
+import { compareStrings, sumNumbers } from "../values/collections.js";
 import { getEarlierTime, shiftDate } from "../values/dates.js";
 import { Big, isPositive, roundKg } from "../values/decimal.js";
 import { addKg, subtractKg, sumKg } from "../values/kg.js";
@@ -17,8 +17,7 @@ const findMainDemand = (demands) =>
     other.weeklyKg > main.weeklyKg ? other : main,
   );
 
-const sumRates = (demands) =>
-  demands.reduce((sum, { weeklyKg }) => sum + weeklyKg, 0);
+const sumRates = (demands) => sumNumbers(demands, "weeklyKg");
 
 /** The days that `kg` lasts against `demands`, each `{fromDay, weeklyKg}`. */
 function countDaysCovered(kg, demands) {

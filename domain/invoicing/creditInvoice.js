@@ -9,6 +9,7 @@ import {
 import { isAtStep } from "../orders/orderState.js";
 import { assertUnusedId, requireRecord } from "../records/guards.js";
 import { assertNotFutureDate } from "../values/assertNotFutureDate.js";
+import { sumNumbers } from "../values/collections.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
 import {
   createDateSchema,
@@ -80,8 +81,10 @@ function getNewFields(invoice, context) {
 
 /** Billing again repeats whole orders, so no part of them may have been credited for good. */
 function assertCanBillAgain(invoice, { lines }, { returnsToShelf }) {
-  const countUnits = (items) => items.reduce((sum, { qty }) => sum + qty, 0);
-  if (returnsToShelf || countUnits(lines) < countUnits(invoice.lines)) {
+  if (
+    returnsToShelf ||
+    sumNumbers(lines, "qty") < sumNumbers(invoice.lines, "qty")
+  ) {
     throw createFieldRefusal(
       "cannot_bill_again",
       "billsAgain",

@@ -7,6 +7,7 @@ import { getUnitKg, getUnitLabel, parseUnit } from "../products/units.js";
 import { requireRecord } from "../records/guards.js";
 import { requireBatch } from "../shelf/batch.js";
 import { getStockProduct } from "../shelf/shelves.js";
+import { sumNumbers } from "../values/collections.js";
 import { formatDateWithYear } from "../values/createFormat.js";
 import { shiftDate } from "../values/dates.js";
 import {
@@ -30,8 +31,7 @@ const bagsSchema = z.object({
   qty: createCountSchema("Labels"),
 });
 
-export const countLabels = (bags) =>
-  bags.reduce((sum, { qty }) => sum + qty, 0);
+export const countLabels = (bags) => sumNumbers(bags, "qty");
 
 export const bagLabelRequestSchema = createPaperSchema(BAG_LABEL_FORMATS, {
   bags: createListSchema(bagsSchema, MAX_LABELS_PER_FILE, LABEL_LIMIT_MESSAGE)

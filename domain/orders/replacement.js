@@ -1,6 +1,6 @@
 import { Refusal } from "../changes/Refusal.js";
 import { assertNotInvoiced } from "../invoicing/invoicedOrders.js";
-import { readEditTimes } from "../records/editTimes.js";
+import { getEditTimes, readEditTimes } from "../records/editTimes.js";
 import { Big } from "../values/decimal.js";
 import { assertHasLines, readNewOrder } from "./buildOrder.js";
 import { DELIVERY_FIELD_NAMES } from "./deliveryFields.js";
@@ -130,8 +130,6 @@ export function replaceOrder(current, next, event, context) {
   assertStillPaid(current, replacement);
   return { ...released, orders: [replacement, ...released.orders] };
 }
-
-const getEditTimes = (records, id) => records.get("editTimes", id)?.times ?? {};
 
 /** The `{fields, times}` of the later edit of each delivery field. */
 function mergeDeliveryFields(records, current, draft) {

@@ -1,7 +1,7 @@
 import { createBag, getBagKey } from "../shelf/bags.js";
 import { getSentLines } from "../shelf/getSentLines.js";
 import { compareBatches } from "../shelf/shelves.js";
-import { groupBy } from "../values/collections.js";
+import { groupBy, sumNumbers } from "../values/collections.js";
 import { Big } from "../values/decimal.js";
 
 /** Oldest batch first, and untraced weight last. */
@@ -42,13 +42,11 @@ export function listOrderBags(records, order) {
     return bag ? listLineBags(bag, sortAllocations(records, allocations)) : [];
   });
   const groups = groupBy(items, (item) => `${item.batchId} ${getBagKey(item)}`);
-  const sumField = (group, field) =>
-    group.reduce((sum, item) => sum + item[field], 0);
   return [...groups.values()]
     .map((group) => ({
       ...group[0],
-      qty: sumField(group, "qty"),
-      readyQty: sumField(group, "readyQty"),
+      qty: sumNumbers(group, "qty"),
+      readyQty: sumNumbers(group, "readyQty"),
     }))
     .filter(({ qty }) => qty > 0);
 }

@@ -5,7 +5,7 @@ import { getProductLabel } from "../products/product.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { applyMovement } from "../shelf/applyMovement.js";
 import { packOrder } from "../shelf/orderMovements.js";
-import { compareStrings, groupBy } from "../values/collections.js";
+import { compareStrings, groupBy, sumNumbers } from "../values/collections.js";
 import { getZonedDate } from "../values/dates.js";
 import { summarizeDraws } from "./draws.js";
 
@@ -29,7 +29,7 @@ function mergeLines(records, orders) {
     id,
     productId: items[0].productId,
     grind: items[0].grind,
-    qty: items.reduce((sum, { qty }) => sum + qty, 0),
+    qty: sumNumbers(items, "qty"),
     orderCount: new Set(items.map(({ orderId }) => orderId)).size,
   }));
 }

@@ -5,7 +5,7 @@ import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { expandBlends, readBlendProducts } from "../products/blendRecipe.js";
 import { listRequirements } from "../shelf/orderMovements.js";
 import { getStockRanges, listShelfIds, readShelves } from "../shelf/shelves.js";
-import { compareStrings } from "../values/collections.js";
+import { compareStrings, sumNumbers } from "../values/collections.js";
 import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
 import { addKg, getExcessKg, sumKg, sumKgBy } from "../values/kg.js";
 import { readActiveLoads } from "./activeLoads.js";
@@ -90,8 +90,7 @@ export function listPlanMixes(records, plan) {
     .flatMap((id) => rows.filter(({ product }) => product.id === id));
 }
 
-export const countPlanLoads = (plan) =>
-  plan.reduce((sum, { loadCount }) => sum + loadCount, 0);
+export const countPlanLoads = (plan) => sumNumbers(plan, "loadCount");
 
 /** What is left to roast: `unplannedKg` of the plan's new loads, and `totalKg` with the active ones. */
 export function sumKgToRoast(plan, productionOrders) {

@@ -4,17 +4,18 @@ import { findLatestTime } from "../values/dates.js";
 
 export const readEditTimes = (source, id) => source.load("editTimes", [id]);
 
-const getTimes = (records, id) => records.get("editTimes", id)?.times ?? {};
+export const getEditTimes = (records, id) =>
+  records.get("editTimes", id)?.times ?? {};
 
 export const getLatestEditTime = (records, id) =>
-  findLatestTime(Object.values(getTimes(records, id)));
+  findLatestTime(Object.values(getEditTimes(records, id)));
 
 /**
  * Returns the `fields` of an edit to the record `id` that no later edit has
  * replaced, and the `editTimes` record to store with them.
  */
 export function pickCurrentFields({ records, at }, id, editedFields) {
-  const times = { ...getTimes(records, id) };
+  const times = { ...getEditTimes(records, id) };
   const fields = {};
   for (const [field, value] of Object.entries(editedFields)) {
     if (value === undefined || times[field] > at) continue;

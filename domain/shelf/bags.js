@@ -1,6 +1,6 @@
 import { getCoffeeKg } from "../products/coffee.js";
 import { isLooseUnit } from "../products/units.js";
-import { compareStrings, groupBy } from "../values/collections.js";
+import { compareStrings, groupBy, sumNumbers } from "../values/collections.js";
 import { Big, sumDecimals, toKg } from "../values/decimal.js";
 import { subtractKg } from "../values/kg.js";
 
@@ -37,6 +37,6 @@ export const mergeBags = (items) =>
     .sort(([leftKey], [rightKey]) => compareStrings(leftKey, rightKey))
     .map(([, group]) => ({
       ...group[0],
-      qty: group.reduce((sum, { qty }) => sum + qty, 0),
+      qty: sumNumbers(group, "qty"),
     }))
     .filter(({ qty }) => qty > 0);

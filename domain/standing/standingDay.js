@@ -1,7 +1,7 @@
 import { Refusal } from "../changes/Refusal.js";
 import { MAX_STANDING_DAYS } from "../limits.js";
 import { getRetentionCutoff } from "../records/retention.js";
-import { compareStrings } from "../values/collections.js";
+import { compareStrings, sumNumbers } from "../values/collections.js";
 
 /**
  * `standingOrder.days` holds, by due date, what people decided about that date:
@@ -38,12 +38,13 @@ export const getLineKey = ({ productId, grind }) =>
 
 /** The quantity in `lines` of the product and grind of `line`. */
 export const sumLineQuantity = (lines, line) =>
-  lines
-    .filter(
+  sumNumbers(
+    lines.filter(
       ({ productId, grind }) =>
         productId === line.productId && grind === line.grind,
-    )
-    .reduce((sum, { qty }) => sum + qty, 0);
+    ),
+    "qty",
+  );
 
 /**
  * The `{productId, grind, qty, usualQty}` of an unconfirmed day: the usual lines

@@ -32,6 +32,11 @@ export function createMemoizedMapper(mapItem) {
   };
 }
 
+/** The sum of `field`, a plain number such as a count. Decimals need `sumDecimals`. */
+export function sumNumbers(items, field) {
+  return items.reduce((sum, item) => sum + item[field], 0);
+}
+
 /** Ascending code-unit order, which is chronological for ISO dates. */
 export function compareStrings(left, right) {
   if (left === right) return 0;

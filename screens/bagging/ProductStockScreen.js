@@ -11,6 +11,7 @@ import {
 } from "@drumside/domain/products/product.js";
 import { getLooseKg } from "@drumside/domain/shelf/bags.js";
 import { compareBatches } from "@drumside/domain/shelf/shelves.js";
+import { sumNumbers } from "@drumside/domain/values/collections.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
@@ -34,9 +35,10 @@ function StockFigures({ product, batches }) {
     "onHandKg",
   );
   const looseKg = sumKg(available.map((batch) => ({ kg: getLooseKg(batch) })));
-  const bagCount = sumBags(available)
-    .filter(({ productId }) => productId === product.id)
-    .reduce((sum, { qty }) => sum + qty, 0);
+  const bags = sumBags(available).filter(
+    ({ productId }) => productId === product.id,
+  );
+  const bagCount = sumNumbers(bags, "qty");
   return (
     <FigureStrip
       figures={{

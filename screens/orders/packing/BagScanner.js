@@ -3,6 +3,7 @@ import {
   listBagLines,
   listLineScans,
 } from "@drumside/domain/packing/bagScans.js";
+import { sumNumbers } from "@drumside/domain/values/collections.js";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
@@ -19,7 +20,7 @@ function describeProgress(lines, scans) {
   const scannedCount = lines.flatMap((line) =>
     listLineScans(scans, line),
   ).length;
-  const totalCount = lines.reduce((sum, { qty }) => sum + qty, 0);
+  const totalCount = sumNumbers(lines, "qty");
   return scannedCount === totalCount
     ? "Every bag is ticked off"
     : `${scannedCount} of ${totalCount} ticked off`;

@@ -1,5 +1,6 @@
 import { getLooseKg, sumBaggedKg } from "@drumside/domain/shelf/bags.js";
 import { isFresh } from "@drumside/domain/shelf/batch.js";
+import { sumNumbers } from "@drumside/domain/values/collections.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
@@ -31,7 +32,7 @@ function ShelfSummary({ batches }) {
   const formatTotal = (isIncluded) =>
     formatWeight(sumKg(batches.filter(isIncluded), "onHandKg"));
   const bags = batches.flatMap((batch) => batch.bags);
-  const bagCount = bags.reduce((sum, { qty }) => sum + qty, 0);
+  const bagCount = sumNumbers(bags, "qty");
   const looseKg = getLooseKg({ onHandKg: sumKg(batches, "onHandKg"), bags });
   return (
     <Card>
