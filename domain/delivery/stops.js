@@ -9,6 +9,15 @@ export const listOrdersAtStep = (records, step) =>
     .findBy("orders", "fulfillment", step)
     .filter(({ status }) => status === "confirmed");
 
+const getStopRoundKey = (customer) =>
+  customer.isArchived ? "" : getRoundKey(customer);
+
+/** A shipped order of a customer who is on no round has gone by post or carrier. */
+export const listOrdersOnVan = (records) =>
+  listOrdersAtStep(records, "shipped").filter(({ customerId }) =>
+    getStopRoundKey(records.get("customers", customerId)),
+  );
+
 function listDeliveredOrders(records, date, getDate) {
   // No time zone is a whole day from UTC.
   const earliestTime = shiftDate(date, -1);
@@ -65,7 +74,7 @@ function buildStop(records, [id, group], { today, getDate }) {
   return {
     id,
     customer,
-    roundKey: customer.isArchived ? "" : getRoundKey(customer),
+    roundKey: getStopRoundKey(customer),
     name: shipToName ?? customer.name,
     address: shipToAddress ?? own.address,
     phone: shipToName ? null : customer.phone,

@@ -1,4 +1,4 @@
-import { listOrdersAtStep } from "../delivery/stops.js";
+import { listOrdersAtStep, listOrdersOnVan } from "../delivery/stops.js";
 import { isAwaitingPacking, isDueBy } from "../orders/orderState.js";
 import { buildPlan, countPlanLoads, listDueOrders } from "../planning/plan.js";
 import { getOpenRange, isDue, listDeliveries } from "../standing/deliveries.js";
@@ -41,5 +41,6 @@ export function summarizeWorkload(
     loadCount: countLoads(records, calendar, derive),
     unpackedCount: listDueOrders(records, getWorkHorizon(today)).length,
     shippedCount: listOrdersAtStep(records, "shipped").length,
+    onVanCount: listOrdersOnVan(records).length,
   };
 }

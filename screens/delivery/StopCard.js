@@ -80,6 +80,11 @@ function ContactButtons({ stop: { name, phone, address } }) {
   );
 }
 
+const getStopStatus = ({ state, roundKey }) =>
+  state === "onVan" && !roundKey
+    ? statuses.fulfillment.shipped
+    : statuses.stop[state];
+
 function DoorButtons({ stop }) {
   const openSheet = useSheet();
   const isOnVan = stop.state === "onVan";
@@ -132,7 +137,7 @@ export default function StopCard({ item: stop }) {
           {isOpen && Boolean(address) && (
             <AppText variant="secondary">{address}</AppText>
           )}
-          <Pill {...statuses.stop[state]} />
+          <Pill {...getStopStatus(stop)} />
         </View>
       </Row>
       {failure && <Notice tone="red" message={`Reason: ${failure.reason}`} />}

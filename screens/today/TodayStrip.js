@@ -77,7 +77,7 @@ const Figures = memo(function Figures({ counts }) {
       />
       <Figure
         label={hasRounds ? "On the van" : "Shipped"}
-        count={counts.shippedCount}
+        count={hasRounds ? counts.onVanCount : counts.shippedCount}
         onPress={() =>
           hasRounds
             ? navigation.navigate("Round")

@@ -36,7 +36,18 @@ test("the figures count each stage of the work", async () => {
     loadCount: 1,
     unpackedCount: 1,
     shippedCount: 1,
+    onVanCount: 0,
   });
+});
+
+test("a posted parcel is shipped, but not on the van", async () => {
+  const { roastery, compute } = setUp(MONDAY);
+  for (const round of ["North", null]) {
+    const { id: customerId } = await roastery.addCustomer({ round });
+    await roastery.addConfirmedOrder({ customerId, fulfillment: "shipped" });
+  }
+  const { shippedCount, onVanCount } = compute(summarizeWorkload);
+  assert.deepEqual([shippedCount, onVanCount], [2, 1]);
 });
 
 test("an order is late until it ships", async () => {
