@@ -6,6 +6,7 @@ export default function SegmentField({
   options,
   fallbackValue,
   canWrap,
+  onSelected,
   ...fieldProps
 }) {
   return (
@@ -20,7 +21,10 @@ export default function SegmentField({
               : fallbackValue
           }
           canWrap={canWrap}
-          onChange={onChange}
+          onChange={(newValue) => {
+            onChange(newValue);
+            onSelected?.(newValue);
+          }}
         />
       )}
     </Field>

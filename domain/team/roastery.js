@@ -15,7 +15,7 @@ import {
   createTextSchema,
   idSchema,
 } from "../values/schemas.js";
-import { WEIGHT_UNITS } from "../values/weight.js";
+import { convertToKg, WEIGHT_UNITS } from "../values/weight.js";
 import { featuresSchema } from "./features.js";
 import { assertAdmin } from "./user.js";
 
@@ -33,9 +33,15 @@ export const roasterySettingsSchema = z.object({
   freshnessDays: createIntegerSchema("Days fresh", { min: 1, max: 365 }),
 });
 
+/** About one bag, as a round figure in each weight unit. */
+export const DEFAULT_LOW_STOCK_KG = {
+  kg: convertToKg(60, "kg"),
+  lb: convertToKg(130, "lb"),
+};
+
 export const DEFAULT_ROASTERY_SETTINGS = {
   timeZone: "UTC",
-  lowStockKg: "60.000",
+  lowStockKg: DEFAULT_LOW_STOCK_KG.kg,
   weightUnit: "kg",
   freshnessDays: 21,
 };

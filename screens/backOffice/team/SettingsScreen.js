@@ -1,11 +1,13 @@
 import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
 import {
+  DEFAULT_LOW_STOCK_KG,
   DEFAULT_ROASTERY_SETTINGS,
   updateRoastery,
 } from "@drumside/domain/team/roastery.js";
+import { isEqualDecimal } from "@drumside/domain/values/decimal.js";
 import { convertFromKg, convertToKg } from "@drumside/domain/values/weight.js";
 import currencyCodes from "currency-codes";
-import { useWatch } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import CodeTextField from "../../../components/form/CodeTextField.js";
 import NumberField from "../../../components/form/NumberField.js";
 import SegmentField from "../../../components/form/SegmentField.js";
@@ -22,6 +24,16 @@ const WEIGHT_UNIT_OPTIONS = [
 
 function SettingsFields() {
   const weightUnit = useWatch({ name: "weightUnit" });
+  const { getValues, setValue } = useFormContext();
+
+  // 60 kg would otherwise become 132.28 lb.
+  function convertDefaultLevel(newUnit) {
+    const defaultKg = DEFAULT_LOW_STOCK_KG[weightUnit];
+    if (isEqualDecimal(getValues("lowStockKg"), defaultKg)) {
+      setValue("lowStockKg", DEFAULT_LOW_STOCK_KG[newUnit]);
+    }
+  }
+
   return (
     <>
       <TextField name="name" label="Roastery name" autoCapitalize="words" />
@@ -36,6 +48,7 @@ function SettingsFields() {
         name="weightUnit"
         label="Weights"
         options={WEIGHT_UNIT_OPTIONS}
+        onSelected={convertDefaultLevel}
       />
       {/* WeightField would follow the saved unit, not the one chosen above. */}
       <NumberField

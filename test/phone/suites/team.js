@@ -1,3 +1,5 @@
+import { updateRoastery } from "@drumside/domain/team/roastery.js";
+import { convertToKg } from "@drumside/domain/values/weight.js";
 import { screen } from "@testing-library/react-native";
 import {
   fillField,
@@ -51,7 +53,18 @@ testScreen("Invitation", "invites a colleague", async (phone) => {
 testScreen("Settings", "switches to pounds", async (phone) => {
   await phone.openScreen();
   await pressRadio("Pounds");
-  await saveSettings(phone, { weightUnit: "lb" });
+  await saveSettings(phone, {
+    weightUnit: "lb",
+    lowStockKg: convertToKg(130, "lb"),
+  });
+});
+
+testScreen("Settings", "keeps a chosen level in pounds", async (phone) => {
+  const { id } = phone.roastery;
+  await phone.roastery.runCommand(updateRoastery, { id, lowStockKg: "30" });
+  await phone.openScreen();
+  await pressRadio("Pounds");
+  await saveSettings(phone, { weightUnit: "lb", lowStockKg: "30.000" });
 });
 
 testScreen("Settings", "finds a time zone by a city", async (phone) => {
