@@ -36,6 +36,7 @@ import ArrivalField, {
 } from "./ArrivalField.js";
 import ReceiptPriceFields from "./cost/ReceiptPriceFields.js";
 import { usePredictedLot } from "./cost/usePredictedLot.js";
+import { useUnlikelyPricePrompt } from "./cost/useUnlikelyPricePrompt.js";
 import StockPreview from "./StockPreview.js";
 import { useReversalPrompt } from "./useReversalPrompt.js";
 
@@ -82,6 +83,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   const records = useRecordSet();
   const roastery = useRoastery();
   const confirmDirection = useReversalPrompt();
+  const confirmPrice = useUnlikelyPricePrompt();
   const lot = records.get("lots", lotId);
   const listRoastTimes = (values) =>
     isReceipt(values) ? listArrivalTimes(records, lot, roastery) : [];
@@ -142,7 +144,10 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   }
 
   async function submit() {
-    if (await confirmDirection(form.getValues())) await form.submit();
+    const typed = form.getValues();
+    if (!(await confirmDirection(typed))) return;
+    if (isReceipt(typed) && !(await confirmPrice({ ...typed, lotId }))) return;
+    await form.submit();
   }
 
   function predictResultKg() {

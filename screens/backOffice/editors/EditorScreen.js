@@ -9,6 +9,7 @@ import { useRecordForm } from "../../../hooks/useRecordForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useOpenChange } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
+import { withSubmitCheck } from "../../roasting/withSubmitCheck.js";
 import ArchiveButton from "./ArchiveButton.js";
 
 function Editor({
@@ -18,6 +19,7 @@ function Editor({
   summary,
   renderExtras,
   onCreated,
+  confirmValues,
   ...formOptions
 }) {
   const { record, failedChange } = formOptions;
@@ -35,7 +37,11 @@ function Editor({
   });
   return (
     <FormScreen
-      form={form}
+      form={
+        confirmValues
+          ? withSubmitCheck(form, (values) => confirmValues(values, record))
+          : form
+      }
       title={title ?? `${record ? "Edit" : "New"} ${noun}`}
       summary={summary}
       submitsOnEnter
@@ -64,6 +70,7 @@ function Editor({
  *
  * - `renderExtras(record)`: content under the fields of an existing record
  * - `onCreated(id)`: navigates in place of going back
+ * - `confirmValues(values, record)`: resolves to false to stop a save
  */
 export default function EditorScreen({ recordId, ...editorProps }) {
   const kind = editorProps.definition.update.entity;

@@ -36,6 +36,30 @@ testScreen("LotDetail", "takes a receipt's price per bag", async (phone) => {
   await phone.expectStoredRecords("adjustments", [{ costPerKg: "10.60" }]);
 });
 
+testScreen("LotDetail", "asks about a tenfold price", async (phone) => {
+  const lot = await addCostedLot(phone);
+  await phone.openScreen({ lotId: lot.id });
+  await pressButton("Adjust");
+  await pressRadio("Add");
+  await fillField("Bags", "2");
+  await fillField("Price per kg", "98");
+  await pressButton("Save adjustment");
+  expect(await screen.findByText(/this lot has cost €9\.80/)).toBeVisible();
+  await pressButton("Yes, save it");
+  await phone.expectStoredRecords("adjustments", [{ costPerKg: "98.00" }]);
+});
+
+testScreen("ContractEditor", "lets a tenfold price be fixed", async (phone) => {
+  const { id: contractId } = await phone.roastery.addContract();
+  await phone.openScreen({ contractId });
+  await fillField("Price per kg", "106");
+  await pressButton("Save contract");
+  await pressButton("Check the price");
+  await fillField("Price per kg", "10.80");
+  await pressButton("Save contract");
+  await phone.expectStoredRecords("contracts", [{ costPerKg: "10.80" }]);
+});
+
 testScreen("LotDetail", "says what a corrected price does", async (phone) => {
   const { id: lotId } = await addCostedLot(phone);
   await phone.roastery.runCommand(adjustStock, {
