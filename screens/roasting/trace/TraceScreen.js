@@ -1,4 +1,5 @@
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
+import Button from "../../../components/Button.js";
 import DownloadButton from "../../../components/DownloadButton.js";
 import Notice from "../../../components/Notice.js";
 import PendingChangesNotice from "../../../components/PendingChangesNotice.js";
@@ -12,7 +13,7 @@ import { useLiveRefetch } from "./useLiveRefetch.js";
 
 /**
  * Fetches the trace of a lot, a batch or an order, and renders `children(trace)`.
- * Offline, the trace is `buildCachedTrace()` if that is given.
+ * Offline or after a failed fetch, the trace is `buildCachedTrace()` if that is given.
  */
 export default function TraceScreen({
   title,
@@ -22,7 +23,7 @@ export default function TraceScreen({
   buildCachedTrace,
   children,
 }) {
-  const isCached = useIsOffline() && Boolean(buildCachedTrace);
+  const isOffline = useIsOffline();
   const hasPendingChanges = useWorkspace(selectPendingCount) > 0;
   const query = useServerQuery(
     ["trace", kind, id],
@@ -34,6 +35,7 @@ export default function TraceScreen({
   if (query.error?.status === 422) {
     return <MissingRecordScreen noun={RECORD_NOUNS[kind]} />;
   }
+  const isCached = (isOffline || query.isError) && Boolean(buildCachedTrace);
   return (
     <StackScreen
       title={title}
@@ -43,10 +45,21 @@ export default function TraceScreen({
       }
       toolbar={
         isCached ? (
-          <Notice
-            tone="amber"
-            message="This is what this device has: the last 90 days, up to its last sync."
-          />
+          <>
+            <Notice
+              tone="amber"
+              message="This is what this device has: the last 90 days, up to its last sync."
+            />
+            {!isOffline && (
+              <Button
+                label="Load the full trace"
+                variant="text"
+                isCompact
+                isBusy={query.isFetching}
+                onPress={() => query.refetch()}
+              />
+            )}
+          </>
         ) : (
           hasPendingChanges && <PendingChangesNotice noun="trace" />
         )

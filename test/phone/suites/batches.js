@@ -162,6 +162,20 @@ testScreen("BatchTrace", "says who may have received it", async (phone) => {
   expect(await screen.findByText("May have received")).toBeVisible();
 });
 
+testScreen(
+  "BatchTrace",
+  "uses the cache if the server fails",
+  async (phone) => {
+    const coffee = await setUpCoffee(phone.roastery);
+    const batch = await coffee.addBatch("8", 1);
+    await coffee.addOrder("packed");
+    phone.apiMocks.fetchTrace = jest.fn().mockRejectedValue(new Error("502"));
+    await phone.openScreen({ batchId: batch.id });
+    expect(await findHeading("Harbour Deli")).toBeVisible();
+    expect(await findButton("Load the full trace")).toBeVisible();
+  },
+);
+
 testScreen("LotTrace", "refreshes when a teammate packs", async (phone) => {
   const { lot, addRoast, addOrder } = await setUpCoffee(phone.roastery);
   await addRoast();
