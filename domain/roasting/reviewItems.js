@@ -1,9 +1,25 @@
 import { hasOpenUntracedWeight, isUntraced } from "../orders/orderState.js";
 import { keepsRoastedStock } from "../packing/draws.js";
 import { compareStrings } from "../values/collections.js";
-import { isPositive } from "../values/decimal.js";
+import { Big, isPositive } from "../values/decimal.js";
 import { sumKg } from "../values/kg.js";
 import { listCandidateOrders, listDecisiveEvents } from "./roastQuestion.js";
+
+// A batch's weight is only known to about 0.1 lb.
+const SCALE_TOLERANCE_KG = 0.05;
+
+/** The end of a batch, a little short. The order and the trace still show it as untraced. */
+function isWithinTolerance({ order, kg }) {
+  const { allocations } = order;
+  const hasTracedPart = ({ productId }) =>
+    allocations.some(
+      (item) => item.productId === productId && !isUntraced(item),
+    );
+  return (
+    Big(kg).lte(SCALE_TOLERANCE_KG) &&
+    allocations.filter(isUntraced).every(hasTracedPart)
+  );
+}
 
 function listUntracedItems(records, orders) {
   const isOpen = (item) =>
@@ -17,7 +33,8 @@ function listUntracedItems(records, orders) {
       at: order.packedAt ?? order.updatedAt,
       order,
       kg: sumKg(order.allocations.filter(isOpen)),
-    }));
+    }))
+    .filter((item) => !isWithinTolerance(item));
 }
 
 function listBatchItems(batch, events) {

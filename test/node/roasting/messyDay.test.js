@@ -147,6 +147,24 @@ test("untraced weight needs a look until it is accepted", async () => {
   assert.deepEqual(listItemTypes(scenario), []);
 });
 
+for (const [roastedKg, untracedKg, expectedTypes] of [
+  ["9.955", "0.045", []],
+  ["9.9", "0.100", ["untraced"]],
+]) {
+  test(`packing 10 kg from ${roastedKg} kg leaves ${expectedTypes.length} to settle`, async () => {
+    const scenario = await createRoastingScenario();
+    await recordLoad(scenario, await planLoad(scenario), "07:00", {
+      roastedKg,
+    });
+    const order = await shipOrder(scenario, "Café A", 10, "08:00");
+    assert.deepEqual(scenario.listAllocations(order).at(-1), [
+      null,
+      untracedKg,
+    ]);
+    assert.deepEqual(listItemTypes(scenario), expectedTypes);
+  });
+}
+
 test("a product that was never roasted here needs no look", async () => {
   const scenario = await createRoastingScenario();
   await scenario.addConfirmedOrder({ fulfillment: "shipped" });
