@@ -1,5 +1,10 @@
 import { format as formatWithPattern } from "date-fns/format";
 import {
+  DAY_FIRST,
+  getCountryDatePatterns,
+  getLocaleDatePatterns,
+} from "./datePatterns.js";
+import {
   getZonedDate,
   getZonedParts,
   shiftDate,
@@ -11,7 +16,13 @@ import { convertFromKg } from "./weight.js";
 
 /** For print, which outlives "Today" and the current year. */
 export const formatDateWithYear = (date) =>
-  formatWithPattern(toLocalDate(date), "d MMM yyyy");
+  formatWithPattern(toLocalDate(date), DAY_FIRST.withYear);
+
+/** The date formatter of an invoice, credit note or statement from `seller`. */
+export function createDocumentDateFormat({ seller }) {
+  const { withYear } = getCountryDatePatterns(seller.countryCode);
+  return (date) => date && formatWithPattern(toLocalDate(date), withYear);
+}
 
 /** A currency without minor units, such as IDR, shows no decimals or at least 2. */
 function createMoneyFormatter(languageTag, currency) {
@@ -38,6 +49,7 @@ export function createFormat({ roastery, languageTag, today }) {
     maximumFractionDigits: 4,
   });
   const formatMoney = createMoneyFormatter(languageTag, currency);
+  const datePatterns = getLocaleDatePatterns(languageTag);
   const relativeDayNames = {
     [shiftDate(today, -1)]: "Yesterday",
     [today]: "Today",
@@ -52,9 +64,8 @@ export function createFormat({ roastery, languageTag, today }) {
   /** Omits the year if it is the current one. */
   function formatCalendarDate(date) {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return isCurrentYear
-      ? formatWithPattern(toLocalDate(date), "d MMM")
-      : formatDateWithYear(date);
+    const pattern = datePatterns[isCurrentYear ? "withoutYear" : "withYear"];
+    return formatWithPattern(toLocalDate(date), pattern);
   }
 
   const formatDate = (date) =>
@@ -62,6 +73,7 @@ export function createFormat({ roastery, languageTag, today }) {
 
   return {
     today,
+    datePatterns,
     formatNumber,
     formatMoney,
     formatPricePerWeight: (pricePerKg) =>

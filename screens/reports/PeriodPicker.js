@@ -21,7 +21,7 @@ const UNIT_OPTIONS = [
 ];
 
 export default function PeriodPicker({ period, onChange }) {
-  const { today } = useFormat();
+  const { today, datePatterns } = useFormat();
   const openSheet = useSheet();
   const isPast = period.to < today;
 
@@ -43,7 +43,7 @@ export default function PeriodPicker({ period, onChange }) {
       />
       <DateStepper
         noun="period"
-        title={formatPeriod(period)}
+        title={formatPeriod(period, datePatterns)}
         chooseLabel="Choose dates"
         hasNext={isPast}
         onStep={(direction) => onChange(getAdjacentPeriod(period, direction))}

@@ -52,7 +52,7 @@ function ExportCard({ title, items, period }) {
 }
 
 export default function ExportScreen() {
-  const { today } = useFormat();
+  const { today, datePatterns } = useFormat();
   const [period, setPeriod] = useState(undefined);
   return (
     <StackScreen title="Export">
@@ -70,7 +70,7 @@ export default function ExportScreen() {
       />
       {period && <PeriodPicker period={period} onChange={setPeriod} />}
       <ExportCard
-        title={period ? formatPeriod(period) : "However old"}
+        title={period ? formatPeriod(period, datePatterns) : "However old"}
         items={DATED_KINDS}
         period={period}
       />

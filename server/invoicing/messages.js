@@ -1,5 +1,5 @@
 import { DOCUMENT_TITLES } from "@drumside/domain/invoicing/documentText.js";
-import { formatDateWithYear } from "@drumside/domain/values/createFormat.js";
+import { createDocumentDateFormat } from "@drumside/domain/values/createFormat.js";
 import { collapseWhitespace } from "../mail/messages.js";
 import { createMoneyFormat } from "./createMoneyFormat.js";
 
@@ -18,14 +18,14 @@ export function buildDocumentMessage(kind, document) {
   const total = createMoneyFormat(document)(document.grossTotal);
   const detail =
     kind === "invoices"
-      ? `It is due on ${formatDateWithYear(document.dueDate)}.`
+      ? `It is due on ${createDocumentDateFormat(document)(document.dueDate)}.`
       : `It counts against invoice ${document.invoiceNumber}.`;
   const summary = `${title} for ${total} is attached. ${detail}`;
   return buildMessage(document, title, summary);
 }
 
 export function buildStatementMessage(statement) {
-  const date = formatDateWithYear(statement.period.to);
+  const date = createDocumentDateFormat(statement)(statement.period.to);
   const balance = createMoneyFormat(statement)(statement.closingBalance);
   const summary = `Your statement to ${date} is attached. The balance is ${balance}.`;
   return buildMessage(statement, "Statement", summary);

@@ -4,7 +4,7 @@ import {
   formatLineQuantity,
   listShownTaxes,
 } from "@drumside/domain/invoicing/documentText.js";
-import { formatDateWithYear } from "@drumside/domain/values/createFormat.js";
+import { createDocumentDateFormat } from "@drumside/domain/values/createFormat.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { createMoneyFormat } from "./createMoneyFormat.js";
 import {
@@ -15,16 +15,11 @@ import {
   renderLetter,
 } from "./letterLayout.js";
 
-function listFacts({
-  number,
-  date,
-  dueDate,
-  invoiceNumber,
-  invoiceDate,
-  orders,
-}) {
+function listFacts(
+  { number, date, dueDate, invoiceNumber, invoiceDate, orders },
+  formatDate,
+) {
   const order = orders.length === 1 ? orders[0] : {};
-  const formatDate = (value) => value && formatDateWithYear(value);
   return [
     ["Number", number, { isBold: true }],
     ["Date", formatDate(date)],
@@ -62,12 +57,12 @@ function listColumns(document, formatMoney) {
 }
 
 /** The lines, under a heading for each order if there are several. */
-function listItems({ orders, lines }) {
+function listItems({ orders, lines }, formatDate) {
   if (orders.length === 1) return lines;
   return orders.flatMap(({ id, number, poNumber, shipDate }) => {
     const parts = [
       number,
-      `shipped ${formatDateWithYear(shipDate)}`,
+      `shipped ${formatDate(shipDate)}`,
       poNumber && `your PO ${poNumber}`,
     ];
     return [
@@ -95,8 +90,8 @@ function listTotals(kind, document, formatMoney) {
   ];
 }
 
-const listPaymentTerms = ({ dueDate, number, seller }) => [
-  `Please pay by ${formatDateWithYear(dueDate)}, quoting ${number}.`,
+const listPaymentTerms = ({ dueDate, number, seller }, formatDate) => [
+  `Please pay by ${formatDate(dueDate)}, quoting ${number}.`,
   ...listPaymentLines(seller),
 ];
 
@@ -104,6 +99,7 @@ const listPaymentTerms = ({ dueDate, number, seller }) => [
 export function renderDocument(kind, document) {
   const { number, issuedAt, seller, buyer, exemption, note } = document;
   const formatMoney = createMoneyFormat(document);
+  const formatDate = createDocumentDateFormat(document);
   const heading = DOCUMENT_TITLES[kind];
   const letter = {
     heading,
@@ -111,17 +107,21 @@ export function renderDocument(kind, document) {
     createdAt: issuedAt,
     seller,
     buyer,
-    facts: listFacts(document),
+    facts: listFacts(document, formatDate),
   };
   return renderLetter(letter, (text) => [
-    buildTable(text, listColumns(document, formatMoney), listItems(document)),
+    buildTable(
+      text,
+      listColumns(document, formatMoney),
+      listItems(document, formatDate),
+    ),
     {
       ...buildTotals(text, listTotals(kind, document, formatMoney)),
       unbreakable: true,
     },
     buildSection(text, "Tax", [exemption && describeExemption(exemption)]),
     kind === "invoices"
-      ? buildSection(text, "Payment", listPaymentTerms(document))
+      ? buildSection(text, "Payment", listPaymentTerms(document, formatDate))
       : buildSection(text, "Reason", [note]),
   ]);
 }

@@ -1,6 +1,6 @@
 import { isZero } from "@drumside/domain/invoicing/amounts.js";
 import { AGE_BANDS } from "@drumside/domain/invoicing/balances.js";
-import { formatDateWithYear } from "@drumside/domain/values/createFormat.js";
+import { createDocumentDateFormat } from "@drumside/domain/values/createFormat.js";
 import { createMoneyFormat } from "./createMoneyFormat.js";
 import {
   buildSection,
@@ -10,21 +10,24 @@ import {
   renderLetter,
 } from "./letterLayout.js";
 
-const formatDate = (date) => (date ? formatDateWithYear(date) : "");
-
 /** Resolves to the PDF of what `readStatement` returns. */
 export function renderStatement(statement) {
   const { period, seller, buyer, openingBalance, closingBalance } = statement;
   const formatMoney = createMoneyFormat(statement);
+  const formatDate = createDocumentDateFormat(statement);
   const columns = [
     {
       title: "Date",
       width: 70,
       isText: true,
-      getText: (row) => formatDate(row.date),
+      getText: (row) => formatDate(row.date) ?? "",
     },
     { title: "Item", width: "*", isText: true, getText: (row) => row.title },
-    { title: "Due", width: 70, getText: (row) => formatDate(row.dueDate) },
+    {
+      title: "Due",
+      width: 70,
+      getText: (row) => formatDate(row.dueDate) ?? "",
+    },
     {
       title: "Amount",
       getText: (row) => (row.amount ? formatMoney(row.amount) : ""),

@@ -19,7 +19,7 @@ export function describeFiles(files) {
 }
 
 export default function ExportRow({ accountingExport }) {
-  const { formatTimestamp } = useFormat();
+  const { datePatterns, formatTimestamp } = useFormat();
   const { id, format, fromDate, toDate, creditNoteIds, createdAt } =
     accountingExport;
   const { label, importsCreditNotes } = ACCOUNTING_FORMATS[format];
@@ -29,7 +29,7 @@ export default function ExportRow({ accountingExport }) {
       title={title}
       subtitle={joinDetails(
         label,
-        formatPeriod({ from: fromDate, to: toDate }),
+        formatPeriod({ from: fromDate, to: toDate }, datePatterns),
         `made ${formatTimestamp(createdAt)}`,
         creditNoteIds.length > 0 &&
           !importsCreditNotes &&

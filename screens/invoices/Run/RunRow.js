@@ -27,7 +27,10 @@ function PreviewSheet({ draft, onClose }) {
   );
 }
 
-function describeOrders({ month, orders }, { formatTimestampDate }) {
+function describeOrders(
+  { month, orders },
+  { datePatterns, formatTimestampDate },
+) {
   if (!month) {
     return joinDetails(
       orders[0].number,
@@ -35,7 +38,10 @@ function describeOrders({ month, orders }, { formatTimestampDate }) {
     );
   }
   const period = getCalendarPeriod("month", `${month}-01`);
-  return joinDetails(formatPeriod(period), formatCount(orders.length, "order"));
+  return joinDetails(
+    formatPeriod(period, datePatterns),
+    formatCount(orders.length, "order"),
+  );
 }
 
 /** One invoice of a run, which the user can leave out or look at. */

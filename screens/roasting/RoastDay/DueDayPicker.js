@@ -34,14 +34,14 @@ function DueDaySheet({ dueBy, onClose }) {
   );
 }
 
-function formatDueDay(dueBy, today) {
+function formatDueDay(dueBy, today, datePatterns) {
   if (dueBy === today) return "Due today";
   if (dueBy === shiftDate(today, 1)) return "Due by tomorrow";
-  return format(toLocalDate(dueBy), "'Due by' EEE d MMM");
+  return format(toLocalDate(dueBy), `'Due by' EEE ${datePatterns.withoutYear}`);
 }
 
 export default function DueDayPicker({ dueBy, onChange }) {
-  const { today } = useFormat();
+  const { today, datePatterns } = useFormat();
   const openSheet = useSheet();
 
   async function chooseDay() {
@@ -53,7 +53,7 @@ export default function DueDayPicker({ dueBy, onChange }) {
     <Card style={styles.card}>
       <DateStepper
         noun="day"
-        title={formatDueDay(dueBy, today)}
+        title={formatDueDay(dueBy, today, datePatterns)}
         chooseLabel="Choose a day"
         hasPrevious={dueBy > today}
         onStep={(direction) => onChange(shiftDate(dueBy, direction))}

@@ -43,6 +43,19 @@ test("a PDF without rates shows no tax", async () => {
   assert.doesNotMatch(text, /tax(?! number)/i);
 });
 
+test("a PDF's dates are in the order of the seller's country", async () => {
+  const invoice = await (await openRoastery()).addInvoice();
+  const readDueText = (countryCode) =>
+    readText({
+      ...invoice,
+      dueDate: "2026-03-01",
+      seller: { ...invoice.seller, countryCode },
+    });
+
+  assert.match(await readDueText("US"), /pay by Mar 1, 2026/);
+  assert.match(await readDueText("DE"), /pay by 1 Mar 2026/);
+});
+
 test("yen print without decimals", async () => {
   const roastery = await openRoastery({ currency: "JPY" });
   const lines = [{ taxRatePct: 8, qty: 3, unitPrice: "1235" }];

@@ -7,6 +7,7 @@ import {
   getAdjacentPeriod,
   getCalendarPeriod,
 } from "@drumside/domain/reports/period.js";
+import { DAY_FIRST } from "@drumside/domain/values/datePatterns.js";
 import { shiftDate } from "@drumside/domain/values/dates.js";
 import fc from "fast-check";
 
@@ -19,7 +20,7 @@ for (const [unit, from, to, title] of [
 ]) {
   test(`the ${unit} of a leap day is ${title}`, () => {
     assert.deepEqual(getCalendarPeriod(unit, "2024-02-29"), { from, to });
-    assert.equal(formatPeriod({ from, to }), title);
+    assert.equal(formatPeriod({ from, to }, DAY_FIRST), title);
   });
 }
 

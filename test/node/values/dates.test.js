@@ -120,3 +120,13 @@ test("a zoned date getter agrees with getZonedDate around a clock change", () =>
     }
   }
 });
+
+test("a date has the day and the month in the order of the device's locale", () => {
+  const roastery = { currency: "USD", weightUnit: "lb" };
+  const formatDates = (languageTag) =>
+    ["2026-03-01", "2025-12-31"].map(
+      createFormat({ roastery, languageTag, today: "2026-03-10" }).formatDate,
+    );
+  assert.deepEqual(formatDates("en-US"), ["Mar 1", "Dec 31, 2025"]);
+  assert.deepEqual(formatDates("de-DE"), ["1 Mar", "31 Dec 2025"]);
+});

@@ -35,6 +35,13 @@ jest.mock("expo-crypto", () => ({
 }));
 
 jest.mock("expo-document-picker");
+// The suites expect day-first dates, and the library's mock is in en-US.
+jest.mock("expo-localization", () => {
+  const localization = jest.requireActual("expo-localization");
+  const locales = [{ ...localization.getLocales()[0], languageTag: "en-GB" }];
+  return { ...localization, useLocales: () => locales };
+});
+
 jest.mock("expo-location");
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("expo-sharing");
