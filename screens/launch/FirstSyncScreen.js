@@ -6,16 +6,24 @@ import { colors } from "../../theme/index.js";
 import SignOutButton from "../more/SignOutButton.js";
 import LaunchScreen from "./LaunchScreen.js";
 
+const UNREADABLE_CACHE_MESSAGE =
+  "The copy on this device could not be read. Your unsent changes are safe.";
+
 export default function FirstSyncScreen() {
   const engine = useEngine();
   const { error, loadedRecordCount, wasCacheUnreadable } = useWorkspace(
     (state) => state.status,
   );
   if (error) {
+    const sentences = [
+      wasCacheUnreadable && UNREADABLE_CACHE_MESSAGE,
+      error.message,
+      "Drumside keeps trying.",
+    ];
     return (
       <LaunchScreen
         title="Your roastery has not loaded yet"
-        message={`${error.message} Drumside keeps trying.`}
+        message={sentences.filter(Boolean).join(" ")}
       >
         <Button
           label="Try again"
@@ -27,7 +35,7 @@ export default function FirstSyncScreen() {
     );
   }
   const introduction = wasCacheUnreadable
-    ? "The copy on this device could not be read. Your unsent changes are safe."
+    ? UNREADABLE_CACHE_MESSAGE
     : "After this, Drumside also works offline.";
   const message =
     loadedRecordCount > 0

@@ -1,5 +1,6 @@
 import { COMMANDS } from "@drumside/domain/changes/commands.js";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { CHANGE_EDITORS } from "../../../screens/sync/editors/changeEditors.js";
 import {
@@ -24,6 +25,18 @@ test("the queue survives a relaunch", async () => {
   await queueAdjustment(phone);
   phone.relaunchApp();
   expect(await findButton("Sync status: 1 waiting")).toBeVisible();
+});
+
+test("a damaged cache is explained while offline", async () => {
+  const phone = createTestPhone();
+  await queueAdjustment(phone);
+  const keys = await AsyncStorage.getAllKeys();
+  const bucketKeys = keys.filter((key) => key.includes("records:"));
+  await AsyncStorage.multiSet(bucketKeys.map((key) => [key, "{"]));
+  phone.relaunchApp();
+  expect(
+    await screen.findByText(/unsent changes are safe.*keeps trying/),
+  ).toBeVisible();
 });
 
 testScreen("SyncStatus", "explains and retries a failure", async (phone) => {
