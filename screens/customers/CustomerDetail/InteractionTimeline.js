@@ -42,15 +42,20 @@ export default function InteractionTimeline({ customerId }) {
         )
       }
     >
-      <View role="list" aria-label="Interactions">
-        {entries.map((interaction) => (
-          <TimelineEntry
-            key={interaction.id}
-            interaction={interaction}
-            isLast={interaction === entries.at(-1)}
-          />
-        ))}
-      </View>
+      {entries.length === 0 && history.isPartial && (
+        <AppText variant="secondary">No recent interactions.</AppText>
+      )}
+      {entries.length > 0 && (
+        <View role="list" aria-label="Interactions">
+          {entries.map((interaction) => (
+            <TimelineEntry
+              key={interaction.id}
+              interaction={interaction}
+              isLast={interaction === entries.at(-1)}
+            />
+          ))}
+        </View>
+      )}
       {interactions.length > entries.length ? (
         <Button
           label="Show older"
