@@ -25,5 +25,5 @@ export const importOptionsSchema = z.object({
   fileName: createNullableTextSchema("File name", MAX_FILE_NAME_LENGTH).catch(
     null,
   ),
-  languageTag: z.string().refine(isLanguageTag).catch("en"),
+  languageTag: z.string().refine(isLanguageTag).catch("en-GB"),
 });
