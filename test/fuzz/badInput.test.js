@@ -4,16 +4,16 @@ import { test } from "node:test";
 import { isFinalStatus } from "@drumside/domain/changes/protocol.js";
 import { MAX_BATCH_SIZE } from "@drumside/domain/limits.js";
 import fc from "fast-check";
-import { errorSchema } from "../../../server/openApi/responseSchemas.js";
+import { errorSchema } from "../../server/openApi/responseSchemas.js";
 import {
   createRouteCaller,
   findAcceptedInputs,
-} from "../../support/routes/acceptedInputs.js";
-import { copyTemplate } from "../../support/routes/copyTemplate.js";
+} from "../support/routes/acceptedInputs.js";
+import { copyTemplate } from "../support/routes/copyTemplate.js";
 import {
   createInputArbitrary,
   NEW_ID,
-} from "../../support/routes/inputArbitrary.js";
+} from "../support/routes/inputArbitrary.js";
 import {
   buildRouteRequest,
   getRouteCommand,
@@ -21,8 +21,8 @@ import {
   getRouteName,
   sendRouteRequest,
   setAtPath,
-} from "../../support/routes/routeRequests.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+} from "../support/routes/routeRequests.js";
+import { startServerForFile } from "../support/startServerForFile.js";
 
 const SEED = Number(process.env.SEED ?? 1);
 
