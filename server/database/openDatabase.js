@@ -15,6 +15,8 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 // For imports and the admin command, which no phone is waiting on.
 const BULK_TIMEOUT_SECONDS = 300;
 
+// A margin report runs three queries at once.
+const WORKER_POOL_SIZE = 3;
 const HEAVY_POOL_SHARE = 1 / 3;
 // The wait is below the app's 60 s timeout for files and pages.
 const HEAVY_READ_LIMITS = { concurrency: 2, maxWaitMs: 45_000 };
@@ -122,12 +124,12 @@ function openPool(databaseUrl, options) {
   };
 }
 
-/** The one connection of a thread that runs heavy reads, open only while it has work. */
+/** The connections of a thread that runs heavy reads, open only while it has work. */
 export function openWorkerPool(url, timeoutMs) {
   const options = getTimeoutOptions(timeoutMs);
   return openPool(url, {
     ...options,
-    max: 1,
+    max: WORKER_POOL_SIZE,
     idleTimeoutMillis: Math.min(
       options.idleTimeoutMillis,
       WORKER_IDLE_TIMEOUT_MS,

@@ -13,6 +13,7 @@ import {
   readSalesByProduct,
 } from "./salesReport.js";
 import { readGreenStock } from "./stockReport.js";
+import { withReportSnapshot } from "./withReportSnapshot.js";
 
 const CUSTOMER_COLUMNS = {
   customerName: "Customer",
@@ -53,10 +54,12 @@ const REPORTS = {
   },
   "margin-by-product": {
     readFigures: readMarginByProduct,
+    helperCount: 0,
     columns: { ...PRODUCT_COLUMNS, ...MARGIN_COLUMNS },
   },
   "margin-by-customer": {
     readFigures: readMarginByCustomer,
+    helperCount: 0,
     columns: { ...CUSTOMER_COLUMNS, kg: "Coffee kg", ...MARGIN_COLUMNS },
   },
   roasting: {
@@ -92,37 +95,23 @@ const REPORTS = {
 
 export const REPORT_NAMES = Object.keys(REPORTS);
 
-// With less memory, a quarter's order lines are joined and summed on disk. One helper
-// process leaves cores for writes, and a shared hash could outgrow a container's /dev/shm.
-const PLANNER_SETTINGS = sql`
-  set local work_mem = '48MB';
-  set local max_parallel_workers_per_gather = 1;
-  set local enable_parallel_hash = off`;
-
 /** Reads from one snapshot, so the totals, the series and the rows agree. */
 export function readReport({ db }, roasteryId, { name, from, to, limit }) {
   const period = { from, to };
-  return db
-    .transaction()
-    .setIsolationLevel("repeatable read")
-    .execute(async (transaction) => {
-      await PLANNER_SETTINGS.execute(transaction);
-      const roastery = await transaction
-        .selectFrom("roasteries")
-        .select(["timeZone", "pastTimeZones", "currency"])
-        .where("id", "=", roasteryId)
-        .executeTakeFirstOrThrow();
-      const figures = await REPORTS[name].readFigures({
-        roasteryId,
-        period,
-        limit,
-        roastery,
-        timeline: createTimeline(period, roastery),
-        selectRows: async (query) => (await query.execute(transaction)).rows,
-      });
-      const { timeZone, currency } = roastery;
-      return { name, period, timeZone, currency, ...figures };
+  return withReportSnapshot(db, REPORTS[name], async (selectRows) => {
+    const [roastery] = await selectRows(sql`
+      select time_zone, past_time_zones, currency from roasteries where id = ${roasteryId}`);
+    const figures = await REPORTS[name].readFigures({
+      roasteryId,
+      period,
+      limit,
+      roastery,
+      timeline: createTimeline(period, roastery),
+      selectRows,
     });
+    const { timeZone, currency } = roastery;
+    return { name, period, timeZone, currency, ...figures };
+  });
 }
 
 export async function createReportFile(database, roasteryId, request) {

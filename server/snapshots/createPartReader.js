@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
 import { createFairQueue } from "../database/createFairQueue.js";
 
@@ -25,12 +26,19 @@ export function createPartReader({ db }) {
   const cache = new LRUCache({
     ...CACHE_LIMITS,
     sizeCalculation: ({ length }) => length,
-    ignoreFetchAbort: true,
-    fetchMethod: (key, staleValue, { context: part }) =>
-      runInTurn(part.roasteryId, () => selectPart(db, part)),
   });
+
+  async function readPart(part) {
+    const key = `${part.roasteryId}/${part.id}/${part.position}`;
+    const gzippedJson = cache.get(key) ?? (await selectPart(db, part));
+    if (gzippedJson) cache.set(key, gzippedJson);
+    return gzippedJson;
+  }
+
   return (part) =>
-    cache.fetch(`${part.roasteryId}/${part.id}/${part.position}`, {
-      context: part,
+    runInTurn(part.roasteryId, async () => {
+      // Sending one part per turn of the event loop leaves room for writes.
+      await setImmediate();
+      return readPart(part);
     });
 }

@@ -60,12 +60,20 @@ const buildRow = (type, labels, sum) => ({
   ...calculateFigures(sum),
 });
 
+function addKeySums(sums) {
+  if (sums.length === 1) return sums[0];
+  const qty = sums.reduce((total, sum) => total + sum.qty, 0);
+  return { ...addSums(sums), key: sums[0].key, qty };
+}
+
 const compareRows = (left, right) =>
   right.sales - left.sales || compareStrings(left.key, right.key);
 
 function buildRows(sums, { getLabels, getLineLabels }) {
   const sumsByType = groupBy(sums, ({ type }) => type);
-  const salesRows = (sumsByType.get("sales") ?? [])
+  const sumsByKey = groupBy(sumsByType.get("sales") ?? [], ({ key }) => key);
+  const salesRows = [...sumsByKey.values()]
+    .map(addKeySums)
     .sort(compareRows)
     .map((sum) => buildRow("sales", getLabels(sum), sum));
   const otherRows = Object.entries(MARGIN_LINE_LABELS)
@@ -116,16 +124,20 @@ async function readProducts({ roasteryId, selectRows }) {
 
 /** `grouping` is `{keyColumn, getLabels(sum), getLineLabels(label)}`. */
 async function readMargin(scope, productsById, grouping) {
-  const joinLotCost = createLotCostJoin([
-    ...(await readLotCosts(scope)).values(),
-  ]);
   const sentBatchIds = await listSentBatchIds(scope);
-  const batchLosses = await listBatchLosses(scope);
-  const getBatchCost = await readBatchCosts(
-    scope,
-    [...sentBatchIds, ...batchLosses.map(({ batchId }) => batchId)],
-    joinLotCost,
-  );
+  const [lotsById, batchLosses] = await Promise.all([
+    readLotCosts(scope),
+    listBatchLosses(scope),
+  ]);
+  const joinLotCost = createLotCostJoin([...lotsById.values()]);
+  const batchIds = [
+    ...sentBatchIds,
+    ...batchLosses.map(({ batchId }) => batchId),
+  ];
+  const [getBatchCost, greenLossSums] = await Promise.all([
+    readBatchCosts(scope, batchIds, joinLotCost),
+    sumGreenLosses(scope, joinLotCost),
+  ]);
   const batchCosts = sentBatchIds.map((id) => ({ id, ...getBatchCost(id) }));
   const saleSums = await sumSaleMargins(scope, grouping.keyColumn, {
     products: [...productsById.values()],
@@ -133,7 +145,7 @@ async function readMargin(scope, productsById, grouping) {
   });
   const lossSums = [
     ...batchLosses.map((loss) => priceBatchLoss(loss, getBatchCost)),
-    ...(await sumGreenLosses(scope, joinLotCost)),
+    ...greenLossSums,
   ];
   const gaps = [...batchCosts, ...lossSums].flatMap((cost) => cost.gaps);
   const listSumsBy = (field) =>

@@ -8,14 +8,30 @@ import { buildTable, PERIOD_TYPES, toPeriodRow } from "./buildTable.js";
 // exactly, and the excess makes an exact half round up despite a float's error.
 const HALF_CENT = 0.500001;
 
+// Three ranges of customer ids are summed at once, which the planner cannot do for these joins.
+const ID_RANGES = [
+  ["00000000", "55555554"],
+  ["55555555", "aaaaaaa9"],
+  ["aaaaaaaa", "ffffffff"],
+].map(([first, last]) => [first.padEnd(32, "0"), last.padEnd(32, "f")]);
+
+/** Resolves to the rows of `selectRange(scope)` for every range, which is `scope.idRange`. */
+async function selectInRanges(scope, selectRange) {
+  const rowLists = await Promise.all(
+    ID_RANGES.map((idRange) => selectRange({ ...scope, idRange })),
+  );
+  return rowLists.flat();
+}
+
 /** The orders that were sent in the period. One that was then cancelled earned nothing. */
-function buildOrdersQuery({ roasteryId, timeline }) {
+function buildOrdersQuery({ roasteryId, timeline, idRange }) {
   return sql`
     select id, customer_id, sent_lines, status = 'cancelled' as is_cancelled,
       coalesce(packed_at, shipped_at) as packed_at,
       ${timeline.getTimestampIndex("shipped_at")} as bucket_index
     from orders
     where roastery_id = ${roasteryId} and replaced_by_order_id is null
+      and customer_id between ${idRange[0]} and ${idRange[1]}
       and shipped_at >= ${timeline.startsAt} and shipped_at < ${timeline.endsBefore}`;
 }
 
@@ -27,12 +43,14 @@ function buildAllocationsQuery(scope) {
 }
 
 export async function listSentBatchIds(scope) {
-  const [{ ids }] = await scope.selectRows(sql`
-    select coalesce(json_agg(batch_id), '[]') as ids from (
-      select batch_id from (${buildAllocationsQuery(scope)}) allocation
-      where batch_id is not null group by batch_id
-    ) batch`);
-  return ids;
+  const rows = await selectInRanges(scope, (rangeScope) =>
+    scope.selectRows(sql`
+      select coalesce(json_agg(batch_id), '[]') as ids from (
+        select batch_id from (${buildAllocationsQuery(rangeScope)}) allocation
+        where batch_id is not null group by batch_id
+      ) batch`),
+  );
+  return [...new Set(rows.flatMap(({ ids }) => ids))];
 }
 
 function buildProductCostsTable(products) {
@@ -98,12 +116,8 @@ function buildLinesQuery(scope, keyColumn, { products, batchCosts }) {
 
 const sumKg = (kg) => formatKg(sql`coalesce(sum(${kg}), 0)`);
 
-/**
- * Sums of the sent lines, twice: by `type` and `key`, which is the `keyColumn` of
- * sales, and by `bucketIndex` and the `uncostedProductId` that lacks its own cost.
- * Each line is rounded to a cent, so that both reports have the same totals.
- */
-export async function sumSaleMargins(scope, keyColumn, costs) {
+/** Sums of the sent lines in `scope.idRange`. */
+function sumRange(scope, keyColumn, costs) {
   const uncostedSales = sql`round(sales * missing_share, 2)`;
   const costCents = sql`floor(${HALF_CENT}::float8 + 100 * (coalesce(goods_cost, 0)
     + coalesce(packaging_cost * (1 - missing_share), packaging_cost, 0)))`;
@@ -121,3 +135,12 @@ export async function sumSaleMargins(scope, keyColumn, costs) {
     from (${buildLinesQuery(scope, keyColumn, costs)}) line
     group by grouping sets ((own_type, key), (bucket_index, uncosted_product_id))`);
 }
+
+/**
+ * Sums of the sent lines, twice: by `type` and `key`, which is the `keyColumn` of
+ * sales, and by `bucketIndex` and the `uncostedProductId` that lacks its own cost.
+ * Each line is rounded to a cent, so that both reports have the same totals.
+ * A product can have several sums.
+ */
+export const sumSaleMargins = (scope, keyColumn, costs) =>
+  selectInRanges(scope, (rangeScope) => sumRange(rangeScope, keyColumn, costs));
