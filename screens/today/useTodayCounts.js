@@ -11,19 +11,31 @@ import { ATTENTION_SOURCES } from "./attentionSources.js";
 
 // A recount follows a swipe's animation and its sync.
 const RECOUNT_DELAY_MS = 400;
+// A count delays taps, so a slow one is followed by a pause this many times as long.
+const PAUSE_FACTOR = 10;
 
-/** Leaves a frame for taps before each step, and passes on what is known so far. */
+/**
+ * Leaves a frame for taps before each step, and passes on what is known so far.
+ * Resolves to the milliseconds that the steps took, or to 0 if it was aborted.
+ */
 async function countInSteps({ records, derive, calendar }, signal, onCounts) {
-  await waitForPaint();
-  if (signal.aborted) return;
-  onCounts(summarizeWorkload(records, calendar, derive));
   let attentionCount = 0;
-  for (const { listItems } of ATTENTION_SOURCES) {
+  const steps = [
+    () => onCounts(summarizeWorkload(records, calendar, derive)),
+    ...ATTENTION_SOURCES.map(({ listItems }) => () => {
+      attentionCount += derive(listItems, calendar).length;
+    }),
+  ];
+  let durationMs = 0;
+  for (const runStep of steps) {
     await waitForPaint();
-    if (signal.aborted) return;
-    attentionCount += derive(listItems, calendar).length;
+    if (signal.aborted) return 0;
+    const startMs = performance.now();
+    runStep();
+    durationMs += performance.now() - startMs;
   }
   onCounts({ attentionCount });
+  return durationMs;
 }
 
 /**
@@ -38,25 +50,33 @@ export function useTodayCounts() {
   const calendar = useCalendar();
   const isFocused = useIsFocused();
   const [counts, setCounts] = useState({});
-  const delayMs = useRef(0);
+  const minDelayMs = useRef(0);
+  const pauseEndMs = useRef(0);
 
   useEffect(() => {
     // A start lacks standing orders and history, so a count would be too low.
     if (!isFocused || isLoading) return undefined;
     const controller = new AbortController();
     function mergeCounts(newCounts) {
-      delayMs.current = RECOUNT_DELAY_MS;
+      minDelayMs.current = RECOUNT_DELAY_MS;
       setCounts((previous) => {
         const next = { ...previous, ...newCounts };
         return shallow(previous, next) ? previous : next;
       });
     }
-    const timer = setTimeout(() => {
+    async function recount() {
       const inputs = { records, derive, calendar };
-      countInSteps(inputs, controller.signal, mergeCounts).catch(
-        crashReporter.reportError,
+      const durationMs = await countInSteps(
+        inputs,
+        controller.signal,
+        mergeCounts,
       );
-    }, delayMs.current);
+      pauseEndMs.current = performance.now() + PAUSE_FACTOR * durationMs;
+    }
+    const timer = setTimeout(
+      () => recount().catch(crashReporter.reportError),
+      Math.max(minDelayMs.current, pauseEndMs.current - performance.now()),
+    );
     return () => {
       clearTimeout(timer);
       controller.abort();
