@@ -22,6 +22,8 @@ async function setUpPhone(context, platform) {
 async function killDuringSync(context, writeCount) {
   const fixture = await setUpPhone(context, "ios");
   const { roastery, device, storage, adjustLot } = fixture;
+  // The first sync's records are stored in the background.
+  await device.restart();
   await adjustLot(-5);
   const customer = await roastery.addCustomer();
   storage.scheduleKill(writeCount);
