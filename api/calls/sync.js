@@ -31,7 +31,7 @@ export function createSyncCalls({ sendRequest, get, post }) {
         isExpectedBody: isPageAfter(since),
       }),
 
-    /** Resolves to `{blocks: [{kind, packed}]}`. */
+    /** Resolves to `{id, position, blocks: [{kind, packed}]}`. */
     fetchSnapshotPart: (id, position, signal) =>
       get(
         `/snapshots/${id}/parts/${position}`,
@@ -39,7 +39,8 @@ export function createSyncCalls({ sendRequest, get, post }) {
         {
           timeout: BULK_TIMEOUT_MS,
           signal,
-          isExpectedBody: ({ blocks }) => Array.isArray(blocks),
+          isExpectedBody: (body) =>
+            body.id === id && body.position === position,
         },
       ),
 

@@ -1,33 +1,21 @@
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import { packRecords } from "@drumside/domain/records/packRecords.js";
 
 // Parsing a part blocks a phone's screens, so it must stay short.
 const PART_LENGTH = 1_000_000;
 
-/** Collects records into parts: gzipped JSON `{blocks: [{kind, packed}]}`. */
+/** Collects records into `parts`, each a list of JSON texts of `{kind, packed}`. */
 export class PartWriter {
-  #parts = [];
-  #blockTexts = [];
-  #length = 0;
+  parts = [];
+  #lastPartLength = Infinity;
 
-  async addRecords(kind, records) {
+  addRecords(kind, records) {
     if (records.length === 0) return;
+    if (this.#lastPartLength >= PART_LENGTH) {
+      this.parts.push([]);
+      this.#lastPartLength = 0;
+    }
     const text = JSON.stringify({ kind, packed: packRecords(records) });
-    this.#blockTexts.push(text);
-    this.#length += text.length;
-    if (this.#length >= PART_LENGTH) await this.#closePart();
-  }
-
-  async listParts() {
-    if (this.#blockTexts.length > 0) await this.#closePart();
-    return this.#parts;
-  }
-
-  // Not Brotli: Android's HTTP client only decodes gzip.
-  async #closePart() {
-    const json = `{"blocks":[${this.#blockTexts.splice(0).join(",")}]}`;
-    this.#length = 0;
-    this.#parts.push(await promisify(gzip)(json));
+    this.parts.at(-1).push(text);
+    this.#lastPartLength += text.length;
   }
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 import {
   SCHEMA_VERSION,
   SYNCED_KINDS,
@@ -42,11 +44,17 @@ async function buildParts(database, head) {
     const isHistory = (record) =>
       !isCurrent(record) && isRetained(kind, record, retentionCutoff);
     for await (const records of readBlocks(database, head, kind)) {
-      await current.addRecords(kind, records.filter(isCurrent));
-      await history.addRecords(kind, records.filter(isHistory));
+      current.addRecords(kind, records.filter(isCurrent));
+      history.addRecords(kind, records.filter(isHistory));
     }
   }
-  return [await current.listParts(), await history.listParts()];
+  return [current.parts, history.parts];
+}
+
+// Not Brotli: Android's HTTP client only decodes gzip.
+function compressPart(id, position, blockTexts) {
+  const json = `{"id":"${id}","position":${position},"blocks":[${blockTexts.join(",")}]}`;
+  return promisify(gzip)(json);
 }
 
 async function insertSnapshot(db, head, [currentParts, historyParts]) {
@@ -65,7 +73,8 @@ async function insertSnapshot(db, head, [currentParts, historyParts]) {
     .returning("id")
     .executeTakeFirst();
   if (!inserted) return;
-  for (const [position, gzippedJson] of parts.entries()) {
+  for (const [position, blockTexts] of parts.entries()) {
+    const gzippedJson = await compressPart(id, position, blockTexts);
     await db
       .insertInto("snapshotParts")
       .values({ snapshotId: id, position, gzippedJson })

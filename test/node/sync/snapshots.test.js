@@ -6,6 +6,7 @@ import {
 } from "@drumside/domain/customers/correctInteraction.js";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
+import { createSyncCalls } from "../../../api/calls/sync.js";
 import {
   refreshSnapshots,
   SNAPSHOT_INTERVAL_CHANGES,
@@ -138,6 +139,14 @@ test("a first sync starts again if its snapshot was replaced", async (context) =
   await device.engine.synchronize();
 
   await assertHasServerRecords(device, roastery);
+});
+
+test("a part that answers another request is refused", async () => {
+  const otherPart = { id: "snapshot", position: 0, blocks: [] };
+  const { fetchSnapshotPart } = createSyncCalls({
+    get: async (path, query, { isExpectedBody }) => isExpectedBody(otherPart),
+  });
+  assert.equal(await fetchSnapshotPart("snapshot", 1), false);
 });
 
 test("a client that does not ask for a snapshot gets plain records", async (context) => {
