@@ -47,6 +47,7 @@ export function useTodayCounts() {
   const records = useRecordSet();
   const derive = useWorkspace((state) => state.derive);
   const isLoading = useWorkspace(({ status }) => status.isLoadingHistory);
+  const lacksHistory = useWorkspace(({ status }) => status.lacksHistory);
   const calendar = useCalendar();
   const isFocused = useIsFocused();
   const [counts, setCounts] = useState({});
@@ -83,5 +84,6 @@ export function useTodayCounts() {
     };
   }, [isFocused, isLoading, records, derive, calendar, crashReporter]);
 
-  return counts;
+  // Late customers and run-outs come from history, so that count would be too low.
+  return lacksHistory ? { ...counts, attentionCount: undefined } : counts;
 }
