@@ -37,6 +37,16 @@ export function listDependants(changes, roots) {
   return dependants;
 }
 
+/** Those of `changes` that are not among `keptChanges`, nor named in their `after`. */
+export function listUnreferencedChanges(changes, keptChanges) {
+  const keptIds = new Set(
+    keptChanges.flatMap(({ clientId, after }) => [clientId, ...after]),
+  );
+  return changes.filter(
+    (change) => !listClientIds(change).some((id) => keptIds.has(id)),
+  );
+}
+
 function listLeafValues(value) {
   const isContainer = typeof value === "object" && value !== null;
   return isContainer ? Object.values(value).flatMap(listLeafValues) : [value];

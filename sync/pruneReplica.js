@@ -3,7 +3,7 @@ import {
   RETENTION_KEYS,
 } from "@drumside/domain/records/retention.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
-import { listClientIds } from "./dependencies.js";
+import { listUnreferencedChanges } from "./dependencies.js";
 
 const ACCEPTED_CHANGE_LIFETIME_MS = 14 * DAY_MS;
 
@@ -34,19 +34,15 @@ export async function pruneAcceptedChanges(replica) {
   const { syncedAt } = replica.cache.checkpoint;
   if (syncedAt === null) return;
   const unsettled = replica.listUnsettledChanges();
-  const requiredIds = new Set(
-    unsettled.flatMap(({ clientId, after }) => [clientId, ...after]),
-  );
   const expired = replica.queue
     .list()
     .filter(
       (change) =>
         Date.parse(syncedAt) - Date.parse(change.acceptedAt) >
         ACCEPTED_CHANGE_LIFETIME_MS,
-    )
-    .filter(
-      (change) => !listClientIds(change).some((id) => requiredIds.has(id)),
     );
   // If storage refuses the removal, the next start repeats it.
-  await replica.queue.remove(expired).catch(() => {});
+  await replica.queue
+    .remove(listUnreferencedChanges(expired, unsettled))
+    .catch(() => {});
 }

@@ -50,7 +50,7 @@ export function assertBagsLeft(records, contract, bagCount, heldBagCount = 0) {
   }
 }
 
-export function assertNotReceived({ state }) {
+function assertNotReceived({ state }) {
   if (state === "received") {
     const message = "This delivery has already been received";
     throw new Refusal("already_received", message);

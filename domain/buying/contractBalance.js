@@ -7,7 +7,7 @@ const sumBags = (callOffs, state) =>
     "bagCount",
   );
 
-export const listCallOffs = (records, contractId) =>
+const listCallOffs = (records, contractId) =>
   records.findBy("callOffs", "contractId", contractId);
 
 export const getBagsKg = ({ bagWeightKg }, bagCount) =>

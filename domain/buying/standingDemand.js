@@ -1,8 +1,8 @@
 import { getRoastProfile } from "../planning/loadWeights.js";
 import { isBlend } from "../products/blendRecipe.js";
+import { sumParts } from "../products/recipeParts.js";
 import { listStandingWeights } from "../standing/demand.js";
 import { shiftDate } from "../values/dates.js";
-import { sumDecimals } from "../values/decimal.js";
 import { listCurrentComponents } from "./followingLots.js";
 
 // Long enough for an order that comes every second or fourth week.
@@ -28,8 +28,7 @@ function listCachedWeights(records, today) {
   return cache.weights;
 }
 
-const getShare = (item, items) =>
-  item.parts / sumDecimals(items.map(({ parts }) => parts)).toNumber();
+const getShare = (item, items) => item.parts / sumParts(items).toNumber();
 
 /** The `{lotId, kg}` of green that `roastedKg` of the coffee `productId` take. */
 function listGreenWeights(records, productId, roastedKg, roastery) {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** The kinds that the server numbers, by the name of their counter. */
-export const NUMBER_SERIES = {
+const NUMBER_SERIES = {
   orders: { kind: "orders", prefix: "SO-", offset: 1000, digitCount: 1 },
   batches: { kind: "roastedStock", prefix: "B-", offset: 0, digitCount: 4 },
 };

@@ -1,3 +1,4 @@
+import { omitUndefined } from "../values/collections.js";
 import { Refusal } from "./Refusal.js";
 
 // Used only where a schema has no message of its own.
@@ -17,7 +18,5 @@ export function parseInput(schema, value) {
     throw new Refusal("invalid_input", error.issues[0].message, { fields });
   }
   // JSON drops undefined properties; the device must see the same input.
-  return Object.fromEntries(
-    Object.entries(data).filter(([, property]) => property !== undefined),
-  );
+  return omitUndefined(data);
 }

@@ -2,7 +2,8 @@ import { listCurrentComponents } from "../buying/followingLots.js";
 import { getRoastProfile } from "../planning/loadWeights.js";
 import { isBlend } from "../products/blendRecipe.js";
 import { getCoffeeKg, getStockProductId } from "../products/coffee.js";
-import { Big, isPositive, sumDecimals, toMoney } from "../values/decimal.js";
+import { sumParts } from "../products/recipeParts.js";
+import { Big, isPositive, toMoney } from "../values/decimal.js";
 import { combineCosts, toLotCost } from "./combineCosts.js";
 
 /** The `{lot, parts}` of the coffee's recipe, or else of its latest roast. */
@@ -27,7 +28,7 @@ function estimateMixedCost(records, { blendOf }, roastery) {
       roastery,
     ),
   }));
-  return combineCosts(costs, sumDecimals(blendOf.map(({ parts }) => parts)));
+  return combineCosts(costs, sumParts(blendOf));
 }
 
 /** What a kg of the coffee would cost if it were roasted today. See combineCosts.js. */
@@ -38,7 +39,7 @@ function estimateRoastedCost(records, coffee, roastery) {
     return { costPerKg: null, gaps: [{ type: "recipe", id: coffee.id }] };
   }
   const { lossPct } = getRoastProfile(records, coffee, roastery);
-  const greenKg = sumDecimals(components.map(({ parts }) => parts));
+  const greenKg = sumParts(components);
   return combineCosts(
     components.map(({ lot, parts }) => ({
       kg: parts,

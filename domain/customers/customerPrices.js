@@ -4,6 +4,14 @@ import { isEqualDecimal } from "../values/decimal.js";
 export const getPairKey = ({ customerId, productId }) =>
   `${customerId}:${productId}`;
 
+/** Loads what `findCustomerPrice` reads for the `productId` of each of `items`. */
+export function readCustomerPrices(source, customerId, items) {
+  const pairKeys = items.map(({ productId }) =>
+    getPairKey({ customerId, productId }),
+  );
+  return source.loadBy("customerPrices", "pairKey", pairKeys);
+}
+
 export function findCustomerPrice(records, pair) {
   return records.findBy("customerPrices", "pairKey", getPairKey(pair))[0];
 }

@@ -12,7 +12,7 @@ import {
   idSchema,
 } from "../values/schemas.js";
 import { inheritContacts } from "./customer.js";
-import { findCustomerPrice, getPairKey } from "./customerPrices.js";
+import { findCustomerPrice, readCustomerPrices } from "./customerPrices.js";
 import { derivePriceId, getPriceEditTime } from "./priceCommands.js";
 import { loadCustomer, resolveCustomer } from "./resolveCustomer.js";
 
@@ -29,7 +29,7 @@ async function readPrices(source, customerId, keptId) {
   ]);
   const keptPairs = prices.map((price) => ({ ...price, customerId: keptId }));
   await Promise.all([
-    source.loadBy("customerPrices", "pairKey", keptPairs.map(getPairKey)),
+    readCustomerPrices(source, keptId, prices),
     ...[...prices, ...keptPairs].map((pair) =>
       readEditTimes(source, derivePriceId(pair)),
     ),

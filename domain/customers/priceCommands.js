@@ -12,7 +12,11 @@ import {
   createPriceSchema,
   idSchema,
 } from "../values/schemas.js";
-import { findCustomerPrice, getPairKey } from "./customerPrices.js";
+import {
+  findCustomerPrice,
+  getPairKey,
+  readCustomerPrices,
+} from "./customerPrices.js";
 import { loadCustomer, resolveCustomer } from "./resolveCustomer.js";
 
 // Both commands address a price by customer and product, not by id, so changes
@@ -38,7 +42,7 @@ async function readPair(source, { customerId, productId }) {
   await Promise.all([
     readEditTimes(source, derivePriceId(pair)),
     source.load("products", [productId]),
-    source.loadBy("customerPrices", "pairKey", [getPairKey(pair)]),
+    readCustomerPrices(source, pair.customerId, [pair]),
   ]);
 }
 

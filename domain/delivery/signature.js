@@ -7,7 +7,7 @@ export const SIGNATURE_BOX = { width: 600, height: 260 };
 
 const PATH_PATTERN = /^M\d{1,3} \d{1,3}(?:[ML]\d{1,3} \d{1,3})*$/;
 
-export function parseStrokes(path) {
+function parseStrokes(path) {
   return path
     .split("M")
     .slice(1)

@@ -1,4 +1,4 @@
-import { Refusal } from "../changes/Refusal.js";
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { shiftCostEvents } from "../costing/lotCost.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
@@ -8,9 +8,8 @@ import { deriveId } from "../values/ids.js";
 import { formatWeightLimit } from "../values/weight.js";
 import { findNextCountTime } from "./stockHistory.js";
 
-function createAmountRefusal(code, message) {
-  return new Refusal(code, message, { fields: { deltaKg: message } });
-}
+const createAmountRefusal = (code, message) =>
+  createFieldRefusal(code, "deltaKg", message);
 
 function createAdjustment(entry, { actor, clientId }) {
   return {

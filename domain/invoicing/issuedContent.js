@@ -33,7 +33,7 @@ const DESCRIPTION = "After a restore, the document as it was first issued";
 
 const amountSchema = createMoneySchema("Amount");
 
-export const quantitySchema = z.int().min(1).max(MAX_LINE_QUANTITY);
+const quantitySchema = z.int().min(1).max(MAX_LINE_QUANTITY);
 
 const ISSUE_FIELDS = {
   number: createNumberSchema("Number"),

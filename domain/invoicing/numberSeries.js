@@ -26,7 +26,7 @@ export function parseNumber(number) {
   return { prefix, digitCount: digits.length, count: Number(digits) };
 }
 
-export const formatSeriesNumber = ({ prefix, digitCount }, count) =>
+const formatSeriesNumber = ({ prefix, digitCount }, count) =>
   prefix + String(count).padStart(digitCount, "0");
 
 export const getNextNumber = (series) =>

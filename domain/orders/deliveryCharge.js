@@ -1,4 +1,7 @@
-import { getCurrentPrice, getPairKey } from "../customers/customerPrices.js";
+import {
+  getCurrentPrice,
+  readCustomerPrices,
+} from "../customers/customerPrices.js";
 import { resolveCustomer } from "../customers/resolveCustomer.js";
 import { Big, isPositive } from "../values/decimal.js";
 import { calculateNetTotal } from "./orderLines.js";
@@ -9,10 +12,9 @@ export const isDeliveryCharge = (line) => line.mark === "deliveryCharge";
 export async function readDeliveryCharge(source, roastery, customerId) {
   const productId = roastery?.deliveryCharge?.productId;
   if (!productId) return;
-  const pairKey = getPairKey({ customerId, productId });
   await Promise.all([
     source.load("products", [productId]),
-    source.loadBy("customerPrices", "pairKey", [pairKey]),
+    readCustomerPrices(source, customerId, [{ productId }]),
   ]);
 }
 

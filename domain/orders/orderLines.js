@@ -21,7 +21,7 @@ import {
 } from "../values/schemas.js";
 
 /** The reasons for which a line is never repeated. */
-export const LINE_MARKS = ["sample", "once", "deliveryCharge"];
+const LINE_MARKS = ["sample", "once", "deliveryCharge"];
 
 export const lineSchema = z.object({
   id: idSchema.optional(),

@@ -1,7 +1,11 @@
-import { getCurrentPrice, getPairKey } from "../customers/customerPrices.js";
+import {
+  getCurrentPrice,
+  readCustomerPrices,
+} from "../customers/customerPrices.js";
 import { loadCustomer, resolveCustomer } from "../customers/resolveCustomer.js";
 import { MAX_CODE_LENGTH } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
+import { omitUndefined } from "../values/collections.js";
 import { deriveId } from "../values/ids.js";
 import { createNullableTextSchema } from "../values/schemas.js";
 import { createLinesSchema, lineSchema, pickLineFields } from "./orderLines.js";
@@ -18,12 +22,9 @@ export async function readContents(source, original, input) {
   const { customerId = original.customerId, lines = original.lines } = input;
   const productIds = lines.map(({ productId }) => productId);
   const customer = await loadCustomer(source, customerId);
-  const pairKeys = productIds.map((productId) =>
-    getPairKey({ customerId: customer?.id, productId }),
-  );
   await Promise.all([
     source.load("products", productIds),
-    source.loadBy("customerPrices", "pairKey", pairKeys),
+    readCustomerPrices(source, customer?.id, lines),
   ]);
 }
 
@@ -58,14 +59,11 @@ export function completeContents(original, { records, input, clientId }) {
     );
     const agreed = findAgreedLine(line, original, unmatchedLines);
     unmatchedLines.delete(agreed);
-    const givenFields = Object.entries(line).filter(
-      ([, value]) => value !== undefined,
-    );
     return pickLineFields({
       id: deriveId(clientId, `line:${index}`),
       unitPrice: getCurrentPrice(records, { customerId, productId }),
       ...agreed,
-      ...Object.fromEntries(givenFields),
+      ...omitUndefined(line),
     });
   });
   return { customerId, lines: completedLines };

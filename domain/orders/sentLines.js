@@ -16,3 +16,8 @@ export function listSentLines(order) {
 
 export const findShortLine = (order, line) =>
   order.shortLines.find(({ lineId }) => lineId === line.id);
+
+export const listSentSubstitutes = (order, line) =>
+  order.sentLines.filter(
+    ({ substitutesLineId }) => substitutesLineId === line.id,
+  );

@@ -2,7 +2,7 @@ import isDeepEqual from "fast-deep-equal";
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { Refusal } from "../changes/Refusal.js";
-import { getPairKey } from "../customers/customerPrices.js";
+import { readCustomerPrices } from "../customers/customerPrices.js";
 import { MAX_LINE_QUANTITY, MAX_ORDER_LINES } from "../limits.js";
 import {
   createIntegerSchema,
@@ -57,11 +57,8 @@ export const listSubstitutes = ({ packed = [] }) =>
 export function readShortPacking(source, order, input) {
   const { customerId } = order;
   const substitutes = listSubstitutes(input);
-  const pairKeys = substitutes.map(({ productId }) =>
-    getPairKey({ customerId, productId }),
-  );
   return Promise.all([
-    source.loadBy("customerPrices", "pairKey", pairKeys),
+    readCustomerPrices(source, customerId, substitutes),
     readNewOrder(source, {
       id: deriveFollowUpId(order),
       customerId,

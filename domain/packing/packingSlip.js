@@ -4,7 +4,7 @@ import { getProofContent } from "../delivery/deliveryNote.js";
 import { isDeliveryCharge } from "../orders/deliveryCharge.js";
 import { describeShortLine } from "../orders/describeShortLine.js";
 import { getGrindLabel } from "../orders/orderLines.js";
-import { findShortLine } from "../orders/sentLines.js";
+import { findShortLine, listSentSubstitutes } from "../orders/sentLines.js";
 import { formatQuantity, getProductLabel } from "../products/product.js";
 import { formatDateWithYear } from "../values/createFormat.js";
 import { createListSchema, idSchema } from "../values/schemas.js";
@@ -51,9 +51,9 @@ function listSlipLines(records, order, line) {
   const substituteRemark = `Instead of ${getProductLabel(product)}`;
   return [
     buildSlipLine(records, order, packed, remark),
-    ...order.sentLines
-      .filter(({ substitutesLineId }) => substitutesLineId === line.id)
-      .map((sent) => buildSlipLine(records, order, sent, substituteRemark)),
+    ...listSentSubstitutes(order, line).map((sent) =>
+      buildSlipLine(records, order, sent, substituteRemark),
+    ),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { MAX_ROAST_LOSS_PCT } from "../products/coffee.js";
+import { splitByParts } from "../products/recipeParts.js";
 import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
-import { getMaxKg, getMinKg, splitKg } from "../values/kg.js";
+import { getMaxKg, getMinKg } from "../values/kg.js";
 import { WEIGHT_UNITS } from "../values/weight.js";
 
 const USUAL_LOSS = { lossPct: "15", lossSource: "usual" };
@@ -88,16 +89,6 @@ export function planLoads(roastedKg, profile) {
   return { loadCount, loadKg, targetKg };
 }
 
-/** The `{lotId, kg}` inputs of `greenKg` of a recipe, in weights that a scale shows. */
-export function splitByRecipe(greenKg, recipe, { weightUnit }) {
-  const { kgPerUnit, decimalPlaces } = WEIGHT_UNITS[weightUnit];
-  const stepKg = Big(kgPerUnit).div(10 ** decimalPlaces);
-  const weights = splitKg(
-    greenKg,
-    recipe.map(({ parts }) => parts),
-    stepKg,
-  );
-  return recipe
-    .map(({ lotId }, index) => ({ lotId, kg: weights[index] }))
-    .filter(({ kg }) => isPositive(kg));
-}
+/** The `{lotId, kg}` inputs of `greenKg` of a recipe. */
+export const splitByRecipe = (greenKg, recipe, roastery) =>
+  splitByParts(greenKg, recipe, "lotId", roastery);

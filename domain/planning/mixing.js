@@ -1,31 +1,31 @@
+import {
+  getScaleStepKg,
+  splitByParts,
+  sumParts,
+} from "../products/recipeParts.js";
 import { getLooseKg } from "../shelf/bags.js";
 import { isFresh } from "../shelf/batch.js";
 import { listAvailableBatches } from "../shelf/shelves.js";
-import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
-import { getMinKg, splitKg, subtractKg, sumKg } from "../values/kg.js";
-import { WEIGHT_UNITS } from "../values/weight.js";
+import {
+  Big,
+  calculatePct,
+  isPositive,
+  sumDecimals,
+  toKg,
+} from "../values/decimal.js";
+import { getMinKg, subtractKg, sumKg } from "../values/kg.js";
 
 const sumLooseKg = (batches) => toKg(sumDecimals(batches.map(getLooseKg)));
 
-function getScaleStepKg({ weightUnit }) {
-  const { kgPerUnit, decimalPlaces } = WEIGHT_UNITS[weightUnit];
-  return Big(kgPerUnit).div(10 ** decimalPlaces);
-}
-
-/** The `{coffeeId, kg}` components of `kg` of a blend, in weights that a scale shows. */
-export function splitByBlendRecipe(kg, { blendOf }, roastery) {
-  const ratios = blendOf.map(({ parts }) => parts);
-  const weights = splitKg(kg, ratios, getScaleStepKg(roastery));
-  return blendOf
-    .map(({ coffeeId }, index) => ({ coffeeId, kg: weights[index] }))
-    .filter((component) => isPositive(component.kg));
-}
+/** The `{coffeeId, kg}` components of `kg` of a blend. */
+export const splitByBlendRecipe = (kg, { blendOf }, roastery) =>
+  splitByParts(kg, blendOf, "coffeeId", roastery);
 
 /**
  * A coffee's batches with loose stock: fresh ones from the oldest, then stale ones,
  * which would make the whole blend stale. `options` is `{date, roastery}`.
  */
-export function listMixableBatches(records, coffeeId, { date, roastery }) {
+function listMixableBatches(records, coffeeId, { date, roastery }) {
   const batches = listAvailableBatches(records, coffeeId).filter((batch) =>
     isPositive(getLooseKg(batch)),
   );
@@ -65,7 +65,7 @@ export function proposeMix(records, blend, kg, options) {
 
 /** The most of `blend` that the shelf gives without leaving its recipe. */
 export function calculateMixableKg(records, blend, options) {
-  const totalParts = sumDecimals(blend.blendOf.map(({ parts }) => parts));
+  const totalParts = sumParts(blend.blendOf);
   const stepKg = getScaleStepKg(options.roastery);
   return blend.blendOf
     .map(({ coffeeId, parts }) => {
@@ -76,8 +76,8 @@ export function calculateMixableKg(records, blend, options) {
     .reduce(getMinKg);
 }
 
-const calculatePct = (amount, total) =>
-  isPositive(total) ? Big(amount).times(100).div(total).round(1) : Big(0);
+const calculatePctOrZero = (amount, total) =>
+  isPositive(total) ? calculatePct(amount, total) : "0";
 
 // Within this many percentage points, a mix counts as following its recipe.
 const SHARE_TOLERANCE = 2;
@@ -87,20 +87,24 @@ const SHARE_TOLERANCE = 2;
  * or of `weights`, which are `{coffeeId, kg}`.
  */
 export function compareWithRecipe({ blendOf }, weights) {
-  const totalParts = sumKg(blendOf, "parts");
+  const totalParts = sumParts(blendOf);
   const coffeeIds = [...blendOf, ...weights].map(({ coffeeId }) => coffeeId);
   return [...new Set(coffeeIds)].map((coffeeId) => {
     const isOwn = (item) => item.coffeeId === coffeeId;
     const kg = sumKg(weights.filter(isOwn));
-    const pct = calculatePct(kg, sumKg(weights));
-    const recipePct = calculatePct(blendOf.find(isOwn)?.parts ?? 0, totalParts);
+    const pct = calculatePctOrZero(kg, sumKg(weights));
+    const recipePct = calculatePctOrZero(
+      blendOf.find(isOwn)?.parts ?? 0,
+      totalParts,
+    );
     return {
       coffeeId,
       kg,
-      pct: pct.toFixed(),
-      recipePct: recipePct.toFixed(),
+      pct,
+      recipePct,
       isOffRecipe:
-        blendOf.length > 0 && pct.minus(recipePct).abs().gt(SHARE_TOLERANCE),
+        blendOf.length > 0 &&
+        Big(pct).minus(recipePct).abs().gt(SHARE_TOLERANCE),
     };
   });
 }

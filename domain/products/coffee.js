@@ -2,13 +2,14 @@ import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
-import { Big, sumDecimals, toKg } from "../values/decimal.js";
+import { Big, calculatePct, toKg } from "../values/decimal.js";
 import {
   createDecimalSchema,
   createIdSchema,
   createKgSchema,
   createListSchema,
 } from "../values/schemas.js";
+import { sumParts } from "./recipeParts.js";
 import { getUnitKg, isLooseUnit } from "./units.js";
 
 export const MAX_BLEND_LOTS = 20;
@@ -89,11 +90,10 @@ export function getProductRole({ isCoffee, coffeeId, unit }) {
 
 /** The share of the lot or coffee `id` in a `recipe` or a `blendOf`, to one decimal. */
 export function calculateSharePct(recipe, id) {
-  const totalParts = sumDecimals(recipe.map(({ parts }) => parts));
   const { parts } = recipe.find(
     ({ lotId, coffeeId }) => (lotId ?? coffeeId) === id,
   );
-  return Big(parts).times(100).div(totalParts).round(1).toFixed();
+  return calculatePct(parts, sumParts(recipe));
 }
 
 /** The coffee in one unit of `product`, or null if it is not coffee. */

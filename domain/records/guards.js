@@ -1,3 +1,4 @@
+import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { Refusal } from "../changes/Refusal.js";
 import { getIndexKey } from "./indexKeys.js";
 import { RECORD_NOUNS } from "./kinds.js";
@@ -29,8 +30,6 @@ export function findDuplicate(records, kind, field, record) {
 export function assertUniqueCode(records, kind, field, record) {
   if (findDuplicate(records, kind, field, record)) {
     const message = `Another ${RECORD_NOUNS[kind]} already uses ${record[field]}`;
-    throw new Refusal("duplicate_code", message, {
-      fields: { [field]: message },
-    });
+    throw createFieldRefusal("duplicate_code", field, message);
   }
 }

@@ -16,7 +16,7 @@ import { getRoastChangeTime, logGreen, readLots } from "./greenLog.js";
 import { getRoastTiming } from "./roastTime.js";
 import { buildRoastWeights, ROAST_FIELDS } from "./roastWeights.js";
 
-export const ROAST_OUTCOMES = ["good", "hold", "reject"];
+const ROAST_OUTCOMES = ["good", "hold", "reject"];
 
 /** The load that takes the place of a rejected one. */
 function planAgain(load, { at, roastery }) {

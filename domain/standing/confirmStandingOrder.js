@@ -1,6 +1,9 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
-import { getCurrentPrice, getPairKey } from "../customers/customerPrices.js";
+import {
+  getCurrentPrice,
+  readCustomerPrices,
+} from "../customers/customerPrices.js";
 import { MAX_LINE_QUANTITY, MAX_STANDING_LINES } from "../limits.js";
 import { buildConfirmedOrder, readNewOrder } from "../orders/buildOrder.js";
 import { requireRecord } from "../records/guards.js";
@@ -36,12 +39,9 @@ async function readConfirmation(source, input, options) {
   if (!standingOrder) return;
   const { customerId } = standingOrder;
   const lines = listDayLines(standingOrder, input.date);
-  const pairKeys = lines.map(({ productId }) =>
-    getPairKey({ customerId, productId }),
-  );
   await Promise.all([
     readNewOrder(source, { customerId, lines }, options),
-    source.loadBy("customerPrices", "pairKey", pairKeys),
+    readCustomerPrices(source, customerId, lines),
     source.load("users", [getDay(standingOrder, input.date).skippedBy]),
     source.load(
       "products",

@@ -27,7 +27,7 @@ function getState({ orderId, skippedBy }, orderedLines) {
 }
 
 /** One date of a standing order. `state` is "due", "empty", "skipped" or "confirmed". */
-export function buildDelivery(records, standingOrder, date) {
+function buildDelivery(records, standingOrder, date) {
   const day = getDay(standingOrder, date);
   const lines = listDayLines(standingOrder, date);
   const orderedLines = pickOrderedLines(records, lines);

@@ -1,4 +1,4 @@
-import { DAY_MS } from "../values/dates.js";
+import { fromDayNumber, toDayNumber } from "../values/dates.js";
 
 /** Index 0 is weekday 1. */
 export const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
@@ -7,24 +7,24 @@ const DAYS_PER_WEEK = 7;
 // The epoch, 1970-01-01, is 3 days after a Monday.
 const EPOCH_OFFSET_DAYS = 3;
 
-// A day number counts the days since the Monday before the epoch.
-const toDayNumber = (date) => Date.parse(date) / DAY_MS + EPOCH_OFFSET_DAYS;
+const getWeekIndex = (dayNumber) =>
+  Math.floor((dayNumber + EPOCH_OFFSET_DAYS) / DAYS_PER_WEEK);
 
-const toDate = (dayNumber) =>
-  new Date((dayNumber - EPOCH_OFFSET_DAYS) * DAY_MS).toISOString().slice(0, 10);
+const getMonday = (dayNumber) =>
+  getWeekIndex(dayNumber) * DAYS_PER_WEEK - EPOCH_OFFSET_DAYS;
 
-const getWeekIndex = (dayNumber) => Math.floor(dayNumber / DAYS_PER_WEEK);
-
-const toWeekday = (dayNumber) =>
-  dayNumber - getWeekIndex(dayNumber) * DAYS_PER_WEEK + 1;
+const toWeekday = (dayNumber) => dayNumber - getMonday(dayNumber) + 1;
 
 /** 1 is Monday. */
 export const getWeekday = (date) => toWeekday(toDayNumber(date));
 
 /** The `{from, to}` of the week, Monday to Sunday, that contains `date`. */
 export function getWeekRange(date) {
-  const monday = getWeekIndex(toDayNumber(date)) * DAYS_PER_WEEK;
-  return { from: toDate(monday), to: toDate(monday + DAYS_PER_WEEK - 1) };
+  const monday = getMonday(toDayNumber(date));
+  return {
+    from: fromDayNumber(monday),
+    to: fromDayNumber(monday + DAYS_PER_WEEK - 1),
+  };
 }
 
 /** The interval counts from the week of the first delivery. */
@@ -49,7 +49,9 @@ export function listScheduledDates(standingOrder, { from, to }) {
   for (let day = firstDay; day <= lastDay; day += 1) {
     const isDueWeek =
       (getWeekIndex(day) - firstWeekIndex) % intervalWeeks === 0;
-    if (isDueWeek && weekdays.includes(toWeekday(day))) dates.push(toDate(day));
+    if (isDueWeek && weekdays.includes(toWeekday(day))) {
+      dates.push(fromDayNumber(day));
+    }
   }
   return dates.filter((date) => !findPause(standingOrder, date));
 }
@@ -60,7 +62,7 @@ export const isScheduledOn = (standingOrder, date) =>
 /** The first `count` dates from `from` on, looking two years ahead. */
 export function listNextDates(standingOrder, from, count) {
   const start = from > standingOrder.startDate ? from : standingOrder.startDate;
-  const to = toDate(toDayNumber(start) + 2 * 366);
+  const to = fromDayNumber(toDayNumber(start) + 2 * 366);
   return listScheduledDates(standingOrder, { from, to }).slice(0, count);
 }
 

@@ -1,6 +1,6 @@
 import { createRecordSet } from "../records/createRecordSet.js";
 import { addBlends, listDrawingOrders } from "../shelf/batch.js";
-import { listOrigins, listPartBatches } from "./lineage.js";
+import { listBlendOrigins, listPartBatches } from "./lineage.js";
 import {
   groupByCustomer,
   listDeliveries,
@@ -24,30 +24,42 @@ export function buildBatchTrace(response) {
   return {
     batch,
     blends,
-    origins:
-      batch.parts.length > 0
-        ? listOrigins(records, batch, batch.roastedKg)
-        : [],
+    origins: listBlendOrigins(records, batch),
     customers: groupByCustomer(deliveries, response),
   };
 }
 
-/** The trace of `batch` as far as a device's `records` reach. */
-export function buildCachedBatchTrace(records, batch) {
-  const roastedStock = addBlends(records, [batch]);
+/**
+ * The `{records, possible}` of a trace response, as far as `records` reach: whom
+ * `batches` and their blends reached, and whom they may have.
+ */
+export function collectRecipients(records, batches) {
+  const roastedStock = addBlends(records, batches);
+  const orders = roastedStock.flatMap(({ id }) =>
+    listDrawingOrders(records, id),
+  );
+  const customers = records.list("customers");
   const products = records.list("products");
   const packedOrders = records
     .list("orders")
     .filter(({ packedAt }) => packedAt);
   const possible = listPossibleDeliveries(roastedStock, packedOrders, products);
-  return buildBatchTrace({
+  return {
     records: {
       roastedStock,
+      orders: [...new Set(orders)],
+      customers,
       products,
-      orders: roastedStock.flatMap(({ id }) => listDrawingOrders(records, id)),
-      customers: records.list("customers"),
+      roasteries: records.list("roasteries"),
     },
+    possible: { orders: possible.map(({ order }) => order), customers },
+  };
+}
+
+/** The trace of `batch` as far as a device's `records` reach. */
+export function buildCachedBatchTrace(records, batch) {
+  return buildBatchTrace({
+    ...collectRecipients(records, [batch]),
     parts: listPartBatches(records, batch),
-    possible: { orders: possible.map(({ order }) => order), customers: [] },
   });
 }

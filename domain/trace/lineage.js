@@ -90,3 +90,7 @@ export function createLotAttributor(records, lotId) {
 
   return getLotKg;
 }
+
+/** The origins of the whole of a mixed `batch`. A roast has none. */
+export const listBlendOrigins = (records, batch) =>
+  batch.parts.length > 0 ? listOrigins(records, batch, batch.roastedKg) : [];

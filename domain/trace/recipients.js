@@ -1,3 +1,4 @@
+import { isUntraced } from "../orders/orderState.js";
 import { listContainingBlends } from "../products/blendRecipe.js";
 import { getStockProductId } from "../products/coffee.js";
 import { createRecordSet } from "../records/createRecordSet.js";
@@ -19,8 +20,6 @@ export function getShelfPeriod(batch) {
 }
 
 const isUnstated = ({ isStated }) => !isStated;
-
-const isUntraced = ({ batchId }) => batchId === null;
 
 /** The order's weight of `productIds` whose allocation `isInDoubt`. */
 function getDoubtfulKg(order, { productIds, isInDoubt }) {

@@ -42,3 +42,8 @@ export function compareStrings(left, right) {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+export const omitUndefined = (object) =>
+  Object.fromEntries(
+    Object.entries(object).filter(([, value]) => value !== undefined),
+  );

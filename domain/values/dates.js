@@ -14,7 +14,7 @@ export const END_OF_TIME = "9999-12-31";
 // A date parses as UTC midnight, so every day has the same length.
 export const toDayNumber = (date) => Date.parse(date) / DAY_MS;
 
-const fromDayNumber = (dayNumber) =>
+export const fromDayNumber = (dayNumber) =>
   new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
 const formattersByTimeZone = new Map();

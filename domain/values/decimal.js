@@ -28,6 +28,10 @@ export function sumDecimals(values) {
   return values.reduce((sum, value) => sum.plus(value), Big(0));
 }
 
+/** `amount` as a percentage of `total`, to one decimal. */
+export const calculatePct = (amount, total) =>
+  Big(amount).times(100).div(total).round(1).toFixed();
+
 /** Whether `value` is a number or a string in plain decimal notation. */
 export const isDecimal = (value) => /^-?\d{1,30}(\.\d{1,30})?$/.test(value);
 

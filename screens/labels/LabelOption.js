@@ -2,9 +2,9 @@ import { use } from "react";
 import AppText from "../../components/AppText.js";
 import Card from "../../components/Card.js";
 import Column from "../../components/Column.js";
-import Icon from "../../components/Icon.js";
 import Row from "../../components/Row.js";
-import { colors, presets, spacing } from "../../theme/index.js";
+import SelectionMark from "../../components/SelectionMark.js";
+import { presets, spacing } from "../../theme/index.js";
 import { SelectionContext } from "./useSelection.js";
 
 export default function LabelOption({ item: { id, title, subtitle } }) {
@@ -17,11 +17,7 @@ export default function LabelOption({ item: { id, title, subtitle } }) {
       onPress={() => setSelected([id], !isSelected)}
     >
       <Row gap={spacing.gap}>
-        <Icon
-          name={isSelected ? "checkbox" : "square-outline"}
-          size={24}
-          color={isSelected ? colors.primary : colors.textSecondary}
-        />
+        <SelectionMark isSelected={isSelected} />
         <Column gap={0} style={presets.fill}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="secondary" numberOfLines={1}>

@@ -1,5 +1,8 @@
 import { countBags } from "@drumside/domain/buying/contractBalance.js";
-import { findShortLine } from "@drumside/domain/orders/sentLines.js";
+import {
+  findShortLine,
+  listSentSubstitutes,
+} from "@drumside/domain/orders/sentLines.js";
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { IMPORT_DEFINITIONS } from "../import/kinds/index.js";
 
@@ -87,9 +90,10 @@ function listExportedLines(order) {
     const sent = order.sentLines.find(({ id }) => id === line.id) ?? unsent;
     return [
       { ...line, ...sent, ordered: line.qty, remainder: shortLine.remainder },
-      ...order.sentLines
-        .filter(({ substitutesLineId }) => substitutesLineId === line.id)
-        .map((substitute) => ({ ...substitute, ordered: 0 })),
+      ...listSentSubstitutes(order, line).map((substitute) => ({
+        ...substitute,
+        ordered: 0,
+      })),
     ];
   });
 }

@@ -3,6 +3,7 @@ import {
   getTaxLabel,
 } from "@drumside/domain/invoicing/accountingExport.js";
 import { compareOldestFirst } from "@drumside/domain/invoicing/balances.js";
+import { sumNumbers } from "@drumside/domain/values/collections.js";
 import { sql } from "kysely";
 import { selectRecords } from "../records/selectRecords.js";
 
@@ -37,8 +38,7 @@ function splitIntoFiles(documents, { maxDocumentCount, maxRowCount }) {
     const file = files.at(-1);
     const hasRoom =
       file?.length < maxDocumentCount &&
-      file.reduce((sum, { rowCount }) => sum + rowCount, document.rowCount) <=
-        maxRowCount;
+      sumNumbers(file, "rowCount") + document.rowCount <= maxRowCount;
     if (hasRoom) file.push(document);
     else files.push([document]);
   }

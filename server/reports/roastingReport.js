@@ -1,4 +1,5 @@
 import { calculateLossPct } from "@drumside/domain/shelf/batch.js";
+import { sumNumbers } from "@drumside/domain/values/collections.js";
 import { toKg } from "@drumside/domain/values/decimal.js";
 import { subtractKg, sumKg } from "@drumside/domain/values/kg.js";
 import { sql } from "kysely";
@@ -46,7 +47,7 @@ export async function readRoasting({
 
   return {
     totals: addLoss({
-      batchCount: rows.reduce((count, row) => count + row.batchCount, 0),
+      batchCount: sumNumbers(rows, "batchCount"),
       greenKg: sumKg(rows, "greenKg"),
       roastedKg: sumKg(rows, "roastedKg"),
     }),

@@ -1,3 +1,4 @@
+import { sumNumbers } from "@drumside/domain/values/collections.js";
 import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
 import { sql } from "kysely";
 import { fillBuckets } from "./createTimeline.js";
@@ -43,7 +44,7 @@ async function summarizeSales(scope) {
     from (${buildSalesQuery(scope)}) sale
     group by bucket_index`);
   const total = sumDecimals(sums.map((sum) => sum.total));
-  const orderCount = sums.reduce((count, sum) => count + sum.orderCount, 0);
+  const orderCount = sumNumbers(sums, "orderCount");
   return {
     totals: {
       orderCount,

@@ -11,7 +11,7 @@ import { decodeCursor } from "../sync/cursor.js";
 import { readPage } from "../sync/readPage.js";
 
 // Of each kind. A full page is about 4 MB, which the event loop joins and sends.
-export const PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 
 const SYNC_CONFIG = {
   summary: "Get the records changed since a cursor, or all without one",

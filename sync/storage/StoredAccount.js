@@ -1,4 +1,4 @@
-import { listClientIds } from "../dependencies.js";
+import { listUnreferencedChanges } from "../dependencies.js";
 import { isBucketKey, MANIFEST_KEY } from "./CacheStorage.js";
 import { ChangeQueue } from "./ChangeQueue.js";
 import { RecordCache } from "./RecordCache.js";
@@ -52,12 +52,7 @@ export class StoredAccount {
     const keys = await this.#storage.listKeys();
     await this.#storage.removeKeys(keys.filter(isCacheKey));
     const { queue, unsentChanges } = await this.#loadQueue();
-    const keptIds = new Set(
-      unsentChanges.flatMap(({ clientId, after }) => [clientId, ...after]),
-    );
-    const isKept = (change) =>
-      listClientIds(change).some((id) => keptIds.has(id));
-    await queue.remove(queue.list().filter((change) => !isKept(change)));
+    await queue.remove(listUnreferencedChanges(queue.list(), unsentChanges));
     if (unsentChanges.length === 0) await this.clearRestoredMark();
   }
 

@@ -4,7 +4,7 @@
 const DECIMAL_PLACES = 20;
 
 /** A decimal string of kg as an integer. */
-export function toUnits(kg) {
+function toUnits(kg) {
   const [whole, fraction = ""] = String(kg).split(".");
   return BigInt(whole + fraction.padEnd(DECIMAL_PLACES, "0"));
 }

@@ -17,8 +17,7 @@ import { useSheet } from "../../../hooks/useSheet.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import CorrectCostSheet from "./CorrectCostSheet.js";
 
-export const hasCosts = (lot) =>
-  lot.costPerKg !== null || lot.costEvents.length > 0;
+const hasCosts = (lot) => lot.costPerKg !== null || lot.costEvents.length > 0;
 
 function CorrectionText({ correction: { previousCostPerKg, userId, at } }) {
   const { formatPricePerWeight, formatTimestamp } = useFormat();

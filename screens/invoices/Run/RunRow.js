@@ -7,9 +7,9 @@ import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
 import Column from "../../../components/Column.js";
-import Icon from "../../../components/Icon.js";
 import IconButton from "../../../components/IconButton.js";
 import Row from "../../../components/Row.js";
+import SelectionMark from "../../../components/SelectionMark.js";
 import Sheet from "../../../components/sheet/Sheet.js";
 import Touchable from "../../../components/Touchable.js";
 import { useFormat } from "../../../hooks/useFormat.js";
@@ -61,11 +61,7 @@ export default function RunRow({ item }) {
           style={[presets.fill, styles.toggle]}
         >
           <Row gap={spacing.gap}>
-            <Icon
-              name={isChosen ? "checkbox" : "square-outline"}
-              size={24}
-              color={isChosen ? colors.primary : colors.textSecondary}
-            />
+            <SelectionMark isSelected={isChosen} />
             <Column gap={0} style={presets.fill}>
               <Row isWrapping>
                 <AppText variant="strong" style={presets.grow}>

@@ -3,6 +3,7 @@ import { isOrderOpen } from "@drumside/domain/orders/orderState.js";
 import { useNavigation } from "@react-navigation/native";
 import { use, useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
+import SelectionMark from "../../../components/SelectionMark.js";
 import {
   defineColumn,
   defineNumberColumn,
@@ -15,7 +16,6 @@ import { sizes } from "../../../theme/index.js";
 import { describeOrderDay } from "../describeOrderDay.js";
 import NextStepButton from "../NextStepButton.js";
 import OrderPills from "../OrderPills.js";
-import SelectionMark from "./SelectionMark.js";
 import { OrderSelectionContext } from "./useOrderSelection.js";
 
 function SelectionCell({ record: order }) {

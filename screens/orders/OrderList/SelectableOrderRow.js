@@ -1,9 +1,9 @@
 import { isOrderOpen } from "@drumside/domain/orders/orderState.js";
 import { memo, use } from "react";
 import { StyleSheet, View } from "react-native";
+import SelectionMark from "../../../components/SelectionMark.js";
 import { colors, sizes, spacing } from "../../../theme/index.js";
 import OrderCard from "../OrderCard.js";
-import SelectionMark from "./SelectionMark.js";
 import { OrderSelectionContext } from "./useOrderSelection.js";
 
 function SelectableOrderRow({ item: order }) {

@@ -1,6 +1,6 @@
 import {
+  listBlendOrigins,
   listMixes,
-  listOrigins,
   sumOriginLots,
 } from "@drumside/domain/trace/lineage.js";
 import { StyleSheet, View } from "react-native";
@@ -39,8 +39,7 @@ function LinkRow({ batch, kg, mode }) {
 /** The batches and lots that a blend came from, and the blends that `batch` went into. */
 export default function LineageCards({ batch, mode }) {
   const records = useLineage(batch.id);
-  const origins =
-    batch.parts.length > 0 ? listOrigins(records, batch, batch.roastedKg) : [];
+  const origins = listBlendOrigins(records, batch);
   const isPartial = origins.some(({ lots }) => lots.length === 0);
   const renderLink = ({ batchId, kg }) => (
     <LinkRow

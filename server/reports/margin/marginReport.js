@@ -4,6 +4,7 @@ import { MARGIN_LINE_LABELS } from "@drumside/domain/reports/marginLines.js";
 import {
   compareStrings,
   groupBy,
+  sumNumbers,
 } from "@drumside/domain/values/collections.js";
 import {
   Big,
@@ -62,7 +63,7 @@ const buildRow = (type, labels, sum) => ({
 
 function addKeySums(sums) {
   if (sums.length === 1) return sums[0];
-  const qty = sums.reduce((total, sum) => total + sum.qty, 0);
+  const qty = sumNumbers(sums, "qty");
   return { ...addSums(sums), key: sums[0].key, qty };
 }
 

@@ -6,14 +6,8 @@ import {
   isValidCode,
   resolveCode,
 } from "@drumside/domain/codes/resolveCode.js";
-import { RecordSet } from "@drumside/domain/records/RecordSet.js";
+import { createRecordSet } from "@drumside/domain/records/createRecordSet.js";
 import fc from "fast-check";
-
-function createRecordSet(records) {
-  const recordSet = new RecordSet();
-  recordSet.applyDelta({ records });
-  return recordSet;
-}
 
 /** One record of each type with `code`. Each id is the record's type. */
 const createRecordsWithCode = (code) => ({

@@ -4,14 +4,8 @@ import {
 } from "@drumside/domain/records/kinds.js";
 import {
   getRetentionCutoff,
-  RETENTION_KEYS,
+  isRetained,
 } from "@drumside/domain/records/retention.js";
-
-function isRetained(kind, record) {
-  const getRetentionKey = RETENTION_KEYS[kind];
-  const cutoff = getRetentionCutoff(Date.now());
-  return !getRetentionKey || getRetentionKey(record) >= cutoff;
-}
 
 function collectByKind(listItems) {
   return Object.fromEntries(
@@ -36,6 +30,7 @@ export function createChangeFeed(roastery) {
     const { seq } = roastery.counter;
     const isSnapshot = !seqByCursor.has(since);
     const isInRange = (item) => isSnapshot || item.seq > seqByCursor.get(since);
+    const cutoff = getRetentionCutoff(Date.now());
     const changes = acceptedChanges.filter(isInRange);
     const cursor = `${roastery.id}:${seq}`;
     seqByCursor.set(cursor, seq);
@@ -51,7 +46,7 @@ export function createChangeFeed(roastery) {
         roastery.records
           .list(kind)
           .filter((record) =>
-            isSnapshot ? isRetained(kind, record) : isInRange(record),
+            isSnapshot ? isRetained(kind, record, cutoff) : isInRange(record),
           ),
       ),
       removed: collectByKind((kind) =>

@@ -1,8 +1,7 @@
 import { listCoffeeBatches } from "@drumside/domain/packing/draws.js";
 import { requireRecord } from "@drumside/domain/records/guards.js";
-import { addBlends, listDrawingOrders } from "@drumside/domain/shelf/batch.js";
+import { collectRecipients } from "@drumside/domain/trace/batchTrace.js";
 import { listPartBatches } from "@drumside/domain/trace/lineage.js";
-import { listPossibleDeliveries } from "@drumside/domain/trace/recipients.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
 
@@ -11,39 +10,6 @@ function listReferenced(records, kind, items, idField) {
   return [
     ...new Set(items.flatMap((item) => records.get(kind, item[idField]) ?? [])),
   ];
-}
-
-function readRecipients(records, batches) {
-  const roastedStock = addBlends(records, batches);
-  const listCustomers = (orders) =>
-    listReferenced(records, "customers", orders, "customerId");
-  const orders = [
-    ...new Set(
-      roastedStock.flatMap(({ id }) => listDrawingOrders(records, id)),
-    ),
-  ];
-  const products = records.list("products");
-  const packedOrders = records
-    .list("orders")
-    .filter(({ packedAt }) => packedAt);
-  const possibleOrders = listPossibleDeliveries(
-    roastedStock,
-    packedOrders,
-    products,
-  ).map(({ order }) => order);
-  return {
-    records: {
-      roastedStock,
-      orders,
-      customers: listCustomers(orders),
-      products,
-      roasteries: records.list("roasteries"),
-    },
-    possible: {
-      orders: possibleOrders,
-      customers: listCustomers(possibleOrders),
-    },
-  };
 }
 
 export function findBatches(records, { productId, roastDate }) {
@@ -56,7 +22,7 @@ export function findBatches(records, { productId, roastDate }) {
 export function readBatchTrace(records, batchId) {
   const batch = requireRecord(records, "roastedStock", batchId);
   return {
-    ...readRecipients(records, [batch]),
+    ...collectRecipients(records, [batch]),
     parts: listPartBatches(records, batch),
   };
 }
@@ -66,7 +32,7 @@ export function readLotTrace(records, lotId) {
   const batches = records
     .list("roastedStock")
     .filter(({ inputs }) => inputs.some((input) => input.lotId === lotId));
-  const recipients = readRecipients(records, batches);
+  const recipients = collectRecipients(records, batches);
   const adjustmentsByReason = groupBy(
     records.findBy("adjustments", "lotId", lotId),
     ({ reason }) => reason,

@@ -3,6 +3,7 @@ import {
   RECORD_KINDS,
   STORED_KINDS,
 } from "@drumside/domain/records/kinds.js";
+import { omitUndefined } from "@drumside/domain/values/collections.js";
 import { camelCase, noCase } from "change-case";
 import fc from "fast-check";
 import { z } from "zod";
@@ -52,11 +53,6 @@ const KINDS_BY_NOUN_LENGTH = STORED_KINDS.toSorted(
 );
 
 const isAccepted = (schema, value) => schema.safeParse(value).success;
-
-const omitUndefined = (object) =>
-  Object.fromEntries(
-    Object.entries(object).filter(([, value]) => value !== undefined),
-  );
 
 /** Strips wrappers and pipes down to the schema that has the structure. */
 function unwrapSchema(schema) {

@@ -1,5 +1,5 @@
-import Icon from "../../../components/Icon.js";
-import { colors } from "../../../theme/index.js";
+import { colors } from "../theme/index.js";
+import Icon from "./Icon.js";
 
 export default function SelectionMark({ isSelected }) {
   return (
