@@ -1,4 +1,3 @@
-import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { getInput, getRow, getSheet, openTab, pressButton } from "./actions.js";
 
 export async function chooseCustomer(page, name) {
@@ -18,6 +17,3 @@ export async function openCustomer(page, { name }) {
   await openTab(page, "Customers");
   await getRow(page, name).click();
 }
-
-export const getPastTime = (daysAgo) =>
-  new Date(Date.now() - daysAgo * DAY_MS).toISOString();

@@ -1,6 +1,7 @@
 // Each probe runs inside the page, so it can use no outer variable.
 
-const getOrderRows = (page) => page.getByRole("button", { name: /SO-\d+/ });
+export const getOrderRows = (page) =>
+  page.getByRole("button", { name: /SO-\d+/ });
 
 /** Scrolls Orders past `rowCount` rows, and resolves to the most mounted at once. */
 export function scrollOrders(page, rowCount) {

@@ -1,6 +1,7 @@
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { act, screen } from "@testing-library/react-native";
 import { expectText, findButton, pressButton } from "../support/actions.js";
+import { expectFulfillments } from "../support/orderActions.js";
 import { testScreen } from "../support/screenTests.js";
 
 async function addOrders(roastery, fulfillments) {
@@ -10,12 +11,6 @@ async function addOrders(roastery, fulfillments) {
   }
   return orders;
 }
-
-const expectFulfillments = (phone, fulfillments) =>
-  phone.expectStoredRecords(
-    "orders",
-    fulfillments.map((fulfillment) => ({ fulfillment })),
-  );
 
 testScreen(
   "RoastDay",

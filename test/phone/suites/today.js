@@ -5,6 +5,7 @@ import {
   fireAndSettle,
   pressButton,
 } from "../support/actions.js";
+import { expectFulfillments } from "../support/orderActions.js";
 import { testScreen } from "../support/screenTests.js";
 
 const listShownNumbers = () =>
@@ -15,12 +16,6 @@ async function selectAllOrders(phone) {
   await pressButton("Select orders");
   await pressButton("Select all open orders");
 }
-
-const expectSteps = (phone, steps) =>
-  phone.expectStoredRecords(
-    "orders",
-    steps.map((fulfillment) => ({ fulfillment })),
-  );
 
 testScreen(
   "Orders",
@@ -50,7 +45,7 @@ testScreen("Orders", "moves only the selected orders on", async (phone) => {
   const checkbox = await screen.findByRole("checkbox", { name: /SO-1002/ });
   await fireAndSettle(checkbox, "press");
   await pressButton("Mark 1 as picking");
-  await expectSteps(phone, ["unfulfilled", "picking"]);
+  await expectFulfillments(phone, ["unfulfilled", "picking"]);
 });
 
 testScreen("Orders", "undoes a step of several orders", async (phone) => {
@@ -58,9 +53,9 @@ testScreen("Orders", "undoes a step of several orders", async (phone) => {
   await phone.roastery.addConfirmedOrder({ fulfillment: "packed" });
   await selectAllOrders(phone);
   await pressButton("Mark 2 as shipped");
-  await expectSteps(phone, ["shipped", "shipped"]);
+  await expectFulfillments(phone, ["shipped", "shipped"]);
   await pressButton("Undo");
-  await expectSteps(phone, ["packed", "packed"]);
+  await expectFulfillments(phone, ["packed", "packed"]);
 });
 
 testScreen("Orders", "leaves an empty draft unconfirmed", async (phone) => {

@@ -33,6 +33,17 @@ function buildReport(kind, bytes, { answers, isDryRun }) {
   };
 }
 
+async function chooseOrdersFile(phone) {
+  phone.apiMocks.fetchImports = async () => ({ imports: [] });
+  phone.apiMocks.fetchImportProgress = async () => ({
+    stage: "reading",
+    fraction: 0.5,
+  });
+  await phone.openScreen();
+  await pressButton(/^Orders/);
+  await pressButton("Choose file");
+}
+
 testScreen(
   "Import",
   "uploads the picked file with the answers",
@@ -42,14 +53,7 @@ testScreen(
     phone.apiMocks.importFile = jest.fn(async (...request) =>
       buildReport(...request),
     );
-    phone.apiMocks.fetchImports = async () => ({ imports: [] });
-    phone.apiMocks.fetchImportProgress = async () => ({
-      stage: "reading",
-      fraction: 0.5,
-    });
-    await phone.openScreen();
-    await pressButton(/^Orders/);
-    await pressButton("Choose file");
+    await chooseOrdersFile(phone);
     await pressRadio("Add it as a new customer");
     await pressButton("Import 1 order");
     await findHeading("Orders imported");
@@ -75,14 +79,7 @@ testScreen(
     phone.apiMocks.importFile = jest
       .fn(async (...request) => buildReport(...request))
       .mockRejectedValueOnce(translateAxiosError({}));
-    phone.apiMocks.fetchImports = async () => ({ imports: [] });
-    phone.apiMocks.fetchImportProgress = async () => ({
-      stage: "reading",
-      fraction: 0.5,
-    });
-    await phone.openScreen();
-    await pressButton(/^Orders/);
-    await pressButton("Choose file");
+    await chooseOrdersFile(phone);
     await pressButton("Try again");
     await findHeading("Columns");
   },

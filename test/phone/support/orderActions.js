@@ -16,3 +16,9 @@ export async function addLine(productName, quantity) {
 
 export const getPastTime = (daysAgo) =>
   subDays(new Date(), daysAgo).toISOString();
+
+export const expectFulfillments = (phone, fulfillments) =>
+  phone.expectStoredRecords(
+    "orders",
+    fulfillments.map((fulfillment) => ({ fulfillment })),
+  );
