@@ -18,15 +18,19 @@ import { buildRoastWeights, ROAST_FIELDS } from "./roastWeights.js";
 
 const ROAST_OUTCOMES = ["good", "hold", "reject"];
 
-/** The load that takes the place of a rejected one. */
-function planAgain(load, { at, roastery }) {
-  return {
+const deriveReplacementId = (loadId) => deriveId(loadId, "again");
+
+/** Plans the load that replaces a rejected one. After a restore, its roast can arrive first. */
+function planReplacement(overlay, load, { at, roastery }) {
+  const id = deriveReplacementId(load.id);
+  if (overlay.get("productionOrders", id)) return;
+  overlay.put("productionOrders", {
     ...load,
-    id: deriveId(load.id, "again"),
+    id,
     roastDate: getZonedDate(at, roastery),
     state: "planned",
     startedAt: null,
-  };
+  });
 }
 
 /** With a new `id` and a `productId`, it records a roast that was not planned. */
@@ -45,6 +49,7 @@ export const completeRoast = {
     Promise.all([
       readProductionOrder(source, input),
       readLots(source, input.inputs),
+      source.load("productionOrders", [deriveReplacementId(input.id)]),
     ]),
   getLatestTime(records, { id, productId, inputs }) {
     const load = records.get("productionOrders", id);
@@ -91,7 +96,7 @@ export const completeRoast = {
       batchId: batch.id,
     });
     if (batch.isRejected && load.targetKg) {
-      overlay.put("productionOrders", planAgain(load, context));
+      planReplacement(overlay, load, context);
     }
     return overlay.toDelta();
   },

@@ -35,9 +35,15 @@ async function runCommit(database, { author, changes, hubId }) {
   const responses = await mapInSlices(changes, (change) =>
     executeChanges(commit, [change]),
   );
+  // A command replaces only what it has read.
+  const isNewRecord = (kind, id) => !commit.records.base.get(kind, id);
   return {
     responses: responses.flat(),
-    summary: await persistCommit(database, commit, { previous, hubId }),
+    summary: await persistCommit(database, commit, {
+      previous,
+      hubId,
+      isNewRecord,
+    }),
   };
 }
 

@@ -32,7 +32,7 @@ async function writeFullChunks(items, { getSize, maxSize }, write) {
 }
 
 /** Stores the records of a large commit in part. Resolves to the statements for the rest. */
-async function writeRecords({ db, tables }, commit, records) {
+async function writeRecords({ db, tables }, commit, records, isNewRecord) {
   const {
     roasteryId,
     records: { base: storedRecords },
@@ -41,7 +41,10 @@ async function writeRecords({ db, tables }, commit, records) {
   for (const [kind, list] of Object.entries(records)) {
     const table = tables[kind];
     const buildWrites = (chunk) =>
-      buildRecordWrites(table, roasteryId, chunk, storedRecords);
+      buildRecordWrites(table, roasteryId, chunk, {
+        storedRecords,
+        isNewRecord,
+      });
     const countRows = (record) =>
       table.children.reduce(
         (count, { field }) => count + record[field].length,
@@ -98,7 +101,7 @@ function buildCommitInsert(commitRange, kinds, hubId) {
 export async function persistCommit(
   { db, tables },
   commit,
-  { previous, hubId },
+  { previous, hubId, isNewRecord },
 ) {
   const { roasteryId, seq, numbers, actor, newReceipts } = commit;
   if (seq === previous.seq) {
@@ -109,7 +112,12 @@ export async function persistCommit(
   }
 
   const { records, removed } = commit.records.toDelta();
-  const recordWrites = await writeRecords({ db, tables }, commit, records);
+  const recordWrites = await writeRecords(
+    { db, tables },
+    commit,
+    records,
+    isNewRecord,
+  );
   const receiptInsert = await writeReceipts(db, commit);
 
   const head = { seq, commitId: randomUUID() };

@@ -1,23 +1,35 @@
 import { getIndexKey } from "@drumside/domain/records/indexKeys.js";
 import { sql } from "kysely";
+import partition from "lodash/partition.js";
 
 const joinSql = (columns, render) => columns.map(render).join(", ");
 
-function buildUpsert({ name, columns, primaryKey }, roasteryId, rows) {
-  const names = joinSql(columns, (column) => `"${column.name}"`);
+const listColumnNames = (columns) =>
+  joinSql(columns, (column) => `"${column.name}"`);
+
+function buildInsert({ name, columns }, roasteryId, rows) {
   const types = joinSql(
     columns,
     ({ field, dataType }) => `"${field}" ${dataType}`,
   );
-  const newValues = joinSql(columns, (column) => `excluded."${column.name}"`);
   return sql`
-    insert into ${sql.raw(`${name} (roastery_id, ${names})`)}
+    insert into ${sql.raw(`${name} (roastery_id, ${listColumnNames(columns)})`)}
     select ${roasteryId}, * from json_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(types)})
-    on conflict ${sql.raw(`(roastery_id, ${primaryKey}) do update set (${names}) = (${newValues})`)}
   `;
 }
 
-function buildParentUpsert(table, roasteryId, records) {
+function buildUpsert(target, roasteryId, rows) {
+  const { columns, primaryKey } = target;
+  const newValues = joinSql(columns, (column) => `excluded."${column.name}"`);
+  return sql`
+    ${buildInsert(target, roasteryId, rows)}
+    on conflict ${sql.raw(`(roastery_id, ${primaryKey}) do update set (${listColumnNames(columns)}) = (${newValues})`)}
+  `;
+}
+
+/** `buildWrite` is `buildInsert` or `buildUpsert`. */
+function buildParentWrites(table, roasteryId, records, buildWrite) {
+  if (records.length === 0) return [];
   const columns = [...table.columns, ...table.keyColumns];
   const rows = records.map((record) => {
     const row = {};
@@ -27,7 +39,7 @@ function buildParentUpsert(table, roasteryId, records) {
     return row;
   });
   const target = { name: table.name, columns, primaryKey: "id" };
-  return buildUpsert(target, roasteryId, rows);
+  return [buildWrite(target, roasteryId, rows)];
 }
 
 // Records are immutable, so an item that is the stored object is unchanged.
@@ -52,8 +64,8 @@ function buildChildUpserts(child, roasteryId, lists) {
 /** Deletes the rows past the end of each list that may have become shorter. */
 function buildChildDeletes(child, roasteryId, lists) {
   const trimmedLists = lists.filter(
-    ({ items, storedItems }) =>
-      !storedItems || storedItems.length > items.length,
+    ({ isNew, items, storedItems }) =>
+      !isNew && (!storedItems || storedItems.length > items.length),
   );
   if (trimmedLists.length === 0) return [];
   const lengthsById = Object.fromEntries(
@@ -71,13 +83,21 @@ function buildChildDeletes(child, roasteryId, lists) {
 }
 
 /**
- * The statements that store `records`. `storedRecords` is a RecordSet with the
- * previous versions that are known; it skips their unchanged child rows.
+ * The statements that store `records`. Those for which `isNewRecord(kind, id)` holds are
+ * inserted, so a reused id fails and overwrites nothing. `storedRecords` is a RecordSet
+ * with the previous versions that are known; it skips their unchanged child rows.
  */
-export function buildRecordWrites(table, roasteryId, records, storedRecords) {
+export function buildRecordWrites(
+  table,
+  roasteryId,
+  records,
+  { storedRecords, isNewRecord = () => true } = {},
+) {
+  const isNew = ({ id }) => isNewRecord(table.kind, id);
   const childWrites = table.children.flatMap((child) => {
     const lists = records.map((record) => ({
       parentId: record.id,
+      isNew: isNew(record),
       items: record[child.field],
       storedItems: storedRecords?.get(table.kind, record.id)?.[child.field],
     }));
@@ -86,7 +106,12 @@ export function buildRecordWrites(table, roasteryId, records, storedRecords) {
       ...buildChildDeletes(child, roasteryId, lists),
     ];
   });
-  return [buildParentUpsert(table, roasteryId, records), ...childWrites];
+  const [added, changed] = partition(records, isNew);
+  return [
+    ...buildParentWrites(table, roasteryId, added, buildInsert),
+    ...buildParentWrites(table, roasteryId, changed, buildUpsert),
+    ...childWrites,
+  ];
 }
 
 /** The statements that delete records and leave tombstones for the devices. */

@@ -43,6 +43,17 @@ export function createMemoryRoastery(settings = {}) {
   return openRoastery({ id, admin, records, counter: { seq: 0, numbers: {} } });
 }
 
+/** PostgreSQL refuses the same, because the server inserts what was not read. */
+function assertNoBlindOverwrite(source, storedRecords) {
+  for (const [kind, list] of Object.entries(source.toDelta().records)) {
+    for (const { id } of list) {
+      if (storedRecords.get(kind, id) && !source.base.get(kind, id)) {
+        throw new Error(`${kind} ${id} was overwritten without being read`);
+      }
+    }
+  }
+}
+
 function openRoastery({ id, admin, records, counter }) {
   const receipts = new Map();
   const commitListeners = new Set();
@@ -59,6 +70,7 @@ function openRoastery({ id, admin, records, counter }) {
       commit.receipts = receipts;
       await commit.records.load("roasteries", [id]);
       const responses = await executeRequestedChanges(commit, changes);
+      assertNoBlindOverwrite(commit.records, records);
       records.applyDelta(commit.records.toDelta());
       Object.assign(counter, { seq: commit.seq, numbers: commit.numbers });
       for (const listener of commitListeners) listener(commit);

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { createLot } from "@drumside/domain/inventory/lot.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import fc from "fast-check";
 import { sql } from "kysely";
@@ -77,7 +78,7 @@ test("an order is stored as answered when its lines grow and shrink", async () =
   );
 });
 
-test("a record that is replaced without being read loses its earlier child rows", async () => {
+test("a record that a bulk write replaces unread loses its earlier child rows", async () => {
   const roastery = await createTestRoastery(server);
   const order = { ...(await roastery.addDraft()), lines: [] };
 
@@ -88,4 +89,18 @@ test("a record that is replaced without being read loses its earlier child rows"
   );
 
   assert.deepEqual((await roastery.getRecord("orders", order.id)).lines, []);
+});
+
+test("a command cannot overwrite a record that it has not read", async () => {
+  const roastery = await createTestRoastery(server);
+  const lot = await roastery.addLot();
+  const blindCommand = {
+    ...createLot,
+    read: async () => {},
+    apply: () => ({ records: { lots: [{ ...lot, origin: "Elsewhere" }] } }),
+  };
+
+  await assert.rejects(roastery.runCommand(blindCommand, lot), {
+    constraint: "lots_pkey",
+  });
 });
