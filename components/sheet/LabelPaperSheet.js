@@ -1,5 +1,6 @@
 import { countLabelsPerPage } from "@drumside/domain/labels/labelFormats.js";
 import { LABEL_LIMIT_MESSAGE } from "@drumside/domain/labels/labelRequest.js";
+import { usesLetterPaper } from "@drumside/domain/team/printFormat.js";
 import { useLocales } from "expo-localization";
 import { useRef } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
@@ -15,8 +16,6 @@ import Notice from "../Notice.js";
 import PrintButton from "../PrintButton.js";
 import Row from "../Row.js";
 import Sheet from "./Sheet.js";
-
-const LETTER_REGIONS = ["US", "CA", "MX"];
 
 const MAX_SEGMENT_COUNT = 3;
 
@@ -147,7 +146,7 @@ export default function LabelPaperSheet({ storageKey, ...formProps }) {
   const [{ regionCode }] = useLocales();
   const [lastFormat, updateLastFormat] = useDeviceValue(
     storageKey,
-    LETTER_REGIONS.includes(regionCode) ? "letter" : "a4",
+    usesLetterPaper(regionCode) ? "letter" : "a4",
   );
   if (!lastFormat) return null;
   return (

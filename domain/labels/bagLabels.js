@@ -7,8 +7,8 @@ import { getUnitKg, getUnitLabel, parseUnit } from "../products/units.js";
 import { requireRecord } from "../records/guards.js";
 import { requireBatch } from "../shelf/batch.js";
 import { getStockProduct } from "../shelf/shelves.js";
+import { formatPrintedDate } from "../team/printFormat.js";
 import { sumNumbers } from "../values/collections.js";
-import { formatDateWithYear } from "../values/createFormat.js";
 import { shiftDate } from "../values/dates.js";
 import {
   createListSchema,
@@ -52,7 +52,8 @@ function formatNetWeight(unit) {
 }
 
 /** What the label of a bag says. */
-export function getBagLabelContent(records, { batchId, productId, grind }) {
+export function getBagLabelContent(records, bags, roastery) {
+  const { batchId, productId, grind } = bags;
   const batch = requireBatch(records, batchId);
   const product = requireRecord(records, "products", productId);
   const coffee = getStockProduct(records, batch.productId);
@@ -68,10 +69,10 @@ export function getBagLabelContent(records, { batchId, productId, grind }) {
     name: product.name,
     netWeight: formatNetWeight(product.unit),
     grind: getGrindLabel({ grind }),
-    roastDate: formatDateWithYear(batch.roastDate),
+    roastDate: formatPrintedDate(batch.roastDate, roastery),
     bestBefore:
       shelfLifeDays &&
-      formatDateWithYear(shiftDate(batch.roastDate, shelfLifeDays)),
+      formatPrintedDate(shiftDate(batch.roastDate, shelfLifeDays), roastery),
     batchNumber: batch.number,
     ean: product.ean,
   };

@@ -1,15 +1,16 @@
 import { formatLabelCode } from "../codes/labelCode.js";
-import { formatDateWithYear } from "../values/createFormat.js";
+import { getRecipient } from "../delivery/getRecipient.js";
+import { formatPrintedDate } from "../team/printFormat.js";
 
 /** The record kinds that have labels, with the type in their `rc:` code. */
 export const LABEL_KINDS = {
   lots: {
     type: "lot",
-    describeRecord: (lot) => ({
+    describeRecord: (lot, { roastery }) => ({
       title: lot.code,
       subtitle: lot.origin,
       details: [
-        `Arrived ${formatDateWithYear(lot.arrivedAt)}`,
+        `Arrived ${formatPrintedDate(lot.arrivedAt, roastery)}`,
         lot.producer,
         [lot.process, lot.variety].filter(Boolean).join(" · "),
         lot.icoMark && `ICO ${lot.icoMark}`,
@@ -18,14 +19,14 @@ export const LABEL_KINDS = {
   },
   orders: {
     type: "order",
-    describeRecord(order, records) {
-      const customer = records.get("customers", order.customerId);
+    describeRecord(order, { records, roastery }) {
+      const recipient = getRecipient(records, order);
       return {
         title: order.number,
-        subtitle: customer.name,
+        subtitle: recipient.name,
         details: [
-          customer.address,
-          order.dueDate && `Due ${formatDateWithYear(order.dueDate)}`,
+          recipient.address,
+          order.dueDate && `Due ${formatPrintedDate(order.dueDate, roastery)}`,
         ],
       };
     },
@@ -47,9 +48,12 @@ export function getLabelKind(type) {
 }
 
 /** What a record's label says. Both of its barcodes hold `barcodeText`. */
-export function getLabelContent(kind, record, records) {
+export function getLabelContent(kind, record, { records, roastery }) {
   const { type, describeRecord } = LABEL_KINDS[kind];
-  const { title, subtitle, details } = describeRecord(record, records);
+  const { title, subtitle, details } = describeRecord(record, {
+    records,
+    roastery,
+  });
   return {
     barcodeText: formatLabelCode(type, record.code),
     code: record.code,

@@ -1,12 +1,13 @@
 import { z } from "zod";
 import { formatLabelCode } from "../codes/labelCode.js";
 import { getProofContent } from "../delivery/deliveryNote.js";
+import { getRecipient } from "../delivery/getRecipient.js";
 import { isDeliveryCharge } from "../orders/deliveryCharge.js";
 import { describeShortLine } from "../orders/describeShortLine.js";
 import { getGrindLabel } from "../orders/orderLines.js";
 import { findShortLine, listSentSubstitutes } from "../orders/sentLines.js";
 import { formatQuantity, getProductLabel } from "../products/product.js";
-import { formatDateWithYear } from "../values/createFormat.js";
+import { formatPrintedDate } from "../team/printFormat.js";
 import { createListSchema, idSchema } from "../values/schemas.js";
 
 const MAX_PACKING_SLIPS = 500;
@@ -25,7 +26,7 @@ function listRoastDates(records, order, line) {
     .flatMap(
       ({ batchId }) => records.get("roastedStock", batchId)?.roastDate ?? [],
     );
-  return [...new Set(dates)].sort().map(formatDateWithYear);
+  return [...new Set(dates)].sort();
 }
 
 function buildSlipLine(records, order, line, remark) {
@@ -34,7 +35,7 @@ function buildSlipLine(records, order, line, remark) {
     quantity: formatQuantity(line.qty, product),
     product: [getProductLabel(product), remark].filter(Boolean).join("\n"),
     grind: product.isCoffee ? getGrindLabel(line) : "",
-    roastDates: listRoastDates(records, order, line).join("\n"),
+    roastDates: listRoastDates(records, order, line),
   };
 }
 
@@ -59,20 +60,23 @@ function listSlipLines(records, order, line) {
 
 /** The texts of an order's packing slip. Roast dates are known once it is packed. */
 export function getPackingSlipContent(records, order, roastery) {
-  const { name, address, phone } = records.get("customers", order.customerId);
-  // Another recipient must not get the customer's own address.
-  const ownAddress = order.shipToName ? [] : [address, phone].filter(Boolean);
+  const { name, address, phone } = getRecipient(records, order);
+  const formatDate = (date) => formatPrintedDate(date, roastery);
   return {
     number: order.number,
     barcodeText: formatLabelCode("order", order.code),
-    dueDate: order.dueDate && formatDateWithYear(order.dueDate),
-    customerName: order.shipToName ?? name,
-    address: order.shipToAddress ?? ownAddress.join("\n"),
+    dueDate: formatDate(order.dueDate),
+    customerName: name,
+    address: [address, phone].filter(Boolean).join("\n"),
     note: order.note,
     poNumber: order.poNumber,
     lines: order.lines
       .filter((line) => !isDeliveryCharge(line))
-      .flatMap((line) => listSlipLines(records, order, line)),
+      .flatMap((line) => listSlipLines(records, order, line))
+      .map((line) => ({
+        ...line,
+        roastDates: line.roastDates.map(formatDate).join("\n"),
+      })),
     proof: getProofContent(order, roastery),
   };
 }

@@ -1,6 +1,5 @@
 import { format as formatWithPattern } from "date-fns/format";
 import {
-  DAY_FIRST,
   getCountryDatePatterns,
   getLocaleDatePatterns,
 } from "./datePatterns.js";
@@ -14,15 +13,14 @@ import { Big } from "./decimal.js";
 import { convertPriceFromKg } from "./pricePerWeight.js";
 import { convertFromKg } from "./weight.js";
 
-/** For print, which outlives "Today" and the current year. */
-export const formatDateWithYear = (date) =>
-  formatWithPattern(toLocalDate(date), DAY_FIRST.withYear);
-
-/** The date formatter of an invoice, credit note or statement from `seller`. */
-export function createDocumentDateFormat({ seller }) {
-  const { withYear } = getCountryDatePatterns(seller.countryCode);
+export function createCountryDateFormat(countryCode) {
+  const { withYear } = getCountryDatePatterns(countryCode);
   return (date) => date && formatWithPattern(toLocalDate(date), withYear);
 }
+
+/** The date formatter of an invoice, credit note or statement from `seller`. */
+export const createDocumentDateFormat = ({ seller }) =>
+  createCountryDateFormat(seller.countryCode);
 
 /** A currency without minor units, such as IDR, shows no decimals or at least 2. */
 function createMoneyFormatter(languageTag, currency) {

@@ -1,11 +1,11 @@
 import { listAddressLines } from "@drumside/domain/invoicing/documentText.js";
+import { usesLetterPaper } from "@drumside/domain/team/printFormat.js";
 import { layOutPdf } from "../pdf/layOutPdf.js";
 
 // The pdfmake nodes that invoices, credit notes and statements share. Lengths are
 // in points, and `text` is the function that layOutPdf provides.
 
 const MARGIN = 48;
-const LETTER_PAPER_COUNTRIES = ["US", "CA", "MX"];
 const MUTED = { color: "#555555" };
 const RULE_COLOR = "#CCCCCC";
 
@@ -90,9 +90,7 @@ export function renderLetter(letter, buildBody) {
   const { heading, title, createdAt, seller, buyer, facts } = letter;
   const isJapanese = seller.countryCode === "JP";
   return layOutPdf({ title, createdAt, isJapanese }, (text) => ({
-    pageSize: LETTER_PAPER_COUNTRIES.includes(seller.countryCode)
-      ? "LETTER"
-      : "A4",
+    pageSize: usesLetterPaper(seller.countryCode) ? "LETTER" : "A4",
     pageMargins: [MARGIN, MARGIN, MARGIN, 60],
     defaultStyle: { fontSize: 9, lineHeight: 1.15, columnGap: 24 },
     content: [

@@ -15,21 +15,24 @@ import { renderLabels } from "./renderLabels.js";
 const SERIAL_RADIX = 36;
 const SERIAL_LIMIT = SERIAL_RADIX ** 6;
 
-async function loadLabelContents(source, { kind, ids }) {
+async function loadLabelContents(source, { kind, ids }, roastery) {
   const labelledRecords = await source.load(kind, ids);
   await source.load(
     "customers",
     labelledRecords.map(({ customerId }) => customerId),
   );
   return ids.map((id) =>
-    getLabelContent(kind, requireRecord(source, kind, id), source),
+    getLabelContent(kind, requireRecord(source, kind, id), {
+      records: source,
+      roastery,
+    }),
   );
 }
 
 export async function createLabelFile(database, roasteryId, input) {
   const source = createRecordSource(database, roasteryId);
-  const contents = await loadLabelContents(source, input);
   const [roastery] = await source.load("roasteries", [roasteryId]);
+  const contents = await loadLabelContents(source, input, roastery);
   const content = await renderLabels(
     contents.flatMap((label) => Array(input.copyCount).fill(label)),
     {
@@ -45,7 +48,7 @@ export async function createLabelFile(database, roasteryId, input) {
   return { fileName: `${baseName}.pdf`, content };
 }
 
-async function loadBagLabelContents(source, bags) {
+async function loadBagLabelContents(source, bags, roastery) {
   const batches = await source.load(
     "roastedStock",
     bags.map(({ batchId }) => batchId),
@@ -57,7 +60,7 @@ async function loadBagLabelContents(source, bags) {
   // Serials are not stored. They need only differ among the bags of one order.
   let serialNumber = randomInt(SERIAL_LIMIT);
   return bags.flatMap((item) => {
-    const content = getBagLabelContent(source, item);
+    const content = getBagLabelContent(source, item, roastery);
     const { batchNumber } = content;
     return Array.from({ length: item.qty }, () => {
       const serial = (serialNumber++).toString(SERIAL_RADIX);
@@ -69,8 +72,8 @@ async function loadBagLabelContents(source, bags) {
 
 export async function createBagLabelFile(database, roasteryId, input) {
   const source = createRecordSource(database, roasteryId);
-  const contents = await loadBagLabelContents(source, input.bags);
   const [roastery] = await source.load("roasteries", [roasteryId]);
+  const contents = await loadBagLabelContents(source, input.bags, roastery);
   const content = await renderLabels(contents, {
     format: BAG_LABEL_FORMATS[input.format],
     startPosition: input.startPosition,

@@ -1,4 +1,5 @@
 import { buffer } from "node:stream/consumers";
+import { getPrintCountry } from "@drumside/domain/team/printFormat.js";
 import PDFDocument from "pdfkit";
 
 /**
@@ -8,8 +9,8 @@ import PDFDocument from "pdfkit";
 export function renderPdf({ title, size, roastery }, drawPages) {
   const document = new PDFDocument({
     size,
-    // Han characters have national forms, and only the time zone names a country.
-    lang: roastery.timeZone === "Asia/Tokyo" ? "ja" : "en",
+    // Han characters have national forms.
+    lang: getPrintCountry(roastery) === "JP" ? "ja" : "en",
     margin: 0,
     autoFirstPage: false,
     info: { Title: title, Creator: "Drumside" },

@@ -1,3 +1,7 @@
+import {
+  getPrintCountry,
+  usesLetterPaper,
+} from "@drumside/domain/team/printFormat.js";
 import { drawQrCode } from "../pdf/barcodes.js";
 import { drawText, layOutText, LINE_HEIGHT } from "../pdf/drawText.js";
 import { renderPdf } from "../pdf/renderPdf.js";
@@ -94,7 +98,7 @@ function drawNote(document, slip, top) {
 
 /** Resolves to one PDF in which each of `slips` starts a page. */
 export function renderPackingSlips(slips, roastery) {
-  const size = roastery.weightUnit === "lb" ? "LETTER" : "A4";
+  const size = usesLetterPaper(getPrintCountry(roastery)) ? "LETTER" : "A4";
   return renderPdf({ title: "Packing slips", size, roastery }, (document) => {
     for (const slip of slips) {
       document.addPage();

@@ -83,7 +83,9 @@ test("a substitute in a paid order keeps the price that was paid", async () => {
 test("the slip says what was packed and what is to follow", async () => {
   const { packBags, records } = await createScenario();
   const [packed] = await packBags(3, FOLLOW);
-  const [{ quantity, product }] = getPackingSlipContent(records, packed).lines;
+  const [{ quantity, product }] = getPackingSlipContent(records, packed, {
+    timeZone: "UTC",
+  }).lines;
   assert.deepEqual([quantity, product.split("\n")[1]], ["3", "5 to follow"]);
 });
 
