@@ -1,7 +1,9 @@
 import { OPEN_DEMAND_KEY } from "../orders/orderState.js";
+import { getComparator } from "../records/kinds.js";
 import { compareStrings, groupBy } from "../values/collections.js";
 import { createZonedDateGetter, shiftDate } from "../values/dates.js";
 import { findOpenFailure } from "./attempts.js";
+import { getRecipient } from "./getRecipient.js";
 import { compareStops, getRoundKey } from "./rounds.js";
 
 export const listOrdersAtStep = (records, step) =>
@@ -9,13 +11,15 @@ export const listOrdersAtStep = (records, step) =>
     .findBy("orders", "fulfillment", step)
     .filter(({ status }) => status === "confirmed");
 
-const getStopRoundKey = (customer) =>
-  customer.isArchived ? "" : getRoundKey(customer);
+/** The orders of a customer who is on no round are posted or collected. */
+function isOnRound(records, { customerId }) {
+  const customer = records.get("customers", customerId);
+  return !customer.isArchived && getRoundKey(customer) !== "";
+}
 
-/** A shipped order of a customer who is on no round has gone by post or carrier. */
 export const listOrdersOnVan = (records) =>
-  listOrdersAtStep(records, "shipped").filter(({ customerId }) =>
-    getStopRoundKey(records.get("customers", customerId)),
+  listOrdersAtStep(records, "shipped").filter((order) =>
+    isOnRound(records, order),
   );
 
 function listDeliveredOrders(records, date, getDate) {
@@ -66,19 +70,13 @@ function buildStop(records, [id, group], { today, getDate }) {
   const orders = group.sort((left, right) =>
     compareStrings(left.createdAt, right.createdAt),
   );
-  const [{ customerId, shipToName, shipToAddress }] = orders;
-  const customer = records.get("customers", customerId);
-  // Another recipient has neither the customer's door nor their phone.
-  const own = shipToName || shipToAddress ? {} : customer;
+  const customer = records.get("customers", orders[0].customerId);
   const failure = orders.map(findOpenFailure).find(Boolean);
   return {
     id,
     customer,
-    roundKey: getStopRoundKey(customer),
-    name: shipToName ?? customer.name,
-    address: shipToAddress ?? own.address,
-    phone: shipToName ? null : customer.phone,
-    doorNote: own.doorNote,
+    roundKey: getRoundKey(customer),
+    ...getRecipient(records, orders[0]),
     orders,
     failure,
     state: getStopState(orders, failure && getDate(failure.at) === today),
@@ -92,7 +90,9 @@ function buildStop(records, [id, group], { today, getDate }) {
 export function listStops(records, { date, today, roastery }) {
   const options = { date, today, getDate: createZonedDateGetter(roastery) };
   const ordersByDoor = groupBy(
-    listDayOrders(records, options),
+    listDayOrders(records, options).filter((order) =>
+      isOnRound(records, order),
+    ),
     ({ customerId, shipToName, shipToAddress }) =>
       JSON.stringify([customerId, shipToName, shipToAddress]),
   );
@@ -103,6 +103,24 @@ export function listStops(records, { date, today, roastery }) {
         compareStops(left.customer, right.customer) ||
         compareStrings(left.id, right.id),
     );
+}
+
+/**
+ * The customers on no round whose own orders still have to leave by `date`. Orders
+ * with another recipient, such as a web shop's, are parcels.
+ */
+export function listCustomersOffRound(records, { date, today, roastery }) {
+  const options = { date, today, getDate: createZonedDateGetter(roastery) };
+  const customerIds = listDayOrders(records, options)
+    .filter(
+      ({ fulfillment }) => !["shipped", "delivered"].includes(fulfillment),
+    )
+    .filter((order) => !order.shipToName && !isOnRound(records, order))
+    .map(({ customerId }) => customerId);
+  return [...new Set(customerIds)]
+    .map((id) => records.get("customers", id))
+    .filter(({ isArchived }) => !isArchived)
+    .sort(getComparator("customers"));
 }
 
 export const pickOrdersAtStep = ({ orders }, step) =>

@@ -14,6 +14,7 @@ import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { useBulkSteps } from "../orders/OrderList/useBulkSteps.js";
+import OffRoundCard from "./OffRoundCard.js";
 import RoundSheet from "./RoundSheet.js";
 import StopCard from "./StopCard.js";
 import { useRoundDay } from "./useRoundDay.js";
@@ -31,7 +32,7 @@ function NoStops() {
     <EmptyState
       icon="car-outline"
       title="No stops on this day"
-      message="A confirmed order becomes a stop on its due date."
+      message="A confirmed order becomes a stop on its due date, if its customer is on a round."
       secondaryAction={{
         label: "Put a customer on a round",
         onPress: addCustomer,
@@ -106,6 +107,7 @@ export default function RoundScreen({ navigation }) {
         ItemComponent={StopCard}
         filterKey={`${date} ${round.key}`}
         header={header}
+        footer={<OffRoundCard date={date} />}
         empty={<NoStops />}
       />
     </StackScreen>

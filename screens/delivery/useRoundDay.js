@@ -10,7 +10,7 @@ import { useRoastery } from "../../hooks/useWorkspace.js";
 
 const dateSchema = createDateSchema("The day");
 
-const NO_ROUND = { key: "", name: "No round", customers: [] };
+const EMPTY_ROUND = { customers: [], stops: [] };
 
 const isFinished = ({ state }) => ["delivered", "failed"].includes(state);
 
@@ -22,9 +22,8 @@ const arrangeStops = (stops = []) =>
 
 function findBusiestRound(rounds) {
   const findRound = (expectedState) =>
-    rounds.find(
-      ({ key, stops }) =>
-        key && stops.some(({ state }) => state === expectedState),
+    rounds.find(({ stops }) =>
+      stops.some(({ state }) => state === expectedState),
     );
   return findRound("onVan") ?? findRound("packed") ?? rounds[0];
 }
@@ -43,22 +42,21 @@ export function useRoundDay() {
       listStops(records, { date, today, roastery }),
       ({ roundKey }) => roundKey,
     );
-    return [...listRounds(customers), NO_ROUND].map((round) => ({
+    return listRounds(customers).map((round) => ({
       ...round,
       stops: arrangeStops(stopsByRound.get(round.key)),
     }));
   }, [records, customers, date, today, roastery]);
 
   // Kept, so that the last stop does not switch to another driver's round.
-  const [initialKey] = useState(() => findBusiestRound(rounds).key);
+  const [initialKey] = useState(() => findBusiestRound(rounds)?.key);
   const chosenKey = params?.round ?? initialKey;
-  const round = rounds.find(({ key }) => key === chosenKey) ?? rounds[0];
+  const round =
+    rounds.find(({ key }) => key === chosenKey) ?? rounds[0] ?? EMPTY_ROUND;
   return {
     date,
     round,
-    rounds: rounds.filter(
-      (other) => other.key || other.stops.length > 0 || other === round,
-    ),
+    rounds,
     openStopCount: round.stops.filter((stop) => !isFinished(stop)).length,
   };
 }

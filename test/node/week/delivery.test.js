@@ -16,6 +16,7 @@ import {
   toBoxPoint,
 } from "@drumside/domain/delivery/signature.js";
 import {
+  listCustomersOffRound,
   listOrdersToLoad,
   listStops,
 } from "@drumside/domain/delivery/stops.js";
@@ -35,8 +36,14 @@ const PROOF = { recipientName: "Kim", signature: "M10 20L30 40" };
 
 async function setUp(fulfillment = "shipped") {
   const roastery = createMemoryRoastery({ timeZone: "UTC" });
+  const { id: customerId } = await roastery.addCustomer({ round: "North" });
   const addOrder = (fields) =>
-    roastery.addConfirmedOrder({ dueDate: TODAY, at: MORNING, ...fields });
+    roastery.addConfirmedOrder({
+      customerId,
+      dueDate: TODAY,
+      at: MORNING,
+      ...fields,
+    });
   const { id } = await addOrder({ fulfillment });
   return {
     roastery,
@@ -143,6 +150,30 @@ test("stops follow their numbers, with one stop for a customer's orders", async 
       [10, 2],
       [null, 1],
     ],
+  );
+});
+
+test("an order of a customer on no round is not a stop", async () => {
+  const { roastery, addOrder, listDayStops } = await setUp();
+  const { id: customerId } = await roastery.addCustomer();
+  await addOrder({ customerId, fulfillment: "packed" });
+  assert.equal(listDayStops().length, 1);
+});
+
+test("a round is offered to a café with a due order, and not to a web shop", async () => {
+  const { roastery, addOrder } = await setUp();
+  const cafe = await roastery.addCustomer();
+  const webShop = await roastery.addCustomer();
+  await addOrder({ customerId: cafe.id });
+  await addOrder({ customerId: webShop.id, shipToName: "Kim" });
+  const customers = listCustomersOffRound(roastery.records, {
+    date: TODAY,
+    today: TODAY,
+    roastery: roastery.records.get("roasteries", roastery.id),
+  });
+  assert.deepEqual(
+    customers.map(({ id }) => id),
+    [cafe.id],
   );
 });
 

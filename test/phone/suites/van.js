@@ -148,3 +148,16 @@ testScreen("Round", "puts a first customer on a round", async (phone) => {
   await pressButton("Save round");
   await phone.expectStoredRecord("customers", id, { round: "North" });
 });
+
+testScreen(
+  "Round",
+  "offers a round to a customer with a due order",
+  async (phone) => {
+    await addStop(phone, "packed", { round: null });
+    await phone.openScreen();
+    await pressButton("Harbour Deli");
+    await fillField("Round", "North");
+    await pressButton("Save round");
+    expect(await findButton("Load 1 order")).toBeVisible();
+  },
+);
