@@ -157,11 +157,11 @@ export function createSessionStore(services) {
 
       discardSentCode: () => setSentCode(null),
 
-      async signIn(email, code) {
-        const { user, roastery, ...tokens } = await publicApi.verifySignInCode(
-          email,
-          code,
-        );
+      /** Resolves to `{code, roasteries}` if the user must first choose a `roasteryId`. */
+      async signIn(email, code, roasteryId) {
+        const { user, roastery, choice, ...tokens } =
+          await publicApi.verifySignInCode(email, code, roasteryId);
+        if (choice) return choice;
         if (!roastery) {
           cleanUpEndedSessions();
           throw new Refusal("no_workspace", "No active roastery account");
@@ -175,6 +175,7 @@ export function createSessionStore(services) {
           await savedSession.create(session);
           await openWorkspace(session);
         });
+        return null;
       },
 
       /** What a sign-out affects, besides the signed-in user's queue. */

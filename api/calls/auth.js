@@ -1,10 +1,10 @@
 export const createAuthCalls = ({ post }) => ({
   requestSignInCode: (email) => post("/auth/otp", { email }),
 
-  verifySignInCode: (email, code) =>
+  verifySignInCode: (email, code, roasteryId) =>
     post(
       "/auth/verify",
-      { email, code },
+      { email, code, roasteryId, canChooseRoastery: true },
       { isExpectedBody: (body) => "roastery" in body },
     ),
 

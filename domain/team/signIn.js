@@ -15,6 +15,13 @@ export const codeVerificationSchema = z.object({
     .trim()
     .length(SIGN_IN_CODE_LENGTH, CODE_MESSAGE)
     .regex(/^\d+$/, CODE_MESSAGE),
+  roasteryId: idSchema.optional(),
+  canChooseRoastery: z
+    .boolean()
+    .optional()
+    .describe(
+      "Without it or roasteryId, a person in several roasteries gets the one that they joined first",
+    ),
 });
 
 export const accountStatusRequestSchema = z.object({

@@ -19,7 +19,7 @@ import SignInLayout from "./SignInLayout.js";
 // The code was right and is now used up, so there is nothing left to type.
 const ACCOUNT_REFUSAL_CODES = ["no_workspace", "unconfirmed"];
 
-export default function CodeStep({ email, sentAtMs, onLeave }) {
+export default function CodeStep({ email, sentAtMs, onChoiceNeeded, onLeave }) {
   const signIn = useSession((state) => state.signIn);
   const form = useAppForm({
     defaultValues: { email, code: "" },
@@ -30,7 +30,9 @@ export default function CodeStep({ email, sentAtMs, onLeave }) {
 
   async function verifyCode(values) {
     try {
-      await signIn(email, parseInput(codeVerificationSchema, values).code);
+      const { code } = parseInput(codeVerificationSchema, values);
+      const choice = await signIn(email, code);
+      if (choice) onChoiceNeeded(choice);
     } catch (error) {
       if (error.code === "invalid_code") form.setValue("code", "");
       if (!ACCOUNT_REFUSAL_CODES.includes(error.code)) throw error;

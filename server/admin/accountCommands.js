@@ -47,9 +47,10 @@ export function addAccountCommands(program) {
     .command("deactivate-user")
     .description("end a person's access at once")
     .requiredOption("--email <email>")
+    .option("--roastery <id>", "needed if they are in several")
     .action(
-      withDatabase(async (database, { email }) => {
-        await deactivateUser(database, email);
+      withDatabase(async (database, { email, roastery }) => {
+        await deactivateUser(database, email, roastery);
         console.log(`${email} no longer has access.`);
       }),
     );

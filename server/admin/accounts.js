@@ -28,19 +28,26 @@ const selectUsers = (db) =>
     .selectFrom("users")
     .select(["id", "roasteryId", "email", "name", "role", "isActive"]);
 
-function findActiveUser(db, email) {
-  return selectUsers(db)
+/** One for each roastery that has the address, or only that of `roasteryId`. */
+async function findActiveUsers(db, email, roasteryId) {
+  const users = await selectUsers(db)
     .where("email", "=", normalizeEmail(email))
     .where("isActive", "=", true)
-    .executeTakeFirst();
+    .execute();
+  return users.filter((user) => !roasteryId || user.roasteryId === roasteryId);
 }
 
-export async function requireActiveUser(db, email) {
-  const user = await findActiveUser(db, email);
-  if (!user) {
+export async function requireActiveUser(db, email, roasteryId) {
+  const users = await findActiveUsers(db, email, roasteryId);
+  if (users.length === 0) {
     throw new Refusal("not_found", `No active user has the address ${email}`);
   }
-  return user;
+  if (users.length > 1) {
+    const ids = users.map((user) => user.roasteryId).join(", ");
+    const message = `${email} is in several roasteries. Give --roastery with one of ${ids}`;
+    throw new Refusal("invalid_input", message);
+  }
+  return users[0];
 }
 
 export async function listActiveUsers(db, roasteryId) {
@@ -57,7 +64,7 @@ export async function listActiveUsers(db, roasteryId) {
 }
 
 async function assertEmailUnused(db, email) {
-  const user = await findActiveUser(db, email);
+  const [user] = await findActiveUsers(db, email);
   if (user) {
     const message = `${email} already belongs to roastery ${user.roasteryId}`;
     throw new Refusal("duplicate", message);
@@ -148,10 +155,8 @@ export async function createRoastery(database, settings, { email, name }) {
 export async function addUser(database, roasteryId, { email, name, role }) {
   const { db } = database;
   await assertRoasteryExists(db, roasteryId);
-  const existing = await findActiveUser(db, email);
-  const isWaiting =
-    existing?.roasteryId === roasteryId &&
-    !(await isUserConfirmed(db, existing));
+  const [existing] = await findActiveUsers(db, email, roasteryId);
+  const isWaiting = existing && !(await isUserConfirmed(db, existing));
   if (!isWaiting) await assertEmailUnused(db, email);
   const [command, fields] = isWaiting
     ? [updateUser, { id: existing.id, name, role }]
@@ -161,8 +166,8 @@ export async function addUser(database, roasteryId, { email, name, role }) {
   return user;
 }
 
-export async function deactivateUser(database, email) {
-  const user = await requireActiveUser(database.db, email);
+export async function deactivateUser(database, email, roasteryId) {
+  const user = await requireActiveUser(database.db, email, roasteryId);
   await runUserCommand(database, user.roasteryId, updateUser, {
     id: user.id,
     isActive: false,

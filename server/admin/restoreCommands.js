@@ -83,9 +83,10 @@ numbers in the app, under More > Invoices.`);
     .command("confirm-user")
     .description("let one person sign in again after a restore")
     .requiredOption("--email <email>")
+    .option("--roastery <id>", "needed if they are in several")
     .action(
-      withDatabase(async ({ db }, { email }) => {
-        const user = await requireActiveUser(db, email);
+      withDatabase(async ({ db }, { email, roastery }) => {
+        const user = await requireActiveUser(db, email, roastery);
         await confirmUser(db, user);
         console.log(`${user.email} can sign in as ${user.role}.`);
       }),

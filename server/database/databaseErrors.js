@@ -17,7 +17,6 @@ const CONNECTION_MESSAGE =
 
 const CONSTRAINT_MESSAGES = {
   users_roastery_email: "This e-mail address is already on your team",
-  users_active_email: "This e-mail address cannot be added. Use another one.",
 };
 
 export function createBusyRefusal() {

@@ -88,4 +88,17 @@ export const signInSchema = tokensSchema.partial().extend({
   roastery: recordSchema
     .nullable()
     .describe("Null, with no tokens, without an active workspace"),
+  choice: z
+    .object({
+      code: z.string(),
+      roasteries: z.array(
+        z.object({
+          id: z.string(),
+          name: z.string(),
+          invitedAt: z.string().nullable(),
+        }),
+      ),
+    })
+    .optional()
+    .describe("Verify again with this code and one of these ids as roasteryId"),
 });

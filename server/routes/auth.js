@@ -8,6 +8,7 @@ import {
 } from "@drumside/domain/team/signIn.js";
 import { z } from "zod";
 import { createCodeDelivery } from "../auth/codeDelivery.js";
+import { listAccounts } from "../auth/listAccounts.js";
 import {
   createSession,
   deleteSession,
@@ -60,14 +61,17 @@ const STATUS_CONFIG = {
 };
 const LOGOUT_CONFIG = { summary: "End this sign-in", response: emptySchema };
 
-/** Prefers the active account, as an address can have left other roasteries. */
-function findAccount(db, email) {
-  return db
-    .selectFrom("users")
-    .select(["id", "roasteryId", "isActive"])
-    .where("email", "=", email)
-    .orderBy("isActive", "desc")
-    .executeTakeFirst();
+/** The mailed code is used up, so the choice is sent back with a new one. */
+async function offerRoasteryChoice(db, email, accounts) {
+  const roasteries = accounts.map(
+    ({ roasteryId, roasteryName, invitedAt }) => ({
+      id: roasteryId,
+      name: roasteryName,
+      invitedAt,
+    }),
+  );
+  const choice = { code: await issueSignInCode(db, email), roasteries };
+  return { user: null, roastery: null, choice };
 }
 
 /** An active user, an unknown one and a wrong `statusKey` get the same response. */
@@ -103,14 +107,17 @@ export async function registerAuthRoutes(app, { database, mailer }) {
     await codeDelivery.assertAvailable();
     await codesPerEmail.consume(email);
     const code = await issueSignInCode(db, email);
-    const account = await findAccount(db, email);
+    const accounts = await listAccounts(db, email);
     await reply.code(202).send({});
-    if (account) codeDelivery.startDelivery(email, code);
+    if (accounts.length > 0) codeDelivery.startDelivery(email, code);
     return reply;
   });
 
   app.post("/auth/verify", { config: VERIFY_CONFIG }, async (request) => {
-    const { email, code } = parseInput(codeVerificationSchema, request.body);
+    const { email, code, roasteryId, canChooseRoastery } = parseInput(
+      codeVerificationSchema,
+      request.body,
+    );
     await guessesPerIp.consume(request.ip);
     if (!(await consumeSignInCode(db, email, code))) {
       const message =
@@ -123,8 +130,14 @@ export async function registerAuthRoutes(app, { database, mailer }) {
       codesPerIp.refund(request.ip),
       guessesPerIp.refund(request.ip),
     ]);
-    const account = await findAccount(db, email);
-    if (!account?.isActive) return { user: null, roastery: null };
+    const accounts = (await listAccounts(db, email))
+      .filter(({ isActive }) => isActive)
+      .filter((account) => !roasteryId || account.roasteryId === roasteryId);
+    if (accounts.length > 1 && canChooseRoastery) {
+      return offerRoasteryChoice(db, email, accounts);
+    }
+    const [account] = accounts;
+    if (!account) return { user: null, roastery: null };
     await assertUserConfirmed(db, account);
 
     const source = createRecordSource(database, account.roasteryId);

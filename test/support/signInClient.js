@@ -15,8 +15,8 @@ export function createSignInClient(
 ) {
   const client = createTestClient(url, null, { "x-forwarded-for": ipAddress });
   const requestCode = (email) => client.post("/auth/otp", { email });
-  const verifyCode = (email, code) =>
-    client.post("/auth/verify", { email, code });
+  const verifyCode = (email, code, fields) =>
+    client.post("/auth/verify", { email, code, ...fields });
 
   async function receiveCode(email) {
     await requestCode(email);
@@ -27,6 +27,7 @@ export function createSignInClient(
     requestCode,
     verifyCode,
     receiveCode,
-    signIn: async (email) => verifyCode(email, await receiveCode(email)),
+    signIn: async (email, fields) =>
+      verifyCode(email, await receiveCode(email), fields),
   };
 }

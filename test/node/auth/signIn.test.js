@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { inviteUser } from "@drumside/domain/team/inviteUser.js";
 import { sql } from "kysely";
 import { addUser, deactivateUser } from "../../../server/admin/accounts.js";
 import { createTestClient, sendInParallel } from "../../support/httpClient.js";
@@ -164,4 +165,36 @@ test("a person who moved to another roastery signs in to the new one", async () 
   });
 
   assert.equal((await signIn(email)).body.roastery.id, newRoastery.id);
+});
+
+async function addToTwoRoasteries() {
+  const email = await addEmail();
+  const second = await createTestRoastery(server);
+  await second.runCommand(inviteUser, { email, name: "Mo", role: "sales" });
+  return { email, secondId: second.id };
+}
+
+test("another roastery's invitation does not take over a person's sign-in", async () => {
+  const { email } = await addToTwoRoasteries();
+  assert.equal((await signIn(email)).body.roastery.id, roastery.id);
+});
+
+test("a person in two roasteries signs in to the one that they choose", async () => {
+  const { email, secondId } = await addToTwoRoasteries();
+  const { choice } = (await signIn(email, { canChooseRoastery: true })).body;
+  const { body } = await verifyCode(email, choice.code, {
+    roasteryId: choice.roasteries[1].id,
+  });
+  assert.equal(body.roastery.id, secondId);
+});
+
+test("a person cannot choose a roastery that they are not in", async () => {
+  const { id: roasteryId } = await createTestRoastery(server);
+  const { body } = await signIn(await addEmail(), { roasteryId });
+  assert.deepEqual(body, { user: null, roastery: null });
+});
+
+test("deactivating a person in two roasteries needs the roastery", async () => {
+  const { email } = await addToTwoRoasteries();
+  await assert.rejects(deactivateUser(server.database, email), /--roastery/);
 });

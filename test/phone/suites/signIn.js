@@ -7,6 +7,7 @@ import { getItemAsync } from "expo-secure-store";
 import { translateAxiosError } from "../../../api/ApiError.js";
 import { getWrongCode } from "../../support/signInClient.js";
 import {
+  expectRows,
   expectText,
   fillField,
   findHeading,
@@ -65,9 +66,30 @@ test.each([
   expect(await findHeading(title)).toBeVisible();
 });
 
-test("a first sync says that older records are still to come", async () => {
+test("a person in two roasteries chooses one", async () => {
   const phone = createTestPhone();
-  const { backend, roastery } = phone;
+  const api = phone.backend.createApi();
+  const roasteries = [
+    { id: "other", name: "Other Roasters", invitedAt: null },
+    { id: phone.roastery.id, name: "Test Roasters", invitedAt: null },
+  ];
+  phone.apiMocks.verifySignInCode = async (email, code, roasteryId) =>
+    roasteryId === phone.roastery.id
+      ? api.verifySignInCode(email, code)
+      : { user: null, roastery: null, choice: { code, roasteries } };
+  phone.launchApp();
+  await phone.signIn();
+  await pressButton("Test Roasters");
+  expect(await findHeading("Orders")).toBeVisible();
+});
+
+/** Opens a first sync. Resolves to the function that lets its history arrive. */
+async function openWithoutHistory({
+  backend,
+  roastery,
+  apiMocks,
+  openWorkspace,
+}) {
   const api = backend.createApi({
     tokens: backend.createTokens(roastery.admin),
   });
@@ -77,17 +99,32 @@ test("a first sync says that older records are still to come", async () => {
     packed: packRecords(list),
   }));
   const snapshot = { id: "snapshot", currentPartCount: 1, partCount: 2 };
-  phone.apiMocks.fetchChanges = async () => ({
-    ...page,
-    records: {},
-    snapshot,
+  let sendHistory;
+  const history = new Promise((resolve) => {
+    sendHistory = () => act(async () => resolve({ blocks: [] }));
   });
-  phone.apiMocks.fetchSnapshotPart = (id, position) =>
-    position === 0 ? Promise.resolve({ blocks }) : new Promise(() => {});
+  apiMocks.fetchChanges = async (since) =>
+    since ? api.fetchChanges(since) : { ...page, records: {}, snapshot };
+  apiMocks.fetchSnapshotPart = async (id, position) =>
+    position === 0 ? { blocks } : history;
+  await openWorkspace();
+  return sendHistory;
+}
 
-  await phone.openWorkspace();
-
+test("a first sync says that older records are still to come", async () => {
+  await openWithoutHistory(createTestPhone());
   await expectText("Records older than a week are still to come");
+});
+
+test("a first sync counts Needs a look only once history has arrived", async () => {
+  const phone = createTestPhone();
+  await phone.roastery.addConfirmedOrder({ dueDate: "2026-01-05" });
+  const sendHistory = await openWithoutHistory(phone);
+  await expectRows("To pack", [/^1/]);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await expectRows("Needs a look", [/^\D+$/]);
+  await sendHistory();
+  await expectRows("Needs a look", [/^1/]);
 });
 
 test("a roastery that never loads can be signed out of", async () => {
