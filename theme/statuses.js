@@ -62,7 +62,6 @@ export const statuses = {
   productRole: {
     coffee: defineStatus("Coffee", "violet", "cafe-outline"),
     pack: defineStatus("Pack size", "blue", "bag-outline"),
-    standalone: defineStatus("Own stock", "sky", "cube-outline"),
     notCoffee: defineStatus("Not coffee", "slate", "pricetag-outline"),
   },
   plan: {

@@ -1,4 +1,4 @@
-import { getProductLabel } from "../products/product.js";
+import { getCoffeeLabel } from "../products/product.js";
 import { getBatchTitle, isFresh } from "../shelf/batch.js";
 import { compareStrings, groupBy } from "../values/collections.js";
 import { isPositive } from "../values/decimal.js";
@@ -42,13 +42,14 @@ export function summarizeRoastedStock({ batches, products, roastery, today }) {
         compareStrings(getBatchTitle(left), getBatchTitle(right)),
     );
   const batchesByProductId = groupBy(inStock, ({ productId }) => productId);
+  const packsByCoffeeId = groupBy(products, ({ coffeeId }) => coffeeId);
   const groups = products
     .filter(({ id }) => batchesByProductId.has(id))
     .map((product) => {
       const records = batchesByProductId.get(product.id);
       return {
         key: product.id,
-        title: getProductLabel(product),
+        title: getCoffeeLabel(product, packsByCoffeeId.get(product.id) ?? []),
         records,
         totalKg: sumKg(records, "onHandKg"),
       };

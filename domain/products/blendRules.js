@@ -7,12 +7,10 @@ import {
   listComponentIds,
   readBlendProducts,
 } from "./blendRecipe.js";
-import { getProductRole } from "./coffee.js";
-
-const isLooseCoffee = (product) => getProductRole(product) === "coffee";
+import { hasOwnStock } from "./coffee.js";
 
 const isRoleLost = (product, previous) =>
-  Boolean(previous) && isLooseCoffee(previous) && !isLooseCoffee(product);
+  Boolean(previous) && hasOwnStock(previous) && !hasOwnStock(product);
 
 export async function readBlendReferences(source, product, previous) {
   if (product.blendOf.length > 0 || isRoleLost(product, previous)) {
@@ -35,7 +33,7 @@ function assertNotComponent(records, { id }) {
     throw createFieldRefusal(
       "coffee_in_blend",
       "unit",
-      `${blend.name} is mixed from this coffee, so it must stay a coffee sold loose`,
+      `${blend.name} is mixed from this coffee, so it must stay a coffee`,
     );
   }
 }
@@ -45,8 +43,10 @@ function assertValidComponent(records, product, coffeeId) {
     refuseRecipe("A blend cannot contain itself", "recipe_cycle");
   }
   const coffee = requireRecord(records, "products", coffeeId);
-  if (!isLooseCoffee(coffee)) {
-    refuseRecipe(`${coffee.name} (${coffee.sku}) is not a coffee sold loose`);
+  if (!hasOwnStock(coffee)) {
+    refuseRecipe(
+      `${coffee.name} (${coffee.sku}) has no roasted stock of its own`,
+    );
   }
   if (expandBlends(records, [coffeeId]).includes(product.id)) {
     refuseRecipe(
@@ -64,8 +64,10 @@ export function assertValidBlendRecipe(records, product, previous) {
     if (id !== product.id) requireRecord(records, "products", id);
   }
   if (!isBlend(product)) return;
-  if (!isLooseCoffee(product)) {
-    refuseRecipe("Only a coffee that is sold loose can be a blend of coffees");
+  if (!hasOwnStock(product)) {
+    refuseRecipe(
+      "A pack size has the recipe of its coffee, and none of its own",
+    );
   }
   if (product.recipe.length > 0) {
     refuseRecipe("A recipe has either green lots or roasted coffees, not both");

@@ -10,7 +10,7 @@ import {
   createListSchema,
 } from "../values/schemas.js";
 import { sumParts } from "./recipeParts.js";
-import { getUnitKg, isLooseUnit } from "./units.js";
+import { getUnitKg } from "./units.js";
 
 export const MAX_BLEND_LOTS = 20;
 
@@ -81,11 +81,10 @@ export const COFFEE_DEFAULTS = {
   usesFullLoads: false,
 };
 
-/** "coffee", "pack" (of a coffee), "standalone" (own stock) or "notCoffee". */
-export function getProductRole({ isCoffee, coffeeId, unit }) {
+/** "coffee" (with its own stock, in any unit), "pack" (of a coffee) or "notCoffee". */
+export function getProductRole({ isCoffee, coffeeId }) {
   if (!isCoffee) return "notCoffee";
-  if (coffeeId) return "pack";
-  return isLooseUnit(unit) ? "coffee" : "standalone";
+  return coffeeId ? "pack" : "coffee";
 }
 
 /** The share of the lot or coffee `id` in a `recipe` or a `blendOf`, to one decimal. */
@@ -116,12 +115,12 @@ export function readCoffeeReferences(source, { id, coffeeId, recipe }) {
 function assertValidLink(records, { id, coffeeId }) {
   const isValid =
     coffeeId !== id &&
-    getProductRole(requireRecord(records, "products", coffeeId)) === "coffee";
+    hasOwnStock(requireRecord(records, "products", coffeeId));
   if (!isValid) {
     throw createFieldRefusal(
       "invalid_coffee",
       "coffeeId",
-      "Choose another coffee that is sold loose",
+      "Choose another coffee, and not one of its pack sizes",
     );
   }
 }
@@ -132,21 +131,21 @@ function assertNoRecipeOrPacks(records, { id, recipe, isCoffee }) {
     throw createFieldRefusal(
       "invalid_coffee",
       "unit",
-      "Only a coffee that is sold loose can have a recipe",
+      "A pack size has the recipe of its coffee, and none of its own",
     );
   }
   if (records.findBy("products", "coffeeId", id).length > 0) {
     throw createFieldRefusal(
       "coffee_has_packs",
       "unit",
-      "Pack sizes share this coffee's stock, so it must stay a coffee sold loose",
+      "Pack sizes share this coffee's stock, so it must stay a coffee",
     );
   }
 }
 
 export function assertValidCoffeeFields(records, product) {
   if (product.coffeeId) assertValidLink(records, product);
-  if (getProductRole(product) !== "coffee") {
+  if (!hasOwnStock(product)) {
     assertNoRecipeOrPacks(records, product);
   }
   const { minLoadKg, drumLoadKg } = product;

@@ -84,6 +84,10 @@ export const getProductLabel = (product) => joinLabel(product, "\u00a0");
 /** The label with ordinary spaces, for files and comparisons. */
 export const getPlainProductLabel = (product) => joinLabel(product, " ");
 
+/** Names a coffee's roasted stock, which has no size if `packs` share it. */
+export const getCoffeeLabel = (coffee, packs) =>
+  packs.length > 0 ? coffee.name : getProductLabel(coffee);
+
 /** Whether an order's quantity of the product is a weight in its `unit`. */
 export const isSoldLoose = ({ isCoffee, unit }) =>
   isCoffee && isLooseUnit(unit);

@@ -1,24 +1,20 @@
-import { getProductLabel } from "@drumside/domain/products/product.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Pill from "../../components/Pill.js";
 import RecordPills from "../../components/RecordPills.js";
 import ValueCard from "../../components/ValueCard.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useRecord } from "../../hooks/useRecords.js";
 import { colors, spacing, statuses } from "../../theme/index.js";
 import LotLinkRow from "../roasting/LotLinkRow.js";
+import { useCoffeeLabel } from "../roasting/useCoffeeLabel.js";
 import { useLoadPosition } from "../roasting/useLoadPosition.js";
 
 function ActiveOrderCard({ item: order }) {
   const { today, formatWeight } = useFormat();
-  const product = useRecord("products", order.productId);
+  const title = useCoffeeLabel(order.productId);
   const position = useLoadPosition(order);
   return (
-    <ValueCard
-      title={product && getProductLabel(product)}
-      value={formatWeight(order.targetKg)}
-    >
+    <ValueCard title={title} value={formatWeight(order.targetKg)}>
       <RecordPills record={order}>
         <Pill {...statuses.production[order.state]} />
         {position && <Pill {...position} />}

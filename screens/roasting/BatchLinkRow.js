@@ -2,8 +2,8 @@ import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import ListRow from "../../components/ListRow.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { joinDetails } from "../../utils/joinDetails.js";
+import { useCoffeeLabel } from "./useCoffeeLabel.js";
 import { useOpenRecord } from "./useOpenRecord.js";
-import { useProductLabel } from "./useProductLabel.js";
 
 /** `mode` and `customerId` are params of the batch's screen. */
 export default function BatchLinkRow({
@@ -14,7 +14,7 @@ export default function BatchLinkRow({
   children,
 }) {
   const { formatDate, formatWeight } = useFormat();
-  const productLabel = useProductLabel(batch.productId);
+  const productLabel = useCoffeeLabel(batch.productId);
   const openBatch = useOpenRecord("roastedStock", batch, { mode, customerId });
   return (
     <ListRow

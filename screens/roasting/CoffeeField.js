@@ -1,15 +1,10 @@
 import { hasOwnStock } from "@drumside/domain/products/coffee.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
+import { getCoffeeLabel } from "@drumside/domain/products/product.js";
 import PickerField from "../../components/form/PickerField.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import NewCoffeeSheet from "./Coffees/NewCoffeeSheet.js";
-
-const describeItem = (product) => ({
-  title: getProductLabel(product),
-  subtitle: product.sku,
-});
 
 /** `includesArchived` is for looking something up, so it offers no new coffee. */
 export default function CoffeeField({
@@ -24,6 +19,13 @@ export default function CoffeeField({
     create: () => openSheet(NewCoffeeSheet),
   };
   const products = useRecords("products");
+  const describeItem = (coffee) => ({
+    title: getCoffeeLabel(
+      coffee,
+      products.filter(({ coffeeId }) => coffeeId === coffee.id),
+    ),
+    subtitle: coffee.sku,
+  });
   const picker = useRecordPicker("products", {
     title: "Choose a coffee",
     noun: "coffees",

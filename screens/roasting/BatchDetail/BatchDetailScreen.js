@@ -24,7 +24,7 @@ import LogComplaintRow from "../complaints/LogComplaintRow.js";
 import LossPill from "../LossPill.js";
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
-import { useProductLabel } from "../useProductLabel.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 import BatchButtons from "./BatchButtons.js";
 import BatchEventRow from "./BatchEventRow.js";
 import DifferenceCard from "./DifferenceCard.js";
@@ -35,7 +35,7 @@ import VoidBatchButton from "./VoidBatchButton.js";
 
 function BatchSummary({ batch, isEditable }) {
   const { formatDate, formatWeight } = useFormat();
-  const title = useProductLabel(batch.productId);
+  const title = useCoffeeLabel(batch.productId);
   const origin = getBatchOrigin(batch);
   return (
     <Card

@@ -1,9 +1,9 @@
+import { listPacks } from "@drumside/domain/bagging/packs.js";
 import {
   calculateSharePct,
   getProductRole,
 } from "@drumside/domain/products/coffee.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
-import { getUnitKg, getUnitLabel } from "@drumside/domain/products/units.js";
+import { getUnitLabel } from "@drumside/domain/products/units.js";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import Card from "../../../components/Card.js";
@@ -12,6 +12,7 @@ import RecordPills from "../../../components/RecordPills.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 
 function getDetails(product, records, { formatNumber, formatWeight }) {
   const { id, sku, coffeeId, recipe, blendOf, roastLossPct, drumLoadKg } =
@@ -28,10 +29,7 @@ function getDetails(product, records, { formatNumber, formatWeight }) {
     const text = `${sharePct}% ${item.lotId ? record.code : record.name}`;
     return record.isArchived ? `${text} (archived)` : text;
   });
-  const packs = records
-    .findBy("products", "coffeeId", id)
-    .filter(({ isArchived }) => !isArchived)
-    .sort((left, right) => getUnitKg(left.unit).cmp(getUnitKg(right.unit)));
+  const packs = listPacks(records, id).filter(({ isArchived }) => !isArchived);
   return {
     [blendOf.length > 0 ? "Mixed from" : "Recipe"]:
       components.join("\n") || "None yet",
@@ -46,10 +44,11 @@ function getDetails(product, records, { formatNumber, formatWeight }) {
 
 function CoffeeCard({ item: product }) {
   const navigation = useNavigation();
+  const title = useCoffeeLabel(product.id);
   const details = getDetails(product, useRecordSet(), useFormat());
   return (
     <Card
-      title={getProductLabel(product)}
+      title={title}
       gap={spacing.small}
       onPress={() =>
         navigation.navigate("CoffeeEditor", { productId: product.id })

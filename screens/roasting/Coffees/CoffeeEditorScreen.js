@@ -1,6 +1,4 @@
 import { getProductRole } from "@drumside/domain/products/coffee.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
-import { isLooseUnit } from "@drumside/domain/products/units.js";
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import Card from "../../../components/Card.js";
@@ -14,6 +12,7 @@ import { showToast } from "../../../store/toastStore.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import CoffeeField from "../CoffeeField.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 import {
   NewCoffeeFields,
   RecipeFields,
@@ -24,30 +23,14 @@ import { useAddPack } from "./useAddPack.js";
 import { useCoffeeForm } from "./useCoffeeForm.js";
 
 const ROLE_HINTS = {
-  coffee: "It is made to a recipe, and its packs share its stock.",
+  coffee: "It is made to a recipe, and its pack sizes share its stock.",
   pack: "It is filled from a coffee's roasted stock.",
-  standalone:
-    "It is roasted and counted on its own. For a recipe, make it a pack of a coffee.",
   notCoffee: "It stays out of the plan, the shelf and the trace.",
 };
 
-function RoleField({ product, role }) {
-  const excludedRole = isLooseUnit(product.unit) ? "standalone" : "coffee";
-  const options = listOptions(statuses.productRole).filter(
-    ({ value }) => value !== excludedRole,
-  );
-  return (
-    <SegmentField
-      name="role"
-      label="This product is"
-      options={options}
-      hint={ROLE_HINTS[role]}
-    />
-  );
-}
-
 function CoffeeEditor({ product, failedChange }) {
   const navigation = useNavigation();
+  const label = useCoffeeLabel(product?.id);
   const addPack = useAddPack();
 
   function closeEditor(change) {
@@ -75,13 +58,18 @@ function CoffeeEditor({ product, failedChange }) {
   return (
     <FormScreen
       form={form}
-      title={product ? getProductLabel(product) : "New coffee"}
+      title={product ? label : "New coffee"}
       submitLabel="Save"
     >
       <FailureNotice change={failedChange} />
       <Card>
         {product ? (
-          <RoleField product={product} role={role} />
+          <SegmentField
+            name="role"
+            label="This product is"
+            options={listOptions(statuses.productRole)}
+            hint={ROLE_HINTS[role]}
+          />
         ) : (
           <NewCoffeeFields />
         )}
@@ -94,7 +82,7 @@ function CoffeeEditor({ product, failedChange }) {
           <RecipeFields />
         </Card>
       )}
-      {((role === "coffee" && !isMixed) || role === "standalone") && (
+      {role === "coffee" && !isMixed && (
         <Card title="Roasting">
           <RoastingFields />
         </Card>

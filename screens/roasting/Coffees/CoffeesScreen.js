@@ -41,7 +41,7 @@ export default function CoffeesScreen({ navigation }) {
       <EmptyState
         icon="cafe-outline"
         title="No coffees yet"
-        message="A coffee is sold by weight and has a recipe. Its pack sizes share its roasted stock."
+        message="A coffee has a recipe, and is sold loose or in bags. Its pack sizes share its roasted stock."
         action={{ ...addAction, label: "Add a coffee", icon: "add" }}
       />
     );

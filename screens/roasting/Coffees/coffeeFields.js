@@ -6,10 +6,10 @@ import NumberField from "../../../components/form/NumberField.js";
 import SegmentField from "../../../components/form/SegmentField.js";
 import TextField from "../../../components/form/TextField.js";
 import WeightField from "../../../components/form/WeightField.js";
+import PackSizeFields from "../../../components/records/PackSizeFields.js";
 import { useHasFeature } from "../../../hooks/useFeatures.js";
 import { useRecords } from "../../../hooks/useRecords.js";
 import { useSuggestedCode } from "../../../hooks/useSuggestedCode.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
 import FollowingLotField from "../../buying/FollowingLotField.js";
 import LotListField from "../LotListField.js";
 import BlendOfField from "./BlendOfField.js";
@@ -24,17 +24,12 @@ const renderFollowingLot = (itemName) => (
 );
 
 export function NewCoffeeFields() {
-  const { currency, weightUnit } = useRoastery();
   useSuggestedCode("products", "sku");
   return (
     <>
       <TextField name="name" label="Name" />
       <CodeTextField name="sku" label="SKU" />
-      <NumberField
-        name="unitPrice"
-        label={`Price per ${weightUnit}`}
-        suffix={currency}
-      />
+      <PackSizeFields />
       <NewCoffeeMargin />
     </>
   );

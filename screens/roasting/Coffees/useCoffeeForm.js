@@ -8,6 +8,10 @@ import {
   updateProduct,
 } from "@drumside/domain/products/product.js";
 import { useState } from "react";
+import {
+  parseUnitValues,
+  toUnitValues,
+} from "../../../components/records/PackSizeFields.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
@@ -32,7 +36,6 @@ function getCoffeeFields(values) {
     coffee: isMixed ? { blendOf } : { recipe, ...roasting },
     // The schema accepts null, but refuses an empty id with the field's message.
     pack: { coffeeId: coffeeId ?? "" },
-    standalone: roasting,
   };
   return { ...COFFEE_DEFAULTS, ...fieldsByRole[role] };
 }
@@ -48,13 +51,13 @@ export function useCoffeeForm({ product, failedChange, onSaved }) {
   const [base] = useState(product);
   const newCoffee = { ...NEW_COFFEE, unit: useRoastery().weightUnit };
   const initialProduct = { ...(base ?? newCoffee), ...failedChange?.payload };
-  // The form has no unit input, so errors about `unit` must reach its footer.
+  // An edit has no unit input, so errors about `unit` must reach its footer.
   const { unit, ...initialValues } = initialProduct;
 
   function toFields(values) {
     assertHasComponents(values);
     const fields = getCoffeeFields(values);
-    if (!base) return { ...values, ...fields, unit };
+    if (!base) return { ...values, ...fields, unit: parseUnitValues(values) };
     return { id: base.id, ...pickChangedFields(initialProduct, fields) };
   }
 
@@ -62,6 +65,7 @@ export function useCoffeeForm({ product, failedChange, onSaved }) {
     command: base ? updateProduct : createProduct,
     defaultValues: {
       ...initialValues,
+      ...(!base && toUnitValues(unit)),
       role: getProductRole(initialProduct),
       isMixed: initialProduct.blendOf.length > 0,
     },

@@ -5,8 +5,8 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import BagSummary from "../../bagging/BagSummary.js";
 import BatchPills from "../BatchPills.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 import { useOpenRecord } from "../useOpenRecord.js";
-import { useProductLabel } from "../useProductLabel.js";
 
 /** `children` are more pills, after that of the batch's state. */
 export default function BatchCard({
@@ -17,7 +17,7 @@ export default function BatchCard({
   children,
 }) {
   const { formatDate, formatWeight } = useFormat();
-  const title = useProductLabel(batch.productId);
+  const title = useCoffeeLabel(batch.productId);
   const openBatch = useOpenRecord("roastedStock", batch, {
     mode: "edit",
     customerId,

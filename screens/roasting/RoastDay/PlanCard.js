@@ -1,5 +1,4 @@
 import { listCoffeeBatches } from "@drumside/domain/packing/draws.js";
-import { getProductLabel } from "@drumside/domain/products/product.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { sumKg, sumKgBy } from "@drumside/domain/values/kg.js";
@@ -10,6 +9,7 @@ import Pill from "../../../components/Pill.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { spacing, statuses } from "../../../theme/index.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 import WeightTable from "../WeightTable.js";
 import PlanLinks from "./PlanLinks.js";
 
@@ -73,7 +73,7 @@ export default function PlanCard({ row, dueBy }) {
   const format = useFormat();
   const records = useRecordSet();
   const { product, staleKg, productionOrders } = row;
-  const title = getProductLabel(product);
+  const title = useCoffeeLabel(product.id);
   const heldKg = sumKg(
     listCoffeeBatches(records, product.id).filter(({ isHeld }) => isHeld),
     "onHandKg",

@@ -1,4 +1,4 @@
-import { getProductRole } from "@drumside/domain/products/coffee.js";
+import { isSoldInBags } from "@drumside/domain/bagging/productFields.js";
 import { sumKgBy } from "@drumside/domain/values/kg.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -21,9 +21,7 @@ export default function PlanLinks({ product, demand }) {
   const buttonProps = { variant: "text", isCompact: true, style: presets.grow };
   return (
     <>
-      {getProductRole(product) === "standalone" && (
-        <LinkPacksOffer product={product} />
-      )}
+      {isSoldInBags(product) && <LinkPacksOffer product={product} />}
       <Row gap={0} style={styles.buttons}>
         {demand.length > 0 && (
           <Button

@@ -21,8 +21,8 @@ import FailedChanges from "../../sync/FailedChanges.js";
 import LossPill from "../LossPill.js";
 import LotLinkRow from "../LotLinkRow.js";
 import ProductionOrderSheet from "../ProductionOrderSheet.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 import { useLoadPosition } from "../useLoadPosition.js";
-import { useProductLabel } from "../useProductLabel.js";
 import BatchCard from "./BatchCard.js";
 
 function RoastActions({ productionOrder }) {
@@ -66,7 +66,7 @@ function RoastCard({ item: productionOrder }) {
   const { productId, batchId, state, roastDate, targetKg, inputs } =
     productionOrder;
   const { today, formatDate, formatWeight } = useFormat();
-  const title = useProductLabel(productId);
+  const title = useCoffeeLabel(productId);
   const batch = useRecord("roastedStock", batchId);
   const position = useLoadPosition(productionOrder);
   const hasFailed = useWorkspace(({ failedIds }) =>

@@ -19,7 +19,7 @@ import { useOpenChange, useRoastery } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import CoffeeField from "../CoffeeField.js";
 import LotListField from "../LotListField.js";
-import { useProductLabel } from "../useProductLabel.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 import OutcomeField from "./OutcomeField.js";
 import RoastSummary from "./RoastSummary.js";
 import RoastTimeField from "./RoastTimeField.js";
@@ -51,7 +51,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
   const roastery = useRoastery();
   const records = useRecordSet();
   const record = batch ?? productionOrder;
-  const productLabel = useProductLabel(record?.productId);
+  const productLabel = useCoffeeLabel(record?.productId);
 
   function describeSave() {
     if (batch) return "Roast corrected";

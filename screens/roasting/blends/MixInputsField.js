@@ -6,13 +6,13 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 import BatchWeightRow from "../BatchWeightRow.js";
-import { useProductLabel } from "../useProductLabel.js";
+import { useCoffeeLabel } from "../useCoffeeLabel.js";
 import { usePartPicker } from "./usePartPicker.js";
 
 function InputRow({ name, batchId, onRemove }) {
   const { formatDate, formatWeight } = useFormat();
   const batch = useRecord("roastedStock", batchId);
-  const coffeeName = useProductLabel(batch?.productId);
+  const coffeeName = useCoffeeLabel(batch?.productId);
   const label = batch
     ? `${getBatchTitle(batch)}, ${coffeeName}`
     : "An older batch";

@@ -57,7 +57,7 @@ test("a pack cannot be a component", async () => {
   const pack = await addProduct({ coffeeId: guji.id });
   await assert.rejects(
     editProduct(house, { blendOf: toBlendOf(pack) }),
-    /not a coffee sold loose/,
+    /no roasted stock of its own/,
   );
 });
 

@@ -10,6 +10,7 @@ import {
 } from "@drumside/domain/planning/productionOrder.js";
 import { dropProductionOrder } from "@drumside/domain/planning/stateCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
+import { findUnlinkedPacks } from "@drumside/domain/products/unlinkedPacks.js";
 import { calculateLossPct } from "@drumside/domain/shelf/batch.js";
 import { splitKg, sumKgBy } from "@drumside/domain/values/kg.js";
 import {
@@ -193,7 +194,39 @@ test("a coffee with packs cannot stop being a coffee", async () => {
 test("a pack cannot point to another pack", async () => {
   const { addProduct, coffee } = await createRoastingScenario();
   const pack = await addProduct({ coffeeId: coffee.id });
-  await assert.rejects(addProduct({ coffeeId: pack.id }), /sold loose/);
+  await assert.rejects(
+    addProduct({ coffeeId: pack.id }),
+    /not one of its pack sizes/,
+  );
+});
+
+test("a coffee that is sold only in bags plans its green for every size", async () => {
+  const { addCoffee, addProduct, addOrder, getPlan, lot } =
+    await createRoastingScenario();
+  const coffee = await addCoffee([lot], { unit: "bag250g" });
+  const pack = await addProduct({ unit: "bag1kg", coffeeId: coffee.id });
+  await addOrder(2, { product: coffee });
+  await addOrder(8, { product: pack });
+  const row = getPlan().find(({ product }) => product.id === coffee.id);
+  assert.deepEqual(row.inputs, [{ lotId: lot.id, kg: "10.000" }]);
+});
+
+test("bags of one name are offered as pack sizes of the one with a recipe", async () => {
+  const { addCoffee, addProduct, records, lot } =
+    await createRoastingScenario();
+  const bag = await addProduct({ name: "House" });
+  const coffee = await addCoffee([lot], { name: "House", unit: "bag1kg" });
+  assert.deepEqual(findUnlinkedPacks(records, bag), { coffee, bags: [bag] });
+});
+
+test("bags of one name with different recipes are not offered as pack sizes", async () => {
+  const { addCoffee, addLot, records, lot } = await createRoastingScenario();
+  await addCoffee([lot], { name: "House", unit: "bag250g" });
+  const bag = await addCoffee([await addLot()], {
+    name: "House",
+    unit: "bag1kg",
+  });
+  assert.equal(findUnlinkedPacks(records, bag), null);
 });
 
 test("the pick list sums by product and grind", async () => {

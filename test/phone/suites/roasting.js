@@ -7,6 +7,7 @@ import {
   findHeading,
   pressButton,
   pressRadio,
+  selectOption,
 } from "../support/actions.js";
 import { getPastDate, setUpCoffee } from "../support/roastingRecords.js";
 import { testScreen } from "../support/screenTests.js";
@@ -141,6 +142,24 @@ testScreen("CoffeeEditor", "sets a smallest load", async (phone) => {
   await pressButton("Save");
   await phone.expectStoredRecord("products", productId, { minLoadKg: "4.000" });
 });
+
+testScreen(
+  "CoffeeEditor",
+  "adds a coffee that is sold only in bags",
+  async (phone) => {
+    const lot = await phone.roastery.addLot();
+    await phone.openScreen();
+    await fillField("Name", "House");
+    await selectOption("Pack size", "12 oz bag");
+    await fillField("List price", "18");
+    await pressButton(/^Add (a )?lot/);
+    await pressButton(new RegExp(lot.code));
+    await pressButton("Save");
+    await phone.expectStoredRecords("products", [
+      { unit: "bag12oz", recipe: [{ lotId: lot.id }] },
+    ]);
+  },
+);
 
 testScreen("CoffeeEditor", "sets full loads", async (phone) => {
   const { productId } = await setUpCoffee(phone.roastery);
