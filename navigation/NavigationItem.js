@@ -1,10 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import AppText from "../components/AppText.js";
 import Icon from "../components/Icon.js";
 import Touchable from "../components/Touchable.js";
-import { useIsNarrow } from "../hooks/useIsNarrow.js";
 import { useIsWide } from "../hooks/useIsWide.js";
 import { colors, presets, radii, shadows, spacing } from "../theme/index.js";
+import { getLabelFontSize } from "./getLabelFontSize.js";
+
+const LINE_HEIGHT_EM = 1.45;
 
 /** An icon over a label, in the bottom bar or the side rail. */
 export default function NavigationItem({
@@ -15,11 +17,14 @@ export default function NavigationItem({
   ...touchableProps
 }) {
   const isWide = useIsWide();
-  const isNarrow = useIsNarrow();
+  const fontSize = getLabelFontSize(useWindowDimensions());
   const color = isSelected ? colors.primary : colors.textSecondary;
   return (
     <Touchable
       style={[styles.item, !isWide && presets.fill]}
+      // iOS enlarges the label on a long press, as it does in its own tab bar.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       {...touchableProps}
     >
       {isRaised ? (
@@ -33,9 +38,8 @@ export default function NavigationItem({
         variant="captionStrong"
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
-        style={isNarrow && styles.narrowLabel}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_EM) }}
       >
         {label}
       </AppText>
@@ -51,7 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     borderRadius: radii.tile,
   },
-  narrowLabel: { fontSize: 10 },
   raisedButton: {
     alignItems: "center",
     justifyContent: "center",

@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
+import { getLabelFontSize } from "../../../navigation/getLabelFontSize.js";
 import { createNetworkMonitor } from "../../../services/network.js";
 import { findButton, fireAndSettle } from "../support/actions.js";
 import { testScreen } from "../support/screenTests.js";
@@ -40,4 +41,11 @@ testScreen("Inventory", "takes its search from a link", async (phone) => {
   await phone.openScreen({ search: "kenya" });
   await findButton(/KEN-1/);
   expect(screen.queryByText("ETH-1")).toBeNull();
+});
+
+test("tab labels grow with the text size only as far as they fit", () => {
+  const fontSizes = [320, 390, 1280].map((width) =>
+    getLabelFontSize({ width, fontScale: 2 }),
+  );
+  expect(fontSizes).toEqual([10, 12, 14.3]);
 });
