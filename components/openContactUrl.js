@@ -1,6 +1,8 @@
 import { openURL } from "expo-linking";
-import { showToast } from "../store/toastStore.js";
+import { showErrorToast } from "../store/toastStore.js";
 
 export function openContactUrl(url) {
-  openURL(url).catch(() => showToast("No app on this device can open this."));
+  openURL(url).catch(() =>
+    showErrorToast("No app on this device can open this."),
+  );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { showToast } from "../store/toastStore.js";
+import { showErrorToast } from "../store/toastStore.js";
 import { useErrorMessage } from "./useErrorMessage.js";
 
 /** Runs `action` one call at a time, and shows its failure in a toast. */
@@ -19,7 +19,7 @@ export function useAction(action) {
         await result;
       }
     } catch (error) {
-      showToast(getErrorMessage(error));
+      showErrorToast(getErrorMessage(error));
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -5,7 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { FormDraftsContext } from "../components/form/DraftScope.js";
 import FormatProvider from "../components/FormatProvider.js";
 import SheetProvider from "../components/sheet/SheetProvider.js";
@@ -15,7 +15,7 @@ import { useWorkspace } from "../hooks/useWorkspace.js";
 import FirstSyncScreen from "../screens/launch/FirstSyncScreen.js";
 import LaunchScreen from "../screens/launch/LaunchScreen.js";
 import FailureNotifier from "../screens/sync/FailureNotifier.js";
-import { dismissAllToasts } from "../store/toastStore.js";
+import { dismissAllToasts, dismissErrorToast } from "../store/toastStore.js";
 import { colors } from "../theme/index.js";
 import { linking } from "./linking.js";
 import { STACK_ROUTES } from "./routes/stack.js";
@@ -48,8 +48,15 @@ const renderLayout = (props) => <SideRailLayout {...props} />;
 function ScreenNavigator({ navigationRef, resumedDraft }) {
   useWorkAfterStart();
   const trackScreen = useScreenTracker();
-  const trackCurrentScreen = () =>
-    trackScreen(navigationRef.getCurrentRoute().name);
+  const shownRouteKey = useRef(null);
+
+  function handleStateChange() {
+    const { key, name } = navigationRef.getCurrentRoute();
+    if (key !== shownRouteKey.current) dismissErrorToast();
+    shownRouteKey.current = key;
+    trackScreen(name);
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -57,8 +64,8 @@ function ScreenNavigator({ navigationRef, resumedDraft }) {
       linking={linking}
       initialState={resumedDraft?.navigationState}
       documentTitle={DOCUMENT_TITLE}
-      onReady={trackCurrentScreen}
-      onStateChange={trackCurrentScreen}
+      onReady={handleStateChange}
+      onStateChange={handleStateChange}
     >
       <SheetProvider serializeSheet={serializeSheet}>
         <Stack.Navigator

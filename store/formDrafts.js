@@ -47,9 +47,13 @@ function isSaved({ clientId, failedClientId }, openChanges) {
  */
 export function createFormDrafts({ readValue, writeValue }) {
   let drafts = [];
-  // Those of an earlier launch or session, until a form takes them.
+  // Those of an earlier launch, session or render, until a form takes them.
   const recoveredByKey = new Map();
+  // Those whose form was unmounted by a render error, and not by its user.
+  const interruptedKeys = new Set();
   let isClosed = false;
+
+  const findDraft = (key) => drafts.find((draft) => draft.key === key);
 
   const listOtherDrafts = (key) => drafts.filter((draft) => draft.key !== key);
 
@@ -59,7 +63,17 @@ export function createFormDrafts({ readValue, writeValue }) {
     await writeValue(VALUE_NAME, drafts);
   }
 
+  async function removeDraft(key) {
+    recoveredByKey.delete(key);
+    interruptedKeys.delete(key);
+    if (findDraft(key)) await replaceDrafts(listOtherDrafts(key));
+  }
+
   return {
+    removeDraft,
+
+    hasDraft: (key) => Boolean(findDraft(key)),
+
     async loadDrafts(openChanges) {
       const [stored = [], cuppingValues] = await Promise.all(
         [VALUE_NAME, "cuppingDraft"].map(readValue),
@@ -79,18 +93,28 @@ export function createFormDrafts({ readValue, writeValue }) {
     },
 
     /** Two open forms must not share one draft's `clientId`. */
-    markRestored: (key) => recoveredByKey.delete(key),
+    markRestored(key) {
+      recoveredByKey.delete(key);
+      interruptedKeys.delete(key);
+    },
+
+    /** After a render error, the next form with `key` starts from its draft. */
+    markInterrupted(key) {
+      const draft = findDraft(key);
+      if (!draft) return;
+      recoveredByKey.set(key, draft);
+      interruptedKeys.add(key);
+    },
 
     async saveDraft(draft) {
-      const stored = drafts.find(({ key }) => key === draft.key);
+      const stored = findDraft(draft.key);
       if (isDeepEqual(stored?.changedValues, draft.changedValues)) return;
       await replaceDrafts([...listOtherDrafts(draft.key), draft]);
     },
 
-    async removeDraft(key) {
-      recoveredByKey.delete(key);
-      const otherDrafts = listOtherDrafts(key);
-      if (otherDrafts.length < drafts.length) await replaceDrafts(otherDrafts);
+    /** Closing a form removes its draft. Closing its error screen does not. */
+    async releaseDraft(key) {
+      if (!interruptedKeys.delete(key)) await removeDraft(key);
     },
 
     /** Keeps the drafts as they are while an ended session unmounts the forms. */

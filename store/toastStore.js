@@ -32,16 +32,25 @@ function startDismissTimer(toast) {
   timersByToast.set(toast, timer);
 }
 
-/** `action` is an optional `{label, onPress}`, whose `kind` may be "undo" or "review". */
-export function showToast(message, action) {
-  const toast = { id: nextToastId++, message, action };
+function addToast(fields) {
+  const toast = { id: nextToastId++, ...fields };
   dismissToast();
   startDismissTimer(toast);
   toastStore.setState(({ undoToasts }) =>
-    action?.kind === "undo"
+    toast.action?.kind === "undo"
       ? { undoToasts: [...undoToasts, toast] }
       : { toast },
   );
+}
+
+/** `action` is an optional `{label, onPress}`, whose `kind` may be "undo" or "review". */
+export const showToast = (message, action) => addToast({ message, action });
+
+/** An error is about the current screen, so navigating dismisses it. */
+export const showErrorToast = (message) => addToast({ message, isError: true });
+
+export function dismissErrorToast() {
+  if (toastStore.getState().toast?.isError) dismissToast();
 }
 
 /** Keeps `toast` open. Returns the function that restarts its timer. */

@@ -6,9 +6,10 @@ import Column from "../Column.js";
 import EmptyState from "../EmptyState.js";
 import CornerGlow from "../screen/CornerGlow.js";
 import ReportingBoundary from "./ReportingBoundary.js";
+import RetryButtons, { describeKeptWork } from "./RetryButtons.js";
 
 // It reads no records, because one of them may have caused the error.
-function ScreenError({ onRetry }) {
+function ScreenError({ onRetry, onStartAgain }) {
   const navigation = useNavigation();
   return (
     <View style={styles.screen}>
@@ -17,10 +18,10 @@ function ScreenError({ onRetry }) {
         icon="alert-circle-outline"
         tone="red"
         title="This screen could not be shown"
-        message="Everything you saved is safe, and keeps syncing."
+        message={describeKeptWork(Boolean(onStartAgain))}
       />
       <Column style={styles.actions}>
-        <Button label="Try again" onPress={onRetry} />
+        <RetryButtons onRetry={onRetry} onStartAgain={onStartAgain} />
         {navigation.canGoBack() && (
           <Button
             label="Go back"
@@ -37,7 +38,9 @@ function ScreenError({ onRetry }) {
 export default function ScreenBoundary({ children }) {
   return (
     <ReportingBoundary
-      renderFallback={(retry) => <ScreenError onRetry={retry} />}
+      renderFallback={(retry, startAgain) => (
+        <ScreenError onRetry={retry} onStartAgain={startAgain} />
+      )}
     >
       {children}
     </ReportingBoundary>

@@ -2,10 +2,11 @@ import { colors } from "../../theme/index.js";
 import AppText from "../AppText.js";
 import Sheet from "../sheet/Sheet.js";
 import ReportingBoundary from "./ReportingBoundary.js";
+import RetryButtons, { describeKeptWork } from "./RetryButtons.js";
 
 /** Keeps an error in a sheet from unmounting the screen under it. */
 export default function SheetBoundary({ onClose, children }) {
-  const renderFallback = () => (
+  const renderFallback = (retry, startAgain) => (
     <Sheet
       title="This could not be shown"
       icon="alert-circle-outline"
@@ -13,8 +14,9 @@ export default function SheetBoundary({ onClose, children }) {
       onDismiss={onClose}
     >
       <AppText color={colors.textSecondary}>
-        Everything you saved is safe. Close this and try again.
+        {describeKeptWork(Boolean(startAgain))}
       </AppText>
+      <RetryButtons onRetry={retry} onStartAgain={startAgain} />
     </Sheet>
   );
   return (

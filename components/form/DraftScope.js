@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useMemo } from "react";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
 import { DraftScopeContext } from "../../hooks/useFormDraft.js";
 import { createDraftKey } from "../../store/formDrafts.js";
-import { showToast } from "../../store/toastStore.js";
+import { showErrorToast } from "../../store/toastStore.js";
 
 /** `{drafts, getLocation}`: the user's form drafts, and where the user is now. */
 export const FormDraftsContext = createContext(null);
@@ -18,20 +18,23 @@ export default function DraftScope({ name, params, sheets, children }) {
   const key = createDraftKey(name, params);
 
   const scope = useMemo(() => {
-    const showError = (error) => showToast(getErrorMessage(error));
+    const showError = (error) => showErrorToast(getErrorMessage(error));
     return {
       canReopen: sheets !== undefined,
       findRecovered: (commandName) => drafts.findRecovered(key, commandName),
       markRestored: () => drafts.markRestored(key),
+      markInterrupted: () => drafts.markInterrupted(key),
+      hasDraft: () => drafts.hasDraft(key),
       saveDraft: (fields) =>
         drafts
           .saveDraft({ ...fields, ...getLocation(), key, sheets })
           .catch(showError),
       removeDraft: () => drafts.removeDraft(key).catch(showError),
+      releaseDraft: () => drafts.releaseDraft(key).catch(showError),
     };
   }, [drafts, getLocation, getErrorMessage, key, sheets]);
 
-  useEffect(() => scope.removeDraft, [scope]);
+  useEffect(() => scope.releaseDraft, [scope]);
 
   return <DraftScopeContext value={scope}>{children}</DraftScopeContext>;
 }

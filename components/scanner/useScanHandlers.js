@@ -5,7 +5,7 @@ import { impactAsync } from "expo-haptics";
 import { use, useEffect, useRef, useState } from "react";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
 import { IsSheetOpenContext } from "../../hooks/useSheet.js";
-import { showToast } from "../../store/toastStore.js";
+import { showErrorToast } from "../../store/toastStore.js";
 
 // On a bag's label the QR code says more than the EAN, so it gets time to be read first.
 const EAN_DELAY_MS = 300;
@@ -36,7 +36,7 @@ export function useScanHandlers(onScan) {
     try {
       return (await onScanRef.current(text)) !== false;
     } catch (error) {
-      showToast(getErrorMessage(error));
+      showErrorToast(getErrorMessage(error));
       return false;
     } finally {
       isBusyRef.current = false;

@@ -1,7 +1,7 @@
 import { createContext, useMemo } from "react";
 import { useDeviceValue } from "../../hooks/useDeviceValue.js";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
-import { showToast } from "../../store/toastStore.js";
+import { showErrorToast } from "../../store/toastStore.js";
 
 const NO_IDS = [];
 
@@ -22,7 +22,7 @@ export function useSelection(kind) {
     updateIds((current) => [
       ...current.filter((id) => !changedIds.has(id)),
       ...(isSelected ? ids : []),
-    ]).catch((error) => showToast(getErrorMessage(error)));
+    ]).catch((error) => showErrorToast(getErrorMessage(error)));
   }
 
   return { selectedIds, setSelected };

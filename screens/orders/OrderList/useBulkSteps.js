@@ -8,7 +8,7 @@ import { isStaleOrShort } from "@drumside/domain/packing/draws.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
-import { showToast } from "../../../store/toastStore.js";
+import { showErrorToast, showToast } from "../../../store/toastStore.js";
 import { predictDraws } from "../packing/predictDraws.js";
 import { findStepQuestion } from "./findStepQuestion.js";
 
@@ -29,7 +29,7 @@ export function useBulkSteps() {
     if (readyOrders.length === orders.length) return orders;
     const message = questions.filter(Boolean).join("\n");
     if (readyOrders.length === 0) {
-      showToast(questions[0]);
+      showErrorToast(questions[0]);
       return [];
     }
     const isConfirmed = await askConfirmation({

@@ -80,3 +80,12 @@ test("a swipe on a cancelled order says to confirm it first", async () => {
   await swipeRow(120);
   expect(await screen.findByText("Confirm the order first")).toBeVisible();
 });
+
+testScreen("Orders", "leaves its error toast behind", async (phone) => {
+  await phone.roastery.addDraft();
+  await phone.openScreen();
+  await swipeRow(120);
+  await screen.findByText("Confirm the order first");
+  await pressButton("More");
+  expect(screen.queryByText("Confirm the order first")).toBeNull();
+});

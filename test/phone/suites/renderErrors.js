@@ -1,15 +1,19 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import FormatProvider from "../../../components/FormatProvider.js";
 import AdjustSheet from "../../../screens/inventory/AdjustSheet.js";
 import InventoryScreen from "../../../screens/inventory/InventoryScreen.js";
 import MoreScreen from "../../../screens/more/MoreScreen.js";
 import {
+  expectFieldText,
   findButton,
   findHeading,
   openTab,
   pressButton,
 } from "../support/actions.js";
-import { queueAdjustment } from "../support/inventoryActions.js";
+import {
+  enterAdjustment,
+  queueAdjustment,
+} from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
 import {
   RENDER_ERROR,
@@ -56,4 +60,33 @@ test("an error outside every screen offers Try again and keeps the queue", async
   });
   await pressButton("Try again");
   expect(await findButton("Sync status: 1 waiting")).toBeVisible();
+});
+
+describe("after an error in a form", () => {
+  beforeEach(async () => {
+    const { roastery, openWorkspace } = createTestPhone();
+    const lot = await roastery.addLot();
+    await openWorkspace();
+    await enterAdjustment(lot, "5");
+    await withRenderError(AdjustSheet, async () => {
+      await act(() => roastery.addLot());
+      await screen.findByText("This could not be shown");
+    });
+  });
+
+  test("Try again restores its input", async () => {
+    await pressButton("Try again");
+    await expectFieldText("Amount", "5");
+  });
+
+  test("reopening it restores its input", async () => {
+    await pressButton("Close");
+    await pressButton("Adjust");
+    await expectFieldText("Amount", "5");
+  });
+
+  test("its input can be discarded", async () => {
+    await pressButton("Discard what I typed");
+    await expectFieldText("Amount", "");
+  });
 });
