@@ -1,6 +1,7 @@
 import { createLot, updateLot } from "@drumside/domain/inventory/lot.js";
 import { useWatch } from "react-hook-form";
 import { useFormat } from "../../hooks/useFormat.js";
+import { useUnlikelyCostPrompt } from "../../hooks/useUnlikelyCostPrompt.js";
 import CodeTextField from "../form/CodeTextField.js";
 import DateField from "../form/DateField.js";
 import PricePerWeightField from "../form/PricePerWeightField.js";
@@ -77,6 +78,12 @@ function checkWeights(values, openedFields) {
   return values;
 }
 
+function useSubmitCheck() {
+  const confirmCost = useUnlikelyCostPrompt();
+  return ({ costPerKg }, lot) =>
+    confirmCost({ costPerKg, lotId: lot?.id }, lot);
+}
+
 export const LOT_FORM = {
   create: createLot,
   update: updateLot,
@@ -93,5 +100,6 @@ export const LOT_FORM = {
     icoMark: "",
   },
   toFields: checkWeights,
+  useSubmitCheck,
   Fields: LotFields,
 };

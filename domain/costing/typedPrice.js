@@ -34,6 +34,14 @@ export function parseTypedPrice(values) {
   return dividePrice(price, basisKg);
 }
 
+/** Like `parseTypedPrice`, but null for values that it refuses. */
+export function findTypedCost(values) {
+  const basisKg = getBasisKg(values);
+  return isValidPrice(values.price) && isDecimal(basisKg) && isPositive(basisKg)
+    ? parseTypedPrice(values)
+    : null;
+}
+
 /** The inverse of `parseTypedPrice`, for `{costPerKg, priceBasis, bagWeightKg}`. */
 export function getTypedPrice({ costPerKg, ...basis }) {
   return costPerKg

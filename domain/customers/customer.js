@@ -1,6 +1,7 @@
 import isDeepEqual from "fast-deep-equal";
 import { z } from "zod";
 import {
+  BILLING_GROUPS,
   CUSTOMER_BILLING_DEFAULTS,
   CUSTOMER_BILLING_FIELDS,
 } from "../invoicing/billingFields.js";
@@ -63,6 +64,7 @@ const { create, update } = defineRecordCommands({
     mergedIntoId: null,
     ...CUSTOMER_BILLING_DEFAULTS,
   },
+  groups: BILLING_GROUPS,
   codeField: "code",
   readReferences: (source, { mergedIntoId }) =>
     source.load("customers", [mergedIntoId]),

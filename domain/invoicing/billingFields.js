@@ -39,19 +39,33 @@ const countrySchema = z
   .toUpperCase()
   .refine((code) => Object.hasOwn(COUNTRY_NAMES, code), COUNTRY_MESSAGE);
 
-const createOptionalText = (label, maxLength) =>
-  createNullableTextSchema(label, maxLength).default(null);
+const BILLING_FIELDS = {
+  legalName: createNullableTextSchema("Legal name"),
+  street: createNullableTextSchema("Street", MAX_ADDRESS_LENGTH),
+  postcode: createNullableTextSchema("Postcode", MAX_CODE_LENGTH),
+  city: createNullableTextSchema("City"),
+  countryCode: countrySchema.nullable(),
+  taxId: createNullableTextSchema("Tax number", MAX_CODE_LENGTH),
+};
 
-export const billingSchema = z.object({
-  legalName: createOptionalText("Legal name"),
-  street: createOptionalText("Street", MAX_ADDRESS_LENGTH),
-  postcode: createOptionalText("Postcode", MAX_CODE_LENGTH),
-  city: createOptionalText("City"),
-  countryCode: countrySchema.nullable().default(null),
-  taxId: createOptionalText("Tax number", MAX_CODE_LENGTH),
-});
+export const billingSchema = z.object(
+  Object.fromEntries(
+    Object.entries(BILLING_FIELDS).map(([field, schema]) => [
+      field,
+      schema.default(null),
+    ]),
+  ),
+);
+
+const billingEditSchema = z
+  .object(BILLING_FIELDS)
+  .partial()
+  .describe("A property that is left out keeps its value");
 
 export const EMPTY_BILLING = billingSchema.parse({});
+
+/** See fieldGroups.js. */
+export const BILLING_GROUPS = { billing: EMPTY_BILLING };
 
 export const sellerBillingSchema = billingSchema.extend({
   legalName: createTextSchema("Legal name"),
@@ -78,7 +92,7 @@ export const PAYMENT_DETAIL_FIELDS = {
 };
 
 export const ROASTERY_BILLING_FIELDS = {
-  billing: sellerBillingSchema,
+  billing: billingEditSchema,
   ...PAYMENT_DETAIL_FIELDS,
   bankAccount: PAYMENT_DETAIL_FIELDS.bankAccount.refine(
     (text) => !text || !isMistypedIban(text),
@@ -91,7 +105,7 @@ export const ROASTERY_BILLING_FIELDS = {
 };
 
 export const CUSTOMER_BILLING_FIELDS = {
-  billing: billingSchema.nullable(),
+  billing: billingEditSchema.nullable(),
   paymentTermsDays: termsSchema.nullable(),
   invoiceEmail: createNullableTextSchema("Invoice e-mail").pipe(
     emailSchema.nullable(),

@@ -1,11 +1,8 @@
 import { z } from "zod";
 import { normalizeCode } from "../codes/normalizeCode.js";
 import { idSchema } from "../values/schemas.js";
-import {
-  getLatestEditTime,
-  pickCurrentFields,
-  readEditTimes,
-} from "./editTimes.js";
+import { getLatestEditTime, readEditTimes } from "./editTimes.js";
+import { completeGroups, pickCurrentGroupedFields } from "./fieldGroups.js";
 import {
   assertUniqueCode,
   assertUnusedId,
@@ -22,6 +19,7 @@ import { RECORD_NOUNS } from "./kinds.js";
  * - `fields`: schemas of the editable fields
  * - `createOnlyFields`: schemas of fields that PATCH refuses
  * - `defaults`: values of the fields that POST may omit
+ * - `groups`: the object-valued fields that PATCH merges; see fieldGroups.js
  * - `codeField`: the field that is unique per roastery, if any
  * - `readReferences(source, record, previous)`: loads what `finalizeRecord` reads
  * - `finalizeRecord(record, context, previous)`: checks rules, sets derived fields
@@ -34,6 +32,7 @@ export function defineRecordCommands({
   fields,
   createOnlyFields = {},
   defaults,
+  groups,
   codeField,
   readReferences = async () => {},
   finalizeRecord = (record) => record,
@@ -65,7 +64,12 @@ export function defineRecordCommands({
   function applyUpdate(context) {
     const { id, ...editedFields } = context.input;
     const previous = requireRecord(context.records, kind, id);
-    const { fields, editTimes } = pickCurrentFields(context, id, editedFields);
+    const { fields, editTimes } = pickCurrentGroupedFields(
+      context,
+      previous,
+      editedFields,
+      groups,
+    );
     const record = buildRecord(
       { ...context, input: { id, ...fields } },
       previous,
@@ -103,7 +107,9 @@ export function defineRecordCommands({
       read,
       apply(context) {
         assertUnusedId(context.records, kind, context.input.id);
-        return { records: { [kind]: [buildRecord(context, undefined)] } };
+        const input = completeGroups(context.input, undefined, groups);
+        const record = buildRecord({ ...context, input }, undefined);
+        return { records: { [kind]: [record] } };
       },
       findDuplicate: (records, input) =>
         input[codeField] && findDuplicate(records, kind, codeField, input),
@@ -115,6 +121,7 @@ export function defineRecordCommands({
       path: `${path}/:id`,
       entity: kind,
       op: "update",
+      groups,
       input: z
         .object({ ...fields, ...Object.fromEntries(readOnlyFields) })
         .partial()

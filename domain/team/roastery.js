@@ -1,11 +1,14 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
-import { ROASTERY_BILLING_FIELDS } from "../invoicing/billingFields.js";
+import { parseInput } from "../changes/parseInput.js";
 import {
-  getLatestEditTime,
-  pickCurrentFields,
-  readEditTimes,
-} from "../records/editTimes.js";
+  BILLING_GROUPS,
+  EMPTY_BILLING,
+  ROASTERY_BILLING_FIELDS,
+  sellerBillingSchema,
+} from "../invoicing/billingFields.js";
+import { getLatestEditTime, readEditTimes } from "../records/editTimes.js";
+import { pickCurrentGroupedFields } from "../records/fieldGroups.js";
 import { requireRecord } from "../records/guards.js";
 import { hasRecords, readFirstRecord } from "../records/hasRecords.js";
 import { getZonedDate, isTimeZone } from "../values/dates.js";
@@ -59,6 +62,12 @@ function assertCurrencyChangeAllowed(records, previous, { currency }) {
   }
 }
 
+const sellerSchema = z.object({ billing: sellerBillingSchema });
+
+function assertCompleteBilling({ billing }) {
+  parseInput(sellerSchema, { billing: billing ?? EMPTY_BILLING });
+}
+
 function listPastTimeZones({ records, at }, previous, { timeZone }) {
   const { pastTimeZones } = previous;
   const affectsPast =
@@ -75,6 +84,7 @@ export const updateRoastery = {
   path: "/roasteries/:id",
   entity: "roasteries",
   op: "update",
+  groups: BILLING_GROUPS,
   input: roasterySettingsSchema
     .extend({ ...ROASTERY_BILLING_FIELDS, features: featuresSchema })
     .partial()
@@ -91,7 +101,13 @@ export const updateRoastery = {
     const { id, ...editedFields } = input;
     const previous = requireRecord(records, "roasteries", id);
     assertAdmin(actor);
-    const { fields, editTimes } = pickCurrentFields(context, id, editedFields);
+    const { fields, editTimes } = pickCurrentGroupedFields(
+      context,
+      previous,
+      editedFields,
+      BILLING_GROUPS,
+    );
+    if ("billing" in fields) assertCompleteBilling(fields);
     const roastery = { ...previous, ...fields };
     assertCurrencyChangeAllowed(records, previous, roastery);
     roastery.pastTimeZones = listPastTimeZones(context, previous, roastery);

@@ -1,7 +1,6 @@
 import { useRecord } from "../../hooks/useRecords.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import EditorScreen from "../backOffice/editors/EditorScreen.js";
-import { useUnlikelyPricePrompt } from "../inventory/cost/useUnlikelyPricePrompt.js";
 import { CONTRACT_FORM } from "./contractForm.js";
 
 /** With the param `lotId`, a new contract is for more of that lot. */
@@ -9,7 +8,6 @@ export default function ContractEditorScreen({ navigation, route }) {
   const { contractId, lotId } = route.params ?? {};
   const { weightUnit } = useRoastery();
   const lot = useRecord("lots", lotId);
-  const confirmPrice = useUnlikelyPricePrompt();
   const initialFields = {
     priceBasis: weightUnit,
     lotId: lot?.id,
@@ -21,7 +19,6 @@ export default function ContractEditorScreen({ navigation, route }) {
       definition={CONTRACT_FORM}
       recordId={contractId}
       initialFields={initialFields}
-      confirmValues={confirmPrice}
       onCreated={(id) =>
         navigation.replace("ContractDetail", { contractId: id })
       }

@@ -14,10 +14,12 @@ import Row from "../../components/Row.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordSet } from "../../hooks/useRecords.js";
+import { useUnlikelyCostPrompt } from "../../hooks/useUnlikelyCostPrompt.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { showToast } from "../../store/toastStore.js";
 import { presets, spacing } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
+import { withSubmitCheck } from "../../utils/withSubmitCheck.js";
 import ArrivalField, {
   listArrivalTimes,
   requireArrivalTime,
@@ -93,6 +95,7 @@ export default function ReceiveSheet({ callOffId, failedChange, onClose }) {
   const format = useFormat();
   const roastery = useRoastery();
   const records = useRecordSet();
+  const confirmCost = useUnlikelyCostPrompt();
   const callOff = records.get("callOffs", callOffId);
   const contract = records.get("contracts", callOff?.contractId);
   const listRoastTimes = ({ lotId }) =>
@@ -123,11 +126,13 @@ export default function ReceiveSheet({ callOffId, failedChange, onClose }) {
   const lot = records.get("lots", values.lotId);
   const roastTimes = listRoastTimes(values);
   const predictedLot = usePredictedLot(receiveCallOff, () => toFields(values));
+  const confirmValues = (typed) =>
+    confirmCost({ ...typed, costPerKg: contract?.costPerKg }, contract);
   const missingCount = callOff?.bagCount - Number(values.bagCount);
 
   return (
     <FormSheet
-      form={form}
+      form={withSubmitCheck(form, confirmValues)}
       title="Receive a delivery"
       submitLabel="Save receipt"
       onClose={onClose}

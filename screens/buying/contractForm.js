@@ -3,6 +3,7 @@ import {
   updateContract,
 } from "@drumside/domain/buying/contract.js";
 import {
+  findTypedCost,
   getTypedPrice,
   isValidPrice,
   parseTypedPrice,
@@ -29,6 +30,7 @@ import UnlikelyWeightNotice, {
 import Row from "../../components/Row.js";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
+import { useUnlikelyCostPrompt } from "../../hooks/useUnlikelyCostPrompt.js";
 import { presets, spacing } from "../../theme/index.js";
 import OptionalLotField from "./OptionalLotField.js";
 
@@ -140,6 +142,12 @@ function toFields({ price, ...values }, openedFields) {
   };
 }
 
+function useSubmitCheck() {
+  const confirmCost = useUnlikelyCostPrompt();
+  return (values, contract) =>
+    confirmCost({ ...values, costPerKg: findTypedCost(values) }, contract);
+}
+
 export const CONTRACT_FORM = {
   create: createContract,
   update: updateContract,
@@ -159,5 +167,6 @@ export const CONTRACT_FORM = {
   },
   toValues,
   toFields,
+  useSubmitCheck,
   Fields: ContractFields,
 };

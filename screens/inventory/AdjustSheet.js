@@ -1,4 +1,5 @@
 import {
+  findTypedCost,
   getTypedPrice,
   parseTypedPrice,
 } from "@drumside/domain/costing/typedPrice.js";
@@ -26,9 +27,11 @@ import BagFields, {
 import Segments from "../../components/Segments.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useRecordSet } from "../../hooks/useRecords.js";
+import { useUnlikelyCostPrompt } from "../../hooks/useUnlikelyCostPrompt.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
 import { statuses } from "../../theme/index.js";
 import { listOptions } from "../../utils/listOptions.js";
+import { withSubmitCheck } from "../../utils/withSubmitCheck.js";
 import ArrivalField, {
   getArrivalTime,
   listArrivalTimes,
@@ -36,7 +39,6 @@ import ArrivalField, {
 } from "./ArrivalField.js";
 import ReceiptPriceFields from "./cost/ReceiptPriceFields.js";
 import { usePredictedLot } from "./cost/usePredictedLot.js";
-import { useUnlikelyPricePrompt } from "./cost/useUnlikelyPricePrompt.js";
 import StockPreview from "./StockPreview.js";
 import { useReversalPrompt } from "./useReversalPrompt.js";
 
@@ -83,7 +85,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   const records = useRecordSet();
   const roastery = useRoastery();
   const confirmDirection = useReversalPrompt();
-  const confirmPrice = useUnlikelyPricePrompt();
+  const confirmCost = useUnlikelyCostPrompt();
   const lot = records.get("lots", lotId);
   const listRoastTimes = (values) =>
     isReceipt(values) ? listArrivalTimes(records, lot, roastery) : [];
@@ -143,11 +145,11 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
     }
   }
 
-  async function submit() {
-    const typed = form.getValues();
-    if (!(await confirmDirection(typed))) return;
-    if (isReceipt(typed) && !(await confirmPrice({ ...typed, lotId }))) return;
-    await form.submit();
+  async function confirmValues(typed) {
+    if (!(await confirmDirection(typed))) return false;
+    if (!isReceipt(typed)) return true;
+    const { deltaKg: kg, freight } = typed;
+    return confirmCost({ lotId, kg, freight, costPerKg: findTypedCost(typed) });
   }
 
   function predictResultKg() {
@@ -161,7 +163,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
 
   return (
     <FormSheet
-      form={{ ...form, submit }}
+      form={withSubmitCheck(form, confirmValues)}
       title="Adjust stock"
       submitLabel="Save adjustment"
       onClose={onClose}

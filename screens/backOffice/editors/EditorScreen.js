@@ -9,7 +9,6 @@ import { useRecordForm } from "../../../hooks/useRecordForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useOpenChange } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
-import { withSubmitCheck } from "../../roasting/withSubmitCheck.js";
 import ArchiveButton from "./ArchiveButton.js";
 
 function Editor({
@@ -19,7 +18,6 @@ function Editor({
   summary,
   renderExtras,
   onCreated,
-  confirmValues,
   ...formOptions
 }) {
   const { record, failedChange } = formOptions;
@@ -37,11 +35,7 @@ function Editor({
   });
   return (
     <FormScreen
-      form={
-        confirmValues
-          ? withSubmitCheck(form, (values) => confirmValues(values, record))
-          : form
-      }
+      form={form}
       title={title ?? `${record ? "Edit" : "New"} ${noun}`}
       summary={summary}
       submitsOnEnter
@@ -70,7 +64,6 @@ function Editor({
  *
  * - `renderExtras(record)`: content under the fields of an existing record
  * - `onCreated(id)`: navigates in place of going back
- * - `confirmValues(values, record)`: resolves to false to stop a save
  */
 export default function EditorScreen({ recordId, ...editorProps }) {
   const kind = editorProps.definition.update.entity;

@@ -1,5 +1,6 @@
 import { findCostEvent } from "@drumside/domain/costing/lotCost.js";
 import {
+  findTypedCost,
   getTypedPrice,
   parseTypedPrice,
 } from "@drumside/domain/costing/typedPrice.js";
@@ -11,8 +12,10 @@ import WeightField from "../../../components/form/WeightField.js";
 import PriceFields from "../../../components/records/PriceFields.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
+import { useUnlikelyCostPrompt } from "../../../hooks/useUnlikelyCostPrompt.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
+import { withSubmitCheck } from "../../../utils/withSubmitCheck.js";
 import CorrectionPreview from "./CorrectionPreview.js";
 import FreightField from "./FreightField.js";
 import { usePredictedLot } from "./usePredictedLot.js";
@@ -44,6 +47,7 @@ export default function CorrectCostSheet({
 }) {
   const records = useRecordSet();
   const { weightUnit } = useRoastery();
+  const confirmCost = useUnlikelyCostPrompt();
   const lot = records.get("lots", lotId);
   const [stored] = useState(() => getStoredFields(records, lot, eventId));
   const { costPerKg, kg, freight } = { ...stored, ...failedChange?.payload };
@@ -75,10 +79,15 @@ export default function CorrectCostSheet({
   });
   const values = useWatch({ control: form.control });
   const predictedLot = usePredictedLot(correctCost, () => toFields(values));
+  const confirmValues = (typed) =>
+    confirmCost(
+      { ...typed, costPerKg: findTypedCost(typed), correctedLotId: lotId },
+      stored,
+    );
 
   return (
     <FormSheet
-      form={form}
+      form={withSubmitCheck(form, confirmValues)}
       title={getTitle(eventId, stored)}
       submitLabel="Save correction"
       onClose={onClose}

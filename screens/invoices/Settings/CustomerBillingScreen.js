@@ -24,6 +24,7 @@ import BillingFields from "./BillingFields.js";
 
 const BILLING_FORM = {
   update: updateCustomer,
+  keepsOpenedFields: true,
   emptyFields: {
     ...CUSTOMER_BILLING_DEFAULTS,
     billing: EMPTY_BILLING,

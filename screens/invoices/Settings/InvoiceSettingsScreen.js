@@ -25,6 +25,7 @@ const TITLE = "Invoice settings";
 /** What the first save would store is filled in, and counts as changed. */
 const defineForm = ({ name }, today) => ({
   update: updateRoastery,
+  keepsOpenedFields: true,
   emptyFields: ROASTERY_BILLING_DEFAULTS,
   toValues: (fields) => ({
     ...fields,

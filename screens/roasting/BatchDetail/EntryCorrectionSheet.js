@@ -10,7 +10,7 @@ import WeightField from "../../../components/form/WeightField.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
-import { withSubmitCheck } from "../withSubmitCheck.js";
+import { withSubmitCheck } from "../../../utils/withSubmitCheck.js";
 import { useWeighingPrompt } from "./useWeighingPrompt.js";
 
 const NOUNS_BY_EVENT = {

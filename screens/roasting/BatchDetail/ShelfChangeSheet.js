@@ -6,7 +6,7 @@ import WeightField from "../../../components/form/WeightField.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecord } from "../../../hooks/useRecords.js";
-import { withSubmitCheck } from "../withSubmitCheck.js";
+import { withSubmitCheck } from "../../../utils/withSubmitCheck.js";
 import { useWeighingPrompt } from "./useWeighingPrompt.js";
 
 const TEXTS_BY_COMMAND = {

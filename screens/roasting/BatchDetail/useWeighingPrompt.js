@@ -7,7 +7,7 @@ import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { addKg } from "@drumside/domain/values/kg.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { buildWeightPrompt } from "../withSubmitCheck.js";
+import { buildWeightPrompt } from "../../../utils/withSubmitCheck.js";
 
 /**
  * Returns `confirmWeight({kg})`, which asks about a weight of `batch` that looks

@@ -1,6 +1,6 @@
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { withSubmitCheck } from "../withSubmitCheck.js";
+import { withSubmitCheck } from "../../../utils/withSubmitCheck.js";
 
 /**
  * Returns `form` with a `submit` that first offers to correct `shortfalls`,

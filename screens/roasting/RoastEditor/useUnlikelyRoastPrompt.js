@@ -7,7 +7,10 @@ import { sumKg } from "@drumside/domain/values/kg.js";
 import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
-import { buildWeightPrompt, withSubmitCheck } from "../withSubmitCheck.js";
+import {
+  buildWeightPrompt,
+  withSubmitCheck,
+} from "../../../utils/withSubmitCheck.js";
 import { useValidInputs } from "./useValidInputs.js";
 
 /** Returns `form` with a `submit` that first asks about weights that look mistyped. */

@@ -95,6 +95,15 @@ testScreen(
   },
 );
 
+testScreen("Buying", "asks about unlikely freight", async (phone) => {
+  await addCallOff(phone);
+  await phone.openScreen();
+  await pressButton("Receive 4 bags of P-2041");
+  await fillField("Freight for the delivery", "8500");
+  await pressButton("Save receipt");
+  expect(await findButton("Check the freight")).toBeVisible();
+});
+
 testScreen("Buying", "receives a new coffee into a new lot", async (phone) => {
   await addCallOff(phone);
   await phone.openScreen();

@@ -1,3 +1,4 @@
+import { updateCustomer } from "@drumside/domain/customers/customer.js";
 import { INITIAL_NUMBERING } from "@drumside/domain/invoicing/numbering.js";
 import { payInvoice } from "@drumside/domain/invoicing/payments.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
@@ -106,6 +107,25 @@ testScreen(
     await pressButton("Save rates");
 
     await phone.expectStoredRecord("products", id, { taxRatePct: "5.5" });
+  },
+);
+
+testScreen(
+  "CustomerBilling",
+  "keeps a teammate's edit of another detail",
+  async (phone) => {
+    const { addCustomer, runCommand } = phone.roastery;
+    const { id } = await addCustomer();
+    await phone.openScreen({ customerId: id });
+    await fillField("City", "Austin");
+    await act(() =>
+      runCommand(updateCustomer, { id, billing: { taxId: "12-345" } }),
+    );
+    await pressButton("Save details");
+
+    await phone.expectStoredRecord("customers", id, {
+      billing: { city: "Austin", taxId: "12-345" },
+    });
   },
 );
 
