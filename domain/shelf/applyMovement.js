@@ -1,4 +1,4 @@
-import { subtractKg } from "../values/kg.js";
+import { addKg, subtractKg, sumKg } from "../values/kg.js";
 import { keepAllocations, setAllocations } from "./allocations.js";
 import { countWholeBags, getBagCount, weighBags } from "./bags.js";
 import {
@@ -10,14 +10,25 @@ import {
 import { listDrawingOrders } from "./batch.js";
 import { drawLines } from "./drawLines.js";
 
-/** By type, `(movement, batch) =>` what it adds to the batch. `qty` is `kg` in bags. */
+/** What 1.0.0 moved after the time `at`, which no replay repeats. */
+const sumMigratedKg = (shelf, batchId, at) =>
+  sumKg(
+    shelf
+      .findBy("movements", "ownerId", batchId)
+      .filter((movement) => movement.type === "migrated" && movement.at > at),
+  );
+
+/** By type, `(movement, batch, shelf) =>` what it adds to the batch. `qty` is `kg` in bags. */
 const STOCK_CHANGES = {
   entry: ({ kg }) => ({ kg }),
   writeOff: ({ kg, qty }) => ({ kg: subtractKg(0, kg), qty: -qty }),
   // What goes on the scale is the loose coffee.
-  count: ({ kg, at }, batch) =>
+  count: ({ kg, at }, batch, shelf) =>
     at >= batch.stockedAt && {
-      kg: subtractKg(kg, getSignedLooseKg(batch)),
+      kg: subtractKg(
+        addKg(kg, sumMigratedKg(shelf, batch.id, at)),
+        getSignedLooseKg(batch),
+      ),
       isCount: true,
     },
   bag: ({ qty }) => ({ qty }),
@@ -33,7 +44,7 @@ function changeStock(step) {
   const batch = findBatch(step.shelf, batchId);
   if (!batch || kg === null) return;
   const qty = bag ? countWholeBags(bag, kg) : 0;
-  const change = STOCK_CHANGES[type]?.({ kg, bag, qty, at }, batch);
+  const change = STOCK_CHANGES[type]?.({ kg, bag, qty, at }, batch, step.shelf);
   if (change) addStock(step, batchId, { ...change, bag });
 }
 

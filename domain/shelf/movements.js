@@ -7,6 +7,7 @@ import { deriveId } from "../values/ids.js";
  *
  * - "pack": `orderId` takes `lines` of `productId`, by `statements` and `freshFrom`
  * - "return": `orderId` gives back all of `productId` but the weight of `lines`
+ * - "migrated": `kg` that 1.0.0 had already added to `batchId`
  * - The others are about `batchId`, with `kg` and, for whole bags, their `bag`. An
  *   "entry" is negative for a part of a blend. A null `kg` voids the movement
  */

@@ -56,6 +56,7 @@ export async function readLedger(source, delta) {
       applied.map(({ orderId }) => orderId),
     ),
     source.loadBy("orders", "batchId", listBatchIds(listOfType("void"))),
+    source.loadBy("movements", "ownerId", listBatchIds(listOfType("count"))),
     source.load(
       "shelves",
       applied.map(({ shelfIds }) => shelfIds[0]),

@@ -10,11 +10,12 @@ const META_COMMAND = /^\\.*$/gm;
 export const readFixture = (version, fileName) =>
   readFile(new URL(`${version}/${fileName}`, RELEASES_URL), "utf8");
 
-export async function startServerOnDump(context, version) {
+/** `extraSql` runs on the release's tables, before they are migrated. */
+export async function startServerOnDump(context, version, extraSql = "") {
   const database = await createTestDatabase();
   const client = await connectClient(database.url);
   const dump = await readFixture(version, "database.dump");
-  await client.query(dump.replace(META_COMMAND, ""));
+  await client.query(dump.replace(META_COMMAND, "") + extraSql);
   await client.end();
   const server = await startTestServer({ DATABASE_URL: database.url });
   context.after(() => server.close().then(database.drop));

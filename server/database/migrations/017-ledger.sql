@@ -84,6 +84,27 @@ alter table roasted_stock alter stocked_at set not null;
 create index on roasted_stock (roastery_id, stock_key) where stock_key is not null;
 create index on roasted_stock (roastery_id, product_id, roast_date);
 
+-- A weighing that a phone still has queued must allow for what moved after it.
+-- The stored balances include these movements, and so supersede them.
+insert into movements (
+  roastery_id, id, seq, original_id, is_superseded, type, at, product_id,
+  shelf_ids, owner_id, batch_id, kg, lines, statements, client_id
+)
+select batch.roastery_id, change.id, batch.seq, change.id, true, 'migrated', change.at,
+  product_id, jsonb_build_array(product_id), batch.id, batch.id, change.kg, '[]', '[]', change.id
+from roasted_stock batch
+join (
+  select gen_random_uuid() as id, * from (
+    select roastery_id, batch_id, packed_at as at, -kg as kg from batch_draws
+    union all
+    select roastery_id, batch_id, coalesce(packed_at, at), -kg from batch_events
+    where event in ('writtenOff', 'returned')
+    union all
+    select roastery_id, batch_id, at, kg from batch_events where event = 'returned'
+  ) changes
+) change on change.roastery_id = batch.roastery_id and change.batch_id = batch.id
+where change.at > coalesce(batch.counted_at, '-infinity');
+
 -- order_allocations has the same weights.
 drop table batch_draws;
 

@@ -54,8 +54,9 @@ const listPermutations = (items) =>
       );
 
 /** The migrated database's records in memory, so that each order of arrival has a copy. */
-async function loadRoastery(context) {
-  const { db, tables } = (await startServerOnDump(context, "1.0.0")).database;
+async function loadRoastery(context, extraSql) {
+  const { db, tables } = (await startServerOnDump(context, "1.0.0", extraSql))
+    .database;
   const roastery = createMemoryRoastery();
   for (const kind of STORED_KINDS) {
     for (const record of await selectRecords(
@@ -193,4 +194,26 @@ test("a batch that release 1.0.0 stored", async (context) => {
       }
     });
   }
+});
+
+test("a queued weighing allows for what 1.0.0 packed, wrote off and returned after it", async (context) => {
+  const key = `'${user.roasteryId}', '${batch.id}'`;
+  const roastery = await loadRoastery(
+    context,
+    `update public.batch_draws set packed_at = '${getLaterTime(30)}';
+    insert into public.batch_events (roastery_id, batch_id, position, event, kg, packed_at, at) values
+      (${key}, 2, 'writtenOff', 0.25, null, '${getLaterTime(15)}'),
+      (${key}, 3, 'writtenOff', 0.5, null, '${getLaterTime(35)}'),
+      (${key}, 4, 'returned', 2, '${getLaterTime(10)}', '${getLaterTime(40)}'),
+      (${key}, 5, 'returned', 4, '${getLaterTime(25)}', '${getLaterTime(45)}')`,
+  );
+
+  await roastery.runCommand(countBatch, {
+    id: batch.id,
+    kg: "12",
+    at: getLaterTime(20),
+  });
+
+  // 12 - 10.901 - 0.5 + 2
+  assert.equal(readShelf(roastery).onHandKg, "2.599");
 });
