@@ -1,5 +1,7 @@
-// A bag's QR code is "rc:bag:<batch number>:<product key>:<serial>:<grind>".
-const BAG_CODE = /^rc:bag:([^:]+):([0-9a-f]{8}):([0-9a-z]+):([^]*)$/i;
+// A bag's QR code is "rc:bag:<batch number>:<product key>:<serial>:<grind>". Each
+// batch that topped the bag up adds "+<batch number>=<kg>" to the first number.
+const BAG_CODE =
+  /^rc:bag:([^:+]+)((?:\+[^:+=]+=\d+(?:\.\d+)?)*):([0-9a-f]{8}):([0-9a-z]+):([^]*)$/i;
 
 // Longer text would make the QR code too dense for the smallest label.
 const MAX_GRIND_LENGTH = 24;
@@ -12,18 +14,34 @@ export const getGrindKey = (grind) =>
   [...(grind ?? "").toLowerCase()].slice(0, MAX_GRIND_LENGTH).join("").trim();
 
 /** `serial` differs for each label, so that one bag is not counted twice. */
-export function formatBagCode({ batchNumber, productId, serial, grind }) {
+export function formatBagCode({
+  batchNumber,
+  topUps = [],
+  productId,
+  serial,
+  grind,
+}) {
   const productKey = getProductKey(productId);
-  return `rc:bag:${batchNumber}:${productKey}:${serial}:${getGrindKey(grind)}`;
+  const batches = [
+    batchNumber,
+    ...topUps.map((topUp) => `${topUp.batchNumber}=${topUp.kg}`),
+  ];
+  return `rc:bag:${batches.join("+")}:${productKey}:${serial}:${getGrindKey(grind)}`;
 }
 
-/** Returns `{batchNumber, productKey, serial, grindKey}`, or null for other text. */
+function parseTopUp(text) {
+  const [batchNumber, kg] = text.split("=");
+  return { batchNumber, kg };
+}
+
+/** Returns `{batchNumber, topUps, productKey, serial, grindKey}`, or null for other text. */
 export function parseBagCode(text) {
   const match = text.match(BAG_CODE);
   if (!match) return null;
-  const [, batchNumber, productKey, serial, grind] = match;
+  const [, batchNumber, topUpText, productKey, serial, grind] = match;
   return {
     batchNumber,
+    topUps: topUpText.split("+").slice(1).map(parseTopUp),
     productKey: productKey.toLowerCase(),
     serial: serial.toLowerCase(),
     grindKey: getGrindKey(grind),

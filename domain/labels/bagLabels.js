@@ -6,6 +6,7 @@ import { getGrindLabel } from "../orders/orderLines.js";
 import { getUnitKg, getUnitLabel, parseUnit } from "../products/units.js";
 import { requireRecord } from "../records/guards.js";
 import { requireBatch } from "../shelf/batch.js";
+import { createWeightSchema } from "../shelf/batchSchemas.js";
 import { getStockProduct } from "../shelf/shelves.js";
 import { formatPrintedDate } from "../team/printFormat.js";
 import { sumNumbers } from "../values/collections.js";
@@ -23,8 +24,15 @@ import {
   MAX_LABELS_PER_FILE,
 } from "./labelRequest.js";
 
+const MAX_TOP_UPS = 20;
+
 const bagsSchema = z.object({
   batchId: idSchema,
+  // The other batches in each bag.
+  topUps: createListSchema(
+    z.object({ batchId: idSchema, kg: createWeightSchema("Weight", 0) }),
+    MAX_TOP_UPS,
+  ).default([]),
   productId: idSchema,
   // Null is whole bean.
   grind: createNullableTextSchema("Grind", MAX_CODE_LENGTH).default(null),
@@ -77,3 +85,10 @@ export function getBagLabelContent(records, bags, roastery) {
     ean: product.ean,
   };
 }
+
+/** The `{batchNumber, kg}` of the other batches that a label names. */
+export const listLabelTopUps = (records, { topUps }) =>
+  topUps.map(({ batchId, kg }) => ({
+    batchNumber: requireBatch(records, batchId).number,
+    kg,
+  }));

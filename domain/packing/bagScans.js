@@ -1,17 +1,17 @@
 import { isSoldInBags } from "../bagging/productFields.js";
 import { getGrindKey, getProductKey } from "../codes/bagCode.js";
-import { parseScannedText } from "../codes/labelCode.js";
+import { formatLabelCode, parseScannedText } from "../codes/labelCode.js";
 import { REPEAT_WINDOW_MS } from "../codes/RepeatFilter.js";
 import { describeUnknownCode, resolveCode } from "../codes/resolveCode.js";
 import { getCoffeeKg, getStockProductId } from "../products/coffee.js";
 import { getProductLabel } from "../products/product.js";
 import { isVoided } from "../shelf/batch.js";
+import { MIN_BATCH_KG } from "../shelf/batchSchemas.js";
 import { listSharingProductIds } from "../shelf/shelves.js";
-import { groupBy } from "../values/collections.js";
-import { sumKg } from "../values/kg.js";
+import { getExcessKg, sumKg, sumKgBy } from "../values/kg.js";
 
-// A scan is `{lineId, productId, batchId, serial, atMs}`: one bag that is ticked off.
-// That of a product's barcode has a null `batchId` and `serial`.
+// A scan is `{lineId, productId, contents, serial, atMs}`: one bag that is ticked off, with
+// the `{batchId, kg}` in it. A product's barcode gives no `contents` and a null `serial`.
 
 const isScannable = (product) =>
   product.isCoffee ? isSoldInBags(product) : product.ean !== null;
@@ -30,27 +30,32 @@ export const listLineScans = (scans, line) =>
   scans.filter((scan) => isScanOf(scan, line)).slice(0, line.qty);
 
 /** The `{batchId, lineId, kg}` statements of the bags whose labels were scanned. */
-export function listScanStatements(records, lines, scans) {
+export function listScanStatements(lines, scans) {
   return lines.flatMap((line) => {
-    const kg = getCoffeeKg(records.get("products", line.productId));
-    const labelled = listLineScans(scans, line).filter(
-      ({ batchId }) => batchId,
+    const contents = listLineScans(scans, line).flatMap(
+      (scan) => scan.contents,
     );
-    return [...groupBy(labelled, ({ batchId }) => batchId)].map(
-      ([batchId, items]) => ({
-        batchId,
-        lineId: line.id,
-        kg: sumKg(items.map(() => ({ kg }))),
-      }),
-    );
+    return sumKgBy(contents, "batchId")
+      .filter(({ kg }) => kg >= MIN_BATCH_KG)
+      .map((item) => ({ ...item, lineId: line.id }));
   });
 }
 
-/** The `{product, batch, bag}` that `text` names, or a `problem`. */
+/** The `{batch, kg}` in a bag of `product` whose label names `batch` and `topUps`. */
+function listContents(records, product, batch, topUps = []) {
+  const others = topUps.flatMap(({ batchNumber, kg }) => {
+    const match = resolveCode(records, formatLabelCode("batch", batchNumber));
+    return match ? { batch: match.record, kg } : [];
+  });
+  const kg = getExcessKg(getCoffeeKg(product), sumKg(others));
+  return [{ batch, kg }, ...others];
+}
+
+/** The `{product, contents, bag}` that `text` names, or a `problem`. */
 function identifyBag(records, text) {
   const match = resolveCode(records, text);
   if (!match) return { problem: describeUnknownCode(text) };
-  if (match.type === "product") return { product: match.record };
+  if (match.type === "product") return { product: match.record, contents: [] };
   if (match.type !== "batch") return { problem: "That is not a bag's label" };
   const batch = match.record;
   const { bag } = parseScannedText(text);
@@ -58,11 +63,12 @@ function identifyBag(records, text) {
     (id) => getProductKey(id) === bag?.productKey,
   );
   const product = records.get("products", productId ?? batch.productId);
-  return { product, batch, bag: productId && bag };
+  const contents = listContents(records, product, batch, bag?.topUps);
+  return { product, contents, bag: productId && bag };
 }
 
 /** Why the coffee of a scanned bag must not go into an order with `lines`, or null. */
-function findCoffeeProblem(records, lines, { product, batch, bag }) {
+function findCoffeeProblem(records, lines, { product, contents, bag }) {
   const isOrdered = lines.some(
     ({ productId }) =>
       getStockProductId(records.get("products", productId)) ===
@@ -72,11 +78,13 @@ function findCoffeeProblem(records, lines, { product, batch, bag }) {
     const noun = product.isCoffee ? "coffee" : "product";
     return `Wrong ${noun}: ${product.name} is not on this order`;
   }
-  if (!batch) return null;
-  if (isVoided(batch)) return `${batch.number} was voided`;
-  if (batch.isRejected) return `${batch.number} was rejected`;
-  if (batch.isHeld) return `${batch.number} is on hold`;
-  return bag ? null : `That names ${batch.number}, but no pack size`;
+  for (const { batch } of contents) {
+    if (isVoided(batch)) return `${batch.number} was voided`;
+    if (batch.isRejected) return `${batch.number} was rejected`;
+    if (batch.isHeld) return `${batch.number} is on hold`;
+    if (!bag) return `That names ${batch.number}, but no pack size`;
+  }
+  return null;
 }
 
 /** The `{line}` that the bag fills, or a `problem`. */
@@ -120,7 +128,7 @@ export function addScan(records, { lines, scans, text, atMs }) {
   const coffeeProblem =
     scanned.problem ?? findCoffeeProblem(records, lines, scanned);
   if (coffeeProblem) return { problem: coffeeProblem };
-  const { product, batch, bag } = scanned;
+  const { product, contents, bag } = scanned;
   if (bag && scans.some(({ serial }) => serial === bag.serial)) {
     return { isRepeat: true };
   }
@@ -130,7 +138,7 @@ export function addScan(records, { lines, scans, text, atMs }) {
   const scan = {
     lineId: line.id,
     productId: product.id,
-    batchId: batch?.id ?? null,
+    contents: contents.map(({ batch, kg }) => ({ batchId: batch.id, kg })),
     serial: bag?.serial ?? null,
     atMs,
   };

@@ -1,8 +1,14 @@
-import { createBag, getBagKey } from "../shelf/bags.js";
+import {
+  countWholeBags,
+  createBag,
+  getBagKey,
+  weighBags,
+} from "../shelf/bags.js";
 import { getSentLines } from "../shelf/getSentLines.js";
 import { compareBatches } from "../shelf/shelves.js";
 import { groupBy, sumNumbers } from "../values/collections.js";
-import { Big } from "../values/decimal.js";
+import { isPositive } from "../values/decimal.js";
+import { getMinKg, subtractKg } from "../values/kg.js";
 
 /** Oldest batch first, and untraced weight last. */
 function sortAllocations(records, allocations) {
@@ -17,23 +23,44 @@ function sortAllocations(records, allocations) {
   ];
 }
 
-/** A bag that is filled from two batches counts for the older one. */
+/** A bag that one batch cannot fill is topped up from the next ones. */
 function listLineBags(bag, allocations) {
-  let looseKg = Big(0);
-  const countStartedBags = () =>
-    looseKg.div(bag.unitKg).round(0, Big.roundUp).toNumber();
-  return allocations.map(({ batchId, kg, bags }) => {
+  const items = [];
+  let openBag = { missingKg: 0 };
+  for (const { batchId, kg, bags } of allocations) {
     const readyQty = bags?.qty ?? 0;
-    const earlierQty = countStartedBags();
-    looseKg = looseKg.plus(kg).minus(Big(bag.unitKg).times(readyQty));
-    const qty = readyQty + countStartedBags() - earlierQty;
-    return { ...bag, batchId, qty, readyQty };
-  });
+    const looseKg = subtractKg(kg, weighBags(bag, readyQty));
+    const topUpKg = getMinKg(openBag.missingKg, looseKg);
+    openBag.missingKg = subtractKg(openBag.missingKg, topUpKg);
+    if (batchId && isPositive(topUpKg)) {
+      openBag.topUps.push({ batchId, kg: topUpKg });
+    }
+    const ownKg = subtractKg(kg, topUpKg);
+    const qty = countWholeBags(bag, ownKg);
+    items.push({ ...bag, batchId, topUps: [], qty, readyQty });
+    const restKg = subtractKg(ownKg, weighBags(bag, qty));
+    if (isPositive(restKg)) {
+      openBag = { missingKg: subtractKg(bag.unitKg, restKg), topUps: [] };
+      items.push({
+        ...bag,
+        batchId,
+        topUps: openBag.topUps,
+        qty: 1,
+        readyQty: 0,
+      });
+    }
+  }
+  return items;
 }
 
+/** Equal for bags that have the same label. */
+export const getLabelKey = (item) =>
+  JSON.stringify([item.batchId, getBagKey(item), item.topUps]);
+
 /**
- * The `{productId, grind, unitKg, batchId, qty, readyQty}` of a packed order's bags.
- * `readyQty` of them were on the shelf. `batchId` is null if `records` have no batch.
+ * The `{productId, grind, unitKg, batchId, topUps, qty, readyQty}` of a packed order's
+ * bags. `readyQty` of them were on the shelf, and `topUps` are the `{batchId, kg}` of
+ * other batches in each. `batchId` is null if `records` have no batch.
  */
 export function listOrderBags(records, order) {
   const items = getSentLines(order).flatMap(({ id, productId, grind }) => {
@@ -41,8 +68,7 @@ export function listOrderBags(records, order) {
     const allocations = order.allocations.filter(({ lineId }) => lineId === id);
     return bag ? listLineBags(bag, sortAllocations(records, allocations)) : [];
   });
-  const groups = groupBy(items, (item) => `${item.batchId} ${getBagKey(item)}`);
-  return [...groups.values()]
+  return [...groupBy(items, getLabelKey).values()]
     .map((group) => ({
       ...group[0],
       qty: sumNumbers(group, "qty"),

@@ -12,7 +12,9 @@ export const coffeeIdSchema = createIdSchema("Choose a coffee");
 
 export const roastDateSchema = createDateSchema("Roast date");
 
-export const createWeightSchema = (label, min = 0.001) =>
+export const MIN_BATCH_KG = 0.001;
+
+export const createWeightSchema = (label, min = MIN_BATCH_KG) =>
   createKgSchema(label, { min, max: MAX_ADJUSTMENT_KG });
 
 export const batchWeightSchema = createWeightSchema("Weight");

@@ -3,9 +3,9 @@ import { getShelfLifeDays } from "@drumside/domain/bagging/productFields.js";
 import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { bagLabelRequestSchema } from "@drumside/domain/labels/bagLabels.js";
 import { BAG_LABEL_FORMATS } from "@drumside/domain/labels/labelFormats.js";
+import { getLabelKey } from "@drumside/domain/packing/orderBags.js";
 import { getStockProductId } from "@drumside/domain/products/coffee.js";
-import { getBagKey } from "@drumside/domain/shelf/bags.js";
-import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
+import { describeBatch, getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import Button from "../../components/Button.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
@@ -18,14 +18,18 @@ import ShelfLifeSheet from "./ShelfLifeSheet.js";
 
 function LabelRow({ bags }) {
   const records = useRecordSet();
-  const { formatCalendarDate } = useFormat();
+  const { formatCalendarDate, formatWeight } = useFormat();
   const batch = records.get("roastedStock", bags.batchId);
+  const topUps = (bags.topUps ?? []).map(
+    ({ batchId, kg }) =>
+      `, with ${formatWeight(kg)} of ${describeBatch(records, batchId)}`,
+  );
   return (
     <ListRow
       title={records.get("products", bags.productId).name}
       subtitle={
         batch &&
-        `${getBatchTitle(batch)}, roasted ${formatCalendarDate(batch.roastDate)}`
+        `${getBatchTitle(batch)}, roasted ${formatCalendarDate(batch.roastDate)}${topUps.join("")}`
       }
       value={describeBags(records, bags)}
     />
@@ -84,9 +88,7 @@ export default function BagLabelPaperSheet({
       {children}
       <PagedList
         items={bags}
-        renderRow={(item) => (
-          <LabelRow key={item.batchId + getBagKey(item)} bags={item} />
-        )}
+        renderRow={(item) => <LabelRow key={getLabelKey(item)} bags={item} />}
       />
       {[...new Set(undatedCoffeeIds)].map((id) => (
         <ShelfLifePrompt key={id} productId={id} />

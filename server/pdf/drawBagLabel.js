@@ -8,10 +8,11 @@ function drawLine(document, text, box) {
 }
 
 function drawDetails(document, content, box) {
-  const { netWeight, grind, roastDate, bestBefore } = content;
+  const { netWeight, grind, roastDate, bestBefore, topUps } = content;
+  const otherBatches = topUps.map(({ batchNumber }) => batchNumber).join(", ");
   const lines = [
     `${netWeight} · ${grind}`,
-    `Roasted ${roastDate}`,
+    `Roasted ${roastDate}${otherBatches && `, with ${otherBatches}`}`,
     bestBefore && `Best before ${bestBefore}`,
   ];
   lines.filter(Boolean).forEach((line, index) => {

@@ -1,6 +1,9 @@
 import { randomInt } from "node:crypto";
 import { formatBagCode } from "@drumside/domain/codes/bagCode.js";
-import { getBagLabelContent } from "@drumside/domain/labels/bagLabels.js";
+import {
+  getBagLabelContent,
+  listLabelTopUps,
+} from "@drumside/domain/labels/bagLabels.js";
 import { getLabelContent } from "@drumside/domain/labels/labelContent.js";
 import {
   BAG_LABEL_FORMATS,
@@ -51,7 +54,9 @@ export async function createLabelFile(database, roasteryId, input) {
 async function loadBagLabelContents(source, bags, roastery) {
   const batches = await source.load(
     "roastedStock",
-    bags.map(({ batchId }) => batchId),
+    bags
+      .flatMap((item) => [item, ...item.topUps])
+      .map(({ batchId }) => batchId),
   );
   await readShelves(
     source,
@@ -62,10 +67,16 @@ async function loadBagLabelContents(source, bags, roastery) {
   return bags.flatMap((item) => {
     const content = getBagLabelContent(source, item, roastery);
     const { batchNumber } = content;
+    const topUps = listLabelTopUps(source, item);
     return Array.from({ length: item.qty }, () => {
       const serial = (serialNumber++).toString(SERIAL_RADIX);
-      const barcodeText = formatBagCode({ ...item, batchNumber, serial });
-      return { ...content, barcodeText };
+      const barcodeText = formatBagCode({
+        ...item,
+        batchNumber,
+        topUps,
+        serial,
+      });
+      return { ...content, topUps, barcodeText };
     });
   });
 }

@@ -7,7 +7,7 @@ import AppText from "../../../components/AppText.js";
 import FailureNotice from "../../../components/form/FailureNotice.js";
 import FormSheet from "../../../components/form/FormSheet.js";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
-import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
+import { useRecord } from "../../../hooks/useRecords.js";
 import BagScanner from "./BagScanner.js";
 import BatchFields from "./BatchFields.js";
 import PackedLines from "./PackedLines.js";
@@ -34,13 +34,12 @@ export default function PackingSheet({
   failedChange,
   onClose,
 }) {
-  const records = useRecordSet();
   const order = useRecord("orders", orderId);
   const predictLines = useLinePredictor(order);
 
   function listScanned({ scans, ...fields }) {
     if (scans.length === 0) return [];
-    return listScanStatements(records, predictLines(fields), scans);
+    return listScanStatements(predictLines(fields), scans);
   }
 
   function toFields({ scans, ...fields }) {

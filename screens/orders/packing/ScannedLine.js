@@ -1,30 +1,38 @@
 import { getGrindLabel } from "@drumside/domain/orders/orderLines.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
-import { isFresh } from "@drumside/domain/shelf/batch.js";
+import { isFresh, listBatchIds } from "@drumside/domain/shelf/batch.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import AppText from "../../../components/AppText.js";
 import IconButton from "../../../components/IconButton.js";
 import ListRow from "../../../components/ListRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecord } from "../../../hooks/useRecords.js";
+import { useRecord, useRecordSet } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { tones } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
 
-function ScanSource({ batchId, count }) {
+function ScanSource({ scans }) {
   const { today } = useFormat();
   const roastery = useRoastery();
-  const batch = useRecord("roastedStock", batchId);
-  if (!batch) {
-    return <AppText variant="secondary">{`${count} by barcode`}</AppText>;
+  const records = useRecordSet();
+  const batches = scans[0].contents.flatMap(
+    ({ batchId }) => records.get("roastedStock", batchId) ?? [],
+  );
+  if (batches.length === 0) {
+    return (
+      <AppText variant="secondary">{`${scans.length} by barcode`}</AppText>
+    );
   }
-  const isStale = !isFresh(batch, today, roastery);
+  const isStale = batches.some((batch) => !isFresh(batch, today, roastery));
+  const numbers = batches.map(({ number }) => number).join(" and ");
   return (
     <AppText variant="secondary" color={isStale ? tones.amber.text : undefined}>
-      {`${count} from ${batch.number}${isStale ? ", stale" : ""}`}
+      {`${scans.length} from ${numbers}${isStale ? ", stale" : ""}`}
     </AppText>
   );
 }
+
+const getSourceKey = ({ contents }) => listBatchIds(contents).join();
 
 /** An order's line with its `scans`. `onRemove(scan)` takes the last one back. */
 export default function ScannedLine({ line, scans, onRemove }) {
@@ -51,8 +59,8 @@ export default function ScannedLine({ line, scans, onRemove }) {
         )
       }
     >
-      {[...groupBy(scans, ({ batchId }) => batchId)].map(([batchId, items]) => (
-        <ScanSource key={batchId} batchId={batchId} count={items.length} />
+      {[...groupBy(scans, getSourceKey)].map(([key, items]) => (
+        <ScanSource key={key} scans={items} />
       ))}
     </ListRow>
   );

@@ -94,6 +94,21 @@ test("a label shows the coffee, weight, grind, dates, batch and barcode", async 
   );
 });
 
+test("a topped-up bag's label and its code name both batches", async () => {
+  const other = await roastery.saveRecord(createOpeningBatch, {
+    productId: coffee.id,
+    roastedKg: "12",
+    roastDate: "2026-03-02",
+  });
+  const pdf = await fetchPdf("roll62x29", {
+    topUps: [{ batchId: other.id, kg: "0.15" }],
+  });
+  const [{ text }] = await readPdfPages(pdf);
+  const [code] = await readBarcodeTexts(await renderPdfPage(pdf), "QRCode");
+  assert.match(text, /with B-0002[^]*B-0001/);
+  assert.match(code, /^rc:bag:B-0001\+B-0002=0\.150:/);
+});
+
 test("a weight in ounces is also given in grams", async () => {
   const { id } = await roastery.addProduct({
     coffeeId: coffee.id,

@@ -67,27 +67,75 @@ test("the pick list takes the ready bags of each grind, and fills the rest", asy
   ]);
 });
 
-test("a bag that is filled from two batches is labelled with the older", async () => {
+test("a bag that is filled from several batches names each with its weight", async () => {
   const scenario = await createBaggingScenario();
-  const older = await scenario.addOpeningBatch("0.6", 27);
+  const oldest = await scenario.addOpeningBatch("0.6", 26);
+  const older = await scenario.addOpeningBatch("0.05", 27);
   const order = await scenario.addBagOrder([[scenario.smallPack, 5]], {
     fulfillment: "packed",
   });
+  const topUps = [
+    { batchId: older.id, kg: "0.050" },
+    { batchId: scenario.batch.id, kg: "0.100" },
+  ];
   assert.deepEqual(
-    listOrderBags(scenario.records, order).map(({ batchId, qty }) => [
-      batchId,
-      qty,
+    listOrderBags(scenario.records, order).map((item) => [
+      item.batchId,
+      item.qty,
+      item.topUps,
     ]),
     [
-      [older.id, 3],
-      [scenario.batch.id, 2],
+      [oldest.id, 2, []],
+      [oldest.id, 1, topUps],
+      [scenario.batch.id, 2, []],
     ],
+  );
+});
+
+async function createTopUpScenario() {
+  const scenario = await createBaggingScenario();
+  const older = await scenario.addOpeningBatch("0.1", 27);
+  const order = await scenario.addBagOrder([[scenario.smallPack, 1]], {
+    fulfillment: "picking",
+  });
+  const label = formatBagCode({
+    batchNumber: older.number,
+    topUps: [{ batchNumber: scenario.batch.number, kg: "0.150" }],
+    productId: scenario.smallPack.id,
+    serial: "a",
+  });
+  return { ...scenario, older, order, label };
+}
+
+test("scanning a topped-up bag states both of its batches", async () => {
+  const scenario = await createTopUpScenario();
+  const { older, batch, order, label } = scenario;
+  const { scans } = scanTexts(scenario, order, [label]);
+  assert.deepEqual(
+    listScanStatements(order.lines, scans).map(({ batchId, kg }) => [
+      batchId,
+      kg,
+    ]),
+    [
+      [older.id, "0.100"],
+      [batch.id, "0.150"],
+    ],
+  );
+});
+
+test("scanning stops at a bag that was topped up from a held batch", async () => {
+  const scenario = await createTopUpScenario();
+  const { batch, order, label } = scenario;
+  await scenario.runCommand(holdBatch, { id: batch.id });
+  assert.equal(
+    scanTexts(scenario, order, [label]).problem,
+    `${batch.number} is on hold`,
   );
 });
 
 test("each scanned bag is taken from its own batch, for its own line", async () => {
   const scenario = await createBaggingScenario();
-  const { records, batch, smallPack, largePack } = scenario;
+  const { batch, smallPack, largePack } = scenario;
   const other = await scenario.addOpeningBatch("4", 28);
   for (const { id } of [batch, other]) {
     await scenario.fillBags(4, { id });
@@ -106,7 +154,7 @@ test("each scanned bag is taken from its own batch, for its own line", async () 
   ]);
   const { allocations } = await scenario.saveRecord(advanceOrder, {
     id: order.id,
-    batches: listScanStatements(records, order.lines, scans),
+    batches: listScanStatements(order.lines, scans),
     at: getMarchTime(31),
   });
   assert.deepEqual(
@@ -129,16 +177,16 @@ test("a label counts once", async () => {
 test("a product's barcode ticks off a bag without stating a batch", async () => {
   const { scan } = await createPickingScenario();
   assert.deepEqual(
-    scan([EAN]).scans.map(({ batchId }) => batchId),
-    [null],
+    scan([EAN]).scans.map(({ contents }) => contents),
+    [[]],
   );
 });
 
 test("the barcode and then the QR code of one label are one bag", async () => {
   const { scan, getLabel, batch } = await createPickingScenario();
   assert.deepEqual(
-    scan([EAN, getLabel("a")], 500).scans.map(({ batchId }) => batchId),
-    [batch.id],
+    scan([EAN, getLabel("a")], 500).scans.map(({ contents }) => contents),
+    [[{ batchId: batch.id, kg: "0.250" }]],
   );
 });
 
