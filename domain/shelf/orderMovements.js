@@ -45,15 +45,17 @@ export const statementsSchema = createListSchema(
 /** Loads what this module reads for `order`, which needs only `id` and `lines`. */
 export async function readOrderStock(source, order, statements = []) {
   const { id, lines, sentLines = [], allocations = [] } = order;
-  const [batches] = await Promise.all([
-    source.load("roastedStock", listBatchIds([...allocations, ...statements])),
+  const readShelvesOf = (items) =>
+    readShelves(
+      source,
+      items.map(({ productId }) => productId),
+    );
+  const batchIds = listBatchIds([...allocations, ...statements]);
+  await Promise.all([
+    readShelvesOf([...lines, ...sentLines, ...allocations]),
+    source.load("roastedStock", batchIds).then(readShelvesOf),
     source.loadBy("movements", "ownerId", [id]),
   ]);
-  const items = [...lines, ...sentLines, ...allocations, ...batches];
-  await readShelves(
-    source,
-    items.map(({ productId }) => productId),
-  );
 }
 
 /** The `{lineId, productId, kg, bag}` of each coffee line; `productId` owns the stock. */

@@ -1,16 +1,33 @@
-const PAGE_SIZE = 100;
+import DataLoader from "dataloader";
+
+/** Most iterations end early, as a pack does after a batch or two. */
+export const FIRST_PAGE_SIZE = 5;
+export const PAGE_SIZE = 100;
 
 /**
  * Loads the ranges of one sorted key page by page, and remembers what is loaded.
- * `fetchKeys({from, before, limit})` stores records and resolves to their keys.
+ * `fetchKeys(ranges, limit)` stores the first records of each `{from, before}`,
+ * and resolves to a list of their keys for each.
  */
 export class RangeLoader {
-  #fetchKeys;
   #loadedRanges = [];
-  #pendingPages = new Map();
+  #pageLoader;
 
   constructor(fetchKeys) {
-    this.#fetchKeys = fetchKeys;
+    const fetchPages = async (pages) => {
+      const size = Math.max(...pages.map((page) => page.size));
+      const keyLists = await fetchKeys(pages, size + 1);
+      pages.forEach(({ from, before }, index) => {
+        this.#loadedRanges.push({
+          from,
+          before: keyLists[index][size] ?? before,
+        });
+      });
+      return pages;
+    };
+    this.#pageLoader = new DataLoader(fetchPages, {
+      cacheKeyFn: ({ from, before }) => `${from} ${before}`,
+    });
   }
 
   /** The key at which the loaded records after `from` end, at most `before`. */
@@ -23,19 +40,10 @@ export class RangeLoader {
   }
 
   /** Resolves to the end of the page that starts at `range.from`. */
-  async loadPage(range) {
+  async loadPage(range, size) {
     if (this.findLoadedEnd(range) === range.from) {
-      const name = `${range.from} ${range.before}`;
-      if (!this.#pendingPages.has(name)) {
-        this.#pendingPages.set(name, this.#fetchPage(range));
-      }
-      await this.#pendingPages.get(name);
+      await this.#pageLoader.load({ ...range, size });
     }
     return this.findLoadedEnd(range);
-  }
-
-  async #fetchPage({ from, before }) {
-    const keys = await this.#fetchKeys({ from, before, limit: PAGE_SIZE + 1 });
-    this.#loadedRanges.push({ from, before: keys[PAGE_SIZE] ?? before });
   }
 }

@@ -1,23 +1,23 @@
 import { getIndexKey } from "@drumside/domain/records/indexKeys.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import DataLoader from "dataloader";
-import { RangeLoader } from "./RangeLoader.js";
+import { FIRST_PAGE_SIZE, PAGE_SIZE, RangeLoader } from "./RangeLoader.js";
 
 /**
  * An overlay on records that are loaded on request, batched and cached.
  * `fetchRecords(kind, keyName, keys)` resolves to the matching stored records, and
- * `fetchRange(kind, keyName, {from, before, limit})` to the first ones of a range.
+ * `fetchRanges(kind, keyName, ranges, limit)` to a list of the first ones of each range.
  */
 export class RecordSource extends RecordSet {
   #fetchRecords;
-  #fetchRange;
+  #fetchRanges;
   #loadersByKind = {};
   #rangeLoaders = new Map();
 
-  constructor(fetchRecords, fetchRange) {
+  constructor(fetchRecords, fetchRanges) {
     super(new RecordSet());
     this.#fetchRecords = fetchRecords;
-    this.#fetchRange = fetchRange;
+    this.#fetchRanges = fetchRanges;
   }
 
   /** Loads records by id and returns those that exist. Skips null ids. */
@@ -36,7 +36,8 @@ export class RecordSource extends RecordSet {
   async *loadRange(kind, keyName, { from, before }) {
     const loader = this.#getRangeLoader(kind, keyName);
     for (let start = from; start < before;) {
-      const end = await loader.loadPage({ from: start, before });
+      const size = start === from ? FIRST_PAGE_SIZE : PAGE_SIZE;
+      const end = await loader.loadPage({ from: start, before }, size);
       const page = { from: start, before: end };
       yield* [...super.iterateRange(kind, keyName, page)];
       start = end;
@@ -46,7 +47,7 @@ export class RecordSource extends RecordSet {
   async loadWholeRange(kind, keyName, { from, before }) {
     const loader = this.#getRangeLoader(kind, keyName);
     for (let start = from; start < before;) {
-      start = await loader.loadPage({ from: start, before });
+      start = await loader.loadPage({ from: start, before }, PAGE_SIZE);
     }
   }
 
@@ -106,10 +107,12 @@ export class RecordSource extends RecordSet {
   #getRangeLoader(kind, keyName) {
     const loaderName = `${kind}.${keyName}`;
     if (!this.#rangeLoaders.has(loaderName)) {
-      const loader = new RangeLoader(async (range) => {
-        const records = await this.#fetchRange(kind, keyName, range);
-        this.#addStored(kind, records);
-        return records.map((record) => getIndexKey(kind, keyName, record));
+      const loader = new RangeLoader(async (ranges, limit) => {
+        const pages = await this.#fetchRanges(kind, keyName, ranges, limit);
+        this.#addStored(kind, pages.flat());
+        return pages.map((records) =>
+          records.map((record) => getIndexKey(kind, keyName, record)),
+        );
       });
       this.#rangeLoaders.set(loaderName, loader);
     }

@@ -1,6 +1,6 @@
 import { createBatchedSelect } from "../database/batchedStatements.js";
 import { RecordSource } from "./RecordSource.js";
-import { buildSelectByKey, buildSelectRange } from "./selectRecords.js";
+import { buildSelectByKey, buildSelectRanges } from "./selectRecords.js";
 
 /**
  * A RecordSource on one roastery's rows. `db` may be a transaction, and
@@ -11,7 +11,11 @@ export function createRecordSource(database, roasteryId) {
   return new RecordSource(
     (kind, keyName, keys) =>
       selectRows(buildSelectByKey(tables[kind], roasteryId, keyName, keys)),
-    (kind, keyName, range) =>
-      selectRows(buildSelectRange(tables[kind], roasteryId, keyName, range)),
+    async (kind, keyName, ranges, limit) => {
+      const rows = await selectRows(
+        buildSelectRanges(tables[kind], roasteryId, keyName, { ranges, limit }),
+      );
+      return rows.map(({ records }) => records);
+    },
   );
 }

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import memoize from "lodash/memoize.js";
 import { createBatchedSelect } from "../database/batchedStatements.js";
 import { buildKeyLookup } from "../database/buildKeyLookup.js";
 
@@ -25,7 +26,7 @@ function renderChild({ field, name, parentColumn, columns }) {
   ) as "${field}"`;
 }
 
-function renderRecordFields(table) {
+const renderRecordFields = memoize((table) => {
   const fields = [
     ...table.columns.map((column) => renderColumn("record", column)),
     ...table.children.map(renderChild),
@@ -34,7 +35,7 @@ function renderRecordFields(table) {
     fields.push(`record.roastery_id as "roasteryId"`);
   }
   return sql.raw(fields.join(", "));
-}
+});
 
 /** An SQL expression for the API's JSON text of the row aliased `record`. */
 export function renderRecordJson(table) {
@@ -110,14 +111,26 @@ export function buildSelectByKey(table, roasteryId, keyName, keys) {
   `;
 }
 
-/** A query for the first records of `range`. A text key needs the "C" collation. */
-export function buildSelectRange(table, roasteryId, keyName, range) {
-  const key = sql.raw(`record.${findColumn(table, keyName).name}`);
+/** A query with the first `records` of each of `ranges`. A text key needs the "C" collation. */
+export function buildSelectRanges(
+  table,
+  roasteryId,
+  keyName,
+  { ranges, limit },
+) {
+  const { name, dataType } = findColumn(table, keyName);
+  const key = sql.raw(`record.${name}`);
+  const listBounds = (field) =>
+    sql`${ranges.map((range) => range[field])}::${sql.raw(dataType)}[]`;
   return sql`
-    select ${renderRecordFields(table)} from ${sql.raw(table.name)} record
-    where roastery_id = ${roasteryId}
-      and ${key} >= ${range.from} and ${key} < ${range.before}
-    order by ${key} limit ${sql.lit(range.limit)}
+    select array(
+      select page from (
+        select ${renderRecordFields(table)} from ${sql.raw(table.name)} record
+        where roastery_id = ${roasteryId} and ${key} >= from_key and ${key} < before_key
+        order by ${key} limit ${sql.lit(limit)}
+      ) page
+    ) as records
+    from unnest(${listBounds("from")}, ${listBounds("before")}) as bounds(from_key, before_key)
   `;
 }
 

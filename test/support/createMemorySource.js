@@ -5,7 +5,9 @@ export function createMemorySource(records) {
   return new RecordSource(
     async (kind, keyName, keys) =>
       keys.flatMap((key) => records.findBy(kind, keyName, key)),
-    async (kind, keyName, range) =>
-      [...records.iterateRange(kind, keyName, range)].slice(0, range.limit),
+    async (kind, keyName, ranges, limit) =>
+      ranges.map((range) =>
+        [...records.iterateRange(kind, keyName, range)].slice(0, limit),
+      ),
   );
 }
