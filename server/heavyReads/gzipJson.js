@@ -40,8 +40,10 @@ function* generateParts(value) {
   yield part;
 }
 
-/** Resolves to the gzipped JSON of `value`. Its text, ten times as large, is never held whole. */
-export function gzipJson(value) {
+export function gzipParts(parts) {
   const gzip = createGzip({ level: constants.Z_BEST_SPEED });
-  return pipeline(Readable.from(generateParts(value)), gzip, buffer);
+  return pipeline(Readable.from(parts), gzip, buffer);
 }
+
+/** Resolves to the gzipped JSON of `value`. Its text, ten times as large, is never held whole. */
+export const gzipJson = (value) => gzipParts(generateParts(value));

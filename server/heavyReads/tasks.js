@@ -16,6 +16,7 @@ export const JSON_TASKS = {
 
 /** Tasks that resolve to an object with `content`, a string or a Buffer. */
 export const FILE_TASKS = {
+  readPageFile: () => import("../sync/readPageFile.js"),
   createReportFile: () => import("../reports/reports.js"),
   planExport: () => import("../export/generateCsv.js"),
   formatExportPage: () => import("../export/generateCsv.js"),

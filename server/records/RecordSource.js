@@ -1,6 +1,7 @@
 import { getIndexKey } from "@drumside/domain/records/indexKeys.js";
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import DataLoader from "dataloader";
+import flatMap from "lodash/flatMap.js";
 import { FIRST_PAGE_SIZE, PAGE_SIZE, RangeLoader } from "./RangeLoader.js";
 
 /**
@@ -29,7 +30,8 @@ export class RecordSource extends RecordSet {
   /** Loads and returns records by a field or a computed key. */
   async loadBy(kind, keyName, keys) {
     const loadedKeys = await this.#loadKeys(kind, keyName, keys);
-    return loadedKeys.flatMap((key) => this.findBy(kind, keyName, key));
+    // The native flatMap is several times slower on long lists.
+    return flatMap(loadedKeys, (key) => this.findBy(kind, keyName, key));
   }
 
   /** Yields what `iterateRange` does, and loads only as far as it is iterated. */

@@ -35,30 +35,43 @@ const PART_CONFIG = {
   response: z.object({ blocks: z.array(z.looseObject({ kind: z.string() })) }),
 };
 
-async function readSyncPage(database, session, { since, acceptsSnapshot }) {
-  const { roasteryId, userId } = session;
-  const request = { roasteryId, userIds: [userId], since, pageSize: PAGE_SIZE };
+async function readFirstPage(database, request, acceptsSnapshot) {
+  if (request.since) {
+    return readPage({ ...database, db: database.preparedDb }, request);
+  }
   const snapshotPage =
-    !since && acceptsSnapshot && (await readSnapshotPage(database, request));
-  if (snapshotPage) return snapshotPage;
-  const isCatchUp = since && !decodeCursor(since)?.range;
-  return isCatchUp
-    ? readPage({ ...database, db: database.preparedDb }, request)
-    : database.runHeavyRead(roasteryId, (heavy) => readPage(heavy, request));
+    acceptsSnapshot && (await readSnapshotPage(database, request));
+  return (
+    snapshotPage ||
+    database.runHeavyRead(request.roasteryId, (heavy) =>
+      readPage(heavy, request),
+    )
+  );
 }
 
-export async function registerSyncRoutes(app, { database }) {
+export async function registerSyncRoutes(app, { database, heavyReader }) {
   const readPart = createPartReader(database);
 
   app.get(
     "/sync",
     { config: SYNC_CONFIG, compress: SYNC_COMPRESSION },
     async ({ session, query }, reply) => {
-      const input = parseInput(SYNC_CONFIG.query, query);
-      const page = await readSyncPage(database, session, input);
+      const { roasteryId, userId } = session;
+      const { since, acceptsSnapshot } = parseInput(SYNC_CONFIG.query, query);
+      const request = {
+        roasteryId,
+        userIds: [userId],
+        since,
+        pageSize: PAGE_SIZE,
+      };
+      // Only a download of several pages is worth a thread.
+      if (since && decodeCursor(since)?.range) {
+        return heavyReader.sendJson(reply, "readPageFile", request);
+      }
+      const page = await readFirstPage(database, request, acceptsSnapshot);
       return reply
         .type("application/json")
-        .send(createPageSerializer(page)(session.userId));
+        .send(createPageSerializer(page)(userId));
     },
   );
 

@@ -1,9 +1,13 @@
-import { setImmediate } from "node:timers/promises";
+import { setTimeout as sleep } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
 import { createFairQueue } from "../database/createFairQueue.js";
 
 // Parts are quick to read, so they do not wait behind reports.
 const READ_LIMITS = { concurrency: 1, maxWaitMs: 45_000 };
+
+// Sending a part holds the event loop for a millisecond or two. This leaves most
+// of it to writes, and still sends about 70 MB a second.
+const PART_INTERVAL_MS = 3;
 
 // A team that signs in together shares the reads of its parts.
 const CACHE_LIMITS = { maxSize: 32_000_000, ttl: 60_000, ttlAutopurge: true };
@@ -37,8 +41,7 @@ export function createPartReader({ db }) {
 
   return (part) =>
     runInTurn(part.roasteryId, async () => {
-      // Sending one part per turn of the event loop leaves room for writes.
-      await setImmediate();
+      await sleep(PART_INTERVAL_MS);
       return readPart(part);
     });
 }
