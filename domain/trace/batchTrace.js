@@ -29,6 +29,14 @@ export function buildBatchTrace(response) {
   };
 }
 
+const listCustomers = (records, orders) => [
+  ...new Set(
+    orders.flatMap(
+      ({ customerId }) => records.get("customers", customerId) ?? [],
+    ),
+  ),
+];
+
 /**
  * The `{records, possible}` of a trace response, as far as `records` reach: whom
  * `batches` and their blends reached, and whom they may have.
@@ -38,21 +46,27 @@ export function collectRecipients(records, batches) {
   const orders = roastedStock.flatMap(({ id }) =>
     listDrawingOrders(records, id),
   );
-  const customers = records.list("customers");
   const products = records.list("products");
   const packedOrders = records
     .list("orders")
     .filter(({ packedAt }) => packedAt);
-  const possible = listPossibleDeliveries(roastedStock, packedOrders, products);
+  const possibleOrders = listPossibleDeliveries(
+    roastedStock,
+    packedOrders,
+    products,
+  ).map(({ order }) => order);
   return {
     records: {
       roastedStock,
       orders: [...new Set(orders)],
-      customers,
+      customers: listCustomers(records, orders),
       products,
       roasteries: records.list("roasteries"),
     },
-    possible: { orders: possible.map(({ order }) => order), customers },
+    possible: {
+      orders: possibleOrders,
+      customers: listCustomers(records, possibleOrders),
+    },
   };
 }
 
