@@ -154,6 +154,11 @@ export const statuses = {
   },
   record: {
     complaint: defineStatus("Complaint", "red", "sad-outline"),
+    arrivalUnconfirmed: defineStatus(
+      "Arrival assumed",
+      "amber",
+      "boat-outline",
+    ),
     lowStock: defineStatus("Low stock", "amber", "warning-outline"),
     replaced: defineStatus("Replaced", "amber", "swap-horizontal"),
     differs: defineStatus("Differs", "amber", "git-compare-outline"),

@@ -29,6 +29,7 @@ import { TEAM_COMMANDS } from "../team/commands.js";
  *   and on a device also `isPrediction`
  * - `pickRestoreFields(records, change)`: optional; what the server decided for an
  *   accepted change, as input fields. The device adds them if it must send it again
+ * - `groups`: optional; the object fields of an update whose properties merge one by one
  * - `pickBase(record)`: optional; what a merge needs of the version that it edits
  * - `findDuplicate(records, input)`: optional; the record that has a new one's code
  * - `describe({input, records, format})`: the change in the user's words

@@ -13,6 +13,7 @@ export const INVENTORY_KINDS = {
     computedKeys: { codeKey: ({ code }) => normalizeCode(code) },
     upgradeRecord: (lot) => ({
       stockChangedAt: lot.countTimes.at(-1) ?? null,
+      isArrivalAssumed: false,
       openingCorrections: [],
       openingCostPerKg: lot.costPerKg,
       costEvents: [],

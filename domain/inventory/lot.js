@@ -16,6 +16,35 @@ import { createSearch } from "../values/search.js";
 import { addCostEvent } from "./receipts.js";
 import { readStockLog } from "./stockHistory.js";
 
+const isDateAhead = (date, { at, roastery }) =>
+  date > getZonedDate(at, roastery);
+
+function buildNewLot(lot, context) {
+  return {
+    version: 1,
+    isArrivalAssumed: isDateAhead(lot.arrivedAt, context),
+    openingKg: lot.onHandKg,
+    openingCorrections: [],
+    openingCostPerKg: lot.costPerKg,
+    costEvents: [],
+    costCorrections: [],
+    stockChangedAt: null,
+    countTimes: [],
+    shortfalls: [],
+    ...lot,
+  };
+}
+
+function finalizeLot(lot, context, previous) {
+  if (!previous) return buildNewLot(lot, context);
+  const { arrivedAt } = context.input;
+  return {
+    ...lot,
+    ...(arrivedAt && { isArrivalAssumed: isDateAhead(arrivedAt, context) }),
+    version: previous.version + 1,
+  };
+}
+
 const { create, update } = defineRecordCommands({
   name: "Lot",
   kind: "lots",
@@ -44,21 +73,7 @@ const { create, update } = defineRecordCommands({
     onHandKg: "0.000",
   },
   codeField: "code",
-  finalizeRecord: (lot, context, previous) =>
-    previous
-      ? { ...lot, version: previous.version + 1 }
-      : {
-          ...lot,
-          version: 1,
-          openingKg: lot.onHandKg,
-          openingCorrections: [],
-          openingCostPerKg: lot.costPerKg,
-          costEvents: [],
-          costCorrections: [],
-          stockChangedAt: null,
-          countTimes: [],
-          shortfalls: [],
-        },
+  finalizeRecord: finalizeLot,
   getLabel: (lot) => lot.code,
 });
 
@@ -101,17 +116,17 @@ export const updateLot = {
   },
 };
 
-/**
- * Whether the lot has yet to arrive on the date `today`. A lot whose stock was
- * already adjusted or counted is here, whatever its arrival date says.
- */
-export function isExpectedLot(lot, today) {
-  return (
-    lot.arrivedAt > today &&
-    lot.stockChangedAt === null &&
-    Big(lot.onHandKg).eq(lot.openingKg)
-  );
-}
+/** A lot whose stock was adjusted or counted is here, whatever its arrival date says. */
+const hasStockChanges = ({ stockChangedAt, onHandKg, openingKg }) =>
+  stockChangedAt !== null || !Big(onHandKg).eq(openingKg);
+
+/** Whether the lot has yet to arrive on the date `today`. */
+export const isExpectedLot = (lot, today) =>
+  lot.arrivedAt > today && !hasStockChanges(lot);
+
+/** Whether only the passing of its expected date says that the lot is here. */
+export const isArrivalUnconfirmed = (lot, today) =>
+  lot.isArrivalAssumed && lot.arrivedAt <= today && !hasStockChanges(lot);
 
 /** The stock that is in the warehouse on the date `today`. */
 export function getOnHandKg(lot, today) {

@@ -2,7 +2,7 @@ import { listCurrentComponents } from "../buying/followingLots.js";
 import { listLateCustomers } from "../customers/orderingRhythm.js";
 import { findOpenFailure } from "../delivery/attempts.js";
 import { listOrdersAtStep } from "../delivery/stops.js";
-import { isLowStock } from "../inventory/lot.js";
+import { isArrivalUnconfirmed, isLowStock } from "../inventory/lot.js";
 import { getDueState, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { compareStrings } from "../values/collections.js";
 import { shiftDate } from "../values/dates.js";
@@ -22,6 +22,11 @@ export function listLateOrders(records, { today }) {
     .filter((order) => !findOpenFailure(order))
     .sort((left, right) => compareStrings(left.dueDate, right.dueDate));
 }
+
+export const listUnconfirmedArrivals = (records, { today }) =>
+  records
+    .findBy("lots", "isArrivalAssumed", true)
+    .filter((lot) => !lot.isArchived && isArrivalUnconfirmed(lot, today));
 
 /** A lot that is used up matters only while a recipe names it, and no lot follows. */
 export function listLowLots(records, { today, roastery }) {

@@ -1,4 +1,8 @@
-import { isExpectedLot, isLowStock } from "@drumside/domain/inventory/lot.js";
+import {
+  isArrivalUnconfirmed,
+  isExpectedLot,
+  isLowStock,
+} from "@drumside/domain/inventory/lot.js";
 import Pill from "../../components/Pill.js";
 import RecordPills from "../../components/RecordPills.js";
 import { useFormat } from "../../hooks/useFormat.js";
@@ -16,6 +20,9 @@ export default function LotPills({ lot, children }) {
           tone="sky"
           icon="boat-outline"
         />
+      )}
+      {isArrivalUnconfirmed(lot, today) && (
+        <Pill {...statuses.record.arrivalUnconfirmed} />
       )}
       {isLowStock(lot, roastery, today) && (
         <Pill {...statuses.record.lowStock} />

@@ -5,6 +5,7 @@ import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import {
   listLowLots,
   listQuietCustomers,
+  listUnconfirmedArrivals,
 } from "@drumside/domain/today/attention.js";
 import { statuses } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
@@ -44,6 +45,19 @@ export const ROASTED_STOCK = {
       ? describeUntracedOrder(item, context)
       : describeBatchItem(item, context),
   Action: AcceptUntracedButton,
+};
+
+export const UNCONFIRMED_ARRIVALS = {
+  ...statuses.record.arrivalUnconfirmed,
+  title: "Has it arrived?",
+  listItems: listUnconfirmedArrivals,
+  describeItem: (lot, { format }) => ({
+    title: lot.code,
+    subtitle: `Expected ${format.formatCalendarDate(lot.arrivedAt)}`,
+    value: format.formatWeight(lot.onHandKg),
+    routeName: "LotDetail",
+    params: { lotId: lot.id },
+  }),
 };
 
 export const LOW_GREEN = {

@@ -1,4 +1,8 @@
-import { isExpectedLot, updateLot } from "@drumside/domain/inventory/lot.js";
+import {
+  isArrivalUnconfirmed,
+  isExpectedLot,
+  updateLot,
+} from "@drumside/domain/inventory/lot.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Button from "../../../components/Button.js";
 import Row from "../../../components/Row.js";
@@ -11,6 +15,7 @@ import { presets } from "../../../theme/index.js";
 import ReceiveSheet from "../../buying/ReceiveSheet.js";
 import { useExpectedCallOffs } from "../../buying/useExpectedCallOffs.js";
 import AdjustSheet from "../AdjustSheet.js";
+import ArrivalSheet from "./ArrivalSheet.js";
 
 /** An expected lot has no Adjust, because a receipt would double its stock. */
 export default function StockButton({ lot }) {
@@ -41,6 +46,17 @@ export default function StockButton({ lot }) {
           }}
         />
       </Row>
+    );
+  }
+  if (isArrivalUnconfirmed(lot, today)) {
+    return (
+      <Button
+        label="Confirm arrival"
+        icon="boat-outline"
+        onPress={() => {
+          openSheet(ArrivalSheet, { lotId: lot.id });
+        }}
+      />
     );
   }
   return isExpectedLot(lot, today) ? (

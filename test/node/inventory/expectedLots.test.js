@@ -2,13 +2,20 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { listUncountedLots } from "@drumside/domain/inventory/compareCounts.js";
 import { getOnHandKg, isLowStock } from "@drumside/domain/inventory/lot.js";
+import { listUnconfirmedArrivals } from "@drumside/domain/today/attention.js";
 import { createTestLot } from "../../support/testLot.js";
 
 const ARRIVAL_DATE = "2026-11-02";
 const DAY_BEFORE = "2026-11-01";
 
 const createArrivingLot = () =>
-  createTestLot("20", { arrivedAt: ARRIVAL_DATE });
+  createTestLot("20", {
+    arrivedAt: ARRIVAL_DATE,
+    at: `${DAY_BEFORE}T12:00:00Z`,
+  });
+
+const countUnconfirmed = ({ roastery }, today) =>
+  listUnconfirmedArrivals(roastery.records, { today }).length;
 
 test("a lot is on hand from its arrival date", async () => {
   const lot = (await createArrivingLot()).getRecord();
@@ -36,4 +43,24 @@ test("an expected lot is not low on stock", async () => {
 test("a stock count does not miss an expected lot", async () => {
   const lot = (await createArrivingLot()).getRecord();
   assert.deepEqual(listUncountedLots([], [lot], DAY_BEFORE), []);
+});
+
+test("an expected lot needs confirming from its arrival date", async () => {
+  const lot = await createArrivingLot();
+  assert.equal(countUnconfirmed(lot, DAY_BEFORE), 0);
+  assert.equal(countUnconfirmed(lot, ARRIVAL_DATE), 1);
+});
+
+test("using a lot confirms its arrival", async () => {
+  const lot = await createArrivingLot();
+  await lot.adjustBy("-1");
+  assert.equal(countUnconfirmed(lot, ARRIVAL_DATE), 0);
+});
+
+test("a lot that is entered on its arrival date needs no confirming", async () => {
+  const lot = await createTestLot("20", {
+    arrivedAt: ARRIVAL_DATE,
+    at: `${ARRIVAL_DATE}T12:00:00Z`,
+  });
+  assert.equal(countUnconfirmed(lot, ARRIVAL_DATE), 0);
 });

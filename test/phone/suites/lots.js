@@ -125,3 +125,20 @@ testScreen(
     await phone.expectStoredRecords("lots", [{ onHandKg: "45.359237" }]);
   },
 );
+
+testScreen(
+  "NeedsALook",
+  "asks whether an expected lot has arrived",
+  async (phone) => {
+    const lot = await phone.roastery.addLot({
+      onHandKg: "690",
+      arrivedAt: "2020-02-03",
+      at: "2020-01-03T12:00:00Z",
+    });
+    await phone.openScreen();
+    await pressButton(new RegExp(lot.code));
+    await pressButton("Confirm arrival");
+    await pressButton("Save date");
+    await phone.expectStoredRecord("lots", lot.id, { isArrivalAssumed: false });
+  },
+);

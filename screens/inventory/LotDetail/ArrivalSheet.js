@@ -1,0 +1,28 @@
+import { updateLot } from "@drumside/domain/inventory/lot.js";
+import DateField from "../../../components/form/DateField.js";
+import FormSheet from "../../../components/form/FormSheet.js";
+import { useCommandForm } from "../../../hooks/useCommandForm.js";
+import { useRecord } from "../../../hooks/useRecords.js";
+
+export default function ArrivalSheet({ lotId, onClose }) {
+  const { code, arrivedAt } = useRecord("lots", lotId);
+  const form = useCommandForm({
+    command: updateLot,
+    defaultValues: { id: lotId, arrivedAt },
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={`Has ${code} arrived?`}
+      submitLabel="Save date"
+      onClose={onClose}
+    >
+      <DateField
+        name="arrivedAt"
+        label="Arrival date"
+        hint="If it is late, choose the day you expect it. It is not on hand until then."
+      />
+    </FormSheet>
+  );
+}
