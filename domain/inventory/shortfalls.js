@@ -53,7 +53,10 @@ export function withdrawShortfalls(
 ) {
   for (const shortfall of listCoveredParts(shortfalls, gainedKg)) {
     const entry = {
-      id: deriveId(id, `withdrawal:${shortfall.batchId}`),
+      id: deriveId(
+        id,
+        `withdrawal:${shortfall.batchId}:${shortfall.roastedAt}`,
+      ),
       lotId,
       deltaKg: Big(shortfall.kg).neg(),
       shortfall,
