@@ -103,7 +103,8 @@ export class Commit {
     const stamped = mapRecords(records, (record, kind) => {
       const isUnchanged = this.records.includes(kind, record);
       if (isUnchanged) return record;
-      const changed = { ...record, seq };
+      // If a literal starts with a spread, V8 gives each new record its own hidden class.
+      const changed = { id: record.id, ...record, seq };
       this.records.put(kind, changed);
       return changed;
     });

@@ -69,9 +69,9 @@ const { create, update } = defineRecordCommands({
   readReferences: (source, { mergedIntoId }) =>
     source.load("customers", [mergedIntoId]),
   finalizeRecord: (customer, { roastery, at }) => ({
+    roasteryId: roastery.id,
     ...customer,
     isArchived: customer.isArchived || Boolean(customer.mergedIntoId),
-    roasteryId: roastery.id,
     updatedAt: findLatestTime([customer.updatedAt, at]),
   }),
   getLabel: (customer) => customer.name,

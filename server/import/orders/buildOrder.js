@@ -14,8 +14,7 @@ import {
   createTextSchema,
 } from "@drumside/domain/values/schemas.js";
 import _ from "lodash";
-
-import { compactRecord } from "../plan/ImportPlan.js";
+import { z } from "zod";
 import { throwRefusal } from "../refusals.js";
 
 const orderSchema = createOrder.input.extend({
@@ -55,6 +54,7 @@ function buildTimeline(order, { roastery, now }) {
 /** Returns `(values, state) => order`. Each of `values.lines` has its `product`. It moves no stock. */
 export function createOrderBuilder(plan) {
   const { today } = plan.format;
+  const inputSchema = z.compile(orderSchema);
   // Orders of one day and state share their timeline, to save memory.
   const getTimeline = _.memoize(
     (key) => buildTimeline(key, plan),
@@ -62,7 +62,7 @@ export function createOrderBuilder(plan) {
   );
 
   return function buildOrder(values, state) {
-    const { date, shipDate, ...input } = parseInput(orderSchema, values);
+    const { date, shipDate, ...input } = parseInput(inputSchema, values);
     if (date > today) throwRefusal("Date is in the future");
     if (!hasReachedStep(state, "shipped")) {
       // The ship date of an order that has not shipped is a planned one.
@@ -78,10 +78,17 @@ export function createOrderBuilder(plan) {
     const priced = buildLines({ get: getProduct }, input.id, input.lines);
     input.code ??= deriveOrderCode(input.id);
 
-    const timeline = getTimeline({ date, shipDate, ...state });
-    const origin = { createdBy: plan.actor.id, version: 1, seq: 0 };
-    const parts = [ORDER_DEFAULTS, input, state, priced, origin];
-    return Object.assign(compactRecord(Object.assign({}, ...parts)), timeline);
+    // If a literal starts with a spread, V8 gives each order its own hidden class.
+    return {
+      createdBy: plan.actor.id,
+      version: 1,
+      seq: 0,
+      ...ORDER_DEFAULTS,
+      ...input,
+      ...state,
+      ...priced,
+      ...getTimeline({ date, shipDate, ...state }),
+    };
   };
 }
 

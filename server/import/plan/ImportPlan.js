@@ -11,12 +11,6 @@ import { catchRefusal, SKIPPED_CODE, throwRefusal } from "../refusals.js";
 
 const MAX_LISTED_ROWS = 1000;
 
-/**
- * A copy that takes a fraction of the memory. V8 gives an object that was built
- * by spreading or assigning its own hidden class, while parsed objects share one.
- */
-export const compactRecord = (record) => JSON.parse(JSON.stringify(record));
-
 /** An import's context, what it would write, and the outcome of each row. It writes nothing. */
 export class ImportPlan {
   counts = { added: 0, changed: 0, unchanged: 0, skipped: 0, refused: 0 };
@@ -146,7 +140,7 @@ export class ImportPlan {
     // A command's own result lacks the kinds that do not sync, such as stock movements.
     const delta = source.toDelta();
     _.remove(delta.records[this.kind], ({ id }) => matchedIds.has(id));
-    this.writes.applyDelta(compactRecord(delta));
+    this.writes.applyDelta(delta);
   }
 
   getSummary() {

@@ -3,6 +3,7 @@ import { parseInput } from "@drumside/domain/changes/parseInput.js";
 import { getIndexKey } from "@drumside/domain/records/indexKeys.js";
 import { RECORD_NOUNS } from "@drumside/domain/records/kinds.js";
 import _ from "lodash";
+import { z } from "zod";
 import { normalizeText } from "../cells/cellText.js";
 import { throwRefusal } from "../refusals.js";
 import { deriveRecordId, describeEntry } from "./Catalog.js";
@@ -81,6 +82,7 @@ function planUpdate(plan, row, existing) {
 /** Plans a record for each row: a new one, or the filled cells that differ from a stored one. */
 export async function planRecords(plan, rows) {
   const { kind, fields, keyName, keyFields, create } = plan;
+  const inputSchema = z.compile(create.input);
   const referenceFields = Object.keys(_.pickBy(fields, "referenceKind"));
   const references = await Promise.all(
     referenceFields.map((field) => new References(plan, field).loadNamed(rows)),
@@ -123,7 +125,7 @@ export async function planRecords(plan, rows) {
     if (values.notice) plan.addNotice(values.notice);
     if (existing) return planUpdate(plan, row, existing);
     plan.assertRequired(values);
-    const input = parseInput(create.input, values);
+    const input = parseInput(inputSchema, values);
     const content = !key && hashFields(input, Object.keys(fields));
     const naturalKey =
       values.naturalKey ??
