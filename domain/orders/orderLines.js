@@ -82,12 +82,8 @@ function buildLine(records, inputLine, index) {
     );
   }
   const product = requireRecord(records, "products", line.productId);
-  return {
-    ...line,
-    productId: product.id,
-    lineTotal,
-    unitKg: getCoffeeKg(product),
-  };
+  const unitKg = getCoffeeKg(product);
+  return Object.assign(line, { productId: product.id, lineTotal, unitKg });
 }
 
 /**

@@ -5,13 +5,15 @@ import {
   MAX_UNPACKED_BYTES,
 } from "@drumside/domain/transfer/importLimits.js";
 import { Big } from "@drumside/domain/values/decimal.js";
+import { read, set_cptable, SSF, utils } from "@e965/xlsx";
 import { unzipSync, zipSync } from "fflate";
 import { normalizeText } from "../cells/cellText.js";
 import { formatSerialDate } from "../cells/notations.js";
 import { addRow, HEADER_SEARCH_ROWS } from "./addRow.js";
 
-// Loaded on first use, because it takes 30 MB. Only its CommonJS build has the code pages of .xls.
-const loadSheetJs = () => createRequire(import.meta.url)("@e965/xlsx");
+// Only .xls needs the code pages, which take 15 MB.
+const loadCodePages = () =>
+  set_cptable(createRequire(import.meta.url)("@e965/xlsx/dist/cpexcel"));
 
 const READ_OPTIONS = {
   dense: true,
@@ -55,7 +57,7 @@ const getFormatUnit = (format) =>
     .toLowerCase();
 
 /** A number's format holds its leading zeros, its unit and its currency. */
-function convertCell(cell, { SSF, utils }, dayOffset) {
+function convertCell(cell, dayOffset) {
   const { t: type, v: value, z: format = "General" } = cell ?? {};
   if (type === "e") return utils.format_cell(cell);
   if (type !== "n") return normalizeText(String(value ?? ""));
@@ -70,17 +72,19 @@ function convertCell(cell, { SSF, utils }, dayOffset) {
 }
 
 function readSheet({ bytes, kind, questions }, isHeaderRow) {
-  const sheetJs = loadSheetJs();
   const isZip = getSignature(bytes) === ZIP_SIGNATURE;
+  if (!isZip) loadCodePages();
   const content = isZip ? storeUncompressed(bytes) : bytes;
-  const { SheetNames, Sheets, Workbook } = sheetJs.read(content, READ_OPTIONS);
+  const { SheetNames, Sheets, Workbook } = read(content, READ_OPTIONS);
   const dayOffset = Workbook?.WBProps?.date1904 ? DAYS_FROM_1900_TO_1904 : 0;
-  const convert = (cell) => convertCell(cell, sheetJs, dayOffset);
+  const convert = (cell) => convertCell(cell, dayOffset);
 
   function readRows(name, maxRowCount) {
     const rows = [];
     Sheets[name]?.["!data"]?.some((cells, index) => {
       addRow(rows, index + 1, Array.from(cells, convert));
+      // A whole sheet is read last, and frees its cells as it goes.
+      if (!maxRowCount) cells.length = 0;
       return rows.length === maxRowCount;
     });
     return rows;
