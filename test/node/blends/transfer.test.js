@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setUpBlend } from "../../support/blendScenario.js";
 import { createTransferRoastery, listRefusals } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const original = await createTransferRoastery(server);
 const { house, guji, addBlendProduct } = await setUpBlend(original);

@@ -9,7 +9,7 @@ import { MAX_IMPORT_BYTES } from "@drumside/domain/transfer/importLimits.js";
 import { ImportRunner } from "../../../server/import/ImportRunner.js";
 import { createProgressWriter } from "../../../server/import/progress.js";
 import { createTransferRoastery, postImport } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
 const ADMIN_PATH = path.join(
@@ -18,7 +18,7 @@ const ADMIN_PATH = path.join(
 );
 const LOTS = "Partie,origin,arrivedAt\nL,Kenya,03/04/2026";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const directory = await mkdtemp(path.join(tmpdir(), "drumside-"));
 after(() => rm(directory, { recursive: true }));
 

@@ -4,9 +4,9 @@ import {
   createTransferRoastery,
   listQuestionIds,
 } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const buildFile = (code) =>
   Buffer.from(

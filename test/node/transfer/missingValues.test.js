@@ -6,9 +6,9 @@ import {
   listRefusals,
   parseTestFile,
 } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const listTitles = (rows) => rows.map(({ title }) => title);
 

@@ -4,9 +4,9 @@ import { mergeCustomer } from "@drumside/domain/customers/mergeCustomer.js";
 import { setCustomerPrice } from "@drumside/domain/customers/priceCommands.js";
 import { listQuestionIds, listRefusals } from "../../support/imports.js";
 import { APRIL, createReportRoastery } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const today = new Date().toISOString().slice(0, 10);
 
 const buildFile = (headers, ...rows) => [

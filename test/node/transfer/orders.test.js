@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createTransferRoastery, listRefusals } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const HEADER = "Order,Date,Customer,SKU,Qty,Price,Status";
 const createRow = (number, status = "") =>

@@ -5,10 +5,10 @@ import { updateCupping } from "@drumside/domain/quality/cupping.js";
 import { runLockedCommit } from "../../../server/changes/runLockedCommit.js";
 import { executeRequestedChanges } from "../../support/executeRequestedChanges.js";
 import { createTransferRoastery, listRefusals } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const FILE_WITH_BAD_ROW = [
   "code,name,email",

@@ -11,9 +11,9 @@ import Papa from "papaparse";
 import { TRANSFER_KINDS } from "../../../screens/transfer/transferKinds.js";
 import { IMPORT_KINDS } from "../../../server/import/kinds/index.js";
 import { createTransferRoastery } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 async function createFilledRoastery() {
   const roastery = await createTransferRoastery(server);

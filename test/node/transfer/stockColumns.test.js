@@ -6,9 +6,9 @@ import {
   listQuestionIds,
   parseTestFile,
 } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const roastery = await createTransferRoastery(server);
 
 /** The open questions about a lot with these cells, or else its first sentence or refusal. */

@@ -3,9 +3,9 @@ import { test } from "node:test";
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
 import { createTransferRoastery } from "../../support/imports.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const CUSTOMERS = "Code,Name\nA,Alba\nB,Bar";
 const ORDERS = [

@@ -12,9 +12,9 @@ import fc from "fast-check";
 import { formatCsvFile } from "../../../server/csv/formatCsv.js";
 import { listQuestionIds } from "../../support/imports.js";
 import { createReportRoastery } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const ROW = {
   Name: "#1001",
