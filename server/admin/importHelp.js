@@ -37,6 +37,7 @@ answers all of a name:
   unit:NAME            a size, each (not coffee), skip
   grind:TEXT           yes, no, skip
   duplicate:CODE       same, new, skip
+  credit:NUMBER        the credited order's number, latest, skip
   lineTotal:differs    amount, price, skip
   total:differs        total, lines, skip
   unitPrice:empty      list, skip`;

@@ -74,7 +74,7 @@ export async function importFile(database, request, onProgress = () => {}) {
   const file = parseFile(context, await selectLayouts(context));
   const isReadable = _.every(context.questions.listUnanswered(), "group");
   let plan = isReadable ? await planFile(context, file) : null;
-  let importId;
+  let importId, addedIds;
 
   // Drops each reference as soon as it can, which lowers peak memory.
   async function savePlan(commit, db) {
@@ -90,12 +90,14 @@ export async function importFile(database, request, onProgress = () => {}) {
     onProgress({ stage: "saving", fraction: 0 });
     file.rows = null;
     importId = await insertImport(db, plan, commit.seq + 1);
+    addedIds = new Set(plan.journal.added[plan.kind]);
     commit.numbers = plan.numbers;
     plan.moveWrites(commit);
   }
 
   if (plan && !request.isDryRun && !findObstacle(context, plan)) {
-    await runLockedCommit(database, request.author, savePlan);
+    const isNewRecord = (kind, id) => kind === plan.kind && addedIds.has(id);
+    await runLockedCommit(database, request.author, savePlan, isNewRecord);
   }
   const acceptedStatus = request.isDryRun ? "ready" : "imported";
   const status = findObstacle(context, plan) ?? acceptedStatus;

@@ -18,6 +18,7 @@ const EVENT_LABELS = {
   replaced: "Replaced",
   revised: "Changed",
   reallocated: "Batches changed",
+  credited: "Credit note taken off",
   signed: "Signed for",
   undelivered: "Couldn't deliver",
 };

@@ -17,6 +17,8 @@ const GROUP_TITLES = {
   customerId: "Customers",
   productId: "Products",
   lotId: "Lots",
+  supplierId: "Suppliers",
+  credit: "Credit notes",
   duplicate: "Possible duplicates",
   unit: "Pack sizes",
 };

@@ -106,13 +106,14 @@ function hasPercentages(cell, column) {
   return column.ask("discount.basis", cell) === "percent";
 }
 
-/** Gives a discount or a tax as `{percent}` or `{amount}`, without a sign. */
+/** Gives a discount or a tax as `{percent}` or `{amount}`. Only a tax keeps its sign, as on a credit. */
 export function parseShare(cell, column) {
   const { amount, unit } = column.readAmount(cell);
   const number = Big(amount).abs();
   if (number.eq(0)) return undefined;
   if (unit ? unit !== "%" : !hasPercentages(cell, column)) {
-    return { amount: Big(parseMoney(cell, column)).abs().toFixed() };
+    const money = parseMoney(cell, column);
+    return { amount: column.field === "tax" ? money : number.toFixed() };
   }
   // A spreadsheet stores 10% as 0.1.
   const scaled = number.times(100);

@@ -28,6 +28,17 @@ const isLine = ({ values }) =>
 
 const isCredit = ({ unitPrice, lineTotal }) => (unitPrice ?? lineTotal) < 0;
 
+/** A copy of `values` in which a return has a negative price, and not a negative quantity. */
+function normalizeSigns(values) {
+  const { qty, unitPrice, lineTotal } = values;
+  const isReturn = qty < 0 && (unitPrice || lineTotal < 0);
+  const signs = isReturn && {
+    qty: `${-qty}`,
+    unitPrice: unitPrice && `${-unitPrice}`,
+  };
+  return Object.assign({}, values, signs);
+}
+
 export const hasGrossPrices = (sources) =>
   sources.hasWord("unitPrice", /^(inc|incl\w*|gross)$/);
 
@@ -48,7 +59,7 @@ export class OrderPricing {
       "shipping",
     ]);
     this.lines = readEach(this.rows.filter(isLine), ({ values: cells }) => {
-      const values = Object.assign({}, cells);
+      const values = normalizeSigns(cells);
       if (ownsDiscount) values.discountAmount = cells.orderDiscount;
       if (ownsTotal) values.lineTotal = cells.total;
       const { qty = 1 } = values;
@@ -143,7 +154,7 @@ export class OrderPricing {
     }
     const { amount, isPerLine } = this.#readAmount("tax");
     const getWeight = ({ tax, net }) => (isPerLine ? (tax?.amount ?? 0) : net);
-    return shareAmount(amount, lines.map(getWeight));
+    return shareAmount(amount.abs(), lines.map(getWeight));
   }
 
   /** Takes a tax that the prices include out of them. Returns the tax that is part of `total`. */
@@ -194,3 +205,13 @@ export class OrderPricing {
     else subtractShares(lines, excess.neg());
   }
 }
+
+/** The priced lines of `rows`, each with the `productText` that names its product. */
+export const priceRows = (rows, plan) =>
+  new OrderPricing(rows, plan).listLines(
+    ({ qty = 1, lineTotal, productId, productName }) => ({
+      qty: Math.abs(qty),
+      unitPrice: lineTotal ? undefined : "0",
+      productText: productId ?? productName,
+    }),
+  );

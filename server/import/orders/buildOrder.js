@@ -92,10 +92,8 @@ export function createOrderBuilder(plan) {
   };
 }
 
-/** Plans the write of `order`, which replaces a stored one unless it `isNew`. */
-export function saveOrder(plan, { rowNumber }, order, describe, isNew) {
-  const row = { rowNumber, title: order.number };
-  const previous = isNew ? undefined : { id: order.id };
-  plan.writes.put("orders", order);
-  plan.addWrite("orders", order, { row, previous, describe });
+/** Plans `order` in place of `stored`, which an undo puts back. */
+export function replaceOrder({ writes, journal }, stored, order) {
+  if (!writes.includes("orders", stored)) journal.previous.push(stored);
+  writes.put("orders", order);
 }

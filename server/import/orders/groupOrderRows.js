@@ -6,6 +6,7 @@ import {
 import { groupBy } from "@drumside/domain/values/collections.js";
 import _ from "lodash";
 import { readEach, throwRefusal } from "../refusals.js";
+import { hasCreditType } from "./creditNotes.js";
 
 /** Groups rows by order number, or by day and customer if the file has no numbers. */
 export function groupOrderRows(rows, { sources }) {
@@ -18,7 +19,7 @@ export function groupOrderRows(rows, { sources }) {
     if (key && !title && ownFields.every((field) => !values[field])) return key;
     const { number, date, customerId = "" } = values;
     const text = sources.hasValues("number") ? number : `${date} ${customerId}`;
-    key = text ? normalizeCode(text) : rowNumber;
+    key = text ? `${normalizeCode(text)} ${hasCreditType(values)}` : rowNumber;
     return key;
   });
   return [...groups.values()];

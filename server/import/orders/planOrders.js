@@ -5,9 +5,10 @@ import _ from "lodash";
 import { describeEntry } from "../plan/Catalog.js";
 import { References } from "../plan/References.js";
 import { readEach, throwRefusal } from "../refusals.js";
-import { createOrderBuilder, saveOrder } from "./buildOrder.js";
+import { createOrderBuilder, replaceOrder } from "./buildOrder.js";
 import { createLineReader } from "./createLineReader.js";
 import { createStateReader } from "./createStateReader.js";
+import { isCreditNote, planCreditNotes } from "./creditNotes.js";
 import { groupOrderRows, mergeOrderRows } from "./groupOrderRows.js";
 import {
   deriveOrderId,
@@ -54,9 +55,12 @@ function assertSameOrder(stored, order, plan) {
   // 1.0.0 took a discount off the unit price, which can differ by half a cent a unit.
   const tolerance =
     order.total === order.netTotal ? 0 : _.sumBy(order.lines, "qty") / 200;
+  const amount = _.some(stored.history, { event: "credited" })
+    ? "total"
+    : "netTotal";
   const hasOtherAmount =
     (sources.hasValues("unitPrice") || sources.hasValues("lineTotal")) &&
-    Big(stored.netTotal).minus(order.netTotal).abs().gt(tolerance);
+    Big(stored[amount]).minus(order[amount]).abs().gt(tolerance);
   if (hasOtherAmount || !_.isEqual(getIdentity(stored), getIdentity(order))) {
     const message = `${stored.number} already exists with another date, customer or lines. An import does not change it`;
     throwRefusal(message);
@@ -79,6 +83,7 @@ async function planOrders(plan, allRows) {
   const readState = createStateReader(plan, allRows);
   const buildOrder = createOrderBuilder(plan);
   const cancellations = [];
+  const creditNotes = [];
 
   /** Without a number, the customer and the day identify an order. */
   function identifyOrder({ rowNumber, title, rows }) {
@@ -119,36 +124,43 @@ async function planOrders(plan, allRows) {
     return [order, () => describeOrder(order, customer, lines, plan)];
   }
 
-  /** A shop's later file cancels, pays or refunds an order, or replaces its untouched draft. */
-  function planShopUpdate(source, item, state, stored) {
+  /** A later export cancels, pays or refunds an order, or replaces its untouched draft. */
+  function planUpdate(source, item, state, stored) {
     const orders = listLinkedOrders(source, stored);
     if (state.status === "cancelled" && orders.length > 0) {
-      return cancellations.push(...listCancellations(item, orders));
+      return cancellations.push(...listCancellations(plan, item, orders));
     }
     if (state.status === "confirmed" && stored.status === "draft") {
       if (stored.version === 1) return replaceDraft(item, state, stored);
       plan.addNotice(
-        "The order is paid now, but its draft was edited here. Confirm it under Orders",
+        "The order is no draft any more, but was edited here. Confirm it under Orders",
       );
     }
-    return planPayments(plan, item, orders, state.isPaid);
+    return planPayments(plan, item, orders, preset.isShop && state.isPaid);
   }
 
-  function replaceDraft(item, state, { id, number, code }) {
-    Object.assign(item.values, { id, number, code });
+  function replaceDraft(item, state, stored) {
+    Object.assign(item.values, _.pick(stored, "id", "number", "code"));
     const [order, describe] = readOrder(item, state);
     const versions = { version: 2, editedVersion: 2, linesVersion: 2 };
-    saveOrder(plan, item, { ...order, ...versions }, describe);
+    replaceOrder(plan, stored, { ...order, ...versions });
+    plan.addOutcome("changed", item, describe);
   }
 
   function planOrder(source, item) {
+    const getCustomer = () => customers.resolveEntry(item.values.customerId);
+    if (!preset.isShop && isCreditNote(item.rows)) {
+      return creditNotes.push({ ...item, customer: getCustomer() });
+    }
     const state = readState(item.values);
     const stored = findStoredOrder(source, item.values);
     if (stored && plan.writes.includes("orders", stored)) {
       throwRefusal(`${stored.number} is in the file twice`);
     }
-    if (stored && preset.isShop) {
-      return planShopUpdate(source, item, state, stored);
+    const hasNewStatus = () =>
+      stored.status !== state.status && stored.customerId === getCustomer().id;
+    if (stored && preset.name && (preset.isShop || hasNewStatus())) {
+      return planUpdate(source, item, state, stored);
     }
     const [order, describe] = readOrder(item, state);
     if (stored) {
@@ -156,7 +168,9 @@ async function planOrders(plan, allRows) {
       return plan.addOutcome("unchanged", item);
     }
     order.number = numbering.claimNumber(source, item.values);
-    return saveOrder(plan, item, order, describe, true);
+    plan.writes.put("orders", order);
+    const row = { rowNumber: item.rowNumber, title: order.number };
+    return plan.addWrite("orders", order, { row, describe });
   }
 
   for (const chunk of plan.iterateChunks(groupOrderRows(allRows, plan))) {
@@ -167,12 +181,13 @@ async function planOrders(plan, allRows) {
     const orders = _.map(items, "values");
     const byId = await source.load("orders", _.map(orders, "id"));
     const namesakes = await numbering.loadNamesakes(source, orders);
-    const stored = preset.isShop ? [...byId, ...namesakes] : [];
+    const stored = preset.name ? [...byId, ...namesakes] : [];
     await Promise.all(stored.map((order) => readLinkedOrders(source, order)));
     plan.checkRows(items, (item) => planOrder(source, item));
   }
   // One source for all, because cancelled orders may return stock to the same batches.
   await plan.runChanges(cancellations);
+  await planCreditNotes(plan, creditNotes, products);
   const orders = plan.writes.list("orders");
   await customers.createUsedRecords(orders);
   await products.createUsedRecords(_.flatMap(orders, "lines"));

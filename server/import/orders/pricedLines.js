@@ -1,10 +1,12 @@
 import { calculateLineTotal } from "@drumside/domain/orders/orderLines.js";
+import { listSentLines } from "@drumside/domain/orders/sentLines.js";
 import {
   Big,
   sumDecimals,
   toMoney,
   toUnitPrice,
 } from "@drumside/domain/values/decimal.js";
+import _ from "lodash";
 import { calculateShare } from "../cells/numberParsers.js";
 import { throwRefusal } from "../refusals.js";
 
@@ -35,6 +37,23 @@ export function subtractShares(lines, amount) {
   const nets = lines.map(({ net }) => net);
   const shares = amount.lt(sumNet(lines)) ? shareAmount(amount, nets) : nets;
   lines.forEach((line, index) => (line.net = line.net.minus(shares[index])));
+}
+
+/** Discounts the lines of `order` that match `filter` by `amount`. Returns what they cannot take. */
+export function subtractFromOrder(order, amount, filter) {
+  const sent = _.filter(listSentLines(order), filter);
+  const nets = _.map(sent, "netAmount");
+  const taken = _.minBy([amount, sumDecimals(nets)], Number);
+  const sharesById = _.zipObject(_.map(sent, "id"), shareAmount(taken, nets));
+  function addShare(line) {
+    const discount = Big(line.discountAmount).plus(sharesById[line.id] ?? 0);
+    return { ...line, discountAmount: toMoney(discount) };
+  }
+  // The ordered lines count again if packing is undone.
+  order.lines = order.lines.map(addShare);
+  order.sentLines = order.sentLines.map(addShare);
+  order.netTotal = toMoney(Big(order.netTotal).minus(taken));
+  return amount.minus(taken);
 }
 
 /** The tax that `net` contains, for a parsed rate or amount. */

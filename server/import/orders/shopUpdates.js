@@ -2,19 +2,16 @@ import {
   listFollowUps,
   readFollowUps,
 } from "@drumside/domain/orders/followUp.js";
-import { calculateNetTotal } from "@drumside/domain/orders/orderLines.js";
 import {
   findCurrentVersion,
   readCurrentVersion,
 } from "@drumside/domain/orders/orderVersions.js";
-import { listSentLines } from "@drumside/domain/orders/sentLines.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
-import { getSentLines } from "@drumside/domain/shelf/getSentLines.js";
-import { Big, sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
 import _ from "lodash";
-import { saveOrder } from "./buildOrder.js";
-import { OrderPricing } from "./OrderPricing.js";
-import { shareAmount, sumNet } from "./pricedLines.js";
+import { replaceOrder } from "./buildOrder.js";
+import { priceRows } from "./OrderPricing.js";
+import { shareAmount, subtractFromOrder, sumNet } from "./pricedLines.js";
 
 // A change or a short delivery carries an imported order on in other, linked records.
 
@@ -30,13 +27,13 @@ export function listLinkedOrders(records, order) {
 }
 
 /** The changes that cancel linked `orders`, from the last: cancelling one can include its follow-up. */
-export const listCancellations = ({ rowNumber }, orders) =>
+export const listCancellations = ({ preset }, { rowNumber }, orders) =>
   orders.toReversed().map(({ id, number }) => ({
     row: { rowNumber, title: number },
     command: cancelOrder,
     input: { id },
     previous: { id },
-    describe: () => "Cancelled in the shop",
+    describe: () => `Cancelled in ${preset.name}`,
   }));
 
 /**
@@ -46,25 +43,9 @@ export const listCancellations = ({ rowNumber }, orders) =>
 function listRefunds(plan, rows, orders) {
   const hasRefund = rows.some(({ values }) => Number(values.refund));
   if (!hasRefund || orders.length === 0) return [];
-  const createLine = ({ qty = 1 }) => ({ qty: Number(qty), unitPrice: "0" });
-  const shopNet = sumNet(new OrderPricing(rows, plan).listLines(createLine));
   const netTotals = _.map(orders, "netTotal");
-  const excess = sumDecimals(netTotals).minus(shopNet);
+  const excess = sumDecimals(netTotals).minus(sumNet(priceRows(rows, plan)));
   return excess.gt(0) ? shareAmount(excess, netTotals) : [];
-}
-
-/** The ordered lines get their shares too, because they count again if packing is undone. */
-function applyRefund(order, refund) {
-  const sent = listSentLines(order);
-  const shares = shareAmount(refund, _.map(sent, "netAmount"));
-  const sharesById = _.zipObject(_.map(sent, "id"), shares);
-  function addShare(line) {
-    const discount = Big(line.discountAmount).plus(sharesById[line.id] ?? 0);
-    return { ...line, discountAmount: toMoney(discount) };
-  }
-  order.lines = order.lines.map(addShare);
-  order.sentLines = order.sentLines.map(addShare);
-  order.netTotal = calculateNetTotal(getSentLines(order));
 }
 
 /** Returns what it changes in `order`, as sentences. An invoice stays as it was issued. */
@@ -82,20 +63,19 @@ function applyPayment(order, isPaid, refund, plan) {
     plan.addNotice(message, null);
     return details;
   }
-  applyRefund(order, refund);
+  subtractFromOrder(order, refund);
   return [...details, `Refunded in the shop: ${amount}`];
 }
 
 /** Brings the shop's payment and part refund to linked `orders`. */
 export function planPayments(plan, item, orders, isPaid) {
   const refunds = listRefunds(plan, item.rows, orders);
-  let isChanged = false;
-  for (const [index, stored] of orders.entries()) {
+  const details = orders.flatMap((stored, index) => {
     const order = { ...stored };
-    const details = applyPayment(order, isPaid, refunds[index], plan);
-    if (details.length === 0) continue;
-    isChanged = true;
-    saveOrder(plan, item, order, () => details.join(". "));
-  }
-  if (!isChanged) plan.addOutcome("unchanged", item);
+    const changes = applyPayment(order, isPaid, refunds[index], plan);
+    if (changes.length > 0) replaceOrder(plan, stored, order);
+    return changes;
+  });
+  const outcome = details.length > 0 ? "changed" : "unchanged";
+  plan.addOutcome(outcome, item, () => details.join(". "));
 }

@@ -61,6 +61,17 @@ export class References extends Catalog {
   /** `text` is a code or a name. A product that is created takes `size` and `name`. */
   resolveEntry = _.memoize(this.#findEntry, (text, size) => `${size} ${text}`);
 
+  /** The entry that `text` stands for without a new question, if any. */
+  findKnown(text = "") {
+    const id = this.#deriveId(text);
+    const answer = this.plan.questions.findAnswer(`${this.field}:${text}`);
+    const [named, rival] = this.findByName(text);
+    const created = this.findByCode(id) ?? this.newEntries.get(id);
+    return (
+      this.findByCode(answer ?? text) ?? created ?? (rival ? undefined : named)
+    );
+  }
+
   #findEntry(text, size, name) {
     const { field, kind, noun, plan } = this;
     const coded = this.findByCode(text);

@@ -14,7 +14,7 @@ const MAX_LISTED_RECORDS = 200;
 const REASONS = {
   changed: "It has been changed since",
   used: "Other records use it",
-  final: "The shop's payment, refund or cancellation stands",
+  final: "A cancellation is final",
 };
 
 /** What taking back the import at `importSeq` would write, and the records that are `kept`. */
@@ -41,18 +41,17 @@ class UndoPlan extends ImportPlan {
   async revertChanges(previous) {
     const { kind } = this;
     const command = IMPORT_DEFINITIONS[kind].update;
-    if (!command) {
-      this.#keepRecords(kind, _.map(previous, "id"), REASONS.final);
-      return [];
-    }
-    const ids = await this.#selectUntouched(kind, _.map(previous, "id"));
-    const inputs = _.intersectionBy(
+    // An order's entry is its whole record, or only its id if the import cancelled it.
+    const [entries, cancelled] = _.partition(
       previous,
-      ids.map((id) => ({ id })),
-      "id",
+      ({ lines }) => command ?? lines,
     );
+    this.#keepRecords(kind, _.map(cancelled, "id"), REASONS.final);
+    const ids = await this.#selectUntouched(kind, _.map(entries, "id"));
+    const inputs = _.at(_.keyBy(entries, "id"), ids);
     const change = { command, row: { title: "" }, describe: _.noop };
-    await this.runChanges(inputs.map((input) => ({ ...change, input })));
+    if (!command) this.writes.applyDelta({ records: { [kind]: inputs } });
+    else await this.runChanges(inputs.map((input) => ({ ...change, input })));
     const revertedIds = _.intersection(
       ids,
       _.map(this.writes.list(kind), "id"),

@@ -109,7 +109,7 @@ for (const [vendor, kind, lines, expected] of [
       "ContactName,InvoiceNumber,InvoiceDate,Total,InventoryItemCode,Description,Quantity,UnitAmount,Discount,LineAmount,TaxAmount,Type,Status",
       "Harbour Deli,INV-8,22/03/2025,43.20,GUJI,Guji,4.0000,10.0000,10,36.00,0,Sales invoice,Awaiting Payment",
       "Harbour Deli,INV-8,22/03/2025,43.20,,Freight,1.0000,6.0000,,6.00,1.20,Sales invoice,Awaiting Payment",
-      "Harbour Deli,CN-9,23/03/2025,-10,GUJI,Guji,1.0000,-10.0000,,-10,0,Sales credit note,Paid",
+      "Harbour Deli,,23/03/2025,-10,,Overpaid,1.0000,-10.0000,,-10,0,Sales overpayment,Paid",
     ],
     [
       "Harbour Deli, 22 Mar 2025: 4 × Guji Natural; 1 × Freight. €42.00 after €4.00 off, delivered",

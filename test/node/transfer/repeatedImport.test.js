@@ -6,14 +6,14 @@ import {
   createImporter,
   createTransferRoastery,
 } from "../../support/imports.js";
-import { getSharedServer } from "../../support/sharedServer.js";
+import { startServerForFile } from "../../support/startServerForFile.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import {
   createTestDatabase,
   startTestServer,
 } from "../../support/testServer.js";
 
-const server = await getSharedServer();
+const server = await startServerForFile();
 
 const FILES = {
   customers: "Code,Name,Phone\nA,Alba,\n,Bar,030",

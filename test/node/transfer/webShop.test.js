@@ -11,6 +11,7 @@ import {
 import fc from "fast-check";
 import { formatCsvFile } from "../../../server/csv/formatCsv.js";
 import { listQuestionIds } from "../../support/imports.js";
+import { setUpInvoicing } from "../../support/invoicing.js";
 import { createReportRoastery } from "../../support/reportRoastery.js";
 import { getSharedServer } from "../../support/sharedServer.js";
 
@@ -184,24 +185,32 @@ test("a SKU whose product has another size than the line is asked about", async 
   assert.deepEqual(listQuestionIds(report), ["productId:GUJI 250 g"]);
 });
 
-test("the next file adds, cancels and skips", async () => {
-  const { roastery } = await importExport({}, { Name: "#1002" });
-  await roastery.importFile(
-    "orders",
-    buildExport(
-      { "Cancelled at": "2025-03-03" },
-      { Name: "#1002", "Lineitem quantity": "9" },
-      { Name: "#1003" },
-    ),
-  );
-  const orders = await roastery.listRecords("orders");
-  assert.deepEqual(
-    orders
-      .map(({ number, status, total }) => `${number} ${status} ${total}`)
-      .sort(),
-    ["#1001 cancelled 40.00", "#1002 confirmed 40.00", "#1003 confirmed 40.00"],
-  );
-});
+for (const [title, cells, expected] of [
+  [
+    "adds a new order",
+    { Name: "#1002" },
+    ["#1001 confirmed 40.00", "#1002 confirmed 40.00"],
+  ],
+  [
+    "cancels what the shop cancelled",
+    { "Cancelled at": "2025-03-03" },
+    ["#1001 cancelled 40.00"],
+  ],
+  [
+    "skips a known order",
+    { "Lineitem quantity": "9" },
+    ["#1001 confirmed 40.00"],
+  ],
+]) {
+  test(`the next file ${title}`, async () => {
+    const { roastery } = await importExport({});
+    await roastery.importFile("orders", buildExport(cells));
+    const orders = await roastery.listRecords("orders");
+    const describeOrder = ({ number, status, total }) =>
+      `${number} ${status} ${total}`;
+    assert.deepEqual(orders.map(describeOrder).sort(), expected);
+  });
+}
 
 /** The stock and its movements after `cancelOrders(roastery)` of two packed orders. */
 async function readStockAfter(cancelOrders) {
@@ -337,6 +346,61 @@ test("the refund for a bag that was not sent changes nothing", async () => {
   await roastery.runCommand(advanceOrder, { id, packed });
   await roastery.importFile("orders", buildRefundExport("12"));
   assert.equal(await sumNetTotals(roastery), 30);
+});
+
+/** An order that was shipped and invoiced here before the shop's part refund. */
+async function refundInvoicedOrder() {
+  const { roastery, order } = await importExport({
+    "Financial Status": "pending",
+  });
+  const { id } = order;
+  for (const command of [confirmOrder, ...Array(3).fill(advanceOrder)]) {
+    await roastery.runCommand(command, { id });
+  }
+  await (await setUpInvoicing(roastery)).invoiceOrders([order]);
+  const report = await roastery.importFile("orders", buildRefundExport("12"));
+  return { roastery, report };
+}
+
+test("the refund of an invoiced order asks for a credit note", async () => {
+  const { report } = await refundInvoicedOrder();
+  assert.deepEqual(
+    report.notices.map(({ message }) => message),
+    [
+      "The shop refunded €10.00 before tax of #1001, which is invoiced. Give it a credit note, if it has none",
+    ],
+  );
+});
+
+test("an invoiced order keeps the amount of its invoice after a refund", async () => {
+  const { roastery } = await refundInvoicedOrder();
+  assert.equal(await sumNetTotals(roastery), 40);
+});
+
+test("an undo takes a refund back", async () => {
+  const { roastery } = await importExport({});
+  await roastery.undoImport(
+    await roastery.importFile("orders", buildRefundExport("12")),
+  );
+  assert.equal(await sumNetTotals(roastery), 40);
+});
+
+test("an undo makes an order that the file confirmed a draft again", async () => {
+  const { roastery } = await importExport({ "Financial Status": "pending" });
+  await roastery.undoImport(
+    await roastery.importFile("orders", buildExport({})),
+  );
+  assert.deepEqual(await listOrderField(roastery, "status"), ["draft"]);
+});
+
+test("an undo names an order that the file cancelled", async () => {
+  const { roastery } = await importExport({});
+  const { kept } = await roastery.undoImport(
+    await roastery.importFile("orders", REFUNDED_EXPORT),
+  );
+  assert.deepEqual(kept, [
+    { title: "Order #1001", reason: "A cancellation is final" },
+  ]);
 });
 
 test("the shop keeps its customer when that is renamed", async () => {
