@@ -18,7 +18,6 @@ const QUESTIONS = `Questions for --answer. An answer holds for every row:
   onHandKg.source      bags, weight: which holds if they disagree
   onHandKg.default     none, bags: the stock of a lot with an empty cell
   costPerKg.basis      kg, lb, bag, lot: what a cost pays for
-  code.basis           rows, codes: what small customer numbers are
   unitPrice.basis      list, net: a customer price beside a discount
 
   fulfillment.default  delivered, unfulfilled: orders that do not say

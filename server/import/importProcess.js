@@ -1,5 +1,4 @@
 import { on } from "node:events";
-
 import {
   createUnavailableRefusal,
   translateDatabaseError,

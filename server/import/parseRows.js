@@ -1,6 +1,5 @@
 import { getCellText, isPlaceholder } from "./cells/cellText.js";
 import { Column } from "./cells/Column.js";
-
 import { catchRefusal } from "./refusals.js";
 
 const TOTAL_LABEL = /^((grand |sub-?)?totals?|sum):?$/i;

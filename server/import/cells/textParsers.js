@@ -2,7 +2,6 @@ import { getZonedDate } from "@drumside/domain/values/dates.js";
 import { timestampSchema } from "@drumside/domain/values/schemas.js";
 import _ from "lodash";
 import { getCellText, normalizeKeyword } from "./cellText.js";
-
 import { findMonthStart, isDate } from "./notations.js";
 
 const SPREADSHEET_ERROR =
@@ -31,10 +30,6 @@ export function parseCode(cell, column) {
   // Exports write ="0042" or '0042 to keep leading zeros in a spreadsheet.
   return text.replace(/^="(\d+)"$|^'(\d[\d -]*)$/, "$1$2");
 }
-
-/** "Country code" may also head dialling codes, such as +44. */
-export const parseCountry = (cell, column) =>
-  /^\+?\d+$/.test(getCellText(cell)) ? undefined : parseText(cell, column);
 
 /** Parses "ETH-0142 60; BRA-0310 40", as exports write it, or the same with commas. */
 export function parseRecipe(cell, column) {

@@ -24,19 +24,6 @@ const DELIVERY_FIELDS = defineParts(ADDRESS.deliveryPrefixes, "delivery ");
 
 export const ADDRESS_FIELDS = { ...MAIN_FIELDS, ...DELIVERY_FIELDS };
 
-/** "No." next to a bare street name is the house number, unless it is the first column. */
-export function matchHouseNumbers(columns) {
-  for (const { words, texts, matches, index } of columns) {
-    if (words.at(-1) !== "street" || /\b\d+[a-z]?\b/i.test(texts[0])) continue;
-    const neighbours = [columns[index + 1], index > 1 && columns[index - 1]];
-    const neighbour = _.find(neighbours, { key: "no" });
-    const field = matches.address ? "houseNumber" : "deliveryHouseNumber";
-    if (neighbour && !_.isEmpty(matches)) {
-      neighbour.matches = { [field]: { rank: 0 } };
-    }
-  }
-}
-
 const isFilled = (text) => Boolean(text) && !isPlaceholder(text);
 const isMain = (field) => field in MAIN_FIELDS;
 

@@ -3,22 +3,12 @@ import {
   updateCustomer,
 } from "@drumside/domain/customers/customer.js";
 import _ from "lodash";
-import { getCellText } from "../cells/cellText.js";
-import { parseCode } from "../cells/textParsers.js";
-import { ADDRESS_FIELDS, joinAddress, matchHouseNumbers } from "./addresses.js";
+import { ADDRESS_FIELDS, joinAddress } from "./addresses.js";
 
-// Rows get deleted and sorted, so their numbers may have gaps and any order.
-const isRowNumber = (cell) => /^[1-9]\d{0,2}(?!\d)/.test(getCellText(cell));
-
-/** As codes, row or house numbers would rename other customers in the next file. */
-function parseCustomerCode(cell, column) {
-  const mayBeRowNumbers =
-    column.key === "no" &&
-    column.sources.hasValues("name") &&
-    column.mapDistinct(isRowNumber).length > 0;
-  const basis = mayBeRowNumbers && column.ask("code.basis", cell);
-  return basis === "rows" ? undefined : parseCode(cell, column);
-}
+// "No." can head codes, house numbers or row numbers.
+const mayHaveHouseNumbers = (sources) =>
+  sources.hasValues("address") &&
+  _.some(sources.listFree("houseNumber"), { key: "no" });
 
 const getName = ({ name, contactName, firstName, lastName }) =>
   name ??
@@ -35,9 +25,13 @@ function completeValues(values, entry, { sources }) {
 export const customerRules = {
   create: createCustomer,
   update: updateCustomer,
-  fieldRules: { code: { parse: parseCustomerCode }, ...ADDRESS_FIELDS },
-
-  refineMatches: matchHouseNumbers,
+  fieldRules: {
+    ...ADDRESS_FIELDS,
+    houseNumber: {
+      ...ADDRESS_FIELDS.houseNumber,
+      isExpected: mayHaveHouseNumbers,
+    },
+  },
   getName,
   completeValues,
   prepareValues: ({ values }, existing, { sources }) => ({

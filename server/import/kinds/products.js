@@ -1,5 +1,4 @@
 import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
-
 import {
   createProduct,
   formatProductPrice,
@@ -17,7 +16,6 @@ import {
   resolveSize,
   splitSize,
 } from "../cells/packSizes.js";
-
 import { throwRefusal } from "../refusals.js";
 
 const ONLY_VARIANT = /^(default title|regular)$/i;

@@ -4,7 +4,6 @@ import { formatSuggestedCode } from "@drumside/domain/customers/suggestCode.js";
 import { getPlainProductLabel } from "@drumside/domain/products/product.js";
 import { getUnitKg } from "@drumside/domain/products/units.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
-
 import { normalizeSearchText } from "@drumside/domain/values/search.js";
 import _ from "lodash";
 import { EACH, splitSize } from "../cells/packSizes.js";

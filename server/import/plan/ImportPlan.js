@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-
 import { RecordSet } from "@drumside/domain/records/RecordSet.js";
 import _ from "lodash";
 import { createRecordSource } from "../../records/createRecordSource.js";

@@ -32,8 +32,6 @@ export class FieldSources {
     for (const column of fileColumns) {
       column.matches = (!preset && matchHeader(column.header)) || {};
     }
-
-    context.refineMatches?.(fileColumns);
     for (const entry of mapping) this.#assignMapped(entry, matchHeader);
     this.unmapped = _.reject(fileColumns, "isMapped");
 

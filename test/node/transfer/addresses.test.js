@@ -1,6 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createTransferRoastery } from "../../support/imports.js";
+import {
+  createTransferRoastery,
+  listQuestionIds,
+  parseTestFile,
+} from "../../support/imports.js";
 import { getSharedServer } from "../../support/sharedServer.js";
 
 const server = await getSharedServer();
@@ -41,8 +45,6 @@ for (const [headers, cells, expected] of [
   ["Address;Zip;Country Code", "2 Quay;'04101;US", "2 Quay\n04101\nUS"],
   ["Address;Country code", "2 Quay;+44", "2 Quay"],
   ["Address;Delivery address;City", "Box 1;2 Quay;Hull", "2 Quay\nHull"],
-  ["Street;No.", "2 Quay;1001", "2 Quay"],
-  ["Street;No.;City", "Ringweg;12;Berlin", "Ringweg 12\nBerlin"],
 ]) {
   test(`${cells} under ${headers} gives one address`, async () => {
     assert.equal(await importAddress(headers, cells), expected);
@@ -51,4 +53,12 @@ for (const [headers, cells, expected] of [
 
 test("a city alone does not replace a stored address", async () => {
   assert.equal(await importAddress("City", "Hull"), "Old Quay 1");
+});
+
+test("No. beside a street is asked about, as a code and as a house number", () => {
+  const file = parseTestFile("customers", "Name,Street,No.\nAlba,Ringweg,12");
+  assert.deepEqual(listQuestionIds(file), [
+    "code.column",
+    "houseNumber.column",
+  ]);
 });

@@ -128,7 +128,7 @@ for (const [title, files, expected, answers] of [
 test("sales count a credit note", async () => {
   const { roastery } = await importExports([[INVOICE, CREDIT]]);
   assert.deepEqual(
-    await roastery.fetchRows("sales-by-customer", MARCH, ["sales"]),
+    await roastery.fetchRows("sales-by-customer", MARCH, ["total"]),
     [["30.00"]],
   );
 });

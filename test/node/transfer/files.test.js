@@ -79,7 +79,7 @@ for (const [kind, lines, field, expected] of [
   ["customers", ["Outlet,Contact name", "Nord,Anna"], "name", "asked"],
   ["customers", ["Ref,#,Name", "CN,1,Nord"], "code", "asked"],
   ["customers", ["#,Name", "2,Nord", "4,Deli"], "code", "asked"],
-  ["customers", ["No.,Name", "1001,Nord", "1002,Deli"], "code", "No."],
+  ["customers", ["No.,Name", "1001,Nord", "1002,Deli"], "code", "asked"],
   ["products", ["Price,Wholesale price", "12,8"], "unitPrice", "asked"],
   ["products", ["SKU,Name,Grams", "A,Guji 250g,280"], "unit", "asked"],
   ["lots", ["Cost,€/kg", "4200,7"], "costPerKg", "asked"],

@@ -76,7 +76,7 @@ for (const [title, lines] of [
 
 test("renumbered rows do not rename a customer", async () => {
   const roastery = await createTransferRoastery(server);
-  const options = { answers: { "code.basis": "rows" } };
+  const options = { answers: { "code.column": "none" } };
   await roastery.importFile("customers", "#,Name\n1,Nord\n2,Deli", options);
   const { counts } = await roastery.importFile(
     "customers",
