@@ -1,4 +1,4 @@
-import { formatPrintedDate } from "../team/printFormat.js";
+import { formatPrintedDate, formatPrintedTime } from "../team/printFormat.js";
 import { getZonedParts } from "../values/dates.js";
 import { listProofs } from "./attempts.js";
 
@@ -8,7 +8,7 @@ export function getProofContent(order, roastery) {
   if (!proof) return null;
   const { date, time } = getZonedParts(proof.at, roastery);
   return {
-    text: `Received by ${proof.recipientName} on ${formatPrintedDate(date, roastery)} at ${time}`,
+    text: `Received by ${proof.recipientName} on ${formatPrintedDate(date, roastery)} at ${formatPrintedTime(time, roastery)}`,
     signature: proof.signature,
   };
 }

@@ -1,4 +1,5 @@
 import { createCountryDateFormat } from "../values/createFormat.js";
+import { formatClockTime } from "../values/datePatterns.js";
 import { findTimeZoneCountry } from "./timeZones.js";
 
 const LETTER_PAPER_COUNTRIES = ["US", "CA", "MX"];
@@ -15,3 +16,6 @@ export const getPrintCountry = ({ billing, timeZone, weightUnit }) =>
 /** For print, which outlives "Today" and the current year. */
 export const formatPrintedDate = (date, roastery) =>
   createCountryDateFormat(getPrintCountry(roastery))(date);
+
+export const formatPrintedTime = (time, roastery) =>
+  formatClockTime(time, getPrintCountry(roastery) !== "US");

@@ -1,7 +1,9 @@
 import { format as formatWithPattern } from "date-fns/format";
 import {
   getCountryDatePatterns,
+  formatClockTime,
   getLocaleDatePatterns,
+  uses24HourLocale,
 } from "./datePatterns.js";
 import {
   getZonedDate,
@@ -41,7 +43,12 @@ function createMoneyFormatter(languageTag, currency) {
 }
 
 /** Formatters for a reader in `languageTag`, in the roastery's units and zone. */
-export function createFormat({ roastery, languageTag, today }) {
+export function createFormat({
+  roastery,
+  languageTag,
+  today,
+  uses24HourClock = uses24HourLocale(languageTag),
+}) {
   const { currency, weightUnit } = roastery;
   const numberFormat = new Intl.NumberFormat(languageTag, {
     maximumFractionDigits: 4,
@@ -87,7 +94,10 @@ export function createFormat({ roastery, languageTag, today }) {
     /** The time alone for today, and otherwise the day and the time. */
     formatTimestamp(timestamp) {
       const { date, time } = getZonedParts(timestamp, roastery);
-      return date === today ? time : `${formatCalendarDate(date)} ${time}`;
+      const clockTime = formatClockTime(time, uses24HourClock);
+      return date === today
+        ? clockTime
+        : `${formatCalendarDate(date)} ${clockTime}`;
     },
   };
 }

@@ -13,7 +13,7 @@ export default function OffRoundCard({ date }) {
   return (
     <RowsCard
       title="Not on a round"
-      hint="Their orders are posted or collected. Tap a customer to put them on a round."
+      hint="Their orders are not on the van. Tap a customer to put them on a round."
       items={listCustomersOffRound(records, { ...calendar, date })}
       renderRow={({ id, name, address }) => (
         <ListRow

@@ -39,7 +39,12 @@ jest.mock("expo-document-picker");
 jest.mock("expo-localization", () => {
   const localization = jest.requireActual("expo-localization");
   const locales = [{ ...localization.getLocales()[0], languageTag: "en-GB" }];
-  return { ...localization, useLocales: () => locales };
+  const calendars = [{ uses24hourClock: true }];
+  return {
+    ...localization,
+    useLocales: () => locales,
+    useCalendars: () => calendars,
+  };
 });
 
 jest.mock("expo-location");
