@@ -1,5 +1,6 @@
 import isDeepEqual from "fast-deep-equal";
 import { getComparator } from "../records/kinds.js";
+import { groupBy } from "../values/collections.js";
 import { normalizeSearchText } from "../values/search.js";
 import { listBlendProducts, listComponentIds } from "./blendRecipe.js";
 import { hasOwnStock } from "./coffee.js";
@@ -9,19 +10,9 @@ const listRecipeItems = ({ recipe, blendOf }) => [...recipe, ...blendOf];
 
 const hasRecipe = (product) => listRecipeItems(product).length > 0;
 
-/**
- * The `{coffee, bags}` with the name of `product` that each have their own stock and
- * could share one, which a spreadsheet rarely says. Null if there are none.
- */
-export function findUnlinkedPacks(records, product) {
-  const name = normalizeSearchText(product.name);
-  const namesakes = records
-    .findBy("products", "isArchived", false)
-    .filter(hasOwnStock)
-    .filter((other) => normalizeSearchText(other.name) === name)
-    .sort(getComparator("products"));
-  if (namesakes.length < 2) return null;
+const getNameKey = ({ name }) => normalizeSearchText(name);
 
+function findLinkablePacks(records, namesakes) {
   const componentIds = listBlendProducts(records).flatMap(listComponentIds);
   const fixedCoffees = namesakes.filter(
     ({ id, unit }) =>
@@ -38,3 +29,21 @@ export function findUnlinkedPacks(records, product) {
   const bags = namesakes.filter((bag) => bag !== coffee && fitsRecipe(bag));
   return bags.length > 0 ? { coffee, bags } : null;
 }
+
+/**
+ * A `{coffee, bags}` for each name whose sizes have stock of their own and could share
+ * one, which a spreadsheet rarely says.
+ */
+export function listUnlinkedPacks(records) {
+  const coffees = records
+    .findBy("products", "isArchived", false)
+    .filter(hasOwnStock)
+    .sort(getComparator("products"));
+  return [...groupBy(coffees, getNameKey).values()]
+    .filter((namesakes) => namesakes.length > 1)
+    .flatMap((namesakes) => findLinkablePacks(records, namesakes) ?? []);
+}
+
+/** The `updateProduct` inputs that link one group of `listUnlinkedPacks`. */
+export const buildLinkInputs = ({ coffee, bags }) =>
+  bags.map(({ id }) => ({ id, coffeeId: coffee.id, recipe: [], blendOf: [] }));

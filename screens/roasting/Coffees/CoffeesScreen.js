@@ -12,6 +12,7 @@ import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
 import CoffeeCard from "./CoffeeCard.js";
+import LinkPacksOffer from "./LinkPacksOffer.js";
 
 export default function CoffeesScreen({ navigation }) {
   const [query, setQuery] = useState("");
@@ -67,6 +68,7 @@ export default function CoffeesScreen({ navigation }) {
         items={listByRole(role)}
         ItemComponent={CoffeeCard}
         filterKey={[role, query].join()}
+        header={role === "coffee" && !query ? <LinkPacksOffer /> : undefined}
         empty={empty}
       />
     </StackScreen>

@@ -2,44 +2,41 @@ import {
   getProductLabel,
   updateProduct,
 } from "@drumside/domain/products/product.js";
-import { findUnlinkedPacks } from "@drumside/domain/products/unlinkedPacks.js";
+import {
+  buildLinkInputs,
+  listUnlinkedPacks,
+} from "@drumside/domain/products/unlinkedPacks.js";
 import Button from "../../../components/Button.js";
+import Column from "../../../components/Column.js";
 import Notice from "../../../components/Notice.js";
-import { useRecordSet } from "../../../hooks/useRecords.js";
+import { useDerivedValue } from "../../../hooks/useDerivedValue.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
+import { spacing } from "../../../theme/index.js";
 
-export default function LinkPacksOffer({ product }) {
+function describeGroups(groups) {
+  const [{ coffee, bags }] = groups;
+  return groups.length > 1
+    ? `${groups.length} coffees, such as ${coffee.name}, come in sizes that each have their own recipe and roasted stock.`
+    : `The recipe and the batches of ${getProductLabel(coffee)} do not count for ${bags.map(getProductLabel).join(" or ")}.`;
+}
+
+/** Offers to link the groups of `listUnlinkedPacks` for which `isShown` holds. */
+export default function LinkPacksOffer({ isShown = () => true }) {
   const engine = useEngine();
-  const records = useRecordSet();
-  const unlinked = findUnlinkedPacks(records, product);
-  if (!unlinked) return null;
-  const { coffee, bags } = unlinked;
-
-  const linkPacks = () =>
-    engine.submitChanges(
-      updateProduct,
-      bags.map(({ id }) => ({
-        id,
-        coffeeId: coffee.id,
-        recipe: [],
-        blendOf: [],
-      })),
-    );
-
+  const groups = useDerivedValue(listUnlinkedPacks).filter(isShown);
+  if (groups.length === 0) return null;
+  const inputs = groups.flatMap(buildLinkInputs);
   return (
-    <>
-      <Notice
-        tone="amber"
-        message={`The recipe and the batches of ${getProductLabel(coffee)} do not count for ${bags.map(getProductLabel).join(" or ")}.`}
-      />
+    <Column gap={spacing.small}>
+      <Notice tone="amber" message={describeGroups(groups)} />
       <Button
         label={
-          bags.length > 1 ? "Make them its pack sizes" : "Make it a pack size"
+          inputs.length > 1 ? "Make them pack sizes" : "Make it a pack size"
         }
         variant="secondary"
         isCompact
-        onPress={linkPacks}
+        onPress={() => engine.submitChanges(updateProduct, inputs)}
       />
-    </>
+    </Column>
   );
 }

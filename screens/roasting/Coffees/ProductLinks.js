@@ -31,7 +31,7 @@ export default function ProductLinks({ product }) {
         />
       )}
     >
-      <LinkPacksOffer product={product} />
+      <LinkPacksOffer isShown={({ coffee }) => coffee.id === product.id} />
       {getProductRole(product) === "coffee" && (
         <Button
           label="Add a pack size"

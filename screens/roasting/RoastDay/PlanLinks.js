@@ -1,4 +1,3 @@
-import { isSoldInBags } from "@drumside/domain/bagging/productFields.js";
 import { sumKgBy } from "@drumside/domain/values/kg.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -21,7 +20,9 @@ export default function PlanLinks({ product, demand }) {
   const buttonProps = { variant: "text", isCompact: true, style: presets.grow };
   return (
     <>
-      {isSoldInBags(product) && <LinkPacksOffer product={product} />}
+      <LinkPacksOffer
+        isShown={({ bags }) => bags.some(({ id }) => id === product.id)}
+      />
       <Row gap={0} style={styles.buttons}>
         {demand.length > 0 && (
           <Button

@@ -10,7 +10,7 @@ import {
 } from "@drumside/domain/planning/productionOrder.js";
 import { dropProductionOrder } from "@drumside/domain/planning/stateCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
-import { findUnlinkedPacks } from "@drumside/domain/products/unlinkedPacks.js";
+import { listUnlinkedPacks } from "@drumside/domain/products/unlinkedPacks.js";
 import { calculateLossPct } from "@drumside/domain/shelf/batch.js";
 import { splitKg, sumKgBy } from "@drumside/domain/values/kg.js";
 import {
@@ -216,17 +216,17 @@ test("bags of one name are offered as pack sizes of the one with a recipe", asyn
     await createRoastingScenario();
   const bag = await addProduct({ name: "House" });
   const coffee = await addCoffee([lot], { name: "House", unit: "bag1kg" });
-  assert.deepEqual(findUnlinkedPacks(records, bag), { coffee, bags: [bag] });
+  assert.deepEqual(listUnlinkedPacks(records), [{ coffee, bags: [bag] }]);
 });
 
 test("bags of one name with different recipes are not offered as pack sizes", async () => {
   const { addCoffee, addLot, records, lot } = await createRoastingScenario();
   await addCoffee([lot], { name: "House", unit: "bag250g" });
-  const bag = await addCoffee([await addLot()], {
+  await addCoffee([await addLot()], {
     name: "House",
     unit: "bag1kg",
   });
-  assert.equal(findUnlinkedPacks(records, bag), null);
+  assert.deepEqual(listUnlinkedPacks(records), []);
 });
 
 test("the pick list sums by product and grind", async () => {
