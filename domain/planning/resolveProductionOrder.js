@@ -24,7 +24,11 @@ export async function readProductionOrder(source, { id, productId }) {
 }
 
 /** The planned load that stands for the one in the author's own copy of the plan. */
-function findEquivalentLoad(records, { productId, targetKg }, roastDate) {
+export function findEquivalentLoad(
+  records,
+  { productId, targetKg },
+  roastDate,
+) {
   if (!targetKg) return undefined;
   const getDistance = (load) => Big(load.targetKg).minus(targetKg).abs();
   return listActiveLoads(records, productId)

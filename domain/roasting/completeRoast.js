@@ -13,6 +13,7 @@ import { getStockProduct } from "../shelf/shelves.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
 import { deriveId } from "../values/ids.js";
 import { getRoastChangeTime, logGreen, readLots } from "./greenLog.js";
+import { assertNotRepeated, readEqualRoasts } from "./repeatedRoast.js";
 import { getRoastTiming } from "./roastTime.js";
 import { buildRoastWeights, ROAST_FIELDS } from "./roastWeights.js";
 
@@ -44,10 +45,15 @@ export const completeRoast = {
     ...PRODUCTION_ORDER_REFERENCE,
     ...ROAST_FIELDS,
     outcome: z.enum(ROAST_OUTCOMES, "Choose Good, Hold or Reject").optional(),
+    isSeparate: z
+      .boolean()
+      .optional()
+      .describe("Records it even if it looks like a teammate's roast"),
   }),
   read: (source, input) =>
     Promise.all([
       readProductionOrder(source, input),
+      readEqualRoasts(source, input),
       readLots(source, input.inputs),
       source.load("productionOrders", [deriveReplacementId(input.id)]),
     ]),
@@ -60,6 +66,7 @@ export const completeRoast = {
   },
   apply(context) {
     const { records, input } = context;
+    assertNotRepeated(context);
     const overlay = new RecordSet(records);
     const stored = records.get("productionOrders", input.id);
     const timing = getRoastTiming(input, stored, context);
@@ -100,6 +107,7 @@ export const completeRoast = {
     }
     return overlay.toDelta();
   },
+  pickRestoreFields: () => ({ isSeparate: true }),
   describe: (context) =>
     `Record ${describeRoast(context)} (${context.format.formatWeight(context.input.roastedKg)})`,
 };

@@ -14,7 +14,7 @@ import Row from "../../../components/Row.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
-import { showErrorToast, showToast } from "../../../store/toastStore.js";
+import { showToast } from "../../../store/toastStore.js";
 import { presets } from "../../../theme/index.js";
 import { describeRoastQuestion } from "../describeRoastQuestion.js";
 
@@ -40,7 +40,7 @@ export default function RoastQuestionCard({ batch }) {
       if (error.code !== "negative_stock") throw error;
       // Only the form can offer to correct a lot whose books are short.
       navigation.navigate("RoastEditor", { batchId: batch.id });
-      showErrorToast(error.message);
+      showToast(error.message);
     }
   }
 

@@ -78,7 +78,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
   );
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const isAlreadyRecorded =
-    productionOrder?.state === "done" && !isSubmitting && !isSubmitSuccessful;
+    form.isAnotherRoast && !isSubmitting && !isSubmitSuccessful;
   const roastDate = useWatch({ control: form.control, name: "roastDate" });
   const isDayOpen = Boolean(form.timing.overdueDate) && !roastDate;
 

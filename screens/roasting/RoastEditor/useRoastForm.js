@@ -29,8 +29,10 @@ export function useRoastForm({
   const [openedBatch] = useState({ ...batch, ...failedChange?.payload });
   const record = batch ?? productionOrder;
   // A load that a teammate has recorded can only be saved as another roast.
-  const isAnotherRoast = productionOrder?.state === "done";
-  const load = isAnotherRoast ? undefined : productionOrder;
+  const isLoadDone = productionOrder?.state === "done";
+  const isAnotherRoast =
+    isLoadDone || failedChange?.errorCode === "roast_recorded";
+  const load = isLoadDone ? undefined : productionOrder;
   const getTiming = useRoastTiming({ load, batch });
   const usualDate = getOverdueDate(load, today) ? null : today;
 
@@ -47,7 +49,8 @@ export function useRoastForm({
       const edits = pickChangedFields(openedBatch, { ...fields, isRejected });
       return { ...edits, id: batch.id };
     }
-    return isAnotherRoast ? { ...fields, id: newId } : fields;
+    if (!isAnotherRoast) return fields;
+    return { ...fields, id: isLoadDone ? newId : fields.id, isSeparate: true };
   }
 
   const form = useCommandForm({
@@ -73,5 +76,9 @@ export function useRoastForm({
     failedChange,
     onSaved,
   });
-  return { ...form, timing: getTiming(useWatch({ control: form.control })) };
+  return {
+    ...form,
+    isAnotherRoast,
+    timing: getTiming(useWatch({ control: form.control })),
+  };
 }

@@ -62,6 +62,40 @@ test("a plan accepted offline by a second phone adds no load after a roast came 
   );
 });
 
+/** Records a plan's first load, and returns a teammate's roast of it under another id. */
+async function prepareRepeatedRoast(orderedQty) {
+  const scenario = await createScenario({}, orderedQty);
+  await scenario.runCommand(acceptPlan, PLAN_DATES);
+  const [{ id, productId, targetKg, inputs, roastDate }] = listLoads(scenario);
+  const roast = { productId, targetKg, inputs, roastDate, roastedKg: targetKg };
+  await scenario.runCommand(completeRoast, { ...roast, id });
+  const teammate = { ...scenario.admin, id: randomUUID() };
+  return async function recordAgain(extraFields) {
+    const fields = { ...roast, id: randomUUID(), ...extraFields };
+    const [{ body }] = await scenario.runChanges(
+      [{ command: completeRoast, fields }],
+      teammate,
+    );
+    return body;
+  };
+}
+
+test("a plan's only load is not recorded again from a second phone's copy of the plan", async () => {
+  const recordAgain = await prepareRepeatedRoast(10);
+  assert.equal((await recordAgain()).code, "roast_recorded");
+});
+
+test("a roast that looks repeated is recorded once it is said to be separate", async () => {
+  const recordAgain = await prepareRepeatedRoast(10);
+  const { records } = await recordAgain({ isSeparate: true });
+  assert.equal(records.roastedStock[0].number, "B-0002");
+});
+
+test("a second phone's roast takes the plan's next load while there is one", async () => {
+  const recordAgain = await prepareRepeatedRoast(17);
+  assert.equal((await recordAgain()).records.roastedStock[0].number, "B-0002");
+});
+
 test("a roast that comes in 0.1 kg under is a near miss, without a load", async () => {
   const scenario = await createScenario({}, 17);
   await scenario.runCommand(acceptPlan, PLAN_DATES);
