@@ -2,7 +2,7 @@ import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { normalizeCode } from "../codes/normalizeCode.js";
 import { findCostEvent } from "../costing/lotCost.js";
-import { changeReceiptWeight } from "../inventory/correctCost.js";
+import { changeReceiptWeight, correctCost } from "../inventory/correctCost.js";
 import { createLot } from "../inventory/lot.js";
 import { bookReceipt, PRICE_FIELDS } from "../inventory/receipts.js";
 import { getStockChangeTime, readStockLog } from "../inventory/stockHistory.js";
@@ -10,6 +10,7 @@ import { MAX_ADJUSTMENT_KG, MAX_CODE_LENGTH } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { getEarlierTime, getZonedDate } from "../values/dates.js";
+import { isEqualDecimal } from "../values/decimal.js";
 import { deriveId } from "../values/ids.js";
 import {
   createIdSchema,
@@ -55,18 +56,38 @@ function addLot(overlay, contract, { lotId, code, at }, context) {
   overlay.applyDelta(createLot.apply({ ...context, input }));
 }
 
-/** Two people who book the same delivery book it once. Different figures are refused. */
-function assertSameReceipt(records, callOff, { kg, bagCount }, lotId) {
-  const isSame =
-    callOff.lotId === lotId &&
-    callOff.bagCount === (bagCount ?? callOff.bagCount) &&
-    findReceipt(records, callOff).kg === kg;
-  if (!isSame) {
-    throw new Refusal(
+/** The `{kg, freight}` of `input` that differ from those of `receipt`. */
+const pickNewFigures = (receipt, { kg, freight }) => ({
+  ...(kg !== receipt.kg && { kg }),
+  ...(freight && !isEqualDecimal(freight, receipt.freight) && { freight }),
+});
+
+/**
+ * Two people who book the same delivery book it once. The second one can add its
+ * freight, and replaces other figures only with `correctsReceipt`.
+ */
+function mergeSecondReceipt(callOff, targetLotId, context) {
+  const { records, input } = context;
+  const { lotId, bagCount, receiptId: eventId } = callOff;
+  const createRefusal = (advice) =>
+    new Refusal(
       "already_received",
-      `This delivery has already been received, into ${records.get("lots", callOff.lotId).code}. If its weight is wrong, correct it there.`,
+      `This delivery has already been received, into ${records.get("lots", lotId).code}. ${advice}`,
+    );
+  if (lotId !== targetLotId || bagCount !== (input.bagCount ?? bagCount)) {
+    throw createRefusal(
+      "If its lot or its bags are wrong, void it on the contract first.",
     );
   }
+  const receipt = findReceipt(records, callOff);
+  const figures = pickNewFigures(receipt, input);
+  if (!figures.kg && !figures.freight) return { callOffs: [callOff] };
+  if ((figures.kg || receipt.freight) && !input.correctsReceipt) {
+    throw createRefusal("Its weight or freight differs from yours.");
+  }
+  const correction = { lotId, eventId, ...figures };
+  const delta = correctCost.apply({ ...context, input: correction });
+  return { ...delta.records, callOffs: [callOff] };
 }
 
 /** Bags that did not come stay on their way. */
@@ -99,6 +120,10 @@ export const receiveCallOff = {
     lotCode: createTextSchema("Code", MAX_CODE_LENGTH).nullish(),
     // When it arrived, if that was before the write.
     occurredAt: timestampSchema.optional(),
+    correctsReceipt: z
+      .boolean()
+      .optional()
+      .describe("If it is already received, replaces its weight and freight"),
   }),
   async read(source, input, { earliestAt }) {
     const { callOff, contract } = await readCallOff(source, input);
@@ -108,6 +133,11 @@ export const receiveCallOff = {
       source.load("lots", [lotId, callOff.lotId]),
       readStockLog(source, lotId, [earliestAt, input.occurredAt]),
       code && createLot.read(source, { id: lotId, code }),
+      callOff.receiptId &&
+        correctCost.read(source, {
+          lotId: callOff.lotId,
+          eventId: callOff.receiptId,
+        }),
     ]);
   },
   getLatestTime(records, input) {
@@ -123,8 +153,7 @@ export const receiveCallOff = {
     const contract = requireRecord(records, "contracts", callOff.contractId);
     const { lotId, code } = resolveTarget(contract, input);
     if (callOff.state === "received") {
-      assertSameReceipt(records, callOff, input, lotId);
-      return { records: { callOffs: [callOff] } };
+      return { records: mergeSecondReceipt(callOff, lotId, context) };
     }
     const { bagCount = callOff.bagCount } = input;
     const heldBagCount = callOff.state === "expected" ? callOff.bagCount : 0;

@@ -1,5 +1,8 @@
 import { getBagsKg } from "@drumside/domain/buying/contractBalance.js";
-import { receiveCallOff } from "@drumside/domain/buying/receiveCallOff.js";
+import {
+  findReceipt,
+  receiveCallOff,
+} from "@drumside/domain/buying/receiveCallOff.js";
 import { formatTypedPrice } from "@drumside/domain/costing/typedPrice.js";
 import { Big, isDecimal } from "@drumside/domain/values/decimal.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
@@ -91,6 +94,11 @@ function getDefaultValues(callOff, contract, payload = {}) {
   };
 }
 
+function describeEarlierReceipt({ bagCount }, { kg, freight }, format) {
+  const freightText = freight ? format.formatMoney(freight) : "no";
+  return `Already received as ${formatCount(bagCount, "bag")} and ${format.formatWeight(kg)}, with ${freightText} freight. Save only if your figures are the right ones.`;
+}
+
 export default function ReceiveSheet({ callOffId, failedChange, onClose }) {
   const format = useFormat();
   const roastery = useRoastery();
@@ -98,13 +106,17 @@ export default function ReceiveSheet({ callOffId, failedChange, onClose }) {
   const confirmCost = useUnlikelyCostPrompt();
   const callOff = records.get("callOffs", callOffId);
   const contract = records.get("contracts", callOff?.contractId);
+  const earlierReceipt = callOff && findReceipt(records, callOff);
   const listRoastTimes = ({ lotId }) =>
-    listArrivalTimes(records, records.get("lots", lotId), roastery);
+    earlierReceipt
+      ? []
+      : listArrivalTimes(records, records.get("lots", lotId), roastery);
 
   function toFields(values) {
     return {
       ...values,
       id: callOffId,
+      correctsReceipt: Boolean(earlierReceipt),
       lotCode: values.lotId ? null : values.lotCode,
       occurredAt: requireArrivalTime(values.arrival, listRoastTimes(values)),
     };
@@ -128,13 +140,16 @@ export default function ReceiveSheet({ callOffId, failedChange, onClose }) {
   const predictedLot = usePredictedLot(receiveCallOff, () => toFields(values));
   const confirmValues = (typed) =>
     confirmCost({ ...typed, costPerKg: contract?.costPerKg }, contract);
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+  const isCorrection =
+    Boolean(earlierReceipt) && !isSubmitting && !isSubmitSuccessful;
   const missingCount = callOff?.bagCount - Number(values.bagCount);
 
   return (
     <FormSheet
       form={withSubmitCheck(form, confirmValues)}
       title="Receive a delivery"
-      submitLabel="Save receipt"
+      submitLabel={isCorrection ? "Use my figures" : "Save receipt"}
       onClose={onClose}
     >
       {contract && (
@@ -145,6 +160,12 @@ export default function ReceiveSheet({ callOffId, failedChange, onClose }) {
             formatTypedPrice(contract, format) ?? "No price yet",
           )}
         </AppText>
+      )}
+      {isCorrection && (
+        <Notice
+          tone="amber"
+          message={describeEarlierReceipt(callOff, earlierReceipt, format)}
+        />
       )}
       <WeightFields contract={contract} />
       {values.bagCount && missingCount > 0 && (

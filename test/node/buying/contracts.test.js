@@ -125,6 +125,19 @@ test("a second, different weight of one delivery is refused", async () => {
   await assert.rejects(receive("238"), /already been received/);
 });
 
+test("a second booking of one delivery adds the freight that the first lacks", async () => {
+  const { receive, getLot } = await createCalledOffContract();
+  await receive("240");
+  await receive("240", { freight: "85" });
+  assert.equal(getLot().costEvents[0].freight, "85.00");
+});
+
+test("a second, different freight of one delivery is refused", async () => {
+  const { receive } = await createCalledOffContract();
+  await receive("240", { freight: "50" });
+  await assert.rejects(receive("240", { freight: "85" }), /freight differs/);
+});
+
 test("bags that did not come stay on their way", async () => {
   const { receive, getBags } = await createCalledOffContract();
   await receive("180", { bagCount: 3 });

@@ -95,6 +95,25 @@ testScreen(
   },
 );
 
+testScreen(
+  "Buying",
+  "replaces a teammate's weight of the same delivery",
+  async (phone) => {
+    const { id } = await addCallOff(phone);
+    await phone.openScreen();
+    await phone.setOnline(false);
+    await pressButton("Receive 4 bags of P-2041");
+    await fillField("Weighed", "238.5");
+    await pressButton("Save receipt");
+    await phone.roastery.runCommand(receiveCallOff, { id, kg: "240" });
+    await phone.setOnline(true);
+    await pressButton("Review");
+    await pressButton("Edit");
+    await pressButton("Use my figures");
+    await phone.expectStoredRecords("lots", [{ onHandKg: "238.500" }]);
+  },
+);
+
 testScreen("Buying", "asks about unlikely freight", async (phone) => {
   await addCallOff(phone);
   await phone.openScreen();
