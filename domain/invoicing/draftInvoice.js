@@ -64,15 +64,22 @@ function applyRates(lines, exemption) {
   }));
 }
 
-function findMissingDetail({ lines, taxes, seller, buyer, exemption }) {
+function assertSellerComplete({ taxes, seller }) {
+  if (taxes.length > 0 && !seller.taxId) {
+    throw new Refusal(
+      "invoice_incomplete",
+      "An invoice that shows tax needs your tax number. Add it in Invoice settings.",
+      { isAboutSeller: true },
+    );
+  }
+}
+
+function findMissingDetail({ lines, buyer, exemption }) {
   if (lines.length === 0) {
     return "Nothing was sent, so there is nothing to bill";
   }
   if (lines.length > MAX_INVOICE_LINES) {
     return `An invoice can have up to ${MAX_INVOICE_LINES.toLocaleString("en-US")} lines. Bill these orders in parts.`;
-  }
-  if (taxes.length > 0 && !seller.taxId) {
-    return "An invoice that shows tax needs your tax number. Add it in Invoice settings.";
   }
   if (exemption?.reason === "reverseCharge" && !buyer.taxId) {
     return `Reverse charge needs the tax number of ${buyer.legalName}. Add it to their billing details.`;
@@ -120,6 +127,7 @@ export function draftInvoice({ records, roastery }, { id, orders, date }) {
     lines,
     taxes: calculateTaxes(lines, decimalPlaces),
   };
+  assertSellerComplete(content);
   const missingDetail = findMissingDetail(content);
   if (missingDetail) throw new Refusal("invoice_incomplete", missingDetail);
   return { ...content, ...calculateTotals(content) };

@@ -23,7 +23,8 @@ function listWarnings({ buyer, lines, exemption }, { records }, usesRates) {
 
 /**
  * Returns `(orders, date) => {draft, warnings, problem}`: the invoice that
- * issuing would give, or else the `problem` that refuses it.
+ * issuing would give, or else the `problem` that refuses it. `isAboutSeller`
+ * says that the roastery's own details cause the problem.
  */
 export function createInvoicePreviewer(context) {
   const usesRates = context.records
@@ -39,7 +40,12 @@ export function createInvoicePreviewer(context) {
       };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return { draft: null, warnings: [], problem: error.message };
+      return {
+        draft: null,
+        warnings: [],
+        problem: error.message,
+        isAboutSeller: error.details.isAboutSeller,
+      };
     }
   };
 }

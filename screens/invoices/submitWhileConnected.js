@@ -42,7 +42,11 @@ export async function submitWhileConnected(
   }
   if (failedChanges.length > 0) {
     dismissToast();
-    throw new Refusal(failedChanges[0].errorCode, failedChanges[0].error);
+    const [{ errorCode, error }] = failedChanges;
+    const doneCount = inputs.length - openChanges.length;
+    const progress =
+      doneCount > 0 ? `${doneCount} of ${inputs.length} done. ` : "";
+    throw new Refusal(errorCode, progress + error);
   }
   return openChanges.length === 0;
 }

@@ -14,7 +14,7 @@ import FailedChanges from "../../sync/FailedChanges.js";
 import AccountEntryRow from "../AccountEntryRow.js";
 import BalanceCard from "../BalanceCard.js";
 import PaymentSheet from "../PaymentSheet.js";
-import { getBillingLink } from "../Settings/getBillingLink.js";
+import { getBillingLink } from "../Settings/billingLinks.js";
 import StatementCard from "./StatementCard.js";
 
 export default function CustomerAccountScreen({ route }) {

@@ -14,6 +14,7 @@ import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { useHasAdminAccess } from "../../backOffice/useHasAdminAccess.js";
 import BalanceCard from "../BalanceCard.js";
 import InvoiceRow from "../InvoiceRow.js";
+import { SETTINGS_LINK } from "../Settings/billingLinks.js";
 import { useReadyOrders } from "../useInvoiceQueries.js";
 import EarlierOrdersNotice from "./EarlierOrdersNotice.js";
 import RestoreNotice from "./RestoreNotice.js";
@@ -37,12 +38,6 @@ const LINKS = [
     routeName: "AccountingExport",
   },
 ];
-
-const SETTINGS_LINK = {
-  title: "Invoice settings",
-  icon: "settings-outline",
-  routeName: "InvoiceSettings",
-};
 
 function Overview({ navigation }) {
   const hasAdminAccess = useHasAdminAccess();

@@ -7,7 +7,7 @@ import MenuCard from "../../../components/MenuCard.js";
 import MissingRecordScreen from "../../../components/screen/MissingRecordScreen.js";
 import { useRecord } from "../../../hooks/useRecords.js";
 import ConnectionNotice from "../../transfer/ConnectionNotice.js";
-import { getBillingLink } from "../Settings/getBillingLink.js";
+import { getPreviewLink } from "../Settings/billingLinks.js";
 import InvoiceDateCard from "./InvoiceDateCard.js";
 import InvoicePreview from "./InvoicePreview.js";
 import PreviewNotices from "./PreviewNotices.js";
@@ -41,7 +41,7 @@ function OrderPreview({ order, navigation }) {
         </Card>
       )}
       <InvoiceDateCard />
-      <MenuCard links={[getBillingLink(order.customerId)]} />
+      <MenuCard links={[getPreviewLink(preview, order.customerId)]} />
     </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { useMemo, useState } from "react";
 import Column from "../../../components/Column.js";
 import EmptyState from "../../../components/EmptyState.js";
 import FormScreen from "../../../components/form/FormScreen.js";
+import Notice from "../../../components/Notice.js";
 import RecordList from "../../../components/RecordList.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
@@ -68,7 +69,7 @@ export default function InvoiceRunScreen({ navigation }) {
     return { ...preview, isChosen, onToggle };
   });
   const chosenItems = items.filter(({ isChosen }) => isChosen);
-  const isIssuing = form.formState.isSubmitting;
+  const { isSubmitting: isIssuing, errors } = form.formState;
 
   function getOrderLists() {
     if (chosenItems.length === 0) {
@@ -80,6 +81,7 @@ export default function InvoiceRunScreen({ navigation }) {
   if (items.length === 0 && !isIssuing) {
     return (
       <StackScreen title="Ready to invoice">
+        {errors.root && <Notice tone="amber" message={errors.root.message} />}
         <EmptyState
           icon="checkmark-done-outline"
           title="Nothing to invoice"

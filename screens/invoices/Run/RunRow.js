@@ -16,6 +16,7 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { useSheet } from "../../../hooks/useSheet.js";
 import { colors, presets, sizes, spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
+import { getPreviewLink } from "../Settings/billingLinks.js";
 import InvoicePreview from "./InvoicePreview.js";
 import PreviewNotices from "./PreviewNotices.js";
 
@@ -50,6 +51,7 @@ export default function RunRow({ item }) {
   const openSheet = useSheet();
   const format = useFormat();
   const { customer, draft, problem, reasonToWait, isChosen, onToggle } = item;
+  const link = getPreviewLink(item, customer.id);
   return (
     <Card gap={spacing.small}>
       <Row>
@@ -94,12 +96,10 @@ export default function RunRow({ item }) {
       <PreviewNotices preview={item} />
       {problem && (
         <Button
-          label="Billing details"
+          label={link.title}
           variant="secondary"
           isCompact
-          onPress={() =>
-            navigation.navigate("CustomerBilling", { customerId: customer.id })
-          }
+          onPress={() => navigation.navigate(link.routeName, link.params)}
         />
       )}
     </Card>

@@ -5,6 +5,7 @@ import {
   ROASTERY_BILLING_DEFAULTS,
 } from "@drumside/domain/invoicing/billingFields.js";
 import { updateRoastery } from "@drumside/domain/team/roastery.js";
+import { findTimeZoneCountry } from "@drumside/domain/team/timeZones.js";
 import Card from "../../../components/Card.js";
 import CodeTextField from "../../../components/form/CodeTextField.js";
 import DateField from "../../../components/form/DateField.js";
@@ -23,13 +24,17 @@ import NumbersAndRatesCard from "./NumbersAndRatesCard.js";
 const TITLE = "Invoice settings";
 
 /** What the first save would store is filled in, and counts as changed. */
-const defineForm = ({ name }, today) => ({
+const defineForm = ({ name, timeZone }, today) => ({
   update: updateRoastery,
   keepsOpenedFields: true,
   emptyFields: ROASTERY_BILLING_DEFAULTS,
   toValues: (fields) => ({
     ...fields,
-    billing: fields.billing ?? { ...EMPTY_BILLING, legalName: name },
+    billing: fields.billing ?? {
+      ...EMPTY_BILLING,
+      legalName: name,
+      countryCode: findTimeZoneCountry(timeZone) ?? null,
+    },
     paymentTermsDays: fields.paymentTermsDays ?? DEFAULT_TERMS_DAYS,
     invoicingFrom: fields.invoicingFrom ?? today,
   }),

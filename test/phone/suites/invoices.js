@@ -1,6 +1,8 @@
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
+import { issueInvoice } from "@drumside/domain/invoicing/issueInvoice.js";
 import { INITIAL_NUMBERING } from "@drumside/domain/invoicing/numbering.js";
 import { payInvoice } from "@drumside/domain/invoicing/payments.js";
+import { updateRoastery } from "@drumside/domain/team/roastery.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { setUpInvoicing } from "../../support/invoicing.js";
@@ -438,3 +440,39 @@ testScreen("InvoiceRun", "has no button without orders", async (phone) => {
   await findHeading("Nothing to invoice");
   expect(queryButton(/^Issue/)).toBeNull();
 });
+
+testScreen(
+  "InvoiceRun",
+  "leads to the roastery's missing tax number",
+  async (phone) => {
+    const roastery = await openInvoicing(phone);
+    await roastery.runCommand(updateRoastery, {
+      id: roastery.id,
+      billing: { taxId: null },
+    });
+    await roastery.addShippedOrder({ lines: [{ taxRatePct: "7" }] });
+    await phone.openScreen();
+    await pressButton("Invoice settings");
+    expect(await findHeading("On your invoices")).toBeVisible();
+  },
+);
+
+testScreen(
+  "InvoiceRun",
+  "says what it issued if a teammate was first with one",
+  async (phone) => {
+    const roastery = await openInvoicing(phone);
+    const { id } = await roastery.addShippedOrder();
+    await roastery.addShippedOrder();
+    const api = phone.backend.createApi({
+      tokens: phone.backend.createTokens(roastery.admin),
+    });
+    phone.apiMocks.sendChanges = async (...parameters) => {
+      await roastery.runCommand(issueInvoice, { orderIds: [id] });
+      return api.sendChanges(...parameters);
+    };
+    await phone.openScreen();
+    await pressButton("Issue 2 invoices");
+    await expectText(/^1 of 2 done/);
+  },
+);
