@@ -11,10 +11,12 @@ import { assertUnusedId, requireRecord } from "../records/guards.js";
 import { assertNotFutureDate } from "../values/assertNotFutureDate.js";
 import { sumNumbers } from "../values/collections.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
+import { isEqualDecimal } from "../values/decimal.js";
 import {
   createDateSchema,
   createIntegerSchema,
   createListSchema,
+  createMoneySchema,
   createNullableTextSchema,
   idSchema,
 } from "../values/schemas.js";
@@ -116,6 +118,19 @@ const releaseOrders = (invoice, records) =>
     .filter(({ invoiceId }) => invoiceId === invoice.id)
     .map((order) => ({ ...order, invoiceId: null }));
 
+/** Two people who hear of the same bad bags both credit them, which cannot be undone. */
+function assertNotRepeated(
+  { creditedTotal },
+  { seenCreditedTotal = creditedTotal },
+) {
+  if (!isEqualDecimal(creditedTotal, seenCreditedTotal)) {
+    throw new Refusal(
+      "credit_repeated",
+      "A teammate credited this invoice in the meantime. Issue yours only if it is for something else.",
+    );
+  }
+}
+
 const itemSchema = z.object({
   lineId: idSchema,
   qty: createIntegerSchema("Quantity", { min: 1, max: MAX_LINE_QUANTITY }),
@@ -140,6 +155,11 @@ export const creditInvoice = {
       .boolean()
       .optional()
       .describe("Lets a corrected invoice bill the same orders"),
+    seenCreditedTotal: createMoneySchema("Credited")
+      .optional()
+      .describe(
+        "What the user saw as credited. If that has changed, it is refused",
+      ),
     issued: issuedCreditNoteSchema.optional(),
   }),
   async read(source, input, { roastery }) {
@@ -159,6 +179,7 @@ export const creditInvoice = {
     const { id, returnsToShelf, billsAgain } = input;
     const invoice = requireRecord(records, "invoices", input.invoiceId);
     assertUnusedId(records, "creditNotes", id);
+    if (!input.issued) assertNotRepeated(invoice, input);
     const fields = input.issued ?? getNewFields(invoice, context);
     const changed = issueCreditNote(
       invoice,

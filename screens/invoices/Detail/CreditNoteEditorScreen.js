@@ -72,7 +72,7 @@ function CreditNoteEditor({ currentInvoice, navigation }) {
   const engine = useEngine();
   const { today } = useFormat();
   // The lines stay in view while the credit note is on its way.
-  const [invoice] = useState(currentInvoice);
+  const [invoice, setInvoice] = useState(currentInvoice);
 
   async function issueCreditNote(
     { quantities, outcome, ...fields },
@@ -83,6 +83,7 @@ function CreditNoteEditor({ currentInvoice, navigation }) {
       // A form that is restored after it was saved is refused as a duplicate.
       id: deriveId(clientId, "record"),
       invoiceId: invoice.id,
+      seenCreditedTotal: invoice.creditedTotal,
       lines: listItems(invoice, quantities),
       returnsToShelf: outcome === "returnsToShelf",
       billsAgain: outcome === "billsAgain",
@@ -92,10 +93,17 @@ function CreditNoteEditor({ currentInvoice, navigation }) {
       inputs: [input],
       activity: "Issuing",
     };
-    return {
-      id: input.id,
-      isAnswered: await submitWhileConnected(engine, request),
-    };
+    try {
+      return {
+        id: input.id,
+        isAnswered: await submitWhileConnected(engine, request),
+      };
+    } catch (error) {
+      if (error.code === "credit_repeated") {
+        setInvoice(engine.getRecords().get("invoices", invoice.id));
+      }
+      throw error;
+    }
   }
 
   const form = useCommandForm({

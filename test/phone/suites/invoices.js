@@ -476,3 +476,20 @@ testScreen(
     await expectText(/^1 of 2 done/);
   },
 );
+
+testScreen(
+  "CreditNoteEditor",
+  "stops once after a teammate's credit note",
+  async (phone) => {
+    const roastery = await openInvoicing(phone);
+    const invoice = await roastery.addInvoice({ lines: [{ qty: 5 }] });
+    await phone.openScreen({ invoiceId: invoice.id });
+    await fillField(/^Guji/, "1");
+    const lines = [{ lineId: invoice.lines[0].id, qty: 1 }];
+    await act(() => roastery.addCreditNote(invoice, { lines }));
+    await pressButton("Issue credit note");
+    await expectText(/^A teammate credited this invoice/);
+    await pressButton("Issue credit note");
+    expect(await findHeading("CN-0002")).toBeVisible();
+  },
+);
