@@ -80,7 +80,8 @@ export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
     PICKERS[kind];
   const noun = RECORD_NOUNS[kind];
   const canCreate = !isEligible && !sheetProps.items;
-  const describeItem = (record) => describeRecord(record, format);
+  const { describeItem = (record) => describeRecord(record, format) } =
+    sheetProps;
 
   async function createRecord(searchText) {
     const id = await openSheet(NewRecordSheet, {

@@ -10,6 +10,7 @@ import {
   listLateOrders,
   listReturnedOrders,
 } from "@drumside/domain/today/attention.js";
+import { listRepeatedOrders } from "@drumside/domain/today/repeatedEntries.js";
 import { statuses } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import { describeDisagreement } from "../standing/DisagreementNotice.js";
@@ -73,4 +74,13 @@ export const DIFFERING_QUANTITIES = {
       params: order ? { orderId: order.id } : { date },
     };
   },
+};
+
+export const REPEATED_ORDERS = {
+  title: "Ordered twice?",
+  icon: "copy-outline",
+  tone: "amber",
+  listItems: listRepeatedOrders,
+  describeItem: ({ entry, original }, { records }) =>
+    describeOrderRow(records, entry, `The same as ${getOrderTitle(original)}`),
 };

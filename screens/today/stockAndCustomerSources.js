@@ -7,6 +7,7 @@ import {
   listQuietCustomers,
   listUnconfirmedArrivals,
 } from "@drumside/domain/today/attention.js";
+import { listRepeatedReceipts } from "@drumside/domain/today/repeatedEntries.js";
 import { statuses } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import { describeRoastQuestion } from "../roasting/describeRoastQuestion.js";
@@ -57,6 +58,20 @@ export const UNCONFIRMED_ARRIVALS = {
     value: format.formatWeight(lot.onHandKg),
     routeName: "LotDetail",
     params: { lotId: lot.id },
+  }),
+};
+
+export const REPEATED_RECEIPTS = {
+  title: "Received twice?",
+  icon: "copy-outline",
+  tone: "amber",
+  listItems: listRepeatedReceipts,
+  describeItem: ({ entry: { lotId, deltaKg } }, { records, format }) => ({
+    title: records.get("lots", lotId).code,
+    subtitle: "Two people logged it. If it came once, correct one receipt to 0",
+    value: format.formatWeight(deltaKg),
+    routeName: "LotDetail",
+    params: { lotId },
   }),
 };
 

@@ -101,12 +101,13 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
       summary={<RoastSummary batch={batch} />}
       submitLabel={isAlreadyRecorded ? "Save as another roast" : "Save roast"}
     >
-      <FailureNotice change={failedChange} />
-      {isAlreadyRecorded && (
+      {isAlreadyRecorded ? (
         <Notice
           tone="amber"
           message="This load is already recorded. Save only if yours was a separate roast."
         />
+      ) : (
+        <FailureNotice change={failedChange} />
       )}
       <Card title={record && productLabel}>
         {!record && <CoffeeField onPicked={fillFromRecipe} />}
