@@ -101,6 +101,18 @@ export const getCoffeeKg = ({ isCoffee, unit }) =>
 
 export const hasOwnStock = (product) => product.isCoffee && !product.coffeeId;
 
+/** The unarchived `products`, and each archived coffee that is still sold in another size. */
+export function listProductsInUse(products) {
+  const coffeeIds = new Set(
+    products
+      .filter(({ isArchived }) => !isArchived)
+      .map(({ coffeeId }) => coffeeId),
+  );
+  return products.filter(
+    ({ id, isArchived }) => !isArchived || coffeeIds.has(id),
+  );
+}
+
 /** The id of the product whose roasted stock `product` uses. */
 export const getStockProductId = (product) => product.coffeeId ?? product.id;
 

@@ -1,4 +1,7 @@
-import { hasOwnStock } from "@drumside/domain/products/coffee.js";
+import {
+  hasOwnStock,
+  listProductsInUse,
+} from "@drumside/domain/products/coffee.js";
 import { getCoffeeLabel } from "@drumside/domain/products/product.js";
 import PickerField from "../../components/form/PickerField.js";
 import { useRecordPicker } from "../../hooks/useRecordPicker.js";
@@ -29,11 +32,13 @@ export default function CoffeeField({
   const picker = useRecordPicker("products", {
     title: "Choose a coffee",
     noun: "coffees",
-    isEligible,
     describeItem,
     ...(includesArchived
       ? { items: products.filter(isEligible) }
-      : { createAction }),
+      : {
+          items: listProductsInUse(products).filter(isEligible),
+          createAction,
+        }),
   });
   return (
     <PickerField

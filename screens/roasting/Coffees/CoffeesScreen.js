@@ -1,4 +1,7 @@
-import { getProductRole } from "@drumside/domain/products/coffee.js";
+import {
+  getProductRole,
+  listProductsInUse,
+} from "@drumside/domain/products/coffee.js";
 import { searchProducts } from "@drumside/domain/products/product.js";
 import { useState } from "react";
 import ChipRow from "../../../components/ChipRow.js";
@@ -7,7 +10,7 @@ import NoResults from "../../../components/NoResults.js";
 import RecordList from "../../../components/RecordList.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import SearchBar from "../../../components/SearchBar.js";
-import { useRecordsWhere } from "../../../hooks/useRecords.js";
+import { useRecords } from "../../../hooks/useRecords.js";
 import { useRouteChoice } from "../../../hooks/useRouteChoice.js";
 import { statuses } from "../../../theme/index.js";
 import { listOptions } from "../../../utils/listOptions.js";
@@ -21,7 +24,7 @@ export default function CoffeesScreen({ navigation }) {
     Object.keys(statuses.productRole),
   );
   const matches = searchProducts(
-    useRecordsWhere("products", "isArchived", false),
+    listProductsInUse(useRecords("products")),
     query,
   );
   const listByRole = (value) =>

@@ -8,6 +8,7 @@ import MenuRow from "../../../components/MenuRow.js";
 import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordsWhere } from "../../../hooks/useRecords.js";
+import { joinDetails } from "../../../utils/joinDetails.js";
 import LinkPacksOffer from "./LinkPacksOffer.js";
 import { useAddPack } from "./useAddPack.js";
 
@@ -24,7 +25,7 @@ export default function ProductLinks({ product }) {
         <MenuRow
           key={item.id}
           title={getProductLabel(item)}
-          subtitle={item.sku}
+          subtitle={joinDetails(item.sku, item.isArchived && "Archived")}
           value={formatProductPrice(item, format)}
           routeName="ProductEditor"
           params={{ productId: item.id }}

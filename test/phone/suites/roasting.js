@@ -161,6 +161,18 @@ testScreen(
   },
 );
 
+testScreen(
+  "Coffees",
+  "keeps a coffee whose first size is archived",
+  async (phone) => {
+    const { addProduct } = phone.roastery;
+    const { id } = await addProduct({ name: "House", isArchived: true });
+    await addProduct({ name: "House", unit: "bag1kg", coffeeId: id });
+    await phone.openScreen();
+    expect(await screen.findByText("1 kg")).toBeVisible();
+  },
+);
+
 testScreen("CoffeeEditor", "sets full loads", async (phone) => {
   const { productId } = await setUpCoffee(phone.roastery);
   await phone.openScreen({ productId });
