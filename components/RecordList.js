@@ -14,6 +14,7 @@ import {
   View,
 } from "react-native";
 import { useAction } from "../hooks/useAction.js";
+import { useServices } from "../hooks/useServices.js";
 import { useEngine } from "../hooks/useWorkspace.js";
 import { colors, presets } from "../theme/index.js";
 import DeferredContent from "./DeferredContent.js";
@@ -36,6 +37,7 @@ export default function RecordList({
   footer,
   empty,
 }) {
+  const { ListCell } = useServices();
   const { runAction, isRunning } = useAction(useEngine().synchronize);
   const renderItem = useCallback(
     ({ item }) => createElement(ItemComponent, { item }),
@@ -59,6 +61,7 @@ export default function RecordList({
       renderItem={renderItem}
       // Without it, FlatList renders every cell whenever it renders.
       strictMode
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -4,6 +4,7 @@ import { loadBarcodeDecoder } from "./barcodeDecoder.js";
 import DateInput from "./DateInput.js";
 import { files } from "./files.js";
 import { UNDO_SHORTCUT } from "./keyboard.js";
+import ListCell from "./ListCell.js";
 import RefreshButton from "./RefreshButton.js";
 import ScreenView from "./ScreenView.js";
 import SearchField from "./SearchField.js";
@@ -18,6 +19,7 @@ export function createBrowserServices() {
     secureStorage,
     DateInput,
     RefreshButton,
+    ListCell,
     ScreenView,
     SearchField,
     undoShortcut: UNDO_SHORTCUT,

@@ -1,5 +1,6 @@
 import { useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { useServices } from "../../hooks/useServices.js";
 import { colors, presets, radii, spacing } from "../../theme/index.js";
 import { sortRows } from "./sortRows.js";
 import TableHeader from "./TableHeader.js";
@@ -21,6 +22,7 @@ export default function Table({
   empty,
   onRowPress,
 }) {
+  const { ListCell } = useServices();
   const listRef = useRef(null);
   const [sort, setSort] = useTableSort(columns);
   const { column, isDescending } = sort;
@@ -44,6 +46,7 @@ export default function Table({
         renderItem={({ item }) => (
           <TableRow {...layout} row={item} Pills={Pills} onPress={onRowPress} />
         )}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <TableHeader {...layout} sort={sort} onSort={changeSort} />
         }

@@ -1,17 +1,38 @@
-import { getRow } from "./support/actions.js";
+import { getRow, pressButton } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
-import { scrollOrders } from "./support/pageProbes.js";
+import { getOrderRows, scrollOrders } from "./support/pageProbes.js";
+
+async function addManyDrafts(roastery) {
+  const { id: customerId } = await roastery.addCustomer();
+  for (let index = 0; index < 120; index++) {
+    await roastery.addDraft({ customerId, lines: [] });
+  }
+}
 
 test("scrolling Orders unmounts the rows left behind", async ({
   roastery,
   openDevice,
 }) => {
-  const { id: customerId } = await roastery.addCustomer();
-  for (let index = 0; index < 120; index++) {
-    await roastery.addDraft({ customerId, lines: [] });
-  }
+  await addManyDrafts(roastery);
   const page = await openDevice();
   expect(await scrollOrders(page, 100)).toBeLessThan(50);
+});
+
+test("new orders at the top mount no rows past the list's window", async ({
+  roastery,
+  openDevice,
+}) => {
+  await addManyDrafts(roastery);
+  const page = await openDevice();
+  const rowCounts = [];
+  for (let index = 0; index < 4; index++) {
+    const { number } = await roastery.addConfirmedOrder();
+    await getRow(page, number).click();
+    await pressButton(page, "Back");
+    await getRow(page, (await roastery.addConfirmedOrder()).number).hover();
+    rowCounts.push(await getOrderRows(page).count());
+  }
+  expect(Math.max(...rowCounts)).toBeLessThan(20);
 });
 
 test("a search shows its matches from the top", async ({
