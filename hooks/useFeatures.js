@@ -1,23 +1,19 @@
 import { isInvoicingSetUp } from "@drumside/domain/invoicing/billingFields.js";
 import { isBlend } from "@drumside/domain/products/blendRecipe.js";
 import { FEATURE_NAMES } from "@drumside/domain/team/features.js";
+import { memoize } from "@drumside/domain/values/collections.js";
 import { useShallow } from "zustand/react/shallow";
 import { selectRoastery } from "../store/selectors.js";
 import { useWorkspace } from "./useWorkspace.js";
 
 /** Selects whether an unarchived record of `kind` matches. A table is scanned once. */
 function createUsageSelector(kind, isMatch = () => true) {
-  const resultsByTable = new WeakMap();
-  return ({ tables }) => {
-    const table = tables[kind];
-    if (!resultsByTable.has(table)) {
-      const isUsed = [...table.byId.values()].some(
-        (item) => !item.isArchived && isMatch(item),
-      );
-      resultsByTable.set(table, isUsed);
-    }
-    return resultsByTable.get(table);
-  };
+  const hasMatch = memoize(
+    ({ byId }) =>
+      [...byId.values()].some((item) => !item.isArchived && isMatch(item)),
+    new WeakMap(),
+  );
+  return ({ tables }) => hasMatch(tables[kind]);
 }
 
 const USAGE_SELECTORS = {

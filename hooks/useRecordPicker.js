@@ -74,7 +74,9 @@ export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
   const openSheet = useSheet();
   const format = useFormat();
   const { weightUnit } = useRoastery();
-  const { list, byId } = useWorkspace(({ tables }) => tables[kind]);
+  // Reading `list` sorts the table, so that waits until the picker opens.
+  const table = useWorkspace(({ tables }) => tables[kind]);
+  const { byId } = table;
   const workspaceStore = use(WorkspaceContext);
   const { describeRecord, formDefinition, getInitialFields, ...pickerProps } =
     PICKERS[kind];
@@ -102,7 +104,7 @@ export function useRecordPicker(kind, { isEligible, ...sheetProps } = {}) {
       openSheet(PickerSheet, {
         title: `Choose a ${noun}`,
         noun: kind,
-        items: list.filter(
+        items: table.list.filter(
           (record) => !record.isArchived && (!isEligible || isEligible(record)),
         ),
         describeItem,

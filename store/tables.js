@@ -1,9 +1,9 @@
 import { getComparator, RECORD_KINDS } from "@drumside/domain/records/kinds.js";
-import { groupBy } from "@drumside/domain/values/collections.js";
+import { getOrCreate, groupBy } from "@drumside/domain/values/collections.js";
 import isDeepEqual from "fast-deep-equal";
 
-// A table is one kind as shown: `list`, `byId` and `groupsByField`. Every array
-// in it is sorted and immutable. The Maps are updated in place, because copying
+// A table is one kind as shown: `list`, `byId` and `indexes`. Every array that
+// it hands out is sorted and immutable. The Maps are updated in place, because copying
 // them costs more than a render.
 
 const NO_RECORDS = [];
@@ -12,10 +12,11 @@ const NO_RECORDS = [];
 const MAX_INCREMENTAL_CHANGE_COUNT = 1000;
 
 /** Without a `sortedList`, the first read of `list` sorts. A start reads few kinds. */
-function createTable(kind, { byId, groupsByField }, sortedList) {
+function createTable(kind, { byId, indexes }, sortedList) {
   return {
+    kind,
     byId,
-    groupsByField,
+    indexes,
     isSorted: () => sortedList !== undefined,
     get list() {
       sortedList ??= [...byId.values()].sort(getComparator(kind));
@@ -27,7 +28,7 @@ function createTable(kind, { byId, groupsByField }, sortedList) {
 function buildTable(kind, records) {
   const byId = new Map();
   for (const record of records.list(kind)) byId.set(record.id, record);
-  return createTable(kind, { byId, groupsByField: new Map() });
+  return createTable(kind, { byId, indexes: new Map() });
 }
 
 function findSortedIndex(list, record, compare) {
@@ -59,21 +60,38 @@ function replaceRecords(list, { removed, added, compare }) {
   return nextList;
 }
 
-function updateGroups(groups, field, { removed, added, compare }) {
-  const values = [...removed, ...added].map((record) => record[field]);
-  for (const value of new Set(values)) {
-    const isInGroup = (record) => record[field] === value;
-    const group = replaceRecords(groups.get(value) ?? NO_RECORDS, {
+function createIndex(table, key) {
+  const getKey = typeof key === "function" ? key : (record) => record[key];
+  const isSorted = table.isSorted();
+  const groups = groupBy(isSorted ? table.list : table.byId.values(), getKey);
+  return {
+    getKey,
+    compare: getComparator(table.kind),
+    groups,
+    unsortedValues: new Set(isSorted ? [] : groups.keys()),
+  };
+}
+
+/** A group is sorted when it is first read, so a screen sorts only what it shows. */
+function getGroup({ groups, unsortedValues, compare }, value) {
+  if (unsortedValues.delete(value)) groups.get(value).sort(compare);
+  return groups.get(value) ?? NO_RECORDS;
+}
+
+function updateIndex(index, { removed, added, compare }) {
+  for (const value of new Set([...removed, ...added].map(index.getKey))) {
+    const isInGroup = (record) => index.getKey(record) === value;
+    const group = replaceRecords(getGroup(index, value), {
       removed: removed.filter(isInGroup),
       added: added.filter(isInGroup),
       compare,
     });
-    groups.set(value, group);
+    index.groups.set(value, group);
   }
 }
 
 function updateTable(kind, table, records, ids) {
-  const { byId, groupsByField } = table;
+  const { byId, indexes } = table;
   // A replay recreates pending records; keeping equal ones spares their rows.
   const changedIds = [...ids].filter(
     (id) => !isDeepEqual(byId.get(id), records.get(kind, id)),
@@ -85,22 +103,20 @@ function updateTable(kind, table, records, ids) {
   const replacement = { removed, added, compare: getComparator(kind) };
   for (const { id } of removed) byId.delete(id);
   for (const record of added) byId.set(record.id, record);
-  for (const [field, groups] of groupsByField) {
-    updateGroups(groups, field, replacement);
-  }
+  for (const index of indexes.values()) updateIndex(index, replacement);
   const sortedList = table.isSorted()
     ? replaceRecords(table.list, replacement)
     : undefined;
   return createTable(kind, table, sortedList);
 }
 
-/** The same array until one of its records changes. `field` is indexed on first use. */
-export function listRecordsWhere({ list, groupsByField }, field, value) {
-  if (!groupsByField.has(field)) {
-    const groups = groupBy(list, (record) => record[field]);
-    groupsByField.set(field, groups);
-  }
-  return groupsByField.get(field).get(value) ?? NO_RECORDS;
+/**
+ * The same array until one of its records changes. `key` is a field name, or a
+ * pure function of a record that keeps its identity. It is indexed on first use.
+ */
+export function listRecordsWhere(table, key, value) {
+  const index = getOrCreate(table.indexes, key, () => createIndex(table, key));
+  return getGroup(index, value);
 }
 
 /** `changedIds` is a Set of ids by kind, or null to rebuild every table. */

@@ -1,9 +1,5 @@
 import { listIndexKeys } from "@drumside/domain/records/indexKeys.js";
-
-function getOrCreate(map, key, createValue) {
-  if (!map.has(key)) map.set(key, createValue());
-  return map.get(key);
-}
+import { getOrCreate } from "@drumside/domain/values/collections.js";
 
 const createKindReads = () => ({
   isListed: false,

@@ -1,4 +1,4 @@
-import { groupBy } from "../values/collections.js";
+import { getOrCreate, memoize } from "../values/collections.js";
 import { createZonedDayNumberGetter, toDayNumber } from "../values/dates.js";
 
 /** How many of a customer's latest orders the rhythm is computed from. */
@@ -7,6 +7,8 @@ export const RHYTHM_ORDER_COUNT = 12;
 const MIN_ORDER_DATE_COUNT = 3;
 const MIN_TOLERANCE_DAYS = 2;
 const TOLERANCE_RATIO = 0.25;
+
+const NO_TIMES = [];
 
 function calculateMedian(values) {
   const sorted = [...values].sort((left, right) => left - right);
@@ -50,23 +52,29 @@ const countDaysLate = ({ rhythm }) =>
   rhythm.daysSinceOrder - rhythm.intervalDays;
 
 /**
- * The late `customers`, each with its `rhythm`. The least late come first, so
- * that those who left long ago do not bury them. `olderOrderTimes` holds, by
- * customer id, the timestamps of orders that `orders` may lack.
+ * Returns `getRhythm(orders, olderTimes)` for one customer. `olderTimes` are the
+ * timestamps that `orders` may lack. It keeps the result for each pair of arrays.
  */
-export function listLateCustomers(
-  { customers, orders, olderOrderTimes },
-  calendar,
-) {
-  const ordersByCustomer = groupBy(orders, ({ customerId }) => customerId);
+export function createRhythmGetter(calendar) {
   const getDayNumber = createZonedDayNumberGetter(calendar.roastery);
+  const getCache = memoize(() => new WeakMap(), new WeakMap());
+  return (orders, olderTimes = NO_TIMES) =>
+    getOrCreate(getCache(orders), olderTimes, () =>
+      calculateRhythm([...listOrderTimes(orders), ...olderTimes], {
+        ...calendar,
+        getDayNumber,
+      }),
+    );
+}
+
+/**
+ * The late `customers`, each with the `rhythm` of `getRhythm(id)`. The least late
+ * come first, so that those who left long ago do not bury them.
+ */
+export function listLateCustomers(customers, getRhythm) {
   return customers
     .flatMap((customer) => {
-      const orderTimes = [
-        ...listOrderTimes(ordersByCustomer.get(customer.id) ?? []),
-        ...(olderOrderTimes?.[customer.id] ?? []),
-      ];
-      const rhythm = calculateRhythm(orderTimes, { ...calendar, getDayNumber });
+      const rhythm = getRhythm(customer.id);
       return rhythm?.isLate ? { ...customer, rhythm } : [];
     })
     .sort((left, right) => countDaysLate(left) - countDaysLate(right));

@@ -1,4 +1,4 @@
-import { OPEN_DEMAND_KEY } from "../orders/orderState.js";
+import { getDeliveryTime, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { getComparator } from "../records/kinds.js";
 import { compareStrings, groupBy } from "../values/collections.js";
 import { createZonedDateGetter, shiftDate } from "../values/dates.js";
@@ -24,14 +24,9 @@ export const listOrdersOnVan = (records) =>
 
 function listDeliveredOrders(records, date, getDate) {
   // No time zone is a whole day from UTC.
-  const earliestTime = shiftDate(date, -1);
-  return records
-    .findBy("orders", "fulfillment", "delivered")
-    .filter(({ updatedAt }) => updatedAt >= earliestTime)
-    .filter(({ status, history }) => {
-      const step = history.findLast(({ event }) => event === "delivered");
-      return status === "confirmed" && step && getDate(step.at) === date;
-    });
+  return [shiftDate(date, -1), date, shiftDate(date, 1)]
+    .flatMap((utcDate) => records.findBy("orders", "deliveredUtcDate", utcDate))
+    .filter((order) => getDate(getDeliveryTime(order)) === date);
 }
 
 /** Today also has what is late, on the van, or packed without a due date. */

@@ -1,7 +1,8 @@
-import { DAY_MS } from "../values/dates.js";
+import { DAY_MS, getEarlierTime, shiftTime } from "../values/dates.js";
 import { formatCount } from "../values/formatCount.js";
 import { listAdjustmentsAfter, sumDeltas } from "./stockHistory.js";
 
+const WEEK_MS = 7 * DAY_MS;
 const MAX_WINDOW_WEEKS = 4;
 
 // Losses and corrections are one-off events, and would distort the rate.
@@ -13,20 +14,17 @@ const USAGE_REASONS = ["roast", "sample"];
  * follows a weekly cycle. `period` is `getCachedPeriod`'s.
  */
 export function estimateWeeklyUseKg(records, lot, period) {
-  const endMs = Date.parse(period.end);
-  const getAgeInWeeks = ({ createdAt }) =>
-    Math.ceil((endMs - Date.parse(createdAt)) / (7 * DAY_MS));
-
   const usage = listAdjustmentsAfter(records, lot, period.start).filter(
     ({ reason }) => USAGE_REASONS.includes(reason),
   );
-  const oldestAge = usage.reduce(
-    (age, adjustment) => Math.max(age, getAgeInWeeks(adjustment)),
-    1,
-  );
-  const weekCount = Math.min(oldestAge, MAX_WINDOW_WEEKS);
+  const firstUsedAt = usage
+    .map(({ createdAt }) => createdAt)
+    .reduce(getEarlierTime, period.end);
+  const ageMs = Date.parse(period.end) - Date.parse(firstUsedAt);
+  const weekCount = Math.min(Math.ceil(ageMs / WEEK_MS) || 1, MAX_WINDOW_WEEKS);
+  const windowStart = shiftTime(period.end, -weekCount * WEEK_MS);
   const usedKg = sumDeltas(
-    usage.filter((adjustment) => getAgeInWeeks(adjustment) <= weekCount),
+    usage.filter(({ createdAt }) => createdAt >= windowStart),
   ).neg();
   return usedKg.gt(0) ? usedKg.div(weekCount) : null;
 }

@@ -1,19 +1,13 @@
-import { groupBy } from "../values/collections.js";
+import { groupBy, memoize } from "../values/collections.js";
 import { Big, sumDecimals, toMoney } from "../values/decimal.js";
 
 export const ZERO_AMOUNT = "0.00";
 
-const decimalPlacesByCurrency = new Map();
-
 /** 0 for a currency without minor units, and otherwise the 2 that amounts have. */
-export function getDecimalPlaces(currency) {
-  if (!decimalPlacesByCurrency.has(currency)) {
-    const format = new Intl.NumberFormat("en", { style: "currency", currency });
-    const { maximumFractionDigits } = format.resolvedOptions();
-    decimalPlacesByCurrency.set(currency, Math.min(maximumFractionDigits, 2));
-  }
-  return decimalPlacesByCurrency.get(currency);
-}
+export const getDecimalPlaces = memoize((currency) => {
+  const format = new Intl.NumberFormat("en", { style: "currency", currency });
+  return Math.min(format.resolvedOptions().maximumFractionDigits, 2);
+});
 
 export const roundAmount = (value, decimalPlaces) =>
   toMoney(Big(value).round(decimalPlaces));
@@ -24,7 +18,7 @@ export const subtractAmounts = (left, right) => toMoney(Big(left).minus(right));
 
 export const negateAmount = (amount) => subtractAmounts(0, amount);
 
-export const isZero = (amount) => Big(amount).eq(0);
+export const isZero = (amount) => Number(amount) === 0;
 
 export const sumAmounts = (items, field) =>
   toMoney(sumDecimals(items.map((item) => item[field])));

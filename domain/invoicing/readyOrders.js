@@ -1,10 +1,14 @@
 import { MAX_INVOICE_LINES, MAX_INVOICE_ORDERS } from "../limits.js";
 import { getOrderTitle } from "../orders/orderIdentity.js";
 import { hasReachedStep } from "../orders/orderState.js";
-import { listSentLines } from "../orders/sentLines.js";
 import { compareIds } from "../records/comparators.js";
+import { getSentLines } from "../shelf/getSentLines.js";
 import { compareStrings, groupBy } from "../values/collections.js";
-import { createZonedDateGetter } from "../values/dates.js";
+import {
+  createZonedDateGetter,
+  createZonedDayNumberGetter,
+  toDayNumber,
+} from "../values/dates.js";
 import { isPositive } from "../values/decimal.js";
 
 /** The history entry in which `order` first left the roastery, if it has. */
@@ -14,18 +18,46 @@ export const findShipment = ({ history }) =>
 /** An import writes history that names no user. */
 const wasShippedInApp = (order) => Boolean(findShipment(order)?.userId);
 
+const BILLING_OBSTACLES = [
+  {
+    code: "already_invoiced",
+    reason: "has already been invoiced",
+    isPresent: (order) => order.invoiceId,
+  },
+  {
+    code: "order_cancelled",
+    reason: "is cancelled",
+    isPresent: (order) => order.status === "cancelled",
+  },
+  {
+    code: "not_shipped",
+    reason: "has not shipped yet",
+    isPresent: (order) => !hasReachedStep(order, "shipped"),
+  },
+  {
+    code: "already_paid",
+    reason: "was paid when it was ordered",
+    isPresent: (order) => order.isPaid,
+  },
+  {
+    code: "imported_history",
+    reason: "is imported history",
+    isPresent: (order) => !wasShippedInApp(order),
+  },
+];
+
 /** Why `order` cannot be invoiced, as a `{code, message}`, or null. */
 export function findBillingObstacle(order) {
-  const obstacles = [
-    [order.invoiceId, "already_invoiced", "has already been invoiced"],
-    [order.status === "cancelled", "order_cancelled", "is cancelled"],
-    [!hasReachedStep(order, "shipped"), "not_shipped", "has not shipped yet"],
-    [order.isPaid, "already_paid", "was paid when it was ordered"],
-    [!wasShippedInApp(order), "imported_history", "is imported history"],
-  ];
-  const [, code, reason] = obstacles.find(([isPresent]) => isPresent) ?? [];
+  const { code, reason } =
+    BILLING_OBSTACLES.find(({ isPresent }) => isPresent(order)) ?? {};
   return code ? { code, message: `${getOrderTitle(order)} ${reason}` } : null;
 }
+
+/** Whether `order` awaits an invoice, whatever the date on which invoicing starts. */
+export const isBillable = (order) =>
+  !BILLING_OBSTACLES.some(({ isPresent }) => isPresent(order)) &&
+  Boolean(order.shippedAt) &&
+  isPositive(order.netTotal);
 
 export const compareShipTimes = (left, right) =>
   compareStrings(left.shippedAt, right.shippedAt) || compareIds(left, right);
@@ -33,15 +65,11 @@ export const compareShipTimes = (left, right) =>
 /** Those of `orders` that are offered for invoicing, from the first to ship. */
 export function listReadyOrders(orders, roastery) {
   if (!roastery.invoicingFrom) return [];
-  const getDate = createZonedDateGetter(roastery);
+  const getDayNumber = createZonedDayNumberGetter(roastery);
+  const firstDay = toDayNumber(roastery.invoicingFrom);
   return orders
-    .filter(
-      (order) =>
-        order.shippedAt &&
-        !findBillingObstacle(order) &&
-        isPositive(order.netTotal) &&
-        getDate(order.shippedAt) >= roastery.invoicingFrom,
-    )
+    .filter(isBillable)
+    .filter(({ shippedAt }) => getDayNumber(shippedAt) >= firstDay)
     .sort(compareShipTimes);
 }
 
@@ -49,7 +77,7 @@ function splitAtLimits(orders) {
   const parts = [];
   let lineCount = Infinity;
   for (const order of orders) {
-    const addedCount = listSentLines(order).length;
+    const addedCount = getSentLines(order).length;
     const isFull =
       lineCount + addedCount > MAX_INVOICE_LINES ||
       parts.at(-1).length === MAX_INVOICE_ORDERS;

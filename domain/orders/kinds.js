@@ -3,6 +3,8 @@ import { compareTexts } from "../records/comparators.js";
 import { compareStrings } from "../values/collections.js";
 import { END_OF_TIME } from "../values/dates.js";
 import {
+  getDeliveryTime,
+  hasOpenUntracedWeight,
   isAwaitingPacking,
   isOrderOpen,
   OPEN_DEMAND_KEY,
@@ -31,6 +33,12 @@ export const ORDER_KINDS = {
       ],
       packedUtcDate: ({ packedAt }) =>
         packedAt ? [packedAt.slice(0, 10)] : [],
+      deliveredUtcDate(order) {
+        const deliveredAt = getDeliveryTime(order);
+        return deliveredAt ? [deliveredAt.slice(0, 10)] : [];
+      },
+      hasOpenUntracedWeight: (order) =>
+        hasOpenUntracedWeight(order) ? [true] : [],
       packedProductId: ({ packedAt, lines }) =>
         lines
           .filter(({ unitKg }) => packedAt && unitKg)

@@ -36,6 +36,12 @@ export function hasReachedStep(order, step) {
   return getStepIndex(order.fulfillment) >= getStepIndex(step);
 }
 
+/** When `order` was delivered, if it still is. */
+export function getDeliveryTime(order) {
+  if (!isAtStep(order, "delivered")) return undefined;
+  return order.history.findLast(({ event }) => event === "delivered")?.at;
+}
+
 export function isAwaitingPacking(order) {
   return order.status === "confirmed" && !hasReachedStep(order, "packed");
 }

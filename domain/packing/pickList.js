@@ -2,6 +2,7 @@ import { isDeliveryCharge } from "../orders/deliveryCharge.js";
 import { getGrindLabel } from "../orders/orderLines.js";
 import { getStockProductId } from "../products/coffee.js";
 import { getProductLabel } from "../products/product.js";
+import { createUncachedDeriver } from "../records/createUncachedDeriver.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { applyMovement } from "../shelf/applyMovement.js";
 import { packOrder } from "../shelf/orderMovements.js";
@@ -68,8 +69,15 @@ export function buildPickList(records, orders, allocations = []) {
     );
 }
 
-/** The allocations that packing `order` at the time `at` would give it. */
-function previewAllocations(records, order, { at, roastery }) {
+/** The allocations that packing `lines` at the time `at` would give them. */
+function previewAllocations(records, { lines, at, roastery }) {
+  const order = {
+    id: "preview",
+    lines,
+    sentLines: [],
+    allocations: [],
+    packedAt: null,
+  };
   const context = { records, roastery, at, clientId: order.id, actor: {} };
   const { orders, movements } = packOrder(order, [], context);
   const shelf = new RecordSet(records);
@@ -78,14 +86,24 @@ function previewAllocations(records, order, { at, roastery }) {
   return shelf.get("orders", order.id).allocations;
 }
 
-/** The `{lines, sentLines, allocations}` of packing `orders` as one. `options` is `{at, roastery}`. */
-export function previewPacking(records, orders, options) {
+/**
+ * The `{lines, sentLines, allocations}` of packing `orders` as one. `options` is
+ * `{at, roastery}`, with `coffeeIds` to allocate only those. `derive` may cache
+ * the allocations of each coffee.
+ */
+export function previewPacking(
+  records,
+  orders,
+  options,
+  derive = createUncachedDeriver(records),
+) {
   const lines = mergeLines(records, orders);
   const linesByCoffee = groupBy(lines, ({ productId }) =>
     getStockProductId(records.get("products", productId)),
   );
-  const allocations = [...linesByCoffee.values()].flatMap((coffeeLines) =>
-    previewAllocations(records, { ...orders[0], lines: coffeeLines }, options),
+  const { at, roastery, coffeeIds = linesByCoffee.keys() } = options;
+  const allocations = [...coffeeIds].flatMap((id) =>
+    derive(previewAllocations, { lines: linesByCoffee.get(id), at, roastery }),
   );
   return { lines, sentLines: [], allocations };
 }

@@ -3,6 +3,7 @@ import { createGreenAllocator } from "../buying/followingLots.js";
 import { getOnHandKg } from "../inventory/lot.js";
 import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { expandBlends, readBlendProducts } from "../products/blendRecipe.js";
+import { createUncachedDeriver } from "../records/createUncachedDeriver.js";
 import { listRequirements } from "../shelf/orderMovements.js";
 import { getStockRanges, listShelfIds, readShelves } from "../shelf/shelves.js";
 import { compareStrings, sumNumbers } from "../values/collections.js";
@@ -59,8 +60,13 @@ export function createPlanAllocator(records, plan, { roastDate }) {
 /**
  * One row for each coffee that orders, minimums or blends need, by name. `options` is
  * `{dueBy, roastDate, roastery}`; stock counts if it is fresh on `roastDate` and not held.
+ * `derive` may cache the row of each coffee.
  */
-export function buildPlan(records, options) {
+export function buildPlan(
+  records,
+  options,
+  derive = createUncachedDeriver(records),
+) {
   const demand = listDueOrders(records, options.dueBy).flatMap((order) =>
     listRequirements(records, order).map(({ productId, kg, bag }) => ({
       orderId: order.id,
@@ -69,8 +75,8 @@ export function buildPlan(records, options) {
       bag,
     })),
   );
-  const plan = planCoffees(records, demand, options).sort((left, right) =>
-    compareStrings(left.product.name, right.product.name),
+  const plan = planCoffees(records, demand, options, derive).sort(
+    (left, right) => compareStrings(left.product.name, right.product.name),
   );
   const allocateGreen = createPlanAllocator(records, plan, options);
   return plan.map((row) => ({

@@ -29,10 +29,9 @@ function sumMissedKg(records, productId, roastDate) {
 
 function planCoffee(
   records,
-  product,
-  { demand, minimums, blendDemand },
-  { roastDate, roastery },
+  { productId, demand, minimums, blendDemand, roastDate, roastery },
 ) {
+  const product = records.get("products", productId);
   const profile = getRoastProfile(records, product, roastery);
   const batches = listAvailableBatches(records, product.id);
   const productionOrders = listActiveLoads(records, product.id);
@@ -56,8 +55,8 @@ function planCoffee(
   const isNearMiss =
     !isBlend(product) &&
     isPositive(shortKg) &&
-    sumMissedKg(records, product.id, roastDate).gte(shortKg) &&
-    Big(shortKg).lt(calculateRoastedKg(profile.minLoadKg, profile));
+    Big(shortKg).lt(calculateRoastedKg(profile.minLoadKg, profile)) &&
+    sumMissedKg(records, product.id, roastDate).gte(shortKg);
   const loads = planLoads(
     isNearMiss || isBlend(product) ? 0 : shortKg,
     profile,
@@ -90,7 +89,7 @@ function planCoffee(
 }
 
 /** Plans each blend first, because what it is short of adds to its components' `blendDemand`. */
-export function planCoffees(records, demand, options) {
+export function planCoffees(records, demand, { roastDate, roastery }, derive) {
   const demandById = groupBy(demand, ({ productId }) => productId);
   const minimumsById = groupBy(
     listMinimumNeeds(records),
@@ -105,12 +104,12 @@ export function planCoffees(records, demand, options) {
       blendDemand: mixInputs.filter(({ coffeeId }) => coffeeId === id),
     };
     if (!neededIds.has(id) && needs.blendDemand.length === 0) return [];
-    const row = planCoffee(
-      records,
-      records.get("products", id),
-      needs,
-      options,
-    );
+    const row = derive(planCoffee, {
+      productId: id,
+      ...needs,
+      roastDate,
+      roastery,
+    });
     mixInputs.push(...row.components.map((item) => ({ ...item, blendId: id })));
     return row;
   });

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG } from "../limits.js";
 import { requireRecord } from "../records/guards.js";
+import { memoize } from "../values/collections.js";
 import { Big, calculatePct, toKg } from "../values/decimal.js";
 import {
   createDecimalSchema,
@@ -96,8 +97,10 @@ export function calculateSharePct(recipe, id) {
 }
 
 /** The coffee in one unit of `product`, or null if it is not coffee. */
-export const getCoffeeKg = ({ isCoffee, unit }) =>
-  isCoffee ? toKg(getUnitKg(unit)) : null;
+export const getCoffeeKg = memoize(
+  ({ isCoffee, unit }) => (isCoffee ? toKg(getUnitKg(unit)) : null),
+  new WeakMap(),
+);
 
 export const hasOwnStock = (product) => product.isCoffee && !product.coffeeId;
 

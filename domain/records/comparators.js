@@ -1,19 +1,13 @@
-import { compareStrings } from "../values/collections.js";
+import { compareStrings, memoize } from "../values/collections.js";
 import { normalizeSearchText } from "../values/search.js";
 
 const NUMBER_WIDTH = 12;
 
-const sortKeysByText = new Map();
-
-function getSortKey(text) {
-  if (!sortKeysByText.has(text)) {
-    const key = normalizeSearchText(text).replace(/\d+/g, (digits) =>
-      digits.padStart(NUMBER_WIDTH, "0"),
-    );
-    sortKeysByText.set(text, key);
-  }
-  return sortKeysByText.get(text);
-}
+const getSortKey = memoize((text) =>
+  normalizeSearchText(text).replace(/\d+/g, (digits) =>
+    digits.padStart(NUMBER_WIDTH, "0"),
+  ),
+);
 
 /**
  * Ignores case and accents, and reads digits as numbers. On Android, each

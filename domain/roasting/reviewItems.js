@@ -1,9 +1,13 @@
-import { hasOpenUntracedWeight, isUntraced } from "../orders/orderState.js";
+import { isUntraced } from "../orders/orderState.js";
 import { keepsRoastedStock } from "../packing/draws.js";
 import { compareStrings } from "../values/collections.js";
 import { Big, isPositive } from "../values/decimal.js";
 import { sumKg } from "../values/kg.js";
-import { listCandidateOrders, listDecisiveEvents } from "./roastQuestion.js";
+import {
+  listCandidateOrders,
+  listDecisiveEvents,
+  listUntracedOrders,
+} from "./roastQuestion.js";
 
 // A batch's weight is only known to about 0.1 lb.
 const SCALE_TOLERANCE_KG = 0.05;
@@ -21,11 +25,10 @@ function isWithinTolerance({ order, kg }) {
   );
 }
 
-function listUntracedItems(records, orders) {
+function listUntracedItems(records) {
   const isOpen = (item) =>
     isUntraced(item) && keepsRoastedStock(records, item.productId);
-  return orders
-    .filter(hasOpenUntracedWeight)
+  return listUntracedOrders(records)
     .filter((order) => order.allocations.some(isOpen))
     .map((order) => ({
       type: "untraced",
@@ -60,15 +63,20 @@ function listBatchItems(batch, events) {
  * - "untraced": `{order, kg}`, packed weight that nobody has explained or accepted
  */
 export function listReviewItems(records, roastery) {
-  const orders = listCandidateOrders(records, roastery);
-  return records
+  const batches = records
     .list("roastedStock")
+    .filter(
+      ({ roastedAfter, differenceKg }) =>
+        roastedAfter || isPositive(differenceKg),
+    );
+  const orders = listCandidateOrders(records, roastery);
+  return batches
     .flatMap((batch) =>
       listBatchItems(
         batch,
         listDecisiveEvents(records, batch, roastery, orders),
       ),
     )
-    .concat(listUntracedItems(records, orders))
+    .concat(listUntracedItems(records))
     .sort((left, right) => compareStrings(right.at, left.at));
 }

@@ -1,13 +1,13 @@
 import { hasOpenUntracedWeight } from "../orders/orderState.js";
-import { isFresh, isVoided } from "../shelf/batch.js";
+import { isFresh, isVoided, listDrawingOrders } from "../shelf/batch.js";
 import { listShelfIds } from "../shelf/shelves.js";
-import { compareStrings } from "../values/collections.js";
+import { getShelfPeriod } from "../trace/recipients.js";
+import { compareStrings, groupBy } from "../values/collections.js";
 import {
   countDaysBetween,
-  DAY_MS,
   getZonedDate,
   listUtcDates,
-  shiftTime,
+  shiftDate,
 } from "../values/dates.js";
 
 // A `roast` is a batch, or the `{productId, inputs}` and timing of one in a form.
@@ -68,21 +68,31 @@ function listPacks(records, roast, roastery, candidateOrders) {
     .map((order) => ({ order, at: order.packedAt }));
 }
 
+export const listUntracedOrders = (records) =>
+  records.findBy("orders", "hasOpenUntracedWeight", true);
+
+/** The orders packed at or after `time` from any of `batches`. */
+function listOrdersPackedSince(records, batches, time) {
+  return batches
+    .filter((batch) => getShelfPeriod(batch)?.to >= time)
+    .flatMap(({ id }) => listDrawingOrders(records, id))
+    .filter(({ packedAt }) => packedAt >= time);
+}
+
 /** Every order that can be a decisive event, and a few more: a zone's offset is ignored. */
 export function listCandidateOrders(records, { freshnessDays }) {
-  const staleTimesById = new Map(
-    records
-      .list("roastedStock")
-      .map(({ id, roastDate }) => [
-        id,
-        shiftTime(roastDate, freshnessDays * DAY_MS),
-      ]),
+  const batchesByDate = groupBy(
+    records.list("roastedStock"),
+    ({ roastDate }) => roastDate,
   );
-  const hasStaleBatch = ({ allocations, packedAt }) =>
-    allocations.some(({ batchId }) => staleTimesById.get(batchId) <= packedAt);
-  return records
-    .list("orders")
-    .filter((order) => hasStaleBatch(order) || hasOpenUntracedWeight(order));
+  const staleOrders = [...batchesByDate].flatMap(([roastDate, batches]) =>
+    listOrdersPackedSince(
+      records,
+      batches,
+      shiftDate(roastDate, freshnessDays),
+    ),
+  );
+  return [...new Set([...staleOrders, ...listUntracedOrders(records)])];
 }
 
 /**

@@ -58,15 +58,16 @@ function listDates(records, standingOrder, range) {
   return [...new Set([...scheduledDates, ...confirmedDates])];
 }
 
-/** Every standing order's deliveries from `from` to `to`, inclusive, in no order. */
-export function listDeliveries(records, range) {
-  return records
-    .list("standingOrders")
-    .flatMap((standingOrder) =>
-      listDates(records, standingOrder, range).map((date) =>
-        buildDelivery(records, standingOrder, date),
-      ),
-    );
+/**
+ * Every standing order's deliveries from `from` to `to`, inclusive, in no order.
+ * `isCandidate(standingOrder, date)` leaves dates out before they are built.
+ */
+export function listDeliveries(records, range, isCandidate = () => true) {
+  return records.list("standingOrders").flatMap((standingOrder) =>
+    listDates(records, standingOrder, range)
+      .filter((date) => isCandidate(standingOrder, date))
+      .map((date) => buildDelivery(records, standingOrder, date)),
+  );
 }
 
 export const isDue = ({ state }) => state === "due";
@@ -82,10 +83,9 @@ export function listMissedDeliveries(records, today) {
     from: shiftDate(today, -MISSED_DAY_COUNT),
     to: shiftDate(today, -1),
   };
-  return listDeliveries(records, range).filter(
-    (delivery) =>
-      isDue(delivery) && delivery.date >= delivery.standingOrder.scheduledOn,
-  );
+  const isCandidate = (standingOrder, date) =>
+    date >= standingOrder.scheduledOn && !getDay(standingOrder, date).orderId;
+  return listDeliveries(records, range, isCandidate).filter(isDue);
 }
 
 /** The customer's orders of that week that no scheduled delivery accounts for. */

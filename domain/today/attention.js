@@ -1,5 +1,4 @@
 import { listCurrentComponents } from "../buying/followingLots.js";
-import { listLateCustomers } from "../customers/orderingRhythm.js";
 import { findOpenFailure } from "../delivery/attempts.js";
 import { listOrdersAtStep } from "../delivery/stops.js";
 import { isArrivalUnconfirmed, isLowStock } from "../inventory/lot.js";
@@ -58,14 +57,11 @@ const hasStandingOrder = (records, { id }) =>
     .findBy("standingOrders", "customerId", id)
     .some(({ isArchived }) => !isArchived);
 
-/** Customers who are late to order, have no standing order, and were not contacted. */
-export function listQuietCustomers(records, calendar) {
-  const customers = records
-    .list("customers")
-    .filter(({ isArchived }) => !isArchived)
-    .filter((customer) => !hasStandingOrder(records, customer));
-  const orders = records.list("orders");
-  return listLateCustomers({ customers, orders }, calendar).filter(
-    (customer) => !wasContacted(records, customer, calendar.today),
+/** Those of `lateCustomers` who have no standing order, and were not contacted. */
+export function listQuietCustomers(records, lateCustomers, today) {
+  return lateCustomers.filter(
+    (customer) =>
+      !hasStandingOrder(records, customer) &&
+      !wasContacted(records, customer, today),
   );
 }

@@ -1,11 +1,13 @@
 import { listOrdersAtStep, listOrdersOnVan } from "../delivery/stops.js";
 import { isAwaitingPacking, isDueBy } from "../orders/orderState.js";
 import { buildPlan, countPlanLoads, listDueOrders } from "../planning/plan.js";
+import { createUncachedDeriver } from "../records/createUncachedDeriver.js";
 import { getOpenRange, isDue, listDeliveries } from "../standing/deliveries.js";
+import { memoize } from "../values/collections.js";
 import { shiftDate } from "../values/dates.js";
 
 /** What leaves tomorrow is roasted and packed today. */
-export const getWorkHorizon = (today) => shiftDate(today, 1);
+export const getWorkHorizon = memoize((today) => shiftDate(today, 1));
 
 export const needsPacking = (order, today) =>
   isAwaitingPacking(order) && isDueBy(order, getWorkHorizon(today));
@@ -32,7 +34,7 @@ function countLoads(records, { today, roastery }, derive) {
 export function summarizeWorkload(
   records,
   calendar,
-  derive = (compute, options) => compute(records, options),
+  derive = createUncachedDeriver(records),
 ) {
   const { today } = calendar;
   return {

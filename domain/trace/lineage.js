@@ -1,5 +1,6 @@
 import { listBatchIds, listBlends } from "../shelf/batch.js";
 import { compareBatches } from "../shelf/shelves.js";
+import { getOrCreate } from "../values/collections.js";
 import { subtractKg, sumKg, sumKgBy } from "../values/kg.js";
 import { splitByLot, splitSignedKg } from "./splitByLot.js";
 
@@ -70,14 +71,13 @@ export function createLotAttributor(records, lotId) {
   const lotKgByBlendId = new Map();
 
   function getBlendLotKg({ id, parts }) {
-    if (!lotKgByBlendId.has(id)) {
+    return getOrCreate(lotKgByBlendId, id, () => {
       const shares = parts.flatMap(({ batchId, kg }) => {
         const part = records.get("roastedStock", batchId);
         return part ? { kg: getLotKg(part, kg) } : [];
       });
-      lotKgByBlendId.set(id, sumKg(shares));
-    }
-    return lotKgByBlendId.get(id);
+      return sumKg(shares);
+    });
   }
 
   function getLotKg(batch, kg) {

@@ -10,6 +10,18 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+/** The entry for `key` in a Map or WeakMap, which `createValue(key)` adds if it is absent. */
+export function getOrCreate(map, key, createValue) {
+  if (!map.has(key)) map.set(key, createValue(key));
+  return map.get(key);
+}
+
+/** Keeps every result of `compute(key)`. For object keys, pass a WeakMap as `cache`. */
+export const memoize =
+  (compute, cache = new Map()) =>
+  (key) =>
+    getOrCreate(cache, key, compute);
+
 /**
  * Returns `items => items.map(mapItem)` for versions of an immutable list. An item
  * with the same index from the start or from the end keeps its result.

@@ -1,5 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
+import { memoize } from "./collections.js";
 
 // A "date" is a YYYY-MM-DD string and has no time zone.
 // A "timestamp" is an ISO 8601 string in UTC with milliseconds.
@@ -17,11 +18,9 @@ export const toDayNumber = (date) => Date.parse(date) / DAY_MS;
 export const fromDayNumber = (dayNumber) =>
   new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
-const formattersByTimeZone = new Map();
-
-function getFormatter(timeZone) {
-  if (!formattersByTimeZone.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat("en-US", {
+const getFormatter = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat("en-US", {
       timeZone,
       year: "numeric",
       month: "2-digit",
@@ -29,11 +28,8 @@ function getFormatter(timeZone) {
       hour: "2-digit",
       minute: "2-digit",
       hourCycle: "h23",
-    });
-    formattersByTimeZone.set(timeZone, formatter);
-  }
-  return formattersByTimeZone.get(timeZone);
-}
+    }),
+);
 
 /** The zone in force at `timestamp`, so that a new setting moves no past event. */
 function getTimeZoneAt(timestamp, { timeZone, pastTimeZones = [] }) {
@@ -68,14 +64,9 @@ function getOffsetMs(timeMs, calendar) {
 
 /** Returns `getDayNumber(timestamp)`, which calls Intl about once for each day. */
 export function createZonedDayNumberGetter(calendar) {
-  const offsetsByMidnight = new Map();
-
-  function getCachedOffsetMs(midnightMs) {
-    if (!offsetsByMidnight.has(midnightMs)) {
-      offsetsByMidnight.set(midnightMs, getOffsetMs(midnightMs, calendar));
-    }
-    return offsetsByMidnight.get(midnightMs);
-  }
+  const getCachedOffsetMs = memoize((midnightMs) =>
+    getOffsetMs(midnightMs, calendar),
+  );
 
   return function getDayNumber(timestamp) {
     const timeMs = Date.parse(timestamp);

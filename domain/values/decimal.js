@@ -6,8 +6,8 @@ export { Big };
 
 /** The exact weight, with at least 3 decimals. */
 export function toKg(value) {
-  const kg = Big(value);
-  return kg.round(3).eq(kg) ? kg.toFixed(3) : kg.toFixed();
+  const [whole, fraction = ""] = Big(value).toFixed().split(".");
+  return `${whole}.${fraction.padEnd(3, "0")}`;
 }
 
 /** To whole grams, for a quotient or an estimate. */

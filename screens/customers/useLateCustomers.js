@@ -1,26 +1,26 @@
-import { listLateCustomers } from "@drumside/domain/customers/orderingRhythm.js";
 import { useMemo } from "react";
-import { useFormat } from "../../hooks/useFormat.js";
+import { useCalendar } from "../../hooks/useCalendar.js";
 import { useOlderOrderTimes } from "../../hooks/useOlderOrderTimes.js";
-import { useRecords } from "../../hooks/useRecords.js";
-import { useRoastery } from "../../hooks/useWorkspace.js";
+import { useWorkspace } from "../../hooks/useWorkspace.js";
+import { findLateCustomers } from "../../store/lateCustomers.js";
 
 /**
  * Recent orders come from the cache, so the list follows every change. Slow
  * rhythms also need the server's older orders, and without them it `isPartial`.
  */
 export function useLateCustomers(customers) {
-  const orders = useRecords("orders");
-  const { today } = useFormat();
-  const roastery = useRoastery();
+  const ordersTable = useWorkspace(({ tables }) => tables.orders);
+  const derive = useWorkspace((state) => state.derive);
+  const calendar = useCalendar();
   const { data, isPending, refetch } = useOlderOrderTimes();
   const lateCustomers = useMemo(
     () =>
-      listLateCustomers(
-        { customers, orders, olderOrderTimes: data?.orderTimes },
-        { today, roastery },
+      findLateCustomers(
+        { customers, ordersTable, olderOrderTimes: data?.orderTimes },
+        calendar,
+        derive,
       ),
-    [customers, orders, data, today, roastery],
+    [customers, ordersTable, data, calendar, derive],
   );
   return {
     lateCustomers,

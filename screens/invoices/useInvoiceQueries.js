@@ -1,8 +1,11 @@
-import { listReadyOrders } from "@drumside/domain/invoicing/readyOrders.js";
+import {
+  isBillable,
+  listReadyOrders,
+} from "@drumside/domain/invoicing/readyOrders.js";
 import { getRetentionCutoff } from "@drumside/domain/records/retention.js";
 import { DAY_MS } from "@drumside/domain/values/dates.js";
 import { useMemo } from "react";
-import { useRecord, useRecords } from "../../hooks/useRecords.js";
+import { useRecord, useRecordsWhere } from "../../hooks/useRecords.js";
 import { useServerQuery } from "../../hooks/useServerQuery.js";
 import { useEngine, useRoastery } from "../../hooks/useWorkspace.js";
 
@@ -21,7 +24,7 @@ function useCachingQuery(queryKey, fetchRecords, options) {
 export function useReadyOrders() {
   const engine = useEngine();
   const roastery = useRoastery();
-  const orders = useRecords("orders");
+  const orders = useRecordsWhere("orders", isBillable, true);
   useCachingQuery(["readyOrders", roastery.invoicingFrom], (api) =>
     api.fetchReadyOrders(
       getRetentionCutoff(Date.parse(engine.getServerTime()) + DAY_MS),

@@ -3,14 +3,14 @@ import { sumKgToRoast } from "@drumside/domain/planning/plan.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useRecords } from "../../hooks/useRecords.js";
 import { usePlan } from "../roasting/RoastDay/usePlan.js";
+import { useActiveLoads } from "../roasting/useActiveLoads.js";
 import ActiveOrderCard from "./ActiveOrderCard.js";
 import GroupedList from "./GroupedList.js";
 
 export default function ActiveOrderList() {
   const { today, formatDate, formatNumber, formatWeight } = useFormat();
-  const productionOrders = useRecords("productionOrders");
+  const productionOrders = useActiveLoads();
   const { groups, roastingCount, plannedCount } = useMemo(
     () => summarizeActiveOrders(productionOrders),
     [productionOrders],

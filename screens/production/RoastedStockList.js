@@ -3,13 +3,14 @@ import { useMemo } from "react";
 import { useFormat } from "../../hooks/useFormat.js";
 import { useRecords } from "../../hooks/useRecords.js";
 import { useRoastery } from "../../hooks/useWorkspace.js";
+import { useStockedBatches } from "../roasting/useStockedBatches.js";
 import GroupedList from "./GroupedList.js";
 import RoastedBatchCard from "./RoastedBatchCard.js";
 
 export default function RoastedStockList() {
   const { today, formatNumber, formatWeight } = useFormat();
   const roastery = useRoastery();
-  const batches = useRecords("roastedStock");
+  const batches = useStockedBatches();
   const products = useRecords("products");
   const { groups, totalKg, staleKg, batchCount } = useMemo(
     () => summarizeRoastedStock({ batches, products, roastery, today }),

@@ -1,14 +1,12 @@
 import { useMemo } from "react";
-import { useRecords } from "../../hooks/useRecords.js";
+import { useRecordsWhere } from "../../hooks/useRecords.js";
 
 /** Unarchived cuppings or analyses, newest first; one lot's if `lotId` is given. */
 export function useQualityRecords(kind, lotId) {
-  const records = useRecords(kind);
+  const [field, value] = lotId ? ["lotId", lotId] : ["isArchived", false];
+  const records = useRecordsWhere(kind, field, value);
   return useMemo(
-    () =>
-      records.filter(
-        (record) => !record.isArchived && (!lotId || record.lotId === lotId),
-      ),
-    [records, lotId],
+    () => records.filter(({ isArchived }) => !isArchived),
+    [records],
   );
 }

@@ -4,20 +4,20 @@ import Pill from "../../components/Pill.js";
 import RowsCard from "../../components/RowsCard.js";
 import StackScreen from "../../components/screen/StackScreen.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useRecordSet } from "../../hooks/useRecords.js";
-import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
+import { useRecordState } from "../../hooks/useRecords.js";
+import { useRoastery } from "../../hooks/useWorkspace.js";
 import { listAttentionSections } from "./listAttentionSections.js";
 
 /** The route's `first` names the source that is listed at the top. */
 export default function NeedsALookScreen({ route }) {
-  const records = useRecordSet();
-  const derive = useWorkspace((state) => state.derive);
+  const state = useRecordState();
+  const { records } = state;
   const roastery = useRoastery();
   const format = useFormat();
   const { today } = format;
   const firstName = route.params?.first;
   const isFirst = ({ name }) => Boolean(name) && name === firstName;
-  const sections = listAttentionSections(derive, { today, roastery }).sort(
+  const sections = listAttentionSections(state, { today, roastery }).sort(
     (left, right) => isFirst(right) - isFirst(left),
   );
   return (

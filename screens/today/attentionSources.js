@@ -19,7 +19,8 @@ import {
  * What "Needs a look" lists, in this order. Each source has:
  *
  * - `title`, `icon`, `tone`
- * - `listItems(records, {today, roastery})`: pure; runs again when a record that it read changes
+ * - `listItems(records, {today, roastery})`: pure; runs again when a record that it read changes.
+ *   Or else `selectItems(workspaceState, {today, roastery})`, which caches for itself
  * - `describeItem(item, {records, format})`: the props of its MenuRow
  * - optionally a `name` for links, and an `Action` component that takes the `items`
  */
@@ -37,3 +38,8 @@ export const ATTENTION_SOURCES = [
   LOW_GREEN,
   QUIET_CUSTOMERS,
 ];
+
+export const listSourceItems = ({ listItems, selectItems }, state, calendar) =>
+  selectItems
+    ? selectItems(state, calendar)
+    : state.derive(listItems, calendar);

@@ -1,9 +1,9 @@
-import { ATTENTION_SOURCES } from "./attentionSources.js";
+import { ATTENTION_SOURCES, listSourceItems } from "./attentionSources.js";
 
 /** Each source that has something to show, with its `items`. */
-export function listAttentionSections(derive, calendar) {
+export function listAttentionSections(state, calendar) {
   return ATTENTION_SOURCES.map((source) => ({
     ...source,
-    items: derive(source.listItems, calendar),
+    items: listSourceItems(source, state, calendar),
   })).filter(({ items }) => items.length > 0);
 }

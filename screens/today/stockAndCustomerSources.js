@@ -4,10 +4,10 @@ import { listReviewItems } from "@drumside/domain/roasting/reviewItems.js";
 import { getBatchTitle } from "@drumside/domain/shelf/batch.js";
 import {
   listLowLots,
-  listQuietCustomers,
   listUnconfirmedArrivals,
 } from "@drumside/domain/today/attention.js";
 import { listRepeatedReceipts } from "@drumside/domain/today/repeatedEntries.js";
+import { selectQuietCustomers } from "../../store/lateCustomers.js";
 import { statuses } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import { describeRoastQuestion } from "../roasting/describeRoastQuestion.js";
@@ -92,7 +92,7 @@ export const QUIET_CUSTOMERS = {
   title: "Late to order",
   icon: "call-outline",
   tone: "sky",
-  listItems: listQuietCustomers,
+  selectItems: selectQuietCustomers,
   describeItem: ({ id, name, rhythm }) => ({
     title: name,
     subtitle: describeRhythm(rhythm),

@@ -3,11 +3,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { useCalendar } from "../../hooks/useCalendar.js";
-import { useRecordSet } from "../../hooks/useRecords.js";
+import { useRecordState } from "../../hooks/useRecords.js";
 import { useServices } from "../../hooks/useServices.js";
 import { useWorkspace } from "../../hooks/useWorkspace.js";
 import { waitForPaint } from "../../utils/waitForPaint.js";
-import { ATTENTION_SOURCES } from "./attentionSources.js";
+import { ATTENTION_SOURCES, listSourceItems } from "./attentionSources.js";
 
 // A recount follows a swipe's animation and its sync.
 const RECOUNT_DELAY_MS = 400;
@@ -18,12 +18,12 @@ const PAUSE_FACTOR = 10;
  * Leaves a frame for taps before each step, and passes on what is known so far.
  * Resolves to the milliseconds that the steps took, or to 0 if it was aborted.
  */
-async function countInSteps({ records, derive, calendar }, signal, onCounts) {
+async function countInSteps({ state, calendar }, signal, onCounts) {
   let attentionCount = 0;
   const steps = [
-    () => onCounts(summarizeWorkload(records, calendar, derive)),
-    ...ATTENTION_SOURCES.map(({ listItems }) => () => {
-      attentionCount += derive(listItems, calendar).length;
+    () => onCounts(summarizeWorkload(state.records, calendar, state.derive)),
+    ...ATTENTION_SOURCES.map((source) => () => {
+      attentionCount += listSourceItems(source, state, calendar).length;
     }),
   ];
   let durationMs = 0;
@@ -44,8 +44,7 @@ async function countInSteps({ records, derive, calendar }, signal, onCounts) {
  */
 export function useTodayCounts() {
   const { crashReporter } = useServices();
-  const records = useRecordSet();
-  const derive = useWorkspace((state) => state.derive);
+  const state = useRecordState();
   const isLoading = useWorkspace(({ status }) => status.isLoadingHistory);
   const lacksHistory = useWorkspace(({ status }) => status.lacksHistory);
   const calendar = useCalendar();
@@ -66,7 +65,7 @@ export function useTodayCounts() {
       });
     }
     async function recount() {
-      const inputs = { records, derive, calendar };
+      const inputs = { state, calendar };
       const durationMs = await countInSteps(
         inputs,
         controller.signal,
@@ -82,7 +81,7 @@ export function useTodayCounts() {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [isFocused, isLoading, records, derive, calendar, crashReporter]);
+  }, [isFocused, isLoading, state, calendar, crashReporter]);
 
   // Late customers and run-outs come from history, so that count would be too low.
   return lacksHistory ? { ...counts, attentionCount: undefined } : counts;

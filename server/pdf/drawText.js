@@ -1,3 +1,4 @@
+import { getOrCreate, memoize } from "@drumside/domain/values/collections.js";
 import { getFont } from "./fonts.js";
 import { splitRuns } from "./textRuns.js";
 import { wrapText } from "./wrapText.js";
@@ -32,19 +33,15 @@ function measureLine(document, line, size, isBold) {
 }
 
 // Wrapping measures the same words and graphemes many times, at several sizes.
-const unitWidthsByDocument = new WeakMap();
+const getUnitWidths = memoize(() => new Map(), new WeakMap());
 
 /** The width of `text` at a font size of 1. */
 function getUnitWidth(document, text, isBold) {
-  if (!unitWidthsByDocument.has(document)) {
-    unitWidthsByDocument.set(document, new Map());
-  }
-  const unitWidths = unitWidthsByDocument.get(document);
-  const key = `${Boolean(isBold)}:${text}`;
-  if (!unitWidths.has(key)) {
-    unitWidths.set(key, measureLine(document, text, 1, isBold).width);
-  }
-  return unitWidths.get(key);
+  return getOrCreate(
+    getUnitWidths(document),
+    `${Boolean(isBold)}:${text}`,
+    () => measureLine(document, text, 1, isBold).width,
+  );
 }
 
 /** Returns the `lines`, `size` and `height` that `drawText` would use. */

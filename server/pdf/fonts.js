@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { memoize } from "@drumside/domain/values/collections.js";
 import * as fontkit from "fontkit";
 import woffConverter from "woff2sfnt-sfnt2woff";
 
@@ -68,15 +69,10 @@ export function readFont(fontName) {
   return FAMILIES[familyName].readFile(weight === "bold");
 }
 
-const fontsByName = new Map();
-
 /** Parses a font on first use. All documents share it. */
-export function getFont(fontName) {
-  if (!fontsByName.has(fontName)) {
-    fontsByName.set(fontName, fontkit.create(readFont(fontName)));
-  }
-  return fontsByName.get(fontName);
-}
+export const getFont = memoize((fontName) =>
+  fontkit.create(readFont(fontName)),
+);
 
 /** The name of the first font that has a glyph for `grapheme`. */
 export function chooseFontName(grapheme, { isBold, isJapanese }) {

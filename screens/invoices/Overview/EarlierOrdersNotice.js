@@ -1,9 +1,12 @@
-import { listReadyOrders } from "@drumside/domain/invoicing/readyOrders.js";
+import {
+  isBillable,
+  listReadyOrders,
+} from "@drumside/domain/invoicing/readyOrders.js";
 import { shiftDate } from "@drumside/domain/values/dates.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Notice from "../../../components/Notice.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecords } from "../../../hooks/useRecords.js";
+import { useHasRecords, useRecordsWhere } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 
 const LOOKBACK_DAYS = 31;
@@ -12,8 +15,8 @@ const LOOKBACK_DAYS = 31;
 export default function EarlierOrdersNotice({ readyCount }) {
   const { formatCalendarDate } = useFormat();
   const roastery = useRoastery();
-  const orders = useRecords("orders");
-  if (useRecords("invoices").length > 0) return null;
+  const orders = useRecordsWhere("orders", isBillable, true);
+  if (useHasRecords("invoices")) return null;
   const invoicingFrom = shiftDate(roastery.invoicingFrom, -LOOKBACK_DAYS);
   const earlierCount =
     listReadyOrders(orders, { ...roastery, invoicingFrom }).length - readyCount;

@@ -1,7 +1,4 @@
-import {
-  compareOldestFirst,
-  isInvoiceOpen,
-} from "@drumside/domain/invoicing/balances.js";
+import { isInvoiceOpen } from "@drumside/domain/invoicing/balances.js";
 import { isInvoicingSetUp } from "@drumside/domain/invoicing/billingFields.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
 import Button from "../../../components/Button.js";
@@ -9,7 +6,7 @@ import EmptyState from "../../../components/EmptyState.js";
 import MenuCard from "../../../components/MenuCard.js";
 import RowsCard from "../../../components/RowsCard.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
-import { useRecords, useRecordSet } from "../../../hooks/useRecords.js";
+import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { useHasAdminAccess } from "../../backOffice/useHasAdminAccess.js";
 import BalanceCard from "../BalanceCard.js";
@@ -43,9 +40,8 @@ function Overview({ navigation }) {
   const hasAdminAccess = useHasAdminAccess();
   const records = useRecordSet();
   const readyCount = useReadyOrders().length;
-  const openInvoices = useRecords("invoices")
-    .filter(isInvoiceOpen)
-    .sort(compareOldestFirst);
+  const newestFirst = useRecordsWhere("invoices", isInvoiceOpen, true);
+  const openInvoices = [...newestFirst].reverse();
   return (
     <StackScreen
       title="Invoices"

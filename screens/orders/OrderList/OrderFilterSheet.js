@@ -2,12 +2,15 @@ import DividedList from "../../../components/DividedList.js";
 import ListRow from "../../../components/ListRow.js";
 import Sheet from "../../../components/sheet/Sheet.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecords } from "../../../hooks/useRecords.js";
-import { ORDER_FILTERS } from "./orderFilters.js";
+import { applyFilter, ORDER_FILTERS } from "./orderFilters.js";
+import { useOrderSection } from "./useOrderSection.js";
 
 /** Closes with the chosen entry of ORDER_FILTERS. */
 export default function OrderFilterSheet({ onClose }) {
-  const orders = useRecords("orders");
+  const ordersBySection = {
+    open: useOrderSection("open"),
+    finished: useOrderSection("finished"),
+  };
   const { today } = useFormat();
   return (
     <Sheet title="Show only" onDismiss={onClose}>
@@ -18,9 +21,11 @@ export default function OrderFilterSheet({ onClose }) {
             icon={filter.icon}
             tone={filter.tone}
             title={filter.label}
-            value={orders
-              .filter((order) => filter.isMatch(order, today))
-              .length.toLocaleString()}
+            value={applyFilter(
+              filter,
+              ordersBySection,
+              today,
+            ).length.toLocaleString()}
             onPress={() => onClose(filter)}
           />
         ))}

@@ -7,7 +7,7 @@ import NoResults from "../../../components/NoResults.js";
 import RecordList from "../../../components/RecordList.js";
 import TabScreen from "../../../components/screen/TabScreen.js";
 import { useIsTableWidth } from "../../../components/table/useIsTableWidth.js";
-import { useRecords } from "../../../hooks/useRecords.js";
+import { useHasRecords, useRecords } from "../../../hooks/useRecords.js";
 import { presets, spacing } from "../../../theme/index.js";
 import ThisWeekLink from "../../standing/ThisWeekLink.js";
 import TodayStrip from "../../today/TodayStrip.js";
@@ -41,10 +41,11 @@ export default function OrderListScreen({ navigation }) {
   const isTable = useIsTableWidth();
   const selection = useOrderSelection();
   const { isSelecting } = selection;
-  const hasStandingOrders = useRecords("standingOrders").length > 0;
+  const hasStandingOrders = useHasRecords("standingOrders");
+  // Reading the list sorts the orders once, and every index of them keeps that order.
+  const hasOrders = useRecords("orders").length > 0;
   const filters = useOrderFilters();
-  const { orders, visibleOrders, filter, setFilter } = filters;
-  const hasOrders = orders.length > 0;
+  const { visibleOrders, filter, setFilter } = filters;
   const addAction = useMemo(
     () => ({
       label: "New order",

@@ -6,7 +6,10 @@ import {
 import { needsPacking } from "@drumside/domain/today/workload.js";
 import { statuses } from "../../../theme/index.js";
 
-/** Each filter is a status with a `name` and `isMatch(order, today)`. */
+/**
+ * Each filter is a status with a `name` and `isMatch(order, today)`. Its matches
+ * are open orders, unless it names another `section`.
+ */
 export const ORDER_FILTERS = [
   {
     ...statuses.due.due,
@@ -28,6 +31,16 @@ export const ORDER_FILTERS = [
   ...FULFILLMENT_STEPS.map((step) => ({
     ...statuses.fulfillment[step],
     name: step,
+    section: step === "delivered" ? "finished" : "open",
     isMatch: (order) => isAtStep(order, step),
   })),
 ];
+
+export function applyFilter(
+  { section = "open", isMatch },
+  ordersBySection,
+  today,
+) {
+  const orders = ordersBySection[section] ?? [];
+  return orders.filter((order) => isMatch(order, today));
+}

@@ -4,12 +4,14 @@ import {
   previewPacking,
   summarizePreview,
 } from "@drumside/domain/packing/pickList.js";
+import { getStockProductId } from "@drumside/domain/products/coffee.js";
 import {
   formatQuantity,
   getProductLabel,
 } from "@drumside/domain/products/product.js";
+import { shiftTime } from "@drumside/domain/values/dates.js";
 import { formatCount } from "@drumside/domain/values/formatCount.js";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";
 import Card from "../../../components/Card.js";
@@ -18,7 +20,7 @@ import EmptyState from "../../../components/EmptyState.js";
 import ListRow from "../../../components/ListRow.js";
 import PagedList from "../../../components/PagedList.js";
 import RecordList from "../../../components/RecordList.js";
-import { useRecordSet } from "../../../hooks/useRecords.js";
+import { useRecordState } from "../../../hooks/useRecords.js";
 import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { spacing } from "../../../theme/index.js";
 import { joinDetails } from "../../../utils/joinDetails.js";
@@ -26,6 +28,15 @@ import OrderRow from "../../orders/OrderList/OrderRow.js";
 import ShipAllButton from "../../orders/ShipAllButton.js";
 import DrawList from "../DrawList.js";
 import { usePackingOrders } from "./usePackingOrders.js";
+
+const FIRST_ROW_COUNT = 20;
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+
+/** The last instant of the quarter hour of `now`: a stable cache key, on the same date in every zone. */
+function getPreviewTime(now) {
+  const elapsedMs = Date.parse(now) % QUARTER_HOUR_MS;
+  return shiftTime(now, QUARTER_HOUR_MS - 1 - elapsedMs);
+}
 
 function describePick(qty, readyQty) {
   if (readyQty === 0) return `Fill ${qty}`;
@@ -51,20 +62,33 @@ function PickRow({ product, grind, qty, readyQty, orderCount, showsSplit }) {
   );
 }
 
+function collectFirstCoffeeIds(records, orders) {
+  const rows = buildPickList(records, orders).slice(0, FIRST_ROW_COUNT);
+  return new Set(rows.map(({ product }) => getStockProductId(product)));
+}
+
 function PickList({ orders }) {
-  const records = useRecordSet();
-  const options = { at: useEngine().getServerTime(), roastery: useRoastery() };
-  const { allocations } = previewPacking(records, orders, options);
+  const { records, derive } = useRecordState();
+  // The coffees of the first rows are painted before the others are allocated.
+  const isComplete = useDeferredValue(true, false);
+  const options = {
+    at: getPreviewTime(useEngine().getServerTime()),
+    roastery: useRoastery(),
+    coffeeIds: isComplete ? undefined : collectFirstCoffeeIds(records, orders),
+  };
+  const { allocations } = previewPacking(records, orders, options, derive);
   const rows = buildPickList(records, orders, allocations).flatMap(
     ({ product, grinds }) => grinds.map((row) => ({ ...row, product })),
   );
-  const draws = summarizePreview(records, allocations, options);
+  const draws = isComplete
+    ? summarizePreview(records, allocations, options)
+    : [];
   const showsSplit = rows.some(({ readyQty }) => readyQty > 0);
   return (
     <Column>
       <PagedList
         items={rows}
-        initialRowCount={20}
+        initialRowCount={FIRST_ROW_COUNT}
         renderRow={(row) => (
           <PickRow
             key={row.product.id + row.grind}

@@ -13,14 +13,11 @@ import Notice from "../../../components/Notice.js";
 import RecordList from "../../../components/RecordList.js";
 import RowsCard from "../../../components/RowsCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import {
-  useRecords,
-  useRecordSet,
-  useRecordsWhere,
-} from "../../../hooks/useRecords.js";
+import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
 import UnconfirmedWeightCard from "../../standing/UnconfirmedWeightCard.js";
 import LotLinkRow from "../LotLinkRow.js";
 import OrderLinkRow from "../OrderLinkRow.js";
+import { useActiveLoads } from "../useActiveLoads.js";
 import EmptyPlan from "./EmptyPlan.js";
 import PlanCard from "./PlanCard.js";
 import { usePlan } from "./usePlan.js";
@@ -35,10 +32,7 @@ function describeShortage({ lot, shortKg }, format) {
 function PlanSummary({ plan, greenNeeds }) {
   const format = useFormat();
   const { formatWeight } = format;
-  const { totalKg, unplannedKg } = sumKgToRoast(
-    plan,
-    useRecords("productionOrders"),
-  );
+  const { totalKg, unplannedKg } = sumKgToRoast(plan, useActiveLoads());
   return (
     <Card>
       <FigureStrip
@@ -102,9 +96,7 @@ const PlanItem = ({ item }) => <PlanCard row={item.row} dueBy={item.dueBy} />;
 export default function PlanSection({ dueBy }) {
   const { today } = useFormat();
   const plan = usePlan(dueBy);
-  const activeOrders = useRecords("productionOrders").filter(
-    ({ state }) => state !== "done",
-  );
+  const activeOrders = useActiveLoads();
   const greenNeeds = listGreenNeeds(
     useRecordSet(),
     [...plan, ...activeOrders],

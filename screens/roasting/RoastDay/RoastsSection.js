@@ -6,10 +6,11 @@ import ProgressBar from "../../../components/ProgressBar.js";
 import RecordList from "../../../components/RecordList.js";
 import ValueCard from "../../../components/ValueCard.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecords, useRecordSet } from "../../../hooks/useRecords.js";
+import { useRecordSet, useRecordsWhere } from "../../../hooks/useRecords.js";
 import { spacing } from "../../../theme/index.js";
 import MixStep from "../blends/MixStep.js";
 import { usePlanMixes } from "../blends/usePlanMixes.js";
+import { useActiveLoads } from "../useActiveLoads.js";
 import RoastCard from "./RoastCard.js";
 
 const STATE_RANKS = { roasting: 0, planned: 1, done: 2 };
@@ -44,8 +45,9 @@ export default function RoastsSection({ dueBy }) {
   const mixes = usePlanMixes(dueBy);
   const { today } = useFormat();
   const records = useRecordSet();
-  const productionOrders = useRecords("productionOrders")
-    .filter(({ state, roastDate }) => state !== "done" || roastDate === today)
+  const activeLoads = useActiveLoads();
+  const loadsOfToday = useRecordsWhere("productionOrders", "roastDate", today);
+  const productionOrders = [...new Set([...activeLoads, ...loadsOfToday])]
     .filter(({ batchId }) => !isBatchVoided(records, batchId))
     .sort(
       (left, right) =>

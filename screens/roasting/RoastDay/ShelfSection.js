@@ -13,11 +13,11 @@ import EmptyState from "../../../components/EmptyState.js";
 import FigureStrip from "../../../components/FigureStrip.js";
 import RecordList from "../../../components/RecordList.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecords } from "../../../hooks/useRecords.js";
-import { useRoastery } from "../../../hooks/useWorkspace.js";
+import { useRoastery, useWorkspace } from "../../../hooks/useWorkspace.js";
 import BaggingListCard, {
   useBaggingList,
 } from "../../bagging/BaggingListCard.js";
+import { useStockedBatches } from "../useStockedBatches.js";
 import BatchCard from "./BatchCard.js";
 
 const isHeld = (batch) => batch.isHeld;
@@ -58,20 +58,18 @@ function ShelfSummary({ batches }) {
 
 export default function ShelfSection({ dueBy }) {
   const baggingRows = useBaggingList(dueBy);
-  const batches = useRecords("roastedStock");
+  // The table sorts the used-up batches only once they are shown.
+  const table = useWorkspace(({ tables }) => tables.roastedStock);
   const [showsEmptyBatches, setShowsEmptyBatches] = useState(false);
-  const stockedBatches = batches
-    .filter(({ onHandKg }) => isPositive(onHandKg))
-    .reverse();
-  const emptyBatches = batches.filter(({ onHandKg }) => !isPositive(onHandKg));
-  const hasHiddenBatches = emptyBatches.length > 0 && !showsEmptyBatches;
+  const stockedBatches = [...useStockedBatches()].reverse();
+  const emptyBatches = showsEmptyBatches
+    ? table.list.filter(({ onHandKg }) => !isPositive(onHandKg))
+    : [];
+  const shownBatches = [...stockedBatches, ...emptyBatches];
+  const hasHiddenBatches = shownBatches.length < table.byId.size;
   return (
     <RecordList
-      items={
-        showsEmptyBatches
-          ? [...stockedBatches, ...emptyBatches]
-          : stockedBatches
-      }
+      items={shownBatches}
       ItemComponent={ShelfCard}
       header={
         stockedBatches.length + baggingRows.length > 0 ? (

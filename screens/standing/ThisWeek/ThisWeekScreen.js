@@ -21,7 +21,7 @@ import IconButton from "../../../components/IconButton.js";
 import RecordList from "../../../components/RecordList.js";
 import StackScreen from "../../../components/screen/StackScreen.js";
 import { useFormat } from "../../../hooks/useFormat.js";
-import { useRecords, useRecordSet } from "../../../hooks/useRecords.js";
+import { useHasRecords, useRecordSet } from "../../../hooks/useRecords.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 import { showToast } from "../../../store/toastStore.js";
 import NoStandingOrders from "../NoStandingOrders.js";
@@ -42,7 +42,7 @@ const isConfirmed = ({ state }) => state === "confirmed";
 export default function ThisWeekScreen({ navigation, route }) {
   const engine = useEngine();
   const records = useRecordSet();
-  const hasStandingOrders = useRecords("standingOrders").length > 0;
+  const hasStandingOrders = useHasRecords("standingOrders");
   const { today, formatCalendarDate } = useFormat();
   const { from, to } = getShownRange(route.params?.date, today);
   const isCurrent = from === today;

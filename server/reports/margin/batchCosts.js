@@ -1,5 +1,5 @@
 import { combineCosts } from "@drumside/domain/costing/combineCosts.js";
-import { groupBy } from "@drumside/domain/values/collections.js";
+import { getOrCreate, groupBy } from "@drumside/domain/values/collections.js";
 import { sumKg } from "@drumside/domain/values/kg.js";
 import { sql } from "kysely";
 import { buildTable } from "./buildTable.js";
@@ -72,8 +72,7 @@ export async function readBatchCosts(scope, batchIds, joinLotCost) {
   }
 
   function getBatchCost(id) {
-    if (!costsById.has(id)) costsById.set(id, calculateBlendCost(id));
-    return costsById.get(id);
+    return getOrCreate(costsById, id, calculateBlendCost);
   }
 
   return getBatchCost;

@@ -18,6 +18,7 @@ function setUp() {
   return {
     records,
     notify,
+    derive,
     getLots,
     firstLots: getLots(),
     putLot(lot) {
@@ -61,4 +62,32 @@ test("a replaced cache drops every result", () => {
 
 test("other options have their own result", () => {
   assert.deepEqual(setUp().getLots("Brazil"), []);
+});
+
+const listLotsByOrigin = (records, { origins }, derive) =>
+  origins.map((origin) => derive(listLots, { origin }));
+
+/** The result of `listLotsByOrigin` for Kenya and Brazil, after Brazil gained a lot. */
+function setUpNestedChange() {
+  const { derive, putLot, firstLots } = setUp();
+  const options = { origins: ["Kenya", "Brazil"] };
+  derive(listLotsByOrigin, options);
+  putLot({ id: "b", origin: "Brazil" });
+  const [kenyanLots, brazilianLots] = derive(listLotsByOrigin, options);
+  return { firstLots, kenyanLots, brazilianLots };
+}
+
+test("a result follows a record that only a nested function read", () => {
+  assert.equal(setUpNestedChange().brazilianLots.length, 1);
+});
+
+test("a nested result outlives a change to another one", () => {
+  const { firstLots, kenyanLots } = setUpNestedChange();
+  assert.equal(kenyanLots, firstLots);
+});
+
+test("the oldest of thousands of results is dropped", () => {
+  const { getLots, firstLots } = setUp();
+  for (let index = 0; index < 2000; index++) getLots(`Origin ${index}`);
+  assert.notEqual(getLots(), firstLots);
 });

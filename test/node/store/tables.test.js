@@ -190,3 +190,16 @@ test("a table that changes before its list is read sorts the new records", () =>
     ["A", "B"],
   );
 });
+
+test("a function's group is sorted, although the list was never read", () => {
+  const isDraft = ({ status }) => status === "draft";
+  fc.assert(
+    fc.property(ordersArbitrary, changeArbitrary, (orders, change) => {
+      const state = createTableState(orders);
+      listRecordsWhere(state.tables.orders, isDraft, false);
+      state.applyChange(change);
+      const drafts = listRecordsWhere(state.tables.orders, isDraft, true);
+      assert.deepEqual(drafts, state.tables.orders.list.filter(isDraft));
+    }),
+  );
+});

@@ -1,13 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
+import { createUncachedDeriver } from "@drumside/domain/records/createUncachedDeriver.js";
 import { createStandingOrder } from "@drumside/domain/standing/standingOrder.js";
 import {
   listLateOrders,
   listLowLots,
-  listQuietCustomers,
 } from "@drumside/domain/today/attention.js";
 import { summarizeWorkload } from "@drumside/domain/today/workload.js";
+import { selectQuietCustomers } from "../../../store/lateCustomers.js";
+import { updateTables } from "../../../store/tables.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 import {
   addStandingOrder,
@@ -66,6 +68,15 @@ test("an empty lot is low only while a recipe names it", async () => {
   await roastery.addCoffee([recipeLot]);
   assert.deepEqual(compute(listLowLots), [recipeLot]);
 });
+
+function listQuietCustomers(records, calendar) {
+  const state = {
+    records,
+    tables: updateTables(undefined, records, null),
+    derive: createUncachedDeriver(records),
+  };
+  return selectQuietCustomers(state, calendar);
+}
 
 async function setUpQuietCustomer() {
   const { roastery, compute } = setUp("2026-02-10");

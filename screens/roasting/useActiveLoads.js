@@ -1,0 +1,6 @@
+import { useRecordsWhere } from "../../hooks/useRecords.js";
+
+const isDone = ({ state }) => state === "done";
+
+export const useActiveLoads = () =>
+  useRecordsWhere("productionOrders", isDone, false);
