@@ -194,6 +194,14 @@ test("a packing from stale stock before an unstarted roast was recorded raises t
   assert.deepEqual(listItemTypes(scenario), ["roastTime"]);
 });
 
+test("a packing that emptied the stale batch also raises the question", async () => {
+  const scenario = await createRoastingScenario();
+  await scenario.addOpeningBatch("5", 1);
+  await shipOrder(scenario, "Café A", 5, "10:05");
+  await recordLoad(scenario, await planLoad(scenario), "16:00");
+  assert.deepEqual(listItemTypes(scenario), ["roastTime"]);
+});
+
 test("a count that syncs after an unstarted roast leaves 88 kg once it is answered", async () => {
   const scenario = await createRoastingScenario();
   await recordLoad(scenario, await planLoad(scenario), "10:15");
