@@ -34,6 +34,10 @@ test("a stock list is explained once, imported twice, undone and exported", asyn
   await getRow(getSheet(page), "Code").click();
   await chooseOption(page, "Stock", "Left (kg)");
   await chooseOption(page, "price of", "The whole lot");
+  // A question that an answer raises comes last.
+  await expect(page.getByRole("radiogroup").last()).toHaveAccessibleName(
+    /Weight bought/,
+  );
   await chooseOption(page, "Weight bought", "Qty (kg)");
   await expect(
     getVisibleText(page, /180.kg at €9.80 per.kg, worth €1,764/),

@@ -24,6 +24,7 @@ export function useImportReview(kind, file, onImported) {
   const [{ languageTag }] = useLocales();
   const [choices, setChoices] = useState(NO_CHOICES);
   const [skipsInvalid, setSkipsInvalid] = useState(false);
+  const [shownIds, setShownIds] = useState([]);
 
   const sendFile = (options) =>
     api.importFile(kind, file.bytes, {
@@ -71,19 +72,27 @@ export function useImportReview(kind, file, onImported) {
     };
   }
 
+  // A question that an answer raises follows the others, so none moves under the finger.
+  const unsorted = preview.data?.questions.map(addLocalAnswer) ?? [];
+  const questions = [
+    ...shownIds.flatMap((id) => unsorted.filter((item) => item.id === id)),
+    ...unsorted.filter(({ id }) => !shownIds.includes(id)),
+  ];
+
+  function answerQuestion(id, value) {
+    setShownIds(questions.map((question) => question.id));
+    addChoices({ answers: { [id]: value } }, HEADER_QUESTION_IDS.includes(id));
+  }
+
   return {
     preview,
     importing,
-    questions: preview.data?.questions.map(addLocalAnswer) ?? [],
+    questions,
     skipsInvalid,
     setSkipsInvalid,
     hasChoices: choices !== NO_CHOICES,
     clearChoices: () => setChoices(NO_CHOICES),
-    answerQuestion: (id, value) =>
-      addChoices(
-        { answers: { [id]: value } },
-        HEADER_QUESTION_IDS.includes(id),
-      ),
+    answerQuestion,
     mapColumn: (header, field) => addChoices({ mapping: [{ header, field }] }),
   };
 }

@@ -18,6 +18,9 @@ const CENTURY_PIVOT = 69;
 const AMOUNT =
   /^(?<prefix>[\p{L}\p{Sc}]*(?:(?<=\p{L})\.)?) ?(?<number>[-+−–]?[\d.,'’ ]*\d)(?:e(?<exponent>[-+]?\d{1,2})|[.,][-–]{0,2})?(?<suffix>\D*)$/u;
 
+// Accounts write a credit as "($10.00)" or "-$10.00".
+const ACCOUNTING_SIGN = /^(?:\((?=.*\)$)|[-−])(\p{L}*\p{Sc}?)(\d[^)]*)\)?$/u;
+
 const TIME_SUFFIX = /(t|[\s,]+(at )?)\d{1,2}:\d\d.*$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const FILLER_WORDS = ["st", "nd", "rd", "th", "er", "of", "de"];
@@ -40,7 +43,7 @@ const foldText = (text) =>
 export const splitAmount = memoizeByCell((cell) => {
   const { amount, unit } = cell;
   if (amount) return { readings: { point: amount, comma: amount }, unit };
-  const match = foldText(cell).match(AMOUNT);
+  const match = foldText(cell).replace(ACCOUNTING_SIGN, "$1-$2").match(AMOUNT);
   if (!match) return { readings: {}, unit: "" };
   const { prefix, number, exponent, suffix } = match.groups;
   const readings = _.mapValues({ point: ".", comma: "," }, (separator) => {

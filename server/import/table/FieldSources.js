@@ -14,7 +14,7 @@ const canHold = ({ words, texts }, { cellPattern = /./, wrongUnit }) =>
     texts.every(isPlaceholder));
 
 function createColumnOption({ index, header, samples }) {
-  const label = `${header}: ${samples.join(", ")}`;
+  const label = `${header}: ${samples.join(" · ")}`;
   return { value: String(index + 1), label, header };
 }
 

@@ -91,6 +91,11 @@ for (const [title, files, expected, answers] of [
     ["INV-8 30.00"],
   ],
   [
+    "a credit note may have the signs of accounting",
+    [[INVOICE, { ...CREDIT, UnitAmount: "(€10.00)", LineAmount: "-€10.00" }]],
+    ["INV-8 30.00"],
+  ],
+  [
     "a voided credit note takes nothing off",
     [[INVOICE, { ...CREDIT, Status: "Voided" }]],
     ["INV-8 40.00"],
