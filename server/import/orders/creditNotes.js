@@ -2,6 +2,7 @@ import { normalizeCode } from "@drumside/domain/codes/normalizeCode.js";
 import { reviseOrder } from "@drumside/domain/orders/orderRevision.js";
 import { getZonedDate, getZonedNoon } from "@drumside/domain/values/dates.js";
 import { sumDecimals, toMoney } from "@drumside/domain/values/decimal.js";
+import { deriveId } from "@drumside/domain/values/ids.js";
 import _ from "lodash";
 import { SKIPPED_CODE, throwRefusal } from "../refusals.js";
 import { replaceOrder } from "./buildOrder.js";
@@ -27,6 +28,8 @@ function invertRow(row) {
   const negate = (amount) => `${-amount}`;
   const signed = _.mapValues(_.pick(row.values, SIGNED_FIELDS), negate);
   const values = { ...row.values, ...signed };
+  // Its sign may be on the amount alone.
+  if (values.lineTotal) values.unitPrice = undefined;
   if (values.tax?.amount) values.tax = { amount: negate(values.tax.amount) };
   return { ...row, values };
 }
@@ -41,7 +44,7 @@ function chooseOrders({ values }, orders, about, plan) {
   // Within a text, a bare number may be a quantity or the customer's own reference.
   const { creditedOrder: reference = "", note = "" } = values;
   const words = `${reference} ${note}`.split(/[\s,;:()]+|\.(?!\S)/);
-  const named = findNamed([reference, ...words.filter(isNaN)]);
+  const named = findNamed([values.number, reference, ...words.filter(isNaN)]);
   if (named.length === 1) return named;
 
   const earlier = orders.filter(
@@ -58,8 +61,10 @@ function chooseOrders({ values }, orders, about, plan) {
 /** The history of a credited order keeps the credit note's id, so that it counts once. */
 function planCreditNote(plan, source, item, products) {
   const { rows, values, customer } = item;
-  const { id: clientId, number, date } = values;
+  const { id, number, date } = values;
   const orders = source.findBy("orders", "customerId", customer.id);
+  // Refunds that carry their order's number differ by their date.
+  const clientId = _.some(orders, { id }) ? deriveId(id, date) : id;
   const isCounted = orders.some(({ history }) => _.some(history, { clientId }));
   const isVoid = ["draft", "cancelled"].includes(values.status);
   if (isVoid && isCounted) {
@@ -83,15 +88,11 @@ function planCreditNote(plan, source, item, products) {
   }
 
   const at = _.min([getZonedNoon(date, plan.roastery), plan.now]);
+  const change = { actor: plan.actor, at, clientId };
   const numbers = [];
   for (const stored of chosen.filter(({ netTotal }) => netTotal > 0)) {
     if (sumNet(lines).eq(0)) break;
-    const order = reviseOrder(
-      stored,
-      "credited",
-      {},
-      { ...plan, at, clientId },
-    );
+    const order = reviseOrder(stored, "credited", {}, change);
     for (const line of lines) {
       const productId = products.findKnown(line.productText)?.id;
       line.net = subtractFromOrder(order, line.net, { productId });

@@ -96,6 +96,25 @@ for (const [title, files, expected, answers] of [
     ["INV-8 30.00"],
   ],
   [
+    "a credit note may have its sign on the amount alone",
+    [[INVOICE, { ...CREDIT, UnitAmount: "10" }]],
+    ["INV-8 30.00"],
+  ],
+  [
+    "refunds of two days under their order's number both count",
+    [
+      [INVOICE, { ...UNNAMED_CREDIT, InvoiceNumber: "INV-8" }],
+      [
+        {
+          ...UNNAMED_CREDIT,
+          InvoiceNumber: "INV-8",
+          InvoiceDate: "26/03/2025",
+        },
+      ],
+    ],
+    ["INV-8 20.00"],
+  ],
+  [
     "a voided credit note takes nothing off",
     [[INVOICE, { ...CREDIT, Status: "Voided" }]],
     ["INV-8 40.00"],
