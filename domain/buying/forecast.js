@@ -1,8 +1,12 @@
-import { estimateWeeklyUseKg } from "../inventory/daysOfSupply.js";
+import {
+  estimateWeeklyUseKg,
+  sortByDaysOfSupply,
+} from "../inventory/daysOfSupply.js";
 import { getOnHandKg } from "../inventory/lot.js";
 import { getCachedPeriod } from "../inventory/stockHistory.js";
+import { getComparator } from "../records/kinds.js";
 import { compareStrings, sumNumbers } from "../values/collections.js";
-import { getEarlierTime, shiftDate } from "../values/dates.js";
+import { END_OF_TIME, getEarlierTime, shiftDate } from "../values/dates.js";
 import { Big, isPositive, roundKg } from "../values/decimal.js";
 import { addKg, subtractKg, sumKg } from "../values/kg.js";
 import { getContractBalance } from "./contractBalance.js";
@@ -131,3 +135,22 @@ export function createForecaster(records, { today, roastery }) {
     };
   };
 }
+
+const listActiveLots = (records) =>
+  records.findBy("lots", "isArchived", false).sort(getComparator("lots"));
+
+const getOutDate = ({ outDate }) => outDate ?? END_OF_TIME;
+
+/** The forecast of every lot that is in use, from the first to run out. */
+export function listRunOutForecasts(records, calendar) {
+  return listActiveLots(records)
+    .map(createForecaster(records, calendar))
+    .filter(({ weeklyKg }) => isPositive(weeklyKg))
+    .sort((left, right) => compareStrings(getOutDate(left), getOutDate(right)));
+}
+
+export const listLotsBySupply = (records, calendar) =>
+  sortByDaysOfSupply(
+    listActiveLots(records),
+    createForecaster(records, calendar),
+  );

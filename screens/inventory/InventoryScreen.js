@@ -1,4 +1,4 @@
-import { sortByDaysOfSupply } from "@drumside/domain/inventory/daysOfSupply.js";
+import { listLotsBySupply } from "@drumside/domain/buying/forecast.js";
 import { isLowStock, searchLots } from "@drumside/domain/inventory/lot.js";
 import { useMemo, useState } from "react";
 import ChipRow from "../../components/ChipRow.js";
@@ -6,26 +6,22 @@ import IconButton from "../../components/IconButton.js";
 import RecordList from "../../components/RecordList.js";
 import TabScreen from "../../components/screen/TabScreen.js";
 import SearchBar from "../../components/SearchBar.js";
+import { useCalendar } from "../../hooks/useCalendar.js";
 import { useHasFeature } from "../../hooks/useFeatures.js";
 import { useFormat } from "../../hooks/useFormat.js";
-import { useRecordsWhere } from "../../hooks/useRecords.js";
 import { useRouteChoice } from "../../hooks/useRouteChoice.js";
 import { useRoastery, useWorkspace } from "../../hooks/useWorkspace.js";
-import { selectForecaster } from "../buying/useForecaster.js";
+import { listRecordsWhere } from "../../store/tables.js";
 import InventoryHeader from "./InventoryHeader.js";
 import LotCard from "./LotCard.js";
 import NoLots from "./NoLots.js";
 
 function useSortedLots(isSortedBySupply) {
-  const lots = useRecordsWhere("lots", "isArchived", false);
-  const { today } = useFormat();
-  // Sorted by code, the list need not render when another kind changes.
-  const forecastLot = useWorkspace(
-    (state) => isSortedBySupply && selectForecaster(state, today),
-  );
-  return useMemo(
-    () => (forecastLot ? sortByDaysOfSupply(lots, forecastLot) : lots),
-    [lots, forecastLot],
+  const calendar = useCalendar();
+  return useWorkspace(({ tables, derive }) =>
+    isSortedBySupply
+      ? derive(listLotsBySupply, calendar)
+      : listRecordsWhere(tables.lots, "isArchived", false),
   );
 }
 

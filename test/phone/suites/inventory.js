@@ -1,3 +1,4 @@
+import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   expectRows,
@@ -13,6 +14,20 @@ import {
 import { enterAdjustment } from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
+
+testScreen("Inventory", "moves up a lot that comes into use", async (phone) => {
+  await phone.roastery.addLot({ code: "ETH-1" });
+  const { id: lotId } = await phone.roastery.addLot({ code: "KEN-1" });
+  await phone.openWorkspace();
+  await openTab(/Inventory/);
+  await pressButton("Sort: By code");
+  await phone.roastery.runCommand(adjustStock, {
+    lotId,
+    deltaKg: "-5",
+    reason: "sample",
+  });
+  await expectRows(/(ETH|KEN)-1/, [/KEN-1/, /ETH-1/]);
+});
 
 testScreen("Inventory", "narrows the lots by origin", async (phone) => {
   await phone.roastery.addLot({ code: "ETH-1", origin: "Ethiopia" });
