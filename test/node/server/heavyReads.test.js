@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { connect } from "node:net";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
@@ -10,20 +12,21 @@ import {
 import { gzipJson } from "../../../server/heavyReads/gzipJson.js";
 import { FILE_TASKS, JSON_TASKS } from "../../../server/heavyReads/tasks.js";
 import { MARCH } from "../../support/reportRoastery.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
+import { startTestServer } from "../../support/testServer.js";
 
-const server = await startServerForFile({ REQUEST_TIMEOUT_SECONDS: "1" });
+const server = await getSharedServer();
 const REPORT_PATH = `/reports/roasting?${new URLSearchParams(MARCH)}`;
 
 const transferError = (error) =>
   deserializeError(structuredClone(serializeError(error)));
 
 /** Occupies the roastery's turn until the returned function is called. */
-function holdTurn({ id }) {
+function holdTurn({ database }, { id }) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  server.database.runHeavyRead(id, () => released);
+  database.runHeavyRead(id, () => released);
   return release;
 }
 
@@ -86,7 +89,7 @@ test("a roastery's heavy read holds up neither its writes nor another roastery's
     await createTestRoastery(server),
     await createTestRoastery(server),
   ];
-  const release = holdTurn(busy);
+  const release = holdTurn(server, busy);
   const responses = [
     await (
       await busy.createClient()
@@ -100,15 +103,21 @@ test("a roastery's heavy read holds up neither its writes nor another roastery's
   );
 });
 
-test("a report waits for its turn past the timeout of an idle socket", async () => {
-  const roastery = await createTestRoastery(server);
+test("a report waits for its turn past the timeout of an idle socket", async (context) => {
+  const strictServer = await startTestServer({
+    DATABASE_URL: server.database.url,
+    REQUEST_TIMEOUT_SECONDS: "4",
+  });
+  context.after(strictServer.close);
+  const roastery = await createTestRoastery(strictServer);
   const client = await roastery.createClient();
-  const release = holdTurn(roastery);
-  const events = [];
-  setTimeout(() => {
-    events.push("released");
-    release();
-  }, 1200);
-  events.push((await client.get(REPORT_PATH)).status);
-  assert.deepEqual(events, ["released", 200]);
+  const release = holdTurn(strictServer, roastery);
+  const response = client.get(REPORT_PATH);
+  await once(strictServer.app.server, "request");
+
+  const idleSocket = connect(new URL(strictServer.url).port, "127.0.0.1");
+  await once(idleSocket.resume(), "close");
+  release();
+
+  assert.equal((await response).status, 200);
 });
