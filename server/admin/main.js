@@ -1,14 +1,4 @@
-import { Command } from "commander";
 import { runProgram } from "../runProgram.js";
-import { addAccountCommands } from "./accountCommands.js";
-import { addRestoreCommands } from "./restoreCommands.js";
-import { addTransferCommands } from "./transferCommands.js";
+import { createAdminProgram } from "./createAdminProgram.js";
 
-const program = new Command("npm run admin --").description(
-  "Manage the roasteries in the database at DATABASE_URL.",
-);
-addAccountCommands(program);
-addRestoreCommands(program);
-addTransferCommands(program);
-
-await runProgram(() => program.parseAsync());
+await runProgram(() => createAdminProgram().parseAsync());

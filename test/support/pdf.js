@@ -38,7 +38,7 @@ export function readPdfPages(bytes) {
   });
 }
 
-/** Resolves to a PNG of one page. */
+/** Resolves to a canvas with one page. */
 export function renderPdfPage(bytes, { pageNumber = 1, dpi = 203 } = {}) {
   return withDocument(bytes, async (document) => {
     const page = await document.getPage(pageNumber);
@@ -48,6 +48,6 @@ export function renderPdfPage(bytes, { pageNumber = 1, dpi = 203 } = {}) {
       Math.ceil(viewport.height),
     );
     await page.render({ canvas, viewport }).promise;
-    return canvas.encode("png");
+    return canvas;
   });
 }

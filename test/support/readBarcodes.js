@@ -13,8 +13,11 @@ prepareZXingModule({
   },
 });
 
-/** Resolves to the sorted texts of a PNG's "QRCode", "Code128" or "EAN13" symbols. */
-export async function readBarcodeTexts(pngBytes, format) {
-  const results = await readBarcodes(pngBytes, { formats: [format] });
+/** Resolves to the sorted texts of a canvas's "QRCode", "Code128" or "EAN13" symbols. */
+export async function readBarcodeTexts(canvas, format) {
+  const imageData = canvas
+    .getContext("2d")
+    .getImageData(0, 0, canvas.width, canvas.height);
+  const results = await readBarcodes(imageData, { formats: [format] });
   return results.map(({ text }) => text).sort();
 }

@@ -4,7 +4,7 @@ import { startTestServer } from "./testServer.js";
 
 let sharedServer = null;
 
-/** Runs a shard's `runTestFiles` with one server for `getSharedServer`. */
+/** Runs `runTestFiles` with one server for `getSharedServer`. */
 export async function withSharedServer(runTestFiles) {
   sharedServer = await startTestServer({
     DATABASE_POOL_SIZE: DEFAULT_POOL_SIZE,
@@ -14,7 +14,7 @@ export async function withSharedServer(runTestFiles) {
 
 /**
  * The server for a file whose tests touch only roasteries of their own. A file
- * that runs outside a shard starts one.
+ * that runs alone starts one.
  */
 export async function getSharedServer() {
   return sharedServer ?? startServerForFile();

@@ -2,32 +2,35 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { sql } from "kysely";
 import { createSignInLimits } from "../../../server/auth/signInLimits.js";
+import { DEFAULT_POOL_SIZE } from "../../../server/settings.js";
 import { countStatuses, sendInParallel } from "../../support/httpClient.js";
-import { startServerProcess } from "../../support/serverProcess.js";
 import {
   createSignInClient,
   getWrongCode,
 } from "../../support/signInClient.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
+import { startTestServer } from "../../support/testServer.js";
 
 const WINDOW_MS = 15 * 60 * 1000;
 
-const environment = { TRUST_PROXY: "loopback" };
-const server = await startServerForFile(environment);
-const secondServer = await startServerProcess({
-  databaseUrl: server.settings.DATABASE_URL,
-  smtpUrl: server.inbox.url,
-  environment,
+const environment = {
+  TRUST_PROXY: "loopback",
+  DATABASE_POOL_SIZE: DEFAULT_POOL_SIZE,
+};
+const server = await startTestServer(environment);
+const secondServer = await startTestServer({
+  ...environment,
+  DATABASE_URL: server.database.url,
+  SMTP_URL: server.inbox.url,
 });
-after(secondServer.kill);
+after(() => secondServer.close().then(server.close));
 const { db, pool } = server.database;
 const { codesPerIp, guessesPerIp } = createSignInLimits(pool);
 const roastery = await createTestRoastery(server);
 
 const addEmail = async () => (await roastery.addUser("sales")).email;
 
-/** Returns `index => client`, alternating between the two processes. */
+/** Returns `index => client`, alternating between the two servers. */
 function createClientGetter(ipAddress) {
   const clients = [server, secondServer].map(({ url }) =>
     createSignInClient(url, server.inbox, ipAddress),
@@ -35,7 +38,7 @@ function createClientGetter(ipAddress) {
   return (index = 0) => clients[index % clients.length];
 }
 
-test("parallel uses of one code on two processes sign in once", async () => {
+test("parallel uses of one code on two servers sign in once", async () => {
   const getClient = createClientGetter();
   const email = await addEmail();
   const code = await getClient().receiveCode(email);
@@ -47,7 +50,7 @@ test("parallel uses of one code on two processes sign in once", async () => {
   assert.deepEqual(countStatuses(responses), { 200: 1, 422: 19 });
 });
 
-test("parallel guesses on two processes are compared with the code 5 times", async () => {
+test("parallel guesses on two servers are compared with the code 5 times", async () => {
   const getClient = createClientGetter();
   const email = await addEmail();
   const code = await getClient().receiveCode(email);
@@ -68,7 +71,7 @@ for (const [description, getEmail] of [
   ["a known", addEmail],
   ["an unknown", () => "unknown@roastery.test"],
 ]) {
-  test(`parallel requests on two processes get ${description} address 5 codes`, async () => {
+  test(`parallel requests on two servers get ${description} address 5 codes`, async () => {
     const getClient = createClientGetter();
     const email = await getEmail();
 

@@ -8,11 +8,11 @@ import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { readPdfPages, renderPdfPage } from "../../support/pdf.js";
 import { readBarcodeTexts } from "../../support/readBarcodes.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { EAN } from "./support/baggingScenario.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const roastery = await createTestRoastery(server);
 const { tokens } = await roastery.createClient();
 const coffee = await roastery.addProduct({ unit: "kg", shelfLifeDays: 180 });
@@ -53,10 +53,10 @@ async function lookUpCode(code) {
 
 for (const [name, format] of Object.entries(BAG_LABEL_FORMATS)) {
   test(`a ${name} label, read at 203 dpi, opens its batch and its product`, async () => {
-    const png = await renderPdfPage(await fetchPdf(name));
+    const canvas = await renderPdfPage(await fetchPdf(name));
     const texts = [
-      ...(await readBarcodeTexts(png, "QRCode")),
-      ...(await readBarcodeTexts(png, "EAN13")),
+      ...(await readBarcodeTexts(canvas, "QRCode")),
+      ...(await readBarcodeTexts(canvas, "EAN13")),
     ];
     const matches = await Promise.all(texts.map(lookUpCode));
     assert.deepEqual(
@@ -126,8 +126,8 @@ test("40 bags get 40 labels on a roll", async () => {
 });
 
 test("each label has a code of its own", async () => {
-  const png = await renderPdfPage(await fetchPdf("a4Small", { qty: 3 }));
-  assert.equal(new Set(await readBarcodeTexts(png, "QRCode")).size, 3);
+  const canvas = await renderPdfPage(await fetchPdf("a4Small", { qty: 3 }));
+  assert.equal(new Set(await readBarcodeTexts(canvas, "QRCode")).size, 3);
 });
 
 test("the small sheets start where their templates do", () => {

@@ -9,10 +9,10 @@ import { buildLotTrace } from "@drumside/domain/trace/lotTrace.js";
 import Papa from "papaparse";
 import { setUpBlend } from "../../support/blendScenario.js";
 import { getMarchDate, getMarchTime } from "../../support/roastingScenario.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 const getRoastDay = (day) => ({
   roastDate: getMarchDate(day),

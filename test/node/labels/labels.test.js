@@ -53,10 +53,10 @@ async function fetchCustomerPdf(fields, format = "roll4x6") {
 }
 
 async function scanPdf(pdf) {
-  const png = await renderPdfPage(pdf);
+  const canvas = await renderPdfPage(pdf);
   return {
-    qrCodes: await readBarcodeTexts(png, "QRCode"),
-    barcodes: await readBarcodeTexts(png, "Code128"),
+    qrCodes: await readBarcodeTexts(canvas, "QRCode"),
+    barcodes: await readBarcodeTexts(canvas, "Code128"),
   };
 }
 

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addUser } from "../../../server/admin/accounts.js";
+import { runAdminCommand } from "../../support/runAdminCommand.js";
 import { runScript } from "../../support/runScript.js";
 import { createSignInClient } from "../../support/signInClient.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
@@ -20,17 +21,11 @@ const ROASTERY_OPTIONS = {
   "admin-name": "Søren",
 };
 
-function runAdmin(
-  command,
-  options,
-  databaseUrl = server.settings.DATABASE_URL,
-) {
-  const flags = Object.entries(options).flatMap(([name, value]) => [
-    `--${name}`,
-    value,
-  ]);
-  return runScript("admin", [command, ...flags], { DATABASE_URL: databaseUrl });
-}
+const formatFlags = (options) =>
+  Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+
+const runAdmin = (command, options) =>
+  runAdminCommand(server.database.url, [command, ...formatFlags(options)]);
 
 test("create-roastery migrates a new database and prints the id last", async (context) => {
   const database = await createTestDatabase();
@@ -40,7 +35,11 @@ test("create-roastery migrates a new database and prints the id last", async (co
     "time-zone": "Europe/Berlin",
   };
 
-  const { stdout } = await runAdmin("create-roastery", options, database.url);
+  const { stdout } = await runScript(
+    "admin",
+    ["create-roastery", ...formatFlags(options)],
+    { DATABASE_URL: database.url },
+  );
 
   const { url, inbox, close } = await startTestServer({
     DATABASE_URL: database.url,
@@ -94,10 +93,14 @@ test("sign-out-all ends every sign-in", async () => {
 });
 
 test("a mistake exits with 1 and one line", async () => {
-  const { exitCode, stderr } = await runAdmin("create-roastery", {
-    ...ROASTERY_OPTIONS,
-    currency: "euro",
-  });
+  const { exitCode, stderr } = await runScript(
+    "admin",
+    [
+      "create-roastery",
+      ...formatFlags({ ...ROASTERY_OPTIONS, currency: "euro" }),
+    ],
+    { DATABASE_URL: server.database.url },
+  );
 
   assert.equal(stderr, "Currency must be a three-letter code, such as EUR\n");
   assert.equal(exitCode, 1);

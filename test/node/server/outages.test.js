@@ -4,8 +4,8 @@ import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { subscribeToEvents } from "../../support/eventSocket.js";
 import { countStatuses, sendInParallel } from "../../support/httpClient.js";
 import { lockRoastery } from "../../support/lockRoastery.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createSignInClient } from "../../support/signInClient.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
 import { startTcpProxy } from "../../support/tcpProxy.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
@@ -30,7 +30,7 @@ const MAIL_UNAVAILABLE = {
   },
 };
 
-const { database, inbox } = await startServerForFile();
+const { database, inbox } = await getSharedServer();
 
 /** A server behind proxies. Its `roastery` reaches the database directly. */
 async function startProxiedServer(context, environment) {

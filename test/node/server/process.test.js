@@ -1,70 +1,63 @@
 import assert from "node:assert/strict";
-import { describe, test } from "node:test";
+import { after, test } from "node:test";
 import {
   subscribeToEvents,
   waitForCloseCode,
 } from "../../support/eventSocket.js";
 import { lockRoastery } from "../../support/lockRoastery.js";
 import { startServerProcess } from "../../support/serverProcess.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createSignInClient } from "../../support/signInClient.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
+import { startTestServer } from "../../support/testServer.js";
 
-const server = await startServerForFile();
+const { database, inbox } = await getSharedServer();
 
-async function startProcess(context) {
-  const serverProcess = await startServerProcess({
-    databaseUrl: server.settings.DATABASE_URL,
-    smtpUrl: server.inbox.url,
-    environment: { LOG_LEVEL: "debug" },
+/** Sends SIGTERM to a server with a live peer, a dead peer and a write in flight. */
+async function stopBusyServer() {
+  const { url, stop, kill } = await startServerProcess({
+    databaseUrl: database.url,
   });
-  context.after(serverProcess.kill);
-  const roastery = await createTestRoastery({
-    ...server,
-    url: serverProcess.url,
-  });
-  return { ...serverProcess, roastery };
+  after(kill);
+  const roastery = await createTestRoastery({ database, url });
+  const client = await roastery.createClient();
+  const live = await subscribeToEvents(url, client.tokens);
+  const dead = await subscribeToEvents(url, client.tokens);
+  dead.socket.pause();
+  after(() => dead.socket.terminate());
+  const lock = await lockRoastery(database.db, roastery.id);
+  const response = client.post("/customers", { name: "Deli", code: "DELI" });
+  await lock.waitForWriter();
+
+  const exitCode = stop();
+  const closeCode = await waitForCloseCode(live).finally(lock.release);
+
+  return { closeCode, response: await response, exitCode: await exitCode };
 }
 
-describe("the server process", { concurrency: true }, () => {
-  test("exits with 0 on SIGTERM although a socket's peer is dead", async (context) => {
-    const { url, stop, roastery } = await startProcess(context);
-    const { tokens } = await roastery.createClient();
-    const live = await subscribeToEvents(url, tokens);
-    const dead = await subscribeToEvents(url, tokens);
-    dead.socket.pause();
-    context.after(() => dead.socket.terminate());
+const shutdown = await stopBusyServer();
 
-    assert.equal(await stop(), 0);
-    assert.notEqual(await waitForCloseCode(live), 1006);
+test("the server exits with 0 on SIGTERM although a socket's peer is dead", () => {
+  assert.equal(shutdown.exitCode, 0);
+});
+
+test("a live socket gets a close frame on SIGTERM", () => {
+  assert.notEqual(shutdown.closeCode, 1006);
+});
+
+test("a write that is in flight at SIGTERM is finished", () => {
+  assert.equal(shutdown.response.status, 200);
+});
+
+test("a code that was accepted just before the server closed is delivered", async () => {
+  const server = await startTestServer({
+    DATABASE_URL: database.url,
+    SMTP_URL: inbox.url,
   });
+  const { email } = (await createTestRoastery(server)).admin;
+  await createSignInClient(server.url, inbox).requestCode(email);
 
-  test("finishes a write that is in flight at SIGTERM", async (context) => {
-    const { url, stop, roastery } = await startProcess(context);
-    const client = await roastery.createClient();
-    const connection = await subscribeToEvents(url, client.tokens);
-    const lock = await lockRoastery(server.database.db, roastery.id);
-    const response = client.post("/customers", { name: "Deli", code: "DELI" });
-    await lock.waitForWriter();
+  await server.close();
 
-    const exitCode = stop();
-    await waitForCloseCode(connection);
-    await lock.release();
-
-    assert.equal((await response).status, 200);
-    assert.equal(await exitCode, 0);
-  });
-
-  test("delivers a code that it accepted just before SIGTERM", async (context) => {
-    const { url, stop, roastery } = await startProcess(context);
-    await createSignInClient(url, server.inbox).requestCode(
-      roastery.admin.email,
-    );
-
-    await stop();
-
-    assert.ok(
-      server.inbox.messages.some(({ to }) => to === roastery.admin.email),
-    );
-  });
+  assert.ok(inbox.messages.some(({ to }) => to === email));
 });

@@ -13,13 +13,13 @@ import {
   createTestClient,
   sendInParallel,
 } from "../../support/httpClient.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 const roastery = await createTestRoastery(server);
 const client = await roastery.createClient();
 

@@ -12,7 +12,7 @@ import {
   assertNoUnfinishedRestore,
   restoreDatabase,
 } from "../../../server/admin/restoreDatabase.js";
-import { runScript } from "../../support/runScript.js";
+import { runAdminCommand } from "../../support/runAdminCommand.js";
 import { createSignInClient } from "../../support/signInClient.js";
 import { startServerForFile } from "../../support/startServerForFile.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
@@ -43,23 +43,18 @@ test("the commands restore a dump of release 1.0.0 and confirm its team", async 
     await readFile(new URL("expected.json", RELEASE_URL)),
   );
   const database = await createTestDatabase();
-  const environment = { DATABASE_URL: database.url };
 
-  const { stdout } = await runScript(
-    "admin",
-    ["restore", DUMP_PATH],
-    environment,
-  );
-  const restored = await startTestServer(environment);
+  const output = await runAdminCommand(database.url, ["restore", DUMP_PATH]);
+  const restored = await startTestServer({ DATABASE_URL: database.url });
   context.after(() => restored.close().then(database.drop));
-  assert.ok(stdout.includes(`waiting  ${user.email}`), stdout);
+  assert.ok(output.includes(`waiting  ${user.email}`), output);
   assert.equal((await signIn(user, restored)).status, 403);
 
-  await runScript(
-    "admin",
-    ["confirm-team", "--roastery", user.roasteryId],
-    environment,
-  );
+  await runAdminCommand(database.url, [
+    "confirm-team",
+    "--roastery",
+    user.roasteryId,
+  ]);
   assert.equal((await signIn(user, restored)).body.user.id, user.id);
 });
 

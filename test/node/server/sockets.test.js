@@ -13,7 +13,7 @@ import {
   subscribeToEvents,
   waitForCloseCode,
 } from "../../support/eventSocket.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -22,7 +22,7 @@ const CLOSE_TERMINATED = 1006;
 const CLOSE_TRY_AGAIN = 1013;
 const MEGABYTE = 1024 * 1024;
 
-const { database } = await startServerForFile();
+const { database } = await getSharedServer();
 
 /** Each test has its own server, so quotas and mocked timers stay separate. */
 async function startServer(context) {

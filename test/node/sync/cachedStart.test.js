@@ -3,11 +3,11 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { updateInteraction } from "@drumside/domain/customers/correctInteraction.js";
 import { openSyncEngine } from "../../../sync/openSyncEngine.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { openTestDevice } from "../../support/testDevice.js";
 import { createAgedRoastery } from "./support/agedRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 /** A synced device, offline, whose one interaction is `ageDays` old. */
 async function setUpCache(context, ageDays = 30) {

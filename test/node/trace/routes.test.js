@@ -3,10 +3,10 @@ import { test } from "node:test";
 import Papa from "papaparse";
 import { readPdfPages } from "../../support/pdf.js";
 import { getMarchTime, ROAST_DATE } from "../../support/roastingScenario.js";
-import { startServerForFile } from "../../support/startServerForFile.js";
+import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
-const server = await startServerForFile();
+const server = await getSharedServer();
 
 /** 7.5 + 2.5 kg of green give 8 kg, of which 6 kg were delivered long ago. */
 async function createDeliveredBlend(orderFields) {

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { deliverOrder } from "@drumside/domain/delivery/commands.js";
-import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { readPdfPages, renderPdfPage } from "../../support/pdf.js";
 import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
@@ -31,11 +30,9 @@ async function fetchDeliveryNote(signature) {
 /** The share of the page's height down to its last dark pixel. */
 async function measureInkDepth(signature) {
   const pdf = await fetchDeliveryNote(signature);
-  const image = await loadImage(await renderPdfPage(pdf, { dpi: 72 }));
-  const { width, height } = image;
-  const context = createCanvas(width, height).getContext("2d");
-  context.drawImage(image, 0, 0);
-  const { data } = context.getImageData(0, 0, width, height);
+  const canvas = await renderPdfPage(pdf, { dpi: 72 });
+  const { width, height } = canvas;
+  const { data } = canvas.getContext("2d").getImageData(0, 0, width, height);
   return data.findLastIndex((value) => value < 128) / data.length;
 }
 

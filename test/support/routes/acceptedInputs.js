@@ -28,6 +28,14 @@ const ORDINARY_VALUES = [
   `${TEMPLATE_MARKER}-LOT`,
 ];
 
+function mayHaveWritten(route, response) {
+  if (route.method === "GET" || route.produces) return false;
+  const results = (route.url === "/batch" && response.body.results) || [
+    response,
+  ];
+  return results.some(({ status }) => status < 300);
+}
+
 /**
  * Returns `(route, getFields, role) => response`. Every request meets an
  * unchanged copy of the template, which `getFields(copy)` receives.
@@ -36,13 +44,9 @@ export function createRouteCaller(server) {
   let copy = null;
   return async function callRoute(route, getFields, role = "admin") {
     copy ??= await copyTemplate(server);
-    const client = await copy.createClient(
-      copy.records.users.find((user) => user.role === role),
-    );
+    const client = await copy.getRoleClient(role);
     const response = await sendRouteRequest(client, route, getFields(copy));
-    if (route.method !== "GET" && !route.produces && response.status < 300) {
-      copy = null;
-    }
+    if (mayHaveWritten(route, response)) copy = null;
     return response;
   };
 }

@@ -59,12 +59,19 @@ export async function copyTemplate(server, marker = "CALLER") {
     insert into snapshot_parts
     select id, 1, ${gzipSync(JSON.stringify({ blocks: [{ kind: marker }] }))} from snapshot
   `.execute(server.database.db);
+  const clientsByRole = {};
+  /** The client of the first user with `role`, who signs in on first use. */
+  const getRoleClient = (role) =>
+    (clientsByRole[role] ??= roastery.createClient(
+      records.users.find((user) => user.role === role),
+    ));
   return {
     ...roastery,
     marker,
     records,
     translate,
-    client: await roastery.createClient(),
+    getRoleClient,
+    client: await getRoleClient("admin"),
   };
 }
 

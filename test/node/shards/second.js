@@ -1,3 +1,0 @@
-import { runShard } from "./runShard.js";
-
-await runShard(1);
