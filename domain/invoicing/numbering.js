@@ -88,9 +88,9 @@ export function reclaimNumber(context, kind, number) {
 
 function assertCanContinueAt(series, number, { field, canSkip, canRestart }) {
   const { count } = parseNumber(number);
-  const isUnused = series.first === null;
-  if (count === series.next || (isUnused && canRestart)) return;
-  if (count > series.next && (isUnused || canSkip)) return;
+  const isUnused = series.first === null && (canRestart || series.next === 1);
+  if (count === series.next || isUnused) return;
+  if (count > series.next && canSkip) return;
   const reason =
     count < series.next ? "A number is used only once" : "Numbers have no gaps";
   throw createFieldRefusal(

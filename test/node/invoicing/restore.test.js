@@ -156,25 +156,27 @@ describe("after a restore that lost invoices", () => {
   });
 });
 
-test("confirmed numbers cannot go back, although the backup had no invoice", async () => {
-  const { id, records, runCommand } = createMemoryRoastery();
-  const restoredAt = "2026-01-01T00:00:00.000Z";
-  records.put("numberings", {
-    ...INITIAL_NUMBERING,
-    id,
-    restoredAt,
-    isLocked: true,
-  });
-  await runCommand(setNextNumbers, {
-    invoiceNumber: "INV-0020",
-    creditNoteNumber: "CN-0001",
-    restoredAt,
-  });
+for (const [direction, invoiceNumber] of [
+  ["back", "INV-0001"],
+  ["ahead", "INV-0021"],
+]) {
+  test(`confirmed numbers cannot jump ${direction}, although the backup had no invoice`, async () => {
+    const { id, records, runCommand } = createMemoryRoastery();
+    const restoredAt = "2026-01-01T00:00:00.000Z";
+    records.put("numberings", {
+      ...INITIAL_NUMBERING,
+      id,
+      restoredAt,
+      isLocked: true,
+    });
+    await runCommand(setNextNumbers, {
+      invoiceNumber: "INV-0020",
+      creditNoteNumber: "CN-0001",
+      restoredAt,
+    });
 
-  await assert.rejects(
-    runCommand(setNextNumbers, { invoiceNumber: "INV-0001" }),
-    {
+    await assert.rejects(runCommand(setNextNumbers, { invoiceNumber }), {
       code: "number_out_of_sequence",
-    },
-  );
-});
+    });
+  });
+}
