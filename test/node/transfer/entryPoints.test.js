@@ -6,9 +6,12 @@ import path from "node:path";
 import { after, test } from "node:test";
 import { promisify } from "node:util";
 import { MAX_IMPORT_BYTES } from "@drumside/domain/transfer/importLimits.js";
+import { createAdminProgram } from "../../../server/admin/createAdminProgram.js";
+import { formatImportHelp } from "../../../server/admin/importHelp.js";
 import { ImportRunner } from "../../../server/import/ImportRunner.js";
 import { createProgressWriter } from "../../../server/import/progress.js";
 import { createTransferRoastery, postImport } from "../../support/imports.js";
+import { runAdminCommand } from "../../support/runAdminCommand.js";
 import { getSharedServer } from "../../support/sharedServer.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 
@@ -20,54 +23,62 @@ const LOTS = "Partie,origin,arrivedAt\nL,Kenya,03/04/2026";
 
 const server = await getSharedServer();
 const directory = await mkdtemp(path.join(tmpdir(), "drumside-"));
+const lotsPath = path.join(directory, "lots.csv");
+await writeFile(lotsPath, LOTS);
 after(() => rm(directory, { recursive: true }));
 
-function runAdmin(roastery, commandArguments) {
-  return promisify(execFile)(
-    process.execPath,
-    [ADMIN_PATH, ...commandArguments, "--roastery", roastery.id],
-    {
-      env: { ...process.env, DATABASE_URL: server.database.url },
-    },
-  );
-}
-
-async function runLotImport(roastery, content, flags = []) {
-  const filePath = path.join(directory, roastery.id);
-  await writeFile(filePath, content);
-  return runAdmin(roastery, ["import", "lots", filePath, ...flags]);
-}
-
-test("the admin command imports with a mapping and an answer, and exports", async () => {
-  const roastery = await createTestRoastery(server);
-  await runLotImport(roastery, LOTS, [
-    "--map",
-    "Partie=code",
-    "--answer",
-    "arrivedAt.order=dmy",
+const runAdmin = (roastery, commandArguments) =>
+  runAdminCommand(server.database.url, [
+    ...commandArguments,
+    "--roastery",
+    roastery.id,
   ]);
-  const { stdout } = await runAdmin(roastery, ["export", "lots"]);
-  assert.match(stdout, /^L,Kenya,2026-04-03,/m);
+
+test("the admin command imports with a mapping and an answer", async () => {
+  const roastery = await createTestRoastery(server);
+  const flags = ["--map", "Partie=code", "--answer", "arrivedAt.order=dmy"];
+  await runAdmin(roastery, ["import", "lots", lotsPath, ...flags]);
+  const [{ code, arrivedAt }] = await roastery.listRecords("lots");
+  assert.deepEqual([code, arrivedAt], ["L", "2026-04-03"]);
 });
 
-test("the admin command fails with the flags that would settle a file", async () => {
-  await assert.rejects(runLotImport(await createTestRoastery(server), LOTS), {
-    code: 1,
-    stderr:
-      /Partie: L: --map Partie=code.*3 April 2026: --answer dateOrder=dmy/s,
-  });
+test("the admin command fails with the flags that would settle a file", async (context) => {
+  const { mock } = context.mock.method(console, "error", () => {});
+  const { exitCode } = process;
+  context.after(() => (process.exitCode = exitCode));
+  await runAdmin(await createTestRoastery(server), [
+    "import",
+    "lots",
+    lotsPath,
+  ]);
+  assert.equal(process.exitCode, 1);
+  assert.match(
+    mock.calls[0].arguments[0],
+    /Partie: L: --map Partie=code.*3 April 2026: --answer dateOrder=dmy/s,
+  );
 });
 
-test("the admin command's help lists each kind's fields", async () => {
-  const { stdout } = await runAdmin({ id: "unused" }, ["import", "--help"]);
-  assert.match(stdout, /suppliers: name\*, email/);
+test("the admin command exports to standard output", async () => {
+  const roastery = await createTestRoastery(server);
+  await roastery.addLot({ code: "L", origin: "Kenya" });
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [ADMIN_PATH, "export", "lots", "--roastery", roastery.id],
+    { env: { ...process.env, DATABASE_URL: server.database.url } },
+  );
+  assert.match(stdout, /^L,Kenya,/m);
+});
+
+test("the admin command's help lists each kind's fields", () => {
+  const help = formatImportHelp({ command: createAdminProgram() });
+  assert.match(help, /suppliers: name\*, email/);
 });
 
 test("the admin command undoes the latest import", async () => {
   const roastery = await createTransferRoastery(server);
   await roastery.importFile("customers", "Name\nAlba");
-  const { stdout } = await runAdmin(roastery, ["undo-import"]);
-  assert.equal(stdout, "Undone: 1 removed, 0 reverted, 0 kept.\n");
+  const output = await runAdmin(roastery, ["undo-import"]);
+  assert.equal(output, "Undone: 1 removed, 0 reverted, 0 kept.");
 });
 
 test("a file over 20 MB is refused before a process starts", async () => {
