@@ -17,6 +17,7 @@ const SPARE_WORKER_TIMEOUT_MS = 2000;
 
 const idleWorkers = new Set();
 let spareWorkerTimer;
+let reservationCount = 0;
 
 function startWorker() {
   const worker = new Worker(WORKER_URL, { resourceLimits: RESOURCE_LIMITS });
@@ -24,9 +25,9 @@ function startWorker() {
   return worker.on("error", () => idleWorkers.delete(worker));
 }
 
-/** One thread stays, so that a lone request does not wait for one to start. */
-function stopSpareWorkers() {
-  for (const worker of [...idleWorkers].slice(1)) {
+/** By default one thread stays, so that a lone request does not wait for one to start. */
+function stopSpareWorkers(keptCount = 1) {
+  for (const worker of [...idleWorkers].slice(keptCount)) {
     idleWorkers.delete(worker);
     worker.terminate();
   }
@@ -40,6 +41,16 @@ function keepWorker(worker) {
     SPARE_WORKER_TIMEOUT_MS,
   ).unref();
 }
+
+/** Runs a `task` that needs the memory of the idle threads, about 45 MB each. */
+export function runWithReservedMemory(task) {
+  reservationCount++;
+  stopSpareWorkers(0);
+  return task().finally(() => reservationCount--);
+}
+
+/** While this holds, work that no request waits for must not start a thread. */
+export const isMemoryReserved = () => reservationCount > 0;
 
 /** Runs a `request` of worker.js on a thread of its own. The caller bounds how many run. */
 export async function runInWorker(request) {

@@ -1,5 +1,6 @@
 import { Mutex, withTimeout } from "async-mutex";
 import { createBusyRefusal } from "../database/databaseErrors.js";
+import { runWithReservedMemory } from "../heavyReads/runInWorker.js";
 import { ImportRunner } from "./ImportRunner.js";
 import { createProgressWriter } from "./progress.js";
 
@@ -42,7 +43,8 @@ export function createImportQueue(database) {
     enqueueImport(request) {
       const isSmall = (request.bytes?.length ?? 0) <= MAX_SMALL_FILE_BYTES;
       const { mutex, runner } = isSmall ? smallFileLane : largeFileLane;
-      return mutex.runExclusive(() => runRequest(runner, request));
+      const run = () => mutex.runExclusive(() => runRequest(runner, request));
+      return isSmall ? run() : runWithReservedMemory(run);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
 import { sql } from "kysely";
-import { runInWorker } from "../heavyReads/runInWorker.js";
+import { isMemoryReserved, runInWorker } from "../heavyReads/runInWorker.js";
 
 /** A first sync pulls the changes since the snapshot, so they are kept this few. */
 export const SNAPSHOT_INTERVAL_CHANGES = 500;
@@ -29,7 +29,7 @@ export async function refreshSnapshots(database, { onError, signal }) {
     database: { url, tables, timeoutMs },
   };
   for (const roasteryId of await listStaleRoasteryIds(db)) {
-    if (signal?.aborted) return;
+    if (signal?.aborted || isMemoryReserved()) return;
     await runHeavyRead(QUEUE_KEY, () =>
       runInWorker({ ...request, roasteryId }),
     ).catch(onError);

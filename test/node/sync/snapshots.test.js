@@ -7,6 +7,7 @@ import {
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { SYNCED_KINDS } from "@drumside/domain/records/kinds.js";
 import { createSyncCalls } from "../../../api/calls/sync.js";
+import { runWithReservedMemory } from "../../../server/heavyReads/runInWorker.js";
 import {
   refreshSnapshots,
   SNAPSHOT_INTERVAL_CHANGES,
@@ -178,3 +179,16 @@ for (const [count, isStored] of [
     assert.equal("snapshot" in body, isStored);
   });
 }
+
+test("a refresh stores no snapshot while a large import reserves memory", async () => {
+  const { roastery } = await createAgedRoastery(server, {
+    ageDays: 1,
+    count: SNAPSHOT_INTERVAL_CHANGES,
+  });
+  await runWithReservedMemory(() =>
+    refreshSnapshots(server.database, { onError: assert.ifError }),
+  );
+  const client = await roastery.createClient();
+  const { body } = await client.get("/sync?acceptsSnapshot=true");
+  assert.equal("snapshot" in body, false);
+});
