@@ -29,6 +29,7 @@ import {
   assertPackSizeChangeAllowed,
   readForPackSizeChange,
 } from "./packSizeChange.js";
+import { RECIPE_LISTS } from "./recipeLists.js";
 import { getUnitLabel, isLooseUnit, unitSchema } from "./units.js";
 
 export const { create: createProduct, update: updateProduct } =
@@ -54,6 +55,7 @@ export const { create: createProduct, update: updateProduct } =
       ...PRODUCT_COST_DEFAULTS,
       ...PRODUCT_BAG_DEFAULTS,
     },
+    lists: RECIPE_LISTS,
     codeField: "sku",
     readReferences: (source, product, previous) =>
       Promise.all([

@@ -1,5 +1,3 @@
-import { pickCurrentFields } from "./editTimes.js";
-
 // A group is an object-valued field, such as `billing`, whose properties are edited
 // like fields of their own. `groups` maps each one's name to its empty value. A group
 // whose properties are all null is stored as null.
@@ -38,18 +36,4 @@ export function completeGroups(fields, previous, groups = {}) {
     return [name, isEmpty ? null : group];
   });
   return { ...fields, ...Object.fromEntries(completed) };
-}
-
-/** `pickCurrentFields` for an edit of the record `previous`, which has `groups`. */
-export function pickCurrentGroupedFields(context, previous, edits, groups) {
-  const flatEdits = flattenGroups(edits, groups);
-  const { fields, editTimes } = pickCurrentFields(
-    context,
-    previous.id,
-    flatEdits,
-  );
-  return {
-    fields: completeGroups(nestGroups(fields), previous, groups),
-    editTimes,
-  };
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { normalizeCode } from "../codes/normalizeCode.js";
 import { idSchema } from "../values/schemas.js";
 import { getLatestEditTime, readEditTimes } from "./editTimes.js";
-import { completeGroups, pickCurrentGroupedFields } from "./fieldGroups.js";
+import { completeGroups } from "./fieldGroups.js";
 import {
   assertUniqueCode,
   assertUnusedId,
@@ -10,6 +10,7 @@ import {
   requireRecord,
 } from "./guards.js";
 import { RECORD_NOUNS } from "./kinds.js";
+import { createBaseListFields, mergeEdit } from "./mergeEdit.js";
 
 /**
  * Defines the POST and PATCH commands of a record that is edited field by field.
@@ -19,7 +20,7 @@ import { RECORD_NOUNS } from "./kinds.js";
  * - `fields`: schemas of the editable fields
  * - `createOnlyFields`: schemas of fields that PATCH refuses
  * - `defaults`: values of the fields that POST may omit
- * - `groups`: the object-valued fields that PATCH merges; see fieldGroups.js
+ * - `groups`, `lists`: the object and list fields that PATCH merges; see mergeEdit.js
  * - `codeField`: the field that is unique per roastery, if any
  * - `readReferences(source, record, previous)`: loads what `finalizeRecord` reads
  * - `finalizeRecord(record, context, previous)`: checks rules, sets derived fields
@@ -33,6 +34,7 @@ export function defineRecordCommands({
   createOnlyFields = {},
   defaults,
   groups,
+  lists,
   codeField,
   readReferences = async () => {},
   finalizeRecord = (record) => record,
@@ -62,14 +64,12 @@ export function defineRecordCommands({
   }
 
   function applyUpdate(context) {
-    const { id, ...editedFields } = context.input;
+    const { id } = context.input;
     const previous = requireRecord(context.records, kind, id);
-    const { fields, editTimes } = pickCurrentGroupedFields(
-      context,
-      previous,
-      editedFields,
+    const { fields, editTimes } = mergeEdit(context, previous, {
       groups,
-    );
+      lists,
+    });
     const record = buildRecord(
       { ...context, input: { id, ...fields } },
       previous,
@@ -125,7 +125,7 @@ export function defineRecordCommands({
       input: z
         .object({ ...fields, ...Object.fromEntries(readOnlyFields) })
         .partial()
-        .extend({ id: idSchema }),
+        .extend({ id: idSchema, ...createBaseListFields(lists, fields) }),
       read: (source, input) =>
         Promise.all([read(source, input), readEditTimes(source, input.id)]),
       getLatestTime: (records, { id }) => getLatestEditTime(records, id),

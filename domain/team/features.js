@@ -13,3 +13,14 @@ export const FEATURE_NAMES = [
 export const featuresSchema = z
   .array(z.enum(FEATURE_NAMES, "This feature does not exist"))
   .max(FEATURE_NAMES.length);
+
+/** Each feature is switched by itself. See mergeEdit.js. */
+export const FEATURE_LISTS = {
+  features: {
+    splitList: (names) =>
+      Object.fromEntries(
+        FEATURE_NAMES.map((name) => [name, names.includes(name)]),
+      ),
+    joinParts: (parts) => FEATURE_NAMES.filter((name) => parts[name]),
+  },
+};

@@ -8,9 +8,9 @@ import {
   sellerBillingSchema,
 } from "../invoicing/billingFields.js";
 import { getLatestEditTime, readEditTimes } from "../records/editTimes.js";
-import { pickCurrentGroupedFields } from "../records/fieldGroups.js";
 import { requireRecord } from "../records/guards.js";
 import { hasRecords, readFirstRecord } from "../records/hasRecords.js";
+import { createBaseListFields, mergeEdit } from "../records/mergeEdit.js";
 import { getZonedDate, isTimeZone } from "../values/dates.js";
 import {
   createIntegerSchema,
@@ -19,7 +19,7 @@ import {
   idSchema,
 } from "../values/schemas.js";
 import { convertToKg, WEIGHT_UNITS } from "../values/weight.js";
-import { featuresSchema } from "./features.js";
+import { FEATURE_LISTS, featuresSchema } from "./features.js";
 import { assertAdmin } from "./user.js";
 
 export const roasterySettingsSchema = z.object({
@@ -88,7 +88,10 @@ export const updateRoastery = {
   input: roasterySettingsSchema
     .extend({ ...ROASTERY_BILLING_FIELDS, features: featuresSchema })
     .partial()
-    .extend({ id: idSchema }),
+    .extend({
+      id: idSchema,
+      ...createBaseListFields(FEATURE_LISTS, { features: featuresSchema }),
+    }),
   read: (source, { id }) =>
     Promise.all([
       source.load("roasteries", [id]),
@@ -98,15 +101,12 @@ export const updateRoastery = {
   getLatestTime: (records, { id }) => getLatestEditTime(records, id),
   apply(context) {
     const { records, input, actor } = context;
-    const { id, ...editedFields } = input;
-    const previous = requireRecord(records, "roasteries", id);
+    const previous = requireRecord(records, "roasteries", input.id);
     assertAdmin(actor);
-    const { fields, editTimes } = pickCurrentGroupedFields(
-      context,
-      previous,
-      editedFields,
-      BILLING_GROUPS,
-    );
+    const { fields, editTimes } = mergeEdit(context, previous, {
+      groups: BILLING_GROUPS,
+      lists: FEATURE_LISTS,
+    });
     if ("billing" in fields) assertCompleteBilling(fields);
     const roastery = { ...previous, ...fields };
     assertCurrencyChangeAllowed(records, previous, roastery);

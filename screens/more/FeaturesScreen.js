@@ -68,6 +68,7 @@ function FeatureCard({ name, title, summary, link }) {
     return engine.submitChange(updateRoastery, {
       id,
       features: isOn ? otherNames : [...otherNames, name],
+      baseLists: { features },
     });
   }
 

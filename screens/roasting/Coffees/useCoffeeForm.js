@@ -58,7 +58,9 @@ export function useCoffeeForm({ product, failedChange, onSaved }) {
     assertHasComponents(values);
     const fields = getCoffeeFields(values);
     if (!base) return { ...values, ...fields, unit: parseUnitValues(values) };
-    return { id: base.id, ...pickChangedFields(initialProduct, fields) };
+    const edits = { id: base.id, ...pickChangedFields(initialProduct, fields) };
+    const { baseLists = { recipe: base.recipe } } = failedChange?.payload ?? {};
+    return edits.recipe ? { ...edits, baseLists } : edits;
   }
 
   return useCommandForm({
