@@ -3,6 +3,7 @@ import isDeepEqual from "fast-deep-equal";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { createDeriver } from "./createDeriver.js";
+import { discardVoidedChanges } from "./discardVoidedChanges.js";
 import { getChangeSubjectId, selectFailedChanges } from "./selectors.js";
 import { updateTables } from "./tables.js";
 
@@ -44,5 +45,9 @@ export function createWorkspaceStore({ identity, engine, api }) {
   engine.subscribe((changedIds) => {
     store.setState((state) => readEngineState(engine, state, changedIds));
   });
+  store.subscribe((state, previous) => {
+    if (state.failedIds !== previous.failedIds) discardVoidedChanges(state);
+  });
+  discardVoidedChanges(store.getState());
   return store;
 }
