@@ -25,11 +25,10 @@ export const targetKgSchema = createKgSchema("Roasted weight", { min: 0.001 });
 export const getSoleLotId = (inputs) =>
   inputs.length === 1 ? inputs[0].lotId : null;
 
-export const createRecordedRefusal = () =>
-  new Refusal("roast_recorded", "This roast is already recorded");
-
 export function assertNotDone(productionOrder) {
-  if (productionOrder.state === "done") throw createRecordedRefusal();
+  if (productionOrder.state === "done") {
+    throw new Refusal("roast_recorded", "This roast is already recorded");
+  }
 }
 
 /** The `{inputs, lotId}` that yield `targetKg`, from `lotId` or else the recipe. */

@@ -1,5 +1,6 @@
-import { createRecordedRefusal } from "../planning/productionOrder.js";
+import { Refusal } from "../changes/Refusal.js";
 import { findEquivalentLoad } from "../planning/resolveProductionOrder.js";
+import { getBatchTitle, isVoided } from "../shelf/batch.js";
 
 // Two devices that accept one plan offline give its loads different ids.
 
@@ -24,12 +25,23 @@ export async function readEqualRoasts(source, input) {
   );
 }
 
-/** Refuses a planned load of which none is left, if a teammate has recorded one. */
+/**
+ * Refuses a roast that may be one that a teammate has recorded, because the plan has no
+ * load left for it, or because both came out at the same weight. Its author decides.
+ */
 export function assertNotRepeated({ records, input, actor }) {
   if (input.isSeparate || !namesUnknownLoad(records, input)) return;
-  if (findEquivalentLoad(records, input, input.roastDate)) return;
-  const hasTeammatesRoast = listEqualDoneLoads(records, input)
+  const hasOpenLoad = findEquivalentLoad(records, input, input.roastDate);
+  const batch = listEqualDoneLoads(records, input)
     .flatMap(({ batchId }) => records.get("roastedStock", batchId) ?? [])
-    .some(({ history }) => history[0]?.userId !== actor.id);
-  if (hasTeammatesRoast) throw createRecordedRefusal();
+    .filter(
+      (other) => other.history[0]?.userId !== actor.id && !isVoided(other),
+    )
+    .find(({ roastedKg }) => !hasOpenLoad || roastedKg === input.roastedKg);
+  if (batch) {
+    throw new Refusal(
+      "roast_recorded",
+      `A teammate recorded ${getBatchTitle(batch)}, which may be this roast`,
+    );
+  }
 }

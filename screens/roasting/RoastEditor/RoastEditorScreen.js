@@ -79,6 +79,10 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const isAlreadyRecorded =
     form.isAnotherRoast && !isSubmitting && !isSubmitSuccessful;
+  const repeatReason =
+    failedChange?.errorCode === "roast_recorded"
+      ? failedChange.error
+      : "This load is already recorded";
   const roastDate = useWatch({ control: form.control, name: "roastDate" });
   const isDayOpen = Boolean(form.timing.overdueDate) && !roastDate;
 
@@ -104,7 +108,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
       {isAlreadyRecorded ? (
         <Notice
           tone="amber"
-          message="This load is already recorded. Save only if yours was a separate roast."
+          message={`${repeatReason}. Save only if yours was a separate roast.`}
         />
       ) : (
         <FailureNotice change={failedChange} />

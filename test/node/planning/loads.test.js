@@ -91,9 +91,15 @@ test("a roast that looks repeated is recorded once it is said to be separate", a
   assert.equal(records.roastedStock[0].number, "B-0002");
 });
 
-test("a second phone's roast takes the plan's next load while there is one", async () => {
+test("a second phone's roast of another weight takes the plan's next load", async () => {
   const recordAgain = await prepareRepeatedRoast(17);
-  assert.equal((await recordAgain()).records.roastedStock[0].number, "B-0002");
+  const { records } = await recordAgain({ roastedKg: "8.4" });
+  assert.equal(records.roastedStock[0].number, "B-0002");
+});
+
+test("a second phone's roast of the same weight is questioned although a load is open", async () => {
+  const recordAgain = await prepareRepeatedRoast(17);
+  assert.match((await recordAgain()).message, /B-0001, which may be this/);
 });
 
 test("a roast that comes in 0.1 kg under is a near miss, without a load", async () => {
