@@ -55,6 +55,7 @@ export const statuses = {
   },
   paymentMethod: {
     transfer: defineStatus("Transfer", "green", "business-outline"),
+    check: defineStatus("Check", "green", "create-outline"),
     cash: defineStatus("Cash", "green", "cash-outline"),
     card: defineStatus("Card", "green", "card-outline"),
     other: defineStatus("Other", "green", "wallet-outline"),

@@ -44,6 +44,7 @@ const BILLING_FIELDS = {
   street: createNullableTextSchema("Street", MAX_ADDRESS_LENGTH),
   postcode: createNullableTextSchema("Postcode", MAX_CODE_LENGTH),
   city: createNullableTextSchema("City"),
+  region: createNullableTextSchema("State or region"),
   countryCode: countrySchema.nullable(),
   taxId: createNullableTextSchema("Tax number", MAX_CODE_LENGTH),
 };

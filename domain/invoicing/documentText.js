@@ -6,17 +6,26 @@ export const DOCUMENT_TITLES = {
   creditNotes: "Credit note",
 };
 
-export const listAddressLines = ({ street, postcode, city, countryCode }) => {
-  const isPostcodeLast = ["US", "CA", "GB", "AU", "NZ", "IE"].includes(
-    countryCode,
-  );
-  const townParts = isPostcodeLast ? [city, postcode] : [postcode, city];
-  return [
-    ...(street?.split("\n") ?? []),
-    townParts.filter(Boolean).join(" "),
-    COUNTRY_NAMES[countryCode],
+const POSTCODE_LAST_COUNTRIES = ["US", "CA", "GB", "AU", "NZ", "IE"];
+
+const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** Such as "Austin, TX 78701", or "10969 Berlin" with any region below it. */
+const listTownLines = ({ postcode, city, region, countryCode }) =>
+  POSTCODE_LAST_COUNTRIES.includes(countryCode)
+    ? [joinParts([joinParts([city, region], ", "), postcode], " ")]
+    : [joinParts([postcode, city], " "), region];
+
+/** A `party` without a country is in that of the `seller`. */
+export const listAddressLines = (party, seller) =>
+  [
+    ...(party.street?.split("\n") ?? []),
+    ...listTownLines({
+      ...party,
+      countryCode: party.countryCode ?? seller.countryCode,
+    }),
+    COUNTRY_NAMES[party.countryCode],
   ].filter(Boolean);
-};
 
 export const describeExemption = ({ reason, note }) =>
   [EXEMPTIONS[reason].statement, note].filter(Boolean).join(" ");

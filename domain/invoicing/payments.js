@@ -28,7 +28,7 @@ import { assertNotRepeated, seenPaidTotalSchema } from "./repeatedPayment.js";
 // Money that changed hands is a fact, so more than is owed is kept as credit. A
 // payment's `allocations` add up to its `amount`, which is negative for a refund.
 
-const PAYMENT_METHODS = ["transfer", "cash", "card", "other"];
+const PAYMENT_METHODS = ["transfer", "check", "cash", "card", "other"];
 
 const PAYMENT_FIELDS = {
   id: idSchema.optional(),

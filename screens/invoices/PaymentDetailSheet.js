@@ -59,7 +59,7 @@ export default function PaymentDetailSheet({ paymentId, onClose }) {
           Note: note,
           ...Object.fromEntries(allocationEntries),
           "Recorded by": userName,
-          Reversed: reversedAt && formatTimestamp(reversedAt),
+          Voided: reversedAt && formatTimestamp(reversedAt),
         }}
       />
       {!reversedAt && (

@@ -72,7 +72,7 @@ const COLUMNS = {
     POAddressLine3: null,
     POAddressLine4: null,
     POCity: ({ buyer }) => buyer.city,
-    PORegion: null,
+    PORegion: ({ buyer }) => buyer.region,
     POPostalCode: ({ buyer }) => buyer.postcode,
     POCountry: ({ buyer }) => COUNTRY_NAMES[buyer.countryCode],
     "*InvoiceNumber": ({ number }) => number,

@@ -9,9 +9,9 @@ const MARGIN = 48;
 const MUTED = { color: "#555555" };
 const RULE_COLOR = "#CCCCCC";
 
-const buildParty = (text, party) => [
+const buildParty = (text, party, seller = party) => [
   text(party.legalName, { isBold: true, fontSize: 11 }),
-  ...listAddressLines(party).map((line) => text(line)),
+  ...listAddressLines(party, seller).map((line) => text(line)),
   ...(party.taxId ? [text(`Tax number ${party.taxId}`)] : []),
 ];
 
@@ -104,7 +104,7 @@ export function renderLetter(letter, buildBody) {
         columns: [
           {
             width: 270,
-            stack: [text("To", MUTED), ...buildParty(text, buyer)],
+            stack: [text("To", MUTED), ...buildParty(text, buyer, seller)],
           },
           buildFactTable(text, facts, [70, "*"]),
         ],

@@ -15,7 +15,7 @@ function getVatId({ taxId, countryCode }, isRequired) {
 
 /** A document without tax may name no VAT identifier (BR-O-02). */
 export function buildParty(party, document, { isSeller }) {
-  const { legalName, street, city, postcode, taxId } = party;
+  const { legalName, street, city, postcode, region, taxId } = party;
   // A customer without a country is in the seller's, as its tax also assumes.
   const countryCode = party.countryCode ?? document.seller.countryCode;
   const hasTaxId = document.taxes.length > 0 && Boolean(taxId);
@@ -32,6 +32,7 @@ export function buildParty(party, document, { isSeller }) {
         "cbc:AdditionalStreetName": otherLines.join(", ") || null,
         "cbc:CityName": city,
         "cbc:PostalZone": postcode,
+        "cbc:CountrySubentity": region,
         "cac:Country": { "cbc:IdentificationCode": countryCode },
       },
       "cac:PartyTaxScheme": hasTaxScheme

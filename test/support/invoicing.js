@@ -8,6 +8,7 @@ export const SELLER_BILLING = {
   street: "Lindenstraße 12",
   postcode: "10969",
   city: "Berlin",
+  region: null,
   countryCode: "DE",
   taxId: "DE123456789",
 };

@@ -8,12 +8,12 @@ import DocumentLines from "../DocumentLines.js";
 
 export default function InvoicePreview({ draft }) {
   const { formatCalendarDate } = useFormat();
-  const { buyer, dueDate } = draft;
+  const { buyer, seller, dueDate } = draft;
   return (
     <>
       <DetailList
         details={{
-          To: [buyer.legalName, ...listAddressLines(buyer)].join("\n"),
+          To: [buyer.legalName, ...listAddressLines(buyer, seller)].join("\n"),
           "Tax number": buyer.taxId,
           PO: listPoNumbers(draft).join(", "),
           Due: formatCalendarDate(dueDate),

@@ -48,6 +48,12 @@ export default function BillingFields({ hints }) {
       />
       <CodeTextField name="billing.postcode" label="Postcode" />
       <TextField name="billing.city" label="City" autoCapitalize="words" />
+      <TextField
+        name="billing.region"
+        label="State or region"
+        placeholder="Optional"
+        autoCapitalize="words"
+      />
       <PickerField
         name="billing.countryCode"
         label="Country"

@@ -137,3 +137,23 @@ test("a credit note's XML names its invoice and has positive amounts", async () 
   ]);
   assert.deepEqual(listElementTexts(xml, "cbc:PayableAmount"), ["107.00"]);
 });
+
+/** An invoice of a US roastery to a customer in Texas, whose country is not stated. */
+async function addTexanInvoice() {
+  const roastery = await setUpInvoicing(createMemoryRoastery(), {
+    billing: { legalName: "Prairie Fire LLC", countryCode: "US" },
+  });
+  const { id: customerId } = await roastery.addCustomer({
+    billing: { city: "Austin", region: "TX", postcode: "78701" },
+  });
+  return roastery.addInvoice({ customerId });
+}
+
+test("a PDF has a US address's state before its postcode", async () => {
+  assert.match(await readText(await addTexanInvoice()), /Austin, TX 78701/);
+});
+
+test("the XML has an address's state", async () => {
+  const xml = await createFile(await addTexanInvoice(), "xml");
+  assert.deepEqual(listElementTexts(xml, "cbc:CountrySubentity"), ["TX"]);
+});

@@ -23,7 +23,10 @@ async function openRoastery(testServer = server) {
 /** One invoice from January, and one from March with a credit note and payments. */
 async function openMarch() {
   const { roastery, client } = await openRoastery();
-  const { id: customerId } = await roastery.addCustomer({ name: "=Deli" });
+  const { id: customerId } = await roastery.addCustomer({
+    name: "=Deli",
+    billing: { region: "Bavaria" },
+  });
   const cheap = { taxRatePct: 19, qty: 1, unitPrice: "0.35" };
   const old = await roastery.addInvoice({ customerId, date: "2026-01-05" });
   const invoice = await roastery.addInvoice({
@@ -40,7 +43,7 @@ async function openMarch() {
     date: "2026-03-21",
     lines: [{ lineId: invoice.lines[0].id, qty: 1 }],
   });
-  await roastery.addPayment(old, "30", { date: "2026-03-22" });
+  await roastery.addPayment(old, "30", { date: "2026-03-22", method: "check" });
   await roastery.addPayment(old, "5", { date: "2026-04-01" });
   const { id } = await roastery.addPayment(old, "9", { date: "2026-03-23" });
   await roastery.runCommand(reversePayment, { id });
@@ -220,6 +223,15 @@ test("Xero's rows add up to the invoice, tax included", async () => {
       ["1", "0.35", "19% (VAT on Income)", "0.07"],
     ],
   );
+});
+
+test("Xero's rows have the customer's region", async () => {
+  const { client } = await openMarch();
+  const { files } = await planExport(client, "xero");
+
+  const [row] = await exportRows(client, "xero", files[0]);
+
+  assert.equal(row.PORegion, "Bavaria");
 });
 
 test("a credit note is negative in its file, and a name is no formula", async () => {
