@@ -10,6 +10,7 @@ export const TEAM_KINDS = {
       pastTimeZones: [],
       deliveryCharge: null,
       features: [],
+      separateEntryIds: [],
       ...ROASTERY_BILLING_DEFAULTS,
       ...roastery,
     }),

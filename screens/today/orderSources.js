@@ -14,6 +14,7 @@ import { listRepeatedOrders } from "@drumside/domain/today/repeatedEntries.js";
 import { statuses } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import { describeDisagreement } from "../standing/DisagreementNotice.js";
+import RepeatedOrderSheet from "./RepeatedOrderSheet.js";
 
 const getCustomerName = (records, { customerId }) =>
   records.get("customers", customerId)?.name;
@@ -81,6 +82,10 @@ export const REPEATED_ORDERS = {
   icon: "copy-outline",
   tone: "amber",
   listItems: listRepeatedOrders,
-  describeItem: ({ entry, original }, { records }) =>
-    describeOrderRow(records, entry, `The same as ${getOrderTitle(original)}`),
+  describeItem: ({ entry, original }, { records }) => ({
+    title: getCustomerName(records, entry),
+    subtitle: `${getOrderTitle(entry)} is the same as ${getOrderTitle(original)}`,
+    Sheet: RepeatedOrderSheet,
+    params: { entry, original },
+  }),
 };

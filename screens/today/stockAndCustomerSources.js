@@ -12,6 +12,7 @@ import { statuses } from "../../theme/index.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import { describeRoastQuestion } from "../roasting/describeRoastQuestion.js";
 import AcceptUntracedButton from "./AcceptUntracedButton.js";
+import RepeatedReceiptSheet from "./RepeatedReceiptSheet.js";
 
 function describeUntracedOrder({ order, kg }, { records, format }) {
   const customer = records.get("customers", order.customerId);
@@ -66,12 +67,12 @@ export const REPEATED_RECEIPTS = {
   icon: "copy-outline",
   tone: "amber",
   listItems: listRepeatedReceipts,
-  describeItem: ({ entry: { lotId, deltaKg } }, { records, format }) => ({
-    title: records.get("lots", lotId).code,
-    subtitle: "Two people logged it. If it came once, correct one receipt to 0",
-    value: format.formatWeight(deltaKg),
-    routeName: "LotDetail",
-    params: { lotId },
+  describeItem: ({ entry, original }, { records, format }) => ({
+    title: records.get("lots", entry.lotId).code,
+    subtitle: "Two people logged it",
+    value: format.formatWeight(entry.deltaKg),
+    Sheet: RepeatedReceiptSheet,
+    params: { entry, original },
   }),
 };
 

@@ -118,6 +118,7 @@ export async function createRoastery(database, settings, { email, name }) {
     pastTimeZones: [],
     deliveryCharge: null,
     features: [],
+    separateEntryIds: [],
     seq: 0,
   };
   const admin = {

@@ -38,6 +38,7 @@ export function createMemoryRoastery(settings = {}) {
     pastTimeZones: [],
     deliveryCharge: null,
     features: FEATURE_NAMES,
+    separateEntryIds: [],
     ...settings,
   });
   return openRoastery({ id, admin, records, counter: { seq: 0, numbers: {} } });

@@ -9,6 +9,7 @@ export const INVENTORY_EDITORS = {
   correctCost: createSheetOpener(CorrectCostSheet, "lotId"),
   correctOpeningStock: createSheetOpener(OpeningStockSheet, "lotId"),
   countStock: createSheetOpener(CountCorrectionSheet, "lotId"),
+  confirmSeparateReceipt: null,
   createLot: createScreenOpener("LotEditor"),
   updateLot: createScreenOpener("LotEditor", "lotId"),
   createAnalysis: createScreenOpener("AnalysisEditor"),

@@ -13,4 +13,5 @@ export const ORDER_EDITORS = {
   undoAdvance: null,
   stateBatches: createSheetOpener(StateBatchesSheet, "orderId"),
   acceptUntraced: null,
+  confirmSeparateOrder: null,
 };

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { correctCost } from "@drumside/domain/inventory/correctCost.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
+import { confirmSeparateOrder } from "@drumside/domain/today/confirmSeparateEntry.js";
 import {
   listRepeatedOrders,
   listRepeatedReceipts,
@@ -17,27 +18,47 @@ async function runAsTeammate({ admin, runChanges }, command, fields) {
   return unwrapResponse(response);
 }
 
+const countRepeats = ({ id, records }, listRepeats) =>
+  listRepeats(records, { roastery: records.get("roasteries", id) }).length;
+
+async function orderTwice(qty, originalFields) {
+  const roastery = createMemoryRoastery();
+  const { customerId, lines } =
+    await roastery.addConfirmedOrder(originalFields);
+  const { orders } = await runAsTeammate(roastery, createOrder, {
+    customerId,
+    lines: [{ productId: lines[0].productId, qty, unitPrice: "12.50" }],
+    isConfirmed: true,
+  });
+  return { roastery, order: orders[0] };
+}
+
 for (const [description, qty, expectedCount] of [
   ["the same lines", 2, 1],
   ["another quantity", 3, 0],
 ]) {
   test(`a teammate's order with ${description} gives ${expectedCount} repeated orders`, async () => {
-    const roastery = createMemoryRoastery();
-    const { customerId, lines } = await roastery.addConfirmedOrder();
-    await runAsTeammate(roastery, createOrder, {
-      customerId,
-      lines: [{ productId: lines[0].productId, qty, unitPrice: "12.50" }],
-      isConfirmed: true,
-    });
-    assert.equal(listRepeatedOrders(roastery.records).length, expectedCount);
+    const { roastery } = await orderTwice(qty);
+    assert.equal(countRepeats(roastery, listRepeatedOrders), expectedCount);
   });
 }
 
 test("one person's two equal orders are not listed", async () => {
-  const { addConfirmedOrder, records } = createMemoryRoastery();
-  const { customerId, lines } = await addConfirmedOrder();
-  await addConfirmedOrder({ customerId, lines });
-  assert.deepEqual(listRepeatedOrders(records), []);
+  const roastery = createMemoryRoastery();
+  const { customerId, lines } = await roastery.addConfirmedOrder();
+  await roastery.addConfirmedOrder({ customerId, lines });
+  assert.equal(countRepeats(roastery, listRepeatedOrders), 0);
+});
+
+test("a repeat of an order that is already delivered is listed", async () => {
+  const { roastery } = await orderTwice(2, { fulfillment: "delivered" });
+  assert.equal(countRepeats(roastery, listRepeatedOrders), 1);
+});
+
+test("an order that is confirmed as separate is not listed", async () => {
+  const { roastery, order } = await orderTwice(2);
+  await roastery.runCommand(confirmSeparateOrder, { id: order.id });
+  assert.equal(countRepeats(roastery, listRepeatedOrders), 0);
 });
 
 async function receiveTwice() {
@@ -47,23 +68,20 @@ async function receiveTwice() {
   await roastery.runCommand(adjustStock, fields);
   const [receipt] = (await runAsTeammate(roastery, adjustStock, fields))
     .adjustments;
-  const calendar = { today: receipt.createdAt.slice(0, 10) };
-  const countRepeats = () =>
-    listRepeatedReceipts(roastery.records, calendar).length;
-  return { roastery, receipt, countRepeats };
+  return { roastery, receipt };
 }
 
 test("a receipt that two people logged is listed", async () => {
-  const { countRepeats } = await receiveTwice();
-  assert.equal(countRepeats(), 1);
+  const { roastery } = await receiveTwice();
+  assert.equal(countRepeats(roastery, listRepeatedReceipts), 1);
 });
 
 test("a repeated receipt that is corrected to 0 is not listed", async () => {
-  const { roastery, receipt, countRepeats } = await receiveTwice();
+  const { roastery, receipt } = await receiveTwice();
   await roastery.runCommand(correctCost, {
     lotId: receipt.lotId,
     eventId: receipt.id,
     kg: "0",
   });
-  assert.equal(countRepeats(), 0);
+  assert.equal(countRepeats(roastery, listRepeatedReceipts), 0);
 });

@@ -1,6 +1,9 @@
+import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
+import { createUser } from "@drumside/domain/team/user.js";
 import { screen } from "@testing-library/react-native";
 import {
   expectRows,
+  expectText,
   findButton,
   fireAndSettle,
   pressButton,
@@ -76,4 +79,33 @@ testScreen("NeedsALook", "lists late orders and low lots", async (phone) => {
   await phone.openScreen();
   expect(await findButton(/SO-1001 · Due Mon 5 Jan/)).toBeOnTheScreen();
   expect(await findButton(/ETH-0142/)).toBeOnTheScreen();
+});
+
+/** Resolves to a lot of 100 kg into which two people logged 60 kg, with that question open. */
+async function openRepeatedReceipt(phone) {
+  const { addLot, runCommand, saveRecord } = phone.roastery;
+  const lot = await addLot({ code: "ETH-0142", onHandKg: "100" });
+  const teammate = await saveRecord(createUser, {
+    email: "tom@roastery.test",
+    name: "Tom",
+    role: "sales",
+  });
+  const fields = { lotId: lot.id, deltaKg: "60", reason: "receipt" };
+  await runCommand(adjustStock, fields);
+  await runCommand(adjustStock, fields, teammate);
+  await phone.openScreen();
+  await pressButton(/ETH-0142/);
+  return lot;
+}
+
+testScreen("NeedsALook", "keeps both of two equal receipts", async (phone) => {
+  await openRepeatedReceipt(phone);
+  await pressButton("Both are right");
+  await expectText("Nothing needs a look");
+});
+
+testScreen("NeedsALook", "voids one of two equal receipts", async (phone) => {
+  const { id } = await openRepeatedReceipt(phone);
+  await pressButton("Void the receipt of Tom");
+  await phone.expectStoredRecord("lots", id, { onHandKg: "160.000" });
 });

@@ -83,4 +83,10 @@ export const WEEK_GENERATORS = {
     id: pickRecord("orders", isPackedOrLater).id,
     reason: drawText("Closed"),
   }),
+
+  confirmSeparateOrder: ({ pickRecord }) => ({ id: pickRecord("orders").id }),
+
+  confirmSeparateReceipt: ({ pickRecord }) => ({
+    id: pickRecord("adjustments").id,
+  }),
 };
