@@ -20,3 +20,7 @@ export function describeOrder(records, orderId) {
   const customer = records.get("customers", order?.customerId);
   return customer ? `the new order for ${customer.name}` : "the order";
 }
+
+/** Such as "PO 4471". A number that starts with "PO" gets no second one. */
+export const formatPoNumber = (poNumber) =>
+  /^PO(?![a-z])/i.test(poNumber) ? poNumber : `PO ${poNumber}`;

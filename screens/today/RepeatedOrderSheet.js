@@ -2,7 +2,7 @@ import { getOrderTitle } from "@drumside/domain/orders/orderIdentity.js";
 import { confirmSeparateOrder } from "@drumside/domain/today/confirmSeparateEntry.js";
 import { useNavigation } from "@react-navigation/native";
 import Pill from "../../components/Pill.js";
-import Row from "../../components/Row.js";
+import RecordPills from "../../components/RecordPills.js";
 import { statuses } from "../../theme/index.js";
 import RepeatedEntrySheet from "./RepeatedEntrySheet.js";
 
@@ -12,9 +12,9 @@ export default function RepeatedOrderSheet({ onClose, ...orders }) {
     title: getOrderTitle(order),
     userId: order.createdBy,
     children: (
-      <Row>
+      <RecordPills record={order}>
         <Pill {...statuses.fulfillment[order.fulfillment]} />
-      </Row>
+      </RecordPills>
     ),
     onPress() {
       onClose();

@@ -12,6 +12,7 @@ export default function RepeatedReceiptSheet({ onClose, ...receipts }) {
   const engine = useEngine();
   const records = useRecordSet();
   const { formatWeight, formatPricePerWeight } = useFormat();
+  const { code } = records.get("lots", receipts.entry.lotId);
 
   async function voidReceipt({ id, lotId }) {
     await engine.submitChange(correctCost, { lotId, eventId: id, kg: "0" });
@@ -46,7 +47,7 @@ export default function RepeatedReceiptSheet({ onClose, ...receipts }) {
     <RepeatedEntrySheet
       {...receipts}
       title="Received twice?"
-      message="Two people logged the same weight into this lot. If it came once, void one receipt."
+      message={`Two people logged the same weight into ${code}. If it came once, void one receipt.`}
       command={confirmSeparateReceipt}
       describeEntry={describeReceipt}
       onClose={onClose}

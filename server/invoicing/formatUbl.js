@@ -2,6 +2,7 @@ import {
   describeExemption,
   listPoNumbers,
 } from "@drumside/domain/invoicing/documentText.js";
+import { formatPoNumber } from "@drumside/domain/orders/orderIdentity.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import xmlbuilder from "xmlbuilder";
 import { buildParty, buildReference, VAT_SCHEME } from "./ublParty.js";
@@ -85,7 +86,7 @@ function buildTaxTotal(document) {
 function describeLineOrder({ orderId }, { orders }) {
   if (orders.length === 1) return null;
   const { number, poNumber } = orders.find(({ id }) => id === orderId);
-  return poNumber ? `${number}, PO ${poNumber}` : number;
+  return poNumber ? `${number}, ${formatPoNumber(poNumber)}` : number;
 }
 
 function buildLine(line, index, document, syntax) {

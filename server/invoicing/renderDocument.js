@@ -4,6 +4,7 @@ import {
   formatLineQuantity,
   listShownTaxes,
 } from "@drumside/domain/invoicing/documentText.js";
+import { formatPoNumber } from "@drumside/domain/orders/orderIdentity.js";
 import { createDocumentDateFormat } from "@drumside/domain/values/createFormat.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
 import { createMoneyFormat } from "./createMoneyFormat.js";
@@ -63,7 +64,7 @@ function listItems({ orders, lines }, formatDate) {
     const parts = [
       number,
       `shipped ${formatDate(shipDate)}`,
-      poNumber && `your PO ${poNumber}`,
+      poNumber && `your ${formatPoNumber(poNumber)}`,
     ];
     return [
       { heading: parts.filter(Boolean).join(", ") },

@@ -5,7 +5,10 @@ import { LINE_HEIGHT } from "./drawText.js";
 // The printable area of the smallest labels, for which the sizes below are chosen.
 const BASE_AREA = { width: 150, height: 62 };
 
-const DETAIL_LINE_COUNT = 3;
+const MAX_DETAIL_LINES = 4;
+
+// A fourth line would leave the bars too short on a small label.
+const MAX_DETAIL_LINES_ABOVE_EAN = 3;
 
 function getLandscapeLayout({ x, y, width, height }, hasEan) {
   const scale = Math.min(width / BASE_AREA.width, height / BASE_AREA.height);
@@ -18,13 +21,13 @@ function getLandscapeLayout({ x, y, width, height }, hasEan) {
   const left = x + qrSize + 6 * scale;
   const column = { x: left, width: x + width - left };
   const detailsTop = top - 2 * scale;
-  const eanTop =
-    detailsTop + DETAIL_LINE_COUNT * detailSize * LINE_HEIGHT + 2 * scale;
+  const lineCount = hasEan ? MAX_DETAIL_LINES_ABOVE_EAN : MAX_DETAIL_LINES;
+  const eanTop = detailsTop + lineCount * detailSize * LINE_HEIGHT + 2 * scale;
   return {
     name: { x, y, width, size: nameSize, maxLines: 1 },
     qrCode: { x, y: top, size: qrSize },
     batch: { x, y: top + qrSize + 2 * scale, width: qrSize, size: batchSize },
-    details: { ...column, y: detailsTop, size: detailSize },
+    details: { ...column, y: detailsTop, size: detailSize, lineCount },
     ean: {
       ...column,
       y: eanTop,
@@ -39,7 +42,7 @@ function getPortraitLayout({ x, y, width, height }) {
   const qrSize = 110;
   return {
     name: { ...column, y, size: 24, maxLines: 2 },
-    details: { ...column, y: y + 70, size: 16 },
+    details: { ...column, y: y + 70, size: 16, lineCount: MAX_DETAIL_LINES },
     qrCode: { x: x + (width - qrSize) / 2, y: y + 150, size: qrSize },
     batch: { ...column, y: y + 160 + qrSize, size: 14 },
     ean: { ...column, y: y + height - 86, height: 86, size: 11 },

@@ -7,12 +7,21 @@ function drawLine(document, text, box) {
   return drawText(document, text, { minSize, maxLines: 1, ...box });
 }
 
-function drawDetails(document, content, box) {
-  const { netWeight, grind, roastDate, bestBefore, topUps } = content;
+/** The batches that topped a bag up get a line of their own where there is room. */
+function listRoastLines({ roastDate, topUps }, availableLineCount) {
+  const roastLine = `Roasted ${roastDate}`;
+  if (topUps.length === 0) return [roastLine];
   const otherBatches = topUps.map(({ batchNumber }) => batchNumber).join(", ");
+  return availableLineCount > 1
+    ? [`${roastLine},`, `with ${otherBatches}`]
+    : [`${roastLine}, with ${otherBatches}`];
+}
+
+function drawDetails(document, content, { lineCount, ...box }) {
+  const { netWeight, grind, bestBefore } = content;
   const lines = [
     `${netWeight} · ${grind}`,
-    `Roasted ${roastDate}${otherBatches && `, with ${otherBatches}`}`,
+    ...listRoastLines(content, lineCount - (bestBefore ? 2 : 1)),
     bestBefore && `Best before ${bestBefore}`,
   ];
   lines.filter(Boolean).forEach((line, index) => {

@@ -1,3 +1,4 @@
+import { formatPoNumber } from "@drumside/domain/orders/orderIdentity.js";
 import {
   getPrintCountry,
   usesLetterPaper,
@@ -42,7 +43,7 @@ function drawHeader(document, slip, roastery) {
     { text: roastery.name, size: 12, gap: 0 },
     { text: `${title} ${slip.number}`, size: 20, isBold: true, gap: 4 },
     { text: slip.dueDate && `Due ${slip.dueDate}`, gap: 2 },
-    { text: slip.poNumber && `Your PO ${slip.poNumber}`, gap: 2 },
+    { text: slip.poNumber && `Your ${formatPoNumber(slip.poNumber)}`, gap: 2 },
     { text: slip.customerName, size: 13, isBold: true, gap: 30 },
     { text: slip.address, size: 11, minSize: 7, maxLines: 14, gap: 2 },
   ];

@@ -1,3 +1,4 @@
+import { formatPoNumber } from "@drumside/domain/orders/orderIdentity.js";
 import Card from "../../../components/Card.js";
 import MenuRow from "../../../components/MenuRow.js";
 import PagedList from "../../../components/PagedList.js";
@@ -29,7 +30,7 @@ export default function DocumentLinksCard({ document }) {
       title: number,
       subtitle: joinDetails(
         `Shipped ${formatCalendarDate(shipDate)}`,
-        poNumber && `PO ${poNumber}`,
+        poNumber && formatPoNumber(poNumber),
       ),
       routeName: "OrderDetail",
       params: { orderId: id },

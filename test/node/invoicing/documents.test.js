@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
+import { formatPoNumber } from "@drumside/domain/orders/orderIdentity.js";
 import { createDocumentFile } from "../../../server/invoicing/documentFiles.js";
 import { setUpInvoicing } from "../../support/invoicing.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
@@ -35,6 +36,14 @@ test("a PDF has the PO number, the tax of each rate and the total", async () => 
     text,
     /PO-88[^]*7% on €100.00\s+€7.00[^]*19% on €100.00\s+€19.00\s+Total\s+€226.00/,
   );
+});
+
+test("a PO number is prefixed once", () => {
+  assert.deepEqual(["4471", "PO-88", "PORT-2"].map(formatPoNumber), [
+    "PO 4471",
+    "PO-88",
+    "PO PORT-2",
+  ]);
 });
 
 test("a PDF without rates shows no tax", async () => {

@@ -138,7 +138,7 @@ testScreen(
     await phone.openScreen();
     await pressButton(new RegExp(lot.code));
     await pressButton("Confirm arrival");
-    await pressButton("Save date");
+    await pressButton("Yes, it has arrived");
     await phone.expectStoredRecord("lots", lot.id, { isArrivalAssumed: false });
   },
 );
