@@ -4,6 +4,7 @@ import { createSession } from "../../server/auth/sessions.js";
 import { createWorkspaceStore } from "../../store/workspaceStore.js";
 import { openSyncEngine } from "../../sync/openSyncEngine.js";
 import { waitUntil } from "../support/waitUntil.js";
+import { auditDiscards } from "./checks/discards.js";
 import { FaultySocket } from "./faults/FaultySocket.js";
 
 const WAIT_TIMEOUT_MS = 120_000;
@@ -78,7 +79,11 @@ export class SimulatedApp {
       clock,
       createId: randomUUID,
     });
-    const store = createWorkspaceStore({ identity, engine, api });
+    const store = createWorkspaceStore({
+      identity,
+      engine: auditDiscards(engine, simulation),
+      api,
+    });
     Object.assign(this, { api, engine, store });
     this.#isRunning = true;
     const recordResends = () =>

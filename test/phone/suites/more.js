@@ -1,3 +1,4 @@
+import { updateRoastery } from "@drumside/domain/team/roastery.js";
 import { screen } from "@testing-library/react-native";
 import {
   fillField,
@@ -38,6 +39,23 @@ testScreen("Features", "adds a feature to More", async (phone) => {
   await phone.expectStoredRecords("roasteries", [{ features: ["rounds"] }]);
   await pressButton("Back");
   expect(await findButton("The van")).toBeVisible();
+});
+
+testScreen("Features", "keeps a teammate's switch", async (phone) => {
+  const { id, runCommand, turnOffFeatures } = phone.roastery;
+  await turnOffFeatures();
+  await phone.openScreen();
+  await phone.setOnline(false);
+  await runCommand(updateRoastery, {
+    id,
+    features: ["bags"],
+    baseLists: { features: [] },
+  });
+  await pressButton("Turn on The van");
+  await phone.setOnline(true);
+  await phone.expectStoredRecords("roasteries", [
+    { features: ["rounds", "bags"] },
+  ]);
 });
 
 testScreen("Features", "keeps a feature with records on", async (phone) => {

@@ -4,8 +4,8 @@ import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { mergeOrder } from "@drumside/domain/orders/mergeOrder.js";
 import { pickOrderChanges } from "@drumside/domain/orders/orderEdits.js";
 import { collectFailedEdits } from "../../../screens/orders/OrderConflict/collectFailedEdits.js";
-import { listClientIds } from "../../../sync/dependencies.js";
 import { isExpectedError } from "../../../utils/isExpectedError.js";
+import { discardChange } from "../checks/discards.js";
 import { findMergeLoss } from "../checks/findMergeLoss.js";
 import { generateChange, pickCommand } from "./generateChange.js";
 
@@ -113,21 +113,6 @@ function editChange(device, failed) {
     ...fields,
     id: failed.payload.id,
   });
-}
-
-async function discardChange({ app: { engine }, simulation }, failed) {
-  const namedChanges = [failed, ...engine.listDependants([failed])];
-  try {
-    await engine.discardChange(failed.clientId);
-  } finally {
-    // A kill can interrupt the removal.
-    const openIds = engine.listOpenChanges().flatMap(listClientIds);
-    for (const { clientId } of namedChanges) {
-      if (!openIds.includes(clientId)) {
-        simulation.ledger.recordRemoval(clientId);
-      }
-    }
-  }
 }
 
 async function resolveFailedChange(device) {
