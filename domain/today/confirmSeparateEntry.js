@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { getOrderChangeTime } from "../orders/orderRevision.js";
 import { requireRecord } from "../records/guards.js";
 import { idSchema } from "../values/schemas.js";
 
@@ -6,8 +7,8 @@ import { idSchema } from "../values/schemas.js";
 const MAX_SEPARATE_ENTRY_COUNT = 500;
 
 /** Takes an entry of `kind` that looks like a teammate's off "Needs a look". */
-const defineConfirmation = ({ name, kind, description }) => ({
-  name,
+const defineConfirmation = ({ kind, ...command }) => ({
+  ...command,
   method: "POST",
   path: `/${kind}/:id/confirm-separate`,
   entity: kind,
@@ -21,17 +22,17 @@ const defineConfirmation = ({ name, kind, description }) => ({
     const roasteries = [{ ...roastery, separateEntryIds }];
     return { records: { [kind]: [entry], roasteries } };
   },
-  describe: () => description,
 });
 
 export const confirmSeparateOrder = defineConfirmation({
   name: "confirmSeparateOrder",
   kind: "orders",
-  description: "Keep both of two equal orders",
+  getLatestTime: getOrderChangeTime,
+  describe: () => "Keep both of two equal orders",
 });
 
 export const confirmSeparateReceipt = defineConfirmation({
   name: "confirmSeparateReceipt",
   kind: "adjustments",
-  description: "Keep both of two equal receipts",
+  describe: () => "Keep both of two equal receipts",
 });
