@@ -20,6 +20,8 @@ export function discardVoidedChanges(workspaceState) {
   // If storage refuses the write, the change stays in Sync status.
   return Promise.allSettled(
     selectFailedChanges(workspaceState)
+      // One that a restore lost is sent again, as teammates may have built on it.
+      .filter(({ followsRestore }) => !followsRestore)
       .filter((change) => isVoidedBy(change, engine.listDependants([change])))
       .map(({ clientId }) => engine.discardChange(clientId)),
   );
