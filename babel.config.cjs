@@ -3,6 +3,7 @@
 const lazyImports = (specifier) => specifier !== "expo";
 
 const PACKAGE_BUT_ZOD = /node_modules[\\/](?!zod[\\/])/;
+const REANIMATED = /node_modules[\\/]react-native-reanimated[\\/]/;
 
 module.exports = {
   presets: [["babel-preset-expo", { web: { lazyImports } }]],
@@ -12,6 +13,17 @@ module.exports = {
       // register themselves as a side effect. zod has none, and imports every locale.
       exclude: (filename = "") => PACKAGE_BUT_ZOD.test(filename),
       presets: [["babel-preset-expo", { lazyImports }]],
+    },
+    {
+      // A browser has no UI thread, so Reanimated's own functions need no
+      // serialized copy of their source there.
+      include: (filename = "") => REANIMATED.test(filename),
+      presets: [
+        [
+          "babel-preset-expo",
+          { web: { lazyImports, worklets: false, reanimated: false } },
+        ],
+      ],
     },
   ],
 };
