@@ -84,7 +84,7 @@ test("the audit covers every route", () => {
   expect(Object.keys(SCREEN_TITLES).sort()).toEqual(listRoutePaths().sort());
 });
 
-test("axe finds nothing serious on any screen or main sheet", async ({
+test("axe finds nothing serious on any screen or main sheet @release", async ({
   server,
   openDevice,
 }) => {

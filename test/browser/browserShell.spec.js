@@ -5,7 +5,6 @@ import {
   openTab,
   pressButton,
   signIn,
-  waitUntilLive,
 } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
 import { openPath } from "./support/routes.js";
@@ -43,18 +42,6 @@ test("reload, Back and Forward keep their place", async ({
   await expect(getHeading(page, lot.code)).toBeVisible();
 });
 
-test("a second tab runs the app only after taking over from the first", async ({
-  roastery,
-  openDevice,
-}) => {
-  const firstTab = await openDevice(roastery.admin, { isIsolated: true });
-  const secondTab = await firstTab.context().newPage();
-  await secondTab.goto("/");
-  await pressButton(secondTab, "Use Drumside here");
-  await waitUntilLive(secondTab);
-  await expect(getButton(firstTab, "Use Drumside here")).toBeVisible();
-});
-
 /** Resolves to the page, and the types of the dialogs that it shows later. */
 async function startTypingLot({ roastery, openDevice }) {
   const page = await openDevice(roastery.admin, { isIsolated: true });
@@ -77,7 +64,7 @@ test("a reload asks before it discards typed work", async ({
   await expect.poll(() => dialogTypes).toEqual(["beforeunload"]);
 });
 
-test("typed work cannot keep a tab running after a takeover", async ({
+test("a second tab takes the app over from the first, despite its typed work", async ({
   roastery,
   openDevice,
 }) => {
@@ -85,6 +72,7 @@ test("typed work cannot keep a tab running after a takeover", async ({
   const secondTab = await page.context().newPage();
   await secondTab.goto("/");
   await pressButton(secondTab, "Use Drumside here");
+  await expect(secondTab).toHaveURL(/\/app\//);
   await expect(getButton(page, "Use Drumside here")).toBeVisible();
 });
 

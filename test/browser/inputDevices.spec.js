@@ -73,7 +73,7 @@ test("the side rail marks the section of a pasted link", async ({
   );
 });
 
-test("keeping a covered form returns to it", async ({
+test("the side rail asks before it discards a covered form, and returns to it", async ({
   roastery,
   openDevice,
 }) => {
@@ -81,18 +81,6 @@ test("keeping a covered form returns to it", async ({
   await pressButton(page, "New order");
   await getInput(page, "Note").fill("Back door");
   await page.getByRole("link", { name: "Reports" }).click();
-  await openTab(page, "Inventory");
-  await pressButton(page, "Keep editing");
-  await expect(getInput(page, "Note")).toHaveValue("Back door");
-});
-
-test("the side rail asks before it discards typed work", async ({
-  roastery,
-  openDevice,
-}) => {
-  const page = await openDevice(roastery.admin, DESK_WINDOW);
-  await pressButton(page, "New order");
-  await getInput(page, "Note").fill("Back door");
   await openTab(page, "Inventory");
   await pressButton(page, "Keep editing");
   await expect(getInput(page, "Note")).toHaveValue("Back door");

@@ -56,7 +56,8 @@ test("an empty roastery goes from an invitation to a scanned label and a first o
   const adminPage = await openDevice();
   await inviteColleague(adminPage, email);
   await importSpreadsheets(adminPage);
-  await showToCamera(await renderPdfPage(await downloadLotLabel(adminPage)));
+  const label = await renderPdfPage(await downloadLotLabel(adminPage));
+  await showToCamera(await label.encode("png"));
 
   const page = await openDevice({ email }, CAMERA_ALLOWED);
   await pressButton(page, "Create");

@@ -10,6 +10,7 @@ import {
 } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
 import { addLine, chooseCustomer } from "./support/orderActions.js";
+import { DESK_WINDOW } from "./support/viewports.js";
 
 const getOrderRow = (page) => getRow(page, "SO-1001");
 
@@ -110,6 +111,16 @@ test("a swipe to the left offers Cancel, behind a confirmation", async ({
   await pressButton(page, "Cancel");
   await pressButton(getSheet(page), "Yes, cancel it");
   await expectStoredOrder(roastery, order, { status: "cancelled" });
+});
+
+test("at desk width an order advances by the button on its card", async ({
+  roastery,
+  openDevice,
+}) => {
+  await roastery.addConfirmedOrder();
+  const page = await openDevice(roastery.admin, DESK_WINDOW);
+  await pressButton(page, "Mark as picking");
+  await expect(getOrderRow(page)).toContainText("Picking");
 });
 
 test("a double tap on Confirm does not also advance the order", async ({

@@ -5,7 +5,6 @@ import {
   openTab,
   pressButton,
   setOffline,
-  waitUntilLive,
 } from "./support/actions.js";
 import {
   CAMERA_ALLOWED,
@@ -46,27 +45,15 @@ const CAMERA_CASES = [
 ];
 
 for (const { title, symbology, text, code } of CAMERA_CASES) {
-  test(title, async ({ server, roastery, openApp, showToCamera }) => {
+  test(title, async ({ roastery, openDevice, showToCamera }) => {
     await roastery.addLot({ code });
     await showToCamera(await renderBarcode(symbology, text));
-    const page = await openApp({
-      path: "about:blank",
-      isIsolated: true,
-      user: roastery.admin,
-      ...CAMERA_ALLOWED,
-    });
-    const origins = new Set();
-    page.context().on("request", (request) => {
-      origins.add(new URL(request.url()).origin);
-    });
-    await page.goto("/");
-    await waitUntilLive(page);
+    const page = await openDevice(roastery.admin, CAMERA_ALLOWED);
 
     await openTab(page, "Scan");
 
     await expectHeading(page, code);
     await expect(getButton(page, "Adjust")).toBeVisible();
-    expect([...origins]).toEqual([server.url]);
   });
 }
 

@@ -1,13 +1,5 @@
-import {
-  appendFile,
-  cp,
-  readFile,
-  rename,
-  rm,
-  writeFile,
-} from "node:fs/promises";
+import { cp, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { createTestRoastery } from "../support/testRoastery.js";
 import { startTestServer } from "../support/testServer.js";
 import {
   getButton,
@@ -17,34 +9,43 @@ import {
   openTab,
   pressButton,
   setOffline,
-  signIn,
   waitUntilLive,
 } from "./support/actions.js";
+import { storeSession } from "./support/browserStorage.js";
 import { test as baseTest, expect } from "./support/fixtures.js";
+import { IDLE_PATH } from "./support/PagePool.js";
 
 const NEXT_BUNDLE_PATH = `index-${"f".repeat(32)}.js`;
 
 const test = baseTest.extend({
   /** A signed-in page under its service worker, on a build that the test may edit. */
-  async installedApp({ server: sharedServer, openApp }, provide, testInfo) {
+  async installedApp(
+    { server: sharedServer, roastery, openApp },
+    provide,
+    testInfo,
+  ) {
     const webRoot = testInfo.outputPath("web");
     await cp(sharedServer.settings.WEB_ROOT, webRoot, { recursive: true });
-    const server = await startTestServer({ WEB_ROOT: webRoot });
+    const server = await startTestServer({
+      DATABASE_URL: sharedServer.database.url,
+      WEB_ROOT: webRoot,
+    });
     try {
-      const roastery = await createTestRoastery(server);
       const lot = await roastery.addLot({ onHandKg: "60" });
       const page = await openApp({
+        path: IDLE_PATH,
         baseURL: server.url,
         serviceWorkers: "allow",
       });
-      await signIn(page, server.inbox, roastery.admin.email);
+      await storeSession(page, server, roastery.admin);
+      await page.goto("/");
       await waitUntilLive(page);
       await expect
         .poll(() =>
           page.evaluate(() => navigator.serviceWorker.controller?.state),
         )
         .toBe("activated");
-      await provide({ page, roastery, lot, webRoot });
+      await provide({ page, lot, webRoot });
     } finally {
       await server.close();
     }
@@ -63,13 +64,16 @@ function listCachedPaths(page) {
   });
 }
 
-/** Replaces the bundle with one that sets `window.isNextRelease`. */
+/** Gives the bundle another content hash, as a release does. */
 async function publishNextRelease(webRoot) {
   const html = await readFile(path.join(webRoot, "index.html"), "utf8");
   const [bundlePath] = html.match(/_expo\/[^"]+\/index-\w+\.js/);
-  const nextBundleFile = path.join(webRoot, NEXT_BUNDLE_PATH);
-  await rename(path.join(webRoot, bundlePath), nextBundleFile);
-  await appendFile(nextBundleFile, "\nwindow.isNextRelease = true;");
+  for (const suffix of ["", ".br"]) {
+    await rename(
+      path.join(webRoot, bundlePath + suffix),
+      path.join(webRoot, NEXT_BUNDLE_PATH + suffix),
+    );
+  }
   for (const fileName of ["index.html", "service-worker.js"]) {
     const filePath = path.join(webRoot, fileName);
     const text = await readFile(filePath, "utf8");
@@ -108,8 +112,9 @@ test("the app reopens with no connection, barcode decoder included", async ({
   );
 });
 
-test("one reload takes a new release and keeps the queue", async ({
-  installedApp: { page, roastery, lot, webRoot },
+test("one reload takes a new release and keeps the queue @release", async ({
+  roastery,
+  installedApp: { page, lot, webRoot },
 }) => {
   await page.context().route("**/adjustments", (route) => route.abort());
   await openTab(page, "Inventory");
@@ -122,7 +127,10 @@ test("one reload takes a new release and keeps the queue", async ({
   await publishNextRelease(webRoot);
   await page.goto("/");
   await expect(getButton(page, "Sync status: 1 waiting")).toBeVisible();
-  expect(await page.evaluate(() => window.isNextRelease)).toBe(true);
+  await expect(page.locator("script[src]").first()).toHaveAttribute(
+    "src",
+    `/${NEXT_BUNDLE_PATH}`,
+  );
   await expect
     .poll(() => listCachedPaths(page))
     .toContain(`/${NEXT_BUNDLE_PATH}`);

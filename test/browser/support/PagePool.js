@@ -1,7 +1,7 @@
 import { setWindowState } from "./viewports.js";
 
 // A document of the app's origin keeps the renderer process, and reaches the storage.
-const IDLE_PATH = "/health";
+export const IDLE_PATH = "/health";
 
 /**
  * A worker's pages, each in its own context. A reused page keeps the app's
