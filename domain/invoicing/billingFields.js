@@ -15,7 +15,7 @@ import { isMistypedIban } from "./iban.js";
 
 export const DEFAULT_TERMS_DAYS = 14;
 
-export const BILLING_CYCLES = ["order", "month"];
+const BILLING_CYCLES = ["order", "month"];
 
 export const EXEMPTIONS = {
   export: { label: "Export", statement: "No tax: export of goods." },

@@ -16,7 +16,7 @@ const buildParty = (text, party, seller = party) => [
 ];
 
 /** `rows` are `[label, value, style]`; one without a value is left out. */
-export function buildFactTable(text, rows, widths) {
+function buildFactTable(text, rows, widths) {
   const body = rows
     .filter(([, value]) => value)
     .map(([label, value, style]) => [
