@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { after, beforeEach, test } from "node:test";
 import { SCHEMA_VERSION_HEADER } from "@drumside/domain/changes/protocol.js";
 import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
 import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
@@ -14,6 +14,13 @@ import {
 import { openTestDevice } from "../../support/testDevice.js";
 import { createTestRoastery } from "../../support/testRoastery.js";
 import { waitUntil } from "../../support/waitUntil.js";
+
+// Later, the fixture's emptied batches would be too old for a first sync.
+const DAY_AFTER_CAPTURE = Date.parse("2027-01-10T12:00:00Z");
+
+beforeEach(({ mock }) => {
+  mock.timers.enable({ apis: ["Date"], now: DAY_AFTER_CAPTURE });
+});
 
 const { user, records: stored } = JSON.parse(
   await readFixture("1.0.0", "expected.json"),
