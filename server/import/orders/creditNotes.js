@@ -88,7 +88,7 @@ function planCreditNote(plan, source, item, products) {
   }
 
   const at = _.min([getZonedNoon(date, plan.roastery), plan.now]);
-  const change = { actor: plan.actor, at, clientId };
+  const change = { actor: { id: null }, at, clientId };
   const numbers = [];
   for (const stored of chosen.filter(({ netTotal }) => netTotal > 0)) {
     if (sumNet(lines).eq(0)) break;
