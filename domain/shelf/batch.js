@@ -2,7 +2,7 @@ import { formatNumber } from "../changes/numbering.js";
 import { Refusal } from "../changes/Refusal.js";
 import { requireRecord } from "../records/guards.js";
 import { countDaysBetween, END_OF_TIME } from "../values/dates.js";
-import { Big } from "../values/decimal.js";
+import { Big, calculatePct } from "../values/decimal.js";
 
 /** The ledger's output for a batch that holds no coffee. */
 export const EMPTY_BALANCE = {
@@ -83,8 +83,7 @@ export function isFresh(batch, date, { freshnessDays }) {
 
 /** The share of the green weight that roasting removed, to one decimal. */
 export function calculateLossPct({ greenKg, roastedKg }) {
-  const lossKg = Big(greenKg).minus(roastedKg);
-  return lossKg.times(100).div(greenKg).round(1).toFixed();
+  return calculatePct(Big(greenKg).minus(roastedKg), greenKg);
 }
 
 /** `batch` with a history entry. Its `kg` is the weight that was entered or returned. */

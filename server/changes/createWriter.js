@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { parseChange } from "@drumside/domain/changes/parseChange.js";
 import { isFinalStatus } from "@drumside/domain/changes/protocol.js";
+import { memoize } from "@drumside/domain/values/collections.js";
 import { Mutex, withTimeout } from "async-mutex";
 import {
   createBusyRefusal,
@@ -16,19 +17,9 @@ import { mapInSlices } from "./mapInSlices.js";
  */
 export function createWriter(database, eventHub) {
   // Waiting in process keeps one busy roastery from occupying the whole pool.
-  const mutexesByRoasteryId = new Map();
-
-  function getMutex(roasteryId) {
-    if (!mutexesByRoasteryId.has(roasteryId)) {
-      const mutex = withTimeout(
-        new Mutex(),
-        LOCK_TIMEOUT_MS,
-        createBusyRefusal(),
-      );
-      mutexesByRoasteryId.set(roasteryId, mutex);
-    }
-    return mutexesByRoasteryId.get(roasteryId);
-  }
+  const getMutex = memoize(() =>
+    withTimeout(new Mutex(), LOCK_TIMEOUT_MS, createBusyRefusal()),
+  );
 
   function enqueueCommit(author, changes) {
     return getMutex(author.roasteryId).runExclusive(async () => {

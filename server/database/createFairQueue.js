@@ -1,3 +1,4 @@
+import { memoize } from "@drumside/domain/values/collections.js";
 import { Mutex, Semaphore } from "async-mutex";
 import { createBusyRefusal } from "./databaseErrors.js";
 
@@ -8,14 +9,11 @@ import { createBusyRefusal } from "./databaseErrors.js";
  */
 export function createFairQueue({ concurrency, maxWaitMs }) {
   const semaphore = new Semaphore(concurrency);
-  const mutexesByRoasteryId = new Map();
+  const getMutex = memoize(() => new Mutex());
 
   return function runTask(roasteryId, task) {
     const deadlineMs = performance.now() + maxWaitMs;
-    if (!mutexesByRoasteryId.has(roasteryId)) {
-      mutexesByRoasteryId.set(roasteryId, new Mutex());
-    }
-    return mutexesByRoasteryId.get(roasteryId).runExclusive(() =>
+    return getMutex(roasteryId).runExclusive(() =>
       semaphore.runExclusive(() => {
         if (performance.now() > deadlineMs) throw createBusyRefusal();
         return task();

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { HEARTBEAT_INTERVAL_MS } from "@drumside/domain/changes/protocol.js";
+import { getOrCreate } from "@drumside/domain/values/collections.js";
 import { listenForNotifications } from "../database/notifications.js";
 import { revokeEndedSessions } from "./revokeEndedSessions.js";
 import { RoasteryChannel } from "./RoasteryChannel.js";
@@ -68,13 +69,11 @@ export function createEventHub(database, log) {
     /** Returns the function that unsubscribes. */
     subscribe(subscriber) {
       const { roasteryId } = subscriber.session;
-      if (!channels.has(roasteryId)) {
-        channels.set(
-          roasteryId,
-          new RoasteryChannel(database, roasteryId, log),
-        );
-      }
-      const channel = channels.get(roasteryId);
+      const channel = getOrCreate(
+        channels,
+        roasteryId,
+        () => new RoasteryChannel(database, roasteryId, log),
+      );
       channel.subscribers.add(subscriber);
       channel.catchUpSubscribers();
       return function unsubscribe() {
