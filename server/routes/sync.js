@@ -10,8 +10,10 @@ import { createPageSerializer } from "../sync/createPageSerializer.js";
 import { decodeCursor } from "../sync/cursor.js";
 import { readPage } from "../sync/readPage.js";
 
-// Of each kind. A full page is about 4 MB, which the event loop joins and sends.
+// Of each kind. A full page is about 4 MB.
 const PAGE_SIZE = 500;
+// The event loop assembles a first sync's first page, which has every kind.
+const FIRST_PAGE_SIZE = 200;
 
 const SYNC_CONFIG = {
   summary: "Get the records changed since a cursor, or all without one",
@@ -44,7 +46,7 @@ async function readFirstPage(database, request, acceptsSnapshot) {
   return (
     snapshotPage ||
     database.runHeavyRead(request.roasteryId, (heavy) =>
-      readPage(heavy, request),
+      readPage(heavy, { ...request, pageSize: FIRST_PAGE_SIZE }),
     )
   );
 }
