@@ -40,10 +40,8 @@ function* generateParts(value) {
   yield part;
 }
 
-export function gzipParts(parts) {
-  const gzip = createGzip({ level: constants.Z_BEST_SPEED });
-  return pipeline(Readable.from(parts), gzip, buffer);
-}
-
 /** Resolves to the gzipped JSON of `value`. Its text, ten times as large, is never held whole. */
-export const gzipJson = (value) => gzipParts(generateParts(value));
+export function gzipJson(value) {
+  const gzip = createGzip({ level: constants.Z_BEST_SPEED });
+  return pipeline(Readable.from(generateParts(value)), gzip, buffer);
+}

@@ -2,7 +2,7 @@ import { getHeapStatistics } from "node:v8";
 import { parentPort } from "node:worker_threads";
 import { openWorkerPool } from "../database/openDatabase.js";
 import { serializeError } from "./errorTransfer.js";
-import { gzipJson, gzipParts } from "./gzipJson.js";
+import { gzipJson } from "./gzipJson.js";
 import { FILE_TASKS, JSON_TASKS } from "./tasks.js";
 
 const poolsByUrl = new Map();
@@ -16,11 +16,7 @@ async function runTask({ name, database, roasteryId, input, acceptsGzip }) {
   const importModule = JSON_TASKS[name] ?? FILE_TASKS[name];
   const { [name]: task } = await importModule();
   const result = await task(getDatabase(database), roasteryId, input);
-  if (name in FILE_TASKS) {
-    return acceptsGzip
-      ? { content: await gzipParts([result.content]) }
-      : result;
-  }
+  if (name in FILE_TASKS) return result;
   return {
     content: acceptsGzip ? await gzipJson(result) : JSON.stringify(result),
   };

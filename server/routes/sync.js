@@ -68,7 +68,12 @@ export async function registerSyncRoutes(app, { database, heavyReader }) {
       };
       // Only a download of several pages is worth a thread.
       if (since && decodeCursor(since)?.range) {
-        return heavyReader.sendJson(reply, "readPageFile", request);
+        const { content } = await heavyReader.runTask(
+          reply.request,
+          "readPageFile",
+          request,
+        );
+        return reply.type("application/json").send(content);
       }
       const page = await readFirstPage(database, request, acceptsSnapshot);
       return reply
