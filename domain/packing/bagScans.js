@@ -41,14 +41,10 @@ export function listScanStatements(lines, scans) {
   });
 }
 
-/** The `{batch, kg}` in a bag of `product` whose label names `batch` and `topUps`. */
-function listContents(records, product, batch, topUps = []) {
-  const others = topUps.flatMap(({ batchNumber, kg }) => {
-    const match = resolveCode(records, formatLabelCode("batch", batchNumber));
-    return match ? { batch: match.record, kg } : [];
-  });
-  const kg = getExcessKg(getCoffeeKg(product), sumKg(others));
-  return [{ batch, kg }, ...others];
+/** A label's top-up with its `batch`, which a device may not have. */
+function resolveTopUp(records, topUp) {
+  const code = formatLabelCode("batch", topUp.batchNumber);
+  return { ...topUp, batch: resolveCode(records, code)?.record };
 }
 
 /** The `{product, contents, bag}` that `text` names, or a `problem`. */
@@ -63,7 +59,11 @@ function identifyBag(records, text) {
     (id) => getProductKey(id) === bag?.productKey,
   );
   const product = records.get("products", productId ?? batch.productId);
-  const contents = listContents(records, product, batch, bag?.topUps);
+  const topUps = (bag?.topUps ?? []).map((item) => resolveTopUp(records, item));
+  const unknown = topUps.find((topUp) => !topUp.batch);
+  if (unknown) return { problem: describeUnknownCode(unknown.batchNumber) };
+  const kg = getExcessKg(getCoffeeKg(product), sumKg(topUps));
+  const contents = [{ batch, kg }, ...topUps];
   return { product, contents, bag: productId && bag };
 }
 

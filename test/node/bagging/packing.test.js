@@ -123,6 +123,16 @@ test("scanning a topped-up bag states both of its batches", async () => {
   );
 });
 
+test("scanning stops at a bag whose second batch the device lacks", async () => {
+  const scenario = await createTopUpScenario();
+  const { batch, order, label } = scenario;
+  scenario.records.remove("roastedStock", batch.id);
+  assert.equal(
+    scanTexts(scenario, order, [label]).problem,
+    `No record for code ${batch.number}`,
+  );
+});
+
 test("scanning stops at a bag that was topped up from a held batch", async () => {
   const scenario = await createTopUpScenario();
   const { batch, order, label } = scenario;
