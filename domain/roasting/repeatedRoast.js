@@ -4,7 +4,7 @@ import { getBatchTitle, isVoided } from "../shelf/batch.js";
 
 // Two devices that accept one plan offline give its loads different ids.
 
-const namesUnknownLoad = (records, { id, productId, targetKg, roastDate }) =>
+const isUnknownLoad = (records, { id, productId, targetKg, roastDate }) =>
   Boolean(productId && targetKg && roastDate) &&
   !records.get("productionOrders", id);
 
@@ -17,7 +17,7 @@ const listEqualDoneLoads = (records, { productId, targetKg, roastDate }) =>
 
 export async function readEqualRoasts(source, input) {
   await source.load("productionOrders", [input.id]);
-  if (!namesUnknownLoad(source, input)) return;
+  if (!isUnknownLoad(source, input)) return;
   await source.loadBy("productionOrders", "retentionKey", [input.roastDate]);
   await source.load(
     "roastedStock",
@@ -30,7 +30,7 @@ export async function readEqualRoasts(source, input) {
  * load left for it, or because both came out at the same weight. Its author decides.
  */
 export function assertNotRepeated({ records, input, actor }) {
-  if (input.isSeparate || !namesUnknownLoad(records, input)) return;
+  if (input.isSeparate || !isUnknownLoad(records, input)) return;
   const hasOpenLoad = findEquivalentLoad(records, input, input.roastDate);
   const batch = listEqualDoneLoads(records, input)
     .flatMap(({ batchId }) => records.get("roastedStock", batchId) ?? [])

@@ -6,12 +6,11 @@ import {
 } from "@drumside/domain/team/signIn.js";
 import { FormProvider } from "react-hook-form";
 import AppText from "../../components/AppText.js";
-import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import FormFooter from "../../components/form/FormFooter.js";
-import { useAndroidBack } from "../../hooks/useAndroidBack.js";
 import { useAppForm } from "../../hooks/useAppForm.js";
 import { useSession } from "../../hooks/useSession.js";
+import ChangeAddressButton from "./ChangeAddressButton.js";
 import CodeField from "./CodeField.js";
 import ResendCode from "./ResendCode.js";
 import SignInLayout from "./SignInLayout.js";
@@ -25,8 +24,6 @@ export default function CodeStep({ email, sentAtMs, onChoiceNeeded, onLeave }) {
     defaultValues: { email, code: "" },
     save: verifyCode,
   });
-  const goBack = () => onLeave();
-  useAndroidBack(goBack);
 
   async function verifyCode(values) {
     try {
@@ -58,12 +55,7 @@ export default function CodeStep({ email, sentAtMs, onChoiceNeeded, onLeave }) {
         </Card>
       </FormProvider>
       <FormFooter form={form} submitLabel="Sign in" />
-      <Button
-        label="Use another address"
-        variant="text"
-        isCompact
-        onPress={goBack}
-      />
+      <ChangeAddressButton onLeave={onLeave} />
     </SignInLayout>
   );
 }

@@ -1,13 +1,12 @@
 import { formatDistanceToNow } from "date-fns/formatDistanceToNow";
 import { useState } from "react";
-import Button from "../../components/Button.js";
 import ListRow from "../../components/ListRow.js";
 import Notice from "../../components/Notice.js";
 import RowsCard from "../../components/RowsCard.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useAndroidBack } from "../../hooks/useAndroidBack.js";
 import { useErrorMessage } from "../../hooks/useErrorMessage.js";
 import { useSession } from "../../hooks/useSession.js";
+import ChangeAddressButton from "./ChangeAddressButton.js";
 import SignInLayout from "./SignInLayout.js";
 
 // After these, the same code cannot work again.
@@ -31,8 +30,6 @@ export default function RoasteryStep({ email, code, roasteries, onLeave }) {
   const signIn = useSession((state) => state.signIn);
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState(null);
-  const goBack = () => onLeave();
-  useAndroidBack(goBack);
 
   async function chooseRoastery(roasteryId) {
     setErrorMessage(null);
@@ -60,12 +57,7 @@ export default function RoasteryStep({ email, code, roasteries, onLeave }) {
         )}
       />
       {errorMessage && <Notice tone="red" message={errorMessage} />}
-      <Button
-        label="Use another address"
-        variant="text"
-        isCompact
-        onPress={goBack}
-      />
+      <ChangeAddressButton onLeave={onLeave} />
     </SignInLayout>
   );
 }

@@ -21,7 +21,7 @@ async function runAsTeammate({ admin, runChanges }, command, fields) {
 const countRepeats = ({ id, records }, listRepeats) =>
   listRepeats(records, { roastery: records.get("roasteries", id) }).length;
 
-async function orderTwice(qty, originalFields) {
+async function addRepeatedOrder(qty, originalFields) {
   const roastery = createMemoryRoastery();
   const { customerId, lines } =
     await roastery.addConfirmedOrder(originalFields);
@@ -38,7 +38,7 @@ for (const [description, qty, expectedCount] of [
   ["another quantity", 3, 0],
 ]) {
   test(`a teammate's order with ${description} gives ${expectedCount} repeated orders`, async () => {
-    const { roastery } = await orderTwice(qty);
+    const { roastery } = await addRepeatedOrder(qty);
     assert.equal(countRepeats(roastery, listRepeatedOrders), expectedCount);
   });
 }
@@ -51,12 +51,12 @@ test("one person's two equal orders are not listed", async () => {
 });
 
 test("a repeat of an order that is already delivered is listed", async () => {
-  const { roastery } = await orderTwice(2, { fulfillment: "delivered" });
+  const { roastery } = await addRepeatedOrder(2, { fulfillment: "delivered" });
   assert.equal(countRepeats(roastery, listRepeatedOrders), 1);
 });
 
 test("an order that is confirmed as separate is not listed", async () => {
-  const { roastery, order } = await orderTwice(2);
+  const { roastery, order } = await addRepeatedOrder(2);
   await roastery.runCommand(confirmSeparateOrder, { id: order.id });
   assert.equal(countRepeats(roastery, listRepeatedOrders), 0);
 });
