@@ -23,13 +23,21 @@ const ALLOWED_IMPORTS = {
   domain: [],
 };
 
+const SHELF_CALLERS = [
+  "bagging",
+  "blending",
+  "orders",
+  "packing",
+  "planning",
+  "roasting",
+  "trace",
+];
+
 const importZones = [
   // Orders move stock through the shelf, so the shelf knows none of its callers.
   {
     target: "domain/shelf",
-    from: ["orders", "packing", "planning", "roasting", "trace"].map(
-      (name) => `domain/${name}`,
-    ),
+    from: SHELF_CALLERS.map((name) => `domain/${name}`),
   },
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => ({
     target: directory,

@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
+import {
+  bagBatch,
+  writeOffBags,
+} from "@drumside/domain/bagging/bagCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
-import { bagBatch, writeOffBags } from "@drumside/domain/shelf/bagCommands.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
 
 // GS1 reserves barcodes that start with 2 for use inside a company.

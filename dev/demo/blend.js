@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { createBlend } from "@drumside/domain/blending/blendCommands.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
 import { createOrder } from "@drumside/domain/orders/draftCommands.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { confirmOrder } from "@drumside/domain/orders/statusCommands.js";
 import { createProduct } from "@drumside/domain/products/product.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
-import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
 
 const COMPONENTS = [

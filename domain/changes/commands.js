@@ -1,3 +1,5 @@
+import { BAGGING_COMMANDS } from "../bagging/commands.js";
+import { BLENDING_COMMANDS } from "../blending/commands.js";
 import { BUYING_COMMANDS } from "../buying/commands.js";
 import { CUSTOMER_COMMANDS } from "../customers/commands.js";
 import { DELIVERY_COMMANDS } from "../delivery/commands.js";
@@ -46,6 +48,8 @@ export const COMMANDS = [
   ...PLANNING_COMMANDS,
   ...ROASTING_COMMANDS,
   ...SHELF_COMMANDS,
+  ...BLENDING_COMMANDS,
+  ...BAGGING_COMMANDS,
   ...QUALITY_COMMANDS,
   ...INVOICING_COMMANDS,
 ];

@@ -1,5 +1,3 @@
-import { bagBatch, countBags, openBags, writeOffBags } from "./bagCommands.js";
-import { correctBlend, createBlend } from "./blendCommands.js";
 import { correctOpeningBatch, createOpeningBatch } from "./openingBatch.js";
 import {
   correctShelfChange,
@@ -17,10 +15,4 @@ export const SHELF_COMMANDS = [
   correctShelfChange,
   holdBatch,
   releaseBatch,
-  createBlend,
-  correctBlend,
-  bagBatch,
-  openBags,
-  countBags,
-  writeOffBags,
 ];

@@ -1,4 +1,4 @@
-import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
+import { createBlend } from "@drumside/domain/blending/blendCommands.js";
 
 /** Adds the coffees Brazil and Guji, each of its own lot, and a 60 : 40 blend of them. */
 export async function setUpBlend(roastery) {

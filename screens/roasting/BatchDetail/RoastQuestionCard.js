@@ -1,11 +1,11 @@
+import { correctBlend } from "@drumside/domain/blending/blendCommands.js";
+import { toMixBounds } from "@drumside/domain/blending/mixTime.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
-import { toMixBounds } from "@drumside/domain/roasting/mixTime.js";
 import {
   getAnswerBounds,
   listDecisiveEvents,
 } from "@drumside/domain/roasting/roastQuestion.js";
 import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
-import { correctBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { useNavigation } from "@react-navigation/native";
 import AppText from "../../../components/AppText.js";
 import Button from "../../../components/Button.js";

@@ -1,11 +1,11 @@
 import {
+  correctBlend,
+  createBlend,
+} from "@drumside/domain/blending/blendCommands.js";
+import {
   isBlend,
   listBlendProducts,
 } from "@drumside/domain/products/blendRecipe.js";
-import {
-  correctBlend,
-  createBlend,
-} from "@drumside/domain/shelf/blendCommands.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import DateField from "../../../components/form/DateField.js";

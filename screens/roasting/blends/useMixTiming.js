@@ -1,9 +1,9 @@
-import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
 import {
   assertPartsRoasted,
   getMixTiming,
   toMixBounds,
-} from "@drumside/domain/roasting/mixTime.js";
+} from "@drumside/domain/blending/mixTime.js";
+import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
 import {
   getAnswerBounds,
   listDecisiveEvents,

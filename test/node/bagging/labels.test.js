@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { bagBatch } from "@drumside/domain/bagging/bagCommands.js";
 import {
   BAG_LABEL_FORMATS,
   getLabelBox,
 } from "@drumside/domain/labels/labelFormats.js";
-import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { readPdfPages, renderPdfPage } from "../../support/pdf.js";
 import { readBarcodeTexts } from "../../support/readBarcodes.js";

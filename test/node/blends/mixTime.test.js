@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { correctBlend } from "@drumside/domain/blending/blendCommands.js";
 import {
   assertPartsRoasted,
   getMixTiming,
-} from "@drumside/domain/roasting/mixTime.js";
+} from "@drumside/domain/blending/mixTime.js";
 import { listReviewItems } from "@drumside/domain/roasting/reviewItems.js";
-import { correctBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { setUpBlend } from "../../support/blendScenario.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { bagBatch } from "@drumside/domain/bagging/bagCommands.js";
 import { acceptPlan } from "@drumside/domain/planning/acceptPlan.js";
 import {
   calculateMixableKg,
@@ -7,7 +8,6 @@ import {
   proposeMix,
 } from "@drumside/domain/planning/mixing.js";
 import { listPlanMixes } from "@drumside/domain/planning/plan.js";
-import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
 import { holdBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { sumKgBy } from "@drumside/domain/values/kg.js";
 import { setUpBlend } from "../../support/blendScenario.js";

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { correctBlend } from "@drumside/domain/blending/blendCommands.js";
 import { stateBatches } from "@drumside/domain/orders/batchCommands.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
-import { correctBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { buildBatchTrace } from "@drumside/domain/trace/batchTrace.js";
 import { buildLotTrace } from "@drumside/domain/trace/lotTrace.js";
 import Papa from "papaparse";

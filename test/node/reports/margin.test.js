@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { bagBatch, countBags } from "@drumside/domain/bagging/bagCommands.js";
+import { createBlend } from "@drumside/domain/blending/blendCommands.js";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { correctCost } from "@drumside/domain/inventory/correctCost.js";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
@@ -7,8 +9,6 @@ import { updateLot } from "@drumside/domain/inventory/lot.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
-import { bagBatch, countBags } from "@drumside/domain/shelf/bagCommands.js";
-import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import {
   correctShelfChange,

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
+import { createBlend } from "@drumside/domain/blending/blendCommands.js";
 import { SCHEMA_VERSION_HEADER } from "@drumside/domain/changes/protocol.js";
 import { SCHEMA_VERSION } from "@drumside/domain/records/kinds.js";
-import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { createSession } from "../../../server/auth/sessions.js";
 import { subscribeToEvents } from "../../support/eventSocket.js";

@@ -1,6 +1,6 @@
+import { bagBatch } from "@drumside/domain/bagging/bagCommands.js";
 import { formatBagCode } from "@drumside/domain/codes/bagCode.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
-import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
 import { screen } from "@testing-library/react-native";
 import {
   expectText,

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { bagBatch } from "@drumside/domain/bagging/bagCommands.js";
+import { createBlend } from "@drumside/domain/blending/blendCommands.js";
 import { callOffBags } from "@drumside/domain/buying/callOff.js";
 import { Commit } from "@drumside/domain/changes/Commit.js";
 import { logInteraction } from "@drumside/domain/customers/logInteraction.js";
@@ -7,8 +9,6 @@ import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
 import { createAnalysis } from "@drumside/domain/quality/analysis.js";
 import { createCupping } from "@drumside/domain/quality/cupping.js";
-import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
-import { createBlend } from "@drumside/domain/shelf/blendCommands.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import { countBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { createStandingOrder } from "@drumside/domain/standing/standingOrder.js";

@@ -1,4 +1,4 @@
-import { bagBatch } from "@drumside/domain/shelf/bagCommands.js";
+import { bagBatch } from "@drumside/domain/bagging/bagCommands.js";
 import {
   createRoastingScenario,
   getMarchTime,

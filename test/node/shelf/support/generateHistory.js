@@ -1,4 +1,14 @@
 import { randomUUID } from "node:crypto";
+import {
+  bagBatch,
+  countBags,
+  openBags,
+  writeOffBags,
+} from "@drumside/domain/bagging/bagCommands.js";
+import {
+  correctBlend,
+  createBlend,
+} from "@drumside/domain/blending/blendCommands.js";
 import { stateBatches } from "@drumside/domain/orders/batchCommands.js";
 import {
   advanceOrder,
@@ -8,16 +18,6 @@ import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
-import {
-  bagBatch,
-  countBags,
-  openBags,
-  writeOffBags,
-} from "@drumside/domain/shelf/bagCommands.js";
-import {
-  correctBlend,
-  createBlend,
-} from "@drumside/domain/shelf/blendCommands.js";
 import {
   correctOpeningBatch,
   createOpeningBatch,

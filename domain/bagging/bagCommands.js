@@ -3,20 +3,24 @@ import { MAX_CODE_LENGTH, MAX_LINE_QUANTITY } from "../limits.js";
 import { getProductLabel } from "../products/product.js";
 import { requireRecord } from "../records/guards.js";
 import {
-  createIdSchema,
-  createIntegerSchema,
-  createNullableTextSchema,
-} from "../values/schemas.js";
-import {
   countWholeBags,
   createBag,
   getBagCount,
   getLooseKg,
   weighBags,
-} from "./bags.js";
-import { describeBatch, requireBatch } from "./batch.js";
-import { defineBatchCommand, isLate, logMovement } from "./batchCommand.js";
-import { listSharingProductIds } from "./shelves.js";
+} from "../shelf/bags.js";
+import { describeBatch, requireBatch } from "../shelf/batch.js";
+import {
+  defineBatchCommand,
+  isLate,
+  logMovement,
+} from "../shelf/batchCommand.js";
+import { listSharingProductIds } from "../shelf/shelves.js";
+import {
+  createIdSchema,
+  createIntegerSchema,
+  createNullableTextSchema,
+} from "../values/schemas.js";
 
 /** The bag that `input` names. Stocked bags count even if their product has changed. */
 function requireBag(records, batch, { productId, grind }) {

@@ -1,6 +1,21 @@
 import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { pickCurrentFields } from "../records/editTimes.js";
+import { getLooseKg } from "../shelf/bags.js";
+import {
+  addBlends,
+  describeBatch,
+  listBatchIds,
+  requireBatch,
+} from "../shelf/batch.js";
+import {
+  addBatch,
+  defineBatchCommand,
+  defineNewBatchCommand,
+  isLate,
+} from "../shelf/batchCommand.js";
+import { batchWeightSchema } from "../shelf/batchSchemas.js";
+import { correctBatch } from "../shelf/saveBatch.js";
 import { getEarlierTime } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
 import { sumKg, sumKgBy } from "../values/kg.js";
@@ -9,21 +24,6 @@ import {
   createListSchema,
   timestampSchema,
 } from "../values/schemas.js";
-import { getLooseKg } from "./bags.js";
-import {
-  addBlends,
-  describeBatch,
-  listBatchIds,
-  requireBatch,
-} from "./batch.js";
-import {
-  addBatch,
-  defineBatchCommand,
-  defineNewBatchCommand,
-  isLate,
-} from "./batchCommand.js";
-import { batchWeightSchema } from "./batchSchemas.js";
-import { correctBatch } from "./saveBatch.js";
 
 const MAX_BLEND_BATCHES = 100;
 

@@ -1,0 +1,3 @@
+import { bagBatch, countBags, openBags, writeOffBags } from "./bagCommands.js";
+
+export const BAGGING_COMMANDS = [bagBatch, openBags, countBags, writeOffBags];

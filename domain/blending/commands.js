@@ -1,0 +1,3 @@
+import { correctBlend, createBlend } from "./blendCommands.js";
+
+export const BLENDING_COMMANDS = [createBlend, correctBlend];
