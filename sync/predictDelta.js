@@ -1,5 +1,5 @@
 import { getCommand } from "@drumside/domain/changes/commands.js";
-import { applyLedger } from "@drumside/domain/shelf/applyLedger.js";
+import { applyLedger } from "@drumside/domain/shelf/ledger/applyLedger.js";
 
 /** Runs a change's command as the device predicts it. Throws its Refusal. */
 export function predictDelta(change, records, { roasteryId, userId }) {

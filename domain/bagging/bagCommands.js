@@ -99,7 +99,7 @@ export const openBags = defineBagCommand({
   name: "openBags",
   path: "open-bags",
   verb: "Open",
-  type: "bagOpening",
+  type: "unbag",
   event: "bagsOpened",
   limit: STOCKED_LIMIT,
 });
@@ -108,7 +108,7 @@ export const countBags = defineBagCommand({
   name: "countBags",
   path: "bag-counts",
   verb: "Count",
-  type: "bagCount",
+  type: "count",
   event: "bagsCounted",
   minQty: 0,
 });

@@ -2,7 +2,7 @@ import { listDueOrders } from "../planning/plan.js";
 import { getComparator } from "../records/kinds.js";
 import { countWholeBags, getBagCount, getLooseKg } from "../shelf/bags.js";
 import { isFresh } from "../shelf/batch.js";
-import { listRequirements } from "../shelf/orderMovements.js";
+import { listRequirements } from "../shelf/ledger/orderMovements.js";
 import { listAvailableBatches } from "../shelf/shelves.js";
 import { groupBy } from "../values/collections.js";
 import { countNeededBags, listMinimumNeeds, sumBags } from "./bagDemand.js";

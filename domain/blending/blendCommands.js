@@ -9,7 +9,7 @@ import {
   requireBatch,
 } from "../shelf/batch.js";
 import {
-  addBatch,
+  createBatch,
   defineBatchCommand,
   defineNewBatchCommand,
   isLate,
@@ -84,7 +84,7 @@ export const createBlend = defineNewBatchCommand({
     for (const part of weights.parts) {
       assertUsable(part, { ...context, at: stockedAt });
     }
-    return addBatch({ ...weights, stockedAt, roastedAfter }, context);
+    return createBatch({ ...weights, stockedAt, roastedAfter }, context);
   },
   describe({ input, records, format }) {
     const name = records.get("products", input.productId)?.name ?? "a blend";

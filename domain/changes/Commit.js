@@ -1,7 +1,7 @@
 import { SYNCED_KINDS } from "../records/kinds.js";
 import { mapRecords } from "../records/mapRecords.js";
-import { beginLedger } from "../shelf/applyLedger.js";
-import { readLedger } from "../shelf/readLedger.js";
+import { beginLedger } from "../shelf/ledger/applyLedger.js";
+import { readLedger } from "../shelf/ledger/readLedger.js";
 import { getEarlierTime } from "../values/dates.js";
 import { getCurrentTime } from "./getCurrentTime.js";
 import { pickUnusedCounts } from "./numbering.js";

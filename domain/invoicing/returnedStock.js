@@ -1,7 +1,7 @@
 import { getPackingChangeTime } from "../orders/orderStock.js";
 import { listSentLines } from "../orders/sentLines.js";
 import { RecordSet } from "../records/RecordSet.js";
-import { readOrderStock, returnLines } from "../shelf/orderMovements.js";
+import { readOrderStock, returnLines } from "../shelf/ledger/orderMovements.js";
 import { findLatestTime } from "../values/dates.js";
 import { Big, toKg } from "../values/decimal.js";
 

@@ -2,12 +2,11 @@ import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { pickCurrentFields, readEditTimes } from "../records/editTimes.js";
 import { requireRecord } from "../records/guards.js";
-import { coffeeIdSchema } from "../shelf/batchSchemas.js";
+import { coffeeIdSchema, statementsSchema } from "../shelf/batchSchemas.js";
 import {
   readOrderStock,
   restateOrder,
-  statementsSchema,
-} from "../shelf/orderMovements.js";
+} from "../shelf/ledger/orderMovements.js";
 import { createKgSchema, idSchema } from "../values/schemas.js";
 import { describeOrder } from "./orderIdentity.js";
 import { getOrderChangeTime } from "./orderRevision.js";
@@ -26,7 +25,7 @@ function requirePackedOrder({ records, input, at }) {
     !order.allocations.some(({ productId }) => productId === input.productId)
   ) {
     throw new Refusal(
-      "wrong_coffee",
+      "coffee_not_packed",
       "This order took none of that coffee from the shelf",
     );
   }

@@ -1,12 +1,10 @@
 import { z } from "zod";
 import { Refusal } from "../changes/Refusal.js";
 import { assertNotInvoiced } from "../invoicing/invoicedOrders.js";
+import { getCoffeeKg } from "../products/coffee.js";
 import { requireRecord } from "../records/guards.js";
-import {
-  packOrder,
-  readOrderStock,
-  statementsSchema,
-} from "../shelf/orderMovements.js";
+import { statementsSchema } from "../shelf/batchSchemas.js";
+import { packOrder, readOrderStock } from "../shelf/ledger/orderMovements.js";
 import { idSchema } from "../values/schemas.js";
 import { assertFollowUpCancellable } from "./followUp.js";
 import { describeOrder } from "./orderIdentity.js";
@@ -37,9 +35,17 @@ function getStartStep(order, { from, packed }) {
   return packed ? "picking" : (from ?? order.fulfillment);
 }
 
+/** A line keeps the weight that its product has when it is packed. */
+function updateUnitKg(records, line) {
+  const unitKg = getCoffeeKg(records.get("products", line.productId));
+  return unitKg === line.unitKg ? line : { ...line, unitKg };
+}
+
 function packAsStated(advanced, context) {
+  const { records, input } = context;
   const { order, followUps } = packShort(advanced, context);
-  const packed = packOrder(order, context.input.batches ?? [], context);
+  const lines = order.lines.map((line) => updateUnitKg(records, line));
+  const packed = packOrder({ ...order, lines }, input.batches ?? [], context);
   return { ...packed, orders: [...packed.orders, ...followUps] };
 }
 

@@ -1,4 +1,4 @@
-import { readOrderStock, returnLines } from "../shelf/orderMovements.js";
+import { readOrderStock, returnLines } from "../shelf/ledger/orderMovements.js";
 import { getShelfChangeTime } from "../shelf/shelves.js";
 import { findLatestTime } from "../values/dates.js";
 import { cancelFollowUp, readFollowUps } from "./followUp.js";

@@ -4,7 +4,7 @@ import { getOnHandKg } from "../inventory/lot.js";
 import { isDueBy, OPEN_DEMAND_KEY } from "../orders/orderState.js";
 import { expandBlends, readBlendProducts } from "../products/blendRecipe.js";
 import { createUncachedDeriver } from "../records/createUncachedDeriver.js";
-import { listRequirements } from "../shelf/orderMovements.js";
+import { listRequirements } from "../shelf/ledger/orderMovements.js";
 import { getStockRanges, listShelfIds, readShelves } from "../shelf/shelves.js";
 import { compareStrings, sumNumbers } from "../values/collections.js";
 import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";

@@ -8,7 +8,7 @@ import {
 } from "../planning/resolveProductionOrder.js";
 import { RecordSet } from "../records/RecordSet.js";
 import { addBatchEvent, buildBatch } from "../shelf/batch.js";
-import { saveBatch } from "../shelf/saveBatch.js";
+import { addBatch } from "../shelf/saveBatch.js";
 import { getStockProduct } from "../shelf/shelves.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
 import { deriveId } from "../values/ids.js";
@@ -91,7 +91,7 @@ export const completeRoast = {
     const hold = { event: "held", kg: "0.000", note: null };
     const stocked =
       input.outcome === "hold" ? addBatchEvent(batch, hold, context) : batch;
-    overlay.applyDelta(saveBatch(stocked, null, context).toDelta());
+    overlay.applyDelta(addBatch(stocked, context));
     overlay.put("productionOrders", {
       ...load,
       productId,

@@ -1,19 +1,22 @@
 import { Refusal } from "../changes/Refusal.js";
 import {
-  addBatchEvent,
   describeBatch,
   EMPTY_BALANCE,
   listBlends,
   requireBatch,
 } from "../shelf/batch.js";
 import { defineBatchCommand } from "../shelf/batchCommand.js";
-import { createMovement } from "../shelf/movements.js";
-import { saveBatch } from "../shelf/saveBatch.js";
-import { getEarlierTime } from "../values/dates.js";
+import { reviseBatch } from "../shelf/saveBatch.js";
 import { getCorrectionTime, readRoast } from "./correctRoast.js";
 import { logGreen } from "./greenLog.js";
 
-const NO_WEIGHTS = { inputs: [], parts: [], greenKg: null, roastedKg: "0.000" };
+const VOIDED_FIELDS = {
+  ...EMPTY_BALANCE,
+  inputs: [],
+  parts: [],
+  greenKg: null,
+  roastedKg: "0.000",
+};
 
 /** A blend would lose its way back to the green lots. */
 function assertNotMixed(records, batchId) {
@@ -33,19 +36,11 @@ export const voidBatch = defineBatchCommand({
   apply(context) {
     const { records, input } = context;
     const previous = requireBatch(records, input.id);
-    const { id: batchId, productId, stockedAt, firstStatedAt } = previous;
-    assertNotMixed(records, batchId);
-    const batch = addBatchEvent(
-      { ...previous, ...EMPTY_BALANCE, ...NO_WEIGHTS },
-      { event: "voided", kg: previous.roastedKg },
-      context,
-    );
-    const overlay = saveBatch(batch, previous, context);
-    // The replay must reach every order that named the batch.
-    const at = getEarlierTime(firstStatedAt ?? stockedAt, stockedAt);
-    const fields = { type: "void", batchId, productId, at };
-    overlay.put("movements", createMovement(fields, context));
-    const note = `Voided ${describeBatch(records, batchId)}`;
+    assertNotMixed(records, input.id);
+    const event = { event: "voided", kg: previous.roastedKg };
+    const overlay = reviseBatch(previous, VOIDED_FIELDS, event, context);
+    const batch = overlay.get("roastedStock", input.id);
+    const note = `Voided ${describeBatch(records, input.id)}`;
     logGreen(overlay, { previous, batch, note }, context);
     return overlay.toDelta();
   },

@@ -25,6 +25,20 @@ export const weighBags = ({ unitKg }, qty) => toKg(Big(unitKg).times(qty));
 export const countWholeBags = ({ unitKg }, kg) =>
   Big(kg).minus(Big(kg).mod(unitKg)).div(unitKg).toNumber();
 
+/** The `{batchId, kg, bags}` of a weight, which is all in `bag` unless that is null. */
+export const toStock = ({ batchId, kg, bag }) => ({
+  batchId,
+  kg,
+  bags: bag && { ...bag, qty: countWholeBags(bag, kg) },
+});
+
+/** The `{kg, bags}` of the ready `bag`s of `batch` that fit in `kg`. */
+export function measureBags(kg, bag, batch) {
+  if (!bag) return { kg: 0, bags: null };
+  const qty = Math.min(getBagCount(batch.bags, bag), countWholeBags(bag, kg));
+  return { kg: weighBags(bag, qty), bags: { ...bag, qty } };
+}
+
 export const sumBaggedKg = (bags) =>
   toKg(sumDecimals(bags.map((item) => weighBags(item, item.qty))));
 

@@ -1,7 +1,7 @@
 import { formatNumber } from "../changes/numbering.js";
 import { Refusal } from "../changes/Refusal.js";
 import { requireRecord } from "../records/guards.js";
-import { countDaysBetween, END_OF_TIME } from "../values/dates.js";
+import { countDaysBetween } from "../values/dates.js";
 import { Big, calculatePct } from "../values/decimal.js";
 
 /** The ledger's output for a batch that holds no coffee. */
@@ -55,11 +55,6 @@ export function requireBatch(records, batchId, expectedOrigin) {
 
 export const listBatchIds = (items) => items.map(({ batchId }) => batchId);
 
-/** The ids of the batch, and of its parts at any depth, that are on hold. */
-export const listHeldIds = ({ holds }) => [
-  ...new Set(listBatchIds(holds.filter(({ to }) => to === END_OF_TIME))),
-];
-
 /** The blends that have the batch as a part. */
 export const listBlends = (records, batchId) =>
   records.findBy("roastedStock", "partId", batchId);
@@ -103,7 +98,7 @@ export function addBatchEvent(batch, fields, { input, actor, at }) {
   return { ...batch, history: [...batch.history, entry] };
 }
 
-/** A new batch, before `saveBatch` puts it on the shelf. */
+/** A new batch, before `addBatch` puts it on the shelf. */
 export function buildBatch(fields, context) {
   const batch = {
     ...EMPTY_BALANCE,

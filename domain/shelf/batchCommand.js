@@ -9,8 +9,8 @@ import {
   requireBatch,
 } from "./batch.js";
 import { batchNoteSchema, coffeeIdSchema } from "./batchSchemas.js";
-import { createMovement } from "./movements.js";
-import { putBatch, saveBatch, updateBlends } from "./saveBatch.js";
+import { createMovement } from "./ledger/movements.js";
+import { addBatch, updateBatch } from "./saveBatch.js";
 import {
   assertCoffee,
   getShelfChangeTime,
@@ -89,13 +89,13 @@ export function defineNewBatchCommand({ path, fields, ...command }) {
 }
 
 /** The delta that puts a new batch of `input.productId` with `fields` on the shelf. */
-export function addBatch(fields, context) {
+export function createBatch(fields, context) {
   const { records, input } = context;
   assertUnusedId(records, "roastedStock", input.id);
   assertCoffee(records, input.productId);
   const productId = getStockProduct(records, input.productId).id;
   const batch = buildBatch({ ...fields, id: input.id, productId }, context);
-  return saveBatch(batch, null, context).toDelta();
+  return addBatch(batch, context);
 }
 
 /** A late change of the batch `id` is a fact, whatever the books have come to show since. */
@@ -103,23 +103,12 @@ export const isLate = ({ records, at, now }, id) =>
   Date.parse(now) - Date.parse(at) > MAX_LIVE_DELAY_MS ||
   at < getBatchChangeTime(records, { id });
 
-/** The delta of one movement of the batch `input.id`, with its history entry. */
-export function logMovement(
-  { type, event, kg = "0.000", bag = null },
-  context,
-) {
+/** The delta of a movement of the batch `input.id`, with the history entry `event`. */
+export function logMovement({ event, ...fields }, context) {
   const batch = requireBatch(context.records, context.input.id);
   const { id: batchId, productId } = batch;
-  const movement = createMovement(
-    { type, batchId, productId, kg, bag },
-    context,
-  );
-  const entry = { event, kg, bag, movementId: movement.id };
-  const overlay = putBatch(
-    addBatchEvent(batch, entry, context),
-    [movement],
-    context,
-  );
-  updateBlends(overlay, batchId, context);
-  return overlay.toDelta();
+  const movement = createMovement({ ...fields, batchId, productId }, context);
+  const { id: movementId, kg, bag } = movement;
+  const logged = addBatchEvent(batch, { event, kg, bag, movementId }, context);
+  return updateBatch(logged, [movement], context).toDelta();
 }

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { createFieldRefusal } from "../changes/createFieldRefusal.js";
 import { MAX_ADJUSTMENT_KG, MAX_NOTE_LENGTH } from "../limits.js";
 import { getZonedDate } from "../values/dates.js";
@@ -5,7 +6,9 @@ import {
   createDateSchema,
   createIdSchema,
   createKgSchema,
+  createListSchema,
   createNullableTextSchema,
+  idSchema,
 } from "../values/schemas.js";
 
 export const coffeeIdSchema = createIdSchema("Choose a coffee");
@@ -25,6 +28,21 @@ export const batchNoteSchema = createNullableTextSchema(
   "Note",
   MAX_NOTE_LENGTH,
 ).default(null);
+
+const MAX_STATEMENTS = 200;
+
+/**
+ * The batches that a packer chose. One without `kg` fills the rest of its coffee,
+ * and one with a `lineId` fills only that line.
+ */
+export const statementsSchema = createListSchema(
+  z.object({
+    batchId: idSchema,
+    lineId: idSchema.optional(),
+    kg: batchWeightSchema.optional(),
+  }),
+  MAX_STATEMENTS,
+);
 
 export function assertNotInFuture(roastDate, { at, roastery }) {
   if (roastDate > getZonedDate(at, roastery)) {

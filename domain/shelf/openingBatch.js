@@ -1,7 +1,7 @@
 import { pickCurrentFields } from "../records/editTimes.js";
 import { describeBatch, requireBatch } from "./batch.js";
 import {
-  addBatch,
+  createBatch,
   defineBatchCommand,
   defineNewBatchCommand,
 } from "./batchCommand.js";
@@ -20,7 +20,7 @@ export const createOpeningBatch = defineNewBatchCommand({
   apply(context) {
     const { roastDate, roastedKg } = context.input;
     assertNotInFuture(roastDate, context);
-    return addBatch({ roastDate, roastedKg }, context);
+    return createBatch({ roastDate, roastedKg }, context);
   },
   describe({ input, records, format }) {
     const name = records.get("products", input.productId)?.name ?? "coffee";

@@ -8,7 +8,7 @@ import { getLooseKg } from "./bags.js";
 import { describeBatch, requireBatch } from "./batch.js";
 import { defineBatchCommand, isLate, logMovement } from "./batchCommand.js";
 import { batchWeightSchema, createWeightSchema } from "./batchSchemas.js";
-import { listMovements, supersedeMovement } from "./movements.js";
+import { listMovements, supersedeMovement } from "./ledger/movements.js";
 
 const countedKgSchema = createWeightSchema("Weight", 0);
 

@@ -5,9 +5,6 @@ import { compareStrings } from "../values/collections.js";
 import { END_OF_TIME, findLatestTime } from "../values/dates.js";
 import { getAgeKey } from "./kinds.js";
 
-// A `shelves` record has the id of a product with movements, their `latestAt`,
-// and the `{batchId, roastedAt, lossPct}` of its `recentRoasts`.
-
 /** Loads what this module reads, and resolves to the ids of the stock products. */
 export async function readShelves(source, productIds) {
   const products = await source.load("products", productIds);
@@ -66,10 +63,6 @@ export const getStockRanges = (shelfId, freshFrom = "") => ({
   },
   stale: { from: shelfId, before: `${shelfId} ${freshFrom}` },
 });
-
-/** Whether a pack at the time `at` can be assumed to take from a batch. */
-export const isDrawable = ({ stockedAt, holds }, at) =>
-  stockedAt <= at && !holds.some(({ from, to }) => from <= at && at < to);
 
 export const compareBatches = (left, right) =>
   compareStrings(getAgeKey(left), getAgeKey(right));

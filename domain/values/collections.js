@@ -59,3 +59,15 @@ export const omitUndefined = (object) =>
   Object.fromEntries(
     Object.entries(object).filter(([, value]) => value !== undefined),
   );
+
+/** A copy of `items` in ascending order of the string or number `getKey(item)`. */
+export const sortBy = (items, getKey) =>
+  items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .map(({ item }) => item);
+
+export const listDistinct = (items) => [...new Set(items)];
+
+export const pickFields = (object, fields) =>
+  Object.fromEntries(fields.map((field) => [field, object[field]]));

@@ -11,6 +11,8 @@ function toUnits(kg) {
 
 const getMin = (left, right) => (left < right ? left : right);
 
+const sumUnits = (items) => items.reduce((sum, { units }) => sum + units, 0n);
+
 const sortBy = (items, getKey) =>
   [...items].sort((left, right) => (getKey(left) < getKey(right) ? -1 : 1));
 
@@ -51,7 +53,6 @@ function takeStock(batchesById, event) {
     ...line,
     units: toUnits(line.kg),
   }));
-  const sumNeeds = () => needs.reduce((sum, { units }) => sum + units, 0n);
 
   function takeBags(batch, maxUnits, isStated, ownNeeds = needs) {
     let restUnits = maxUnits;
@@ -87,7 +88,7 @@ function takeStock(batchesById, event) {
 
   for (const { batchId, lineId, kg } of event.statements) {
     const batch = batchesById.get(batchId);
-    const units = kg ? toUnits(kg) : sumNeeds();
+    const units = kg ? toUnits(kg) : sumUnits(needs);
     const named = needs.filter((need) => need.lineId === lineId);
     const ownNeeds = named.length > 0 ? named : needs;
     if (!batch) continue;
@@ -98,10 +99,10 @@ function takeStock(batchesById, event) {
     const tier = candidates.filter(
       ({ roastDate }) => roastDate >= event.freshFrom === isFresh,
     );
-    for (const batch of tier) takeBags(batch, sumNeeds(), false);
+    for (const batch of tier) takeBags(batch, sumUnits(needs), false);
     for (const batch of tier) takeLoose(batch, batch.units, false);
   }
-  takeLoose(null, sumNeeds(), false);
+  takeLoose(null, sumUnits(needs), false);
   return taken;
 }
 
@@ -110,25 +111,33 @@ function putBack(batchesById, { batchId, bag }, units) {
   else if (batchId) batchesById.get(batchId).units += units;
 }
 
-/** What stays out after a return: the first weight of each line, batch by batch. */
-function keepStock(batchesById, previous, { lines = [] }) {
-  return lines.flatMap(({ lineId, kg }) => {
-    const items = previous.filter((item) => item.lineId === lineId);
-    const getRank = ({ batchId, isStated }) =>
-      items.findIndex(
-        (item) => item.batchId === batchId && item.isStated === isStated,
-      );
-    let missingUnits = toUnits(kg);
-    return items
-      .toSorted((left, right) => getRank(left) - getRank(right))
-      .flatMap((item) => {
-        const units = getMin(missingUnits, item.units);
-        missingUnits -= units;
-        const kept = { ...item, units, bag: units === item.units && item.bag };
-        putBack(batchesById, kept, -units);
-        return units > 0n ? kept : [];
-      });
-  });
+/** What stays out after `lines`, or else all, come back: the first weight of each line, batch by batch. */
+function keepStock(batchesById, previous, { lines }) {
+  if (!lines) return [];
+  return [...new Set(previous.map(({ lineId }) => lineId))].flatMap(
+    (lineId) => {
+      const items = previous.filter((item) => item.lineId === lineId);
+      const returnedKg = lines.find((line) => line.lineId === lineId)?.kg ?? 0;
+      const getRank = ({ batchId, isStated }) =>
+        items.findIndex(
+          (item) => item.batchId === batchId && item.isStated === isStated,
+        );
+      let missingUnits = sumUnits(items) - toUnits(returnedKg);
+      return items
+        .toSorted((left, right) => getRank(left) - getRank(right))
+        .flatMap((item) => {
+          const units = getMin(missingUnits, item.units);
+          missingUnits -= units;
+          const kept = {
+            ...item,
+            units,
+            bag: units === item.units && item.bag,
+          };
+          putBack(batchesById, kept, -units);
+          return units > 0n ? kept : [];
+        });
+    },
+  );
 }
 
 function moveBags(batch, { type, bag, kg }) {
@@ -136,9 +145,9 @@ function moveBags(batch, { type, bag, kg }) {
   const stockedUnits = getMin(units, getBagUnits(batch, bag));
   const [bagDelta, looseDelta] = {
     bag: [units, -units],
-    bagOpening: [-stockedUnits, stockedUnits],
-    bagCount: [units - getBagUnits(batch, bag), 0n],
-    bagWriteOff: [-stockedUnits, stockedUnits - units],
+    unbag: [-stockedUnits, stockedUnits],
+    count: [units - getBagUnits(batch, bag), 0n],
+    writeOff: [-stockedUnits, stockedUnits - units],
   }[type];
   addBagUnits(batch, bag, bagDelta);
   batch.units += looseDelta;
@@ -183,8 +192,11 @@ export function calculateShelf(batches, events) {
       );
     }
     if (!batch) continue;
+    if (event.bag) {
+      moveBags(batch, event);
+      continue;
+    }
     if (type === "entry") batch.units += toUnits(event.kg);
-    if (event.bag) moveBags(batch, event);
     if (type === "writeOff" || type === "mix") batch.units -= toUnits(event.kg);
     if (type === "count" && at >= batch.stockedAt) {
       batch.units = toUnits(event.kg);

@@ -1,5 +1,5 @@
 import { Refusal } from "@drumside/domain/changes/Refusal.js";
-import { statementsSchema } from "@drumside/domain/shelf/orderMovements.js";
+import { statementsSchema } from "@drumside/domain/shelf/batchSchemas.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useEngine, useRoastery } from "../../../hooks/useWorkspace.js";
 import { predictDraws } from "./predictDraws.js";

@@ -4,8 +4,8 @@ import {
   getBatchOrigin,
   getBatchTitle,
   listDrawingOrders,
-  listHeldIds,
 } from "@drumside/domain/shelf/batch.js";
+import { listHeldIds } from "@drumside/domain/shelf/holds.js";
 import {
   holdBatch,
   releaseBatch,

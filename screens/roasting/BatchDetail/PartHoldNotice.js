@@ -1,4 +1,5 @@
-import { describeBatch, listHeldIds } from "@drumside/domain/shelf/batch.js";
+import { describeBatch } from "@drumside/domain/shelf/batch.js";
+import { listHeldIds } from "@drumside/domain/shelf/holds.js";
 import Notice from "../../../components/Notice.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
 

@@ -27,7 +27,7 @@ export function listBatchLosses({ roasteryId, period, timeline, selectRows }) {
     union all
     select 'shelfCounts', batch_id, -(undo ->> 'foundKg')::numeric, ${timeline.getTimestampIndex("at")}
     from movements
-    where roastery_id = ${roasteryId} and type in ('count', 'bagCount') and not is_superseded
+    where roastery_id = ${roasteryId} and type = 'count' and not is_superseded
       and ${isInPeriod(timeline, "at")} and (undo ->> 'foundKg')::numeric <> 0`);
 }
 

@@ -3,12 +3,13 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createRandom } from "../../simulation/createRandom.js";
 import { calculateShelf, readShelf } from "../../support/calculateShelf.js";
+import { setUpInvoicing } from "../../support/invoicing.js";
 import { createMemoryRoastery } from "../../support/memoryRoastery.js";
 import { generateHistory, resolveHistory } from "./support/generateHistory.js";
 
 // `npm run test:release` runs more seeds.
 const SEED_COUNT = Number(process.env.SHELF_SEED_COUNT ?? 10);
-const FACT_COUNT = 30;
+const FACT_COUNT = 36;
 const ORDER_COUNT = 6;
 const SHUFFLE_COUNT = 3;
 
@@ -16,6 +17,7 @@ const SHUFFLE_COUNT = 3;
 const HARMLESS_REFUSALS = [
   "batch_voided",
   "batch_in_blend",
+  "coffee_not_packed",
   "order_not_packed",
 ];
 
@@ -53,6 +55,7 @@ async function addCoffee(roastery, lot) {
 
 async function setUpRoastery(random) {
   const roastery = createMemoryRoastery();
+  await setUpInvoicing(roastery);
   const lot = await roastery.addLot({ onHandKg: "9000" });
   const coffees = [
     await addCoffee(roastery, lot),
@@ -65,6 +68,7 @@ async function setUpRoastery(random) {
   return {
     roastery,
     lotId: lot.id,
+    unlinkedId: (await roastery.addProduct()).id,
     coffees,
     orders,
   };
@@ -73,7 +77,7 @@ async function setUpRoastery(random) {
 /** A random order of arrival in which each fact follows those that it needs. */
 function shuffleFacts(facts, random) {
   const waiting = new Set(facts);
-  const isReady = ({ needs = [] }) => !needs.some((need) => waiting.has(need));
+  const isReady = ({ needs }) => !needs.some((need) => waiting.has(need));
   return facts.map(() => {
     const fact = random.pickItem([...waiting].filter(isReady));
     waiting.delete(fact);
@@ -89,7 +93,7 @@ async function sendFacts(roastery, facts, acceptedBefore = []) {
   const accepted = new Set(acceptedBefore);
   for (const fact of facts) {
     // A device holds back what builds on a refused change.
-    if (fact.needs?.some((other) => !accepted.has(other))) continue;
+    if (fact.needs.some((other) => !accepted.has(other))) continue;
     const fields = {
       ...fact.fields,
       ...fact.getLateFields?.(roastery.records),

@@ -39,17 +39,10 @@ export function findShelfDifference(records) {
     }));
   const events = records
     .list("movements")
-    .filter(
-      ({ isSuperseded, orderId, kg }) =>
-        !isSuperseded && (orderId || kg !== null),
-    )
+    .filter(({ isSuperseded, kg }) => !isSuperseded && kg !== null)
     .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1))
     .map((movement) => ({
       ...movement,
-      type:
-        movement.bag && movement.type === "writeOff"
-          ? "bagWriteOff"
-          : movement.type,
       coffeeId: movement.productId,
       coffeeIds: movement.shelfIds,
     }));

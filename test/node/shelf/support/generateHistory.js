@@ -15,6 +15,7 @@ import {
   undoAdvance,
 } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
+import { updateProduct } from "@drumside/domain/products/product.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
@@ -30,9 +31,10 @@ import {
   writeOffBatch,
 } from "@drumside/domain/shelf/shelfCommands.js";
 import { deriveId } from "@drumside/domain/values/ids.js";
+import { generateCredit } from "./generateCredit.js";
 
 // A fact is `{command, fields, needs, record}`. It can arrive once the facts that it
-// `needs` have, and `record(model)` adds what it states to the expected model.
+// `needs` have, and any `record(model)` adds what it states to the expected model.
 
 const HOUR_MS = 3_600_000;
 const START_MS = Date.parse("2025-03-01T00:00:00Z");
@@ -96,7 +98,7 @@ function createBatchFact(command, type, maxKg) {
 function createReturnFact(command) {
   return function generateFact(world) {
     const order = world.random.pickItem(
-      world.orders.filter(({ pack }) => pack),
+      world.orders.filter(({ pack, invoice }) => pack && !invoice),
     );
     if (!order) return undefined;
     const { at } = world;
@@ -195,9 +197,9 @@ const FACT_GENERATORS = {
   },
 
   bag: createBagFact(bagBatch, "bag"),
-  bagOpening: createBagFact(openBags, "bagOpening"),
-  bagCount: createBagFact(countBags, "bagCount"),
-  bagWriteOff: createBagFact(writeOffBags, "bagWriteOff"),
+  bagOpening: createBagFact(openBags, "unbag"),
+  bagCount: createBagFact(countBags, "count"),
+  bagWriteOff: createBagFact(writeOffBags, "writeOff"),
 
   roast(world) {
     const { random, lotId } = world;
@@ -379,6 +381,7 @@ const FACT_GENERATORS = {
   release: createBatchFact(releaseBatch, "release"),
   undo: createReturnFact(undoAdvance),
   cancellation: createReturnFact(cancelOrder),
+  credit: generateCredit,
 };
 
 const WEIGHTED_NAMES = [
@@ -391,10 +394,24 @@ const WEIGHTED_NAMES = [
   "batchCorrection",
   "bag",
   "bag",
+  "credit",
 ];
 
-/** `factCount` facts in order of time. `orders` are `{id, linesByCoffeeId}`, all being picked. */
-export function generateHistory(random, { lotId, coffees, orders }, factCount) {
+/** Stocks the product `productId`, and then makes it a pack size of that batch's coffee. */
+function generateLink(world, productId) {
+  const opening = FACT_GENERATORS.opening(world);
+  const coffeeId = opening.fields.productId;
+  opening.fields.productId = productId;
+  const fields = { id: productId, coffeeId };
+  return [opening, { command: updateProduct, fields, needs: [opening] }];
+}
+
+/**
+ * At least `factCount` facts in order of time. `orders` are `{id, linesByCoffeeId}`,
+ * all being picked, and `unlinkedId` is a product that no order has.
+ */
+export function generateHistory(random, catalog, factCount) {
+  const { lotId, coffees, orders, unlinkedId } = catalog;
   const world = {
     random,
     lotId,
@@ -407,13 +424,21 @@ export function generateHistory(random, { lotId, coffees, orders }, factCount) {
     drawKg: (maxKg) => (random.drawInteger(1, maxKg * 10) / 10).toFixed(1),
   };
   const facts = [];
-  while (facts.length < factCount) {
+
+  function addFacts(generateFacts, needs = []) {
     world.nowMs += random.drawInteger(1, 60) * HOUR_MS + 1000;
     world.at = formatTime(world.nowMs);
-    const fact = FACT_GENERATORS[random.pickItem(WEIGHTED_NAMES)](world);
-    if (!fact) continue;
-    Object.assign(fact.fields, { at: world.at, clientId: randomUUID() });
-    facts.push(fact);
+    for (const fact of [generateFacts(world) ?? []].flat()) {
+      Object.assign(fact.fields, { at: world.at, clientId: randomUUID() });
+      fact.needs = [...needs, ...(fact.needs ?? [])];
+      facts.push(fact);
+    }
+  }
+
+  addFacts(() => generateLink(world, unlinkedId));
+  const link = facts.at(-1);
+  while (facts.length < factCount) {
+    addFacts(FACT_GENERATORS[random.pickItem(WEIGHTED_NAMES)], [link]);
   }
   return facts;
 }
@@ -435,7 +460,7 @@ function resolveBlend(batch, model) {
 /** The batches and events, for `calculateShelf`, that `facts` in order of time describe. */
 export function resolveHistory(facts) {
   const model = { batches: new Map(), events: [], voidedIds: new Set() };
-  for (const fact of facts) fact.record(model);
+  for (const fact of facts) fact.record?.(model);
   const batches = [...model.batches.values()].filter(
     ({ id }) => !model.voidedIds.has(id),
   );

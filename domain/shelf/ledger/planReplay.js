@@ -1,7 +1,10 @@
-import { RecordSet } from "../records/RecordSet.js";
-import { compareStrings } from "../values/collections.js";
-import { END_OF_TIME } from "../values/dates.js";
-import { getTimeKey, SHARED_LIST } from "./kinds.js";
+import { RecordSet } from "../../records/RecordSet.js";
+import { listDistinct, sortBy } from "../../values/collections.js";
+import { END_OF_TIME } from "../../values/dates.js";
+import { getTimeKey, SHARED_LIST } from "../kinds.js";
+
+export const listShelves = (movements) =>
+  listDistinct(movements.flatMap(({ shelfIds }) => shelfIds));
 
 /** The `listKey` range of a list of movements from the earliest of `movements`. */
 export function getReplayRange(listId, movements) {
@@ -9,17 +12,14 @@ export function getReplayRange(listId, movements) {
   return { from: `${listId} ${from}`, before: `${listId} ${END_OF_TIME}` };
 }
 
-const listLater = (records, listId, movements) => [
-  ...records.iterateRange(
-    "movements",
-    "listKey",
-    getReplayRange(listId, movements),
-  ),
-];
+function listLater(records, listId, movements) {
+  const range = getReplayRange(listId, movements);
+  return [...records.iterateRange("movements", "listKey", range)];
+}
 
 /** The shelves of `movements`, and those that later packs share with them. */
 export function listReplayedShelves(records, movements) {
-  const shelfIds = new Set(movements.flatMap((movement) => movement.shelfIds));
+  const shelfIds = new Set(listShelves(movements));
   const shared = listLater(records, SHARED_LIST, movements);
   // A Set also iterates over the ids that are added to it meanwhile.
   for (const shelfId of shelfIds) {
@@ -39,13 +39,11 @@ export function planReplay(records, delta) {
   const result = new RecordSet(records);
   result.applyDelta(delta);
   const shelfIds = listReplayedShelves(records, movements);
-  const [reverted, applied] = [records, result].map((recordSet) =>
-    [SHARED_LIST, ...shelfIds]
+  const [reverted, applied] = [records, result].map((recordSet) => {
+    const later = [SHARED_LIST, ...shelfIds]
       .flatMap((listId) => listLater(recordSet, listId, movements))
-      .filter((item) => shelfIds.includes(item.shelfIds[0]))
-      .sort((left, right) =>
-        compareStrings(getTimeKey(left), getTimeKey(right)),
-      ),
-  );
+      .filter((item) => shelfIds.includes(item.shelfIds[0]));
+    return sortBy(later, getTimeKey);
+  });
   return { result, reverted, applied };
 }
