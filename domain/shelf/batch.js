@@ -1,6 +1,7 @@
 import { formatNumber } from "../changes/numbering.js";
 import { Refusal } from "../changes/Refusal.js";
 import { requireRecord } from "../records/guards.js";
+import { sortBy } from "../values/collections.js";
 import { countDaysBetween } from "../values/dates.js";
 import { Big, calculatePct } from "../values/decimal.js";
 
@@ -9,6 +10,7 @@ export const EMPTY_BALANCE = {
   onHandKg: "0.000",
   differenceKg: "0.000",
   bags: [],
+  returns: [],
   countedAt: null,
   emptiedAt: null,
 };
@@ -81,21 +83,30 @@ export function calculateLossPct({ greenKg, roastedKg }) {
   return calculatePct(Big(greenKg).minus(roastedKg), greenKg);
 }
 
-/** `batch` with a history entry. Its `kg` is the weight that was entered or returned. */
+const EVENT_DEFAULTS = {
+  greenKg: null,
+  bag: null,
+  packedAt: null,
+  movementId: null,
+  originalKg: null,
+  isRemoved: false,
+};
+
+/** `batch` with a history entry. Its `kg` is the weight that was entered. */
 export function addBatchEvent(batch, fields, { input, actor, at }) {
-  const entry = {
-    greenKg: null,
-    bag: null,
-    packedAt: null,
-    movementId: null,
-    originalKg: null,
-    isRemoved: false,
-    note: input.note ?? null,
-    userId: actor.id,
-    at,
-    ...fields,
-  };
+  const note = input.note ?? null;
+  const entry = { ...EVENT_DEFAULTS, note, userId: actor.id, at, ...fields };
   return { ...batch, history: [...batch.history, entry] };
+}
+
+/** The history of `batch` with its returns, in order of time. */
+export function listBatchEvents({ history, returns }) {
+  const events = returns.map((entry) => ({
+    ...EVENT_DEFAULTS,
+    ...entry,
+    event: "returned",
+  }));
+  return sortBy([...history, ...events], ({ at }) => at);
 }
 
 /** A new batch, before `addBatch` puts it on the shelf. */

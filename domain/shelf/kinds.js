@@ -29,6 +29,7 @@ const upgradeBatch = ({ draws = [], ...batch }) => ({
   isHeld: false,
   isRejected: false,
   bags: [],
+  returns: [],
   holds: [],
   parts: [],
   ...batch,

@@ -53,7 +53,9 @@ export function updateBatch(batch, movements, context) {
 /** An overlay in which `previous` was made with `fields`, and has the history entry `event`. */
 export function reviseBatch(previous, fields, event, context) {
   const batch = addBatchEvent({ ...previous, ...fields }, event, context);
-  return updateBatch(batch, enterBatch(batch, previous, context), context);
+  const entries = enterBatch(batch, previous, context);
+  const revision = createRevision(batch, previous, context);
+  return updateBatch(batch, [...entries, revision], context);
 }
 
 /** An overlay with `previous` corrected by an `edit`, `{fields, editTimes}`. */

@@ -1,3 +1,4 @@
+import { listBatchEvents } from "@drumside/domain/shelf/batch.js";
 import { groupBy } from "@drumside/domain/values/collections.js";
 import {
   addKg,
@@ -43,7 +44,7 @@ const downgradeOrder = (order) => ({
 
 /** Keeps 1.0.0's rule: roastedKg + countDeltaKg = onHandKg + writtenOffKg + draws. */
 function downgradeBatch(batch, draws = []) {
-  const history = downgradeHistory(batch.history, BATCH_EVENTS);
+  const history = downgradeHistory(listBatchEvents(batch), BATCH_EVENTS);
   const writeOffs = history.filter(({ event }) => event === "writtenOff");
   // A voided batch has no weight, and keeps its history.
   const writtenOffKg = getMinKg(sumKg(writeOffs), batch.roastedKg);

@@ -1,8 +1,8 @@
-import { subtractKg, sumKg } from "../../values/kg.js";
+import { subtractKg, sumKg, sumKgBy } from "../../values/kg.js";
 import { getBagCount, getLooseKg, toStock, weighBags } from "../bags.js";
 import { listDrawingOrders } from "../batch.js";
 import { listReturns, setAllocations } from "./allocations.js";
-import { addStock, findBatch, negateStock } from "./balances.js";
+import { addStock, findBatch, negateStock, setBalance } from "./balances.js";
 import { drawLines } from "./drawLines.js";
 
 // A `step` is `{shelf, movement, undo}`. `shelf` is an overlay of the records,
@@ -15,11 +15,8 @@ function getBookedKg({ shelf, movement: { bag, at } }, batch) {
   const migrated = shelf
     .findBy("movements", "ownerId", batch.id)
     .filter((item) => item.type === "migrated" && item.at > at);
-  const migratedKg = sumKg(migrated);
-  return subtractKg(
-    subtractKg(getLooseKg(batch), batch.differenceKg),
-    migratedKg,
-  );
+  const signedLooseKg = subtractKg(getLooseKg(batch), batch.differenceKg);
+  return subtractKg(signedLooseKg, sumKg(migrated));
 }
 
 function applyCount(step) {
@@ -36,6 +33,14 @@ function replaceAllocations(shelf, { orderId, productId }, allocations) {
   shelf.put("orders", setAllocations(order, [...kept, ...allocations]));
 }
 
+function logReturn(step, { batchId, kg }) {
+  const { note, userId, at } = step.movement;
+  const batch = findBatch(step.shelf, batchId);
+  if (!batch || !note) return;
+  const entry = { kg, note, userId, at };
+  setBalance(step, batch, { returns: [...batch.returns, entry] });
+}
+
 /** A pack first returns all that its order has of the coffee, which is usually nothing. */
 function changeOrder(step) {
   const { shelf, movement, undo } = step;
@@ -44,6 +49,7 @@ function changeOrder(step) {
   const own = allocations.filter((item) => item.productId === productId);
   const returns = type === "pack" ? own : listReturns(own, lines);
   for (const stock of returns) addStock(step, stock);
+  for (const sum of sumKgBy(returns, "batchId")) logReturn(step, sum);
   const result =
     type === "pack" ? drawLines(step) : [...own, ...returns.map(negateStock)];
   replaceAllocations(shelf, movement, result);
@@ -61,14 +67,15 @@ function untraceOrders({ shelf, movement: { batchId } }) {
   }
 }
 
-const getPackaging = (movement) => ({ ...toStock(movement), kg: 0 });
+/** Bagging changes a batch's bags, and not its weight. */
+const toBags = (movement) => ({ ...toStock(movement), kg: 0 });
 
-/** The other types only start a replay. */
+/** By type. A "revision", "hold" or "release" has no rule, and only starts a replay. */
 const RULES = {
   entry: (step) => addStock(step, toStock(step.movement)),
   writeOff: (step) => addStock(step, negateStock(toStock(step.movement))),
-  bag: (step) => addStock(step, getPackaging(step.movement)),
-  unbag: (step) => addStock(step, negateStock(getPackaging(step.movement))),
+  bag: (step) => addStock(step, toBags(step.movement)),
+  unbag: (step) => addStock(step, negateStock(toBags(step.movement))),
   count: applyCount,
   pack: changeOrder,
   return: changeOrder,

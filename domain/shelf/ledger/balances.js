@@ -17,12 +17,18 @@ export function findBatch(shelf, batchId) {
   return batch && !isVoided(batch) ? batch : undefined;
 }
 
+/** Only this function changes a batch's balance. */
+export function setBalance({ shelf, undo }, batch, fields) {
+  undo.balances[batch.id] ??= pickFields(batch, Object.keys(EMPTY_BALANCE));
+  shelf.put("roastedStock", { ...batch, ...fields });
+}
+
 /** Bags stop at 0, and loose coffee makes up the rest. What that lacks is the difference. */
-export function addStock({ shelf, movement, undo }, { batchId, kg, bags }) {
+export function addStock(step, { batchId, kg, bags }) {
+  const { shelf, movement, undo } = step;
   const batch = findBatch(shelf, batchId);
   // A later weighing that no replay repeats, as 1.0.0 stored it, includes this change.
   if (!batch || (!bags && movement.at < batch.countedAt)) return;
-  undo.balances[batchId] ??= pickFields(batch, Object.keys(EMPTY_BALANCE));
   const isCount = movement.type === "count";
   // The margin report reads what a count found.
   if (isCount) undo.foundKg = kg;
@@ -33,8 +39,7 @@ export function addStock({ shelf, movement, undo }, { batchId, kg, bags }) {
   const onHandKg = addKg(totalKg, differenceKg);
   const wasUsed = isPositive(batch.onHandKg) || Big(kg).lt(0);
   const lastUsedAt = wasUsed ? movement.at : batch.emptiedAt;
-  shelf.put("roastedStock", {
-    ...batch,
+  setBalance(step, batch, {
     onHandKg,
     differenceKg,
     bags: allBags,

@@ -7,6 +7,8 @@ import {
   supersedeMovement,
 } from "./movements.js";
 
+const isEntry = ({ type }) => type === "entry";
+
 /** What making `batch` adds to it, and takes from each of its parts. */
 function listEntries({ id, isRejected, roastedKg, parts }) {
   const made = { batchId: id, kg: isRejected ? 0 : roastedKg };
@@ -23,27 +25,20 @@ export function createRevision(batch, previous, context) {
 
 /** The movements that put `batch` on the shelf, in place of its `previous` version if any. */
 export function enterBatch(batch, previous, context) {
-  const { id: ownerId, stockedAt: at } = batch;
-  const stored = previous ? listMovements(context.records, ownerId) : [];
+  const { records } = context;
+  const { id, stockedAt: at } = batch;
+  const stored = previous ? listMovements(records, id).filter(isEntry) : [];
   const entered = previous ? listEntries(previous) : [];
   const changes = subtractKgBy(listEntries(batch), entered, "batchId");
-  const entries = changes.flatMap(({ batchId, kg: changeKg }) => {
-    const subject =
-      batchId === ownerId
-        ? batch
-        : context.records.get("roastedStock", batchId);
-    if (!subject) return [];
-    const type = "entry";
-    const entry = stored.find(
-      (item) => item.type === type && item.batchId === batchId,
-    );
+  return changes.flatMap(({ batchId, kg: changeKg }) => {
+    const target =
+      batchId === id ? batch : records.get("roastedStock", batchId);
+    if (!target) return [];
+    const entry = stored.find((item) => item.batchId === batchId);
     // Without its entry, the stored weight is the start, and only the change enters.
     const kg = addKg(entry?.kg ?? 0, changeKg);
-    const { productId } = subject;
-    const fields = { type, ownerId, batchId, productId, at, kg };
+    const { productId } = target;
+    const fields = { type: "entry", ownerId: id, batchId, productId, at, kg };
     return supersedeMovement(entry, fields, context);
   });
-  return entries.concat(
-    previous ? createRevision(batch, previous, context) : [],
-  );
 }

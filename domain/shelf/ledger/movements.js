@@ -22,6 +22,7 @@ export function createMovement(fields, { clientId, actor, at }) {
     lines: [],
     statements: [],
     freshFrom: null,
+    note: null,
     ...fields,
     id,
     isSuperseded: false,

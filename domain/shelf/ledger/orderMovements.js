@@ -6,7 +6,7 @@ import { getTimeAfter, getZonedDate, shiftDate } from "../../values/dates.js";
 import { Big, toKg } from "../../values/decimal.js";
 import { sumKgBy } from "../../values/kg.js";
 import { createBag } from "../bags.js";
-import { addBatchEvent, listBatchIds } from "../batch.js";
+import { listBatchIds } from "../batch.js";
 import { getSentLines } from "../getSentLines.js";
 import { listShelfIds, readShelves } from "../shelves.js";
 import { listReturns } from "./allocations.js";
@@ -23,11 +23,9 @@ export async function readOrderStock(source, order, statements = []) {
   const { id, lines, sentLines = [], allocations = [] } = order;
   const batchIds = listBatchIds([...allocations, ...statements]);
   const items = [...lines, ...sentLines, ...allocations];
+  const productIds = items.map(({ productId }) => productId);
   await Promise.all([
-    readShelves(
-      source,
-      items.map(({ productId }) => productId),
-    ),
+    readShelves(source, productIds),
     source.load("roastedStock", batchIds),
     source.loadBy("movements", "ownerId", [id]),
   ]);
@@ -47,10 +45,8 @@ export function listRequirements(records, order) {
 function buildPack({ id: orderId, packedAt: at }, productId, lines, context) {
   const { records, roastery } = context;
   const shelfIds = listShelfIds(records, productId);
-  const freshFrom = shiftDate(
-    getZonedDate(at, roastery),
-    -roastery.freshnessDays,
-  );
+  const date = getZonedDate(at, roastery);
+  const freshFrom = shiftDate(date, -roastery.freshnessDays);
   return { type: "pack", orderId, productId, shelfIds, at, lines, freshFrom };
 }
 
@@ -104,22 +100,14 @@ export function restateOrder(order, productId, statements, context) {
 }
 
 /** The records that put `items`, `{lineId, kg}` of `order`, back. `note` logs it on the batches. */
-export function returnLines(order, items, context, note) {
-  const { id: orderId, allocations, packedAt } = order;
-  const returns = listReturns(allocations, items);
-  const at = getTimeAfter(packedAt, context.at);
+export function returnLines(order, items, context, note = null) {
+  const at = getTimeAfter(order.packedAt, context.at);
+  const fields = { type: "return", orderId: order.id, at, note };
+  const returns = listReturns(order.allocations, items);
   const movements = groupByCoffee(returns).map(([productId, own]) => {
     const shelfIds = listShelfIds(context.records, productId);
     const lines = sumKgBy(own, "lineId");
-    const fields = { type: "return", orderId, productId, shelfIds, at, lines };
-    return createMovement(fields, context);
+    return createMovement({ ...fields, productId, shelfIds, lines }, context);
   });
-  const roastedStock = sumKgBy(returns, "batchId").flatMap(
-    ({ batchId, kg }) => {
-      const batch = note && context.records.get("roastedStock", batchId);
-      const entry = { event: "returned", kg, note, packedAt };
-      return batch ? addBatchEvent(batch, entry, context) : [];
-    },
-  );
-  return { roastedStock, movements };
+  return { movements };
 }

@@ -1,6 +1,7 @@
 import { RETENTION_DAYS } from "@drumside/domain/records/retention.js";
 import {
   getBatchOrigin,
+  listBatchEvents,
   getBatchTitle,
   isVoided,
 } from "@drumside/domain/shelf/batch.js";
@@ -120,7 +121,7 @@ export default function BatchDetailScreen({ route }) {
       </MenuCard>
       <RowsCard
         title="History"
-        items={[...batch.history].reverse()}
+        items={listBatchEvents(batch).reverse()}
         renderRow={(entry, index) => (
           <BatchEventRow
             key={index}

@@ -20,6 +20,7 @@ create table movements (
   lines jsonb not null,
   statements jsonb not null,
   fresh_from date,
+  note text,
   -- The balances and allocations that it replaced when it was last applied.
   undo jsonb,
   user_id uuid,
@@ -48,6 +49,8 @@ alter table roasted_stock
   add counted_at timestamptz,
   add emptied_at timestamptz,
   add difference_kg numeric not null default 0.000 check (difference_kg >= 0),
+  -- The {kg, note, userId, at} of what came back from orders.
+  add returns jsonb not null default '[]',
   -- The {batchId, from, to} of its own holds and of its parts'.
   add holds jsonb not null default '[]',
   add is_held boolean not null default false,

@@ -88,6 +88,20 @@ test("returned coffee goes back to the batches that it came from", async () => {
   assert.equal(findShelfDifference(roastery.records), false);
 });
 
+test("a return leaves a batch that gets nothing back as it was", async () => {
+  const roastery = await openRoastery();
+  const { invoice } = await invoiceTwoBatches(roastery);
+  const [emptied] = roastery.records.findBy(
+    "roastedStock",
+    "onHandKg",
+    "0.000",
+  );
+
+  await creditUnits(roastery, invoice, 1, { returnsToShelf: true });
+
+  assert.deepEqual(roastery.records.get("roastedStock", emptied.id), emptied);
+});
+
 test("a return takes nothing from the shelf for weight that was never traced", async () => {
   const roastery = await openRoastery();
   const { id: productId } = await roastery.addProduct({ unit: "bag1kg" });

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { getShelfPeriod } from "@drumside/domain/trace/recipients.js";
 import { createRandom } from "../../simulation/createRandom.js";
 import { calculateShelf, readShelf } from "../../support/calculateShelf.js";
 import { setUpInvoicing } from "../../support/invoicing.js";
@@ -127,6 +128,41 @@ for (let seed = 1; seed <= SEED_COUNT; seed++) {
     }
   });
 }
+
+/** The `{batchId, at}` of each batch that the calculation has in stock at a packing. */
+const listStockAtPackings = ({ batches, events }) =>
+  events.flatMap(({ type, at }, index) => {
+    if (type !== "pack") return [];
+    const shelf = calculateShelf(batches, events.slice(0, index));
+    return Object.entries(shelf.batches)
+      .filter(
+        ([, { units, bagUnits }]) =>
+          units > 0n || Object.keys(bagUnits).length > 0,
+      )
+      .filter(
+        ([batchId]) => batches.find(({ id }) => id === batchId).stockedAt <= at,
+      )
+      .map(([batchId]) => ({ batchId, at }));
+  });
+
+test("a batch's period in a recall covers every packing while it was in stock", async () => {
+  let checkCount = 0;
+  for (let seed = 1; seed <= SEED_COUNT; seed++) {
+    const random = createRandom(seed);
+    const { roastery, ...catalog } = await setUpRoastery(random);
+    const facts = generateHistory(random, catalog, FACT_COUNT);
+    const accepted = await sendFacts(roastery, shuffleFacts(facts, random));
+
+    const history = resolveHistory(facts.filter((fact) => accepted.has(fact)));
+    for (const { batchId, at } of listStockAtPackings(history)) {
+      const batch = roastery.records.get("roastedStock", batchId);
+      const { from, to } = getShelfPeriod(batch);
+      assert.ok(from <= at && at <= to, `seed ${seed} misses ${at}`);
+      checkCount++;
+    }
+  }
+  assert.notEqual(checkCount, 0);
+});
 
 /** Sends most of the earlier `facts`, and keeps only their result, as 1.0.0 did. */
 async function sendBeforeCutover(roastery, facts, random) {

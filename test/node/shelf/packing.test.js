@@ -191,3 +191,16 @@ test("a late cancellation fills no order that was packed after the batch was wei
   await runCommand(cancelOrder, { id: cancelled.id, at: getMarchTime(22) });
   assert.deepEqual(scenario.listAllocations(order), [[null, "6.000"]]);
 });
+
+test("a return is logged on the batch that its order proves to have drawn", async () => {
+  const { runCommand, records, ...scenario } = await createRoastingScenario();
+  const batches = [await scenario.addOpeningBatch("5", 20)];
+  const { id } = await scenario.addPackedOrder(2, 22);
+  await runCommand(cancelOrder, { id, at: getMarchTime(23) });
+
+  batches.push(await scenario.addOpeningBatch("5", 19));
+
+  const listReturnedKg = (batch) =>
+    records.get("roastedStock", batch.id).returns.map(({ kg }) => kg);
+  assert.deepEqual(batches.map(listReturnedKg), [[], ["2.000"]]);
+});
