@@ -23,7 +23,10 @@ export const bagCountInputSchema = z.object({
   bagCount: bagCountSchema.nullable(),
 });
 
-/** A metric bag, such as 69 kg, weighs that in any unit. Others weigh what is shown. */
+/**
+ * A metric bag, such as 69 kg, weighs that in any unit. Others weigh what is
+ * shown, because 1.0.0 stored a bag of 152.1 lb in whole grams.
+ */
 function getBagKg(bagWeightKg, unit) {
   const isMetricBag = Big(bagWeightKg).round(1).eq(bagWeightKg);
   return isMetricBag

@@ -14,6 +14,7 @@ import {
   isPositive,
   toKg,
 } from "@drumside/domain/values/decimal.js";
+import { matchShownWeight } from "@drumside/domain/values/weight.js";
 import { useRef } from "react";
 import { useWatch } from "react-hook-form";
 import FormSheet from "../../components/form/FormSheet.js";
@@ -24,6 +25,9 @@ import BagFields, {
   assertValidBags,
   EMPTY_BAG_VALUES,
 } from "../../components/records/BagFields.js";
+import UnlikelyWeightNotice, {
+  assertLikelyWeights,
+} from "../../components/records/UnlikelyWeightNotice.js";
 import Segments from "../../components/Segments.js";
 import { useCommandForm } from "../../hooks/useCommandForm.js";
 import { useRecordSet } from "../../hooks/useRecords.js";
@@ -53,10 +57,12 @@ const USUAL_REASONS = { remove: "sample", add: "receipt" };
 const isReceipt = ({ direction, reason }) =>
   direction === "add" && reason === "receipt";
 
-function getSignedKg({ direction, deltaKg }) {
+/** Removing the amount that the stock of `lot` is shown as empties it. */
+function getSignedKg({ direction, deltaKg }, lot, { weightUnit }) {
   if (!isDecimal(deltaKg)) return deltaKg;
   const amountKg = Big(deltaKg).abs();
-  return toKg(direction === "remove" ? amountKg.neg() : amountKg);
+  if (direction === "add") return toKg(amountKg);
+  return matchShownWeight(toKg(amountKg.neg()), weightUnit, lot?.onHandKg ?? 0);
 }
 
 const getPriceFields = (values) =>
@@ -89,25 +95,29 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   const lot = records.get("lots", lotId);
   const listRoastTimes = (values) =>
     isReceipt(values) ? listArrivalTimes(records, lot, roastery) : [];
+  const defaultValues = toFormValues(
+    failedChange?.payload ?? {},
+    lot,
+    roastery.weightUnit,
+  );
 
   function toFields(values) {
-    if (isReceipt(values)) assertValidBags(values, "deltaKg");
+    if (isReceipt(values)) {
+      assertValidBags(values, "deltaKg");
+      assertLikelyWeights(values, defaultValues);
+    }
     return {
       ...values,
       ...getPriceFields(values),
       lotId,
-      deltaKg: getSignedKg(values),
+      deltaKg: getSignedKg(values, lot, roastery),
       occurredAt: requireArrivalTime(values.arrival, listRoastTimes(values)),
     };
   }
 
   const form = useCommandForm({
     command: adjustStock,
-    defaultValues: toFormValues(
-      failedChange?.payload ?? {},
-      lot,
-      roastery.weightUnit,
-    ),
+    defaultValues,
     toFields,
     failedChange,
     onSaved: onClose,
@@ -116,8 +126,10 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   const roastTimes = listRoastTimes(values);
   const predictedLot = usePredictedLot(adjustStock, () => toFields(values));
   const isDirectionChosen = useRef(Boolean(failedChange));
+  const isReasonChosen = useRef(Boolean(failedChange));
 
   function followReason(reason) {
+    isReasonChosen.current = true;
     if (isDirectionChosen.current) return;
     form.setValue("direction", USUAL_DIRECTIONS[reason] ?? values.direction);
     form.clearErrors("deltaKg");
@@ -127,7 +139,10 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
     isDirectionChosen.current = true;
     form.setValue("direction", direction);
     form.clearErrors("deltaKg");
-    if (values.reason === USUAL_REASONS[values.direction]) {
+    if (
+      !isReasonChosen.current &&
+      values.reason === USUAL_REASONS[values.direction]
+    ) {
       form.setValue("reason", USUAL_REASONS[direction]);
     }
   }
@@ -153,7 +168,7 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
   }
 
   function predictResultKg() {
-    const deltaKg = getSignedKg(values);
+    const deltaKg = getSignedKg(values, lot, roastery);
     if (!isDecimal(deltaKg)) return false;
     const occurredAt = getArrivalTime(values.arrival, roastTimes);
     return occurredAt
@@ -178,10 +193,14 @@ export default function AdjustSheet({ lotId, failedChange, onClose }) {
         name="deltaKg"
         label="Amount"
         autoFocus
-        stockKg={lot?.onHandKg}
         onChangeText={followTypedSign}
       />
-      {isReceipt(values) && <BagFields weightName="deltaKg" />}
+      {isReceipt(values) && (
+        <>
+          <BagFields weightName="deltaKg" />
+          <UnlikelyWeightNotice />
+        </>
+      )}
       {lot && <StockPreview lot={lot} resultKg={predictResultKg()} />}
       {roastTimes.length > 0 && <ArrivalField roastTimes={roastTimes} />}
       {isReceipt(values) && (

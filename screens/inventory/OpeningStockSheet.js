@@ -49,12 +49,7 @@ export default function OpeningStockSheet({ lotId, failedChange, onClose }) {
             : "Everything logged since then stays."}
         </AppText>
       )}
-      <WeightField
-        name="openingKg"
-        label="Opening stock"
-        stockKg={lot?.openingKg}
-        autoFocus
-      />
+      <WeightField name="openingKg" label="Opening stock" autoFocus />
       <UnlikelyWeightNotice />
       {lot && (
         <StockPreview

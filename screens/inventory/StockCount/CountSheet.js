@@ -142,7 +142,6 @@ export default function CountSheet({ lot: openedLot, entry, onClose }) {
           name="countedKg"
           label="Weight"
           hint={entry && "To change it, type what the lot weighs now."}
-          stockKg={lot.onHandKg}
           onChangeText={recordTypingTime}
           autoFocus
           onSubmitEditing={form.submit}

@@ -11,7 +11,10 @@ import {
   pressRadio,
   selectOption,
 } from "../support/actions.js";
-import { enterAdjustment } from "../support/inventoryActions.js";
+import {
+  enterAdjustment,
+  switchToPounds,
+} from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
 import { testScreen } from "../support/screenTests.js";
 
@@ -151,6 +154,46 @@ test("1,250 is shown to be read as 1250 kg in English", async () => {
   await typeAmount("1,250");
   await expectText(/Read as 1250\skg/);
 });
+
+test("a minus sign leaves the reason that was chosen", async () => {
+  await typeAmount("");
+  await selectOption("Reason", "Receipt");
+  await fillField("Amount", "-60");
+  await pressButton("Save adjustment");
+  expect(await findHeading(/^Remove 60\skg as a receipt/)).toBeVisible();
+});
+
+test("a receipt in bags of 6,900 kg is saved only once confirmed", async () => {
+  const phone = await typeAmount("");
+  await pressRadio("Add");
+  await fillField("Bags", "1");
+  await fillField("Bag weight", "6900");
+  await pressButton("Save adjustment");
+  await expectText("Fix this, or confirm it below");
+  await pressButton(/^Yes, 6,900\skg is right/);
+  await pressButton("Save adjustment");
+  await phone.expectStoredRecords("adjustments", [{ deltaKg: "6900.000" }]);
+});
+
+// A stock of 45.359 kg is shown as 100 lb.
+for (const [title, amount, deltaKg] of [
+  ["removing the pounds that a lot shows empties it", "-100", "-45.359"],
+  [
+    "adding the pounds that a lot shows stores them exactly",
+    "+100",
+    "45.359237",
+  ],
+]) {
+  test(title, async () => {
+    const phone = createTestPhone();
+    switchToPounds(phone);
+    const lot = await phone.roastery.addLot({ onHandKg: "45.359" });
+    await phone.openWorkspace();
+    await enterAdjustment(lot, amount);
+    await pressButton("Save adjustment");
+    await phone.expectStoredRecords("adjustments", [{ deltaKg }]);
+  });
+}
 
 test("Save pressed twice before a render logs one adjustment", async () => {
   const phone = await typeAmount("5");

@@ -1,5 +1,12 @@
 import { fillField, openTab, pressButton } from "./actions.js";
 
+export function switchToPounds({ roastery: { id, records } }) {
+  records.put("roasteries", {
+    ...records.get("roasteries", id),
+    weightUnit: "lb",
+  });
+}
+
 export async function enterAdjustment(lot, amount) {
   await openTab(/Inventory/);
   await pressButton(new RegExp(lot.code));
