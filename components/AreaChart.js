@@ -8,21 +8,25 @@ import Row from "./Row.js";
 
 const STROKE_WIDTH = 2;
 
-function buildLinePath(points, width, height) {
+function buildPaths(points, width, height) {
   const startX = points[0].x;
   const rangeX = points.at(-1).x - startX || 1;
-  const maxY = points.reduce((max, { y }) => Math.max(max, y), 0) || 1;
+  const maxY = points.reduce((max, { y }) => Math.max(max, y), 0);
+  const minY = points.reduce((min, { y }) => Math.min(min, y), 0);
+  const rangeY = maxY - minY || 1;
   const plotHeight = height - 2 * STROKE_WIDTH;
+  const scaleY = (y) => STROKE_WIDTH + (1 - (y - minY) / rangeY) * plotHeight;
   const coordinates = points.map(({ x, y }) => [
     ((x - startX) / rangeX) * width,
-    STROKE_WIDTH + (1 - y / maxY) * plotHeight,
+    scaleY(y),
   ]);
   // The last segment draws a single point as a level line.
-  return `M${coordinates.join("L")}H${width}`;
+  const linePath = `M${coordinates.join("L")}H${width}`;
+  return { linePath, areaPath: `${linePath}V${scaleY(0)}H0Z` };
 }
 
 /**
- * `points` are at least one `{x, y}`, in x order; the y axis starts at 0.
+ * `points` are at least one `{x, y}`, in x order; the y axis includes 0.
  * `label` describes the chart to a screen reader.
  */
 export default function AreaChart({
@@ -35,7 +39,7 @@ export default function AreaChart({
 }) {
   const gradientId = useId();
   const [width, setWidth] = useState(0);
-  const linePath = buildLinePath(points, width, height);
+  const { linePath, areaPath } = buildPaths(points, width, height);
   return (
     <Column gap={spacing.tiny} accessible role="img" aria-label={label}>
       {peakLabel && <AppText variant="caption">{peakLabel}</AppText>}
@@ -47,7 +51,7 @@ export default function AreaChart({
               <Stop offset="1" stopColor={colors.primary} stopOpacity={0.02} />
             </LinearGradient>
           </Defs>
-          <Path d={`${linePath}V${height}H0Z`} fill={`url(#${gradientId})`} />
+          <Path d={areaPath} fill={`url(#${gradientId})`} />
           <Path
             d={linePath}
             fill="none"

@@ -120,6 +120,16 @@ testScreen(
   },
 );
 
+testScreen("Reports", "charts a negative margin as a loss", async (phone) => {
+  const series = [
+    { from: "2026-03-01", to: "2026-03-01", margin: "0.00" },
+    { from: "2026-03-02", to: "2026-03-02", margin: "-90.00" },
+  ];
+  const report = createChangedReport({}, { series });
+  await openReports(phone, { section: "margin" }, report);
+  await expectText(/^Lowest: -€90\.00/);
+});
+
 testScreen("Reports", "shows the surplus that a count found", async (phone) => {
   const report = createChangedReport({ type: "shelfCounts", kg: "-2.100" });
   await openReports(phone, { section: "margin" }, report);
