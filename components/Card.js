@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsNarrow } from "../hooks/useIsNarrow.js";
 import {
   colors,
   getGapStyle,
@@ -9,6 +10,23 @@ import {
 import AppText from "./AppText.js";
 import Row from "./Row.js";
 import Touchable from "./Touchable.js";
+
+/** In a narrow window, an accessory that would break the title goes under it. */
+function CardHeader({ title, role, accessory }) {
+  const isNarrow = useIsNarrow();
+  return (
+    <Row isWrapping={isNarrow} style={styles.header}>
+      <AppText
+        variant="cardTitle"
+        role={role}
+        style={isNarrow ? presets.grow : presets.fill}
+      >
+        {title}
+      </AppText>
+      {accessory}
+    </Row>
+  );
+}
 
 /** With `onPress` the whole card is a button. `accessory` sits beside the title. */
 export default function Card({
@@ -27,16 +45,11 @@ export default function Card({
       {...containerProps}
     >
       {title !== undefined && (
-        <Row>
-          <AppText
-            variant="cardTitle"
-            role={isButton ? undefined : "heading"}
-            style={presets.fill}
-          >
-            {title}
-          </AppText>
-          {accessory}
-        </Row>
+        <CardHeader
+          title={title}
+          role={isButton ? undefined : "heading"}
+          accessory={accessory}
+        />
       )}
       {children}
     </Container>
@@ -51,4 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  header: { justifyContent: "flex-end", rowGap: spacing.tiny },
 });

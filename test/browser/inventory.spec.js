@@ -74,3 +74,16 @@ test("a German browser reads 1,250 as 1,25 kg", async ({
   await enterAdjustment(page, "1,250");
   await expect(getSheet(page)).toContainText("Read as 1,25 kg");
 });
+
+test("at 320 wide, a lot's weight goes under its long code", async ({
+  roastery,
+  openLink,
+}) => {
+  const code = "ETH-YIRGACHEFFE-0142";
+  await roastery.addLot({ code, onHandKg: "12345.5" });
+  const viewport = { width: 320, height: 640 };
+  const card = getRow(await openLink("/app/lots", { viewport }), code);
+  const codeBox = await card.getByText(code).boundingBox();
+  const weightBox = await card.getByText("12,345.5 kg").boundingBox();
+  expect(weightBox.y).toBeGreaterThanOrEqual(codeBox.y + codeBox.height);
+});
