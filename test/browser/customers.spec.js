@@ -1,3 +1,4 @@
+import { createTestRoastery } from "../support/testRoastery.js";
 import {
   getInput,
   getVisibleText,
@@ -10,9 +11,19 @@ import { openCustomer } from "./support/orderActions.js";
 const getTimelineEntries = (page) =>
   page.getByRole("list", { name: "Interactions" }).getByRole("listitem");
 
-test("Check 10: Log an interaction", async ({ roastery, openDevice }) => {
+/** A time zone in which it is now about noon, so its date outlasts a test. */
+function getNoonTimeZone() {
+  // The names in Etc/ count hours west of UTC.
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? "" : "+"}${hoursWest}`;
+}
+
+test("Check 10: Log an interaction", async ({ server, openDevice }) => {
+  const roastery = await createTestRoastery(server, {
+    timeZone: getNoonTimeZone(),
+  });
   const customer = await roastery.addCustomer();
-  const page = await openDevice();
+  const page = await openDevice(roastery.admin);
   await openCustomer(page, customer);
   await expect(getVisibleText(page, "No interactions yet")).toBeVisible();
 
