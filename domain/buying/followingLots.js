@@ -61,6 +61,15 @@ export function listCurrentComponents(records, recipe) {
   });
 }
 
+/** Whether `recipe` will take green from `lot`. An empty lot yields to its following lot. */
+export function isLotNeeded(recipe, lot) {
+  return recipe.some(({ lotId, nextLotId }) =>
+    lotId === lot.id
+      ? !nextLotId || isPositive(lot.onHandKg)
+      : nextLotId === lot.id,
+  );
+}
+
 /**
  * By the id of a following lot, each `{lot, share}` that it follows. `share` is
  * the part of the recipes with `lot` that name it.

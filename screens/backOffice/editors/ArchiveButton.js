@@ -1,3 +1,4 @@
+import { isLotNeeded } from "@drumside/domain/buying/followingLots.js";
 import { isExpectedLot } from "@drumside/domain/inventory/lot.js";
 import { getProductLabel } from "@drumside/domain/products/product.js";
 import { isPositive } from "@drumside/domain/values/decimal.js";
@@ -7,15 +8,16 @@ import { useConfirm } from "../../../hooks/useConfirm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useEngine } from "../../../hooks/useWorkspace.js";
 
-/** The active products with the lot `id` in their recipe, or packs and blends of the coffee `id`. */
+/** The active products whose recipe needs the lot `id`, or packs and blends of the coffee `id`. */
 function listDependentProducts(records, id) {
+  const lot = records.get("lots", id);
   return records
     .list("products")
     .filter(({ isArchived }) => !isArchived)
     .filter(
       ({ coffeeId, recipe, blendOf }) =>
         coffeeId === id ||
-        recipe.some(({ lotId }) => lotId === id) ||
+        (lot && isLotNeeded(recipe, lot)) ||
         blendOf.some((item) => item.coffeeId === id),
     );
 }

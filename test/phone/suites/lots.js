@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { fillField, findHeading, pressButton } from "../support/actions.js";
+import { switchToPounds } from "../support/inventoryActions.js";
 import { testScreen } from "../support/screenTests.js";
 
 async function fillNewLot(phone, textsByLabel) {
@@ -8,13 +9,6 @@ async function fillNewLot(phone, textsByLabel) {
   for (const [label, text] of Object.entries(texts)) {
     await fillField(label, text);
   }
-}
-
-function switchToPounds({ roastery: { id, records } }) {
-  records.put("roasteries", {
-    ...records.get("roasteries", id),
-    weightUnit: "lb",
-  });
 }
 
 testScreen(
@@ -88,6 +82,38 @@ testScreen("LotEditor", "asks before archiving stock", async (phone) => {
   await pressButton("Archive lot");
   expect(await findHeading(/still holds 60\skg/)).toBeVisible();
 });
+
+/** Two empty lots, of which a recipe names the second to follow the first. */
+async function addFollowedLots({ roastery }) {
+  const oldLot = await roastery.addLot({ onHandKg: "0" });
+  const nextLot = await roastery.addLot({ onHandKg: "0" });
+  await roastery.addCoffee([], {
+    recipe: [{ lotId: oldLot.id, parts: 1, nextLotId: nextLot.id }],
+  });
+  return { oldLot, nextLot };
+}
+
+testScreen(
+  "LotEditor",
+  "archives a used-up lot that another follows",
+  async (phone) => {
+    const { oldLot } = await addFollowedLots(phone);
+    await phone.openScreen({ lotId: oldLot.id });
+    await pressButton("Archive lot");
+    await phone.expectStoredRecord("lots", oldLot.id, { isArchived: true });
+  },
+);
+
+testScreen(
+  "LotEditor",
+  "asks before archiving a following lot",
+  async (phone) => {
+    const { nextLot } = await addFollowedLots(phone);
+    await phone.openScreen({ lotId: nextLot.id });
+    await pressButton("Archive lot");
+    expect(await findHeading("This lot is in use")).toBeVisible();
+  },
+);
 
 testScreen("LotDetail", "corrects the opening stock", async (phone) => {
   const lot = await phone.roastery.addLot({ onHandKg: "69000" });
