@@ -22,6 +22,8 @@ export const createWeightSchema = (label, min = MIN_BATCH_KG) =>
 
 export const batchWeightSchema = createWeightSchema("Weight");
 
+export const countedKgSchema = createWeightSchema("Weight", 0);
+
 export const roastedKgSchema = createWeightSchema("Roasted weight");
 
 export const batchNoteSchema = createNullableTextSchema(

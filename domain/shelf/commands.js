@@ -1,6 +1,6 @@
+import { correctShelfChange } from "./correctShelfChange.js";
 import { correctOpeningBatch, createOpeningBatch } from "./openingBatch.js";
 import {
-  correctShelfChange,
   countBatch,
   holdBatch,
   releaseBatch,

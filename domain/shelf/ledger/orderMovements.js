@@ -92,7 +92,12 @@ export function restateOrder(order, productId, statements, context) {
   // Without its pack, the order took what it held before any return.
   const held =
     movements[0]?.undo.allocations ?? order.allocations.filter(isOwn);
-  const current = buildPack(order, productId, sumKgBy(held, "lineId"), context);
+  const requirements = listRequirements(context.records, order);
+  const lines = sumKgBy(held, "lineId").map((line) => ({
+    ...requirements.find(({ lineId }) => lineId === line.lineId),
+    ...line,
+  }));
+  const current = buildPack(order, productId, lines, context);
   const pack = previous ?? current;
   // The coffee may have gained a pack size's shelf since.
   const shelfIds = listDistinct([...pack.shelfIds, ...current.shelfIds]);

@@ -1,6 +1,6 @@
 import { describeBags } from "@drumside/domain/bagging/packs.js";
 import { countWholeBags } from "@drumside/domain/shelf/bags.js";
-import { canCorrectEvent } from "@drumside/domain/shelf/shelfCommands.js";
+import { canCorrectEvent } from "@drumside/domain/shelf/correctShelfChange.js";
 import AppText from "../../../components/AppText.js";
 import ListRow from "../../../components/ListRow.js";
 import { useFormat } from "../../../hooks/useFormat.js";

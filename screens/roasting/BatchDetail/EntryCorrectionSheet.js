@@ -1,6 +1,6 @@
 import { wasBagged } from "@drumside/domain/bagging/packs.js";
 import { weighBags } from "@drumside/domain/shelf/bags.js";
-import { correctShelfChange } from "@drumside/domain/shelf/shelfCommands.js";
+import { correctShelfChange } from "@drumside/domain/shelf/correctShelfChange.js";
 import { Big } from "@drumside/domain/values/decimal.js";
 import Button from "../../../components/Button.js";
 import FailureNotice from "../../../components/form/FailureNotice.js";

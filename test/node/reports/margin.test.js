@@ -9,9 +9,9 @@ import { updateLot } from "@drumside/domain/inventory/lot.js";
 import { advanceOrder } from "@drumside/domain/orders/fulfillmentCommands.js";
 import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { updateProduct } from "@drumside/domain/products/product.js";
+import { correctShelfChange } from "@drumside/domain/shelf/correctShelfChange.js";
 import { createOpeningBatch } from "@drumside/domain/shelf/openingBatch.js";
 import {
-  correctShelfChange,
   countBatch,
   writeOffBatch,
 } from "@drumside/domain/shelf/shelfCommands.js";

@@ -3,10 +3,8 @@ import {
   advanceOrder,
   undoAdvance,
 } from "@drumside/domain/orders/fulfillmentCommands.js";
-import {
-  correctShelfChange,
-  writeOffBatch,
-} from "@drumside/domain/shelf/shelfCommands.js";
+import { correctShelfChange } from "@drumside/domain/shelf/correctShelfChange.js";
+import { writeOffBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { act } from "@testing-library/react-native";
 import {
   expectFieldText,

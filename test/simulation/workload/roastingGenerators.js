@@ -1,6 +1,6 @@
 import { isLooseUnit } from "@drumside/domain/products/units.js";
 import { getBatchOrigin } from "@drumside/domain/shelf/batch.js";
-import { canCorrectEvent } from "@drumside/domain/shelf/shelfCommands.js";
+import { canCorrectEvent } from "@drumside/domain/shelf/correctShelfChange.js";
 
 const hasAllocations = ({ allocations }) => allocations.length > 0;
 

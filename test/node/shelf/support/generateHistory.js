@@ -19,12 +19,12 @@ import { updateProduct } from "@drumside/domain/products/product.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { voidBatch } from "@drumside/domain/roasting/voidBatch.js";
+import { correctShelfChange } from "@drumside/domain/shelf/correctShelfChange.js";
 import {
   correctOpeningBatch,
   createOpeningBatch,
 } from "@drumside/domain/shelf/openingBatch.js";
 import {
-  correctShelfChange,
   countBatch,
   holdBatch,
   releaseBatch,
