@@ -4,44 +4,73 @@ import { getBatchTitle, isVoided } from "../shelf/batch.js";
 
 // Two devices that accept one plan offline give its loads different ids.
 
-const isUnknownLoad = (records, { id, productId, targetKg, roastDate }) =>
-  Boolean(productId && targetKg && roastDate) &&
-  !records.get("productionOrders", id);
+// Shorter than any roast, so consecutive loads of one drum are further apart.
+const SAME_ROAST_WINDOW_MS = 5 * 60 * 1000;
 
-const listEqualDoneLoads = (records, { productId, targetKg, roastDate }) =>
-  records
-    .findBy("productionOrders", "retentionKey", roastDate)
-    .filter(
-      (load) => load.productId === productId && load.targetKg === targetKg,
-    );
+const isWithinWindow = (leftTime, rightTime) =>
+  Math.abs(Date.parse(leftTime) - Date.parse(rightTime)) < SAME_ROAST_WINDOW_MS;
 
-export async function readEqualRoasts(source, input) {
-  await source.load("productionOrders", [input.id]);
-  if (!isUnknownLoad(source, input)) return;
-  await source.loadBy("productionOrders", "retentionKey", [input.roastDate]);
-  await source.load(
-    "roastedStock",
-    listEqualDoneLoads(source, input).map(({ batchId }) => batchId),
+/** A stored load can be a copy only if `otherLoadIds` says which loads its author saw. */
+function canBeCopy(records, input) {
+  const { id, productId, targetKg, roastDate, otherLoadIds } = input;
+  return (
+    Boolean(productId && targetKg && roastDate) &&
+    (Boolean(otherLoadIds) || !records.get("productionOrders", id))
   );
 }
 
-/**
- * Refuses a roast that may be one that a teammate has recorded, because the plan has no
- * load left for it, or because both came out at the same weight. Its author decides.
- */
-export function assertNotRepeated({ records, input, actor }) {
-  if (input.isSeparate || !isUnknownLoad(records, input)) return;
-  const hasOpenLoad = findEquivalentLoad(records, input, input.roastDate);
-  const batch = listEqualDoneLoads(records, input)
-    .flatMap(({ batchId }) => records.get("roastedStock", batchId) ?? [])
+/** The done loads that equal the load of `input`, and that its author had not seen. */
+function listUnseenLoads(records, input) {
+  const { id, productId, targetKg, roastDate, otherLoadIds = [] } = input;
+  return records
+    .findBy("productionOrders", "retentionKey", roastDate)
     .filter(
-      (other) => other.history[0]?.userId !== actor.id && !isVoided(other),
+      (load) => load.productId === productId && load.targetKg === targetKg,
     )
-    .find(({ roastedKg }) => !hasOpenLoad || roastedKg === input.roastedKg);
-  if (batch) {
-    throw new Refusal(
-      "roast_recorded",
-      `A teammate recorded ${getBatchTitle(batch)}, which may be this roast`,
-    );
+    .filter((load) => load.id !== id && !otherLoadIds.includes(load.id));
+}
+
+export async function readEqualRoasts(source, input) {
+  await source.load("productionOrders", [input.id]);
+  if (!canBeCopy(source, input)) return;
+  await source.loadBy("productionOrders", "retentionKey", [input.roastDate]);
+  await source.load(
+    "roastedStock",
+    listUnseenLoads(source, input).map(({ batchId }) => batchId),
+  );
+}
+
+/** Whether the roast of `input` can be `batch`, which came from `otherLoad`. */
+function canBeSameRoast({ records, input, at }, otherLoad, batch) {
+  if (isWithinWindow(at, batch.history[0]?.at)) return true;
+  const load = records.get("productionOrders", input.id);
+  if (load?.startedAt && otherLoad.startedAt) {
+    return isWithinWindow(load.startedAt, otherLoad.startedAt);
   }
+  const hasOpenLoad =
+    load ?? findEquivalentLoad(records, input, input.roastDate);
+  return !hasOpenLoad || batch.roastedKg === input.roastedKg;
+}
+
+/** A teammate's batch that may be the roast of `context.input`, or undefined. */
+export function findRepeatedBatch(context) {
+  const { records, input, actor } = context;
+  if (!canBeCopy(records, input)) return undefined;
+  return listUnseenLoads(records, input).flatMap((otherLoad) => {
+    const batch = records.get("roastedStock", otherLoad.batchId);
+    const isTeammates =
+      batch && batch.history[0]?.userId !== actor.id && !isVoided(batch);
+    return isTeammates && canBeSameRoast(context, otherLoad, batch)
+      ? [batch]
+      : [];
+  })[0];
+}
+
+export const describeRepeatedBatch = (batch) =>
+  `A teammate recorded ${getBatchTitle(batch)}, which may be this roast`;
+
+/** Refuses a roast that a teammate may have recorded, until it has `isSeparate`. */
+export function assertNotRepeated(context) {
+  const batch = !context.input.isSeparate && findRepeatedBatch(context);
+  if (batch) throw new Refusal("roast_recorded", describeRepeatedBatch(batch));
 }

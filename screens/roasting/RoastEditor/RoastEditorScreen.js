@@ -78,11 +78,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
   );
   const { isSubmitting, isSubmitSuccessful } = form.formState;
   const isAlreadyRecorded =
-    form.isAnotherRoast && !isSubmitting && !isSubmitSuccessful;
-  const repeatReason =
-    failedChange?.errorCode === "roast_recorded"
-      ? failedChange.error
-      : "This load is already recorded";
+    Boolean(form.repeatReason) && !isSubmitting && !isSubmitSuccessful;
   const roastDate = useWatch({ control: form.control, name: "roastDate" });
   const isDayOpen = Boolean(form.timing.overdueDate) && !roastDate;
 
@@ -108,7 +104,7 @@ function RoastEditor({ productionOrder, batch, failedChange }) {
       {isAlreadyRecorded ? (
         <Notice
           tone="amber"
-          message={`${repeatReason}. Save only if yours was a separate roast.`}
+          message={`${form.repeatReason}. Save only if yours was a separate roast.`}
         />
       ) : (
         <FailureNotice change={failedChange} />

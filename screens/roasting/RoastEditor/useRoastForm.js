@@ -1,4 +1,5 @@
 import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
+import { listOtherLoadIds } from "@drumside/domain/planning/resolveProductionOrder.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import {
@@ -9,9 +10,11 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useCommandForm } from "../../../hooks/useCommandForm.js";
 import { useFormat } from "../../../hooks/useFormat.js";
+import { useRecordSet } from "../../../hooks/useRecords.js";
 import { useServices } from "../../../hooks/useServices.js";
 import { useRoastery } from "../../../hooks/useWorkspace.js";
 import { pickChangedFields } from "../../../utils/pickChangedFields.js";
+import { useRepeatReason } from "./useRepeatReason.js";
 import { useRoastTiming } from "./useRoastTiming.js";
 
 const EMPTY_INPUTS = [{ lotId: null, kg: null }];
@@ -25,15 +28,15 @@ export function useRoastForm({
 }) {
   const { today } = useFormat();
   const roastery = useRoastery();
+  const records = useRecordSet();
   const [newId] = useState(useServices().createId);
   const [openedBatch] = useState({ ...batch, ...failedChange?.payload });
   const record = batch ?? productionOrder;
   // A load that a teammate has recorded can only be saved as another roast.
   const isLoadDone = productionOrder?.state === "done";
-  const isAnotherRoast =
-    isLoadDone || failedChange?.errorCode === "roast_recorded";
   const load = isLoadDone ? undefined : productionOrder;
   const getTiming = useRoastTiming({ load, batch });
+  const getRepeatReason = useRepeatReason({ isLoadDone, failedChange });
   const usualDate = getOverdueDate(load, today) ? null : today;
 
   function toFields(values) {
@@ -49,7 +52,7 @@ export function useRoastForm({
       const edits = pickChangedFields(openedBatch, { ...fields, isRejected });
       return { ...edits, id: batch.id };
     }
-    if (!isAnotherRoast) return fields;
+    if (!getRepeatReason(values)) return fields;
     return { ...fields, id: isLoadDone ? newId : fields.id, isSeparate: true };
   }
 
@@ -59,6 +62,7 @@ export function useRoastForm({
       id: record?.id ?? newId,
       productId: record?.productId ?? null,
       targetKg: productionOrder?.targetKg,
+      otherLoadIds: load && listOtherLoadIds(records, load, today),
       inputs: record?.inputs.length > 0 ? record.inputs : EMPTY_INPUTS,
       roastedKg: batch?.roastedKg ?? null,
       roastDate:
@@ -76,9 +80,10 @@ export function useRoastForm({
     failedChange,
     onSaved,
   });
+  const values = useWatch({ control: form.control });
   return {
     ...form,
-    isAnotherRoast,
-    timing: getTiming(useWatch({ control: form.control })),
+    repeatReason: getRepeatReason(values),
+    timing: getTiming(values),
   };
 }

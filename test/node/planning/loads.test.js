@@ -62,16 +62,42 @@ test("a plan accepted offline by a second phone adds no load after a roast came 
   );
 });
 
-/** Records a plan's first load, and returns a teammate's roast of it under another id. */
-async function prepareRepeatedRoast(orderedQty) {
+const getTime = (time) => getMarchTime(30, time);
+
+/** Records a plan's first load at 09:20, and returns a teammate's roast under another id. */
+async function prepareRepeatedRoast(orderedQty, startTime) {
   const scenario = await createScenario({}, orderedQty);
   await scenario.runCommand(acceptPlan, PLAN_DATES);
   const [{ id, productId, targetKg, inputs, roastDate }] = listLoads(scenario);
   const roast = { productId, targetKg, inputs, roastDate, roastedKg: targetKg };
-  await scenario.runCommand(completeRoast, { ...roast, id });
+  if (startTime) {
+    await scenario.runCommand(startRoast, { id, at: getTime(startTime) });
+  }
+  await scenario.runCommand(completeRoast, {
+    ...roast,
+    id,
+    at: getTime("09:20"),
+  });
   const teammate = { ...scenario.admin, id: randomUUID() };
-  return async function recordAgain(extraFields) {
-    const fields = { ...roast, id: randomUUID(), ...extraFields };
+  return async function recordAgain({
+    startedAt,
+    hasSeenLoad,
+    ...extraFields
+  } = {}) {
+    const fields = {
+      ...roast,
+      id: randomUUID(),
+      otherLoadIds: hasSeenLoad ? [id] : [],
+      at: getTime("09:40"),
+      ...extraFields,
+    };
+    if (startedAt) {
+      await scenario.runCommand(
+        startRoast,
+        { ...fields, at: startedAt },
+        teammate,
+      );
+    }
     const [{ body }] = await scenario.runChanges(
       [{ command: completeRoast, fields }],
       teammate,
@@ -100,6 +126,39 @@ test("a second phone's roast of another weight takes the plan's next load", asyn
 test("a second phone's roast of the same weight is questioned although a load is open", async () => {
   const recordAgain = await prepareRepeatedRoast(17);
   assert.match((await recordAgain()).message, /B-0001, which may be this/);
+});
+
+test("a second phone's roast of another weight is questioned if it was recorded within minutes", async () => {
+  const recordAgain = await prepareRepeatedRoast(17);
+  const { code } = await recordAgain({
+    roastedKg: "8.45",
+    at: getTime("09:22"),
+  });
+  assert.equal(code, "roast_recorded");
+});
+
+test("a second phone's roast is questioned if both phones started it within minutes", async () => {
+  const recordAgain = await prepareRepeatedRoast(17, "09:00");
+  const { code } = await recordAgain({
+    roastedKg: "8.45",
+    startedAt: getTime("09:01"),
+  });
+  assert.equal(code, "roast_recorded");
+});
+
+test("a load that was started while the previous one cooled is not questioned", async () => {
+  const recordAgain = await prepareRepeatedRoast(17, "09:00");
+  const { records } = await recordAgain({ startedAt: getTime("09:15") });
+  assert.equal(records.roastedStock[0].number, "B-0002");
+});
+
+test("a simultaneous roast of what its author saw as another load is not questioned", async () => {
+  const recordAgain = await prepareRepeatedRoast(17, "09:00");
+  const { records } = await recordAgain({
+    startedAt: getTime("09:01"),
+    hasSeenLoad: true,
+  });
+  assert.equal(records.roastedStock[0].number, "B-0002");
 });
 
 test("a roast that comes in 0.1 kg under is a near miss, without a load", async () => {

@@ -1,9 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { adjustStock } from "@drumside/domain/inventory/adjustStock.js";
 import { countStock } from "@drumside/domain/inventory/countStock.js";
 import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
 import { startRoast } from "@drumside/domain/planning/stateCommands.js";
+import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   expectText,
   fillField,
@@ -180,6 +182,40 @@ testScreen(
     await pressButton("Save roast");
     await phone.expectStoredRecords("roastedStock", [
       { greenKg: "11.000", roastedKg: "9.000" },
+    ]);
+  },
+);
+
+testScreen(
+  "RoastEditor",
+  "asks about a teammate's roast that arrives while it is open",
+  async (phone) => {
+    const { lot, productId, params } = await planRoast(phone);
+    const load = phone.roastery.records.get(
+      "productionOrders",
+      params.productionOrderId,
+    );
+    await phone.roastery.runCommand(startRoast, { id: load.id });
+    await phone.openScreen(params);
+    await fillField("Roasted out", "8.5");
+    await act(() =>
+      phone.roastery.runCommand(
+        completeRoast,
+        {
+          id: randomUUID(),
+          productId,
+          targetKg: load.targetKg,
+          inputs: [{ lotId: lot.id, kg: "10" }],
+          roastedKg: "8.55",
+        },
+        { ...phone.roastery.admin, id: randomUUID() },
+      ),
+    );
+    await expectText(/B-0001, which may be this roast/);
+    await pressButton("Save as another roast");
+    await phone.expectStoredRecords("roastedStock", [
+      { roastedKg: "8.550" },
+      { roastedKg: "8.500" },
     ]);
   },
 );
