@@ -14,13 +14,12 @@ const { icon } = statuses.fulfillment.shipped;
 const describeLeftOut = (count, reason) =>
   count > 0 ? ` It leaves out ${formatCount(count, "order")} ${reason}.` : "";
 
-/** Advances those of `packedOrders` that are due by `dueBy` or today, if there are several. */
-export default function ShipAllButton({ packedOrders, dueBy }) {
+/** Advances those of `packedOrders` that are due by today, if there are several. */
+export default function ShipAllButton({ packedOrders }) {
   const engine = useEngine();
   const askConfirmation = useConfirm();
   const { today } = useFormat();
-  const isDue = (order) =>
-    isAtStep(order, "packed") && isDueBy(order, dueBy ?? today);
+  const isDue = (order) => isAtStep(order, "packed") && isDueBy(order, today);
   const isReady = (order) =>
     isDue(order) && !hasWaitingChange(engine.getRecords(), order);
   const dueOrders = packedOrders.filter(isReady);

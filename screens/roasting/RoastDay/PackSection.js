@@ -138,7 +138,7 @@ export default function PackSection({ dueBy }) {
           <PickListCard orders={unpackedOrders} />
         ) : null
       }
-      footer={<ShipAllButton packedOrders={packedOrders} dueBy={dueBy} />}
+      footer={<ShipAllButton packedOrders={packedOrders} />}
       empty={
         <EmptyState
           icon="cube-outline"

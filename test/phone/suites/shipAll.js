@@ -2,6 +2,7 @@ import { cancelOrder } from "@drumside/domain/orders/statusCommands.js";
 import { act, screen } from "@testing-library/react-native";
 import { expectText, findButton, pressButton } from "../support/actions.js";
 import { expectFulfillments } from "../support/orderActions.js";
+import { getPastDate } from "../support/roastingRecords.js";
 import { testScreen } from "../support/screenTests.js";
 
 async function addOrders(roastery, fulfillments) {
@@ -58,5 +59,19 @@ testScreen(
     await phone.roastery.runCommand(cancelOrder, { id });
     await phone.openScreen({ only: "packed" });
     expect(await findButton("Ship 2 packed orders")).toBeVisible();
+  },
+);
+
+testScreen(
+  "RoastDay",
+  "ships no order early while a later day is shown",
+  async (phone) => {
+    const dueDate = getPastDate(-1);
+    await addOrders(phone.roastery, ["packed", "packed"]);
+    await phone.roastery.addConfirmedOrder({ fulfillment: "packed", dueDate });
+    await phone.openScreen({ section: "pack", dueBy: dueDate });
+    await pressButton(/^Ship \d packed orders/);
+    await pressButton("Mark them as shipped");
+    await expectFulfillments(phone, ["shipped", "shipped", "packed"]);
   },
 );
