@@ -55,6 +55,15 @@ function roundInUnit(kg, { weightUnit }, decimalPlaces, roundingMode) {
 export const calculateRoastedKg = (greenKg, profile) =>
   roundInUnit(getYield(profile).times(greenKg), profile, 3, Big.roundDown);
 
+/** The yield of the smallest load. Without a drum load, `roastGreenKg` stands for one. */
+export function getMinYieldKg(product, profile, roastGreenKg) {
+  const minLoadKg = product.drumLoadKg
+    ? profile.minLoadKg
+    : (product.minLoadKg ??
+      getMaxKg(MIN_LOAD_KG, Big(roastGreenKg).times(MIN_DRUM_SHARE)));
+  return calculateRoastedKg(minLoadKg, profile);
+}
+
 /** Rounds green weight up to a step of the scale, but not past a full drum. */
 function roundLoad(greenKg, profile) {
   const { drumLoadKg, weightUnit } = profile;

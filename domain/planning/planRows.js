@@ -3,28 +3,43 @@ import { expandBlends, isBlend } from "../products/blendRecipe.js";
 import { isFresh } from "../shelf/batch.js";
 import { listAvailableBatches } from "../shelf/shelves.js";
 import { groupBy } from "../values/collections.js";
-import { Big, isPositive, sumDecimals, toKg } from "../values/decimal.js";
-import { addKg, getExcessKg, subtractKg, sumKg } from "../values/kg.js";
+import { Big, isPositive, toKg } from "../values/decimal.js";
+import {
+  addKg,
+  getExcessKg,
+  getMaxKg,
+  subtractKg,
+  sumKg,
+} from "../values/kg.js";
 import { listActiveLoads } from "./activeLoads.js";
 import {
-  calculateRoastedKg,
+  getMinYieldKg,
   getRoastProfile,
   planLoads,
   splitByRecipe,
 } from "./loadWeights.js";
 import { splitByBlendRecipe } from "./mixing.js";
 
-/** The weight by which a coffee's roasts of `roastDate` came in under their targets. */
-function sumMissedKg(records, productId, roastDate) {
-  const missedWeights = records
+/** The `{greenKg, missedKg}` of a coffee's roasts of `roastDate`, against their targets. */
+function listRoastResults(records, productId, roastDate) {
+  return records
     .findBy("productionOrders", "retentionKey", roastDate)
     .flatMap(({ batchId, targetKg }) => {
       const batch = records.get("roastedStock", batchId);
       const isOwnRoast =
         batch?.productId === productId && batch.greenKg && !batch.isRejected;
-      return isOwnRoast ? getExcessKg(targetKg, batch.roastedKg) : [];
+      if (!isOwnRoast) return [];
+      const missedKg = getExcessKg(targetKg, batch.roastedKg);
+      return { greenKg: batch.greenKg, missedKg };
     });
-  return sumDecimals(missedWeights);
+}
+
+/** Whether `shortKg` is less than a load, and only what the day's roasts missed. */
+function isShortByNearMiss(records, { product, profile, shortKg, roastDate }) {
+  const results = listRoastResults(records, product.id, roastDate);
+  if (Big(shortKg).gt(sumKg(results, "missedKg"))) return false;
+  const largestKg = results.map(({ greenKg }) => greenKg).reduce(getMaxKg);
+  return Big(shortKg).lt(getMinYieldKg(product, profile, largestKg));
 }
 
 function planCoffee(
@@ -55,8 +70,7 @@ function planCoffee(
   const isNearMiss =
     !isBlend(product) &&
     isPositive(shortKg) &&
-    Big(shortKg).lt(calculateRoastedKg(profile.minLoadKg, profile)) &&
-    sumMissedKg(records, product.id, roastDate).gte(shortKg);
+    isShortByNearMiss(records, { product, profile, shortKg, roastDate });
   const loads = planLoads(
     isNearMiss || isBlend(product) ? 0 : shortKg,
     profile,

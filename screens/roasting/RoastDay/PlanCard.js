@@ -106,7 +106,7 @@ export default function PlanCard({ row, dueBy }) {
       {row.isNearMiss && (
         <Notice
           tone="amber"
-          message={`Today's roasts came in ${format.formatWeight(row.shortKg)} short. That is less than the smallest load, so add one only if you need it.`}
+          message={`Today's roasts leave you ${format.formatWeight(row.shortKg)} short. That is too little for a load, so add one only if you need it.`}
         />
       )}
       {isPositive(laterKg) && (

@@ -169,6 +169,20 @@ test("a roast that comes in 0.1 kg under is a near miss, without a load", async 
   assert.deepEqual([isNearMiss, shortKg, loadCount], [true, "0.100", 0]);
 });
 
+test("a coffee without a drum load gets no load for a roast that came in 0.1 kg under", async () => {
+  const scenario = await createScenario({ drumLoadKg: null }, 17);
+  await scenario.runCommand(acceptPlan, PLAN_DATES);
+  const [{ id, inputs }] = listLoads(scenario);
+  await scenario.runCommand(completeRoast, {
+    id,
+    inputs,
+    roastedKg: "16.9",
+    at: getMarchTime(30),
+  });
+  await scenario.runCommand(acceptPlan, PLAN_DATES);
+  assert.equal(listLoads(scenario).length, 1);
+});
+
 for (const [description, coffeeFields, expectedKg] of [
   ["a tenth of the drum", {}, "1.500"],
   ["the coffee's smallest load", { minLoadKg: "4" }, "4.000"],
