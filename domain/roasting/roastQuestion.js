@@ -8,6 +8,7 @@ import {
   getZonedDate,
   listUtcDates,
   shiftDate,
+  shiftTime,
 } from "../values/dates.js";
 
 // A `roast` is a batch, or the `{productId, inputs}` and timing of one in a form.
@@ -95,6 +96,11 @@ export function listCandidateOrders(records, { freshnessDays }) {
   return [...new Set([...staleOrders, ...listUntracedOrders(records)])];
 }
 
+const sortEvents = (events) =>
+  events
+    .sort((left, right) => compareStrings(left.at, right.at))
+    .filter(({ at }, index) => at !== events[index - 1]?.at);
+
 /**
  * The counts, `{lot, at}`, weighings, `{batch, at}`, and packings, `{order, at}`, for which
  * it matters whether an assumed roast came first, earliest first. The user is asked if any.
@@ -102,13 +108,29 @@ export function listCandidateOrders(records, { freshnessDays }) {
  */
 export function listDecisiveEvents(records, roast, roastery, candidateOrders) {
   if (!roast.roastedAfter || (roast.history && isVoided(roast))) return [];
-  return [
+  return sortEvents([
     ...listCounts(records, roast),
     ...listWeighings(records, roast),
     ...listPacks(records, roast, roastery, candidateOrders),
-  ]
-    .sort((left, right) => compareStrings(left.at, right.at))
-    .filter(({ at }, index, events) => at !== events[index - 1]?.at);
+  ]);
+}
+
+/** The counts and packings that an answer has made the bounds of the roast `batch`. */
+export function listAnsweredEvents(records, batch) {
+  const { inputs, roastedAfter, roastedBefore } = batch;
+  if (!roastedAfter) return [];
+  const bounds = [roastedAfter, roastedBefore];
+  const counts = listCounts(records, {
+    inputs,
+    roastedAfter: shiftTime(roastedAfter, -1),
+    roastedBefore: shiftTime(roastedBefore, 1),
+  });
+  const packs = listNearbyOrders(records, roastedAfter, roastedBefore).map(
+    (order) => ({ order, at: order.packedAt }),
+  );
+  return sortEvents(
+    [...counts, ...packs].filter(({ at }) => bounds.includes(at)),
+  );
 }
 
 /** An answer names its event, so that it lapses if the events change before it is saved. */
@@ -116,6 +138,12 @@ export const listAnswers = (events) => [
   ...events.map(({ at }) => `before ${at}`),
   `after ${events.at(-1).at}`,
 ];
+
+/** The one of `listAnswers` that `batch` has, for its `listAnsweredEvents`. */
+export const getStoredAnswer = ({ roastedAfter, roastedBefore }, events) =>
+  events.some(({ at }) => at === roastedBefore)
+    ? `before ${roastedBefore}`
+    : `after ${roastedAfter}`;
 
 /** The input that says what `answer` does, or null if that is none of `listAnswers`. */
 export function getAnswerBounds(roast, events, answer) {

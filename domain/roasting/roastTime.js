@@ -84,6 +84,18 @@ export function getRoastTiming(input, load, context) {
     : narrowTiming(assumeTiming(input, roastDate, context), input, context.at);
 }
 
+/** The `{roastedAfter, roastedBefore}` that `batch` had before any answer narrowed them. */
+export function getUnansweredBounds(batch, roastery) {
+  const { roastDate, roastedBefore, history } = batch;
+  return {
+    roastedAfter: shiftTime(getDayStart(roastDate, roastery), -1),
+    roastedBefore: getEarlierTime(
+      shiftTime(findLatestTime([history[0].at, roastedBefore]), 1),
+      getDayStart(shiftDate(roastDate, 1), roastery),
+    ),
+  };
+}
+
 /** The timing of `batch` after the correction `input`, or undefined if that names no time. */
 export function getCorrectedTiming(input, batch, context) {
   const { roastDate, roastedAt, roastedAfter, roastedBefore } = input;

@@ -4,7 +4,8 @@ import { useFormat } from "../../../hooks/useFormat.js";
 import { describeRoastQuestion } from "../describeRoastQuestion.js";
 
 /** Asks for the day of an overdue load, and where the roast came among `events`. */
-export default function RoastTimeField({ timing: { overdueDate, events } }) {
+export default function RoastTimeField({ timing }) {
+  const { overdueDate, events, storedAnswer } = timing;
   const format = useFormat();
   const roastDate = useWatch({ name: "roastDate" });
   const dates = new Set([overdueDate, roastDate ?? format.today, format.today]);
@@ -23,6 +24,7 @@ export default function RoastTimeField({ timing: { overdueDate, events } }) {
       {events.length > 0 && (
         <SegmentField
           name="answer"
+          fallbackValue={storedAnswer}
           canWrap={events.length > 1}
           {...describeRoastQuestion(events, format)}
         />

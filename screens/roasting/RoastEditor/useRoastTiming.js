@@ -1,11 +1,14 @@
 import {
   getAnswerBounds,
+  getStoredAnswer,
+  listAnsweredEvents,
   listDecisiveEvents,
 } from "@drumside/domain/roasting/roastQuestion.js";
 import {
   getCorrectedTiming,
   getOverdueDate,
   getRoastTiming,
+  getUnansweredBounds,
 } from "@drumside/domain/roasting/roastTime.js";
 import { useFormat } from "../../../hooks/useFormat.js";
 import { useRecordSet } from "../../../hooks/useRecords.js";
@@ -21,6 +24,22 @@ export function useRoastTiming({ load, batch }) {
   const records = useRecordSet();
   const engine = useEngine();
   const overdueDate = getOverdueDate(load, today);
+
+  /** The open question about `roast`, or else the one that `batch` has an answer to. */
+  function getQuestion(roast, answer) {
+    const events = listDecisiveEvents(records, roast, roastery);
+    if (events.length > 0) {
+      return { events, bounds: getAnswerBounds(roast, events, answer) };
+    }
+    if (roast.roastDate !== batch?.roastDate) return { events, bounds: {} };
+    const answered = listAnsweredEvents(records, batch);
+    if (answered.length === 0) return { events, bounds: {} };
+    const storedAnswer = getStoredAnswer(batch, answered);
+    const changedBounds =
+      answer !== storedAnswer &&
+      getAnswerBounds(getUnansweredBounds(batch, roastery), answered, answer);
+    return { events: answered, storedAnswer, bounds: changedBounds || {} };
+  }
 
   return function getTiming({ productId, inputs, roastDate, outcome, answer }) {
     if (!roastDate) return { overdueDate, events: [], bounds: null };
@@ -43,10 +62,8 @@ export function useRoastTiming({ load, batch }) {
       isHeld: batch?.isHeld ?? outcome === "hold",
       ...calculateTiming(),
     };
-    const events = listDecisiveEvents(records, roast, roastery);
-    const bounds =
-      events.length > 0 ? getAnswerBounds(roast, events, answer) : {};
-    const { roastedAt } = calculateTiming(bounds);
-    return { overdueDate, events, bounds, roastedAt };
+    const question = getQuestion(roast, answer);
+    const { roastedAt } = calculateTiming(question.bounds);
+    return { ...question, overdueDate, roastedAt };
   };
 }

@@ -219,3 +219,46 @@ testScreen(
     ]);
   },
 );
+
+testScreen(
+  "RoastEditor",
+  "corrects a wrong answer about a count",
+  async (phone) => {
+    const { lot, addRoast } = await setUpCoffee(phone.roastery);
+    const at = `${getPastDate(1)}T10:05:00.000Z`;
+    await phone.roastery.runCommand(countStock, {
+      lotId: lot.id,
+      countedKg: "50",
+      at,
+    });
+    const batch = await addRoast({
+      roastDate: getPastDate(1),
+      roastedAfter: at,
+    });
+    await phone.expectStoredRecord("lots", lot.id, { onHandKg: "40.000" });
+    await phone.openScreen({ batchId: batch.id });
+    await pressRadio("Yes");
+    await pressButton("Save roast");
+    await phone.expectStoredRecord("lots", lot.id, { onHandKg: "50.000" });
+  },
+);
+
+testScreen(
+  "RoastEditor",
+  "corrects a wrong answer about an order",
+  async (phone) => {
+    const { addOrder, addRoast } = await setUpCoffee(phone.roastery);
+    const { packedAt } = await addOrder("shipped", {
+      at: `${getPastDate(1)}T10:05:00.000Z`,
+    });
+    const { id } = await addRoast({
+      roastDate: getPastDate(1),
+      roastedBefore: packedAt,
+    });
+    await phone.expectStoredRecord("roastedStock", id, { onHandKg: "3.500" });
+    await phone.openScreen({ batchId: id });
+    await pressRadio("No");
+    await pressButton("Save roast");
+    await phone.expectStoredRecord("roastedStock", id, { onHandKg: "8.500" });
+  },
+);
