@@ -1,4 +1,5 @@
 import { updateCustomer } from "@drumside/domain/customers/customer.js";
+import { updateLot } from "@drumside/domain/inventory/lot.js";
 import { updateOrder } from "@drumside/domain/orders/draftCommands.js";
 import { createInitialScores } from "@drumside/domain/quality/cuppingForms.js";
 import { act } from "@testing-library/react-native";
@@ -14,6 +15,7 @@ import {
 } from "../support/actions.js";
 import { enterAdjustment } from "../support/inventoryActions.js";
 import { createTestPhone } from "../support/phone.js";
+import { getPastDate } from "../support/roastingRecords.js";
 import { testScreen } from "../support/screenTests.js";
 
 afterEach(() => getLinkingURL.mockReset());
@@ -61,6 +63,22 @@ test("a sheet comes back after a kill, and saves its input", async () => {
   await expectFieldText("Amount", "5");
   await pressButton("Save adjustment");
   await phone.expectStoredRecord("lots", phone.lot.id, { onHandKg: "55.000" });
+});
+
+test("a start on a linked screen syncs a cache that has history", async () => {
+  const phone = createTestPhone();
+  const lot = await phone.roastery.addLot({ onHandKg: "60" });
+  const at = `${getPastDate(20)}T10:00:00.000Z`;
+  await phone.roastery.addConfirmedOrder({ fulfillment: "delivered", at });
+  await phone.openWorkspace();
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  getLinkingURL.mockReturnValue(`drumside://app/lots/${lot.id}`);
+  phone.relaunchApp();
+  await findHeading(lot.code);
+  await act(() =>
+    phone.roastery.runCommand(updateLot, { id: lot.id, code: "NEW-1" }),
+  );
+  expect(await findHeading("NEW-1")).toBeVisible();
 });
 
 test("a sheet comes back after the session ends", async () => {
