@@ -43,8 +43,6 @@ export function useStoredDrafts(navigationRef) {
         const resumedDraft = findResumedDraft(drafts);
         // A form reads its starting values once, so it needs every record.
         if (resumedDraft || isLaunchedOnStackScreen()) {
-          // useWorkAfterStart starts the sync only while history is unloaded.
-          if (engine.getStatus().isLoadingHistory) engine.synchronize();
           await engine.loadHistory();
         }
         setStoredDrafts({ drafts, getLocation, resumedDraft });

@@ -10,7 +10,7 @@ const MODULE_LOADERS = [() => COMMANDS, () => FORM_SHEETS];
 
 async function runAfterStart(engine) {
   await waitForPaint();
-  if (engine.getStatus().isLoadingHistory) engine.synchronize();
+  engine.startSync();
   for (const loadModule of MODULE_LOADERS) {
     await waitForPaint();
     loadModule();

@@ -54,7 +54,7 @@ export function createSessionStore(services) {
       });
       // Loading history would delay the first screen, which starts that sync.
       const { hasRecords, isLoadingHistory } = engine.getStatus();
-      if (!hasRecords || !isLoadingHistory) engine.synchronize();
+      if (!hasRecords || !isLoadingHistory) engine.startSync();
     }
 
     /** The queue stays for when its owner signs in again. */

@@ -15,8 +15,8 @@ const SYSTEM_CLOCK = {
 
 /**
  * Opens the cache and queue of `identity`, `{apiUrl, roasteryId, userId}`.
- * It opens with what the tabs need. The first `synchronize()` or
- * `submitChange()` loads the rest from storage, and nothing is sent before that.
+ * It opens with what the tabs need. `startSync()` or the first `submitChange()`
+ * loads the rest from storage, and nothing is sent before that.
  */
 export async function openSyncEngine({
   identity,
@@ -105,6 +105,7 @@ export async function openSyncEngine({
     ...failedChanges,
     cacheRecords,
     loadHistory,
+    startSync: loop.startSync,
     synchronize: loop.synchronize,
     reconnect: loop.reconnect,
     getServerTime: () => replica.getServerTime(),

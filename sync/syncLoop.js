@@ -29,6 +29,7 @@ export function createSyncLoop({ replica, api, clock, loadHistory, onStatus }) {
   let isRetryRequested = false;
   let isReconnecting = false;
   let isLive = false;
+  let isStarted = false;
   let isStopped = false;
   let failureCount = 0;
   let activeRun = null;
@@ -145,6 +146,13 @@ export function createSyncLoop({ replica, api, clock, loadHistory, onStatus }) {
 
   return {
     synchronize,
+
+    /** Only the first call synchronizes. */
+    startSync() {
+      if (isStarted) return;
+      isStarted = true;
+      synchronize();
+    },
 
     /** Sends what the user has queued, and what was waiting for it. */
     pushChanges() {
