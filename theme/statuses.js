@@ -115,6 +115,7 @@ export const statuses = {
     returned: defineStatus("Back on the shelf", "green", "arrow-undo-outline"),
     held: defineStatus("On hold", "amber", "pause-circle-outline"),
     released: defineStatus("Released", "green", "play-circle-outline"),
+    rejected: defineStatus("Rejected", "red", "ban-outline"),
     voided: defineStatus("Voided", "red", "close-circle-outline"),
   },
   adjustment: {

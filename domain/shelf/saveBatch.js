@@ -61,7 +61,8 @@ export function reviseBatch(previous, fields, event, context) {
 /** An overlay with `previous` corrected by an `edit`, `{fields, editTimes}`. */
 export function correctBatch(previous, { fields, editTimes }, context) {
   const { roastedKg: kg, greenKg } = { ...previous, ...fields };
-  const event = { event: "corrected", kg, greenKg };
+  const isRejection = fields.isRejected && !previous.isRejected;
+  const event = { event: isRejection ? "rejected" : "corrected", kg, greenKg };
   const overlay = reviseBatch(previous, fields, event, context);
   overlay.put("editTimes", editTimes);
   return overlay;

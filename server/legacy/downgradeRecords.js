@@ -27,6 +27,7 @@ const EQUIVALENT_EVENTS = {
   revised: "confirmed",
   undelivered: "reverted",
   mixed: "opened",
+  rejected: "corrected",
 };
 
 const downgradeHistory = (history, knownEvents) =>

@@ -1,5 +1,6 @@
 import { countStock } from "@drumside/domain/inventory/countStock.js";
 import { stateBatches } from "@drumside/domain/orders/batchCommands.js";
+import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { writeOffBatch } from "@drumside/domain/shelf/shelfCommands.js";
 import { screen } from "@testing-library/react-native";
 import {
@@ -87,6 +88,18 @@ testScreen("BatchDetail", "rejects a held batch", async (phone) => {
   await pressButton("Reject");
   await pressButton("Yes, reject it");
   await expectBatch(phone, { isRejected: true, onHandKg: "0.000" });
+});
+
+testScreen("BatchDetail", "logs a rejection as one", async (phone) => {
+  const { addRoast } = await setUpCoffee(phone.roastery);
+  const batch = await addRoast({ outcome: "hold" });
+  await phone.roastery.runCommand(correctRoast, {
+    id: batch.id,
+    isRejected: true,
+  });
+  await openBatch(phone, batch);
+  // The pill, and the entry of the history.
+  expect(await screen.findAllByText("Rejected")).toHaveLength(2);
 });
 
 testScreen("BatchDetail", "voids a batch", async (phone) => {
