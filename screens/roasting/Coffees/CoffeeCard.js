@@ -27,7 +27,9 @@ function getDetails(product, records, { formatNumber, formatWeight }) {
       : records.get("products", item.coffeeId);
     const sharePct = formatNumber(calculateSharePct(items, record.id));
     const text = `${sharePct}% ${item.lotId ? record.code : record.name}`;
-    return record.isArchived ? `${text} (archived)` : text;
+    const label = record.isArchived ? `${text} (archived)` : text;
+    const nextLot = records.get("lots", item.nextLotId);
+    return nextLot ? `${label}, then ${nextLot.code}` : label;
   });
   const packs = listPacks(records, id).filter(({ isArchived }) => !isArchived);
   return {
