@@ -1,12 +1,9 @@
 import { requireRecord } from "../records/guards.js";
 import { coffeeIdSchema } from "../shelf/batchSchemas.js";
-import { getEarlierTime } from "../values/dates.js";
 import { Big } from "../values/decimal.js";
-import { createListSchema, idSchema } from "../values/schemas.js";
+import { idSchema } from "../values/schemas.js";
 import { listActiveLoads, readActiveLoads } from "./activeLoads.js";
 import { planInputs, targetKgSchema } from "./productionOrder.js";
-
-const MAX_OTHER_LOADS = 200;
 
 /**
  * Names a production order. A device also sends its `productId` and `targetKg`,
@@ -17,23 +14,7 @@ export const PRODUCTION_ORDER_REFERENCE = {
   id: idSchema,
   productId: coffeeIdSchema.optional(),
   targetKg: targetKgSchema.optional(),
-  otherLoadIds: createListSchema(idSchema, MAX_OTHER_LOADS)
-    .optional()
-    .describe("The equal loads that the author saw beside this one"),
 };
-
-/** The `otherLoadIds` of a roast of `load`, which is on `today` at the latest. */
-export function listOtherLoadIds(records, load, today) {
-  const firstDate = getEarlierTime(load.roastDate, today);
-  return records
-    .findBy("productionOrders", "productId", load.productId)
-    .filter(({ id, targetKg }) => id !== load.id && targetKg === load.targetKg)
-    .filter(
-      ({ state, roastDate }) => state !== "done" || roastDate >= firstDate,
-    )
-    .slice(0, MAX_OTHER_LOADS)
-    .map(({ id }) => id);
-}
 
 /** Resolves to the stored production order, if there is one. */
 export async function readProductionOrder(source, { id, productId }) {

@@ -19,7 +19,6 @@ export const startRoast = {
   op: "action",
   input: z
     .object(PRODUCTION_ORDER_REFERENCE)
-    .omit({ otherLoadIds: true })
     .refine(
       ({ productId, targetKg }) => !productId || targetKg,
       "targetKg is required with productId",

@@ -13,7 +13,11 @@ import { getStockProduct } from "../shelf/shelves.js";
 import { findLatestTime, getZonedDate } from "../values/dates.js";
 import { deriveId } from "../values/ids.js";
 import { getRoastChangeTime, logGreen, readLots } from "./greenLog.js";
-import { assertNotRepeated, readEqualRoasts } from "./repeatedRoast.js";
+import {
+  assertNotRepeated,
+  otherLoadIdsSchema,
+  readEqualRoasts,
+} from "./repeatedRoast.js";
 import { getRoastTiming } from "./roastTime.js";
 import { buildRoastWeights, ROAST_FIELDS } from "./roastWeights.js";
 
@@ -45,6 +49,7 @@ export const completeRoast = {
     ...PRODUCTION_ORDER_REFERENCE,
     ...ROAST_FIELDS,
     outcome: z.enum(ROAST_OUTCOMES, "Choose Good, Hold or Reject").optional(),
+    otherLoadIds: otherLoadIdsSchema,
     isSeparate: z
       .boolean()
       .optional()

@@ -1,11 +1,32 @@
 import { Refusal } from "../changes/Refusal.js";
 import { findEquivalentLoad } from "../planning/resolveProductionOrder.js";
 import { getBatchTitle, isVoided } from "../shelf/batch.js";
+import { getEarlierTime } from "../values/dates.js";
+import { createListSchema, idSchema } from "../values/schemas.js";
 
 // Two devices that accept one plan offline give its loads different ids.
 
 // Shorter than any roast, so consecutive loads of one drum are further apart.
 const SAME_ROAST_WINDOW_MS = 5 * 60 * 1000;
+
+const MAX_OTHER_LOADS = 200;
+
+export const otherLoadIdsSchema = createListSchema(idSchema, MAX_OTHER_LOADS)
+  .optional()
+  .describe("The equal loads that the author saw beside this one");
+
+/** The `otherLoadIds` of a roast of `load`, which is on `today` at the latest. */
+export function listOtherLoadIds(records, load, today) {
+  const firstDate = getEarlierTime(load.roastDate, today);
+  return records
+    .findBy("productionOrders", "productId", load.productId)
+    .filter(({ id, targetKg }) => id !== load.id && targetKg === load.targetKg)
+    .filter(
+      ({ state, roastDate }) => state !== "done" || roastDate >= firstDate,
+    )
+    .slice(0, MAX_OTHER_LOADS)
+    .map(({ id }) => id);
+}
 
 const isWithinWindow = (leftTime, rightTime) =>
   Math.abs(Date.parse(leftTime) - Date.parse(rightTime)) < SAME_ROAST_WINDOW_MS;

@@ -1,7 +1,7 @@
 import { createFieldRefusal } from "@drumside/domain/changes/createFieldRefusal.js";
-import { listOtherLoadIds } from "@drumside/domain/planning/resolveProductionOrder.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
+import { listOtherLoadIds } from "@drumside/domain/roasting/repeatedRoast.js";
 import {
   getOverdueDate,
   getStartDate,
