@@ -4,10 +4,13 @@ import { updateShelfSummaries } from "../shelfSummary.js";
 import { applyMovement, revertMovement } from "./applyMovement.js";
 import { planReplay } from "./planReplay.js";
 
+/** A queue of late changes can move an order many times, so only the last in a row stays. */
 function logReallocation(order, { actor: { id: userId }, at, clientId }) {
   const { shippedAt, fulfillment, history } = order;
   const entry = { event: "reallocated", fulfillment, userId, at, clientId };
-  return shippedAt ? { ...order, history: [...history, entry] } : order;
+  const isRepeat = history.at(-1)?.event === entry.event;
+  const earlier = isRepeat ? history.slice(0, -1) : history;
+  return shippedAt ? { ...order, history: [...earlier, entry] } : order;
 }
 
 /**

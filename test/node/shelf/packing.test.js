@@ -204,3 +204,21 @@ test("a return is logged on the batch that its order proves to have drawn", asyn
     records.get("roastedStock", batch.id).returns.map(({ kg }) => kg);
   assert.deepEqual(batches.map(listReturnedKg), [[], ["2.000"]]);
 });
+
+for (const [fulfillment, expectedCount] of [
+  ["packed", 0],
+  ["shipped", 1],
+]) {
+  test(`two late batches that move a ${fulfillment} order log ${expectedCount} change on it`, async () => {
+    const scenario = await createRoastingScenario();
+    await scenario.addOpeningBatch("5", 20);
+    const { id } = await scenario.addPackedOrder(2, 22, { fulfillment });
+
+    await scenario.addOpeningBatch("5", 19);
+    await scenario.addOpeningBatch("5", 18);
+
+    const { history } = scenario.records.get("orders", id);
+    const entries = history.filter(({ event }) => event === "reallocated");
+    assert.equal(entries.length, expectedCount);
+  });
+}
