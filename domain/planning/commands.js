@@ -3,7 +3,11 @@ import {
   createProductionOrder,
   updateProductionOrder,
 } from "./productionOrder.js";
-import { dropProductionOrder, startRoast } from "./stateCommands.js";
+import {
+  dropProductionOrder,
+  startRoast,
+  undoRoastStart,
+} from "./stateCommands.js";
 
 export const PLANNING_COMMANDS = [
   acceptPlan,
@@ -11,4 +15,5 @@ export const PLANNING_COMMANDS = [
   updateProductionOrder,
   dropProductionOrder,
   startRoast,
+  undoRoastStart,
 ];

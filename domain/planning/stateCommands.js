@@ -45,6 +45,28 @@ export const startRoast = {
   describe: (context) => `Start ${describeRoast(context)}`,
 };
 
+/** Plans a running load again, so that a start by mistake does not time its roast. */
+export const undoRoastStart = {
+  name: "undoRoastStart",
+  method: "POST",
+  path: "/production-orders/:id/undo-start",
+  entity: "productionOrders",
+  op: "action",
+  input: z.object({ id: idSchema }),
+  read: (source, { id }) => source.load("productionOrders", [id]),
+  getLatestTime: (records, { id }) =>
+    records.get("productionOrders", id)?.startedAt,
+  apply({ records, input, at }) {
+    const load = requireRecord(records, "productionOrders", input.id);
+    assertNotDone(load);
+    // A later start is another one.
+    const fields =
+      load.startedAt > at ? {} : { state: "planned", startedAt: null };
+    return { records: { productionOrders: [{ ...load, ...fields }] } };
+  },
+  describe: (context) => `Undo the start of ${describeRoast(context)}`,
+};
+
 export const dropProductionOrder = {
   name: "dropProductionOrder",
   method: "POST",

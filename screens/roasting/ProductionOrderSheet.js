@@ -2,7 +2,10 @@ import {
   createProductionOrder,
   updateProductionOrder,
 } from "@drumside/domain/planning/productionOrder.js";
-import { dropProductionOrder } from "@drumside/domain/planning/stateCommands.js";
+import {
+  dropProductionOrder,
+  undoRoastStart,
+} from "@drumside/domain/planning/stateCommands.js";
 import { useState } from "react";
 import Button from "../../components/Button.js";
 import DateField from "../../components/form/DateField.js";
@@ -34,7 +37,9 @@ export default function ProductionOrderSheet({
   const engine = useEngine();
   const askConfirmation = useConfirm();
   const { today } = useFormat();
-  const [base] = useState(useRecord("productionOrders", productionOrderId));
+  const load = useRecord("productionOrders", productionOrderId);
+  const isRunning = load?.state === "roasting";
+  const [base] = useState(load);
   const { productId = null, targetKg = null, roastDate = today } = base ?? {};
   const form = useCommandForm({
     command: base ? updateProductionOrder : createProductionOrder,
@@ -53,10 +58,13 @@ export default function ProductionOrderSheet({
     onSaved: onClose,
   });
 
+  async function undoStart() {
+    await engine.submitChange(undoRoastStart, { id: base.id });
+    onClose();
+    showToast("The load is planned again");
+  }
+
   async function dropLoad() {
-    // A teammate may have started it since this sheet opened.
-    const load = engine.getRecords().get("productionOrders", base.id);
-    const isRunning = load?.state === "roasting";
     if (isRunning && !(await askConfirmation(DROP_PROMPT))) return;
     await engine.submitChange(dropProductionOrder, { id: base.id });
     onClose();
@@ -73,6 +81,15 @@ export default function ProductionOrderSheet({
       <CoffeeField />
       <LoadWeightFields />
       <DateField name="roastDate" label="Roast date" />
+      {isRunning && (
+        <Button
+          label="Not started yet"
+          icon="arrow-undo-outline"
+          variant="secondary"
+          isCompact
+          onPress={undoStart}
+        />
+      )}
       {base && (
         <Button
           label="Drop this load"

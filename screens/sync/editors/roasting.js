@@ -26,6 +26,7 @@ export const ROASTING_EDITORS = {
   ),
   dropProductionOrder: null,
   startRoast: null,
+  undoRoastStart: null,
   completeRoast: createScreenOpener("RoastEditor", "productionOrderId"),
   correctRoast: createScreenOpener("RoastEditor", "batchId"),
   createOpeningBatch: createSheetOpener(OpeningBatchSheet),

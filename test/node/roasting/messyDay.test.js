@@ -6,7 +6,10 @@ import {
   stateBatches,
 } from "@drumside/domain/orders/batchCommands.js";
 import { createProductionOrder } from "@drumside/domain/planning/productionOrder.js";
-import { startRoast } from "@drumside/domain/planning/stateCommands.js";
+import {
+  startRoast,
+  undoRoastStart,
+} from "@drumside/domain/planning/stateCommands.js";
 import { completeRoast } from "@drumside/domain/roasting/completeRoast.js";
 import { correctRoast } from "@drumside/domain/roasting/correctRoast.js";
 import { listReviewItems } from "@drumside/domain/roasting/reviewItems.js";
@@ -132,6 +135,32 @@ test("a roast that started after an order shipped keeps its whole weight", async
   assert.equal(scenario.getShelfKg(batch), "10.000");
   assert.deepEqual(scenario.listAllocations(order), [[null, "4.000"]]);
 });
+
+const START_SEQUENCES = {
+  "is undone and repeated": [
+    [startRoast, "07:00"],
+    [undoRoastStart, "07:01"],
+    [startRoast, "09:00"],
+  ],
+  "is undone on two phones, one of them late": [
+    [startRoast, "07:00"],
+    [undoRoastStart, "07:01"],
+    [startRoast, "09:00"],
+    [undoRoastStart, "07:02"],
+  ],
+};
+
+for (const [name, changes] of Object.entries(START_SEQUENCES)) {
+  test(`a roast whose start ${name} has the time of its real start`, async () => {
+    const scenario = await createRoastingScenario();
+    const load = await planLoad(scenario);
+    for (const [command, time] of changes) {
+      await scenario.runCommand(command, { id: load.id, at: getTime(time) });
+    }
+    const { roastedAt } = await recordLoad(scenario, load, "09:20");
+    assert.equal(Date.parse(roastedAt), Date.parse(getTime("09:00")));
+  });
+}
 
 test("the plan adds nothing for an order that has shipped untraced", async () => {
   const scenario = await createRoastingScenario();

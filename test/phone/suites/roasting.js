@@ -92,6 +92,16 @@ testScreen("RoastDay", "numbers equal loads", async (phone) => {
   expect(cards[1]).toHaveTextContent(/2 of 2/);
 });
 
+testScreen("RoastDay", "takes back a start", async (phone) => {
+  const { productId } = await setUpCoffee(phone.roastery);
+  const { id } = await addLoad(phone, productId);
+  await phone.roastery.runCommand(startRoast, { id });
+  await phone.openScreen({ section: "roasts" });
+  await pressButton("Move, change or drop");
+  await pressButton("Not started yet");
+  await phone.expectStoredRecord("productionOrders", id, { state: "planned" });
+});
+
 testScreen("RoastDay", "asks before dropping a running load", async (phone) => {
   const { productId } = await setUpCoffee(phone.roastery);
   const { id } = await addLoad(phone, productId);

@@ -90,6 +90,10 @@ export const ROASTING_GENERATORS = {
 
   startRoast: drawReference,
 
+  undoRoastStart: ({ pickRecord }) => ({
+    id: pickRecord("productionOrders", ({ state }) => state === "roasting").id,
+  }),
+
   completeRoast: (context) => ({
     ...drawReference(context),
     outcome: context.pickItem(["good", "good", "good", "hold", "reject"]),
