@@ -44,6 +44,7 @@ export function drawLines(step) {
     const statedNeed = needs.find((need) => need.lineId === lineId);
     let remainingKg = maxKg;
     for (const need of statedNeed ? [statedNeed] : needs) {
+      if (!isPositive(need.kg) || !isPositive(remainingKg)) continue;
       const batch = findBatch(step.shelf, batchId);
       const stock = measure(getMinKg(need.kg, remainingKg), need.bag, batch);
       if (!isPositive(stock.kg)) continue;
@@ -66,7 +67,8 @@ export function drawLines(step) {
     if (!isPositive(kg)) break;
     const lists = shelfIds.map((id) => listCandidates(step, id, tier, kg));
     const batches = sortBy(lists.flat(), getAgeKey);
-    for (const { id } of batches) take({ batchId: id }, kg, measureBags);
+    const bagged = batches.filter(({ bags }) => bags.length > 0);
+    for (const { id } of bagged) take({ batchId: id }, kg, measureBags);
     for (const batch of batches) {
       take({ batchId: batch.id }, getLooseKg(batch), measureLoose);
     }
