@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { compareStrings } from "@drumside/domain/values/collections.js";
-import { getEarlierTime } from "@drumside/domain/values/dates.js";
 
 const STOCK_COMMAND_NAMES = ["adjustStock", "countStock"];
 
@@ -65,7 +64,7 @@ export class TimeMonitor {
     const key = getEntryKey(change.payload.id, clientId);
     for (const seen of seenEntries.filter(Boolean)) {
       this.#compareTimes(command.name, change.queuedAt, seen.at);
-      this.#observations.push({ name: command.name, key, seen });
+      this.#observations.push({ name: command.name, key, seenKey: seen.key });
     }
     return change;
   }
@@ -79,15 +78,12 @@ export class TimeMonitor {
     // A derived entry can take the time of a count, which a restore can make another.
     const submittedKeys = new Set(this.#observations.map(({ key }) => key));
     const timesByKey = new Map(entries.map(({ key, at }) => [key, at]));
-    for (const { name, key, seen } of this.#observations) {
-      const isStored = timesByKey.has(key) && timesByKey.has(seen.key);
-      if (!isStored || !submittedKeys.has(seen.key)) continue;
-      // A restore loses a lowered time whose response was lost, and the resend gets a later one.
-      const seenTime = getEarlierTime(seen.at, timesByKey.get(seen.key));
+    for (const { name, key, seenKey } of this.#observations) {
+      if (!submittedKeys.has(seenKey) || !timesByKey.has(key)) continue;
       this.#compareTimes(
         `On the server, ${name}`,
         timesByKey.get(key),
-        seenTime,
+        timesByKey.get(seenKey),
       );
     }
   }
