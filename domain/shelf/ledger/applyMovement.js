@@ -49,7 +49,7 @@ function changeOrder(step) {
   const own = allocations.filter((item) => item.productId === productId);
   const returns = type === "pack" ? own : listReturns(own, lines);
   for (const stock of returns) addStock(step, stock);
-  for (const sum of sumKgBy(returns, "batchId")) logReturn(step, sum);
+  for (const stock of sumKgBy(returns, "batchId")) logReturn(step, stock);
   const result =
     type === "pack" ? drawLines(step) : [...own, ...returns.map(negateStock)];
   replaceAllocations(shelf, movement, result);

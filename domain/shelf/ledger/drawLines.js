@@ -40,7 +40,7 @@ export function drawLines(step) {
   const allocations = [];
 
   /** Fills the `lineId`, or every line, with up to `maxKg`. Returns what is left of that. */
-  function take({ batchId, lineId, isStated = false }, maxKg, measure) {
+  function takeStock({ batchId, lineId, isStated = false }, maxKg, measure) {
     const statedNeed = needs.find((need) => need.lineId === lineId);
     let remainingKg = maxKg;
     for (const need of statedNeed ? [statedNeed] : needs) {
@@ -60,7 +60,7 @@ export function drawLines(step) {
   for (const { kg = sumKg(needs), ...statement } of statements) {
     if (!findBatch(step.shelf, statement.batchId)) continue;
     const source = { ...statement, isStated: true };
-    take(source, take(source, kg, measureBags), measureLoose);
+    takeStock(source, takeStock(source, kg, measureBags), measureLoose);
   }
   for (const tier of ["fresh", "stale"]) {
     const kg = sumKg(needs);
@@ -68,11 +68,11 @@ export function drawLines(step) {
     const lists = shelfIds.map((id) => listCandidates(step, id, tier, kg));
     const batches = sortBy(lists.flat(), getAgeKey);
     const bagged = batches.filter(({ bags }) => bags.length > 0);
-    for (const { id } of bagged) take({ batchId: id }, kg, measureBags);
+    for (const { id } of bagged) takeStock({ batchId: id }, kg, measureBags);
     for (const batch of batches) {
-      take({ batchId: batch.id }, getLooseKg(batch), measureLoose);
+      takeStock({ batchId: batch.id }, getLooseKg(batch), measureLoose);
     }
   }
-  take({ batchId: null }, sumKg(needs), measureLoose);
+  takeStock({ batchId: null }, sumKg(needs), measureLoose);
   return allocations;
 }

@@ -3,7 +3,7 @@ import { listDistinct, sortBy } from "../../values/collections.js";
 import { END_OF_TIME } from "../../values/dates.js";
 import { getTimeKey, SHARED_LIST } from "../kinds.js";
 
-export const listShelves = (movements) =>
+export const listMovedShelfIds = (movements) =>
   listDistinct(movements.flatMap(({ shelfIds }) => shelfIds));
 
 /** The `listKey` range of a list of movements from the earliest of `movements`. */
@@ -18,8 +18,8 @@ function listLater(records, listId, movements) {
 }
 
 /** The shelves of `movements`, and those that later packs share with them. */
-export function listReplayedShelves(records, movements) {
-  const shelfIds = new Set(listShelves(movements));
+export function listReplayedShelfIds(records, movements) {
+  const shelfIds = new Set(listMovedShelfIds(movements));
   const shared = listLater(records, SHARED_LIST, movements);
   // A Set also iterates over the ids that are added to it meanwhile.
   for (const shelfId of shelfIds) {
@@ -38,7 +38,7 @@ export function planReplay(records, delta) {
   const { movements } = delta.records;
   const result = new RecordSet(records);
   result.applyDelta(delta);
-  const shelfIds = listReplayedShelves(records, movements);
+  const shelfIds = listReplayedShelfIds(records, movements);
   const [reverted, applied] = [records, result].map((recordSet) => {
     const later = [SHARED_LIST, ...shelfIds]
       .flatMap((listId) => listLater(recordSet, listId, movements))

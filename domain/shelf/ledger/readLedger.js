@@ -7,8 +7,8 @@ import { SHARED_LIST } from "../kinds.js";
 import { getStockRanges } from "../shelves.js";
 import {
   getReplayRange,
-  listReplayedShelves,
-  listShelves,
+  listReplayedShelfIds,
+  listMovedShelfIds,
   planReplay,
 } from "./planReplay.js";
 
@@ -40,8 +40,10 @@ export async function readLedger(source, delta) {
       "listKey",
       getReplayRange(id, movements),
     );
-  await Promise.all([SHARED_LIST, ...listShelves(movements)].map(loadList));
-  await Promise.all(listReplayedShelves(source, movements).map(loadList));
+  await Promise.all(
+    [SHARED_LIST, ...listMovedShelfIds(movements)].map(loadList),
+  );
+  await Promise.all(listReplayedShelfIds(source, movements).map(loadList));
   const { reverted, applied } = planReplay(source, delta);
   const listOfType = (type) => applied.filter((item) => item.type === type);
   const orderIds = applied.map(({ orderId }) => orderId);
@@ -49,7 +51,7 @@ export async function readLedger(source, delta) {
     source.load("orders", orderIds),
     source.loadBy("orders", "batchId", listBatchIds(listOfType("void"))),
     source.loadBy("movements", "ownerId", listBatchIds(listOfType("count"))),
-    source.load("shelves", listShelves(movements)),
+    source.load("shelves", listMovedShelfIds(movements)),
   ]);
   const movedIds = new Set([
     ...listBatchIds(applied.flatMap((item) => [item, ...item.statements])),
@@ -59,7 +61,7 @@ export async function readLedger(source, delta) {
   ]);
   const packs = listOfType("pack");
   const kg = sumKg(packs.flatMap(({ lines }) => lines));
-  const shelfIds = listShelves(packs);
+  const shelfIds = listMovedShelfIds(packs);
   const days = [...groupBy(packs, ({ freshFrom }) => freshFrom).values()];
   await Promise.all([
     source.load("roastedStock", [...movedIds]),
