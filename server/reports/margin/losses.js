@@ -65,7 +65,8 @@ export async function sumGreenLosses(scope, joinLotCost) {
     from adjustments ${joinLotCost("created_at")}
     where roastery_id = ${roasteryId} and ${isInPeriod(timeline, "created_at")}
       and (reason in ('loss', 'sample') or ${isCountDifference(roasteryId)})
-    group by type, bucket_index`);
+    group by type, bucket_index
+    having sum(delta_kg) <> 0 or sum(round(delta_kg * lot_cost.cost_per_kg, 2)) <> 0`);
   return sums.map(({ lotIds, ...sum }) => ({
     ...sum,
     gaps: toLotGaps(lotIds),
