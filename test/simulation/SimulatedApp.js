@@ -9,6 +9,11 @@ import { FaultySocket } from "./faults/FaultySocket.js";
 
 const WAIT_TIMEOUT_MS = 120_000;
 
+const listStoredChanges = ({ entries }) =>
+  [...entries]
+    .filter(([key]) => key.includes(":queue:"))
+    .map(([, text]) => JSON.parse(text).value);
+
 /** The app's real api, sync engine and store, for one user on one device. */
 export class SimulatedApp {
   #isRunning = false;
@@ -86,10 +91,11 @@ export class SimulatedApp {
     });
     Object.assign(this, { api, engine, store });
     this.#isRunning = true;
-    const recordResends = () =>
-      simulation.ledger.recordResends(engine.listOpenChanges());
-    recordResends();
-    engine.subscribe(recordResends);
+    // A closing engine has no listeners, and can still resend a change and settle it.
+    simulation.ledger.recordResends(listStoredChanges(storage));
+    engine.subscribe(() =>
+      simulation.ledger.recordResends(engine.listOpenChanges()),
+    );
     simulation.screenMonitor.watchApp(this);
     engine.synchronize();
   }

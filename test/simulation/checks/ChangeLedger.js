@@ -21,8 +21,8 @@ export class ChangeLedger {
   }
 
   /** Notes the changes that were sent again, and those that they absorbed. */
-  recordResends(openChanges) {
-    for (const { clientId, formerClientIds, payload } of openChanges) {
+  recordResends(changes) {
+    for (const { clientId, formerClientIds, payload } of changes) {
       const entry = this.getEntry(formerClientIds[0]);
       if (!entry || this.getEntry(clientId)) continue;
       entry.clientIds.push(clientId);
